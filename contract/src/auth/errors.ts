@@ -1,0 +1,73 @@
+import type { ErrorTable } from '../error';
+
+export const authErrors = {
+  email_taken: {
+    status: 409,
+    ko: '이미 가입한 이메일이에요. 로그인해 주세요.',
+    en: 'This email already has an account. Sign in instead.',
+  },
+  password_common: {
+    status: 400,
+    ko: '너무 흔한 비밀번호예요. 다른 비밀번호를 써 주세요.',
+    en: 'That password is too common. Choose another.',
+  },
+  wrong_credentials: {
+    status: 401,
+    ko: '이메일 또는 비밀번호가 맞지 않아요.',
+    en: 'The email or the password is wrong.',
+  },
+  wrong_password: {
+    status: 400,
+    ko: '현재 비밀번호가 맞지 않아요.',
+    en: 'The current password is wrong.',
+  },
+  password_locked: {
+    status: 429,
+    ko: ({ minutes }) =>
+      `비밀번호를 여러 번 틀렸어요. ${minutes}분 뒤에 다시 시도하거나 비밀번호를 재설정해 주세요.`,
+    en: ({ minutes }) =>
+      `Too many wrong passwords. Try again in ${minutes} min, or reset your password.`,
+  },
+  subscriber_mismatch: {
+    status: 400,
+    ko: ({ contact }) =>
+      `이름과 생년월일이 휴대폰 명의자와 달라요. 가족이나 회사 명의의 번호로는 인증할 수 없으니, 본인 명의 번호를 쓰거나 통신사에서 명의를 바꿔 주세요. 문의: ${contact}`,
+    en: ({ contact }) =>
+      `The name and birth date do not match this line's subscriber. A line in a relative's or a company's name cannot prove who you are: use your own line, or ask the carrier to transfer it. Help: ${contact}`,
+  },
+  already_verified: {
+    status: 409,
+    ko: '이미 본인 인증을 마친 계정이에요.',
+    en: 'This account is already verified.',
+  },
+  person_has_account: {
+    status: 409,
+    ko: '이미 가입한 계정이 있어요. 그 계정으로 로그인하거나 비밀번호를 재설정해 주세요.',
+    en: 'You already have an account. Sign in to it, or reset its password.',
+  },
+  person_has_no_account: {
+    status: 404,
+    ko: '본인 인증을 마친 계정이 없어요. 새로 가입해 주세요.',
+    en: 'You have no verified account. Sign up instead.',
+  },
+  code_wrong: {
+    status: 400,
+    ko: ({ triesLeft }) => `인증번호가 맞지 않아요. ${triesLeft}번 더 입력할 수 있어요.`,
+    en: ({ triesLeft }) => `That code is wrong. Tries left: ${triesLeft}.`,
+  },
+  code_expired: {
+    status: 400,
+    ko: '유효한 인증번호가 없어요. 인증번호를 다시 받아 주세요.',
+    en: 'No code is valid any more. Ask for a new one.',
+  },
+  verification_locked: {
+    status: 429,
+    ko: ({ minutes }) => `인증번호를 5번 틀렸어요. ${minutes}분 뒤에 다시 시도해 주세요.`,
+    en: ({ minutes }) => `Five wrong codes. Try again in ${minutes} min.`,
+  },
+  sms_limit: {
+    status: 429,
+    ko: ({ limit }) => `인증번호는 한 번호로 하루 ${limit}번까지 받을 수 있어요.`,
+    en: ({ limit }) => `A number can be sent ${limit} codes a day.`,
+  },
+} satisfies ErrorTable;

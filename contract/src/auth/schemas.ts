@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { readCode, readEmail, readNewPassword } from '../input/credentials';
+import { readName } from '../input/name';
+import { readPhone } from '../input/phone';
+import { typed } from '../input/reading';
+import { user } from '../members/schemas';
+import { instant } from '../route';
+
+export const email = typed(readEmail);
+export const newPassword = typed(readNewPassword);
+export const givenPassword = z.string().min(1, 'password_empty').max(1024);
+export const smsCode = typed(readCode);
+
+export const signUpInput = z.object({ email, password: newPassword });
+export const signInInput = z.object({ email, password: givenPassword });
+export const passwordChangeInput = z.object({ currentPassword: givenPassword, newPassword });
+
+/** A birth date's meaning depends on today, so `readBirthDate` reads it where the clock is. */
+export const identityInput = z.object({
+  name: typed(readName),
+  birthDate: z.string().max(200),
+  phone: typed(readPhone),
+});
+export type IdentityInput = z.output<typeof identityInput>;
+
+export const session = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
+export type Session = z.output<typeof session>;
+
+export const sentCode = z.object({ phone: z.string(), expiresAt: instant, resendAt: instant });
+export type SentCode = z.output<typeof sentCode>;
+
+export const verificationState = z.object({
+  pending: sentCode.nullable(),
+  lockedUntil: instant.nullable(),
+});
+export type VerificationState = z.output<typeof verificationState>;

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { heldCard } from '../cards/held-card';
+import { loan } from '../loans/schemas';
+import { id, instant, month } from '../route';
+
+export const bureauName = z.enum(['KCB', 'NICE']);
+export type BureauName = z.output<typeof bureauName>;
+
+export const score = z.int().min(0).max(1000);
+
+/** Why a snapshot was taken: the member asked, a raise was applied, or a bonus lapsed. */
+export const snapshotCause = z.enum(['check', 'raise', 'lapse']);
+export type SnapshotCause = z.output<typeof snapshotCause>;
+
+export const snapshot = z.object({
+  id,
+  userId: id,
+  score,
+  grade: z.int().min(1).max(10),
+  bureau: bureauName,
+  cause: snapshotCause,
+  fetchedAt: instant,
+});
+export type Snapshot = z.output<typeof snapshot>;
+
+/** The latest snapshot. `change` is null on a first check. */
+export const latestScore = snapshot.extend({ change: z.int().nullable() });
+export type LatestScore = z.output<typeof latestScore>;
+
+export const unscored = z.object({
+  reason: z.enum(['no_history', 'under_age', 'over_age']),
+  checkedAt: instant,
+});
+export type Unscored = z.output<typeof unscored>;
+
+export const monthlyScore = z.object({ month, score });
+export type MonthlyScore = z.output<typeof monthlyScore>;
+
+export const reasonCode = z.enum([
+  'on_time_payments',
+  'overdue_started',
+  'overdue_cleared',
+  'card_use_up',
+  'card_use_down',
+  'new_loan',
+  'loan_repaid',
+  'high_cost_loan',
+  'longer_history',
+  'bonus_applied',
+  'bonus_lapsed',
+  'other',
+]);
+
+/** One of the bureau's reasons for a recent movement of the score. */
+export const scoreReason = z.object({ code: reasonCode, month, points: z.int() });
+export type ScoreReason = z.output<typeof scoreReason>;
+
+/** Both `latest` and `unscored` are null until the first check. */
+export const creditStanding = z.object({
+  latest: latestScore.nullable(),
+  unscored: unscored.nullable(),
+  /** The bureau's months, oldest first, ending with the latest score. */
+  history: z.array(monthlyScore),
+});
+export type CreditStanding = z.output<typeof creditStanding>;
+
+export const creditDetail = creditStanding.extend({
+  /** The most recent ones, newest first. */
+  snapshots: z.array(snapshot),
+  reasons: z.array(scoreReason),
+  loans: z.array(loan),
+  cards: z.array(heldCard),
+});
+export type CreditDetail = z.output<typeof creditDetail>;
+
+export const checkOutcome = z.discriminatedUnion('status', [
+  latestScore.extend({ status: z.literal('scored') }),
+  unscored.extend({ status: z.literal('unscored') }),
+]);
+export type CheckOutcome = z.output<typeof checkOutcome>;

@@ -1,0 +1,48 @@
+import { commonErrors } from './common-errors';
+import type { ErrorDetails, Wording } from './error';
+import type { Language } from './language';
+import { approvalsErrors } from './approvals/errors';
+import { authErrors } from './auth/errors';
+import { cardsErrors } from './cards/errors';
+import { compareErrors } from './compare/errors';
+import { moneyErrors } from './money/errors';
+import { inputErrors } from './input/errors';
+import { inquiriesErrors } from './inquiries/errors';
+import { linksErrors } from './links/errors';
+import { productsErrors } from './products/errors';
+import { raiseErrors } from './raise/errors';
+import { rateCutErrors } from './rate-cut/errors';
+import { reportsErrors } from './reports/errors';
+import { valuationsErrors } from './valuations/errors';
+
+const errors = {
+  ...commonErrors,
+  ...approvalsErrors,
+  ...authErrors,
+  ...cardsErrors,
+  ...compareErrors,
+  ...inputErrors,
+  ...moneyErrors,
+  ...inquiriesErrors,
+  ...linksErrors,
+  ...productsErrors,
+  ...raiseErrors,
+  ...rateCutErrors,
+  ...reportsErrors,
+  ...valuationsErrors,
+};
+
+export type ErrorCode = keyof typeof errors;
+
+export function isErrorCode(text: string): text is ErrorCode {
+  return Object.hasOwn(errors, text);
+}
+
+export function statusOfError(code: ErrorCode): number {
+  return errors[code].status;
+}
+
+export function wordError(code: ErrorCode, language: Language, details: ErrorDetails = {}): string {
+  const wording: Wording = errors[code][language];
+  return typeof wording === 'string' ? wording : wording(details);
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { creditStanding } from '../credit/schemas';
+import { loan } from '../loans/schemas';
+import { user } from '../members/schemas';
+import { notice } from '../notices/schemas';
+import { id, instant, won } from '../route';
+
+export const assetTotals = z.object({
+  deposit: won,
+  savings: won,
+  loan: won,
+  netWorth: won,
+  linkCount: z.int(),
+  /** Links that are expired or failing, so that their share of the totals may be out of date. */
+  staleLinkCount: z.int(),
+  lastSyncAt: instant.nullable(),
+});
+export type AssetTotals = z.output<typeof assetTotals>;
+
+export const openRaise = z.object({
+  id,
+  status: z.enum(['submitted', 'processing']),
+  itemCount: z.int(),
+  finishedCount: z.int(),
+});
+export type OpenRaise = z.output<typeof openRaise>;
+
+export const home = z.object({
+  user,
+  demoData: z.boolean(),
+  credit: creditStanding,
+  overdueLoans: z.array(loan),
+  /** Null while nothing is linked. */
+  assets: assetTotals.nullable(),
+  openRaise: openRaise.nullable(),
+  notices: z.array(notice),
+});
+export type Home = z.output<typeof home>;

@@ -1,0 +1,3 @@
+import type { ErrorTable } from '../error';
+
+export const moneyErrors = {} satisfies ErrorTable;
