@@ -1,0 +1,64 @@
+// The lines between workspaces and features, as ESLint configuration.
+import { existsSync, readdirSync } from 'node:fs';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+const FEATURES = new URL('../server/src/features', import.meta.url);
+
+function workspace(name, message) {
+  return { regex: `^@csf/${name}(/|$)`, message };
+}
+
+const everywhere = {
+  regex: '^(\\.\\./)+(contract|server|sandbox|mobile)/(src|testing)/',
+  message: 'Import another workspace by its package name.',
+};
+const noMobile = workspace('mobile', 'Nothing imports the app.');
+const noServer = workspace('server', 'Share code through contract, not through the server.');
+const noSandbox = workspace('sandbox', 'Only `demo` and tests know the sandbox.');
+const noWireCode = {
+  regex: '^@csf/contract/(?!institutions/|time/)',
+  message: 'The sandbox shares no wire code with the server, so that each checks the other.',
+};
+const noFeature = { regex: '(^|/)features(/|$)', message: 'A provider knows no feature.' };
+
+/** For one file, a later entry replaces an earlier one, so each lists all that it forbids. */
+function forbid(files, patterns, ignores = []) {
+  return {
+    files: [files],
+    ignores,
+    rules: { 'no-restricted-imports': ['error', { patterns: [everywhere, ...patterns] }] },
+  };
+}
+
+function otherFeatures(names, doors) {
+  return {
+    regex: `^(\\.\\./)+(features/)?(${names.join('|')})($|/(?!(${doors})$))`,
+    message: 'Reach another feature through its service.ts.',
+  };
+}
+
+function featureLines() {
+  const names = existsSync(FEATURES) ? readdirSync(FEATURES) : [];
+  return names.flatMap((name) => {
+    const others = names.filter((other) => other !== name);
+    const folder = `server/src/features/${name}`;
+    return [
+      forbid(`${folder}/**/*.ts`, [noMobile, noSandbox, otherFeatures(others, 'service')], TESTS),
+      forbid(`${folder}/**/*tables.ts`, [noMobile, noSandbox, otherFeatures(others, 'tables')]),
+    ];
+  });
+}
+
+export const importLines = [
+  forbid('contract/**/*.ts', [noMobile, noServer, noSandbox]),
+  forbid('mobile/**/*.{ts,tsx}', [noServer, noSandbox]),
+  forbid('sandbox/**/*.ts', [noMobile, noServer, noWireCode]),
+  forbid('server/**/*.ts', [noMobile]),
+  forbid(
+    'server/src/**/*.ts',
+    [noMobile, noSandbox],
+    [...TESTS, 'server/src/cli/demo*', 'server/src/cli/demo*/**'],
+  ),
+  forbid('server/src/providers/**/*.ts', [noMobile, noSandbox, noFeature], TESTS),
+  ...featureLines(),
+];

@@ -1,0 +1,15 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+/** Each worker may hold an embedded database of about 400 MB. */
+const MAX_WORKERS = 4;
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server,sandbox,scripts,bench}/**/*.test.ts'],
+    maxWorkers: Math.min(MAX_WORKERS, availableParallelism()),
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 60_000 } },
+  },
+});
