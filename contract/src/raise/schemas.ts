@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import { bureauName, score } from '../credit/schemas';
+import { day, id, instant, won } from '../route';
+import { inItemOrder, RAISE_ITEMS } from './items';
+import {
+  FINAL_ITEM_STATUSES,
+  isOutcome,
+  OPEN_ITEM_STATUSES,
+  OUTCOME_STATUS,
+  RAISE_STATUSES,
+} from './outcomes';
+
+export const raiseItem = z.enum(RAISE_ITEMS, { error: 'raise_item_unknown' });
+
+/** A choice of items. Order and repeats carry no meaning, so they are tidied away. */
+export const raiseItems = z
+  .array(raiseItem)
+  .min(1, { error: 'raise_items_empty' })
+  .max(4 * RAISE_ITEMS.length)
+  .overwrite(inItemOrder);
+
+export const itemProgress = z.object({
+  item: raiseItem,
+  status: z.enum([...OPEN_ITEM_STATUSES, ...FINAL_ITEM_STATUSES]),
+  /** Null while the item is open. */
+  outcome: z.enum(Object.keys(OUTCOME_STATUS).filter(isOutcome)).nullable(),
+  monthsFound: z.int().nullable(),
+  /** What this submission added to the score. */
+  points: z.int(),
+  /** What the item's bonus is worth in all. A renewal keeps points without adding any. */
+  bonusPoints: z.int(),
+  /** The last day on which the bureau counts the item. */
+  countedUntil: day.nullable(),
+  /** The first day on which sending it again can help. Null where waiting changes nothing. */
+  retryOn: day.nullable(),
+  /** What became of the bonus, if the item earned one. */
+  bonus: z.enum(['in_force', 'replaced', 'lapsed']).nullable(),
+  /** Set while an outage holds the item up: when it is tried next. */
+  nextAttemptAt: instant.nullable(),
+  collectedAt: instant.nullable(),
+  submittedAt: instant.nullable(),
+  finishedAt: instant.nullable(),
+});
+export type ItemProgress = z.output<typeof itemProgress>;
+
+const gradedScore = z.object({ score, grade: z.int().min(1).max(10) });
+
+export const scoreMove = z.object({
+  /** Null when this request earned the member's first score. */
+  before: gradedScore.nullable(),
+  after: gradedScore,
+  /** How far the score had moved for other reasons since the member last saw it. */
+  otherChange: z.int(),
+});
+export type ScoreMove = z.output<typeof scoreMove>;
+
+export const raiseRequest = z.object({
+  id,
+  userId: id,
+  items: z.array(raiseItem),
+  status: z.enum(RAISE_STATUSES),
+  /** The points that the bureau attributes to this request. Null until it is applied. */
+  pointsGained: z.int().nullable(),
+  /** True when automatic renewal sent it. */
+  automatic: z.boolean(),
+  /** The kept consent: under which approval the items went to which bureau. */
+  consent: z.object({ approvalId: id, bureau: bureauName, at: instant }),
+  progress: z.array(itemProgress),
+  scoreMove: scoreMove.nullable(),
+  createdAt: instant,
+  finishedAt: instant.nullable(),
+});
+export type RaiseRequest = z.output<typeof raiseRequest>;
+
+export const itemStanding = z.object({
+  item: raiseItem,
+  state: z.enum([
+    'never_sent',
+    'in_progress',
+    'counted',
+    'renewable',
+    'waiting',
+    'blocked',
+    'ready',
+  ]),
+  /** True when sending the item today can help, so that it starts selected. */
+  canHelp: z.boolean(),
+  lastOutcome: itemProgress.shape.outcome,
+  bonusPoints: z.int(),
+  countedUntil: day.nullable(),
+  retryOn: day.nullable(),
+});
+export type ItemStanding = z.output<typeof itemStanding>;
+
+export const planStep = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('clear_arrears'),
+    institutionName: z.string(),
+    daysPastDue: z.int(),
+    loanCount: z.int(),
+  }),
+  z.object({
+    kind: z.literal('lower_card_use'),
+    usedPercent: z.int(),
+    targetPercent: z.int(),
+    reduceBy: won,
+  }),
+  z.object({
+    kind: z.literal('repay_high_cost'),
+    institutionName: z.string(),
+    rate: z.number().nullable(),
+    outstanding: won,
+  }),
+  z.object({ kind: z.literal('send_items'), items: z.array(raiseItem) }),
+  z.object({ kind: z.literal('next_grade'), grade: z.int(), points: z.int() }),
+  z.object({ kind: z.literal('keep_going') }),
+]);
+export type PlanStep = z.output<typeof planStep>;
+
+export const renewal = z.object({ items: z.array(raiseItem), approvedUntil: instant });
+export type Renewal = z.output<typeof renewal>;
+
+export const raiseOverview = z.object({
+  bureau: bureauName,
+  /** From the last score check: overdue now, or known to have no score. */
+  situation: z.enum(['usual', 'overdue', 'unscored']),
+  items: z.array(itemStanding),
+  openRequestId: id.nullable(),
+  hasHistory: z.boolean(),
+  pointsInForce: z.int(),
+  /** Null while automatic renewal is off. */
+  renewal: renewal.nullable(),
+  plan: z.array(planStep),
+  hasLoan: z.boolean(),
+});
+export type RaiseOverview = z.output<typeof raiseOverview>;
