@@ -1,0 +1,17 @@
+import type { Loan } from './schemas';
+
+type Balance = Pick<Loan, 'principal' | 'outstanding'>;
+
+function percentToOneDecimal(part: number, whole: number): number {
+  return whole > 0 ? Math.round((Math.max(part, 0) * 1000) / whole) / 10 : 0;
+}
+
+/** Percent of the principal repaid. Never below 0, even when unpaid interest swells the balance. */
+export function repaymentRate({ principal, outstanding }: Balance): number {
+  return percentToOneDecimal(principal - outstanding, principal);
+}
+
+/** Percent of an overdraft's limit in use. */
+export function limitUsedRate({ principal, outstanding }: Balance): number {
+  return percentToOneDecimal(outstanding, principal);
+}

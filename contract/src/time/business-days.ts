@@ -1,0 +1,24 @@
+import { isHoliday } from './holidays';
+import { addDays, weekday } from './seoul';
+
+const WEEKEND = [0, 6];
+
+export function isBusinessDay(day: string): boolean {
+  return !WEEKEND.includes(weekday(day)) && !isHoliday(day);
+}
+
+/** The day itself when banks are open on it, or else the next day that they are. */
+export function businessDayOnOrAfter(day: string): string {
+  let candidate = day;
+  while (!isBusinessDay(candidate)) candidate = addDays(candidate, 1);
+  return candidate;
+}
+
+/** The `count`th business day after `day`, which itself is not counted. */
+export function addBusinessDays(day: string, count: number): string {
+  let reached = day;
+  for (let counted = 0; counted < count; counted += 1) {
+    reached = businessDayOnOrAfter(addDays(reached, 1));
+  }
+  return reached;
+}
