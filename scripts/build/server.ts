@@ -1,0 +1,36 @@
+import { chmod, cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+import { CLI, DIST, ROOT } from '../paths';
+import type { BuildStep } from './when-changed';
+
+/** CommonJS libraries inside an ES module still expect these three. */
+const COMMONJS_GLOBALS = `
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);
+const __filename = import.meta.filename;
+const __dirname = import.meta.dirname;`;
+
+export const serverStep: BuildStep = {
+  name: 'server',
+  inputs: ['server/src', 'server/migrations', 'sandbox/src'],
+  output: CLI,
+  async build() {
+    await build({
+      entryPoints: [join(ROOT, 'server/src/cli/main.ts')],
+      outfile: CLI,
+      bundle: true,
+      platform: 'node',
+      target: 'node20',
+      format: 'esm',
+      // These ship WebAssembly or native code, so they are the package's only dependencies.
+      external: Object.keys(manifest.dependencies),
+      banner: { js: `#!/usr/bin/env node${COMMONJS_GLOBALS}` },
+    });
+    await chmod(CLI, 0o755);
+    const migrations = join(DIST, 'migrations');
+    await rm(migrations, { recursive: true, force: true });
+    await cp(join(ROOT, 'server/migrations'), migrations, { recursive: true });
+  },
+};

@@ -1,0 +1,4 @@
+import { ensureChromium } from './chromium';
+import { runScript } from './run';
+
+await runScript(ensureChromium);

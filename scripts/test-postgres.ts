@@ -1,0 +1,16 @@
+// npm run test:postgres [-- FILTER]: the server's tests, on a throw-away PostgreSQL.
+import { startPostgres } from './postgres';
+import { run, runScript } from './run';
+
+await runScript(async (filters) => {
+  const postgres = await startPostgres({ fsync: 'off' });
+  // Ctrl-C ends the tests; this process stays to remove the database.
+  process.on('SIGINT', () => {});
+  try {
+    await run('vitest', ['run', ...(filters.length > 0 ? filters : ['server/'])], {
+      env: { TEST_DATABASE_URL: postgres.url },
+    });
+  } finally {
+    await postgres.stop();
+  }
+});
