@@ -38,3 +38,9 @@ export const loan = z.object({
   source,
 });
 export type Loan = z.output<typeof loan>;
+
+export const managedLoan = loan.extend({
+  /** Percent of the principal repaid, to one decimal. */
+  repaymentRate: z.number(),
+});
+export type ManagedLoan = z.output<typeof managedLoan>;

@@ -1,3 +1,10 @@
 import type { RouteTable } from '../route';
+import { recommendation } from './schemas';
 
-export const recommendRoutes = {} satisfies RouteTable;
+export const recommendRoutes = {
+  'GET /cards/recommend': {
+    summary: "The three cards that would give most back on the member's recent spending",
+    access: 'member',
+    reply: recommendation,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { typedAmount } from '../input/amount';
+import { linkStatus } from '../links/schemas';
+import { id, instant, month, pageOf, won } from '../route';
+import { CATEGORIES } from './categories';
+import { MAX_MONTHLY_TARGET } from './spending';
+
+export const category = z.enum(CATEGORIES);
+
+export const categoryAmount = z.object({ category, amount: won });
+
+export const card = z.object({
+  id,
+  linkId: id,
+  linkStatus,
+  institutionId: z.string(),
+  institutionName: z.string(),
+  name: z.string(),
+  maskedNumber: z.string(),
+  kind: z.enum(['credit', 'debit']),
+  monthlyTarget: won.nullable(),
+  /** Approvals less cancellations and refunds, in the month asked for. */
+  spent: won,
+  /** Whole percent of the target, which can pass 100. Null without a target. */
+  progress: z.int().nullable(),
+});
+export type Card = z.output<typeof card>;
+
+export const monthOfCards = pageOf(card).extend({
+  month,
+  /** The months that can be asked for run from `firstMonth` to `currentMonth`. */
+  firstMonth: month,
+  currentMonth: month,
+  spent: won,
+  categories: z.array(categoryAmount),
+  /** True while a card's history is still being fetched, so that the figures may grow. */
+  fetching: z.boolean(),
+});
+export type MonthOfCards = z.output<typeof monthOfCards>;
+
+export const cardTransaction = z.object({
+  id: z.string(),
+  cardId: id,
+  /** When the purchase was approved. A later refund lowers this row and adds none. */
+  postedAt: instant,
+  amount: won,
+  cancelled: z.boolean(),
+  /** Null without the member's consent to merchant names. */
+  merchant: z.string().nullable(),
+  category,
+});
+export type CardTransaction = z.output<typeof cardTransaction>;
+
+export const monthlyTarget = typedAmount({
+  min: 1,
+  max: MAX_MONTHLY_TARGET,
+  outOfRange: 'target_out_of_range',
+});
+
+/** Null removes the target. */
+export const targetChange = z.object({ monthlyTarget: monthlyTarget.nullable() });

@@ -1,0 +1,20 @@
+import type { MonthlyScore, Snapshot } from '../credit/schemas';
+import { seoulDay } from '../time/seoul';
+
+/**
+ * The score when a loan began: the latest snapshot or bureau month on or before that day, or null.
+ * A month counts from its first day, so a snapshot taken in it is the closer of the two.
+ */
+export function startingScore(
+  startDate: string,
+  history: readonly MonthlyScore[],
+  snapshots: readonly Pick<Snapshot, 'score' | 'fetchedAt'>[],
+): number | null {
+  const oldestFirst = [...snapshots].sort((a, b) => a.fetchedAt.localeCompare(b.fetchedAt));
+  const known = [
+    ...history.map(({ month, score }) => ({ day: `${month}-01`, score })),
+    ...oldestFirst.map(({ fetchedAt, score }) => ({ day: seoulDay(fetchedAt), score })),
+  ];
+  const upToStart = known.filter(({ day }) => day <= startDate);
+  return upToStart.sort((a, b) => a.day.localeCompare(b.day)).at(-1)?.score ?? null;
+}
