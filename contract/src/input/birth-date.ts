@@ -3,7 +3,7 @@ import { cleanText } from './text';
 
 const MINIMUM_AGE = 14;
 
-const SPELLED = /^(\d{4}|\d{2}) ?[-./년 ] ?(\d{1,2}) ?[-./월 ] ?(\d{1,2}) ?[.일]?$/;
+const SPELLED = /^(\d{4}|\d{2}) ?[-./년 ] ?(\d{1,2}) ?[-./월 ] ?(\d{1,2}) ?(?:\.|일 ?생?)?$/;
 const PACKED = /^(\d{4}|\d{2})(\d{2})(\d{2})$/;
 // The digit after the hyphen gives the century. Without the hyphen, seven digits are ambiguous.
 const WITH_CENTURY_DIGIT = /^(\d{2})(\d{2})(\d{2}) ?- ?([1-8])\**$/;

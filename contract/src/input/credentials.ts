@@ -2,11 +2,12 @@ import { z } from 'zod';
 import type { Reading } from './reading';
 import { cleanText } from './text';
 
+const MAX_EMAIL_LENGTH = 254;
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 
 export function readEmail(text: string): Reading<string> {
   const email = cleanText(text).toLowerCase();
-  return z.regexes.email.test(email)
+  return email.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(email)
     ? { ok: true, value: email }
     : { ok: false, problem: 'email_invalid' };
 }
@@ -25,6 +26,7 @@ export function readNewPassword(text: string): Reading<string> {
 }
 
 export function readCode(text: string): Reading<string> {
-  const code = cleanText(text).replace(/[ -]/g, '');
+  // Text messages put the code in brackets, which get pasted with it.
+  const code = cleanText(text).replace(/[ [\]-]/g, '');
   return /^\d{6}$/.test(code) ? { ok: true, value: code } : { ok: false, problem: 'code_invalid' };
 }

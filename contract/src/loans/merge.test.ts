@@ -63,7 +63,9 @@ test('twin loans stay two, each with its own arrears', () => {
 });
 
 test("a policy loan keeps the bureau's kind, which MyData cannot express", () => {
-  expect(mergeLoans([reported({ kind: 'policy' })], [linked()])).toMatchObject([{ kind: 'policy' }]);
+  expect(mergeLoans([reported({ kind: 'policy' })], [linked()])).toMatchObject([
+    { kind: 'policy' },
+  ]);
 });
 
 test('no loan is ever lost or doubled', () => {
