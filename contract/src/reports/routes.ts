@@ -1,3 +1,22 @@
-import type { RouteTable } from '../route';
+import { idParams, pageOf, pageQuery, type RouteTable } from '../route';
+import { report } from './schemas';
 
-export const reportsRoutes = {} satisfies RouteTable;
+export const reportsRoutes = {
+  'GET /reports': {
+    summary: "The member's reports, newest first",
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(report),
+  },
+  'POST /reports': {
+    summary: 'Request a report; only one can be open at a time',
+    access: 'member',
+    reply: report,
+  },
+  'GET /reports/:id': {
+    summary: 'A report, with its content once it is published',
+    access: 'member',
+    params: idParams,
+    reply: report,
+  },
+} satisfies RouteTable;

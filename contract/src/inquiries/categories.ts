@@ -1,0 +1,2 @@
+export const INQUIRY_CATEGORIES = ['credit', 'raise', 'link', 'loan', 'account', 'other'] as const;
+export type InquiryCategory = (typeof INQUIRY_CATEGORIES)[number];

@@ -1,0 +1,70 @@
+import { expect, test } from 'vitest';
+import { planOf } from '../raise/plan';
+import { draftReport } from './draft';
+import { reportContentInput } from './schemas';
+
+const loan = {
+  institutionName: '케이뱅크',
+  kind: 'credit',
+  rate: 5,
+  outstanding: 4_000_000,
+  daysPastDue: 0,
+};
+const card = { kind: 'credit', limit: 5_000_000, used: 500_000 };
+
+function draft(changes, language = 'en') {
+  const facts = { latest: { score: 760 }, history: [], loans: [], cards: [], ...changes };
+  const plan = planOf(
+    { ...facts, bureau: 'KCB', score: facts.latest?.score ?? null, sendable: [] },
+    { cardUsePercent: 50, highCostRate: 15 },
+  );
+  return draftReport(facts, plan, language);
+}
+
+const effects = ({ factors }) => factors.map(({ effect, name }) => `${effect} ${name}`);
+
+test('a member who pays on time and uses little of a card hears what is going well', () => {
+  const history = [
+    { month: '2026-02', score: 700 },
+    { month: '2027-01', score: 760 },
+  ];
+  expect(draft({ loans: [loan], cards: [card], history })).toEqual({
+    factors: [
+      { name: 'Repayment record', effect: '+', text: 'You have no overdue loan.' },
+      { name: 'Card use', effect: '+', text: 'You stay well within your card limits.' },
+      { name: 'Score trend', effect: '+', text: 'Your score is up by 60 since February 2026.' },
+    ],
+    tips: ['8 points to grade 4. Each loan and card bill that you pay on time builds your score.'],
+    agentNote: null,
+  });
+});
+
+test('each step of the raising plan becomes a tip, and its cause a factor', () => {
+  const report = draft({
+    loans: [{ ...loan, daysPastDue: 3, rate: 17 }],
+    cards: [{ ...card, used: 4_000_000 }],
+    history: [
+      { month: '2026-11', score: 800 },
+      { month: '2027-01', score: 760 },
+    ],
+  });
+  expect(effects(report)).toEqual([
+    '- Arrears',
+    '- Card use',
+    '- Costly borrowing',
+    '- Score trend',
+  ]);
+  expect(report.tips).toHaveLength(4);
+  expect(report.tips[0]).toMatch(/^Clear your arrears first\./);
+});
+
+test('having no credit is not praised as paying on time', () => {
+  const debitCard = { kind: 'debit', limit: null, used: null };
+  expect(effects(draft({ cards: [debitCard] }))).toEqual(['- Credit in use']);
+});
+
+test('without a score the draft says so, and can still be published as it stands', () => {
+  const report = draft({ latest: null }, 'ko');
+  expect(effects(report)).toEqual(['- 신용점수']);
+  expect(reportContentInput.parse(report)).toEqual(report);
+});
