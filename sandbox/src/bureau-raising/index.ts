@@ -1,0 +1,3 @@
+import type { SandboxPart } from '../core/part';
+
+export const bureauRaisingPart: SandboxPart = { provider: 'bureau' };

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { phoneParams } from '../control/people';
+import type { SandboxPart } from '../core/part';
+import { Refusal } from '../core/refusal';
+import { today } from '../core/world';
+import { reportOf } from './report';
+import { assess, MAX_SCORE } from './score';
+
+const bureau = z.enum(['KCB', 'NICE']).default('KCB');
+const inquiry = z.object({ ci: z.string().max(100), bureau });
+const scoreChange = z.object({ score: z.int().min(1).max(MAX_SCORE), bureau });
+
+export const bureauPart: SandboxPart = {
+  provider: 'bureau',
+
+  routes(app, world) {
+    app.post('/v1/soft-inquiries', (request) => {
+      const asked = inquiry.parse(request.body);
+      const person = world.people.byCi(asked.ci);
+      if (!person) throw new Refusal(404, 'unknown_person', 'No file has this CI');
+      return reportOf(world, person, asked.bureau);
+    });
+  },
+
+  control(app, world) {
+    app.get('/people/:phone/score', (request) => {
+      const person = world.people.require(phoneParams.parse(request.params).phone);
+      return assess(world, person, z.object({ bureau }).parse(request.query).bureau);
+    });
+
+    app.put('/people/:phone/score', (request) => {
+      const person = world.people.require(phoneParams.parse(request.params).phone);
+      const wanted = scoreChange.parse(request.body);
+      const { score } = assess(world, person, wanted.bureau);
+      if (score === null) throw new Refusal(409, 'unscored', 'This person has no score to change');
+      const shift = { day: today(world), points: wanted.score - score };
+      const scoreShifts = [...person.scoreShifts, shift];
+      return assess(world, world.people.change(person.phone, { scoreShifts }), wanted.bureau);
+    });
+  },
+};
