@@ -1,3 +1,36 @@
-import type { RouteTable } from '../route';
+import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
+import { compareRequest, comparison, comparisonSummary, handOff, handOffRequest } from './schemas';
 
-export const compareRoutes = {} satisfies RouteTable;
+export const compareRoutes = {
+  'POST /compare': {
+    summary: 'Ask every lender for a confirmed offer, by a soft inquiry, and save the comparison',
+    access: 'member',
+    body: compareRequest,
+    reply: comparison,
+  },
+  'GET /compare': {
+    summary: 'Saved comparisons with their best offers, newest first',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(comparisonSummary),
+  },
+  'GET /compare/:id': {
+    summary: 'A saved comparison with every offer, lowest rate first',
+    access: 'member',
+    params: idParams,
+    reply: comparison,
+  },
+  'DELETE /compare/:id': {
+    summary: 'Delete a comparison and its offers at once',
+    access: 'member',
+    params: idParams,
+    reply: done,
+  },
+  'POST /compare/:id/hand-off': {
+    summary: "The lender's page on which to apply for an offer that has not expired",
+    access: 'member',
+    params: idParams,
+    body: handOffRequest,
+    reply: handOff,
+  },
+} satisfies RouteTable;

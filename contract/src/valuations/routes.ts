@@ -1,3 +1,29 @@
-import type { RouteTable } from '../route';
+import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
+import { address, addressQuery, valuation, valuationRequest } from './schemas';
 
-export const valuationsRoutes = {} satisfies RouteTable;
+export const valuationsRoutes = {
+  'GET /addresses': {
+    summary: 'Search road-name addresses, for the id that a property valuation takes',
+    access: 'member',
+    query: addressQuery,
+    reply: pageOf(address),
+  },
+  'POST /valuations': {
+    summary: 'Value a vehicle by its plate, or a property by a searched address, and save it',
+    access: 'member',
+    body: valuationRequest,
+    reply: valuation,
+  },
+  'GET /valuations': {
+    summary: 'Saved valuations, newest first',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(valuation),
+  },
+  'DELETE /valuations/:id': {
+    summary: 'Delete a valuation at once',
+    access: 'member',
+    params: idParams,
+    reply: done,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,23 @@
+import type { Reading } from '../input/reading';
+import { cleanText } from '../input/text';
+
+const LONGEST_QUERY = 40;
+/** A block, floor or unit, which people paste with an address and the search does not know. */
+const UNIT = /(?<=^| )(지하 ?)?\d+(동|층|호)+(\d+호)?(?= |$)/g;
+
+/** Reads what was typed into the address search, down to the words that can find a building. */
+export function readAddressQuery(text: string): Reading<string> {
+  const query = cleanText(
+    cleanText(text)
+      .replace(/\(.*?\)/g, ' ')
+      .replace(/[^\p{L}\p{N}.·-]/gu, ' ')
+      .replace(UNIT, ' '),
+  );
+  if (query.length < 2 || !/\p{L}/u.test(query)) {
+    return { ok: false, problem: 'address_query_short' };
+  }
+  if (query.length > LONGEST_QUERY || /\d{11}/.test(query)) {
+    return { ok: false, problem: 'address_query_long' };
+  }
+  return { ok: true, value: query };
+}
