@@ -1,4 +1,4 @@
-import { convertQwertyToHangul, hasBatchim } from 'es-hangul';
+import { convertHangulToQwerty, hasBatchim } from 'es-hangul';
 import type { Reading } from '../input/reading';
 import { cleanText } from '../input/text';
 
@@ -12,6 +12,9 @@ const LETTERS = new Set(PRIVATE_LETTERS + TRADE_AND_RENTAL_LETTERS);
 const UNSUPPORTED = /^(외교|영사|준외|준영|국기|대표|협정|임)\d|^\d+[국합육해공임]\d+$/;
 const PARTS = /^(?<region>\D*)(?<digits>\d+)(?<letter>\D+)(?<serial>\d*)$/;
 const LOWEST_SERIAL = 100;
+const BY_KEYSTROKES = new Map(
+  [...REGIONS, ...LETTERS].map((hangul) => [convertHangulToQwerty(hangul), hangul]),
+);
 
 function compact(text: string): string {
   return cleanText(text).replace(/[ .·-]/g, '');
@@ -48,7 +51,7 @@ function readHangulPlate(plate: string): Reading<string> {
 export function suggestPlate(text: string): string | null {
   const plate = compact(text);
   if (!/[a-z]/i.test(plate)) return null;
-  const retyped = plate.replace(/[a-z]+/gi, (keys) => convertQwertyToHangul(keys.toLowerCase()));
+  const retyped = plate.replace(/[a-z]+/gi, (keys) => BY_KEYSTROKES.get(keys.toLowerCase()) ?? keys);
   return readHangulPlate(retyped).ok ? retyped : null;
 }
 
