@@ -20,7 +20,8 @@ export const compareErrors = {
   },
   comparison_limit: {
     status: 409,
-    ko: ({ limit }) => `비교 결과는 ${limit}개까지 보관해요. 지난 결과를 지우고 다시 시도해 주세요.`,
+    ko: ({ limit }) =>
+      `비교 결과는 ${limit}개까지 보관해요. 지난 결과를 지우고 다시 시도해 주세요.`,
     en: ({ limit }) => `You can keep ${limit} comparisons. Delete an old one and try again.`,
   },
   offer_expired: {

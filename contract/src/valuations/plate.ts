@@ -51,7 +51,10 @@ function readHangulPlate(plate: string): Reading<string> {
 export function suggestPlate(text: string): string | null {
   const plate = compact(text);
   if (!/[a-z]/i.test(plate)) return null;
-  const retyped = plate.replace(/[a-z]+/gi, (keys) => BY_KEYSTROKES.get(keys.toLowerCase()) ?? keys);
+  const retyped = plate.replace(
+    /[a-z]+/gi,
+    (keys) => BY_KEYSTROKES.get(keys.toLowerCase()) ?? keys,
+  );
   return readHangulPlate(retyped).ok ? retyped : null;
 }
 

@@ -5,7 +5,10 @@ import { readAddressQuery } from './address-query';
 import { readPlate } from './plate';
 
 /** The road-name address system's building number. */
-const addressId = z.string().regex(/^\d{25}$/, 'address_unknown').max(25, 'address_unknown');
+const addressId = z
+  .string()
+  .regex(/^\d{25}$/, 'address_unknown')
+  .max(25, 'address_unknown');
 
 export const address = z.object({
   id: addressId,

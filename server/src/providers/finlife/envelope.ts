@@ -55,12 +55,16 @@ function parseJson(text: string): unknown {
 export function readEnvelope(bytes: Uint8Array): Envelope {
   const reply = z.object({ result: z.looseObject({}) }).safeParse(parseJson(decode(bytes).trim()));
   if (!reply.success) {
-    throw new DisclosureError('it has no "result" object. Give each FSS reply its own file, unchanged');
+    throw new DisclosureError(
+      'it has no "result" object. Give each FSS reply its own file, unchanged',
+    );
   }
   const result = check(envelope, reply.data.result, 'result');
   if (result.err_cd !== null && Number(result.err_cd) !== 0) {
     const meaning = FSS_ERRORS[Number(result.err_cd)] ?? result.err_msg ?? 'no reason given';
-    throw new DisclosureError(`it holds the FSS's error ${result.err_cd}, not products: ${meaning}`);
+    throw new DisclosureError(
+      `it holds the FSS's error ${result.err_cd}, not products: ${meaning}`,
+    );
   }
   return result;
 }

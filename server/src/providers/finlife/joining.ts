@@ -30,7 +30,8 @@ export function readJoining(who: string, markedRestricted: boolean): Omit<Joinin
   const words = who.replaceAll(' ', '');
   const ages = agesIn(words);
   const contradictory = (ages.minAge ?? 0) > (ages.maxAge ?? Infinity);
-  const doubtful = contradictory || (/\d세/.test(words) && /자녀|부모|\d세.*(또는|이거나)만?\d/.test(words));
+  const doubtful =
+    contradictory || (/\d세/.test(words) && /자녀|부모|\d세.*(또는|이거나)만?\d/.test(words));
   const businessOnly = BUSINESS.test(words) && !INDIVIDUAL.test(words);
   return {
     who,

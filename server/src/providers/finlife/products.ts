@@ -101,7 +101,13 @@ export function toLoanProduct(row: LoanRow, options: LoanOption[]): DisclosedPro
   return {
     id: `loan:${row.fin_co_no}:${row.fin_prdt_cd}:${row.crdt_prdt_type}`,
     ...commonFields(row),
-    joining: { who: '', minAge: ADULT_AGE, maxAge: null, restricted: false, lastDay: lastDayOf(row) },
+    joining: {
+      who: '',
+      minAge: ADULT_AGE,
+      maxAge: null,
+      restricted: false,
+      lastDay: lastDayOf(row),
+    },
     figures: {
       kind: 'loan',
       loanKind: LOAN_KINDS[row.crdt_prdt_type],

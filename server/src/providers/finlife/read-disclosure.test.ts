@@ -35,7 +35,11 @@ it.each([
   ['codes as numbers', deposit({ fin_co_no: 11625, dcls_month: 202612, join_deny: 1 })],
   ['a line break in the name', deposit({ fin_prdt_nm: '가상\n정기예금 ' })],
   ['a legal form in the company name', deposit({ kor_co_nm: '㈜신한은행' })],
-  ['"no end" and "no limit" as nines', deposit({ dcls_end_day: '99991231', max_limit: 999999999999 })],
+  [
+    '"no end" and "no limit" as nines',
+    deposit({ dcls_end_day: '99991231', max_limit: 999999999999 }),
+  ],
+  ['no-break spaces and a stray control character', deposit({ etc_note: '1만원\u00a0이상\0' })],
   ['blanks for nulls', deposit({ dcls_end_day: '', max_limit: ' ' })],
   ['a row given twice', fssFile('D', [baseRow(), baseRow()], [savingOption()], { total_count: 1 })],
 ])('reads a file with %s the same as a clean one', (_, file) => {
@@ -45,13 +49,15 @@ it.each([
 it('keeps apart two companies that use one product code, and names one it does not know', () => {
   const other = { fin_co_no: '0099999', kor_co_nm: '주식회사 가상저축은행' };
   const options = [savingOption({ ...other, intr_rate: 4 }), savingOption()];
-  expect(readDisclosure(fssFile('S', [baseRow(), baseRow(other)], options)).products).toMatchObject([
-    { company: { id: 'shinhan-bank' }, figures: { terms: [{ rate: 3 }] } },
-    {
-      company: { id: 'fss-0099999', name: '가상저축은행', kind: 'savings_bank' },
-      figures: { terms: [{ rate: 4 }] },
-    },
-  ]);
+  expect(readDisclosure(fssFile('S', [baseRow(), baseRow(other)], options)).products).toMatchObject(
+    [
+      { company: { id: 'shinhan-bank' }, figures: { terms: [{ rate: 3 }] } },
+      {
+        company: { id: 'fss-0099999', name: '가상저축은행', kind: 'savings_bank' },
+        figures: { terms: [{ rate: 4 }] },
+      },
+    ],
+  );
 });
 
 it("takes a loan's rates only from the borrower's row of the same kind of loan", () => {
@@ -77,7 +83,11 @@ it("takes a loan's rates only from the borrower's row of the same kind of loan",
 });
 
 it('accepts an empty sector, a product without a rate and one page of several, and says so', () => {
-  expect(readDisclosure(fssFile('D', [], []))).toEqual({ kind: 'deposit', products: [], remarks: [] });
+  expect(readDisclosure(fssFile('D', [], []))).toEqual({
+    kind: 'deposit',
+    products: [],
+    remarks: [],
+  });
   const page = fssFile('C', [baseRow()], [], { total_count: 101, max_page_no: 2, now_page_no: 2 });
   expect(readDisclosure(page).remarks).toEqual(['1 without a rate', 'page 2 of 2']);
 });

@@ -24,7 +24,11 @@ function keyOf(row: Keyed): string {
   return [row.fin_co_no, row.fin_prdt_cd, row.crdt_prdt_type ?? ''].join(' ').trim();
 }
 
-function readList<Row>(result: Envelope, list: 'baseList' | 'optionList', row: z.ZodType<Row>): Row[] {
+function readList<Row>(
+  result: Envelope,
+  list: 'baseList' | 'optionList',
+  row: z.ZodType<Row>,
+): Row[] {
   const rows = result[list];
   if (!rows) throw new DisclosureError(`result.${list} is missing`);
   return rows.map((entry, index) => check(row, entry, `${list}[${index}]`));

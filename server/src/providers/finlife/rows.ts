@@ -2,10 +2,14 @@ import { cleanText } from '@csf/contract/input/text';
 import { day, month } from '@csf/contract/route';
 import { z } from 'zod';
 
+const UNPRINTABLE = /(?!\s)[\p{Cc}\p{Cs}]/gu;
+
 // The FSS sends a figure as a number in one year and as text in another, and files that have been
 // through other tools do the same to codes and dates. So every field takes both.
-const scalar = z.union([z.string().max(10_000), z.number()], 'expected text or a number');
-const word = scalar.transform((value) => cleanText(String(value)));
+const scalar = z
+  .union([z.string().max(10_000), z.number()], 'expected text or a number')
+  .transform((value) => String(value).replace(UNPRINTABLE, ''));
+const word = scalar.transform(cleanText);
 const filled = word.pipe(z.string().min(1, 'must not be empty').max(200));
 
 /** Missing, null and blank all mean "none". */
@@ -18,11 +22,11 @@ function optional<Value>(field: z.ZodType<Value>): z.ZodType<Value | null> {
     .transform((value) => value ?? null);
 }
 
-/** Keeps its line breaks. */
+/** Keeps its line breaks, and its circled numbers, which `cleanText` would run into a figure. */
 const prose = optional(scalar).transform((text) =>
-  String(text ?? '')
+  (text ?? '')
     .split(/\r\n?|\n/)
-    .map((line) => line.normalize('NFC').replaceAll('\0', '').trim())
+    .map((line) => line.normalize('NFC').replace(/\s+/g, ' ').trim())
     .join('\n')
     .trim(),
 );
