@@ -1,0 +1,5 @@
+/** How long the certificate app waits for the member's answer. */
+export const APPROVAL_WAIT_SECONDS = 300;
+/** A real `.pfx` is about 4 KB. This many bytes, in base64, still fit a 64 KB request. */
+export const MAX_CERTIFICATE_BYTES = 44 * 1024;
+export const MAX_APPROVED_INSTITUTIONS = 100;

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { session } from '../auth/schemas';
+import { institutionId, linkTerms } from '../links/terms';
+import { raiseItems } from '../raise/schemas';
+import { id, instant } from '../route';
+import { MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES } from './limits';
+
+const raiseRequest = z.object({ purpose: z.literal('raise'), items: raiseItems });
+/** The standing approval on which automatic renewal rests, for a year at most. */
+const renewalRequest = z.object({ purpose: z.literal('renewal'), items: raiseItems });
+const linkRequest = z.object({
+  purpose: z.literal('link'),
+  institutionIds: z.array(institutionId).min(1).max(MAX_APPROVED_INSTITUTIONS),
+  consent: linkTerms.optional(),
+});
+
+export const approvalRequest = z.discriminatedUnion('purpose', [
+  raiseRequest,
+  renewalRequest,
+  linkRequest,
+]);
+export type ApprovalRequest = z.output<typeof approvalRequest>;
+export type ApprovalRequestInput = z.input<typeof approvalRequest>;
+export type ApprovalPurpose = ApprovalRequest['purpose'];
+
+export const approvalStatus = z.enum(['pending', 'approved', 'declined', 'expired']);
+export type ApprovalStatus = z.output<typeof approvalStatus>;
+
+/** Signed in a certificate app, or with a certificate file. */
+export const approvalMethod = z.enum(['app', 'file']);
+export type ApprovalMethod = z.output<typeof approvalMethod>;
+
+export const approval = z.object({
+  id,
+  status: approvalStatus,
+  purpose: z.enum(['raise', 'renewal', 'link']),
+  method: approvalMethod,
+  /** While pending, the end of the wait for an answer. Once approved, the last moment to use it. */
+  expiresAt: instant,
+  /** Until `expiresAt`, so that a countdown need not trust the phone's clock. */
+  secondsLeft: z.int(),
+  /** Opens the certificate app at this request, where the authority gives such a link. */
+  appUrl: z.string().nullable(),
+});
+export type Approval = z.output<typeof approval>;
+
+const certificateFile = {
+  /** The `.pfx` or `.p12` file, in base64. */
+  file: z
+    .string()
+    .min(1, 'certificate_missing')
+    .max(Math.ceil(MAX_CERTIFICATE_BYTES / 3) * 4, 'certificate_too_large'),
+  password: z.string().min(1, 'certificate_password_empty').max(256),
+};
+
+export const certificateInput = z.discriminatedUnion('purpose', [
+  z.object({ purpose: z.literal('sign_in'), ...certificateFile }),
+  raiseRequest.extend(certificateFile),
+  renewalRequest.extend(certificateFile),
+  linkRequest.extend(certificateFile),
+]);
+export type CertificateInput = z.output<typeof certificateInput>;
+
+/** A session for `sign_in`, and an approval for any other purpose. */
+export const certificateOutcome = z.union([approval, session]);
+
+export const certificateSignIn = z.object({ enabled: z.boolean() });
+export type CertificateSignIn = z.output<typeof certificateSignIn>;
