@@ -1,3 +1,35 @@
+import { z } from 'zod';
 import type { SandboxPart } from '../core/part';
+import { Refusal } from '../core/refusal';
+import { today } from '../core/world';
+import { issueDocument, recordKind } from './document';
+import { findRecord, recordsTraits } from './find';
 
-export const recordsPart: SandboxPart = { provider: 'records' };
+const collection = z.object({
+  ci: z.string().max(100),
+  kind: recordKind,
+  months: z.int().min(1).max(60),
+  signed_consent: z.string().min(1).max(100_000),
+});
+
+export const recordsPart: SandboxPart = {
+  provider: 'records',
+  traits: { records: recordsTraits },
+
+  routes(app, world) {
+    app.post('/v1/collections', (request) => {
+      const asked = collection.parse(request.body);
+      const person = world.people.byCi(asked.ci);
+      if (!person) throw new Refusal(404, 'unknown_person', 'Nobody has this CI');
+
+      const finding = findRecord(person, asked.kind, today(world), asked.months);
+      if ('absent' in finding) return { result: 'none', reason: finding.absent };
+      const { record } = finding;
+      return {
+        result: 'found',
+        months_found: record.income ? null : record.payments.length,
+        document: issueDocument(record),
+      };
+    });
+  },
+};
