@@ -73,13 +73,13 @@ describe('the starting score', () => {
   ];
 
   test.each([
-    ['2026-02-28', null],
-    ['2026-03-01', 690],
-    ['2026-04-09', 700],
+    ['2026-03-30', null],
+    ['2026-03-31', 690],
+    ['2026-04-09', 690],
     ['2026-04-10', 706],
     ['2026-04-20', 706],
     ['2026-04-21', 715],
-    ['2026-05-02', 720],
+    ['2026-05-02', 700],
   ])('of a loan taken on %s is %j', (startDate, score) => {
     expect(startingScore(startDate, history, snapshots)).toBe(score);
   });

@@ -1,9 +1,9 @@
 import type { MonthlyScore, Snapshot } from '../credit/schemas';
-import { seoulDay } from '../time/seoul';
+import { lastDayOfMonth, seoulDay } from '../time/seoul';
 
 /**
  * The score when a loan began: the latest snapshot or bureau month on or before that day, or null.
- * A month counts from its first day, so a snapshot taken in it is the closer of the two.
+ * A month's score is that of its last day, so the dip that the loan itself caused is left out.
  */
 export function startingScore(
   startDate: string,
@@ -12,7 +12,7 @@ export function startingScore(
 ): number | null {
   const oldestFirst = [...snapshots].sort((a, b) => a.fetchedAt.localeCompare(b.fetchedAt));
   const known = [
-    ...history.map(({ month, score }) => ({ day: `${month}-01`, score })),
+    ...history.map(({ month, score }) => ({ day: lastDayOfMonth(month), score })),
     ...oldestFirst.map(({ fetchedAt, score }) => ({ day: seoulDay(fetchedAt), score })),
   ];
   const upToStart = known.filter(({ day }) => day <= startDate);
