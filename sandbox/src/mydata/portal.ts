@@ -1,0 +1,61 @@
+import { DAY_MS } from '@csf/contract/time/seoul';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import type { Network } from './network';
+import { authenticateClient, readOAuth } from './oauth/client';
+import { newToken } from './oauth/grants';
+import { ORGANISATIONS, RELAY_ORG_CODE, type Organisation } from './organisations';
+import { portalTokens } from './tables';
+import { ApiRefusal } from './wire/refusal';
+import { encode, SUCCESS, type Fields } from './wire/scalars';
+import { bearerToken, readInput, stamped, timestampField } from './wire/requests';
+import { TRANSACTION_HEADER } from './wire/transaction-ids';
+
+const TOKEN_LIFE_MS = 365 * DAY_MS;
+
+const tokenForm = z.object({
+  grant_type: z.literal('client_credentials'),
+  scope: z.literal('manage'),
+});
+
+function directoryRow(organisation: Organisation, domain: string): Fields {
+  return {
+    op_type: 'I',
+    org_code: organisation.code,
+    org_type: organisation.viaRelay ? '02' : '01',
+    org_name: organisation.name,
+    domain,
+    relay_org_code: organisation.viaRelay ? RELAY_ORG_CODE : undefined,
+    industry: organisation.industry,
+    auth_type: organisation.quirks.authorizeStyle === 'none' ? '01' : '03',
+    np_time_cnt: 1,
+    np_time_list: [{ np_time: organisation.quirks.scheduledWindow }],
+  };
+}
+
+/** The central portal, which tells an operator where each provider is. */
+export function servePortal(app: FastifyInstance, network: Network): void {
+  app.post('/v2/mgmts/oauth/2.0/token', async (request) => {
+    authenticateClient(network, request);
+    const { scope } = readOAuth(tokenForm, request.body);
+    const token = newToken();
+    portalTokens(network.world).set(token, network.now() + TOKEN_LIFE_MS);
+    return encode({
+      token_type: 'Bearer',
+      access_token: token,
+      expires_in: TOKEN_LIFE_MS / 1000,
+      scope,
+    });
+  });
+
+  app.get('/v2/mgmts/orgs', async (request) => {
+    if (!network.transactionIds.accept(request)) throw new ApiRefusal('40002', TRANSACTION_HEADER);
+    const expiresAt = portalTokens(network.world).get(bearerToken(request)) ?? 0;
+    if (expiresAt <= network.now()) throw new ApiRefusal('40101');
+    const query = readInput(z.object({ search_timestamp: timestampField }), request.query);
+    const domain = `${request.protocol}://${request.host}${app.prefix}`;
+    const rows = ORGANISATIONS.map((organisation) => directoryRow(organisation, domain));
+    const content = { org_cnt: rows.length, org_list: rows };
+    return encode({ ...SUCCESS, ...stamped(content, query.search_timestamp) });
+  });
+}
