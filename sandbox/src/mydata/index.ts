@@ -33,7 +33,8 @@ const APIS: Record<Industry, Api[]> = {
 function refusalFor(error: FastifyError, url: string): ApiRefusal | OAuthRefusal {
   if (error instanceof ApiRefusal || error instanceof OAuthRefusal) return error;
   const isCallersFault = (error.statusCode ?? 500) < 500;
-  if (!url.includes('/oauth/')) return new ApiRefusal(isCallersFault ? '40001' : '50001', error.message);
+  if (!url.includes('/oauth/'))
+    return new ApiRefusal(isCallersFault ? '40001' : '50001', error.message);
   return isCallersFault
     ? new OAuthRefusal('invalid_request', error.message)
     : new OAuthRefusal('temporarily_unavailable', error.message, 503);

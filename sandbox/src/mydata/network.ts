@@ -19,7 +19,9 @@ export class Network {
   readonly calls = new CallLog();
   readonly results = new Recent<Result>(64);
   private readonly generated = new Recent<Asset[]>(200);
-  private readonly edited = new Recent<{ base?: Asset[]; edits: LedgerEdits; assets: Asset[] }>(200);
+  private readonly edited = new Recent<{ base?: Asset[]; edits: LedgerEdits; assets: Asset[] }>(
+    200,
+  );
 
   constructor(readonly world: World) {}
 
@@ -52,7 +54,8 @@ export class Network {
     if (industry !== 'card') return held.filter((asset) => asset.kind !== 'card');
     // A card issuer's loans are card loans, but a bank's loans are not its card business's.
     return findInstitution(institutionId)?.kind === 'card'
-? held : held.filter((asset) => asset.kind === 'card');
+      ? held
+      : held.filter((asset) => asset.kind === 'card');
   }
 
   private everythingOf(person: Person): Asset[] {

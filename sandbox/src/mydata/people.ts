@@ -4,12 +4,11 @@ export const MYDATA_PEOPLE: FictionalPerson[] = [
   {
     name: '서지우',
     birthDate: '1991-06-18',
-    phone: '01000000471',
+    phone: '01000000201',
     story: {
       ko: '비상금대출, 카드론, 자동차 할부를 여러 곳에 나눠 가진 직장인',
       en: 'Has an emergency loan, a card loan and car finance, each somewhere else',
     },
-    inDemo: true,
     life: {
       annualIncome: 68_000_000,
       job: 'employee',

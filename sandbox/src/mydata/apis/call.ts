@@ -81,7 +81,8 @@ function admit(network: Network, request: FastifyRequest, industry: Industry, ap
 function checkRights({ network, grant, organisation, now }: Call, api: Api): void {
   if (grant.accessExpiresAt <= now) throw new ApiRefusal('40101');
   if (grant.terms.endsOn < network.today()) throw new ApiRefusal('40106');
-  if (!grant.scopes.includes(`${organisation.industry}.${api.scope}`)) throw new ApiRefusal('40104');
+  if (!grant.scopes.includes(`${organisation.industry}.${api.scope}`))
+    throw new ApiRefusal('40104');
 }
 
 /** The pages of one query count as one transfer, and so do the windows of one period. */

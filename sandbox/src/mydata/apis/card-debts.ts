@@ -44,7 +44,8 @@ function payments(call: Call): Fields {
   const today = call.network.today();
   const dueOn = billPaidOn(today.slice(0, 7));
   const total = billTotal(call.assets.filter(isCard), today.slice(0, 7));
-  const rows = total > 0 && dueOn >= today ? [{ pay_due_date: wireDay(dueOn), pay_amt: total }] : [];
+  const rows =
+    total > 0 && dueOn >= today ? [{ pay_due_date: wireDay(dueOn), pay_amt: total }] : [];
   return ifChanged(call, { is_revolving: false, pay_cnt: rows.length, pay_list: rows });
 }
 

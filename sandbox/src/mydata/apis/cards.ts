@@ -116,7 +116,10 @@ function approvals(call: Call, place: 'domestic' | 'overseas'): Fields {
         rows.push({ purchase, change });
       }
     }
-    rows.sort((first, second) => (first.change ?? first.purchase).at - (second.change ?? second.purchase).at);
+    rows.sort(
+      (first, second) =>
+        (first.change ?? first.purchase).at - (second.change ?? second.purchase).at,
+    );
     return resultOf(rows.reverse(), (row) => approvalRow(call, card, row));
   });
 }

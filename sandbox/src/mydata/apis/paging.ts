@@ -68,5 +68,7 @@ export function assetPage(call: Call, name: string, rows: Fields[]): Fields {
   }
   if (!call.organisation.quirks.honoursSearchTimestamp) return { search_timestamp: '0', ...page };
   const timestamp = timestampOf({ rows });
-  return timestamp === given.search_timestamp ? UNCHANGED : { search_timestamp: timestamp, ...page };
+  return timestamp === given.search_timestamp
+    ? UNCHANGED
+    : { search_timestamp: timestamp, ...page };
 }

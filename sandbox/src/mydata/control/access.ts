@@ -57,7 +57,10 @@ export function mountAccessControl(app: FastifyInstance, network: Network): void
 
   app.post('/mydata/end-consent', ({ body }) => {
     const endsOn = addDays(network.today(), -1);
-    return changeGrants(network, body, (grant) => ({ ...grant, terms: { ...grant.terms, endsOn } }));
+    return changeGrants(network, body, (grant) => ({
+      ...grant,
+      terms: { ...grant.terms, endsOn },
+    }));
   });
 
   app.post('/mydata/expire-tokens', ({ body }) => {

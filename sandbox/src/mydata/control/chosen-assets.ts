@@ -131,7 +131,16 @@ export function addChosenAssets(chosen: z.output<typeof chosenAssets>, editing: 
   for (const { purchases, bulk: count, ...given } of chosen.cards) {
     const number = `9999${newNumber()}`;
     const { id = `card${number.slice(-4)}`, issuedOn = twoYearsAgo } = given;
-    add({ ...given, institutionId, id, number, issuedOn, kind: 'card', annualFee: 0, purchases: [] });
+    add({
+      ...given,
+      institutionId,
+      id,
+      number,
+      issuedOn,
+      kind: 'card',
+      annualFee: 0,
+      purchases: [],
+    });
     const rows = editsOf(edits, id);
     rows.purchases = purchases.map((purchase) => purchaseFrom(purchase, editing));
     rows.bulk = count ? { count, until: now } : undefined;

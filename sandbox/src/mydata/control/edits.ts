@@ -63,7 +63,15 @@ function bulkRows<Row>(
 function bulkEntry(index: number, at: number, amount: number, memo: string): Entry {
   // Every tenth row brings in more than the nine after it take out.
   const signed = index % 10 === 0 ? amount + 370_000 : -amount;
-  return { at, amount: signed, balance: 0, currency: WON, memo, channel: '모바일', number: `B${index}` };
+  return {
+    at,
+    amount: signed,
+    balance: 0,
+    currency: WON,
+    memo,
+    channel: '모바일',
+    number: `B${index}`,
+  };
 }
 
 function bulkPurchase(index: number, at: number, amount: number, merchant: string): Purchase {
@@ -74,7 +82,11 @@ function edited(asset: Asset, edits: AssetEdits): Asset {
   const closedAt = edits.closedAt ?? asset.closedAt;
   if (asset.kind === 'loan') return { ...asset, closedAt };
   if (asset.kind === 'card') {
-    const purchases = [...asset.purchases, ...bulkRows(edits.bulk, bulkPurchase), ...edits.purchases]
+    const purchases = [
+      ...asset.purchases,
+      ...bulkRows(edits.bulk, bulkPurchase),
+      ...edits.purchases,
+    ]
       .map((purchase) => {
         const change = edits.changes[purchase.approvalNumber];
         return change ? { ...purchase, change } : purchase;

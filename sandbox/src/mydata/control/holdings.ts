@@ -47,7 +47,11 @@ const EDITS: Record<string, Edit> = {
     rows.purchases = rows.purchases.concat(purchases.map((it) => purchaseFrom(it, editing)));
   },
   'POST /purchase-change': (editing, body, held) => {
-    const { approvalNumber, at = editing.now, amount } = z
+    const {
+      approvalNumber,
+      at = editing.now,
+      amount,
+    } = z
       .object({ approvalNumber: z.string(), at: instant.optional(), amount: z.int().optional() })
       .parse(body);
     const cards = held().filter(

@@ -64,17 +64,38 @@ export class Books {
     return last?.balance ?? account.opening[currency] ?? 0;
   }
 
-  post(account: DepositAccount, time: number, amount: number, memo: string, details: Details = {}): void {
+  post(
+    account: DepositAccount,
+    time: number,
+    amount: number,
+    memo: string,
+    details: Details = {},
+  ): void {
     if (amount === 0) return;
     const { currency = WON, channel = '모바일', instalment } = details;
     const shortfall = -(this.balance(account, currency) + amount);
     if (shortfall > 0 && !account.overdraft) this.topUp(account, time, shortfall);
     const balance = this.balance(account, currency) + amount;
     const number = String(account.entries.length + 1);
-    account.entries.push({ at: time, amount, balance, currency, memo, channel, number, instalment });
+    account.entries.push({
+      at: time,
+      amount,
+      balance,
+      currency,
+      memo,
+      channel,
+      number,
+      instalment,
+    });
   }
 
-  transfer(from: DepositAccount, to: DepositAccount, time: number, amount: number, instalment?: number): void {
+  transfer(
+    from: DepositAccount,
+    to: DepositAccount,
+    time: number,
+    amount: number,
+    instalment?: number,
+  ): void {
     const sameBank = from.institutionId === to.institutionId;
     this.post(from, time, -amount, sameBank ? to.name : this.person.name);
     this.post(to, time, amount, sameBank ? from.name : this.person.name, { instalment });

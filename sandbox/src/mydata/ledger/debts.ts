@@ -81,7 +81,9 @@ export function addLoan(books: Books, loan: LifeLoan, main: DepositAccount): voi
     const memo = `${institutionName(loan.institutionId)} ${loan.name}`;
     for (const row of repayments.filter((it) => it.at >= at(books.firstDay, DAY_START))) {
       const total = row.principal + row.interest + (row.lateInterest ?? 0);
-      books.schedule(row.at, (time) => books.post(main, time, -total, memo, { channel: '자동이체' }));
+      books.schedule(row.at, (time) =>
+        books.post(main, time, -total, memo, { channel: '자동이체' }),
+      );
     }
   }
   if (loan.kind === 'overdraft') {

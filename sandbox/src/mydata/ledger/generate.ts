@@ -22,7 +22,10 @@ const BANKS: Record<string, Bank> = {
   'industrial-bank-of-korea': ibk,
 };
 
-const BRANCH_BANK: Bank = { currentAccount: '보통예금', accountNumber: (random) => random.digits(13) };
+const BRANCH_BANK: Bank = {
+  currentAccount: '보통예금',
+  accountNumber: (random) => random.digits(13),
+};
 
 function addBank(books: Books, institutionId: string): DepositAccount {
   const bank = BANKS[institutionId] ?? BRANCH_BANK;

@@ -39,7 +39,12 @@ function byTime(first: Purchase, second: Purchase): number {
 }
 
 /** Purchases that, less their cancellations, add up to the figure that the bureau has for the month. */
-function monthOfPurchases(card: LifeCard, month: string, random: Random, isFirstCard: boolean): Purchase[] {
+function monthOfPurchases(
+  card: LifeCard,
+  month: string,
+  random: Random,
+  isFirstCard: boolean,
+): Purchase[] {
   const firstDay = card.openedOn.startsWith(month) ? Number(card.openedOn.slice(8)) : 1;
   const lastDay = Number(lastDayOfMonth(month).slice(8));
   const dayOf = (number: number): string =>
@@ -71,7 +76,12 @@ function monthOfPurchases(card: LifeCard, month: string, random: Random, isFirst
   return purchases.sort(byTime);
 }
 
-export function addCreditCard(books: Books, life: LifeCard, main: DepositAccount, issuer: string): void {
+export function addCreditCard(
+  books: Books,
+  life: LifeCard,
+  main: DepositAccount,
+  issuer: string,
+): void {
   const months = books.monthly(1).map((day) => day.slice(0, 7));
   const isFirstCard = life.reference === books.person.life.cards[0]?.reference;
   const card: Card = {

@@ -12,7 +12,8 @@ import { newToken } from './grants';
 
 export const SIGN_IN_LIFE_MS = 10 * MINUTE_MS;
 
-const NEARBY_HOST = /^(localhost|\[::1\]|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
+const NEARBY_HOST =
+  /^(localhost|\[::1\]|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
 const UNSAFE_SCHEMES = ['javascript:', 'data:', 'file:', 'blob:'];
 
 const caller = z.object({

@@ -29,7 +29,9 @@ export function authenticateClient(network: Network, request: FastifyRequest): v
 }
 
 export function addressedOrganisation(input: unknown): Organisation {
-  const organisation = findOrganisation(readOAuth(z.object({ org_code: z.string() }), input).org_code);
+  const organisation = findOrganisation(
+    readOAuth(z.object({ org_code: z.string() }), input).org_code,
+  );
   if (!organisation) throw new OAuthRefusal('invalid_request', 'org_code');
   return organisation;
 }

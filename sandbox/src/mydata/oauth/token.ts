@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { verifySignedConsent } from '../../approvals/verify';
 import { misbehaveAtOAuth } from '../control/misbehaviour';
 import type { Network } from '../network';
 import { OPERATOR } from '../operator';
@@ -8,14 +9,7 @@ import { grants, signIns, type Grant } from '../tables';
 import { OAuthRefusal } from '../wire/refusal';
 import { booleanField, encode, SUCCESS, type Fields } from '../wire/scalars';
 import { addressedOrganisation, authenticateClient, readOAuth } from './client';
-import {
-  accessFields,
-  dropGrant,
-  findGrant,
-  openGrant,
-  refreshFields,
-  renewGrant,
-} from './grants';
+import { accessFields, dropGrant, findGrant, openGrant, refreshFields, renewGrant } from './grants';
 import { readSignedTerms } from './terms';
 
 interface TokenCall {
@@ -61,7 +55,11 @@ const revocation = z.object({
 });
 
 function issuedFields(grant: Grant, now: number): Fields {
-  return { ...accessFields(grant, now), ...refreshFields(grant, now), scope: grant.scopes.join(' ') };
+  return {
+    ...accessFields(grant, now),
+    ...refreshFields(grant, now),
+    scope: grant.scopes.join(' '),
+  };
 }
 
 async function issueForCode({ network, organisation, request }: TokenCall): Promise<Fields> {
@@ -87,14 +85,13 @@ async function issueForSignature({ network, organisation, request }: TokenCall):
   if (form.password_len !== String(form.password.length)) {
     throw new OAuthRefusal('invalid_request', 'password_len');
   }
-  if (!network.nameOf(form.username)) throw new OAuthRefusal('unauthorized_user', 'unknown CI');
-  const document = network.signedDocument({
-    ci: form.username,
-    signature: form.password,
-    document: form.auth_type === '1' ? form.consent : undefined,
-  });
-  if (!document) throw new OAuthRefusal('invalid_grant', 'the signature does not verify');
-  const terms = readSignedTerms(document, organisation, network.today());
+  const document = form.auth_type === '1' ? form.consent : undefined;
+  const signed = verifySignedConsent(network.world, form.password, document);
+  if (!signed) throw new OAuthRefusal('invalid_grant', 'the signature does not verify');
+  if (signed.person.ci !== form.username) {
+    throw new OAuthRefusal('unauthorized_user', 'the consent was signed by someone else');
+  }
+  const terms = readSignedTerms(signed.document, organisation, network.today());
   await misbehaveAtOAuth(network, request, organisation, form.username);
   const grant = openGrant(network, organisation, form.username, terms);
   return { tx_id: form.tx_id, ...issuedFields(grant, network.now()) };

@@ -40,7 +40,13 @@ function addWeeklySavings(books: Books, current: DepositAccount): void {
 }
 
 function addPiggyBank(books: Books, current: DepositAccount, number: string): void {
-  const piggyBank = books.open({ institutionId: 'kakaobank', number, name: '저금통', type: '1999', rate: 4 });
+  const piggyBank = books.open({
+    institutionId: 'kakaobank',
+    number,
+    name: '저금통',
+    type: '1999',
+    rate: 4,
+  });
   for (const day of books.days.filter((it) => weekday(it) % 6 !== 0)) {
     books.schedule(at(day, '10:05:00'), (time) => {
       const change = books.balance(current) % 1_000;
@@ -63,7 +69,9 @@ function addGroupAccount(books: Books, current: DepositAccount): void {
     const dinner = random.stepped(60_000, 115_000, 1_000);
     books.schedule(at(day, '12:00:00'), (time) => books.transfer(current, group, time, 30_000));
     for (const [index, friend] of FRIENDS.entries()) {
-      books.schedule(at(day, `1${index + 3}:20:00`), (time) => books.post(group, time, 30_000, friend));
+      books.schedule(at(day, `1${index + 3}:20:00`), (time) =>
+        books.post(group, time, 30_000, friend),
+      );
     }
     books.schedule(at(addDays(day, 12), '21:10:00'), (time) =>
       books.post(group, time, -dinner, '을지로 고깃집'),
