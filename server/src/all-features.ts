@@ -1,0 +1,46 @@
+import type { Feature } from './platform/feature';
+import { accountsFeature } from './features/accounts';
+import { agentFeature } from './features/agent';
+import { approvalsFeature } from './features/approvals';
+import { authFeature } from './features/auth';
+import { cardsFeature } from './features/cards';
+import { compareFeature } from './features/compare';
+import { configFeature } from './features/config';
+import { consentsFeature } from './features/consents';
+import { creditFeature } from './features/credit';
+import { homeFeature } from './features/home';
+import { inquiriesFeature } from './features/inquiries';
+import { linksFeature } from './features/links';
+import { loansFeature } from './features/loans';
+import { membersFeature } from './features/members';
+import { noticesFeature } from './features/notices';
+import { productsFeature } from './features/products';
+import { raiseFeature } from './features/raise';
+import { rateCutFeature } from './features/rate-cut';
+import { recommendFeature } from './features/recommend';
+import { reportsFeature } from './features/reports';
+import { valuationsFeature } from './features/valuations';
+
+export const FEATURES: readonly Feature[] = [
+  accountsFeature,
+  agentFeature,
+  approvalsFeature,
+  authFeature,
+  cardsFeature,
+  compareFeature,
+  configFeature,
+  consentsFeature,
+  creditFeature,
+  homeFeature,
+  inquiriesFeature,
+  linksFeature,
+  loansFeature,
+  membersFeature,
+  noticesFeature,
+  productsFeature,
+  raiseFeature,
+  rateCutFeature,
+  recommendFeature,
+  reportsFeature,
+  valuationsFeature,
+];

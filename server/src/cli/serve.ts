@@ -1,0 +1,64 @@
+import type { Context } from '../platform/context';
+import { OperatorError } from '../platform/errors';
+import { buildApp } from '../platform/http/app';
+import { startWorker } from '../platform/jobs/worker';
+import { ProviderError, sendToProvider } from '../platform/provider-client';
+import { PROVIDERS } from '../platform/provider-settings';
+import { databaseSettings } from '../platform/settings';
+import { metricsSettings, serveMetrics } from './metrics-server';
+import { openOnPostgres } from './operator-context';
+import { checkServiceSettings } from './service-settings';
+import { Shutdown } from './shutdown';
+
+const PROBE_MS = 3_000;
+
+/** A provider that is merely down does not stop a start: every later reply is checked as well. */
+async function refuseSandboxes(context: Context): Promise<void> {
+  if (context.settings.STAGING) return;
+  const probes = await Promise.allSettled(
+    PROVIDERS.map((provider) =>
+      sendToProvider(context, provider, { path: '/health', signal: AbortSignal.timeout(PROBE_MS) }),
+    ),
+  );
+  const sandboxes = PROVIDERS.filter((_, index) => {
+    const probe = probes[index];
+    return (
+      probe?.status === 'rejected' &&
+      probe.reason instanceof ProviderError &&
+      probe.reason.code === 'sandbox'
+    );
+  });
+  if (sandboxes.length > 0) {
+    throw new OperatorError(
+      `These providers are sandboxes: ${sandboxes.join(', ')}. Set STAGING=true if this is staging.`,
+    );
+  }
+}
+
+async function runService(
+  start: (context: Context) => Promise<() => Promise<unknown>>,
+): Promise<void> {
+  checkServiceSettings(process.env, [databaseSettings, metricsSettings]);
+  const shutdown = new Shutdown();
+  const context = await openOnPostgres(shutdown);
+  await refuseSandboxes(context);
+  const metrics = await serveMetrics(context);
+  shutdown.add(async () => metrics?.close());
+  shutdown.add(await start(context));
+  shutdown.runOnSignal();
+}
+
+export function serve({ port, host }: { port: number; host: string }): Promise<void> {
+  return runService(async (context) => {
+    const app = await buildApp(context);
+    context.log.info({ address: await app.listen({ port, host }) }, 'serving');
+    return () => app.close();
+  });
+}
+
+export function work(): Promise<void> {
+  return runService(async (context) => {
+    context.log.info('working');
+    return startWorker(context).stop;
+  });
+}

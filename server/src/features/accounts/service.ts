@@ -1,0 +1,1 @@
+export { assetsOf } from './summary';

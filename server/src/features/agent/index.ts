@@ -1,0 +1,3 @@
+import { defineFeature } from '../../platform/feature';
+
+export const agentFeature = defineFeature({});

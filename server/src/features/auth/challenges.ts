@@ -1,0 +1,156 @@
+import { randomInt, timingSafeEqual } from 'node:crypto';
+import type { IdentityInput, SentCode } from '@csf/contract/auth/schemas';
+import { readBirthDate } from '@csf/contract/input/birth-date';
+import { DAY_MS, MINUTE_MS, seoulDay } from '@csf/contract/time/seoul';
+import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { addToCount } from '../../platform/counters';
+import type { Db } from '../../platform/db/database';
+import { accepted, AppError } from '../../platform/errors';
+import type { PublicCall } from '../../platform/http/call';
+import type { Identity } from '../../platform/members/member';
+import { operatorSettings } from '../../platform/settings';
+import { ProviderError } from '../../platform/provider-client';
+import { sendCode } from '../../providers/identity';
+import { countWrongCodes, lockedUntil, lockRefusal, MAX_WRONG_CODES } from './lock';
+import { authSettings } from './settings';
+import { challenges } from './tables';
+
+const CODE_LIFE_MS = 3 * MINUTE_MS;
+const RESEND_AFTER_MS = 30_000;
+const TEXTS = { name: 'texts', windowMs: DAY_MS };
+// Bounds guessing at a subscriber's name and birth date, and one account's texts to many numbers.
+const LOOKUPS = { name: 'subscriber-lookups', windowMs: DAY_MS };
+const LOOKUPS_PER_TEXT = 3;
+
+export interface Challenge {
+  identity: Identity;
+  code: string;
+  sentAt: Date;
+}
+
+/** An account's verification, or a password reset. */
+export type ChallengeOwner =
+  { memberId: string; resetId?: undefined } | { resetId: string; memberId?: undefined };
+
+function idOf(owner: ChallengeOwner): string {
+  return owner.memberId ?? owner.resetId;
+}
+
+function rowOf(owner: ChallengeOwner): SQL | undefined {
+  return owner.memberId === undefined
+    ? and(eq(challenges.id, owner.resetId), isNull(challenges.memberId))
+    : eq(challenges.memberId, owner.memberId);
+}
+
+export function toSentCode({ identity, sentAt }: Challenge): SentCode {
+  return {
+    phone: identity.phone,
+    expiresAt: later(sentAt, CODE_LIFE_MS).toISOString(),
+    resendAt: later(sentAt, RESEND_AFTER_MS).toISOString(),
+  };
+}
+
+export function isLive({ clock }: Context, challenge: Challenge): boolean {
+  return later(challenge.sentAt, CODE_LIFE_MS) > clock.now();
+}
+
+async function reserveText(context: Context, phone: string, memberId?: string): Promise<void> {
+  const limit = context.read(authSettings).SMS_PER_NUMBER_PER_DAY;
+  const allowances = [
+    ...(memberId ? [{ counter: LOOKUPS, subject: memberId, most: limit * LOOKUPS_PER_TEXT }] : []),
+    { counter: LOOKUPS, subject: phone, most: limit * LOOKUPS_PER_TEXT },
+    { counter: TEXTS, subject: phone, most: limit },
+  ];
+  for (const { counter, subject, most } of allowances) {
+    const { count, expiresAt } = await addToCount(context, context.db, counter, subject);
+    if (count > most) throw new AppError('sms_limit', { limit, retryAt: expiresAt.toISOString() });
+  }
+}
+
+/** Texts a code if the details are the subscriber's. It stores nothing but the counts. */
+export async function textCode(
+  { context, signal }: PublicCall,
+  input: IdentityInput,
+  memberId?: string,
+): Promise<Challenge> {
+  const { name, phone } = input;
+  const birthDate = accepted(
+    readBirthDate(input.birthDate, seoulDay(context.clock.now())),
+    'birthDate',
+  );
+  const until = await lockedUntil(context, context.db, [memberId, phone]);
+  if (until) throw lockRefusal(context, until);
+  await reserveText(context, phone, memberId);
+  const releaseText = (): Promise<unknown> => addToCount(context, context.db, TEXTS, phone, -1);
+
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const answer = await sendCode(context, { name, birthDate, phone, code }, signal).catch(
+    async (error: unknown) => {
+      // After a time-out the text may have gone out all the same.
+      if (error instanceof ProviderError && error.code !== 'timeout') await releaseText();
+      throw error;
+    },
+  );
+  if (!answer.matched) {
+    await releaseText();
+    throw new AppError('subscriber_mismatch', {
+      contact: context.read(operatorSettings).OPERATOR_CONTACT,
+    });
+  }
+  return { identity: { name, birthDate, phone, ci: answer.ci }, code, sentAt: context.clock.now() };
+}
+
+export async function storeChallenge(
+  context: Context,
+  tx: Db,
+  owner: ChallengeOwner,
+  { sentAt, ...secret }: Challenge,
+): Promise<void> {
+  const id = idOf(owner);
+  const row = { sentAt, sealed: context.keys.service.seal(secret, challenges, id) };
+  await tx
+    .insert(challenges)
+    .values({ id, memberId: owner.memberId, ...row })
+    .onConflictDoUpdate({ target: challenges.id, set: row });
+}
+
+export async function findChallenge(
+  context: Context,
+  db: Db,
+  owner: ChallengeOwner,
+): Promise<Challenge | undefined> {
+  const [row] = await db.select().from(challenges).where(rowOf(owner)).for('update');
+  return (
+    row && { ...context.keys.service.open(row.sealed, challenges, row.id), sentAt: row.sentAt }
+  );
+}
+
+/** A refusal is returned and not thrown, because a wrong guess must stay counted. */
+export async function judgeCode(
+  context: Context,
+  tx: Db,
+  owner: ChallengeOwner,
+  code: string,
+): Promise<Identity | AppError> {
+  const challenge = await findChallenge(context, tx, owner);
+  const guessers = [owner.memberId, challenge?.identity.phone];
+  const before = await countWrongCodes(context, tx, guessers, 0);
+  if (before.count >= MAX_WRONG_CODES) return lockRefusal(context, before.expiresAt);
+  if (!challenge || !isLive(context, challenge))
+    return new AppError('code_expired', { field: 'code' });
+
+  if (timingSafeEqual(Buffer.from(code), Buffer.from(challenge.code))) {
+    await tx.delete(challenges).where(rowOf(owner));
+    return challenge.identity;
+  }
+  const { count, expiresAt } = await countWrongCodes(context, tx, guessers, 1);
+  return count >= MAX_WRONG_CODES
+    ? lockRefusal(context, expiresAt)
+    : new AppError('code_wrong', { field: 'code', triesLeft: MAX_WRONG_CODES - count });
+}
+
+export async function dropExpiredChallenges({ db, clock }: Context): Promise<void> {
+  await db.delete(challenges).where(lte(challenges.sentAt, later(clock.now(), -CODE_LIFE_MS)));
+}

@@ -1,0 +1,113 @@
+import { randomBytes } from 'node:crypto';
+import type { Session } from '@csf/contract/auth/schemas';
+import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
+import { and, eq, inArray, lte, ne, or } from 'drizzle-orm';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { newId } from '../../platform/db/ids';
+import { AppError } from '../../platform/errors';
+import type { PublicCall } from '../../platform/http/call';
+import { hashToken } from '../../platform/members/bearer';
+import { type Account, lockAccount, toUser } from '../../platform/members/member';
+import { sessions, tokenPairs } from '../../platform/tables';
+import { markSeen } from '../members/service';
+import { authSettings } from './settings';
+
+const ACCESS_LIFE_MS = 15 * MINUTE_MS;
+
+function idleExpiry(context: Context): Date {
+  return later(context.clock.now(), context.read(authSettings).SESSION_IDLE_DAYS * DAY_MS);
+}
+
+async function issuePair(
+  context: Context,
+  tx: Db,
+  account: Account,
+  sessionId: string,
+  parentId?: string,
+): Promise<Session> {
+  const accessToken = randomBytes(32).toString('base64url');
+  const refreshToken = randomBytes(32).toString('base64url');
+  await tx.insert(tokenPairs).values({
+    id: newId(),
+    memberId: account.id,
+    sessionId,
+    parentId,
+    accessHash: hashToken(accessToken),
+    refreshHash: hashToken(refreshToken),
+    accessExpiresAt: later(context.clock.now(), ACCESS_LIFE_MS),
+  });
+  await markSeen(context, tx, account);
+  return { accessToken, refreshToken, user: toUser(account) };
+}
+
+export async function startSession(context: Context, tx: Db, account: Account): Promise<Session> {
+  const id = newId();
+  await tx.insert(sessions).values({ id, memberId: account.id, expiresAt: idleExpiry(context) });
+  return issuePair(context, tx, account, id);
+}
+
+/** A refresh token works until a successor has been used. Using it after that ends the session. */
+export async function refreshSession(call: PublicCall, refreshToken: string): Promise<Session> {
+  const { context } = call;
+  const renewed = await call.transaction(async (tx) => {
+    const [pair] = await tx
+      .select()
+      .from(tokenPairs)
+      .where(eq(tokenPairs.refreshHash, hashToken(refreshToken)));
+    const account = pair && (await lockAccount(context, tx, pair.memberId));
+    if (!pair || !account) return undefined;
+    const thisSession = eq(sessions.id, pair.sessionId);
+    const [session] = await tx.select().from(sessions).where(thisSession).for('update');
+    if (!session) return undefined;
+
+    const isCurrent = [pair.id, pair.parentId].includes(session.lastUsedPairId);
+    if (!isCurrent || session.expiresAt <= context.clock.now()) {
+      if (!isCurrent) context.log.warn({ sessionId: session.id }, 'refresh token reused');
+      await tx.delete(sessions).where(thisSession);
+      return undefined;
+    }
+    await tx
+      .update(sessions)
+      .set({ lastUsedPairId: pair.id, expiresAt: idleExpiry(context) })
+      .where(thisSession);
+    return issuePair(context, tx, account, session.id, pair.id);
+  });
+  if (!renewed) throw new AppError('unauthenticated');
+  return renewed;
+}
+
+/** An expired access token still names its session, so signing out never needs a refresh first. */
+export async function signOut(
+  { context, bearerToken = '' }: PublicCall,
+  refreshToken = '',
+): Promise<{ ok: true }> {
+  const named = context.db
+    .select({ id: tokenPairs.sessionId })
+    .from(tokenPairs)
+    .where(
+      or(
+        eq(tokenPairs.accessHash, hashToken(bearerToken)),
+        eq(tokenPairs.refreshHash, hashToken(refreshToken)),
+      ),
+    );
+  await context.db.delete(sessions).where(inArray(sessions.id, named));
+  return { ok: true };
+}
+
+export async function endSessions(tx: Db, account: Account, exceptId?: string): Promise<void> {
+  await tx
+    .delete(sessions)
+    .where(
+      and(eq(sessions.memberId, account.id), exceptId ? ne(sessions.id, exceptId) : undefined),
+    );
+}
+
+export async function dropExpiredSessions(context: Context): Promise<void> {
+  const now = context.clock.now();
+  // Spent pairs are kept this long to notice their reuse; twice the idle time spares any live one.
+  const spentBefore = later(now, -2 * context.read(authSettings).SESSION_IDLE_DAYS * DAY_MS);
+  await context.db.delete(sessions).where(lte(sessions.expiresAt, now));
+  await context.db.delete(tokenPairs).where(lte(tokenPairs.accessExpiresAt, spentBefore));
+}

@@ -1,0 +1,53 @@
+import type { IdentityInput, SentCode, VerificationState } from '@csf/contract/auth/schemas';
+import type { User } from '@csf/contract/members/schemas';
+import { AppError } from '../../platform/errors';
+import type { SignedInCall } from '../../platform/http/call';
+import { isVerified, lockAccount, toUser } from '../../platform/members/member';
+import { recordIdentity } from '../members/service';
+import {
+  findChallenge,
+  isLive,
+  judgeCode,
+  storeChallenge,
+  textCode,
+  toSentCode,
+} from './challenges';
+import { lockedUntil } from './lock';
+
+export async function verificationStateOf({
+  context,
+  member,
+}: SignedInCall<VerificationState>): Promise<VerificationState> {
+  const challenge = await findChallenge(context, context.db, { memberId: member.id });
+  const until = await lockedUntil(context, context.db, [member.id, challenge?.identity.phone]);
+  return {
+    pending: challenge && !until && isLive(context, challenge) ? toSentCode(challenge) : null,
+    lockedUntil: until?.toISOString() ?? null,
+  };
+}
+
+export async function startVerification(
+  call: SignedInCall<SentCode>,
+  input: IdentityInput,
+): Promise<SentCode> {
+  if (isVerified(call.member)) throw new AppError('already_verified');
+  const challenge = await textCode(call, input, call.member.id);
+  return call.commit(async (tx, member) => {
+    await storeChallenge(call.context, tx, { memberId: member.id }, challenge);
+    return toSentCode(challenge);
+  });
+}
+
+export async function confirmVerification(call: SignedInCall<User>, code: string): Promise<User> {
+  const { context } = call;
+  const outcome = await call.transaction(async (tx) => {
+    const account = await lockAccount(context, tx, call.member.id);
+    if (!account) throw new AppError('unauthenticated');
+    // A repeat after a lost reply.
+    if (isVerified(account)) return account;
+    const identity = await judgeCode(context, tx, { memberId: account.id }, code);
+    return identity instanceof AppError ? identity : recordIdentity(context, tx, account, identity);
+  });
+  if (outcome instanceof AppError) throw outcome;
+  return toUser(outcome);
+}

@@ -1,0 +1,15 @@
+import { DEMO_DOCUMENTS_FOLDER } from '../../platform/assets';
+import { defineFeature } from '../../platform/feature';
+import { documentSettings, readDocument } from './documents';
+import { describeService } from './service';
+
+export const configFeature = defineFeature({
+  routes: {
+    'GET /config': ({ context }) => describeService(context),
+    'GET /documents/:name': ({ context, language }, { params }) => ({
+      text: readDocument(context, params.name, language),
+    }),
+  },
+  settings: [documentSettings],
+  demoSettings: () => ({ DOCUMENTS_DIR: DEMO_DOCUMENTS_FOLDER }),
+});

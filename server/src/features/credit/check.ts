@@ -1,0 +1,83 @@
+import { gradeOf } from '@csf/contract/credit/grade';
+import type { CheckOutcome, LatestScore, SnapshotCause } from '@csf/contract/credit/schemas';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { newId } from '../../platform/db/ids';
+import type { MemberCall } from '../../platform/http/call';
+import type { Member } from '../../platform/members/member';
+import { writeSummary } from '../../platform/summaries';
+import { type BureauReport, softInquiry } from '../../providers/bureau';
+import { type CreditFile, creditSummary } from './file';
+import { insertSnapshot, latestSnapshot } from './repository';
+
+function holdingsOf({ vault }: Member, report: BureauReport): Pick<CreditFile, 'loans' | 'cards'> {
+  return {
+    loans: report.loans.map(({ reference, ...loan }) => ({
+      ...loan,
+      id: vault.stableId('bureau-loan', reference),
+      accountId: null,
+      overdueIsEstimate: false,
+      source: 'bureau',
+    })),
+    cards: report.cards.map(({ reference, ...card }) => ({
+      ...card,
+      id: vault.stableId('bureau-card', reference),
+      source: 'bureau',
+    })),
+  };
+}
+
+async function takeSnapshot(
+  context: Context,
+  tx: Db,
+  member: Member,
+  score: number,
+  cause: SnapshotCause,
+): Promise<LatestScore> {
+  const bureau = context.settings.BUREAU;
+  const previous = await latestSnapshot(tx, member);
+  // Another process's clock may run a little ahead; the newest snapshot must still sort last.
+  const fetchedAt = Math.max(
+    context.clock.now().getTime(),
+    previous ? Date.parse(previous.fetchedAt) + 1 : 0,
+  );
+  const snapshot = {
+    id: newId(),
+    userId: member.id,
+    score,
+    grade: gradeOf(score, bureau),
+    bureau,
+    cause,
+    fetchedAt: new Date(fetchedAt).toISOString(),
+  };
+  await insertSnapshot(tx, member, snapshot);
+  // Two bureaus' scores are on different scales, so a change between them would mean nothing.
+  return { ...snapshot, change: previous?.bureau === bureau ? score - previous.score : null };
+}
+
+/** Stores what the bureau said, with a snapshot if it gave a score. Call it with the member locked. */
+export async function recordReport(
+  context: Context,
+  tx: Db,
+  member: Member,
+  report: BureauReport,
+  cause: SnapshotCause,
+): Promise<CheckOutcome> {
+  const facts = { history: report.history, reasons: report.reasons, ...holdingsOf(member, report) };
+  if (report.score === null) {
+    const unscored = {
+      reason: report.unscoredReason ?? 'no_history',
+      checkedAt: context.clock.now().toISOString(),
+    };
+    await writeSummary(tx, member, creditSummary, { ...facts, latest: null, unscored });
+    return { status: 'unscored', ...unscored };
+  }
+  const latest = await takeSnapshot(context, tx, member, report.score, cause);
+  await writeSummary(tx, member, creditSummary, { ...facts, latest, unscored: null });
+  return { status: 'scored', ...latest };
+}
+
+export async function checkScore(call: MemberCall<CheckOutcome>): Promise<CheckOutcome> {
+  const report = await softInquiry(call.context, call.member.identity.ci, call.signal);
+  return call.commit((tx, member) => recordReport(call.context, tx, member, report, 'check'));
+}

@@ -1,0 +1,126 @@
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { startHarness } from '../../../testing/harness';
+
+let harness;
+beforeAll(async () => {
+  harness = await startHarness({ settings: { REQUEST_DEADLINE_MS: '4000' } });
+});
+afterEach(() => harness.control('PUT /faults/bureau', { mode: 'ok' }));
+afterAll(() => harness.close());
+
+const snapshotsOf = async (member) => (await member.call('GET /credit')).snapshots;
+
+test('before the first check there is no score', async () => {
+  const member = await harness.newMember();
+  expect(await member.call('GET /home')).toMatchObject({
+    credit: { latest: null, unscored: null, history: [] },
+    overdueLoans: [],
+    assets: null,
+    demoData: true,
+  });
+});
+
+test('a first check has no change, and the next is the difference between the two', async () => {
+  const member = await harness.newMember({ choices: { life: { score: 831 } } });
+  expect(await member.call('POST /credit/refresh')).toMatchObject({
+    status: 'scored',
+    score: 831,
+    grade: 4,
+    bureau: 'KCB',
+    change: null,
+  });
+
+  await harness.control(`PUT /people/${member.person.phone}/score`, { score: 819 });
+  expect(await member.call('POST /credit/refresh')).toMatchObject({ score: 819, change: -12 });
+  expect((await snapshotsOf(member)).map((snapshot) => snapshot.score)).toEqual([819, 831]);
+  expect((await member.call('GET /home')).credit.latest).toMatchObject({ score: 819, change: -12 });
+});
+
+test('a member with no credit file is told so, and no snapshot is stored', async () => {
+  const member = await harness.newMember({ choices: { life: { creditMonths: null } } });
+  expect(await member.call('POST /credit/refresh')).toMatchObject({
+    status: 'unscored',
+    reason: 'no_history',
+  });
+  expect(await member.call('GET /credit')).toMatchObject({
+    latest: null,
+    unscored: { reason: 'no_history' },
+    snapshots: [],
+  });
+});
+
+test('an overdue loan is a Home alert, and keeps its id from one check to the next', async () => {
+  const loans = [{ principal: 10_000_000, outstanding: 4_000_000, daysPastDue: 3 }];
+  const member = await harness.newMember({ choices: { life: { loans, frozen: true } } });
+  await member.call('POST /credit/refresh');
+  const { overdueLoans } = await member.call('GET /home');
+  expect(overdueLoans).toMatchObject(loans);
+
+  await member.call('POST /credit/refresh');
+  expect((await member.call('GET /credit')).loans.map((loan) => loan.id)).toEqual([
+    overdueLoans[0].id,
+  ]);
+});
+
+test.each([
+  ['down', 502, 'provider_unavailable'],
+  ['slow', 504, 'timeout'],
+])(
+  'with the bureau %s, the member is told to retry and nothing is stored',
+  async (mode, status, code) => {
+    const member = await harness.newMember();
+    await harness.control('PUT /faults/bureau', { mode });
+    const reply = await member.send('POST /credit/refresh');
+    expect(reply).toMatchObject({
+      status,
+      body: { code, message: expect.stringContaining('try again') },
+    });
+
+    await harness.control('PUT /faults/bureau', { mode: 'ok' });
+    await harness.runJobs();
+    expect(await snapshotsOf(member)).toEqual([]);
+  },
+);
+
+test('one Idempotency-Key makes one snapshot, however the retries overlap', async () => {
+  const member = await harness.newMember();
+  const check = () => member.call('POST /credit/refresh', {}, { 'idempotency-key': 'one tap' });
+  const replies = [...(await Promise.all([check(), check(), check()])), await check()];
+  expect(new Set(replies.map((reply) => reply.id)).size).toBe(1);
+  expect(await snapshotsOf(member)).toHaveLength(1);
+
+  const other = await harness.newMember();
+  expect(
+    (await other.call('POST /credit/refresh', {}, { 'idempotency-key': 'one tap' })).userId,
+  ).toBe(other.id);
+});
+
+test('snapshots page newest first, with none lost or repeated', async () => {
+  const member = await harness.newMember();
+  const made = await Promise.all([1, 2, 3, 4, 5].map(() => member.call('POST /credit/refresh')));
+  const first = await member.call('GET /credit/snapshots', { query: { limit: 3 } });
+  const second = await member.call('GET /credit/snapshots', {
+    query: { limit: 3, cursor: first.nextCursor },
+  });
+
+  const newestFirst = made.toSorted((a, b) => b.fetchedAt.localeCompare(a.fetchedAt));
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(
+    newestFirst.map(({ id }) => id),
+  );
+  expect(second.nextCursor).toBeNull();
+  expect(made.filter((snapshot) => snapshot.change === null)).toHaveLength(1);
+});
+
+test('withdrawing the credit consent stops checks, and the history keeps both changes', async () => {
+  const member = await harness.newMember({ consents: { mydata: false } });
+  await member.call('PUT /consents', { body: { credit_query: false } });
+  expect(await member.send('POST /credit/refresh')).toMatchObject({
+    status: 403,
+    body: { code: 'consent_required', consent: 'credit_query' },
+  });
+  expect((await member.call('GET /consents/history')).items).toMatchObject([
+    { type: 'credit_query', granted: false },
+    { type: 'credit_query', granted: true },
+    { type: 'required_terms', granted: true },
+  ]);
+});

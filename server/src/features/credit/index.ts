@@ -1,0 +1,14 @@
+import { defineFeature } from '../../platform/feature';
+import { checkScore } from './check';
+import { creditDetail } from './detail';
+import { listSnapshots } from './repository';
+
+export const creditFeature = defineFeature({
+  routes: {
+    'GET /credit': (call) => creditDetail(call),
+    'POST /credit/refresh': (call) => checkScore(call),
+    'GET /credit/snapshots': ({ context, member }, { query }) =>
+      listSnapshots(context, member, query),
+  },
+  preloadSummaries: ['GET /credit'],
+});

@@ -1,0 +1,3 @@
+export { recordReport } from './check';
+export { type CreditFile, creditFileOf } from './file';
+export { latestSnapshot } from './repository';

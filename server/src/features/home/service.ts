@@ -1,0 +1,25 @@
+import type { Home } from '@csf/contract/home/schemas';
+import { isOverdue } from '@csf/contract/loans/overdue';
+import type { ReadCall } from '../../platform/http/call';
+import { toUser } from '../../platform/members/member';
+import { assetsOf } from '../accounts/service';
+import { creditFileOf } from '../credit/service';
+import { loansOf } from '../loans/service';
+import { noticesOf } from '../notices/service';
+import { openRaiseOf } from '../raise/service';
+
+const TREND_MONTHS = 12;
+
+export async function homeOf(call: ReadCall): Promise<Home> {
+  const summaries = await call.summaries();
+  const { latest, unscored, history } = creditFileOf(summaries);
+  return {
+    user: toUser(call.member),
+    demoData: call.context.settings.STAGING,
+    credit: { latest, unscored, history: history.slice(-TREND_MONTHS) },
+    overdueLoans: loansOf(summaries).filter(isOverdue),
+    assets: assetsOf(summaries)?.totals ?? null,
+    openRaise: openRaiseOf(summaries),
+    notices: noticesOf(summaries),
+  };
+}

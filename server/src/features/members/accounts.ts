@@ -1,0 +1,134 @@
+import type { Consents } from '@csf/contract/consents/schemas';
+import { DAY_MS } from '@csf/contract/time/seoul';
+import { and, eq, isNull, lte, not, type SQL, sql } from 'drizzle-orm';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { type Db, violatesUnique } from '../../platform/db/database';
+import { newId } from '../../platform/db/ids';
+import { AppError } from '../../platform/errors';
+import {
+  type Account,
+  type Identity,
+  lockAccount,
+  type Member,
+  openAccount,
+} from '../../platform/members/member';
+import { members } from '../../platform/tables';
+
+const NO_CONSENTS: Consents = {
+  required_terms: false,
+  credit_query: false,
+  mydata: false,
+  marketing: false,
+};
+
+/** An account never verified expires in a day, so nobody can hold another person's email. */
+function isAbandoned({ clock }: Context): SQL {
+  return sql`(${isNull(members.verifiedAt)} and ${lte(members.createdAt, later(clock.now(), -DAY_MS))})`;
+}
+
+export async function dropAbandonedAccounts(context: Context): Promise<void> {
+  await context.db.delete(members).where(isAbandoned(context));
+}
+
+export async function createAccount(
+  context: Context,
+  tx: Db,
+  email: string,
+  passwordHash: string,
+): Promise<Account> {
+  const { keys, clock } = context;
+  const id = newId();
+  const emailHash = keys.service.hash('email', email);
+  const wrappedKey = await keys.createMemberKey(tx, id);
+  const sealed = keys.vaultOf(id, wrappedKey).seal({ email, identity: null }, members, id);
+  const now = clock.now();
+
+  await tx.delete(members).where(and(eq(members.emailHash, emailHash), isAbandoned(context)));
+  const [row] = await tx
+    .insert(members)
+    .values({
+      id,
+      wrappedKey,
+      emailHash,
+      passwordHash,
+      sealed,
+      consents: NO_CONSENTS,
+      lastSeenAt: now,
+      createdAt: now,
+    })
+    .onConflictDoNothing({ target: members.emailHash })
+    .returning();
+  if (!row) throw new AppError('email_taken', { field: 'email' });
+  return openAccount(context, row);
+}
+
+export async function findCredentials(
+  context: Context,
+  db: Db,
+  email: string,
+): Promise<{ id: string; passwordHash: string } | undefined> {
+  const [row] = await db
+    .select({ id: members.id, passwordHash: members.passwordHash })
+    .from(members)
+    .where(
+      and(
+        eq(members.emailHash, context.keys.service.hash('email', email)),
+        not(isAbandoned(context)),
+      ),
+    );
+  return row;
+}
+
+export async function lockAccountByCi(
+  context: Context,
+  tx: Db,
+  ci: string,
+): Promise<Account | undefined> {
+  const ciHash = context.keys.service.hash('ci', ci);
+  const [row] = await tx.select({ id: members.id }).from(members).where(eq(members.ciHash, ciHash));
+  return row && lockAccount(context, tx, row.id);
+}
+
+async function update(
+  tx: Db,
+  { id }: Account,
+  changes: Partial<typeof members.$inferInsert>,
+): Promise<void> {
+  await tx.update(members).set(changes).where(eq(members.id, id));
+}
+
+/** One account a person: a second is refused, never merged. */
+export async function recordIdentity(
+  context: Context,
+  tx: Db,
+  account: Account,
+  identity: Identity,
+): Promise<Member> {
+  const { service } = context.keys;
+  const verifiedAt = context.clock.now();
+  const phoneHash = service.hash('phone', identity.phone);
+  // Carriers reissue numbers, so a number stands for whoever proved it last.
+  await tx.update(members).set({ phoneHash: null }).where(eq(members.phoneHash, phoneHash));
+  await update(tx, account, {
+    verifiedAt,
+    phoneHash,
+    ciHash: service.hash('ci', identity.ci),
+    sealed: account.vault.seal({ email: account.email, identity }, members, account.id),
+  }).catch((error: unknown) => {
+    throw violatesUnique(error, 'members_ci') ? new AppError('person_has_account') : error;
+  });
+  return { ...account, identity, verifiedAt };
+}
+
+export function setPasswordHash(tx: Db, account: Account, passwordHash: string): Promise<void> {
+  return update(tx, account, { passwordHash });
+}
+
+export function setConsents(tx: Db, account: Account, consents: Consents): Promise<void> {
+  return update(tx, account, { consents });
+}
+
+export function markSeen({ clock }: Context, tx: Db, account: Account): Promise<void> {
+  return update(tx, account, { lastSeenAt: clock.now() });
+}

@@ -1,0 +1,1 @@
+export { openRaiseOf } from './summary';

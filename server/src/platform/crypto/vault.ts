@@ -1,0 +1,59 @@
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { getTableName, type Table } from 'drizzle-orm';
+
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+/** Bytes that open to a JSON value of type `Contents`. */
+export type Sealed<Contents> = Uint8Array & { readonly contents?: Contents };
+
+export function encrypt(key: Uint8Array, plain: Uint8Array, binding: string): Buffer {
+  const nonce = randomBytes(NONCE_BYTES);
+  const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(binding));
+  return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
+}
+
+export function decrypt(key: Uint8Array, sealed: Uint8Array, binding: string): Buffer {
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, NONCE_BYTES), {
+    authTagLength: TAG_BYTES,
+  });
+  decipher.setAAD(Buffer.from(binding)).setAuthTag(sealed.subarray(-TAG_BYTES));
+  const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+  decipher.final();
+  return plain;
+}
+
+/** Seals values under one data key, each bound to its row so that it opens nowhere else. */
+export class Vault {
+  readonly #key: Uint8Array;
+  #hashKey: Buffer | undefined;
+
+  constructor(key: Uint8Array) {
+    this.#key = key;
+  }
+
+  seal<Contents>(contents: Contents, table: Table, rowId: string): Sealed<Contents> {
+    return encrypt(
+      this.#key,
+      Buffer.from(JSON.stringify(contents)),
+      `${getTableName(table)}:${rowId}`,
+    );
+  }
+
+  open<Contents>(sealed: Sealed<Contents>, table: Table, rowId: string): Contents {
+    return JSON.parse(decrypt(this.#key, sealed, `${getTableName(table)}:${rowId}`).toString());
+  }
+
+  /** A keyed hash, for finding a row by a value that must not be stored in clear. */
+  hash(purpose: string, text: string): Buffer {
+    this.#hashKey ??= Buffer.from(hkdfSync('sha256', this.#key, '', 'lookup', 32));
+    return createHmac('sha256', this.#hashKey).update(`${purpose}:${text}`).digest();
+  }
+
+  /** A UUID that is always the same for the same text and reveals nothing of it. */
+  stableId(purpose: string, text: string): string {
+    return this.hash(purpose, text)
+      .toString('hex')
+      .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  }
+}

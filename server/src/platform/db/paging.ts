@@ -1,0 +1,58 @@
+import type { Page, PageQuery } from '@csf/contract/route';
+import { asc, desc, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { AppError } from '../errors';
+
+const cursorParts = z.tuple([z.iso.datetime().refine((at) => at >= '0001'), z.uuid()]);
+
+export interface PageOrder {
+  time: PgColumn;
+  id: PgColumn;
+  oldestFirst?: boolean;
+}
+
+/** The clauses of one page's query, and how to make a page of its rows. */
+export interface Paging {
+  where: SQL | undefined;
+  orderBy: SQL[];
+  limit: number;
+  toPage<Row extends { id: string }, Item>(
+    rows: Row[],
+    timeOf: (row: Row) => Date,
+    toItem: (row: Row) => Item,
+  ): Page<Item>;
+}
+
+export function pageSize({ settings }: Context, { limit }: PageQuery): number {
+  if (limit !== undefined && limit > settings.PAGE_LIMIT) {
+    throw new AppError('input_too_large', { field: 'limit', limit: settings.PAGE_LIMIT });
+  }
+  return limit ?? Math.min(50, settings.PAGE_LIMIT);
+}
+
+function after(cursor: string, { time, id, oldestFirst }: PageOrder): SQL {
+  const parts = cursorParts.safeParse(cursor.split('_')).data;
+  if (!parts) throw new AppError('invalid_input', { field: 'cursor' });
+  const comparison = sql.raw(oldestFirst ? '>' : '<');
+  return sql`(${time}, ${id}) ${comparison} (${parts[0]}::timestamptz, ${parts[1]}::uuid)`;
+}
+
+/** Pages by (time, id), so a page costs the same wherever it is and new rows shift nothing. */
+export function paging(context: Context, query: PageQuery, order: PageOrder): Paging {
+  const size = pageSize(context, query);
+  const direction = order.oldestFirst ? asc : desc;
+  return {
+    where: query.cursor ? after(query.cursor, order) : undefined,
+    orderBy: [direction(order.time), direction(order.id)],
+    limit: size + 1,
+    toPage(rows, timeOf, toItem) {
+      const last = rows.length > size ? rows[size - 1] : undefined;
+      return {
+        items: rows.slice(0, size).map(toItem),
+        nextCursor: last ? `${timeOf(last).toISOString()}_${last.id}` : null,
+      };
+    },
+  };
+}

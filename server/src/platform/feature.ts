@@ -1,0 +1,51 @@
+import type { InputOf, ReplyOf } from '@csf/contract/client';
+import type { ConsentType } from '@csf/contract/consents/schemas';
+import type { RouteKey, Routes } from '@csf/contract/routes';
+import type { Command } from 'commander';
+import type { Context } from './context';
+import type { Db } from './db/database';
+import type { MemberCall, PublicCall, SignedInCall } from './http/call';
+import type { Job, Sweep } from './jobs/job';
+import type { Account } from './members/member';
+import type { Environment, SettingsGroup } from './settings-group';
+
+type CallOf<Key extends RouteKey> = Routes[Key]['access'] extends 'public'
+  ? PublicCall
+  : Routes[Key]['access'] extends 'signed_in'
+    ? SignedInCall<ReplyOf<Key>>
+    : MemberCall<ReplyOf<Key>>;
+
+export type Handler<Key extends RouteKey> = (
+  call: CallOf<Key>,
+  input: InputOf<Key>,
+) => Promise<ReplyOf<Key>> | ReplyOf<Key>;
+
+/** Opens the operator's database, or the demo's when the command was given `--data`. */
+export type WithContext = (
+  command: Command,
+  work: (context: Context) => Promise<void>,
+) => Promise<void>;
+
+/** The hooks run inside the transaction that causes them, with the member locked. */
+export interface Feature {
+  routes?: { [Key in RouteKey]?: Handler<Key> };
+  /** Routes whose `call.summaries()` arrive with the session, in the same round trip. */
+  preloadSummaries?: RouteKey[];
+  jobs?: Job<never>[];
+  sweeps?: Sweep[];
+  /** Checked when `serve` and `worker` start. */
+  settings?: SettingsGroup[];
+  /** The values that make those settings work against the sandbox. */
+  demoSettings?(sandboxUrl: string): Environment;
+  /** Runs at every start of `demo`, so it must be quick and safe to repeat. */
+  seedDemo?(context: Context): Promise<void>;
+  commands?(program: Command, withContext: WithContext): void;
+  onConsentWithdrawn?(context: Context, tx: Db, member: Account, type: ConsentType): Promise<void>;
+  onPasswordReset?(context: Context, tx: Db, member: Account): Promise<void>;
+  /** Runs just before the member's rows, key and jobs go. */
+  onMemberDeleted?(context: Context, tx: Db, member: Account): Promise<void>;
+}
+
+export function defineFeature(feature: Feature): Feature {
+  return feature;
+}

@@ -1,0 +1,68 @@
+import { API_PREFIX } from '@csf/contract/client';
+import type { RouteSpec } from '@csf/contract/route';
+import { routes } from '@csf/contract/routes';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { requireAccess } from '../members/access';
+import { authenticate } from '../members/bearer';
+import { countRequest } from './rate-limit';
+import { BearerCall, RequestCall } from './request-call';
+import { bearerTokenOf } from './request-headers';
+import { validate } from './validate';
+
+interface Route {
+  spec: RouteSpec;
+  handler(call: RequestCall, input: unknown): unknown;
+  preloadSummaries: boolean;
+}
+
+export const routeSpecs: Record<string, RouteSpec> = routes;
+
+function inputOf(spec: RouteSpec, request: FastifyRequest): unknown {
+  return {
+    params: validate(spec.params, request.params),
+    query: validate(spec.query, request.query),
+    body: validate(spec.body, request.body),
+  };
+}
+
+async function answer(
+  context: Context,
+  route: Route,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  const { spec, handler } = route;
+  if (spec.access === 'public') {
+    countRequest(context, request.ip, context.settings.ADDRESS_REQUESTS_PER_MINUTE);
+    return handler(new RequestCall(context, request, reply), inputOf(spec, request));
+  }
+  const bearer = await authenticate(context, bearerTokenOf(request), route.preloadSummaries);
+  countRequest(context, bearer.account.id, context.settings.MEMBER_REQUESTS_PER_MINUTE);
+  requireAccess(bearer.account, spec);
+  const input = inputOf(spec, request);
+  const call = new BearerCall(context, request, reply, bearer, spec);
+  return (await call.replay(context.db)) ?? handler(call, input);
+}
+
+export function addApiRoutes(app: FastifyInstance, context: Context): void {
+  for (const feature of context.features) {
+    for (const [key, handler] of Object.entries(feature.routes ?? {})) {
+      const [method = '', path] = key.split(' ');
+      const spec = routeSpecs[key];
+      if (!spec) throw new Error(`The contract has no route ${key}`);
+      const preloadSummaries = feature.preloadSummaries?.some((each) => each === key) ?? false;
+      // `Feature` has checked each handler against its own key; a loop over all keys cannot.
+      const route = { spec, handler, preloadSummaries } as Route;
+      app.route({
+        method,
+        url: API_PREFIX + path,
+        async handler(request, reply) {
+          reply.header('cache-control', 'no-store');
+          // Parsing drops any field that the contract does not name, so none can leak.
+          return spec.reply.parse(await answer(context, route, request, reply));
+        },
+      });
+    }
+  }
+}

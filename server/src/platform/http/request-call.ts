@@ -1,0 +1,107 @@
+import type { Language } from '@csf/contract/language';
+import type { RouteSpec } from '@csf/contract/route';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { AppError } from '../errors';
+import { requireAccess } from '../members/access';
+import type { Bearer } from '../members/bearer';
+import { type Account, lockAccount } from '../members/member';
+import { loadSummaries, type Summaries } from '../summaries';
+import type { PublicCall, SignedInCall } from './call';
+import {
+  earlierReply,
+  forgetReplies,
+  type Idempotency,
+  idempotencyOf,
+  idOf,
+  keepReply,
+} from './idempotency';
+import { bearerTokenOf, languageOf } from './request-headers';
+
+export class RequestCall implements PublicCall {
+  #signal: AbortSignal | undefined;
+
+  constructor(
+    readonly context: Context,
+    protected readonly request: FastifyRequest,
+    private readonly reply: FastifyReply,
+  ) {}
+
+  get language(): Language {
+    return languageOf(this.request);
+  }
+
+  get bearerToken(): string | undefined {
+    return bearerTokenOf(this.request);
+  }
+
+  // Made on first use, since most requests call no provider and need no timer.
+  get signal(): AbortSignal {
+    this.#signal ??= AbortSignal.timeout(Math.max(0, Math.floor(this.#remainingMs)));
+    return this.#signal;
+  }
+
+  get #remainingMs(): number {
+    return this.context.settings.REQUEST_DEADLINE_MS - this.reply.elapsedTime;
+  }
+
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+    return this.context.db.transaction(async (tx) => {
+      const result = await work(tx);
+      if (this.#remainingMs <= 0) throw new AppError('timeout');
+      return result;
+    });
+  }
+}
+
+export class BearerCall extends RequestCall implements SignedInCall<unknown> {
+  readonly member: Account;
+  readonly sessionId: string;
+  readonly #idempotency: Idempotency | undefined;
+  #summaries: Summaries | undefined;
+
+  constructor(
+    context: Context,
+    request: FastifyRequest,
+    reply: FastifyReply,
+    bearer: Bearer,
+    private readonly spec: RouteSpec,
+  ) {
+    super(context, request, reply);
+    this.member = bearer.account;
+    this.sessionId = bearer.sessionId;
+    this.#summaries = bearer.summaries;
+    const key = request.method === 'POST' && request.headers['idempotency-key'];
+    this.#idempotency = key
+      ? idempotencyOf(this.member, String(key), [request.url, request.body])
+      : undefined;
+  }
+
+  async summaries(): Promise<Summaries> {
+    this.#summaries ??= await loadSummaries(this.context.db, this.member);
+    return this.#summaries;
+  }
+
+  /** The reply that this request's `Idempotency-Key` has already had, if any. */
+  async replay(db: Db): Promise<unknown> {
+    return this.#idempotency && earlierReply(db, this.#idempotency);
+  }
+
+  commit(work: (tx: Db, member: Account) => Promise<unknown>): Promise<unknown> {
+    return this.transaction(async (tx) => {
+      const member = await lockAccount(this.context, tx, this.member.id);
+      if (!member) throw new AppError('unauthenticated');
+      requireAccess(member, this.spec);
+      const earlier = await this.replay(tx);
+      if (earlier) return earlier;
+
+      const reply = await work(tx, member);
+      if (this.#idempotency)
+        await keepReply(tx, this.#idempotency, reply, this.context.clock.now());
+      const deletedId = this.request.method === 'DELETE' && idOf(this.request.params);
+      if (deletedId) await forgetReplies(tx, member, deletedId);
+      return reply;
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import type { Context } from '../context';
+import type { Job, JobData } from './job';
+import type { ClaimedJob } from './queue';
+
+const DEFAULT_ATTEMPTS = 8;
+
+type Outcome = 'done' | 'again' | 'retry' | 'gave_up';
+
+function definitionOf({ features }: Context, name: string): Job<JobData> {
+  const job = features.flatMap((feature) => feature.jobs ?? []).find((each) => each.name === name);
+  if (!job) throw new Error(`No feature lists the job ${name}`);
+  return job;
+}
+
+async function attempt(
+  context: Context,
+  claimed: ClaimedJob,
+  signal: AbortSignal,
+): Promise<Outcome> {
+  const job = definitionOf(context, claimed.job);
+  const number = claimed.failures + 1;
+  try {
+    const next = await job.run(context, claimed.data, { number, signal });
+    await (next ? context.jobs.repeat(claimed, next.againInSeconds) : context.jobs.finish(claimed));
+    return next ? 'again' : 'done';
+  } catch (error) {
+    if (signal.aborted) {
+      await context.jobs.repeat(claimed, 0);
+      return 'again';
+    }
+    if (number < (job.attempts ?? DEFAULT_ATTEMPTS)) throw error;
+    context.log.error({ job: job.name, error }, 'job gave up');
+    await job.giveUp?.(context, claimed.data, error);
+    await context.jobs.finish(claimed);
+    return 'gave_up';
+  }
+}
+
+/** Never throws. If even the retry cannot be recorded, the job's lease runs out and it returns. */
+export async function runJob(
+  context: Context,
+  claimed: ClaimedJob,
+  signal: AbortSignal,
+): Promise<void> {
+  const finish = context.metrics.jobs.startTimer({ job: claimed.job });
+  const outcome = await attempt(context, claimed, signal).catch(async (error: unknown) => {
+    context.log.warn({ job: claimed.job, error }, 'job failed');
+    await context.jobs.retry(claimed).catch(() => undefined);
+    return 'retry';
+  });
+  finish({ outcome });
+}

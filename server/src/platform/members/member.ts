@@ -1,0 +1,121 @@
+import type { Consents } from '@csf/contract/consents/schemas';
+import type { User } from '@csf/contract/members/schemas';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Vault } from '../crypto/vault';
+import type { Db } from '../db/database';
+import { members } from '../tables';
+
+export interface Identity {
+  name: string;
+  birthDate: string;
+  phone: string;
+  /** The connecting information (CI): what institutions know a person by. It never changes. */
+  ci: string;
+}
+
+export interface Profile {
+  email: string;
+  identity: Identity | null;
+}
+
+/** Someone who has signed up, verified or not. */
+export interface Account extends Profile {
+  id: string;
+  vault: Vault;
+  consents: Consents;
+  isAgent: boolean;
+  verifiedAt: Date | null;
+  /** The last sign-in or token refresh. */
+  lastSeenAt: Date;
+  createdAt: Date;
+}
+
+export interface Member extends Account {
+  identity: Identity;
+}
+
+export const accountColumns = {
+  id: members.id,
+  wrappedKey: members.wrappedKey,
+  sealed: members.sealed,
+  consents: members.consents,
+  isAgent: members.isAgent,
+  verifiedAt: members.verifiedAt,
+  lastSeenAt: members.lastSeenAt,
+  createdAt: members.createdAt,
+};
+export type AccountRow = Pick<typeof members.$inferSelect, keyof typeof accountColumns>;
+
+export function openAccount({ keys }: Context, row: AccountRow): Account {
+  const { id, consents, isAgent, verifiedAt, lastSeenAt, createdAt } = row;
+  const vault = keys.vaultOf(id, row.wrappedKey);
+  const { email, identity } = vault.open(row.sealed, members, id);
+  return { id, vault, email, identity, consents, isAgent, verifiedAt, lastSeenAt, createdAt };
+}
+
+export function isVerified(account: Account): account is Member {
+  return account.identity !== null;
+}
+
+export function toUser({
+  id,
+  email,
+  identity,
+  isAgent,
+  consents,
+  verifiedAt,
+  createdAt,
+}: Account): User {
+  return {
+    id,
+    email,
+    name: identity?.name ?? null,
+    birthDate: identity?.birthDate ?? null,
+    phone: identity?.phone ?? null,
+    verifiedAt: verifiedAt?.toISOString() ?? null,
+    isAgent,
+    consents,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+/** Undefined once the member is deleted: a job should then simply end. */
+export async function loadMember(
+  context: Context,
+  db: Db,
+  id: string,
+): Promise<Member | undefined> {
+  const [row] = await db.select(accountColumns).from(members).where(eq(members.id, id));
+  const account = row && openAccount(context, row);
+  return account && isVerified(account) ? account : undefined;
+}
+
+/** Holds the member until the transaction ends, so that their writes happen one at a time. */
+export async function lockAccount(
+  context: Context,
+  tx: Db,
+  id: string,
+): Promise<Account | undefined> {
+  const [row] = await tx
+    .select(accountColumns)
+    .from(members)
+    .where(eq(members.id, id))
+    .for('no key update');
+  return row && openAccount(context, row);
+}
+
+/**
+ * A job's or a sweep's transaction on one member's rows, with the member locked and read afresh.
+ * It does nothing for a deleted member. Call no provider inside it.
+ */
+export function withMember<Result>(
+  context: Context,
+  memberId: string,
+  work: (tx: Db, member: Member) => Promise<Result>,
+): Promise<Result | undefined> {
+  return context.db.transaction(async (tx) => {
+    const account = await lockAccount(context, tx, memberId);
+    return account && isVerified(account) ? work(tx, account) : undefined;
+  });
+}

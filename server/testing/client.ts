@@ -1,0 +1,166 @@
+import { randomUUID } from 'node:crypto';
+import type { Session } from '@csf/contract/auth/schemas';
+import type { ErrorReply, ReplyOf, RequestOf } from '@csf/contract/client';
+import type { Consents } from '@csf/contract/consents/schemas';
+import type { RouteKey } from '@csf/contract/routes';
+import { z } from 'zod';
+import { enrol, lastCode, type Person } from '../src/cli/demo/enrol';
+import {
+  ApiRefusal,
+  callApi,
+  sendToApi,
+  type UncheckedRequest,
+} from '../src/platform/http/api-client';
+
+export const TEST_PASSWORD = 'a long test passphrase';
+
+type Headers = Record<string, string>;
+
+export interface RawReply {
+  status: number;
+  headers: Response['headers'];
+  /** An error's, as a rule: use `call` for a reply that should succeed. */
+  body: ErrorReply;
+}
+
+/** Calls the API in English. With credentials, it signs in again when a moved clock expires its token. */
+export class TestClient {
+  constructor(
+    public url: string,
+    public session?: Session,
+    readonly credentials?: { email: string; password: string },
+  ) {}
+
+  /** The reply, or a thrown `ApiRefusal` with `status`, `code` and `body`. */
+  async call<Key extends RouteKey>(
+    route: Key,
+    request?: RequestOf<Key>,
+    headers?: Headers,
+  ): Promise<ReplyOf<Key>> {
+    const response = await this.#exchange(route, request ?? {}, headers);
+    const reply = JSON.parse(await response.text());
+    if (!response.ok) throw new ApiRefusal(route, response.status, reply);
+    return reply;
+  }
+
+  /** Sends anything, and never throws for a status. */
+  async send(route: string, request: UncheckedRequest = {}, headers?: Headers): Promise<RawReply> {
+    const response = await this.#exchange(route, request, headers);
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: JSON.parse(await response.text()),
+    };
+  }
+
+  async #exchange(route: string, request: UncheckedRequest, headers?: Headers): Promise<Response> {
+    const send = (): Promise<Response> =>
+      sendToApi(this.url, route, request, {
+        'accept-language': 'en',
+        ...(this.session && { authorization: `Bearer ${this.session.accessToken}` }),
+        ...headers,
+      });
+    const sentWith = this.session;
+    const response = await send();
+    if (response.status !== 401 || !this.credentials) return response;
+    if (this.session === sentWith) await this.#signInAgain(this.credentials);
+    return this.session === sentWith ? response : send();
+  }
+
+  #signingIn: Promise<void> | undefined;
+
+  #signInAgain(body: { email: string; password: string }): Promise<void> {
+    this.#signingIn ??= callApi(this.url, 'POST /auth/sign-in', { body })
+      .then(
+        (session) => void (this.session = session),
+        () => undefined,
+      )
+      .finally(() => (this.#signingIn = undefined));
+    return this.#signingIn;
+  }
+}
+
+export class TestMember extends TestClient {
+  readonly id: string;
+
+  constructor(
+    url: string,
+    override session: Session,
+    readonly person: Person,
+  ) {
+    super(url, session, { email: session.user.email, password: TEST_PASSWORD });
+    this.id = session.user.id;
+  }
+}
+
+export interface MemberOptions {
+  /** Someone whom the sandbox knows or will make, such as one of its fictional people. */
+  person?: Person;
+  /** Otherwise: the body of the sandbox's `POST /control/people`, such as `{ life, traits }`. */
+  choices?: object;
+  /** All but `marketing` are granted unless changed here. */
+  consents?: Partial<Consents>;
+}
+
+const person = z.object({ name: z.string(), birthDate: z.string(), phone: z.string() });
+
+/** A server and its sandbox as a test sees them from outside, in this process or another. */
+export class TestSystem {
+  constructor(
+    readonly url: string,
+    readonly sandboxUrl: string,
+  ) {}
+
+  get stranger(): TestClient {
+    return new TestClient(this.url);
+  }
+
+  /** As in `control('PUT /faults/bureau', { mode: 'down' })`. */
+  async control<Reply = unknown>(route: string, body?: unknown): Promise<Reply> {
+    const [method, path] = route.split(' ');
+    const json = { headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) };
+    const response = await fetch(`${this.sandboxUrl}/control${path}`, {
+      method,
+      ...(body !== undefined && json),
+    });
+    const text = await response.text();
+    if (!response.ok)
+      throw new Error(`The sandbox answered ${route} with ${response.status}: ${text}`);
+    return JSON.parse(text || 'null');
+  }
+
+  async newPerson(choices: object = {}): Promise<Person> {
+    return person.parse(await this.control('POST /people', choices));
+  }
+
+  lastCode(phone: string): Promise<string> {
+    return lastCode((path) => this.control(`GET ${path}`), phone);
+  }
+
+  /** Signed up, not verified. */
+  async newAccount(): Promise<TestClient & { session: Session }> {
+    const body = { email: `${randomUUID()}@members.example`, password: TEST_PASSWORD };
+    const session = await callApi(this.url, 'POST /auth/sign-up', { body });
+    return Object.assign(new TestClient(this.url, session, body), { session });
+  }
+
+  /** Signed up, verified and consenting, with no score checked yet. */
+  async newMember(options: MemberOptions = {}): Promise<TestMember> {
+    const who = options.person ?? (await this.newPerson(options.choices));
+    const { session } = await this.newAccount();
+    const consents = {
+      required_terms: true,
+      credit_query: true,
+      mydata: true,
+      ...options.consents,
+    };
+    const enrolled = await enrol(
+      this.url,
+      (path) => this.control(`GET ${path}`),
+      session,
+      who,
+      consents,
+    );
+    return new TestMember(this.url, enrolled, who);
+  }
+}

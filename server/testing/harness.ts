@@ -1,0 +1,121 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { startTestSandbox, type TestSandbox } from '@csf/sandbox/testing';
+import { FEATURES } from '../src/all-features';
+import { checkServiceSettings } from '../src/cli/service-settings';
+import { Shutdown } from '../src/cli/shutdown';
+import { setStaffFlag } from '../src/features/members/service';
+import type { Context } from '../src/platform/context';
+import type { Feature } from '../src/platform/feature';
+import { buildApp } from '../src/platform/http/app';
+import { LANES } from '../src/platform/jobs/job';
+import { runJob } from '../src/platform/jobs/run-job';
+import { runSweeps } from '../src/platform/jobs/sweeps';
+import { startWorker } from '../src/platform/jobs/worker';
+import { createLog } from '../src/platform/log';
+import { openContext } from '../src/platform/open-context';
+import type { Environment } from '../src/platform/settings-group';
+import { type TestMember, TestSystem } from './client';
+import { openTestDatabase } from './database';
+import { testEnvironment } from './environment';
+
+export interface HarnessOptions {
+  /** Settings, by their environment names. */
+  settings?: Environment;
+  /** Where the clock starts; noon in Seoul on 10 March 2027 unless set. It then runs on. */
+  startAt?: Date;
+  /** Runs a real worker. Without one, jobs wait for `runJobs`. */
+  worker?: boolean;
+  /** Features that exist only in this test. */
+  features?: Feature[];
+  /** A PostgreSQL server to make a database on; `TEST_DATABASE_URL`, else PGlite, unless set. */
+  databaseUrl?: string;
+}
+
+/** The whole server over real HTTP, on a database of its own, against a sandbox of its own. */
+export class Harness extends TestSystem {
+  constructor(
+    url: string,
+    readonly sandbox: TestSandbox,
+    readonly context: Context,
+    /** Every line that the server has logged. `TEST_LOG=1` prints them too. */
+    readonly logs: string[],
+    readonly close: () => Promise<void>,
+  ) {
+    super(url, sandbox.url);
+  }
+
+  /** Moves the clock that the server and the sandbox share. */
+  advance(milliseconds: number): void {
+    this.sandbox.clock.advance(milliseconds);
+  }
+
+  /** Runs each waiting job once, whatever its delay, and says how many there were. */
+  async stepJobs(): Promise<number> {
+    const { context } = this;
+    const claimed = await Promise.all(LANES.map((lane) => context.jobs.claim(lane, 1000, true)));
+    const { signal } = new AbortController();
+    for (const job of claimed.flat()) await runJob(context, job, signal);
+    return claimed.flat().length;
+  }
+
+  /** Steps until no job is left, or for `rounds`: a job that polls may need the clock moved. */
+  async runJobs(rounds = 50): Promise<void> {
+    for (let round = 0; round < rounds; round += 1) {
+      if ((await this.stepJobs()) === 0) return;
+    }
+  }
+
+  runSweeps(): Promise<void> {
+    return runSweeps(this.context);
+  }
+
+  async newAgent(): Promise<TestMember> {
+    const agent = await this.newMember();
+    await setStaffFlag(this.context, agent.person.phone, true);
+    return agent;
+  }
+}
+
+/** Opened before the app, whose settings name its own address. */
+async function listenOnFreePort(): Promise<{ server: Server; url: string }> {
+  const server = createServer({ keepAliveTimeout: 0 }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return { server, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
+}
+
+export async function startHarness(options: HarnessOptions = {}): Promise<Harness> {
+  const shutdown = new Shutdown();
+  const sandbox = await startTestSandbox(options.startAt && { startAt: options.startAt });
+  shutdown.add(() => sandbox.close());
+  const connection = await openTestDatabase(options.databaseUrl);
+  shutdown.add(() => connection.close());
+  const { server, url } = await listenOnFreePort();
+
+  const environment = { ...testEnvironment(sandbox.url, url), ...options.settings };
+  checkServiceSettings(environment);
+  const logs: string[] = [];
+  const log = createLog('info', {
+    write(line) {
+      logs.push(line);
+      if (process.env.TEST_LOG || line.startsWith('{"level":50')) process.stderr.write(line);
+    },
+  });
+  const features = [...FEATURES, ...(options.features ?? [])];
+  const context = await openContext({
+    connection,
+    environment,
+    features,
+    clock: sandbox.clock,
+    log,
+  });
+  shutdown.add(() => context.close());
+
+  const app = await buildApp(context);
+  await app.ready();
+  server.on('request', app.routing);
+  shutdown.add(async () => server.close().closeAllConnections());
+  if (options.worker) shutdown.add(startWorker(context).stop);
+  return new Harness(url, sandbox, context, logs, () => shutdown.run());
+}
