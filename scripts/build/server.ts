@@ -12,9 +12,12 @@ const require = createBundleRequire(import.meta.url);
 const __filename = import.meta.filename;
 const __dirname = import.meta.dirname;`;
 
+/** Folders of the server's that it reads while it runs. */
+const BESIDE_BUNDLE = ['migrations', 'demo-documents'];
+
 export const serverStep: BuildStep = {
   name: 'server',
-  inputs: ['server/src', 'server/migrations', 'sandbox/src'],
+  inputs: ['server/src', 'sandbox/src', ...BESIDE_BUNDLE.map((folder) => `server/${folder}`)],
   output: CLI,
   async build() {
     await build({
@@ -29,8 +32,9 @@ export const serverStep: BuildStep = {
       banner: { js: `#!/usr/bin/env node${COMMONJS_GLOBALS}` },
     });
     await chmod(CLI, 0o755);
-    const migrations = join(DIST, 'migrations');
-    await rm(migrations, { recursive: true, force: true });
-    await cp(join(ROOT, 'server/migrations'), migrations, { recursive: true });
+    for (const folder of BESIDE_BUNDLE) {
+      await rm(join(DIST, folder), { recursive: true, force: true });
+      await cp(join(ROOT, 'server', folder), join(DIST, folder), { recursive: true });
+    }
   },
 };
