@@ -21,6 +21,13 @@ CREATE TABLE "snapshots" (
 	"fetched_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_cut_diagnoses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key_hash" "bytea" PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -88,6 +95,7 @@ CREATE TABLE "token_pairs" (
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_changes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshots" ADD CONSTRAINT "snapshots_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rate_cut_diagnoses" ADD CONSTRAINT "rate_cut_diagnoses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotent_replies" ADD CONSTRAINT "idempotent_replies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "summaries" ADD CONSTRAINT "summaries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -95,6 +103,7 @@ ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_member_id_members_id_fk" F
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "consent_changes_member" ON "consent_changes" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "snapshots_member" ON "snapshots" USING btree ("member_id","fetched_at","id");--> statement-breakpoint
+CREATE INDEX "rate_cut_diagnoses_member" ON "rate_cut_diagnoses" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotent_replies_expiry" ON "idempotent_replies" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "members_phone" ON "members" USING btree ("phone_hash");--> statement-breakpoint

@@ -8,6 +8,7 @@ import type { CatalogueCard } from './schemas';
 const card: CatalogueCard = {
   id: 'coffee',
   institutionId: 'shinhan-card',
+  institutionName: '신한카드',
   name: '커피 카드',
   kind: 'credit',
   annualFee: 10_000,

@@ -4,7 +4,8 @@ import { month, pageOf, won } from '../route';
 
 export const catalogueCard = z.object({
   id: z.string(),
-  institutionId: z.string(),
+  institutionId: z.string().nullable(),
+  institutionName: z.string(),
   name: z.string(),
   kind: z.enum(['credit', 'debit']),
   annualFee: won,
@@ -35,7 +36,7 @@ export type BenefitEstimate = z.output<typeof benefitEstimate>;
 
 export const recommendedCard = catalogueCard
   .omit({ baseRate: true, categoryRates: true })
-  .extend({ ...benefitEstimate.shape, institutionName: z.string() });
+  .extend(benefitEstimate.shape);
 export type RecommendedCard = z.output<typeof recommendedCard>;
 
 export const recommendation = pageOf(recommendedCard).extend({
