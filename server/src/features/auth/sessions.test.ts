@@ -1,0 +1,190 @@
+import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { TEST_PASSWORD, TestClient } from '../../../testing/client';
+import { startHarness } from '../../../testing/harness';
+
+let harness;
+beforeAll(async () => {
+  harness = await startHarness();
+});
+afterAll(() => harness.close());
+
+const post = (path, body) => harness.stranger.send(`POST /auth/${path}`, { body });
+const refresh = ({ refreshToken }) => post('refresh', { refreshToken });
+const statusOf = async (session) =>
+  (await new TestClient(harness.url, session).send('GET /me')).status;
+
+describe('signing up and in', () => {
+  test('an email is the same in any letter case or spacing, and has one account', async () => {
+    const { body } = await post('sign-up', {
+      email: ' Mina@Members.Example ',
+      password: TEST_PASSWORD,
+    });
+    expect(body.user).toMatchObject({
+      email: 'mina@members.example',
+      verifiedAt: null,
+      isAgent: false,
+    });
+    expect(Object.values(body.user.consents)).toEqual([false, false, false, false]);
+    expect(
+      (await post('sign-in', { email: 'MINA@members.example', password: TEST_PASSWORD })).status,
+    ).toBe(200);
+    expect(
+      await post('sign-up', { email: 'mina@members.example', password: TEST_PASSWORD }),
+    ).toMatchObject({ status: 409, body: { code: 'email_taken' } });
+  });
+
+  test.each([
+    ['short', 'password_length'],
+    ['x'.repeat(129), 'password_length'],
+    ['Password123', 'password_common'],
+    ['zzzzzzzzzzzzzzzzzzz', 'password_common'],
+  ])('the password %s is refused', async (password, code) => {
+    expect(await post('sign-up', { email: 'weak@members.example', password })).toMatchObject({
+      status: 400,
+      body: { code, field: 'password' },
+    });
+  });
+
+  test('a Hangul password works whether it arrives composed or decomposed', async () => {
+    const email = 'hangul@members.example';
+    await post('sign-up', { email, password: '파란 하늘 아래 산책' });
+    expect(
+      (await post('sign-in', { email, password: '파란 하늘 아래 산책'.normalize('NFD') })).status,
+    ).toBe(200);
+  });
+
+  test('ten guesses are all that an email gets in 15 minutes, known or not', async () => {
+    const { credentials } = await harness.newAccount();
+    for (const email of [credentials.email, 'nobody@members.example']) {
+      const replies = await Promise.all(
+        Array.from({ length: 14 }, () => post('sign-in', { email, password: 'a wrong guess' })),
+      );
+      expect(replies.map(({ status }) => status).sort()).toEqual([
+        ...Array(10).fill(401),
+        ...Array(4).fill(429),
+      ]);
+    }
+    expect((await post('sign-in', credentials)).body.code).toBe('password_locked');
+    harness.advance(15 * MINUTE_MS);
+    expect((await post('sign-in', credentials)).status).toBe(200);
+  });
+
+  test('an account never verified expires in a day, and frees its email', async () => {
+    const [abandoned, member] = [await harness.newAccount(), await harness.newMember()];
+    harness.advance(DAY_MS);
+    expect((await post('sign-in', abandoned.credentials)).status).toBe(401);
+    expect((await post('sign-up', abandoned.credentials)).status).toBe(200);
+    await harness.runSweeps();
+    expect((await post('sign-in', member.credentials)).status).toBe(200);
+  });
+});
+
+describe('tokens', () => {
+  test('an access token lasts 15 minutes, and a refresh gives another', async () => {
+    const { session } = await harness.newAccount();
+    harness.advance(14 * MINUTE_MS);
+    expect(await statusOf(session)).toBe(200);
+    harness.advance(MINUTE_MS);
+    expect(await statusOf(session)).toBe(401);
+    expect(await statusOf((await refresh(session)).body)).toBe(200);
+  });
+
+  test('a refresh whose reply was lost can be repeated', async () => {
+    const { session } = await harness.newAccount();
+    const replies = await Promise.all([refresh(session), refresh(session), refresh(session)]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+    expect((await refresh(replies[1].body)).status).toBe(200);
+  });
+
+  test.each(['the token before it', 'its twin'])(
+    'once a refresh token is used, using %s ends the session',
+    async (which) => {
+      const { session } = await harness.newAccount();
+      const [twin, second] = [(await refresh(session)).body, (await refresh(session)).body];
+      const third = (await refresh(second)).body;
+      expect((await refresh(which === 'its twin' ? twin : session)).status).toBe(401);
+      expect([await statusOf(third), (await refresh(third)).status]).toEqual([401, 401]);
+    },
+  );
+
+  test('a session ends after 30 days without use', async () => {
+    const { session } = await harness.newMember();
+    harness.advance(29 * DAY_MS);
+    const renewed = await refresh(session);
+    expect(renewed.status).toBe(200);
+    harness.advance(30 * DAY_MS);
+    expect((await refresh(renewed.body)).status).toBe(401);
+  });
+
+  test('signing out ends that session alone, even with an expired token', async () => {
+    const { session, credentials } = await harness.newAccount();
+    const other = (await post('sign-in', credentials)).body;
+    harness.advance(16 * MINUTE_MS);
+    await new TestClient(harness.url, session).call('POST /auth/sign-out');
+    expect([(await refresh(session)).status, (await refresh(other)).status]).toEqual([401, 200]);
+  });
+});
+
+describe('passwords', () => {
+  const newPassword = 'another long passphrase';
+
+  test('a change needs the current password, and ends every other session', async () => {
+    const member = await harness.newMember();
+    const other = (await post('sign-in', member.credentials)).body;
+    const change = (currentPassword) =>
+      member.send('POST /auth/password', { body: { currentPassword, newPassword } });
+    expect((await change('not the password')).body).toMatchObject({
+      code: 'wrong_password',
+      field: 'currentPassword',
+    });
+    expect((await change(TEST_PASSWORD)).status).toBe(200);
+
+    expect([await statusOf(member.session), await statusOf(other)]).toEqual([200, 401]);
+    expect((await post('sign-in', member.credentials)).status).toBe(401);
+    expect((await post('sign-in', { ...member.credentials, password: newPassword })).status).toBe(
+      200,
+    );
+  });
+
+  async function reset(person) {
+    const { resetId } = (await post('reset/start', person)).body;
+    const confirmation = {
+      resetId,
+      code: await harness.lastCode(person.phone),
+      password: newPassword,
+    };
+    return { confirmation, reply: await post('reset/confirm', confirmation) };
+  }
+
+  test('a reset finds the account by the person, on any of their lines, and works once', async () => {
+    const member = await harness.newMember();
+    const { phone } = await harness.control(`POST /people/${member.person.phone}/lines`);
+    const { confirmation, reply } = await reset({ ...member.person, phone });
+    expect(reply.body).toEqual({ email: member.credentials.email });
+    expect(await statusOf(member.session)).toBe(401);
+    expect((await post('sign-in', { ...member.credentials, password: newPassword })).status).toBe(
+      200,
+    );
+    expect((await post('reset/confirm', confirmation)).body.code).toBe('code_expired');
+  });
+
+  test('a person with no account is told so only after proving who they are', async () => {
+    expect((await reset(await harness.newPerson())).reply.body.code).toBe('person_has_no_account');
+  });
+
+  test("an account's own verification code resets nothing", async () => {
+    const [account, person] = [await harness.newAccount(), await harness.newPerson()];
+    await account.call('POST /auth/verify/start', { body: person });
+    const code = await harness.lastCode(person.phone);
+    expect(
+      (
+        await post('reset/confirm', {
+          resetId: account.session.user.id,
+          code,
+          password: newPassword,
+        })
+      ).body.code,
+    ).toBe('code_expired');
+  });
+});
