@@ -1,0 +1,102 @@
+import { seoulInstant } from '@csf/contract/time/seoul';
+import { WON } from '../../../providers/mydata/scalars';
+import type { CardEvent, Money } from '../../../providers/mydata/types';
+import { groupBy } from './group-by';
+
+/** A purchase after every cancellation, refund and correction of it. */
+export interface Purchase {
+  /** Unique among the card's purchases, and the same after every sync. */
+  key: string;
+  /** When it was approved. A later refund lowers this day's spending, not its own day's. */
+  postedAt: string;
+  /** Net won. Abroad it is 0 where the issuer fixed no won amount. */
+  amount: number;
+  originalAmount: number;
+  status: 'approved' | 'cancelled' | 'corrected' | 'partly_refunded';
+  merchant: string | null;
+  instalments: number | null;
+  foreign: Money | null;
+}
+
+const THOUSANDTHS = 1000;
+
+function purchaseKey(event: CardEvent): string {
+  return `${event.approvedOn}T${event.approvedTime}.${event.approvalNumber}.${event.currency}`;
+}
+
+/** The merchant is left out, because it comes and goes with the member's consent. */
+function eventKey(event: CardEvent): string {
+  const { type, day, time, amount, correctedAmount } = event;
+  return [purchaseKey(event), type, day, time, amount, correctedAmount].join('|');
+}
+
+/**
+ * Adds what the issuer has just said to what it said before. Events that look alike are counted,
+ * not merged, so real twins stay two and a row read twice stays one.
+ */
+export function mergeEvents(stored: CardEvent[], fetched: CardEvent[]): CardEvent[] {
+  const merged = groupBy(stored, eventKey);
+  for (const [key, alike] of groupBy(fetched, eventKey)) {
+    if (alike.length >= (merged.get(key)?.length ?? 0)) merged.set(key, alike);
+  }
+  return [...merged.values()].flat();
+}
+
+interface Standing {
+  original: CardEvent;
+  /** In the charged currency. */
+  net: number;
+  status: Purchase['status'];
+}
+
+function applyChange(standing: Standing, change: CardEvent): void {
+  if (change.type === 'corrected') {
+    standing.net = change.correctedAmount ?? standing.net;
+    standing.status = 'corrected';
+    return;
+  }
+  // A full cancellation may quote the first amount even after a correction raised it.
+  const refunded = change.amount === standing.original.amount ? standing.net : change.amount;
+  standing.net = Math.max(0, Math.round((standing.net - refunded) * THOUSANDTHS) / THOUSANDTHS);
+  standing.status = standing.net === 0 ? 'cancelled' : 'partly_refunded';
+}
+
+function settle(events: CardEvent[]): Standing[] {
+  const approvals = events.filter((event) => event.type === 'approved');
+  const changes = events
+    .filter((event) => event.type !== 'approved')
+    .sort((first, second) => `${first.day}${first.time}`.localeCompare(`${second.day}${second.time}`));
+  // Some issuers send a change in place of its approval and others beside it.
+  const originals = approvals.length > 0 ? approvals : changes.slice(0, 1);
+  const standings = originals.map(
+    (original): Standing => ({ original, net: original.amount, status: 'approved' }),
+  );
+  for (const change of changes) {
+    const open = standings.filter(({ status }) => status !== 'cancelled');
+    const target = open.find(({ original }) => original.amount === change.amount) ?? open[0];
+    if (target) applyChange(target, change);
+  }
+  return standings;
+}
+
+function toPurchase({ original, net, status }: Standing, key: string): Purchase {
+  const isWon = original.currency === WON;
+  const originalAmount = isWon ? original.amount : (original.wonAmount ?? 0);
+  const share = original.amount === 0 ? 0 : net / original.amount;
+  return {
+    key,
+    postedAt: seoulInstant(original.approvedOn, original.approvedTime).toISOString(),
+    amount: isWon ? net : Math.round(originalAmount * share),
+    originalAmount,
+    status,
+    merchant: original.merchant ?? null,
+    instalments: original.instalments ?? null,
+    foreign: isWon ? null : { currency: original.currency, amount: net },
+  };
+}
+
+export function purchasesOf(events: CardEvent[]): Purchase[] {
+  return [...groupBy(events, purchaseKey)].flatMap(([key, related]) =>
+    settle(related).map((standing, twin) => toPurchase(standing, `${key}.${twin}`)),
+  );
+}

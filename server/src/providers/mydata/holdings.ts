@@ -1,0 +1,152 @@
+import type { LinkConsent } from '@csf/contract/links/schemas';
+import { z } from 'zod';
+import { hasFault, MyDataError } from './faults';
+import * as replies from './holding-replies';
+import { pagesOf } from './paging';
+import { date, flag, optional } from './scalars';
+import type { DataCall, Session } from './session';
+import type { DepositListing, Figures, Listing, LoanListing, Stamped } from './types';
+
+const FIRST_STAMP = '0';
+const MAX_LISTINGS = 1000;
+
+const consentReply = z
+  .object({
+    is_scheduled: flag,
+    end_date: date,
+    is_consent_trans_memo: optional(flag),
+    is_consent_merchant_name_regno: optional(flag),
+  })
+  .transform(
+    (reply): LinkConsent => ({
+      endsOn: reply.end_date,
+      backgroundSync: reply.is_scheduled,
+      memos: reply.is_consent_trans_memo ?? false,
+      merchantNames: reply.is_consent_merchant_name_regno ?? false,
+    }),
+  );
+
+export async function readConsent(session: Session): Promise<LinkConsent> {
+  const reply = await session.call({ method: 'GET', path: 'consents' }, consentReply);
+  if (!reply) throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
+  return reply.value;
+}
+
+function keep<Value>(previous: Stamped<Value> | undefined): Stamped<Value> {
+  if (!previous) throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
+  return previous;
+}
+
+async function readStamped<Value>(
+  session: Session,
+  call: DataCall,
+  schema: z.ZodType<Value>,
+  previous: Stamped<Value> | undefined,
+): Promise<Stamped<Value>> {
+  const fields = { ...call.fields, search_timestamp: previous?.stamp ?? FIRST_STAMP };
+  const reply = await session.call({ ...call, fields }, schema);
+  return reply ? { value: reply.value, stamp: reply.stamp ?? FIRST_STAMP } : keep(previous);
+}
+
+async function readList(
+  session: Session,
+  path: string,
+  schema: z.ZodType<Listing[]>,
+  previous: Stamped<Listing[]> | undefined,
+): Promise<Stamped<Listing[]>> {
+  const firstPageFields = { search_timestamp: previous?.stamp ?? FIRST_STAMP };
+  const byKey = new Map<string, Listing>();
+  let stamp: string | undefined;
+  for await (const page of pagesOf(session, { method: 'GET', path }, schema, firstPageFields)) {
+    stamp ??= page.stamp ?? FIRST_STAMP;
+    for (const listing of page.value) byKey.set(listing.key, listing);
+    if (byKey.size > MAX_LISTINGS) throw new MyDataError('bad_reply', 'too_many_assets');
+  }
+  return stamp === undefined ? keep(previous) : { value: [...byKey.values()], stamp };
+}
+
+export interface Lists {
+  assets?: Stamped<Listing[]>;
+  cardLoans?: Stamped<Listing[]>;
+}
+
+async function readCardLoans(session: Session, previous: Lists): Promise<Lists['cardLoans']> {
+  const call: DataCall = { method: 'GET', path: 'loans/long-term' };
+  try {
+    return await readStamped(session, call, replies.cardLoanList, previous.cardLoans);
+  } catch (error) {
+    // An issuer of debit cards alone offers no loans, and a consent may leave them out.
+    if (hasFault(error, 'not_consented', 'api_missing', 'asset_closed')) return undefined;
+    throw error;
+  }
+}
+
+/** What the member holds there. A list that has not changed comes back as it was given. */
+export async function readLists(session: Session, previous: Lists): Promise<Lists> {
+  switch (session.org.industry) {
+    case 'bank':
+      return { assets: await readList(session, 'accounts', replies.accountList, previous.assets) };
+    case 'capital':
+      return { assets: await readList(session, 'loans', replies.accountList, previous.assets) };
+    case 'card':
+      return {
+        assets: await readList(session, 'cards', replies.cardList, previous.assets),
+        cardLoans: await readCardLoans(session, previous),
+      };
+  }
+}
+
+export function accountCall(
+  session: Session,
+  listing: DepositListing | LoanListing,
+  side: 'deposit' | 'loan',
+  resource: 'basic' | 'detail' | 'transactions',
+): DataCall {
+  const family = session.org.industry === 'capital' ? 'loans' : `accounts/${side}`;
+  const fields = { account_num: listing.number, seqno: listing.tranche };
+  return { method: 'POST', path: `${family}/${resource}`, fields };
+}
+
+async function readDeposit(session: Session, listing: DepositListing, previous: Figures): Promise<Figures> {
+  const basic = accountCall(session, listing, 'deposit', 'basic');
+  const detail = accountCall(session, listing, 'deposit', 'detail');
+  return {
+    depositTerms: await readStamped(session, basic, replies.depositTerms, previous.depositTerms),
+    depositBalance: await readStamped(session, detail, replies.depositBalance, previous.depositBalance),
+  };
+}
+
+async function readLoan(
+  session: Session,
+  listing: DepositListing | LoanListing,
+  previous: Figures,
+): Promise<Figures> {
+  const basic = accountCall(session, listing, 'loan', 'basic');
+  const detail = accountCall(session, listing, 'loan', 'detail');
+  return {
+    loanTerms: await readStamped(session, basic, replies.loanTerms, previous.loanTerms),
+    loanBalance: await readStamped(session, detail, replies.loanBalance, previous.loanBalance),
+  };
+}
+
+/** The terms and balance of one asset. An overdraft has those of a deposit and of a loan. */
+export async function readFigures(session: Session, listing: Listing, previous: Figures): Promise<Figures> {
+  switch (listing.type) {
+    case 'deposit':
+      return {
+        ...(await readDeposit(session, listing, previous)),
+        ...(listing.overdraft ? await readLoan(session, listing, previous) : {}),
+      };
+    case 'loan':
+      return readLoan(session, listing, previous);
+    case 'card_loan':
+      return {
+        loanTerms: { value: listing.terms, stamp: FIRST_STAMP },
+        loanBalance: { value: listing.balance, stamp: FIRST_STAMP },
+      };
+    case 'card': {
+      const call: DataCall = { method: 'GET', path: `cards/${listing.key}` };
+      return { cardTerms: await readStamped(session, call, replies.cardTerms, previous.cardTerms) };
+    }
+  }
+}

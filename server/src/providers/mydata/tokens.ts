@@ -1,0 +1,135 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { seoulDay, seoulTime } from '@csf/contract/time/seoul';
+import { z } from 'zod';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import type { ProviderReply } from '../../platform/provider-client';
+import { faultOfResponseCode, MyDataError } from './faults';
+import { readOAuthReply } from './oauth-reply';
+import { count, optional, responseCode, toWireDay } from './scalars';
+import { mydataSettings } from './settings';
+import { send } from './transport';
+import type { Org, Tokens } from './types';
+
+const NO_RELAY = '0000000000';
+const REVOKED_OR_ALREADY_DEAD = ['00000', '99999'];
+const REVOKE_TYPES = { withdrawn: '01', away: '02' } as const;
+
+export type RevocationCause = keyof typeof REVOKE_TYPES;
+
+export interface SignedConsent {
+  text: string;
+  signature: string;
+  method: 'app' | 'file';
+  certTxId: string;
+  caCode: string;
+}
+
+/** How the member proved to one provider that they consent. */
+export type Proof =
+  | { kind: 'code'; code: string; redirectUri: string }
+  | { kind: 'signature'; ci: string; consent: SignedConsent };
+
+const token = z.string().regex(/^[\x21-\x7E]{1,1500}$/);
+const refreshed = z.object({
+  access_token: token,
+  expires_in: count,
+  refresh_token: optional(token),
+  refresh_token_expires_in: optional(count),
+});
+const issued = refreshed.extend({ refresh_token: token, refresh_token_expires_in: count });
+
+function post(
+  context: Context,
+  org: Org,
+  resource: 'token' | 'revoke',
+  fields: Record<string, string>,
+  signal?: AbortSignal,
+): Promise<ProviderReply> {
+  const { MYDATA_CLIENT_ID, MYDATA_CLIENT_SECRET } = context.read(mydataSettings);
+  const form = { org_code: org.code, client_id: MYDATA_CLIENT_ID, client_secret: MYDATA_CLIENT_SECRET, ...fields };
+  return send(context, { path: `${org.baseUrl}/v2/oauth/2.0/${resource}`, form, signal });
+}
+
+function inSeconds(context: Context, seconds: number): string {
+  return later(context.clock.now(), seconds * 1000).toISOString();
+}
+
+function signatureTransactionId(context: Context, org: Org, caCode: string): string {
+  const now = context.clock.now();
+  const time = toWireDay(seoulDay(now)) + seoulTime(now).replaceAll(':', '');
+  const serial = String(randomInt(1e12)).padStart(12, '0');
+  const ours = context.read(mydataSettings).MYDATA_ORG_CODE;
+  return ['MD', ours, org.code, org.relayCode ?? NO_RELAY, caCode, time, serial].join('_');
+}
+
+function signatureFields(context: Context, org: Org, ci: string, consent: SignedConsent): Record<string, string> {
+  const common = {
+    grant_type: 'password',
+    tx_id: signatureTransactionId(context, org, consent.caCode),
+    ca_code: consent.caCode,
+    username: ci,
+    password: consent.signature,
+    password_len: String(consent.signature.length),
+    request_type: '1',
+  };
+  if (consent.method === 'app') {
+    return {
+      ...common,
+      auth_type: '1',
+      consent_type: '1',
+      consent: consent.text,
+      consent_len: String(Buffer.byteLength(consent.text)),
+      cert_tx_id: consent.certTxId,
+    };
+  }
+  // A joint certificate's signature carries both the consent and the signer's identity.
+  return {
+    ...common,
+    auth_type: '0',
+    consent_type: '0',
+    signed_person_info_req: consent.signature,
+    signed_person_info_req_len: String(consent.signature.length),
+    consent_nonce: randomBytes(16).toString('base64url'),
+  };
+}
+
+/** The first tokens of a consent. The provider drops any older pair by itself. */
+export async function issueTokens(context: Context, org: Org, proof: Proof, signal: AbortSignal): Promise<Tokens> {
+  const fields =
+    proof.kind === 'code'
+      ? { grant_type: 'authorization_code', code: proof.code, redirect_uri: proof.redirectUri }
+      : signatureFields(context, org, proof.ci, proof.consent);
+  const reply = readOAuthReply(await post(context, org, 'token', fields, signal), issued);
+  return {
+    accessToken: reply.access_token,
+    accessExpiresAt: inSeconds(context, reply.expires_in),
+    refreshToken: reply.refresh_token,
+    refreshExpiresAt: inSeconds(context, reply.refresh_token_expires_in),
+  };
+}
+
+/** Takes no signal: giving up on a rotation midway would lose the only tokens that work. */
+export async function refreshTokens(context: Context, org: Org, held: Tokens, rotate: boolean): Promise<Tokens> {
+  const fields = {
+    grant_type: 'refresh_token',
+    refresh_token: held.refreshToken,
+    is_refresh_token_reissue: String(rotate),
+  };
+  const reply = readOAuthReply(await post(context, org, 'token', fields), refreshed);
+  const refreshLife = reply.refresh_token_expires_in;
+  return {
+    accessToken: reply.access_token,
+    accessExpiresAt: inSeconds(context, reply.expires_in),
+    refreshToken: reply.refresh_token ?? held.refreshToken,
+    refreshExpiresAt: refreshLife === undefined ? held.refreshExpiresAt : inSeconds(context, refreshLife),
+  };
+}
+
+/** Ends both tokens, provided that the access token is still valid. */
+export async function revokeTokens(context: Context, org: Org, held: Tokens, cause: RevocationCause): Promise<void> {
+  const fields = { token: held.accessToken, revoke_type: REVOKE_TYPES[cause] };
+  const reply = await post(context, org, 'revoke', fields);
+  const { rsp_code: code } = readOAuthReply(reply, z.object({ rsp_code: responseCode }));
+  if (!REVOKED_OR_ALREADY_DEAD.includes(code)) throw new MyDataError(faultOfResponseCode(code), code);
+}

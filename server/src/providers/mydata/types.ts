@@ -1,0 +1,146 @@
+import type { AccountTransaction } from '@csf/contract/accounts/schemas';
+import type { Industry } from '@csf/contract/links/schemas';
+import type { LoanKind } from '@csf/contract/loans/schemas';
+
+/** One business of one institution, as the portal lists it. Each has its own token. */
+export interface Org {
+  code: string;
+  institutionId: string;
+  industry: Industry;
+  baseUrl: string;
+  relayCode: string | undefined;
+  hasSignInPage: boolean;
+  /** When scheduled calls are allowed, in minutes after Seoul's midnight. Empty means always. */
+  offPeak: { from: number; to: number }[];
+}
+
+/** Why we are calling. It decides how much may be asked for, and how often. */
+export type CallReason = 'user-consent' | 'user-refresh' | 'scheduled';
+
+export interface Tokens {
+  accessToken: string;
+  accessExpiresAt: string;
+  refreshToken: string;
+  refreshExpiresAt: string;
+}
+
+/** Whole won, or up to three decimals of another currency. */
+export interface Money {
+  currency: string;
+  amount: number;
+}
+
+interface Listed {
+  /** What identifies the asset at its institution, through syncs and reconnects. */
+  key: string;
+  name: string;
+  number: string;
+  consented: boolean;
+}
+
+export interface DepositListing extends Listed {
+  type: 'deposit';
+  tranche?: string | undefined;
+  form: 'demand' | 'time' | 'instalment' | 'other';
+  foreign: boolean;
+  overdraft: boolean;
+}
+
+export interface LoanListing extends Listed {
+  type: 'loan';
+  tranche?: string | undefined;
+  loanKind: LoanKind;
+}
+
+/** The standard lists these with their figures, and gives them no calls of their own. */
+export interface CardLoanListing extends Listed {
+  type: 'card_loan';
+  terms: LoanTerms;
+  balance: LoanBalance;
+}
+
+export interface CardListing extends Listed {
+  type: 'card';
+  kind: 'credit' | 'debit';
+}
+
+export type Listing = DepositListing | LoanListing | CardLoanListing | CardListing;
+
+export interface DepositTerms {
+  openedOn: string | null;
+  maturesOn: string | null;
+}
+
+export interface DepositBalance {
+  balances: Money[];
+  rate: number | null;
+  instalmentsPaid: number | null;
+}
+
+export interface LoanTerms extends DepositTerms {
+  rate: number;
+  isCreditLine: boolean;
+}
+
+export interface LoanBalance {
+  currency: string;
+  principal: number;
+  outstanding: number;
+  nextDueDate: string | null;
+}
+
+/** A reply kept with its search timestamp, so that the next call can be told "unchanged". */
+export interface Stamped<Value> {
+  value: Value;
+  stamp: string;
+}
+
+export interface Figures {
+  depositTerms?: Stamped<DepositTerms>;
+  depositBalance?: Stamped<DepositBalance>;
+  loanTerms?: Stamped<LoanTerms>;
+  loanBalance?: Stamped<LoanBalance>;
+  cardTerms?: Stamped<{ openedOn: string | null }>;
+}
+
+/** Each is one of the standard's history calls, and has its own cursor. */
+export type StreamName = 'deposit' | 'loan' | 'domestic' | 'overseas';
+
+/** Seoul days, both ends included. */
+export interface Period {
+  from: string;
+  to: string;
+}
+
+export interface LedgerEntry {
+  day: string;
+  /** `HH:mm:ss`, where the bank gives it. */
+  time?: string | undefined;
+  /** The bank's own number for the row within its day, where it gives one. */
+  reference?: string | undefined;
+  type: AccountTransaction['type'];
+  currency: string;
+  amount: number;
+  balance: number;
+  interest?: number | undefined;
+  memo?: string | undefined;
+  channel?: string | undefined;
+}
+
+/** An approval, or a later change to one. */
+export interface CardEvent {
+  /** The day of this event, by which the issuer orders its rows. */
+  day: string;
+  time: string;
+  type: 'approved' | 'cancelled' | 'corrected';
+  approvalNumber: string;
+  approvedOn: string;
+  approvedTime: string;
+  currency: string;
+  amount: number;
+  correctedAmount?: number | undefined;
+  /** Abroad, where the issuer fixes it at approval. */
+  wonAmount?: number | undefined;
+  merchant?: string | undefined;
+  instalments?: number | undefined;
+}
