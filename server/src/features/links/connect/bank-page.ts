@@ -1,0 +1,27 @@
+import type { BankPage, BankPageRequest } from '@csf/contract/links/schemas';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
+import { later } from '../../../platform/clock';
+import { AppError } from '../../../platform/errors';
+import type { ReadCall } from '../../../platform/http/call';
+import { findSignInPage } from '../../../providers/mydata/authorize';
+import { linkableOrgs } from '../../../providers/mydata/consent-document';
+import { refusalOf } from '../../../providers/mydata/refusals';
+import { issueState } from './state';
+
+const SIGN_IN_MS = 20 * MINUTE_MS;
+
+export async function openBankPage({ context, member, signal }: ReadCall, request: BankPageRequest): Promise<BankPage> {
+  const orgs = await linkableOrgs(context, request.institutionId);
+  const org = request.industry ? orgs.find(({ industry }) => industry === request.industry) : orgs[0];
+  if (!org?.hasSignInPage) throw new AppError('bank_page_unavailable');
+
+  const { redirectUri } = request;
+  const expiresAt = later(context.clock.now(), SIGN_IN_MS);
+  const state = issueState(member, { orgCode: org.code, redirectUri }, expiresAt);
+  try {
+    const page = await findSignInPage(context, org, { ci: member.identity.ci, redirectUri, state }, signal);
+    return { ...page, state, expiresAt: expiresAt.toISOString() };
+  } catch (error) {
+    throw refusalOf(context, error);
+  }
+}

@@ -1,0 +1,47 @@
+import type { LinkConsent } from '@csf/contract/links/schemas';
+import type { ReadCall } from '../../../platform/http/call';
+import { MyDataError } from '../../../providers/mydata/faults';
+import { readConsent } from '../../../providers/mydata/holdings';
+import { Session } from '../../../providers/mydata/session';
+import { issueTokens, type Proof } from '../../../providers/mydata/tokens';
+import type { Org, Tokens } from '../../../providers/mydata/types';
+import { type Survey, survey } from '../holdings/survey';
+import { holdForRevocation } from '../life/revocation';
+import { isTokenHeld } from '../repository';
+
+export interface Attempt {
+  /** Names the tokens' revocation row until they are saved, and their grant after. */
+  id: string;
+  org: Org;
+  proof: Proof;
+}
+
+/** Access to one business that has been proved to work, and is not yet saved. */
+export interface Connection {
+  id: string;
+  tokens: Tokens;
+  consent: LinkConsent;
+  survey: Survey;
+}
+
+/**
+ * Trades a proof for tokens, and reads what is held. The tokens are written down for revocation
+ * before they are used, so that no failure or crash from here on leaves access without a link.
+ */
+export async function connectTo({ context, signal }: ReadCall, { id, org, proof }: Attempt): Promise<Connection> {
+  let tokens = await issueTokens(context, org, proof, signal);
+  if (await isTokenHeld(context, { org, tokens })) throw new MyDataError('operator_fault', 'duplicate_token');
+
+  async function hold(latest: Tokens): Promise<void> {
+    tokens = latest;
+    await holdForRevocation(context, context.db, id, { org, tokens, cause: 'withdrawn' });
+  }
+
+  await hold(tokens);
+  const session = new Session(context, { org, reason: 'user-consent', tokens, signal, onRefresh: hold });
+  const consent = await readConsent(session);
+  const surveyed = await survey(session, {}, []);
+  const [firstError] = surveyed.errors;
+  if (firstError && surveyed.readings.every(({ state }) => state !== 'active')) throw firstError;
+  return { id, tokens, consent, survey: surveyed };
+}

@@ -1,0 +1,127 @@
+import type { Industry, LinkConsent } from '@csf/contract/links/schemas';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { AppError } from '../../../platform/errors';
+import type { Account } from '../../../platform/members/member';
+import { removeNotices } from '../../notices/service';
+import { rewindCursors } from '../history/repository';
+import { applySurvey } from '../holdings/apply-survey';
+import { type Holding, isLive, loadHoldings, saveHoldings } from '../holdings/repository';
+import { nextNoticeAt } from '../life/expiry';
+import { dropRevocation, revokeSoon } from '../life/revocation';
+import { deleteGrant, type Grant, institutionHashOf, loadGrants, loadLinks, saveGrant, type StoredLink } from '../repository';
+import { linkSettings } from '../settings';
+import { writeAssetsSummary } from '../summary';
+import { standingAfter } from '../sync/finish';
+import { syncJob } from '../sync/job';
+import { consentEnd } from '../sync/run';
+import { verdictOfAssets } from '../sync/verdict';
+import { links } from '../tables';
+import type { Connection } from './connection';
+
+export interface Connected {
+  institutionId: string;
+  connections: Connection[];
+  /** The businesses at which the member may hold something. */
+  industries: Industry[];
+}
+
+/** The link to reconnect, if there is one. Refuses a new link past the limit. */
+export async function findPlaceForLink(context: Context, db: Db, member: Account, institutionId: string): Promise<StoredLink | undefined> {
+  const held = await loadLinks(db, member);
+  const existing = held.find((link) => link.institutionId === institutionId);
+  const limit = context.read(linkSettings).LINKS_PER_MEMBER;
+  if (!existing && held.length >= limit) throw new AppError('link_limit_reached', { limit });
+  return existing;
+}
+
+function combineConsents(grants: Grant[]): LinkConsent {
+  const consents = grants.map((grant) => grant.consent);
+  const consentAt = (industry: Industry): LinkConsent | undefined =>
+    grants.find(({ org }) => org.industry === industry)?.consent;
+  return {
+    endsOn: consents.map(({ endsOn }) => endsOn).reduce((first, second) => (first < second ? first : second)),
+    backgroundSync: consents.every(({ backgroundSync }) => backgroundSync),
+    memos: consentAt('bank')?.memos ?? false,
+    merchantNames: consentAt('card')?.merchantNames ?? false,
+  };
+}
+
+/** Removes the grants that are renewed or dead, and returns those that still stand. */
+async function retireGrants(context: Context, tx: Db, member: Account, linkId: string, renewed: Industry[]): Promise<Grant[]> {
+  const standing: Grant[] = [];
+  for (const grant of await loadGrants(tx, member, linkId)) {
+    const { org, tokens } = grant;
+    const isDead = grant.isRefused || consentEnd(grant.consent) <= context.clock.now();
+    if (renewed.includes(org.industry)) {
+      await deleteGrant(tx, grant.id);
+    } else if (isDead) {
+      await deleteGrant(tx, grant.id);
+      await revokeSoon(context, tx, { org, tokens, cause: 'withdrawn' });
+    } else {
+      standing.push(grant);
+    }
+  }
+  return standing;
+}
+
+/** A renewed consent may add memos or names, so its year is read again. The ungranted go quiet. */
+async function resetHoldings(tx: Db, member: Account, linkId: string, renewed: Industry[], granted: Industry[]): Promise<void> {
+  const held = await loadHoldings(tx, member, { linkId });
+  const rewound = held.filter(({ industry }) => renewed.includes(industry));
+  await rewindCursors(tx, rewound.map(({ id }) => id));
+  const ungranted = held.filter((holding) => isLive(holding) && !granted.includes(holding.industry));
+  await saveHoldings(tx, member, ungranted.map((holding): Holding => ({ ...holding, state: 'not_consented' })));
+}
+
+/** Makes the link or renews it in place, and queues its history. Returns its id. */
+export async function saveLink(context: Context, tx: Db, member: Account, connected: Connected): Promise<string> {
+  const { institutionId, connections } = connected;
+  const now = context.clock.now();
+  const existing = await findPlaceForLink(context, tx, member, institutionId);
+  if (!existing && connections.every(({ survey }) => survey.readings.length === 0)) {
+    throw new AppError('link_nothing_held');
+  }
+
+  const id = existing?.id ?? newId();
+  const renewed = connections.map(({ survey }) => survey.org.industry);
+  const fresh = connections.map(
+    ({ survey: { org, lists }, ...access }): Grant => ({ ...access, org, lists, isRefused: false }),
+  );
+  const grants = [...fresh, ...(existing ? await retireGrants(context, tx, member, id, renewed) : [])];
+  const granted = grants.map(({ org }) => org.industry);
+  const consent = combineConsents(grants);
+  const pendingIndustries = connected.industries.filter((industry) => !granted.includes(industry));
+  const verdict = verdictOfAssets(connections.flatMap(({ survey }) => survey.errors));
+  const syncId = newId();
+
+  const state = {
+    sealed: member.vault.seal({ institutionId, consent, pendingIndustries }, links, id),
+    ...standingAfter(verdict === 'expired' || verdict === 'postponed' ? 'unavailable' : verdict),
+    failureCount: 0,
+    syncId,
+    runnerId: null,
+    syncPhase: 'history',
+    syncReason: 'user-consent',
+    lastSyncAt: now,
+    nextSyncAt: null,
+    expiresAt: consentEnd(consent),
+    nextNoticeAt: nextNoticeAt(consent, now),
+  } as const;
+  const identity = { id, memberId: member.id, institutionHash: institutionHashOf(member, institutionId), createdAt: now };
+  await tx.insert(links).values({ ...identity, ...state }).onConflictDoUpdate({ target: links.id, set: state });
+
+  if (existing) {
+    await resetHoldings(tx, member, id, renewed, granted);
+    await removeNotices(tx, member, id);
+  }
+  for (const grant of fresh) {
+    await saveGrant(context, tx, member, id, grant);
+    await dropRevocation(tx, grant.id);
+  }
+  for (const { survey } of connections) await applySurvey(tx, member, id, survey, now);
+  await writeAssetsSummary(tx, member);
+  await context.jobs.enqueue(tx, syncJob, { memberId: member.id, linkId: id, syncId });
+  return id;
+}

@@ -1,0 +1,105 @@
+import { daysBetween, seoulDay } from '@csf/contract/time/seoul';
+import type { Db } from '../../../platform/db/database';
+import { hasFault } from '../../../providers/mydata/faults';
+import { readCardEvents, readLedger } from '../../../providers/mydata/history';
+import type { Session } from '../../../providers/mydata/session';
+import type { Period } from '../../../providers/mydata/types';
+import type { Holding } from '../holdings/repository';
+import { linkSettings } from '../settings';
+import { type Run, write } from '../sync/run';
+import { advance, isMidPass, nextPeriod, type Pass, passFor } from './cursor';
+import { cardDays, type DayChanges, ledgerDays } from './days';
+import { countLinkRows, saveCursor, saveDays, type StoredCursor } from './repository';
+
+const YEAR_DAYS = 366;
+/** The longest period of a scheduled call, and of any call to a provider that allows no more. */
+const MONTH_DAYS = 31;
+
+/** Reads one stream of one holding from its cursor on, storing each batch with the cursor. */
+export class StreamFetch {
+  #maxDays: number;
+
+  constructor(
+    private readonly run: Run,
+    private readonly session: Session,
+    private readonly holding: Holding,
+    private cursor: StoredCursor,
+  ) {
+    this.#maxDays = session.reason === 'scheduled' ? MONTH_DAYS : YEAR_DAYS;
+  }
+
+  /** Finishes an interrupted pass, and then reads up to today. */
+  async fetch(): Promise<void> {
+    const today = seoulDay(this.run.context.clock.now());
+    let isUpToDate = false;
+    let isFreshPass = false;
+    while (!isUpToDate) {
+      isFreshPass ||= !isMidPass(this.cursor);
+      await this.#fetchPeriod(passFor(this.cursor, today));
+      // A scheduled call is allowed once a week, so the rest waits for the next.
+      if (this.cursor.status === 'over_limit' || this.session.reason === 'scheduled') return;
+      isUpToDate = isFreshPass && !isMidPass(this.cursor);
+    }
+  }
+
+  async markFailed(): Promise<void> {
+    await write(this.run, (tx) => saveCursor(tx, { ...this.cursor, status: 'failed' }));
+  }
+
+  async #fetchPeriod(pass: Pass): Promise<void> {
+    const period = nextPeriod(pass, this.#maxDays);
+    try {
+      for await (const { wholeFrom, changes } of this.#batches(period, pass)) {
+        await this.#store(pass, wholeFrom, changes);
+        if (this.cursor.status === 'over_limit') return;
+      }
+    } catch (error) {
+      const canNarrow = daysBetween(period.from, period.to) >= MONTH_DAYS;
+      if (canNarrow && hasFault(error, 'period_too_wide', 'period_too_old')) {
+        this.#maxDays = MONTH_DAYS;
+        await this.#fetchPeriod(pass);
+      } else if (hasFault(error, 'period_too_old')) {
+        await this.#store(pass, pass.passFrom, async () => ({ days: [], added: 0 }));
+      } else {
+        throw error;
+      }
+    }
+  }
+
+  async *#batches(period: Period, pass: Pass): AsyncGenerator<{ wholeFrom: string; changes: (tx: Db) => Promise<DayChanges> }> {
+    const { id, listing } = this.holding;
+    const { member } = this.run;
+    if (listing.type === 'card') {
+      for await (const { rows, wholeFrom } of readCardEvents(this.session, listing, this.cursor.stream, period)) {
+        yield { wholeFrom, changes: (tx) => cardDays(tx, member, id, rows, pass.coveredFrom) };
+      }
+    } else if (listing.type !== 'card_loan') {
+      for await (const { rows, wholeFrom } of readLedger(this.session, listing, period)) {
+        yield { wholeFrom, changes: (tx) => ledgerDays(tx, member, id, rows) };
+      }
+    }
+  }
+
+  async #store(pass: Pass, wholeFrom: string, changes: (tx: Db) => Promise<DayChanges>): Promise<void> {
+    const { context, member, linkId } = this.run;
+    const limit = context.read(linkSettings).TRANSACTIONS_PER_LINK;
+    this.cursor = await write(this.run, async (tx) => {
+      const { days, added } = await changes(tx);
+      if (added > 0 && (await countLinkRows(tx, member, linkId)) + added > limit) {
+        const stopped: StoredCursor = { ...this.cursor, status: 'over_limit' };
+        await saveCursor(tx, stopped);
+        return stopped;
+      }
+      const position = advance(pass, wholeFrom);
+      const moved: StoredCursor = {
+        ...this.cursor,
+        ...position,
+        rowCount: this.cursor.rowCount + added,
+        status: isMidPass(position) ? 'fetching' : 'complete',
+      };
+      await saveDays(tx, days);
+      await saveCursor(tx, moved);
+      return moved;
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import type { AccountState } from '@csf/contract/accounts/schemas';
+import pLimit from 'p-limit';
+import { type Fault, hasFault, MyDataError } from '../../../providers/mydata/faults';
+import { type Lists, readFigures, readLists } from '../../../providers/mydata/holdings';
+import type { Session } from '../../../providers/mydata/session';
+import type { Figures, Listing, Org } from '../../../providers/mydata/types';
+import { Brake } from '../sync/brake';
+import type { Holding } from './repository';
+
+const CALLS_AT_ONCE = 5;
+
+const STATE_AFTER: Partial<Record<Fault, AccountState>> = {
+  asset_closed: 'closed',
+  no_customer: 'closed',
+  not_consented: 'not_consented',
+};
+
+export interface Reading {
+  listing: Listing;
+  state: AccountState;
+  /** Left out where they could not be read, so that the last good ones stay. */
+  figures?: Figures;
+}
+
+/** What one business of an institution holds for the member, as of now. */
+export interface Survey {
+  org: Org;
+  lists: Lists;
+  readings: Reading[];
+  /** Of the assets that failed. */
+  errors: MyDataError[];
+}
+
+/** The state in which this fault leaves an asset. */
+export function stateAfter(error: MyDataError): AccountState {
+  return STATE_AFTER[error.fault] ?? 'failed';
+}
+
+async function listAssets(session: Session, previous: Lists): Promise<Lists> {
+  try {
+    return await readLists(session, previous);
+  } catch (error) {
+    if (hasFault(error, 'no_customer')) return {};
+    throw error;
+  }
+}
+
+/** Throws if the list cannot be read. One asset's failure is recorded, and spoils no other. */
+export async function survey(session: Session, previousLists: Lists, known: Holding[]): Promise<Survey> {
+  const lists = await listAssets(session, previousLists);
+  const listings = [...(lists.assets?.value ?? []), ...(lists.cardLoans?.value ?? [])];
+  const knownFigures = new Map(known.map((holding) => [holding.listing.key, holding.figures]));
+  const brake = new Brake();
+  let isListStale = false;
+
+  async function read(listing: Listing): Promise<Reading> {
+    if (!listing.consented) return { listing, state: 'not_consented' };
+    if (brake.isOn) return { listing, state: 'failed' };
+    try {
+      const figures = await readFigures(session, listing, knownFigures.get(listing.key) ?? {});
+      return { listing, state: 'active', figures };
+    } catch (error) {
+      if (!(error instanceof MyDataError)) throw error;
+      const state = stateAfter(error);
+      if (state === 'failed') brake.note(error);
+      else isListStale = true;
+      return { listing, state };
+    }
+  }
+
+  const limit = pLimit(CALLS_AT_ONCE);
+  const readings = await Promise.all(listings.map((listing) => limit(read, listing)));
+  return { org: session.org, lists: isListStale ? {} : lists, readings, errors: brake.errors };
+}

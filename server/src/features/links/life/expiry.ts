@@ -1,0 +1,53 @@
+import type { LinkConsent } from '@csf/contract/links/schemas';
+import { addDays, seoulDay, seoulInstant } from '@csf/contract/time/seoul';
+import { lte } from 'drizzle-orm';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import type { Sweep } from '../../../platform/jobs/job';
+import type { Account } from '../../../platform/members/member';
+import { addNotice, removeNotices } from '../../notices/service';
+import { type StoredLink, updateLink } from '../repository';
+import { writeAssetsSummary } from '../summary';
+import { links } from '../tables';
+import { forEachLink } from './each-link';
+
+const NOTICE_DAYS_BEFORE = [30, 7];
+
+export function nextNoticeAt({ endsOn }: LinkConsent, now: Date): Date | null {
+  const times = NOTICE_DAYS_BEFORE.map((days) => seoulInstant(addDays(endsOn, -days)));
+  return times.find((time) => time > now) ?? null;
+}
+
+/** Stops all syncing until the member reconnects. The data stays. */
+export async function expireLink(context: Context, tx: Db, member: Account, link: StoredLink): Promise<void> {
+  if (link.status === 'expired') return;
+  await updateLink(tx, link.id, {
+    status: 'expired',
+    failure: null,
+    syncPhase: null,
+    syncId: null,
+    runnerId: null,
+    nextSyncAt: null,
+    expiresAt: null,
+    nextNoticeAt: null,
+  });
+  await writeAssetsSummary(tx, member);
+  const today = seoulDay(context.clock.now());
+  const date = link.consent.endsOn < today ? link.consent.endsOn : today;
+  await removeNotices(tx, member, link.id);
+  await addNotice(context, tx, member, { kind: 'link_expired', targetId: link.id, date });
+}
+
+export const expireLinks: Sweep = {
+  name: 'links.expiry',
+  everyMinutes: 1,
+  async run(context) {
+    const now = context.clock.now();
+    await forEachLink(context, lte(links.expiresAt, now), (tx, member, link) => expireLink(context, tx, member, link));
+    await forEachLink(context, lte(links.nextNoticeAt, now), async (tx, member, link) => {
+      await removeNotices(tx, member, link.id);
+      await addNotice(context, tx, member, { kind: 'link_expiring', targetId: link.id, date: link.consent.endsOn });
+      await updateLink(tx, link.id, { nextNoticeAt: nextNoticeAt(link.consent, now) });
+    });
+  },
+};

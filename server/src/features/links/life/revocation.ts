@@ -1,0 +1,85 @@
+import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
+import { eq, lte } from 'drizzle-orm';
+import { later } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { defineJob, type Sweep } from '../../../platform/jobs/job';
+import { hasFault, MyDataError } from '../../../providers/mydata/faults';
+import { reportFault } from '../../../providers/mydata/refusals';
+import { refreshTokens, revokeTokens } from '../../../providers/mydata/tokens';
+import { linkRevocations, type RevocationRecord } from '../tables';
+
+const RETRY_MS = 10 * MINUTE_MS;
+const GIVE_UP_MS = 30 * DAY_MS;
+
+/** Writes tokens down to be revoked in a few minutes, unless a link claims them first. */
+export async function holdForRevocation(context: Context, db: Db, id: string, record: RevocationRecord): Promise<void> {
+  const now = context.clock.now();
+  const sealed = context.keys.service.seal(record, linkRevocations, id);
+  await db
+    .insert(linkRevocations)
+    .values({ id, sealed, dueAt: later(now, RETRY_MS), createdAt: now })
+    .onConflictDoUpdate({ target: linkRevocations.id, set: { sealed } });
+}
+
+export async function dropRevocation(db: Db, id: string): Promise<void> {
+  await db.delete(linkRevocations).where(eq(linkRevocations.id, id));
+}
+
+/** Refreshes first: a lapsed access token would be answered "not valid" and leave its refresh token alive. */
+async function revoke(context: Context, id: string, record: RevocationRecord): Promise<void> {
+  let { tokens } = record;
+  try {
+    tokens = await refreshTokens(context, record.org, tokens, false);
+    await holdForRevocation(context, context.db, id, { ...record, tokens });
+  } catch (error) {
+    if (!hasFault(error, 'consent_ended', 'other_person')) throw error;
+  }
+  await revokeTokens(context, record.org, tokens, record.cause);
+}
+
+export const revokeJob = defineJob<{ revocationId: string }>({
+  name: 'links.revoke',
+  lane: 'slow',
+  async run(context, { revocationId: id }) {
+    const [row] = await context.db.select().from(linkRevocations).where(eq(linkRevocations.id, id));
+    if (!row) return;
+    try {
+      await revoke(context, id, context.keys.service.open(row.sealed, linkRevocations, id));
+      await dropRevocation(context.db, id);
+    } catch (error) {
+      // The row stays, and the sweep tries it again.
+      if (!(error instanceof MyDataError)) throw error;
+      reportFault(context, error);
+    }
+  },
+});
+
+export async function revokeSoon(context: Context, tx: Db, record: RevocationRecord): Promise<void> {
+  const revocationId = newId();
+  await holdForRevocation(context, tx, revocationId, record);
+  await context.jobs.enqueue(tx, revokeJob, { revocationId });
+}
+
+export const retryRevocations: Sweep = {
+  name: 'links.revocations',
+  everyMinutes: 1,
+  async run(context) {
+    const now = context.clock.now();
+    const abandoned = await context.db
+      .delete(linkRevocations)
+      .where(lte(linkRevocations.createdAt, later(now, -GIVE_UP_MS)))
+      .returning({ id: linkRevocations.id });
+    if (abandoned.length > 0) context.log.error({ count: abandoned.length }, 'revocations never confirmed');
+
+    await context.db.transaction(async (tx) => {
+      const due = await tx
+        .update(linkRevocations)
+        .set({ dueAt: later(now, RETRY_MS) })
+        .where(lte(linkRevocations.dueAt, now))
+        .returning({ revocationId: linkRevocations.id });
+      if (due.length > 0) await context.jobs.enqueue(tx, revokeJob, due);
+    });
+  },
+};

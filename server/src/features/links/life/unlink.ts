@@ -1,0 +1,56 @@
+import { DAY_MS } from '@csf/contract/time/seoul';
+import { eq, lte } from 'drizzle-orm';
+import { later } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { found } from '../../../platform/errors';
+import type { MemberCall } from '../../../platform/http/call';
+import { forgetReplies } from '../../../platform/http/idempotency';
+import type { Sweep } from '../../../platform/jobs/job';
+import type { Account } from '../../../platform/members/member';
+import { members } from '../../../platform/tables';
+import type { RevocationCause } from '../../../providers/mydata/tokens';
+import { removeNotices } from '../../notices/service';
+import { loadGrants, loadLink, loadLinks } from '../repository';
+import { linkSettings } from '../settings';
+import { writeAssetsSummary } from '../summary';
+import { links } from '../tables';
+import { forEachLink } from './each-link';
+import { revokeSoon } from './revocation';
+
+/** A sync that is running finds its link gone at its next write, and stops. */
+async function removeLink(context: Context, tx: Db, member: Account, linkId: string, cause: RevocationCause): Promise<void> {
+  for (const { org, tokens } of await loadGrants(tx, member, linkId)) {
+    await revokeSoon(context, tx, { org, tokens, cause });
+  }
+  await tx.delete(links).where(eq(links.id, linkId));
+  await removeNotices(tx, member, linkId);
+  await forgetReplies(tx, member, linkId);
+}
+
+export function unlink(call: MemberCall<{ ok: true }>, linkId: string): Promise<{ ok: true }> {
+  return call.commit(async (tx, member) => {
+    found(await loadLink(tx, member, linkId));
+    await removeLink(call.context, tx, member, linkId, 'withdrawn');
+    await writeAssetsSummary(tx, member);
+    return { ok: true };
+  });
+}
+
+export async function unlinkAll(context: Context, tx: Db, member: Account): Promise<void> {
+  for (const { id } of await loadLinks(tx, member)) await removeLink(context, tx, member, id, 'withdrawn');
+  await writeAssetsSummary(tx, member);
+}
+
+export const unlinkAbsentMembers: Sweep = {
+  name: 'links.absent-members',
+  everyMinutes: 6 * 60,
+  async run(context) {
+    const days = context.read(linkSettings).LINK_DELETE_AFTER_DAYS_AWAY;
+    const isAbsent = lte(members.lastSeenAt, later(context.clock.now(), -days * DAY_MS));
+    await forEachLink(context, isAbsent, async (tx, member, link) => {
+      await removeLink(context, tx, member, link.id, 'away');
+      await writeAssetsSummary(tx, member);
+    });
+  },
+};

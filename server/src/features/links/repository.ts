@@ -1,0 +1,83 @@
+import { and, asc, eq } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import type { Account } from '../../platform/members/member';
+import { type GrantRecord, linkGrants, type LinkRecord, links } from './tables';
+
+export type LinkRow = typeof links.$inferSelect;
+export type StoredLink = LinkRow & LinkRecord;
+export type LinkChanges = Partial<Omit<LinkRow, 'id' | 'memberId'>>;
+
+export interface Grant extends GrantRecord {
+  id: string;
+  isRefused: boolean;
+}
+
+export function openLink(member: Account, row: LinkRow): StoredLink {
+  return { ...row, ...member.vault.open(row.sealed, links, row.id) };
+}
+
+export function institutionHashOf(member: Account, institutionId: string): Buffer {
+  return member.vault.hash('institution', institutionId);
+}
+
+/** Oldest first. */
+export async function loadLinks(db: Db, member: Account): Promise<StoredLink[]> {
+  const rows = await db
+    .select()
+    .from(links)
+    .where(eq(links.memberId, member.id))
+    .orderBy(asc(links.createdAt), asc(links.id));
+  return rows.map((row) => openLink(member, row));
+}
+
+export async function loadLink(db: Db, member: Account, id: string): Promise<StoredLink | undefined> {
+  const [row] = await db
+    .select()
+    .from(links)
+    .where(and(eq(links.memberId, member.id), eq(links.id, id)));
+  return row && openLink(member, row);
+}
+
+export async function updateLink(tx: Db, id: string, changes: LinkChanges): Promise<void> {
+  await tx.update(links).set(changes).where(eq(links.id, id));
+}
+
+export async function loadGrants(db: Db, member: Account, linkId: string): Promise<Grant[]> {
+  const rows = await db.select().from(linkGrants).where(eq(linkGrants.linkId, linkId)).orderBy(linkGrants.id);
+  return rows.map(({ id, isRefused, sealed }) => ({
+    id,
+    isRefused,
+    ...member.vault.open(sealed, linkGrants, id),
+  }));
+}
+
+export function tokenHashOf(context: Context, { org, tokens }: Pick<GrantRecord, 'org' | 'tokens'>): Buffer {
+  return context.keys.service.hash('mydata-token', `${org.code}:${tokens.refreshToken}`);
+}
+
+export async function isTokenHeld(context: Context, grant: Pick<GrantRecord, 'org' | 'tokens'>): Promise<boolean> {
+  return (await context.db.$count(linkGrants, eq(linkGrants.tokenHash, tokenHashOf(context, grant)))) > 0;
+}
+
+export async function saveGrant(
+  context: Context,
+  tx: Db,
+  member: Account,
+  linkId: string,
+  { id, isRefused, ...record }: Grant,
+): Promise<void> {
+  const values = {
+    isRefused,
+    tokenHash: tokenHashOf(context, record),
+    sealed: member.vault.seal(record, linkGrants, id),
+  };
+  await tx
+    .insert(linkGrants)
+    .values({ id, memberId: member.id, linkId, ...values })
+    .onConflictDoUpdate({ target: linkGrants.id, set: values });
+}
+
+export async function deleteGrant(tx: Db, id: string): Promise<void> {
+  await tx.delete(linkGrants).where(eq(linkGrants.id, id));
+}

@@ -1,0 +1,90 @@
+import type { AccountKind } from '@csf/contract/accounts/schemas';
+import type { HeldCard } from '@csf/contract/cards/held-card';
+import type { AssetTotals } from '@csf/contract/home/schemas';
+import type { LinkedLoan } from '@csf/contract/loans/merge';
+import type { Db } from '../../platform/db/database';
+import type { Account } from '../../platform/members/member';
+import { defineSummary, writeSummary } from '../../platform/summaries';
+import { describeAccount } from './holdings/describe';
+import { asAccount } from './holdings/present';
+import { type Holding, isLive, loadHoldings } from './holdings/repository';
+import { institutionOf } from './present';
+import { loadLinks, type StoredLink } from './repository';
+
+export interface AssetsSummary {
+  totals: AssetTotals;
+  loans: LinkedLoan[];
+  cards: HeldCard[];
+}
+
+export const assetsSummary = defineSummary<AssetsSummary>('assets');
+
+function totalsOf(links: StoredLink[], holdings: Holding[]): AssetTotals {
+  const counted = holdings.filter(({ excluded }) => !excluded).flatMap((holding) => asAccount(holding, []));
+  const totalOf = (kind: AccountKind): number =>
+    counted.reduce((sum, account) => sum + (account.kind === kind ? account.balance : 0), 0);
+  const [deposit, savings, loan] = [totalOf('deposit'), totalOf('savings'), totalOf('loan')];
+  return {
+    deposit,
+    savings,
+    loan,
+    netWorth: deposit + savings - loan,
+    linkCount: links.length,
+    staleLinkCount: links.filter(({ status }) => status !== 'active').length,
+    lastSyncAt: new Date(Math.max(...links.map((link) => link.lastSyncAt.getTime()))).toISOString(),
+  };
+}
+
+function asLoan(holding: Holding): LinkedLoan[] {
+  const { id, institutionId, listing, figures, syncedAt } = holding;
+  if (listing.type === 'card') return [];
+  const { loan, debt } = describeAccount(institutionId, listing, figures);
+  const terms = figures.loanTerms?.value;
+  if (!loan || !debt || !terms?.openedOn) return [];
+  return [
+    {
+      id,
+      accountId: id,
+      institutionId,
+      institutionName: institutionOf(holding).name,
+      ...loan,
+      ...debt,
+      rate: terms.rate,
+      startDate: terms.openedOn,
+      daysPastDue: 0,
+      overdueIsEstimate: false,
+      source: 'link',
+      lastSyncAt: syncedAt?.toISOString() ?? null,
+    },
+  ];
+}
+
+function asHeldCard(holding: Holding): HeldCard[] {
+  const { id, institutionId, listing, figures } = holding;
+  if (listing.type !== 'card') return [];
+  return [
+    {
+      id,
+      institutionId,
+      institutionName: institutionOf(holding).name,
+      name: listing.name,
+      kind: listing.kind,
+      limit: null,
+      used: null,
+      openedOn: figures.cardTerms?.value.openedOn ?? null,
+      source: 'link',
+    },
+  ];
+}
+
+/** Call it in every transaction that changes a link's status or its holdings. */
+export async function writeAssetsSummary(tx: Db, member: Account): Promise<void> {
+  const links = await loadLinks(tx, member);
+  if (links.length === 0) return writeSummary(tx, member, assetsSummary, null);
+  const live = (await loadHoldings(tx, member)).filter(isLive);
+  await writeSummary(tx, member, assetsSummary, {
+    totals: totalsOf(links, live),
+    loans: live.flatMap(asLoan),
+    cards: live.flatMap(asHeldCard),
+  });
+}

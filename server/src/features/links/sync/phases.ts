@@ -1,0 +1,125 @@
+import type { Db } from '../../../platform/db/database';
+import { MyDataError } from '../../../providers/mydata/faults';
+import { streamsOf } from '../../../providers/mydata/history';
+import { reportFault } from '../../../providers/mydata/refusals';
+import type { Session } from '../../../providers/mydata/session';
+import type { StreamName } from '../../../providers/mydata/types';
+import { NO_PASS } from '../history/cursor';
+import { StreamFetch } from '../history/fetch-stream';
+import { loadCursors, type StoredCursor } from '../history/repository';
+import { applySurvey } from '../holdings/apply-survey';
+import { type Holding, loadHoldings, saveHoldings } from '../holdings/repository';
+import { stateAfter, type Survey, survey } from '../holdings/survey';
+import { type Grant, loadGrants, saveGrant, updateLink } from '../repository';
+import { writeAssetsSummary } from '../summary';
+import { Brake } from './brake';
+import { finishSync, standingAfter } from './finish';
+import { openSession, type Run, write } from './run';
+import { gravest, type Verdict, verdictOf, verdictOfAssets } from './verdict';
+
+interface Outcome {
+  grantId: string;
+  verdict: Verdict;
+  survey?: Survey;
+}
+
+type Work = (session: Session, grant: Grant, held: Holding[]) => Promise<{ errors: MyDataError[]; survey?: Survey }>;
+
+/** Does the same work at each business of the link, side by side. */
+async function atEachGrant(run: Run, work: Work): Promise<Outcome[]> {
+  const { context, member, linkId } = run;
+  const grants = await loadGrants(context.db, member, linkId);
+  const holdings = await loadHoldings(context.db, member, { linkId });
+
+  async function attempt(grant: Grant): Promise<Outcome> {
+    const held = holdings.filter(({ industry }) => industry === grant.org.industry);
+    try {
+      const { errors, survey: surveyed } = await work(await openSession(run, grant), grant, held);
+      for (const error of errors) reportFault(context, error);
+      return { grantId: grant.id, verdict: verdictOfAssets(errors), survey: surveyed };
+    } catch (error) {
+      if (!(error instanceof MyDataError)) throw error;
+      reportFault(context, error);
+      return { grantId: grant.id, verdict: verdictOf(error) };
+    }
+  }
+
+  const attempts = grants.map(attempt);
+  // Nothing is left running behind a failure.
+  await Promise.allSettled(attempts);
+  return Promise.all(attempts);
+}
+
+async function updateGrants({ context, member, linkId }: Run, tx: Db, outcomes: Outcome[]): Promise<void> {
+  for (const grant of await loadGrants(tx, member, linkId)) {
+    const outcome = outcomes.find(({ grantId }) => grantId === grant.id);
+    const isRefused = outcome?.verdict === 'expired';
+    if (!isRefused && !outcome?.survey) continue;
+    await saveGrant(context, tx, member, linkId, { ...grant, isRefused, lists: outcome.survey?.lists ?? grant.lists });
+  }
+}
+
+/** Refreshes the lists and balances. True when the sync goes on to the history. */
+export async function syncBalances(run: Run): Promise<boolean> {
+  const outcomes = await atEachGrant(run, async (session, grant, held) => {
+    const surveyed = await survey(session, grant.lists, held);
+    return { errors: surveyed.errors, survey: surveyed };
+  });
+  const verdict = gravest(outcomes.map((outcome) => outcome.verdict));
+  const surveys = outcomes.flatMap((outcome) => outcome.survey ?? []);
+
+  return write(run, async (tx, link) => {
+    const now = run.context.clock.now();
+    await updateGrants(run, tx, outcomes);
+    for (const surveyed of surveys) await applySurvey(tx, run.member, link.id, surveyed, now);
+
+    const isHalted = verdict === 'expired' || verdict === 'postponed' || verdict === 'busy' || verdict === 'maintenance';
+    if (isHalted || surveys.length === 0) {
+      await finishSync(run, tx, link, verdict);
+      return false;
+    }
+    await updateLink(tx, link.id, { ...standingAfter(verdict), ...(!verdict && { lastSyncAt: now }), syncPhase: 'history' });
+    await writeAssetsSummary(tx, run.member);
+    return true;
+  });
+}
+
+function newCursor({ member, linkId }: Run, holdingId: string, stream: StreamName): StoredCursor {
+  const position = { coveredFrom: null, coveredThrough: null, ...NO_PASS };
+  return { holdingId, stream, memberId: member.id, linkId, status: 'waiting', rowCount: 0, ...position };
+}
+
+async function fetchHistories(run: Run, session: Session, held: Holding[]): Promise<MyDataError[]> {
+  const cursors = await loadCursors(run.context.db, run.member, run.linkId);
+  const brake = new Brake();
+
+  for (const holding of held.filter(({ state }) => state === 'active')) {
+    for (const stream of streamsOf(holding.listing)) {
+      if (brake.isOn) return brake.errors;
+      const stored = cursors.find((each) => each.holdingId === holding.id && each.stream === stream);
+      const fetch = new StreamFetch(run, session, holding, stored ?? newCursor(run, holding.id, stream));
+      try {
+        await fetch.fetch();
+      } catch (error) {
+        if (!(error instanceof MyDataError)) throw error;
+        brake.note(error);
+        const state = stateAfter(error);
+        if (state === 'failed') await fetch.markFailed();
+        else await write(run, (tx) => saveHoldings(tx, run.member, [{ ...holding, state }]));
+      }
+    }
+  }
+  return brake.errors;
+}
+
+/** Brings every holding's transactions up to date, and ends the sync. */
+export async function syncHistory(run: Run): Promise<void> {
+  const outcomes = await atEachGrant(run, async (session, _, held) => ({
+    errors: await fetchHistories(run, session, held),
+  }));
+  await write(run, async (tx, link) => {
+    await updateGrants(run, tx, outcomes);
+    const verdict = gravest([link.failure ?? undefined, ...outcomes.map((outcome) => outcome.verdict)]);
+    await finishSync(run, tx, link, verdict);
+  });
+}

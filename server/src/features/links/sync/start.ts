@@ -1,0 +1,71 @@
+import type { Link, LinkDetail } from '@csf/contract/links/schemas';
+import type { Page } from '@csf/contract/route';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { found } from '../../../platform/errors';
+import type { MemberCall, ReadCall } from '../../../platform/http/call';
+import { type Account, withMember } from '../../../platform/members/member';
+import type { CallReason } from '../../../providers/mydata/types';
+import { expireLink } from '../life/expiry';
+import { readLinkDetail, statusOf, toLink } from '../present';
+import { loadLink, loadLinks, type StoredLink, updateLink } from '../repository';
+import { syncJob, type SyncTicket } from './job';
+import { syncBalances } from './phases';
+import { RunSuperseded } from './run';
+
+/** Starts a sync, unless the link has expired or one is running, which the caller then joins. */
+export async function beginSync(
+  context: Context,
+  tx: Db,
+  member: Account,
+  link: StoredLink,
+  reason: CallReason,
+): Promise<SyncTicket | undefined> {
+  if (statusOf(link, context.clock.now()) === 'expired') {
+    await expireLink(context, tx, member, link);
+    return undefined;
+  }
+  if (link.syncPhase) return undefined;
+  const syncId = newId();
+  await updateLink(tx, link.id, { syncId, runnerId: syncId, syncPhase: 'balances', syncReason: reason, nextSyncAt: null });
+  return { memberId: member.id, linkId: link.id, syncId };
+}
+
+export function queueSyncs(call: MemberCall<Page<Link>>): Promise<Page<Link>> {
+  const { context } = call;
+  return call.commit(async (tx, member) => {
+    for (const link of await loadLinks(tx, member)) {
+      const ticket = await beginSync(context, tx, member, link, 'user-refresh');
+      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket);
+    }
+    const links = await loadLinks(tx, member);
+    return { items: links.map((link) => toLink(link, context.clock.now())), nextCursor: null };
+  });
+}
+
+/** False when that was all there was to do. */
+async function refreshInRequest({ context, member, signal }: ReadCall, { linkId, syncId }: SyncTicket): Promise<boolean> {
+  try {
+    return await syncBalances({ context, member, linkId, runnerId: syncId, reason: 'user-refresh', signal });
+  } catch (error) {
+    if (error instanceof RunSuperseded) return false;
+    if (signal.aborted) return true;
+    throw error;
+  }
+}
+
+/** Refreshes the balances while the member waits, and leaves the history to a job. */
+export async function syncNow(call: ReadCall, linkId: string): Promise<LinkDetail> {
+  const { context, member } = call;
+  const ticket = await withMember(context, member.id, async (tx) => {
+    const link = found(await loadLink(tx, member, linkId));
+    const begun = await beginSync(context, tx, member, link, 'user-refresh');
+    // Should this process die during the request, a job finishes what it began.
+    const delaySeconds = Math.ceil((2 * context.settings.REQUEST_DEADLINE_MS) / 1000);
+    if (begun) await context.jobs.enqueue(tx, syncJob, begun, { delaySeconds });
+    return begun;
+  });
+  if (ticket && (await refreshInRequest(call, ticket))) await context.jobs.enqueue(context.db, syncJob, ticket);
+  return readLinkDetail(context.db, member, linkId, context.clock.now());
+}

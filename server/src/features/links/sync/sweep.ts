@@ -1,0 +1,33 @@
+import { DAY_MS } from '@csf/contract/time/seoul';
+import { and, gt, lte } from 'drizzle-orm';
+import { later } from '../../../platform/clock';
+import type { Sweep } from '../../../platform/jobs/job';
+import { members } from '../../../platform/tables';
+import { forEachLink } from '../life/each-link';
+import { loadGrants, updateLink } from '../repository';
+import { linkSettings } from '../settings';
+import { links } from '../tables';
+import { syncJob } from './job';
+import { nextOffPeak } from './schedule';
+import { beginSync } from './start';
+
+/** Starts the weekly syncs and the retries that are due, except for members who are long away. */
+export const startDueSyncs: Sweep = {
+  name: 'links.due-syncs',
+  everyMinutes: 1,
+  async run(context) {
+    const now = context.clock.now();
+    const awaySince = later(now, -context.read(linkSettings).LINK_PAUSE_AFTER_DAYS_AWAY * DAY_MS);
+    const isDue = and(lte(links.nextSyncAt, now), gt(members.lastSeenAt, awaySince));
+
+    await forEachLink(context, isDue, async (tx, member, link) => {
+      const orgs = (await loadGrants(tx, member, link.id)).map(({ org }) => org);
+      const opensAt = nextOffPeak(orgs, now);
+      if (link.syncReason === 'scheduled' && opensAt > now) {
+        return updateLink(tx, link.id, { nextSyncAt: opensAt });
+      }
+      const ticket = await beginSync(context, tx, member, link, link.syncReason);
+      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket);
+    });
+  },
+};

@@ -1,0 +1,162 @@
+import type { AccountState, HistoryProgress } from '@csf/contract/accounts/schemas';
+import type { Industry, LinkConsent, LinkFailure, LinkStatus } from '@csf/contract/links/schemas';
+import { boolean, date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant, sealed } from '../../platform/db/columns';
+import { owner } from '../../platform/tables';
+import type { Lists } from '../../providers/mydata/holdings';
+import type { RevocationCause } from '../../providers/mydata/tokens';
+import type { CallReason, Figures, Listing, Org, StreamName, Tokens } from '../../providers/mydata/types';
+
+export interface LinkRecord {
+  institutionId: string;
+  consent: LinkConsent;
+  pendingIndustries: Industry[];
+}
+
+export const links = pgTable(
+  'links',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    institutionHash: bytes().notNull(),
+    sealed: sealed<LinkRecord>().notNull(),
+    status: text().$type<LinkStatus>().notNull(),
+    failure: text().$type<LinkFailure>(),
+    /** Syncs in a row that left something undone. */
+    failureCount: integer().notNull().default(0),
+    /** What the running sync has yet to do. Null when none is running. */
+    syncPhase: text().$type<'balances' | 'history'>(),
+    syncId: uuid(),
+    /** Whoever holds this may write. A newer runner, a reconnect or an unlink shuts the old one out. */
+    runnerId: uuid(),
+    /** Of the running sync, or else of the next one. */
+    syncReason: text().$type<CallReason>().notNull(),
+    lastSyncAt: instant().notNull(),
+    nextSyncAt: instant(),
+    /** Null once the link has expired. */
+    expiresAt: instant(),
+    nextNoticeAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique('links_member_institution').on(table.memberId, table.institutionHash),
+    index('links_next_sync').on(table.nextSyncAt),
+    index('links_expiry').on(table.expiresAt),
+    index('links_next_notice').on(table.nextNoticeAt),
+  ],
+);
+
+export interface GrantRecord {
+  org: Org;
+  tokens: Tokens;
+  consent: LinkConsent;
+  lists: Lists;
+}
+
+/** Access to one business of a linked institution. */
+export const linkGrants = pgTable(
+  'link_grants',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    linkId: uuid()
+      .notNull()
+      .references(() => links.id, { onDelete: 'cascade' }),
+    /** The standard has operators check that no token is given out for two members. */
+    tokenHash: bytes().notNull().unique('link_grants_token'),
+    isRefused: boolean().notNull().default(false),
+    sealed: sealed<GrantRecord>().notNull(),
+  },
+  (table) => [index('link_grants_member').on(table.memberId), index('link_grants_link').on(table.linkId)],
+);
+
+export interface HoldingRecord {
+  institutionId: string;
+  industry: Industry;
+  listing: Listing;
+  figures: Figures;
+}
+
+/** An account, a loan or a card. Its id comes from the institution's key, so a reconnect keeps it. */
+export const holdings = pgTable(
+  'holdings',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    linkId: uuid()
+      .notNull()
+      .references(() => links.id, { onDelete: 'cascade' }),
+    state: text().$type<AccountState>().notNull(),
+    excluded: boolean().notNull().default(false),
+    /** Its place in the institution's own list. */
+    position: integer().notNull(),
+    syncedAt: instant(),
+    sealed: sealed<HoldingRecord>().notNull(),
+  },
+  (table) => [index('holdings_member').on(table.memberId), index('holdings_link').on(table.linkId)],
+);
+
+export const historyCursors = pgTable(
+  'history_cursors',
+  {
+    holdingId: uuid()
+      .notNull()
+      .references(() => holdings.id, { onDelete: 'cascade' }),
+    stream: text().$type<StreamName>().notNull(),
+    memberId: owner(),
+    linkId: uuid().notNull(),
+    status: text().$type<HistoryProgress['status']>().notNull(),
+    rowCount: integer().notNull().default(0),
+    /** The oldest day ever asked for. */
+    coveredFrom: date(),
+    /** The day on which the last finished pass began. */
+    coveredThrough: date(),
+    /** An unfinished pass, which has stored its days after `remainingTo`. */
+    passFrom: date(),
+    passTo: date(),
+    remainingTo: date(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.holdingId, table.stream] }),
+    index('history_cursors_member').on(table.memberId, table.linkId),
+  ],
+);
+
+/**
+ * A holding's transactions of one Seoul day, sealed together. The standard gives a transaction no
+ * id, but a whole day can simply be written again, so nothing is doubled and no twins are merged.
+ */
+export const historyDays = pgTable(
+  'history_days',
+  {
+    holdingId: uuid()
+      .notNull()
+      .references(() => holdings.id, { onDelete: 'cascade' }),
+    day: date().notNull(),
+    memberId: owner(),
+    rowCount: integer().notNull(),
+    sealed: bytes().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.holdingId, table.day] }),
+    index('history_days_member').on(table.memberId),
+  ],
+);
+
+export interface RevocationRecord {
+  org: Org;
+  tokens: Tokens;
+  cause: RevocationCause;
+}
+
+/** Tokens to end at their institution. Sealed under the service key, so they outlive their member. */
+export const linkRevocations = pgTable(
+  'link_revocations',
+  {
+    id: uuid().primaryKey(),
+    sealed: sealed<RevocationRecord>().notNull(),
+    dueAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('link_revocations_due').on(table.dueAt)],
+);
