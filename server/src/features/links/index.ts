@@ -1,3 +1,39 @@
 import { defineFeature } from '../../platform/feature';
+import { mydataSettings } from '../../providers/mydata/settings';
+import { openBankPage } from './connect/bank-page';
+import { expireLinks } from './life/expiry';
+import { retryRevocations, revokeJob } from './life/revocation';
+import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
+import { listInstitutions, listLinks } from './lists';
+import { readLinkDetail } from './present';
+import { linkSettings } from './settings';
+import { syncJob } from './sync/job';
+import { queueSyncs, syncNow } from './sync/start';
+import { startDueSyncs } from './sync/sweep';
 
-export const linksFeature = defineFeature({});
+export const linksFeature = defineFeature({
+  routes: {
+    'GET /institutions': (call, { query }) => listInstitutions(call, query),
+    'GET /links': (call, { query }) => listLinks(call, query),
+    'GET /links/:id': ({ context, member }, { params }) =>
+      readLinkDetail(context.db, member, params.id, context.clock.now()),
+    'POST /links/bank-page': (call, { body }) => openBankPage(call, body),
+    'POST /links/sync': queueSyncs,
+    'POST /links/:id/sync': (call, { params }) => syncNow(call, params.id),
+    'DELETE /links/:id': (call, { params }) => unlink(call, params.id),
+  },
+  jobs: [syncJob, revokeJob],
+  sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
+  settings: [mydataSettings, linkSettings],
+  demoSettings: () => ({
+    MYDATA_ORG_CODE: 'ZM00000000',
+    MYDATA_CLIENT_ID: 'sandboxClient',
+    MYDATA_CLIENT_SECRET: 'sandboxSecret',
+    // The demo's clock leaps years to show a consent ending, which is not a member staying away.
+    LINK_DELETE_AFTER_DAYS_AWAY: '3650',
+  }),
+  async onConsentWithdrawn(context, tx, member, type) {
+    if (type === 'mydata') await unlinkAll(context, tx, member);
+  },
+  onMemberDeleted: unlinkAll,
+});

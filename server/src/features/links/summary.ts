@@ -4,20 +4,25 @@ import type { AssetTotals } from '@csf/contract/home/schemas';
 import type { LinkedLoan } from '@csf/contract/loans/merge';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
-import { defineSummary, writeSummary } from '../../platform/summaries';
+import { defineSummary, type Summaries, writeSummary } from '../../platform/summaries';
 import { describeAccount } from './holdings/describe';
 import { asAccount } from './holdings/present';
 import { type Holding, isLive, loadHoldings } from './holdings/repository';
 import { institutionOf } from './present';
 import { loadLinks, type StoredLink } from './repository';
 
-export interface AssetsSummary {
+export interface Assets {
   totals: AssetTotals;
   loans: LinkedLoan[];
   cards: HeldCard[];
 }
 
-export const assetsSummary = defineSummary<AssetsSummary>('assets');
+export const assetsSummary = defineSummary<Assets>('assets');
+
+/** Undefined while nothing is linked. */
+export function assetsOf(summaries: Summaries): Assets | undefined {
+  return summaries.get(assetsSummary);
+}
 
 function totalsOf(links: StoredLink[], holdings: Holding[]): AssetTotals {
   const counted = holdings.filter(({ excluded }) => !excluded).flatMap((holding) => asAccount(holding, []));

@@ -114,7 +114,7 @@ export async function saveLink(context: Context, tx: Db, member: Account, connec
 
   if (existing) {
     await resetHoldings(tx, member, id, renewed, granted);
-    await removeNotices(tx, member, id);
+    await removeNotices(tx, member, ({ targetId }) => targetId === id);
   }
   for (const grant of fresh) {
     await saveGrant(context, tx, member, id, grant);

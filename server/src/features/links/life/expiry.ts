@@ -5,7 +5,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
-import { addNotice, removeNotices } from '../../notices/service';
+import { addNotice } from '../../notices/service';
 import { type StoredLink, updateLink } from '../repository';
 import { writeAssetsSummary } from '../summary';
 import { links } from '../tables';
@@ -34,7 +34,6 @@ export async function expireLink(context: Context, tx: Db, member: Account, link
   await writeAssetsSummary(tx, member);
   const today = seoulDay(context.clock.now());
   const date = link.consent.endsOn < today ? link.consent.endsOn : today;
-  await removeNotices(tx, member, link.id);
   await addNotice(context, tx, member, { kind: 'link_expired', targetId: link.id, date });
 }
 
@@ -45,7 +44,6 @@ export const expireLinks: Sweep = {
     const now = context.clock.now();
     await forEachLink(context, lte(links.expiresAt, now), (tx, member, link) => expireLink(context, tx, member, link));
     await forEachLink(context, lte(links.nextNoticeAt, now), async (tx, member, link) => {
-      await removeNotices(tx, member, link.id);
       await addNotice(context, tx, member, { kind: 'link_expiring', targetId: link.id, date: link.consent.endsOn });
       await updateLink(tx, link.id, { nextNoticeAt: nextNoticeAt(link.consent, now) });
     });

@@ -41,7 +41,7 @@ async function revoke(context: Context, id: string, record: RevocationRecord): P
 
 export const revokeJob = defineJob<{ revocationId: string }>({
   name: 'links.revoke',
-  lane: 'slow',
+  lane: 'bulk',
   async run(context, { revocationId: id }) {
     const [row] = await context.db.select().from(linkRevocations).where(eq(linkRevocations.id, id));
     if (!row) return;

@@ -24,7 +24,7 @@ async function removeLink(context: Context, tx: Db, member: Account, linkId: str
     await revokeSoon(context, tx, { org, tokens, cause });
   }
   await tx.delete(links).where(eq(links.id, linkId));
-  await removeNotices(tx, member, linkId);
+  await removeNotices(tx, member, ({ targetId }) => targetId === linkId);
   await forgetReplies(tx, member, linkId);
 }
 

@@ -26,7 +26,7 @@ function withRunningSync<Result>(
 /** Takes the sync over at its stored phase, so a killed worker's job goes on where it stopped. */
 export const syncJob = defineJob<SyncTicket>({
   name: 'links.sync',
-  lane: 'slow',
+  lane: 'bulk',
   async run(context, ticket, { signal }) {
     const runnerId = newId();
     const taken = await withRunningSync(context, ticket, async (tx, member, link) => {

@@ -4,11 +4,12 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { found } from '../../../platform/errors';
-import type { MemberCall, ReadCall } from '../../../platform/http/call';
+import type { ReadCall } from '../../../platform/http/call';
 import { type Account, withMember } from '../../../platform/members/member';
 import type { CallReason } from '../../../providers/mydata/types';
 import { expireLink } from '../life/expiry';
-import { readLinkDetail, statusOf, toLink } from '../present';
+import { listLinks } from '../lists';
+import { readLinkDetail, statusOf } from '../present';
 import { loadLink, loadLinks, type StoredLink, updateLink } from '../repository';
 import { syncJob, type SyncTicket } from './job';
 import { syncBalances } from './phases';
@@ -32,16 +33,15 @@ export async function beginSync(
   return { memberId: member.id, linkId: link.id, syncId };
 }
 
-export function queueSyncs(call: MemberCall<Page<Link>>): Promise<Page<Link>> {
+export async function queueSyncs(call: ReadCall): Promise<Page<Link>> {
   const { context } = call;
-  return call.commit(async (tx, member) => {
+  await withMember(context, call.member.id, async (tx, member) => {
     for (const link of await loadLinks(tx, member)) {
       const ticket = await beginSync(context, tx, member, link, 'user-refresh');
       if (ticket) await context.jobs.enqueue(tx, syncJob, ticket);
     }
-    const links = await loadLinks(tx, member);
-    return { items: links.map((link) => toLink(link, context.clock.now())), nextCursor: null };
   });
+  return listLinks(call, { limit: context.settings.PAGE_LIMIT });
 }
 
 /** False when that was all there was to do. */
