@@ -21,6 +21,78 @@ CREATE TABLE "snapshots" (
 	"fetched_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "history_cursors" (
+	"holding_id" uuid NOT NULL,
+	"stream" text NOT NULL,
+	"member_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"row_count" integer DEFAULT 0 NOT NULL,
+	"covered_from" date,
+	"covered_through" date,
+	"pass_from" date,
+	"pass_to" date,
+	"remaining_to" date,
+	CONSTRAINT "history_cursors_holding_id_stream_pk" PRIMARY KEY("holding_id","stream")
+);
+--> statement-breakpoint
+CREATE TABLE "history_days" (
+	"holding_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"member_id" uuid NOT NULL,
+	"row_count" integer NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	CONSTRAINT "history_days_holding_id_day_pk" PRIMARY KEY("holding_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "holdings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"excluded" boolean DEFAULT false NOT NULL,
+	"position" integer NOT NULL,
+	"synced_at" timestamp (3) with time zone,
+	"sealed" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_grants" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"token_hash" "bytea" NOT NULL,
+	"is_refused" boolean DEFAULT false NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	CONSTRAINT "link_grants_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "link_revocations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"institution_hash" "bytea" NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"status" text NOT NULL,
+	"failure" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"sync_phase" text,
+	"sync_id" uuid,
+	"runner_id" uuid,
+	"sync_reason" text NOT NULL,
+	"last_sync_at" timestamp (3) with time zone NOT NULL,
+	"next_sync_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"next_notice_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "links_member_institution" UNIQUE("member_id","institution_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_cut_diagnoses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -95,6 +167,15 @@ CREATE TABLE "token_pairs" (
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_changes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshots" ADD CONSTRAINT "snapshots_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "history_cursors" ADD CONSTRAINT "history_cursors_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "history_cursors" ADD CONSTRAINT "history_cursors_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "history_days" ADD CONSTRAINT "history_days_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "history_days" ADD CONSTRAINT "history_days_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holdings" ADD CONSTRAINT "holdings_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_grants" ADD CONSTRAINT "link_grants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_grants" ADD CONSTRAINT "link_grants_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_cut_diagnoses" ADD CONSTRAINT "rate_cut_diagnoses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotent_replies" ADD CONSTRAINT "idempotent_replies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -103,6 +184,16 @@ ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_member_id_members_id_fk" F
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "consent_changes_member" ON "consent_changes" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "snapshots_member" ON "snapshots" USING btree ("member_id","fetched_at","id");--> statement-breakpoint
+CREATE INDEX "history_cursors_member" ON "history_cursors" USING btree ("member_id","link_id");--> statement-breakpoint
+CREATE INDEX "history_days_member" ON "history_days" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "holdings_member" ON "holdings" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "holdings_link" ON "holdings" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "link_grants_member" ON "link_grants" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "link_grants_link" ON "link_grants" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "link_revocations_due" ON "link_revocations" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "links_next_sync" ON "links" USING btree ("next_sync_at");--> statement-breakpoint
+CREATE INDEX "links_expiry" ON "links" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "links_next_notice" ON "links" USING btree ("next_notice_at");--> statement-breakpoint
 CREATE INDEX "rate_cut_diagnoses_member" ON "rate_cut_diagnoses" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotent_replies_expiry" ON "idempotent_replies" USING btree ("expires_at");--> statement-breakpoint

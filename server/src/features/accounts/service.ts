@@ -4,11 +4,21 @@ import type { Page } from '@csf/contract/route';
 import { pageSize } from '../../platform/db/paging';
 import { found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { assetsOf, excludeFromTotals, mayShowMemos, pageOfList, readAccounts, readLedgerPage } from '../links/service';
+import {
+  assetsOf,
+  excludeFromTotals,
+  mayShowMemos,
+  pageOfList,
+  readAccounts,
+  readLedgerPage,
+} from '../links/service';
 
 export { assetsOf };
 
-export async function listAccounts(call: ReadCall, query: InputOf<'GET /accounts'>['query']): Promise<ReplyOf<'GET /accounts'>> {
+export async function listAccounts(
+  call: ReadCall,
+  query: InputOf<'GET /accounts'>['query'],
+): Promise<ReplyOf<'GET /accounts'>> {
   const { context, member } = call;
   const accounts = await readAccounts(context.db, member, { linkId: query.linkId });
   const totals = assetsOf(await call.summaries())?.totals ?? null;
@@ -20,7 +30,11 @@ export async function getAccount({ context, member }: ReadCall, id: string): Pro
   return found(account);
 }
 
-export function setExcluded(call: MemberCall<Account>, id: string, excluded: boolean): Promise<Account> {
+export function setExcluded(
+  call: MemberCall<Account>,
+  id: string,
+  excluded: boolean,
+): Promise<Account> {
   return call.commit(async (tx, member) => {
     const account = found((await readAccounts(tx, member, { id })).at(0));
     await excludeFromTotals(tx, member, account, excluded);

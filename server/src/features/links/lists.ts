@@ -15,7 +15,8 @@ const LINKABLE = INSTITUTIONS.filter((institution) => mainIndustry(institution) 
 
 /** A page of a list that is short enough to hold whole. The cursor is the count already given. */
 export function pageOfList<Item>(context: Context, query: PageQuery, items: Item[]): Page<Item> {
-  if (query.cursor && !/^\d{1,6}$/.test(query.cursor)) throw new AppError('invalid_input', { field: 'cursor' });
+  if (query.cursor && !/^\d{1,6}$/.test(query.cursor))
+    throw new AppError('invalid_input', { field: 'cursor' });
   const start = Number(query.cursor ?? 0);
   const end = start + pageSize(context, query);
   return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
@@ -29,8 +30,15 @@ export function listInstitutions(
   return pageOfList(context, query, searchInstitutions(ofKind, query.q ?? ''));
 }
 
-export async function listLinks({ context, member }: ReadCall, query: PageQuery): Promise<Page<Link>> {
+export async function listLinks(
+  { context, member }: ReadCall,
+  query: PageQuery,
+): Promise<Page<Link>> {
   const links = await loadLinks(context.db, member);
   const now = context.clock.now();
-  return pageOfList(context, query, links.map((link) => toLink(link, now)));
+  return pageOfList(
+    context,
+    query,
+    links.map((link) => toLink(link, now)),
+  );
 }

@@ -37,7 +37,12 @@ export function toLink(link: StoredLink, now: Date): Link {
   };
 }
 
-export async function readLinkDetail(db: Db, member: Account, linkId: string, now: Date): Promise<LinkDetail> {
+export async function readLinkDetail(
+  db: Db,
+  member: Account,
+  linkId: string,
+  now: Date,
+): Promise<LinkDetail> {
   // The link is read first, so that once it says the sync is over, the rest is final.
   const link = found(await loadLink(db, member, linkId));
   const holdings = await loadHoldings(db, member, { linkId });

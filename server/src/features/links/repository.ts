@@ -31,7 +31,11 @@ export async function loadLinks(db: Db, member: Account): Promise<StoredLink[]> 
   return rows.map((row) => openLink(member, row));
 }
 
-export async function loadLink(db: Db, member: Account, id: string): Promise<StoredLink | undefined> {
+export async function loadLink(
+  db: Db,
+  member: Account,
+  id: string,
+): Promise<StoredLink | undefined> {
   const [row] = await db
     .select()
     .from(links)
@@ -44,7 +48,11 @@ export async function updateLink(tx: Db, id: string, changes: LinkChanges): Prom
 }
 
 export async function loadGrants(db: Db, member: Account, linkId: string): Promise<Grant[]> {
-  const rows = await db.select().from(linkGrants).where(eq(linkGrants.linkId, linkId)).orderBy(linkGrants.id);
+  const rows = await db
+    .select()
+    .from(linkGrants)
+    .where(eq(linkGrants.linkId, linkId))
+    .orderBy(linkGrants.id);
   return rows.map(({ id, isRefused, sealed }) => ({
     id,
     isRefused,
@@ -52,12 +60,20 @@ export async function loadGrants(db: Db, member: Account, linkId: string): Promi
   }));
 }
 
-export function tokenHashOf(context: Context, { org, tokens }: Pick<GrantRecord, 'org' | 'tokens'>): Buffer {
+export function tokenHashOf(
+  context: Context,
+  { org, tokens }: Pick<GrantRecord, 'org' | 'tokens'>,
+): Buffer {
   return context.keys.service.hash('mydata-token', `${org.code}:${tokens.refreshToken}`);
 }
 
-export async function isTokenHeld(context: Context, grant: Pick<GrantRecord, 'org' | 'tokens'>): Promise<boolean> {
-  return (await context.db.$count(linkGrants, eq(linkGrants.tokenHash, tokenHashOf(context, grant)))) > 0;
+export async function isTokenHeld(
+  context: Context,
+  grant: Pick<GrantRecord, 'org' | 'tokens'>,
+): Promise<boolean> {
+  return (
+    (await context.db.$count(linkGrants, eq(linkGrants.tokenHash, tokenHashOf(context, grant)))) > 0
+  );
 }
 
 export async function saveGrant(

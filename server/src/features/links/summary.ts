@@ -25,7 +25,9 @@ export function assetsOf(summaries: Summaries): Assets | undefined {
 }
 
 function totalsOf(links: StoredLink[], holdings: Holding[]): AssetTotals {
-  const counted = holdings.filter(({ excluded }) => !excluded).flatMap((holding) => asAccount(holding, []));
+  const counted = holdings
+    .filter(({ excluded }) => !excluded)
+    .flatMap((holding) => asAccount(holding, []));
   const totalOf = (kind: AccountKind): number =>
     counted.reduce((sum, account) => sum + (account.kind === kind ? account.balance : 0), 0);
   const [deposit, savings, loan] = [totalOf('deposit'), totalOf('savings'), totalOf('loan')];

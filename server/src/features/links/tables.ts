@@ -1,11 +1,28 @@
 import type { AccountState, HistoryProgress } from '@csf/contract/accounts/schemas';
 import type { Industry, LinkConsent, LinkFailure, LinkStatus } from '@csf/contract/links/schemas';
-import { boolean, date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, instant, sealed } from '../../platform/db/columns';
 import { owner } from '../../platform/tables';
 import type { Lists } from '../../providers/mydata/holdings';
 import type { RevocationCause } from '../../providers/mydata/tokens';
-import type { CallReason, Figures, Listing, Org, StreamName, Tokens } from '../../providers/mydata/types';
+import type {
+  CallReason,
+  Figures,
+  Listing,
+  Org,
+  StreamName,
+  Tokens,
+} from '../../providers/mydata/types';
 
 export interface LinkRecord {
   institutionId: string;
@@ -67,7 +84,10 @@ export const linkGrants = pgTable(
     isRefused: boolean().notNull().default(false),
     sealed: sealed<GrantRecord>().notNull(),
   },
-  (table) => [index('link_grants_member').on(table.memberId), index('link_grants_link').on(table.linkId)],
+  (table) => [
+    index('link_grants_member').on(table.memberId),
+    index('link_grants_link').on(table.linkId),
+  ],
 );
 
 export interface HoldingRecord {

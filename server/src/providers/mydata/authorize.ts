@@ -20,15 +20,13 @@ const appStyle = z
     app_scheme_android: appAddress,
     install_url_android: appAddress,
   })
-  .transform(
-    (reply): Destination => ({
-      url: null,
-      app: {
-        ios: { openUrl: reply.app_scheme_iOS, installUrl: reply.install_url_iOS },
-        android: { openUrl: reply.app_scheme_android, installUrl: reply.install_url_android },
-      },
-    }),
-  );
+  .transform((reply): Destination => ({
+    url: null,
+    app: {
+      ios: { openUrl: reply.app_scheme_iOS, installUrl: reply.install_url_iOS },
+      android: { openUrl: reply.app_scheme_android, installUrl: reply.install_url_android },
+    },
+  }));
 
 function readRedirect(location: unknown): Destination {
   // A refusal is a redirect too: to our own callback, with the error in its query.
@@ -61,5 +59,7 @@ export async function findSignInPage(
     },
     signal,
   });
-  return reply.status === 302 ? readRedirect(reply.headers.location) : readOAuthReply(reply, appStyle);
+  return reply.status === 302
+    ? readRedirect(reply.headers.location)
+    : readOAuthReply(reply, appStyle);
 }

@@ -23,7 +23,10 @@ const SCOPES: Record<Industry, string[]> = {
 };
 
 /** An institution's businesses, or the refusal that says why it cannot be linked. */
-export async function linkableOrgs(context: Context, institutionId: string): Promise<[Org, ...Org[]]> {
+export async function linkableOrgs(
+  context: Context,
+  institutionId: string,
+): Promise<[Org, ...Org[]]> {
   const institution = findInstitution(institutionId);
   if (!institution) throw new AppError('institution_unknown');
   if (!mainIndustry(institution)) throw new AppError('institution_not_linkable');
@@ -58,5 +61,8 @@ export async function consentDocuments(
   terms: LinkTerms,
 ): Promise<{ business: Industry; text: string }[]> {
   const orgs = await linkableOrgs(context, institutionId);
-  return orgs.map((org) => ({ business: org.industry, text: JSON.stringify(documentFor(context, org, terms)) }));
+  return orgs.map((org) => ({
+    business: org.industry,
+    text: JSON.stringify(documentFor(context, org, terms)),
+  }));
 }

@@ -20,14 +20,19 @@ function minutesOf(hhmm: string): number {
 
 const offPeak = z
   .object({ np_time: z.string().regex(/^\d{4}:\d{4}$/) })
-  .transform(({ np_time: range }) => ({ from: minutesOf(range.slice(0, 4)), to: minutesOf(range.slice(5)) }));
+  .transform(({ np_time: range }) => ({
+    from: minutesOf(range.slice(0, 4)),
+    to: minutesOf(range.slice(5)),
+  }));
 
 const orgRow = z.object({
   op_type: optional(text),
   org_code: z.string().length(10),
   org_name: text,
   domain: text
-    .transform((domain) => (domain.includes('://') ? domain : `https://${domain}`).replace(/\/+$/, ''))
+    .transform((domain) =>
+      (domain.includes('://') ? domain : `https://${domain}`).replace(/\/+$/, ''),
+    )
     .refine(isPrivateChannel),
   relay_org_code: optional(text),
   industry,
@@ -68,7 +73,11 @@ async function fetchDirectory(context: Context): Promise<Org[]> {
     query: { search_timestamp: '0' },
     headers: { authorization: `Bearer ${token}` },
   });
-  const listed = parseBody(z.object({ org_list: z.array(z.unknown()) }), jsonOf(reply), reply.status);
+  const listed = parseBody(
+    z.object({ org_list: z.array(z.unknown()) }),
+    jsonOf(reply),
+    reply.status,
+  );
   return listed.org_list.flatMap(toOrgs);
 }
 
@@ -100,9 +109,11 @@ async function reload(context: Context, known: Cache): Promise<Org[]> {
 export async function orgsOf(context: Context, institutionId: string): Promise<Org[]> {
   const known = context.use(cache);
   const isFresh = context.clock.now().getTime() < known.freshUntil;
-  const orgs = known.orgs && isFresh ? known.orgs : await (known.loading ??= reload(context, known));
+  const orgs =
+    known.orgs && isFresh ? known.orgs : await (known.loading ??= reload(context, known));
   return industry.options.flatMap(
-    (each) => orgs.find((org) => org.institutionId === institutionId && org.industry === each) ?? [],
+    (each) =>
+      orgs.find((org) => org.institutionId === institutionId && org.industry === each) ?? [],
   );
 }
 

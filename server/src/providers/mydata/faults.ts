@@ -10,6 +10,7 @@ export type Fault =
   | 'period_too_wide'
   | 'period_too_old'
   | 'outside_window'
+  | 'already_read'
   | 'busy'
   | 'maintenance'
   | 'unavailable'

@@ -40,7 +40,11 @@ async function* wholeDays<Row extends { day: string }>(
   schema: z.ZodType<Row[]>,
   period: Period,
 ): AsyncGenerator<WholeDays<Row>> {
-  const fields = { ...call.fields, from_date: toWireDay(period.from), to_date: toWireDay(period.to) };
+  const fields = {
+    ...call.fields,
+    from_date: toWireDay(period.from),
+    to_date: toWireDay(period.to),
+  };
   let openDay: Row[] = [];
 
   for await (const page of pagesOf(session, { ...call, fields }, schema)) {

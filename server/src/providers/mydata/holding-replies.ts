@@ -95,16 +95,14 @@ const cardRow = z
     card_name: name,
     card_type: text,
   })
-  .transform(
-    (row): CardListing => ({
-      type: 'card',
-      key: row.card_id,
-      name: row.card_name,
-      number: row.card_num,
-      consented: row.is_consent,
-      kind: row.card_type === CREDIT_CARD ? 'credit' : 'debit',
-    }),
-  );
+  .transform((row): CardListing => ({
+    type: 'card',
+    key: row.card_id,
+    name: row.card_name,
+    number: row.card_num,
+    consented: row.is_consent,
+    kind: row.card_type === CREDIT_CARD ? 'credit' : 'debit',
+  }));
 
 export const cardList = z
   .object({ card_list: listOf(cardRow) })
@@ -121,27 +119,27 @@ const cardLoanRow = z
     exp_date: openDate,
     balance_amt: decimal,
   })
-  .transform(
-    (row): CardLoanListing => ({
-      type: 'card_loan',
-      key: ['card_loan', row.loan_dtime.day, row.loan_dtime.time, row.loan_cnt, row.loan_num].join(':'),
-      name: row.loan_name,
-      number: row.loan_num ?? '',
-      consented: true,
-      terms: {
-        openedOn: row.loan_dtime.day,
-        maturesOn: row.exp_date,
-        rate: row.int_rate,
-        isCreditLine: false,
-      },
-      balance: {
-        currency: WON,
-        principal: amountOf(row.loan_amt),
-        outstanding: amountOf(row.balance_amt),
-        nextDueDate: null,
-      },
-    }),
-  );
+  .transform((row): CardLoanListing => ({
+    type: 'card_loan',
+    key: ['card_loan', row.loan_dtime.day, row.loan_dtime.time, row.loan_cnt, row.loan_num].join(
+      ':',
+    ),
+    name: row.loan_name,
+    number: row.loan_num ?? '',
+    consented: true,
+    terms: {
+      openedOn: row.loan_dtime.day,
+      maturesOn: row.exp_date,
+      rate: row.int_rate,
+      isCreditLine: false,
+    },
+    balance: {
+      currency: WON,
+      principal: amountOf(row.loan_amt),
+      outstanding: amountOf(row.balance_amt),
+      nextDueDate: null,
+    },
+  }));
 
 export const cardLoanList = z
   .object({ long_term_list: listOf(cardLoanRow) })
@@ -153,12 +151,10 @@ export const cardTerms = z
 
 export const depositTerms = z
   .object({ basic_list: listOf(z.object({ issue_date: openDate, exp_date: openDate })) })
-  .transform(
-    ({ basic_list: [first] }): DepositTerms => ({
-      openedOn: first?.issue_date ?? null,
-      maturesOn: first?.exp_date ?? null,
-    }),
-  );
+  .transform(({ basic_list: [first] }): DepositTerms => ({
+    openedOn: first?.issue_date ?? null,
+    maturesOn: first?.exp_date ?? null,
+  }));
 
 const balanceRow = z.object({
   currency_code: currency,
@@ -167,27 +163,25 @@ const balanceRow = z.object({
   last_paid_in_cnt: optional(count),
 });
 
-export const depositBalance = z.object({ detail_list: listOf(balanceRow) }).transform(
-  ({ detail_list: rows }): DepositBalance => ({
+export const depositBalance = z
+  .object({ detail_list: listOf(balanceRow) })
+  .transform(({ detail_list: rows }): DepositBalance => ({
     balances: rows.map((row) => ({
       currency: row.currency_code ?? WON,
       amount: amountOf(row.balance_amt, row.currency_code),
     })),
     rate: rows[0]?.offered_rate ?? null,
     instalmentsPaid: rows[0]?.last_paid_in_cnt ?? null,
-  }),
-);
+  }));
 
 export const loanTerms = z
   .object({ issue_date: date, exp_date: openDate, last_offered_rate: rate, repay_method: text })
-  .transform(
-    (reply): LoanTerms => ({
-      openedOn: reply.issue_date,
-      maturesOn: reply.exp_date,
-      rate: reply.last_offered_rate,
-      isCreditLine: reply.repay_method === CREDIT_LINE,
-    }),
-  );
+  .transform((reply): LoanTerms => ({
+    openedOn: reply.issue_date,
+    maturesOn: reply.exp_date,
+    rate: reply.last_offered_rate,
+    isCreditLine: reply.repay_method === CREDIT_LINE,
+  }));
 
 export const loanBalance = z
   .object({
@@ -196,12 +190,10 @@ export const loanBalance = z
     loan_principal: decimal,
     next_repay_date: openDate,
   })
-  .transform(
-    (reply): LoanBalance => ({
-      currency: reply.currency_code ?? WON,
-      principal: Math.abs(amountOf(reply.loan_principal, reply.currency_code)),
-      // The standard fixes no sign for what is owed on an overdraft.
-      outstanding: Math.abs(amountOf(reply.balance_amt, reply.currency_code)),
-      nextDueDate: reply.next_repay_date,
-    }),
-  );
+  .transform((reply): LoanBalance => ({
+    currency: reply.currency_code ?? WON,
+    principal: Math.abs(amountOf(reply.loan_principal, reply.currency_code)),
+    // The standard fixes no sign for what is owed on an overdraft.
+    outstanding: Math.abs(amountOf(reply.balance_amt, reply.currency_code)),
+    nextDueDate: reply.next_repay_date,
+  }));

@@ -17,14 +17,12 @@ const consentReply = z
     is_consent_trans_memo: optional(flag),
     is_consent_merchant_name_regno: optional(flag),
   })
-  .transform(
-    (reply): LinkConsent => ({
-      endsOn: reply.end_date,
-      backgroundSync: reply.is_scheduled,
-      memos: reply.is_consent_trans_memo ?? false,
-      merchantNames: reply.is_consent_merchant_name_regno ?? false,
-    }),
-  );
+  .transform((reply): LinkConsent => ({
+    endsOn: reply.end_date,
+    backgroundSync: reply.is_scheduled,
+    memos: reply.is_consent_trans_memo ?? false,
+    merchantNames: reply.is_consent_merchant_name_regno ?? false,
+  }));
 
 export async function readConsent(session: Session): Promise<LinkConsent> {
   const reply = await session.call({ method: 'GET', path: 'consents' }, consentReply);
@@ -107,12 +105,21 @@ export function accountCall(
   return { method: 'POST', path: `${family}/${resource}`, fields };
 }
 
-async function readDeposit(session: Session, listing: DepositListing, previous: Figures): Promise<Figures> {
+async function readDeposit(
+  session: Session,
+  listing: DepositListing,
+  previous: Figures,
+): Promise<Figures> {
   const basic = accountCall(session, listing, 'deposit', 'basic');
   const detail = accountCall(session, listing, 'deposit', 'detail');
   return {
     depositTerms: await readStamped(session, basic, replies.depositTerms, previous.depositTerms),
-    depositBalance: await readStamped(session, detail, replies.depositBalance, previous.depositBalance),
+    depositBalance: await readStamped(
+      session,
+      detail,
+      replies.depositBalance,
+      previous.depositBalance,
+    ),
   };
 }
 
@@ -130,7 +137,11 @@ async function readLoan(
 }
 
 /** The terms and balance of one asset. An overdraft has those of a deposit and of a loan. */
-export async function readFigures(session: Session, listing: Listing, previous: Figures): Promise<Figures> {
+export async function readFigures(
+  session: Session,
+  listing: Listing,
+  previous: Figures,
+): Promise<Figures> {
   switch (listing.type) {
     case 'deposit':
       return {

@@ -15,5 +15,8 @@ export function readOAuthReply<Value>(reply: ProviderReply, schema: z.ZodType<Va
   const body = jsonOf(reply);
   if (reply.status === 200) return parseBody(schema, body, reply.status);
   const { error, error_description: detail } = parseBody(refusal, body, reply.status);
-  throw new MyDataError(faultOfOAuthError(error), detail === UNREGISTERED_REDIRECT ? detail : error);
+  throw new MyDataError(
+    faultOfOAuthError(error),
+    detail === UNREGISTERED_REDIRECT ? detail : error,
+  );
 }

@@ -15,7 +15,10 @@ const BY_FAULT: Partial<Record<Fault, ErrorCode>> = {
 /** Logs a fault. One that only the operator can mend is logged as an error, to raise an alert. */
 export function reportFault(context: Context, error: MyDataError): void {
   const isOurs = error.fault === 'operator_fault' || error.fault === 'api_missing';
-  context.log[isOurs ? 'error' : 'warn']({ fault: error.fault, code: error.code }, 'MyData call failed');
+  context.log[isOurs ? 'error' : 'warn'](
+    { fault: error.fault, code: error.code },
+    'MyData call failed',
+  );
 }
 
 /** What a member who is waiting is told of a failure. Any other error is passed through. */

@@ -12,7 +12,9 @@ export const text = z.union([z.string().max(1500), z.number().transform(String)]
 export function optional<Schema extends z.ZodType>(
   schema: Schema,
 ): z.ZodOptional<z.ZodPreprocess<z.ZodOptional<Schema>>> {
-  return z.preprocess((value) => (value === null || value === '' ? undefined : value), schema.optional()).optional();
+  return z
+    .preprocess((value) => (value === null || value === '' ? undefined : value), schema.optional())
+    .optional();
 }
 
 export const flag = z.union([z.boolean(), z.stringbool({ truthy: ['true'], falsy: ['false'] })]);
@@ -47,14 +49,26 @@ function isRealDay(digits: string): boolean {
   return z.regexes.date.test(fromWireDay(digits));
 }
 
-export const date = text.pipe(z.string().regex(/^\d{8}$/).refine(isRealDay)).transform(fromWireDay);
+export const date = text
+  .pipe(
+    z
+      .string()
+      .regex(/^\d{8}$/)
+      .refine(isRealDay),
+  )
+  .transform(fromWireDay);
 
 /** Null when left out, unknown or open-ended. */
 export const openDate = optional(date).transform((day) => (day && day !== OPEN_ENDED ? day : null));
 
 /** Fourteen digits, or eight where the provider keeps no time. */
 export const moment = text
-  .pipe(z.string().regex(/^\d{8}(([01]\d|2[0-3])[0-5]\d[0-5]\d)?$/).refine(isRealDay))
+  .pipe(
+    z
+      .string()
+      .regex(/^\d{8}(([01]\d|2[0-3])[0-5]\d[0-5]\d)?$/)
+      .refine(isRealDay),
+  )
   .transform((digits) => ({
     day: fromWireDay(digits),
     time: digits.length > 8 ? fromWireTime(digits) : undefined,

@@ -11,6 +11,7 @@ import type { CallReason, Org, Tokens } from './types';
 const SUCCESS = '00000';
 const UNCHANGED = '00001';
 const UNKNOWN_ORG = '40303';
+const QUOTA_USED = '42901';
 const UNCONVERTED_BY_RELAY = '50007';
 /** A refresh token lasts a year at most, and a consent up to five. */
 const ROTATE_WITHIN_MS = 183 * DAY_MS;
@@ -36,6 +37,8 @@ export interface SessionOptions {
   tokens: Tokens;
   /** When the consent ends. Tokens that outlast it need no rotation. */
   neededUntil?: Date;
+  /** Repeats a scheduled sync, whose calls that got through are not allowed again this week. */
+  isRepeat?: boolean;
   signal: AbortSignal;
   /** Must store the new tokens, since the old ones may already be dead. */
   onRefresh(tokens: Tokens): Promise<void>;
@@ -69,16 +72,21 @@ export class Session {
 
   /** Refreshes ahead of need, where the access token has lapsed or a rotation is due. */
   async prepare(): Promise<void> {
-    const accessLeft = Date.parse(this.#tokens.accessExpiresAt) - this.context.clock.now().getTime();
+    const accessLeft =
+      Date.parse(this.#tokens.accessExpiresAt) - this.context.clock.now().getTime();
     if (accessLeft < MINUTE_MS || this.#isRotationDue()) await this.#refresh(this.#tokens);
   }
 
   /** Undefined when the provider answers that nothing has changed. */
-  async call<Value>(call: DataCall, schema: z.ZodType<Value>): Promise<DataReply<Value> | undefined> {
+  async call<Value>(
+    call: DataCall,
+    schema: z.ZodType<Value>,
+  ): Promise<DataReply<Value> | undefined> {
     const used = this.#tokens;
     try {
       return await this.#send(call, schema, used);
     } catch (error) {
+      if (hasFault(error, 'already_read') && call.fields?.search_timestamp) return undefined;
       if (hasFault(error, 'token_invalid')) await this.#refresh(used);
       else if (!hasFault(error, 'bad_reply') || error.code !== UNCONVERTED_BY_RELAY) throw error;
     }
@@ -91,7 +99,9 @@ export class Session {
   #isRotationDue(): boolean {
     const expiresAt = Date.parse(this.#tokens.refreshExpiresAt);
     const neededUntil = this.options.neededUntil?.getTime() ?? 0;
-    return expiresAt < neededUntil && expiresAt - this.context.clock.now().getTime() < ROTATE_WITHIN_MS;
+    return (
+      expiresAt < neededUntil && expiresAt - this.context.clock.now().getTime() < ROTATE_WITHIN_MS
+    );
   }
 
   /** Calls that meet the same stale token wait for one refresh. */
@@ -109,7 +119,11 @@ export class Session {
     this.#tokens = tokens;
   }
 
-  async #send<Value>(call: DataCall, schema: z.ZodType<Value>, tokens: Tokens): Promise<DataReply<Value> | undefined> {
+  async #send<Value>(
+    call: DataCall,
+    schema: z.ZodType<Value>,
+    tokens: Tokens,
+  ): Promise<DataReply<Value> | undefined> {
     const { org, reason, signal } = this.options;
     const fields = { org_code: org.code, ...call.fields };
     const reply = await send(this.context, {
@@ -119,8 +133,14 @@ export class Session {
       signal,
     });
     const body = jsonOf(reply);
-    const { rsp_code: code, next_page: nextPage, search_timestamp: stamp } = parseBody(envelope, body, reply.status);
+    const {
+      rsp_code: code,
+      next_page: nextPage,
+      search_timestamp: stamp,
+    } = parseBody(envelope, body, reply.status);
     if (code === UNCHANGED) return undefined;
+    const isAlreadyRead = code === QUOTA_USED && reason === 'scheduled' && this.options.isRepeat;
+    if (isAlreadyRead) throw new MyDataError('already_read', code);
     if (code === UNKNOWN_ORG) forgetDirectory(this.context);
     if (code !== SUCCESS) throw new MyDataError(faultOfResponseCode(code), code);
     return { value: parseBody(schema, body, reply.status), nextPage, stamp };

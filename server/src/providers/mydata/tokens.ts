@@ -47,7 +47,12 @@ function post(
   signal?: AbortSignal,
 ): Promise<ProviderReply> {
   const { MYDATA_CLIENT_ID, MYDATA_CLIENT_SECRET } = context.read(mydataSettings);
-  const form = { org_code: org.code, client_id: MYDATA_CLIENT_ID, client_secret: MYDATA_CLIENT_SECRET, ...fields };
+  const form = {
+    org_code: org.code,
+    client_id: MYDATA_CLIENT_ID,
+    client_secret: MYDATA_CLIENT_SECRET,
+    ...fields,
+  };
   return send(context, { path: `${org.baseUrl}/v2/oauth/2.0/${resource}`, form, signal });
 }
 
@@ -63,7 +68,12 @@ function signatureTransactionId(context: Context, org: Org, caCode: string): str
   return ['MD', ours, org.code, org.relayCode ?? NO_RELAY, caCode, time, serial].join('_');
 }
 
-function signatureFields(context: Context, org: Org, ci: string, consent: SignedConsent): Record<string, string> {
+function signatureFields(
+  context: Context,
+  org: Org,
+  ci: string,
+  consent: SignedConsent,
+): Record<string, string> {
   const common = {
     grant_type: 'password',
     tx_id: signatureTransactionId(context, org, consent.caCode),
@@ -95,7 +105,12 @@ function signatureFields(context: Context, org: Org, ci: string, consent: Signed
 }
 
 /** The first tokens of a consent. The provider drops any older pair by itself. */
-export async function issueTokens(context: Context, org: Org, proof: Proof, signal: AbortSignal): Promise<Tokens> {
+export async function issueTokens(
+  context: Context,
+  org: Org,
+  proof: Proof,
+  signal: AbortSignal,
+): Promise<Tokens> {
   const fields =
     proof.kind === 'code'
       ? { grant_type: 'authorization_code', code: proof.code, redirect_uri: proof.redirectUri }
@@ -110,7 +125,12 @@ export async function issueTokens(context: Context, org: Org, proof: Proof, sign
 }
 
 /** Takes no signal: giving up on a rotation midway would lose the only tokens that work. */
-export async function refreshTokens(context: Context, org: Org, held: Tokens, rotate: boolean): Promise<Tokens> {
+export async function refreshTokens(
+  context: Context,
+  org: Org,
+  held: Tokens,
+  rotate: boolean,
+): Promise<Tokens> {
   const fields = {
     grant_type: 'refresh_token',
     refresh_token: held.refreshToken,
@@ -122,14 +142,21 @@ export async function refreshTokens(context: Context, org: Org, held: Tokens, ro
     accessToken: reply.access_token,
     accessExpiresAt: inSeconds(context, reply.expires_in),
     refreshToken: reply.refresh_token ?? held.refreshToken,
-    refreshExpiresAt: refreshLife === undefined ? held.refreshExpiresAt : inSeconds(context, refreshLife),
+    refreshExpiresAt:
+      refreshLife === undefined ? held.refreshExpiresAt : inSeconds(context, refreshLife),
   };
 }
 
 /** Ends both tokens, provided that the access token is still valid. */
-export async function revokeTokens(context: Context, org: Org, held: Tokens, cause: RevocationCause): Promise<void> {
+export async function revokeTokens(
+  context: Context,
+  org: Org,
+  held: Tokens,
+  cause: RevocationCause,
+): Promise<void> {
   const fields = { token: held.accessToken, revoke_type: REVOKE_TYPES[cause] };
   const reply = await post(context, org, 'revoke', fields);
   const { rsp_code: code } = readOAuthReply(reply, z.object({ rsp_code: responseCode }));
-  if (!REVOKED_OR_ALREADY_DEAD.includes(code)) throw new MyDataError(faultOfResponseCode(code), code);
+  if (!REVOKED_OR_ALREADY_DEAD.includes(code))
+    throw new MyDataError(faultOfResponseCode(code), code);
 }

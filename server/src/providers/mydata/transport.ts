@@ -15,7 +15,8 @@ import { mydataSettings } from './settings';
 
 function tlsOptions(context: Context): ConnectionOptions {
   const settings = context.read(mydataSettings);
-  const read = (path: string | undefined): Buffer | undefined => (path ? readFileSync(path) : undefined);
+  const read = (path: string | undefined): Buffer | undefined =>
+    path ? readFileSync(path) : undefined;
   return {
     minVersion: 'TLSv1.3',
     cert: read(settings.MYDATA_TLS_CERT_FILE),
@@ -28,14 +29,19 @@ const pool = providerPool(tlsOptions);
 
 /** Our org code, `M` for an operator, and 14 characters that do not repeat within a day. */
 function newTransactionId(context: Context): string {
-  const serial = BigInt(`0x${randomBytes(9).toString('hex')}`).toString(36).toUpperCase();
+  const serial = BigInt(`0x${randomBytes(9).toString('hex')}`)
+    .toString(36)
+    .toUpperCase();
   return `${context.read(mydataSettings).MYDATA_ORG_CODE}M${serial.padStart(14, '0')}`;
 }
 
 /** One exchange with the portal or a provider, whatever its status. */
 export async function send(context: Context, request: ProviderRequest): Promise<ProviderReply> {
   const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), context.read(mydataSettings).MYDATA_CALL_TIMEOUT_MS);
+  const timer = setTimeout(
+    () => limit.abort(),
+    context.read(mydataSettings).MYDATA_CALL_TIMEOUT_MS,
+  );
   try {
     return await sendToProvider(context, 'mydata', {
       ...request,

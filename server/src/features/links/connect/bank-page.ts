@@ -10,16 +10,26 @@ import { issueState } from './state';
 
 const SIGN_IN_MS = 20 * MINUTE_MS;
 
-export async function openBankPage({ context, member, signal }: ReadCall, request: BankPageRequest): Promise<BankPage> {
+export async function openBankPage(
+  { context, member, signal }: ReadCall,
+  request: BankPageRequest,
+): Promise<BankPage> {
   const orgs = await linkableOrgs(context, request.institutionId);
-  const org = request.industry ? orgs.find(({ industry }) => industry === request.industry) : orgs[0];
+  const org = request.industry
+    ? orgs.find(({ industry }) => industry === request.industry)
+    : orgs[0];
   if (!org?.hasSignInPage) throw new AppError('bank_page_unavailable');
 
   const { redirectUri } = request;
   const expiresAt = later(context.clock.now(), SIGN_IN_MS);
   const state = issueState(member, { orgCode: org.code, redirectUri }, expiresAt);
   try {
-    const page = await findSignInPage(context, org, { ci: member.identity.ci, redirectUri, state }, signal);
+    const page = await findSignInPage(
+      context,
+      org,
+      { ci: member.identity.ci, redirectUri, state },
+      signal,
+    );
     return { ...page, state, expiresAt: expiresAt.toISOString() };
   } catch (error) {
     throw refusalOf(context, error);

@@ -28,9 +28,13 @@ export interface Connection {
  * Trades a proof for tokens, and reads what is held. The tokens are written down for revocation
  * before they are used, so that no failure or crash from here on leaves access without a link.
  */
-export async function connectTo({ context, signal }: ReadCall, { id, org, proof }: Attempt): Promise<Connection> {
+export async function connectTo(
+  { context, signal }: ReadCall,
+  { id, org, proof }: Attempt,
+): Promise<Connection> {
   let tokens = await issueTokens(context, org, proof, signal);
-  if (await isTokenHeld(context, { org, tokens })) throw new MyDataError('operator_fault', 'duplicate_token');
+  if (await isTokenHeld(context, { org, tokens }))
+    throw new MyDataError('operator_fault', 'duplicate_token');
 
   async function hold(latest: Tokens): Promise<void> {
     tokens = latest;
@@ -38,7 +42,13 @@ export async function connectTo({ context, signal }: ReadCall, { id, org, proof 
   }
 
   await hold(tokens);
-  const session = new Session(context, { org, reason: 'user-consent', tokens, signal, onRefresh: hold });
+  const session = new Session(context, {
+    org,
+    reason: 'user-consent',
+    tokens,
+    signal,
+    onRefresh: hold,
+  });
   const consent = await readConsent(session);
   const surveyed = await survey(session, {}, []);
   const [firstError] = surveyed.errors;

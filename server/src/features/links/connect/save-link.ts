@@ -10,7 +10,15 @@ import { applySurvey } from '../holdings/apply-survey';
 import { type Holding, isLive, loadHoldings, saveHoldings } from '../holdings/repository';
 import { nextNoticeAt } from '../life/expiry';
 import { dropRevocation, revokeSoon } from '../life/revocation';
-import { deleteGrant, type Grant, institutionHashOf, loadGrants, loadLinks, saveGrant, type StoredLink } from '../repository';
+import {
+  deleteGrant,
+  type Grant,
+  institutionHashOf,
+  loadGrants,
+  loadLinks,
+  saveGrant,
+  type StoredLink,
+} from '../repository';
 import { linkSettings } from '../settings';
 import { writeAssetsSummary } from '../summary';
 import { standingAfter } from '../sync/finish';
@@ -28,7 +36,12 @@ export interface Connected {
 }
 
 /** The link to reconnect, if there is one. Refuses a new link past the limit. */
-export async function findPlaceForLink(context: Context, db: Db, member: Account, institutionId: string): Promise<StoredLink | undefined> {
+export async function findPlaceForLink(
+  context: Context,
+  db: Db,
+  member: Account,
+  institutionId: string,
+): Promise<StoredLink | undefined> {
   const held = await loadLinks(db, member);
   const existing = held.find((link) => link.institutionId === institutionId);
   const limit = context.read(linkSettings).LINKS_PER_MEMBER;
@@ -41,7 +54,9 @@ function combineConsents(grants: Grant[]): LinkConsent {
   const consentAt = (industry: Industry): LinkConsent | undefined =>
     grants.find(({ org }) => org.industry === industry)?.consent;
   return {
-    endsOn: consents.map(({ endsOn }) => endsOn).reduce((first, second) => (first < second ? first : second)),
+    endsOn: consents
+      .map(({ endsOn }) => endsOn)
+      .reduce((first, second) => (first < second ? first : second)),
     backgroundSync: consents.every(({ backgroundSync }) => backgroundSync),
     memos: consentAt('bank')?.memos ?? false,
     merchantNames: consentAt('card')?.merchantNames ?? false,
@@ -49,7 +64,13 @@ function combineConsents(grants: Grant[]): LinkConsent {
 }
 
 /** Removes the grants that are renewed or dead, and returns those that still stand. */
-async function retireGrants(context: Context, tx: Db, member: Account, linkId: string, renewed: Industry[]): Promise<Grant[]> {
+async function retireGrants(
+  context: Context,
+  tx: Db,
+  member: Account,
+  linkId: string,
+  renewed: Industry[],
+): Promise<Grant[]> {
   const standing: Grant[] = [];
   for (const grant of await loadGrants(tx, member, linkId)) {
     const { org, tokens } = grant;
@@ -67,16 +88,36 @@ async function retireGrants(context: Context, tx: Db, member: Account, linkId: s
 }
 
 /** A renewed consent may add memos or names, so its year is read again. The ungranted go quiet. */
-async function resetHoldings(tx: Db, member: Account, linkId: string, renewed: Industry[], granted: Industry[]): Promise<void> {
+async function resetHoldings(
+  tx: Db,
+  member: Account,
+  linkId: string,
+  renewed: Industry[],
+  granted: Industry[],
+): Promise<void> {
   const held = await loadHoldings(tx, member, { linkId });
   const rewound = held.filter(({ industry }) => renewed.includes(industry));
-  await rewindCursors(tx, rewound.map(({ id }) => id));
-  const ungranted = held.filter((holding) => isLive(holding) && !granted.includes(holding.industry));
-  await saveHoldings(tx, member, ungranted.map((holding): Holding => ({ ...holding, state: 'not_consented' })));
+  await rewindCursors(
+    tx,
+    rewound.map(({ id }) => id),
+  );
+  const ungranted = held.filter(
+    (holding) => isLive(holding) && !granted.includes(holding.industry),
+  );
+  await saveHoldings(
+    tx,
+    member,
+    ungranted.map((holding): Holding => ({ ...holding, state: 'not_consented' })),
+  );
 }
 
 /** Makes the link or renews it in place, and queues its history. Returns its id. */
-export async function saveLink(context: Context, tx: Db, member: Account, connected: Connected): Promise<string> {
+export async function saveLink(
+  context: Context,
+  tx: Db,
+  member: Account,
+  connected: Connected,
+): Promise<string> {
   const { institutionId, connections } = connected;
   const now = context.clock.now();
   const existing = await findPlaceForLink(context, tx, member, institutionId);
@@ -86,10 +127,16 @@ export async function saveLink(context: Context, tx: Db, member: Account, connec
 
   const id = existing?.id ?? newId();
   const renewed = connections.map(({ survey }) => survey.org.industry);
-  const fresh = connections.map(
-    ({ survey: { org, lists }, ...access }): Grant => ({ ...access, org, lists, isRefused: false }),
-  );
-  const grants = [...fresh, ...(existing ? await retireGrants(context, tx, member, id, renewed) : [])];
+  const fresh = connections.map(({ survey: { org, lists }, ...access }): Grant => ({
+    ...access,
+    org,
+    lists,
+    isRefused: false,
+  }));
+  const grants = [
+    ...fresh,
+    ...(existing ? await retireGrants(context, tx, member, id, renewed) : []),
+  ];
   const granted = grants.map(({ org }) => org.industry);
   const consent = combineConsents(grants);
   const pendingIndustries = connected.industries.filter((industry) => !granted.includes(industry));
@@ -109,8 +156,16 @@ export async function saveLink(context: Context, tx: Db, member: Account, connec
     expiresAt: consentEnd(consent),
     nextNoticeAt: nextNoticeAt(consent, now),
   } as const;
-  const identity = { id, memberId: member.id, institutionHash: institutionHashOf(member, institutionId), createdAt: now };
-  await tx.insert(links).values({ ...identity, ...state }).onConflictDoUpdate({ target: links.id, set: state });
+  const identity = {
+    id,
+    memberId: member.id,
+    institutionHash: institutionHashOf(member, institutionId),
+    createdAt: now,
+  };
+  await tx
+    .insert(links)
+    .values({ ...identity, ...state })
+    .onConflictDoUpdate({ target: links.id, set: state });
 
   if (existing) {
     await resetHoldings(tx, member, id, renewed, granted);

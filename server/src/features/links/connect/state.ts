@@ -11,7 +11,11 @@ export interface SignInPurpose {
   redirectUri: string;
 }
 
-function stateFor(member: Account, { orgCode, redirectUri }: SignInPurpose, expiry: string): string {
+function stateFor(
+  member: Account,
+  { orgCode, redirectUri }: SignInPurpose,
+  expiry: string,
+): string {
   const seal = member.vault.hash('bank-page', `${expiry}:${orgCode}:${redirectUri}`);
   return expiry + seal.toString('hex').slice(0, SEAL_LENGTH);
 }
@@ -22,7 +26,12 @@ export function issueState(member: Account, purpose: SignInPurpose, expiresAt: D
   return stateFor(member, purpose, seconds.toString(36).padStart(EXPIRY_LENGTH, '0'));
 }
 
-export function isStateValid(member: Account, purpose: SignInPurpose, state: string, now: Date): boolean {
+export function isStateValid(
+  member: Account,
+  purpose: SignInPurpose,
+  state: string,
+  now: Date,
+): boolean {
   const expiry = state.slice(0, EXPIRY_LENGTH);
   const given = Buffer.from(state);
   const expected = Buffer.from(stateFor(member, purpose, expiry));

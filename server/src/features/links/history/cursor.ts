@@ -50,10 +50,19 @@ export function passFor(cursor: Cursor, today: string): Pass {
   const known = cursor.passTo ?? cursor.coveredThrough;
   const from = known ? latter(addDays(earlier(known, today), -OVERLAP_DAYS), oldest) : oldest;
   const coveredFrom = earlier(cursor.coveredFrom ?? from, from);
-  return { coveredFrom, coveredThrough: cursor.coveredThrough, passFrom: from, passTo: today, remainingTo: today };
+  return {
+    coveredFrom,
+    coveredThrough: cursor.coveredThrough,
+    passFrom: from,
+    passTo: today,
+    remainingTo: today,
+  };
 }
 
 /** The newest stretch of a pass that is still unread, of at most this many days. */
 export function nextPeriod(pass: Pass, maxDays: number): Period {
-  return { from: latter(pass.passFrom, addDays(pass.remainingTo, 1 - maxDays)), to: pass.remainingTo };
+  return {
+    from: latter(pass.passFrom, addDays(pass.remainingTo, 1 - maxDays)),
+    to: pass.remainingTo,
+  };
 }

@@ -26,12 +26,24 @@ function withoutRepeats(entries: LedgerEntry[]): LedgerEntry[] {
 }
 
 /** An account's day is replaced whole. Entries are kept newest first, as they came. */
-export async function ledgerDays(tx: Db, member: Account, holdingId: string, entries: LedgerEntry[]): Promise<DayChanges> {
+export async function ledgerDays(
+  tx: Db,
+  member: Account,
+  holdingId: string,
+  entries: LedgerEntry[],
+): Promise<DayChanges> {
   const [newest, oldest] = [entries[0], entries.at(-1)];
   if (!newest || !oldest) return { days: [], added: 0 };
   const fetched = groupBy(entries, (entry) => entry.day);
-  const days = [...fetched].map(([day, rows]) => sealDay(member, holdingId, day, withoutRepeats(rows)));
-  const stored = await countDays(tx, holdingId, { from: oldest.day, to: newest.day }, Number.MAX_SAFE_INTEGER);
+  const days = [...fetched].map(([day, rows]) =>
+    sealDay(member, holdingId, day, withoutRepeats(rows)),
+  );
+  const stored = await countDays(
+    tx,
+    holdingId,
+    { from: oldest.day, to: newest.day },
+    Number.MAX_SAFE_INTEGER,
+  );
   return { days, added: total(days) - total(stored.filter(({ day }) => fetched.has(day))) };
 }
 
@@ -51,6 +63,8 @@ export async function cardDays(
   const fetched = groupBy(covered, (event) => event.approvedOn);
   const stored = await loadDays(tx, holdingId, [...fetched.keys()]);
   const before = new Map(stored.map((row) => [row.day, openDay<CardEvent>(member, row)]));
-  const days = [...fetched].map(([day, rows]) => sealDay(member, holdingId, day, mergeEvents(before.get(day) ?? [], rows)));
+  const days = [...fetched].map(([day, rows]) =>
+    sealDay(member, holdingId, day, mergeEvents(before.get(day) ?? [], rows)),
+  );
   return { days, added: total(days) - total(stored) };
 }

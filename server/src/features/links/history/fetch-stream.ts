@@ -60,17 +60,25 @@ export class StreamFetch {
         await this.#fetchPeriod(pass);
       } else if (hasFault(error, 'period_too_old')) {
         await this.#store(pass, pass.passFrom, async () => ({ days: [], added: 0 }));
-      } else {
+      } else if (!hasFault(error, 'already_read')) {
         throw error;
       }
     }
   }
 
-  async *#batches(period: Period, pass: Pass): AsyncGenerator<{ wholeFrom: string; changes: (tx: Db) => Promise<DayChanges> }> {
+  async *#batches(
+    period: Period,
+    pass: Pass,
+  ): AsyncGenerator<{ wholeFrom: string; changes: (tx: Db) => Promise<DayChanges> }> {
     const { id, listing } = this.holding;
     const { member } = this.run;
     if (listing.type === 'card') {
-      for await (const { rows, wholeFrom } of readCardEvents(this.session, listing, this.cursor.stream, period)) {
+      for await (const { rows, wholeFrom } of readCardEvents(
+        this.session,
+        listing,
+        this.cursor.stream,
+        period,
+      )) {
         yield { wholeFrom, changes: (tx) => cardDays(tx, member, id, rows, pass.coveredFrom) };
       }
     } else if (listing.type !== 'card_loan') {
@@ -80,7 +88,11 @@ export class StreamFetch {
     }
   }
 
-  async #store(pass: Pass, wholeFrom: string, changes: (tx: Db) => Promise<DayChanges>): Promise<void> {
+  async #store(
+    pass: Pass,
+    wholeFrom: string,
+    changes: (tx: Db) => Promise<DayChanges>,
+  ): Promise<void> {
     const { context, member, linkId } = this.run;
     const limit = context.read(linkSettings).TRANSACTIONS_PER_LINK;
     this.cursor = await write(this.run, async (tx) => {

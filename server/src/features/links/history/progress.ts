@@ -24,8 +24,11 @@ function overall(statuses: Status[], holding: Holding): Status {
 export function progressOf(holding: Holding, cursors: StoredCursor[]): HistoryProgress {
   const own = cursors.filter((cursor) => cursor.holdingId === holding.id);
   const transactionCount = own.reduce((sum, cursor) => sum + cursor.rowCount, 0);
-  const streams = streamsOf(holding.listing).map((name) => own.find((cursor) => cursor.stream === name));
-  if (!isLive(holding) || streams.length === 0) return { status: 'complete', percent: 100, transactionCount };
+  const streams = streamsOf(holding.listing).map((name) =>
+    own.find((cursor) => cursor.stream === name),
+  );
+  if (!isLive(holding) || streams.length === 0)
+    return { status: 'complete', percent: 100, transactionCount };
 
   const statuses = streams.map((cursor) => cursor?.status ?? 'waiting');
   const percent = streams.reduce((sum, cursor) => sum + percentOf(cursor), 0) / streams.length;

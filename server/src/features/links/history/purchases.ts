@@ -46,13 +46,22 @@ interface Standing {
   original: CardEvent;
   /** In the charged currency. */
   net: number;
+  /** The won that one unit of that currency cost. 0 where the issuer fixed no won amount. */
+  wonRate: number;
   status: Purchase['status'];
+}
+
+function wonRateOf({ currency, wonAmount = 0 }: CardEvent, charged: number): number {
+  if (currency === WON) return 1;
+  return charged === 0 ? 0 : wonAmount / charged;
 }
 
 function applyChange(standing: Standing, change: CardEvent): void {
   if (change.type === 'corrected') {
     standing.net = change.correctedAmount ?? standing.net;
     standing.status = 'corrected';
+    // The won amount of a correction is the corrected one.
+    if (change.wonAmount !== undefined) standing.wonRate = wonRateOf(change, standing.net);
     return;
   }
   // A full cancellation may quote the first amount even after a correction raised it.
@@ -65,12 +74,17 @@ function settle(events: CardEvent[]): Standing[] {
   const approvals = events.filter((event) => event.type === 'approved');
   const changes = events
     .filter((event) => event.type !== 'approved')
-    .sort((first, second) => `${first.day}${first.time}`.localeCompare(`${second.day}${second.time}`));
+    .sort((first, second) =>
+      `${first.day}${first.time}`.localeCompare(`${second.day}${second.time}`),
+    );
   // Some issuers send a change in place of its approval and others beside it.
   const originals = approvals.length > 0 ? approvals : changes.slice(0, 1);
-  const standings = originals.map(
-    (original): Standing => ({ original, net: original.amount, status: 'approved' }),
-  );
+  const standings = originals.map((original): Standing => ({
+    original,
+    net: original.amount,
+    wonRate: wonRateOf(original, original.amount),
+    status: 'approved',
+  }));
   for (const change of changes) {
     const open = standings.filter(({ status }) => status !== 'cancelled');
     const target = open.find(({ original }) => original.amount === change.amount) ?? open[0];
@@ -79,19 +93,16 @@ function settle(events: CardEvent[]): Standing[] {
   return standings;
 }
 
-function toPurchase({ original, net, status }: Standing, key: string): Purchase {
-  const isWon = original.currency === WON;
-  const originalAmount = isWon ? original.amount : (original.wonAmount ?? 0);
-  const share = original.amount === 0 ? 0 : net / original.amount;
+function toPurchase({ original, net, wonRate, status }: Standing, key: string): Purchase {
   return {
     key,
     postedAt: seoulInstant(original.approvedOn, original.approvedTime).toISOString(),
-    amount: isWon ? net : Math.round(originalAmount * share),
-    originalAmount,
+    amount: Math.round(net * wonRate),
+    originalAmount: Math.round(original.amount * wonRate),
     status,
     merchant: original.merchant ?? null,
     instalments: original.instalments ?? null,
-    foreign: isWon ? null : { currency: original.currency, amount: net },
+    foreign: original.currency === WON ? null : { currency: original.currency, amount: net },
   };
 }
 

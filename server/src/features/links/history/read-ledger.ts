@@ -11,7 +11,10 @@ import { countDays, loadDays, openDay } from './repository';
 const ALL_TIME: Period = { from: '1900-01-01', to: '9999-12-31' };
 
 /** A row's place: its day, and its number within it from the oldest, which new rows never shift. */
-const place = z.tuple([z.iso.date().refine((day) => day >= ALL_TIME.from), z.coerce.number<string>().int().min(0)]);
+const place = z.tuple([
+  z.iso.date().refine((day) => day >= ALL_TIME.from),
+  z.coerce.number<string>().int().min(0),
+]);
 
 export interface LedgerQuery {
   accountId: string;
@@ -52,7 +55,11 @@ function toTransaction(query: LedgerQuery, entry: LedgerEntry, number: number): 
 }
 
 /** Opens only the days that the page needs, so a page costs the same however long the history. */
-export async function readLedgerPage(db: Db, member: Account, query: LedgerQuery): Promise<Page<AccountTransaction>> {
+export async function readLedgerPage(
+  db: Db,
+  member: Account,
+  query: LedgerQuery,
+): Promise<Page<AccountTransaction>> {
   const after = readCursor(query.cursor);
   const { from, to } = query.month ? periodOfMonths(query.month, query.month) : ALL_TIME;
   const period = { from, to: after && after.day < to ? after.day : to };
@@ -71,7 +78,9 @@ export async function readLedgerPage(db: Db, member: Account, query: LedgerQuery
     const oldestFirst = openDay<LedgerEntry>(member, row).reverse();
     const end = unread.get(row.day) ?? 0;
     const start = Math.max(0, end - (query.size - items.length));
-    const shown = oldestFirst.slice(start, end).map((entry, index) => toTransaction(query, entry, start + index));
+    const shown = oldestFirst
+      .slice(start, end)
+      .map((entry, index) => toTransaction(query, entry, start + index));
     items.push(...shown.reverse());
   }
   return { items, nextCursor: available > query.size ? (items.at(-1)?.id ?? null) : null };

@@ -10,7 +10,10 @@ export type DayRow = typeof historyDays.$inferSelect;
 
 export function loadCursors(db: Db, member: Account, linkId?: string): Promise<StoredCursor[]> {
   const ofLink = linkId === undefined ? undefined : eq(historyCursors.linkId, linkId);
-  return db.select().from(historyCursors).where(and(eq(historyCursors.memberId, member.id), ofLink));
+  return db
+    .select()
+    .from(historyCursors)
+    .where(and(eq(historyCursors.memberId, member.id), ofLink));
 }
 
 export async function saveCursor(tx: Db, cursor: StoredCursor): Promise<void> {
@@ -55,7 +58,12 @@ export function loadDays(db: Db, holdingId: string, days: string[]): Promise<Day
 }
 
 /** Newest first, without their contents. */
-export function countDays(db: Db, holdingId: string, { from, to }: Period, limit: number): Promise<Pick<DayRow, 'day' | 'rowCount'>[]> {
+export function countDays(
+  db: Db,
+  holdingId: string,
+  { from, to }: Period,
+  limit: number,
+): Promise<Pick<DayRow, 'day' | 'rowCount'>[]> {
   return db
     .select({ day: historyDays.day, rowCount: historyDays.rowCount })
     .from(historyDays)

@@ -17,11 +17,20 @@ export async function readAccounts(
   return holdings.flatMap((holding) => asAccount(holding, cursors));
 }
 
-export async function excludeFromTotals(tx: Db, member: Account, account: LinkedAccount, excluded: boolean): Promise<void> {
+export async function excludeFromTotals(
+  tx: Db,
+  member: Account,
+  account: LinkedAccount,
+  excluded: boolean,
+): Promise<void> {
   await setExcluded(tx, account.id, excluded);
   await writeAssetsSummary(tx, member);
 }
 
-export async function mayShowMemos(db: Db, member: Account, { linkId }: LinkedAccount): Promise<boolean> {
+export async function mayShowMemos(
+  db: Db,
+  member: Account,
+  { linkId }: LinkedAccount,
+): Promise<boolean> {
   return (await loadLink(db, member, linkId))?.consent.memos ?? false;
 }

@@ -4,9 +4,17 @@ import { type Holding, loadHoldings, saveHoldings } from './repository';
 import type { Survey } from './survey';
 
 /** Stores a survey. What the institution no longer lists is closed, and keeps its history. */
-export async function applySurvey(tx: Db, member: Account, linkId: string, { org, readings }: Survey, now: Date): Promise<void> {
+export async function applySurvey(
+  tx: Db,
+  member: Account,
+  linkId: string,
+  { org, readings }: Survey,
+  now: Date,
+): Promise<void> {
   const stored = await loadHoldings(tx, member, { linkId });
-  const known = new Map(stored.filter(({ industry }) => industry === org.industry).map((each) => [each.id, each]));
+  const known = new Map(
+    stored.filter(({ industry }) => industry === org.industry).map((each) => [each.id, each]),
+  );
 
   const listed = readings.map(({ listing, state, figures }, position): Holding => {
     const id = member.vault.stableId('holding', `${linkId}:${org.industry}:${listing.key}`);

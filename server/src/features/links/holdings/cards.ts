@@ -58,7 +58,11 @@ export async function cardTransactions(
   const cards = (await listCards(context, member)).filter(({ id }) => id === (query.cardId ?? id));
   const named = new Set(cards.filter((card) => card.merchantNames).map((card) => card.id));
   const period = periodOfMonths(query.fromMonth, query.toMonth);
-  const days = await loadPeriod(context.db, cards.map((card) => card.id), period);
+  const days = await loadPeriod(
+    context.db,
+    cards.map((card) => card.id),
+    period,
+  );
   return days
     .flatMap((day) =>
       purchasesOf(openDay<CardEvent>(member, day)).map(({ key, merchant, ...purchase }) => ({

@@ -60,10 +60,16 @@ function instalmentsOf(figures: Figures, rule: ProductRule | undefined): Account
   return paid === null || total <= 0 || paid > total ? null : { paid, total };
 }
 
-function describeDeposit(institutionId: string, listing: DepositListing, figures: Figures): AccountFacts {
+function describeDeposit(
+  institutionId: string,
+  listing: DepositListing,
+  figures: Figures,
+): AccountFacts {
   const rule = findRule(institutionId, listing);
   const balances = figures.depositBalance?.value.balances ?? [];
-  const product = listing.foreign ? 'foreign_currency' : (rule?.product ?? PRODUCT_OF_FORM[listing.form]);
+  const product = listing.foreign
+    ? 'foreign_currency'
+    : (rule?.product ?? PRODUCT_OF_FORM[listing.form]);
   const isSavings = listing.form === 'instalment' || product === 'weekly_savings';
   return {
     kind: isSavings ? 'savings' : 'deposit',
@@ -87,7 +93,11 @@ function overdraftName(institutionId: string, limit: number): string {
 }
 
 /** A bank may show the drawn amount as a negative deposit, as a loan, or as both. It is one debt. */
-function describeOverdraft(institutionId: string, deposit: AccountFacts, figures: Figures): AccountFacts {
+function describeOverdraft(
+  institutionId: string,
+  deposit: AccountFacts,
+  figures: Figures,
+): AccountFacts {
   const line = figures.loanBalance?.value;
   const outstanding = deposit.balance < 0 ? 0 - deposit.balance : (line?.outstanding ?? 0);
   const principal = line?.principal ?? outstanding;
@@ -107,7 +117,10 @@ function describeOverdraft(institutionId: string, deposit: AccountFacts, figures
   };
 }
 
-function describeLoan(listing: Exclude<AccountListing, DepositListing>, figures: Figures): AccountFacts {
+function describeLoan(
+  listing: Exclude<AccountListing, DepositListing>,
+  figures: Figures,
+): AccountFacts {
   const terms = figures.loanTerms?.value;
   const owed = figures.loanBalance?.value;
   const inWon = owed?.currency === WON ? owed : undefined;
@@ -123,7 +136,11 @@ function describeLoan(listing: Exclude<AccountListing, DepositListing>, figures:
     openedOn: terms?.openedOn ?? null,
     maturesOn: terms?.maturesOn ?? null,
     debt: inWon
-      ? { principal: inWon.principal, outstanding: inWon.outstanding, nextDueDate: inWon.nextDueDate }
+      ? {
+          principal: inWon.principal,
+          outstanding: inWon.outstanding,
+          nextDueDate: inWon.nextDueDate,
+        }
       : null,
     instalments: null,
     loan: { name: listing.name, kind: terms?.isCreditLine ? 'overdraft' : listedKind },
@@ -131,7 +148,11 @@ function describeLoan(listing: Exclude<AccountListing, DepositListing>, figures:
 }
 
 /** An account as its holder knows it, from what the institution last said. */
-export function describeAccount(institutionId: string, listing: AccountListing, figures: Figures): AccountFacts {
+export function describeAccount(
+  institutionId: string,
+  listing: AccountListing,
+  figures: Figures,
+): AccountFacts {
   if (listing.type !== 'deposit') return describeLoan(listing, figures);
   const deposit = describeDeposit(institutionId, listing, figures);
   return listing.overdraft ? describeOverdraft(institutionId, deposit, figures) : deposit;

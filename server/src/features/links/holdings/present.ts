@@ -13,7 +13,18 @@ export function asAccount(holding: Holding, cursors: StoredCursor[]): Account[] 
   if (listing.type === 'card') return [];
   const { loan: _, ...facts } = describeAccount(institutionId, listing, figures);
   const history = progressOf(holding, cursors);
-  return [{ id, linkId, institutionId, ...facts, ...(!isLive(holding) && EMPTIED), excluded, state, history }];
+  return [
+    {
+      id,
+      linkId,
+      institutionId,
+      ...facts,
+      ...(!isLive(holding) && EMPTIED),
+      excluded,
+      state,
+      history,
+    },
+  ];
 }
 
 /** Empty for an account. */
@@ -22,5 +33,7 @@ export function asCard(holding: Holding, cursors: StoredCursor[]): LinkedCard[] 
   if (listing.type !== 'card') return [];
   const { name, kind, number } = listing;
   const history = progressOf(holding, cursors);
-  return [{ id, linkId, institutionId, name, kind, maskedNumber: maskNumber(number), state, history }];
+  return [
+    { id, linkId, institutionId, name, kind, maskedNumber: maskNumber(number), state, history },
+  ];
 }

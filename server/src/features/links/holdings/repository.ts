@@ -26,7 +26,10 @@ export async function loadHoldings(
       ),
     )
     .orderBy(holdings.linkId, holdings.position, holdings.id);
-  return rows.map(({ sealed, memberId: _, ...row }) => ({ ...row, ...member.vault.open(sealed, holdings, row.id) }));
+  return rows.map(({ sealed, memberId: _, ...row }) => ({
+    ...row,
+    ...member.vault.open(sealed, holdings, row.id),
+  }));
 }
 
 /** Leaves `excluded` alone where the holding is known, so the member's edit outlives every sync. */

@@ -46,7 +46,11 @@ async function listAssets(session: Session, previous: Lists): Promise<Lists> {
 }
 
 /** Throws if the list cannot be read. One asset's failure is recorded, and spoils no other. */
-export async function survey(session: Session, previousLists: Lists, known: Holding[]): Promise<Survey> {
+export async function survey(
+  session: Session,
+  previousLists: Lists,
+  known: Holding[],
+): Promise<Survey> {
   const lists = await listAssets(session, previousLists);
   const listings = [...(lists.assets?.value ?? []), ...(lists.cardLoans?.value ?? [])];
   const knownFigures = new Map(known.map((holding) => [holding.listing.key, holding.figures]));

@@ -19,7 +19,12 @@ export function nextNoticeAt({ endsOn }: LinkConsent, now: Date): Date | null {
 }
 
 /** Stops all syncing until the member reconnects. The data stays. */
-export async function expireLink(context: Context, tx: Db, member: Account, link: StoredLink): Promise<void> {
+export async function expireLink(
+  context: Context,
+  tx: Db,
+  member: Account,
+  link: StoredLink,
+): Promise<void> {
   if (link.status === 'expired') return;
   await updateLink(tx, link.id, {
     status: 'expired',
@@ -42,9 +47,15 @@ export const expireLinks: Sweep = {
   everyMinutes: 1,
   async run(context) {
     const now = context.clock.now();
-    await forEachLink(context, lte(links.expiresAt, now), (tx, member, link) => expireLink(context, tx, member, link));
+    await forEachLink(context, lte(links.expiresAt, now), (tx, member, link) =>
+      expireLink(context, tx, member, link),
+    );
     await forEachLink(context, lte(links.nextNoticeAt, now), async (tx, member, link) => {
-      await addNotice(context, tx, member, { kind: 'link_expiring', targetId: link.id, date: link.consent.endsOn });
+      await addNotice(context, tx, member, {
+        kind: 'link_expiring',
+        targetId: link.id,
+        date: link.consent.endsOn,
+      });
       await updateLink(tx, link.id, { nextNoticeAt: nextNoticeAt(link.consent, now) });
     });
   },

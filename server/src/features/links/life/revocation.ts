@@ -14,7 +14,12 @@ const RETRY_MS = 10 * MINUTE_MS;
 const GIVE_UP_MS = 30 * DAY_MS;
 
 /** Writes tokens down to be revoked in a few minutes, unless a link claims them first. */
-export async function holdForRevocation(context: Context, db: Db, id: string, record: RevocationRecord): Promise<void> {
+export async function holdForRevocation(
+  context: Context,
+  db: Db,
+  id: string,
+  record: RevocationRecord,
+): Promise<void> {
   const now = context.clock.now();
   const sealed = context.keys.service.seal(record, linkRevocations, id);
   await db
@@ -56,7 +61,11 @@ export const revokeJob = defineJob<{ revocationId: string }>({
   },
 });
 
-export async function revokeSoon(context: Context, tx: Db, record: RevocationRecord): Promise<void> {
+export async function revokeSoon(
+  context: Context,
+  tx: Db,
+  record: RevocationRecord,
+): Promise<void> {
   const revocationId = newId();
   await holdForRevocation(context, tx, revocationId, record);
   await context.jobs.enqueue(tx, revokeJob, { revocationId });
@@ -71,7 +80,8 @@ export const retryRevocations: Sweep = {
       .delete(linkRevocations)
       .where(lte(linkRevocations.createdAt, later(now, -GIVE_UP_MS)))
       .returning({ id: linkRevocations.id });
-    if (abandoned.length > 0) context.log.error({ count: abandoned.length }, 'revocations never confirmed');
+    if (abandoned.length > 0)
+      context.log.error({ count: abandoned.length }, 'revocations never confirmed');
 
     await context.db.transaction(async (tx) => {
       const due = await tx

@@ -19,7 +19,13 @@ import { forEachLink } from './each-link';
 import { revokeSoon } from './revocation';
 
 /** A sync that is running finds its link gone at its next write, and stops. */
-async function removeLink(context: Context, tx: Db, member: Account, linkId: string, cause: RevocationCause): Promise<void> {
+async function removeLink(
+  context: Context,
+  tx: Db,
+  member: Account,
+  linkId: string,
+  cause: RevocationCause,
+): Promise<void> {
   for (const { org, tokens } of await loadGrants(tx, member, linkId)) {
     await revokeSoon(context, tx, { org, tokens, cause });
   }
@@ -38,7 +44,8 @@ export function unlink(call: MemberCall<{ ok: true }>, linkId: string): Promise<
 }
 
 export async function unlinkAll(context: Context, tx: Db, member: Account): Promise<void> {
-  for (const { id } of await loadLinks(tx, member)) await removeLink(context, tx, member, id, 'withdrawn');
+  for (const { id } of await loadLinks(tx, member))
+    await removeLink(context, tx, member, id, 'withdrawn');
   await writeAssetsSummary(tx, member);
 }
 

@@ -11,18 +11,29 @@ import type { Verdict } from './verdict';
 
 type Party = Pick<Run, 'context' | 'member'>;
 
-export function standingAfter(failure: LinkFailure | undefined): Pick<StoredLink, 'status' | 'failure'> {
+export function standingAfter(
+  failure: LinkFailure | undefined,
+): Pick<StoredLink, 'status' | 'failure'> {
   return failure ? { status: 'failed', failure } : { status: 'active', failure: null };
 }
 
 async function hasFailedAsset({ member }: Party, tx: Db, linkId: string): Promise<boolean> {
   const live = (await loadHoldings(tx, member, { linkId })).filter(isLive);
-  const failed = (await loadCursors(tx, member, linkId)).filter(({ status }) => status === 'failed');
-  return live.some(({ id, state }) => state === 'failed' || failed.some(({ holdingId }) => holdingId === id));
+  const failed = (await loadCursors(tx, member, linkId)).filter(
+    ({ status }) => status === 'failed',
+  );
+  return live.some(
+    ({ id, state }) => state === 'failed' || failed.some(({ holdingId }) => holdingId === id),
+  );
 }
 
 /** Ends the running sync, and sets the link's status and the time of its next. */
-export async function finishSync(party: Party, tx: Db, link: StoredLink, verdict: Verdict): Promise<void> {
+export async function finishSync(
+  party: Party,
+  tx: Db,
+  link: StoredLink,
+  verdict: Verdict,
+): Promise<void> {
   const { context, member } = party;
   if (verdict === 'expired') return expireLink(context, tx, member, link);
 

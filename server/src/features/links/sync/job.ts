@@ -35,7 +35,17 @@ export const syncJob = defineJob<SyncTicket>({
     });
     if (!taken) return;
     const { member, link } = taken;
-    const run = { context, member, linkId: link.id, runnerId, reason: link.syncReason, signal };
+    const wasCutShort = link.runnerId !== link.syncId;
+    const isRepeat = wasCutShort || (link.failureCount > 0 && link.failure !== 'busy');
+    const run = {
+      context,
+      member,
+      linkId: link.id,
+      runnerId,
+      reason: link.syncReason,
+      isRepeat,
+      signal,
+    };
     try {
       if (link.syncPhase === 'history' || (await syncBalances(run))) await syncHistory(run);
     } catch (error) {

@@ -23,7 +23,11 @@ interface Outcome {
   survey?: Survey;
 }
 
-type Work = (session: Session, grant: Grant, held: Holding[]) => Promise<{ errors: MyDataError[]; survey?: Survey }>;
+type Work = (
+  session: Session,
+  grant: Grant,
+  held: Holding[],
+) => Promise<{ errors: MyDataError[]; survey?: Survey }>;
 
 /** Does the same work at each business of the link, side by side. */
 async function atEachGrant(run: Run, work: Work): Promise<Outcome[]> {
@@ -50,12 +54,20 @@ async function atEachGrant(run: Run, work: Work): Promise<Outcome[]> {
   return Promise.all(attempts);
 }
 
-async function updateGrants({ context, member, linkId }: Run, tx: Db, outcomes: Outcome[]): Promise<void> {
+async function updateGrants(
+  { context, member, linkId }: Run,
+  tx: Db,
+  outcomes: Outcome[],
+): Promise<void> {
   for (const grant of await loadGrants(tx, member, linkId)) {
     const outcome = outcomes.find(({ grantId }) => grantId === grant.id);
     const isRefused = outcome?.verdict === 'expired';
     if (!isRefused && !outcome?.survey) continue;
-    await saveGrant(context, tx, member, linkId, { ...grant, isRefused, lists: outcome.survey?.lists ?? grant.lists });
+    await saveGrant(context, tx, member, linkId, {
+      ...grant,
+      isRefused,
+      lists: outcome.survey?.lists ?? grant.lists,
+    });
   }
 }
 
@@ -73,12 +85,20 @@ export async function syncBalances(run: Run): Promise<boolean> {
     await updateGrants(run, tx, outcomes);
     for (const surveyed of surveys) await applySurvey(tx, run.member, link.id, surveyed, now);
 
-    const isHalted = verdict === 'expired' || verdict === 'postponed' || verdict === 'busy' || verdict === 'maintenance';
+    const isHalted =
+      verdict === 'expired' ||
+      verdict === 'postponed' ||
+      verdict === 'busy' ||
+      verdict === 'maintenance';
     if (isHalted || surveys.length === 0) {
       await finishSync(run, tx, link, verdict);
       return false;
     }
-    await updateLink(tx, link.id, { ...standingAfter(verdict), ...(!verdict && { lastSyncAt: now }), syncPhase: 'history' });
+    await updateLink(tx, link.id, {
+      ...standingAfter(verdict),
+      ...(!verdict && { lastSyncAt: now }),
+      syncPhase: 'history',
+    });
     await writeAssetsSummary(tx, run.member);
     return true;
   });
@@ -86,7 +106,15 @@ export async function syncBalances(run: Run): Promise<boolean> {
 
 function newCursor({ member, linkId }: Run, holdingId: string, stream: StreamName): StoredCursor {
   const position = { coveredFrom: null, coveredThrough: null, ...NO_PASS };
-  return { holdingId, stream, memberId: member.id, linkId, status: 'waiting', rowCount: 0, ...position };
+  return {
+    holdingId,
+    stream,
+    memberId: member.id,
+    linkId,
+    status: 'waiting',
+    rowCount: 0,
+    ...position,
+  };
 }
 
 async function fetchHistories(run: Run, session: Session, held: Holding[]): Promise<MyDataError[]> {
@@ -96,8 +124,15 @@ async function fetchHistories(run: Run, session: Session, held: Holding[]): Prom
   for (const holding of held.filter(({ state }) => state === 'active')) {
     for (const stream of streamsOf(holding.listing)) {
       if (brake.isOn) return brake.errors;
-      const stored = cursors.find((each) => each.holdingId === holding.id && each.stream === stream);
-      const fetch = new StreamFetch(run, session, holding, stored ?? newCursor(run, holding.id, stream));
+      const stored = cursors.find(
+        (each) => each.holdingId === holding.id && each.stream === stream,
+      );
+      const fetch = new StreamFetch(
+        run,
+        session,
+        holding,
+        stored ?? newCursor(run, holding.id, stream),
+      );
       try {
         await fetch.fetch();
       } catch (error) {
@@ -119,7 +154,10 @@ export async function syncHistory(run: Run): Promise<void> {
   }));
   await write(run, async (tx, link) => {
     await updateGrants(run, tx, outcomes);
-    const verdict = gravest([link.failure ?? undefined, ...outcomes.map((outcome) => outcome.verdict)]);
+    const verdict = gravest([
+      link.failure ?? undefined,
+      ...outcomes.map((outcome) => outcome.verdict),
+    ]);
     await finishSync(run, tx, link, verdict);
   });
 }

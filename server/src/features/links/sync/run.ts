@@ -16,6 +16,8 @@ export interface Run {
   linkId: string;
   runnerId: string;
   reason: CallReason;
+  /** True when it follows a sync that failed or was cut short. */
+  isRepeat?: boolean;
   signal: AbortSignal;
 }
 
@@ -23,7 +25,10 @@ export interface Run {
 export class RunSuperseded extends Error {}
 
 /** Every write of a run goes through here, so a run that has been shut out can change nothing. */
-export async function write<Result>(run: Run, work: (tx: Db, link: StoredLink) => Promise<Result>): Promise<Result> {
+export async function write<Result>(
+  run: Run,
+  work: (tx: Db, link: StoredLink) => Promise<Result>,
+): Promise<Result> {
   // A call that we cut short ourselves is no failure of the institution's, and is not recorded.
   run.signal.throwIfAborted();
   const done = await withMember(run.context, run.member.id, async (tx, member) => {
@@ -40,14 +45,20 @@ export function consentEnd({ endsOn }: LinkConsent): Date {
 }
 
 /** Even a run that has been shut out must store new tokens, or end them if the grant has gone. */
-async function keepTokens({ context, member, linkId }: Run, grant: Grant, tokens: Tokens): Promise<void> {
+async function keepTokens(
+  { context, member, linkId }: Run,
+  grant: Grant,
+  tokens: Tokens,
+): Promise<void> {
   const isKept = await withMember(context, member.id, async (tx) => {
     const current = (await loadGrants(tx, member, linkId)).find(({ id }) => id === grant.id);
     if (current) await saveGrant(context, tx, member, linkId, { ...current, tokens });
     return current !== undefined;
   });
   if (isKept) return;
-  await context.db.transaction((tx) => revokeSoon(context, tx, { org: grant.org, tokens, cause: 'withdrawn' }));
+  await context.db.transaction((tx) =>
+    revokeSoon(context, tx, { org: grant.org, tokens, cause: 'withdrawn' }),
+  );
   throw new RunSuperseded();
 }
 
@@ -56,6 +67,7 @@ export async function openSession(run: Run, grant: Grant): Promise<Session> {
   const session = new Session(run.context, {
     org: listed.find(({ code }) => code === grant.org.code) ?? grant.org,
     reason: run.reason,
+    isRepeat: run.isRepeat,
     tokens: grant.tokens,
     neededUntil: consentEnd(grant.consent),
     signal: run.signal,

@@ -34,7 +34,9 @@ function isOffPeak(orgs: Ending['orgs'], at: Date): boolean {
   return orgs.every(
     ({ offPeak }) =>
       offPeak.length === 0 ||
-      offPeak.some(({ from, to }) => (from < to ? minute >= from && minute < to : minute >= from || minute < to)),
+      offPeak.some(({ from, to }) =>
+        from < to ? minute >= from && minute < to : minute >= from || minute < to,
+      ),
   );
 }
 
@@ -50,7 +52,9 @@ function waitAfter({ reason, trouble, failureCount }: Ending): number {
   if (trouble === 'postponed') return HOUR_MS;
   if (trouble === 'busy' && reason === 'scheduled') return WEEK_MS;
   const minutes = RETRY_MINUTES[failureCount - 1];
-  return minutes === undefined ? DAY_MS : Math.max(minutes * MINUTE_MS, SHORTEST_WAIT_MS[trouble] ?? 0);
+  return minutes === undefined
+    ? DAY_MS
+    : Math.max(minutes * MINUTE_MS, SHORTEST_WAIT_MS[trouble] ?? 0);
 }
 
 /**
@@ -60,6 +64,10 @@ function waitAfter({ reason, trouble, failureCount }: Ending): number {
 export function planNextSync(ending: Ending, now: Date): NextSync {
   const at = later(now, waitAfter(ending));
   const isRepeat = ending.trouble !== undefined && ending.failureCount <= RETRY_MINUTES.length;
-  if (isRepeat && ending.reason !== 'scheduled') return { nextSyncAt: at, syncReason: ending.reason };
-  return { nextSyncAt: ending.backgroundSync ? nextOffPeak(ending.orgs, at) : null, syncReason: 'scheduled' };
+  if (isRepeat && ending.reason !== 'scheduled')
+    return { nextSyncAt: at, syncReason: ending.reason };
+  return {
+    nextSyncAt: ending.backgroundSync ? nextOffPeak(ending.orgs, at) : null,
+    syncReason: 'scheduled',
+  };
 }

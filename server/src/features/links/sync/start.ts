@@ -29,7 +29,13 @@ export async function beginSync(
   }
   if (link.syncPhase) return undefined;
   const syncId = newId();
-  await updateLink(tx, link.id, { syncId, runnerId: syncId, syncPhase: 'balances', syncReason: reason, nextSyncAt: null });
+  await updateLink(tx, link.id, {
+    syncId,
+    runnerId: syncId,
+    syncPhase: 'balances',
+    syncReason: reason,
+    nextSyncAt: null,
+  });
   return { memberId: member.id, linkId: link.id, syncId };
 }
 
@@ -45,9 +51,19 @@ export async function queueSyncs(call: ReadCall): Promise<Page<Link>> {
 }
 
 /** False when that was all there was to do. */
-async function refreshInRequest({ context, member, signal }: ReadCall, { linkId, syncId }: SyncTicket): Promise<boolean> {
+async function refreshInRequest(
+  { context, member, signal }: ReadCall,
+  { linkId, syncId }: SyncTicket,
+): Promise<boolean> {
   try {
-    return await syncBalances({ context, member, linkId, runnerId: syncId, reason: 'user-refresh', signal });
+    return await syncBalances({
+      context,
+      member,
+      linkId,
+      runnerId: syncId,
+      reason: 'user-refresh',
+      signal,
+    });
   } catch (error) {
     if (error instanceof RunSuperseded) return false;
     if (signal.aborted) return true;
@@ -66,6 +82,7 @@ export async function syncNow(call: ReadCall, linkId: string): Promise<LinkDetai
     if (begun) await context.jobs.enqueue(tx, syncJob, begun, { delaySeconds });
     return begun;
   });
-  if (ticket && (await refreshInRequest(call, ticket))) await context.jobs.enqueue(context.db, syncJob, ticket);
+  if (ticket && (await refreshInRequest(call, ticket)))
+    await context.jobs.enqueue(context.db, syncJob, ticket);
   return readLinkDetail(context.db, member, linkId, context.clock.now());
 }

@@ -21,6 +21,7 @@ const BY_FAULT: Record<Fault, Verdict> = {
   not_consented: 'expired',
   maintenance: 'maintenance',
   busy: 'busy',
+  already_read: 'busy',
   outside_window: 'postponed',
   unavailable: 'unavailable',
   token_invalid: 'unavailable',
@@ -53,5 +54,7 @@ export function verdictOf(error: MyDataError): Verdict {
 }
 
 export function verdictOfAssets(errors: MyDataError[]): Verdict {
-  return gravest(errors.filter(({ fault }) => !CONFINED_TO_AN_ASSET.includes(fault)).map(verdictOf));
+  return gravest(
+    errors.filter(({ fault }) => !CONFINED_TO_AN_ASSET.includes(fault)).map(verdictOf),
+  );
 }
