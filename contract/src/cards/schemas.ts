@@ -44,7 +44,11 @@ export const cardTransaction = z.object({
   /** When the purchase was approved. A later refund lowers this row and adds none. */
   postedAt: instant,
   amount: won,
-  cancelled: z.boolean(),
+  /** As first approved, before any cancellation, refund or correction. */
+  originalAmount: won,
+  status: z.enum(['approved', 'cancelled', 'corrected', 'partly_refunded']),
+  /** For a purchase abroad, whose `amount` is 0 until the issuer fixes it in won. */
+  foreign: z.object({ currency: z.string(), amount: z.number() }).nullable(),
   /** Null without the member's consent to merchant names. */
   merchant: z.string().nullable(),
   category,

@@ -1,3 +1,10 @@
 import { defineFeature } from '../../platform/feature';
+import { listTransactions, monthOfCards, setTarget } from './service';
 
-export const cardsFeature = defineFeature({});
+export const cardsFeature = defineFeature({
+  routes: {
+    'GET /cards': (call, { query }) => monthOfCards(call, query.month),
+    'PATCH /cards/:id': (call, { params, body }) => setTarget(call, params.id, body.monthlyTarget),
+    'GET /cards/transactions': (call, { query }) => listTransactions(call, query),
+  },
+});

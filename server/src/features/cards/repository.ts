@@ -1,0 +1,34 @@
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../platform/db/database';
+import type { Member } from '../../platform/members/member';
+import { cardTargets } from './tables';
+
+/** By card id. */
+export async function loadTargets(db: Db, member: Member): Promise<Map<string, number>> {
+  const rows = await db.select().from(cardTargets).where(eq(cardTargets.memberId, member.id));
+  return new Map(
+    rows.map(({ cardId, sealed }) => [
+      cardId,
+      member.vault.open(sealed, cardTargets, cardId).monthlyTarget,
+    ]),
+  );
+}
+
+export async function saveTarget(
+  tx: Db,
+  member: Member,
+  cardId: string,
+  monthlyTarget: number,
+): Promise<void> {
+  const sealed = member.vault.seal({ monthlyTarget }, cardTargets, cardId);
+  await tx
+    .insert(cardTargets)
+    .values({ cardId, memberId: member.id, sealed })
+    .onConflictDoUpdate({ target: cardTargets.cardId, set: { sealed } });
+}
+
+export async function removeTarget(tx: Db, member: Member, cardId: string): Promise<void> {
+  await tx
+    .delete(cardTargets)
+    .where(and(eq(cardTargets.cardId, cardId), eq(cardTargets.memberId, member.id)));
+}

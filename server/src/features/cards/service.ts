@@ -1,0 +1,112 @@
+import type { InputOf } from '@csf/contract/client';
+import { categoryOf } from '@csf/contract/cards/categorise';
+import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
+import {
+  targetProgress,
+  totalOf,
+  totalsByCategory,
+  type CategoryAmount,
+} from '@csf/contract/cards/spending';
+import type { Page } from '@csf/contract/route';
+import { seoulMonth } from '@csf/contract/time/seoul';
+import { found } from '../../platform/errors';
+import type { MemberCall, ReadCall } from '../../platform/http/call';
+import {
+  cardTransactions,
+  firstCardMonth,
+  listCards,
+  pageOfList,
+  type CardTransaction as Purchase,
+  type MemberCard,
+} from '../links/service';
+import { loadTargets, removeTarget, saveTarget } from './repository';
+
+export function isFetching({ history }: MemberCard): boolean {
+  return history.status === 'waiting' || history.status === 'fetching';
+}
+
+/** One entry a merchant, so that a name is looked up once however often it recurs. */
+export function spendingOf(purchases: readonly Purchase[]): CategoryAmount[] {
+  const byMerchant = new Map<string | null, number>();
+  for (const { merchant, amount } of purchases) {
+    byMerchant.set(merchant, (byMerchant.get(merchant) ?? 0) + amount);
+  }
+  return [...byMerchant].map(([merchant, amount]) => ({ category: categoryOf(merchant), amount }));
+}
+
+function toCard(card: MemberCard, purchases: Purchase[], monthlyTarget: number | null): Card {
+  const { id, linkId, linkStatus, institutionId, institutionName, name, maskedNumber, kind } = card;
+  const spent = totalOf(purchases.filter(({ cardId }) => cardId === id));
+  return {
+    id,
+    linkId,
+    linkStatus,
+    institutionId,
+    institutionName,
+    name,
+    maskedNumber,
+    kind,
+    monthlyTarget,
+    spent,
+    progress: monthlyTarget === null ? null : targetProgress(spent, monthlyTarget),
+  };
+}
+
+function toTransaction({ instalments, ...purchase }: Purchase): CardTransaction {
+  return { ...purchase, category: categoryOf(purchase.merchant) };
+}
+
+export async function monthOfCards(
+  { context, member }: ReadCall,
+  askedMonth: string | undefined,
+): Promise<MonthOfCards> {
+  const currentMonth = seoulMonth(context.clock.now());
+  const month = askedMonth ?? currentMonth;
+  const [cards, purchases, targets, firstMonth] = await Promise.all([
+    listCards(context, member),
+    cardTransactions(context, member, { fromMonth: month, toMonth: month }),
+    loadTargets(context.db, member),
+    firstCardMonth(context, member),
+  ]);
+  // A closed card is listed only for the months in which it was used.
+  const used = new Set(purchases.map(({ cardId }) => cardId));
+  const shown = cards.filter(({ id, state }) => state !== 'closed' || used.has(id));
+  return {
+    items: shown.map((card) => toCard(card, purchases, targets.get(card.id) ?? null)),
+    nextCursor: null,
+    month,
+    firstMonth: firstMonth ?? currentMonth,
+    currentMonth,
+    spent: totalOf(purchases),
+    categories: totalsByCategory(spendingOf(purchases)),
+    fetching: cards.some(isFetching),
+  };
+}
+
+export function setTarget(
+  call: MemberCall<Card>,
+  cardId: string,
+  monthlyTarget: number | null,
+): Promise<Card> {
+  const month = seoulMonth(call.context.clock.now());
+  return call.commit(async (tx, member) => {
+    // Read under the member's lock, so the card cannot be unlinked before its target is written.
+    const context = { ...call.context, db: tx };
+    const card = found((await listCards(context, member)).find(({ id }) => id === cardId));
+    if (monthlyTarget === null) await removeTarget(tx, member, cardId);
+    else await saveTarget(tx, member, cardId, monthlyTarget);
+    const query = { fromMonth: month, toMonth: month, cardId };
+    return toCard(card, await cardTransactions(context, member, query), monthlyTarget);
+  });
+}
+
+export async function listTransactions(
+  { context, member }: ReadCall,
+  query: InputOf<'GET /cards/transactions'>['query'],
+): Promise<Page<CardTransaction>> {
+  const { cardId, month = seoulMonth(context.clock.now()) } = query;
+  if (cardId) found((await listCards(context, member)).find(({ id }) => id === cardId));
+  const period = { fromMonth: month, toMonth: month, cardId };
+  const page = pageOfList(context, query, await cardTransactions(context, member, period));
+  return { ...page, items: page.items.map(toTransaction) };
+}
