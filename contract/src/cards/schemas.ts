@@ -9,6 +9,10 @@ export const category = z.enum(CATEGORIES);
 
 export const categoryAmount = z.object({ category, amount: won });
 
+/** How much of the cards' history the figures rest on. `partial`: some could not be fetched. */
+export const coverage = z.enum(['complete', 'fetching', 'partial']);
+export type Coverage = z.output<typeof coverage>;
+
 export const card = z.object({
   id,
   linkId: id,
@@ -33,8 +37,7 @@ export const monthOfCards = pageOf(card).extend({
   currentMonth: month,
   spent: won,
   categories: z.array(categoryAmount),
-  /** True while a card's history is still being fetched, so that the figures may grow. */
-  fetching: z.boolean(),
+  coverage,
 });
 export type MonthOfCards = z.output<typeof monthOfCards>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { category, categoryAmount } from '../cards/schemas';
+import { category, categoryAmount, coverage } from '../cards/schemas';
 import { month, pageOf, won } from '../route';
 
 export const catalogueCard = z.object({
@@ -47,5 +47,6 @@ export const recommendation = pageOf(recommendedCard).extend({
   monthlySpend: z.array(categoryAmount),
   /** The part of the monthly average that came without a merchant's name and counts as `other`. */
   unnamedSpend: won,
+  coverage,
 });
 export type Recommendation = z.output<typeof recommendation>;

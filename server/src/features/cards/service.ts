@@ -1,6 +1,6 @@
 import type { InputOf } from '@csf/contract/client';
 import { categoryOf } from '@csf/contract/cards/categorise';
-import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
+import type { Card, CardTransaction, Coverage, MonthOfCards } from '@csf/contract/cards/schemas';
 import {
   targetProgress,
   totalOf,
@@ -21,8 +21,13 @@ import {
 } from '../links/service';
 import { loadTargets, removeTarget, saveTarget } from './repository';
 
-export function isFetching({ history }: MemberCard): boolean {
-  return history.status === 'waiting' || history.status === 'fetching';
+function isFetching({ linkStatus, history }: MemberCard): boolean {
+  return linkStatus === 'active' && ['waiting', 'fetching'].includes(history.status);
+}
+
+export function coverageOf(cards: readonly MemberCard[]): Coverage {
+  if (cards.some(isFetching)) return 'fetching';
+  return cards.every(({ history }) => history.status === 'complete') ? 'complete' : 'partial';
 }
 
 /** One entry a merchant, so that a name is looked up once however often it recurs. */
@@ -79,7 +84,7 @@ export async function monthOfCards(
     currentMonth,
     spent: totalOf(purchases),
     categories: totalsByCategory(spendingOf(purchases)),
-    fetching: cards.some(isFetching),
+    coverage: coverageOf(cards),
   };
 }
 

@@ -1,14 +1,23 @@
+import type { Coverage } from '@csf/contract/cards/schemas';
 import { totalOf } from '@csf/contract/cards/spending';
 import { averageByCategory, monthsToAverage, topCards } from '@csf/contract/recommend/benefit';
 import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
-import { isFetching, spendingOf } from '../cards/service';
+import { coverageOf, spendingOf } from '../cards/service';
 import { cardTransactions, firstCardMonth, listCards } from '../links/service';
 
-function nothingYet(status: Recommendation['status']): Recommendation {
-  return { status, items: [], nextCursor: null, months: [], monthlySpend: [], unnamedSpend: 0 };
+function nothingYet(status: Recommendation['status'], coverage: Coverage): Recommendation {
+  return {
+    status,
+    items: [],
+    nextCursor: null,
+    months: [],
+    monthlySpend: [],
+    unnamedSpend: 0,
+    coverage,
+  };
 }
 
 export async function recommendCards(call: ReadCall): Promise<Recommendation> {
@@ -17,19 +26,20 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
     listCards(context, member),
     firstCardMonth(context, member),
   ]);
-  if (cards.length === 0) return nothingYet('no_cards');
+  const coverage = coverageOf(cards);
+  if (cards.length === 0) return nothingYet('no_cards', coverage);
   // An average over half-fetched months would be too low.
-  if (cards.some(isFetching)) return nothingYet('fetching');
+  if (coverage === 'fetching') return nothingYet('fetching', coverage);
 
   const months = firstMonth ? monthsToAverage(seoulMonth(context.clock.now()), firstMonth) : [];
   const [fromMonth, toMonth] = [months[0], months.at(-1)];
-  if (!fromMonth || !toMonth) return nothingYet('no_spending');
+  if (!fromMonth || !toMonth) return nothingYet('no_spending', coverage);
 
   const purchases = await cardTransactions(context, member, { fromMonth, toMonth });
   const spent = totalOf(purchases);
   const unnamed = totalOf(purchases.filter(({ merchant }) => merchant === null));
-  if (spent <= 0) return nothingYet('no_spending');
-  if (unnamed === spent) return nothingYet('no_merchant_names');
+  if (spent <= 0) return nothingYet('no_spending', coverage);
+  if (unnamed === spent) return nothingYet('no_merchant_names', coverage);
 
   const monthlySpend = averageByCategory(spendingOf(purchases), months.length);
   const best = topCards(await fetchCardCatalogue(context, call.signal), monthlySpend);
@@ -40,5 +50,6 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
     months,
     monthlySpend,
     unnamedSpend: Math.round(unnamed / months.length),
+    coverage,
   };
 }
