@@ -1,0 +1,21 @@
+import type { Session } from '@csf/contract/auth/schemas';
+import type { User } from '@csf/contract/members/schemas';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { signOut, startSession } from '@/store/session-thunks';
+
+interface SessionControls {
+  user: User | null;
+  /** Enters the app with the reply of any sign-in route. */
+  start: (session: Session) => Promise<void>;
+  /** Wipes this device at once, online or not, and then tells the server. */
+  signOut: () => Promise<void>;
+}
+
+export function useSession(): SessionControls {
+  const dispatch = useAppDispatch();
+  return {
+    user: useAppSelector((state) => state.session.user),
+    start: (session) => dispatch(startSession(session)),
+    signOut: () => dispatch(signOut()),
+  };
+}

@@ -1,0 +1,22 @@
+import type { ApiClient, CallOptions } from '@csf/contract/client';
+import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+import { toFailure, type Failure } from '@/services/http/failure';
+import { selectLanguage } from '@/store/device';
+import type { AppThunk } from '@/store/store';
+
+type Call = (client: ApiClient, options: CallOptions) => Promise<unknown>;
+type Outcome = { data: unknown } | { error: Failure };
+
+export type BaseQuery = BaseQueryFn<Call, unknown, Failure>;
+
+function perform(call: Call, signal: AbortSignal): AppThunk<Promise<Outcome>> {
+  return async (_dispatch, getState, { client }) => {
+    try {
+      return { data: await call(client, { signal }) };
+    } catch (error) {
+      return { error: toFailure(error, selectLanguage(getState())) };
+    }
+  };
+}
+
+export const baseQuery: BaseQuery = (call, { dispatch, signal }) => dispatch(perform(call, signal));

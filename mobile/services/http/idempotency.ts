@@ -1,0 +1,33 @@
+import type { ApiClient } from '@csf/contract/client';
+import { nanoid } from '@reduxjs/toolkit';
+import { ApiError } from './failure';
+
+const RETRY_WINDOW_MS = 10 * 60 * 1000;
+
+function mayHaveHappened(error: unknown): boolean {
+  return !(error instanceof ApiError) || error.failure.status === 0 || error.failure.status >= 500;
+}
+
+/** Gives each POST a key, and the same key again to a retry of one whose outcome is unknown. */
+export function withIdempotencyKeys(client: ApiClient): ApiClient {
+  const unsettled = new Map<string, { key: string; sentAt: number }>();
+  return {
+    async call(route, request, options) {
+      if (!route.startsWith('POST')) return client.call(route, request, options);
+      for (const [name, { sentAt }] of unsettled) {
+        if (Date.now() - sentAt > RETRY_WINDOW_MS) unsettled.delete(name);
+      }
+      const name = route + JSON.stringify(request);
+      const attempt = unsettled.get(name) ?? { key: nanoid(), sentAt: Date.now() };
+      unsettled.set(name, attempt);
+      try {
+        const reply = await client.call(route, request, { idempotencyKey: attempt.key, ...options });
+        unsettled.delete(name);
+        return reply;
+      } catch (error) {
+        if (!mayHaveHappened(error)) unsettled.delete(name);
+        throw error;
+      }
+    },
+  };
+}

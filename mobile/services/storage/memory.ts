@@ -1,0 +1,27 @@
+import type { Tokens, TokenStore, Vault } from './types';
+
+export function createMemoryVault(): Vault {
+  let values: Map<string, string> | undefined;
+  return {
+    async create() {
+      values = new Map();
+    },
+    read: async (name) => values?.get(name) ?? null,
+    async write(name, text) {
+      values?.set(name, text);
+    },
+    async wipe() {
+      values = undefined;
+    },
+  };
+}
+
+export function createMemoryTokenStore(first: Tokens | null = null): TokenStore {
+  let held = first;
+  return {
+    read: async () => held,
+    async write(tokens) {
+      held = tokens;
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+import type { TokenStore } from './types';
+import { THIS_DEVICE_ONLY } from './vault';
+
+const NAME = 'tokens';
+
+export const tokenStore: TokenStore = {
+  read: async () => JSON.parse((await SecureStore.getItemAsync(NAME)) ?? 'null'),
+  write: (tokens) =>
+    tokens
+      ? SecureStore.setItemAsync(NAME, JSON.stringify(tokens), THIS_DEVICE_ONLY)
+      : SecureStore.deleteItemAsync(NAME),
+};

@@ -1,0 +1,19 @@
+/** Encrypted storage for one member. Without a key it reads nothing and writes nothing. */
+export interface Vault {
+  /** Wipes whatever was there and makes a new key. */
+  create(): Promise<void>;
+  read(name: string): Promise<string | null>;
+  write(name: string, text: string): Promise<void>;
+  wipe(): Promise<void>;
+}
+
+export interface Tokens {
+  memberId: string;
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenStore {
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens | null): Promise<void>;
+}

@@ -1,0 +1,68 @@
+import type { User } from '@csf/contract/members/schemas';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import type { ApiState } from '@/services/api/api';
+import type { Vault } from '@/services/storage/types';
+
+/** Raise it when a reply's shape changes, so that an update never draws an old one. */
+const CACHE_VERSION = 1;
+const NAME = 'cache';
+
+// In characters. At three bytes each and in base64, the total stays under Android's 2 MB a value.
+const REPLY_LIMIT = 100_000;
+const TOTAL_LIMIT = 400_000;
+
+type Entry = NonNullable<ApiState['queries'][string]>;
+type Tags = ApiState['provided']['keys'][keyof ApiState['provided']['keys']];
+export type Replies = Record<string, { entry: Entry; tags: Tags }>;
+
+export interface Cache {
+  version: number;
+  user: User;
+  replies: Replies;
+}
+
+/** The most recent replies that fit. */
+export function pickReplies({ queries, provided }: Pick<ApiState, 'queries' | 'provided'>): Replies {
+  const tagsByKey = new Map(Object.entries(provided.keys));
+  const newestFirst = Object.entries(queries).sort(
+    ([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0),
+  );
+  const replies: Replies = {};
+  let room = TOTAL_LIMIT;
+  for (const [key, entry] of newestFirst) {
+    const tags = tagsByKey.get(key) ?? [];
+    if (!entry?.fulfilledTimeStamp || tags.some(({ type }) => type === 'Transient')) continue;
+    const { length } = JSON.stringify([key, entry, tags]);
+    if (length > Math.min(REPLY_LIMIT, room)) continue;
+    room -= length;
+    const settled = Object.assign({}, entry, { status: QueryStatus.fulfilled, error: undefined });
+    replies[key] = { entry: settled, tags };
+  }
+  return replies;
+}
+
+/** Puts stored replies back in the shape from which RTK Query rehydrates. */
+export function withReplies(state: ApiState, replies: Replies): ApiState {
+  const queries: ApiState['queries'] = {};
+  const keys: Record<string, Tags> = {};
+  const tags: Record<string, Record<string, string[]>> = {};
+  for (const [key, reply] of Object.entries(replies)) {
+    queries[key] = reply.entry;
+    keys[key] = reply.tags;
+    for (const { type, id = '__internal_without_id' } of reply.tags) {
+      const keysById = (tags[type] ??= {});
+      (keysById[id] ??= []).push(key);
+    }
+  }
+  return { ...state, queries, provided: { keys, tags } };
+}
+
+export function saveCache(vault: Vault, user: User, replies: Replies): Promise<void> {
+  const cache: Cache = { version: CACHE_VERSION, user, replies };
+  return vault.write(NAME, JSON.stringify(cache));
+}
+
+export async function loadCache(vault: Vault): Promise<Cache | null> {
+  const cache: Cache | null = JSON.parse((await vault.read(NAME)) ?? 'null');
+  return cache && cache.version !== CACHE_VERSION ? { ...cache, replies: {} } : cache;
+}

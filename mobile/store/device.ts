@@ -1,0 +1,45 @@
+import type { Language } from '@csf/contract/language';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type LanguageChoice = Language | 'system';
+export type PermissionName = 'phone' | 'storage';
+export type PermissionState = 'undecided' | 'granted' | 'denied';
+
+/** What belongs to the device and outlives a sign-out. None of it is personal. */
+export interface Preferences extends Record<PermissionName, PermissionState> {
+  language: LanguageChoice;
+  /** The server's last word on whether its figures come from a sandbox. */
+  demoData: boolean;
+}
+
+export interface DeviceState {
+  isOnline: boolean;
+  systemLanguage: Language;
+  preferences: Preferences;
+}
+
+export const initialDevice: DeviceState = {
+  isOnline: true,
+  systemLanguage: 'ko',
+  preferences: { language: 'system', phone: 'undecided', storage: 'undecided', demoData: false },
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: initialDevice,
+  reducers: {
+    connectionChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isOnline = payload;
+    },
+    preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences>>) {
+      Object.assign(state.preferences, payload);
+    },
+  },
+});
+
+export const { connectionChanged, preferencesChanged } = deviceSlice.actions;
+
+export function selectLanguage({ device }: { device: DeviceState }): Language {
+  const { language } = device.preferences;
+  return language === 'system' ? device.systemLanguage : language;
+}

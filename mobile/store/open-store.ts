@@ -1,0 +1,87 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
+import { api, cacheRestored } from '@/services/api/api';
+import { watchConnection } from '@/services/device/connection';
+import { declareLanguage, readDeviceLanguage } from '@/services/device/language';
+import { announceMemberChange } from '@/services/device/tabs';
+import { baseUrl } from '@/services/http/base-url';
+import { createHttpClient } from '@/services/http/client';
+import { tokenStore as tokens } from '@/services/storage/tokens';
+import { vault } from '@/services/storage/vault';
+import { loadCache, pickReplies, saveCache, withReplies, type Cache } from './cache';
+import { connectionChanged, initialDevice, selectLanguage, type Preferences } from './device';
+import { createStore, type AppStore } from './store';
+
+const PREFERENCES = 'preferences';
+
+/** Storage that is full, blocked or damaged costs what was kept there, never the use of the app. */
+function doWithout(): null {
+  return null;
+}
+
+async function loadPreferences(): Promise<Partial<Preferences> | null> {
+  return JSON.parse((await AsyncStorage.getItem(PREFERENCES)) ?? 'null');
+}
+
+async function loadMember(): Promise<Cache | null> {
+  const [held, cache] = await Promise.all([tokens.read(), loadCache(vault)]);
+  return cache && held?.memberId === cache.user.id ? cache : null;
+}
+
+function saveChanges(store: AppStore): void {
+  let saved = store.getState();
+  let writing: Promise<unknown> = Promise.resolve();
+
+  async function save(): Promise<void> {
+    const [before, now] = [saved, store.getState()];
+    saved = now;
+    if (now.device.preferences !== before.device.preferences) {
+      declareLanguage(selectLanguage(now));
+      await AsyncStorage.setItem(PREFERENCES, JSON.stringify(now.device.preferences));
+    }
+    const hasChanged = now.session !== before.session || now.api.queries !== before.api.queries;
+    if (now.session.user && hasChanged) await saveCache(vault, now.session.user, pickReplies(now.api));
+  }
+
+  // One write at a time, each of the latest state, so a burst of changes costs two writes.
+  store.subscribe(() => {
+    writing = writing.then(save).catch(doWithout);
+  });
+}
+
+function followDevice({ dispatch, getState }: AppStore): void {
+  const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
+  watchConnection((isOnline) => {
+    if (isOnline === getState().device.isOnline) return;
+    dispatch(connectionChanged(isOnline));
+    dispatch(isOnline ? onOnline() : onOffline());
+  });
+  AppState.addEventListener('change', (state) => {
+    dispatch(state === 'active' ? onFocus() : onFocusLost());
+  });
+}
+
+/** The store of the running app, holding what this device remembers. */
+export async function openStore(): Promise<AppStore> {
+  const [preferences, cache] = await Promise.all([
+    loadPreferences().catch(doWithout),
+    loadMember().catch(doWithout),
+  ]);
+  const client = createHttpClient({ baseUrl, tokens, language: () => selectLanguage(store.getState()) });
+  const store: AppStore = createStore(
+    { client, tokens, vault, onMemberChange: announceMemberChange },
+    {
+      session: { user: cache?.user ?? null },
+      device: {
+        isOnline: true,
+        systemLanguage: readDeviceLanguage(),
+        preferences: { ...initialDevice.preferences, ...preferences },
+      },
+    },
+  );
+  if (cache) store.dispatch(cacheRestored(withReplies(store.getState().api, cache.replies)));
+  declareLanguage(selectLanguage(store.getState()));
+  followDevice(store);
+  saveChanges(store);
+  return store;
+}

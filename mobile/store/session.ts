@@ -1,0 +1,49 @@
+import { missingRequiredConsent } from '@csf/contract/consents/rules';
+import type { User } from '@csf/contract/members/schemas';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { homeApi } from '@/services/api/home';
+import { membersApi } from '@/services/api/members';
+
+export interface SessionState {
+  user: User | null;
+}
+
+const initialState: SessionState = { user: null };
+
+/** A late reply must not bring back a member who has left. */
+function follow(state: SessionState, user: User): void {
+  if (state.user?.id === user.id) state.user = user;
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    memberChanged(state, { payload }: PayloadAction<User | null>) {
+      state.user = payload;
+    },
+  },
+  extraReducers(builder) {
+    const { me, confirmCode, saveConsents } = membersApi.endpoints;
+    builder
+      .addMatcher(homeApi.endpoints.home.matchFulfilled, (state, { payload }) =>
+        follow(state, payload.user),
+      )
+      .addMatcher(me.matchFulfilled, (state, { payload }) => follow(state, payload))
+      .addMatcher(confirmCode.matchFulfilled, (state, { payload }) => follow(state, payload))
+      .addMatcher(saveConsents.matchFulfilled, (state, { payload }) => {
+        if (state.user) state.user.consents = payload;
+      });
+  },
+});
+
+export const { memberChanged } = sessionSlice.actions;
+
+/** How far someone has come, which decides the screens that exist for them. */
+export type Stage = 'guest' | 'unverified' | 'unconsented' | 'member';
+
+export function selectStage({ session: { user } }: { session: SessionState }): Stage {
+  if (!user) return 'guest';
+  if (!user.verifiedAt) return 'unverified';
+  return missingRequiredConsent(user.consents) ? 'unconsented' : 'member';
+}
