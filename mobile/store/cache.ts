@@ -12,7 +12,8 @@ const REPLY_LIMIT = 100_000;
 const TOTAL_LIMIT = 400_000;
 
 type Entry = NonNullable<ApiState['queries'][string]>;
-type Tags = ApiState['provided']['keys'][keyof ApiState['provided']['keys']];
+type CacheKey = keyof ApiState['provided']['keys'];
+type Tags = ApiState['provided']['keys'][CacheKey];
 export type Replies = Record<string, { entry: Entry; tags: Tags }>;
 
 export interface Cache {
@@ -45,13 +46,13 @@ export function pickReplies({ queries, provided }: Pick<ApiState, 'queries' | 'p
 export function withReplies(state: ApiState, replies: Replies): ApiState {
   const queries: ApiState['queries'] = {};
   const keys: Record<string, Tags> = {};
-  const tags: Record<string, Record<string, string[]>> = {};
+  const tags: ApiState['provided']['tags'] = {};
   for (const [key, reply] of Object.entries(replies)) {
     queries[key] = reply.entry;
     keys[key] = reply.tags;
     for (const { type, id = '__internal_without_id' } of reply.tags) {
       const keysById = (tags[type] ??= {});
-      (keysById[id] ??= []).push(key);
+      (keysById[id] ??= []).push(key as CacheKey);
     }
   }
   return { ...state, queries, provided: { keys, tags } };

@@ -2,7 +2,7 @@ import type { ApiClient, CallOptions } from '@csf/contract/client';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { toFailure, type Failure } from '@/services/http/failure';
 import { selectLanguage } from '@/store/device';
-import type { AppThunk } from '@/store/store';
+import type { AppDispatch, AppThunk } from '@/store/store';
 
 type Call = (client: ApiClient, options: CallOptions) => Promise<unknown>;
 type Outcome = { data: unknown } | { error: Failure };
@@ -19,4 +19,7 @@ function perform(call: Call, signal: AbortSignal): AppThunk<Promise<Outcome>> {
   };
 }
 
-export const baseQuery: BaseQuery = (call, { dispatch, signal }) => dispatch(perform(call, signal));
+export const baseQuery: BaseQuery = (call, context) => {
+  const dispatch: AppDispatch = context.dispatch;
+  return dispatch(perform(call, context.signal));
+};

@@ -1,0 +1,126 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, RefreshControl, View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { useText } from '@/hooks/useText';
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+import { FreshnessLine } from './FreshnessLine';
+import { AboveKeyboard, FormScroll } from './keyboard';
+import { Stack } from './Layout';
+import type { QueryResult } from './States';
+import { TitleCard, type TitleCardProps } from './TitleCard';
+import { baseText } from './words';
+
+/** The part of a `routePages` hook's result that fetches further rows. */
+export interface Paging {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  paging?: Paging;
+  /** No gap between rows, for rows that together draw one card. */
+  joined?: boolean;
+}
+
+interface PageProps<Item> extends TitleCardProps {
+  /** The page's main query. It brings pull-to-refresh and the "last updated" line. */
+  query?: QueryResult;
+  /** What a pull does, when that is more than asking the query again. */
+  onRefresh?: () => unknown;
+  /** Rows that are drawn as they scroll into view, below `children`. */
+  list?: ListProps<Item>;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Uses a wide window instead of the phone-width column. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export function ShowMore({ paging }: { paging?: Paging }): ReactElement | null {
+  const text = useText(baseText);
+  if (!paging?.hasNextPage) return null;
+  return (
+    <Button variant="text" label={text.showMore} needsNetwork loading={paging.isFetching} onPress={paging.fetchNextPage} />
+  );
+}
+
+function useRefreshControl(refresh: (() => unknown) | undefined): ScrollViewProps['refreshControl'] {
+  const [isRefreshing, setRefreshing] = useState(false);
+  async function onRefresh(): Promise<void> {
+    setRefreshing(true);
+    await Promise.allSettled([refresh?.()]);
+    setRefreshing(false);
+  }
+  return refresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
+}
+
+function fetchMore(paging: Paging | undefined): void {
+  if (paging?.hasNextPage && !paging.isFetching && !paging.isError) paging.fetchNextPage();
+}
+
+export function Page<Item>({ query, onRefresh, list, footer, wide, children, ...header }: PageProps<Item>): ReactElement {
+  const { space, columnWidth, wideColumnWidth } = useTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
+
+  // The tab bar already keeps clear of the home bar.
+  const bottom = space.lg + (navigation.getState()?.type === 'tab' ? 0 : insets.bottom);
+  const column: ViewStyle = {
+    width: '100%',
+    maxWidth: wide ? wideColumnWidth : columnWidth,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  };
+  const gap = list?.joined ? 0 : space.md;
+  const scrolling: ScrollViewProps = {
+    // A page of plain text must scroll by keyboard too.
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: useRefreshControl(onRefresh ?? query?.refetch),
+    contentContainerStyle: [column, { gap, paddingTop: space.sm, paddingBottom: footer ? space.lg : bottom }],
+  };
+  const body = (
+    <>
+      <FreshnessLine query={query} />
+      {children}
+    </>
+  );
+
+  return (
+    <View role={isFocused ? 'main' : undefined} style={{ flex: 1 }}>
+      <Backdrop />
+      <View style={[column, { paddingTop: insets.top + space.md, paddingBottom: space.xs }]}>
+        <TitleCard {...header} />
+      </View>
+      {list ? (
+        <FlatList
+          {...scrolling}
+          data={list.items}
+          keyExtractor={list.keyOf}
+          renderItem={({ item, index }) => list.renderItem(item, index)}
+          initialNumToRender={20}
+          onEndReached={() => fetchMore(list.paging)}
+          ListHeaderComponent={<Stack style={{ marginBottom: space.md - gap }}>{body}</Stack>}
+          ListFooterComponent={<ShowMore paging={list.paging} />}
+        />
+      ) : (
+        <FormScroll {...scrolling}>{body}</FormScroll>
+      )}
+      {Boolean(footer) && (
+        <AboveKeyboard style={[column, { gap: space.sm, paddingTop: space.sm, paddingBottom: bottom }]}>
+          {footer}
+        </AboveKeyboard>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useIsCramped } from '@/hooks/useIsCramped';
+import type { Tone } from '@/theme';
+import { Icon, RoundIcon, type IconName } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text, type TextColor } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the round icon. */
+  leading?: ReactNode;
+  /** The amount at the right, and a line below it. */
+  value?: string;
+  valueColor?: TextColor;
+  valueNote?: string;
+  /** In place of the chevron. Put a control here only in a row that has no `onPress`. */
+  trailing?: ReactNode;
+  /** Below the subtitle, such as badges. */
+  children?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function RowContent(props: RowProps): ReactElement {
+  const { title, subtitle, icon, tone, leading, value, valueColor, valueNote, trailing } = props;
+  const isCramped = useIsCramped();
+  const amount = value !== undefined && (
+    <Stack gap="none" align={isCramped ? 'flex-start' : 'flex-end'} style={!isCramped && { maxWidth: '55%' }}>
+      <Text variant="label" color={valueColor} align={isCramped ? 'left' : 'right'}>
+        {value}
+      </Text>
+      {valueNote !== undefined && (
+        <Text variant="caption" color="subtle">
+          {valueNote}
+        </Text>
+      )}
+    </Stack>
+  );
+  return (
+    <Inline gap="md">
+      {!isCramped && (leading ?? (icon && <RoundIcon name={icon} tone={tone} />))}
+      <Stack gap="none" grow>
+        <Text variant="label">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        )}
+        {isCramped && amount}
+        {Boolean(props.children) && (
+          <Stack gap="xs" style={{ marginTop: 4 }}>
+            {props.children}
+          </Stack>
+        )}
+      </Stack>
+      {!isCramped && amount}
+      {trailing ?? (props.onPress && <Icon name="chevron-forward" size={18} tone="neutral" />)}
+    </Inline>
+  );
+}
+
+/** A line of a list inside a card: round icon, two lines of text, amount. */
+export function Row(props: RowProps): ReactElement {
+  const style = { paddingVertical: useTheme().space.xs };
+  const content = <RowContent {...props} />;
+  if (!props.onPress) return <Stack style={style}>{content}</Stack>;
+  return (
+    <Touchable style={style} disabled={props.disabled} onPress={() => props.onPress?.()}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface FactProps {
+  label: string;
+  value: string;
+  color?: TextColor;
+}
+
+/** A label with its value at the right. */
+export function Fact({ label, value, color }: FactProps): ReactElement {
+  return (
+    <Inline wrap justify="space-between">
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+      <Text variant="small" weight="600" color={color}>
+        {value}
+      </Text>
+    </Inline>
+  );
+}

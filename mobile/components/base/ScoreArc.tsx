@@ -1,0 +1,73 @@
+import { MAX_SCORE } from '@csf/contract/credit/grade';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import { useText } from '@/hooks/useText';
+import { defineText } from '@/utils/text';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+const text = defineText({
+  ko: { score: (score: number) => `신용점수 ${score}점`, scale: '1000점 만점' },
+  en: { score: (score) => `Credit score ${score}`, scale: 'out of 1000' },
+});
+
+const [WIDTH, HEIGHT, RADIUS, STROKE] = [224, 152, 100, 14];
+const CENTER = WIDTH / 2;
+const SWEEP = (210 * Math.PI) / 180;
+
+function pointAt(share: number): { x: number; y: number } {
+  const angle = (share - 0.5) * SWEEP;
+  return { x: CENTER + RADIUS * Math.sin(angle), y: CENTER - RADIUS * Math.cos(angle) };
+}
+
+function arcTo(share: number): string {
+  const [from, to] = [pointAt(0), pointAt(share)];
+  const isLong = share * SWEEP > Math.PI;
+  return `M${from.x} ${from.y}A${RADIUS} ${RADIUS} 0 ${Number(isLong)} 1 ${to.x} ${to.y}`;
+}
+
+interface ScoreArcProps {
+  /** Null draws an empty dial. */
+  score: number | null;
+  /** Under the dial. */
+  children?: ReactNode;
+}
+
+export function ScoreArc({ score, children }: ScoreArcProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const words = useText(text);
+  const share = (score ?? 0) / MAX_SCORE;
+  const tip = pointAt(share);
+  const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
+  return (
+    <Stack align="center" gap="sm">
+      <View
+        {...(score === null ? { 'aria-hidden': true } : { accessible: true, role: 'img', 'aria-label': words.score(score) })}
+      >
+        <Svg width={WIDTH} height={HEIGHT}>
+          <Path d={arcTo(1)} stroke={colors.faintLine} {...stroke} />
+          {score !== null && <Path d={arcTo(share)} stroke={tones.primary.fill} {...stroke} />}
+          {score !== null && <Circle cx={tip.x} cy={tip.y} r={4} fill={colors.onButton} />}
+        </Svg>
+        <View style={[StyleSheet.absoluteFill, styles.face]}>
+          <Text allowFontScaling={false} color={score === null ? 'subtle' : 'text'} style={styles.number}>
+            {score ?? '?'}
+          </Text>
+          <Text allowFontScaling={false} color="subtle" style={styles.scale}>
+            {words.scale}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </Stack>
+  );
+}
+
+// The dial has a fixed size, and its figure is already larger than any text setting makes text.
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 10 },
+  number: { fontSize: 56, lineHeight: 64, fontWeight: '700', letterSpacing: -1 },
+  scale: { fontSize: 14, lineHeight: 20 },
+});

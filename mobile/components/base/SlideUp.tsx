@@ -1,0 +1,20 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
+
+const DISTANCE = 240;
+const DURATION_MS = 220;
+
+export function SlideUp({ style, ...rest }: ViewProps): ReactElement {
+  const [translateY] = useState(() => new Animated.Value(DISTANCE));
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: isReduced ? 0 : DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+    });
+  }, [translateY]);
+  return <Animated.View style={[style, { transform: [{ translateY }] }]} {...rest} />;
+}

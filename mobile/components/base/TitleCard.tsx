@@ -1,0 +1,60 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useIsCramped } from '@/hooks/useIsCramped';
+import { useText } from '@/hooks/useText';
+import { useAppSelector } from '@/store/hooks';
+import { Badge } from './Badge';
+import { IconButton } from './Button';
+import { Card } from './Card';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+import { baseText } from './words';
+
+export interface TitleCardProps {
+  title: string;
+  /** In place of Back. */
+  left?: ReactNode;
+  right?: ReactNode;
+  /** Under the title, such as a month stepper. */
+  below?: ReactNode;
+}
+
+/** Null on a tab and on the first screen of a stage. A screen opened by its URL goes back to that one. */
+function useGoBack(): (() => void) | null {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  const state = navigation.getState();
+  const first = state?.routeNames[0];
+  if (state?.type !== 'stack' || !first || name === first) return null;
+  return () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.reset({ index: 0, routes: [{ name: first }] });
+}
+
+export function TitleCard({ title, left, right, below }: TitleCardProps): ReactElement {
+  const { space, touchSize } = useTheme();
+  const text = useText(baseText);
+  const isDemo = useAppSelector((state) => state.device.preferences.demoData);
+  const isCramped = useIsCramped();
+  const goBack = useGoBack();
+  const start = left ?? (goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />);
+  return (
+    <Card gap="none" style={{ padding: space.xs + 2 }}>
+      <Inline gap="none" style={{ minHeight: touchSize, paddingLeft: start ? 0 : space.md - 2 }}>
+        {start}
+        <Inline wrap grow gap="xs" justify="space-between" style={{ paddingRight: right ? 0 : space.sm }}>
+          <Text variant={isCramped ? 'label' : 'title'} weight="700" role="heading" aria-level={1}>
+            {title}
+          </Text>
+          {isDemo && (
+            <Stack>
+              <Badge label={text.demoData} tone="warning" />
+            </Stack>
+          )}
+        </Inline>
+        {right}
+      </Inline>
+      {below}
+    </Card>
+  );
+}

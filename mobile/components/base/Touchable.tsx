@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: a button by default, large enough for a thumb, dimmed while pressed. */
+export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+  const { touchSize } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        { minHeight: touchSize, minWidth: touchSize, justifyContent: 'center' },
+        style,
+        pressed && { opacity: 0.6 },
+        disabled && { opacity: 0.45 },
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { defineText } from '@/utils/text';
+
+export const baseText = defineText({
+  ko: {
+    back: '뒤로',
+    close: '닫기',
+    cancel: '취소',
+    retry: '다시 시도',
+    loading: '불러오는 중',
+    showMore: '더 보기',
+    demoData: '데모 데이터',
+    offline: '오프라인이에요',
+    offlineHelp: '인터넷에 연결되면 자동으로 불러올게요.',
+    notRefreshed: '새로 불러오지 못했어요',
+    lastUpdated: (when: string) => `마지막 업데이트 ${when}`,
+    loadFailed: '불러오지 못했어요',
+    refused: '열 수 없어요',
+    previousMonth: '이전 달',
+    nextMonth: '다음 달',
+  },
+  en: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    retry: 'Try again',
+    loading: 'Loading',
+    showMore: 'Show more',
+    demoData: 'Demo data',
+    offline: 'You are offline',
+    offlineHelp: 'This loads by itself once you are connected.',
+    notRefreshed: 'Could not refresh',
+    lastUpdated: (when) => `last updated ${when}`,
+    loadFailed: 'This did not load',
+    refused: 'This cannot be opened',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+  },
+});

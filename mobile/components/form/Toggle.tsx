@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import styled from 'styled-components/native';
+import { Inline, Stack } from '@/components/base/Layout';
+import { CheckMark } from '@/components/base/MenuCard';
+import { RowContent } from '@/components/base/Row';
+import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
+import { FieldError, type Bound } from './Field';
+
+interface ToggleProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+const Track = styled.View<{ $isOn: boolean }>`
+  width: 50px;
+  padding: 3px;
+  border-radius: ${({ theme }) => theme.radius.round}px;
+  align-items: ${({ $isOn }) => ($isOn ? 'flex-end' : 'flex-start')};
+  background-color: ${({ theme, $isOn }) => ($isOn ? theme.colors.button : theme.tones.neutral.fill)};
+`;
+
+const Knob = styled.View`
+  width: 24px;
+  height: 24px;
+  border-radius: 12px;
+  background-color: ${({ theme }) => theme.colors.onButton};
+`;
+
+/** The whole row is the switch, so that a thumb and a screen reader meet one large control. */
+export function Toggle({ label, description, value, onChange, disabled }: ToggleProps): ReactElement {
+  return (
+    <Touchable role="switch" aria-label={label} accessibilityHint={description} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+      <RowContent
+        title={label}
+        subtitle={description}
+        trailing={
+          <Track $isOn={value}>
+            <Knob />
+          </Track>
+        }
+      />
+    </Touchable>
+  );
+}
+
+export function Checkbox({ label, description, value, onChange, disabled }: ToggleProps): ReactElement {
+  return (
+    <Touchable role="checkbox" aria-label={label} accessibilityHint={description} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+      <Inline gap="md">
+        <CheckMark checked={value} />
+        <Stack gap="none" grow>
+          <Text weight="500">{label}</Text>
+          {description !== undefined && (
+            <Text variant="small" color="muted">
+              {description}
+            </Text>
+          )}
+        </Stack>
+      </Inline>
+    </Touchable>
+  );
+}
+
+type BoundToggleProps<Values extends FieldValues, Output> = Bound<Values, Output> &
+  Omit<ToggleProps, 'value' | 'onChange'>;
+
+export function ToggleField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...toggle
+}: BoundToggleProps<Values, Output>): ReactElement {
+  const { field } = useController({ control, name });
+  return <Toggle value={Boolean(field.value)} onChange={field.onChange} {...toggle} />;
+}
+
+export function CheckboxField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...checkbox
+}: BoundToggleProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error?.message;
+  return (
+    <Stack gap="xs">
+      <Checkbox value={Boolean(field.value)} onChange={field.onChange} {...checkbox} />
+      {error !== undefined && <FieldError error={error} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+
+export function RaiseEntryCard(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { Places } from '../place';
+
+export type ReportsParams = {
+Reports: undefined; Report: { id: string };
+};
+
+export const reportsPlaces: Places<ReportsParams> = {
+Reports: { path: 'reports' }, Report: { path: 'reports/:id' },
+};

@@ -1,0 +1,14 @@
+/**
+ * Who has a screen: `guest` before sign-in, `account` anyone signed in, `member` once verified
+ * and consenting. The others belong to the steps between.
+ */
+export type Audience = 'anyone' | 'guest' | 'account' | 'unverified' | 'verified' | 'member';
+
+export interface Place {
+  /** The URL, without its leading slash. */
+  path: string;
+  /** `member` unless it says otherwise. */
+  audience?: Audience;
+}
+
+export type Places<FeatureParams> = Record<keyof FeatureParams, Place>;

@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { accountsPlaces, type AccountsParams } from './features/accounts';
+import { agentPlaces, type AgentParams } from './features/agent';
+import { approvalsPlaces, type ApprovalsParams } from './features/approvals';
+import { cardsPlaces, type CardsParams } from './features/cards';
+import { comparePlaces, type CompareParams } from './features/compare';
+import { corePlaces, type CoreParams } from './features/core';
+import { inquiriesPlaces, type InquiriesParams } from './features/inquiries';
+import { linksPlaces, type LinksParams } from './features/links';
+import { loansPlaces, type LoansParams } from './features/loans';
+import { productsPlaces, type ProductsParams } from './features/products';
+import { raisePlaces, type RaiseParams } from './features/raise';
+import { rateCutPlaces, type RateCutParams } from './features/rate-cut';
+import { recommendPlaces, type RecommendParams } from './features/recommend';
+import { reportsPlaces, type ReportsParams } from './features/reports';
+import { settingsPlaces, type SettingsParams } from './features/settings';
+import { valuationsPlaces, type ValuationsParams } from './features/valuations';
+import type { Places } from './place';
+
+export type TabParams = { Home: undefined; Credit: undefined; Assets: undefined; More: undefined };
+
+export type FeatureParams = CoreParams & AccountsParams & AgentParams & ApprovalsParams & CardsParams & CompareParams & InquiriesParams & LinksParams & LoansParams & ProductsParams & RaiseParams & RateCutParams & RecommendParams & ReportsParams & SettingsParams & ValuationsParams;
+
+export type StackParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+
+export const tabPaths: Record<keyof TabParams, string> = { Home: '', Credit: 'credit', Assets: 'assets', More: 'more' };
+
+export const places: Places<FeatureParams> = {
+...corePlaces,
+...accountsPlaces,
+...agentPlaces,
+...approvalsPlaces,
+...cardsPlaces,
+...comparePlaces,
+...inquiriesPlaces,
+...linksPlaces,
+...loansPlaces,
+...productsPlaces,
+...raisePlaces,
+...rateCutPlaces,
+...recommendPlaces,
+...reportsPlaces,
+...settingsPlaces,
+...valuationsPlaces,
+};

@@ -1,0 +1,22 @@
+import type { RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { StackParams, TabParams } from './routes';
+
+export type Params = StackParams & TabParams;
+export type ScreenName = Exclude<keyof Params, 'Tabs'>;
+
+export interface ScreenProps<Name extends ScreenName> {
+  navigation: NativeStackNavigationProp<StackParams>;
+  route: RouteProp<Params, Name>;
+}
+
+export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,80 @@
+import type { Config } from '@csf/contract/config/schemas';
+import type { LatestScore } from '@csf/contract/credit/schemas';
+import type { Home } from '@csf/contract/home/schemas';
+import type { Loan } from '@csf/contract/loans/schemas';
+import type { User } from '@csf/contract/members/schemas';
+
+/** The clock of every test starts here, at noon in Seoul. */
+export const NOW = '2027-01-06T03:00:00.000Z';
+
+export function aUser(changes: Partial<User> = {}): User {
+  return {
+    id: 'member-1',
+    email: 'haneul@example.com',
+    name: '김하늘',
+    birthDate: '1994-03-15',
+    phone: '01012345678',
+    verifiedAt: '2026-12-01T00:00:00.000Z',
+    isAgent: false,
+    consents: { required_terms: true, credit_query: true, mydata: true, marketing: false },
+    createdAt: '2026-12-01T00:00:00.000Z',
+    ...changes,
+  };
+}
+
+export function aScore(changes: Partial<LatestScore> = {}): LatestScore {
+  return {
+    id: 'snapshot-1',
+    userId: 'member-1',
+    score: 812,
+    grade: 4,
+    bureau: 'KCB',
+    cause: 'check',
+    fetchedAt: '2027-01-05T03:00:00.000Z',
+    change: null,
+    ...changes,
+  };
+}
+
+export function aLoan(changes: Partial<Loan> = {}): Loan {
+  return {
+    id: 'loan-1',
+    accountId: null,
+    institutionId: 'kakaobank',
+    institutionName: '카카오뱅크',
+    name: '신용대출',
+    kind: 'credit',
+    principal: 10_000_000,
+    outstanding: 4_000_000,
+    rate: 5.2,
+    startDate: '2025-06-10',
+    nextDueDate: '2027-01-10',
+    daysPastDue: 0,
+    overdueIsEstimate: false,
+    source: 'bureau',
+    ...changes,
+  };
+}
+
+export function aHome(changes: Partial<Home> = {}): Home {
+  return {
+    user: aUser(),
+    demoData: false,
+    credit: { latest: null, unscored: null, history: [] },
+    overdueLoans: [],
+    assets: null,
+    openRaise: null,
+    notices: [],
+    ...changes,
+  };
+}
+
+export function aConfig(changes: Partial<Config> = {}): Config {
+  return {
+    demoData: false,
+    demo: null,
+    bureau: 'KCB',
+    operator: { name: 'Example Finance', contact: 'help@example.com' },
+    ...changes,
+  };
+}
