@@ -1,6 +1,17 @@
 import type { Language } from '@csf/contract/language';
-import { formatRate, formatSignedWon, formatWon, formatWonSummary } from '@csf/contract/money/format';
-import { formatDateTime, formatDay, formatMonth, formatMonthName, formatShortDay } from '@/utils/dates';
+import {
+  formatRate,
+  formatSignedWon,
+  formatWon,
+  formatWonSummary,
+} from '@csf/contract/money/format';
+import {
+  formatDateTime,
+  formatDay,
+  formatMonth,
+  formatMonthName,
+  formatShortDay,
+} from '@/utils/dates';
 import { useLanguage } from './useText';
 
 type Format = Record<'won' | 'signedWon' | 'wonSummary' | 'rate', (value: number) => string> &

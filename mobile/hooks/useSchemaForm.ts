@@ -1,13 +1,24 @@
 import { formatNumber } from '@csf/contract/money/format';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { get, useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { showToast } from '@/components/base/Toast';
 import { formText } from '@/components/form/words';
 import { toFailure, type Failure } from '@/services/http/failure';
 import { useLanguage, useText } from './useText';
 
-export type SchemaForm<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output> & {
+export type SchemaForm<Values extends FieldValues, Output> = UseFormReturn<
+  Values,
+  unknown,
+  Output
+> & {
   /**
    * Makes the handler of a submit button. `save` gets the clean values; if it throws, the server's
    * words go beside the field that they name, or else into a toast. What was typed stays.

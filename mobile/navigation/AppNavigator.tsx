@@ -56,7 +56,11 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
   const stage = useAppSelector(selectStage);
   // A guest has no Home to say whether the data is a demo's, whichever screen they open first.
   useConfigQuery(undefined, { skip: stage !== 'guest' });
-  const theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.backdrop } };
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.backdrop },
+  };
 
   return (
     <NavigationContainer linking={linking} theme={theme} {...props}>
@@ -65,7 +69,11 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
         <Stack.Group navigationKey={stage}>
           {stage === 'member' && <Stack.Screen name="Tabs" component={Tabs} />}
           {screensOf(stage).map((name) => (
-            <Stack.Screen key={name} name={name} component={name === 'Welcome' ? WelcomeScreen : ScreenByName} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={name === 'Welcome' ? WelcomeScreen : ScreenByName}
+            />
           ))}
         </Stack.Group>
       </Stack.Navigator>

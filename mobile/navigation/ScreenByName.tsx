@@ -11,15 +11,22 @@ function Waiting({ hasFailed }: { hasFailed: boolean }): ReactElement {
   const text = useText(baseText);
   useEffect(fetchScreens, []);
   return (
-    <Page title={text.loading}>{hasFailed ? <ErrorState error={null} onRetry={fetchScreens} /> : <Skeleton />}</Page>
+    <Page title={text.loading}>
+      {hasFailed ? <ErrorState error={null} onRetry={fetchScreens} /> : <Skeleton />}
+    </Page>
   );
 }
 
 /** Draws the screen that its feature registers under the route's name. */
-export function ScreenByName<Name extends ScreenName>(props: ScreenProps<Name> & { route: { name: Name } }): ReactElement {
+export function ScreenByName<Name extends ScreenName>(
+  props: ScreenProps<Name> & { route: { name: Name } },
+): ReactElement {
   const screens = useScreens();
   if (typeof screens !== 'object') return <Waiting hasFailed={screens === 'failed'} />;
-  const Screen: ComponentType<ScreenProps<Name>> | undefined = pick<Name>(screens, props.route.name);
+  const Screen: ComponentType<ScreenProps<Name>> | undefined = pick<Name>(
+    screens,
+    props.route.name,
+  );
   return Screen ? <Screen {...props} /> : <NotFoundScreen />;
 }
 

@@ -43,7 +43,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.navigate(name);
               }}
             >
-              <Icon name={ICONS[name] ?? 'menu'} size={24} color={isCurrent ? tones.primary.fill : colors.subtle} />
+              <Icon
+                name={ICONS[name] ?? 'menu'}
+                size={24}
+                color={isCurrent ? tones.primary.fill : colors.subtle}
+              />
               <Text
                 color={isCurrent ? 'primary' : 'muted'}
                 weight={isCurrent ? '700' : '500'}

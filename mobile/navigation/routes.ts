@@ -19,27 +19,47 @@ import type { Places } from './place';
 
 export type TabParams = { Home: undefined; Credit: undefined; Assets: undefined; More: undefined };
 
-export type FeatureParams = CoreParams & AccountsParams & AgentParams & ApprovalsParams & CardsParams & CompareParams & InquiriesParams & LinksParams & LoansParams & ProductsParams & RaiseParams & RateCutParams & RecommendParams & ReportsParams & SettingsParams & ValuationsParams;
+export type FeatureParams = CoreParams &
+  AccountsParams &
+  AgentParams &
+  ApprovalsParams &
+  CardsParams &
+  CompareParams &
+  InquiriesParams &
+  LinksParams &
+  LoansParams &
+  ProductsParams &
+  RaiseParams &
+  RateCutParams &
+  RecommendParams &
+  ReportsParams &
+  SettingsParams &
+  ValuationsParams;
 
 export type StackParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
-export const tabPaths: Record<keyof TabParams, string> = { Home: '', Credit: 'credit', Assets: 'assets', More: 'more' };
+export const tabPaths: Record<keyof TabParams, string> = {
+  Home: '',
+  Credit: 'credit',
+  Assets: 'assets',
+  More: 'more',
+};
 
 export const places: Places<FeatureParams> = {
-...corePlaces,
-...accountsPlaces,
-...agentPlaces,
-...approvalsPlaces,
-...cardsPlaces,
-...comparePlaces,
-...inquiriesPlaces,
-...linksPlaces,
-...loansPlaces,
-...productsPlaces,
-...raisePlaces,
-...rateCutPlaces,
-...recommendPlaces,
-...reportsPlaces,
-...settingsPlaces,
-...valuationsPlaces,
+  ...corePlaces,
+  ...accountsPlaces,
+  ...agentPlaces,
+  ...approvalsPlaces,
+  ...cardsPlaces,
+  ...comparePlaces,
+  ...inquiriesPlaces,
+  ...linksPlaces,
+  ...loansPlaces,
+  ...productsPlaces,
+  ...raisePlaces,
+  ...rateCutPlaces,
+  ...recommendPlaces,
+  ...reportsPlaces,
+  ...settingsPlaces,
+  ...valuationsPlaces,
 };

@@ -23,7 +23,10 @@ export interface Cache {
 }
 
 /** The most recent replies that fit. */
-export function pickReplies({ queries, provided }: Pick<ApiState, 'queries' | 'provided'>): Replies {
+export function pickReplies({
+  queries,
+  provided,
+}: Pick<ApiState, 'queries' | 'provided'>): Replies {
   const tagsByKey = new Map(Object.entries(provided.keys));
   const newestFirst = Object.entries(queries).sort(
     ([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0),

@@ -40,7 +40,8 @@ function saveChanges(store: AppStore): void {
       await AsyncStorage.setItem(PREFERENCES, JSON.stringify(now.device.preferences));
     }
     const hasChanged = now.session !== before.session || now.api.queries !== before.api.queries;
-    if (now.session.user && hasChanged) await saveCache(vault, now.session.user, pickReplies(now.api));
+    if (now.session.user && hasChanged)
+      await saveCache(vault, now.session.user, pickReplies(now.api));
   }
 
   // One write at a time, each of the latest state, so a burst of changes costs two writes.
@@ -67,7 +68,11 @@ export async function openStore(): Promise<AppStore> {
     loadPreferences().catch(doWithout),
     loadMember().catch(doWithout),
   ]);
-  const client = createHttpClient({ baseUrl, tokens, language: () => selectLanguage(store.getState()) });
+  const client = createHttpClient({
+    baseUrl,
+    tokens,
+    language: () => selectLanguage(store.getState()),
+  });
   const store: AppStore = createStore(
     { client, tokens, vault, onMemberChange: announceMemberChange },
     {

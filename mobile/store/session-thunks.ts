@@ -4,7 +4,11 @@ import { saveCache } from './cache';
 import { memberChanged } from './session';
 import type { AppThunk } from './store';
 
-export function startSession({ user, accessToken, refreshToken }: Session): AppThunk<Promise<void>> {
+export function startSession({
+  user,
+  accessToken,
+  refreshToken,
+}: Session): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokens, vault, onMemberChange }) => {
     await vault.create();
     await tokens.write({ memberId: user.id, accessToken, refreshToken });

@@ -38,10 +38,11 @@ export function createStore(services: Services, preloadedState: Partial<RootStat
     preloadedState,
     middleware: (getDefault) =>
       // The two development checks walk every cached reply on every action.
-      getDefault({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
-        api.middleware,
-        reactions,
-      ),
+      getDefault({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, reactions),
     devTools: __DEV__,
   });
   return store;

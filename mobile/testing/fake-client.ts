@@ -5,7 +5,9 @@ import type { Language } from '@csf/contract/language';
 import type { RouteKey } from '@csf/contract/routes';
 import { ApiError, localFailure } from '@/services/http/failure';
 
-export type Handler<Key extends RouteKey> = (request: RequestOf<Key>) => ReplyOf<Key> | Promise<ReplyOf<Key>>;
+export type Handler<Key extends RouteKey> = (
+  request: RequestOf<Key>,
+) => ReplyOf<Key> | Promise<ReplyOf<Key>>;
 
 type Call<Key extends RouteKey> = { request: RequestOf<Key>; options?: CallOptions };
 type Script<Key extends RouteKey> = { handler?: Handler<Key>; delayMs: number; calls: Call<Key>[] };
@@ -54,13 +56,19 @@ export class FakeClient implements ApiClient {
     return this.scriptOf(route).calls.map((call) => call.options?.idempotencyKey);
   }
 
-  async call<Key extends RouteKey>(route: Key, request: RequestOf<Key>, options?: CallOptions): Promise<ReplyOf<Key>> {
+  async call<Key extends RouteKey>(
+    route: Key,
+    request: RequestOf<Key>,
+    options?: CallOptions,
+  ): Promise<ReplyOf<Key>> {
     const { handler, delayMs, calls } = this.scriptOf(route);
     calls.push({ request, options });
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     // Like the server, it does nothing for a caller who has given up.
-    if (!this.isReachable || options?.signal?.aborted) throw new ApiError(localFailure('network', this.language));
-    if (!handler) throw new ApiError({ status: 404, code: 'not_found', message: `The fake has no ${route}` });
+    if (!this.isReachable || options?.signal?.aborted)
+      throw new ApiError(localFailure('network', this.language));
+    if (!handler)
+      throw new ApiError({ status: 404, code: 'not_found', message: `The fake has no ${route}` });
     // A copy, as over the wire: the store freezes what it is given.
     return JSON.parse(JSON.stringify(await handler(request)));
   }

@@ -40,7 +40,9 @@ export async function advance(ms: number): Promise<void> {
 async function renderInApp(element: ReactElement, options: Options): Promise<Rendered> {
   const { client = new FakeClient(), user = aUser(), language = 'en' } = options;
   client.language = language;
-  const tokens = createMemoryTokenStore(user && { memberId: user.id, accessToken: 'access', refreshToken: 'refresh' });
+  const tokens = createMemoryTokenStore(
+    user && { memberId: user.id, accessToken: 'access', refreshToken: 'refresh' },
+  );
   const preferences = { ...initialDevice.preferences, ...options.preferences };
   const store = createStore(
     { client, tokens, vault: createMemoryVault(), onMemberChange: () => undefined },
@@ -71,5 +73,8 @@ export function renderScreen<Name extends ScreenName>(
 
 /** For a component that is no screen, and so draws no `Page`. */
 export function renderComponent(element: ReactElement, options: Options = {}): Promise<Rendered> {
-  return renderInApp(<NavigationContainer ref={navigation}>{element}</NavigationContainer>, options);
+  return renderInApp(
+    <NavigationContainer ref={navigation}>{element}</NavigationContainer>,
+    options,
+  );
 }

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/base/Page';
 import { EmptyState } from '@/components/base/States';
 import { useText } from '@/hooks/useText';
+import { useGoToStart } from '@/navigation/useGoToStart';
 import { defineText } from '@/utils/text';
 
 const text = defineText({
@@ -22,12 +22,15 @@ const text = defineText({
 
 export function NotFoundScreen(): ReactElement {
   const words = useText(text);
-  const navigation = useNavigation();
-  const first = navigation.getState()?.routeNames[0] ?? 'Tabs';
-  const goToStart = (): void => navigation.reset({ index: 0, routes: [{ name: first }] });
+  const goToStart = useGoToStart();
   return (
     <Page title={words.title}>
-      <EmptyState icon="compass" title={words.heading} message={words.message} action={{ label: words.start, onPress: goToStart }} />
+      <EmptyState
+        icon="compass"
+        title={words.heading}
+        message={words.message}
+        action={{ label: words.start, onPress: goToStart }}
+      />
     </Page>
   );
 }

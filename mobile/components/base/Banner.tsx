@@ -35,7 +35,14 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-export function Banner({ message, title, tone = 'primary', icon, action, children }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'primary',
+  icon,
+  action,
+  children,
+}: BannerProps): ReactElement {
   const { tones, space } = useTheme();
   const isCramped = useIsCramped();
   return (

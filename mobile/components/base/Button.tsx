@@ -83,7 +83,11 @@ export function IconButton(props: PressProps & { icon: IconName; tone?: Tone }):
       onPress={() => onPress()}
       style={{ alignItems: 'center' }}
     >
-      {loading ? <ActivityIndicator aria-hidden color={tones[tone].fill} /> : <Icon name={icon} size={24} tone={tone} />}
+      {loading ? (
+        <ActivityIndicator aria-hidden color={tones[tone].fill} />
+      ) : (
+        <Icon name={icon} size={24} tone={tone} />
+      )}
     </Touchable>
   );
 }

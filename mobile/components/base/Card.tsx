@@ -7,7 +7,12 @@ import { Inline, Stack, type LayoutProps } from './Layout';
 import { Heading } from './Text';
 
 export function cardStyle({ colors, radius, space, shadow }: Theme): ViewStyle {
-  return { backgroundColor: colors.card, borderRadius: radius.md, padding: space.lg, boxShadow: shadow };
+  return {
+    backgroundColor: colors.card,
+    borderRadius: radius.md,
+    padding: space.lg,
+    boxShadow: shadow,
+  };
 }
 
 interface CardProps extends LayoutProps {

@@ -12,7 +12,8 @@ export function FreshnessLine({ query }: { query?: QueryResult }): ReactElement 
   const format = useFormat();
   const isOnline = useOnline();
   const savedAt = query && shownData(query) !== undefined ? query.fulfilledTimeStamp : undefined;
-  const age = savedAt === undefined ? '' : ` · ${text.lastUpdated(format.dateTime(new Date(savedAt)))}`;
+  const age =
+    savedAt === undefined ? '' : ` · ${text.lastUpdated(format.dateTime(new Date(savedAt)))}`;
 
   if (!isOnline) return <Banner tone="neutral" icon="cloud-offline" message={text.offline + age} />;
   if (!query?.error || !age) return null;

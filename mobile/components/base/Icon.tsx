@@ -19,7 +19,12 @@ export function Icon({ name, size = 20, tone = 'primary', color }: IconProps): R
   const { tones } = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={color ?? tones[tone].fill} style={{ lineHeight: size }} />
+      <Ionicons
+        name={name}
+        size={size}
+        color={color ?? tones[tone].fill}
+        style={{ lineHeight: size }}
+      />
     </View>
   );
 }
@@ -33,7 +38,11 @@ const Disc = styled.View<{ $size: number; $tone: Tone }>`
   justify-content: center;
 `;
 
-export function RoundIcon({ name, size = 40, tone = 'primary' }: Omit<IconProps, 'color'>): ReactElement {
+export function RoundIcon({
+  name,
+  size = 40,
+  tone = 'primary',
+}: Omit<IconProps, 'color'>): ReactElement {
   return (
     <Disc $size={size} $tone={tone}>
       <Icon name={name} size={size / 2} tone={tone} />

@@ -12,7 +12,14 @@ export interface LayoutProps extends ViewProps {
 }
 
 /** Children one below another. */
-export function Stack({ gap = 'md', align, justify, grow, style, ...rest }: LayoutProps): ReactElement {
+export function Stack({
+  gap = 'md',
+  align,
+  justify,
+  grow,
+  style,
+  ...rest
+}: LayoutProps): ReactElement {
   const { space } = useTheme();
   const own = { gap: space[gap], alignItems: align, justifyContent: justify };
   return <View style={[own, grow && { flex: 1 }, style]} {...rest} />;

@@ -23,14 +23,20 @@ const MARGIN = { top: 22, right: 16, bottom: 24, left: 38 };
 const LABEL_WIDTH = 44;
 const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
 
-export function LineChart({ points, summary, height = 180, formatValue = String }: LineChartProps): ReactElement {
+export function LineChart({
+  points,
+  summary,
+  height = 180,
+  formatValue = String,
+}: LineChartProps): ReactElement {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(0);
   const grid = gridValues(points.map((point) => point.value));
   const [low, high] = [Math.min(...grid), Math.max(...grid)];
   const [left, right, floor] = [MARGIN.left + 6, width - MARGIN.right, height - MARGIN.bottom];
   const step = (right - left) / Math.max(1, points.length - 1);
-  const yOf = (value: number): number => floor - ((value - low) / (high - low)) * (floor - MARGIN.top);
+  const yOf = (value: number): number =>
+    floor - ((value - low) / (high - low)) * (floor - MARGIN.top);
   const placed = points.map((point, index) => ({
     ...point,
     x: right - (points.length - 1 - index) * step,
@@ -41,12 +47,25 @@ export function LineChart({ points, summary, height = 180, formatValue = String 
   const font = { fontSize: 11, fontFamily, fill: colors.subtle };
 
   return (
-    <View accessible role="img" aria-label={summary} style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && points.length > 0 && (
         <Svg width={width} height={height}>
           {grid.map((value) => (
             <G key={value}>
-              <Line x1={MARGIN.left} x2={width} y1={yOf(value)} y2={yOf(value)} stroke={colors.line} strokeDasharray="4 6" />
+              <Line
+                x1={MARGIN.left}
+                x2={width}
+                y1={yOf(value)}
+                y2={yOf(value)}
+                stroke={colors.line}
+                strokeDasharray="4 6"
+              />
               <SvgText x={MARGIN.left - 8} y={yOf(value) + 4} textAnchor="end" {...font}>
                 {formatValue(value)}
               </SvgText>
@@ -56,9 +75,23 @@ export function LineChart({ points, summary, height = 180, formatValue = String 
           <Path d={line} fill="none" stroke={tones.primary.fill} strokeWidth={2.5} />
           {placed.map(({ x, y, label, marker }, index) => (
             <G key={index}>
-              <Circle cx={x} cy={y} r={marker ? 6 : 4.5} fill={tones[marker ? 'success' : 'primary'].fill} stroke={colors.surface} strokeWidth={2} />
+              <Circle
+                cx={x}
+                cy={y}
+                r={marker ? 6 : 4.5}
+                fill={tones[marker ? 'success' : 'primary'].fill}
+                stroke={colors.surface}
+                strokeWidth={2}
+              />
               {marker !== undefined && (
-                <SvgText x={x} y={y - 11} textAnchor="middle" {...font} fontWeight="700" fill={tones.success.text}>
+                <SvgText
+                  x={x}
+                  y={y - 11}
+                  textAnchor="middle"
+                  {...font}
+                  fontWeight="700"
+                  fill={tones.success.text}
+                >
                   {marker}
                 </SvgText>
               )}

@@ -12,7 +12,13 @@ interface MenuCardProps extends Omit<RowProps, 'subtitle'> {
   checked?: boolean;
 }
 
-export function MenuCard({ description, checked, icon, tone, ...row }: MenuCardProps): ReactElement {
+export function MenuCard({
+  description,
+  checked,
+  icon,
+  tone,
+  ...row
+}: MenuCardProps): ReactElement {
   const theme = useTheme();
   const isChoice = checked !== undefined;
   const ring = checked && { boxShadow: `0 0 0 2px ${theme.tones.primary.fill}` };

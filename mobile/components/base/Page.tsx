@@ -48,11 +48,19 @@ export function ShowMore({ paging }: { paging?: Paging }): ReactElement | null {
   const text = useText(baseText);
   if (!paging?.hasNextPage) return null;
   return (
-    <Button variant="text" label={text.showMore} needsNetwork loading={paging.isFetching} onPress={paging.fetchNextPage} />
+    <Button
+      variant="text"
+      label={text.showMore}
+      needsNetwork
+      loading={paging.isFetching}
+      onPress={paging.fetchNextPage}
+    />
   );
 }
 
-function useRefreshControl(refresh: (() => unknown) | undefined): ScrollViewProps['refreshControl'] {
+function useRefreshControl(
+  refresh: (() => unknown) | undefined,
+): ScrollViewProps['refreshControl'] {
   const [isRefreshing, setRefreshing] = useState(false);
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
@@ -66,7 +74,15 @@ function fetchMore(paging: Paging | undefined): void {
   if (paging?.hasNextPage && !paging.isFetching && !paging.isError) paging.fetchNextPage();
 }
 
-export function Page<Item>({ query, onRefresh, list, footer, wide, children, ...header }: PageProps<Item>): ReactElement {
+export function Page<Item>({
+  query,
+  onRefresh,
+  list,
+  footer,
+  wide,
+  children,
+  ...header
+}: PageProps<Item>): ReactElement {
   const { space, columnWidth, wideColumnWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -87,7 +103,10 @@ export function Page<Item>({ query, onRefresh, list, footer, wide, children, ...
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: useRefreshControl(onRefresh ?? query?.refetch),
-    contentContainerStyle: [column, { gap, paddingTop: space.sm, paddingBottom: footer ? space.lg : bottom }],
+    contentContainerStyle: [
+      column,
+      { gap, paddingTop: space.sm, paddingBottom: footer ? space.lg : bottom },
+    ],
   };
   const body = (
     <>
@@ -117,7 +136,9 @@ export function Page<Item>({ query, onRefresh, list, footer, wide, children, ...
         <FormScroll {...scrolling}>{body}</FormScroll>
       )}
       {Boolean(footer) && (
-        <AboveKeyboard style={[column, { gap: space.sm, paddingTop: space.sm, paddingBottom: bottom }]}>
+        <AboveKeyboard
+          style={[column, { gap: space.sm, paddingTop: space.sm, paddingBottom: bottom }]}
+        >
           {footer}
         </AboveKeyboard>
       )}

@@ -22,7 +22,14 @@ export function ProgressBar({ value, label, tone = 'primary' }: ProgressBarProps
   const backgroundColor = useTheme().tones[tone].fill;
   const percent = Math.round(Math.min(1, Math.max(0, value)) * 100);
   return (
-    <Track accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+    <Track
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
       <View style={{ width: `${percent}%`, height: 8, borderRadius: 4, backgroundColor }} />
     </Track>
   );

@@ -30,7 +30,11 @@ export function RowContent(props: RowProps): ReactElement {
   const { title, subtitle, icon, tone, leading, value, valueColor, valueNote, trailing } = props;
   const isCramped = useIsCramped();
   const amount = value !== undefined && (
-    <Stack gap="none" align={isCramped ? 'flex-start' : 'flex-end'} style={!isCramped && { maxWidth: '55%' }}>
+    <Stack
+      gap="none"
+      align={isCramped ? 'flex-start' : 'flex-end'}
+      style={!isCramped && { maxWidth: '55%' }}
+    >
       <Text variant="label" color={valueColor} align={isCramped ? 'left' : 'right'}>
         {value}
       </Text>

@@ -44,7 +44,9 @@ export function ScoreArc({ score, children }: ScoreArcProps): ReactElement {
   return (
     <Stack align="center" gap="sm">
       <View
-        {...(score === null ? { 'aria-hidden': true } : { accessible: true, role: 'img', 'aria-label': words.score(score) })}
+        {...(score === null
+          ? { 'aria-hidden': true }
+          : { accessible: true, role: 'img', 'aria-label': words.score(score) })}
       >
         <Svg width={WIDTH} height={HEIGHT}>
           <Path d={arcTo(1)} stroke={colors.faintLine} {...stroke} />
@@ -52,7 +54,11 @@ export function ScoreArc({ score, children }: ScoreArcProps): ReactElement {
           {score !== null && <Circle cx={tip.x} cy={tip.y} r={4} fill={colors.onButton} />}
         </Svg>
         <View style={[StyleSheet.absoluteFill, styles.face]}>
-          <Text allowFontScaling={false} color={score === null ? 'subtle' : 'text'} style={styles.number}>
+          <Text
+            allowFontScaling={false}
+            color={score === null ? 'subtle' : 'text'}
+            style={styles.number}
+          >
             {score ?? '?'}
           </Text>
           <Text allowFontScaling={false} color="subtle" style={styles.scale}>

@@ -49,7 +49,12 @@ export function SegmentedControl<Value extends string | number>({
               onChange(option.value);
             }}
           >
-            <Text variant="small" weight="600" align="center" color={isChosen ? 'primary' : 'muted'}>
+            <Text
+              variant="small"
+              weight="600"
+              align="center"
+              color={isChosen ? 'primary' : 'muted'}
+            >
               {option.label}
             </Text>
           </Touchable>

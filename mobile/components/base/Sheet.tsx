@@ -27,16 +27,35 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement | null {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+}: SheetProps): ReactElement | null {
   const { colors, space, columnWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const text = useText(baseText);
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoider style={{ flex: 1, backgroundColor: colors.overlay }}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flex: 1, minHeight: insets.top + space.xxxl }} />
-        <SlideUp style={{ flexShrink: 1, width: '100%', maxWidth: columnWidth, alignSelf: 'center' }}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={{ flex: 1, minHeight: insets.top + space.xxxl }}
+        />
+        <SlideUp
+          style={{ flexShrink: 1, width: '100%', maxWidth: columnWidth, alignSelf: 'center' }}
+        >
           <Panel style={{ paddingBottom: insets.bottom + space.lg }}>
             <Inline justify="space-between" style={{ padding: space.md, paddingLeft: space.xl }}>
               <Heading>{title}</Heading>
@@ -45,7 +64,11 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ gap: space.md, paddingHorizontal: space.xl, paddingVertical: space.xs }}
+              contentContainerStyle={{
+                gap: space.md,
+                paddingHorizontal: space.xl,
+                paddingVertical: space.xs,
+              }}
             >
               {children}
             </ScrollView>

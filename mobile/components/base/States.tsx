@@ -41,7 +41,14 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, message, action, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
   const { space } = useTheme();
   return (
     <Card gap="lg">
@@ -60,14 +67,34 @@ export function EmptyState({ icon, tone, title, message, action, children }: Emp
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
   const text = useText(baseText);
   const failure = toFailure(error, useLanguage());
   if (!useOnline()) {
-    return <EmptyState icon="cloud-offline" tone="neutral" title={text.offline} message={text.offlineHelp} />;
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="neutral"
+        title={text.offline}
+        message={text.offlineHelp}
+      />
+    );
   }
   if (isRefusal(failure)) {
-    return <EmptyState icon="lock-closed" tone="neutral" title={text.refused} message={failure.message} />;
+    return (
+      <EmptyState
+        icon="lock-closed"
+        tone="neutral"
+        title={text.refused}
+        message={failure.message}
+      />
+    );
   }
   return (
     <EmptyState

@@ -20,12 +20,27 @@ export function textColor(theme: Theme, color: TextColor): string {
   return isTone(theme, color) ? theme.tones[color].text : theme.colors[color];
 }
 
-export function Text({ variant = 'body', color = 'text', weight, align, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const theme = useTheme();
   const type = theme.type[variant];
-  const own = { color: textColor(theme, color), fontWeight: weight ?? type.fontWeight, textAlign: align };
+  const own = {
+    color: textColor(theme, color),
+    fontWeight: weight ?? type.fontWeight,
+    textAlign: align,
+  };
   return (
-    <NativeText lineBreakStrategyIOS="hangul-word" style={[type, own, { flexShrink: 1 }, style]} {...rest} />
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      style={[type, own, { flexShrink: 1 }, style]}
+      {...rest}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
+import { useGoToStart } from '@/navigation/useGoToStart';
 import { useAppSelector } from '@/store/hooks';
 import { Badge } from './Badge';
 import { IconButton } from './Button';
@@ -25,10 +26,9 @@ function useGoBack(): (() => void) | null {
   const navigation = useNavigation();
   const { name } = useRoute();
   const state = navigation.getState();
-  const first = state?.routeNames[0];
-  if (state?.type !== 'stack' || !first || name === first) return null;
-  return () =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.reset({ index: 0, routes: [{ name: first }] });
+  const goToStart = useGoToStart();
+  if (state?.type !== 'stack' || name === state.routeNames[0]) return null;
+  return () => (navigation.canGoBack() ? navigation.goBack() : goToStart());
 }
 
 export function TitleCard({ title, left, right, below }: TitleCardProps): ReactElement {
@@ -37,12 +37,19 @@ export function TitleCard({ title, left, right, below }: TitleCardProps): ReactE
   const isDemo = useAppSelector((state) => state.device.preferences.demoData);
   const isCramped = useIsCramped();
   const goBack = useGoBack();
-  const start = left ?? (goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />);
+  const start =
+    left ?? (goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />);
   return (
     <Card gap="none" style={{ padding: space.xs + 2 }}>
       <Inline gap="none" style={{ minHeight: touchSize, paddingLeft: start ? 0 : space.md - 2 }}>
         {start}
-        <Inline wrap grow gap="xs" justify="space-between" style={{ paddingRight: right ? 0 : space.sm }}>
+        <Inline
+          wrap
+          grow
+          gap="xs"
+          justify="space-between"
+          style={{ paddingRight: right ? 0 : space.sm }}
+        >
           <Text variant={isCramped ? 'label' : 'title'} weight="700" role="heading" aria-level={1}>
             {title}
           </Text>

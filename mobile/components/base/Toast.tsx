@@ -43,7 +43,8 @@ function ToastCard({ message, tone }: { message?: string; tone: Tone }): ReactEl
 
 // The library keeps a hidden toast mounted, where a screen reader would still find it.
 const config: ToastConfig = {
-  message: ({ isVisible, text1, props }) => isVisible && <ToastCard message={text1} tone={props.tone} />,
+  message: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard message={text1} tone={props.tone} />,
 };
 
 export function ToastHost(): ReactElement {

@@ -46,7 +46,13 @@ export function FieldError({ error }: { error: string }): ReactElement {
 }
 
 /** A label, a control, and below it the error or the hint. */
-export function Field({ label, hint, error, note, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  note,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Stack gap="xs">
       <Text variant="small" weight="600" color="muted">

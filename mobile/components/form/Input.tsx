@@ -11,7 +11,15 @@ export interface InputProps extends FieldProps, TextInputProps {
 }
 
 /** A labelled text box outside any form, as for a search. It never rewrites text: that breaks Hangul. */
-export function Input({ label, hint, error, note, trailing, onBlur, ...input }: InputProps): ReactElement {
+export function Input({
+  label,
+  hint,
+  error,
+  note,
+  trailing,
+  onBlur,
+  ...input
+}: InputProps): ReactElement {
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
   return (

@@ -27,7 +27,12 @@ export function Select<Value extends string | number>({
   const text = useText(formText);
   const { colors, type, space } = theme;
   const ink = { color: colors.text, fontSize: type.body.fontSize };
-  const inBrowser = { minHeight: 48, borderWidth: 0, marginHorizontal: space.sm, backgroundColor: colors.surface };
+  const inBrowser = {
+    minHeight: 48,
+    borderWidth: 0,
+    marginHorizontal: space.sm,
+    backgroundColor: colors.surface,
+  };
 
   function choose(chosen: string): void {
     const option = options.find((candidate) => String(candidate.value) === chosen);
@@ -46,7 +51,9 @@ export function Select<Value extends string | number>({
           style={[ink, Platform.OS === 'web' && inBrowser]}
           itemStyle={[ink, { height: IOS_WHEEL_HEIGHT }]}
         >
-          {!options.some((option) => option.value === value) && <Picker.Item label={text.choose} value="" />}
+          {!options.some((option) => option.value === value) && (
+            <Picker.Item label={text.choose} value="" />
+          )}
           {options.map((option) => (
             <Picker.Item key={option.value} label={option.label} value={String(option.value)} />
           ))}
@@ -62,5 +69,12 @@ export function PickerField<Values extends FieldValues, Output>({
   ...select
 }: Bound<Values, Output> & Omit<SelectProps<string | number>, 'value' | 'onChange'>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  return <Select value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...select} />;
+  return (
+    <Select
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...select}
+    />
+  );
 }

@@ -19,7 +19,14 @@ export function TextField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
-    <Input ref={ref} value={String(value ?? '')} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...input} />
+    <Input
+      ref={ref}
+      value={String(value ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...input}
+    />
   );
 }
 

@@ -32,9 +32,22 @@ const Knob = styled.View`
 `;
 
 /** The whole row is the switch, so that a thumb and a screen reader meet one large control. */
-export function Toggle({ label, description, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Toggle({
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: ToggleProps): ReactElement {
   return (
-    <Touchable role="switch" aria-label={label} accessibilityHint={description} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
       <RowContent
         title={label}
         subtitle={description}
@@ -48,9 +61,22 @@ export function Toggle({ label, description, value, onChange, disabled }: Toggle
   );
 }
 
-export function Checkbox({ label, description, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Checkbox({
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: ToggleProps): ReactElement {
   return (
-    <Touchable role="checkbox" aria-label={label} accessibilityHint={description} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
       <Inline gap="md">
         <CheckMark checked={value} />
         <Stack gap="none" grow>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-
 export function RaiseEntryCard(): ReactElement | null {
   return null;
 }

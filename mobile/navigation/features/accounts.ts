@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type AccountsParams = {
-Account: { id: string };
+  Account: { id: string };
 };
 
 export const accountsPlaces: Places<AccountsParams> = {
-Account: { path: 'accounts/:id' },
+  Account: { path: 'accounts/:id' },
 };

@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type AgentParams = {
-AgentConsole: undefined;
+  AgentConsole: undefined;
 };
 
 export const agentPlaces: Places<AgentParams> = {
-AgentConsole: { path: 'agent', audience: 'account' },
+  AgentConsole: { path: 'agent', audience: 'account' },
 };

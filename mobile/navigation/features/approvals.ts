@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type ApprovalsParams = {
-CertificateSignIn: undefined;
+  CertificateSignIn: undefined;
 };
 
 export const approvalsPlaces: Places<ApprovalsParams> = {
-CertificateSignIn: { path: 'sign-in/certificate', audience: 'guest' },
+  CertificateSignIn: { path: 'sign-in/certificate', audience: 'guest' },
 };

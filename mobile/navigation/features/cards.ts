@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type CardsParams = {
-Spending: undefined;
+  Spending: undefined;
 };
 
 export const cardsPlaces: Places<CardsParams> = {
-Spending: { path: 'spending' },
+  Spending: { path: 'spending' },
 };

@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type LoansParams = {
-Loans: undefined;
+  Loans: undefined;
 };
 
 export const loansPlaces: Places<LoansParams> = {
-Loans: { path: 'loans' },
+  Loans: { path: 'loans' },
 };

@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type ProductsParams = {
-Products: undefined;
+  Products: undefined;
 };
 
 export const productsPlaces: Places<ProductsParams> = {
-Products: { path: 'products' },
+  Products: { path: 'products' },
 };

@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type RateCutParams = {
-RateCut: { loanId?: string } | undefined;
+  RateCut: { loanId?: string } | undefined;
 };
 
 export const rateCutPlaces: Places<RateCutParams> = {
-RateCut: { path: 'rate-cut' },
+  RateCut: { path: 'rate-cut' },
 };

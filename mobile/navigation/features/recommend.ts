@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type RecommendParams = {
-Recommend: undefined;
+  Recommend: undefined;
 };
 
 export const recommendPlaces: Places<RecommendParams> = {
-Recommend: { path: 'recommend' },
+  Recommend: { path: 'recommend' },
 };

@@ -1,9 +1,11 @@
 import type { Places } from '../place';
 
 export type ReportsParams = {
-Reports: undefined; Report: { id: string };
+  Reports: undefined;
+  Report: { id: string };
 };
 
 export const reportsPlaces: Places<ReportsParams> = {
-Reports: { path: 'reports' }, Report: { path: 'reports/:id' },
+  Reports: { path: 'reports' },
+  Report: { path: 'reports/:id' },
 };

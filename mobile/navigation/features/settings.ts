@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type SettingsParams = {
-Settings: undefined;
+  Settings: undefined;
 };
 
 export const settingsPlaces: Places<SettingsParams> = {
-Settings: { path: 'settings', audience: 'account' },
+  Settings: { path: 'settings', audience: 'account' },
 };

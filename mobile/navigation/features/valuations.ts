@@ -1,9 +1,9 @@
 import type { Places } from '../place';
 
 export type ValuationsParams = {
-Valuation: undefined;
+  Valuation: undefined;
 };
 
 export const valuationsPlaces: Places<ValuationsParams> = {
-Valuation: { path: 'valuation' },
+  Valuation: { path: 'valuation' },
 };

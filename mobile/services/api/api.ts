@@ -1,5 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
-import { createApi, type CombinedState, type EndpointDefinitions } from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  type CombinedState,
+  type EndpointDefinitions,
+} from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './base-query';
 
 const DAY_SECONDS = 24 * 60 * 60;

@@ -45,7 +45,11 @@ export function createHttpClient({ baseUrl, tokens, language }: HttpClientOption
     async call(route, request, options) {
       const held = await tokens.read();
       try {
-        return await send(route, request, { ...options, ...common(), accessToken: held?.accessToken });
+        return await send(route, request, {
+          ...options,
+          ...common(),
+          accessToken: held?.accessToken,
+        });
       } catch (error) {
         if (!held || !isUnauthenticated(error)) throw error;
         renewal ??= withTabLock(() => renew(held)).finally(() => {

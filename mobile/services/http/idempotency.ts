@@ -21,7 +21,10 @@ export function withIdempotencyKeys(client: ApiClient): ApiClient {
       const attempt = unsettled.get(name) ?? { key: nanoid(), sentAt: Date.now() };
       unsettled.set(name, attempt);
       try {
-        const reply = await client.call(route, request, { idempotencyKey: attempt.key, ...options });
+        const reply = await client.call(route, request, {
+          idempotencyKey: attempt.key,
+          ...options,
+        });
         unsettled.delete(name);
         return reply;
       } catch (error) {
