@@ -1,3 +1,24 @@
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "certificate_sign_ins" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"enabled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signed_consents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"approval_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"spent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "challenges" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid,
@@ -170,6 +191,9 @@ CREATE TABLE "token_pairs" (
 	CONSTRAINT "token_pairs_refresh" UNIQUE("refresh_hash")
 );
 --> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificate_sign_ins" ADD CONSTRAINT "certificate_sign_ins_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signed_consents" ADD CONSTRAINT "signed_consents_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_targets" ADD CONSTRAINT "card_targets_card_id_holdings_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_targets" ADD CONSTRAINT "card_targets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -190,6 +214,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN
 ALTER TABLE "summaries" ADD CONSTRAINT "summaries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "approvals_member" ON "approvals" USING btree ("member_id","created_at");--> statement-breakpoint
+CREATE INDEX "approvals_age" ON "approvals" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "signed_consents_member" ON "signed_consents" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "card_targets_member" ON "card_targets" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "consent_changes_member" ON "consent_changes" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "snapshots_member" ON "snapshots" USING btree ("member_id","fetched_at","id");--> statement-breakpoint

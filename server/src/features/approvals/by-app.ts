@@ -1,0 +1,104 @@
+import type { Approval, ApprovalRequest } from '@csf/contract/approvals/schemas';
+import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
+import { newId } from '../../platform/db/ids';
+import { AppError, found } from '../../platform/errors';
+import type { MemberCall, ReadCall } from '../../platform/http/call';
+import { type Account, withMember } from '../../platform/members/member';
+import {
+  fetchSignatures,
+  requestSignatures,
+  withdrawRequest,
+} from '../../providers/identity/certificate-app';
+import { draftsFor, REQUEST_TITLES, requireConsentFor } from './drafts';
+import { countPending, readApproval, saveApproval, type StoredApproval } from './repository';
+import { approvalSettings } from './settings';
+import { toApproval, USABLE_MS, WAIT_MS } from './status';
+
+export async function askForApproval(
+  call: MemberCall<Approval>,
+  request: ApprovalRequest,
+): Promise<Approval> {
+  const { context, member } = call;
+  requireConsentFor(member, request.purpose);
+  const createdAt = context.clock.now();
+  const limit = context.read(approvalSettings).PENDING_APPROVALS_PER_MEMBER;
+  if ((await countPending(context.db, member, later(createdAt, -WAIT_MS))) >= limit) {
+    throw new AppError('approval_limit', { limit });
+  }
+
+  const drafts = await draftsFor(call, request, createdAt);
+  const title = REQUEST_TITLES[request.purpose][call.language];
+  const asked = { ci: member.identity.ci, title, consents: drafts };
+  const approval: StoredApproval = {
+    id: newId(),
+    status: 'pending',
+    createdAt,
+    request,
+    signing: { method: 'app', ...(await requestSignatures(context, asked, call.signal)) },
+    consents: drafts.map((draft) => ({ ...draft, signature: null })),
+    spentTargets: [],
+  };
+  return call.commit(async (tx, locked) => {
+    requireConsentFor(locked, request.purpose);
+    await saveApproval(tx, locked, approval);
+    return toApproval(approval, context.clock.now());
+  });
+}
+
+/**
+ * Learns the member's answer from the certificate app, if there was none yet. It asks even after
+ * the five minutes, since the member may have approved in time and come back late.
+ */
+export async function refreshApproval(
+  context: Context,
+  member: Account,
+  approvalId: string,
+  signal?: AbortSignal,
+): Promise<StoredApproval> {
+  const known = await readApproval(context.db, member, approvalId);
+  const isTooOld = later(known.createdAt, USABLE_MS) <= context.clock.now();
+  if (known.status !== 'pending' || known.signing.method !== 'app' || isTooOld) return known;
+  const { status, signatures } = await fetchSignatures(context, known.signing, signal);
+  if (status === 'pending') return known;
+
+  const saved = await withMember(context, member.id, async (tx) => {
+    // A cancellation or another poll may have come first.
+    const current = await readApproval(tx, member, approvalId);
+    if (current.status !== 'pending') return current;
+    const consents = current.consents.map((consent, index) => ({
+      ...consent,
+      signature: signatures[index] ?? null,
+    }));
+    const answered = { ...current, status, consents };
+    await saveApproval(tx, member, answered);
+    return answered;
+  });
+  return found(saved);
+}
+
+export async function showApproval(call: ReadCall, approvalId: string): Promise<Approval> {
+  const approval = await refreshApproval(call.context, call.member, approvalId, call.signal);
+  return toApproval(approval, call.context.clock.now());
+}
+
+export async function cancelApproval(
+  call: MemberCall<Approval>,
+  approvalId: string,
+): Promise<Approval> {
+  const { context } = call;
+  const { status, signing } = await readApproval(context.db, call.member, approvalId);
+  const reply = await call.commit(async (tx, member) => {
+    const current = await readApproval(tx, member, approvalId);
+    const cancelled: StoredApproval = { ...current, status: 'declined', consents: [] };
+    await saveApproval(tx, member, cancelled);
+    return toApproval(cancelled, context.clock.now());
+  });
+  if (status === 'pending' && signing.method === 'app') {
+    // This only tidies the member's phone: a signature made there now is never fetched.
+    await withdrawRequest(context, signing, call.signal).catch((error: unknown) =>
+      context.log.warn({ error }, 'approval not withdrawn from the certificate app'),
+    );
+  }
+  return reply;
+}

@@ -1,0 +1,60 @@
+import type { ApprovalPurpose, ApprovalRequest } from '@csf/contract/approvals/schemas';
+import { findInstitution } from '@csf/contract/institutions/directory';
+import type { Language } from '@csf/contract/language';
+import { DEFAULT_LINK_TERMS } from '@csf/contract/links/terms';
+import { nameItems } from '@csf/contract/raise/items';
+import type { Context } from '../../platform/context';
+import { AppError } from '../../platform/errors';
+import type { Account } from '../../platform/members/member';
+import { consentDocuments } from '../../providers/mydata/consent-document';
+import { recordsDocument } from './records-document';
+import type { ConsentDraft } from './tables';
+
+/** The target of the one consent that a raise or a renewal has. */
+export const RECORDS = 'records';
+
+export const REQUEST_TITLES: Record<ApprovalPurpose, Record<Language, string>> = {
+  raise: { ko: '신용점수 올리기: 납부 내역 제출', en: 'Raise your score: send payment records' },
+  renewal: { ko: '신용점수 올리기: 1년간 자동 갱신', en: 'Raise your score: renew for a year' },
+  link: { ko: '자산 연결: 개인신용정보 전송 요구', en: 'Link accounts: send my financial data' },
+};
+
+export function requireConsentFor(member: Account, purpose: ApprovalPurpose): void {
+  if (purpose === 'link' && !member.consents.mydata) {
+    throw new AppError('consent_required', { consent: 'mydata' });
+  }
+}
+
+function institutionTitle(id: string, language: Language): string {
+  const institution = findInstitution(id);
+  return (language === 'en' ? institution?.nameEn : undefined) ?? institution?.name ?? id;
+}
+
+/** The documents that this request asks the member to sign. */
+export async function draftsFor(
+  { context, language }: { context: Context; language: Language },
+  request: ApprovalRequest,
+  askedAt: Date,
+): Promise<ConsentDraft[]> {
+  if (request.purpose !== 'link') {
+    const bureau = context.settings.BUREAU;
+    const title = `${nameItems(request.items, language)} → ${bureau}`;
+    return [
+      {
+        target: RECORDS,
+        business: null,
+        title,
+        document: recordsDocument(request, bureau, askedAt),
+      },
+    ];
+  }
+  const terms = request.consent ?? DEFAULT_LINK_TERMS;
+  const drafts: ConsentDraft[] = [];
+  for (const id of new Set(request.institutionIds)) {
+    const title = institutionTitle(id, language);
+    for (const { business, text } of await consentDocuments(context, id, terms)) {
+      drafts.push({ target: id, business, title, document: text });
+    }
+  }
+  return drafts;
+}

@@ -1,0 +1,75 @@
+import type {
+  ApprovalMethod,
+  ApprovalRequest,
+  ApprovalStatus,
+} from '@csf/contract/approvals/schemas';
+import type { Industry } from '@csf/contract/links/schemas';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, sealed } from '../../platform/db/columns';
+import { owner } from '../../platform/tables';
+import type { SignRequest } from '../../providers/identity/certificate-app';
+
+export interface ConsentDraft {
+  /** What it is spent on: an institution's id, or `RECORDS`. A bank's two businesses share one. */
+  target: string;
+  business: Industry | null;
+  title: string;
+  document: string;
+}
+
+/** A nonce signed with a certificate file, by which an institution identifies the signer. */
+export interface SignerProof {
+  nonce: string;
+  signature: string;
+  caCode: string;
+}
+
+export interface ApprovalContents {
+  request: ApprovalRequest;
+  signing: ({ method: 'app' } & SignRequest) | ({ method: 'file' } & SignerProof);
+  /** Those not spent yet. A signature is null until the member approves. */
+  consents: (ConsentDraft & { signature: string | null })[];
+  spentTargets: string[];
+}
+
+export const approvals = pgTable(
+  'approvals',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    status: text().$type<ApprovalStatus>().notNull(),
+    sealed: sealed<ApprovalContents>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('approvals_member').on(table.memberId, table.createdAt),
+    index('approvals_age').on(table.createdAt),
+  ],
+);
+
+/** It holds the signature's hash only: the signature itself could get a token from a bank. */
+export interface KeptConsent {
+  target: string;
+  document: string;
+  method: ApprovalMethod;
+  signatureHash: string;
+}
+
+/** What a member signed and the service acted on, kept until the member leaves. */
+export const signedConsents = pgTable(
+  'signed_consents',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    approvalId: uuid().notNull(),
+    sealed: sealed<KeptConsent>().notNull(),
+    spentAt: instant().notNull(),
+  },
+  (table) => [index('signed_consents_member').on(table.memberId)],
+);
+
+/** A row means that the member has opted in. */
+export const certificateSignIns = pgTable('certificate_sign_ins', {
+  memberId: owner().primaryKey(),
+  enabledAt: instant().notNull(),
+});
