@@ -68,6 +68,7 @@ export type Product = z.output<typeof product>;
 const percent = z.coerce.number<number>().min(0).max(100);
 
 export const productQuery = pageQuery.extend({
+  cursor: z.string().max(6).regex(/^\d+$/).transform(Number).optional(),
   kind: productKind.default('deposit'),
   institutionId: z.string().max(100).optional(),
   institutionKind: institutionKind.optional(),

@@ -20,7 +20,10 @@ export const address = z.object({
 export type Address = z.output<typeof address>;
 
 export const addressForm = z.object({ q: typed(readAddressQuery) });
-export const addressQuery = pageQuery.extend(addressForm.shape);
+export const addressQuery = pageQuery.extend({
+  ...addressForm.shape,
+  cursor: z.string().max(4).regex(/^[1-9]\d*$/).transform(Number).optional(),
+});
 export type AddressQuery = z.output<typeof addressQuery>;
 
 export const plateForm = z.object({ plate: typed(readPlate) });

@@ -1,3 +1,15 @@
 import { defineFeature } from '../../platform/feature';
+import { addressSearchSettings } from '../../providers/valuation/addresses';
+import { listValuations } from './repository';
+import { createValuation, deleteValuation, findAddresses } from './service';
+import { valuationSettings } from './settings';
 
-export const valuationsFeature = defineFeature({});
+export const valuationsFeature = defineFeature({
+  routes: {
+    'GET /addresses': (call, { query }) => findAddresses(call, query),
+    'POST /valuations': (call, { body }) => createValuation(call, body),
+    'GET /valuations': ({ context, member }, { query }) => listValuations(context, member, query),
+    'DELETE /valuations/:id': (call, { params }) => deleteValuation(call, params.id),
+  },
+  settings: [valuationSettings, addressSearchSettings],
+});

@@ -1,0 +1,20 @@
+import type { Comparison, Offer } from '@csf/contract/compare/schemas';
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { instant, sealed } from '../../platform/db/columns';
+import { owner } from '../../platform/tables';
+
+export type StoredOffer = Omit<Offer, 'comparisonId' | 'expired'> & { reference: string };
+export type Outline = Omit<Comparison, 'id' | 'userId' | 'offers' | 'createdAt'>;
+
+export const comparisons = pgTable(
+  'comparisons',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    sealed: sealed<Outline & { bestOffers: StoredOffer[] }>().notNull(),
+    /** Apart, so that a list of comparisons need not open every offer. */
+    sealedOffers: sealed<StoredOffer[]>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('comparisons_member').on(table.memberId, table.createdAt, table.id)],
+);

@@ -1,0 +1,3 @@
+import { defineSettings, wholeNumber } from '../../platform/settings-group';
+
+export const valuationSettings = defineSettings({ SAVED_VALUATIONS_LIMIT: wholeNumber(500) });
