@@ -33,6 +33,14 @@ CREATE TABLE "card_targets" (
 	"sealed" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comparisons" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"sealed_offers" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "consent_changes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -120,7 +128,29 @@ CREATE TABLE "links" (
 	CONSTRAINT "links_member_institution" UNIQUE("member_id","institution_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "products" (
+	"id" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"demo" boolean NOT NULL,
+	"edition" text NOT NULL,
+	"institution_id" text NOT NULL,
+	"institution_kind" text NOT NULL,
+	"search_text" text NOT NULL,
+	"min_age" integer,
+	"max_age" integer,
+	"last_day" date,
+	"rates" jsonb NOT NULL,
+	"listing" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_cut_diagnoses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "valuations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
 	"sealed" "bytea" NOT NULL,
@@ -197,6 +227,7 @@ ALTER TABLE "signed_consents" ADD CONSTRAINT "signed_consents_member_id_members_
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_targets" ADD CONSTRAINT "card_targets_card_id_holdings_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_targets" ADD CONSTRAINT "card_targets_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comparisons" ADD CONSTRAINT "comparisons_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_changes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshots" ADD CONSTRAINT "snapshots_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_cursors" ADD CONSTRAINT "history_cursors_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +240,7 @@ ALTER TABLE "link_grants" ADD CONSTRAINT "link_grants_member_id_members_id_fk" F
 ALTER TABLE "link_grants" ADD CONSTRAINT "link_grants_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_cut_diagnoses" ADD CONSTRAINT "rate_cut_diagnoses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "valuations" ADD CONSTRAINT "valuations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotent_replies" ADD CONSTRAINT "idempotent_replies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "summaries" ADD CONSTRAINT "summaries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -218,6 +250,7 @@ CREATE INDEX "approvals_member" ON "approvals" USING btree ("member_id","created
 CREATE INDEX "approvals_age" ON "approvals" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "signed_consents_member" ON "signed_consents" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "card_targets_member" ON "card_targets" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "comparisons_member" ON "comparisons" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "consent_changes_member" ON "consent_changes" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "snapshots_member" ON "snapshots" USING btree ("member_id","fetched_at","id");--> statement-breakpoint
 CREATE INDEX "history_cursors_member" ON "history_cursors" USING btree ("member_id","link_id");--> statement-breakpoint
@@ -230,7 +263,9 @@ CREATE INDEX "link_revocations_due" ON "link_revocations" USING btree ("due_at")
 CREATE INDEX "links_next_sync" ON "links" USING btree ("next_sync_at");--> statement-breakpoint
 CREATE INDEX "links_expiry" ON "links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "links_next_notice" ON "links" USING btree ("next_notice_at");--> statement-breakpoint
+CREATE INDEX "products_kind" ON "products" USING btree ("kind");--> statement-breakpoint
 CREATE INDEX "rate_cut_diagnoses_member" ON "rate_cut_diagnoses" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "valuations_member" ON "valuations" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotent_replies_expiry" ON "idempotent_replies" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "members_phone" ON "members" USING btree ("phone_hash");--> statement-breakpoint

@@ -22,7 +22,12 @@ export type Address = z.output<typeof address>;
 export const addressForm = z.object({ q: typed(readAddressQuery) });
 export const addressQuery = pageQuery.extend({
   ...addressForm.shape,
-  cursor: z.string().max(4).regex(/^[1-9]\d*$/).transform(Number).optional(),
+  cursor: z
+    .string()
+    .max(4)
+    .regex(/^[1-9]\d*$/)
+    .transform(Number)
+    .optional(),
 });
 export type AddressQuery = z.output<typeof addressQuery>;
 

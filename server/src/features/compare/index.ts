@@ -1,5 +1,11 @@
 import { defineFeature } from '../../platform/feature';
-import { compareLoans, deleteComparison, handOff, listComparisons, readComparison } from './service';
+import {
+  compareLoans,
+  deleteComparison,
+  handOff,
+  listComparisons,
+  readComparison,
+} from './service';
 import { compareSettings } from './settings';
 
 export const compareFeature = defineFeature({
@@ -8,7 +14,8 @@ export const compareFeature = defineFeature({
     'GET /compare': (call, { query }) => listComparisons(call, query),
     'GET /compare/:id': (call, { params }) => readComparison(call, params.id),
     'DELETE /compare/:id': (call, { params }) => deleteComparison(call, params.id),
-    'POST /compare/:id/hand-off': (call, { params, body }) => handOff(call, params.id, body.offerId),
+    'POST /compare/:id/hand-off': (call, { params, body }) =>
+      handOff(call, params.id, body.offerId),
   },
   settings: [compareSettings],
 });

@@ -88,6 +88,9 @@ export async function removeComparison(
   member: Account,
   id: string,
 ): Promise<{ id: string } | undefined> {
-  const [row] = await tx.delete(comparisons).where(owned(member, id)).returning({ id: comparisons.id });
+  const [row] = await tx
+    .delete(comparisons)
+    .where(owned(member, id))
+    .returning({ id: comparisons.id });
   return row;
 }

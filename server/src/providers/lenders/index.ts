@@ -42,13 +42,16 @@ const quoteReply = z.discriminatedUnion('decision', [
 // The app opens this address, so a lender cannot name another scheme.
 const handOffReply = z.object({ url: z.url({ protocol: /^https?$/ }).max(2000) });
 
-export interface Quote
-  extends Pick<Offer, 'product' | 'rate' | 'limit' | 'termMonths' | 'repayment' | 'expiresAt'> {
+export interface Quote extends Pick<
+  Offer,
+  'product' | 'rate' | 'limit' | 'termMonths' | 'repayment' | 'expiresAt'
+> {
   /** What the lender knows this offer by. */
   reference: string;
 }
 
-export type Decision = { approved: true; quote: Quote } | { approved: false; reason: DeclineReason };
+export type Decision =
+  { approved: true; quote: Quote } | { approved: false; reason: DeclineReason };
 
 export async function listLenders(context: Context, signal: AbortSignal): Promise<Lender[]> {
   const call = { path: '/v1/lenders', signal };

@@ -28,7 +28,9 @@ async function askEstimate<Reply>(
   throw new ProviderError('valuation', 'refused', reply.status);
 }
 
-function figuresOf(reply: z.output<typeof price>): Omit<Appraisal, 'kind' | 'query' | 'description'> {
+function figuresOf(
+  reply: z.output<typeof price>,
+): Omit<Appraisal, 'kind' | 'query' | 'description'> {
   return { estimate: reply.estimate, low: reply.low, high: reply.high, asOf: reply.as_of };
 }
 
