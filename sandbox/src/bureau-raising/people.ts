@@ -10,7 +10,6 @@ export const RAISING_PEOPLE = {
       ko: '알뜰폰을 쓰고 연금을 한 번 늦게 내서, 일부 내역만 반영되는 직장인',
       en: 'Has a budget carrier and one late pension payment, so only some records count',
     },
-    inDemo: true,
     life: { job: 'employee', monthsInJob: 48, score: 763 },
     traits: { records: { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } } },
   },
