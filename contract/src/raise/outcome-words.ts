@@ -218,12 +218,12 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '중단됨',
       reason: '동의를 철회하거나 자동 연장을 꺼서 진행을 멈췄어요.',
-      action: '원할 때 다시 보낼 수 있어요.',
+      action: '이미 신용평가사에 전달된 내역은 반영될 수 있어요. 원할 때 다시 보낼 수 있어요.',
     },
     en: {
       label: 'Stopped',
       reason: 'We stopped because you withdrew consent or turned renewal off.',
-      action: 'You can send it again whenever you like.',
+      action: 'What the bureau had already received may still count. Send it again whenever you like.',
     },
   },
 };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { readSignedConsent } from '../approvals/records-consent';
 import type { SandboxPart } from '../core/part';
 import { Refusal } from '../core/refusal';
-import { today } from '../core/world';
+import { today, type World } from '../core/world';
 import { issueDocument, recordKind } from './document';
 import { findRecord, recordsTraits } from './find';
 
@@ -12,6 +13,15 @@ const collection = z.object({
   signed_consent: z.string().min(1).max(100_000),
 });
 
+function isConsentedTo(world: World, asked: z.output<typeof collection>): boolean {
+  const consent = readSignedConsent(world, asked.signed_consent);
+  return (
+    consent?.ci === asked.ci &&
+    consent.items.includes(asked.kind) &&
+    world.clock.now() < new Date(consent.validUntil)
+  );
+}
+
 export const recordsPart: SandboxPart = {
   provider: 'records',
   traits: { records: recordsTraits },
@@ -21,6 +31,9 @@ export const recordsPart: SandboxPart = {
       const asked = collection.parse(request.body);
       const person = world.people.byCi(asked.ci);
       if (!person) throw new Refusal(404, 'unknown_person', 'Nobody has this CI');
+      if (!isConsentedTo(world, asked)) {
+        throw new Refusal(403, 'consent_refused', 'No consent in date covers this record');
+      }
 
       const finding = findRecord(person, asked.kind, today(world), asked.months);
       if ('absent' in finding) return { result: 'none', reason: finding.absent };

@@ -1,3 +1,26 @@
 import { defineFeature } from '../../platform/feature';
+import { finishJob } from './finish';
+import { raiseOverview } from './overview';
+import { startRenewal, stopRenewal, stopWithoutConsent } from './renewal';
+import { listRequests } from './repository';
+import { followRaise, startRaise } from './requests';
+import { raiseSettings } from './settings';
+import { snapshotJob } from './snapshot';
+import { submissionJob } from './submission-job';
+import { upkeepSweep } from './upkeep';
 
-export const raiseFeature = defineFeature({});
+export const raiseFeature = defineFeature({
+  routes: {
+    'GET /raise/overview': (call) => raiseOverview(call),
+    'POST /raise': (call, { body }) => startRaise(call, body),
+    'GET /raise': ({ context, member }, { query }) => listRequests(context, member, query),
+    'GET /raise/:id': (call, { params }) => followRaise(call, params.id),
+    'PUT /raise/renewal': (call, { body }) => startRenewal(call, body.approvalId),
+    'DELETE /raise/renewal': (call) => stopRenewal(call),
+  },
+  preloadSummaries: ['GET /raise/overview'],
+  jobs: [submissionJob, finishJob, snapshotJob],
+  sweeps: [upkeepSweep],
+  settings: [raiseSettings],
+  onConsentWithdrawn: stopWithoutConsent,
+});

@@ -1,1 +1,2 @@
+export { planFor } from './overview';
 export { openRaiseOf } from './summary';

@@ -1,0 +1,83 @@
+import { hasRequiredConsents } from '@csf/contract/consents/rules';
+import type { SnapshotCause } from '@csf/contract/credit/schemas';
+import { finalStatusOf, isItemOpen, type ItemStatus } from '@csf/contract/raise/outcomes';
+import { scoreMoveOf } from '@csf/contract/raise/score-move';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { defineJob } from '../../platform/jobs/job';
+import { type Account, loadMember, type Member, withMember } from '../../platform/members/member';
+import { ProviderError } from '../../platform/provider-client';
+import { type BureauReport, softInquiry } from '../../providers/bureau';
+import { recordReport } from '../credit/service';
+import { addNotice } from '../notices/service';
+import { loadFile, saveFile } from './file';
+import type { StoredRequest } from './model';
+import { findRequest, saveCurrentRequest } from './repository';
+import { oweSnapshot } from './snapshot';
+
+/** The result is known by now, so it waits no longer than this for its snapshot. */
+const INQUIRY_PATIENCE_MS = 1000;
+
+function statusesOf({ submissions }: StoredRequest): ItemStatus[] {
+  return submissions.map(({ progress }) => progress.status);
+}
+
+/** Only a request that moved the score is marked on the chart. */
+function causeOf({ submissions }: StoredRequest): SnapshotCause {
+  return submissions.some(({ progress }) => progress.points > 0) ? 'raise' : 'check';
+}
+
+async function promptReport(context: Context, member: Member): Promise<BureauReport | null> {
+  try {
+    return await softInquiry(context, member.identity.ci, AbortSignal.timeout(INQUIRY_PATIENCE_MS));
+  } catch (error) {
+    if (error instanceof ProviderError) return null;
+    throw error;
+  }
+}
+
+async function closeRequest(context: Context, tx: Db, member: Account, request: StoredRequest): Promise<void> {
+  const status = finalStatusOf(statusesOf(request));
+  const decisions = request.submissions.flatMap(({ decision }) => decision ?? []);
+  await saveCurrentRequest(tx, member, {
+    ...request,
+    status,
+    scoreMove: status === 'applied' ? scoreMoveOf(decisions, request.scoreSeen, request.bureau) : null,
+    finishedAt: context.clock.now(),
+  });
+  await addNotice(context, tx, member, { kind: 'raise_finished', targetId: request.id });
+}
+
+export const finishJob = defineJob<{ memberId: string; requestId: string }>({
+  name: 'raise.finish',
+  attempts: 20,
+  async run(context, { memberId, requestId }) {
+    const asker = await loadMember(context, context.db, memberId);
+    const asked = asker && (await findRequest(context.db, asker, requestId));
+    if (!asker || !asked || asked.finishedAt) return;
+    const needsSnapshot = (member: Account): boolean =>
+      finalStatusOf(statusesOf(asked)) === 'applied' && hasRequiredConsents(member.consents);
+    const report = needsSnapshot(asker) ? await promptReport(context, asker) : null;
+
+    await withMember(context, memberId, async (tx, member) => {
+      const request = await findRequest(tx, member, requestId);
+      if (!request || request.finishedAt) return;
+      await closeRequest(context, tx, member, request);
+      if (!needsSnapshot(member)) return;
+      if (report) {
+        await recordReport(context, tx, member, report, causeOf(request));
+        return;
+      }
+      const file = await loadFile(tx, member);
+      await oweSnapshot(context, tx, member, file, causeOf(request));
+      await saveFile(tx, member, file);
+    });
+  },
+});
+
+/** Saves an open request, and has it finished once none of its items is open. */
+export async function saveProgress(context: Context, tx: Db, member: Account, request: StoredRequest): Promise<void> {
+  await saveCurrentRequest(tx, member, { ...request, status: 'processing' });
+  if (statusesOf(request).some(isItemOpen)) return;
+  await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id });
+}

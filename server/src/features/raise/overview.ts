@@ -1,0 +1,86 @@
+import { isOverdue } from '@csf/contract/loans/overdue';
+import { RAISE_ITEMS } from '@csf/contract/raise/items';
+import { isItemOpen } from '@csf/contract/raise/outcomes';
+import { planOf } from '@csf/contract/raise/plan';
+import type { ItemStanding, PlanStep, RaiseOverview, Renewal } from '@csf/contract/raise/schemas';
+import { helpfulItems, type LastCheck, pointsInForce, standingOf } from '@csf/contract/raise/standing';
+import { seoulDay } from '@csf/contract/time/seoul';
+import type { Context } from '../../platform/context';
+import type { ReadCall } from '../../platform/http/call';
+import type { Account } from '../../platform/members/member';
+import { loadSummaries, type Summaries } from '../../platform/summaries';
+import { type CreditFile, creditFileOf } from '../credit/service';
+import { loansOf } from '../loans/service';
+import { loadFile } from './file';
+import type { RaiseFile, StandingApproval, StoredRequest } from './model';
+import { findOpenRequest } from './repository';
+import { planPolicyOf } from './settings';
+
+function lastCheckOf({ latest, unscored, loans }: CreditFile): LastCheck | null {
+  const at = latest?.fetchedAt ?? unscored?.checkedAt;
+  return at ? { at, score: latest?.score ?? null, overdue: loans.some(isOverdue) } : null;
+}
+
+export function standingsOf(
+  file: RaiseFile,
+  open: StoredRequest | undefined,
+  credit: CreditFile,
+  today: string,
+): ItemStanding[] {
+  const underWay = (open?.submissions ?? []).filter(({ progress }) => isItemOpen(progress.status));
+  return RAISE_ITEMS.map((item) => {
+    const history = {
+      item,
+      inProgress: underWay.some(({ progress }) => progress.item === item),
+      lastAttempt: file.attempts[item] ?? null,
+      bonus: file.bonuses[item] ?? null,
+    };
+    return standingOf(history, lastCheckOf(credit), today);
+  });
+}
+
+export function toRenewal({ items, validUntil }: StandingApproval): Renewal {
+  return { items, approvedUntil: validUntil };
+}
+
+function situationOf({ loans, unscored }: CreditFile): RaiseOverview['situation'] {
+  if (loans.some(isOverdue)) return 'overdue';
+  return unscored?.reason === 'no_history' ? 'unscored' : 'usual';
+}
+
+async function overviewFrom(context: Context, member: Account, summaries: Summaries): Promise<RaiseOverview> {
+  const now = context.clock.now();
+  const bureau = context.settings.BUREAU;
+  const credit = creditFileOf(summaries);
+  const file = await loadFile(context.db, member);
+  const open = await findOpenRequest(context.db, member);
+  const items = standingsOf(file, open, credit, seoulDay(now));
+  const facts = {
+    bureau: credit.latest?.bureau ?? bureau,
+    score: credit.latest?.score ?? null,
+    loans: credit.loans,
+    cards: credit.cards,
+    sendable: helpfulItems(items),
+  };
+  return {
+    bureau,
+    situation: situationOf(credit),
+    items,
+    openRequestId: open?.id ?? null,
+    hasHistory: items.some(({ state }) => state !== 'never_sent'),
+    pointsInForce: pointsInForce(items),
+    renewal: file.renewal && new Date(file.renewal.validUntil) > now ? toRenewal(file.renewal) : null,
+    plan: planOf(facts, planPolicyOf(context)),
+    hasLoan: loansOf(summaries).length > 0,
+  };
+}
+
+export async function raiseOverview(call: ReadCall): Promise<RaiseOverview> {
+  return overviewFrom(call.context, call.member, await call.summaries());
+}
+
+/** What the member should do next, from their last score check. Call it outside a transaction. */
+export async function planFor(context: Context, member: Account): Promise<PlanStep[]> {
+  const { plan } = await overviewFrom(context, member, await loadSummaries(context.db, member));
+  return plan;
+}

@@ -1,0 +1,57 @@
+import { hasRequiredConsents } from '@csf/contract/consents/rules';
+import { OPEN_ITEM_STATUSES } from '@csf/contract/raise/outcomes';
+import type { Renewal } from '@csf/contract/raise/schemas';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import type { MemberCall } from '../../platform/http/call';
+import type { Account } from '../../platform/members/member';
+import { spendApproval } from '../approvals/service';
+import { removeNotices } from '../notices/service';
+import { loadFile, saveFile } from './file';
+import { toRenewal } from './overview';
+import { findOpenRequest } from './repository';
+import { cancelItems } from './requests';
+import { tendFile } from './upkeep';
+
+export function startRenewal(call: MemberCall<Renewal>, approvalId: string): Promise<Renewal> {
+  const { context } = call;
+  return call.commit(async (tx, member) => {
+    const file = await loadFile(tx, member);
+    // A retry after a lost reply finds its own approval in place.
+    if (file.renewal?.approvalId === approvalId) return toRenewal(file.renewal);
+
+    const spent = await spendApproval(context, tx, member, { approvalId, purpose: 'renewal' });
+    const renewal = {
+      approvalId,
+      evidence: spent.evidence,
+      at: spent.approvedAt.toISOString(),
+      items: spent.items,
+      validUntil: spent.validUntil.toISOString(),
+    };
+    await removeNotices(tx, member, ({ kind }) => kind === 'renewal_ended');
+    await tendFile(context, tx, member, { ...file, renewal });
+    return toRenewal(renewal);
+  });
+}
+
+/** Whatever an automatic request has not yet handed to the bureau stays here. */
+export function stopRenewal(call: MemberCall<{ ok: true }>): Promise<{ ok: true }> {
+  return call.commit(async (tx, member) => {
+    const file = await loadFile(tx, member);
+    if (file.renewal) await saveFile(tx, member, { ...file, renewal: null });
+    const open = await findOpenRequest(tx, member);
+    if (open?.automatic) await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
+    return { ok: true };
+  });
+}
+
+/** Without the required consents nothing more is sent to the bureau, or asked of it. */
+export async function stopWithoutConsent(context: Context, tx: Db, member: Account): Promise<void> {
+  if (hasRequiredConsents(member.consents)) return;
+  const file = await loadFile(tx, member);
+  if (file.renewal || file.owedSnapshot) {
+    await saveFile(tx, member, { ...file, renewal: null, owedSnapshot: null });
+  }
+  const open = await findOpenRequest(tx, member);
+  if (open) await cancelItems(context, tx, member, open, OPEN_ITEM_STATUSES);
+}

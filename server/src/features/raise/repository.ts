@@ -1,0 +1,87 @@
+import type { OpenRaise } from '@csf/contract/home/schemas';
+import { isItemOpen, isRequestOpen } from '@csf/contract/raise/outcomes';
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import type { Page, PageQuery } from '@csf/contract/route';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { paging } from '../../platform/db/paging';
+import type { Account } from '../../platform/members/member';
+import { writeSummary } from '../../platform/summaries';
+import { type StoredRequest, toRaiseRequest } from './model';
+import { raiseSummary } from './summary';
+import { raiseRecords, raiseRequests } from './tables';
+
+function openRow(member: Account, { sealed, ...row }: typeof raiseRequests.$inferSelect): StoredRequest {
+  return { ...row, ...member.vault.open(sealed, raiseRequests, row.id) };
+}
+
+async function findOne(db: Db, member: Account, condition: SQL): Promise<StoredRequest | undefined> {
+  const [row] = await db
+    .select()
+    .from(raiseRequests)
+    .where(and(eq(raiseRequests.memberId, member.id), condition));
+  return row && openRow(member, row);
+}
+
+export function findRequest(db: Db, member: Account, id: string): Promise<StoredRequest | undefined> {
+  return findOne(db, member, eq(raiseRequests.id, id));
+}
+
+export function findOpenRequest(db: Db, member: Account): Promise<StoredRequest | undefined> {
+  return findOne(db, member, isNull(raiseRequests.finishedAt));
+}
+
+export async function listRequests(context: Context, member: Account, query: PageQuery): Promise<Page<RaiseRequest>> {
+  const page = paging(context, query, { time: raiseRequests.createdAt, id: raiseRequests.id });
+  const rows = await context.db
+    .select()
+    .from(raiseRequests)
+    .where(and(eq(raiseRequests.memberId, member.id), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return page.toPage(
+    rows,
+    (row) => row.createdAt,
+    (row) => toRaiseRequest(openRow(member, row)),
+  );
+}
+
+export async function saveRequest(tx: Db, member: Account, request: StoredRequest): Promise<void> {
+  const { id, memberId, status, createdAt, finishedAt, ...contents } = request;
+  const changing = { status, finishedAt, sealed: member.vault.seal(contents, raiseRequests, id) };
+  await tx
+    .insert(raiseRequests)
+    .values({ id, memberId, createdAt, ...changing })
+    .onConflictDoUpdate({ target: raiseRequests.id, set: changing });
+}
+
+function summaryOf({ id, status, submissions }: StoredRequest): OpenRaise | null {
+  if (!isRequestOpen(status)) return null;
+  const finished = submissions.filter(({ progress }) => !isItemOpen(progress.status));
+  return { id, status, itemCount: submissions.length, finishedCount: finished.length };
+}
+
+/** Saves the request that is open, or has just ended, with what Home shows of it. */
+export async function saveCurrentRequest(tx: Db, member: Account, request: StoredRequest): Promise<void> {
+  await saveRequest(tx, member, request);
+  await writeSummary(tx, member, raiseSummary, summaryOf(request));
+}
+
+function recordOf(member: Account, id: string): SQL | undefined {
+  return and(eq(raiseRecords.memberId, member.id), eq(raiseRecords.id, id));
+}
+
+export async function holdRecord(tx: Db, member: Account, id: string, document: string): Promise<void> {
+  const sealed = member.vault.seal(document, raiseRecords, id);
+  await tx.insert(raiseRecords).values({ id, memberId: member.id, sealed });
+}
+
+export async function heldRecord(db: Db, member: Account, id: string): Promise<string | undefined> {
+  const [row] = await db.select().from(raiseRecords).where(recordOf(member, id));
+  return row && member.vault.open(row.sealed, raiseRecords, id);
+}
+
+export async function dropRecord(tx: Db, member: Account, id: string): Promise<void> {
+  await tx.delete(raiseRecords).where(recordOf(member, id));
+}

@@ -1,0 +1,132 @@
+import type { RaiseItem } from '@csf/contract/raise/items';
+import { isItemOpen, type OpenItemStatus } from '@csf/contract/raise/outcomes';
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { newId } from '../../platform/db/ids';
+import { AppError, found } from '../../platform/errors';
+import type { MemberCall, ReadCall } from '../../platform/http/call';
+import { type Account, withMember } from '../../platform/members/member';
+import { spendApproval } from '../approvals/service';
+import { latestSnapshot } from '../credit/service';
+import { removeNotices } from '../notices/service';
+import { endSubmission } from './end-submission';
+import { saveProgress } from './finish';
+import { type SignedConsent, type StoredRequest, type Submission, toRaiseRequest } from './model';
+import { findOpenRequest, findRequest, saveCurrentRequest, saveRequest } from './repository';
+import { submissionJob } from './submission-job';
+import { ticketFor } from './turn';
+
+function newSubmission(item: RaiseItem): Submission {
+  return {
+    id: newId(),
+    progress: {
+      item,
+      status: 'collecting',
+      outcome: null,
+      monthsFound: null,
+      points: 0,
+      bonusPoints: 0,
+      countedUntil: null,
+      retryOn: null,
+      bonus: null,
+      nextAttemptAt: null,
+      collectedAt: null,
+      submittedAt: null,
+      finishedAt: null,
+    },
+    decision: null,
+    turn: 0,
+    failingSince: null,
+    watchedAt: null,
+    isResting: false,
+  };
+}
+
+/** Call it with the member locked, and no request open. */
+export async function openRequest(
+  context: Context,
+  tx: Db,
+  member: Account,
+  { items, consent, automatic }: { items: RaiseItem[]; consent: SignedConsent; automatic: boolean },
+): Promise<StoredRequest> {
+  const bureau = context.settings.BUREAU;
+  const seen = await latestSnapshot(tx, member);
+  const request: StoredRequest = {
+    id: newId(),
+    memberId: member.id,
+    status: 'submitted',
+    automatic,
+    bureau,
+    consent,
+    scoreSeen: seen?.bureau === bureau ? seen.score : null,
+    submissions: items.map(newSubmission),
+    scoreMove: null,
+    createdAt: context.clock.now(),
+    finishedAt: null,
+  };
+  await saveCurrentRequest(tx, member, request);
+  await removeNotices(tx, member, ({ kind }) => kind === 'raise_finished');
+  const tickets = request.submissions.map((submission) => ticketFor(request, submission));
+  await context.jobs.enqueue(tx, submissionJob, tickets);
+  return request;
+}
+
+export function startRaise(
+  call: MemberCall<RaiseRequest>,
+  { items, approvalId }: { items: RaiseItem[]; approvalId: string },
+): Promise<RaiseRequest> {
+  const { context } = call;
+  return call.commit(async (tx, member) => {
+    const open = await findOpenRequest(tx, member);
+    if (open) throw new AppError('raise_already_open', { requestId: open.id });
+    const { evidence, approvedAt } = await spendApproval(context, tx, member, { approvalId, purpose: 'raise', items });
+    const consent = { approvalId, evidence, at: approvedAt.toISOString() };
+    await removeNotices(tx, member, ({ kind }) => kind === 'bonus_lapsed');
+    return toRaiseRequest(await openRequest(context, tx, member, { items, consent, automatic: false }));
+  });
+}
+
+function restingIn(request: StoredRequest | undefined): Submission[] {
+  return (request?.submissions ?? []).filter(({ isResting, progress }) => isResting && isItemOpen(progress.status));
+}
+
+/** Hands resting submissions to fresh jobs, which ask the bureau eagerly again for a while. */
+async function wake(context: Context, tx: Db, member: Account): Promise<void> {
+  const request = await findOpenRequest(tx, member);
+  const resting = restingIn(request);
+  if (!request || resting.length === 0) return;
+  for (const submission of resting) {
+    submission.turn += 1;
+    submission.isResting = false;
+    submission.watchedAt = context.clock.now().toISOString();
+  }
+  await saveRequest(tx, member, request);
+  const tickets = resting.map((submission) => ticketFor(request, submission));
+  await context.jobs.enqueue(tx, submissionJob, tickets);
+}
+
+/** A member who is looking gets the decision as it is made, however long it has taken. */
+export async function followRaise({ context, member }: ReadCall, id: string): Promise<RaiseRequest> {
+  const request = found(await findRequest(context.db, member, id));
+  if (restingIn(request).length > 0) {
+    await withMember(context, member.id, (tx, locked) => wake(context, tx, locked));
+  }
+  return toRaiseRequest(request);
+}
+
+/** Ends those items of an open request that are at one of these stages. */
+export async function cancelItems(
+  context: Context,
+  tx: Db,
+  member: Account,
+  request: StoredRequest,
+  stages: readonly OpenItemStatus[],
+): Promise<void> {
+  const stopping = request.submissions.filter(({ progress }) => stages.some((stage) => stage === progress.status));
+  if (stopping.length === 0) return;
+  for (const submission of stopping) {
+    await endSubmission(context, tx, member, { request, submission }, 'cancelled');
+  }
+  await saveProgress(context, tx, member, request);
+}

@@ -1,0 +1,34 @@
+import type { PlanPolicy } from '@csf/contract/raise/plan';
+import type { RetryPolicy } from '@csf/contract/raise/retry';
+import { z } from 'zod';
+import type { Context } from '../../platform/context';
+import { defineSettings, wholeNumber } from '../../platform/settings-group';
+
+export const raiseSettings = defineSettings({
+  /** How long one outage is waited through before the item is given up. */
+  RAISE_OUTAGE_MINUTES: wholeNumber(30),
+  /** How long the bureau may take over a decision. */
+  RAISE_DECISION_DAYS: wholeNumber(14),
+  RAISE_MIN_MONTHS: wholeNumber(6),
+  RAISE_COOLDOWN_DAYS: wholeNumber(90),
+  RAISE_INCOME_PROOF_DAY: z
+    .string()
+    .refine((text) => z.iso.date().safeParse(`2001-${text}`).success, 'needs a month and day, as in 05-01')
+    .default('05-01'),
+  PLAN_CARD_USE_PERCENT: wholeNumber(30),
+  PLAN_HIGH_COST_RATE: z.coerce.number().positive().default(11),
+});
+
+export function retryPolicyOf(context: Context): RetryPolicy {
+  const settings = context.read(raiseSettings);
+  return {
+    minMonths: settings.RAISE_MIN_MONTHS,
+    incomeProofDay: settings.RAISE_INCOME_PROOF_DAY,
+    cooldownDays: settings.RAISE_COOLDOWN_DAYS,
+  };
+}
+
+export function planPolicyOf(context: Context): PlanPolicy {
+  const settings = context.read(raiseSettings);
+  return { cardUsePercent: settings.PLAN_CARD_USE_PERCENT, highCostRate: settings.PLAN_HIGH_COST_RATE };
+}

@@ -1,0 +1,49 @@
+import { isItemOpen, type Outcome } from '@csf/contract/raise/outcomes';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { type Member, withMember } from '../../platform/members/member';
+import type { Decision } from '../../providers/bureau-raising';
+import { endSubmission } from './end-submission';
+import { saveProgress } from './finish';
+import type { StoredRequest, Submission } from './model';
+import { findRequest } from './repository';
+
+/** A job's right to act on one submission. */
+export type Ticket = { memberId: string; requestId: string; submissionId: string; turn: number };
+
+export interface Turn {
+  ticket: Ticket;
+  member: Member;
+  request: StoredRequest;
+  submission: Submission;
+}
+
+export function ticketFor(request: StoredRequest, { id, turn }: Submission): Ticket {
+  return { memberId: request.memberId, requestId: request.id, submissionId: id, turn };
+}
+
+/** Undefined when the submission has ended, or a newer job has taken it over. */
+export async function loadTurn(db: Db, member: Member, ticket: Ticket): Promise<Turn | undefined> {
+  const request = await findRequest(db, member, ticket.requestId);
+  const submission = request?.submissions.find(({ id }) => id === ticket.submissionId);
+  if (!request || submission?.turn !== ticket.turn) return undefined;
+  return isItemOpen(submission.progress.status) ? { ticket, member, request, submission } : undefined;
+}
+
+/** Changes a submission under the member's lock, unless it has moved on since it was `seen`. */
+export async function changeSubmission(
+  context: Context,
+  seen: Turn,
+  change: (tx: Db, current: Turn) => Promise<void> | void,
+): Promise<void> {
+  await withMember(context, seen.member.id, async (tx, member) => {
+    const current = await loadTurn(tx, member, seen.ticket);
+    if (current?.submission.progress.status !== seen.submission.progress.status) return;
+    await change(tx, current);
+    await saveProgress(context, tx, member, current.request);
+  });
+}
+
+export function endTurn(context: Context, seen: Turn, ending: Decision | Outcome): Promise<void> {
+  return changeSubmission(context, seen, (tx, current) => endSubmission(context, tx, current.member, current, ending));
+}

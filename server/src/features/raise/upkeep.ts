@@ -1,0 +1,106 @@
+import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
+import { helpfulItems } from '@csf/contract/raise/standing';
+import { seoulDay } from '@csf/contract/time/seoul';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import type { Sweep } from '../../platform/jobs/job';
+import { type Account, withMember } from '../../platform/members/member';
+import { loadSummaries } from '../../platform/summaries';
+import { creditFileOf } from '../credit/service';
+import { addNotice } from '../notices/service';
+import { retireBonus } from './bonuses';
+import { dueMemberIds, loadFile, saveFile } from './file';
+import type { HeldBonus, RaiseFile } from './model';
+import { standingsOf } from './overview';
+import { findOpenRequest } from './repository';
+import { openRequest } from './requests';
+import { oweSnapshot } from './snapshot';
+
+interface Upkeep {
+  context: Context;
+  tx: Db;
+  member: Account;
+  file: RaiseFile;
+  today: string;
+}
+
+/** The bonuses that can be renewed by now, lapsed ones included. */
+function dueBonuses({ file, today }: Upkeep): [RaiseItem, HeldBonus][] {
+  return RAISE_ITEMS.flatMap((item): [RaiseItem, HeldBonus][] => {
+    const bonus = file.bonuses[item];
+    return bonus && bonus.renewableFrom <= today ? [[item, bonus]] : [];
+  });
+}
+
+async function endExpiredRenewal({ context, tx, member, file }: Upkeep): Promise<void> {
+  if (!file.renewal || new Date(file.renewal.validUntil) > context.clock.now()) return;
+  const { approvalId, validUntil } = file.renewal;
+  file.renewal = null;
+  await addNotice(context, tx, member, { kind: 'renewal_ended', targetId: approvalId, date: seoulDay(validUntil) });
+}
+
+/** Sends the due items that the standing approval covers, and says which those were. */
+async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
+  const { context, tx, member, file, today } = upkeep;
+  const { renewal } = file;
+  if (!renewal || (await findOpenRequest(tx, member))) return [];
+  const credit = creditFileOf(await loadSummaries(tx, member));
+  const helpful = helpfulItems(standingsOf(file, undefined, credit, today));
+  const items = dueBonuses(upkeep)
+    .map(([item]) => item)
+    .filter((item) => renewal.items.includes(item) && helpful.includes(item));
+  if (items.length === 0) return [];
+
+  const { approvalId, evidence, at } = renewal;
+  await openRequest(context, tx, member, { items, consent: { approvalId, evidence, at }, automatic: true });
+  return items;
+}
+
+async function lapse(upkeep: Upkeep): Promise<void> {
+  const { context, tx, member, file, today } = upkeep;
+  const lapsed = dueBonuses(upkeep).filter(([, { countedUntil }]) => countedUntil < today);
+  for (const [item, { requestId, countedUntil }] of lapsed) {
+    await retireBonus(tx, member, file, item, 'lapsed');
+    await addNotice(context, tx, member, { kind: 'bonus_lapsed', targetId: requestId, date: countedUntil });
+  }
+  if (lapsed.length > 0) await oweSnapshot(context, tx, member, file, 'lapse');
+}
+
+/** A first automatic try needs no warning. If it fails, the next day's upkeep gives one. */
+async function warn(upkeep: Upkeep, renewing: RaiseItem[]): Promise<void> {
+  const { context, tx, member, file } = upkeep;
+  for (const [item, bonus] of dueBonuses(upkeep)) {
+    const lastTry = file.attempts[item]?.finishedAt;
+    const hasFailed = lastTry !== undefined && seoulDay(lastTry) >= bonus.renewableFrom;
+    if (bonus.isNoticed || (renewing.includes(item) && !hasFailed)) continue;
+    bonus.isNoticed = true;
+    await addNotice(context, tx, member, { kind: 'bonus_lapsing', targetId: bonus.requestId, date: bonus.countedUntil });
+  }
+}
+
+/** Sees to whatever is due on a member's file, and saves it. Call it with the member locked. */
+export async function tendFile(context: Context, tx: Db, member: Account, file: RaiseFile): Promise<void> {
+  const upkeep = { context, tx, member, file, today: seoulDay(context.clock.now()) };
+  await endExpiredRenewal(upkeep);
+  // Renewal comes first, so that a bonus whose window was missed altogether is still earned again.
+  const renewing = await renew(upkeep);
+  await lapse(upkeep);
+  await warn(upkeep, renewing);
+  await saveFile(tx, member, { ...file, tendedOn: upkeep.today });
+}
+
+export const upkeepSweep: Sweep = {
+  name: 'raise.upkeep',
+  everyMinutes: 10,
+  async run(context) {
+    for await (const memberId of dueMemberIds(context.db, context.clock.now())) {
+      try {
+        await withMember(context, memberId, async (tx, member) =>
+          tendFile(context, tx, member, await loadFile(tx, member)),
+        );
+      } catch (error) {
+        context.log.error({ sweep: upkeepSweep.name, error }, 'upkeep failed for one member');
+      }
+    }
+  },
+};
