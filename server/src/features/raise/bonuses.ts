@@ -42,5 +42,6 @@ export async function adoptBonus(
   if (held?.countedUntil === bonus.countedUntil) return false;
   await retireBonus(tx, member, file, item, held && held.countedUntil < today ? 'lapsed' : 'replaced');
   file.bonuses[item] = { ...bonus, requestId, isNoticed: false };
+  await removeNotices(tx, member, ({ kind }) => kind === 'bonus_lapsed');
   return true;
 }

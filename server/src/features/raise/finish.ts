@@ -1,4 +1,4 @@
-import { hasRequiredConsents } from '@csf/contract/consents/rules';
+import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import type { SnapshotCause } from '@csf/contract/credit/schemas';
 import { finalStatusOf, isItemOpen, type ItemStatus } from '@csf/contract/raise/outcomes';
 import { scoreMoveOf } from '@csf/contract/raise/score-move';
@@ -56,7 +56,7 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
     const asked = asker && (await findRequest(context.db, asker, requestId));
     if (!asker || !asked || asked.finishedAt) return;
     const needsSnapshot = (member: Account): boolean =>
-      finalStatusOf(statusesOf(asked)) === 'applied' && hasRequiredConsents(member.consents);
+      finalStatusOf(statusesOf(asked)) === 'applied' && !missingRequiredConsent(member.consents);
     const report = needsSnapshot(asker) ? await promptReport(context, asker) : null;
 
     await withMember(context, memberId, async (tx, member) => {

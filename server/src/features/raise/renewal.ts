@@ -1,4 +1,4 @@
-import { hasRequiredConsents } from '@csf/contract/consents/rules';
+import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import { OPEN_ITEM_STATUSES } from '@csf/contract/raise/outcomes';
 import type { Renewal } from '@csf/contract/raise/schemas';
 import type { Context } from '../../platform/context';
@@ -47,7 +47,7 @@ export function stopRenewal(call: MemberCall<{ ok: true }>): Promise<{ ok: true 
 
 /** Without the required consents nothing more is sent to the bureau, or asked of it. */
 export async function stopWithoutConsent(context: Context, tx: Db, member: Account): Promise<void> {
-  if (hasRequiredConsents(member.consents)) return;
+  if (!missingRequiredConsent(member.consents)) return;
   const file = await loadFile(tx, member);
   if (file.renewal || file.owedSnapshot) {
     await saveFile(tx, member, { ...file, renewal: null, owedSnapshot: null });

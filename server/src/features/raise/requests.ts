@@ -82,7 +82,6 @@ export function startRaise(
     if (open) throw new AppError('raise_already_open', { requestId: open.id });
     const { evidence, approvedAt } = await spendApproval(context, tx, member, { approvalId, purpose: 'raise', items });
     const consent = { approvalId, evidence, at: approvedAt.toISOString() };
-    await removeNotices(tx, member, ({ kind }) => kind === 'bonus_lapsed');
     return toRaiseRequest(await openRequest(context, tx, member, { items, consent, automatic: false }));
   });
 }

@@ -1,4 +1,4 @@
-import { hasRequiredConsents } from '@csf/contract/consents/rules';
+import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import type { SnapshotCause } from '@csf/contract/credit/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
@@ -34,7 +34,7 @@ export async function oweSnapshot(
   file: RaiseFile,
   cause: SnapshotCause,
 ): Promise<void> {
-  if (!hasRequiredConsents(member.consents)) return;
+  if (missingRequiredConsent(member.consents)) return;
   file.owedSnapshot = cause;
   await context.jobs.enqueue(tx, snapshotJob, { memberId: member.id });
 }

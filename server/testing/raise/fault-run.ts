@@ -1,0 +1,152 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
+import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { randomFrom, type Random } from '@csf/sandbox/core/random';
+import { ApiRefusal } from '../../src/platform/http/api-client';
+import type { TestMember } from '../client';
+import { type KillableServer, startKillableServer } from '../killable';
+import { approve, follow, receivedByBureau, STEADY_WORKER } from './helpers';
+
+export interface FaultRunOptions {
+  requests: number;
+  kills: number;
+  seed: number;
+  /** A PostgreSQL server, or null for PGlite. */
+  databaseUrl?: string | null;
+}
+
+export interface FaultRunResult {
+  finished: number;
+  kills: number;
+  submissions: number;
+  /** Submissions that reached the bureau more than once, which shows that the faults bit. */
+  redelivered: number;
+  /** Every broken promise, in words. */
+  problems: string[];
+}
+
+interface Case {
+  member: TestMember;
+  items: RaiseItem[];
+  approvalId: string;
+}
+
+const MEMBERS_AT_ONCE = 25;
+const POLL_MS = 400;
+const PATIENCE_MS = 5 * 60 * 1000;
+const LIVES = [
+  STEADY_WORKER,
+  STEADY_WORKER,
+  { ...STEADY_WORKER, traits: { records: { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } } } },
+  { ...STEADY_WORKER, traits: { raising: { countedElsewhere: ['pension'] } } },
+  { life: { loans: [{ daysPastDue: 12 }], frozen: true } },
+  { life: { creditMonths: null } },
+];
+
+async function newCase(server: KillableServer, random: Random): Promise<Case> {
+  const first = random.pick(RAISE_ITEMS);
+  const items = RAISE_ITEMS.filter((item) => item === first || random.chance(0.7));
+  const member = await server.newMember({ choices: { ...random.pick(LIVES), seed: random.digits(9) } });
+  return { member, items, approvalId: await approve(server, member, items) };
+}
+
+/** Calls until the answer will do, as an app does through a dead server. A refusal is an error. */
+async function persist<Reply>(call: () => Promise<Reply>, willDo: (reply: Reply) => boolean = () => true): Promise<Reply> {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (Date.now() < deadline) {
+    try {
+      const reply = await call();
+      if (willDo(reply)) return reply;
+    } catch (error) {
+      if (error instanceof ApiRefusal && error.status < 500) throw error;
+    }
+    await delay(POLL_MS);
+  }
+  throw new Error('A request never reached its final state');
+}
+
+async function carryOut({ member, items, approvalId }: Case): Promise<RaiseRequest> {
+  const headers = { 'idempotency-key': approvalId };
+  const request = await persist(() => member.call('POST /raise', { body: { items, approvalId } }, headers));
+  return persist(
+    () => follow(member, request),
+    ({ status }) => !isRequestOpen(status),
+  );
+}
+
+async function inParallel<Item>(items: Item[], work: (item: Item) => Promise<void>): Promise<void> {
+  const queue = items.values();
+  const lane = async (): Promise<void> => {
+    for (const item of queue) await work(item);
+  };
+  await Promise.all(Array.from({ length: MEMBERS_AT_ONCE }, lane));
+}
+
+async function audit(server: KillableServer, { member }: Case, result: FaultRunResult): Promise<void> {
+  const { items: requests } = await member.call('GET /raise');
+  const [request] = requests;
+  const received = await receivedByBureau(server, member);
+  const granted = received.reduce((total, { decision }) => total + decision.points, 0);
+  const owedSnapshots = request?.status === 'applied' ? 1 : 0;
+  const snapshots = await persist(
+    () => member.call('GET /credit/snapshots'),
+    ({ items }) => items.length >= owedSnapshots,
+  );
+  const home = await member.call('GET /home');
+  const outcomeOf = (kind: RaiseItem): unknown => request?.progress.find(({ item }) => item === kind)?.outcome;
+
+  const promises = {
+    'one request is stored': requests.length === 1,
+    'the bureau judged each record once': new Set(received.map(({ kind }) => kind)).size === received.length,
+    "each outcome is the bureau's": received.every(({ kind, decision }) => outcomeOf(kind) === decision.result),
+    "the points are the bureau's": (request?.pointsGained ?? 0) === granted,
+    'no item was given up': request?.progress.every(({ status }) => status !== 'failed'),
+    'an applied request has one snapshot': snapshots.items.length === owedSnapshots,
+    'Home shows one notice and no progress': home.notices.length === 1 && home.openRaise === null,
+  };
+  for (const [promise, isKept] of Object.entries(promises)) {
+    if (!isKept) result.problems.push(`Request ${request?.id} breaks this: ${promise}`);
+  }
+  result.submissions += received.length;
+  result.redelivered += received.filter(({ deliveries }) => deliveries > 1).length;
+}
+
+/**
+ * Sends requests while both providers fail and lose replies, and the server is killed. The seed fixes
+ * the people, the items, the providers' draws and the kill points; the operating system, the timing.
+ */
+export async function runWithFaults({ requests, kills, seed, databaseUrl }: FaultRunOptions): Promise<FaultRunResult> {
+  const random = randomFrom('raise faults', seed);
+  const result: FaultRunResult = { finished: 0, kills: 0, submissions: 0, redelivered: 0, problems: [] };
+  const server = await startKillableServer({ databaseUrl });
+  try {
+    const cases: Case[] = [];
+    for (let count = 0; count < requests; count += 1) cases.push(await newCase(server, random));
+    await server.control('PUT /raising', { decisionMs: 800 });
+    for (const provider of ['records', 'bureau']) {
+      await server.control(`PUT /faults/${provider}`, { mode: 'flaky', seed });
+    }
+
+    const traffic = inParallel(cases, async (each) => {
+      await carryOut(each);
+      result.finished += 1;
+    });
+    const killing = (async (): Promise<void> => {
+      for (; result.kills < kills; result.kills += 1) {
+        // Spread by progress, so that the kills meet open requests on a machine of any speed.
+        const due = Math.floor((result.kills * requests * 0.9) / kills);
+        await persist(async () => result.finished >= due, Boolean);
+        await delay(random.int(20, 900));
+        await server.crash();
+      }
+    })();
+    await Promise.all([traffic, killing]);
+
+    await server.control('PUT /faults/bureau', { mode: 'ok' });
+    await inParallel(cases, (each) => audit(server, each, result));
+    return result;
+  } finally {
+    await server.close();
+  }
+}
