@@ -143,6 +143,27 @@ CREATE TABLE "products" (
 	"listing" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "raise_files" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "raise_records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "raise_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "rate_cut_diagnoses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -239,6 +260,9 @@ ALTER TABLE "holdings" ADD CONSTRAINT "holdings_link_id_links_id_fk" FOREIGN KEY
 ALTER TABLE "link_grants" ADD CONSTRAINT "link_grants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_grants" ADD CONSTRAINT "link_grants_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raise_files" ADD CONSTRAINT "raise_files_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raise_records" ADD CONSTRAINT "raise_records_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raise_requests" ADD CONSTRAINT "raise_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_cut_diagnoses" ADD CONSTRAINT "rate_cut_diagnoses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "valuations" ADD CONSTRAINT "valuations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotent_replies" ADD CONSTRAINT "idempotent_replies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -264,6 +288,10 @@ CREATE INDEX "links_next_sync" ON "links" USING btree ("next_sync_at");--> state
 CREATE INDEX "links_expiry" ON "links" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "links_next_notice" ON "links" USING btree ("next_notice_at");--> statement-breakpoint
 CREATE INDEX "products_kind" ON "products" USING btree ("kind");--> statement-breakpoint
+CREATE INDEX "raise_files_due" ON "raise_files" USING btree ("due_at","member_id");--> statement-breakpoint
+CREATE INDEX "raise_records_member" ON "raise_records" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "raise_requests_member" ON "raise_requests" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "raise_requests_one_open" ON "raise_requests" USING btree ("member_id") WHERE "raise_requests"."finished_at" is null;--> statement-breakpoint
 CREATE INDEX "rate_cut_diagnoses_member" ON "rate_cut_diagnoses" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "valuations_member" ON "valuations" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint

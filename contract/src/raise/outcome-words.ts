@@ -223,7 +223,8 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     en: {
       label: 'Stopped',
       reason: 'We stopped because you withdrew consent or turned renewal off.',
-      action: 'What the bureau had already received may still count. Send it again whenever you like.',
+      action:
+        'What the bureau had already received may still count. Send it again whenever you like.',
     },
   },
 };

@@ -6,7 +6,7 @@ import { randomFrom, type Random } from '@csf/sandbox/core/random';
 import { ApiRefusal } from '../../src/platform/http/api-client';
 import type { TestMember } from '../client';
 import { type KillableServer, startKillableServer } from '../killable';
-import { approve, follow, receivedByBureau, STEADY_WORKER } from './helpers';
+import { approveItems, follow, receivedByBureau, STEADY_WORKER } from './helpers';
 
 export interface FaultRunOptions {
   requests: number;
@@ -38,7 +38,10 @@ const PATIENCE_MS = 5 * 60 * 1000;
 const LIVES = [
   STEADY_WORKER,
   STEADY_WORKER,
-  { ...STEADY_WORKER, traits: { records: { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } } } },
+  {
+    ...STEADY_WORKER,
+    traits: { records: { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } } },
+  },
   { ...STEADY_WORKER, traits: { raising: { countedElsewhere: ['pension'] } } },
   { life: { loans: [{ daysPastDue: 12 }], frozen: true } },
   { life: { creditMonths: null } },
@@ -47,12 +50,17 @@ const LIVES = [
 async function newCase(server: KillableServer, random: Random): Promise<Case> {
   const first = random.pick(RAISE_ITEMS);
   const items = RAISE_ITEMS.filter((item) => item === first || random.chance(0.7));
-  const member = await server.newMember({ choices: { ...random.pick(LIVES), seed: random.digits(9) } });
-  return { member, items, approvalId: await approve(server, member, items) };
+  const member = await server.newMember({
+    choices: { ...random.pick(LIVES), seed: random.digits(9) },
+  });
+  return { member, items, approvalId: await approveItems(server, member, items) };
 }
 
 /** Calls until the answer will do, as an app does through a dead server. A refusal is an error. */
-async function persist<Reply>(call: () => Promise<Reply>, willDo: (reply: Reply) => boolean = () => true): Promise<Reply> {
+async function persist<Reply>(
+  call: () => Promise<Reply>,
+  willDo: (reply: Reply) => boolean = () => true,
+): Promise<Reply> {
   const deadline = Date.now() + PATIENCE_MS;
   while (Date.now() < deadline) {
     try {
@@ -68,7 +76,9 @@ async function persist<Reply>(call: () => Promise<Reply>, willDo: (reply: Reply)
 
 async function carryOut({ member, items, approvalId }: Case): Promise<RaiseRequest> {
   const headers = { 'idempotency-key': approvalId };
-  const request = await persist(() => member.call('POST /raise', { body: { items, approvalId } }, headers));
+  const request = await persist(() =>
+    member.call('POST /raise', { body: { items, approvalId } }, headers),
+  );
   return persist(
     () => follow(member, request),
     ({ status }) => !isRequestOpen(status),
@@ -83,7 +93,11 @@ async function inParallel<Item>(items: Item[], work: (item: Item) => Promise<voi
   await Promise.all(Array.from({ length: MEMBERS_AT_ONCE }, lane));
 }
 
-async function audit(server: KillableServer, { member }: Case, result: FaultRunResult): Promise<void> {
+async function audit(
+  server: KillableServer,
+  { member }: Case,
+  result: FaultRunResult,
+): Promise<void> {
   const { items: requests } = await member.call('GET /raise');
   const [request] = requests;
   const received = await receivedByBureau(server, member);
@@ -94,12 +108,16 @@ async function audit(server: KillableServer, { member }: Case, result: FaultRunR
     ({ items }) => items.length >= owedSnapshots,
   );
   const home = await member.call('GET /home');
-  const outcomeOf = (kind: RaiseItem): unknown => request?.progress.find(({ item }) => item === kind)?.outcome;
+  const outcomeOf = (kind: RaiseItem): unknown =>
+    request?.progress.find(({ item }) => item === kind)?.outcome;
 
   const promises = {
     'one request is stored': requests.length === 1,
-    'the bureau judged each record once': new Set(received.map(({ kind }) => kind)).size === received.length,
-    "each outcome is the bureau's": received.every(({ kind, decision }) => outcomeOf(kind) === decision.result),
+    'the bureau judged each record once':
+      new Set(received.map(({ kind }) => kind)).size === received.length,
+    "each outcome is the bureau's": received.every(
+      ({ kind, decision }) => outcomeOf(kind) === decision.result,
+    ),
     "the points are the bureau's": (request?.pointsGained ?? 0) === granted,
     'no item was given up': request?.progress.every(({ status }) => status !== 'failed'),
     'an applied request has one snapshot': snapshots.items.length === owedSnapshots,
@@ -116,9 +134,20 @@ async function audit(server: KillableServer, { member }: Case, result: FaultRunR
  * Sends requests while both providers fail and lose replies, and the server is killed. The seed fixes
  * the people, the items, the providers' draws and the kill points; the operating system, the timing.
  */
-export async function runWithFaults({ requests, kills, seed, databaseUrl }: FaultRunOptions): Promise<FaultRunResult> {
+export async function runWithFaults({
+  requests,
+  kills,
+  seed,
+  databaseUrl,
+}: FaultRunOptions): Promise<FaultRunResult> {
   const random = randomFrom('raise faults', seed);
-  const result: FaultRunResult = { finished: 0, kills: 0, submissions: 0, redelivered: 0, problems: [] };
+  const result: FaultRunResult = {
+    finished: 0,
+    kills: 0,
+    submissions: 0,
+    redelivered: 0,
+    problems: [],
+  };
   const server = await startKillableServer({ databaseUrl });
   try {
     const cases: Case[] = [];

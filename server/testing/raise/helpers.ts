@@ -1,6 +1,7 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { addDays, seoulInstant } from '@csf/contract/time/seoul';
+import { approve } from '../approvals/approve';
 import type { TestMember, TestSystem } from '../client';
 import type { Harness } from '../harness';
 
@@ -21,20 +22,21 @@ export interface BureauSubmission {
   decision: { result: string; points: number; decided_at: string };
 }
 
-export async function approve(
+export function approveItems(
   system: TestSystem,
   member: TestMember,
   items: RaiseItem[],
   purpose: 'raise' | 'renewal' = 'raise',
 ): Promise<string> {
-  const { id } = await member.call('POST /approvals', { body: { purpose, items } });
-  await system.control('POST /approve', { phone: member.person.phone });
-  await member.call('GET /approvals/:id', { params: { id } });
-  return id;
+  return approve(system, member, { purpose, items });
 }
 
-export async function startRaise(system: TestSystem, member: TestMember, items = PAYMENT_ITEMS): Promise<RaiseRequest> {
-  const approvalId = await approve(system, member, items);
+export async function startRaise(
+  system: TestSystem,
+  member: TestMember,
+  items = PAYMENT_ITEMS,
+): Promise<RaiseRequest> {
+  const approvalId = await approveItems(system, member, items);
   return member.call('POST /raise', { body: { items, approvalId } });
 }
 
@@ -49,7 +51,11 @@ export async function letBureauDecide(harness: Harness): Promise<void> {
   await harness.runJobs(4);
 }
 
-export async function raise(harness: Harness, member: TestMember, items = PAYMENT_ITEMS): Promise<RaiseRequest> {
+export async function raise(
+  harness: Harness,
+  member: TestMember,
+  items = PAYMENT_ITEMS,
+): Promise<RaiseRequest> {
   const request = await startRaise(harness, member, items);
   await letBureauDecide(harness);
   return follow(member, request);
@@ -62,7 +68,12 @@ export async function moveTo(harness: Harness, day: string, daysAfter = 0): Prom
   await harness.runSweeps();
 }
 
-export async function receivedByBureau(system: TestSystem, member: TestMember): Promise<BureauSubmission[]> {
-  const { items } = await system.control<{ items: BureauSubmission[] }>(`GET /people/${member.person.phone}/submissions`);
+export async function receivedByBureau(
+  system: TestSystem,
+  member: TestMember,
+): Promise<BureauSubmission[]> {
+  const { items } = await system.control<{ items: BureauSubmission[] }>(
+    `GET /people/${member.person.phone}/submissions`,
+  );
   return items;
 }

@@ -24,9 +24,15 @@ export async function retireBonus(
     submission.progress.bonus = fate;
     await saveRequest(tx, member, request);
   }
-  const isLastOfRequest = Object.values(file.bonuses).every(({ requestId }) => requestId !== held.requestId);
+  const isLastOfRequest = Object.values(file.bonuses).every(
+    ({ requestId }) => requestId !== held.requestId,
+  );
   if (isLastOfRequest) {
-    await removeNotices(tx, member, ({ kind, targetId }) => kind === 'bonus_lapsing' && targetId === held.requestId);
+    await removeNotices(
+      tx,
+      member,
+      ({ kind, targetId }) => kind === 'bonus_lapsing' && targetId === held.requestId,
+    );
   }
 }
 
@@ -40,7 +46,13 @@ export async function adoptBonus(
 ): Promise<boolean> {
   const held = file.bonuses[item];
   if (held?.countedUntil === bonus.countedUntil) return false;
-  await retireBonus(tx, member, file, item, held && held.countedUntil < today ? 'lapsed' : 'replaced');
+  await retireBonus(
+    tx,
+    member,
+    file,
+    item,
+    held && held.countedUntil < today ? 'lapsed' : 'replaced',
+  );
   file.bonuses[item] = { ...bonus, requestId, isNoticed: false };
   await removeNotices(tx, member, ({ kind }) => kind === 'bonus_lapsed');
   return true;

@@ -36,11 +36,17 @@ export async function endSubmission(
 
   const file = await loadFile(tx, member);
   file.attempts[item] = { outcome, retryOn, finishedAt, score: decision?.scoreAfter ?? null };
-  const isNewBonus = bonus !== null && (await adoptBonus(tx, member, file, { item, requestId: request.id, bonus }, today));
-  const isStandingRefused = outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;
+  const isNewBonus =
+    bonus !== null &&
+    (await adoptBonus(tx, member, file, { item, requestId: request.id, bonus }, today));
+  const isStandingRefused =
+    outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;
   if (isStandingRefused) {
     file.renewal = null;
-    await addNotice(context, tx, member, { kind: 'renewal_ended', targetId: request.consent.approvalId });
+    await addNotice(context, tx, member, {
+      kind: 'renewal_ended',
+      targetId: request.consent.approvalId,
+    });
   }
   await saveFile(tx, member, file);
   await dropRecord(tx, member, submission.id);

@@ -36,13 +36,19 @@ async function promptReport(context: Context, member: Member): Promise<BureauRep
   }
 }
 
-async function closeRequest(context: Context, tx: Db, member: Account, request: StoredRequest): Promise<void> {
+async function closeRequest(
+  context: Context,
+  tx: Db,
+  member: Account,
+  request: StoredRequest,
+): Promise<void> {
   const status = finalStatusOf(statusesOf(request));
   const decisions = request.submissions.flatMap(({ decision }) => decision ?? []);
   await saveCurrentRequest(tx, member, {
     ...request,
     status,
-    scoreMove: status === 'applied' ? scoreMoveOf(decisions, request.scoreSeen, request.bureau) : null,
+    scoreMove:
+      status === 'applied' ? scoreMoveOf(decisions, request.scoreSeen, request.bureau) : null,
     finishedAt: context.clock.now(),
   });
   await addNotice(context, tx, member, { kind: 'raise_finished', targetId: request.id });
@@ -76,7 +82,12 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
 });
 
 /** Saves an open request, and has it finished once none of its items is open. */
-export async function saveProgress(context: Context, tx: Db, member: Account, request: StoredRequest): Promise<void> {
+export async function saveProgress(
+  context: Context,
+  tx: Db,
+  member: Account,
+  request: StoredRequest,
+): Promise<void> {
   await saveCurrentRequest(tx, member, { ...request, status: 'processing' });
   if (statusesOf(request).some(isItemOpen)) return;
   await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id });

@@ -1,7 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../testing/harness';
-import { follow, letBureauDecide, receivedByBureau, startRaise, STEADY_WORKER } from '../../../testing/raise/helpers';
+import {
+  follow,
+  letBureauDecide,
+  receivedByBureau,
+  startRaise,
+  STEADY_WORKER,
+} from '../../../testing/raise/helpers';
 import { outageDelay, reviewDelay } from './pacing';
 import { raiseRecords } from './tables';
 
@@ -17,7 +23,10 @@ afterEach(async () => {
 });
 afterAll(() => harness.close());
 
-async function breakProvider(provider: string, fault: { mode: string; only?: string; [more: string]: unknown }) {
+async function breakProvider(
+  provider: string,
+  fault: { mode: string; only?: string; [more: string]: unknown },
+) {
   switchedOn.push([provider, fault.only]);
   await harness.control(`PUT /faults/${provider}`, fault);
 }
@@ -53,7 +62,10 @@ describe('an outage', () => {
 
     await mend();
     await letBureauDecide(harness);
-    expect(await now()).toMatchObject({ pointsGained: 15, progress: Array(3).fill({ nextAttemptAt: null }) });
+    expect(await now()).toMatchObject({
+      pointsGained: 15,
+      progress: Array(3).fill({ nextAttemptAt: null }),
+    });
   });
 
   it("of one item's source holds back no other item, and ends clearly", async () => {
@@ -61,14 +73,25 @@ describe('an outage', () => {
     // The signed consent names every item, but inside a string, so only this text singles one out.
     await breakProvider('records', { mode: 'down', only: '"kind":"pension"' });
     await letBureauDecide(harness);
-    expect((await now()).progress.map(({ status }) => status)).toEqual(['applied', 'collecting', 'applied']);
+    expect((await now()).progress.map(({ status }) => status)).toEqual([
+      'applied',
+      'collecting',
+      'applied',
+    ]);
     expect((await member.call('GET /home')).openRaise).toMatchObject({ finishedCount: 2 });
 
     await pass(30 * MINUTE_MS);
     const result = await now();
     expect(result).toMatchObject({ status: 'applied', pointsGained: 9 });
-    expect(result.progress[1]).toMatchObject({ status: 'failed', outcome: 'source_unavailable', retryOn: null });
-    expect((await member.call('GET /raise/overview')).items[1]).toMatchObject({ state: 'ready', canHelp: true });
+    expect(result.progress[1]).toMatchObject({
+      status: 'failed',
+      outcome: 'source_unavailable',
+      retryOn: null,
+    });
+    expect((await member.call('GET /raise/overview')).items[1]).toMatchObject({
+      state: 'ready',
+      canHelp: true,
+    });
   });
 
   it('of the bureau ends in a rejection, and leaves no raw record behind', async () => {
@@ -77,7 +100,10 @@ describe('an outage', () => {
     await harness.stepJobs();
     await pass(30 * MINUTE_MS);
 
-    expect(await now()).toMatchObject({ status: 'rejected', progress: Array(3).fill({ outcome: 'bureau_unavailable' }) });
+    expect(await now()).toMatchObject({
+      status: 'rejected',
+      progress: Array(3).fill({ outcome: 'bureau_unavailable' }),
+    });
     expect(await harness.context.db.$count(raiseRecords)).toBe(0);
   });
 
@@ -102,7 +128,9 @@ describe('an outage', () => {
 
     await mend();
     await harness.runJobs(3);
-    expect((await member.call('GET /credit')).snapshots).toMatchObject([{ score: 775, cause: 'raise' }]);
+    expect((await member.call('GET /credit')).snapshots).toMatchObject([
+      { score: 775, cause: 'raise' },
+    ]);
   });
 });
 
@@ -135,7 +163,10 @@ describe('a slow decision', () => {
     await harness.stepJobs();
     await pass(14 * DAY_MS);
 
-    expect(await now()).toMatchObject({ status: 'rejected', progress: Array(3).fill({ outcome: 'bureau_unavailable' }) });
+    expect(await now()).toMatchObject({
+      status: 'rejected',
+      progress: Array(3).fill({ outcome: 'bureau_unavailable' }),
+    });
   });
 });
 

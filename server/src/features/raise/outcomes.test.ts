@@ -11,7 +11,15 @@ beforeAll(async () => {
 });
 afterAll(() => harness.close());
 
-async function raiseAll({ name, birthDate, phone }: { name: string; birthDate: string; phone: string }) {
+async function raiseAll({
+  name,
+  birthDate,
+  phone,
+}: {
+  name: string;
+  birthDate: string;
+  phone: string;
+}) {
   const member = await harness.newMember({ person: { name, birthDate, phone } });
   const request = await raise(harness, member, [...RAISE_ITEMS]);
   const { items } = await member.call('GET /raise/overview');
@@ -80,8 +88,14 @@ describe('on 10 March 2027, the fictional person', () => {
 
   it('at the top gains nothing, and the chart gets no marker', async () => {
     const result = await raiseAll(RAISING_PEOPLE.atTop);
-    expect(result).toMatchObject({ pointsGained: 0, endings: Array(4).fill(['at_top', null]), selectedNextTime: [] });
-    expect((await result.member.call('GET /credit')).snapshots).toMatchObject([{ score: 996, cause: 'check' }]);
+    expect(result).toMatchObject({
+      pointsGained: 0,
+      endings: Array(4).fill(['at_top', null]),
+      selectedNextTime: [],
+    });
+    expect((await result.member.call('GET /credit')).snapshots).toMatchObject([
+      { score: 996, cause: 'check' },
+    ]);
   });
 
   it('with a long history sees no change', async () => {

@@ -3,7 +3,12 @@ import { RAISE_ITEMS } from '@csf/contract/raise/items';
 import { isItemOpen } from '@csf/contract/raise/outcomes';
 import { planOf } from '@csf/contract/raise/plan';
 import type { ItemStanding, PlanStep, RaiseOverview, Renewal } from '@csf/contract/raise/schemas';
-import { helpfulItems, type LastCheck, pointsInForce, standingOf } from '@csf/contract/raise/standing';
+import {
+  helpfulItems,
+  type LastCheck,
+  pointsInForce,
+  standingOf,
+} from '@csf/contract/raise/standing';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
@@ -48,7 +53,11 @@ function situationOf({ loans, unscored }: CreditFile): RaiseOverview['situation'
   return unscored?.reason === 'no_history' ? 'unscored' : 'usual';
 }
 
-async function overviewFrom(context: Context, member: Account, summaries: Summaries): Promise<RaiseOverview> {
+async function overviewFrom(
+  context: Context,
+  member: Account,
+  summaries: Summaries,
+): Promise<RaiseOverview> {
   const now = context.clock.now();
   const bureau = context.settings.BUREAU;
   const credit = creditFileOf(summaries);
@@ -69,7 +78,8 @@ async function overviewFrom(context: Context, member: Account, summaries: Summar
     openRequestId: open?.id ?? null,
     hasHistory: items.some(({ state }) => state !== 'never_sent'),
     pointsInForce: pointsInForce(items),
-    renewal: file.renewal && new Date(file.renewal.validUntil) > now ? toRenewal(file.renewal) : null,
+    renewal:
+      file.renewal && new Date(file.renewal.validUntil) > now ? toRenewal(file.renewal) : null,
     plan: planOf(facts, planPolicyOf(context)),
     hasLoan: loansOf(summaries).length > 0,
   };

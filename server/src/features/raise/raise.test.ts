@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../testing/harness';
 import {
-  approve,
+  approveItems,
   follow,
   letBureauDecide,
   PAYMENT_ITEMS,
@@ -25,7 +25,11 @@ describe('a request', () => {
     const member = await newWorker();
     await member.call('POST /credit/refresh');
     const request = await startRaise(harness, member);
-    expect(request).toMatchObject({ status: 'submitted', items: PAYMENT_ITEMS, pointsGained: null });
+    expect(request).toMatchObject({
+      status: 'submitted',
+      items: PAYMENT_ITEMS,
+      pointsGained: null,
+    });
 
     await harness.stepJobs();
     expect(await follow(member, request)).toMatchObject({
@@ -43,7 +47,11 @@ describe('a request', () => {
     expect(await follow(member, request)).toMatchObject({
       status: 'applied',
       pointsGained: 15,
-      scoreMove: { before: { score: 760, grade: 5 }, after: { score: 775, grade: 4 }, otherChange: 0 },
+      scoreMove: {
+        before: { score: 760, grade: 5 },
+        after: { score: 775, grade: 4 },
+        otherChange: 0,
+      },
       progress: [5, 6, 4].map((points) => ({
         status: 'applied',
         outcome: 'counted',
@@ -73,7 +81,7 @@ describe('a request', () => {
 
   it('keeps the consent under which it was sent', async () => {
     const member = await newWorker();
-    const approvalId = await approve(harness, member, ['income']);
+    const approvalId = await approveItems(harness, member, ['income']);
     const request = await member.call('POST /raise', { body: { items: ['income'], approvalId } });
     await letBureauDecide(harness);
 
@@ -96,8 +104,12 @@ describe('a request', () => {
 
   it('is one at a time, even when two arrive together, and the loser keeps its approval', async () => {
     const member = await newWorker();
-    const approvals = [await approve(harness, member, ['pension']), await approve(harness, member, ['pension'])];
-    const send = (approvalId: unknown) => member.send('POST /raise', { body: { items: ['pension'], approvalId } });
+    const approvals = [
+      await approveItems(harness, member, ['pension']),
+      await approveItems(harness, member, ['pension']),
+    ];
+    const send = (approvalId: unknown) =>
+      member.send('POST /raise', { body: { items: ['pension'], approvalId } });
     const replies = await Promise.all(approvals.map(send));
 
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
@@ -109,7 +121,10 @@ describe('a request', () => {
 
   it('is stored once when it is sent again after a lost reply', async () => {
     const member = await newWorker();
-    const body = { items: PAYMENT_ITEMS, approvalId: await approve(harness, member, PAYMENT_ITEMS) };
+    const body = {
+      items: PAYMENT_ITEMS,
+      approvalId: await approveItems(harness, member, PAYMENT_ITEMS),
+    };
     const first = await member.call('POST /raise', { body }, { 'idempotency-key': 'once' });
     const second = await member.call('POST /raise', { body }, { 'idempotency-key': 'once' });
     await letBureauDecide(harness);
@@ -120,8 +135,10 @@ describe('a request', () => {
 
   it('takes items in any order, and a repeated one once', async () => {
     const member = await newWorker();
-    const approvalId = await approve(harness, member, ['pension', 'telecom']);
-    const request = await member.call('POST /raise', { body: { items: ['telecom', 'pension', 'telecom'], approvalId } });
+    const approvalId = await approveItems(harness, member, ['pension', 'telecom']);
+    const request = await member.call('POST /raise', {
+      body: { items: ['telecom', 'pension', 'telecom'], approvalId },
+    });
     await letBureauDecide(harness);
 
     expect(request.items).toEqual(['pension', 'telecom']);
@@ -129,8 +146,8 @@ describe('a request', () => {
 
   it('is refused for bad items, or an approval that is not for it', async () => {
     const [member, other] = [await newWorker(), await newWorker()];
-    const approvalId = await approve(harness, member, ['pension']);
-    const standingId = await approve(harness, member, ['pension'], 'renewal');
+    const approvalId = await approveItems(harness, member, ['pension']);
+    const standingId = await approveItems(harness, member, ['pension'], 'renewal');
     const codeFor = async (items: string[], id = approvalId, caller = member) =>
       (await caller.send('POST /raise', { body: { items, approvalId: id } })).body.code;
 
@@ -146,7 +163,7 @@ describe('a request', () => {
     expect(await codeFor(['pension'])).toBe('approval_spent');
   });
 
-  it("is hidden from other members", async () => {
+  it('is hidden from other members', async () => {
     const [member, other] = [await newWorker(), await newWorker()];
     const { id } = await raise(harness, member);
 
@@ -181,7 +198,12 @@ describe('the overview', () => {
 
     await raise(harness, member);
     const overview = await member.call('GET /raise/overview');
-    expect(overview.items.map(({ state }) => state)).toEqual(['counted', 'counted', 'counted', 'never_sent']);
+    expect(overview.items.map(({ state }) => state)).toEqual([
+      'counted',
+      'counted',
+      'counted',
+      'never_sent',
+    ]);
     expect(overview).toMatchObject({ pointsInForce: 15, hasHistory: true, hasLoan: true });
     expect(overview.plan.slice(-2)).toEqual([
       { kind: 'send_items', items: ['income'] },
@@ -190,7 +212,9 @@ describe('the overview', () => {
   });
 
   it('puts arrears first', async () => {
-    const member = await harness.newMember({ choices: { life: { loans: [{ daysPastDue: 3 }], frozen: true } } });
+    const member = await harness.newMember({
+      choices: { life: { loans: [{ daysPastDue: 3 }], frozen: true } },
+    });
     await member.call('POST /credit/refresh');
     const { situation, plan } = await member.call('GET /raise/overview');
 

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import type { MemberCall } from '../../platform/http/call';
 import type { Account } from '../../platform/members/member';
-import { spendApproval } from '../approvals/service';
+import { refreshApproval, spendRecordsApproval } from '../approvals/service';
 import { removeNotices } from '../notices/service';
 import { loadFile, saveFile } from './file';
 import { toRenewal } from './overview';
@@ -13,14 +13,21 @@ import { findOpenRequest } from './repository';
 import { cancelItems } from './requests';
 import { tendFile } from './upkeep';
 
-export function startRenewal(call: MemberCall<Renewal>, approvalId: string): Promise<Renewal> {
+export async function startRenewal(
+  call: MemberCall<Renewal>,
+  approvalId: string,
+): Promise<Renewal> {
   const { context } = call;
+  await refreshApproval(context, call.member, approvalId, call.signal);
   return call.commit(async (tx, member) => {
     const file = await loadFile(tx, member);
     // A retry after a lost reply finds its own approval in place.
     if (file.renewal?.approvalId === approvalId) return toRenewal(file.renewal);
 
-    const spent = await spendApproval(context, tx, member, { approvalId, purpose: 'renewal' });
+    const spent = await spendRecordsApproval(context, tx, member, {
+      approvalId,
+      purpose: 'renewal',
+    });
     const renewal = {
       approvalId,
       evidence: spent.evidence,
@@ -40,7 +47,8 @@ export function stopRenewal(call: MemberCall<{ ok: true }>): Promise<{ ok: true 
     const file = await loadFile(tx, member);
     if (file.renewal) await saveFile(tx, member, { ...file, renewal: null });
     const open = await findOpenRequest(tx, member);
-    if (open?.automatic) await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
+    if (open?.automatic)
+      await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
     return { ok: true };
   });
 }

@@ -12,11 +12,18 @@ import { type StoredRequest, toRaiseRequest } from './model';
 import { raiseSummary } from './summary';
 import { raiseRecords, raiseRequests } from './tables';
 
-function openRow(member: Account, { sealed, ...row }: typeof raiseRequests.$inferSelect): StoredRequest {
+function openRow(
+  member: Account,
+  { sealed, ...row }: typeof raiseRequests.$inferSelect,
+): StoredRequest {
   return { ...row, ...member.vault.open(sealed, raiseRequests, row.id) };
 }
 
-async function findOne(db: Db, member: Account, condition: SQL): Promise<StoredRequest | undefined> {
+async function findOne(
+  db: Db,
+  member: Account,
+  condition: SQL,
+): Promise<StoredRequest | undefined> {
   const [row] = await db
     .select()
     .from(raiseRequests)
@@ -24,7 +31,11 @@ async function findOne(db: Db, member: Account, condition: SQL): Promise<StoredR
   return row && openRow(member, row);
 }
 
-export function findRequest(db: Db, member: Account, id: string): Promise<StoredRequest | undefined> {
+export function findRequest(
+  db: Db,
+  member: Account,
+  id: string,
+): Promise<StoredRequest | undefined> {
   return findOne(db, member, eq(raiseRequests.id, id));
 }
 
@@ -32,7 +43,11 @@ export function findOpenRequest(db: Db, member: Account): Promise<StoredRequest 
   return findOne(db, member, isNull(raiseRequests.finishedAt));
 }
 
-export async function listRequests(context: Context, member: Account, query: PageQuery): Promise<Page<RaiseRequest>> {
+export async function listRequests(
+  context: Context,
+  member: Account,
+  query: PageQuery,
+): Promise<Page<RaiseRequest>> {
   const page = paging(context, query, { time: raiseRequests.createdAt, id: raiseRequests.id });
   const rows = await context.db
     .select()
@@ -63,7 +78,11 @@ function summaryOf({ id, status, submissions }: StoredRequest): OpenRaise | null
 }
 
 /** Saves the request that is open, or has just ended, with what Home shows of it. */
-export async function saveCurrentRequest(tx: Db, member: Account, request: StoredRequest): Promise<void> {
+export async function saveCurrentRequest(
+  tx: Db,
+  member: Account,
+  request: StoredRequest,
+): Promise<void> {
   await saveRequest(tx, member, request);
   await writeSummary(tx, member, raiseSummary, summaryOf(request));
 }
@@ -72,7 +91,12 @@ function recordOf(member: Account, id: string): SQL | undefined {
   return and(eq(raiseRecords.memberId, member.id), eq(raiseRecords.id, id));
 }
 
-export async function holdRecord(tx: Db, member: Account, id: string, document: string): Promise<void> {
+export async function holdRecord(
+  tx: Db,
+  member: Account,
+  id: string,
+  document: string,
+): Promise<void> {
   const sealed = member.vault.seal(document, raiseRecords, id);
   await tx.insert(raiseRecords).values({ id, memberId: member.id, sealed });
 }

@@ -7,7 +7,7 @@ import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { type Account, withMember } from '../../platform/members/member';
-import { spendApproval } from '../approvals/service';
+import { refreshApproval, spendRecordsApproval } from '../approvals/service';
 import { latestSnapshot } from '../credit/service';
 import { removeNotices } from '../notices/service';
 import { endSubmission } from './end-submission';
@@ -72,22 +72,31 @@ export async function openRequest(
   return request;
 }
 
-export function startRaise(
+export async function startRaise(
   call: MemberCall<RaiseRequest>,
   { items, approvalId }: { items: RaiseItem[]; approvalId: string },
 ): Promise<RaiseRequest> {
   const { context } = call;
+  await refreshApproval(context, call.member, approvalId, call.signal);
   return call.commit(async (tx, member) => {
     const open = await findOpenRequest(tx, member);
     if (open) throw new AppError('raise_already_open', { requestId: open.id });
-    const { evidence, approvedAt } = await spendApproval(context, tx, member, { approvalId, purpose: 'raise', items });
+    const { evidence, approvedAt } = await spendRecordsApproval(context, tx, member, {
+      approvalId,
+      purpose: 'raise',
+      items,
+    });
     const consent = { approvalId, evidence, at: approvedAt.toISOString() };
-    return toRaiseRequest(await openRequest(context, tx, member, { items, consent, automatic: false }));
+    return toRaiseRequest(
+      await openRequest(context, tx, member, { items, consent, automatic: false }),
+    );
   });
 }
 
 function restingIn(request: StoredRequest | undefined): Submission[] {
-  return (request?.submissions ?? []).filter(({ isResting, progress }) => isResting && isItemOpen(progress.status));
+  return (request?.submissions ?? []).filter(
+    ({ isResting, progress }) => isResting && isItemOpen(progress.status),
+  );
 }
 
 /** Hands resting submissions to fresh jobs, which ask the bureau eagerly again for a while. */
@@ -106,7 +115,10 @@ async function wake(context: Context, tx: Db, member: Account): Promise<void> {
 }
 
 /** A member who is looking gets the decision as it is made, however long it has taken. */
-export async function followRaise({ context, member }: ReadCall, id: string): Promise<RaiseRequest> {
+export async function followRaise(
+  { context, member }: ReadCall,
+  id: string,
+): Promise<RaiseRequest> {
   const request = found(await findRequest(context.db, member, id));
   if (restingIn(request).length > 0) {
     await withMember(context, member.id, (tx, locked) => wake(context, tx, locked));
@@ -122,7 +134,9 @@ export async function cancelItems(
   request: StoredRequest,
   stages: readonly OpenItemStatus[],
 ): Promise<void> {
-  const stopping = request.submissions.filter(({ progress }) => stages.some((stage) => stage === progress.status));
+  const stopping = request.submissions.filter(({ progress }) =>
+    stages.some((stage) => stage === progress.status),
+  );
   if (stopping.length === 0) return;
   for (const submission of stopping) {
     await endSubmission(context, tx, member, { request, submission }, 'cancelled');

@@ -13,7 +13,10 @@ export const raiseSettings = defineSettings({
   RAISE_COOLDOWN_DAYS: wholeNumber(90),
   RAISE_INCOME_PROOF_DAY: z
     .string()
-    .refine((text) => z.iso.date().safeParse(`2001-${text}`).success, 'needs a month and day, as in 05-01')
+    .refine(
+      (text) => z.iso.date().safeParse(`2001-${text}`).success,
+      'needs a month and day, as in 05-01',
+    )
     .default('05-01'),
   PLAN_CARD_USE_PERCENT: wholeNumber(30),
   PLAN_HIGH_COST_RATE: z.coerce.number().positive().default(11),
@@ -30,5 +33,8 @@ export function retryPolicyOf(context: Context): RetryPolicy {
 
 export function planPolicyOf(context: Context): PlanPolicy {
   const settings = context.read(raiseSettings);
-  return { cardUsePercent: settings.PLAN_CARD_USE_PERCENT, highCostRate: settings.PLAN_HIGH_COST_RATE };
+  return {
+    cardUsePercent: settings.PLAN_CARD_USE_PERCENT,
+    highCostRate: settings.PLAN_HIGH_COST_RATE,
+  };
 }

@@ -31,7 +31,11 @@ function isPastDecisionLimit(context: Context, { progress }: Submission): boolea
 
 const collect: Step = async (context, turn, signal) => {
   const { member, request, submission } = turn;
-  const wanted = { ci: member.identity.ci, item: submission.progress.item, evidence: request.consent.evidence };
+  const wanted = {
+    ci: member.identity.ci,
+    item: submission.progress.item,
+    evidence: request.consent.evidence,
+  };
   const collected = await collectRecord(context, wanted, signal);
   if (!collected.found) {
     await endTurn(context, turn, collected.outcome);
@@ -40,7 +44,11 @@ const collect: Step = async (context, turn, signal) => {
   await changeSubmission(context, turn, async (tx, current) => {
     await holdRecord(tx, member, submission.id, collected.document);
     const collectedAt = context.clock.now().toISOString();
-    moveOn(current.submission, { status: 'submitting', monthsFound: collected.monthsFound, collectedAt });
+    moveOn(current.submission, {
+      status: 'submitting',
+      monthsFound: collected.monthsFound,
+      collectedAt,
+    });
   });
   return AT_ONCE;
 };
@@ -54,7 +62,10 @@ const submit: Step = async (context, turn, signal) => {
   const decision = await submitRecord(context, sent, signal);
   await changeSubmission(context, turn, async (tx, current) => {
     await dropRecord(tx, member, submission.id);
-    moveOn(current.submission, { status: 'reviewing', submittedAt: context.clock.now().toISOString() });
+    moveOn(current.submission, {
+      status: 'reviewing',
+      submittedAt: context.clock.now().toISOString(),
+    });
     if (decision) await endSubmission(context, tx, member, current, decision);
   });
   return decision ? AT_ONCE : EAGER_SECONDS;
@@ -79,7 +90,11 @@ const review: Step = async (context, turn, signal) => {
   return delay;
 };
 
-export const STEPS: Record<OpenItemStatus, Step> = { collecting: collect, submitting: submit, reviewing: review };
+export const STEPS: Record<OpenItemStatus, Step> = {
+  collecting: collect,
+  submitting: submit,
+  reviewing: review,
+};
 
 export function giveUp(context: Context, turn: Turn): Promise<void> {
   const isCollecting = turn.submission.progress.status === 'collecting';

@@ -30,7 +30,11 @@ export const submissionJob = defineJob<Ticket>({
   name: 'raise.submission',
   attempts: 12,
   async run(context, ticket, { signal }) {
-    for (let turn = await currentTurn(context, ticket); turn; turn = await currentTurn(context, ticket)) {
+    for (
+      let turn = await currentTurn(context, ticket);
+      turn;
+      turn = await currentTurn(context, ticket)
+    ) {
       const againInSeconds = await takeStep(context, turn, signal);
       if (againInSeconds > 0) return { againInSeconds };
     }

@@ -17,7 +17,9 @@ export const raiseRequests = pgTable(
   },
   (table) => [
     index('raise_requests_member').on(table.memberId, table.createdAt, table.id),
-    uniqueIndex('raise_requests_one_open').on(table.memberId).where(sql`${table.finishedAt} is null`),
+    uniqueIndex('raise_requests_one_open')
+      .on(table.memberId)
+      .where(sql`${table.finishedAt} is null`),
   ],
 );
 

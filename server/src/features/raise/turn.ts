@@ -27,7 +27,9 @@ export async function loadTurn(db: Db, member: Member, ticket: Ticket): Promise<
   const request = await findRequest(db, member, ticket.requestId);
   const submission = request?.submissions.find(({ id }) => id === ticket.submissionId);
   if (!request || submission?.turn !== ticket.turn) return undefined;
-  return isItemOpen(submission.progress.status) ? { ticket, member, request, submission } : undefined;
+  return isItemOpen(submission.progress.status)
+    ? { ticket, member, request, submission }
+    : undefined;
 }
 
 /** Changes a submission under the member's lock, unless it has moved on since it was `seen`. */
@@ -45,5 +47,7 @@ export async function changeSubmission(
 }
 
 export function endTurn(context: Context, seen: Turn, ending: Decision | Outcome): Promise<void> {
-  return changeSubmission(context, seen, (tx, current) => endSubmission(context, tx, current.member, current, ending));
+  return changeSubmission(context, seen, (tx, current) =>
+    endSubmission(context, tx, current.member, current, ending),
+  );
 }

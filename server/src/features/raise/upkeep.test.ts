@@ -4,7 +4,7 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
 import {
-  approve,
+  approveItems,
   follow,
   letBureauDecide,
   moveTo,
@@ -38,7 +38,7 @@ async function notices() {
 }
 
 async function turnOnRenewal(items: RaiseItem[] = PAYMENT_ITEMS) {
-  const approvalId = await approve(harness, member, items, 'renewal');
+  const approvalId = await approveItems(harness, member, items, 'renewal');
   return member.call('PUT /raise/renewal', { body: { approvalId } });
 }
 
@@ -49,8 +49,14 @@ describe('without automatic renewal', () => {
 
     await moveTo(harness, RENEWABLE_FROM);
     const [notice] = await notices();
-    expect(notice).toMatchObject({ kind: 'bonus_lapsing', targetId: first.id, date: COUNTED_UNTIL });
-    expect((await overview()).items.slice(0, 3)).toMatchObject(Array(3).fill({ state: 'renewable', canHelp: true }));
+    expect(notice).toMatchObject({
+      kind: 'bonus_lapsing',
+      targetId: first.id,
+      date: COUNTED_UNTIL,
+    });
+    expect((await overview()).items.slice(0, 3)).toMatchObject(
+      Array(3).fill({ state: 'renewable', canHelp: true }),
+    );
 
     await member.call('DELETE /notices/:id', { params: { id: String(notice?.id) } });
     await moveTo(harness, COUNTED_UNTIL);
@@ -64,10 +70,16 @@ describe('without automatic renewal', () => {
     expect(await raise(harness, member)).toMatchObject({
       status: 'applied',
       pointsGained: 0,
-      progress: [5, 6, 4].map((bonusPoints) => ({ outcome: 'renewed', bonusPoints, countedUntil: '2028-02-26' })),
+      progress: [5, 6, 4].map((bonusPoints) => ({
+        outcome: 'renewed',
+        bonusPoints,
+        countedUntil: '2028-02-26',
+      })),
     });
     expect(await notices()).toEqual([]);
-    expect((await follow(member, first)).progress).toMatchObject(Array(3).fill({ bonus: 'replaced' }));
+    expect((await follow(member, first)).progress).toMatchObject(
+      Array(3).fill({ bonus: 'replaced' }),
+    );
   });
 
   it('a lapse lowers the score, and the history says that this is why', async () => {
@@ -79,9 +91,14 @@ describe('without automatic renewal', () => {
     expect(snapshots.map(({ cause }) => cause)).toEqual(['lapse', 'raise']);
     expect(snapshots[0]?.score).toBe(760);
     expect(reasons).toContainEqual({ code: 'bonus_lapsed', month: '2027-09', points: -15 });
-    expect((await follow(member, first)).progress).toMatchObject(Array(3).fill({ bonus: 'lapsed' }));
+    expect((await follow(member, first)).progress).toMatchObject(
+      Array(3).fill({ bonus: 'lapsed' }),
+    );
     expect(await notices()).toMatchObject([{ kind: 'bonus_lapsed', targetId: first.id }]);
-    expect(await overview()).toMatchObject({ pointsInForce: 0, items: Array(4).fill({ canHelp: true }) });
+    expect(await overview()).toMatchObject({
+      pointsInForce: 0,
+      items: Array(4).fill({ canHelp: true }),
+    });
   });
 });
 
@@ -165,13 +182,18 @@ describe('automatic renewal', () => {
 
   it('does not repeat a try that the bureau rejected', async () => {
     await turnOnRenewal(['pension']);
-    await harness.control(`PATCH /people/${member.person.phone}`, { traits: { records: { pension: { lateMonthsAgo: -3 } } } });
+    await harness.control(`PATCH /people/${member.person.phone}`, {
+      traits: { records: { pension: { lateMonthsAgo: -3 } } },
+    });
     for (const day of [0, 1, 2]) {
       await moveTo(harness, RENEWABLE_FROM, day);
       await letBureauDecide(harness);
     }
 
-    expect(await history()).toMatchObject([{ progress: [{ outcome: 'late_payment', retryOn: '2028-01-01' }] }, {}]);
+    expect(await history()).toMatchObject([
+      { progress: [{ outcome: 'late_payment', retryOn: '2028-01-01' }] },
+      {},
+    ]);
   });
 
   it('earns the bonus again when the whole window was missed', async () => {
@@ -194,10 +216,13 @@ describe('automatic renewal', () => {
   });
 
   it('rests on no ordinary approval, and on none that was turned off', async () => {
-    const turnOn = async (approvalId: string) => (await member.send('PUT /raise/renewal', { body: { approvalId } })).body.code;
-    expect(await turnOn(await approve(harness, member, PAYMENT_ITEMS))).toBe('approval_mismatch');
+    const turnOn = async (approvalId: string) =>
+      (await member.send('PUT /raise/renewal', { body: { approvalId } })).body.code;
+    expect(await turnOn(await approveItems(harness, member, PAYMENT_ITEMS))).toBe(
+      'approval_mismatch',
+    );
 
-    const standingId = await approve(harness, member, PAYMENT_ITEMS, 'renewal');
+    const standingId = await approveItems(harness, member, PAYMENT_ITEMS, 'renewal');
     expect([await turnOn(standingId), await turnOn(standingId)]).toEqual([undefined, undefined]);
     await member.call('DELETE /raise/renewal');
     expect(await turnOn(standingId)).toBe('approval_spent');

@@ -36,7 +36,11 @@ async function endExpiredRenewal({ context, tx, member, file }: Upkeep): Promise
   if (!file.renewal || new Date(file.renewal.validUntil) > context.clock.now()) return;
   const { approvalId, validUntil } = file.renewal;
   file.renewal = null;
-  await addNotice(context, tx, member, { kind: 'renewal_ended', targetId: approvalId, date: seoulDay(validUntil) });
+  await addNotice(context, tx, member, {
+    kind: 'renewal_ended',
+    targetId: approvalId,
+    date: seoulDay(validUntil),
+  });
 }
 
 /** Sends the due items that the standing approval covers, and says which those were. */
@@ -52,7 +56,11 @@ async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
   if (items.length === 0) return [];
 
   const { approvalId, evidence, at } = renewal;
-  await openRequest(context, tx, member, { items, consent: { approvalId, evidence, at }, automatic: true });
+  await openRequest(context, tx, member, {
+    items,
+    consent: { approvalId, evidence, at },
+    automatic: true,
+  });
   return items;
 }
 
@@ -61,7 +69,11 @@ async function lapse(upkeep: Upkeep): Promise<void> {
   const lapsed = dueBonuses(upkeep).filter(([, { countedUntil }]) => countedUntil < today);
   for (const [item, { requestId, countedUntil }] of lapsed) {
     await retireBonus(tx, member, file, item, 'lapsed');
-    await addNotice(context, tx, member, { kind: 'bonus_lapsed', targetId: requestId, date: countedUntil });
+    await addNotice(context, tx, member, {
+      kind: 'bonus_lapsed',
+      targetId: requestId,
+      date: countedUntil,
+    });
   }
   if (lapsed.length > 0) await oweSnapshot(context, tx, member, file, 'lapse');
 }
@@ -74,12 +86,21 @@ async function warn(upkeep: Upkeep, renewing: RaiseItem[]): Promise<void> {
     const hasFailed = lastTry !== undefined && seoulDay(lastTry) >= bonus.renewableFrom;
     if (bonus.isNoticed || (renewing.includes(item) && !hasFailed)) continue;
     bonus.isNoticed = true;
-    await addNotice(context, tx, member, { kind: 'bonus_lapsing', targetId: bonus.requestId, date: bonus.countedUntil });
+    await addNotice(context, tx, member, {
+      kind: 'bonus_lapsing',
+      targetId: bonus.requestId,
+      date: bonus.countedUntil,
+    });
   }
 }
 
 /** Sees to whatever is due on a member's file, and saves it. Call it with the member locked. */
-export async function tendFile(context: Context, tx: Db, member: Account, file: RaiseFile): Promise<void> {
+export async function tendFile(
+  context: Context,
+  tx: Db,
+  member: Account,
+  file: RaiseFile,
+): Promise<void> {
   const upkeep = { context, tx, member, file, today: seoulDay(context.clock.now()) };
   await endExpiredRenewal(upkeep);
   // Renewal comes first, so that a bonus whose window was missed altogether is still earned again.

@@ -66,7 +66,11 @@ export async function submitRecord(
 }
 
 /** Null while the bureau is reviewing. */
-export async function readDecision(context: Context, id: string, signal: AbortSignal): Promise<Decision | null> {
+export async function readDecision(
+  context: Context,
+  id: string,
+  signal: AbortSignal,
+): Promise<Decision | null> {
   const call = { path: `/v1/submissions/${id}`, signal };
   return toDecision(await askProvider(context, 'bureau', call, submission));
 }
