@@ -22,7 +22,11 @@ async function eventually(what: string, isDone: () => Promise<boolean>): Promise
   throw new ScriptError(`Gave up waiting for ${what}.`);
 }
 
-async function approved(system: TestSystem, member: TestMember, body: ApprovalRequestInput): Promise<string> {
+async function approved(
+  system: TestSystem,
+  member: TestMember,
+  body: ApprovalRequestInput,
+): Promise<string> {
   const { id } = await member.call('POST /approvals', { body });
   await system.control('POST /approve', { phone: member.person.phone });
   await eventually('the approval', async () => {
@@ -45,7 +49,10 @@ async function checkRaiseAndLink(system: TestSystem): Promise<void> {
   });
 
   const institutionId = 'kakaobank';
-  const approvalId = await approved(system, member, { purpose: 'link', institutionIds: [institutionId] });
+  const approvalId = await approved(system, member, {
+    purpose: 'link',
+    institutionIds: [institutionId],
+  });
   const link = await member.call('POST /links', { body: { institutionId, approvalId } });
   assert.ok(link.accounts.length > 0, 'The link has no accounts.');
 }

@@ -19,11 +19,14 @@ export class DemoSystem extends TestSystem {
 
   static async start(env?: NodeJS.ProcessEnv): Promise<DemoSystem> {
     // Every journey's members come from the one loopback address.
-    return new DemoSystem(await startDemo({ env: { ADDRESS_REQUESTS_PER_MINUTE: '1000000', ...env } }));
+    return new DemoSystem(
+      await startDemo({ env: { ADDRESS_REQUESTS_PER_MINUTE: '1000000', ...env } }),
+    );
   }
 
   override control<Reply = unknown>(route: string, body?: unknown): Promise<Reply> {
-    if (route.startsWith('PUT /faults/')) this.#repairs.push([route, { ...Object(body), mode: 'ok' }]);
+    if (route.startsWith('PUT /faults/'))
+      this.#repairs.push([route, { ...Object(body), mode: 'ok' }]);
     return super.control(route, body);
   }
 
