@@ -36,6 +36,11 @@ export const linksErrors = {
     ko: '본인 명의로 인증해야 연결할 수 있어요.',
     en: 'Only accounts in your own name can be linked.',
   },
+  link_in_progress: {
+    status: 409,
+    ko: '이 기관을 연결하고 있어요. 잠시만 기다려 주세요.',
+    en: 'This institution is being linked. Please wait a moment.',
+  },
   link_limit_reached: {
     status: 409,
     ko: ({ limit }) => `기관은 ${limit}곳까지 연결할 수 있어요.`,

@@ -1,6 +1,7 @@
 import { defineFeature } from '../../platform/feature';
 import { mydataSettings } from '../../providers/mydata/settings';
 import { openBankPage } from './connect/bank-page';
+import { createLink } from './connect/create-link';
 import { expireLinks } from './life/expiry';
 import { retryRevocations, revokeJob } from './life/revocation';
 import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
@@ -18,6 +19,7 @@ export const linksFeature = defineFeature({
     'GET /links/:id': ({ context, member }, { params }) =>
       readLinkDetail(context.db, member, params.id, context.clock.now()),
     'POST /links/bank-page': (call, { body }) => openBankPage(call, body),
+    'POST /links': (call, { body }) => createLink(call, body),
     'POST /links/sync': queueSyncs,
     'POST /links/:id/sync': (call, { params }) => syncNow(call, params.id),
     'DELETE /links/:id': (call, { params }) => unlink(call, params.id),

@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { seoulDay, seoulTime } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import { later } from '../../platform/clock';
@@ -18,11 +18,15 @@ const REVOKE_TYPES = { withdrawn: '01', away: '02' } as const;
 export type RevocationCause = keyof typeof REVOKE_TYPES;
 
 export interface SignedConsent {
-  text: string;
+  document: string;
   signature: string;
   method: 'app' | 'file';
-  certTxId: string;
   caCode: string;
+  /** A certificate app's. */
+  certTxId: string | null;
+  /** A joint certificate's. */
+  signedPersonInfo: string | null;
+  consentNonce: string | null;
 }
 
 /** How the member proved to one provider that they consent. */
@@ -88,19 +92,20 @@ function signatureFields(
       ...common,
       auth_type: '1',
       consent_type: '1',
-      consent: consent.text,
-      consent_len: String(Buffer.byteLength(consent.text)),
-      cert_tx_id: consent.certTxId,
+      consent: consent.document,
+      consent_len: String(Buffer.byteLength(consent.document)),
+      cert_tx_id: consent.certTxId ?? '',
     };
   }
-  // A joint certificate's signature carries both the consent and the signer's identity.
+  // A joint certificate's signature has the consent inside it.
+  const personInfo = consent.signedPersonInfo ?? '';
   return {
     ...common,
     auth_type: '0',
     consent_type: '0',
-    signed_person_info_req: consent.signature,
-    signed_person_info_req_len: String(consent.signature.length),
-    consent_nonce: randomBytes(16).toString('base64url'),
+    signed_person_info_req: personInfo,
+    signed_person_info_req_len: String(personInfo.length),
+    consent_nonce: consent.consentNonce ?? '',
   };
 }
 

@@ -1,0 +1,81 @@
+import type { LinkDetail, NewLink } from '@csf/contract/links/schemas';
+import { addToCount, clearCount } from '../../../platform/counters';
+import { AppError } from '../../../platform/errors';
+import type { MemberCall } from '../../../platform/http/call';
+import { linkableOrgs } from '../../../providers/mydata/consent-document';
+import { hasFault } from '../../../providers/mydata/faults';
+import { refusalOf } from '../../../providers/mydata/refusals';
+import type { Org } from '../../../providers/mydata/types';
+import { revokeJob } from '../life/revocation';
+import { readLinkDetail } from '../present';
+import { type Attempt, type Connection, connectTo } from './connection';
+import { prepareAttempts } from './proofs';
+import { type Connected, findPlaceForLink, saveLink } from './save-link';
+
+/**
+ * Connects every business at once. The first must work. A bank's card business may fail, and then
+ * waits among the link's pending industries.
+ */
+async function connectAll(
+  call: MemberCall<LinkDetail>,
+  orgs: Org[],
+  attempts: Attempt[],
+): Promise<Omit<Connected, 'institutionId'>> {
+  const results = await Promise.allSettled(attempts.map((attempt) => connectTo(call, attempt)));
+  const connections: Connection[] = [];
+  const strangeTo = new Set<Org | undefined>();
+  let refusal: unknown;
+  for (const [index, result] of results.entries()) {
+    if (result.status === 'fulfilled') connections.push(result.value);
+    else if (hasFault(result.reason, 'no_customer')) strangeTo.add(attempts[index]?.org);
+    else if (index === 0) throw refusalOf(call.context, result.reason);
+    else refusal = refusalOf(call.context, result.reason);
+  }
+  // Nothing held is not the truth while a business has yet to answer.
+  if (refusal && connections.every(({ survey }) => survey.readings.length === 0)) throw refusal;
+  if (connections.length === 0) throw new AppError('link_nothing_held');
+  return {
+    connections,
+    industries: orgs.filter((org) => !strangeTo.has(org)).map((org) => org.industry),
+  };
+}
+
+async function connect(call: MemberCall<LinkDetail>, request: NewLink): Promise<LinkDetail> {
+  const { context } = call;
+  const { institutionId } = request;
+  const orgs = await linkableOrgs(context, institutionId);
+  await findPlaceForLink(context, context.db, call.member, institutionId);
+  const { attempts, spend } = await prepareAttempts(call, request, orgs);
+  try {
+    const connected = await connectAll(call, orgs, attempts);
+    return await call.commit(async (tx, member) => {
+      await spend(tx);
+      const linkId = await saveLink(context, tx, member, { institutionId, ...connected });
+      return readLinkDetail(tx, member, linkId, context.clock.now());
+    });
+  } finally {
+    // Ends whatever tokens the link did not claim. For the others the job finds nothing to do.
+    await context.jobs.enqueue(
+      context.db,
+      revokeJob,
+      attempts.map(({ id }) => ({ revocationId: id })),
+    );
+  }
+}
+
+/** Links an institution, or reconnects it. One at a time, since each new consent kills the last. */
+export async function createLink(
+  call: MemberCall<LinkDetail>,
+  request: NewLink,
+): Promise<LinkDetail> {
+  const { context, member } = call;
+  const linking = { name: 'linking', windowMs: 2 * context.settings.REQUEST_DEADLINE_MS };
+  const subject = `${member.id}:${request.institutionId}`;
+  const { count } = await addToCount(context, context.db, linking, subject);
+  if (count > 1) throw new AppError('link_in_progress');
+  try {
+    return await connect(call, request);
+  } finally {
+    await clearCount(context, context.db, linking, subject);
+  }
+}

@@ -1,0 +1,74 @@
+import type { Credentials, NewLink } from '@csf/contract/links/schemas';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { AppError } from '../../../platform/errors';
+import type { ReadCall } from '../../../platform/http/call';
+import type { Org } from '../../../providers/mydata/types';
+import { readLinkApproval, spendLinkApproval } from '../../approvals/service';
+import type { Attempt } from './connection';
+import { isStateValid } from './state';
+
+interface Proofs {
+  attempts: Attempt[];
+  /** Uses the proof up, in the transaction that saves the link. Until then it can be tried again. */
+  spend(tx: Db): Promise<void>;
+}
+
+/** A code from a bank's page is good for the one business that its `state` was issued for. */
+function fromCredentials(
+  { context, member }: ReadCall,
+  { code, state, redirectUri }: Credentials,
+  orgs: Org[],
+): Proofs {
+  const now = context.clock.now();
+  const org = orgs.find((each) =>
+    isStateValid(member, { orgCode: each.code, redirectUri }, state, now),
+  );
+  if (!org) throw new AppError('link_sign_in_invalid');
+  return {
+    attempts: [{ id: newId(), org, proof: { kind: 'code', code, redirectUri } }],
+    // The bank itself accepts a code only once.
+    spend: () => Promise.resolve(),
+  };
+}
+
+async function fromApproval(
+  { context, member, signal }: ReadCall,
+  approvalId: string,
+  institutionId: string,
+  orgs: Org[],
+): Promise<Proofs> {
+  const { consents, ...signing } = await readLinkApproval(
+    context,
+    member,
+    approvalId,
+    institutionId,
+    signal,
+  );
+  const attempts = orgs.flatMap((org): Attempt[] => {
+    const signed = consents.find(({ business }) => business === org.industry);
+    if (!signed) return [];
+    return [
+      {
+        id: newId(),
+        org,
+        proof: { kind: 'signature', ci: member.identity.ci, consent: { ...signing, ...signed } },
+      },
+    ];
+  });
+  return {
+    attempts,
+    spend: (tx) => spendLinkApproval(context, tx, member, approvalId, institutionId),
+  };
+}
+
+export async function prepareAttempts(
+  call: ReadCall,
+  request: NewLink,
+  orgs: Org[],
+): Promise<Proofs> {
+  if (request.credentials) return fromCredentials(call, request.credentials, orgs);
+  if (request.approvalId)
+    return fromApproval(call, request.approvalId, request.institutionId, orgs);
+  throw new AppError('link_proof_required');
+}
