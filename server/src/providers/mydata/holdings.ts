@@ -81,7 +81,7 @@ async function readCardLoans(session: Session, previous: Lists): Promise<Lists['
 
 /** What the member holds there. A list that has not changed comes back as it was given. */
 export async function readLists(session: Session, previous: Lists): Promise<Lists> {
-  switch (session.org.industry) {
+  switch (session.industry) {
     case 'bank':
       return { assets: await readList(session, 'accounts', replies.accountList, previous.assets) };
     case 'capital':
@@ -100,7 +100,7 @@ export function accountCall(
   side: 'deposit' | 'loan',
   resource: 'basic' | 'detail' | 'transactions',
 ): DataCall {
-  const family = session.org.industry === 'capital' ? 'loans' : `accounts/${side}`;
+  const family = session.industry === 'capital' ? 'loans' : `accounts/${side}`;
   const fields = { account_num: listing.number, seqno: listing.tranche };
   return { method: 'POST', path: `${family}/${resource}`, fields };
 }

@@ -46,7 +46,7 @@ function fromWireTime(digits: string): string {
 }
 
 function isRealDay(digits: string): boolean {
-  return z.regexes.date.test(fromWireDay(digits));
+  return digits >= '1900' && z.regexes.date.test(fromWireDay(digits));
 }
 
 export const date = text

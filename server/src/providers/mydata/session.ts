@@ -1,3 +1,4 @@
+import type { Industry } from '@csf/contract/links/schemas';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
@@ -50,8 +51,16 @@ const envelope = z.object({
   search_timestamp: optional(text),
 });
 
-/** One member's data calls to one provider, which share one token and one refresh of it. */
-export class Session {
+/** One member's data calls to one provider. */
+export interface Session {
+  readonly industry: Industry;
+  readonly reason: CallReason;
+  /** Undefined when the provider answers that nothing has changed. */
+  call<Value>(call: DataCall, schema: z.ZodType<Value>): Promise<DataReply<Value> | undefined>;
+}
+
+/** Its calls share one token, and one refresh of it. */
+export class TokenSession implements Session {
   #tokens: Tokens;
   #refreshing: Promise<void> | undefined;
 
@@ -62,8 +71,8 @@ export class Session {
     this.#tokens = options.tokens;
   }
 
-  get org(): Org {
-    return this.options.org;
+  get industry(): Industry {
+    return this.options.org.industry;
   }
 
   get reason(): CallReason {
@@ -77,7 +86,6 @@ export class Session {
     if (accessLeft < MINUTE_MS || this.#isRotationDue()) await this.#refresh(this.#tokens);
   }
 
-  /** Undefined when the provider answers that nothing has changed. */
   async call<Value>(
     call: DataCall,
     schema: z.ZodType<Value>,
@@ -114,7 +122,12 @@ export class Session {
   }
 
   async #replaceTokens(): Promise<void> {
-    const tokens = await refreshTokens(this.context, this.org, this.#tokens, this.#isRotationDue());
+    const tokens = await refreshTokens(
+      this.context,
+      this.options.org,
+      this.#tokens,
+      this.#isRotationDue(),
+    );
     await this.options.onRefresh(tokens);
     this.#tokens = tokens;
   }

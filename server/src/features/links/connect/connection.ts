@@ -2,7 +2,7 @@ import type { LinkConsent } from '@csf/contract/links/schemas';
 import type { ReadCall } from '../../../platform/http/call';
 import { MyDataError } from '../../../providers/mydata/faults';
 import { readConsent } from '../../../providers/mydata/holdings';
-import { Session } from '../../../providers/mydata/session';
+import { TokenSession } from '../../../providers/mydata/session';
 import { issueTokens, type Proof } from '../../../providers/mydata/tokens';
 import type { Org, Tokens } from '../../../providers/mydata/types';
 import { type Survey, survey } from '../holdings/survey';
@@ -42,7 +42,7 @@ export async function connectTo(
   }
 
   await hold(tokens);
-  const session = new Session(context, {
+  const session = new TokenSession(context, {
     org,
     reason: 'user-consent',
     tokens,
@@ -50,7 +50,7 @@ export async function connectTo(
     onRefresh: hold,
   });
   const consent = await readConsent(session);
-  const surveyed = await survey(session, {}, []);
+  const surveyed = await survey(session, org, {}, []);
   const [firstError] = surveyed.errors;
   if (firstError && surveyed.readings.every(({ state }) => state !== 'active')) throw firstError;
   return { id, tokens, consent, survey: surveyed };

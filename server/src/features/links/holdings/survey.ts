@@ -48,6 +48,7 @@ async function listAssets(session: Session, previous: Lists): Promise<Lists> {
 /** Throws if the list cannot be read. One asset's failure is recorded, and spoils no other. */
 export async function survey(
   session: Session,
+  org: Org,
   previousLists: Lists,
   known: Holding[],
 ): Promise<Survey> {
@@ -74,5 +75,5 @@ export async function survey(
 
   const limit = pLimit(CALLS_AT_ONCE);
   const readings = await Promise.all(listings.map((listing) => limit(read, listing)));
-  return { org: session.org, lists: isListStale ? {} : lists, readings, errors: brake.errors };
+  return { org, lists: isListStale ? {} : lists, readings, errors: brake.errors };
 }

@@ -74,7 +74,7 @@ async function updateGrants(
 /** Refreshes the lists and balances. True when the sync goes on to the history. */
 export async function syncBalances(run: Run): Promise<boolean> {
   const outcomes = await atEachGrant(run, async (session, grant, held) => {
-    const surveyed = await survey(session, grant.lists, held);
+    const surveyed = await survey(session, grant.org, grant.lists, held);
     return { errors: surveyed.errors, survey: surveyed };
   });
   const verdict = gravest(outcomes.map((outcome) => outcome.verdict));

@@ -4,7 +4,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { type Account, withMember } from '../../../platform/members/member';
 import { orgsOf } from '../../../providers/mydata/directory';
-import { Session } from '../../../providers/mydata/session';
+import { type Session, TokenSession } from '../../../providers/mydata/session';
 import type { CallReason, Tokens } from '../../../providers/mydata/types';
 import { revokeSoon } from '../life/revocation';
 import { type Grant, loadGrants, loadLink, saveGrant, type StoredLink } from '../repository';
@@ -64,7 +64,7 @@ async function keepTokens(
 
 export async function openSession(run: Run, grant: Grant): Promise<Session> {
   const listed = await orgsOf(run.context, grant.org.institutionId);
-  const session = new Session(run.context, {
+  const session = new TokenSession(run.context, {
     org: listed.find(({ code }) => code === grant.org.code) ?? grant.org,
     reason: run.reason,
     isRepeat: run.isRepeat,
