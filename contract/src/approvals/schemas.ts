@@ -44,20 +44,21 @@ export const approval = z.object({
 });
 export type Approval = z.output<typeof approval>;
 
-const certificateFile = {
+export const certificateUpload = z.object({
   /** The `.pfx` or `.p12` file, in base64. */
   file: z
     .string()
     .min(1, 'certificate_missing')
     .max(Math.ceil(MAX_CERTIFICATE_BYTES / 3) * 4, 'certificate_too_large'),
   password: z.string().min(1, 'certificate_password_empty').max(256),
-};
+});
+export type CertificateUpload = z.output<typeof certificateUpload>;
 
 export const certificateInput = z.discriminatedUnion('purpose', [
-  z.object({ purpose: z.literal('sign_in'), ...certificateFile }),
-  raiseRequest.extend(certificateFile),
-  renewalRequest.extend(certificateFile),
-  linkRequest.extend(certificateFile),
+  z.object({ purpose: z.literal('sign_in'), ...certificateUpload.shape }),
+  raiseRequest.extend(certificateUpload.shape),
+  renewalRequest.extend(certificateUpload.shape),
+  linkRequest.extend(certificateUpload.shape),
 ]);
 export type CertificateInput = z.output<typeof certificateInput>;
 

@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { CertificateSignInScreen } from './CertificateSignInScreen';
 
-export const approvalsScreens = {} satisfies Screens;
+export const approvalsScreens = { CertificateSignIn: CertificateSignInScreen } satisfies Screens;

@@ -1,5 +1,10 @@
 import { approvalsRoutes } from '@csf/contract/approvals/routes';
-import type { Approval, ApprovalRequest, CertificateInput } from '@csf/contract/approvals/schemas';
+import type {
+  Approval,
+  ApprovalRequest,
+  CertificateInput,
+  CertificateUpload,
+} from '@csf/contract/approvals/schemas';
 import type { Session } from '@csf/contract/auth/schemas';
 import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
@@ -10,7 +15,7 @@ import { type Account, lockAccount } from '../../platform/members/member';
 import { draftsFor, requireConsentFor } from './drafts';
 import { saveApproval, type StoredApproval } from './repository';
 import { signInByFile } from './sign-in';
-import { signerOfUpload, type Upload } from './signer';
+import { signerOfUpload } from './signer';
 import { toApproval } from './status';
 
 /** The route is public for signing in, so approving checks what `POST /approvals` would. */
@@ -22,7 +27,7 @@ function requireApprover(account: Account, request: ApprovalRequest): void {
 async function approveByFile(
   call: PublicCall,
   request: ApprovalRequest,
-  upload: Upload,
+  upload: CertificateUpload,
 ): Promise<Approval> {
   const { context } = call;
   const { account } = await authenticate(context, call.bearerToken, false);

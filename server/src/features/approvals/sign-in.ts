@@ -1,14 +1,14 @@
-import type { CertificateSignIn } from '@csf/contract/approvals/schemas';
+import type { CertificateSignIn, CertificateUpload } from '@csf/contract/approvals/schemas';
 import type { Session } from '@csf/contract/auth/schemas';
 import { AppError } from '../../platform/errors';
 import type { MemberCall, PublicCall, ReadCall } from '../../platform/http/call';
 import { startSession } from '../auth/service';
 import { lockAccountByCi } from '../members/service';
 import { hasOptedIn, optIn, optOut } from './repository';
-import { signerOfUpload, type Upload } from './signer';
+import { signerOfUpload } from './signer';
 
 /** A person with no account and a member who has not opted in get the same answer. */
-export async function signInByFile(call: PublicCall, upload: Upload): Promise<Session> {
+export async function signInByFile(call: PublicCall, upload: CertificateUpload): Promise<Session> {
   const { ci } = await signerOfUpload(call, 'strangers', upload);
   return call.transaction(async (tx) => {
     const account = await lockAccountByCi(call.context, tx, ci);

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { CertificateUpload } from '@csf/contract/approvals/schemas';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { LRUCache } from 'lru-cache';
 import type { Context, Resource } from '../../platform/context';
@@ -8,11 +9,6 @@ import { identifySigner } from '../../providers/identity/signature-check';
 import { MAX_ROUNDS, openCertificateFile, type Signer } from './certificate-file';
 import { approvalSettings } from './settings';
 import type { SignerProof } from './tables';
-
-export interface Upload {
-  file: string;
-  password: string;
-}
 
 const REFUSALS = {
   bad_signature: 'certificate_damaged',
@@ -26,7 +22,11 @@ const millisecondsSpent: Resource<LRUCache<string, number>> = {
 };
 
 /** Stretching a password holds the event loop, so each caller has a budget of time for it. */
-function openWithinBudget(context: Context, caller: string, { file, password }: Upload): Signer {
+function openWithinBudget(
+  context: Context,
+  caller: string,
+  { file, password }: CertificateUpload,
+): Signer {
   const minute = Math.floor(context.clock.now().getTime() / MINUTE_MS);
   const key = `${minute}:${caller}`;
   const spent = context.use(millisecondsSpent).get(key) ?? 0;
@@ -50,7 +50,7 @@ function openWithinBudget(context: Context, caller: string, { file, password }: 
 export async function signerOfUpload(
   call: PublicCall,
   caller: string,
-  upload: Upload,
+  upload: CertificateUpload,
 ): Promise<{ ci: string; sign: Signer; proof: SignerProof }> {
   const sign = openWithinBudget(call.context, caller, upload);
   const nonce = randomBytes(16).toString('base64url');

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTheme } from 'styled-components/native';
+import { Button } from '@/components/base/Button';
+import { Stack } from '@/components/base/Layout';
+import { RowContent } from '@/components/base/Row';
+import { Touchable } from '@/components/base/Touchable';
+import { boxStyle, FieldError } from '@/components/form/Field';
+import { PasswordField } from '@/components/form/TextField';
+import type { CertificateForm } from '@/hooks/useCertificateForm';
+import { useDemoPhone } from '@/hooks/useDemoPhone';
+import { usePermission } from '@/hooks/usePermission';
+import { useText } from '@/hooks/useText';
+import { Standing } from './Standing';
+import { approvalText } from './words';
+
+interface CertificateProps {
+  certificate: CertificateForm;
+}
+
+/** The file and its password, or, the first time, why the app wants to read a file. */
+export function CertificateFields({ certificate }: CertificateProps): ReactElement {
+  const text = useText(approvalText);
+  const theme = useTheme();
+  const openDemoPhone = useDemoPhone();
+  const { form, fileName, pick, submit } = certificate;
+  const fileError = useFormState({ control: form.control }).errors.file?.message;
+  if (usePermission('storage').state !== 'granted') {
+    return <Standing icon="folder-open" title={text.storageTitle} message={text.storage} />;
+  }
+  return (
+    <Stack gap="lg">
+      <Stack gap="xs">
+        <Touchable
+          style={[boxStyle(theme, fileError !== undefined), { padding: theme.space.md }]}
+          onPress={pick}
+        >
+          <RowContent
+            icon={fileName === undefined ? 'add' : 'document-lock'}
+            title={fileName ?? text.chooseFile}
+            subtitle={fileName === undefined ? text.fileKinds : text.chooseAnother}
+          />
+        </Touchable>
+        {fileError !== undefined && <FieldError error={fileError} />}
+      </Stack>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={text.password}
+        hint={text.notStored}
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      {openDemoPhone && (
+        <Button
+          variant="text"
+          compact
+          icon="open-outline"
+          label={text.demoFiles}
+          onPress={openDemoPhone}
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** The buttons that go with `CertificateFields`. */
+export function CertificateActions({
+  certificate,
+  label,
+}: CertificateProps & { label: string }): ReactElement {
+  const text = useText(approvalText);
+  const storage = usePermission('storage');
+  if (storage.state === 'granted') {
+    const { form, submit } = certificate;
+    return <Button label={label} needsNetwork loading={form.isSubmitting} onPress={submit} />;
+  }
+
+  async function allowAndPick(): Promise<void> {
+    if (await storage.allow()) await certificate.pick();
+  }
+  return (
+    <>
+      <Button label={text.allow} onPress={allowAndPick} />
+      <Button variant="text" label={text.deny} onPress={storage.deny} />
+    </>
+  );
+}
