@@ -7,7 +7,8 @@ import { useText } from './useText';
 
 export interface CertificateForm {
   form: SchemaForm<CertificateUpload, CertificateUpload>;
-  fileName: string | undefined;
+  /** The file, and why it cannot be used where that shows without a password. */
+  chosen: { name: string; problem?: string } | undefined;
   pick: () => Promise<void>;
   submit: () => Promise<void>;
 }
@@ -17,7 +18,7 @@ export function useCertificateForm(
   send: (upload: CertificateUpload) => Promise<unknown>,
 ): CertificateForm {
   const text = useText(approvalText);
-  const [fileName, setFileName] = useState<string>();
+  const [chosen, setChosen] = useState<CertificateForm['chosen']>();
   const fieldOfError = { certificate_sign_in_off: 'file' } as const;
   const form = useSchemaForm(certificateUpload, { file: '', password: '' }, { fieldOfError });
 
@@ -25,15 +26,14 @@ export function useCertificateForm(
     try {
       const picked = await pickCertificate();
       if (!picked) return;
-      setFileName(picked.name);
+      setChosen({ name: picked.name, problem: 'problem' in picked ? picked.problem : undefined });
       form.setValue('file', 'base64' in picked ? picked.base64 : '');
       form.clearErrors();
-      if ('problem' in picked) form.setError('file', { message: picked.problem });
-      else form.setFocus('password');
+      if ('base64' in picked) form.setFocus('password');
     } catch {
       form.setError('file', { message: text.unreadable });
     }
   }
 
-  return { form, fileName, pick, submit: form.submit(send) };
+  return { form, chosen, pick, submit: form.submit(send) };
 }

@@ -84,6 +84,11 @@ test('a secret guards the controls and the phone page, and not the providers', a
   expect(await status('/bureau/health')).toBe(200);
   const page = await (await guarded.send('GET /phone?secret=open-sesame')).text();
   expect(page).toContain('/phone?lang=ko&amp;secret=open-sesame&amp;phone=01000000001');
+
+  const cookie = (await guarded.send('GET /phone?secret=open-sesame')).headers.get('set-cookie');
+  expect(await status('/phone?phone=01000000001', { cookie })).toBe(200);
+  expect(await status('/control/demo', { cookie })).toBe(401);
+  expect(await (await guarded.send('GET /phone?lang=en')).text()).toContain('The secret that');
   await guarded.close();
 });
 

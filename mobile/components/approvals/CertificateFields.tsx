@@ -23,8 +23,9 @@ export function CertificateFields({ certificate }: CertificateProps): ReactEleme
   const text = useText(approvalText);
   const theme = useTheme();
   const openDemoPhone = useDemoPhone();
-  const { form, fileName, pick, submit } = certificate;
-  const fileError = useFormState({ control: form.control }).errors.file?.message;
+  const { form, chosen, pick, submit } = certificate;
+  const { errors } = useFormState({ control: form.control });
+  const fileError = chosen?.problem ?? errors.file?.message;
   if (usePermission('storage').state !== 'granted') {
     return <Standing icon="folder-open" title={text.storageTitle} message={text.storage} />;
   }
@@ -36,9 +37,9 @@ export function CertificateFields({ certificate }: CertificateProps): ReactEleme
           onPress={pick}
         >
           <RowContent
-            icon={fileName === undefined ? 'add' : 'document-lock'}
-            title={fileName ?? text.chooseFile}
-            subtitle={fileName === undefined ? text.fileKinds : text.chooseAnother}
+            icon={chosen ? 'document-lock' : 'add'}
+            title={chosen?.name ?? text.chooseFile}
+            subtitle={chosen ? text.chooseAnother : text.fileKinds}
           />
         </Touchable>
         {fileError !== undefined && <FieldError error={fileError} />}

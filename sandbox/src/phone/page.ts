@@ -27,12 +27,17 @@ export function dashed(phone: string): string {
   return `${phone.slice(0, 3)}-${phone.slice(3, 7)}-${phone.slice(7)}`;
 }
 
+/** A form's own fields replace its address's query, so the rest goes in hidden ones. */
+function keptFields(view: PhoneView, except: string): Html[] {
+  return [...new URLSearchParams(view.link(''))]
+    .filter(([name]) => name !== except)
+    .map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`);
+}
+
 export function numberForm(view: PhoneView, typed: string, isWrong: boolean): Html {
-  const kept = new URLSearchParams(view.link(''));
-  kept.delete('phone');
   return html`<h2>${view.say('번호로 열기', 'Open a number')}</h2>
     <form class="card" action="/phone">
-      ${[...kept].map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}
+      ${keptFields(view, 'phone')}
       <label for="phone">${view.say('휴대폰 번호', 'Mobile number')}</label>
       <input
         id="phone"
@@ -85,4 +90,18 @@ export function page(view: PhoneView, body: Html): Html {
         ${REFRESH}
       </body>
     </html>`;
+}
+
+export function secretPage(view: PhoneView, isWrong: boolean): Html {
+  const label = view.say('데모가 출력한 비밀 값', 'The secret that the demo printed');
+  const problem = view.say('비밀 값이 맞지 않아요.', 'That is not the secret.');
+  const body = html`<h1>${view.say('샌드박스 휴대폰', 'Sandbox phone')}</h1>
+    <form class="card" action="/phone">
+      ${keptFields(view, 'secret')}
+      <label for="secret">${label}</label>
+      <input id="secret" name="secret" autocapitalize="none" autocomplete="off" required />
+      ${isWrong && html`<p class="problem">${problem}</p>`}
+      <button>${view.say('열기', 'Open')}</button>
+    </form>`;
+  return page(view, body);
 }
