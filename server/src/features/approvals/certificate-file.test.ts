@@ -36,6 +36,17 @@ test("the key's own certificate is found behind an authority's", () => {
   expect(Buffer.from(sign('text'), 'base64url').includes(own)).toBe(true);
 });
 
+test('a Hangul password opens a file whose cipher took it as UTF-8', () => {
+  const options = { algorithm: 'aes256', useMac: false };
+  const tree = forge.pkcs12.toPkcs12Asn1(
+    key,
+    certificate,
+    forge.util.encodeUtf8('비밀1234'),
+    options,
+  );
+  expect(openCertificateFile(toBytes(tree), '비밀1234').ok).toBe(true);
+});
+
 describe('each bad file gets its own answer', () => {
   test('a wrong password', () => {
     expect(problem(archive(), 'Correct horse!')).toBe('certificate_wrong_password');

@@ -63,11 +63,22 @@ function signerOf(key: forge.pki.rsa.PrivateKey, certificate: forge.pki.Certific
   };
 }
 
+function decrypt(bytes: Buffer, password: string): forge.pkcs12.Pkcs12Pfx {
+  const tree = forge.asn1.fromDer(bytes.toString('binary'));
+  try {
+    return forge.pkcs12.pkcs12FromAsn1(tree, password);
+  } catch (error) {
+    // A file with AES takes its password as UTF-16 for the checksum and as UTF-8 for the cipher,
+    // where forge uses one form for both. So once the checksum has held, it is read again without.
+    const asUtf8 = forge.util.encodeUtf8(password);
+    if (asUtf8 === password || /MAC|iteration/.test(String(error))) throw error;
+    const unchecked = { ...tree, value: tree.value.slice(0, 2) };
+    return forge.pkcs12.pkcs12FromAsn1(unchecked, asUtf8);
+  }
+}
+
 function openArchive(bytes: Buffer, password: string): OpenedFile {
-  const archive = forge.pkcs12.pkcs12FromAsn1(
-    forge.asn1.fromDer(bytes.toString('binary')),
-    password,
-  );
+  const archive = decrypt(bytes, password);
   const bags = archive.safeContents.flatMap((contents) => contents.safeBags);
   const key = bags.find((bag) => bag.key !== undefined)?.key;
   if (key === undefined) return { ok: false, problem: 'certificate_damaged' };
