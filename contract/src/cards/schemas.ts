@@ -22,6 +22,8 @@ export const card = z.object({
   name: z.string(),
   maskedNumber: z.string(),
   kind: z.enum(['credit', 'debit']),
+  /** Closed, or no longer shared. It is listed for the months of its use, and takes no target. */
+  closed: z.boolean(),
   monthlyTarget: won.nullable(),
   /** Approvals less cancellations and refunds, in the month asked for. */
   spent: won,

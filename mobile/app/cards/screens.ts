@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { SpendingScreen } from './SpendingScreen';
 
-export const cardsScreens = {} satisfies Screens;
+export const cardsScreens = { Spending: SpendingScreen } satisfies Screens;

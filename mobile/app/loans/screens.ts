@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { LoansScreen } from './LoansScreen';
 
-export const loansScreens = {} satisfies Screens;
+export const loansScreens = { Loans: LoansScreen } satisfies Screens;

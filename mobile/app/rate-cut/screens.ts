@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { RateCutScreen } from './RateCutScreen';
 
-export const rateCutScreens = {} satisfies Screens;
+export const rateCutScreens = { RateCut: RateCutScreen } satisfies Screens;

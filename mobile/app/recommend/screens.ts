@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { RecommendScreen } from './RecommendScreen';
 
-export const recommendScreens = {} satisfies Screens;
+export const recommendScreens = { Recommend: RecommendScreen } satisfies Screens;

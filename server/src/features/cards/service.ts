@@ -11,7 +11,9 @@ import type { Page } from '@csf/contract/route';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import { found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
+import { loadSummaries } from '../../platform/summaries';
 import {
+  assetsOf,
   cardTransactions,
   firstCardMonth,
   listCards,
@@ -51,6 +53,7 @@ function toCard(card: MemberCard, purchases: Purchase[], monthlyTarget: number |
     name,
     maskedNumber,
     kind,
+    closed: card.state === 'closed' || card.state === 'not_consented',
     monthlyTarget,
     spent,
     progress: monthlyTarget === null ? null : targetProgress(spent, monthlyTarget),
@@ -73,11 +76,11 @@ export async function monthOfCards(
     loadTargets(context.db, member),
     firstCardMonth(context, member),
   ]);
-  // A closed card is listed only for the months in which it was used.
   const used = new Set(purchases.map(({ cardId }) => cardId));
-  const shown = cards.filter(({ id, state }) => state !== 'closed' || used.has(id));
   return {
-    items: shown.map((card) => toCard(card, purchases, targets.get(card.id) ?? null)),
+    items: cards
+      .map((card) => toCard(card, purchases, targets.get(card.id) ?? null))
+      .filter(({ id, closed }) => !closed || used.has(id)),
     nextCursor: null,
     month,
     firstMonth: firstMonth ?? currentMonth,
@@ -88,29 +91,35 @@ export async function monthOfCards(
   };
 }
 
-export function setTarget(
+async function findCard({ context, member }: ReadCall, cardId: string): Promise<MemberCard> {
+  return found((await listCards(context, member)).find(({ id }) => id === cardId));
+}
+
+export async function setTarget(
   call: MemberCall<Card>,
   cardId: string,
   monthlyTarget: number | null,
 ): Promise<Card> {
+  const card = await findCard(call, cardId);
   const month = seoulMonth(call.context.clock.now());
+  const period = { fromMonth: month, toMonth: month, cardId };
+  const purchases = await cardTransactions(call.context, call.member, period);
   return call.commit(async (tx, member) => {
-    // Read under the member's lock, so the card cannot be unlinked before its target is written.
-    const context = { ...call.context, db: tx };
-    const card = found((await listCards(context, member)).find(({ id }) => id === cardId));
+    // Looked for again under the member's lock, in case it has just been unlinked.
+    found(assetsOf(await loadSummaries(tx, member))?.cards.find(({ id }) => id === cardId));
     if (monthlyTarget === null) await removeTarget(tx, member, cardId);
     else await saveTarget(tx, member, cardId, monthlyTarget);
-    const query = { fromMonth: month, toMonth: month, cardId };
-    return toCard(card, await cardTransactions(context, member, query), monthlyTarget);
+    return toCard(card, purchases, monthlyTarget);
   });
 }
 
 export async function listTransactions(
-  { context, member }: ReadCall,
+  call: ReadCall,
   query: InputOf<'GET /cards/transactions'>['query'],
 ): Promise<Page<CardTransaction>> {
+  const { context, member } = call;
   const { cardId, month = seoulMonth(context.clock.now()) } = query;
-  if (cardId) found((await listCards(context, member)).find(({ id }) => id === cardId));
+  if (cardId) await findCard(call, cardId);
   const period = { fromMonth: month, toMonth: month, cardId };
   const page = pageOfList(context, query, await cardTransactions(context, member, period));
   return { ...page, items: page.items.map(toTransaction) };

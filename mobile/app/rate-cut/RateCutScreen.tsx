@@ -1,0 +1,56 @@
+import type { Diagnosis } from '@csf/contract/rate-cut/schemas';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
+import { Page } from '@/components/base/Page';
+import { QueryState } from '@/components/base/States';
+import { NoLoans, OnlyLinkedLoansNotice } from '@/components/loans/NoLoans';
+import { DiagnosisForm } from '@/components/rate-cut/DiagnosisForm';
+import { DiagnosisResult } from '@/components/rate-cut/DiagnosisResult';
+import { PastDiagnoses } from '@/components/rate-cut/PastDiagnoses';
+import { RightCard } from '@/components/rate-cut/RightCard';
+import { rateCutText } from '@/components/rate-cut/words';
+import { useRateCutForm } from '@/hooks/useRateCutForm';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { useLoansQuery } from '@/services/api/loans';
+
+export function RateCutScreen({ route }: ScreenProps<'RateCut'>): ReactElement {
+  const text = useText(rateCutText);
+  const query = useLoansQuery();
+  const [shown, show] = useState<Diagnosis>();
+  const form = useRateCutForm(query.currentData?.items ?? [], route.params?.loanId, show);
+  const { loan } = form;
+
+  if (shown) {
+    const again = <Button variant="secondary" label={text.again} onPress={() => show(undefined)} />;
+    return (
+      // A key of its own starts the result at the top, wherever the form was scrolled to.
+      <Page key="result" title={text.title} footer={again}>
+        <DiagnosisResult diagnosis={shown} />
+        <RightCard />
+      </Page>
+    );
+  }
+
+  const run = loan && (
+    <Button label={text.run} needsNetwork loading={form.isSubmitting} onPress={form.submit} />
+  );
+  return (
+    <Page title={text.title} query={query} footer={run}>
+      <QueryState query={query}>
+        {({ items, bureauChecked }) =>
+          loan ? (
+            <>
+              {!bureauChecked && <OnlyLinkedLoansNotice />}
+              <DiagnosisForm form={form} loans={items} loan={loan} />
+            </>
+          ) : (
+            <NoLoans bureauChecked={bureauChecked} />
+          )
+        }
+      </QueryState>
+      <RightCard />
+      <PastDiagnoses onOpen={show} />
+    </Page>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Card } from '@csf/contract/cards/schemas';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
+import { Sheet } from '@/components/base/Sheet';
+import { AmountField } from '@/components/form/TextField';
+import { useTargetForm } from '@/hooks/useTargetForm';
+import { useText } from '@/hooks/useText';
+import { cardsText } from './words';
+
+export function TargetSheet({ card, onClose }: { card: Card; onClose: () => void }): ReactElement {
+  const text = useText(cardsText);
+  const { control, isSaving, save, remove } = useTargetForm(card, onClose);
+  const footer = (
+    <>
+      <Button label={text.save} needsNetwork loading={isSaving} onPress={save} />
+      {card.monthlyTarget !== null && (
+        <Button
+          variant="text"
+          label={text.removeTarget}
+          needsNetwork
+          disabled={isSaving}
+          onPress={remove}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet visible title={card.name} onClose={onClose} footer={footer}>
+      <AmountField
+        control={control}
+        name="monthlyTarget"
+        label={text.targetLabel}
+        hint={text.targetHint}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/base/Banner';
+import type { ButtonProps } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/States';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useText } from '@/hooks/useText';
+import { useCheckScoreMutation } from '@/services/api/credit';
+import { loansText } from './words';
+
+function useCheckButton(): ButtonProps {
+  const text = useText(loansText);
+  const toastFailure = useFailureToast();
+  const [checkScore, { isLoading, isSuccess }] = useCheckScoreMutation();
+  return {
+    label: text.check,
+    needsNetwork: true,
+    loading: isLoading,
+    disabled: isSuccess,
+    onPress: () => checkScore().unwrap().catch(toastFailure),
+  };
+}
+
+/** Before the first score check, "no loans" would be a guess. */
+export function NoLoans({ bureauChecked }: { bureauChecked: boolean }): ReactElement {
+  const text = useText(loansText);
+  const { navigate } = useNavigation();
+  const check = useCheckButton();
+  if (!bureauChecked) {
+    return (
+      <EmptyState
+        icon="search"
+        title={text.unchecked}
+        message={text.uncheckedHelp}
+        action={check}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="checkmark-circle"
+      tone="success"
+      title={text.none}
+      message={text.noneHelp}
+      action={{ label: text.compare, variant: 'secondary', onPress: () => navigate('Compare') }}
+    />
+  );
+}
+
+export function OnlyLinkedLoansNotice(): ReactElement {
+  const text = useText(loansText);
+  return <Banner message={text.onlyLinked} action={useCheckButton()} />;
+}

@@ -1,0 +1,65 @@
+import type { Loan } from '@csf/contract/loans/schemas';
+import { CHANGES } from '@csf/contract/rate-cut/diagnose';
+import { Fragment, type ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { Select } from '@/components/form/PickerField';
+import { TextField } from '@/components/form/TextField';
+import { Checkbox } from '@/components/form/Toggle';
+import { useFormat } from '@/hooks/useFormat';
+import type { RateCutForm } from '@/hooks/useRateCutForm';
+import { useText } from '@/hooks/useText';
+import { rateCutText } from './words';
+
+interface DiagnosisFormProps {
+  form: RateCutForm;
+  loans: readonly Loan[];
+  loan: Loan;
+}
+
+export function DiagnosisForm({ form, loans, loan }: DiagnosisFormProps): ReactElement {
+  const text = useText(rateCutText);
+  const format = useFormat();
+  const takenOn = text.takenOn(format.day(loan.startDate));
+  const options = loans.map(({ id, institutionName, name }) => ({
+    value: id,
+    label: `${institutionName} · ${name}`,
+  }));
+  return (
+    <>
+      <Card>
+        <Select
+          label={text.loan}
+          hint={loan.rate === null ? takenOn : `${format.rate(loan.rate)} · ${takenOn}`}
+          options={options}
+          value={loan.id}
+          onChange={form.chooseLoan}
+        />
+      </Card>
+      <Card title={text.question} gap="xs">
+        <Text variant="small" color="muted">
+          {text.questionHelp}
+        </Text>
+        {CHANGES.map((change) => (
+          <Fragment key={change}>
+            <Checkbox
+              label={text.changes[change]}
+              value={form.changes.includes(change)}
+              onChange={(applies) => form.setChange(change, applies)}
+            />
+            {change === 'income_up' && form.changes.includes(change) && (
+              <TextField
+                control={form.control}
+                name="incomeRisePercent"
+                label={text.incomeRise}
+                hint={text.incomeRiseHint}
+                inputMode="decimal"
+                onSubmitEditing={form.submit}
+              />
+            )}
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Recommendation } from '@csf/contract/recommend/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/base/States';
+import { NoCards } from '@/components/cards/NoCards';
+import { useText } from '@/hooks/useText';
+import { recommendText } from './words';
+
+type Missing = Exclude<Recommendation['status'], 'ready'>;
+
+export function NoRecommendation({ status }: { status: Missing }): ReactElement {
+  const text = useText(recommendText);
+  const { navigate } = useNavigation();
+  switch (status) {
+    case 'no_cards':
+      return <NoCards message={text.noCardsHelp} />;
+    case 'fetching':
+      return <EmptyState icon="hourglass" title={text.fetching} message={text.fetchingHelp} />;
+    case 'no_spending':
+      return (
+        <EmptyState
+          icon="receipt"
+          title={text.noSpending}
+          message={text.noSpendingHelp}
+          action={{
+            label: text.linkAnother,
+            needsNetwork: true,
+            onPress: () => navigate('LinkInstitution'),
+          }}
+        />
+      );
+    case 'no_merchant_names':
+      return (
+        <EmptyState
+          icon="eye-off"
+          title={text.noNames}
+          message={text.noNamesHelp}
+          action={{ label: text.openAssets, onPress: () => navigate('Tabs', { screen: 'Assets' }) }}
+        />
+      );
+  }
+}

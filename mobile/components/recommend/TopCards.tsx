@@ -1,0 +1,36 @@
+import { totalOf } from '@csf/contract/cards/spending';
+import type { Recommendation } from '@csf/contract/recommend/schemas';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/base/Banner';
+import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { CoverageNotice } from '@/components/cards/CoverageNotice';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { RecommendedCard } from './RecommendedCard';
+import { recommendText } from './words';
+
+export function TopCards(recommendation: Recommendation): ReactElement {
+  const { items, months, monthlySpend, unnamedSpend, coverage } = recommendation;
+  const text = useText(recommendText);
+  const format = useFormat();
+  return (
+    <>
+      <Card gap="xs">
+        <Text variant="small" color="muted">
+          {text.average(months.map(format.monthName).join('·'))}
+        </Text>
+        <Text variant="figure">{format.wonSummary(totalOf(monthlySpend))}</Text>
+        <Text variant="small" color="muted">
+          {text.basis}
+        </Text>
+      </Card>
+      <CoverageNotice coverage={coverage} />
+      {unnamedSpend > 0 && <Banner message={text.unnamed(format.won(unnamedSpend))} />}
+      {items.map((card, index) => (
+        <RecommendedCard key={card.id} card={card} rank={index + 1} />
+      ))}
+      <Banner tone="neutral" message={text.disclaimer} />
+    </>
+  );
+}
