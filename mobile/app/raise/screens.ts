@@ -1,3 +1,10 @@
 import type { Screens } from '@/navigation/types';
+import { RaiseHistoryScreen } from './RaiseHistoryScreen';
+import { RaiseRequestScreen } from './RaiseRequestScreen';
+import { RaiseScreen } from './RaiseScreen';
 
-export const raiseScreens = {} satisfies Screens;
+export const raiseScreens = {
+  Raise: RaiseScreen,
+  RaiseRequest: RaiseRequestScreen,
+  RaiseHistory: RaiseHistoryScreen,
+} satisfies Screens;

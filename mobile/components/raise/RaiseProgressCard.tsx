@@ -1,6 +1,33 @@
-import type { ReactElement } from 'react';
 import type { OpenRaise } from '@csf/contract/home/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { ProgressBar } from '@/components/base/ProgressBar';
+import { Row } from '@/components/base/Row';
+import { useText } from '@/hooks/useText';
+import { defineText } from '@/utils/text';
 
-export function RaiseProgressCard(_props: { openRaise: OpenRaise }): ReactElement | null {
-  return null;
+const progressText = defineText({
+  ko: {
+    title: '신용점수를 올리는 중이에요',
+    count: (done: number, all: number) => `${all}개 중 ${done}개 끝났어요`,
+  },
+  en: {
+    title: 'Your raise is in progress',
+    count: (done, all) => `${done} of ${all} finished`,
+  },
+});
+
+export function RaiseProgressCard({ openRaise }: { openRaise: OpenRaise }): ReactElement {
+  const text = useText(progressText);
+  const navigation = useNavigation();
+  const { id, finishedCount, itemCount } = openRaise;
+  const count = text.count(finishedCount, itemCount);
+  return (
+    <Card>
+      <Row icon="trending-up" title={text.title} subtitle={count} onPress={() => navigation.navigate('RaiseRequest', { id })} />
+      {/* Having been accepted is the first step, so the bar is never empty. */}
+      <ProgressBar value={(finishedCount + 1) / (itemCount + 2)} label={count} />
+    </Card>
+  );
 }

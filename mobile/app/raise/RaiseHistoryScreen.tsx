@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Page } from '@/components/base/Page';
+import { EmptyState, QueryState, shownData } from '@/components/base/States';
+import { Text } from '@/components/base/Text';
+import { HistoryCard } from '@/components/raise/HistoryCard';
+import { RenewalCard } from '@/components/raise/RenewalCard';
+import { raiseText } from '@/components/raise/words';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { itemsOf } from '@/services/api/endpoints';
+import { useRaiseHistoryInfiniteQuery, useRaiseOverviewQuery } from '@/services/api/raise';
+import { defineText } from '@/utils/text';
+
+const historyText = defineText({
+  ko: {
+    inForce: '지금 반영 중인 가점',
+    none: '없어요',
+    empty: '아직 보낸 내역이 없어요',
+    emptyHelp: '납부 기록을 보내면 결과가 여기에 모여요.',
+  },
+  en: {
+    inForce: 'Points now in force',
+    none: 'None',
+    empty: 'Nothing sent yet',
+    emptyHelp: 'Send your payment records, and the results gather here.',
+  },
+});
+
+export function RaiseHistoryScreen({ navigation }: ScreenProps<'RaiseHistory'>): ReactElement {
+  const text = useText(historyText);
+  const { title, history, plus } = useText(raiseText);
+  const query = useRaiseHistoryInfiniteQuery();
+  const overview = useRaiseOverviewQuery().currentData;
+  const requests = itemsOf(shownData(query));
+
+  const empty = (
+    <EmptyState icon="trending-up" title={text.empty} message={text.emptyHelp} action={{ label: title, onPress: () => navigation.popTo('Raise') }} />
+  );
+  const summary = overview && (
+    <>
+      <Card gap="xs">
+        <Text variant="small" color="muted">
+          {text.inForce}
+        </Text>
+        <Text variant="figure" color={overview.pointsInForce > 0 ? 'success' : 'text'}>
+          {overview.pointsInForce > 0 ? plus(overview.pointsInForce) : text.none}
+        </Text>
+      </Card>
+      <RenewalCard overview={overview} />
+    </>
+  );
+
+  return (
+    <Page
+      title={history}
+      query={query}
+      list={{ items: requests, keyOf: ({ id }) => id, renderItem: (request) => <HistoryCard request={request} />, paging: query }}
+    >
+      <QueryState query={query}>{() => (requests.length === 0 ? empty : summary)}</QueryState>
+    </Page>
+  );
+}

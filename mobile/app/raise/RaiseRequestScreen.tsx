@@ -1,0 +1,44 @@
+import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
+import { Page } from '@/components/base/Page';
+import { QueryState, shownData } from '@/components/base/States';
+import { RequestProgress } from '@/components/raise/RequestProgress';
+import { RequestResult } from '@/components/raise/RequestResult';
+import { raiseText } from '@/components/raise/words';
+import { useFollowedRaise } from '@/hooks/useFollowedRaise';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { defineText } from '@/utils/text';
+
+const requestText = defineText({
+  ko: { leave: '홈에서 기다리기', resend: '못 보낸 내역 다시 보내기', done: '내 점수 보기' },
+  en: { leave: 'Wait on Home', resend: 'Send the unfinished ones again', done: 'See my score' },
+});
+
+export function RaiseRequestScreen({ navigation, route }: ScreenProps<'RaiseRequest'>): ReactElement {
+  const text = useText(requestText);
+  const { title } = useText(raiseText);
+  const query = useFollowedRaise(route.params.id);
+
+  function footer(): ReactElement | undefined {
+    const request = shownData(query);
+    if (!request) return undefined;
+    if (isRequestOpen(request.status)) {
+      return <Button variant="secondary" label={text.leave} onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />;
+    }
+    const failed = request.progress.filter(({ status }) => status === 'failed').map(({ item }) => item);
+    if (failed.length > 0) {
+      return <Button label={text.resend} onPress={() => navigation.replace('Raise', { items: failed.join(',') })} />;
+    }
+    return <Button label={text.done} onPress={() => navigation.popTo('Tabs', { screen: 'Credit' })} />;
+  }
+
+  return (
+    <Page title={title} query={query} footer={footer()}>
+      <QueryState query={query}>
+        {(request) => (isRequestOpen(request.status) ? <RequestProgress request={request} /> : <RequestResult request={request} />)}
+      </QueryState>
+    </Page>
+  );
+}

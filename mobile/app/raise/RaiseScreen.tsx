@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
+import { Banner } from '@/components/base/Banner';
+import { Button, IconButton } from '@/components/base/Button';
+import { Page } from '@/components/base/Page';
+import { QueryState, shownData } from '@/components/base/States';
+import { Disclosure } from '@/components/raise/Disclosure';
+import { ItemCard } from '@/components/raise/ItemCard';
+import { PlanCard } from '@/components/raise/PlanCard';
+import { RaiseIntro } from '@/components/raise/RaiseIntro';
+import { RenewalCard } from '@/components/raise/RenewalCard';
+import { raiseText } from '@/components/raise/words';
+import { useRaiseChoice } from '@/hooks/useRaiseChoice';
+import { useRaiseSending } from '@/hooks/useRaiseSending';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { useRaiseOverviewQuery } from '@/services/api/raise';
+import { defineText } from '@/utils/text';
+
+const chooseText = defineText({
+  ko: {
+    send: (count: number) => (count === 0 ? '보낼 내역을 골라 주세요' : `내역 ${count}개 보내기`),
+    follow: '진행 중인 신청 보기',
+    sheetTitle: '이렇게 보낼게요',
+  },
+  en: {
+    send: (count) => ['Choose what to send', 'Send 1 record'][count] ?? `Send ${count} records`,
+    follow: 'See the request in progress',
+    sheetTitle: 'Here is what we send',
+  },
+});
+
+export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactElement {
+  const text = useText(chooseText);
+  const { title, history } = useText(raiseText);
+  const query = useRaiseOverviewQuery();
+  const overview = shownData(query);
+  const { selected, toggle } = useRaiseChoice(overview?.items ?? [], route.params);
+  const sending = useRaiseSending((id) => navigation.replace('RaiseRequest', { id }));
+  const openId = overview?.openRequestId;
+  const approving = sending.approving ?? [];
+
+  const footer = openId ? (
+    <Button label={text.follow} onPress={() => navigation.navigate('RaiseRequest', { id: openId })} />
+  ) : (
+    <>
+      {sending.problem !== undefined && <Banner tone="danger" message={sending.problem} />}
+      <Button
+        label={text.send(selected.length)}
+        needsNetwork
+        disabled={selected.length === 0}
+        loading={sending.isSending}
+        onPress={() => sending.begin(selected)}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title={title}
+      query={query}
+      right={<IconButton icon="time-outline" label={history} onPress={() => navigation.navigate('RaiseHistory')} />}
+      footer={overview && footer}
+    >
+      <QueryState query={query}>
+        {(shown) => (
+          <>
+            <RaiseIntro overview={shown} />
+            {shown.items.map((standing) => (
+              <ItemCard
+                key={standing.item}
+                standing={standing}
+                checked={!openId && selected.includes(standing.item)}
+                disabled={Boolean(openId)}
+                onToggle={() => toggle(standing.item)}
+              />
+            ))}
+            <RenewalCard overview={shown} />
+            <PlanCard plan={shown.plan.filter(({ kind }) => kind !== 'send_items')} />
+            <ApprovalSheet
+              visible={sending.approving !== undefined}
+              title={text.sheetTitle}
+              request={{ purpose: 'raise', items: approving }}
+              onApproved={sending.onApproved}
+              onClose={sending.close}
+            >
+              <Disclosure items={approving} bureau={shown.bureau} />
+            </ApprovalSheet>
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

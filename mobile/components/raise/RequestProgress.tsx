@@ -1,0 +1,57 @@
+import { OPEN_ITEM_STATUSES, isItemOpen } from '@csf/contract/raise/outcomes';
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Stack } from '@/components/base/Layout';
+import { ProgressBar } from '@/components/base/ProgressBar';
+import { Heading, Text } from '@/components/base/Text';
+import { useText } from '@/hooks/useText';
+import { defineText } from '@/utils/text';
+import { ItemRow } from './ItemRow';
+import { Timeline } from './Timeline';
+
+const waitText = defineText({
+  ko: {
+    collecting: '납부 내역을 모으고 있어요',
+    reviewing: (bureau: string) => `${bureau}가 심사하고 있어요`,
+    wait: '보통 1분이면 끝나지만 며칠 걸릴 수도 있어요. 앱을 닫아도 계속되고, 끝나면 홈에서 알려 드려요.',
+    progress: '진행률',
+  },
+  en: {
+    collecting: 'Collecting your records',
+    reviewing: (bureau) => `${bureau} is reviewing your records`,
+    wait: 'This usually takes a minute, but can take days. It carries on if you leave, and Home tells you when it ends.',
+    progress: 'Progress',
+  },
+});
+
+/** Each item has its three stages, and the request one step at each end. */
+function shareDone({ progress }: RaiseRequest): number {
+  const stages = OPEN_ITEM_STATUSES.length;
+  const done = progress.reduce((total, { status }) => total + (isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages), 0);
+  return (done + 1) / (progress.length * stages + 2);
+}
+
+export function RequestProgress({ request }: { request: RaiseRequest }): ReactElement {
+  const text = useText(waitText);
+  const isWithBureau = request.progress.some(({ submittedAt }) => submittedAt !== null);
+  return (
+    <>
+      <Card gap="lg">
+        <Stack gap="xs">
+          <Heading aria-live="polite">{isWithBureau ? text.reviewing(request.consent.bureau) : text.collecting}</Heading>
+          <Text variant="small" color="muted">
+            {text.wait}
+          </Text>
+        </Stack>
+        <ProgressBar value={shareDone(request)} label={text.progress} />
+        <Timeline request={request} />
+      </Card>
+      <Card gap="sm">
+        {request.progress.map((progress) => (
+          <ItemRow key={progress.item} progress={progress} />
+        ))}
+      </Card>
+    </>
+  );
+}

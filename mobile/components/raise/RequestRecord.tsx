@@ -1,0 +1,31 @@
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { useState, type ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Fact } from '@/components/base/Row';
+import { Sheet } from '@/components/base/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { defineText } from '@/utils/text';
+import { Disclosure } from './Disclosure';
+import { Timeline } from './Timeline';
+
+const recordText = defineText({
+  ko: { title: '진행 기록', consent: '동의한 내용', approvedAt: '동의한 때', standingSince: '자동 연장에 동의한 때' },
+  en: { title: 'Timeline', consent: 'What you approved', approvedAt: 'Approved', standingSince: 'Renewal approved' },
+});
+
+/** When an ended request did what, and the consent under which it was sent. */
+export function RequestRecord({ request }: { request: RaiseRequest }): ReactElement {
+  const text = useText(recordText);
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Card title={text.title} action={{ label: text.consent, onPress: () => setOpen(true) }}>
+      <Timeline request={request} />
+      <Sheet visible={isOpen} title={text.consent} onClose={() => setOpen(false)}>
+        <Fact label={request.automatic ? text.standingSince : text.approvedAt} value={format.dateTime(request.consent.at)} />
+        <Disclosure items={request.items} bureau={request.consent.bureau} />
+      </Sheet>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { MenuCard } from '@/components/base/MenuCard';
+import { useText } from '@/hooks/useText';
+import { useRaiseOverviewQuery } from '@/services/api/raise';
+import { defineText } from '@/utils/text';
+import { LapseNote } from './LapseNote';
+import { OutcomeCards } from './OutcomeCards';
+import { PlanCard } from './PlanCard';
+import { RenewalCard } from './RenewalCard';
+import { RequestRecord } from './RequestRecord';
+import { ResultCard } from './ResultCard';
+
+const rateCutText = defineText({
+  ko: { title: '대출 금리를 낮출 수 있을까요?', description: '점수나 소득이 올랐다면 금리 인하를 요구할 수 있어요' },
+  en: { title: 'Could your loan rate be cut?', description: 'A better score or income gives you the right to ask' },
+});
+
+export function RequestResult({ request }: { request: RaiseRequest }): ReactElement {
+  const text = useText(rateCutText);
+  const navigation = useNavigation();
+  const overview = useRaiseOverviewQuery().currentData;
+  return (
+    <>
+      <LapseNote request={request} />
+      <ResultCard request={request} />
+      <OutcomeCards progress={request.progress} />
+      {overview && <RenewalCard overview={overview} />}
+      {overview && <PlanCard plan={overview.plan} />}
+      {overview?.hasLoan && (
+        <MenuCard icon="trending-down" title={text.title} description={text.description} onPress={() => navigation.navigate('RateCut')} />
+      )}
+      <RequestRecord request={request} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { seoulTime } from '@csf/contract/time/seoul';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Icon } from '@/components/base/Icon';
+import { Inline, Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { defineText } from '@/utils/text';
+
+const timelineText = defineText({
+  ko: {
+    submitted: '신청 접수',
+    processing: '내역 수집과 심사',
+    ending: '결과',
+    applied: '반영 완료',
+    rejected: '반영되지 않음',
+    now: '진행 중',
+  },
+  en: {
+    submitted: 'Submitted',
+    processing: 'Processing',
+    ending: 'Result',
+    applied: 'Applied',
+    rejected: 'Rejected',
+    now: 'Now',
+  },
+});
+
+interface Stage {
+  label: string;
+  at: string | null;
+  state: 'done' | 'current' | 'ahead';
+}
+
+const MARKS = {
+  done: { name: 'checkmark-circle', tone: 'primary' },
+  current: { name: 'radio-button-on', tone: 'primary' },
+  ahead: { name: 'ellipse-outline', tone: 'neutral' },
+} as const;
+
+const Rail = styled.View<{ $isDone: boolean }>`
+  width: 2px;
+  height: 14px;
+  margin-left: 10px;
+  background-color: ${({ theme, $isDone }) => ($isDone ? theme.tones.primary.fill : theme.colors.line)};
+`;
+
+function stagesOf({ status, progress, createdAt, finishedAt }: RaiseRequest, text: typeof timelineText.ko): Stage[] {
+  const firstAnswerAt = progress.flatMap((item) => item.collectedAt ?? item.finishedAt ?? []).sort()[0];
+  const processing = { submitted: 'ahead', processing: 'current', applied: 'done', rejected: 'done' } as const;
+  const hasEnded = status === 'applied' || status === 'rejected';
+  return [
+    { label: text.submitted, at: createdAt, state: 'done' },
+    { label: text.processing, at: firstAnswerAt ?? null, state: processing[status] },
+    { label: hasEnded ? text[status] : text.ending, at: finishedAt, state: hasEnded ? 'done' : 'ahead' },
+  ];
+}
+
+export function Timeline({ request }: { request: RaiseRequest }): ReactElement {
+  const text = useText(timelineText);
+  const format = useFormat();
+  const timeOf = ({ at, state }: Stage): string => {
+    if (at) return `${format.shortDay(at)} ${seoulTime(at)}`;
+    return state === 'current' ? text.now : '';
+  };
+  return (
+    <Stack gap="none" role="list">
+      {stagesOf(request, text).map((stage, index) => (
+        <Stack key={index} gap="none" role="listitem">
+          {index > 0 && <Rail $isDone={stage.state !== 'ahead'} />}
+          <Inline gap="md">
+            <Icon {...MARKS[stage.state]} size={22} />
+            <Inline grow wrap justify="space-between">
+              <Text variant="small" weight={stage.state === 'current' ? '700' : '500'} color={stage.state === 'ahead' ? 'subtle' : 'text'}>
+                {stage.label}
+              </Text>
+              <Text variant="caption" color="subtle">
+                {timeOf(stage)}
+              </Text>
+            </Inline>
+          </Inline>
+        </Stack>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
+import type { ItemStanding } from '@csf/contract/raise/schemas';
+import { helpfulItems } from '@csf/contract/raise/standing';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import type { RaiseParams } from '@/navigation/features/raise';
+import { useRaiseRequestQuery } from '@/services/api/raise';
+
+export interface RaiseChoice {
+  selected: RaiseItem[];
+  toggle: (item: RaiseItem) => void;
+}
+
+/** Whatever can help starts selected, unless a link names items or a request to renew. */
+export function useRaiseChoice(standings: ItemStanding[], params: RaiseParams['Raise']): RaiseChoice {
+  const [chosen, setChosen] = useState<RaiseItem[]>();
+  const earlier = useRaiseRequestQuery(params?.renew ? { params: { id: params.renew } } : skipToken);
+  const helpful = helpfulItems(standings);
+  const named = inItemOrder(params?.items?.split(',') ?? []);
+  const toRenew = earlier.currentData?.progress
+    .filter(({ item, bonus }) => bonus !== null && helpful.includes(item))
+    .map(({ item }) => item);
+  const selected = chosen ?? (named.length > 0 ? named : (toRenew ?? helpful));
+
+  return {
+    selected,
+    toggle(item) {
+      const others = selected.filter((each) => each !== item);
+      setChosen(selected.includes(item) ? others : inItemOrder([...others, item]));
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { api } from './api';
+import { routeMutation, routePages, routeQuery } from './endpoints';
+
+// The plan and the standings follow the score, so whatever refreshes `Credit` refreshes them.
+const raiseApi = api.enhanceEndpoints({ addTagTypes: ['Raise'] }).injectEndpoints({
+  endpoints: (build) => ({
+    raiseOverview: routeQuery(build, 'GET /raise/overview', { providesTags: ['Raise', 'Credit'] }),
+    raiseHistory: routePages(build, 'GET /raise', { providesTags: ['Raise', 'Credit'] }),
+    raiseRequest: routeQuery(build, 'GET /raise/:id'),
+    startRaise: routeMutation(build, 'POST /raise', { invalidatesTags: ['Raise', 'Home'] }),
+    startRenewal: routeMutation(build, 'PUT /raise/renewal', { invalidatesTags: ['Raise', 'Home'] }),
+    stopRenewal: routeMutation(build, 'DELETE /raise/renewal', { invalidatesTags: ['Raise', 'Home'] }),
+  }),
+});
+
+export const {
+  useRaiseOverviewQuery,
+  useRaiseHistoryInfiniteQuery,
+  useRaiseRequestQuery,
+  useStartRaiseMutation,
+  useStartRenewalMutation,
+  useStopRenewalMutation,
+} = raiseApi;
+
+/** Reads a request from the cache, without asking for it. */
+export const useRaiseRequestState = raiseApi.endpoints.raiseRequest.useQueryState;
