@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { FakeClient } from '@/testing/fake-client';
+import { aCountedItem, anEndedRaise, anOverview, withRaising } from '@/testing/fake-raise';
+import { renderScreen } from '@/testing/render';
+
+it('invites a first request', async () => {
+  await renderScreen('RaiseHistory', { client: withRaising(new FakeClient()) });
+  expect(await screen.findByText('Nothing sent yet')).toBeTruthy();
+});
+
+it('totals the points in force, and says why a lapse lowered the score', async () => {
+  const lapsed = { bonus: 'lapsed', countedUntil: '2026-12-20' } as const;
+  const items = [
+    anEndedRaise([aCountedItem('income', { points: 2 })], { id: 'raise-2', automatic: true }),
+    anEndedRaise([aCountedItem('pension', lapsed), aCountedItem('telecom', lapsed)]),
+  ];
+  const client = new FakeClient()
+    .reply('GET /raise', { items, nextCursor: null })
+    .reply('GET /raise/overview', anOverview({ pointsInForce: 2 }));
+  await renderScreen('RaiseHistory', { client });
+
+  expect(await screen.findByText('+2 points')).toBeTruthy();
+  expect(screen.getByText('Jan 6, 2027 · Automatic renewal')).toBeTruthy();
+  expect(screen.getByText(/lapsed after Dec 20, 2026, which is why your score fell 10 points/)).toBeTruthy();
+});
