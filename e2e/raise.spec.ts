@@ -1,0 +1,199 @@
+import { DAY_MS } from '@csf/contract/time/seoul';
+import type { TestMember } from '@csf/server/testing/client';
+import { STEADY_WORKER } from '@csf/server/testing/raise/helpers';
+import type { Locator, Page } from '@playwright/test';
+import { expect, expectAccessible, screenshot, test } from './support';
+import type { DemoSystem } from './support/demo';
+
+const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name });
+const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
+const shown = (page: Page, words: string | RegExp): Locator => page.getByText(words).filter({ visible: true });
+
+async function newMember(demo: DemoSystem, changes: { life?: object; traits?: object } = {}): Promise<TestMember> {
+  const life = { ...STEADY_WORKER.life, ...changes.life };
+  const traits = { ...STEADY_WORKER.traits, ...changes.traits };
+  const member = await demo.newMember({ choices: { ...STEADY_WORKER, life, traits } });
+  await member.call('POST /credit/refresh');
+  return member;
+}
+
+async function look(page: Page, name: string): Promise<void> {
+  await expectAccessible(page);
+  await screenshot(page, `raise-${name}`);
+}
+
+async function approveInApp(page: Page, demo: DemoSystem, member: TestMember): Promise<void> {
+  await button(page, /^(Approve in certificate app|인증서 앱으로 인증하기)$/).click();
+  await expect(shown(page, /Time left|남은 시간/)).toBeVisible();
+  await demo.approve(member.person.phone);
+}
+
+async function send(page: Page, demo: DemoSystem, member: TestMember): Promise<void> {
+  await button(page, /^(Send \d record|내역 \d개 보내기)/).click();
+  await approveInApp(page, demo, member);
+}
+
+test('a gain takes three taps and one approval from Credit detail', async ({ page, demo, openAs }) => {
+  const member = await newMember(demo);
+  await openAs(member, '/credit');
+  await page.evaluate(() => {
+    addEventListener('pointerdown', () => (document.body.dataset.taps = `${document.body.dataset.taps ?? ''}|`), true);
+  });
+
+  await button(page, /Raise my score/).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
+  await look(page, 'choose');
+  await button(page, 'Send 4 records').click();
+  await expect(shown(page, 'National Pension Service to KCB')).toBeVisible();
+  await look(page, 'consent');
+  await approveInApp(page, demo, member);
+
+  await expect(heading(page, 'You gained 17 points')).toBeVisible();
+  await expect(page.locator('body')).toHaveAttribute('data-taps', '|||');
+  await expect(shown(page, '760 → 777')).toBeVisible();
+  await expect(shown(page, 'Grade 5 → 4')).toBeVisible();
+  await expect(button(page, /Could your loan rate be cut/)).toBeVisible();
+  await look(page, 'gain');
+
+  await button(page, 'See my score').click();
+  await expect(page.getByRole('img', { name: 'Credit score 777' })).toBeVisible();
+});
+
+test('no gain is explained, with the day when sending again can help', async ({ page, demo, openAs }) => {
+  const countedElsewhere = ['health_insurance', 'pension', 'telecom', 'income'];
+  const member = await newMember(demo, { traits: { raising: { countedElsewhere } } });
+  await openAs(member, '/raise');
+  await send(page, demo, member);
+
+  await expect(heading(page, 'No change this time')).toBeVisible();
+  await expect(shown(page, /It counts once, whichever app sent it/)).toBeVisible();
+  await expect(shown(page, /^Trying again can help from/)).toBeVisible();
+  await look(page, 'no-gain');
+});
+
+test('an overdue member is warned first, and the rejection says what to do', async ({ page, demo, openAs }) => {
+  const member = await newMember(demo, { life: { loans: [{ daysPastDue: 3 }] } });
+  await openAs(member, '/raise');
+  await expect(shown(page, 'A bonus is unlikely while you are overdue')).toBeVisible();
+  await look(page, 'overdue');
+  await send(page, demo, member);
+
+  await expect(heading(page, 'Not counted this time')).toBeVisible();
+  await expect(shown(page, 'The bureau gives no bonus while a debt is overdue.')).toBeVisible();
+  await expect(button(page, /Clear your arrears first/)).toBeVisible();
+  await expect(shown(page, /^Trying again can help/)).toHaveCount(0);
+  await look(page, 'rejected');
+});
+
+test('a certificate file approves a raise, after a wrong password', async ({ page, demo, openAs }) => {
+  const member = await newMember(demo);
+  const { file, password } = await demo.control<{ file: string; password: string }>('POST /certificates', { phone: member.person.phone });
+  await openAs(member, '/raise');
+  await button(page, 'Send 4 records').click();
+  await button(page, 'Use a certificate file').click();
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Allow and choose a file').click();
+  await (await choosing).setFiles({ name: 'mine.pfx', mimeType: 'application/x-pkcs12', buffer: Buffer.from(file, 'base64') });
+
+  const field = page.getByLabel('Certificate password', { exact: true });
+  await field.fill('not the password');
+  await button(page, 'Sign and continue').click();
+  await expect(shown(page, "The certificate's password is wrong.")).toBeVisible();
+  await field.fill(password);
+  await button(page, 'Sign and continue').click();
+
+  await expect(heading(page, 'You gained 17 points')).toBeVisible();
+});
+
+test('with storage denied the certificate file is hidden, and the app still approves', async ({ page, demo, openAs }) => {
+  const member = await newMember(demo);
+  await openAs(member, '/raise');
+  await button(page, 'Send 4 records').click();
+  await button(page, 'Use a certificate file').click();
+  await button(page, "Don't allow").click();
+
+  await expect(button(page, 'Approve in certificate app')).toBeVisible();
+  await expect(button(page, 'Use a certificate file')).toHaveCount(0);
+  await approveInApp(page, demo, member);
+  await expect(heading(page, 'You gained 17 points')).toBeVisible();
+});
+
+test('a member who leaves mid-way finds progress on Home, and then a notice', async ({ page, demo, openAs }) => {
+  const member = await newMember(demo);
+  await demo.setFault('records', { mode: 'down' });
+  await openAs(member, '/raise');
+  await send(page, demo, member);
+  await expect(shown(page, /No answer yet. We try again at/)).toHaveCount(4);
+  await look(page, 'outage');
+
+  await page.goto('/');
+  await expect(button(page, /Your raise is in progress/)).toBeVisible();
+  await look(page, 'home');
+  await page.goto('about:blank');
+  await demo.clearFaults();
+  await expect.poll(async () => (await member.call('GET /home')).openRaise, { timeout: 60_000 }).toBeNull();
+
+  await page.goto('/');
+  await button(page, /NOTICE_FINISHED/).click();
+  await expect(heading(page, 'You gained 17 points')).toBeVisible();
+});
+
+test.describe('in Korean', () => {
+  test.use({ language: 'ko' });
+
+  test('a partial result explains each item, and leaves the hopeless ones unselected', async ({ page, demo, openAs }) => {
+    const records = { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } };
+    const member = await newMember(demo, { traits: { records, raising: { decisionMs: 6000 } } });
+    await openAs(member, '/raise');
+    await expect(page.getByRole('checkbox')).toHaveCount(4);
+    await look(page, 'choose-ko');
+    await send(page, demo, member);
+    await expect(heading(page, 'KCB가 심사하고 있어요')).toBeVisible();
+    await screenshot(page, 'raise-progress-ko');
+
+    await expect(heading(page, '7점 올랐어요')).toBeVisible();
+    await expect(shown(page, '보낸 내역 4개 중 2개가 반영됐어요.')).toBeVisible();
+    await expect(shown(page, /부터 다시 보내면 도움이 될 수 있어요/)).toHaveCount(1);
+    await look(page, 'partial-ko');
+    await shown(page, /납부확인서를 받아/).scrollIntoViewIfNeeded();
+    await screenshot(page, 'raise-partial-items-ko');
+    await button(page, '동의한 내용').scrollIntoViewIfNeeded();
+    await screenshot(page, 'raise-partial-next-ko');
+
+    await page.goto('/raise');
+    await expect(page.getByRole('checkbox', { name: /알뜰폰/ })).not.toBeChecked();
+    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+    await look(page, 'standing-ko');
+  });
+});
+
+test.describe('with the clock moved', () => {
+  test.use({ ownDemo: true });
+
+  test('a lapse notice opens a prefilled request, and the history explains what did lapse', async ({ page, demo, openAs }) => {
+    const member = await newMember(demo);
+    await openAs(member, '/raise?items=pension,telecom');
+    await send(page, demo, member);
+    await expect(heading(page, 'You gained 10 points')).toBeVisible();
+    await page.goto('about:blank');
+
+    await demo.advanceClock(175 * DAY_MS);
+    await openAs(member);
+    await button(page, /NOTICE_LAPSING/).click();
+    await expect(button(page, 'Send 2 records')).toBeVisible();
+    await look(page, 'renew');
+    await page.getByRole('checkbox', { name: /Telecom bills/ }).click();
+    await send(page, demo, member);
+    await expect(heading(page, 'You kept 6 points')).toBeVisible();
+
+    await demo.advanceClock(12 * DAY_MS);
+    await page.goto('/raise-history');
+    await expect(shown(page, /which is why your score fell 4 points/)).toBeVisible();
+    await expect(shown(page, '+6 points')).toBeVisible();
+    const renewal = page.getByRole('switch', { name: 'Automatic renewal' });
+    await renewal.click();
+    await approveInApp(page, demo, member);
+    await expect(renewal).toBeChecked();
+    await look(page, 'history');
+  });
+});

@@ -1,0 +1,152 @@
+import type { RaiseOverview } from '@csf/contract/raise/schemas';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { RaiseParams } from '@/navigation/features/raise';
+import { APPROVAL_ID, approvesInApp } from '@/testing/approvals';
+import { FakeClient } from '@/testing/fake-client';
+import { aCountedItem, anEndedRaise, anOverview, aStanding, withRaising } from '@/testing/fake-raise';
+import { advance, renderScreen } from '@/testing/render';
+
+const counted = { state: 'counted', canHelp: false, bonusPoints: 5, countedUntil: '2027-07-05', retryOn: '2027-06-22' } as const;
+const mixed = anOverview({
+  pointsInForce: 5,
+  items: [
+    aStanding('health_insurance', counted),
+    aStanding('pension', { state: 'waiting', canHelp: false, lastOutcome: 'too_short', retryOn: '2027-03-01' }),
+    aStanding('telecom', { state: 'blocked', canHelp: false, lastOutcome: 'budget_carrier' }),
+    aStanding('income'),
+  ],
+});
+
+function fake(overview?: RaiseOverview) {
+  return approvesInApp(withRaising(new FakeClient(), overview));
+}
+
+async function open(client: FakeClient, params?: RaiseParams['Raise']) {
+  const rendered = await renderScreen('Raise', { client, params });
+  await advance(100);
+  return rendered;
+}
+
+const ticks = () => screen.getAllByRole('checkbox').map((box) => screen.queryAllByRole('checkbox', { checked: true }).includes(box));
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advance(100);
+}
+
+async function approve() {
+  await press('Approve in certificate app');
+  await advance(2000);
+}
+
+describe('choosing', () => {
+  it('says where each item stands, and selects only what can help', async () => {
+    await open(fake(mixed));
+
+    expect(ticks()).toEqual([false, false, false, true]);
+    expect(screen.getByText('+5 points · Counted until Jul 5, 2027')).toBeTruthy();
+    expect(screen.getByText('Can be sent again from Mar 1, 2027')).toBeTruthy();
+    expect(screen.getByText(/Get a payment certificate/)).toBeTruthy();
+    expect(screen.getByText('Never sent')).toBeTruthy();
+  });
+
+  it('cannot send nothing, or anything while offline', async () => {
+    const { goOffline } = await open(fake(mixed));
+    await press(/Proof of income/, 'checkbox');
+    expect(screen.getByRole('button', { name: 'Choose what to send' })).toBeDisabled();
+
+    await press(/Telecom bills/, 'checkbox');
+    goOffline();
+    expect(screen.getByRole('button', { name: 'Send 1 record' })).toBeDisabled();
+  });
+
+  it.each([
+    ['overdue', 'A bonus is unlikely while you are overdue'],
+    ['unscored', 'You can earn a first score'],
+  ] as const)('tells a member who is %s first', async (situation, words) => {
+    await open(fake(anOverview({ situation })));
+    expect(screen.getByText(words)).toBeTruthy();
+  });
+
+  it("takes a link's items, and ignores unknown ones", async () => {
+    await open(fake(), { items: 'telecom,rent,pension' });
+    expect(ticks()).toEqual([false, true, true, false]);
+  });
+
+  it('is prefilled from the request whose bonus is lapsing', async () => {
+    await open(fake().reply('GET /raise/:id', anEndedRaise([aCountedItem('pension')])), { renew: 'raise-1' });
+    expect(ticks()).toEqual([false, true, false, false]);
+  });
+
+  it('leads to the open request instead of a second one', async () => {
+    const { currentRoute } = await open(fake(anOverview({ openRequestId: 'raise-9' })));
+    await press('See the request in progress');
+    expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-9' } });
+  });
+});
+
+describe('sending', () => {
+  it('shows what goes from whom to whom, and sends exactly that once approved', async () => {
+    const { client, currentRoute } = await open(fake());
+    await press(/Proof of income/, 'checkbox');
+    await press('Send 3 records');
+    expect(screen.getByText('National Health Insurance Service to KCB')).toBeTruthy();
+    expect(screen.queryByText('National Tax Service to KCB')).toBeNull();
+    await approve();
+
+    expect(client.requests('POST /raise')).toEqual([
+      { body: { items: ['health_insurance', 'pension', 'telecom'], approvalId: APPROVAL_ID } },
+    ]);
+    expect(currentRoute()?.name).toBe('RaiseRequest');
+  });
+
+  it('after a time-out, tries again under the same approval', async () => {
+    const { client, currentRoute } = await open(fake().delay('POST /raise', 20_000));
+    await press('Send 4 records');
+    await approve();
+    await advance(20_000);
+    expect(screen.getByText('That took too long. Please try again.')).toBeTruthy();
+
+    client.delay('POST /raise', 0);
+    await press('Send 4 records');
+    expect(client.requests('POST /approvals')).toHaveLength(1);
+    expect(currentRoute()?.name).toBe('RaiseRequest');
+  });
+
+  it('after a refusal, asks for a new approval', async () => {
+    await open(fake().refuse('POST /raise', 'approval_expired'));
+    await press('Send 4 records');
+    await approve();
+    expect(screen.getByText('This approval has expired. Approve again.')).toBeTruthy();
+
+    await press('Send 4 records');
+    expect(screen.getByRole('button', { name: 'Approve in certificate app' })).toBeTruthy();
+  });
+
+  it('follows the request that another device opened meanwhile', async () => {
+    const { currentRoute } = await open(fake().refuse('POST /raise', 'raise_already_open', { requestId: 'raise-7' }));
+    await press('Send 4 records');
+    await approve();
+    expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-7' } });
+  });
+});
+
+describe('automatic renewal', () => {
+  const renewal = { items: ['health_insurance' as const], approvedUntil: '2028-01-06T03:00:00.000Z' };
+
+  it('starts off, and takes an approval of its own for the counted items', async () => {
+    const { client } = await open(fake(mixed).reply('PUT /raise/renewal', renewal));
+    expect(screen.getByRole('switch', { name: 'Automatic renewal' })).not.toBeChecked();
+    await press('Automatic renewal', 'switch');
+    await approve();
+
+    expect(client.requests('POST /approvals')).toEqual([{ body: { purpose: 'renewal', items: ['health_insurance'] } }]);
+    expect(client.requests('PUT /raise/renewal')).toEqual([{ body: { approvalId: APPROVAL_ID } }]);
+  });
+
+  it('turns off in one tap', async () => {
+    const { client } = await open(fake({ ...mixed, renewal }).reply('DELETE /raise/renewal', { ok: true }));
+    await press('Automatic renewal', 'switch');
+    expect(client.requests('DELETE /raise/renewal')).toHaveLength(1);
+  });
+});
