@@ -7,9 +7,13 @@ import type { DemoSystem } from './support/demo';
 
 const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name });
 const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
-const shown = (page: Page, words: string | RegExp): Locator => page.getByText(words).filter({ visible: true });
+const shown = (page: Page, words: string | RegExp): Locator =>
+  page.getByText(words).filter({ visible: true });
 
-async function newMember(demo: DemoSystem, changes: { life?: object; traits?: object } = {}): Promise<TestMember> {
+async function newMember(
+  demo: DemoSystem,
+  changes: { life?: object; traits?: object } = {},
+): Promise<TestMember> {
   const life = { ...STEADY_WORKER.life, ...changes.life };
   const traits = { ...STEADY_WORKER.traits, ...changes.traits };
   const member = await demo.newMember({ choices: { ...STEADY_WORKER, life, traits } });
@@ -33,11 +37,19 @@ async function send(page: Page, demo: DemoSystem, member: TestMember): Promise<v
   await approveInApp(page, demo, member);
 }
 
-test('a gain takes three taps and one approval from Credit detail', async ({ page, demo, openAs }) => {
+test('a gain takes three taps and one approval from Credit detail', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await newMember(demo);
   await openAs(member, '/credit');
   await page.evaluate(() => {
-    addEventListener('pointerdown', () => (document.body.dataset.taps = `${document.body.dataset.taps ?? ''}|`), true);
+    addEventListener(
+      'pointerdown',
+      () => (document.body.dataset.taps = `${document.body.dataset.taps ?? ''}|`),
+      true,
+    );
   });
 
   await button(page, /Raise my score/).click();
@@ -59,7 +71,11 @@ test('a gain takes three taps and one approval from Credit detail', async ({ pag
   await expect(page.getByRole('img', { name: 'Credit score 777' })).toBeVisible();
 });
 
-test('no gain is explained, with the day when sending again can help', async ({ page, demo, openAs }) => {
+test('no gain is explained, with the day when sending again can help', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const countedElsewhere = ['health_insurance', 'pension', 'telecom', 'income'];
   const member = await newMember(demo, { traits: { raising: { countedElsewhere } } });
   await openAs(member, '/raise');
@@ -71,7 +87,11 @@ test('no gain is explained, with the day when sending again can help', async ({ 
   await look(page, 'no-gain');
 });
 
-test('an overdue member is warned first, and the rejection says what to do', async ({ page, demo, openAs }) => {
+test('an overdue member is warned first, and the rejection says what to do', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await newMember(demo, { life: { loans: [{ daysPastDue: 3 }] } });
   await openAs(member, '/raise');
   await expect(shown(page, 'A bonus is unlikely while you are overdue')).toBeVisible();
@@ -85,15 +105,28 @@ test('an overdue member is warned first, and the rejection says what to do', asy
   await look(page, 'rejected');
 });
 
-test('a certificate file approves a raise, after a wrong password', async ({ page, demo, openAs }) => {
+test('a certificate file approves a raise, after a wrong password', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await newMember(demo);
-  const { file, password } = await demo.control<{ file: string; password: string }>('POST /certificates', { phone: member.person.phone });
+  const { file, password } = await demo.control<{ file: string; password: string }>(
+    'POST /certificates',
+    { phone: member.person.phone },
+  );
   await openAs(member, '/raise');
   await button(page, 'Send 4 records').click();
   await button(page, 'Use a certificate file').click();
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Allow and choose a file').click();
-  await (await choosing).setFiles({ name: 'mine.pfx', mimeType: 'application/x-pkcs12', buffer: Buffer.from(file, 'base64') });
+  await (
+    await choosing
+  ).setFiles({
+    name: 'mine.pfx',
+    mimeType: 'application/x-pkcs12',
+    buffer: Buffer.from(file, 'base64'),
+  });
 
   const field = page.getByLabel('Certificate password', { exact: true });
   await field.fill('not the password');
@@ -105,7 +138,11 @@ test('a certificate file approves a raise, after a wrong password', async ({ pag
   await expect(heading(page, 'You gained 17 points')).toBeVisible();
 });
 
-test('with storage denied the certificate file is hidden, and the app still approves', async ({ page, demo, openAs }) => {
+test('with storage denied the certificate file is hidden, and the app still approves', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await newMember(demo);
   await openAs(member, '/raise');
   await button(page, 'Send 4 records').click();
@@ -118,7 +155,11 @@ test('with storage denied the certificate file is hidden, and the app still appr
   await expect(heading(page, 'You gained 17 points')).toBeVisible();
 });
 
-test('a member who leaves mid-way finds progress on Home, and then a notice', async ({ page, demo, openAs }) => {
+test('a member who leaves mid-way finds progress on Home, and then a notice', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await newMember(demo);
   await demo.setFault('records', { mode: 'down' });
   await openAs(member, '/raise');
@@ -131,7 +172,9 @@ test('a member who leaves mid-way finds progress on Home, and then a notice', as
   await look(page, 'home');
   await page.goto('about:blank');
   await demo.clearFaults();
-  await expect.poll(async () => (await member.call('GET /home')).openRaise, { timeout: 60_000 }).toBeNull();
+  await expect
+    .poll(async () => (await member.call('GET /home')).openRaise, { timeout: 60_000 })
+    .toBeNull();
 
   await page.goto('/');
   await button(page, /NOTICE_FINISHED/).click();
@@ -141,7 +184,11 @@ test('a member who leaves mid-way finds progress on Home, and then a notice', as
 test.describe('in Korean', () => {
   test.use({ language: 'ko' });
 
-  test('a partial result explains each item, and leaves the hopeless ones unselected', async ({ page, demo, openAs }) => {
+  test('a partial result explains each item, and leaves the hopeless ones unselected', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
     const records = { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } };
     const member = await newMember(demo, { traits: { records, raising: { decisionMs: 6000 } } });
     await openAs(member, '/raise');
@@ -170,7 +217,11 @@ test.describe('in Korean', () => {
 test.describe('with the clock moved', () => {
   test.use({ ownDemo: true });
 
-  test('a lapse notice opens a prefilled request, and the history explains what did lapse', async ({ page, demo, openAs }) => {
+  test('a lapse notice opens a prefilled request, and the history explains what did lapse', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
     const member = await newMember(demo);
     await openAs(member, '/raise?items=pension,telecom');
     await send(page, demo, member);

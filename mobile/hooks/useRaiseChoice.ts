@@ -12,9 +12,14 @@ export interface RaiseChoice {
 }
 
 /** Whatever can help starts selected, unless a link names items or a request to renew. */
-export function useRaiseChoice(standings: ItemStanding[], params: RaiseParams['Raise']): RaiseChoice {
+export function useRaiseChoice(
+  standings: ItemStanding[],
+  params: RaiseParams['Raise'],
+): RaiseChoice {
   const [chosen, setChosen] = useState<RaiseItem[]>();
-  const earlier = useRaiseRequestQuery(params?.renew ? { params: { id: params.renew } } : skipToken);
+  const earlier = useRaiseRequestQuery(
+    params?.renew ? { params: { id: params.renew } } : skipToken,
+  );
   const helpful = helpfulItems(standings);
   const named = inItemOrder(params?.items?.split(',') ?? []);
   const toRenew = earlier.currentData?.progress

@@ -1,6 +1,16 @@
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
-import { finalStatusOf, isRequestOpen, OUTCOME_STATUS, type Outcome } from '@csf/contract/raise/outcomes';
-import type { ItemProgress, ItemStanding, RaiseOverview, RaiseRequest } from '@csf/contract/raise/schemas';
+import {
+  finalStatusOf,
+  isRequestOpen,
+  OUTCOME_STATUS,
+  type Outcome,
+} from '@csf/contract/raise/outcomes';
+import type {
+  ItemProgress,
+  ItemStanding,
+  RaiseOverview,
+  RaiseRequest,
+} from '@csf/contract/raise/schemas';
 import type { FakeClient } from './fake-client';
 import { NOW } from './fixtures';
 
@@ -43,16 +53,29 @@ export function anItem(item: RaiseItem, changes: Partial<ItemProgress> = {}): It
   };
 }
 
-export function anEndedItem(item: RaiseItem, outcome: Outcome, changes: Partial<ItemProgress> = {}): ItemProgress {
+export function anEndedItem(
+  item: RaiseItem,
+  outcome: Outcome,
+  changes: Partial<ItemProgress> = {},
+): ItemProgress {
   return anItem(item, { status: OUTCOME_STATUS[outcome], outcome, finishedAt: NOW, ...changes });
 }
 
 export function aCountedItem(item: RaiseItem, changes: Partial<ItemProgress> = {}): ItemProgress {
   const term = { countedUntil: '2027-07-05', retryOn: '2027-06-22', bonus: 'in_force' } as const;
-  return anEndedItem(item, 'counted', { monthsFound: 36, points: 5, bonusPoints: 5, ...term, ...changes });
+  return anEndedItem(item, 'counted', {
+    monthsFound: 36,
+    points: 5,
+    bonusPoints: 5,
+    ...term,
+    ...changes,
+  });
 }
 
-export function anOpenRaise(progress: ItemProgress[], changes: Partial<RaiseRequest> = {}): RaiseRequest {
+export function anOpenRaise(
+  progress: ItemProgress[],
+  changes: Partial<RaiseRequest> = {},
+): RaiseRequest {
   return {
     id: 'raise-1',
     userId: 'member-1',
@@ -70,10 +93,17 @@ export function anOpenRaise(progress: ItemProgress[], changes: Partial<RaiseRequ
 }
 
 /** A request that has ended this way, for a member whose score was 812. */
-export function anEndedRaise(progress: ItemProgress[], changes: Partial<RaiseRequest> = {}): RaiseRequest {
+export function anEndedRaise(
+  progress: ItemProgress[],
+  changes: Partial<RaiseRequest> = {},
+): RaiseRequest {
   const status = finalStatusOf(progress.map((item) => item.status));
   const pointsGained = progress.reduce((total, { points }) => total + points, 0);
-  const scoreMove = { before: { score: 812, grade: 4 }, after: { score: 812 + pointsGained, grade: 4 }, otherChange: 0 };
+  const scoreMove = {
+    before: { score: 812, grade: 4 },
+    after: { score: 812 + pointsGained, grade: 4 },
+    otherChange: 0,
+  };
   const result = status === 'applied' && { pointsGained, scoreMove };
   return anOpenRaise(progress, { status, finishedAt: NOW, ...result, ...changes });
 }
@@ -86,14 +116,25 @@ function advanced(request: RaiseRequest): RaiseRequest {
     );
   }
   if (request.status !== 'submitted') return request;
-  const underReview = { status: 'reviewing', monthsFound: 36, collectedAt: NOW, submittedAt: NOW } as const;
-  return { ...request, status: 'processing', progress: request.items.map((item) => anItem(item, underReview)) };
+  const underReview = {
+    status: 'reviewing',
+    monthsFound: 36,
+    collectedAt: NOW,
+    submittedAt: NOW,
+  } as const;
+  return {
+    ...request,
+    status: 'processing',
+    progress: request.items.map((item) => anItem(item, underReview)),
+  };
 }
 
 /** Teaches the fake to raise. Each poll gives the next status: submitted, processing, then applied. */
 export function withRaising(client: FakeClient, overview = anOverview()): FakeClient {
   const requests = new Map<string, RaiseRequest>();
-  const openId = (): string | null => [...requests.values()].find(({ status }) => isRequestOpen(status))?.id ?? overview.openRequestId;
+  const openId = (): string | null =>
+    [...requests.values()].find(({ status }) => isRequestOpen(status))?.id ??
+    overview.openRequestId;
 
   return client
     .handle('GET /raise/overview', () => ({ ...overview, openRequestId: openId() }))

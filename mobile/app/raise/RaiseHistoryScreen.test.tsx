@@ -21,5 +21,7 @@ it('totals the points in force, and says why a lapse lowered the score', async (
 
   expect(await screen.findByText('+2 points')).toBeTruthy();
   expect(screen.getByText('Jan 6, 2027 · Automatic renewal')).toBeTruthy();
-  expect(screen.getByText(/lapsed after Dec 20, 2026, which is why your score fell 10 points/)).toBeTruthy();
+  expect(
+    screen.getByText(/lapsed after Dec 20, 2026, which is why your score fell 10 points/),
+  ).toBeTruthy();
 });

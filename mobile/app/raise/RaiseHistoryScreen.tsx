@@ -35,7 +35,12 @@ export function RaiseHistoryScreen({ navigation }: ScreenProps<'RaiseHistory'>):
   const requests = itemsOf(shownData(query));
 
   const empty = (
-    <EmptyState icon="trending-up" title={text.empty} message={text.emptyHelp} action={{ label: title, onPress: () => navigation.popTo('Raise') }} />
+    <EmptyState
+      icon="trending-up"
+      title={text.empty}
+      message={text.emptyHelp}
+      action={{ label: title, onPress: () => navigation.popTo('Raise') }}
+    />
   );
   const summary = overview && (
     <>
@@ -55,7 +60,12 @@ export function RaiseHistoryScreen({ navigation }: ScreenProps<'RaiseHistory'>):
     <Page
       title={history}
       query={query}
-      list={{ items: requests, keyOf: ({ id }) => id, renderItem: (request) => <HistoryCard request={request} />, paging: query }}
+      list={{
+        items: requests,
+        keyOf: ({ id }) => id,
+        renderItem: (request) => <HistoryCard request={request} />,
+        paging: query,
+      }}
     >
       <QueryState query={query}>{() => (requests.length === 0 ? empty : summary)}</QueryState>
     </Page>

@@ -2,13 +2,23 @@ import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { POLL_MS } from '@/hooks/useFollowedRaise';
 import { FakeClient } from '@/testing/fake-client';
-import { aCountedItem, anEndedItem, anEndedRaise, anItem, anOpenRaise, anOverview, withRaising } from '@/testing/fake-raise';
+import {
+  aCountedItem,
+  anEndedItem,
+  anEndedRaise,
+  anItem,
+  anOpenRaise,
+  anOverview,
+  withRaising,
+} from '@/testing/fake-raise';
 import { advance, renderScreen } from '@/testing/render';
 
 const params = { id: 'raise-1' };
 
 async function show(request: RaiseRequest, overview = anOverview(), language: 'ko' | 'en' = 'en') {
-  const client = new FakeClient().reply('GET /raise/:id', request).reply('GET /raise/overview', overview);
+  const client = new FakeClient()
+    .reply('GET /raise/:id', request)
+    .reply('GET /raise/overview', overview);
   const rendered = await renderScreen('RaiseRequest', { client, params, language });
   await advance(100);
   return rendered;
@@ -17,7 +27,9 @@ async function show(request: RaiseRequest, overview = anOverview(), language: 'k
 describe('following a request', () => {
   it('moves on one status a poll, and stops asking at the result', async () => {
     const client = withRaising(new FakeClient());
-    await client.call('POST /raise', { body: { items: ['pension', 'telecom'], approvalId: 'approval-1' } });
+    await client.call('POST /raise', {
+      body: { items: ['pension', 'telecom'], approvalId: 'approval-1' },
+    });
     await renderScreen('RaiseRequest', { client, params });
     await advance(100);
     expect(screen.getByText('Collecting your records')).toBeTruthy();
@@ -52,10 +64,19 @@ describe('following a request', () => {
 
 describe('the result', () => {
   it('shows before and after, a new grade, and an unrelated change apart', async () => {
-    const scoreMove = { before: { score: 765, grade: 5 }, after: { score: 770, grade: 4 }, otherChange: -20 };
+    const scoreMove = {
+      before: { score: 765, grade: 5 },
+      after: { score: 770, grade: 4 },
+      otherChange: -20,
+    };
     await show(anEndedRaise([aCountedItem('pension')], { scoreMove }));
 
-    for (const words of ['You gained 5 points', '765 → 770', 'Grade 5 → 4', 'Counted until Jul 5, 2027']) {
+    for (const words of [
+      'You gained 5 points',
+      '765 → 770',
+      'Grade 5 → 4',
+      'Counted until Jul 5, 2027',
+    ]) {
       expect(screen.getByText(words)).toBeTruthy();
     }
     expect(screen.getByText(/fell 20 points for other reasons/)).toBeTruthy();
@@ -67,12 +88,18 @@ describe('the result', () => {
 
     expect(screen.getByText('Not counted this time')).toBeTruthy();
     expect(screen.getByText('Record too short · 4 months found')).toBeTruthy();
-    expect(screen.getByText(/^Trying again can help/)).toHaveTextContent('Trying again can help from Mar 1, 2027');
+    expect(screen.getByText(/^Trying again can help/)).toHaveTextContent(
+      'Trying again can help from Mar 1, 2027',
+    );
     expect(screen.getByText(/Get a payment certificate from your carrier/)).toBeTruthy();
   });
 
   it('treats no gain as normal, and explains a shared reason once', async () => {
-    await show(anEndedRaise([anEndedItem('pension', 'at_top'), anEndedItem('telecom', 'at_top')]), anOverview(), 'ko');
+    await show(
+      anEndedRaise([anEndedItem('pension', 'at_top'), anEndedItem('telecom', 'at_top')]),
+      anOverview(),
+      'ko',
+    );
 
     expect(screen.getByText('이번에는 점수가 그대로예요')).toBeTruthy();
     expect(screen.getAllByText('점수가 이미 최고 수준이라 더할 가점이 없어요.')).toHaveLength(1);
@@ -90,7 +117,9 @@ describe('the result', () => {
   });
 
   it('offers to send again only what an outage stopped', async () => {
-    const { currentRoute } = await show(anEndedRaise([aCountedItem('pension'), anEndedItem('telecom', 'source_unavailable')]));
+    const { currentRoute } = await show(
+      anEndedRaise([aCountedItem('pension'), anEndedItem('telecom', 'source_unavailable')]),
+    );
     fireEvent.press(screen.getByRole('button', { name: 'Send the unfinished ones again' }));
     await advance(100);
 

@@ -16,7 +16,10 @@ const requestText = defineText({
   en: { leave: 'Wait on Home', resend: 'Send the unfinished ones again', done: 'See my score' },
 });
 
-export function RaiseRequestScreen({ navigation, route }: ScreenProps<'RaiseRequest'>): ReactElement {
+export function RaiseRequestScreen({
+  navigation,
+  route,
+}: ScreenProps<'RaiseRequest'>): ReactElement {
   const text = useText(requestText);
   const { title } = useText(raiseText);
   const query = useFollowedRaise(route.params.id);
@@ -25,19 +28,40 @@ export function RaiseRequestScreen({ navigation, route }: ScreenProps<'RaiseRequ
     const request = shownData(query);
     if (!request) return undefined;
     if (isRequestOpen(request.status)) {
-      return <Button variant="secondary" label={text.leave} onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />;
+      return (
+        <Button
+          variant="secondary"
+          label={text.leave}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
+      );
     }
-    const failed = request.progress.filter(({ status }) => status === 'failed').map(({ item }) => item);
+    const failed = request.progress
+      .filter(({ status }) => status === 'failed')
+      .map(({ item }) => item);
     if (failed.length > 0) {
-      return <Button label={text.resend} onPress={() => navigation.replace('Raise', { items: failed.join(',') })} />;
+      return (
+        <Button
+          label={text.resend}
+          onPress={() => navigation.replace('Raise', { items: failed.join(',') })}
+        />
+      );
     }
-    return <Button label={text.done} onPress={() => navigation.popTo('Tabs', { screen: 'Credit' })} />;
+    return (
+      <Button label={text.done} onPress={() => navigation.popTo('Tabs', { screen: 'Credit' })} />
+    );
   }
 
   return (
     <Page title={title} query={query} footer={footer()}>
       <QueryState query={query}>
-        {(request) => (isRequestOpen(request.status) ? <RequestProgress request={request} /> : <RequestResult request={request} />)}
+        {(request) =>
+          isRequestOpen(request.status) ? (
+            <RequestProgress request={request} />
+          ) : (
+            <RequestResult request={request} />
+          )
+        }
       </QueryState>
     </Page>
   );

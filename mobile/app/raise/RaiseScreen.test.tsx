@@ -3,15 +3,32 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { RaiseParams } from '@/navigation/features/raise';
 import { APPROVAL_ID, approvesInApp } from '@/testing/approvals';
 import { FakeClient } from '@/testing/fake-client';
-import { aCountedItem, anEndedRaise, anOverview, aStanding, withRaising } from '@/testing/fake-raise';
+import {
+  aCountedItem,
+  anEndedRaise,
+  anOverview,
+  aStanding,
+  withRaising,
+} from '@/testing/fake-raise';
 import { advance, renderScreen } from '@/testing/render';
 
-const counted = { state: 'counted', canHelp: false, bonusPoints: 5, countedUntil: '2027-07-05', retryOn: '2027-06-22' } as const;
+const counted = {
+  state: 'counted',
+  canHelp: false,
+  bonusPoints: 5,
+  countedUntil: '2027-07-05',
+  retryOn: '2027-06-22',
+} as const;
 const mixed = anOverview({
   pointsInForce: 5,
   items: [
     aStanding('health_insurance', counted),
-    aStanding('pension', { state: 'waiting', canHelp: false, lastOutcome: 'too_short', retryOn: '2027-03-01' }),
+    aStanding('pension', {
+      state: 'waiting',
+      canHelp: false,
+      lastOutcome: 'too_short',
+      retryOn: '2027-03-01',
+    }),
     aStanding('telecom', { state: 'blocked', canHelp: false, lastOutcome: 'budget_carrier' }),
     aStanding('income'),
   ],
@@ -27,7 +44,10 @@ async function open(client: FakeClient, params?: RaiseParams['Raise']) {
   return rendered;
 }
 
-const ticks = () => screen.getAllByRole('checkbox').map((box) => screen.queryAllByRole('checkbox', { checked: true }).includes(box));
+const ticks = () =>
+  screen
+    .getAllByRole('checkbox')
+    .map((box) => screen.queryAllByRole('checkbox', { checked: true }).includes(box));
 
 async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -74,7 +94,9 @@ describe('choosing', () => {
   });
 
   it('is prefilled from the request whose bonus is lapsing', async () => {
-    await open(fake().reply('GET /raise/:id', anEndedRaise([aCountedItem('pension')])), { renew: 'raise-1' });
+    await open(fake().reply('GET /raise/:id', anEndedRaise([aCountedItem('pension')])), {
+      renew: 'raise-1',
+    });
     expect(ticks()).toEqual([false, true, false, false]);
   });
 
@@ -124,7 +146,9 @@ describe('sending', () => {
   });
 
   it('follows the request that another device opened meanwhile', async () => {
-    const { currentRoute } = await open(fake().refuse('POST /raise', 'raise_already_open', { requestId: 'raise-7' }));
+    const { currentRoute } = await open(
+      fake().refuse('POST /raise', 'raise_already_open', { requestId: 'raise-7' }),
+    );
     await press('Send 4 records');
     await approve();
     expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-7' } });
@@ -132,7 +156,10 @@ describe('sending', () => {
 });
 
 describe('automatic renewal', () => {
-  const renewal = { items: ['health_insurance' as const], approvedUntil: '2028-01-06T03:00:00.000Z' };
+  const renewal = {
+    items: ['health_insurance' as const],
+    approvedUntil: '2028-01-06T03:00:00.000Z',
+  };
 
   it('starts off, and takes an approval of its own for the counted items', async () => {
     const { client } = await open(fake(mixed).reply('PUT /raise/renewal', renewal));
@@ -140,12 +167,16 @@ describe('automatic renewal', () => {
     await press('Automatic renewal', 'switch');
     await approve();
 
-    expect(client.requests('POST /approvals')).toEqual([{ body: { purpose: 'renewal', items: ['health_insurance'] } }]);
+    expect(client.requests('POST /approvals')).toEqual([
+      { body: { purpose: 'renewal', items: ['health_insurance'] } },
+    ]);
     expect(client.requests('PUT /raise/renewal')).toEqual([{ body: { approvalId: APPROVAL_ID } }]);
   });
 
   it('turns off in one tap', async () => {
-    const { client } = await open(fake({ ...mixed, renewal }).reply('DELETE /raise/renewal', { ok: true }));
+    const { client } = await open(
+      fake({ ...mixed, renewal }).reply('DELETE /raise/renewal', { ok: true }),
+    );
     await press('Automatic renewal', 'switch');
     expect(client.requests('DELETE /raise/renewal')).toHaveLength(1);
   });

@@ -41,7 +41,10 @@ export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactE
   const approving = sending.approving ?? [];
 
   const footer = openId ? (
-    <Button label={text.follow} onPress={() => navigation.navigate('RaiseRequest', { id: openId })} />
+    <Button
+      label={text.follow}
+      onPress={() => navigation.navigate('RaiseRequest', { id: openId })}
+    />
   ) : (
     <>
       {sending.problem !== undefined && <Banner tone="danger" message={sending.problem} />}
@@ -59,7 +62,13 @@ export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactE
     <Page
       title={title}
       query={query}
-      right={<IconButton icon="time-outline" label={history} onPress={() => navigation.navigate('RaiseHistory')} />}
+      right={
+        <IconButton
+          icon="time-outline"
+          label={history}
+          onPress={() => navigation.navigate('RaiseHistory')}
+        />
+      }
       footer={overview && footer}
     >
       <QueryState query={query}>

@@ -55,7 +55,9 @@ function useStandingWords(standing: ItemStanding): { label: string; tone: Tone; 
   if (state === 'ready') return { label: text.ready, tone: 'primary' };
   if (!countedUntil) return { label: outcome?.label ?? '', tone: 'neutral', note };
   const label = `${shared.plus(bonusPoints)} · ${shared.countedUntil(format.day(countedUntil))}`;
-  return state === 'renewable' ? { label, tone: 'warning', note: text.renewNow } : { label, tone: 'success', note };
+  return state === 'renewable'
+    ? { label, tone: 'warning', note: text.renewNow }
+    : { label, tone: 'success', note };
 }
 
 interface ItemCardProps {

@@ -16,18 +16,31 @@ import { raiseText } from './words';
 
 const rowText = defineText({
   ko: {
-    stages: { collecting: '내역을 가져오고 있어요', submitting: '신용평가사에 보내고 있어요', reviewing: '심사 중이에요' },
+    stages: {
+      collecting: '내역을 가져오고 있어요',
+      submitting: '신용평가사에 보내고 있어요',
+      reviewing: '심사 중이에요',
+    },
     months: (count: number) => `${count}개월 확인`,
     retrying: (time: string) => `기관의 답이 없어 ${time}에 다시 시도해요`,
   },
   en: {
-    stages: { collecting: 'Collecting the record', submitting: 'Sending to the bureau', reviewing: 'Under review' },
+    stages: {
+      collecting: 'Collecting the record',
+      submitting: 'Sending to the bureau',
+      reviewing: 'Under review',
+    },
     months: (count) => (count === 1 ? '1 month found' : `${count} months found`),
     retrying: (time) => `No answer yet. We try again at ${time}`,
   },
 });
 
-const TONES: Partial<Record<ItemStatus, Tone>> = { applied: 'success', no_gain: 'neutral', rejected: 'warning', failed: 'warning' };
+const TONES: Partial<Record<ItemStatus, Tone>> = {
+  applied: 'success',
+  no_gain: 'neutral',
+  rejected: 'warning',
+  failed: 'warning',
+};
 
 /** One item of a request, under way or ended. */
 export function ItemRow({ progress }: { progress: ItemProgress }): ReactElement {
@@ -36,7 +49,9 @@ export function ItemRow({ progress }: { progress: ItemProgress }): ReactElement 
   const language = useLanguage();
   const { tones } = useTheme();
   const { item, status, outcome, monthsFound, points, nextAttemptAt } = progress;
-  const stage = isItemOpen(status) ? text.stages[status] : outcome && OUTCOME_WORDS[outcome][language].label;
+  const stage = isItemOpen(status)
+    ? text.stages[status]
+    : outcome && OUTCOME_WORDS[outcome][language].label;
   const facts = [stage, monthsFound === null ? null : text.months(monthsFound)];
   return (
     <Row
@@ -46,7 +61,11 @@ export function ItemRow({ progress }: { progress: ItemProgress }): ReactElement 
       subtitle={facts.filter(Boolean).join(' · ')}
       value={points > 0 ? plus(points) : undefined}
       valueColor="success"
-      trailing={isItemOpen(status) ? <ActivityIndicator aria-hidden color={tones.primary.fill} /> : undefined}
+      trailing={
+        isItemOpen(status) ? (
+          <ActivityIndicator aria-hidden color={tones.primary.fill} />
+        ) : undefined
+      }
     >
       {nextAttemptAt && (
         <Text variant="caption" color="warning">

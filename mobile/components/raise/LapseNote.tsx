@@ -7,8 +7,14 @@ import { defineText } from '@/utils/text';
 import { englishPoints } from './words';
 
 const lapseText = defineText({
-  ko: { lapsed: (points: number, day: string) => `이 가점이 ${day}에 끝나서 점수가 ${points}점 내려갔어요. 신용이 나빠진 것은 아니에요.` },
-  en: { lapsed: (points, day) => `This bonus lapsed after ${day}, which is why your score fell ${englishPoints(points)}. Your credit did not get worse.` },
+  ko: {
+    lapsed: (points: number, day: string) =>
+      `이 가점이 ${day}에 끝나서 점수가 ${points}점 내려갔어요. 신용이 나빠진 것은 아니에요.`,
+  },
+  en: {
+    lapsed: (points, day) =>
+      `This bonus lapsed after ${day}, which is why your score fell ${englishPoints(points)}. Your credit did not get worse.`,
+  },
 });
 
 /** Says why the score fell, for a request whose bonus has lapsed. */
@@ -17,7 +23,10 @@ export function LapseNote({ request }: { request: RaiseRequest }): ReactElement 
   const format = useFormat();
   const lapsed = request.progress.filter(({ bonus }) => bonus === 'lapsed');
   const points = lapsed.reduce((total, { bonusPoints }) => total + bonusPoints, 0);
-  const lastDay = lapsed.flatMap(({ countedUntil }) => countedUntil ?? []).sort().at(-1);
+  const lastDay = lapsed
+    .flatMap(({ countedUntil }) => countedUntil ?? [])
+    .sort()
+    .at(-1);
   if (!lastDay || points === 0) return null;
   return <Banner tone="neutral" icon="time" message={text.lapsed(points, format.day(lastDay))} />;
 }

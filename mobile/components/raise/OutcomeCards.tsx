@@ -34,7 +34,9 @@ interface Group {
 /** Items that ended the same way share one explanation. Good news comes first. */
 function groupsOf(progress: ItemProgress[]): Map<string, Group> {
   const groups = new Map<string, Group>();
-  const ordered = FINAL_ITEM_STATUSES.flatMap((status) => progress.filter((item) => item.status === status));
+  const ordered = FINAL_ITEM_STATUSES.flatMap((status) =>
+    progress.filter((item) => item.status === status),
+  );
   for (const item of ordered) {
     if (!item.outcome) continue;
     const key = [item.outcome, item.retryOn, item.countedUntil, item.bonus].join();
@@ -52,7 +54,8 @@ function Explanation({ ending }: Pick<Group, 'ending'>): ReactElement {
   const { reason, action } = OUTCOME_WORDS[outcome][useLanguage()];
 
   if (bonus === 'replaced') return <Badge icon="refresh" label={text.replaced} />;
-  if (bonus === 'lapsed' && countedUntil) return <Badge icon="time" label={text.lapsed(format.day(countedUntil))} />;
+  if (bonus === 'lapsed' && countedUntil)
+    return <Badge icon="time" label={text.lapsed(format.day(countedUntil))} />;
   return (
     <Stack gap="sm">
       {status !== 'applied' && (
@@ -60,11 +63,19 @@ function Explanation({ ending }: Pick<Group, 'ending'>): ReactElement {
           {reason}
         </Text>
       )}
-      {countedUntil && <Badge tone="success" icon="calendar" label={shared.countedUntil(format.day(countedUntil))} />}
+      {countedUntil && (
+        <Badge
+          tone="success"
+          icon="calendar"
+          label={shared.countedUntil(format.day(countedUntil))}
+        />
+      )}
       <Text variant="small" color="muted">
         {action}
       </Text>
-      {status !== 'applied' && retryOn && <Badge tone="primary" icon="calendar" label={text.retryOn(format.day(retryOn))} />}
+      {status !== 'applied' && retryOn && (
+        <Badge tone="primary" icon="calendar" label={text.retryOn(format.day(retryOn))} />
+      )}
     </Stack>
   );
 }

@@ -29,7 +29,8 @@ export function PlanCard({ plan }: { plan: PlanStep[] }): ReactElement | null {
   function actionOf(step: PlanStep): (() => void) | undefined {
     if (step.kind === 'clear_arrears') return () => navigation.navigate('Loans');
     if (step.kind === 'repay_high_cost') return () => navigation.navigate('Compare');
-    if (step.kind === 'send_items') return () => navigation.navigate('Raise', { items: step.items.join(',') });
+    if (step.kind === 'send_items')
+      return () => navigation.navigate('Raise', { items: step.items.join(',') });
     return undefined;
   }
 
@@ -37,7 +38,15 @@ export function PlanCard({ plan }: { plan: PlanStep[] }): ReactElement | null {
     <Card title={text.title}>
       {plan.map((step) => {
         const words = wordPlanStep(step, language);
-        return <Row key={step.kind} {...LOOKS[step.kind]} title={words.title} subtitle={words.text} onPress={actionOf(step)} />;
+        return (
+          <Row
+            key={step.kind}
+            {...LOOKS[step.kind]}
+            title={words.title}
+            subtitle={words.text}
+            onPress={actionOf(step)}
+          />
+        );
       })}
     </Card>
   );

@@ -21,7 +21,8 @@ const entryText = defineText({
     invite: 'Send your insurance, pension and phone payments',
     open: 'A request is in progress',
     renewable: 'A bonus is about to lapse. Renew it now',
-    sendable: (count) => (count === 1 ? '1 record is ready to send' : `${count} records are ready to send`),
+    sendable: (count) =>
+      count === 1 ? '1 record is ready to send' : `${count} records are ready to send`,
     inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
     nothing: 'See what to do next',
   },
@@ -47,7 +48,9 @@ export function RaiseEntryCard(): ReactElement {
       icon="trending-up"
       title={title}
       description={describe(overview, text)}
-      onPress={() => (id ? navigation.navigate('RaiseRequest', { id }) : navigation.navigate('Raise'))}
+      onPress={() =>
+        id ? navigation.navigate('RaiseRequest', { id }) : navigation.navigate('Raise')
+      }
     />
   );
 }

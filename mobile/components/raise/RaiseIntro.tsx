@@ -11,7 +11,8 @@ const introText = defineText({
   ko: {
     heading: '제때 낸 기록을 점수에 보태요',
     inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
-    terms: (bureau: string) => `몇 점을 줄지는 ${bureau}가 정해요. 점수가 그대로일 수는 있어도, 보냈다고 내려가지는 않아요.`,
+    terms: (bureau: string) =>
+      `몇 점을 줄지는 ${bureau}가 정해요. 점수가 그대로일 수는 있어도, 보냈다고 내려가지는 않아요.`,
     overdueTitle: '연체 중에는 가점을 받기 어려워요',
     overdue: '밀린 금액을 먼저 갚는 것이 점수에 가장 도움이 돼요.',
     unscoredTitle: '첫 점수를 받을 수 있어요',
@@ -20,7 +21,8 @@ const introText = defineText({
   en: {
     heading: 'Make your on-time payments count',
     inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
-    terms: (bureau) => `${bureau} decides the points. Your score may stay the same, but sending never lowers it.`,
+    terms: (bureau) =>
+      `${bureau} decides the points. Your score may stay the same, but sending never lowers it.`,
     overdueTitle: 'A bonus is unlikely while you are overdue',
     overdue: 'Clearing your arrears first will help your score most.',
     unscoredTitle: 'You can earn a first score',
@@ -33,8 +35,12 @@ export function RaiseIntro({ overview }: { overview: RaiseOverview }): ReactElem
   const { situation, pointsInForce, bureau } = overview;
   return (
     <>
-      {situation === 'overdue' && <Banner tone="warning" title={text.overdueTitle} message={text.overdue} />}
-      {situation === 'unscored' && <Banner icon="sparkles" title={text.unscoredTitle} message={text.unscored} />}
+      {situation === 'overdue' && (
+        <Banner tone="warning" title={text.overdueTitle} message={text.overdue} />
+      )}
+      {situation === 'unscored' && (
+        <Banner icon="sparkles" title={text.unscoredTitle} message={text.unscored} />
+      )}
       <Card gap="xs">
         <Heading>{pointsInForce > 0 ? text.inForce(pointsInForce) : text.heading}</Heading>
         <Text variant="small" color="muted">

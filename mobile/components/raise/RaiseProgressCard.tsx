@@ -25,7 +25,12 @@ export function RaiseProgressCard({ openRaise }: { openRaise: OpenRaise }): Reac
   const count = text.count(finishedCount, itemCount);
   return (
     <Card>
-      <Row icon="trending-up" title={text.title} subtitle={count} onPress={() => navigation.navigate('RaiseRequest', { id })} />
+      <Row
+        icon="trending-up"
+        title={text.title}
+        subtitle={count}
+        onPress={() => navigation.navigate('RaiseRequest', { id })}
+      />
       {/* Having been accepted is the first step, so the bar is never empty. */}
       <ProgressBar value={(finishedCount + 1) / (itemCount + 2)} label={count} />
     </Card>

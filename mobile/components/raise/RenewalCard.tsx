@@ -21,14 +21,16 @@ const renewalText = defineText({
     on: (items: string, day: string) => `${items} 내역을 ${day}까지 대신 보내 드려요.`,
     add: (items: string) => `${items}도 자동 연장하기`,
     sheetTitle: '자동 연장에 동의할까요?',
-    terms: '앞으로 1년 동안, 가점이 끝나기 전에 아래 내역을 다시 보내요. 언제든 끌 수 있고, 끄면 바로 멈춰요.',
+    terms:
+      '앞으로 1년 동안, 가점이 끝나기 전에 아래 내역을 다시 보내요. 언제든 끌 수 있고, 끄면 바로 멈춰요.',
   },
   en: {
     off: 'A bonus lapses after about six months. Turn this on and we send it again in time.',
     on: (items, day) => `Until ${day} we renew these for you: ${items}.`,
     add: (items) => `Also renew: ${items}`,
     sheetTitle: 'Approve automatic renewal?',
-    terms: 'For one year, we send these records again before their bonus lapses. Turn it off at any time, and it stops at once.',
+    terms:
+      'For one year, we send these records again before their bonus lapses. Turn it off at any time, and it stops at once.',
   },
 });
 
@@ -58,13 +60,25 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
     <Card>
       <Toggle
         label={automatic}
-        description={renewal ? text.on(nameItems(renewal.items, language), format.day(renewal.approvedUntil)) : text.off}
+        description={
+          renewal
+            ? text.on(nameItems(renewal.items, language), format.day(renewal.approvedUntil))
+            : text.off
+        }
         value={renewal !== null}
         disabled={!isOnline || starting.isLoading || stopping.isLoading}
-        onChange={(isOn) => (isOn ? setApproving(true) : stopRenewal().unwrap().catch(toastFailure))}
+        onChange={(isOn) =>
+          isOn ? setApproving(true) : stopRenewal().unwrap().catch(toastFailure)
+        }
       />
       {uncovered.length > 0 && (
-        <Button variant="secondary" compact needsNetwork label={text.add(nameItems(uncovered, language))} onPress={() => setApproving(true)} />
+        <Button
+          variant="secondary"
+          compact
+          needsNetwork
+          label={text.add(nameItems(uncovered, language))}
+          onPress={() => setApproving(true)}
+        />
       )}
       <ApprovalSheet
         visible={isApproving}

@@ -28,7 +28,11 @@ const waitText = defineText({
 /** Each item has its three stages, and the request one step at each end. */
 function shareDone({ progress }: RaiseRequest): number {
   const stages = OPEN_ITEM_STATUSES.length;
-  const done = progress.reduce((total, { status }) => total + (isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages), 0);
+  const done = progress.reduce(
+    (total, { status }) =>
+      total + (isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages),
+    0,
+  );
   return (done + 1) / (progress.length * stages + 2);
 }
 
@@ -39,7 +43,9 @@ export function RequestProgress({ request }: { request: RaiseRequest }): ReactEl
     <>
       <Card gap="lg">
         <Stack gap="xs">
-          <Heading aria-live="polite">{isWithBureau ? text.reviewing(request.consent.bureau) : text.collecting}</Heading>
+          <Heading aria-live="polite">
+            {isWithBureau ? text.reviewing(request.consent.bureau) : text.collecting}
+          </Heading>
           <Text variant="small" color="muted">
             {text.wait}
           </Text>

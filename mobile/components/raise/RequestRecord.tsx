@@ -10,8 +10,18 @@ import { Disclosure } from './Disclosure';
 import { Timeline } from './Timeline';
 
 const recordText = defineText({
-  ko: { title: '진행 기록', consent: '동의한 내용', approvedAt: '동의한 때', standingSince: '자동 연장에 동의한 때' },
-  en: { title: 'Timeline', consent: 'What you approved', approvedAt: 'Approved', standingSince: 'Renewal approved' },
+  ko: {
+    title: '진행 기록',
+    consent: '동의한 내용',
+    approvedAt: '동의한 때',
+    standingSince: '자동 연장에 동의한 때',
+  },
+  en: {
+    title: 'Timeline',
+    consent: 'What you approved',
+    approvedAt: 'Approved',
+    standingSince: 'Renewal approved',
+  },
 });
 
 /** When an ended request did what, and the consent under which it was sent. */
@@ -23,7 +33,10 @@ export function RequestRecord({ request }: { request: RaiseRequest }): ReactElem
     <Card title={text.title} action={{ label: text.consent, onPress: () => setOpen(true) }}>
       <Timeline request={request} />
       <Sheet visible={isOpen} title={text.consent} onClose={() => setOpen(false)}>
-        <Fact label={request.automatic ? text.standingSince : text.approvedAt} value={format.dateTime(request.consent.at)} />
+        <Fact
+          label={request.automatic ? text.standingSince : text.approvedAt}
+          value={format.dateTime(request.consent.at)}
+        />
         <Disclosure items={request.items} bureau={request.consent.bureau} />
       </Sheet>
     </Card>

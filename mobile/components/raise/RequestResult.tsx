@@ -13,8 +13,14 @@ import { RequestRecord } from './RequestRecord';
 import { ResultCard } from './ResultCard';
 
 const rateCutText = defineText({
-  ko: { title: '대출 금리를 낮출 수 있을까요?', description: '점수나 소득이 올랐다면 금리 인하를 요구할 수 있어요' },
-  en: { title: 'Could your loan rate be cut?', description: 'A better score or income gives you the right to ask' },
+  ko: {
+    title: '대출 금리를 낮출 수 있을까요?',
+    description: '점수나 소득이 올랐다면 금리 인하를 요구할 수 있어요',
+  },
+  en: {
+    title: 'Could your loan rate be cut?',
+    description: 'A better score or income gives you the right to ask',
+  },
 });
 
 export function RequestResult({ request }: { request: RaiseRequest }): ReactElement {
@@ -29,7 +35,12 @@ export function RequestResult({ request }: { request: RaiseRequest }): ReactElem
       {overview && <RenewalCard overview={overview} />}
       {overview && <PlanCard plan={overview.plan} />}
       {overview?.hasLoan && (
-        <MenuCard icon="trending-down" title={text.title} description={text.description} onPress={() => navigation.navigate('RateCut')} />
+        <MenuCard
+          icon="trending-down"
+          title={text.title}
+          description={text.description}
+          onPress={() => navigation.navigate('RateCut')}
+        />
       )}
       <RequestRecord request={request} />
     </>

@@ -22,7 +22,8 @@ const resultText = defineText({
     move: (before: number, after: number) => `${before}점 → ${after}점`,
     grade: (grade: number) => `${grade}등급`,
     newGrade: (before: number, after: number) => `${before}등급 → ${after}등급`,
-    other: (points: number) => `이와 별개로, 지난 조회 뒤에 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
+    other: (points: number) =>
+      `이와 별개로, 지난 조회 뒤에 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
   },
   en: {
     notes: {
@@ -34,16 +35,19 @@ const resultText = defineText({
     move: (before, after) => `${before} → ${after}`,
     grade: (grade) => `Grade ${grade}`,
     newGrade: (before, after) => `Grade ${before} → ${after}`,
-    other: (points) => `Separately, your score ${points > 0 ? 'rose' : 'fell'} ${englishPoints(Math.abs(points))} for other reasons since your last check.`,
+    other: (points) =>
+      `Separately, your score ${points > 0 ? 'rose' : 'fell'} ${englishPoints(Math.abs(points))} for other reasons since your last check.`,
   },
 });
 
 function BeforeAndAfter({ move: { before, after } }: { move: ScoreMove }): ReactElement {
   const text = useText(resultText);
   return (
-    <ScoreArc score={after.score} before={before?.score}>
+    <ScoreArc score={after.score}>
       <Inline wrap justify="center">
-        {before && before.score < after.score && <Badge tone="success" label={text.move(before.score, after.score)} />}
+        {before && before.score < after.score && (
+          <Badge tone="success" label={text.move(before.score, after.score)} />
+        )}
         {before && before.grade !== after.grade ? (
           <Badge tone="success" icon="ribbon" label={text.newGrade(before.grade, after.grade)} />
         ) : (
@@ -54,7 +58,11 @@ function BeforeAndAfter({ move: { before, after } }: { move: ScoreMove }): React
   );
 }
 
-function noteOf({ progress }: RaiseRequest, kind: VerdictKind, text: typeof resultText.ko): string | null {
+function noteOf(
+  { progress }: RaiseRequest,
+  kind: VerdictKind,
+  text: typeof resultText.ko,
+): string | null {
   if (kind === 'no_gain' || kind === 'rejected' || kind === 'failed') return text.notes[kind];
   const counted = progress.filter(({ status }) => status === 'applied').length;
   return counted < progress.length ? text.partial(counted, progress.length) : null;
@@ -64,7 +72,10 @@ export function ResultCard({ request }: { request: RaiseRequest }): ReactElement
   const text = useText(resultText);
   const { kind, headline, icon, tone } = useVerdict(request);
   const { scoreMove } = request;
-  const notes = [noteOf(request, kind, text), scoreMove?.otherChange ? text.other(scoreMove.otherChange) : null];
+  const notes = [
+    noteOf(request, kind, text),
+    scoreMove?.otherChange ? text.other(scoreMove.otherChange) : null,
+  ];
   return (
     <Card>
       <Stack align="center" gap="md" style={{ paddingVertical: 8 }}>

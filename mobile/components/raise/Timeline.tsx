@@ -47,14 +47,28 @@ const Rail = styled.View<{ $isDone: boolean }>`
   background-color: ${({ theme, $isDone }) => ($isDone ? theme.tones.primary.fill : theme.colors.line)};
 `;
 
-function stagesOf({ status, progress, createdAt, finishedAt }: RaiseRequest, text: typeof timelineText.ko): Stage[] {
-  const firstAnswerAt = progress.flatMap((item) => item.collectedAt ?? item.finishedAt ?? []).sort()[0];
-  const processing = { submitted: 'ahead', processing: 'current', applied: 'done', rejected: 'done' } as const;
+function stagesOf(
+  { status, progress, createdAt, finishedAt }: RaiseRequest,
+  text: typeof timelineText.ko,
+): Stage[] {
+  const firstAnswerAt = progress
+    .flatMap((item) => item.collectedAt ?? item.finishedAt ?? [])
+    .sort()[0];
+  const processing = {
+    submitted: 'ahead',
+    processing: 'current',
+    applied: 'done',
+    rejected: 'done',
+  } as const;
   const hasEnded = status === 'applied' || status === 'rejected';
   return [
     { label: text.submitted, at: createdAt, state: 'done' },
     { label: text.processing, at: firstAnswerAt ?? null, state: processing[status] },
-    { label: hasEnded ? text[status] : text.ending, at: finishedAt, state: hasEnded ? 'done' : 'ahead' },
+    {
+      label: hasEnded ? text[status] : text.ending,
+      at: finishedAt,
+      state: hasEnded ? 'done' : 'ahead',
+    },
   ];
 }
 
@@ -73,7 +87,11 @@ export function Timeline({ request }: { request: RaiseRequest }): ReactElement {
           <Inline gap="md">
             <Icon {...MARKS[stage.state]} size={22} />
             <Inline grow wrap justify="space-between">
-              <Text variant="small" weight={stage.state === 'current' ? '700' : '500'} color={stage.state === 'ahead' ? 'subtle' : 'text'}>
+              <Text
+                variant="small"
+                weight={stage.state === 'current' ? '700' : '500'}
+                color={stage.state === 'ahead' ? 'subtle' : 'text'}
+              >
                 {stage.label}
               </Text>
               <Text variant="caption" color="subtle">

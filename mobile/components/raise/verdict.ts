@@ -6,7 +6,8 @@ import type { Tone } from '@/theme';
 import { defineText } from '@/utils/text';
 import { englishPoints } from './words';
 
-export type VerdictKind = 'open' | 'first_score' | 'gain' | 'kept' | 'no_gain' | 'rejected' | 'failed';
+export type VerdictKind =
+  'open' | 'first_score' | 'gain' | 'kept' | 'no_gain' | 'rejected' | 'failed';
 
 export interface Verdict {
   kind: VerdictKind;
@@ -47,7 +48,9 @@ const LOOKS: Record<VerdictKind, Pick<Verdict, 'icon' | 'tone'>> = {
 };
 
 function keptPoints({ progress }: RaiseRequest): number {
-  return progress.filter(({ outcome }) => outcome === 'renewed').reduce((total, { bonusPoints }) => total + bonusPoints, 0);
+  return progress
+    .filter(({ outcome }) => outcome === 'renewed')
+    .reduce((total, { bonusPoints }) => total + bonusPoints, 0);
 }
 
 function kindOf(request: RaiseRequest): VerdictKind {
