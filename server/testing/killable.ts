@@ -17,6 +17,7 @@ export interface KillableServer extends TestSystem {
   sandbox: TestSandbox;
   /** Sends SIGKILL, and resolves once a new process answers at the same address. */
   crash(): Promise<void>;
+  pid(): number | undefined;
   close(): Promise<void>;
 }
 
@@ -50,6 +51,7 @@ export async function startKillableServer({
   let child = await start();
   return Object.assign(new TestSystem(url, sandbox.url), {
     sandbox,
+    pid: () => child.pid,
     async crash() {
       await child.stop('SIGKILL');
       child = await start();

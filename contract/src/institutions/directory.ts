@@ -1,4 +1,4 @@
-import rows from './directory.json';
+import rows from './directory.json' with { type: 'json' };
 import { institution, type Institution } from './schemas';
 
 /**

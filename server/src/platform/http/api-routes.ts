@@ -58,7 +58,8 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
         method,
         url: API_PREFIX + path,
         async handler(request, reply) {
-          reply.header('cache-control', 'no-store');
+          // The app corrects its countdowns by this date.
+          reply.headers({ 'cache-control': 'no-store', date: context.clock.now().toUTCString() });
           // Parsing drops any field that the contract does not name, so none can leak.
           return spec.reply.parse(await answer(context, route, request, reply));
         },
