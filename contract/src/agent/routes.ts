@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { inquiry, inquiryThread, replyInput } from '../inquiries/schemas';
 import { reportContentInput, reportDraft, reportRequest, revision } from '../reports/schemas';
 import { idParams, pageOf, type RouteTable } from '../route';
-import { queueQuery } from './schemas';
+import { publishReceipt, queueQuery, replyReceipt } from './schemas';
 
 export const agentRoutes = {
   'GET /agent/inquiries': {
@@ -22,7 +22,7 @@ export const agentRoutes = {
     access: 'agent',
     params: idParams,
     body: replyInput,
-    reply: inquiryThread,
+    reply: replyReceipt,
   },
   'GET /agent/reports': {
     summary: 'Open report requests, oldest first; with view=done, published ones, newest first',
@@ -48,6 +48,6 @@ export const agentRoutes = {
     access: 'agent',
     params: idParams,
     body: z.object({ revision }),
-    reply: reportDraft,
+    reply: publishReceipt,
   },
 } satisfies RouteTable;

@@ -1,3 +1,14 @@
 import { defineFeature } from '../../platform/feature';
+import { closeInquiry, listInquiries, readThread, sendInquiry, supportHours } from './service';
+import { inquirySettings } from './settings';
 
-export const inquiriesFeature = defineFeature({});
+export const inquiriesFeature = defineFeature({
+  routes: {
+    'GET /inquiries': ({ context, member }, { query }) => listInquiries(context, member, query),
+    'POST /inquiries': (call, { body }) => sendInquiry(call, body),
+    'GET /inquiries/hours': ({ context }) => supportHours(context),
+    'GET /inquiries/:id': ({ context, member }, { params }) => readThread(context.db, member, params.id),
+    'POST /inquiries/:id/close': (call, { params }) => closeInquiry(call, params.id),
+  },
+  settings: [inquirySettings],
+});

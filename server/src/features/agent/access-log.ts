@@ -1,0 +1,35 @@
+import { inArray } from 'drizzle-orm';
+import type { Db } from '../../platform/db/database';
+import { newId } from '../../platform/db/ids';
+import type { ReadCall } from '../../platform/http/call';
+import { members } from '../../platform/tables';
+import { agentAccesses, type AgentAction } from './tables';
+
+export interface MemberRecord {
+  id: string;
+  userId: string;
+}
+
+/** Holds off the deletion of these members until the transaction ends, and names those still here. */
+async function holdMembers(tx: Db, ids: string[]): Promise<Set<string>> {
+  const rows = await tx.select({ id: members.id }).from(members).where(inArray(members.id, ids)).for('key share');
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Call it in the transaction of the access itself, so that what cannot be logged is not shown. */
+export async function logAccess(
+  { context, member: agent }: ReadCall,
+  tx: Db,
+  action: AgentAction,
+  records: MemberRecord[],
+): Promise<void> {
+  const present = await holdMembers(tx, records.map((record) => record.userId));
+  const at = context.clock.now();
+  const rows = records
+    .filter((record) => present.has(record.userId))
+    .map(({ id, userId }) => ({ id: newId(), memberId: userId, agentId: agent.id, action, recordId: id, at }));
+  if (rows.length === 0) return;
+  await tx.insert(agentAccesses).values(rows);
+  // The rows lose their agent when that account is deleted. This line does not.
+  context.log.info({ agentId: agent.id, action, recordIds: rows.map((row) => row.recordId) }, 'agent access');
+}

@@ -1,0 +1,84 @@
+import type { PublishReceipt, QueueQuery, ReplyReceipt } from '@csf/contract/agent/schemas';
+import type { Inquiry, InquiryThread } from '@csf/contract/inquiries/schemas';
+import type { ReportContent, ReportDraft, ReportRequest } from '@csf/contract/reports/schemas';
+import type { Page } from '@csf/contract/route';
+import type { Db } from '../../platform/db/database';
+import { found } from '../../platform/errors';
+import type { MemberCall, ReadCall } from '../../platform/http/call';
+import { type Account, lockAccount } from '../../platform/members/member';
+import { addReply, findInquirer, listInquiryQueue, readThread } from '../inquiries/service';
+import {
+  findRequester,
+  listReportQueue,
+  publishDraft,
+  readDraft,
+  saveDraft,
+  type SeenDraft,
+} from '../reports/service';
+import { logAccess } from './access-log';
+import type { AgentAction } from './tables';
+
+/** An agent's only way to a member: through one inquiry or report, and with the access logged. */
+async function reachOwner(
+  call: ReadCall,
+  tx: Db,
+  action: AgentAction,
+  id: string,
+  findOwner: (db: Db, id: string) => Promise<string | undefined>,
+): Promise<Account> {
+  const userId = found(await findOwner(tx, id));
+  const owner = found(await lockAccount(call.context, tx, userId));
+  await logAccess(call, tx, action, [{ id, userId }]);
+  return owner;
+}
+
+export function inquiryQueue(call: ReadCall, query: QueueQuery): Promise<Page<Inquiry>> {
+  return call.transaction(async (tx) => {
+    const page = await listInquiryQueue(call.context, tx, query);
+    await logAccess(call, tx, 'inquiry_listed', page.items);
+    return page;
+  });
+}
+
+export function openInquiry(call: ReadCall, id: string): Promise<InquiryThread> {
+  return call.transaction(async (tx) => {
+    const owner = await reachOwner(call, tx, 'inquiry_read', id, findInquirer);
+    return readThread(tx, owner, id);
+  });
+}
+
+export function answerInquiry(call: MemberCall<ReplyReceipt>, id: string, body: string): Promise<ReplyReceipt> {
+  return call.commit(async (tx, agent) => {
+    const owner = await reachOwner(call, tx, 'inquiry_answered', id, findInquirer);
+    return addReply(call.context, tx, owner, { inquiryId: id, agentId: agent.id, body });
+  });
+}
+
+export function reportQueue(call: ReadCall, query: QueueQuery): Promise<Page<ReportRequest>> {
+  return call.transaction(async (tx) => {
+    const page = await listReportQueue(call.context, tx, query);
+    await logAccess(call, tx, 'report_listed', page.items);
+    return page;
+  });
+}
+
+export function openReport(call: ReadCall, id: string): Promise<ReportDraft> {
+  return call.transaction(async (tx) => {
+    const owner = await reachOwner(call, tx, 'report_read', id, findRequester);
+    return readDraft(tx, owner, id);
+  });
+}
+
+export function saveReport(call: MemberCall<ReportDraft>, edited: SeenDraft & ReportContent): Promise<ReportDraft> {
+  return call.commit(async (tx) => {
+    const owner = await reachOwner(call, tx, 'report_saved', edited.id, findRequester);
+    return saveDraft(tx, owner, edited);
+  });
+}
+
+export function publishReport(call: MemberCall<PublishReceipt>, seen: SeenDraft): Promise<PublishReceipt> {
+  return call.commit(async (tx) => {
+    const owner = await reachOwner(call, tx, 'report_published', seen.id, findRequester);
+    return publishDraft(call.context, tx, owner, seen);
+  });
+}

@@ -1,0 +1,48 @@
+import { draftReport } from '@csf/contract/reports/draft';
+import { type Report, reportBasis, type ReportDraft } from '@csf/contract/reports/schemas';
+import type { Page, PageQuery } from '@csf/contract/route';
+import { newId } from '../../platform/db/ids';
+import { AppError, found } from '../../platform/errors';
+import type { MemberCall, ReadCall } from '../../platform/http/call';
+import { creditFileOf } from '../credit/service';
+import { cardsOf, loansOf } from '../loans/service';
+import { planFor } from '../raise/service';
+import { findDraft, insertReport, listDrafts } from './repository';
+
+/** The member sees nothing of a draft until an agent publishes it. */
+function asMemberSees({ revision, language, ...report }: ReportDraft): Report {
+  if (report.status === 'published') return report;
+  return { ...report, factors: [], tips: [], agentNote: null };
+}
+
+/** The draft is made here, from the member's own data, so that no agent needs to reach that data. */
+export async function requestReport(call: MemberCall<Report>): Promise<Report> {
+  const { context, language } = call;
+  const summaries = await call.summaries();
+  const { latest, history } = creditFileOf(summaries);
+  const facts = { latest, history, loans: loansOf(summaries), cards: cardsOf(summaries) };
+  const draft: ReportDraft = {
+    ...draftReport(facts, await planFor(context, call.member), language),
+    id: newId(),
+    userId: call.member.id,
+    status: 'requested',
+    revision: 0,
+    language,
+    basis: latest && reportBasis.parse(latest),
+    createdAt: context.clock.now().toISOString(),
+    publishedAt: null,
+  };
+  return call.commit(async (tx, member) => {
+    if (!(await insertReport(tx, member, draft))) throw new AppError('report_already_open');
+    return asMemberSees(draft);
+  });
+}
+
+export async function readReport({ context, member }: ReadCall, id: string): Promise<Report> {
+  return asMemberSees(found(await findDraft(context.db, member, id)));
+}
+
+export async function listReports({ context, member }: ReadCall, query: PageQuery): Promise<Page<Report>> {
+  const { items, nextCursor } = await listDrafts(context, member, query);
+  return { items: items.map(asMemberSees), nextCursor };
+}
