@@ -1,3 +1,12 @@
+CREATE TABLE "agent_accesses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"agent_id" uuid,
+	"action" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "approvals" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -54,6 +63,24 @@ CREATE TABLE "snapshots" (
 	"member_id" uuid NOT NULL,
 	"sealed" "bytea" NOT NULL,
 	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inquiries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inquiry_replies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"inquiry_id" uuid NOT NULL,
+	"agent_id" uuid,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "inquiry_replies_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sealed" "bytea" NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "history_cursors" (
@@ -171,6 +198,16 @@ CREATE TABLE "rate_cut_diagnoses" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"revision" integer NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "valuations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -242,6 +279,8 @@ CREATE TABLE "token_pairs" (
 	CONSTRAINT "token_pairs_refresh" UNIQUE("refresh_hash")
 );
 --> statement-breakpoint
+ALTER TABLE "agent_accesses" ADD CONSTRAINT "agent_accesses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_accesses" ADD CONSTRAINT "agent_accesses_agent_id_members_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certificate_sign_ins" ADD CONSTRAINT "certificate_sign_ins_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signed_consents" ADD CONSTRAINT "signed_consents_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -251,6 +290,10 @@ ALTER TABLE "card_targets" ADD CONSTRAINT "card_targets_member_id_members_id_fk"
 ALTER TABLE "comparisons" ADD CONSTRAINT "comparisons_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_changes" ADD CONSTRAINT "consent_changes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshots" ADD CONSTRAINT "snapshots_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inquiries" ADD CONSTRAINT "inquiries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inquiry_replies" ADD CONSTRAINT "inquiry_replies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inquiry_replies" ADD CONSTRAINT "inquiry_replies_inquiry_id_inquiries_id_fk" FOREIGN KEY ("inquiry_id") REFERENCES "public"."inquiries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inquiry_replies" ADD CONSTRAINT "inquiry_replies_agent_id_members_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_cursors" ADD CONSTRAINT "history_cursors_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_cursors" ADD CONSTRAINT "history_cursors_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_days" ADD CONSTRAINT "history_days_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -264,12 +307,15 @@ ALTER TABLE "raise_files" ADD CONSTRAINT "raise_files_member_id_members_id_fk" F
 ALTER TABLE "raise_records" ADD CONSTRAINT "raise_records_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "raise_requests" ADD CONSTRAINT "raise_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_cut_diagnoses" ADD CONSTRAINT "rate_cut_diagnoses_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "valuations" ADD CONSTRAINT "valuations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotent_replies" ADD CONSTRAINT "idempotent_replies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "summaries" ADD CONSTRAINT "summaries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "agent_accesses_member" ON "agent_accesses" USING btree ("member_id","at");--> statement-breakpoint
+CREATE INDEX "agent_accesses_agent" ON "agent_accesses" USING btree ("agent_id","at");--> statement-breakpoint
 CREATE INDEX "approvals_member" ON "approvals" USING btree ("member_id","created_at");--> statement-breakpoint
 CREATE INDEX "approvals_age" ON "approvals" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "signed_consents_member" ON "signed_consents" USING btree ("member_id");--> statement-breakpoint
@@ -277,6 +323,12 @@ CREATE INDEX "card_targets_member" ON "card_targets" USING btree ("member_id");-
 CREATE INDEX "comparisons_member" ON "comparisons" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "consent_changes_member" ON "consent_changes" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "snapshots_member" ON "snapshots" USING btree ("member_id","fetched_at","id");--> statement-breakpoint
+CREATE INDEX "inquiries_member" ON "inquiries" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "inquiries_waiting" ON "inquiries" USING btree ("created_at","id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "inquiries_done" ON "inquiries" USING btree ("created_at","id") WHERE status <> 'open';--> statement-breakpoint
+CREATE INDEX "inquiry_replies_thread" ON "inquiry_replies" USING btree ("inquiry_id","position");--> statement-breakpoint
+CREATE INDEX "inquiry_replies_member" ON "inquiry_replies" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "inquiry_replies_agent" ON "inquiry_replies" USING btree ("agent_id");--> statement-breakpoint
 CREATE INDEX "history_cursors_member" ON "history_cursors" USING btree ("member_id","link_id");--> statement-breakpoint
 CREATE INDEX "history_days_member" ON "history_days" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "holdings_member" ON "holdings" USING btree ("member_id");--> statement-breakpoint
@@ -293,6 +345,10 @@ CREATE INDEX "raise_records_member" ON "raise_records" USING btree ("member_id")
 CREATE INDEX "raise_requests_member" ON "raise_requests" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "raise_requests_one_open" ON "raise_requests" USING btree ("member_id") WHERE "raise_requests"."finished_at" is null;--> statement-breakpoint
 CREATE INDEX "rate_cut_diagnoses_member" ON "rate_cut_diagnoses" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_member" ON "reports" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("member_id") WHERE status <> 'published';--> statement-breakpoint
+CREATE INDEX "reports_waiting" ON "reports" USING btree ("created_at","id") WHERE status <> 'published';--> statement-breakpoint
+CREATE INDEX "reports_done" ON "reports" USING btree ("created_at","id") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "valuations_member" ON "valuations" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "idempotent_replies_expiry" ON "idempotent_replies" USING btree ("expires_at");--> statement-breakpoint

@@ -1,3 +1,8 @@
 import type { Screens } from '@/navigation/types';
+import { ReportScreen } from './ReportScreen';
+import { ReportsScreen } from './ReportsScreen';
 
-export const reportsScreens = {} satisfies Screens;
+export const reportsScreens = {
+  Report: ReportScreen,
+  Reports: ReportsScreen,
+} satisfies Screens;

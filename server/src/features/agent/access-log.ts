@@ -12,7 +12,11 @@ export interface MemberRecord {
 
 /** Holds off the deletion of these members until the transaction ends, and names those still here. */
 async function holdMembers(tx: Db, ids: string[]): Promise<Set<string>> {
-  const rows = await tx.select({ id: members.id }).from(members).where(inArray(members.id, ids)).for('key share');
+  const rows = await tx
+    .select({ id: members.id })
+    .from(members)
+    .where(inArray(members.id, ids))
+    .for('key share');
   return new Set(rows.map((row) => row.id));
 }
 
@@ -23,13 +27,26 @@ export async function logAccess(
   action: AgentAction,
   records: MemberRecord[],
 ): Promise<void> {
-  const present = await holdMembers(tx, records.map((record) => record.userId));
+  const present = await holdMembers(
+    tx,
+    records.map((record) => record.userId),
+  );
   const at = context.clock.now();
   const rows = records
     .filter((record) => present.has(record.userId))
-    .map(({ id, userId }) => ({ id: newId(), memberId: userId, agentId: agent.id, action, recordId: id, at }));
+    .map(({ id, userId }) => ({
+      id: newId(),
+      memberId: userId,
+      agentId: agent.id,
+      action,
+      recordId: id,
+      at,
+    }));
   if (rows.length === 0) return;
   await tx.insert(agentAccesses).values(rows);
   // The rows lose their agent when that account is deleted. This line does not.
-  context.log.info({ agentId: agent.id, action, recordIds: rows.map((row) => row.recordId) }, 'agent access');
+  context.log.info(
+    { agentId: agent.id, action, recordIds: rows.map((row) => row.recordId) },
+    'agent access',
+  );
 }

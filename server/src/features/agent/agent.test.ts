@@ -15,9 +15,17 @@ afterAll(() => harness.close());
 
 const ask = (member, body) => member.call('POST /inquiries', { body: { category: 'other', body } });
 const answer = (who, { id }, headers = {}) =>
-  who.call('POST /agent/inquiries/:id/replies', { params: { id }, body: { body: 'Our answer' } }, headers);
+  who.call(
+    'POST /agent/inquiries/:id/replies',
+    { params: { id }, body: { body: 'Our answer' } },
+    headers,
+  );
 const accessesTo = (member) =>
-  harness.context.db.select().from(agentAccesses).where(eq(agentAccesses.memberId, member.id)).orderBy(agentAccesses.id);
+  harness.context.db
+    .select()
+    .from(agentAccesses)
+    .where(eq(agentAccesses.memberId, member.id))
+    .orderBy(agentAccesses.id);
 
 test('the inquiry queue is oldest first across members and pages, and an answer moves it on', async () => {
   const [first, second] = [await harness.newMember(), await harness.newMember()];
@@ -56,7 +64,10 @@ test('each access is logged with its agent and its record', async () => {
   await agent.call('GET /agent/reports');
   const draft = await agent.call('GET /agent/reports/:id', { params: { id } });
   const { factors, tips, agentNote, revision } = draft;
-  await agent.call('PUT /agent/reports/:id', { params: { id }, body: { factors, tips, agentNote, revision } });
+  await agent.call('PUT /agent/reports/:id', {
+    params: { id },
+    body: { factors, tips, agentNote, revision },
+  });
   await agent.call('POST /agent/reports/:id/publish', { params: { id }, body: { revision: 1 } });
 
   expect((await accessesTo(member)).map((row) => [row.agentId, row.action, row.recordId])).toEqual([
@@ -96,7 +107,9 @@ test("what is kept for an agent's retry holds nothing of the member's", async ()
   const member = await harness.newMember();
   const receipt = await answer(agent, await ask(member, 'private'), { 'idempotency-key': 'kept' });
   expect(Object.keys(receipt).sort()).toEqual(['at', 'id', 'inquiryId']);
-  expect(await harness.context.db.$count(idempotentReplies, eq(idempotentReplies.memberId, agent.id))).toBe(1);
+  expect(
+    await harness.context.db.$count(idempotentReplies, eq(idempotentReplies.memberId, agent.id)),
+  ).toBe(1);
 });
 
 test("a deleted member's inquiry is gone for agents too", async () => {

@@ -1,14 +1,25 @@
 import { defineFeature } from '../../platform/feature';
-import { answerInquiry, inquiryQueue, openInquiry, openReport, publishReport, reportQueue, saveReport } from './service';
+import {
+  answerInquiry,
+  inquiryQueue,
+  openInquiry,
+  openReport,
+  publishReport,
+  reportQueue,
+  saveReport,
+} from './service';
 
 export const agentFeature = defineFeature({
   routes: {
     'GET /agent/inquiries': (call, { query }) => inquiryQueue(call, query),
     'GET /agent/inquiries/:id': (call, { params }) => openInquiry(call, params.id),
-    'POST /agent/inquiries/:id/replies': (call, { params, body }) => answerInquiry(call, params.id, body.body),
+    'POST /agent/inquiries/:id/replies': (call, { params, body }) =>
+      answerInquiry(call, params.id, body.body),
     'GET /agent/reports': (call, { query }) => reportQueue(call, query),
     'GET /agent/reports/:id': (call, { params }) => openReport(call, params.id),
-    'PUT /agent/reports/:id': (call, { params, body }) => saveReport(call, { ...body, id: params.id }),
-    'POST /agent/reports/:id/publish': (call, { params, body }) => publishReport(call, { ...body, id: params.id }),
+    'PUT /agent/reports/:id': (call, { params, body }) =>
+      saveReport(call, { ...body, id: params.id }),
+    'POST /agent/reports/:id/publish': (call, { params, body }) =>
+      publishReport(call, { ...body, id: params.id }),
   },
 });

@@ -47,7 +47,11 @@ export function openInquiry(call: ReadCall, id: string): Promise<InquiryThread> 
   });
 }
 
-export function answerInquiry(call: MemberCall<ReplyReceipt>, id: string, body: string): Promise<ReplyReceipt> {
+export function answerInquiry(
+  call: MemberCall<ReplyReceipt>,
+  id: string,
+  body: string,
+): Promise<ReplyReceipt> {
   return call.commit(async (tx, agent) => {
     const owner = await reachOwner(call, tx, 'inquiry_answered', id, findInquirer);
     return addReply(call.context, tx, owner, { inquiryId: id, agentId: agent.id, body });
@@ -69,14 +73,20 @@ export function openReport(call: ReadCall, id: string): Promise<ReportDraft> {
   });
 }
 
-export function saveReport(call: MemberCall<ReportDraft>, edited: SeenDraft & ReportContent): Promise<ReportDraft> {
+export function saveReport(
+  call: MemberCall<ReportDraft>,
+  edited: SeenDraft & ReportContent,
+): Promise<ReportDraft> {
   return call.commit(async (tx) => {
     const owner = await reachOwner(call, tx, 'report_saved', edited.id, findRequester);
     return saveDraft(tx, owner, edited);
   });
 }
 
-export function publishReport(call: MemberCall<PublishReceipt>, seen: SeenDraft): Promise<PublishReceipt> {
+export function publishReport(
+  call: MemberCall<PublishReceipt>,
+  seen: SeenDraft,
+): Promise<PublishReceipt> {
   return call.commit(async (tx) => {
     const owner = await reachOwner(call, tx, 'report_published', seen.id, findRequester);
     return publishDraft(call.context, tx, owner, seen);

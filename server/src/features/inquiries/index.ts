@@ -7,7 +7,8 @@ export const inquiriesFeature = defineFeature({
     'GET /inquiries': ({ context, member }, { query }) => listInquiries(context, member, query),
     'POST /inquiries': (call, { body }) => sendInquiry(call, body),
     'GET /inquiries/hours': ({ context }) => supportHours(context),
-    'GET /inquiries/:id': ({ context, member }, { params }) => readThread(context.db, member, params.id),
+    'GET /inquiries/:id': ({ context, member }, { params }) =>
+      readThread(context.db, member, params.id),
     'POST /inquiries/:id/close': (call, { params }) => closeInquiry(call, params.id),
   },
   settings: [inquirySettings],

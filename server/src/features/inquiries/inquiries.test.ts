@@ -39,7 +39,10 @@ test('a closed inquiry takes no reply, and closing it twice is harmless', async 
   const close = () => member.call('POST /inquiries/:id/close', { params: { id: inquiry.id } });
   await close();
 
-  await expect(answer(inquiry, 'too late')).rejects.toMatchObject({ status: 409, code: 'inquiry_closed' });
+  await expect(answer(inquiry, 'too late')).rejects.toMatchObject({
+    status: 409,
+    code: 'inquiry_closed',
+  });
   expect(await close()).toMatchObject({ status: 'closed', replies: [] });
 });
 
@@ -76,13 +79,18 @@ test.each([
   [{ category: 'gossip', body: 'hello' }, 'inquiry_category_unknown', 'category'],
 ])('bad input is refused by name (%#)', async (body, code, field) => {
   const member = await harness.newMember();
-  expect(await member.send('POST /inquiries', { body })).toMatchObject({ status: 400, body: { code, field } });
+  expect(await member.send('POST /inquiries', { body })).toMatchObject({
+    status: 400,
+    body: { code, field },
+  });
 });
 
 test('one member cannot flood the queue, even all at once', async () => {
   const member = await harness.newMember();
   const body = { category: 'other', body: 'hello' };
-  const replies = await Promise.all([1, 2, 3, 4, 5].map(() => member.send('POST /inquiries', { body })));
+  const replies = await Promise.all(
+    [1, 2, 3, 4, 5].map(() => member.send('POST /inquiries', { body })),
+  );
   expect(replies.map((reply) => reply.status).sort()).toEqual([200, 200, 200, 409, 409]);
 });
 
@@ -92,7 +100,10 @@ test('the hours are a setting, and after them the next opening skips Seollal', a
   expect(await member.call('GET /inquiries/hours')).toEqual({ ...hours, nextOpenAt: null });
 
   harness.advance(6 * 60 * 60 * 1000);
-  expect(await member.call('GET /inquiries/hours')).toEqual({ ...hours, nextOpenAt: '2027-02-10T01:00:00.000Z' });
+  expect(await member.call('GET /inquiries/hours')).toEqual({
+    ...hours,
+    nextOpenAt: '2027-02-10T01:00:00.000Z',
+  });
 });
 
 test.each([

@@ -66,7 +66,12 @@ export async function insertReply(tx: Db, member: Account, reply: InquiryReply):
   });
 }
 
-export async function setStatus(tx: Db, member: Account, id: string, status: InquiryStatus): Promise<void> {
+export async function setStatus(
+  tx: Db,
+  member: Account,
+  id: string,
+  status: InquiryStatus,
+): Promise<void> {
   await tx.update(inquiries).set({ status }).where(ownedBy(member, id));
 }
 
@@ -75,11 +80,18 @@ export function countOpen(db: Db, member: Account): Promise<number> {
 }
 
 export async function findInquirer(db: Db, id: string): Promise<string | undefined> {
-  const [row] = await db.select({ memberId: inquiries.memberId }).from(inquiries).where(eq(inquiries.id, id));
+  const [row] = await db
+    .select({ memberId: inquiries.memberId })
+    .from(inquiries)
+    .where(eq(inquiries.id, id));
   return row?.memberId;
 }
 
-export async function findThread(db: Db, member: Account, id: string): Promise<InquiryThread | undefined> {
+export async function findThread(
+  db: Db,
+  member: Account,
+  id: string,
+): Promise<InquiryThread | undefined> {
   const rows = await db
     .select({ inquiry: inquiries, reply: inquiryReplies })
     .from(inquiries)
@@ -108,16 +120,25 @@ async function listWhere(
   return page.toPage(
     rows,
     ({ inquiry }) => inquiry.createdAt,
-    ({ inquiry, wrappedKey }) => toInquiry(context.keys.vaultOf(inquiry.memberId, wrappedKey), inquiry),
+    ({ inquiry, wrappedKey }) =>
+      toInquiry(context.keys.vaultOf(inquiry.memberId, wrappedKey), inquiry),
   );
 }
 
-export function listInquiries(context: Context, member: Account, query: PageQuery): Promise<Page<Inquiry>> {
+export function listInquiries(
+  context: Context,
+  member: Account,
+  query: PageQuery,
+): Promise<Page<Inquiry>> {
   return listWhere(context, context.db, eq(inquiries.memberId, member.id), query, false);
 }
 
 /** Every member's inquiries, for agents. */
-export function listInquiryQueue(context: Context, db: Db, query: QueueQuery): Promise<Page<Inquiry>> {
+export function listInquiryQueue(
+  context: Context,
+  db: Db,
+  query: QueueQuery,
+): Promise<Page<Inquiry>> {
   const isWaiting = query.view === 'waiting';
   const where = isWaiting ? eq(inquiries.status, 'open') : ne(inquiries.status, 'open');
   return listWhere(context, db, where, query, isWaiting);

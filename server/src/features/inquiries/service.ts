@@ -1,6 +1,11 @@
 import type { ReplyReceipt } from '@csf/contract/agent/schemas';
 import { nextOpening } from '@csf/contract/inquiries/hours';
-import type { InquiryInput, InquiryReply, InquiryThread, SupportHours } from '@csf/contract/inquiries/schemas';
+import type {
+  InquiryInput,
+  InquiryReply,
+  InquiryThread,
+  SupportHours,
+} from '@csf/contract/inquiries/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
@@ -22,7 +27,10 @@ export async function readThread(db: Db, member: Account, id: string): Promise<I
   return found(await findThread(db, member, id));
 }
 
-export function sendInquiry(call: MemberCall<InquiryThread>, input: InquiryInput): Promise<InquiryThread> {
+export function sendInquiry(
+  call: MemberCall<InquiryThread>,
+  input: InquiryInput,
+): Promise<InquiryThread> {
   const limit = call.context.read(inquirySettings).OPEN_INQUIRIES_PER_MEMBER;
   return call.commit(async (tx, member) => {
     if ((await countOpen(tx, member)) >= limit) throw new AppError('inquiries_waiting', { limit });

@@ -15,8 +15,12 @@ export const inquiries = pgTable(
   },
   (table) => [
     index('inquiries_member').on(table.memberId, table.createdAt, table.id),
-    index('inquiries_waiting').on(table.createdAt, table.id).where(sql`status = 'open'`),
-    index('inquiries_done').on(table.createdAt, table.id).where(sql`status <> 'open'`),
+    index('inquiries_waiting')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'open'`),
+    index('inquiries_done')
+      .on(table.createdAt, table.id)
+      .where(sql`status <> 'open'`),
   ],
 );
 

@@ -28,13 +28,27 @@ async function requested() {
 }
 
 test("a request carries a draft from the member's own credit, in their language", async () => {
-  const loans = [{ institutionId: 'k-bank', principal: 10_000_000, outstanding: 4_000_000, rate: 8, daysPastDue: 3 }];
-  const member = await harness.newMember({ choices: { life: { loans, cards: [], score: 684, frozen: true } } });
+  const loans = [
+    {
+      institutionId: 'k-bank',
+      principal: 10_000_000,
+      outstanding: 4_000_000,
+      rate: 8,
+      daysPastDue: 3,
+    },
+  ];
+  const member = await harness.newMember({
+    choices: { life: { loans, cards: [], score: 684, frozen: true } },
+  });
   await member.call('POST /credit/refresh');
   const { id } = await member.call('POST /reports', {}, { 'accept-language': 'ko' });
 
   const draft = await draftOf(id);
-  expect(draft).toMatchObject({ status: 'requested', language: 'ko', basis: { score: 684, grade: 6 } });
+  expect(draft).toMatchObject({
+    status: 'requested',
+    language: 'ko',
+    basis: { score: 684, grade: 6 },
+  });
   expect(draft.factors[0]).toMatchObject({ name: '연체', effect: '-' });
   expect(draft.tips[0]).toContain('케이뱅크 대출이 3일 밀렸어요');
 });
@@ -51,7 +65,9 @@ test('the member sees no content until it is published, and then gets a notice',
 
   await publish(agent, id, 1);
   expect(await read()).toMatchObject({ ...content('Well done.'), status: 'published' });
-  expect((await member.call('GET /home')).notices).toMatchObject([{ kind: 'report_published', targetId: id }]);
+  expect((await member.call('GET /home')).notices).toMatchObject([
+    { kind: 'report_published', targetId: id },
+  ]);
 });
 
 test('of requests that arrive together one is taken, and the next only once it is published', async () => {
@@ -100,7 +116,10 @@ test('a report with every part at its limit in Hangul is accepted', async () => 
     tips: Array(10).fill('다'.repeat(500)),
     agentNote: '라'.repeat(2000),
   };
-  const saved = await agent.call('PUT /agent/reports/:id', { params: { id }, body: { ...body, revision: 0 } });
+  const saved = await agent.call('PUT /agent/reports/:id', {
+    params: { id },
+    body: { ...body, revision: 0 },
+  });
   expect(saved).toMatchObject(body);
 });
 

@@ -21,7 +21,11 @@ function toRequest({ id, memberId, status, createdAt, publishedAt }: Row): Repor
 }
 
 function toDraft(member: Account, row: Row): ReportDraft {
-  return { ...toRequest(row), ...member.vault.open(row.sealed, reports, row.id), revision: row.revision };
+  return {
+    ...toRequest(row),
+    ...member.vault.open(row.sealed, reports, row.id),
+    revision: row.revision,
+  };
 }
 
 function toRow(member: Account, draft: ReportDraft): Row {
@@ -52,11 +56,18 @@ export async function updateReport(tx: Db, member: Account, draft: ReportDraft):
 }
 
 export async function findRequester(db: Db, id: string): Promise<string | undefined> {
-  const [row] = await db.select({ memberId: reports.memberId }).from(reports).where(eq(reports.id, id));
+  const [row] = await db
+    .select({ memberId: reports.memberId })
+    .from(reports)
+    .where(eq(reports.id, id));
   return row?.memberId;
 }
 
-export async function findDraft(db: Db, member: Account, id: string): Promise<ReportDraft | undefined> {
+export async function findDraft(
+  db: Db,
+  member: Account,
+  id: string,
+): Promise<ReportDraft | undefined> {
   const [row] = await db
     .select()
     .from(reports)
@@ -81,7 +92,11 @@ async function listWhere<Item>(
   return page.toPage(rows, (row) => row.createdAt, toItem);
 }
 
-export function listDrafts(context: Context, member: Account, query: PageQuery): Promise<Page<ReportDraft>> {
+export function listDrafts(
+  context: Context,
+  member: Account,
+  query: PageQuery,
+): Promise<Page<ReportDraft>> {
   return listWhere(context, context.db, query, {
     where: eq(reports.memberId, member.id),
     toItem: (row) => toDraft(member, row),
@@ -89,7 +104,11 @@ export function listDrafts(context: Context, member: Account, query: PageQuery):
 }
 
 /** Every member's requests, for agents. Nothing sealed is opened. */
-export function listReportQueue(context: Context, db: Db, query: QueueQuery): Promise<Page<ReportRequest>> {
+export function listReportQueue(
+  context: Context,
+  db: Db,
+  query: QueueQuery,
+): Promise<Page<ReportRequest>> {
   const isWaiting = query.view === 'waiting';
   return listWhere(context, db, query, {
     where: isWaiting ? ne(reports.status, 'published') : eq(reports.status, 'published'),

@@ -42,7 +42,10 @@ export async function readReport({ context, member }: ReadCall, id: string): Pro
   return asMemberSees(found(await findDraft(context.db, member, id)));
 }
 
-export async function listReports({ context, member }: ReadCall, query: PageQuery): Promise<Page<Report>> {
+export async function listReports(
+  { context, member }: ReadCall,
+  query: PageQuery,
+): Promise<Page<Report>> {
   const { items, nextCursor } = await listDrafts(context, member, query);
   return { items: items.map(asMemberSees), nextCursor };
 }

@@ -21,6 +21,8 @@ export const reports = pgTable(
     index('reports_member').on(table.memberId, table.createdAt, table.id),
     uniqueIndex('reports_one_open').on(table.memberId).where(isOpen),
     index('reports_waiting').on(table.createdAt, table.id).where(isOpen),
-    index('reports_done').on(table.createdAt, table.id).where(sql`status = 'published'`),
+    index('reports_done')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'published'`),
   ],
 );

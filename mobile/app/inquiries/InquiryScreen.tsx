@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Page } from '@/components/base/Page';
+import { QueryState } from '@/components/base/States';
+import { Text } from '@/components/base/Text';
+import { CloseInquiryButton } from '@/components/inquiries/CloseInquiryButton';
+import { SupportHoursBanner } from '@/components/inquiries/SupportHoursBanner';
+import { Thread } from '@/components/inquiries/Thread';
+import { inquiryText } from '@/components/inquiries/words';
+import { useAwaitingAgent } from '@/hooks/useAwaitingAgent';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { useInquiryQuery } from '@/services/api/inquiries';
+
+export function InquiryScreen({ route }: ScreenProps<'Inquiry'>): ReactElement {
+  const text = useText(inquiryText);
+  const query = useInquiryQuery({ params: { id: route.params.id } }, useAwaitingAgent());
+  return (
+    <Page title={text.threadTitle} query={query}>
+      <QueryState query={query}>
+        {(thread) => (
+          <>
+            <Thread thread={thread} />
+            {thread.status === 'open' && (
+              <>
+                <SupportHoursBanner />
+                <Text variant="small" color="muted" align="center">
+                  {text.waiting}
+                </Text>
+              </>
+            )}
+            {thread.status !== 'closed' && <CloseInquiryButton id={thread.id} />}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

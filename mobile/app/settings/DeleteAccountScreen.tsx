@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/base/Banner';
+import { Card } from '@/components/base/Card';
+import { Page } from '@/components/base/Page';
+import { Row } from '@/components/base/Row';
+import { DeleteAccountButton } from '@/components/settings/DeleteAccountButton';
+import { deletionText, settingsText } from '@/components/settings/words';
+import { useText } from '@/hooks/useText';
+
+export function DeleteAccountScreen(): ReactElement {
+  const text = useText(deletionText);
+  return (
+    <Page title={useText(settingsText).deleteAccount} footer={<DeleteAccountButton />}>
+      <Card title={text.heading}>
+        <Row icon="trash" tone="danger" title={text.records} subtitle={text.recordsAbout} />
+        <Row icon="unlink" tone="warning" title={text.links} subtitle={text.linksAbout} />
+        <Row icon="stop-circle" tone="neutral" title={text.work} subtitle={text.workAbout} />
+      </Card>
+      <Banner message={text.unaffected} />
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { MenuCard } from '@/components/base/MenuCard';
+import { Page } from '@/components/base/Page';
+import { Row } from '@/components/base/Row';
+import { LanguageCard } from '@/components/settings/LanguageCard';
+import { SignOutRow } from '@/components/settings/SignOutRow';
+import { settingsText } from '@/components/settings/words';
+import { useSession } from '@/hooks/useSession';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const text = useText(settingsText);
+  const isVerified = Boolean(useSession().user?.verifiedAt);
+  return (
+    <Page title={text.title}>
+      <MenuCard
+        icon="phone-portrait"
+        title={text.permissions}
+        description={text.permissionsAbout}
+        onPress={() => navigation.navigate('Permissions')}
+      />
+      {isVerified && (
+        <MenuCard
+          icon="shield-checkmark"
+          title={text.consents}
+          description={text.consentsAbout}
+          onPress={() => navigation.navigate('Consents')}
+        />
+      )}
+      <MenuCard
+        icon="key"
+        title={text.password}
+        description={text.passwordAbout}
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
+      <LanguageCard />
+      <Card gap="xs">
+        <Row
+          icon="document-text"
+          tone="neutral"
+          title={text.terms}
+          onPress={() => navigation.navigate('Document', { name: 'terms' })}
+        />
+        <Row
+          icon="lock-closed"
+          tone="neutral"
+          title={text.privacy}
+          onPress={() => navigation.navigate('Document', { name: 'privacy' })}
+        />
+        <SignOutRow />
+        <Row
+          icon="trash"
+          tone="danger"
+          title={text.deleteAccount}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { SegmentedControl, type Option } from '@/components/base/SegmentedControl';
+import { useLanguageChoice } from '@/hooks/useLanguageChoice';
+import { useText } from '@/hooks/useText';
+import type { LanguageChoice } from '@/store/device';
+import { settingsText } from './words';
+
+export function LanguageCard(): ReactElement {
+  const text = useText(settingsText);
+  const [choice, choose] = useLanguageChoice();
+  // Each language is named in itself, so that it can be found from the other.
+  const options: Option<LanguageChoice>[] = [
+    { value: 'system', label: text.deviceLanguage },
+    { value: 'ko', label: '한국어' },
+    { value: 'en', label: 'English' },
+  ];
+  return (
+    <Card title={text.language}>
+      <SegmentedControl label={text.language} options={options} value={choice} onChange={choose} />
+    </Card>
+  );
+}

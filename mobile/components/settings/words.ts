@@ -1,0 +1,120 @@
+import { defineText } from '@/utils/text';
+
+export const settingsText = defineText({
+  ko: {
+    title: '설정',
+    permissions: '권한',
+    permissionsAbout: '전화, 저장공간',
+    consents: '동의 관리',
+    consentsAbout: '동의한 내용을 보거나 철회해요',
+    password: '비밀번호 변경',
+    passwordAbout: '다른 기기에서는 로그아웃돼요',
+    language: '언어',
+    deviceLanguage: '기기 설정',
+    terms: '이용약관',
+    privacy: '개인정보 처리방침',
+    signOut: '로그아웃',
+    signOutTitle: '로그아웃할까요?',
+    signOutMessage: '이 기기에 저장된 내 정보가 지워져요. 다시 로그인하면 그대로 볼 수 있어요.',
+    deleteAccount: '회원 탈퇴',
+  },
+  en: {
+    title: 'Settings',
+    permissions: 'Permissions',
+    permissionsAbout: 'Phone and storage',
+    consents: 'Consents',
+    consentsAbout: 'Review or withdraw them',
+    password: 'Change password',
+    passwordAbout: 'Signs out your other devices',
+    language: 'Language',
+    deviceLanguage: 'Device',
+    terms: 'Terms of service',
+    privacy: 'Privacy policy',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out of this device?',
+    signOutMessage:
+      'What this device has stored about you is erased. It all returns when you sign in.',
+    deleteAccount: 'Delete account',
+  },
+});
+
+export const permissionText = defineText({
+  ko: {
+    optional: '둘 다 선택 권한이에요. 허용하지 않아도 앱을 쓸 수 있어요.',
+    states: { granted: '허용됨', denied: '허용 안 함', undecided: '필요할 때 물어봐요' },
+    phone: {
+      name: '전화',
+      unlocks: '본인 인증 때 이 휴대폰의 번호를 채워 줘요. 번호를 알려 주는 안드로이드에서만 돼요.',
+      without: '허용하지 않으면 번호를 직접 입력해요.',
+    },
+    storage: {
+      name: '저장공간',
+      unlocks: '인증서 파일을 골라 로그인하거나 승인할 수 있어요.',
+      without: '허용하지 않으면 인증서 파일 메뉴가 숨겨지고, 다른 방법은 그대로 쓸 수 있어요.',
+    },
+  },
+  en: {
+    optional: 'Both are optional. The app works without them.',
+    states: { granted: 'Allowed', denied: 'Not allowed', undecided: 'Asked when needed' },
+    phone: {
+      name: 'Phone',
+      unlocks: "Fills in this phone's number when you verify. Only Android gives the number.",
+      without: 'Without it, you type the number.',
+    },
+    storage: {
+      name: 'Storage',
+      unlocks: 'Lets you choose a certificate file to sign in or approve with.',
+      without: 'Without it, certificate files are hidden and the other ways remain.',
+    },
+  },
+});
+
+export const passwordText = defineText({
+  ko: {
+    current: '현재 비밀번호',
+    next: '새 비밀번호',
+    hint: '8자 이상으로, 흔하지 않게 정해 주세요.',
+    others: '비밀번호를 바꾸면 이 기기를 뺀 모든 곳에서 로그아웃돼요.',
+    save: '변경하기',
+    saved: '비밀번호를 바꿨어요.',
+  },
+  en: {
+    current: 'Current password',
+    next: 'New password',
+    hint: 'At least 8 characters, and not a common one.',
+    others: 'Changing it signs you out everywhere but on this device.',
+    save: 'Save new password',
+    saved: 'Your password is changed.',
+  },
+});
+
+export const deletionText = defineText({
+  ko: {
+    heading: '탈퇴하면 이렇게 돼요',
+    records: '모든 기록이 바로 지워져요',
+    recordsAbout: '점수 기록, 자산, 리포트, 문의는 되살릴 수 없어요.',
+    links: '연결한 기관의 접근 권한을 철회해요',
+    linksAbout: '보통 몇 분 안에 끝나고, 기관이 응답하지 않으면 30일까지 다시 시도해요.',
+    work: '진행 중인 일이 멈춰요',
+    workAbout: '점수 올리기와 자동 갱신이 끝나고, 모든 기기에서 로그아웃돼요.',
+    unaffected: '탈퇴한다고 신용점수가 내려가지는 않아요. 언제든 새로 가입할 수 있어요.',
+    confirmTitle: '정말 탈퇴할까요?',
+    confirmMessage: '지운 기록은 되돌릴 수 없어요.',
+    confirm: '모두 지우고 탈퇴하기',
+    done: '탈퇴했어요. 그동안 고마웠어요.',
+  },
+  en: {
+    heading: 'What deleting does',
+    records: 'Every record is erased at once',
+    recordsAbout: 'Score history, assets, reports and inquiries cannot be brought back.',
+    links: 'Our access to your banks is revoked',
+    linksAbout: 'This usually takes minutes. If a bank is down, we keep trying for up to 30 days.',
+    work: 'Work in progress stops',
+    workAbout: 'Credit-raising and its renewal end, and every device is signed out.',
+    unaffected: 'Leaving does not lower your credit score, and you can sign up afresh at any time.',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: 'This cannot be undone.',
+    confirm: 'Erase everything',
+    done: 'Your account is deleted.',
+  },
+});
