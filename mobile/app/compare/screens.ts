@@ -1,3 +1,8 @@
 import type { Screens } from '@/navigation/types';
+import { CompareScreen } from './CompareScreen';
+import { ComparisonScreen } from './ComparisonScreen';
 
-export const compareScreens = {} satisfies Screens;
+export const compareScreens = {
+  Compare: CompareScreen,
+  Comparison: ComparisonScreen,
+} satisfies Screens;

@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { ValuationScreen } from './ValuationScreen';
 
-export const valuationsScreens = {} satisfies Screens;
+export const valuationsScreens = { Valuation: ValuationScreen } satisfies Screens;

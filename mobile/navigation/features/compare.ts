@@ -1,7 +1,8 @@
 import type { Places } from '../place';
 
 export type CompareParams = {
-  Compare: undefined;
+  /** `again` is a saved comparison whose answers refill the form. */
+  Compare: { again?: string } | undefined;
   Comparison: { id: string };
 };
 

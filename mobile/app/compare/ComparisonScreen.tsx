@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/base/Button';
+import { Page } from '@/components/base/Page';
+import { ConfirmSheet } from '@/components/base/Sheet';
+import { QueryState, shownData } from '@/components/base/States';
+import { Heading } from '@/components/base/Text';
+import { showToast } from '@/components/base/Toast';
+import { ComparisonOverview } from '@/components/compare/ComparisonOverview';
+import { DeclineHelp } from '@/components/compare/DeclineHelp';
+import { OfferCard } from '@/components/compare/OfferCard';
+import { OfferSheet } from '@/components/compare/OfferSheet';
+import { compareText } from '@/components/compare/words';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { useComparisonQuery, useDeleteComparisonMutation } from '@/services/api/compare';
+
+export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'>): ReactElement {
+  const text = useText(compareText);
+  const toastFailure = useFailureToast();
+  const params = { id: route.params.id };
+  const [deleteComparison, deletion] = useDeleteComparisonMutation();
+  // With nobody reading it, a deleted comparison is dropped from the device's cache too.
+  const query = useComparisonQuery({ params }, { skip: deletion.isLoading || deletion.isSuccess });
+  const [openOfferId, setOpenOfferId] = useState<string>();
+  const [isDeleting, setDeleting] = useState(false);
+  const comparison = shownData(query);
+  const openOffer = comparison?.offers.find((offer) => offer.id === openOfferId);
+
+  function compareAgain(): void {
+    setOpenOfferId(undefined);
+    navigation.popTo('Compare', { again: params.id });
+  }
+
+  function leaveDeleted(): void {
+    setDeleting(false);
+    showToast(text.deleted);
+    navigation.popTo('Compare');
+  }
+
+  return (
+    <Page
+      title={text.resultTitle}
+      query={query}
+      right={
+        comparison && (
+          <IconButton icon="trash" label={text.delete} needsNetwork onPress={() => setDeleting(true)} />
+        )
+      }
+      footer={
+        comparison?.offers.length === 0 && <Button label={text.compareAgain} onPress={compareAgain} />
+      }
+      list={{
+        items: comparison?.offers ?? [],
+        keyOf: (offer) => offer.id,
+        renderItem: (offer) => (
+          <OfferCard
+            offer={offer}
+            askedAmount={comparison?.amount ?? 0}
+            onOpen={() => setOpenOfferId(offer.id)}
+            onCompareAgain={compareAgain}
+          />
+        ),
+      }}
+    >
+      <QueryState query={query}>
+        {(shown) => (
+          <>
+            <ComparisonOverview comparison={shown} />
+            {shown.offers.length > 0 ? (
+              <Heading>{text.byRate}</Heading>
+            ) : (
+              <DeclineHelp declines={shown.declines} />
+            )}
+          </>
+        )}
+      </QueryState>
+      {openOffer && (
+        <OfferSheet
+          offer={openOffer}
+          onClose={() => setOpenOfferId(undefined)}
+          onCompareAgain={compareAgain}
+        />
+      )}
+      <ConfirmSheet
+        visible={isDeleting}
+        title={text.deleteTitle}
+        message={text.deleteMessage}
+        confirmLabel={text.confirmDelete}
+        destructive
+        needsNetwork
+        loading={deletion.isLoading}
+        onConfirm={() => deleteComparison({ params }).unwrap().then(leaveDeleted, toastFailure)}
+        onClose={() => setDeleting(false)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Offer } from '@csf/contract/compare/schemas';
+import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { Badge } from '@/components/base/Badge';
+import { Button } from '@/components/base/Button';
+import { Card, cardStyle } from '@/components/base/Card';
+import { Inline } from '@/components/base/Layout';
+import { Touchable } from '@/components/base/Touchable';
+import { useOfferExpired } from '@/hooks/useOfferExpired';
+import { useText } from '@/hooks/useText';
+import { OfferRow } from './OfferRow';
+import { compareText } from './words';
+
+interface OfferCardProps {
+  offer: Offer;
+  askedAmount: number;
+  onOpen: () => void;
+  onCompareAgain: () => void;
+}
+
+export function OfferCard({ offer, askedAmount, onOpen, onCompareAgain }: OfferCardProps): ReactElement {
+  const text = useText(compareText);
+  const theme = useTheme();
+  if (useOfferExpired(offer)) {
+    const greyed = { backgroundColor: theme.tones.neutral.tint, paddingBottom: theme.space.xs };
+    return (
+      <Card gap="xs" style={greyed}>
+        <OfferRow offer={offer} />
+        <Inline wrap justify="space-between">
+          <Inline>
+            <Badge label={text.expired} icon="time" />
+          </Inline>
+          <Button variant="text" compact label={text.compareAgain} onPress={onCompareAgain} />
+        </Inline>
+      </Card>
+    );
+  }
+  return (
+    <Touchable style={[cardStyle(theme), { gap: theme.space.sm }]} onPress={onOpen}>
+      <OfferRow offer={offer} />
+      {offer.limit < askedAmount && <Badge label={text.belowAmount} tone="warning" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,34 @@
+import { api } from './api';
+import { routeMutation, routePages, routeQuery } from './endpoints';
+
+export const compareApi = api
+  .enhanceEndpoints({ addTagTypes: ['Comparisons', 'Comparison'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      comparisons: routePages(build, 'GET /compare', { providesTags: ['Comparisons'] }),
+      comparison: routeQuery(build, 'GET /compare/:id', {
+        providesTags: (_comparison, _error, { params }) => [{ type: 'Comparison', id: params.id }],
+      }),
+      compareLoans: routeMutation(build, 'POST /compare', {
+        invalidatesTags: (comparison) => (comparison ? ['Comparisons'] : []),
+      }),
+      deleteComparison: routeMutation(build, 'DELETE /compare/:id', {
+        invalidatesTags: (_done, _error, { params }) => [
+          'Comparisons',
+          { type: 'Comparison', id: params.id },
+        ],
+      }),
+      handOff: routeMutation(build, 'POST /compare/:id/hand-off', {
+        invalidatesTags: (_page, error, { params }) =>
+          error?.code === 'offer_expired' ? [{ type: 'Comparison', id: params.id }] : [],
+      }),
+    }),
+  });
+
+export const {
+  useComparisonsInfiniteQuery,
+  useComparisonQuery,
+  useCompareLoansMutation,
+  useDeleteComparisonMutation,
+  useHandOffMutation,
+} = compareApi;
