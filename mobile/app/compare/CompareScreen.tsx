@@ -24,7 +24,9 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
 
   const saved = (
     <>
-      <QueryState query={query}>{(pages) => <SavedComparisons items={itemsOf(pages)} />}</QueryState>
+      <QueryState query={query}>
+        {(pages) => <SavedComparisons items={itemsOf(pages)} />}
+      </QueryState>
       <ShowMore paging={query} />
     </>
   );

@@ -44,11 +44,18 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       query={query}
       right={
         comparison && (
-          <IconButton icon="trash" label={text.delete} needsNetwork onPress={() => setDeleting(true)} />
+          <IconButton
+            icon="trash"
+            label={text.delete}
+            needsNetwork
+            onPress={() => setDeleting(true)}
+          />
         )
       }
       footer={
-        comparison?.offers.length === 0 && <Button label={text.compareAgain} onPress={compareAgain} />
+        comparison?.offers.length === 0 && (
+          <Button label={text.compareAgain} onPress={compareAgain} />
+        )
       }
       list={{
         items: comparison?.offers ?? [],

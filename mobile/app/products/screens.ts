@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/types';
+import { ProductsScreen } from './ProductsScreen';
 
-export const productsScreens = {} satisfies Screens;
+export const productsScreens = { Products: ProductsScreen } satisfies Screens;

@@ -9,7 +9,11 @@ import { useText } from '@/hooks/useText';
 import { compareText } from './words';
 
 /** What was asked for, and when. */
-export function RequestLines({ comparison }: { comparison: Comparison | ComparisonSummary }): ReactElement {
+export function RequestLines({
+  comparison,
+}: {
+  comparison: Comparison | ComparisonSummary;
+}): ReactElement {
   const text = useText(compareText);
   const format = useFormat();
   const { amount, termMonths, purpose, createdAt } = comparison;

@@ -18,7 +18,12 @@ interface OfferCardProps {
   onCompareAgain: () => void;
 }
 
-export function OfferCard({ offer, askedAmount, onOpen, onCompareAgain }: OfferCardProps): ReactElement {
+export function OfferCard({
+  offer,
+  askedAmount,
+  onOpen,
+  onCompareAgain,
+}: OfferCardProps): ReactElement {
   const text = useText(compareText);
   const theme = useTheme();
   if (useOfferExpired(offer)) {

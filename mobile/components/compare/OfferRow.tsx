@@ -28,10 +28,7 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
             {offer.product}
           </Text>
         </Stack>
-        <Text
-          variant="heading"
-          color={isExpired ? 'subtle' : 'primary'}
-        >
+        <Text variant="heading" color={isExpired ? 'subtle' : 'primary'}>
           {formatPercent(offer.rate, 2)}
         </Text>
       </Inline>

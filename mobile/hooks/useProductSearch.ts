@@ -1,0 +1,46 @@
+import { defaultFilter, queryOf, type ProductFilter } from '@csf/contract/products/filter';
+import type { ProductKind } from '@csf/contract/products/schemas';
+import type { RequestOf } from '@csf/contract/client';
+import { useEffect, useState } from 'react';
+
+const TYPING_PAUSE_MS = 300;
+const PAGE_SIZE = 20;
+
+interface ProductSearch {
+  kind: ProductKind;
+  setKind: (kind: ProductKind) => void;
+  typed: string;
+  setTyped: (text: string) => void;
+  /** Each kind keeps its own. */
+  filter: ProductFilter;
+  setFilter: (filter: ProductFilter) => void;
+  clear: () => void;
+  request: RequestOf<'GET /products'>;
+}
+
+export function useProductSearch(): ProductSearch {
+  const [kind, setKind] = useState<ProductKind>('deposit');
+  const [filters, setFilters] = useState<Partial<Record<ProductKind, ProductFilter>>>({});
+  const [typed, setTyped] = useState('');
+  const [searched, setSearched] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSearched(typed.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const filter = filters[kind] ?? defaultFilter(kind);
+  const setFilter = (chosen: ProductFilter): void => setFilters({ ...filters, [kind]: chosen });
+  return {
+    kind,
+    setKind,
+    typed,
+    setTyped,
+    filter,
+    setFilter,
+    clear() {
+      setTyped('');
+      setFilter(defaultFilter(kind));
+    },
+    request: { query: { ...queryOf(kind, filter), q: searched || undefined, limit: PAGE_SIZE } },
+  };
+}
