@@ -1,6 +1,39 @@
-import type { ReactElement } from 'react';
 import type { AssetTotals } from '@csf/contract/home/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { useLinkRefresh } from '@/hooks/useLinkRefresh';
+import { useText } from '@/hooks/useText';
+import { Totals } from './Totals';
+import { totalsText } from './totals-words';
 
-export function AssetTotalsCard(_props: { assets: AssetTotals | null }): ReactElement | null {
-  return null;
+export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): ReactElement {
+  const text = useText(totalsText);
+  const navigation = useNavigation();
+  const { isRefreshing } = useLinkRefresh(assets);
+
+  if (!assets) {
+    return (
+      <Card title={text.title}>
+        <Text variant="small" color="muted">
+          {text.linkHelp}
+        </Text>
+        <Button
+          variant="secondary"
+          icon="link"
+          label={text.link}
+          needsNetwork
+          onPress={() => navigation.navigate('LinkInstitution')}
+        />
+      </Card>
+    );
+  }
+  const seeAll = (): void => navigation.navigate('Tabs', { screen: 'Assets' });
+  return (
+    <Card title={text.title} action={{ label: text.seeAll, onPress: seeAll }}>
+      <Totals totals={assets} isRefreshing={isRefreshing} />
+    </Card>
+  );
 }

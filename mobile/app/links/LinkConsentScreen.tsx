@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
+import { Button } from '@/components/base/Button';
+import { Page } from '@/components/base/Page';
+import { EmptyState, QueryState } from '@/components/base/States';
+import { showToast } from '@/components/base/Toast';
+import { consentText } from '@/components/links/consent-words';
+import { ConsentSummary } from '@/components/links/ConsentSummary';
+import { MydataConsentCard } from '@/components/links/MydataConsentCard';
+import { outcomeText } from '@/components/links/outcome-words';
+import { OutcomeCard } from '@/components/links/OutcomeCard';
+import { OutcomeHeading } from '@/components/links/OutcomeHeading';
+import { TermsCard } from '@/components/links/TermsCard';
+import { useLinking } from '@/hooks/useLinking';
+import { useLinkTerms } from '@/hooks/useLinkTerms';
+import { useSession } from '@/hooks/useSession';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { useInstitutionsQuery } from '@/services/api/links';
+
+/** The terms, then a way of authenticating, then what became of each institution. */
+export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsent'>): ReactElement {
+  const text = useText(consentText);
+  const outcomeWords = useText(outcomeText);
+  const query = useInstitutionsQuery();
+  const hasMydata = useSession().user?.consents.mydata === true;
+  const askedFor = route.params?.institutions?.split(',') ?? [];
+  const institutions = query.currentData?.filter(({ id }) => askedFor.includes(id)) ?? [];
+  const ids = institutions.map(({ id }) => id);
+  const [terms, changeTerms] = useLinkTerms(ids);
+  const [toApprove, setToApprove] = useState<string[] | null>(null);
+  const linking = useLinking();
+  const outcomes = ids.flatMap((id) => linking.outcomes[id] ?? []);
+
+  async function signInAtBanks(): Promise<void> {
+    const [only] = ids;
+    if (!only || ids.length > 1) return linking.awaitSignIns(ids);
+    if (await linking.signIn(only)) return;
+    linking.reset();
+    showToast(outcomeWords.cancelled, 'neutral');
+  }
+
+  const approvalSheet = (
+    <ApprovalSheet
+      request={toApprove && { purpose: 'link', institutionIds: toApprove, consent: terms }}
+      onClose={() => setToApprove(null)}
+      onApproved={(approval) => {
+        setToApprove(null);
+        void linking.linkApproved(toApprove ?? [], approval.id);
+      }}
+    />
+  );
+
+  if (outcomes.length > 0) {
+    const seeAssets = (): void => navigation.popTo('Tabs', { screen: 'Assets' });
+    return (
+      <Page
+        key="outcomes"
+        title={outcomeWords.title}
+        footer={<Button label={outcomeWords.done} onPress={seeAssets} />}
+      >
+        <OutcomeHeading outcomes={outcomes} />
+        {institutions.map((institution) => (
+          <OutcomeCard
+            key={institution.id}
+            institution={institution}
+            outcome={linking.outcomes[institution.id] ?? { status: 'needs_sign_in' }}
+            onSignIn={() => linking.signIn(institution.id)}
+            onRetry={(approvalId) => linking.linkApproved([institution.id], approvalId)}
+            onUseCertificate={() => setToApprove([institution.id])}
+          />
+        ))}
+        {approvalSheet}
+      </Page>
+    );
+  }
+
+  const ways = { needsNetwork: true, disabled: !hasMydata };
+  const footer = ids.length > 0 && (
+    <>
+      <Button {...ways} label={text.withCertificate} onPress={() => setToApprove(ids)} />
+      <Button {...ways} variant="text" label={text.withBankPage} onPress={signInAtBanks} />
+    </>
+  );
+  const choose = { label: text.choose, onPress: () => navigation.replace('LinkInstitution') };
+  return (
+    <Page title={text.title} footer={footer}>
+      <QueryState query={query}>
+        {() =>
+          ids.length === 0 ? (
+            <EmptyState icon="business" title={text.nothingChosen} action={choose} />
+          ) : (
+            <>
+              {!hasMydata && <MydataConsentCard />}
+              <ConsentSummary institutions={institutions} />
+              <TermsCard terms={terms} onChange={changeTerms} />
+            </>
+          )
+        }
+      </QueryState>
+      {approvalSheet}
+    </Page>
+  );
+}

@@ -1,0 +1,116 @@
+import type { Account } from '@csf/contract/accounts/schemas';
+import { findInstitution } from '@csf/contract/institutions/directory';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/base/Banner';
+import { Card } from '@/components/base/Card';
+import { Divider, Inline, Stack } from '@/components/base/Layout';
+import { Fact } from '@/components/base/Row';
+import { Text } from '@/components/base/Text';
+import { Toggle } from '@/components/form/Toggle';
+import { Monogram } from '@/components/links/Monogram';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
+import { useLanguage, useText } from '@/hooks/useText';
+import { useExcludeAccountMutation } from '@/services/api/accounts';
+import { institutionNameIn } from '@/utils/institution';
+import { AccountMarks } from './AccountMarks';
+import { balanceLines, hasBalance } from './amounts';
+import { ProductProgress } from './ProductProgress';
+import { accountText } from './words';
+
+function Balance({ account }: { account: Account }): ReactElement {
+  const text = useText(accountText);
+  const debtLabel = account.product === 'overdraft' ? text.drawn : text.owed;
+  return (
+    <Stack gap="none">
+      <Text variant="small" color="muted">
+        {account.kind === 'loan' ? debtLabel : text.balance}
+      </Text>
+      {balanceLines(account, useLanguage()).map((line) => (
+        <Text key={line} variant="figure">
+          {line}
+        </Text>
+      ))}
+      {account.foreignBalances.length > 0 && (
+        <Text variant="caption" color="subtle">
+          {text.outsideTotal}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function Facts({ account }: { account: Account }): ReactElement {
+  const text = useText(accountText);
+  const format = useFormat();
+  const { rate, debt, product, openedOn, maturesOn } = account;
+  return (
+    <Stack gap="sm">
+      {rate !== null && <Fact label={text.rate} value={format.rate(rate)} />}
+      {debt && (
+        <Fact
+          label={product === 'overdraft' ? text.limit : text.principal}
+          value={format.won(debt.principal)}
+        />
+      )}
+      {debt?.nextDueDate && <Fact label={text.nextDue} value={format.day(debt.nextDueDate)} />}
+      {openedOn && <Fact label={text.opened} value={format.day(openedOn)} />}
+      {maturesOn && <Fact label={text.matures} value={format.day(maturesOn)} />}
+    </Stack>
+  );
+}
+
+function Exclusion({ account }: { account: Account }): ReactElement {
+  const text = useText(accountText);
+  const toastFailure = useFailureToast();
+  const [save, { isLoading }] = useExcludeAccountMutation();
+  return (
+    <Toggle
+      label={text.exclude}
+      description={account.product === 'group' ? text.excludeGroupHelp : text.excludeHelp}
+      value={account.excluded}
+      disabled={!useOnline() || isLoading}
+      onChange={(excluded) =>
+        save({ params: { id: account.id }, body: { excluded } }).unwrap().catch(toastFailure)
+      }
+    />
+  );
+}
+
+export function AccountSummary({ account }: { account: Account }): ReactElement {
+  const text = useText(accountText);
+  const language = useLanguage();
+  const institution = findInstitution(account.institutionId);
+  const owner = institution && institutionNameIn(language, institution);
+  const isKnown = hasBalance(account);
+  const canExclude = isKnown && account.kind !== 'loan' && account.product !== 'foreign_currency';
+  return (
+    <Card>
+      <Inline gap="md">
+        {institution && <Monogram institution={institution} size={36} />}
+        <Stack gap="none" grow>
+          <Text variant="small" weight="600">
+            {[owner, text.products[account.product]].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="caption" color="subtle">
+            {account.maskedNumber}
+          </Text>
+        </Stack>
+      </Inline>
+      {account.state === 'active' ? (
+        <AccountMarks item={{ ...account, excluded: false }} />
+      ) : (
+        <Banner
+          tone={account.state === 'failed' ? 'warning' : 'neutral'}
+          message={text.stateHelp[account.state]}
+        />
+      )}
+      {isKnown && <Balance account={account} />}
+      {isKnown && <ProductProgress account={account} />}
+      <Divider />
+      <Facts account={account} />
+      {(canExclude || account.excluded) && <Exclusion account={account} />}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Account } from '@csf/contract/accounts/schemas';
+import type { Link } from '@csf/contract/links/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Divider } from '@/components/base/Layout';
+import { Row } from '@/components/base/Row';
+import { linkText } from '@/components/links/link-words';
+import { LinkHeading } from '@/components/links/LinkHeading';
+import { LinkTrouble } from '@/components/links/LinkTrouble';
+import { useLanguage, useText } from '@/hooks/useText';
+import { institutionNameIn } from '@/utils/institution';
+import { AccountGroups } from './AccountGroups';
+
+export function InstitutionCard({ link, accounts }: { link: Link; accounts: Account[] }): ReactElement {
+  const text = useText(linkText);
+  const navigation = useNavigation();
+  return (
+    <Card role="group" aria-label={institutionNameIn(useLanguage(), link.institution)}>
+      <LinkHeading link={link} onPress={() => navigation.navigate('Link', { id: link.id })} />
+      <LinkTrouble link={link} />
+      <Divider />
+      <AccountGroups accounts={accounts} />
+      {link.institution.kind === 'card' && (
+        <Row
+          icon="card"
+          tone="secondary"
+          title={text.seeSpending}
+          onPress={() => navigation.navigate('Spending')}
+        />
+      )}
+    </Card>
+  );
+}

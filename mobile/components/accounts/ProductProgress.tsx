@@ -1,0 +1,78 @@
+import type { Account } from '@csf/contract/accounts/schemas';
+import { repaymentRate } from '@csf/contract/loans/repayment';
+import { formatPercent } from '@csf/contract/money/format';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Inline, Stack } from '@/components/base/Layout';
+import { ProgressBar } from '@/components/base/ProgressBar';
+import { Text } from '@/components/base/Text';
+import { useText } from '@/hooks/useText';
+import type { Tone } from '@/theme';
+import { accountText } from './words';
+
+const WEEKS_IN_A_ROW = 13;
+
+const Stamp = styled.View<{ $isPaid: boolean }>`
+  flex: 1;
+  aspect-ratio: 1;
+  border-radius: ${({ theme }) => theme.radius.round}px;
+  background-color: ${({ theme, $isPaid }) =>
+    $isPaid ? theme.tones.success.fill : theme.colors.faintLine};
+`;
+
+/** A stamp for each week, which is how savers know this plan from their bank's own app. */
+function WeekStamps({ paid, total }: { paid: number; total: number }): ReactElement {
+  return (
+    <Stack aria-hidden gap="xs">
+      {Array.from({ length: Math.ceil(total / WEEKS_IN_A_ROW) }, (_row, row) => (
+        <Inline key={row} gap="xs">
+          {Array.from({ length: WEEKS_IN_A_ROW }, (_week, column) => {
+            const week = row * WEEKS_IN_A_ROW + column;
+            return <Stamp key={week} $isPaid={week < paid} style={week >= total && { opacity: 0 }} />;
+          })}
+        </Inline>
+      ))}
+    </Stack>
+  );
+}
+
+interface Progress {
+  label: string;
+  share: number;
+  tone: Tone;
+}
+
+function useProgress({ product, instalments, debt }: Account): Progress | undefined {
+  const text = useText(accountText);
+  if (instalments) {
+    const { paid, total } = instalments;
+    const label = text.paidOf(paid, total, product === 'weekly_savings');
+    return { label, share: paid / total, tone: 'success' };
+  }
+  if (!debt || debt.principal === 0) return undefined;
+  if (product === 'overdraft') {
+    const share = debt.outstanding / debt.principal;
+    return { label: text.limitUsed(formatPercent(share * 100)), share, tone: 'warning' };
+  }
+  const percent = repaymentRate(debt);
+  return { label: text.repaid(formatPercent(percent)), share: percent / 100, tone: 'primary' };
+}
+
+/** Weeks saved, limit used or principal repaid, for the products that have such a thing. */
+export function ProductProgress({ account }: { account: Account }): ReactElement | null {
+  const progress = useProgress(account);
+  if (!progress) return null;
+  const { label, share, tone } = progress;
+  return (
+    <Stack gap="sm">
+      {account.product === 'weekly_savings' && account.instalments ? (
+        <WeekStamps {...account.instalments} />
+      ) : (
+        <ProgressBar value={share} label={label} tone={tone} />
+      )}
+      <Text variant="small" weight="600" color={tone}>
+        {label}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,27 @@
+import { defineText } from '@/utils/text';
+
+// Kept short: Home brings these into the browser's first script.
+export const totalsText = defineText({
+  ko: {
+    title: '내 자산',
+    seeAll: '전체 보기',
+    netWorth: '순자산',
+    kinds: { deposit: '입출금', savings: '예금·적금', loan: '대출' },
+    stale: (count: number) => `${count}곳은 예전 정보예요`,
+    updating: '업데이트하는 중',
+    updated: (when: string) => `${when} 기준`,
+    link: '계좌 연결하기',
+    linkHelp: '카카오뱅크, 케이뱅크, 토스뱅크의 계좌와 대출, 카드를 인증 한 번으로 모아 보세요.',
+  },
+  en: {
+    title: 'My assets',
+    seeAll: 'See all',
+    netWorth: 'Net worth',
+    kinds: { deposit: 'Deposits', savings: 'Savings', loan: 'Loans' },
+    stale: (count) => `${count} ${count === 1 ? 'institution is' : 'institutions are'} out of date`,
+    updating: 'Updating',
+    updated: (when) => `As of ${when}`,
+    link: 'Link accounts',
+    linkHelp: 'See your accounts, loans and cards from KakaoBank, K bank and Toss Bank with one approval.',
+  },
+});

@@ -1,0 +1,63 @@
+import type { LinkDetail } from '@csf/contract/links/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AccountGroups } from '@/components/accounts/AccountGroups';
+import { AccountMarks } from '@/components/accounts/AccountMarks';
+import { Card } from '@/components/base/Card';
+import { Fact, Row } from '@/components/base/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { consentText } from './consent-words';
+import { linkText } from './link-words';
+import { LinkHeading } from './LinkHeading';
+import { LinkTrouble } from './LinkTrouble';
+import { PendingCards } from './PendingCards';
+import { TERM_SWITCHES } from './TermsCard';
+
+export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
+  const text = useText(linkText);
+  const termNames = useText(consentText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const changeConsent = {
+    label: text.changeConsent,
+    needsNetwork: true,
+    onPress: () => navigation.navigate('LinkConsent', { institutions: link.institutionId }),
+  };
+  return (
+    <>
+      <Card>
+        <LinkHeading link={link} />
+        <LinkTrouble link={link} />
+        <PendingCards link={link} />
+      </Card>
+      {link.accounts.length > 0 && (
+        <Card title={text.accounts}>
+          <AccountGroups accounts={link.accounts} />
+        </Card>
+      )}
+      {link.cards.length > 0 && (
+        <Card title={text.cards}>
+          {link.cards.map((card) => (
+            <Row
+              key={card.id}
+              icon="card"
+              tone="secondary"
+              title={card.name}
+              subtitle={`${text.cardKinds[card.kind]} · ${card.maskedNumber}`}
+              onPress={() => navigation.navigate('Spending')}
+            >
+              <AccountMarks item={card} />
+            </Row>
+          ))}
+        </Card>
+      )}
+      <Card title={text.consent} action={changeConsent}>
+        <Fact label={text.endsOn} value={format.day(link.consent.endsOn)} />
+        {TERM_SWITCHES.map((name) => (
+          <Fact key={name} label={termNames[name]} value={link.consent[name] ? text.on : text.off} />
+        ))}
+      </Card>
+    </>
+  );
+}

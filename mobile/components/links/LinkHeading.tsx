@@ -1,0 +1,36 @@
+import type { Link } from '@csf/contract/links/schemas';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/base/Badge';
+import { Stack } from '@/components/base/Layout';
+import { Row } from '@/components/base/Row';
+import { useLanguage, useText } from '@/hooks/useText';
+import { serverNow } from '@/services/clock';
+import { institutionNameIn } from '@/utils/institution';
+import { formatRelative } from '@/utils/relative-time';
+import { linkText } from './link-words';
+import { Monogram } from './Monogram';
+
+const STATUS_TONES = { active: 'success', failed: 'warning', expired: 'danger' } as const;
+
+/** An institution and its last sync. Without `onPress` it also names the link's status. */
+export function LinkHeading({ link, onPress }: { link: Link; onPress?: () => void }): ReactElement {
+  const text = useText(linkText);
+  const language = useLanguage();
+  const isJustNow = serverNow() - Date.parse(link.lastSyncAt) < MINUTE_MS;
+  const when = isJustNow ? text.justNow : formatRelative(link.lastSyncAt, language);
+  const status = (
+    <Stack>
+      <Badge label={text.statuses[link.status]} tone={STATUS_TONES[link.status]} />
+    </Stack>
+  );
+  return (
+    <Row
+      leading={<Monogram institution={link.institution} />}
+      title={institutionNameIn(language, link.institution)}
+      subtitle={link.syncing ? text.syncing : text.updated(when)}
+      trailing={onPress ? undefined : status}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { LinkTerms } from '@csf/contract/links/terms';
+import { addMonths, seoulDay } from '@csf/contract/time/seoul';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Divider } from '@/components/base/Layout';
+import { SegmentedControl } from '@/components/base/SegmentedControl';
+import { Text } from '@/components/base/Text';
+import { Toggle } from '@/components/form/Toggle';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { serverNow } from '@/services/clock';
+import { consentText } from './consent-words';
+
+const YEARS = [1, 2, 3, 4, 5];
+export const TERM_SWITCHES = ['backgroundSync', 'memos', 'merchantNames'] as const;
+
+interface TermsCardProps {
+  terms: LinkTerms;
+  onChange: (change: Partial<LinkTerms>) => void;
+}
+
+export function TermsCard({ terms, onChange }: TermsCardProps): ReactElement {
+  const text = useText(consentText);
+  const endsOn = addMonths(seoulDay(new Date(serverNow())), 12 * terms.years);
+  return (
+    <Card title={text.period}>
+      <SegmentedControl
+        label={text.period}
+        options={YEARS.map((value) => ({ value, label: text.years(value) }))}
+        value={terms.years}
+        onChange={(years) => onChange({ years })}
+      />
+      <Text variant="small" color="muted">
+        {text.until(useFormat().day(endsOn))}
+      </Text>
+      <Divider />
+      {TERM_SWITCHES.map((name) => (
+        <Toggle
+          key={name}
+          label={text[name]}
+          description={text[`${name}Help`]}
+          value={terms[name]}
+          onChange={(value) => onChange({ [name]: value })}
+        />
+      ))}
+    </Card>
+  );
+}

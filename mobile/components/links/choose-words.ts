@@ -1,0 +1,46 @@
+import { defineText } from '@/utils/text';
+
+export const chooseText = defineText({
+  ko: {
+    title: '자산 연결',
+    search: '금융사 찾기',
+    searchExample: '카카오, 카뱅, ㅋㅋㅇ',
+    clear: '검색어 지우기',
+    internetOnly: '인터넷전문은행',
+    chooseAll: '모두 선택',
+    kindsLabel: '금융사 종류',
+    kinds: { bank: '은행', card: '카드', savings_bank: '저축은행', lender: '캐피탈' },
+    specialities: {
+      kakaobank: '세이프박스 · 26주적금 · 모임통장',
+      'k-bank': '플러스박스 · 생활통장 · 정기예금',
+      'toss-bank': '나눠모으기 통장 · 외화통장',
+    },
+    linked: '연결됨',
+    found: (count: number) => `${count}곳을 찾았어요`,
+    noMatch: '찾는 금융사가 없어요',
+    noMatchHelp: '이름의 앞부분이나 초성만 입력해 보세요.',
+    chooseSome: '연결할 곳을 골라 주세요',
+    next: (count: number) => `${count}곳 연결하기`,
+  },
+  en: {
+    title: 'Link accounts',
+    search: 'Find an institution',
+    searchExample: 'Kakao, Toss, Shinhan',
+    clear: 'Clear the search',
+    internetOnly: 'Internet-only banks',
+    chooseAll: 'Select all',
+    kindsLabel: 'Kind of institution',
+    kinds: { bank: 'Banks', card: 'Cards', savings_bank: 'Savings banks', lender: 'Lenders' },
+    specialities: {
+      kakaobank: 'Safe Box · 26-week savings · group accounts',
+      'k-bank': 'Plus Box · current account · time deposits',
+      'toss-bank': 'Pockets · foreign currency',
+    },
+    linked: 'Linked',
+    found: (count) => `${count} found`,
+    noMatch: 'No institution has that name',
+    noMatchHelp: 'Try just the start of the name.',
+    chooseSome: 'Choose what to link',
+    next: (count) => (count === 1 ? 'Link 1 institution' : `Link ${count} institutions`),
+  },
+});
