@@ -36,7 +36,10 @@ export function useLinking(): Linking {
     setOutcomes((earlier) => ({ ...earlier, ...changed }));
   }
 
-  async function settle(attempt: Promise<LinkDetail | null>, approvalId?: string): Promise<Outcome> {
+  async function settle(
+    attempt: Promise<LinkDetail | null>,
+    approvalId?: string,
+  ): Promise<Outcome> {
     try {
       const link = await attempt;
       return link ? { status: 'linked', link } : { status: 'needs_sign_in' };

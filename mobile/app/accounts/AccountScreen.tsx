@@ -13,7 +13,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSyncPolling } from '@/hooks/useSyncPolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
-import { accountsApi, useAccountHistoryInfiniteQuery, useAccountQuery } from '@/services/api/accounts';
+import {
+  accountsApi,
+  useAccountHistoryInfiniteQuery,
+  useAccountQuery,
+} from '@/services/api/accounts';
 import { itemsOf } from '@/services/api/endpoints';
 import { useSyncLinkMutation } from '@/services/api/links';
 import { serverNow } from '@/services/clock';
@@ -40,8 +44,10 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
   const [month, setMonth] = useState(thisMonth);
   const [sync] = useSyncLinkMutation();
 
-  const account = shownData(accountsApi.endpoints.account.useQueryState({ params }));
-  const query = useAccountQuery({ params }, useSyncPolling(account && isFetchingHistory(account)));
+  const known = accountsApi.endpoints.account.useQueryState({ params });
+  const isFilling = known.currentData && isFetchingHistory(known.currentData) && !known.isError;
+  const query = useAccountQuery({ params }, useSyncPolling(isFilling));
+  const account = shownData(query);
   const history = useAccountHistoryInfiniteQuery({ params, query: { month } });
   useFollowCount(account?.history.transactionCount, history.refetch);
 
@@ -64,9 +70,19 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
   return (
     <Page
       title={account?.name ?? text.title}
-      below={account && <MonthStepper month={month} min={firstMonth} max={thisMonth} onChange={setMonth} />}
+      below={
+        account && (
+          <MonthStepper month={month} min={firstMonth} max={thisMonth} onChange={setMonth} />
+        )
+      }
       query={query}
-      onRefresh={account && (() => sync({ params: { id: account.linkId } }).unwrap().catch(toastFailure))}
+      onRefresh={
+        account &&
+        (() =>
+          sync({ params: { id: account.linkId } })
+            .unwrap()
+            .catch(toastFailure))
+      }
       list={{
         items: rows,
         joined: true,

@@ -3,6 +3,7 @@ import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState } from '@/components/base/States';
+import { Text } from '@/components/base/Text';
 import { showToast } from '@/components/base/Toast';
 import { consentText } from '@/components/links/consent-words';
 import { ConsentSummary } from '@/components/links/ConsentSummary';
@@ -28,27 +29,33 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
   const institutions = query.currentData?.filter(({ id }) => askedFor.includes(id)) ?? [];
   const ids = institutions.map(({ id }) => id);
   const [terms, changeTerms] = useLinkTerms(ids);
-  const [toApprove, setToApprove] = useState<string[] | null>(null);
+  const [toApprove, setToApprove] = useState<string[]>([]);
   const linking = useLinking();
   const outcomes = ids.flatMap((id) => linking.outcomes[id] ?? []);
 
-  async function signInAtBanks(): Promise<void> {
-    const [only] = ids;
-    if (!only || ids.length > 1) return linking.awaitSignIns(ids);
-    if (await linking.signIn(only)) return;
+  async function signInAtBanks(chosen: string[]): Promise<void> {
+    setToApprove([]);
+    const [only] = chosen;
+    if (!only || chosen.length > 1) return linking.awaitSignIns(chosen);
+    const wentThrough = await linking.signIn(only);
+    if (wentThrough || ids.length > 1) return;
     linking.reset();
     showToast(outcomeWords.cancelled, 'neutral');
   }
 
   const approvalSheet = (
     <ApprovalSheet
-      request={toApprove && { purpose: 'link', institutionIds: toApprove, consent: terms }}
-      onClose={() => setToApprove(null)}
-      onApproved={(approval) => {
-        setToApprove(null);
-        void linking.linkApproved(toApprove ?? [], approval.id);
+      visible={toApprove.length > 0}
+      request={{ purpose: 'link', institutionIds: toApprove, consent: terms }}
+      otherWay={{ label: text.withBankPage, onPress: () => signInAtBanks(toApprove) }}
+      onClose={() => setToApprove([])}
+      onApproved={(approvalId) => {
+        setToApprove([]);
+        void linking.linkApproved(toApprove, approvalId);
       }}
-    />
+    >
+      <Text color="muted">{text.ways(toApprove.length)}</Text>
+    </ApprovalSheet>
   );
 
   if (outcomes.length > 0) {
@@ -75,12 +82,13 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
     );
   }
 
-  const ways = { needsNetwork: true, disabled: !hasMydata };
   const footer = ids.length > 0 && (
-    <>
-      <Button {...ways} label={text.withCertificate} onPress={() => setToApprove(ids)} />
-      <Button {...ways} variant="text" label={text.withBankPage} onPress={signInAtBanks} />
-    </>
+    <Button
+      label={text.agree}
+      needsNetwork
+      disabled={!hasMydata}
+      onPress={() => setToApprove(ids)}
+    />
   );
   const choose = { label: text.choose, onPress: () => navigation.replace('LinkInstitution') };
   return (

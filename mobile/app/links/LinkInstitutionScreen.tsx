@@ -17,7 +17,9 @@ import { useInstitutionsQuery } from '@/services/api/links';
 
 const KINDS: InstitutionKind[] = ['bank', 'card', 'savings_bank', 'lender'];
 
-export function LinkInstitutionScreen({ navigation }: ScreenProps<'LinkInstitution'>): ReactElement {
+export function LinkInstitutionScreen({
+  navigation,
+}: ScreenProps<'LinkInstitution'>): ReactElement {
   const text = useText(chooseText);
   const query = useInstitutionsQuery();
   const links = useHoldingsQuery().currentData?.links ?? [];

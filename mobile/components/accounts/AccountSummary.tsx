@@ -72,7 +72,9 @@ function Exclusion({ account }: { account: Account }): ReactElement {
       value={account.excluded}
       disabled={!useOnline() || isLoading}
       onChange={(excluded) =>
-        save({ params: { id: account.id }, body: { excluded } }).unwrap().catch(toastFailure)
+        save({ params: { id: account.id }, body: { excluded } })
+          .unwrap()
+          .catch(toastFailure)
       }
     />
   );

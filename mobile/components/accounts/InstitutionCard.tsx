@@ -12,7 +12,13 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { institutionNameIn } from '@/utils/institution';
 import { AccountGroups } from './AccountGroups';
 
-export function InstitutionCard({ link, accounts }: { link: Link; accounts: Account[] }): ReactElement {
+export function InstitutionCard({
+  link,
+  accounts,
+}: {
+  link: Link;
+  accounts: Account[];
+}): ReactElement {
   const text = useText(linkText);
   const navigation = useNavigation();
   return (

@@ -1,5 +1,5 @@
 import type { Account } from '@csf/contract/accounts/schemas';
-import { repaymentRate } from '@csf/contract/loans/repayment';
+import { limitUsedRate, repaymentRate } from '@csf/contract/loans/repayment';
 import { formatPercent } from '@csf/contract/money/format';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -28,7 +28,9 @@ function WeekStamps({ paid, total }: { paid: number; total: number }): ReactElem
         <Inline key={row} gap="xs">
           {Array.from({ length: WEEKS_IN_A_ROW }, (_week, column) => {
             const week = row * WEEKS_IN_A_ROW + column;
-            return <Stamp key={week} $isPaid={week < paid} style={week >= total && { opacity: 0 }} />;
+            return (
+              <Stamp key={week} $isPaid={week < paid} style={week >= total && { opacity: 0 }} />
+            );
           })}
         </Inline>
       ))}
@@ -51,8 +53,8 @@ function useProgress({ product, instalments, debt }: Account): Progress | undefi
   }
   if (!debt || debt.principal === 0) return undefined;
   if (product === 'overdraft') {
-    const share = debt.outstanding / debt.principal;
-    return { label: text.limitUsed(formatPercent(share * 100)), share, tone: 'warning' };
+    const used = limitUsedRate(debt);
+    return { label: text.limitUsed(formatPercent(used)), share: used / 100, tone: 'warning' };
   }
   const percent = repaymentRate(debt);
   return { label: text.repaid(formatPercent(percent)), share: percent / 100, tone: 'primary' };

@@ -24,7 +24,10 @@ function ShareBar({ totals }: { totals: AssetTotals }): ReactElement {
   return (
     <Inline aria-hidden style={{ gap: 3 }}>
       {ACCOUNT_KINDS.filter((kind) => totals[kind] > 0).map((kind) => (
-        <Dot key={kind} style={{ flexGrow: totals[kind], backgroundColor: tones[KIND_TONES[kind]].fill }} />
+        <Dot
+          key={kind}
+          style={{ flexGrow: totals[kind], backgroundColor: tones[KIND_TONES[kind]].fill }}
+        />
       ))}
     </Inline>
   );

@@ -29,8 +29,11 @@ interface TransactionRowProps {
   closesDay: boolean;
 }
 
-export const TransactionRow = memo(function TransactionRow(props: TransactionRowProps): ReactElement {
-  const { postedAt, hasTime, type, currency, amount, balance, interest, channel } = props.transaction;
+export const TransactionRow = memo(function TransactionRow(
+  props: TransactionRowProps,
+): ReactElement {
+  const { postedAt, hasTime, type, currency, amount, balance, interest, channel } =
+    props.transaction;
   const text = useText(accountText);
   const language = useLanguage();
   const money = (value: number): string => formatMoney(value, currency, language);

@@ -22,6 +22,7 @@ export const totalsText = defineText({
     updating: 'Updating',
     updated: (when) => `As of ${when}`,
     link: 'Link accounts',
-    linkHelp: 'See your accounts, loans and cards from KakaoBank, K bank and Toss Bank with one approval.',
+    linkHelp:
+      'See your accounts, loans and cards from KakaoBank, K bank and Toss Bank with one approval.',
   },
 });

@@ -45,7 +45,8 @@ export const accountText = defineText({
     history: {
       waiting: (_progress: HistoryProgress) => '내역 기다리는 중',
       fetching: ({ percent }: HistoryProgress) => `내역 가져오는 중 ${percent}%`,
-      complete: ({ transactionCount }: HistoryProgress) => `내역 ${formatNumber(transactionCount)}건`,
+      complete: ({ transactionCount }: HistoryProgress) =>
+        `내역 ${formatNumber(transactionCount)}건`,
       failed: (_progress: HistoryProgress) => '내역을 다 가져오지 못했어요',
       over_limit: (_progress: HistoryProgress) => '보관 한도를 넘어 일부만 가져왔어요',
     },

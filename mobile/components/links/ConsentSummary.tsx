@@ -10,7 +10,15 @@ import { institutionNameIn } from '@/utils/institution';
 import { consentText } from './consent-words';
 import { Monogram } from './Monogram';
 
-function Point({ icon, tone, label }: { icon: IconName; tone?: Tone; label: string }): ReactElement {
+function Point({
+  icon,
+  tone,
+  label,
+}: {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+}): ReactElement {
   return (
     <Inline>
       <Icon name={icon} tone={tone} size={18} />

@@ -55,7 +55,11 @@ export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
       <Card title={text.consent} action={changeConsent}>
         <Fact label={text.endsOn} value={format.day(link.consent.endsOn)} />
         {TERM_SWITCHES.map((name) => (
-          <Fact key={name} label={termNames[name]} value={link.consent[name] ? text.on : text.off} />
+          <Fact
+            key={name}
+            label={termNames[name]}
+            value={link.consent[name] ? text.on : text.off}
+          />
         ))}
       </Card>
     </>

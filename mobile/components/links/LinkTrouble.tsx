@@ -26,10 +26,23 @@ export function LinkTrouble({ link }: { link: Link }): ReactElement | null {
   }
   if (link.status === 'failed') {
     const message = text.failureHelp(link.retryAt && format.dateTime(link.retryAt));
-    return <Banner tone="warning" title={text.failures[link.failure ?? 'unavailable']} message={message} />;
+    return (
+      <Banner
+        tone="warning"
+        title={text.failures[link.failure ?? 'unavailable']}
+        message={message}
+      />
+    );
   }
   const daysLeft = daysBetween(seoulDay(new Date(serverNow())), link.consent.endsOn);
   if (daysLeft > WARNING_DAYS) return null;
   const action = { ...consentAgain, label: text.renew };
-  return <Banner icon="time" title={text.expiring(daysLeft)} message={text.expiringHelp} action={action} />;
+  return (
+    <Banner
+      icon="time"
+      title={text.expiring(daysLeft)}
+      message={text.expiringHelp}
+      action={action}
+    />
+  );
 }

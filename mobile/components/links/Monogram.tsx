@@ -40,7 +40,12 @@ export function Monogram({ institution, size = 44 }: MonogramProps): ReactElemen
   const fontSize = size * (letters.length > 2 ? 0.3 : 0.4);
   return (
     <Tile aria-hidden $size={size} $tone={tone}>
-      <Text allowFontScaling={false} weight="700" color={tone} style={{ fontSize, lineHeight: size }}>
+      <Text
+        allowFontScaling={false}
+        weight="700"
+        color={tone}
+        style={{ fontSize, lineHeight: size }}
+      >
         {letters}
       </Text>
     </Tile>

@@ -19,7 +19,11 @@ export function MydataConsentCard(): ReactElement {
         label={text.agreeToMydata}
         loading={isLoading}
         needsNetwork
-        onPress={() => save({ body: { mydata: true } }).unwrap().catch(toastFailure)}
+        onPress={() =>
+          save({ body: { mydata: true } })
+            .unwrap()
+            .catch(toastFailure)
+        }
       />
     </Card>
   );

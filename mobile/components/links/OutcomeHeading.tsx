@@ -17,7 +17,12 @@ export function OutcomeHeading({ outcomes }: { outcomes: Outcome[] }): ReactElem
   }
   if (count('linked') === 0) {
     return (
-      <EmptyState icon="alert" tone="warning" title={text.noneLinked} message={text.noneLinkedHelp} />
+      <EmptyState
+        icon="alert"
+        tone="warning"
+        title={text.noneLinked}
+        message={text.noneLinkedHelp}
+      />
     );
   }
   const title = text.linkedCount(count('linked'));

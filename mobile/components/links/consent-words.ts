@@ -24,7 +24,11 @@ export const consentText = defineText({
     mydata: '마이데이터 이용 동의가 필요해요',
     mydataHelp: '금융사의 내 정보를 받아 오려면 동의해 주세요. 설정에서 언제든 철회할 수 있어요.',
     agreeToMydata: '마이데이터 이용에 동의하기',
-    withCertificate: '동의하고 인증서로 연결',
+    agree: '동의하고 인증하기',
+    ways: (count: number) =>
+      count > 1
+        ? `인증서로 한 번만 인증하면 ${count}곳이 카드까지 모두 연결돼요.`
+        : '인증서로 한 번만 인증하면 카드까지 함께 연결돼요.',
     withBankPage: '금융사에 로그인해서 연결',
     nothingChosen: '연결할 금융사를 먼저 골라 주세요',
     choose: '금융사 고르기',
@@ -50,10 +54,15 @@ export const consentText = defineText({
     merchantNames: 'Merchant names',
     merchantNamesHelp: 'For spending categories and card picks',
     mydata: 'This needs your MyData consent',
-    mydataHelp: 'It lets us receive your data from institutions. Withdraw it in Settings at any time.',
+    mydataHelp:
+      'It lets us receive your data from institutions. Withdraw it in Settings at any time.',
     agreeToMydata: 'Agree to MyData',
-    withCertificate: 'Agree and use a certificate',
-    withBankPage: 'Sign in at the institution instead',
+    agree: 'Agree and continue',
+    ways: (count) =>
+      count > 1
+        ? `One approval with a certificate links all ${count}, with their cards.`
+        : 'One approval with a certificate links it, with its cards.',
+    withBankPage: 'Sign in at the institution',
     nothingChosen: 'Choose an institution first',
     choose: 'Choose institutions',
   },

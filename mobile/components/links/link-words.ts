@@ -51,7 +51,9 @@ export const linkText = defineText({
     expiredHelp: 'Reconnecting keeps your accounts, history and settings.',
     reconnect: 'Reconnect',
     expiring: (days) =>
-      days > 0 ? `Your consent ends in ${days} ${days === 1 ? 'day' : 'days'}` : 'Your consent ends today',
+      days > 0
+        ? `Your consent ends in ${days} ${days === 1 ? 'day' : 'days'}`
+        : 'Your consent ends today',
     expiringHelp: 'Renew it now and updates carry on without a gap.',
     renew: 'Renew',
     failures: {

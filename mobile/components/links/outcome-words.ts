@@ -75,7 +75,8 @@ export const outcomeText = defineText({
     linkCards: 'Link the cards too',
     returning: 'Returning to the app',
     returnLost: 'The sign-in could not continue',
-    returnLostHelp: 'The screen that began it has closed. Nothing was saved, so please start again.',
+    returnLostHelp:
+      'The screen that began it has closed. Nothing was saved, so please start again.',
     start: 'Go to the start',
   },
 });

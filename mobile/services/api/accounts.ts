@@ -18,7 +18,9 @@ export const accountsApi = api.injectEndpoints({
       query: () => async (client, options) => {
         // Links first: accounts read after a link says "not syncing" are that sync's own.
         const links = await everyPage((query) => client.call('GET /links', { query }, options));
-        const accounts = await everyPage((query) => client.call('GET /accounts', { query }, options));
+        const accounts = await everyPage((query) =>
+          client.call('GET /accounts', { query }, options),
+        );
         return { links: links.items, accounts: accounts.items, totals: accounts.totals };
       },
     }),

@@ -8,7 +8,9 @@ export const linksApi = api.injectEndpoints({
     // The whole directory is small, and having it makes search answer on each key.
     institutions: build.query<Institution[], void>({
       query: () => async (client, options) => {
-        const all = await everyPage((query) => client.call('GET /institutions', { query }, options));
+        const all = await everyPage((query) =>
+          client.call('GET /institutions', { query }, options),
+        );
         return all.items;
       },
     }),
