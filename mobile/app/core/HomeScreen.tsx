@@ -1,14 +1,53 @@
 import type { ReactElement } from 'react';
 import { AssetTotalsCard } from '@/components/accounts/AssetTotalsCard';
+import { IconButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
+import { scoreText } from '@/components/credit/score-words';
+import { NoticesCard } from '@/components/home/NoticesCard';
+import { OverdueAlert } from '@/components/home/OverdueAlert';
+import { ScoreCard } from '@/components/home/ScoreCard';
+import { ShortcutsCard } from '@/components/home/ShortcutsCard';
+import { homeText } from '@/components/home/words';
+import { RaiseProgressCard } from '@/components/raise/RaiseProgressCard';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { useScoreCheck } from '@/hooks/useScoreCheck';
+import { useText } from '@/hooks/useText';
 import { useHomeQuery } from '@/services/api/home';
 
 export function HomeScreen(): ReactElement {
+  const text = useText(homeText);
+  const { refresh, refreshIn } = useText(scoreText);
   const query = useHomeQuery();
+  const check = useScoreCheck(query.currentData?.credit);
+  useRefetchOnReturn(query.refetch);
+
+  const refreshButton = query.currentData?.credit.latest && (
+    <IconButton
+      icon="refresh"
+      label={check.secondsLeft > 0 ? refreshIn(check.secondsLeft) : refresh}
+      disabled={check.secondsLeft > 0}
+      loading={check.isRunning}
+      needsNetwork
+      onPress={check.run}
+    />
+  );
   return (
-    <Page title="Home" query={query}>
-      <QueryState query={query}>{(home) => <AssetTotalsCard assets={home.assets} />}</QueryState>
+    <Page title={text.title} query={query} right={refreshButton}>
+      <QueryState query={query}>
+        {(home) => (
+          <>
+            <ScoreCard home={home} check={check} />
+            {home.overdueLoans.map((loan) => (
+              <OverdueAlert key={loan.id} loan={loan} />
+            ))}
+            {home.openRaise && <RaiseProgressCard openRaise={home.openRaise} />}
+            {home.notices.length > 0 && <NoticesCard notices={home.notices} />}
+            <AssetTotalsCard assets={home.assets} />
+            <ShortcutsCard />
+          </>
+        )}
+      </QueryState>
     </Page>
   );
 }

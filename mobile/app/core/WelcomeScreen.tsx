@@ -1,6 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
+import { Inline, Stack } from '@/components/base/Layout';
 import { Page } from '@/components/base/Page';
+import { CertificateEntry } from '@/components/welcome/CertificateEntry';
+import { DemoPeopleCard } from '@/components/welcome/DemoPeopleCard';
+import { ValueCard } from '@/components/welcome/ValueCard';
+import { welcomeText } from '@/components/welcome/words';
+import { useLanguageChoice } from '@/hooks/useLanguageChoice';
+import { useLanguage, useText } from '@/hooks/useText';
+import { useConfigQuery } from '@/services/api/config';
 
 export function WelcomeScreen(): ReactElement {
-  return <Page title="Credit Score Finance" />;
+  const text = useText(welcomeText);
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const [, chooseLanguage] = useLanguageChoice();
+  const demo = useConfigQuery().data?.demo;
+
+  const footer = (
+    <Inline align="stretch">
+      <Stack grow>
+        <Button variant="secondary" label={text.signIn} onPress={() => navigation.navigate('SignIn')} />
+      </Stack>
+      <Stack grow>
+        <Button label={text.signUp} onPress={() => navigation.navigate('SignUp')} />
+      </Stack>
+    </Inline>
+  );
+  return (
+    <Page title={text.title} footer={footer}>
+      <ValueCard />
+      <Inline wrap justify="space-evenly" style={{ marginVertical: -8 }}>
+        <CertificateEntry />
+        <Button
+          variant="text"
+          compact
+          icon="globe-outline"
+          label={text.otherLanguage}
+          onPress={() => chooseLanguage(language === 'ko' ? 'en' : 'ko')}
+        />
+      </Inline>
+      {demo && <DemoPeopleCard people={demo.people} />}
+    </Page>
+  );
 }

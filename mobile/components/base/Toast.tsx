@@ -9,10 +9,10 @@ import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
-const SHOWN_MS = 5000;
+const SHOWN_MS = { news: 2500, problem: 6000 };
 
 export function showToast(message: string, tone: Tone = 'success'): void {
-  Toast.show({ type: 'message', text1: message, props: { tone }, visibilityTime: SHOWN_MS });
+  Toast.show({ type: 'message', text1: message, props: { tone }, visibilityTime: tone === 'danger' ? SHOWN_MS.problem : SHOWN_MS.news });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

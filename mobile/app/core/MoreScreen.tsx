@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Stack } from '@/components/base/Layout';
+import { MenuCard } from '@/components/base/MenuCard';
+import { Page } from '@/components/base/Page';
+import { Heading } from '@/components/base/Text';
+import { moreText } from '@/components/more/words';
+import { useSession } from '@/hooks/useSession';
+import { useText } from '@/hooks/useText';
+import { MENU_ICONS, type MenuEntry } from '@/navigation/menu';
+import type { ScreenProps } from '@/navigation/types';
+import { useHasScreen } from '@/navigation/useHasScreen';
+
+const GROUPS: { name: keyof typeof moreText.ko.groups; entries: MenuEntry[] }[] = [
+  { name: 'staff', entries: ['AgentConsole'] },
+  { name: 'credit', entries: ['Raise', 'Reports'] },
+  { name: 'loans', entries: ['Compare', 'Loans', 'RateCut'] },
+  { name: 'money', entries: ['Spending', 'Recommend', 'Products', 'Valuation'] },
+  { name: 'help', entries: ['Inquiries', 'Settings'] },
+];
+
+export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
+  const text = useText(moreText);
+  const { user } = useSession();
+  const hasScreen = useHasScreen();
+  const groups = GROUPS.filter(({ name, entries }) => entries.some(hasScreen) && (name !== 'staff' || user?.isAgent));
+  return (
+    <Page title={text.title}>
+      {groups.map(({ name, entries }) => (
+        <Stack key={name} gap="sm">
+          <Heading variant="small" weight="700" color="muted" style={{ marginTop: 4, marginLeft: 4 }}>
+            {text.groups[name]}
+          </Heading>
+          {entries.filter(hasScreen).map((entry) => (
+            <MenuCard key={entry} {...MENU_ICONS[entry]} {...text.entries[entry]} onPress={() => navigation.navigate(entry)} />
+          ))}
+        </Stack>
+      ))}
+    </Page>
+  );
+}

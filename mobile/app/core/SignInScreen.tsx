@@ -1,0 +1,37 @@
+import { signInInput } from '@csf/contract/auth/schemas';
+import type { ReactElement } from 'react';
+import { EmailField } from '@/components/auth/EmailField';
+import { accountText } from '@/components/auth/words';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { Page } from '@/components/base/Page';
+import { PasswordField } from '@/components/form/TextField';
+import { CertificateEntry } from '@/components/welcome/CertificateEntry';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSession } from '@/hooks/useSession';
+import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
+import { useSignInMutation } from '@/services/api/auth';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const text = useText(accountText);
+  const session = useSession();
+  const [signIn] = useSignInMutation();
+  const form = useSchemaForm(
+    signInInput,
+    { email: '', password: '' },
+    { fieldOfError: { wrong_credentials: 'password', password_locked: 'password' } },
+  );
+  const submit = form.submit((body) => signIn({ body }).unwrap().then(session.start));
+
+  return (
+    <Page title={text.signIn} footer={<Button label={text.signIn} needsNetwork loading={form.isSubmitting} onPress={submit} />}>
+      <Card gap="lg">
+        <EmailField control={form.control} onNext={() => form.setFocus('password')} />
+        <PasswordField control={form.control} name="password" label={text.password} enterKeyHint="go" onSubmitEditing={submit} />
+      </Card>
+      <Button variant="text" compact label={text.forgot} onPress={() => navigation.navigate('ResetPassword')} />
+      <CertificateEntry />
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import type { SentCode } from '@csf/contract/auth/schemas';
+import { formatPhone } from '@csf/contract/input/phone';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
+import { Banner } from '@/components/base/Banner';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { Inline } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/base/Toast';
+import { useCountdown } from '@/hooks/useCountdown';
+import { useDemoPhone } from '@/hooks/useDemoPhone';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import type { IdentityCheck } from '@/hooks/useIdentityCheck';
+import { useText } from '@/hooks/useText';
+import { formatCountdown } from '@/utils/dates';
+import { verifyText } from './words';
+
+/** Lets the keyboard offer the code from the message. */
+export const CODE_INPUT: TextInputProps = { inputMode: 'numeric', autoComplete: 'one-time-code', autoFocus: true };
+
+interface CodeCardProps {
+  sent: SentCode;
+  check: IdentityCheck;
+  /** The code's field, and any that go with it. */
+  children: ReactNode;
+}
+
+export function CodeCard({ sent, check, children }: CodeCardProps): ReactElement {
+  const text = useText(verifyText);
+  const toastFailure = useFailureToast();
+  const openDemoPhone = useDemoPhone();
+  const secondsToExpiry = useCountdown(sent.expiresAt);
+  const secondsToResend = useCountdown(sent.resendAt);
+  const [isResending, setResending] = useState(false);
+
+  async function resend(): Promise<void> {
+    setResending(true);
+    await check.resend().then((isSent) => isSent && showToast(text.resent), toastFailure);
+    setResending(false);
+  }
+
+  return (
+    <>
+      <Card title={text.codeHeading}>
+        <Text color="muted">{text.sentTo(formatPhone(sent.phone))}</Text>
+        {children}
+        <Text role="timer" variant="small" weight="600" color={secondsToExpiry > 0 ? 'primary' : 'danger'}>
+          {secondsToExpiry > 0 ? text.expiresIn(formatCountdown(secondsToExpiry)) : text.expired}
+        </Text>
+        <Inline wrap justify="space-between">
+          <Button
+            compact
+            variant="secondary"
+            label={secondsToResend > 0 ? text.resendIn(secondsToResend) : text.resend}
+            disabled={secondsToResend > 0}
+            loading={isResending}
+            needsNetwork
+            onPress={resend}
+          />
+          <Button compact variant="text" label={text.editDetails} onPress={check.editDetails} />
+        </Inline>
+      </Card>
+      {openDemoPhone && (
+        <Banner
+          tone="warning"
+          icon="chatbubble"
+          message={text.demoMessageNote}
+          action={{ label: text.openDemoMessage, icon: 'open-outline', onPress: () => openDemoPhone(sent.phone) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { CreditDetail } from '@csf/contract/credit/schemas';
+import { useState, type ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { ShowMore } from '@/components/base/Page';
+import { Row } from '@/components/base/Row';
+import { Sheet } from '@/components/base/Sheet';
+import { QueryState } from '@/components/base/States';
+import { Text } from '@/components/base/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useLanguage, useText } from '@/hooks/useText';
+import { useSnapshotsInfiniteQuery } from '@/services/api/credit';
+import { itemsOf } from '@/services/api/endpoints';
+import { formatRelative } from '@/utils/relative-time';
+import { raiseMarkers } from './raise-markers';
+import { ScoreChart } from './ScoreChart';
+import { creditText } from './words';
+
+const CHART_MONTHS = 13;
+
+function SnapshotList(): ReactElement {
+  const text = useText(creditText);
+  const language = useLanguage();
+  const format = useFormat();
+  const query = useSnapshotsInfiniteQuery();
+  return (
+    <>
+      <QueryState query={query}>
+        {(pages) =>
+          itemsOf(pages).map(({ id, cause, score, bureau, fetchedAt }) => (
+            <Row
+              key={id}
+              title={format.dateTime(fetchedAt)}
+              subtitle={`${text.causes[cause]} · ${formatRelative(fetchedAt, language)}`}
+              value={text.points(score)}
+              valueNote={bureau}
+            />
+          ))
+        }
+      </QueryState>
+      <ShowMore paging={query} />
+    </>
+  );
+}
+
+export function HistoryCard({ history, snapshots }: Pick<CreditDetail, 'history' | 'snapshots'>): ReactElement {
+  const text = useText(creditText);
+  const [isListShown, setListShown] = useState(false);
+  const markers = raiseMarkers(snapshots);
+  const notes = [text.historyNote, ...(Object.keys(markers).length > 0 ? [text.markerNote] : [])];
+  return (
+    <Card title={text.history} action={{ label: text.allChecks, onPress: () => setListShown(true) }}>
+      <ScoreChart history={history.slice(-CHART_MONTHS)} markers={markers} height={200} />
+      <Text variant="caption" color="subtle">
+        {history.length > 1 ? notes.join(' ') : text.oneMonth}
+      </Text>
+      <Sheet visible={isListShown} title={text.allChecks} onClose={() => setListShown(false)}>
+        <SnapshotList />
+      </Sheet>
+    </Card>
+  );
+}

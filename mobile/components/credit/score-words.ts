@@ -1,0 +1,57 @@
+import { defineText } from '@/utils/text';
+
+export const scoreText = defineText({
+  ko: {
+    title: '내 신용점수',
+    check: '내 점수 조회하기',
+    checking: '신용평가사에 묻고 있어요',
+    refresh: '새로 조회하기',
+    refreshIn: (seconds: number) => `${seconds}초 뒤 다시 조회`,
+    emptyHeading: '내 신용점수는 몇 점일까요?',
+    emptyNote: '무료이고, 몇 번을 조회해도 점수에 영향이 없어요.',
+    grade: (grade: number) => `${grade}등급`,
+    firstCheck: '첫 조회',
+    unchanged: '지난 조회와 같아요',
+    change: (signed: string) => `지난 조회보다 ${signed}점`,
+    source: (bureau: string, when: string) => `${bureau} · ${when} 기준`,
+    trend: (from: string, first: number, to: string, last: number) =>
+      `점수 변화: ${from} ${first}점에서 ${to} ${last}점`,
+    unscoredTitle: '아직 신용점수가 없어요',
+    unscored: {
+      no_history: '신용평가사에 평가할 거래 기록이 없어요. 점수가 낮다는 뜻은 아니에요.',
+      under_age: '신용점수는 만 18세부터 매겨져요.',
+      over_age: '신용평가사는 만 100세부터 점수를 매기지 않아요.',
+    },
+    buildTitle: '이렇게 하면 기록이 쌓여요',
+    build: ['통신비, 건강보험료, 국민연금 낸 내역 제출하기', '체크카드를 6개월 넘게 꾸준히 쓰기', '요금과 대금을 밀리지 않고 내기'],
+    checkedAt: (when: string) => `${when} 조회`,
+  },
+  en: {
+    title: 'My credit score',
+    check: 'Check my score',
+    checking: 'Asking the bureau',
+    refresh: 'Refresh',
+    refreshIn: (seconds) => `Refresh in ${seconds} s`,
+    emptyHeading: 'What is your credit score?',
+    emptyNote: 'It is free, and checking has no impact on your credit.',
+    grade: (grade) => `Grade ${grade}`,
+    firstCheck: 'first check',
+    unchanged: 'No change since last check',
+    change: (signed) => `${signed} since last check`,
+    source: (bureau, when) => `${bureau} · as of ${when}`,
+    trend: (from, first, to, last) => `Score history: from ${first} in ${from} to ${last} in ${to}`,
+    unscoredTitle: 'You have no score yet',
+    unscored: {
+      no_history: 'The bureau has no credit history to score. That does not mean a low score.',
+      under_age: 'The bureau scores people from the age of 18.',
+      over_age: 'The bureau does not score people aged 100 or more.',
+    },
+    buildTitle: 'What builds a credit file',
+    build: [
+      'Sending your phone, health insurance and pension payments',
+      'Using a debit card steadily for six months or more',
+      'Paying every bill on time',
+    ],
+    checkedAt: (when) => `Checked ${when}`,
+  },
+});

@@ -1,0 +1,79 @@
+import type { Notice, NoticeKind } from '@csf/contract/notices/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import type { IconName } from '@/components/base/Icon';
+import { Inline, Stack } from '@/components/base/Layout';
+import { Row } from '@/components/base/Row';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useFormat } from '@/hooks/useFormat';
+import { useText } from '@/hooks/useText';
+import { useDismissNoticeMutation } from '@/services/api/home';
+import { homeText } from './words';
+
+interface Kind {
+  icon: IconName;
+  screen: 'Raise' | 'RaiseRequest' | 'Link' | 'Inquiry' | 'Report';
+  /** News is done with once it is opened. A reminder stays until it is acted on or dismissed. */
+  isNews?: boolean;
+}
+
+const KINDS: Record<NoticeKind, Kind> = {
+  raise_finished: { icon: 'trending-up', screen: 'RaiseRequest', isNews: true },
+  bonus_lapsing: { icon: 'hourglass', screen: 'Raise' },
+  bonus_lapsed: { icon: 'hourglass', screen: 'Raise' },
+  renewal_ended: { icon: 'repeat', screen: 'Raise' },
+  link_expiring: { icon: 'link', screen: 'Link' },
+  link_expired: { icon: 'unlink', screen: 'Link' },
+  inquiry_answered: { icon: 'chatbubbles', screen: 'Inquiry', isNews: true },
+  report_published: { icon: 'document-text', screen: 'Report', isNews: true },
+};
+
+function NoticeRow({ notice: { id, kind, targetId, date, createdAt } }: { notice: Notice }): ReactElement {
+  const text = useText(homeText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const toastFailure = useFailureToast();
+  const [dismiss, { isLoading }] = useDismissNoticeMutation();
+  const { icon, screen, isNews } = KINDS[kind];
+
+  function open(): void {
+    if (screen === 'Raise') navigation.navigate(screen, { renew: targetId });
+    else navigation.navigate(screen, { id: targetId });
+    if (isNews) void dismiss({ params: { id } });
+  }
+
+  return (
+    <Inline gap="none">
+      <Stack grow>
+        <Row
+          icon={icon}
+          tone={isNews ? 'primary' : 'warning'}
+          title={text.notice[kind]}
+          subtitle={date ? text.endsOn(format.day(date)) : format.dateTime(createdAt)}
+          trailing={false}
+          onPress={open}
+        />
+      </Stack>
+      <IconButton
+        icon="close"
+        tone="neutral"
+        label={text.dismiss(text.notice[kind])}
+        loading={isLoading}
+        needsNetwork
+        onPress={() => dismiss({ params: { id } }).unwrap().catch(toastFailure)}
+      />
+    </Inline>
+  );
+}
+
+export function NoticesCard({ notices }: { notices: Notice[] }): ReactElement {
+  return (
+    <Card title={useText(homeText).notices} gap="sm">
+      {notices.map((notice) => (
+        <NoticeRow key={notice.id} notice={notice} />
+      ))}
+    </Card>
+  );
+}

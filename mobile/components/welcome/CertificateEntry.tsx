@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
+import { usePermission } from '@/hooks/usePermission';
+import { useText } from '@/hooks/useText';
+import { useHasScreen } from '@/navigation/useHasScreen';
+import { welcomeText } from './words';
+
+/** Hidden once the storage permission is denied. */
+export function CertificateEntry(): ReactElement | null {
+  const text = useText(welcomeText);
+  const navigation = useNavigation();
+  const storage = usePermission('storage');
+  const hasScreen = useHasScreen();
+  if (storage.state === 'denied' || !hasScreen('CertificateSignIn')) return null;
+  return (
+    <Button variant="text" compact icon="key" label={text.certificate} onPress={() => navigation.navigate('CertificateSignIn')} />
+  );
+}

@@ -1,0 +1,36 @@
+import { defineText } from '@/utils/text';
+
+export const welcomeText = defineText({
+  ko: {
+    title: '신용점수 파이낸스',
+    headline: '내 신용점수,\n확인하고 올려 보세요',
+    check: '무료로, 몇 번이든 조회',
+    checkNote: '조회해도 점수에 영향이 없어요',
+    raise: '낸 요금으로 점수 올리기',
+    raiseNote: '건강보험, 국민연금, 통신비 내역을 제출해요',
+    link: '흩어진 계좌를 한곳에',
+    linkNote: '인터넷은행부터 저축은행까지 연결해요',
+    signUp: '가입하기',
+    signIn: '로그인',
+    certificate: '인증서로 로그인',
+    demoTitle: '가상 인물로 둘러보기',
+    demoNote: '가입 없이 한 번만 누르면 돼요.',
+    otherLanguage: 'English',
+  },
+  en: {
+    title: 'Credit Score Finance',
+    headline: 'Check your credit score,\nthen raise it',
+    check: 'Free, as often as you like',
+    checkNote: 'Checking never affects your score',
+    raise: 'Earn points for bills you paid',
+    raiseNote: 'Send insurance, pension and phone records',
+    link: 'Every account in one place',
+    linkNote: 'From internet-only banks to savings banks',
+    signUp: 'Sign up',
+    signIn: 'Sign in',
+    certificate: 'Sign in with a certificate',
+    demoTitle: 'Look around as a fictional person',
+    demoNote: 'One tap, and no sign-up.',
+    otherLanguage: '한국어',
+  },
+});
