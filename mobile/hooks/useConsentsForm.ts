@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { useMeQuery, useSaveConsentsMutation } from '@/services/api/members';
 import { useSession } from './useSession';
 
-const NONE: Consents = { required_terms: false, credit_query: false, mydata: false, marketing: false };
+const NONE: Consents = {
+  required_terms: false,
+  credit_query: false,
+  mydata: false,
+  marketing: false,
+};
 
 interface ConsentsForm {
   consents: Consents;

@@ -1,4 +1,9 @@
-import { identityInput, type IdentityInput, type SentCode, type VerificationState } from '@csf/contract/auth/schemas';
+import {
+  identityInput,
+  type IdentityInput,
+  type SentCode,
+  type VerificationState,
+} from '@csf/contract/auth/schemas';
 import { readBirthDate } from '@csf/contract/input/birth-date';
 import { typed } from '@csf/contract/input/reading';
 import { seoulDay } from '@csf/contract/time/seoul';

@@ -11,7 +11,10 @@ export interface ScoreCheck {
   secondsLeft: number;
 }
 
-function lastCheckTime(standing: CreditStanding | undefined, outcome: CheckOutcome | undefined): number {
+function lastCheckTime(
+  standing: CreditStanding | undefined,
+  outcome: CheckOutcome | undefined,
+): number {
   const times = [
     standing?.latest?.cause === 'check' ? standing.latest.fetchedAt : undefined,
     standing?.unscored?.checkedAt,

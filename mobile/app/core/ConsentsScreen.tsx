@@ -1,4 +1,8 @@
-import { CONSENT_TYPES, missingRequiredConsent, REQUIRED_CONSENTS } from '@csf/contract/consents/rules';
+import {
+  CONSENT_TYPES,
+  missingRequiredConsent,
+  REQUIRED_CONSENTS,
+} from '@csf/contract/consents/rules';
 import { useState, type ReactElement } from 'react';
 import { SettingsButton } from '@/components/auth/SettingsButton';
 import { Button } from '@/components/base/Button';
@@ -43,11 +47,21 @@ export function ConsentsScreen(): ReactElement {
     <Page title={text.title} right={isGate && <SettingsButton />} footer={footer}>
       {isGate && (
         <Card>
-          <Checkbox label={text.allRequired} description={text.intro} value={hasRequired} onChange={(isGranted) => change(REQUIRED_CONSENTS, isGranted)} />
+          <Checkbox
+            label={text.allRequired}
+            description={text.intro}
+            value={hasRequired}
+            onChange={(isGranted) => change(REQUIRED_CONSENTS, isGranted)}
+          />
         </Card>
       )}
       {CONSENT_TYPES.map((type) => (
-        <ConsentCard key={type} type={type} isGranted={consents[type]} onChange={(isGranted) => change([type], isGranted)} />
+        <ConsentCard
+          key={type}
+          type={type}
+          isGranted={consents[type]}
+          onChange={(isGranted) => change([type], isGranted)}
+        />
       ))}
       <ConfirmSheet
         destructive

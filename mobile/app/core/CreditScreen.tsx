@@ -11,6 +11,7 @@ import { ReasonsCard } from '@/components/credit/ReasonsCard';
 import { StandingCard } from '@/components/credit/StandingCard';
 import { creditText } from '@/components/credit/words';
 import { RaiseEntryCard } from '@/components/raise/RaiseEntryCard';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useScoreCheck } from '@/hooks/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,20 +21,32 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
   const text = useText(creditText);
   const query = useCreditQuery();
   const check = useScoreCheck(query.currentData);
+  useRefetchOnReturn(query.refetch);
   return (
     <Page title={text.title} query={query}>
       <QueryState query={query}>
         {({ latest, unscored, history, snapshots, reasons, loans, cards }) => (
           <>
-            {latest ? <StandingCard latest={latest} check={check} /> : <NoScoreCard unscored={unscored} check={check} />}
-            {(latest ?? unscored) && <Banner tone="success" icon="shield-checkmark" message={text.noImpact} />}
+            {latest ? (
+              <StandingCard latest={latest} check={check} />
+            ) : (
+              <NoScoreCard unscored={unscored} check={check} />
+            )}
+            {(latest ?? unscored) && (
+              <Banner tone="success" icon="shield-checkmark" message={text.noImpact} />
+            )}
             <RaiseEntryCard />
             {latest && <HistoryCard history={history} snapshots={snapshots} />}
             {latest && <ReasonsCard reasons={reasons} />}
             {/* Before a check, an empty list would claim what nobody has asked the bureau. */}
             {(latest !== null || loans.length > 0) && <HeldLoansCard loans={loans} />}
             {(latest !== null || cards.length > 0) && <HeldCardsCard cards={cards} />}
-            <MenuCard icon="document-text" title={text.report} description={text.reportNote} onPress={() => navigation.navigate('Reports')} />
+            <MenuCard
+              icon="document-text"
+              title={text.report}
+              description={text.reportNote}
+              onPress={() => navigation.navigate('Reports')}
+            />
             <BenefitsCard />
           </>
         )}

@@ -10,17 +10,15 @@ import { ScoreCard } from '@/components/home/ScoreCard';
 import { ShortcutsCard } from '@/components/home/ShortcutsCard';
 import { homeText } from '@/components/home/words';
 import { RaiseProgressCard } from '@/components/raise/RaiseProgressCard';
-import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { useHome } from '@/hooks/useHome';
 import { useScoreCheck } from '@/hooks/useScoreCheck';
 import { useText } from '@/hooks/useText';
-import { useHomeQuery } from '@/services/api/home';
 
 export function HomeScreen(): ReactElement {
   const text = useText(homeText);
   const { refresh, refreshIn } = useText(scoreText);
-  const query = useHomeQuery();
+  const query = useHome();
   const check = useScoreCheck(query.currentData?.credit);
-  useRefetchOnReturn(query.refetch);
 
   const refreshButton = query.currentData?.credit.latest && (
     <IconButton

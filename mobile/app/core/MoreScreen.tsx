@@ -22,16 +22,28 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const text = useText(moreText);
   const { user } = useSession();
   const hasScreen = useHasScreen();
-  const groups = GROUPS.filter(({ name, entries }) => entries.some(hasScreen) && (name !== 'staff' || user?.isAgent));
+  const groups = GROUPS.filter(
+    ({ name, entries }) => entries.some(hasScreen) && (name !== 'staff' || user?.isAgent),
+  );
   return (
     <Page title={text.title}>
       {groups.map(({ name, entries }) => (
         <Stack key={name} gap="sm">
-          <Heading variant="small" weight="700" color="muted" style={{ marginTop: 4, marginLeft: 4 }}>
+          <Heading
+            variant="small"
+            weight="700"
+            color="muted"
+            style={{ marginTop: 4, marginLeft: 4 }}
+          >
             {text.groups[name]}
           </Heading>
           {entries.filter(hasScreen).map((entry) => (
-            <MenuCard key={entry} {...MENU_ICONS[entry]} {...text.entries[entry]} onPress={() => navigation.navigate(entry)} />
+            <MenuCard
+              key={entry}
+              {...MENU_ICONS[entry]}
+              {...text.entries[entry]}
+              onPress={() => navigation.navigate(entry)}
+            />
           ))}
         </Stack>
       ))}

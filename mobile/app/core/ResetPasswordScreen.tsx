@@ -25,7 +25,14 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
   const form = useSchemaForm(
     resetSchema,
     { code: '', password: '' },
-    { fieldOfError: { code_wrong: 'code', code_expired: 'code', person_has_no_account: 'code', password_common: 'password' } },
+    {
+      fieldOfError: {
+        code_wrong: 'code',
+        code_expired: 'code',
+        person_has_no_account: 'code',
+        password_common: 'password',
+      },
+    },
   );
   const check = useIdentityCheck(async (body) => {
     const sent = await sendCode({ body }).unwrap();
@@ -33,13 +40,21 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
     form.resetField('code');
     return sent;
   });
-  const confirm = form.submit((values) => check.minding(resetPassword({ body: { ...values, resetId } }).unwrap()));
+  const confirm = form.submit((values) =>
+    check.minding(resetPassword({ body: { ...values, resetId } }).unwrap()),
+  );
 
   if (account) {
     const signIn = { label: text.signIn, onPress: () => navigation.popTo('SignIn') };
     return (
       <Page title={text.reset}>
-        <EmptyState icon="checkmark-circle" tone="success" title={text.resetDone} message={text.resetDoneNote(account.email)} action={signIn} />
+        <EmptyState
+          icon="checkmark-circle"
+          tone="success"
+          title={text.resetDone}
+          message={text.resetDoneNote(account.email)}
+          action={signIn}
+        />
       </Page>
     );
   }
@@ -52,7 +67,14 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
       codeFields={
         <>
           <TextField control={form.control} name="code" label={codeLabel} {...CODE_INPUT} />
-          <PasswordField isNew control={form.control} name="password" label={text.newPassword} hint={text.passwordRule} onSubmitEditing={confirm} />
+          <PasswordField
+            isNew
+            control={form.control}
+            name="password"
+            label={text.newPassword}
+            hint={text.passwordRule}
+            onSubmitEditing={confirm}
+          />
         </>
       }
     />

@@ -25,12 +25,28 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const submit = form.submit((body) => signIn({ body }).unwrap().then(session.start));
 
   return (
-    <Page title={text.signIn} footer={<Button label={text.signIn} needsNetwork loading={form.isSubmitting} onPress={submit} />}>
+    <Page
+      title={text.signIn}
+      footer={
+        <Button label={text.signIn} needsNetwork loading={form.isSubmitting} onPress={submit} />
+      }
+    >
       <Card gap="lg">
         <EmailField control={form.control} onNext={() => form.setFocus('password')} />
-        <PasswordField control={form.control} name="password" label={text.password} enterKeyHint="go" onSubmitEditing={submit} />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={text.password}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
       </Card>
-      <Button variant="text" compact label={text.forgot} onPress={() => navigation.navigate('ResetPassword')} />
+      <Button
+        variant="text"
+        compact
+        label={text.forgot}
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
       <CertificateEntry />
     </Page>
   );

@@ -26,7 +26,17 @@ export function SignUpScreen(): ReactElement {
   const submit = form.submit((body) => signUp({ body }).unwrap().then(session.start));
 
   return (
-    <Page title={text.signUp} footer={<Button label={text.createAccount} needsNetwork loading={form.isSubmitting} onPress={submit} />}>
+    <Page
+      title={text.signUp}
+      footer={
+        <Button
+          label={text.createAccount}
+          needsNetwork
+          loading={form.isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
       <Card gap="lg" title={text.signUpHeading}>
         <EmailField control={form.control} onNext={() => form.setFocus('password')} />
         <PasswordField

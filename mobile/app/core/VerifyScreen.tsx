@@ -55,10 +55,23 @@ export function VerifyScreen(): ReactElement {
       right={<SettingsButton />}
       check={check}
       confirm={{ label: text.confirm, loading: form.isSubmitting, onPress: confirm }}
-      codeFields={<TextField control={form.control} name="code" label={text.code} onSubmitEditing={confirm} {...CODE_INPUT} />}
+      codeFields={
+        <TextField
+          control={form.control}
+          name="code"
+          label={text.code}
+          onSubmitEditing={confirm}
+          {...CODE_INPUT}
+        />
+      }
     >
       {sample && (
-        <Banner tone="warning" icon="flask" message={text.sampleNote} action={{ label: text.useSample, onPress: () => check.form.reset(sample) }} />
+        <Banner
+          tone="warning"
+          icon="flask"
+          message={text.sampleNote}
+          action={{ label: text.useSample, onPress: () => check.form.reset(sample) }}
+        />
       )}
       <Button variant="text" compact label={text.otherAccount} onPress={session.signOut} />
     </IdentityPage>

@@ -21,7 +21,11 @@ export function WelcomeScreen(): ReactElement {
   const footer = (
     <Inline align="stretch">
       <Stack grow>
-        <Button variant="secondary" label={text.signIn} onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          variant="secondary"
+          label={text.signIn}
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </Stack>
       <Stack grow>
         <Button label={text.signUp} onPress={() => navigation.navigate('SignUp')} />

@@ -17,7 +17,11 @@ import { formatCountdown } from '@/utils/dates';
 import { verifyText } from './words';
 
 /** Lets the keyboard offer the code from the message. */
-export const CODE_INPUT: TextInputProps = { inputMode: 'numeric', autoComplete: 'one-time-code', autoFocus: true };
+export const CODE_INPUT: TextInputProps = {
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+  autoFocus: true,
+};
 
 interface CodeCardProps {
   sent: SentCode;
@@ -29,7 +33,7 @@ interface CodeCardProps {
 export function CodeCard({ sent, check, children }: CodeCardProps): ReactElement {
   const text = useText(verifyText);
   const toastFailure = useFailureToast();
-  const openDemoPhone = useDemoPhone();
+  const openDemoPhone = useDemoPhone(sent.phone);
   const secondsToExpiry = useCountdown(sent.expiresAt);
   const secondsToResend = useCountdown(sent.resendAt);
   const [isResending, setResending] = useState(false);
@@ -45,7 +49,12 @@ export function CodeCard({ sent, check, children }: CodeCardProps): ReactElement
       <Card title={text.codeHeading}>
         <Text color="muted">{text.sentTo(formatPhone(sent.phone))}</Text>
         {children}
-        <Text role="timer" variant="small" weight="600" color={secondsToExpiry > 0 ? 'primary' : 'danger'}>
+        <Text
+          role="timer"
+          variant="small"
+          weight="600"
+          color={secondsToExpiry > 0 ? 'primary' : 'danger'}
+        >
           {secondsToExpiry > 0 ? text.expiresIn(formatCountdown(secondsToExpiry)) : text.expired}
         </Text>
         <Inline wrap justify="space-between">
@@ -66,7 +75,11 @@ export function CodeCard({ sent, check, children }: CodeCardProps): ReactElement
           tone="warning"
           icon="chatbubble"
           message={text.demoMessageNote}
-          action={{ label: text.openDemoMessage, icon: 'open-outline', onPress: () => openDemoPhone(sent.phone) }}
+          action={{
+            label: text.openDemoMessage,
+            icon: 'open-outline',
+            onPress: openDemoPhone,
+          }}
         />
       )}
     </>

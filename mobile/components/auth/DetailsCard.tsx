@@ -6,12 +6,25 @@ import { useText } from '@/hooks/useText';
 import { SimNumberOffer } from './SimNumberOffer';
 import { verifyText } from './words';
 
-export function DetailsCard({ heading, check }: { heading: string; check: IdentityCheck }): ReactElement {
+export function DetailsCard({
+  heading,
+  check,
+}: {
+  heading: string;
+  check: IdentityCheck;
+}): ReactElement {
   const text = useText(verifyText);
   const { control, setFocus } = check.form;
   return (
     <Card gap="lg" title={heading}>
-      <TextField control={control} name="name" label={text.name} autoComplete="name" enterKeyHint="next" onSubmitEditing={() => setFocus('birthDate')} />
+      <TextField
+        control={control}
+        name="name"
+        label={text.name}
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('birthDate')}
+      />
       <TextField
         control={control}
         name="birthDate"
@@ -21,7 +34,16 @@ export function DetailsCard({ heading, check }: { heading: string; check: Identi
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('phone')}
       />
-      <TextField control={control} name="phone" label={text.phone} placeholder="010-0000-0000" inputMode="tel" autoComplete="tel" enterKeyHint="send" onSubmitEditing={check.send} />
+      <TextField
+        control={control}
+        name="phone"
+        label={text.phone}
+        placeholder="010-0000-0000"
+        inputMode="tel"
+        autoComplete="tel"
+        enterKeyHint="send"
+        onSubmitEditing={check.send}
+      />
       <SimNumberOffer form={check.form} />
     </Card>
   );

@@ -20,7 +20,14 @@ interface IdentityPageProps {
 }
 
 /** Draws whichever step an identity check has reached. */
-export function IdentityPage({ heading, check, children, codeFields, confirm, ...header }: IdentityPageProps): ReactElement {
+export function IdentityPage({
+  heading,
+  check,
+  children,
+  codeFields,
+  confirm,
+  ...header
+}: IdentityPageProps): ReactElement {
   const text = useText(verifyText);
   if (check.lockSeconds > 0) {
     return (
@@ -38,7 +45,14 @@ export function IdentityPage({ heading, check, children, codeFields, confirm, ..
       </Page>
     );
   }
-  const send = <Button label={text.sendCode} needsNetwork loading={check.form.isSubmitting} onPress={check.send} />;
+  const send = (
+    <Button
+      label={text.sendCode}
+      needsNetwork
+      loading={check.form.isSubmitting}
+      onPress={check.send}
+    />
+  );
   return (
     <Page {...header} footer={send}>
       <DetailsCard heading={heading} check={check} />

@@ -8,5 +8,11 @@ import { verifyText } from './words';
 export function SettingsButton(): ReactElement {
   const text = useText(verifyText);
   const navigation = useNavigation();
-  return <IconButton icon="settings" label={text.settings} onPress={() => navigation.navigate('Settings')} />;
+  return (
+    <IconButton
+      icon="settings"
+      label={text.settings}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
 }

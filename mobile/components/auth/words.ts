@@ -46,7 +46,8 @@ export const verifyText = defineText({
     birthDateHint: '예: 19900101. 주민등록번호는 받지 않아요.',
     phone: '휴대폰 번호',
     sendCode: '인증번호 받기',
-    askPhone: '전화 권한을 허용하면 이 휴대폰의 번호를 채워 드려요. 허용하지 않아도 직접 입력할 수 있어요.',
+    askPhone:
+      '전화 권한을 허용하면 이 휴대폰의 번호를 채워 드려요. 허용하지 않아도 직접 입력할 수 있어요.',
     allowPhone: '번호 불러오기',
     denyPhone: '직접 입력하기',
     noSimNumber: '이 휴대폰에서 번호를 읽지 못했어요. 직접 입력해 주세요.',
@@ -77,7 +78,8 @@ export const verifyText = defineText({
     birthDateHint: 'Such as 19900101. We never take a resident registration number.',
     phone: 'Mobile number',
     sendCode: 'Send code',
-    askPhone: 'With the phone permission we fill in this phone’s number. Without it, you can type it.',
+    askPhone:
+      'With the phone permission we fill in this phone’s number. Without it, you can type it.',
     allowPhone: 'Fill in my number',
     denyPhone: 'Type it myself',
     noSimNumber: 'This phone did not give its number. Please type it.',
@@ -96,7 +98,8 @@ export const verifyText = defineText({
     demoMessageNote: 'In the demo, messages arrive on a pretend phone.',
     openDemoMessage: 'Open the message',
     lockedTitle: 'Five wrong codes',
-    lockedNote: 'To keep you safe, verification stops for 10 minutes. You can try again after that.',
+    lockedNote:
+      'To keep you safe, verification stops for 10 minutes. You can try again after that.',
     otherAccount: 'Use another account',
     settings: 'Settings',
   },

@@ -22,23 +22,26 @@ function pointAt(share: number): { x: number; y: number } {
   return { x: CENTER + RADIUS * Math.sin(angle), y: CENTER - RADIUS * Math.cos(angle) };
 }
 
-function arcTo(share: number): string {
-  const [from, to] = [pointAt(0), pointAt(share)];
-  const isLong = share * SWEEP > Math.PI;
+function arcTo(share: number, start = 0): string {
+  const [from, to] = [pointAt(start), pointAt(share)];
+  const isLong = (share - start) * SWEEP > Math.PI;
   return `M${from.x} ${from.y}A${RADIUS} ${RADIUS} 0 ${Number(isLong)} 1 ${to.x} ${to.y}`;
 }
 
 interface ScoreArcProps {
   /** Null draws an empty dial. */
   score: number | null;
+  /** An earlier, lower score. The stretch gained since is drawn in green. */
+  before?: number | null;
   /** Under the dial. */
   children?: ReactNode;
 }
 
-export function ScoreArc({ score, children }: ScoreArcProps): ReactElement {
+export function ScoreArc({ score, before, children }: ScoreArcProps): ReactElement {
   const { colors, tones } = useTheme();
   const words = useText(text);
   const share = (score ?? 0) / MAX_SCORE;
+  const gainedFrom = (before ?? MAX_SCORE) / MAX_SCORE;
   const tip = pointAt(share);
   const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
   return (
@@ -51,6 +54,9 @@ export function ScoreArc({ score, children }: ScoreArcProps): ReactElement {
         <Svg width={WIDTH} height={HEIGHT}>
           <Path d={arcTo(1)} stroke={colors.faintLine} {...stroke} />
           {score !== null && <Path d={arcTo(share)} stroke={tones.primary.fill} {...stroke} />}
+          {gainedFrom < share && (
+            <Path d={arcTo(share, gainedFrom)} stroke={tones.success.fill} {...stroke} />
+          )}
           {score !== null && <Circle cx={tip.x} cy={tip.y} r={4} fill={colors.onButton} />}
         </Svg>
         <View style={[StyleSheet.absoluteFill, styles.face]}>

@@ -12,7 +12,12 @@ import { Text } from './Text';
 const SHOWN_MS = { news: 2500, problem: 6000 };
 
 export function showToast(message: string, tone: Tone = 'success'): void {
-  Toast.show({ type: 'message', text1: message, props: { tone }, visibilityTime: tone === 'danger' ? SHOWN_MS.problem : SHOWN_MS.news });
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: { tone },
+    visibilityTime: tone === 'danger' ? SHOWN_MS.problem : SHOWN_MS.news,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

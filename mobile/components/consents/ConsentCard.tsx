@@ -24,7 +24,10 @@ export function ConsentCard({ type, isGranted, onChange }: ConsentCardProps): Re
   const isRequired = REQUIRED_CONSENTS.includes(type);
   return (
     <Card gap="sm">
-      <Badge label={isRequired ? text.required : text.optional} tone={isRequired ? 'primary' : 'neutral'} />
+      <Badge
+        label={isRequired ? text.required : text.optional}
+        tone={isRequired ? 'primary' : 'neutral'}
+      />
       <Toggle label={consent.name} value={isGranted} onChange={onChange} />
       <Divider />
       {DISCLOSURES.map((part) => (

@@ -7,5 +7,12 @@ import { consentsText } from './words';
 export function DocumentLink({ name }: { name: 'terms' | 'privacy' }): ReactElement {
   const label = useText(consentsText).documents[name];
   const navigation = useNavigation();
-  return <Button variant="text" compact label={label} onPress={() => navigation.navigate('Document', { name })} />;
+  return (
+    <Button
+      variant="text"
+      compact
+      label={label}
+      onPress={() => navigation.navigate('Document', { name })}
+    />
+  );
 }

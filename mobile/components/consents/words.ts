@@ -65,7 +65,8 @@ export const consentsText = defineText({
     saved: 'Your consents are saved.',
     withdrawTitle: 'Withdraw your consent?',
     withdraw: 'Withdraw',
-    withdrawRequired: 'Without a required consent you cannot use the service until you agree again.',
+    withdrawRequired:
+      'Without a required consent you cannot use the service until you agree again.',
     withdrawMydata: 'Every institution is unlinked, and its accounts and transactions are deleted.',
     documents: { terms: 'Terms of service', privacy: 'Privacy policy' },
     consents: {

@@ -11,9 +11,24 @@ export function BenefitsCard(): ReactElement {
   const compare = (): void => navigation.navigate('Compare');
   return (
     <Card title={text.benefits} gap="sm">
-      <Row icon="trending-down" title={text.newLoans} subtitle={text.newLoansNote} onPress={compare} />
-      <Row icon="swap-horizontal" title={text.refinance} subtitle={text.refinanceNote} onPress={compare} />
-      <Row icon="cut" title={text.rateCut} subtitle={text.rateCutNote} onPress={() => navigation.navigate('RateCut')} />
+      <Row
+        icon="trending-down"
+        title={text.newLoans}
+        subtitle={text.newLoansNote}
+        onPress={compare}
+      />
+      <Row
+        icon="swap-horizontal"
+        title={text.refinance}
+        subtitle={text.refinanceNote}
+        onPress={compare}
+      />
+      <Row
+        icon="cut"
+        title={text.rateCut}
+        subtitle={text.rateCutNote}
+        onPress={() => navigation.navigate('RateCut')}
+      />
     </Card>
   );
 }

@@ -4,7 +4,13 @@ import type { ScoreCheck } from '@/hooks/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { scoreText } from './score-words';
 
-export function CheckButton({ check, isFirst }: { check: ScoreCheck; isFirst?: boolean }): ReactElement {
+export function CheckButton({
+  check,
+  isFirst,
+}: {
+  check: ScoreCheck;
+  isFirst?: boolean;
+}): ReactElement {
   const text = useText(scoreText);
 
   function label(): string {

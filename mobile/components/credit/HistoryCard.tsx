@@ -42,13 +42,19 @@ function SnapshotList(): ReactElement {
   );
 }
 
-export function HistoryCard({ history, snapshots }: Pick<CreditDetail, 'history' | 'snapshots'>): ReactElement {
+export function HistoryCard({
+  history,
+  snapshots,
+}: Pick<CreditDetail, 'history' | 'snapshots'>): ReactElement {
   const text = useText(creditText);
   const [isListShown, setListShown] = useState(false);
   const markers = raiseMarkers(snapshots);
   const notes = [text.historyNote, ...(Object.keys(markers).length > 0 ? [text.markerNote] : [])];
   return (
-    <Card title={text.history} action={{ label: text.allChecks, onPress: () => setListShown(true) }}>
+    <Card
+      title={text.history}
+      action={{ label: text.allChecks, onPress: () => setListShown(true) }}
+    >
       <ScoreChart history={history.slice(-CHART_MONTHS)} markers={markers} height={200} />
       <Text variant="caption" color="subtle">
         {history.length > 1 ? notes.join(' ') : text.oneMonth}

@@ -28,7 +28,9 @@ export function HeldLoansCard({ loans }: Pick<CreditDetail, 'loans'>): ReactElem
           value={format.won(loan.outstanding)}
           valueNote={loan.rate === null ? undefined : format.rate(loan.rate)}
         >
-          {isOverdue(loan) && <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />}
+          {isOverdue(loan) && (
+            <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />
+          )}
         </Row>
       ))}
     </Card>

@@ -36,10 +36,19 @@ export function NoScoreCard({ unscored, check, remedy }: NoScoreCardProps): Reac
     );
   }
   return (
-    <EmptyState icon="leaf" tone="success" title={text.unscoredTitle} message={text.unscored[unscored.reason]}>
+    <EmptyState
+      icon="leaf"
+      tone="success"
+      title={text.unscoredTitle}
+      message={text.unscored[unscored.reason]}
+    >
       {unscored.reason === 'no_history' && (
         <>
-          <Banner tone="secondary" title={text.buildTitle} message={text.build.map((step) => `· ${step}`).join('\n')} />
+          <Banner
+            tone="secondary"
+            title={text.buildTitle}
+            message={text.build.map((step) => `· ${step}`).join('\n')}
+          />
           {remedy}
         </>
       )}

@@ -21,8 +21,17 @@ export function ScoreChart({ history, markers, height }: ScoreChartProps): React
   return (
     <LineChart
       height={height}
-      summary={text.trend(format.month(first.month), first.score, format.month(last.month), last.score)}
-      points={history.map(({ month, score }) => ({ label: format.monthName(month), value: score, marker: markers?.[month] }))}
+      summary={text.trend(
+        format.month(first.month),
+        first.score,
+        format.month(last.month),
+        last.score,
+      )}
+      points={history.map(({ month, score }) => ({
+        label: format.monthName(month),
+        value: score,
+        marker: markers?.[month],
+      }))}
     />
   );
 }

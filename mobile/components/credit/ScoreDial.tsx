@@ -14,7 +14,11 @@ function ChangeBadge({ change }: Pick<LatestScore, 'change'>): ReactElement {
   if (change === null) return <Badge label={text.firstCheck} />;
   if (change === 0) return <Badge label={text.unchanged} />;
   const label = text.change(signed(change));
-  return change > 0 ? <Badge tone="success" icon="arrow-up" label={label} /> : <Badge tone="danger" icon="arrow-down" label={label} />;
+  return change > 0 ? (
+    <Badge tone="success" icon="arrow-up" label={label} />
+  ) : (
+    <Badge tone="danger" icon="arrow-down" label={label} />
+  );
 }
 
 export function ScoreDial({ latest }: { latest: LatestScore }): ReactElement {

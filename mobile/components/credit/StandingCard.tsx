@@ -10,7 +10,13 @@ import { CheckButton } from './CheckButton';
 import { ScoreDial } from './ScoreDial';
 import { creditText } from './words';
 
-export function StandingCard({ latest, check }: { latest: LatestScore; check: ScoreCheck }): ReactElement {
+export function StandingCard({
+  latest,
+  check,
+}: {
+  latest: LatestScore;
+  check: ScoreCheck;
+}): ReactElement {
   const text = useText(creditText);
   const next = nextGrade(latest.score, latest.bureau);
   return (

@@ -51,7 +51,8 @@ export const creditText = defineText({
   },
   en: {
     title: 'Credit',
-    toNextGrade: (points, grade) => `${points} ${points === 1 ? 'point' : 'points'} to grade ${grade}`,
+    toNextGrade: (points, grade) =>
+      `${points} ${points === 1 ? 'point' : 'points'} to grade ${grade}`,
     topGrade: 'You are in the top grade',
     gradeNote: 'Grades were abolished in 2021 and are only a reference. Lenders look at the score.',
     noImpact: 'Checking here has no impact on your credit, however often you do it.',
@@ -81,7 +82,8 @@ export const creditText = defineText({
     loans: 'My loans',
     manageLoans: 'Manage',
     noLoans: 'You have no loans.',
-    overdue: (days, isEstimate) => `${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,
+    overdue: (days, isEstimate) =>
+      `${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,
     cards: 'My cards',
     spending: 'Spending',
     noCards: 'You have no cards.',

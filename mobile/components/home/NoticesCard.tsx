@@ -30,7 +30,11 @@ const KINDS: Record<NoticeKind, Kind> = {
   report_published: { icon: 'document-text', screen: 'Report', isNews: true },
 };
 
-function NoticeRow({ notice: { id, kind, targetId, date, createdAt } }: { notice: Notice }): ReactElement {
+function NoticeRow({
+  notice: { id, kind, targetId, date, createdAt },
+}: {
+  notice: Notice;
+}): ReactElement {
   const text = useText(homeText);
   const format = useFormat();
   const navigation = useNavigation();
@@ -39,8 +43,8 @@ function NoticeRow({ notice: { id, kind, targetId, date, createdAt } }: { notice
   const { icon, screen, isNews } = KINDS[kind];
 
   function open(): void {
-    if (screen === 'Raise') navigation.navigate(screen, { renew: targetId });
-    else navigation.navigate(screen, { id: targetId });
+    if (screen !== 'Raise') navigation.navigate(screen, { id: targetId });
+    else navigation.navigate(screen, kind === 'renewal_ended' ? undefined : { renew: targetId });
     if (isNews) void dismiss({ params: { id } });
   }
 

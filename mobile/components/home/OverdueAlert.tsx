@@ -8,7 +8,9 @@ import { homeText } from './words';
 export function OverdueAlert({ loan }: { loan: Loan }): ReactElement {
   const text = useText(homeText);
   const navigation = useNavigation();
-  const name = loan.name.includes(loan.institutionName) ? loan.name : `${loan.institutionName} ${loan.name}`;
+  const name = loan.name.includes(loan.institutionName)
+    ? loan.name
+    : `${loan.institutionName} ${loan.name}`;
   return (
     <Banner
       tone="danger"

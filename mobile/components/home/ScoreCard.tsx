@@ -19,11 +19,18 @@ export function ScoreCard({ home, check }: { home: Home; check: ScoreCheck }): R
   const navigation = useNavigation();
   const { latest, unscored, history } = home.credit;
   const raise = !home.openRaise && (
-    <Button icon="trending-up" label={latest ? text.raise : text.firstScore} onPress={() => navigation.navigate('Raise')} />
+    <Button
+      icon="trending-up"
+      label={latest ? text.raise : text.firstScore}
+      onPress={() => navigation.navigate('Raise')}
+    />
   );
 
   if (!latest) return <NoScoreCard unscored={unscored} check={check} remedy={raise} />;
-  const details = { label: text.details, onPress: () => navigation.navigate('Tabs', { screen: 'Credit' }) };
+  const details = {
+    label: text.details,
+    onPress: () => navigation.navigate('Tabs', { screen: 'Credit' }),
+  };
   return (
     <Card title={title} action={details}>
       <ScoreDial latest={latest} />

@@ -22,7 +22,11 @@ export function ShortcutsCard(): ReactElement {
     <Card title={text.shortcuts} gap="xs">
       <Inline wrap gap="none" align="flex-start">
         {SHORTCUTS.filter(hasScreen).map((name) => (
-          <Touchable key={name} style={{ width, alignItems: 'center', gap: 6, paddingVertical: 10 }} onPress={() => navigation.navigate(name)}>
+          <Touchable
+            key={name}
+            style={{ width, alignItems: 'center', gap: 6, paddingVertical: 10 }}
+            onPress={() => navigation.navigate(name)}
+          >
             <RoundIcon name={MENU_ICONS[name].icon} tone={MENU_ICONS[name].tone} size={48} />
             <Text variant="small" weight="500" align="center">
               {text.shortcut[name]}

@@ -6,7 +6,8 @@ export const homeText = defineText({
     details: '자세히 보기',
     raise: '점수 올리기',
     firstScore: '납부 내역 제출하기',
-    overdue: (name: string, days: number, isEstimate: boolean) => `${name} ${days}일 연체${isEstimate ? ' (추정)' : ''}`,
+    overdue: (name: string, days: number, isEstimate: boolean) =>
+      `${name} ${days}일 연체${isEstimate ? ' (추정)' : ''}`,
     overdueNote: '연체가 길어지면 점수가 크게 떨어질 수 있어요.',
     openLoans: '대출 확인하기',
     notices: '알림',
@@ -37,7 +38,8 @@ export const homeText = defineText({
     details: 'See details',
     raise: 'Raise my score',
     firstScore: 'Send my payment records',
-    overdue: (name, days, isEstimate) => `${name} is ${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,
+    overdue: (name, days, isEstimate) =>
+      `${name} is ${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,
     overdueNote: 'The longer it stays unpaid, the more your score can fall.',
     openLoans: 'See the loan',
     notices: 'Notices',

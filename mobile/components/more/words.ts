@@ -3,7 +3,13 @@ import { defineText } from '@/utils/text';
 export const moreText = defineText({
   ko: {
     title: '전체',
-    groups: { staff: '상담원', credit: '신용', loans: '대출', money: '카드와 자산', help: '도움과 설정' },
+    groups: {
+      staff: '상담원',
+      credit: '신용',
+      loans: '대출',
+      money: '카드와 자산',
+      help: '도움과 설정',
+    },
     entries: {
       Raise: { title: '신용점수 올리기', description: '납부 내역을 제출하고 가점을 받아요' },
       Reports: { title: '신용 분석 리포트', description: '상담원의 1:1 분석과 관리 방법' },
@@ -21,7 +27,13 @@ export const moreText = defineText({
   },
   en: {
     title: 'More',
-    groups: { staff: 'Staff', credit: 'Credit', loans: 'Loans', money: 'Cards and assets', help: 'Help and settings' },
+    groups: {
+      staff: 'Staff',
+      credit: 'Credit',
+      loans: 'Loans',
+      money: 'Cards and assets',
+      help: 'Help and settings',
+    },
     entries: {
       Raise: { title: 'Credit-raising', description: 'Earn points for bills you paid' },
       Reports: { title: 'Reports', description: 'An agent’s analysis and tips' },

@@ -14,6 +14,12 @@ export function CertificateEntry(): ReactElement | null {
   const hasScreen = useHasScreen();
   if (storage.state === 'denied' || !hasScreen('CertificateSignIn')) return null;
   return (
-    <Button variant="text" compact icon="key" label={text.certificate} onPress={() => navigation.navigate('CertificateSignIn')} />
+    <Button
+      variant="text"
+      compact
+      icon="key"
+      label={text.certificate}
+      onPress={() => navigation.navigate('CertificateSignIn')}
+    />
   );
 }

@@ -6,7 +6,12 @@ import { useTheme } from 'styled-components/native';
 /** The app's icon, as in `assets/icon.svg`: a score dial around a rising arrow. */
 export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
-  const stroke = { fill: 'none', stroke: colors.onButton, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const stroke = {
+    fill: 'none',
+    stroke: colors.onButton,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
