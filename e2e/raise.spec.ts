@@ -177,7 +177,7 @@ test('a member who leaves mid-way finds progress on Home, and then a notice', as
     .toBeNull();
 
   await page.goto('/');
-  await button(page, /NOTICE_FINISHED/).click();
+  await button(page, /^Your credit-raising result is in/).click();
   await expect(heading(page, 'You gained 17 points')).toBeVisible();
 });
 
@@ -230,7 +230,7 @@ test.describe('with the clock moved', () => {
 
     await demo.advanceClock(175 * DAY_MS);
     await openAs(member);
-    await button(page, /NOTICE_LAPSING/).click();
+    await button(page, /^Your bonus points lapse soon/).click();
     await expect(button(page, 'Send 2 records')).toBeVisible();
     await look(page, 'renew');
     await page.getByRole('checkbox', { name: /Telecom bills/ }).click();

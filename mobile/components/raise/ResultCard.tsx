@@ -43,7 +43,7 @@ const resultText = defineText({
 function BeforeAndAfter({ move: { before, after } }: { move: ScoreMove }): ReactElement {
   const text = useText(resultText);
   return (
-    <ScoreArc score={after.score}>
+    <ScoreArc score={after.score} before={before?.score}>
       <Inline wrap justify="center">
         {before && before.score < after.score && (
           <Badge tone="success" label={text.move(before.score, after.score)} />
