@@ -1,0 +1,61 @@
+import type { ReplyOf } from '@csf/contract/client';
+import { repaymentRate } from '@csf/contract/loans/repayment';
+import type { Loan } from '@csf/contract/loans/schemas';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FakeClient } from '@/testing/fake-client';
+import { aLoan, aScore } from '@/testing/fixtures';
+import { renderScreen } from '@/testing/render';
+
+function listOf(loans: Loan[], bureauChecked = true): ReplyOf<'GET /loans'> {
+  const items = loans.map((loan) => ({ ...loan, repaymentRate: repaymentRate(loan) }));
+  return { items, nextCursor: null, outstanding: 4_000_000, bureauChecked };
+}
+
+const show = (loans: Loan[], bureauChecked?: boolean) =>
+  renderScreen('Loans', {
+    client: new FakeClient().reply('GET /loans', listOf(loans, bureauChecked)),
+  });
+
+test('a loan in good standing shows its repayment rate and due date, and no badge', async () => {
+  await show([aLoan()]);
+  expect(await screen.findByText('60.0%')).toBeOnTheScreen();
+  expect(screen.getByText('Jan 10, 2027')).toBeOnTheScreen();
+  expect(screen.queryByText(/overdue/i)).toBeNull();
+});
+
+test.each([
+  [false, 'Overdue 3 days'],
+  [true, 'Overdue 3 days (estimate)'],
+])('an overdue loan, estimated: %s, has the badge %j', async (overdueIsEstimate, badge) => {
+  await show([aLoan({ daysPastDue: 3, overdueIsEstimate })]);
+  expect(await screen.findByText(badge)).toBeOnTheScreen();
+  expect(screen.getByText('1 loan is overdue')).toBeOnTheScreen();
+});
+
+test('an overdraft shows what is used of its limit', async () => {
+  await show([aLoan({ kind: 'overdraft', nextDueDate: null })]);
+  expect(await screen.findByText('Limit used')).toBeOnTheScreen();
+  expect(screen.getByText('40.0%')).toBeOnTheScreen();
+  expect(screen.queryByText('Repaid')).toBeNull();
+});
+
+test('before a score check it claims nothing, and one tap finds the loans', async () => {
+  const { client } = await show([], false);
+  const check = await screen.findByRole('button', { name: 'Check my score' });
+  client.reply('POST /credit/refresh', { ...aScore(), status: 'scored' });
+  client.reply('GET /loans', listOf([aLoan()]));
+  fireEvent.press(check);
+  expect(await screen.findByText('60.0%')).toBeOnTheScreen();
+});
+
+test('after a check, no loans means none', async () => {
+  await show([]);
+  expect(await screen.findByText('You have no loans to repay')).toBeOnTheScreen();
+});
+
+test('a loan leads to its own diagnosis', async () => {
+  const { currentRoute } = await show([aLoan()]);
+  fireEvent.press(await screen.findByRole('button', { name: /^Check for a rate cut/ }));
+  await screen.findByText('Run the diagnosis');
+  expect(currentRoute()).toMatchObject({ name: 'RateCut', params: { loanId: 'loan-1' } });
+});

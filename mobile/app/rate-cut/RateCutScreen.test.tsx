@@ -1,0 +1,100 @@
+import type { Diagnosis } from '@csf/contract/rate-cut/schemas';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FakeClient } from '@/testing/fake-client';
+import { aLoan, NOW } from '@/testing/fixtures';
+import { advance, renderScreen } from '@/testing/render';
+
+const likely: Diagnosis = {
+  id: 'diagnosis-1',
+  userId: 'member-1',
+  loanId: 'loan-1',
+  loanName: '신용대출',
+  institutionName: '카카오뱅크',
+  changes: [],
+  incomeRisePercent: null,
+  startScore: 700,
+  currentScore: 760,
+  result: 'likely',
+  reasons: ['score_rose_enough'],
+  cautions: [],
+  answerBy: '2027-01-20',
+  createdAt: NOW,
+};
+
+function clientWith(changes: Partial<Diagnosis> = {}, loanIds = ['loan-1', 'loan-2']) {
+  const items = loanIds.map((id) => ({ ...aLoan({ id }), repaymentRate: 60 }));
+  return new FakeClient()
+    .reply('GET /loans', { items, nextCursor: null, outstanding: 0, bureauChecked: true })
+    .reply('GET /rate-cut', { items: [], nextCursor: null })
+    .reply('POST /rate-cut', { ...likely, ...changes });
+}
+
+const tick = async (name: string) => fireEvent.press(await screen.findByRole('checkbox', { name }));
+const run = async () =>
+  fireEvent.press(await screen.findByRole('button', { name: 'Run the diagnosis' }));
+
+test('the chosen loan and changes are sent, and the result gives its reasons and deadline', async () => {
+  const client = clientWith();
+  await renderScreen('RateCut', { client, params: { loanId: 'loan-2' } });
+  await tick('My income went up');
+  fireEvent.changeText(screen.getByLabelText('Rise in income (%)'), '12.5%');
+  await tick('I was promoted');
+  await run();
+  expect(await screen.findByText('Likely')).toBeOnTheScreen();
+  expect(screen.getByText('700 → 760')).toBeOnTheScreen();
+  expect(screen.getByText(/answered by Jan 20/)).toBeOnTheScreen();
+  expect(client.requests('POST /rate-cut')).toEqual([
+    { body: { loanId: 'loan-2', changes: ['income_up', 'promotion'], incomeRisePercent: 12.5 } },
+  ]);
+});
+
+test('a bad percentage is refused beside its field, and unticking drops it', async () => {
+  const { client } = await renderScreen('RateCut', { client: clientWith() });
+  await tick('My income went up');
+  fireEvent.changeText(screen.getByLabelText('Rise in income (%)'), '300만원');
+  await run();
+  expect(await screen.findByText(/percentage from 0 to 1,000/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('300만원')).toBeOnTheScreen();
+  await tick('My income went up');
+  await run();
+  await screen.findByText('Likely');
+  expect(client.requests('POST /rate-cut')).toEqual([{ body: { loanId: 'loan-1', changes: [] } }]);
+});
+
+test('a loan that the law leaves out says so, and is not sent to its lender', async () => {
+  await renderScreen('RateCut', { client: clientWith({ cautions: ['excluded_loan'] }) });
+  await run();
+  expect(await screen.findByText(/does not cover policy loans/)).toBeOnTheScreen();
+  expect(screen.queryByText(/answered by/)).toBeNull();
+});
+
+test('with no change and no score it leads to raising, and shows no score of 0', async () => {
+  const client = clientWith({
+    result: 'unlikely',
+    reasons: ['no_change', 'score_unknown'],
+    startScore: null,
+  });
+  await renderScreen('RateCut', { client });
+  await run();
+  expect(await screen.findByRole('button', { name: 'Raise my score' })).toBeOnTheScreen();
+  expect(screen.queryByText(/→/)).toBeNull();
+});
+
+test('a time-out asks for a retry and keeps the answers', async () => {
+  await renderScreen('RateCut', { client: clientWith().delay('POST /rate-cut', 20_000) });
+  await tick('I was promoted');
+  await run();
+  await advance(15_500);
+  expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'I was promoted' })).toBeChecked();
+});
+
+test('a member with no loan still reads of the right, and can open a past result', async () => {
+  const client = clientWith({}, []).reply('GET /rate-cut', { items: [likely], nextCursor: null });
+  await renderScreen('RateCut', { client });
+  expect(await screen.findByText('You have no loans to repay')).toBeOnTheScreen();
+  expect(screen.getByText(/within 10 business days/)).toBeOnTheScreen();
+  expect(screen.queryByText('Run the diagnosis')).toBeNull();
+  fireEvent.press(await screen.findByText('Likely'));
+  expect(await screen.findByText('700 → 760')).toBeOnTheScreen();
+});
