@@ -60,8 +60,11 @@ function clientWith(first: Partial<Card> = {}, items = [coffee]) {
     });
 }
 
-const press = async (name: string | RegExp) =>
+async function press(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+  await advance(0);
+}
+
 const bar = () => screen.queryByRole('progressbar', { name: 'Target for 체크카드' });
 
 async function enterTarget(text: string) {

@@ -29,9 +29,13 @@ function clientWith(changes: Partial<Diagnosis> = {}, loanIds = ['loan-1', 'loan
     .reply('POST /rate-cut', { ...likely, ...changes });
 }
 
-const tick = async (name: string) => fireEvent.press(await screen.findByRole('checkbox', { name }));
-const run = async () =>
-  fireEvent.press(await screen.findByRole('button', { name: 'Run the diagnosis' }));
+async function press(role: string, name: string) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advance(0);
+}
+
+const tick = (name: string) => press('checkbox', name);
+const run = () => press('button', 'Run the diagnosis');
 
 test('the chosen loan and changes are sent, and the result gives its reasons and deadline', async () => {
   const client = clientWith();
