@@ -28,6 +28,7 @@ export interface ApprovalSheetProps {
 }
 
 interface Step {
+  title: string;
   body: ReactNode;
   footer?: ReactNode;
 }
@@ -76,6 +77,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
 
     if (approvedId !== undefined) {
       return {
+        title: idByFile === undefined ? text.appTitle : text.fileTitle,
         body: (
           <Standing
             icon="checkmark"
@@ -88,6 +90,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
     }
     if (inApp.status === 'pending') {
       return {
+        title: text.appTitle,
         body: <Waiting approval={inApp} />,
         footer: (
           <>
@@ -100,6 +103,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
     if (inApp.status === 'declined' || inApp.status === 'expired') {
       const icon = inApp.status === 'declined' ? 'hand-left' : 'hourglass';
       return {
+        title: text.appTitle,
         body: (
           <Standing
             icon={icon}
@@ -118,6 +122,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
     }
     if (wantsFile && mayUseFile) {
       return {
+        title: text.fileTitle,
         body: <CertificateFields certificate={certificate} />,
         footer: (
           <>
@@ -128,6 +133,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
       };
     }
     return {
+      title: props.title ?? text.title,
       body: props.children,
       footer: (
         <>
@@ -146,9 +152,9 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
     };
   }
 
-  const { body, footer } = currentStep();
+  const { title, body, footer } = currentStep();
   return (
-    <Sheet visible title={props.title ?? text.title} footer={footer} onClose={close}>
+    <Sheet visible title={title} footer={footer} onClose={close}>
       {body}
     </Sheet>
   );

@@ -1,16 +1,18 @@
+import { isErrorCode, wordError } from '@csf/contract/errors';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTheme } from 'styled-components/native';
+import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Stack } from '@/components/base/Layout';
 import { RowContent } from '@/components/base/Row';
 import { Touchable } from '@/components/base/Touchable';
-import { boxStyle, FieldError } from '@/components/form/Field';
+import { boxStyle } from '@/components/form/Field';
 import { PasswordField } from '@/components/form/TextField';
 import type { CertificateForm } from '@/hooks/useCertificateForm';
 import { useDemoPhone } from '@/hooks/useDemoPhone';
 import { usePermission } from '@/hooks/usePermission';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
 import { Standing } from './Standing';
 import { approvalText } from './words';
 
@@ -21,17 +23,32 @@ interface CertificateProps {
 /** The file and its password, or, the first time, why the app wants to read a file. */
 export function CertificateFields({ certificate }: CertificateProps): ReactElement {
   const text = useText(approvalText);
+  const language = useLanguage();
   const theme = useTheme();
   const openDemoPhone = useDemoPhone();
   const { form, chosen, pick, submit } = certificate;
   const { errors } = useFormState({ control: form.control });
   const fileError = chosen?.problem ?? errors.file?.message;
+  const demoLink = openDemoPhone && (
+    <Button
+      variant="text"
+      compact
+      icon="open-outline"
+      label={text.demoFiles}
+      onPress={openDemoPhone}
+    />
+  );
   if (usePermission('storage').state !== 'granted') {
-    return <Standing icon="folder-open" title={text.storageTitle} message={text.storage} />;
+    return (
+      <Stack>
+        <Standing icon="folder-open" title={text.storageTitle} message={text.storage} />
+        {demoLink}
+      </Stack>
+    );
   }
   return (
     <Stack gap="lg">
-      <Stack gap="xs">
+      <Stack gap="sm">
         <Touchable
           style={[boxStyle(theme, fileError !== undefined), { padding: theme.space.md }]}
           onPress={pick}
@@ -42,7 +59,12 @@ export function CertificateFields({ certificate }: CertificateProps): ReactEleme
             subtitle={chosen ? text.chooseAnother : text.fileKinds}
           />
         </Touchable>
-        {fileError !== undefined && <FieldError error={fileError} />}
+        {fileError !== undefined && (
+          <Banner
+            tone="danger"
+            message={isErrorCode(fileError) ? wordError(fileError, language) : fileError}
+          />
+        )}
       </Stack>
       <PasswordField
         control={form.control}
@@ -53,15 +75,7 @@ export function CertificateFields({ certificate }: CertificateProps): ReactEleme
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {openDemoPhone && (
-        <Button
-          variant="text"
-          compact
-          icon="open-outline"
-          label={text.demoFiles}
-          onPress={openDemoPhone}
-        />
-      )}
+      {demoLink}
     </Stack>
   );
 }

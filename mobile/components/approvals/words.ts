@@ -3,6 +3,8 @@ import { defineText } from '@/utils/text';
 export const approvalText = defineText({
   ko: {
     title: '동의하고 인증해요',
+    appTitle: '인증서 앱',
+    fileTitle: '인증서 파일',
     inApp: '인증서 앱으로 인증하기',
     withFile: '인증서 파일로 인증하기',
     anotherWay: '다른 방법으로 인증하기',
@@ -42,6 +44,8 @@ export const approvalText = defineText({
   },
   en: {
     title: 'Review and approve',
+    appTitle: 'Certificate app',
+    fileTitle: 'Certificate file',
     inApp: 'Approve in certificate app',
     withFile: 'Use a certificate file',
     anotherWay: 'Approve another way',
@@ -73,7 +77,7 @@ export const approvalText = defineText({
     sign: 'Sign and continue',
     signInTitle: 'Certificate sign-in',
     signIn: 'Sign in',
-    signInIntro: 'For accounts that have turned on certificate sign-in in Settings.',
+    signInIntro: 'This works once you have turned it on in Settings.',
     storageDeniedTitle: 'File access is off',
     storageDenied: 'Sign in by email. You can turn file access back on in Settings.',
     signInByEmail: 'Sign in by email',
