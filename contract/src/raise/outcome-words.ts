@@ -108,7 +108,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   },
   budget_carrier: {
     ko: {
-      label: '알뜰폰',
+      label: '알뜰폰이라 못 가져왔어요',
       reason: '알뜰폰 요금은 자동으로 가져올 수 없어요.',
       action: '통신사에서 납부확인서를 받아 신용평가사에 직접 내면 심사받을 수 있어요.',
     },
@@ -156,12 +156,12 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   },
   overdue: {
     ko: {
-      label: '연체 중',
+      label: '대출 연체로 제외',
       reason: '연체가 있는 동안에는 신용평가사가 가점을 주지 않아요.',
       action: '밀린 금액을 먼저 갚고, 점수를 새로 조회한 뒤 다시 보내 주세요.',
     },
     en: {
-      label: 'Overdue now',
+      label: 'A loan is overdue',
       reason: 'The bureau gives no bonus while a debt is overdue.',
       action: 'Clear the arrears first, check your score, then send this again.',
     },

@@ -122,8 +122,8 @@ export type Renewal = z.output<typeof renewal>;
 
 export const raiseOverview = z.object({
   bureau: bureauName,
-  /** From the last score check: overdue now, or known to have no score. */
-  situation: z.enum(['usual', 'overdue', 'unscored']),
+  /** What to tell the member first: they are overdue, have no score, or have never checked. */
+  situation: z.enum(['usual', 'overdue', 'unscored', 'unchecked']),
   items: z.array(itemStanding),
   openRequestId: id.nullable(),
   hasHistory: z.boolean(),

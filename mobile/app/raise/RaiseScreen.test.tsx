@@ -82,6 +82,7 @@ describe('choosing', () => {
 
   it.each([
     ['overdue', 'A bonus is unlikely while you are overdue'],
+    ['unchecked', 'Check my score'],
     ['unscored', 'You can earn a first score'],
   ] as const)('tells a member who is %s first', async (situation, words) => {
     await open(fake(anOverview({ situation })));

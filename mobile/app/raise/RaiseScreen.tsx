@@ -38,6 +38,9 @@ export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactE
   const { selected, toggle } = useRaiseChoice(overview?.items ?? [], route.params);
   const sending = useRaiseSending((id) => navigation.replace('RaiseRequest', { id }));
   const openId = overview?.openRequestId;
+  const hasAction = Boolean(
+    overview && (openId || selected.length > 0 || overview.items.some(({ canHelp }) => canHelp)),
+  );
   const approving = sending.approving ?? [];
 
   const footer = openId ? (
@@ -69,7 +72,7 @@ export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactE
           onPress={() => navigation.navigate('RaiseHistory')}
         />
       }
-      footer={overview && footer}
+      footer={hasAction && footer}
     >
       <QueryState query={query}>
         {(shown) => (

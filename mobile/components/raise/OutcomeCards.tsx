@@ -84,11 +84,11 @@ export function OutcomeCards({ progress }: { progress: ItemProgress[] }): ReactE
   return (
     <>
       {[...groupsOf(progress)].map(([key, { ending, items }]) => (
-        <Card key={key} gap="sm">
+        <Card key={key}>
           {items.map((item) => (
             <ItemRow key={item.item} progress={item} />
           ))}
-          <Divider style={{ marginVertical: 4 }} />
+          <Divider />
           <Explanation ending={ending} />
         </Card>
       ))}

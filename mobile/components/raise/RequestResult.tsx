@@ -26,7 +26,9 @@ const rateCutText = defineText({
 export function RequestResult({ request }: { request: RaiseRequest }): ReactElement {
   const text = useText(rateCutText);
   const navigation = useNavigation();
-  const overview = useRaiseOverviewQuery().currentData;
+  const cached = useRaiseOverviewQuery().currentData;
+  // One from before the result would advise on a score that the member no longer has.
+  const overview = cached?.openRequestId === request.id ? undefined : cached;
   return (
     <>
       <LapseNote request={request} />

@@ -1,5 +1,6 @@
 import type { RaiseRequest, ScoreMove } from '@csf/contract/raise/schemas';
 import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { RoundIcon } from '@/components/base/Icon';
@@ -20,6 +21,7 @@ const resultText = defineText({
     },
     partial: (counted: number, all: number) => `보낸 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
     move: (before: number, after: number) => `${before}점 → ${after}점`,
+    standing: (score: number, grade: number) => `${score}점 · ${grade}등급`,
     grade: (grade: number) => `${grade}등급`,
     newGrade: (before: number, after: number) => `${before}등급 → ${after}등급`,
     other: (points: number) =>
@@ -33,6 +35,7 @@ const resultText = defineText({
     },
     partial: (counted, all) => `${counted} of your ${all} records counted.`,
     move: (before, after) => `${before} → ${after}`,
+    standing: (score, grade) => `Score ${score} · Grade ${grade}`,
     grade: (grade) => `Grade ${grade}`,
     newGrade: (before, after) => `Grade ${before} → ${after}`,
     other: (points) =>
@@ -70,20 +73,36 @@ function noteOf(
 
 export function ResultCard({ request }: { request: RaiseRequest }): ReactElement {
   const text = useText(resultText);
+  const { space } = useTheme();
   const { kind, headline, icon, tone } = useVerdict(request);
   const { scoreMove } = request;
+  // With nothing gained the reason matters most, and the dial would push it out of sight.
+  const arcMove = kind === 'no_gain' ? null : scoreMove;
   const notes = [
     noteOf(request, kind, text),
     scoreMove?.otherChange ? text.other(scoreMove.otherChange) : null,
   ];
   return (
     <Card>
-      <Stack align="center" gap="md" style={{ paddingVertical: 8 }}>
-        {!scoreMove && <RoundIcon name={icon} tone={tone} size={64} />}
-        <Heading variant="title" align="center" aria-live="polite">
+      <Stack align="center" gap="md" style={{ paddingVertical: space.sm }}>
+        {!arcMove && <RoundIcon name={icon} tone={tone} size={64} />}
+        <Heading
+          variant="title"
+          color={tone === 'success' ? tone : 'text'}
+          align="center"
+          aria-live="polite"
+        >
           {headline}
         </Heading>
-        {scoreMove && <BeforeAndAfter move={scoreMove} />}
+        {arcMove && <BeforeAndAfter move={arcMove} />}
+        {scoreMove && !arcMove && (
+          <Stack>
+            <Badge
+              tone="primary"
+              label={text.standing(scoreMove.after.score, scoreMove.after.grade)}
+            />
+          </Stack>
+        )}
         {notes
           .filter((note) => note !== null)
           .map((note) => (

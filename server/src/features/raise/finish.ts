@@ -28,10 +28,11 @@ function causeOf({ submissions }: StoredRequest): SnapshotCause {
 }
 
 async function promptReport(context: Context, member: Member): Promise<BureauReport | null> {
+  const patience = AbortSignal.timeout(INQUIRY_PATIENCE_MS);
   try {
-    return await softInquiry(context, member.identity.ci, AbortSignal.timeout(INQUIRY_PATIENCE_MS));
+    return await softInquiry(context, member.identity.ci, patience);
   } catch (error) {
-    if (error instanceof ProviderError) return null;
+    if (patience.aborted || error instanceof ProviderError) return null;
     throw error;
   }
 }

@@ -1,4 +1,5 @@
 import { isOverdue } from '@csf/contract/loans/overdue';
+import type { Loan } from '@csf/contract/loans/schemas';
 import { RAISE_ITEMS } from '@csf/contract/raise/items';
 import { isItemOpen } from '@csf/contract/raise/outcomes';
 import { planOf } from '@csf/contract/raise/plan';
@@ -48,8 +49,10 @@ export function toRenewal({ items, validUntil }: StandingApproval): Renewal {
   return { items, approvedUntil: validUntil };
 }
 
-function situationOf({ loans, unscored }: CreditFile): RaiseOverview['situation'] {
+/** A linked bank may know of arrears that the last score check did not. */
+function situationOf({ latest, unscored }: CreditFile, loans: Loan[]): RaiseOverview['situation'] {
   if (loans.some(isOverdue)) return 'overdue';
+  if (!latest && !unscored) return 'unchecked';
   return unscored?.reason === 'no_history' ? 'unscored' : 'usual';
 }
 
@@ -61,6 +64,7 @@ async function overviewFrom(
   const now = context.clock.now();
   const bureau = context.settings.BUREAU;
   const credit = creditFileOf(summaries);
+  const loans = loansOf(summaries);
   const file = await loadFile(context.db, member);
   const open = await findOpenRequest(context.db, member);
   const items = standingsOf(file, open, credit, seoulDay(now));
@@ -73,7 +77,7 @@ async function overviewFrom(
   };
   return {
     bureau,
-    situation: situationOf(credit),
+    situation: situationOf(credit, loans),
     items,
     openRequestId: open?.id ?? null,
     hasHistory: items.some(({ state }) => state !== 'never_sent'),
@@ -81,7 +85,7 @@ async function overviewFrom(
     renewal:
       file.renewal && new Date(file.renewal.validUntil) > now ? toRenewal(file.renewal) : null,
     plan: planOf(facts, planPolicyOf(context)),
-    hasLoan: loansOf(summaries).length > 0,
+    hasLoan: loans.length > 0,
   };
 }
 

@@ -192,6 +192,7 @@ describe('the overview', () => {
     expect(await member.call('GET /raise/overview')).toMatchObject({
       items: Array(4).fill({ state: 'never_sent', canHelp: true }),
       pointsInForce: 0,
+      situation: 'unchecked',
       hasHistory: false,
       renewal: null,
     });
