@@ -10,11 +10,14 @@ const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 export interface Postgres {
   url: string;
+  /** Stops without a checkpoint, as in a crash, and starts again. */
+  crash(): Promise<void>;
   /** Stops the server and removes its data. */
   stop(): Promise<void>;
 }
 
-function findPrograms(): string {
+/** The folder that holds `initdb`, `pg_dump` and the rest. */
+export function findPrograms(): string {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
   const debian = versions
     .sort()
@@ -61,11 +64,15 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
     '--no-locale',
     '--no-sync',
   );
-  await call('pg_ctl', 'start', '--wait', '--log=server.log', `--options=${flags.join(' ')}`);
+  const start = (): Promise<void> =>
+    call('pg_ctl', 'start', '--wait', '--log=server.log', `--options=${flags.join(' ')}`);
+  const halt = (): Promise<void> => call('pg_ctl', 'stop', '--wait', '--mode=immediate');
+  await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    crash: () => halt().then(start),
     async stop() {
-      await call('pg_ctl', 'stop', '--wait', '--mode=immediate');
+      await halt();
       await rm(folder, { recursive: true, force: true });
     },
   };

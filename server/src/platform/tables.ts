@@ -43,7 +43,7 @@ export const members = pgTable(
 );
 
 /** The `memberId` of every row that is a member's. The row goes when the member does. Index it. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type, @typescript-eslint/explicit-module-boundary-types -- Drizzle infers row types from the builder's own type.
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from the builder's own type.
 export function owner() {
   return uuid()
     .notNull()

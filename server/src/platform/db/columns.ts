@@ -1,7 +1,7 @@
 import { customType, timestamp } from 'drizzle-orm/pg-core';
 import type { Sealed } from '../crypto/vault';
 
-/* eslint-disable @typescript-eslint/explicit-function-return-type, @typescript-eslint/explicit-module-boundary-types -- Drizzle infers row types from the builders' own types. */
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from the builders' own types. */
 
 export const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 

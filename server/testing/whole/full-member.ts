@@ -1,0 +1,82 @@
+import type { CompareRequest } from '@csf/contract/compare/schemas';
+import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import { approve, approveByFile } from '../approvals/approve';
+import type { TestMember, TestSystem } from '../client';
+import { approveItems, follow, PAYMENT_ITEMS, startRaise, STEADY_WORKER } from '../raise/helpers';
+import { until } from './until';
+
+export const LOAN_REQUEST: CompareRequest = {
+  purpose: 'living',
+  amount: 12_345_000,
+  income: 54_321_000,
+  employment: 'employee',
+  housing: 'jeonse',
+  termMonths: 36,
+};
+export const PLATE = '123가4567';
+export const QUESTION = '점수가 왜 내려갔는지 궁금해요';
+export const ANSWER = '카드 사용액이 늘어서 그래요';
+
+type Kind = 'account' | 'approval' | 'card' | 'comparison' | 'inquiry' | 'link' | 'loan' | 'notice' | 'offer' | 'raise' | 'report' | 'valuation' | 'unspentRaise' | 'unspentRenewal' | 'unspentLink';
+
+export interface FullMember {
+  member: TestMember;
+  ids: Record<Kind, string>;
+}
+
+function firstId(records: { id: string }[]): string {
+  if (!records[0]) throw new Error('The member lacks a record that the test needs.');
+  return records[0].id;
+}
+
+/**
+ * A member with a record of every kind, made through the API. It needs a running worker. The
+ * deletion test fails until a new table gets a row from here.
+ */
+export async function fullMember(system: TestSystem, agent: TestMember): Promise<FullMember> {
+  const life = { ...STEADY_WORKER.life, annualIncome: 60_000_000, loans: [{ principal: 7_654_000 }] };
+  const member = await system.newMember({ choices: { ...STEADY_WORKER, life } });
+  await member.call('POST /credit/refresh', {}, { 'idempotency-key': 'first check' });
+
+  const linkTo = (id: string): Promise<string> => approve(system, member, { purpose: 'link', institutionIds: [id] });
+  const approvalId = await linkTo('kakaobank');
+  const link = await member.call('POST /links', { body: { institutionId: 'kakaobank', approvalId } });
+  const raise = await startRaise(system, member);
+  const renewalId = await approveByFile(system, member, { purpose: 'renewal', items: PAYMENT_ITEMS });
+  await member.call('PUT /raise/renewal', { body: { approvalId: renewalId } });
+  await member.call('PUT /auth/cert/sign-in', { body: { enabled: true } });
+
+  const comparison = await member.call('POST /compare', { body: LOAN_REQUEST });
+  const valuation = await member.call('POST /valuations', { body: { plate: PLATE } });
+  const loan = firstId((await member.call('GET /loans')).items);
+  await member.call('POST /rate-cut', { body: { loanId: loan, changes: ['promotion'] } });
+  const card = firstId(link.cards);
+  await member.call('PATCH /cards/:id', { params: { id: card }, body: { monthlyTarget: 876_000 } });
+  const report = await member.call('POST /reports');
+  const inquiry = await member.call('POST /inquiries', { body: { category: 'other', body: QUESTION } });
+  await agent.call('POST /agent/inquiries/:id/replies', { params: { id: inquiry.id }, body: { body: ANSWER } });
+
+  await until(() => member.call('GET /links/:id', { params: { id: link.id } }), ({ syncing }) => !syncing);
+  await until(() => follow(member, raise), ({ status }) => !isRequestOpen(status));
+  await until(() => member.call('GET /credit/snapshots'), ({ items }) => items.length > 1);
+  return {
+    member,
+    ids: {
+      account: firstId(link.accounts),
+      approval: approvalId,
+      card,
+      comparison: comparison.id,
+      inquiry: inquiry.id,
+      link: link.id,
+      loan,
+      notice: firstId((await member.call('GET /home')).notices),
+      offer: firstId(comparison.offers),
+      raise: raise.id,
+      report: report.id,
+      valuation: valuation.id,
+      unspentRaise: await approveItems(system, member, ['income']),
+      unspentRenewal: await approveItems(system, member, PAYMENT_ITEMS, 'renewal'),
+      unspentLink: await linkTo('toss-bank'),
+    },
+  };
+}
