@@ -8,7 +8,10 @@ export default defineConfig({
   test: {
     include: ['{contract,server,sandbox,scripts,bench}/**/*.test.ts'],
     // These need PostgreSQL itself, so they belong to `npm run test:postgres`.
-    exclude: [...defaultExclude, ...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts'])],
+    exclude: [
+      ...defaultExclude,
+      ...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts']),
+    ],
     maxWorkers: Math.min(MAX_WORKERS, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 180_000,

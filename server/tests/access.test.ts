@@ -7,7 +7,8 @@ import { fullMember } from '../testing/whole/full-member';
 import { samplesFor } from '../testing/whole/samples';
 
 const allRoutes = Object.keys(routes);
-const withAccess = (...levels) => allRoutes.filter((route) => levels.includes(routes[route].access));
+const withAccess = (...levels) =>
+  allRoutes.filter((route) => levels.includes(routes[route].access));
 const PUBLIC_ROUTES = [
   'GET /config',
   'GET /documents/:name',
@@ -32,7 +33,8 @@ beforeAll(async () => {
 });
 afterAll(() => harness.close());
 
-const namesOwnersRecord = (route) => Object.values(owner.ids).some((id) => JSON.stringify(samples[route]).includes(id));
+const namesOwnersRecord = (route) =>
+  Object.values(owner.ids).some((id) => JSON.stringify(samples[route]).includes(id));
 
 /** Each route's status and code where they are not the expected ones. */
 async function exceptions(client, routesToWalk, expected) {
@@ -46,7 +48,9 @@ async function exceptions(client, routesToWalk, expected) {
 
 async function ownersRows() {
   const dump = await dumpTables(harness.context.db);
-  return Object.values(dump).flat().filter((row) => row.includes(owner.member.id));
+  return Object.values(dump)
+    .flat()
+    .filter((row) => row.includes(owner.member.id));
 }
 
 test('every route has a sample and a handler, and only these are public', () => {
@@ -64,13 +68,18 @@ test('a stranger is refused everywhere else', async () => {
 
 test('an unverified account reaches nothing of a member', async () => {
   const walked = withAccess('verified', 'member');
-  expect(await exceptions(await harness.newAccount(), walked, '403 verification_required')).toEqual([]);
+  expect(await exceptions(await harness.newAccount(), walked, '403 verification_required')).toEqual(
+    [],
+  );
 });
 
-test.each(['required_terms', 'credit_query'])('without %s, neither does a verified one', async (type) => {
-  const member = await harness.newMember({ consents: { [type]: false } });
-  expect(await exceptions(member, withAccess('member'), '403 consent_required')).toEqual([]);
-});
+test.each(['required_terms', 'credit_query'])(
+  'without %s, neither does a verified one',
+  async (type) => {
+    const member = await harness.newMember({ consents: { [type]: false } });
+    expect(await exceptions(member, withAccess('member'), '403 consent_required')).toEqual([]);
+  },
+);
 
 test('a member is refused on every agent route, and so is an agent from the moment of revoking', async () => {
   const former = await harness.newAgent();
@@ -87,7 +96,9 @@ describe.each(['another member', 'an agent'])('%s', (who) => {
     const before = await ownersRows();
     const ownersFacts = [owner.member.id, owner.member.person.phone, ...Object.values(owner.ids)];
     const odd = [];
-    for (const route of Object.keys(samples).filter((each) => !['public', 'agent'].includes(routes[each].access))) {
+    for (const route of Object.keys(samples).filter(
+      (each) => !['public', 'agent'].includes(routes[each].access),
+    )) {
       const { status, body } = await intruder.send(route, samples[route]);
       const isHidden = !namesOwnersRecord(route) || status === 404 || body.items?.length === 0;
       const leaks = ownersFacts.some((fact) => JSON.stringify(body).includes(fact));
@@ -100,20 +111,34 @@ describe.each(['another member', 'an agent'])('%s', (who) => {
 
 test("an agent's own routes show no member's identity, accounts or cards", async () => {
   const { member, ids } = owner;
-  const hidden = [member.person.name, member.person.phone, member.session.user.email, ids.account, ids.card, ids.link];
+  const hidden = [
+    member.person.name,
+    member.person.phone,
+    member.session.user.email,
+    ids.account,
+    ids.card,
+    ids.link,
+  ];
   for (const route of Object.keys(samples).filter((each) => routes[each].access === 'agent')) {
     const reply = JSON.stringify(await agent.call(route, samples[route]));
-    expect(hidden.filter((fact) => reply.includes(fact)), route).toEqual([]);
+    expect(
+      hidden.filter((fact) => reply.includes(fact)),
+      route,
+    ).toEqual([]);
   }
 });
 
 test('the owner is answered on the routes where others got 404', async () => {
-  const { notices } = await owner.member.call('GET /home');
-  const own = { ...samples, 'DELETE /notices/:id': { params: { id: notices.at(-1).id } } };
-  const walked = Object.keys(own).filter((route) => routes[route].access !== 'agent' && namesOwnersRecord(route));
+  const walked = Object.keys(samples).filter(
+    (route) => routes[route].access !== 'agent' && namesOwnersRecord(route),
+  );
   const odd = [];
   for (const route of walked) {
-    const { status, body } = await owner.member.send(route, own[route]);
+    // Opening what a notice is about dismisses it, so the one to dismiss is whichever is left.
+    const [notice] = (await owner.member.call('GET /home')).notices;
+    const request =
+      route === 'DELETE /notices/:id' ? { params: { id: notice.id } } : samples[route];
+    const { status, body } = await owner.member.send(route, request);
     if (status !== 200) odd.push(`${route}: ${status} ${body.code}`);
   }
   expect(odd).toEqual([]);

@@ -41,37 +41,57 @@ test('neither the database, the job queue nor the log shows anything of a person
 });
 
 test('deleting an account leaves nothing of it in any table or job, and revokes its links', async () => {
-  const [{ member, ids }, bystander] = await Promise.all([fullMember(harness, agent), fullMember(harness, agent)]);
-  const liveTokens = async () => (await harness.control(`GET /mydata/tokens?phone=${member.person.phone}`)).items;
-  const allTables = Object.keys(await dumpTables(harness.context.db)).filter((name) => name.startsWith('public.'));
-  const membersTables = allTables.filter((name) => ![...NOBODYS_TABLES, ...UNVERIFIED_TABLES].includes(name.slice('public.'.length)));
-  expect(await tablesHolding([member.id])).toEqual(expect.arrayContaining(membersTables));
+  const [{ member, ids }, bystander] = await Promise.all([
+    fullMember(harness, agent),
+    fullMember(harness, agent),
+  ]);
+  const liveTokens = async () =>
+    (await harness.control(`GET /mydata/tokens?phone=${member.person.phone}`)).items;
+  const allTables = Object.keys(await dumpTables(harness.context.db)).filter((name) =>
+    name.startsWith('public.'),
+  );
+  const membersTables = allTables.filter(
+    (name) => ![...NOBODYS_TABLES, ...UNVERIFIED_TABLES].includes(name.slice('public.'.length)),
+  );
   expect(await liveTokens()).not.toEqual([]);
 
-  await harness.control('PUT /faults/records', { mode: 'down' });
+  // With the bureau down, a raise stays in progress and holds its raw records.
+  await harness.control('PUT /faults/bureau', { mode: 'down' });
   await harness.control('PUT /faults/mydata', { mode: 'down' });
   const inProgress = await startRaise(harness, member, ['income']);
-  expect(await tablesHolding([member.id])).toContain('pgboss.job');
+  await expect
+    .poll(() => tablesHolding([member.id]))
+    .toEqual(expect.arrayContaining([...membersTables, 'pgboss.job']));
+  const bystandersTables = await tablesHolding([bystander.member.id]);
   await member.call('DELETE /me');
 
   expect((await member.send('GET /me')).status).toBe(401);
-  expect((await harness.stranger.send('POST /auth/refresh', { body: member.session })).status).toBe(401);
+  expect((await harness.stranger.send('POST /auth/refresh', { body: member.session })).status).toBe(
+    401,
+  );
   expect(await tablesHolding([member.id, inProgress.id, ...Object.values(ids)])).toEqual([]);
-  expect(await tablesHolding([bystander.member.id])).toEqual(expect.arrayContaining(membersTables));
+  expect(await tablesHolding([bystander.member.id])).toEqual(bystandersTables);
 
-  await harness.control('PUT /faults/records', { mode: 'ok' });
+  await harness.control('PUT /faults/bureau', { mode: 'ok' });
   await harness.control('PUT /faults/mydata', { mode: 'ok' });
   await expect
-    .poll(async () => {
-      harness.advance(60 * 60_000);
-      await harness.runSweeps();
-      return (await dumpTables(harness.context.db))['public.link_revocations'];
-    }, { interval: 500 })
+    .poll(
+      async () => {
+        harness.advance(60 * 60_000);
+        await harness.runSweeps();
+        return (await dumpTables(harness.context.db))['public.link_revocations'];
+      },
+      { interval: 500 },
+    )
     .toEqual([]);
   expect(await liveTokens()).toEqual([]);
 
   const again = await harness.newMember({ person: member.person });
-  expect(await again.call('GET /home')).toMatchObject({ credit: { latest: null }, assets: null, notices: [] });
+  expect(await again.call('GET /home')).toMatchObject({
+    credit: { latest: null },
+    assets: null,
+    notices: [],
+  });
 });
 
 test('so does deleting an account that is still waiting for its code', async () => {

@@ -10,7 +10,29 @@ const PARTS = ['params', 'query', 'body'] as const;
 const ENDS_THE_SESSION = /^(DELETE \/me|POST \/auth\/(sign-out|password)|PUT \/consents)$/;
 
 const oddText = fc.oneof(
-  fc.constantFrom('', ' ', '\0', 'a\0b', '\u202E\u200B', '😀'.repeat(700), '홍길동'.normalize('NFD'), "'; drop table members; --", '%', '\\', '<b>', '__proto__', 'constructor', '0000-00-00', '0000-01', '9999-12', '1e309', '-1', '9'.repeat(40), '00000000-0000-0000-0000-000000000000', '0000-01-01T00:00:00Z_00000000-0000-4000-8000-000000000000'),
+  fc.constantFrom(
+    '',
+    ' ',
+    '\0',
+    'a\0b',
+    '\u202E\u200B',
+    '😀'.repeat(700),
+    '홍길동'.normalize('NFD'),
+    "'; drop table members; --",
+    '%',
+    '\\',
+    '<b>',
+    '__proto__',
+    'constructor',
+    '0000-00-00',
+    '0000-01',
+    '9999-12',
+    '1e309',
+    '-1',
+    '9'.repeat(40),
+    '00000000-0000-0000-0000-000000000000',
+    '0000-01-01T00:00:00Z_00000000-0000-4000-8000-000000000000',
+  ),
   fc.string({ unit: 'binary', maxLength: 20 }),
   fc.base64String({ maxLength: 400 }),
   fc.constantFrom(300, 3_000, 70_000).map((length) => 'x'.repeat(length)),
@@ -18,7 +40,26 @@ const oddText = fc.oneof(
 
 const oddValue = fc.oneof(
   { arbitrary: oddText, weight: 4 },
-  { arbitrary: fc.constantFrom<unknown>(undefined, null, true, 0, -1, 0.5, 2 ** 31, 2 ** 53, 1e308, '\ud800', [], {}, [[]], Array(5_000).fill('pension'), JSON.parse('['.repeat(200) + ']'.repeat(200))), weight: 3 },
+  {
+    arbitrary: fc.constantFrom<unknown>(
+      undefined,
+      null,
+      true,
+      0,
+      -1,
+      0.5,
+      2 ** 31,
+      2 ** 53,
+      1e308,
+      '\ud800',
+      [],
+      {},
+      [[]],
+      Array(5_000).fill('pension'),
+      JSON.parse('['.repeat(200) + ']'.repeat(200)),
+    ),
+    weight: 3,
+  },
   { arbitrary: fc.jsonValue({ maxDepth: 3 }), weight: 1 },
 );
 
@@ -31,9 +72,14 @@ function pathsIn(value: unknown, path: string[]): string[][] {
 function placesOf(spec: RouteSpec, sample: UncheckedRequest): string[][] {
   const declared = PARTS.flatMap((part) => {
     const schema = spec[part];
-    return Object.keys(schema && 'shape' in schema ? Object(schema.shape) : {}).map((name) => [part, name]);
+    return Object.keys(schema && 'shape' in schema ? Object(schema.shape) : {}).map((name) => [
+      part,
+      name,
+    ]);
   });
-  return [...declared, ...pathsIn(sample.body, ['body'])].filter(([part]) => part !== 'body' || spec.body);
+  return [...declared, ...pathsIn(sample.body, ['body'])].filter(
+    ([part]) => part !== 'body' || spec.body,
+  );
 }
 
 function withValue(container: unknown, [name, ...rest]: string[], value: unknown): unknown {
@@ -48,7 +94,12 @@ function fitsIn([part]: string[], value: unknown): boolean {
 }
 
 /** Spoils each route's sample in many ways, and lists the requests that did not get a plain answer. */
-export async function sendBadInput(system: TestSystem, agent: TestMember, seed: number, requestsPerRoute: number): Promise<{ sent: number; problems: string[] }> {
+export async function sendBadInput(
+  system: TestSystem,
+  agent: TestMember,
+  seed: number,
+  requestsPerRoute: number,
+): Promise<{ sent: number; problems: string[] }> {
   const full = await fullMember(system, agent);
   const samples: Record<string, UncheckedRequest> = samplesFor(full);
   const problems: string[] = [];
@@ -65,12 +116,19 @@ export async function sendBadInput(system: TestSystem, agent: TestMember, seed: 
     const places = spec ? placesOf(spec, sample) : [];
     if (!spec || places.length === 0) continue;
     const caller = await callerOf(route, spec);
-    const cases = fc.tuple(fc.constantFrom(...places), oddValue).filter(([place, value]) => fitsIn(place, value));
-    for (const [place, value] of fc.sample(cases, { seed: seed + sent, numRuns: requestsPerRoute })) {
+    const cases = fc
+      .tuple(fc.constantFrom(...places), oddValue)
+      .filter(([place, value]) => fitsIn(place, value));
+    for (const [place, value] of fc.sample(cases, {
+      seed: seed + sent,
+      numRuns: requestsPerRoute,
+    })) {
       const { status, body } = await caller.send(route, Object(withValue(sample, place, value)));
       sent += 1;
       if (status >= 500 || (status >= 400 && !(body.code && body.message))) {
-        problems.push(`${route} with ${place.join('.')} = ${JSON.stringify(value)?.slice(0, 80)}: ${status}`);
+        problems.push(
+          `${route} with ${place.join('.')} = ${JSON.stringify(value)?.slice(0, 80)}: ${status}`,
+        );
       }
     }
   }

@@ -9,7 +9,10 @@ export async function dumpTables(db: Db): Promise<Record<string, string[]>> {
   );
   const dump: Record<string, string[]> = {};
   for (const { name } of tables) {
-    const rows = await rowsOf<{ text: string }>(db, sql`select t::text as text from ${sql.raw(name)} t order by 1`);
+    const rows = await rowsOf<{ text: string }>(
+      db,
+      sql`select t::text as text from ${sql.raw(name)} t order by 1`,
+    );
     dump[name] = rows.map((row) => row.text);
   }
   return dump;
@@ -17,5 +20,7 @@ export async function dumpTables(db: Db): Promise<Record<string, string[]>> {
 
 /** The secrets that the text holds, as they are or as the hex in which `bytea` is printed. */
 export function readableIn(text: string, secrets: string[]): string[] {
-  return secrets.filter((secret) => text.includes(secret) || text.includes(Buffer.from(secret).toString('hex')));
+  return secrets.filter(
+    (secret) => text.includes(secret) || text.includes(Buffer.from(secret).toString('hex')),
+  );
 }

@@ -17,7 +17,22 @@ export const PLATE = '123가4567';
 export const QUESTION = '점수가 왜 내려갔는지 궁금해요';
 export const ANSWER = '카드 사용액이 늘어서 그래요';
 
-type Kind = 'account' | 'approval' | 'card' | 'comparison' | 'inquiry' | 'link' | 'loan' | 'notice' | 'offer' | 'raise' | 'report' | 'valuation' | 'unspentRaise' | 'unspentRenewal' | 'unspentLink';
+type Kind =
+  | 'account'
+  | 'approval'
+  | 'card'
+  | 'comparison'
+  | 'inquiry'
+  | 'link'
+  | 'loan'
+  | 'notice'
+  | 'offer'
+  | 'raise'
+  | 'report'
+  | 'valuation'
+  | 'unspentRaise'
+  | 'unspentRenewal'
+  | 'unspentLink';
 
 export interface FullMember {
   member: TestMember;
@@ -34,15 +49,25 @@ function firstId(records: { id: string }[]): string {
  * deletion test fails until a new table gets a row from here.
  */
 export async function fullMember(system: TestSystem, agent: TestMember): Promise<FullMember> {
-  const life = { ...STEADY_WORKER.life, annualIncome: 60_000_000, loans: [{ principal: 7_654_000 }] };
+  const life = {
+    ...STEADY_WORKER.life,
+    annualIncome: 60_000_000,
+    loans: [{ principal: 7_654_000 }],
+  };
   const member = await system.newMember({ choices: { ...STEADY_WORKER, life } });
   await member.call('POST /credit/refresh', {}, { 'idempotency-key': 'first check' });
 
-  const linkTo = (id: string): Promise<string> => approve(system, member, { purpose: 'link', institutionIds: [id] });
+  const linkTo = (id: string): Promise<string> =>
+    approve(system, member, { purpose: 'link', institutionIds: [id] });
   const approvalId = await linkTo('kakaobank');
-  const link = await member.call('POST /links', { body: { institutionId: 'kakaobank', approvalId } });
+  const link = await member.call('POST /links', {
+    body: { institutionId: 'kakaobank', approvalId },
+  });
   const raise = await startRaise(system, member);
-  const renewalId = await approveByFile(system, member, { purpose: 'renewal', items: PAYMENT_ITEMS });
+  const renewalId = await approveByFile(system, member, {
+    purpose: 'renewal',
+    items: PAYMENT_ITEMS,
+  });
   await member.call('PUT /raise/renewal', { body: { approvalId: renewalId } });
   await member.call('PUT /auth/cert/sign-in', { body: { enabled: true } });
 
@@ -53,12 +78,26 @@ export async function fullMember(system: TestSystem, agent: TestMember): Promise
   const card = firstId(link.cards);
   await member.call('PATCH /cards/:id', { params: { id: card }, body: { monthlyTarget: 876_000 } });
   const report = await member.call('POST /reports');
-  const inquiry = await member.call('POST /inquiries', { body: { category: 'other', body: QUESTION } });
-  await agent.call('POST /agent/inquiries/:id/replies', { params: { id: inquiry.id }, body: { body: ANSWER } });
+  const inquiry = await member.call('POST /inquiries', {
+    body: { category: 'other', body: QUESTION },
+  });
+  await agent.call('POST /agent/inquiries/:id/replies', {
+    params: { id: inquiry.id },
+    body: { body: ANSWER },
+  });
 
-  await until(() => member.call('GET /links/:id', { params: { id: link.id } }), ({ syncing }) => !syncing);
-  await until(() => follow(member, raise), ({ status }) => !isRequestOpen(status));
-  await until(() => member.call('GET /credit/snapshots'), ({ items }) => items.length > 1);
+  await until(
+    () => member.call('GET /links/:id', { params: { id: link.id } }),
+    ({ syncing }) => !syncing,
+  );
+  await until(
+    () => follow(member, raise),
+    ({ status }) => !isRequestOpen(status),
+  );
+  await until(
+    () => member.call('GET /credit/snapshots'),
+    ({ items }) => items.length > 1,
+  );
   return {
     member,
     ids: {

@@ -24,8 +24,16 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'POST /auth/verify/start': { body: stranger },
     'POST /auth/verify/confirm': { body: { code: '123456' } },
     'POST /auth/reset/start': { body: stranger },
-    'POST /auth/reset/confirm': { body: { resetId: '00000000-0000-4000-8000-000000000000', code: '123456', password: TEST_PASSWORD } },
-    'POST /auth/cert': { body: { purpose: 'raise', items: ['pension'], file: 'MIIB', password: 'secret' } },
+    'POST /auth/reset/confirm': {
+      body: {
+        resetId: '00000000-0000-4000-8000-000000000000',
+        code: '123456',
+        password: TEST_PASSWORD,
+      },
+    },
+    'POST /auth/cert': {
+      body: { purpose: 'raise', items: ['pension'], file: 'MIIB', password: 'secret' },
+    },
     'GET /auth/cert/sign-in': {},
     'PUT /auth/cert/sign-in': { body: { enabled: true } },
     'GET /me': {},
@@ -46,7 +54,9 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /institutions': { query: { q: '카뱅' } },
     'GET /links': {},
     'GET /links/:id': of(ids.link),
-    'POST /links/bank-page': { body: { institutionId: 'k-bank', redirectUri: `${member.url}/link/return` } },
+    'POST /links/bank-page': {
+      body: { institutionId: 'k-bank', redirectUri: `${member.url}/link/return` },
+    },
     'POST /links': { body: { institutionId: 'toss-bank', approvalId: ids.unspentLink } },
     'POST /links/sync': {},
     'POST /links/:id/sync': of(ids.link),
@@ -59,7 +69,9 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /cards/transactions': { query: { cardId: ids.card } },
     'GET /cards/recommend': {},
     'GET /loans': {},
-    'POST /rate-cut': { body: { loanId: ids.loan, changes: ['promotion'], incomeRisePercent: '12%' } },
+    'POST /rate-cut': {
+      body: { loanId: ids.loan, changes: ['promotion'], incomeRisePercent: '12%' },
+    },
     'GET /rate-cut': {},
     'POST /compare': { body: LOAN_REQUEST },
     'GET /compare': {},
@@ -83,7 +95,12 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /agent/reports/:id': of(ids.report),
     'PUT /agent/reports/:id': {
       ...of(ids.report),
-      body: { revision: 0, factors: [{ name: '상환', effect: '+', text: ANSWER }], tips: [ANSWER], agentNote: ANSWER },
+      body: {
+        revision: 0,
+        factors: [{ name: '상환', effect: '+', text: ANSWER }],
+        tips: [ANSWER],
+        agentNote: ANSWER,
+      },
     },
     'POST /agent/reports/:id/publish': { ...of(ids.report), body: { revision: 1 } },
     'DELETE /notices/:id': of(ids.notice),

@@ -5,7 +5,10 @@ const POLL_MS = 200;
 const PATIENCE_MS = 5 * 60_000;
 
 /** Calls until the answer will do, as an app does through a dead server. A refusal is an error. */
-export async function until<Reply>(call: () => Promise<Reply>, willDo: (reply: Reply) => boolean = () => true): Promise<Reply> {
+export async function until<Reply>(
+  call: () => Promise<Reply>,
+  willDo: (reply: Reply) => boolean = () => true,
+): Promise<Reply> {
   const deadline = Date.now() + PATIENCE_MS;
   let last: unknown;
   while (Date.now() < deadline) {
