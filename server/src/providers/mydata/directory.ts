@@ -66,12 +66,15 @@ async function fetchDirectory(context: Context): Promise<Org[]> {
     client_secret: settings.MYDATA_PORTAL_CLIENT_SECRET ?? settings.MYDATA_CLIENT_SECRET,
     scope: 'manage',
   };
-  const granted = await send(context, { path: '/v2/mgmts/oauth/2.0/token', form });
+  // One limit for both calls, since a member may be waiting.
+  const signal = AbortSignal.timeout(settings.MYDATA_CALL_TIMEOUT_MS);
+  const granted = await send(context, { path: '/v2/mgmts/oauth/2.0/token', form, signal });
   const token = readOAuthReply(granted, z.object({ access_token: text })).access_token;
   const reply = await send(context, {
     path: '/v2/mgmts/orgs',
     query: { search_timestamp: '0' },
     headers: { authorization: `Bearer ${token}` },
+    signal,
   });
   const listed = parseBody(
     z.object({ org_list: z.array(z.unknown()) }),
@@ -108,9 +111,10 @@ async function reload(context: Context, known: Cache): Promise<Org[]> {
 /** The businesses of an institution, its bank before its cards. Empty if the portal lacks it. */
 export async function orgsOf(context: Context, institutionId: string): Promise<Org[]> {
   const known = context.use(cache);
-  const isFresh = context.clock.now().getTime() < known.freshUntil;
-  const orgs =
-    known.orgs && isFresh ? known.orgs : await (known.loading ??= reload(context, known));
+  const isStale = context.clock.now().getTime() >= known.freshUntil;
+  if (isStale) known.loading ??= reload(context, known);
+  // Only the first load is waited for.
+  const orgs = known.orgs ?? (await known.loading) ?? [];
   return industry.options.flatMap(
     (each) =>
       orgs.find((org) => org.institutionId === institutionId && org.industry === each) ?? [],

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
 import { MyDataError } from './faults';
 import type { DataCall, DataReply, Fields, Session } from './session';
@@ -17,24 +18,33 @@ export async function* pagesOf<Row>(
   schema: z.ZodType<Row[]>,
   firstPageFields: Fields = {},
 ): AsyncGenerator<DataReply<Row[]>> {
+  const ask = (position: Fields): Promise<DataReply<Row[]> | undefined> =>
+    session.call({ ...call, fields: { ...call.fields, ...position, limit: PAGE_LIMIT } }, schema);
   const seen = new Set<string>();
-  let emptyInARow = 0;
+  let given: { position: Fields; rows: Row[] } | undefined;
   let position = firstPageFields;
+  let emptyInARow = 0;
 
-  while (seen.size < MAX_PAGES && emptyInARow < MAX_EMPTY_PAGES_IN_A_ROW) {
-    const fields = { ...call.fields, ...position, limit: PAGE_LIMIT };
-    const page = await session.call({ ...call, fields }, schema);
-    if (!page) {
-      if (position.search_timestamp !== undefined) return;
-      throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
-    }
-    // Checked before the rows are passed on, because a repeated page would double them.
-    if (page.nextPage !== undefined && seen.has(page.nextPage)) {
+  for (let count = 0; count < MAX_PAGES && emptyInARow < MAX_EMPTY_PAGES_IN_A_ROW; count += 1) {
+    let page = await ask(position);
+    if (!page && position.search_timestamp !== undefined) return;
+    if (!page) throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
+    if (page.nextPage !== undefined && seen.has(page.nextPage))
       throw new MyDataError('bad_reply', 'cursor_loop');
-    }
-    yield page;
-    if (page.nextPage === undefined) return;
 
+    if (given && isDeepStrictEqual(page.value, given.rows)) {
+      // Either a page sent twice or real twins. Going back a page and forward again tells which.
+      page = await ask(given.position);
+      if (!page || !isDeepStrictEqual(page.value, given.rows))
+        throw new MyDataError('bad_reply', 'unsteady_paging');
+      given = undefined;
+      seen.clear();
+    } else {
+      if (page.value.length > 0) given = { position, rows: page.value };
+      yield page;
+    }
+
+    if (page.nextPage === undefined) return;
     seen.add(page.nextPage);
     emptyInARow = page.value.length === 0 ? emptyInARow + 1 : 0;
     position = { next_page: page.nextPage };

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { Link, LinkDetail } from '@csf/contract/links/schemas';
 import type { Page } from '@csf/contract/route';
 import type { Context } from '../../../platform/context';
@@ -13,7 +14,7 @@ import { readLinkDetail, statusOf } from '../present';
 import { loadLink, loadLinks, type StoredLink, updateLink } from '../repository';
 import { syncJob, type SyncTicket } from './job';
 import { syncBalances } from './phases';
-import { RunSuperseded } from './run';
+import { type Run, RunSuperseded } from './run';
 
 /** Starts a sync, unless the link has expired or one is running, which the caller then joins. */
 export async function beginSync(
@@ -50,23 +51,17 @@ export async function queueSyncs(call: ReadCall): Promise<Page<Link>> {
   return listLinks(call, { limit: context.settings.PAGE_LIMIT });
 }
 
-/** False when that was all there was to do. */
+/** True when the history is next. Past the deadline, all is left to the job that stands by. */
 async function refreshInRequest(
   { context, member, signal }: ReadCall,
   { linkId, syncId }: SyncTicket,
 ): Promise<boolean> {
   try {
-    return await syncBalances({
-      context,
-      member,
-      linkId,
-      runnerId: syncId,
-      reason: 'user-refresh',
-      signal,
-    });
+    const run: Run = { context, member, linkId, runnerId: syncId, reason: 'user-refresh', signal };
+    // A token refresh ignores the signal, and the member is not kept waiting for it.
+    return await Promise.race([syncBalances(run), once(signal, 'abort').then(() => false)]);
   } catch (error) {
-    if (error instanceof RunSuperseded) return false;
-    if (signal.aborted) return true;
+    if (error instanceof RunSuperseded || signal.aborted) return false;
     throw error;
   }
 }
@@ -77,7 +72,7 @@ export async function syncNow(call: ReadCall, linkId: string): Promise<LinkDetai
   const ticket = await withMember(context, member.id, async (tx) => {
     const link = found(await loadLink(tx, member, linkId));
     const begun = await beginSync(context, tx, member, link, 'user-refresh');
-    // Should this process die during the request, a job finishes what it began.
+    // Should the request run out of time or its process die, a job finishes what it began.
     const delaySeconds = Math.ceil((2 * context.settings.REQUEST_DEADLINE_MS) / 1000);
     if (begun) await context.jobs.enqueue(tx, syncJob, begun, { delaySeconds });
     return begun;

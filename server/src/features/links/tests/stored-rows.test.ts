@@ -246,6 +246,22 @@ describe('transactions', () => {
     expect(new Set((await firstHistory(customer)).map(({ postedAt }) => postedAt)).size).toBe(30);
   });
 
+  it.each([
+    ['a page sent twice', [{ reply: 'loop', path: 'approval-domestic', times: 1 }], [3, 2, 1]],
+    ['twins on pages of their own', [], [2, 2, 2]],
+  ])('is not fooled by %s', async (_, rules, amounts) => {
+    const at = '2027-05-09T10:00:00+09:00';
+    const cards = [
+      { purchases: amounts.map((amount) => ({ amount, at, approvalNumber: String(amount) })) },
+    ];
+    const customer = await newCustomer(harness, { cards });
+    await customer.bank('PUT /page-size', { size: 1 });
+    await customer.misbehave(...rules);
+    await customer.link();
+    await harness.runJobs();
+    expect(await spent(customer, '2027-05')).toEqual(amounts);
+  });
+
   it('pages without a gap or a repeat while new rows arrive', async () => {
     const { customer, accounts } = await linked({
       accounts: [{ entries: [1, 2, 3, 4, 5].map((amount) => ({ amount })) }],
