@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AssetTotalsCard } from '@/components/accounts/AssetTotalsCard';
+import { aLink, anAccount, someTotals, withLinks } from '@/testing/links';
+import { advance, renderComponent, renderScreen } from '@/testing/render';
+
+const YESTERDAY = '2027-01-05T03:00:00.000Z';
+const row = (name) => screen.findByRole('button', { name });
+
+test("shows each bank's products as its customers know them", async () => {
+  const accounts = [
+    { name: '26주적금', kind: 'savings', product: 'weekly_savings', instalments: { paid: 9, total: 26 } },
+    { name: '모임통장', product: 'group', excluded: true },
+    { name: '외화통장', balance: 0, foreignBalances: [{ currency: 'USD', amount: 100 }] },
+    {
+      name: '비상금대출',
+      kind: 'loan',
+      product: 'overdraft',
+      balance: 1_200_000,
+      debt: { principal: 3_000_000, outstanding: 1_200_000, nextDueDate: null },
+    },
+    { name: '옛 통장', state: 'closed', balance: 0 },
+  ].map((changes) => anAccount({ id: changes.name, ...changes }));
+  const client = withLinks([aLink({ accounts })], { netWorth: 120_000_000 });
+  await renderScreen('Assets', { client, language: 'ko' });
+
+  expect(await screen.findByTestId('net-worth')).toHaveTextContent('1억 2,000만 원');
+  expect(await row(/26주적금/)).toHaveTextContent(/26주 중 9주 성공/);
+  expect(await row(/모임통장/)).toHaveTextContent(/합계 제외/);
+  expect(await row(/외화통장/)).toHaveTextContent(/\$100\.00/);
+  expect(await row(/비상금대출/)).toHaveTextContent(/1,200,000원한도 300만 원/);
+  expect(await row(/옛 통장/)).toHaveTextContent(/해지됨$/);
+});
+
+test('a failing link names its cause and keeps its data, without asking to reconnect', async () => {
+  const failed = aLink({ status: 'failed', failure: 'busy', retryAt: '2027-01-06T04:00:00.000Z' });
+  await renderScreen('Assets', { client: withLinks([failed]) });
+  expect(await screen.findByText('The institution is busy')).toBeTruthy();
+  expect(screen.getByText(/try again on Jan 6, 13:00/)).toBeTruthy();
+  expect(await row(/입출금통장/)).toHaveTextContent(/₩500,000/);
+  expect(screen.queryByText('Reconnect')).toBeNull();
+});
+
+test('an expired link leads straight to its consent', async () => {
+  await renderScreen('Assets', { client: withLinks([aLink({ status: 'expired' })]) });
+  fireEvent.press(await row('Reconnect'));
+  expect(await screen.findByText('Data from KakaoBank')).toBeTruthy();
+});
+
+test('opening with old figures refreshes once, and shows the new ones when the sync ends', async () => {
+  const client = withLinks([aLink()], { lastSyncAt: YESTERDAY });
+  client.reply('POST /links/sync', { items: [aLink({ syncing: true })], nextCursor: null });
+  await renderScreen('Assets', { client });
+  await screen.findByText('Updating');
+  withLinks([aLink()], { netWorth: 512_345 }, client);
+  expect(await screen.findByText('₩512,345')).toBeTruthy();
+  expect(client.requests('POST /links/sync')).toHaveLength(1);
+});
+
+test('offline it shows what it had, and neither refreshes nor links', async () => {
+  const { goOffline } = await renderScreen('Assets', { client: withLinks([aLink()]) });
+  await row(/입출금통장/);
+  goOffline();
+  expect(screen.getByText(/last updated Jan 6, 12:00/)).toBeTruthy();
+  expect(await row('Refresh')).toBeDisabled();
+  expect(await row('Add an institution')).toBeDisabled();
+});
+
+test.each([
+  ['nothing linked', null, 0],
+  ['fresh totals', someTotals(), 0],
+  ['old totals', someTotals({ lastSyncAt: YESTERDAY }), 1],
+])("Home's card with %s", async (_case, assets, refreshes) => {
+  const client = withLinks([aLink()]);
+  await renderComponent(<AssetTotalsCard assets={assets} />, { client });
+  await advance(0);
+  expect(await row(assets ? 'See all' : 'Link accounts')).toBeEnabled();
+  expect(client.requests('POST /links/sync')).toHaveLength(refreshes);
+});
