@@ -25,7 +25,11 @@ const WAYS = [
 ];
 
 for (const { id, name, way, authenticate } of WAYS) {
-  test(`${name} links by ${way}, expires, reconnects and unlinks`, async ({ page, demo, openAs }) => {
+  test(`${name} links by ${way}, expires, reconnects and unlinks`, async ({
+    page,
+    demo,
+    openAs,
+  }) => {
     const member = await demo.newMember();
     const bank = atBank(demo, member, id);
     await bank('PUT /holdings', {
@@ -164,7 +168,11 @@ test('a failing bank keeps its figures, and so does going offline', async ({
   await look(page, 'offline');
 });
 
-test('a long history scrolls to its first row, a page at a time', async ({ page, demo, openAs }) => {
+test('a long history scrolls to its first row, a page at a time', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await demo.newMember();
   const entries = Array.from({ length: 240 }, (_, index) => ({ amount: 1, memo: `Row ${index}` }));
   await atBank(demo, member, 'kakaobank')('PUT /holdings', { accounts: [{ entries }] });

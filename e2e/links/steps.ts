@@ -62,14 +62,22 @@ export async function agree(page: Page): Promise<void> {
   await button(page, /^(Agree and continue|동의하고 인증하기)$/).click();
 }
 
-export async function approveInApp(page: Page, demo: DemoSystem, member: TestMember): Promise<void> {
+export async function approveInApp(
+  page: Page,
+  demo: DemoSystem,
+  member: TestMember,
+): Promise<void> {
   await agree(page);
   await button(page, /^(Approve in certificate app|인증서 앱으로 인증하기)$/).click();
   await expect(shown(page, /Time left|남은 시간/)).toBeVisible();
   await demo.approve(member.person.phone);
 }
 
-export async function signWithFile(page: Page, demo: DemoSystem, member: TestMember): Promise<void> {
+export async function signWithFile(
+  page: Page,
+  demo: DemoSystem,
+  member: TestMember,
+): Promise<void> {
   const { file, password } = await demo.control<{ file: string; password: string }>(
     'POST /certificates',
     { phone: member.person.phone },

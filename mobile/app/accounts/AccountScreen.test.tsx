@@ -15,7 +15,14 @@ test("rows carry Seoul's day and time, and no time where the bank gave none", as
   const deposit = { type: 'deposit', amount: 9_000, memo: null, channel: 'ATM' };
   await open(anAccount(), [aTransaction(), aTransaction({ ...dayOnly, ...deposit })]);
   await screen.findByText('Jan 6 · Wednesday');
-  for (const words of ['00:10 · 체크카드', '-₩4,500', 'Jan 5 · Tuesday', 'Deposit', 'ATM', '+₩9,000']) {
+  for (const words of [
+    '00:10 · 체크카드',
+    '-₩4,500',
+    'Jan 5 · Tuesday',
+    'Deposit',
+    'ATM',
+    '+₩9,000',
+  ]) {
     expect(screen.getByText(words)).toBeTruthy();
   }
 });

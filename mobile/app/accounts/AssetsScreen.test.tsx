@@ -8,7 +8,12 @@ const row = (name) => screen.findByRole('button', { name });
 
 test("shows each bank's products as its customers know them", async () => {
   const accounts = [
-    { name: '26주적금', kind: 'savings', product: 'weekly_savings', instalments: { paid: 9, total: 26 } },
+    {
+      name: '26주적금',
+      kind: 'savings',
+      product: 'weekly_savings',
+      instalments: { paid: 9, total: 26 },
+    },
     { name: '모임통장', product: 'group', excluded: true },
     { name: '외화통장', balance: 0, foreignBalances: [{ currency: 'USD', amount: 100 }] },
     {

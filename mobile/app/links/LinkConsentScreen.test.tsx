@@ -9,9 +9,17 @@ const mockReturn = 'creditscorefinance://link/return';
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => mockReturn }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advance(0);
+}
+
 const open = (client, institutions = 'kakaobank', options = {}) =>
-  renderScreen('LinkConsent', { client: approvesInApp(client), params: { institutions }, ...options });
+  renderScreen('LinkConsent', {
+    client: approvesInApp(client),
+    params: { institutions },
+    ...options,
+  });
 
 async function approve() {
   await press('Agree and continue');
