@@ -9,7 +9,7 @@ import { fetchScreens, useScreens } from './useScreens';
 
 function Waiting({ hasFailed }: { hasFailed: boolean }): ReactElement {
   const text = useText(baseText);
-  useEffect(fetchScreens, []);
+  useEffect(() => void fetchScreens(), []);
   return (
     <Page title={text.loading}>
       {hasFailed ? <ErrorState error={null} onRetry={fetchScreens} /> : <Skeleton />}

@@ -6,4 +6,4 @@ export function useScreens(): Screens | 'failed' | undefined {
   return allScreens;
 }
 
-export function fetchScreens(): void {}
+export async function fetchScreens(): Promise<void> {}

@@ -20,8 +20,8 @@ export function useScreens(): Screens | 'failed' | undefined {
   return useSyncExternalStore(subscribe, () => screens);
 }
 
-export function fetchScreens(): void {
-  import('./all-screens').then(
+export function fetchScreens(): Promise<void> {
+  return import('./all-screens').then(
     ({ allScreens }) => settle(allScreens),
     () => settle('failed'),
   );
