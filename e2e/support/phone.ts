@@ -5,3 +5,6 @@ export const PHONE = {
   hasTouch: true,
   timezoneId: 'Asia/Seoul',
 } satisfies BrowserContextOptions;
+
+/** A support agent's window. */
+export const DESK = { viewport: { width: 1280, height: 900 }, hasTouch: false } satisfies BrowserContextOptions;

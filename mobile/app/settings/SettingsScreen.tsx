@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CertificateSignInSetting } from '@/components/approvals/CertificateSignInSetting';
 import { Card } from '@/components/base/Card';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
@@ -29,12 +30,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('Consents')}
         />
       )}
-      <MenuCard
-        icon="key"
-        title={text.password}
-        description={text.passwordAbout}
-        onPress={() => navigation.navigate('ChangePassword')}
-      />
+      <Card title={text.signIn} gap="sm">
+        <Row title={text.password} subtitle={text.passwordAbout} onPress={() => navigation.navigate('ChangePassword')} />
+        <CertificateSignInSetting />
+      </Card>
       <LanguageCard />
       <Card gap="xs">
         <Row

@@ -1,0 +1,59 @@
+import { expect, expectAccessible, screenshot, test } from './support';
+import { DESK } from './support/phone';
+
+const QUESTION = 'Why did my score fall?\n<img src=x onerror=alert(1)> stays text.';
+const ANSWER = 'Your card use rose in March. <b>It recovers</b> once the bill is paid.';
+
+test('acceptance 9: Inquiry reply', async ({ page, demo, openAs, openElsewhere }) => {
+  await openAs(await demo.newMember(), '/inquiries');
+  await expect(page.getByText('No inquiries yet')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Write an inquiry' }).click();
+  await expect(page.getByRole('main').getByText(/weekdays, 09:00–18:00/)).toBeVisible();
+  await page.getByLabel('Category').selectOption({ label: 'Credit score' });
+  await page.getByLabel('Your message').fill(QUESTION);
+  await expectAccessible(page);
+  await screenshot(page, 'inquiry-compose');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  const thread = page.getByRole('main');
+  await expect(thread.getByText('Awaiting reply')).toBeVisible();
+
+  const desk = await openElsewhere(await demo.agent(), '/agent', DESK);
+  await desk.getByRole('button', { name: /Why did my score fall/ }).click();
+  await desk.getByLabel('Reply', { exact: true }).fill(ANSWER);
+  await expect(desk.getByRole('radio', { name: 'Waiting' })).toBeVisible();
+  await expectAccessible(desk);
+  await screenshot(desk, 'agent-inquiry');
+  await desk.getByRole('button', { name: 'Send reply' }).click();
+  await expect(desk.getByLabel('Reply', { exact: true })).toBeEmpty();
+  await expect(desk.getByRole('button', { name: /Why did my score fall/ })).toBeHidden();
+
+  await expect(thread.getByText(ANSWER)).toBeVisible();
+  await expect(thread.getByText(QUESTION)).toBeVisible();
+  await expect(thread.getByText('Answered', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'inquiry-thread');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /Why did my score fall.*Answered/ })).toBeVisible();
+  await screenshot(page, 'inquiries');
+});
+
+test('a message outlives a failed send and a tap on Back', async ({ page, demo, openAs }) => {
+  const member = await demo.newMember();
+  await openAs(member, '/inquiries');
+  await page.getByRole('button', { name: 'Write an inquiry' }).click();
+  await page.getByLabel('Category').selectOption({ label: 'Other' });
+  await page.getByLabel('Your message').fill('A long message');
+  await page.route('**/api/v1/inquiries', (route) => route.abort(), { times: 1 });
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByText(/We could not reach the server/)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByRole('button', { name: 'Close inquiry' }).click();
+  await page.getByRole('button', { name: 'Yes, close it' }).click();
+  await expect(page.getByRole('main').getByText('Closed', { exact: true })).toBeVisible();
+  expect((await member.call('GET /inquiries')).items).toMatchObject([{ body: 'A long message' }]);
+});
