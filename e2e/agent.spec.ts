@@ -4,7 +4,9 @@ import { DESK } from './support/phone';
 
 test('acceptance 10: Access control', async ({ page, demo, openAs }) => {
   const member = await demo.newMember();
-  const { id } = await member.call('POST /inquiries', { body: { category: 'other', body: 'Mine' } });
+  const { id } = await member.call('POST /inquiries', {
+    body: { category: 'other', body: 'Mine' },
+  });
   await openAs(member);
 
   for (const path of ['/agent', `/agent/inquiries/${id}`, `/agent/reports/${id}`]) {
@@ -15,11 +17,16 @@ test('acceptance 10: Access control', async ({ page, demo, openAs }) => {
   await expectAccessible(page);
   await screenshot(page, 'agent-refused');
 
-  const replies = await Promise.all(Object.keys(agentRoutes).map((route) => member.send(route, { params: { id } })));
+  const replies = await Promise.all(
+    Object.keys(agentRoutes).map((route) => member.send(route, { params: { id } })),
+  );
   expect(replies.map((reply) => reply.status)).toEqual([403, 403, 403, 403, 403, 403, 403]);
 });
 
-test('moving to another item asks before dropping a typed reply', async ({ demo, openElsewhere }) => {
+test('moving to another item asks before dropping a typed reply', async ({
+  demo,
+  openElsewhere,
+}) => {
   const member = await demo.newMember();
   for (const body of ['First question', 'Second question']) {
     await member.call('POST /inquiries', { body: { category: 'other', body } });

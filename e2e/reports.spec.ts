@@ -4,14 +4,27 @@ import { DESK } from './support/phone';
 test.use({ language: 'ko' });
 
 const life = {
-  loans: [{ institutionId: 'k-bank', principal: 10_000_000, outstanding: 4_000_000, rate: 8, daysPastDue: 3 }],
+  loans: [
+    {
+      institutionId: 'k-bank',
+      principal: 10_000_000,
+      outstanding: 4_000_000,
+      rate: 8,
+      daysPastDue: 3,
+    },
+  ],
   cards: [{ limit: 5_000_000, usualUse: 500_000 }],
   score: 684,
   frozen: true,
 };
 const NOTE = '연체만 정리하면 금방 좋아질 거예요.';
 
-test('a member requests a report, an agent edits and publishes it, and the member reads it', async ({ page, demo, openAs, openElsewhere }) => {
+test('a member requests a report, an agent edits and publishes it, and the member reads it', async ({
+  page,
+  demo,
+  openAs,
+  openElsewhere,
+}) => {
   const member = await demo.newMember({ choices: { life } });
   await member.call('POST /credit/refresh');
   await openAs(member, '/reports');
@@ -24,7 +37,10 @@ test('a member requests a report, an agent edits and publishes it, and the membe
 
   const desk = await openElsewhere(await demo.agent(), '/agent', DESK);
   await desk.getByRole('radio', { name: '리포트' }).click();
-  await desk.getByRole('button', { name: /신청 완료/ }).last().click();
+  await desk
+    .getByRole('button', { name: /신청 완료/ })
+    .last()
+    .click();
   await expect(desk.getByLabel('요인 1 이름')).toHaveValue('연체');
   await expectAccessible(desk);
   await screenshot(desk, 'agent-report');

@@ -16,7 +16,12 @@ test('the language and a permission outlast a reload', async ({ page, demo, open
   await expect(page.getByRole('switch', { name: '저장공간' })).toBeChecked();
 });
 
-test('a new password ends the other sessions and keeps this one', async ({ page, demo, openAs, openElsewhere }) => {
+test('a new password ends the other sessions and keeps this one', async ({
+  page,
+  demo,
+  openAs,
+  openElsewhere,
+}) => {
   const member = await demo.newMember();
   const other = await openElsewhere(member);
   await openAs(member, '/settings');
@@ -34,7 +39,11 @@ test('a new password ends the other sessions and keeps this one', async ({ page,
   await expect(page.getByText('No inquiries yet')).toBeVisible();
 });
 
-test('after deleting the account, the same person signs up afresh', async ({ page, demo, openAs }) => {
+test('after deleting the account, the same person signs up afresh', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await demo.newMember();
   await member.call('POST /credit/refresh');
   await openAs(member, '/settings');

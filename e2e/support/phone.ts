@@ -7,4 +7,7 @@ export const PHONE = {
 } satisfies BrowserContextOptions;
 
 /** A support agent's window. */
-export const DESK = { viewport: { width: 1280, height: 900 }, hasTouch: false } satisfies BrowserContextOptions;
+export const DESK = {
+  viewport: { width: 1280, height: 900 },
+  hasTouch: false,
+} satisfies BrowserContextOptions;

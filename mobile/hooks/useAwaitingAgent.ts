@@ -1,11 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { QueryResult } from '@/components/base/States';
 import { useOnline } from './useOnline';
 
 const INTERVAL_MS = 10_000;
 
-/** Query options for a screen on which an agent's answer may arrive while the member watches. */
-export function useAwaitingAgent(): { pollingInterval: number; skipPollingIfUnfocused: boolean } {
+/** Asks again now and then, for as long as an agent's answer may arrive while the member watches. */
+export function useAwaitingAgent({ refetch }: QueryResult, isWaiting: boolean): void {
   const isFocused = useIsFocused();
   const isOnline = useOnline();
-  return { pollingInterval: isFocused && isOnline ? INTERVAL_MS : 0, skipPollingIfUnfocused: true };
+  useEffect(() => {
+    if (!isWaiting || !isFocused || !isOnline) return undefined;
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') refetch();
+    }, INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isWaiting, isFocused, isOnline, refetch]);
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { planOf } from '../raise/plan';
+import { shiftMonth } from '../time/seoul';
 import { draftReport } from './draft';
 import { reportContentInput } from './schemas';
 
@@ -67,4 +68,12 @@ test('without a score the draft says so, and can still be published as it stands
   const report = draft({ latest: null }, 'ko');
   expect(effects(report)).toEqual(['- 신용점수']);
   expect(reportContentInput.parse(report)).toEqual(report);
+});
+
+test('the trend looks back one year, however long the history is', () => {
+  const history = Array.from({ length: 60 }, (_, index) => ({
+    month: shiftMonth('2022-02', index),
+    score: 701 + index,
+  }));
+  expect(draft({ history }).factors.at(-1).text).toBe('Your score is up by 12 since January 2026.');
 });

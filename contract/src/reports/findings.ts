@@ -12,8 +12,11 @@ export type Finding =
   | { kind: 'no_credit_in_use' }
   | { kind: 'trend'; points: number; since: string };
 
+/** This month and the twelve before it. */
+const TREND_MONTHS = 13;
+
 function trendOf({ history }: CreditFacts): Finding | null {
-  const [first, last] = [history.at(0), history.at(-1)];
+  const [first, last] = [history.slice(-TREND_MONTHS).at(0), history.at(-1)];
   if (!first || !last || first.score === last.score) return null;
   return { kind: 'trend', points: last.score - first.score, since: first.month };
 }

@@ -17,7 +17,11 @@ async function openEditor() {
   const server = { draft: aReport() };
   const client = new FakeClient()
     .handle('GET /agent/reports/:id', () => server.draft)
-    .reply('POST /agent/reports/:id/publish', { id: 'report-1', status: 'published', publishedAt: NOW });
+    .reply('POST /agent/reports/:id/publish', {
+      id: 'report-1',
+      status: 'published',
+      publishedAt: NOW,
+    });
   client.handle('PUT /agent/reports/:id', ({ body }) => {
     if (body.revision !== server.draft.revision) throw client.refusal('report_changed');
     server.draft = aReport({ ...body, status: 'drafting', revision: body.revision + 1 });
@@ -35,7 +39,9 @@ test('a member who is no agent is refused, and no queue is asked for', async () 
 });
 
 test("members' records are not stored on an agent's device", async () => {
-  const client = new FakeClient().reply('GET /agent/inquiries', onePage(aThread())).reply('GET /agent/inquiries/:id', aThread());
+  const client = new FakeClient()
+    .reply('GET /agent/inquiries', onePage(aThread()))
+    .reply('GET /agent/inquiries/:id', aThread());
   const { store } = await renderScreen('AgentConsole', { client, user });
   await press(/Why did my score fall/);
   await screen.findByLabelText('Reply');
@@ -44,7 +50,9 @@ test("members' records are not stored on an agent's device", async () => {
 });
 
 test('a reply to an inquiry that was closed meanwhile is refused, and its text stays', async () => {
-  const client = new FakeClient().reply('GET /agent/inquiries/:id', aThread()).refuse('POST /agent/inquiries/:id/replies', 'inquiry_closed');
+  const client = new FakeClient()
+    .reply('GET /agent/inquiries/:id', aThread())
+    .refuse('POST /agent/inquiries/:id/replies', 'inquiry_closed');
   await renderScreen('AgentInquiry', { client, user, params: { id: 'inquiry-1' } });
   fireEvent.changeText(await screen.findByLabelText('Reply'), 'A long answer');
   client.reply('GET /agent/inquiries/:id', aThread({ status: 'closed' }));
@@ -63,7 +71,9 @@ test('publishing saves the edits first, and publishes that revision', async () =
   await press('Yes, publish it');
 
   expect(server.draft.tips).toEqual(['Send your records.', 'Check again in March.']);
-  expect(client.requests('POST /agent/reports/:id/publish')).toEqual([{ params: { id: 'report-1' }, body: { revision: 1 } }]);
+  expect(client.requests('POST /agent/reports/:id/publish')).toEqual([
+    { params: { id: 'report-1' }, body: { revision: 1 } },
+  ]);
 });
 
 test('an empty factor is pointed out and nothing is saved', async () => {

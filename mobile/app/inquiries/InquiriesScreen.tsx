@@ -5,6 +5,7 @@ import { EmptyState, QueryState, shownData } from '@/components/base/States';
 import { InquiryCard } from '@/components/inquiries/InquiryCard';
 import { SupportHoursBanner } from '@/components/inquiries/SupportHoursBanner';
 import { inquiryText } from '@/components/inquiries/words';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { itemsOf } from '@/services/api/endpoints';
@@ -14,6 +15,7 @@ export function InquiriesScreen({ navigation }: ScreenProps<'Inquiries'>): React
   const text = useText(inquiryText);
   const query = useInquiriesInfiniteQuery();
   const items = itemsOf(shownData(query));
+  useRefetchOnReturn(query.refetch);
   return (
     <Page
       title={text.title}

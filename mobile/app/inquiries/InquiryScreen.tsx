@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
 import { Text } from '@/components/base/Text';
@@ -13,22 +14,23 @@ import { useInquiryQuery } from '@/services/api/inquiries';
 
 export function InquiryScreen({ route }: ScreenProps<'Inquiry'>): ReactElement {
   const text = useText(inquiryText);
-  const query = useInquiryQuery({ params: { id: route.params.id } }, useAwaitingAgent());
+  const query = useInquiryQuery({ params: { id: route.params.id } });
+  useAwaitingAgent(query, query.currentData?.status === 'open');
   return (
     <Page title={text.threadTitle} query={query}>
       <QueryState query={query}>
         {(thread) => (
           <>
             <Thread thread={thread} />
-            {thread.status === 'open' && (
-              <>
-                <SupportHoursBanner />
+            {thread.status === 'open' && <SupportHoursBanner />}
+            {thread.status !== 'closed' && (
+              <Card>
                 <Text variant="small" color="muted" align="center">
-                  {text.waiting}
+                  {text.next[thread.status]}
                 </Text>
-              </>
+                <CloseInquiryButton id={thread.id} />
+              </Card>
             )}
-            {thread.status !== 'closed' && <CloseInquiryButton id={thread.id} />}
           </>
         )}
       </QueryState>

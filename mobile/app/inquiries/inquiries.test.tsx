@@ -1,3 +1,4 @@
+import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
 import { NOW } from '@/testing/fixtures';
@@ -9,7 +10,7 @@ const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('butto
 
 async function compose(client: FakeClient, message: string) {
   const rendered = await renderScreen('InquiryCompose', { client });
-  fireEvent(screen.getByLabelText('Category'), 'valueChange', 'other');
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'other');
   fireEvent.changeText(screen.getByLabelText('Your message'), message);
   return rendered;
 }
@@ -26,7 +27,9 @@ test('an empty list invites a first inquiry, and says when support next opens', 
 });
 
 test('the text survives a send that times out, and the retry is the same request', async () => {
-  const client = new FakeClient().reply('POST /inquiries', aThread()).delay('POST /inquiries', 20_000);
+  const client = new FakeClient()
+    .reply('POST /inquiries', aThread())
+    .delay('POST /inquiries', 20_000);
   const { currentRoute } = await compose(client, 'Please help');
   press('Send');
   await advance(15_000);
@@ -37,7 +40,9 @@ test('the text survives a send that times out, and the retry is the same request
   press('Send');
   await advance(0);
   expect(currentRoute()).toMatchObject({ name: 'Inquiry', params: { id: 'inquiry-1' } });
-  expect(client.requests('POST /inquiries')[1]).toEqual({ body: { category: 'other', body: 'Please help' } });
+  expect(client.requests('POST /inquiries')[1]).toEqual({
+    body: { category: 'other', body: 'Please help' },
+  });
   expect(new Set(client.idempotencyKeys('POST /inquiries')).size).toBe(1);
 });
 
@@ -55,7 +60,13 @@ test('a reply appears while the member watches the thread', async () => {
   await renderScreen('Inquiry', { client, params: { id: 'inquiry-1' }, language: 'ko' });
   expect(await screen.findByText('답변 대기')).toBeOnTheScreen();
 
-  const reply = { id: 'reply-1', inquiryId: 'inquiry-1', agentId: null, body: '확인했어요', at: NOW };
+  const reply = {
+    id: 'reply-1',
+    inquiryId: 'inquiry-1',
+    agentId: null,
+    body: '확인했어요',
+    at: NOW,
+  };
   client.reply('GET /inquiries/:id', aThread({ status: 'answered', replies: [reply] }));
   await advance(10_000);
   expect(await screen.findByText('확인했어요')).toBeOnTheScreen();
@@ -64,7 +75,9 @@ test('a reply appears while the member watches the thread', async () => {
 
 test('closing asks first', async () => {
   const closed = aThread({ status: 'closed' });
-  const client = new FakeClient().reply('GET /inquiries/:id', aThread()).reply('POST /inquiries/:id/close', closed);
+  const client = new FakeClient()
+    .reply('GET /inquiries/:id', aThread())
+    .reply('POST /inquiries/:id/close', closed);
   await renderScreen('Inquiry', { client, params: { id: 'inquiry-1' } });
   await screen.findByText('Awaiting reply');
   press('Close inquiry');

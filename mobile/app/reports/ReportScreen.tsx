@@ -11,7 +11,8 @@ import { useReportQuery } from '@/services/api/reports';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const text = useText(reportText);
-  const query = useReportQuery({ params: { id: route.params.id } }, useAwaitingAgent());
+  const query = useReportQuery({ params: { id: route.params.id } });
+  useAwaitingAgent(query, query.currentData?.publishedAt === null);
   return (
     <Page title={text.detailTitle} query={query}>
       <QueryState query={query}>

@@ -6,6 +6,7 @@ import { ReportCard } from '@/components/reports/ReportCard';
 import { RequestReportButton } from '@/components/reports/RequestReportButton';
 import { reportText } from '@/components/reports/words';
 import { useAwaitingAgent } from '@/hooks/useAwaitingAgent';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { itemsOf } from '@/services/api/endpoints';
@@ -13,9 +14,11 @@ import { useReportsInfiniteQuery } from '@/services/api/reports';
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElement {
   const text = useText(reportText);
-  const query = useReportsInfiniteQuery(undefined, useAwaitingAgent());
+  const query = useReportsInfiniteQuery();
   const items = itemsOf(shownData(query));
   const hasOpen = items.some((report) => report.status !== 'published');
+  useAwaitingAgent(query, hasOpen);
+  useRefetchOnReturn(query.refetch);
   return (
     <Page
       title={text.title}

@@ -6,7 +6,9 @@ import { aReport, onePage } from '@/testing/support';
 const requestButton = () => screen.getByRole('button', { name: 'Request report' });
 
 async function openEmptyList(client: FakeClient) {
-  const rendered = await renderScreen('Reports', { client: client.reply('GET /reports', onePage()) });
+  const rendered = await renderScreen('Reports', {
+    client: client.reply('GET /reports', onePage()),
+  });
   await screen.findByText('Have an agent go through your credit');
   return rendered;
 }
@@ -21,7 +23,9 @@ test('a request joins the list, and no second one can be made while it is open',
 });
 
 test("a request made meanwhile on another device gets the server's words, and shows up", async () => {
-  const { client } = await openEmptyList(new FakeClient().refuse('POST /reports', 'report_already_open'));
+  const { client } = await openEmptyList(
+    new FakeClient().refuse('POST /reports', 'report_already_open'),
+  );
   client.reply('GET /reports', onePage(aReport({ status: 'drafting' })));
   fireEvent.press(requestButton());
 
@@ -36,10 +40,19 @@ test('offline, a report cannot be requested', async () => {
 });
 
 test("a published report shows its factors, its tips and the agent's note", async () => {
-  const client = new FakeClient().reply('GET /reports/:id', aReport({ status: 'published', agentNote: 'Keep going.' }));
+  const client = new FakeClient().reply(
+    'GET /reports/:id',
+    aReport({ status: 'published', agentNote: 'Keep going.' }),
+  );
   await renderScreen('Report', { client, params: { id: 'report-1' } });
 
-  for (const words of ['Score 684 · grade 6', 'Card use', 'Hurts', 'Pay the bill early.', 'Keep going.']) {
+  for (const words of [
+    'Score 684 · grade 6',
+    'Card use',
+    'Hurts',
+    'Pay the bill early.',
+    'Keep going.',
+  ]) {
     expect(await screen.findByText(words)).toBeOnTheScreen();
   }
 });

@@ -31,7 +31,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       )}
       <Card title={text.signIn} gap="sm">
-        <Row title={text.password} subtitle={text.passwordAbout} onPress={() => navigation.navigate('ChangePassword')} />
+        <Row
+          title={text.password}
+          subtitle={text.passwordAbout}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
         <CertificateSignInSetting />
       </Card>
       <LanguageCard />

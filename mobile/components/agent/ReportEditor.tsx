@@ -65,23 +65,23 @@ export function ReportEditor({ draft }: { draft: ReportDraft }): ReactElement {
               limit={MESSAGE_LIMIT}
               readOnly={form.isSubmitting}
             />
-          </Card>
-          {isOvertaken && (
-            <Banner
-              tone="danger"
-              message={text.overtaken}
-              action={{ label: text.loadLatest, onPress: loadLatest }}
+            {isOvertaken && (
+              <Banner
+                tone="danger"
+                message={text.overtaken}
+                action={{ label: text.loadLatest, onPress: loadLatest }}
+              />
+            )}
+            <Button
+              variant="secondary"
+              label={text.save}
+              needsNetwork
+              disabled={isOvertaken}
+              loading={form.isSubmitting}
+              onPress={save}
             />
-          )}
-          <Button
-            variant="secondary"
-            label={text.save}
-            needsNetwork
-            disabled={isOvertaken}
-            loading={form.isSubmitting}
-            onPress={save}
-          />
-          <PublishButton disabled={isOvertaken || form.isSubmitting} onPress={publish} />
+            <PublishButton disabled={isOvertaken || form.isSubmitting} onPress={publish} />
+          </Card>
         </>
       )}
       {unsaved && (

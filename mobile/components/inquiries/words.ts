@@ -16,7 +16,10 @@ export const inquiryText = defineText({
     sent: '문의를 보냈어요.',
     threadTitle: '문의 내용',
     support: '상담원',
-    waiting: '답변이 오면 홈에서 알려 드릴게요.',
+    next: {
+      open: '답변이 오면 홈에서 알려 드릴게요.',
+      answered: '해결됐다면 문의를 종료해 주세요. 더 궁금한 점은 새 문의로 남겨 주세요.',
+    },
     close: '문의 종료',
     closeTitle: '문의를 종료할까요?',
     closeMessage: '내용은 계속 볼 수 있지만, 더는 답변을 받을 수 없어요.',
@@ -46,7 +49,10 @@ export const inquiryText = defineText({
     sent: 'Your inquiry is sent.',
     threadTitle: 'Inquiry',
     support: 'Support agent',
-    waiting: 'Home will tell you when the reply arrives.',
+    next: {
+      open: 'Home will tell you when the reply arrives.',
+      answered: 'If that settles it, close the inquiry. For anything more, write a new one.',
+    },
     close: 'Close inquiry',
     closeTitle: 'Close this inquiry?',
     closeMessage: 'You can still read it, but it takes no more replies.',
