@@ -186,7 +186,9 @@ test.describe('on a small dark screen with text at 200%', () => {
     demo,
     openAs,
   }) => {
-    const member = await newMember(demo, { traits: { records: { pension: { months: 4 } } } });
+    const member = await newMember(demo, {
+      traits: { records: { pension: { months: 4 }, telecom: { months: 60 } } },
+    });
     const browser = await page.context().newCDPSession(page);
     await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
     const cutOff = (): Promise<unknown[]> =>
