@@ -204,7 +204,7 @@ test.describe('in Korean', () => {
     await approveInApp(page, demo, member);
     await expect(heading(page, '3곳을 연결했어요')).toBeVisible();
     await screenshot(page, 'links-ko-3-outcomes');
-    await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
+    await expect(shown(page, /내역 (기다리는|가져오는) 중/)).toHaveCount(0, { timeout: 60_000 });
     await button(page, '내 자산 보기').click();
 
     await expect(button(page, /^비상금대출.*1,200,000원/)).toHaveCount(1);
@@ -215,6 +215,7 @@ test.describe('in Korean', () => {
     await expect(shown(page, /26주 중 \d+주 성공/).last()).toBeVisible();
     await look(page, 'ko-5-weekly');
     await button(page, '뒤로').click();
+    await expect(button(page, /^26주적금/)).toBeVisible();
     await screenshot(page, 'links-ko-6-assets-below');
 
     const before = (await member.call('GET /accounts')).totals?.deposit ?? 0;

@@ -1,3 +1,5 @@
+import type { Account } from '@csf/contract/accounts/schemas';
+import type { Link } from '@csf/contract/links/schemas';
 import type { ReactElement } from 'react';
 import { InstitutionCard } from '@/components/accounts/InstitutionCard';
 import { Totals } from '@/components/accounts/Totals';
@@ -33,6 +35,14 @@ const assetsText = defineText({
     loans: 'Loan manager',
   },
 });
+
+/** What needs reconnecting comes first, and then wherever the most money is. */
+function inOrderOfWeight(links: Link[], accounts: Account[]): Link[] {
+  const isExpired = (link: Link): number => Number(link.status === 'expired');
+  const held = (link: Link): number =>
+    accounts.reduce((sum, account) => sum + (account.linkId === link.id ? account.balance : 0), 0);
+  return [...links].sort((one, other) => isExpired(other) - isExpired(one) || held(other) - held(one));
+}
 
 export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElement {
   const text = useText(assetsText);
@@ -70,7 +80,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
       query={query}
       onRefresh={totals ? refreshAll : undefined}
       list={{
-        items: links,
+        items: inOrderOfWeight(links, accounts),
         keyOf: (link) => link.id,
         renderItem: (link) => (
           <InstitutionCard link={link} accounts={accounts.filter((it) => it.linkId === link.id)} />

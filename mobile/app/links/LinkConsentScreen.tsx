@@ -59,6 +59,9 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
   );
 
   if (outcomes.length > 0) {
+    // Linked ones are long and need nothing, so they would push the others out of sight.
+    const isLinked = (id: string): number => Number(linking.outcomes[id]?.status === 'linked');
+    const ordered = [...institutions].sort((one, other) => isLinked(one.id) - isLinked(other.id));
     const seeAssets = (): void => navigation.popTo('Tabs', { screen: 'Assets' });
     return (
       <Page
@@ -67,7 +70,7 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
         footer={<Button label={outcomeWords.done} onPress={seeAssets} />}
       >
         <OutcomeHeading outcomes={outcomes} />
-        {institutions.map((institution) => (
+        {ordered.map((institution) => (
           <OutcomeCard
             key={institution.id}
             institution={institution}

@@ -1,7 +1,9 @@
 import type { Account } from '@csf/contract/accounts/schemas';
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
+import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Fact } from '@/components/base/Row';
@@ -83,6 +85,7 @@ function Exclusion({ account }: { account: Account }): ReactElement {
 export function AccountSummary({ account }: { account: Account }): ReactElement {
   const text = useText(accountText);
   const language = useLanguage();
+  const navigation = useNavigation();
   const institution = findInstitution(account.institutionId);
   const owner = institution && institutionNameIn(language, institution);
   const isKnown = hasBalance(account);
@@ -112,6 +115,9 @@ export function AccountSummary({ account }: { account: Account }): ReactElement 
       {isKnown && <ProductProgress account={account} />}
       <Divider />
       <Facts account={account} />
+      {isKnown && account.kind === 'loan' && (
+        <Button variant="secondary" compact label={text.seeLoans} onPress={() => navigation.navigate('Loans')} />
+      )}
       {(canExclude || account.excluded) && <Exclusion account={account} />}
     </Card>
   );

@@ -6,7 +6,7 @@ export const totalsText = defineText({
     title: '내 자산',
     seeAll: '전체 보기',
     netWorth: '순자산',
-    kinds: { deposit: '입출금', savings: '예금·적금', loan: '대출' },
+    kinds: { deposit: '입출금·예금', savings: '적금', loan: '대출' },
     stale: (count: number) => `${count}곳은 예전 정보예요`,
     updating: '업데이트하는 중',
     updated: (when: string) => `${when} 기준`,

@@ -63,6 +63,7 @@ export const accountText = defineText({
     interest: (amount: string) => `이자 ${amount}`,
     weekdays: ['일요일', '월요일', '화요일', '수요일', '목요일', '금요일', '토요일'],
     noRows: (month: string) => `${month}에는 거래가 없어요`,
+    seeLoans: '대출 관리에서 보기',
     earlierMonth: '이전 달 보기',
   },
   en: {
@@ -124,6 +125,7 @@ export const accountText = defineText({
     interest: (amount) => `${amount} interest`,
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
     noRows: (month) => `No transactions in ${month}`,
+    seeLoans: 'Open in Loan manager',
     earlierMonth: 'See the month before',
   },
 });

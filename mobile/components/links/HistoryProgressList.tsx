@@ -4,7 +4,6 @@ import { accountText } from '@/components/accounts/words';
 import { Inline, Stack } from '@/components/base/Layout';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Text } from '@/components/base/Text';
-import { isFetchingHistory } from '@/components/accounts/history';
 import { useText } from '@/hooks/useText';
 
 type Item = Pick<Account, 'id' | 'name' | 'history' | 'state'>;
@@ -13,7 +12,7 @@ type Item = Pick<Account, 'id' | 'name' | 'history' | 'state'>;
 export function HistoryProgressList({ items }: { items: Item[] }): ReactElement {
   const text = useText(accountText);
   return (
-    <Stack gap="sm">
+    <Stack>
       {items.map(({ id, name, history, state }) => (
         <Stack key={id} gap="xs">
           <Inline wrap justify="space-between">
@@ -24,9 +23,7 @@ export function HistoryProgressList({ items }: { items: Item[] }): ReactElement 
                 : text.history[history.status](history)}
             </Text>
           </Inline>
-          {isFetchingHistory({ history, state }) && (
-            <ProgressBar value={history.percent / 100} label={text.historyOf(name)} />
-          )}
+          <ProgressBar value={history.percent / 100} tone={history.status === 'complete' ? 'success' : 'primary'} label={text.historyOf(name)} />
         </Stack>
       ))}
     </Stack>

@@ -26,5 +26,6 @@ export function OutcomeHeading({ outcomes }: { outcomes: Outcome[] }): ReactElem
     );
   }
   const title = text.linkedCount(count('linked'));
-  return <EmptyState icon="checkmark" tone="success" title={title} message={text.linkedHelp} />;
+  const message = count('failed') > 0 ? text.someFailed(count('failed')) : text.linkedHelp;
+  return <EmptyState icon="checkmark" tone="success" title={title} message={message} />;
 }

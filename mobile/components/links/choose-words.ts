@@ -32,8 +32,8 @@ export const chooseText = defineText({
     kindsLabel: 'Kind of institution',
     kinds: { bank: 'Banks', card: 'Cards', savings_bank: 'Savings banks', lender: 'Lenders' },
     specialities: {
-      kakaobank: 'Safe Box · 26-week savings · group accounts',
-      'k-bank': 'Plus Box · current account · time deposits',
+      kakaobank: 'Safe Box · 26-week savings',
+      'k-bank': 'Plus Box · time deposits',
       'toss-bank': 'Pockets · foreign currency',
     },
     linked: 'Linked',

@@ -9,6 +9,7 @@ export const outcomeText = defineText({
     signInHelp: '동의 기간과 보낼 정보는 금융사 화면에서 골라요.',
     linkedCount: (count: number) => `${count}곳을 연결했어요`,
     linkedHelp: '거래 내역은 이 화면을 닫아도 계속 가져와요.',
+    someFailed: (count: number) => `${count}곳은 연결하지 못했어요. 아래에서 다시 시도해 주세요.`,
     noneLinked: '연결된 곳이 없어요',
     noneLinkedHelp: '아래에서 이유를 확인해 주세요.',
     status: {
@@ -45,6 +46,7 @@ export const outcomeText = defineText({
     signInHelp: 'You choose the period, and what is sent, on its own page.',
     linkedCount: (count) => (count === 1 ? '1 institution linked' : `${count} institutions linked`),
     linkedHelp: 'History keeps arriving after you leave this screen.',
+    someFailed: (count) => `${count} could not be linked. You can try again below.`,
     noneLinked: 'Nothing was linked',
     noneLinkedHelp: 'The reasons are below.',
     status: {

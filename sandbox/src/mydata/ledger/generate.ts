@@ -13,6 +13,7 @@ import { WON, type Asset, type DepositAccount } from './model';
 import { addCreditCard, addDebitCard } from './purchases';
 
 const HISTORY_MONTHS = 13;
+const KEPT_AT_HAND = 4_000_000;
 const TAKE_HOME_SHARE = 0.86;
 
 const BANKS: Record<string, Bank> = {
@@ -61,6 +62,16 @@ function addPayAndHousing(books: Books, main: DepositAccount): void {
   }
 }
 
+/** What is left over the day before pay day is invested elsewhere, so that it does not pile up. */
+function addInvesting(books: Books, main: DepositAccount): void {
+  for (const day of books.monthly(books.person.life.job.payDay - 1)) {
+    books.schedule(at(day, '20:00:00'), (time) => {
+      const spare = Math.floor((books.balance(main) - KEPT_AT_HAND) / 100_000) * 100_000;
+      if (spare > 0) books.post(main, time, -spare, '증권계좌 이체');
+    });
+  }
+}
+
 /** Everything that a person holds anywhere, with its rows up to the end of `today`. */
 export function generateAssets(person: Person, today: string): Asset[] {
   const { mainBankId, loans, cards } = person.life;
@@ -75,6 +86,7 @@ export function generateAssets(person: Person, today: string): Asset[] {
     if (id !== mainBankId) addBank(books, id);
   }
   addPayAndHousing(books, main);
+  addInvesting(books, main);
   for (const loan of loans) addLoan(books, loan, main);
   for (const card of cards) addCreditCard(books, card, main, institutionName(card.institutionId));
   return books.run();

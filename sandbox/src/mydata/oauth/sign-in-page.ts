@@ -62,6 +62,7 @@ const STYLE = `
   [type=password], button { box-sizing: border-box; width: 100%; padding: .6rem }
   button { margin-top: .6rem; background: #fff; color: inherit; font-weight: 700 }
   button[value=agree] { background: #1d1d1f; color: #fff }
+  footer { position: sticky; bottom: 0; padding-bottom: .75rem; background: #f6f4ee }
   [role=alert] { margin: .25rem 0; color: #b3261e }`;
 
 function frame(language: PageLanguage, title: string, body: string): string {
@@ -111,13 +112,13 @@ export function signInPage(view: SignInView): string {
         ${checkbox('scheduled', 'on', text.scheduled, choices.scheduled)}
         ${checkbox('details', 'on', details, choices.details)}
       </fieldset>
-      <label for="pin">${text.pin}</label>
+      <footer><label for="pin">${text.pin}</label>
       <input id="pin" name="pin" type="password" inputmode="numeric" maxlength="6" required
         autocomplete="off" aria-describedby="hint">
       ${view.wrongPin ? `<p role="alert">${text.wrongPin}</p>` : ''}
       <small id="hint">${text.pinHint}</small>
       <button name="decision" value="agree">${text.agree}</button>
-      <button name="decision" value="cancel" formnovalidate>${text.cancel}</button>
+      <button name="decision" value="cancel" formnovalidate>${text.cancel}</button></footer>
     </form>`,
   );
 }
