@@ -12,7 +12,7 @@ function open(account = anAccount(), items = [aTransaction()], client = new Fake
 
 test("rows carry Seoul's day and time, and no time where the bank gave none", async () => {
   const dayOnly = { id: 'row-2', postedAt: '2027-01-04T15:00:00.000Z', hasTime: false };
-  const deposit = { type: 'deposit', amount: 9_000, memo: null, channel: 'ATM' };
+  const deposit = { type: 'deposit', amount: 9_000, memo: null, channel: 'ATM' } as const;
   await open(anAccount(), [aTransaction(), aTransaction({ ...dayOnly, ...deposit })]);
   await screen.findByText('Jan 6 · Wednesday');
   for (const words of [
@@ -31,12 +31,12 @@ test('an empty month offers the one before, back to the opening', async () => {
   const { client } = await open(anAccount({ openedOn: '2026-12-20' }), []);
   fireEvent.press(await screen.findByRole('button', { name: 'See the month before' }));
   await screen.findByText('No transactions in Dec 2026');
-  expect(client.requests(HISTORY).at(-1).query.month).toBe('2026-12');
+  expect(client.requests(HISTORY).at(-1)?.query?.month).toBe('2026-12');
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
 
 test('rows appear as their history arrives', async () => {
-  const history = { status: 'fetching', percent: 0, transactionCount: 0 };
+  const history = { status: 'fetching', percent: 0, transactionCount: 0 } as const;
   const { client } = await open(anAccount({ history }), []);
   await screen.findByText('Fetching history, 0%');
   client.reply('GET /accounts/:id', anAccount());
@@ -51,14 +51,14 @@ test('a group account can be left out of the totals', async () => {
   client.reply('PATCH /accounts/:id', excluded).reply('GET /accounts/:id', excluded);
   fireEvent.press(toggle);
   await advance(100);
-  expect(client.requests('PATCH /accounts/:id')[0].body).toEqual({ excluded: true });
+  expect(client.requests('PATCH /accounts/:id')[0]?.body).toEqual({ excluded: true });
   expect(screen.getByRole('switch', { name: 'Leave out of totals' })).toBeChecked();
 });
 
 test.each([
   ['overdraft', '40.0% of the limit used'],
   ['loan', '60.0% repaid'],
-])('a debt of the kind %s shows %s', async (product, words) => {
+] as const)('a debt of the kind %s shows %s', async (product, words) => {
   const debt = { principal: 10_000_000, outstanding: 4_000_000, nextDueDate: null };
   await open(anAccount({ kind: 'loan', product, debt, balance: 4_000_000 }));
   expect(await screen.findByText(words)).toBeTruthy();

@@ -1,13 +1,14 @@
+import type { Account } from '@csf/contract/accounts/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AssetTotalsCard } from '@/components/accounts/AssetTotalsCard';
 import { aLink, anAccount, someTotals, withLinks } from '@/testing/links';
 import { advance, renderComponent, renderScreen } from '@/testing/render';
 
 const YESTERDAY = '2027-01-05T03:00:00.000Z';
-const row = (name) => screen.findByRole('button', { name });
+const row = (name: string | RegExp) => screen.findByRole('button', { name });
 
 test("shows each bank's products as its customers know them", async () => {
-  const accounts = [
+  const products: Partial<Account>[] = [
     {
       name: '26주적금',
       kind: 'savings',
@@ -24,7 +25,8 @@ test("shows each bank's products as its customers know them", async () => {
       debt: { principal: 3_000_000, outstanding: 1_200_000, nextDueDate: null },
     },
     { name: '옛 통장', state: 'closed', balance: 0 },
-  ].map((changes) => anAccount({ id: changes.name, ...changes }));
+  ];
+  const accounts = products.map((changes) => anAccount({ id: changes.name, ...changes }));
   const client = withLinks([aLink({ accounts })], { netWorth: 120_000_000 });
   await renderScreen('Assets', { client, language: 'ko' });
 

@@ -41,7 +41,9 @@ function inOrderOfWeight(links: Link[], accounts: Account[]): Link[] {
   const isExpired = (link: Link): number => Number(link.status === 'expired');
   const held = (link: Link): number =>
     accounts.reduce((sum, account) => sum + (account.linkId === link.id ? account.balance : 0), 0);
-  return [...links].sort((one, other) => isExpired(other) - isExpired(one) || held(other) - held(one));
+  return [...links].sort(
+    (one, other) => isExpired(other) - isExpired(one) || held(other) - held(one),
+  );
 }
 
 export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElement {

@@ -1,20 +1,22 @@
+import type { ErrorCode } from '@csf/contract/errors';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openAuthSessionAsync } from 'expo-web-browser';
 import { APPROVAL_ID, approvesInApp } from '@/testing/approvals';
+import type { FakeClient } from '@/testing/fake-client';
 import { aUser, NOW } from '@/testing/fixtures';
 import { aLink, anAccount, withLinks } from '@/testing/links';
 import { advance, renderScreen } from '@/testing/render';
 
+const mockBankPage = jest.fn();
 const mockReturn = 'creditscorefinance://link/return';
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: () => mockBankPage() }));
 jest.mock('expo-linking', () => ({ createURL: () => mockReturn }));
 
-async function press(name) {
+async function press(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
   await advance(0);
 }
 
-const open = (client, institutions = 'kakaobank', options = {}) =>
+const open = (client: FakeClient, institutions = 'kakaobank', options = {}) =>
   renderScreen('LinkConsent', {
     client: approvesInApp(client),
     params: { institutions },
@@ -26,9 +28,9 @@ async function approve() {
   await press('Approve in certificate app');
 }
 
-async function signInAtBank(client, returnedQuery) {
+async function signInAtBank(client: FakeClient, returnedQuery: string | null) {
   const page = { url: 'https://bank.example/sign-in', app: null, state: 's1', expiresAt: NOW };
-  openAuthSessionAsync.mockResolvedValue(
+  mockBankPage.mockResolvedValue(
     returnedQuery ? { type: 'success', url: mockReturn + returnedQuery } : { type: 'cancel' },
   );
   await open(client.reply('POST /links/bank-page', page));
@@ -43,7 +45,7 @@ test('signs the terms that the member chose', async () => {
   expect(screen.getByText(/Until Jan 6, 2030/)).toBeTruthy();
   await approve();
   await advance(0);
-  expect(client.requests('POST /approvals')[0].body).toEqual({
+  expect(client.requests('POST /approvals')[0]?.body).toEqual({
     purpose: 'link',
     institutionIds: ['kakaobank'],
     consent: { years: 3, backgroundSync: true, memos: false, merchantNames: true },
@@ -68,7 +70,10 @@ test('waits for the MyData consent, and offers it in place', async () => {
 
 test('each institution has its own outcome, and a retry needs no second approval', async () => {
   const client = withLinks([]);
-  const refusals = { 'k-bank': 'link_provider_maintenance', 'toss-bank': 'link_nothing_held' };
+  const refusals: Partial<Record<string, ErrorCode>> = {
+    'k-bank': 'link_provider_maintenance',
+    'toss-bank': 'link_nothing_held',
+  };
   client.handle('POST /links', ({ body: { institutionId } }) => {
     if (refusals[institutionId]) throw client.refusal(refusals[institutionId]);
     return aLink({ institutionId });
@@ -83,7 +88,7 @@ test('each institution has its own outcome, and a retry needs no second approval
   await press('Try again');
   await screen.findByText('2 institutions linked');
   expect(client.requests('POST /approvals')).toHaveLength(1);
-  expect(client.requests('POST /links')[3].body).toEqual({
+  expect(client.requests('POST /links')[3]?.body).toEqual({
     institutionId: 'k-bank',
     approvalId: APPROVAL_ID,
   });
@@ -98,7 +103,7 @@ test('a silent bank ends in a retry message at 15 seconds', async () => {
 });
 
 test("follows each account's history until it is complete, and then stops asking", async () => {
-  const history = { status: 'fetching', percent: 40, transactionCount: 5 };
+  const history = { status: 'fetching', percent: 40, transactionCount: 5 } as const;
   const filling = aLink({ syncing: true, accounts: [anAccount({ history })] });
   const { client } = await open(withLinks([filling]).reply('POST /links', filling));
   await approve();
@@ -116,12 +121,12 @@ test("hands the bank's one-time code to the server, and then offers the cards", 
   await signInAtBank(client, '?code=c1&state=s1');
   await press('Link the cards too');
   await advance(0);
-  expect(client.requests('POST /links')[0].body.credentials).toEqual({
+  expect(client.requests('POST /links')[0]?.body.credentials).toEqual({
     code: 'c1',
     state: 's1',
     redirectUri: mockReturn,
   });
-  expect(client.requests('POST /links/bank-page')[1].body.industry).toBe('card');
+  expect(client.requests('POST /links/bank-page')[1]?.body.industry).toBe('card');
 });
 
 test.each([

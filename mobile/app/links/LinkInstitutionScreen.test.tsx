@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { aLink, withLinks } from '@/testing/links';
 import { renderScreen } from '@/testing/render';
 
-const choice = (name) => screen.findByRole('checkbox', { name });
+const choice = (name: string | RegExp) => screen.findByRole('checkbox', { name });
 
 test.each(['카카오', '카뱅', 'ㅋㅋㅇ', 'kakao'])('%s finds KakaoBank first', async (typed) => {
   await renderScreen('LinkInstitution', { client: withLinks([]), language: 'ko' });
@@ -21,7 +21,7 @@ test('a choice outlives searching, across both pages of the directory', async ()
   fireEvent.press(screen.getByRole('button', { name: 'Link 2 institutions' }));
 
   await screen.findByText('Data from Toss Bank and 1 more');
-  expect(currentRoute().params).toEqual({ institutions: 'toss-bank,hyundai-capital' });
+  expect(currentRoute()?.params).toEqual({ institutions: 'toss-bank,hyundai-capital' });
 });
 
 test('says what is linked already, and links nothing offline', async () => {

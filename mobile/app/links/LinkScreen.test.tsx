@@ -15,11 +15,11 @@ test('unlinking asks first, and leaves nothing of the link on the device', async
   const { client, store, currentRoute } = await open();
   client.handle('DELETE /links/:id', () => {
     withLinks([], {}, client);
-    return {};
+    return { ok: true };
   });
   await confirmUnlink();
   await screen.findByText('All your money in one place');
-  expect(currentRoute().name).toBe('Assets');
+  expect(currentRoute()?.name).toBe('Assets');
   expect(JSON.stringify(store.getState().api.queries)).not.toContain('입출금통장');
 });
 

@@ -12,6 +12,7 @@ import { Toggle } from '@/components/form/Toggle';
 import { Monogram } from '@/components/links/Monogram';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useOnline } from '@/hooks/useOnline';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useExcludeAccountMutation } from '@/services/api/accounts';
@@ -23,6 +24,7 @@ import { accountText } from './words';
 
 function Balance({ account }: { account: Account }): ReactElement {
   const text = useText(accountText);
+  const variant = useIsCramped() ? 'heading' : 'figure';
   const debtLabel = account.product === 'overdraft' ? text.drawn : text.owed;
   return (
     <Stack gap="none">
@@ -30,7 +32,7 @@ function Balance({ account }: { account: Account }): ReactElement {
         {account.kind === 'loan' ? debtLabel : text.balance}
       </Text>
       {balanceLines(account, useLanguage()).map((line) => (
-        <Text key={line} variant="figure">
+        <Text key={line} variant={variant}>
           {line}
         </Text>
       ))}
@@ -116,7 +118,12 @@ export function AccountSummary({ account }: { account: Account }): ReactElement 
       <Divider />
       <Facts account={account} />
       {isKnown && account.kind === 'loan' && (
-        <Button variant="secondary" compact label={text.seeLoans} onPress={() => navigation.navigate('Loans')} />
+        <Button
+          variant="secondary"
+          compact
+          label={text.seeLoans}
+          onPress={() => navigation.navigate('Loans')}
+        />
       )}
       {(canExclude || account.excluded) && <Exclusion account={account} />}
     </Card>

@@ -6,6 +6,7 @@ import { Badge } from '@/components/base/Badge';
 import { Inline, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
 import { totalsText } from './totals-words';
 
@@ -42,6 +43,7 @@ export function Totals({ totals, isRefreshing }: TotalsProps): ReactElement {
   const text = useText(totalsText);
   const format = useFormat();
   const { tones } = useTheme();
+  const isCramped = useIsCramped();
   const age = totals.lastSyncAt && text.updated(format.dateTime(totals.lastSyncAt));
   return (
     <>
@@ -54,7 +56,7 @@ export function Totals({ totals, isRefreshing }: TotalsProps): ReactElement {
             {isRefreshing ? text.updating : age}
           </Text>
         </Inline>
-        <Text variant="figure" testID="net-worth">
+        <Text variant={isCramped ? 'heading' : 'figure'} testID="net-worth">
           {format.wonSummary(totals.netWorth)}
         </Text>
       </Stack>

@@ -23,7 +23,11 @@ export function HistoryProgressList({ items }: { items: Item[] }): ReactElement 
                 : text.history[history.status](history)}
             </Text>
           </Inline>
-          <ProgressBar value={history.percent / 100} tone={history.status === 'complete' ? 'success' : 'primary'} label={text.historyOf(name)} />
+          <ProgressBar
+            value={history.percent / 100}
+            tone={history.status === 'complete' ? 'success' : 'primary'}
+            label={text.historyOf(name)}
+          />
         </Stack>
       ))}
     </Stack>

@@ -19,7 +19,7 @@ export const chooseText = defineText({
     found: (count: number) => `${count}곳을 찾았어요`,
     noMatch: '찾는 금융사가 없어요',
     noMatchHelp: '이름의 앞부분이나 초성만 입력해 보세요.',
-    chooseSome: '연결할 곳을 골라 주세요',
+    chooseSome: '금융사를 골라 주세요',
     next: (count: number) => `${count}곳 연결하기`,
   },
   en: {
