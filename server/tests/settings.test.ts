@@ -1,0 +1,48 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { metricsSettings } from '../src/cli/metrics-server';
+import { checkServiceSettings, SERVICE_SETTINGS } from '../src/cli/service-settings';
+import { databaseSettings } from '../src/platform/settings';
+import { testEnvironment } from '../testing/environment';
+
+const working = testEnvironment('http://127.0.0.1:3001', 'https://app.example');
+
+test('every wrong setting is named at once, and no value is repeated', () => {
+  const environment = {
+    ...working,
+    MASTER_KEY: 'hunter2',
+    BUREAU_URL: 'http://bureau.example',
+    OPERATOR_NAME: ' ',
+  };
+  expect(() => checkServiceSettings(environment)).toThrow(
+    new RegExp(
+      [
+        '^Check these settings:',
+        'MASTER_KEY: needs 32 random bytes: openssl rand -base64 32',
+        'OPERATOR_NAME is missing',
+        'BUREAU_URL: needs an https:// address, unless it is on this machine$',
+      ].join('\n  '),
+    ),
+  );
+});
+
+test('stray spaces and letter case in a setting do no harm', () => {
+  expect(() =>
+    checkServiceSettings({
+      ...working,
+      MASTER_KEY: `${working.MASTER_KEY}\n`,
+      BUREAU: ' nice',
+      STAGING: 'TRUE',
+    }),
+  ).not.toThrow();
+});
+
+test('the manual names every setting', () => {
+  const folder = new URL('../../docs/', import.meta.url);
+  const pages = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.md'));
+  const manual = pages.map((name) => readFileSync(new URL(name, folder), 'utf8')).join();
+  const names = [...SERVICE_SETTINGS, databaseSettings, metricsSettings].flatMap((group) =>
+    Object.keys(group.shape),
+  );
+  expect(names.filter((name) => !manual.includes(`\`${name}`))).toEqual([]);
+});
