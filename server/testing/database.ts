@@ -22,7 +22,8 @@ export interface ScratchDatabase {
 }
 
 export async function runSql(url: string, statement: string): Promise<unknown[]> {
-  const client = new pg.Client(url);
+  // A lost connection fails the query; unheard, it would also end the process.
+  const client = new pg.Client(url).on('error', () => undefined);
   await client.connect();
   try {
     return (await client.query(statement)).rows;
