@@ -29,7 +29,12 @@ export interface ButtonProps extends PressProps {
   'aria-label'?: string;
 }
 
-function lookOf({ colors, tones }: Theme, variant: Variant): { face?: string; ink: TextColor } {
+function lookOf(
+  { colors, tones }: Theme,
+  variant: Variant,
+  isOff: boolean,
+): { face?: string; ink: TextColor } {
+  if (isOff) return { face: variant === 'text' ? undefined : tones.neutral.tint, ink: 'subtle' };
   if (variant === 'primary') return { face: colors.button, ink: 'onButton' };
   if (variant === 'danger') return { face: colors.dangerButton, ink: 'onButton' };
   return { face: variant === 'secondary' ? tones.primary.tint : undefined, ink: 'primary' };
@@ -43,13 +48,14 @@ function useIsBlocked({ disabled, loading, needsNetwork }: PressProps): boolean 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, compact, loading } = props;
   const theme = useTheme();
-  const { face, ink } = lookOf(theme, variant);
+  const isBlocked = useIsBlocked(props);
+  const { face, ink } = lookOf(theme, variant, isBlocked && !loading);
   const color = textColor(theme, ink);
   return (
     <Touchable
       aria-label={props['aria-label'] ?? label}
       aria-busy={loading}
-      disabled={useIsBlocked(props)}
+      disabled={isBlocked}
       onPress={() => onPress()}
       style={{
         minHeight: compact || !face ? theme.touchSize : 52,
@@ -58,6 +64,8 @@ export function Button(props: ButtonProps): ReactElement {
         paddingVertical: theme.space.sm,
         borderRadius: theme.radius.md,
         backgroundColor: face,
+        // Grey, not faded: the label of a disabled button often says why.
+        opacity: 1,
       }}
     >
       <Inline justify="center">

@@ -1,8 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from '@/theme';
+import { useGlyphs } from './glyphs';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -17,14 +18,17 @@ interface IconProps {
 /** Decoration only. Its box keeps its size while the font is on its way, so nothing jumps. */
 export function Icon({ name, size = 20, tone = 'primary', color }: IconProps): ReactElement {
   const { tones } = useTheme();
+  const Glyph = useGlyphs();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons
-        name={name}
-        size={size}
-        color={color ?? tones[tone].fill}
-        style={{ lineHeight: size }}
-      />
+      {Glyph && (
+        <Glyph
+          name={name}
+          size={size}
+          color={color ?? tones[tone].fill}
+          style={{ lineHeight: size }}
+        />
+      )}
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { useOnline } from '@/hooks/useOnline';
 import { useText } from '@/hooks/useText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
@@ -61,13 +62,17 @@ export function ShowMore({ paging }: { paging?: Paging }): ReactElement | null {
 function useRefreshControl(
   refresh: (() => unknown) | undefined,
 ): ScrollViewProps['refreshControl'] {
+  const isOnline = useOnline();
   const [isRefreshing, setRefreshing] = useState(false);
   async function onRefresh(): Promise<void> {
+    if (!isOnline) return;
     setRefreshing(true);
     await Promise.allSettled([refresh?.()]);
     setRefreshing(false);
   }
-  return refresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
+  return (
+    refresh && <RefreshControl enabled={isOnline} refreshing={isRefreshing} onRefresh={onRefresh} />
+  );
 }
 
 function fetchMore(paging: Paging | undefined): void {
@@ -86,7 +91,6 @@ export function Page<Item>({
   const { space, columnWidth, wideColumnWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
 
   // The tab bar already keeps clear of the home bar.
@@ -116,7 +120,7 @@ export function Page<Item>({
   );
 
   return (
-    <View role={isFocused ? 'main' : undefined} style={{ flex: 1 }}>
+    <View role="main" style={{ flex: 1 }}>
       <Backdrop />
       <View style={[column, { paddingTop: insets.top + space.md, paddingBottom: space.xs }]}>
         <TitleCard {...header} />

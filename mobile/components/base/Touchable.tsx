@@ -15,9 +15,9 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactEl
       disabled={disabled}
       style={({ pressed }) => [
         { minHeight: touchSize, minWidth: touchSize, justifyContent: 'center' },
+        disabled && { opacity: 0.45 },
         style,
         pressed && { opacity: 0.6 },
-        disabled && { opacity: 0.45 },
       ]}
       {...rest}
     />

@@ -1,6 +1,7 @@
 import type { Unscored } from '@csf/contract/credit/schemas';
 import type { ReactElement, ReactNode } from 'react';
-import { Banner } from '@/components/base/Banner';
+import { Icon } from '@/components/base/Icon';
+import { Inline, Stack } from '@/components/base/Layout';
 import { Card } from '@/components/base/Card';
 import { ScoreArc } from '@/components/base/ScoreArc';
 import { EmptyState } from '@/components/base/States';
@@ -44,11 +45,15 @@ export function NoScoreCard({ unscored, check, remedy }: NoScoreCardProps): Reac
     >
       {unscored.reason === 'no_history' && (
         <>
-          <Banner
-            tone="secondary"
-            title={text.buildTitle}
-            message={text.build.map((step) => `· ${step}`).join('\n')}
-          />
+          <Stack gap="sm">
+            <Text variant="label">{text.buildTitle}</Text>
+            {text.build.map((step) => (
+              <Inline key={step} align="flex-start">
+                <Icon name="checkmark" tone="success" />
+                <Text variant="small">{step}</Text>
+              </Inline>
+            ))}
+          </Stack>
           {remedy}
         </>
       )}

@@ -22,6 +22,7 @@ export function Input({
 }: InputProps): ReactElement {
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
+  const lines = input.multiline ? (input.numberOfLines ?? 6) : 1;
   return (
     <Field label={label} hint={hint} error={error} note={note}>
       <Inline gap="none" style={boxStyle(theme, Boolean(error), isFocused)}>
@@ -39,7 +40,7 @@ export function Input({
           style={{
             flex: 1,
             minWidth: 0,
-            minHeight: input.multiline ? 160 : 48,
+            minHeight: lines * theme.type.body.lineHeight + 2 * theme.space.md,
             padding: theme.space.md,
             fontSize: theme.type.body.fontSize,
             color: theme.colors.text,

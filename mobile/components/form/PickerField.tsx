@@ -43,7 +43,7 @@ export function Select<Value extends string | number>({
     <Field {...field}>
       <View style={[boxStyle(theme, Boolean(field.error)), { overflow: 'hidden' }]}>
         <Picker
-          aria-label={field.label}
+          accessibilityLabel={field.label}
           prompt={field.label}
           selectedValue={String(value ?? '')}
           onValueChange={choose}

@@ -1,4 +1,5 @@
 import { readAmount } from '@csf/contract/input/read-amount';
+import { messageLength } from '@csf/contract/inquiries/message';
 import { formatNumber } from '@csf/contract/money/format';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type FieldValues } from 'react-hook-form';
@@ -59,7 +60,7 @@ export function MultilineField<Values extends FieldValues, Output>({
   ...field
 }: TextFieldProps<Values, Output> & { limit: number }): ReactElement {
   const typed = String(useWatch({ control: field.control, name: field.name }) ?? '');
-  const note = `${formatNumber([...typed].length)} / ${formatNumber(limit)}`;
+  const note = `${formatNumber(messageLength(typed))} / ${formatNumber(limit)}`;
   return <TextField multiline autoCapitalize="sentences" autoCorrect note={note} {...field} />;
 }
 

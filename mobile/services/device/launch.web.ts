@@ -1,6 +1,7 @@
+import { fetchGlyphs } from '@/components/base/glyphs';
 import { fetchScreens } from '@/navigation/useScreens';
 
-const SETTLE_MS = 300;
+const SETTLE_MS = 200;
 
 /** Tells the service worker which files this version runs on. */
 async function prepareForOffline(): Promise<void> {
@@ -10,12 +11,15 @@ async function prepareForOffline(): Promise<void> {
   (await navigator.serviceWorker.ready).active?.postMessage(urls);
 }
 
+async function fetchTheRest(): Promise<void> {
+  await fetchGlyphs();
+  await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+  await fetchScreens();
+  // A browser that refuses service workers still runs the app, only not offline.
+  await prepareForOffline().catch(() => undefined);
+}
+
 /** What the first screen does not need waits until it has been drawn. */
 export function onFirstScreen(): void {
-  setTimeout(() => {
-    // A browser that refuses service workers still runs the app, only not offline.
-    Promise.all([fetchScreens(), document.fonts.ready])
-      .then(prepareForOffline)
-      .catch(() => undefined);
-  }, SETTLE_MS);
+  requestAnimationFrame(() => setTimeout(fetchTheRest));
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
+import { inTurn } from './in-turn';
 import type { Vault } from './types';
 
 const KEY_NAME = 'vault-key';
@@ -13,9 +14,9 @@ async function readKey(): Promise<AESEncryptionKey | null> {
   return hex ? AESEncryptionKey.import(hex, 'hex') : null;
 }
 
-export const vault: Vault = {
+const deviceVault: Vault = {
   async create() {
-    await vault.wipe();
+    await deviceVault.wipe();
     const key = await AESEncryptionKey.generate();
     await SecureStore.setItemAsync(KEY_NAME, await key.encoded('hex'), THIS_DEVICE_ONLY);
   },
@@ -40,3 +41,5 @@ export const vault: Vault = {
     await AsyncStorage.multiRemove(names.filter((name) => name.startsWith(PREFIX)));
   },
 };
+
+export const vault: Vault = inTurn(deviceVault);
