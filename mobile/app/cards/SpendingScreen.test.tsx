@@ -146,7 +146,10 @@ test('an expired link offers to reconnect', async () => {
   const client = clientWith({ linkStatus: 'expired' });
   const { currentRoute } = await renderScreen('Spending', { client });
   await press('Reconnect');
-  expect(currentRoute()).toMatchObject({ name: 'Link', params: { id: 'link-1' } });
+  expect(currentRoute()).toMatchObject({
+    name: 'LinkConsent',
+    params: { institutions: 'kakaobank' },
+  });
 });
 
 test('offline, the figures stay and the target cannot be changed', async () => {

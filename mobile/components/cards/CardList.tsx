@@ -34,7 +34,10 @@ function CardEntry({ card, onEdit }: { card: LinkedCard; onEdit: () => void }): 
         <Banner
           tone="warning"
           message={text.expired}
-          action={{ label: text.reconnect, onPress: () => navigate('Link', { id: card.linkId }) }}
+          action={{
+            label: text.reconnect,
+            onPress: () => navigate('LinkConsent', { institutions: card.institutionId }),
+          }}
         />
       )}
       {monthlyTarget !== null && progress !== null && (

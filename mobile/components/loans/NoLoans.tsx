@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import type { ButtonProps } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/States';
-import { useFailureToast } from '@/hooks/useFailureToast';
+import { useScoreCheck } from '@/hooks/useScoreCheck';
 import { useText } from '@/hooks/useText';
-import { useCheckScoreMutation } from '@/services/api/credit';
 import { loansText } from './words';
 
 function useCheckButton(): ButtonProps {
   const text = useText(loansText);
-  const toastFailure = useFailureToast();
-  const [checkScore, { isLoading, isSuccess }] = useCheckScoreMutation();
+  const { run, isRunning, secondsLeft } = useScoreCheck(undefined);
   return {
     label: text.check,
     needsNetwork: true,
-    loading: isLoading,
-    disabled: isSuccess,
-    onPress: () => checkScore().unwrap().catch(toastFailure),
+    loading: isRunning,
+    disabled: secondsLeft > 0,
+    onPress: run,
   };
 }
 

@@ -43,7 +43,7 @@ export const resultText = defineText({
     howToImprove: '신용점수를 올린 뒤 다시 진단하거나, 금리가 더 낮은 대출을 찾아보세요.',
     raise: '신용점수 올리기',
     compare: '대출 비교하기',
-    disclaimer: '참고용 진단이에요. 실제 결과는 금융회사가 자체 기준으로 정해요.',
+    disclaimer: '참고용이에요. 실제 결과는 금융회사가 정해요.',
   },
   en: {
     results: { likely: 'Likely', possible: 'Possible', unlikely: 'Unlikely' },
