@@ -1,6 +1,6 @@
 import { cleanText } from '@csf/contract/input/text';
 import type { ProductQuery } from '@csf/contract/products/schemas';
-import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import type { DisclosedProduct } from '../../providers/finlife/disclosure';
 import type { Match } from './matching';
@@ -62,14 +62,21 @@ export async function searchProducts(
 ): Promise<Found> {
   const { rate, order } = ranking(query, match);
   const where = conditions(query, match, rate);
+  const bestFirst = [...order, sql`${products.id} collate "C"`];
+  // Only ids are ranked, so that a late page does not sort every listing before it.
+  const pageIds = db
+    .select({ id: products.id })
+    .from(products)
+    .where(where)
+    .orderBy(...bestFirst)
+    .limit(size)
+    .offset(query.cursor ?? 0);
   const [rows, total] = await Promise.all([
     db
       .select({ listing: products.listing, demo: products.demo })
       .from(products)
-      .where(where)
-      .orderBy(...order, sql`${products.id} collate "C"`)
-      .limit(size)
-      .offset(query.cursor ?? 0),
+      .where(inArray(products.id, pageIds))
+      .orderBy(...bestFirst),
     db.$count(products, where),
   ]);
   return { rows, total };

@@ -8,7 +8,6 @@ import { bestTerm } from './matching';
 import { searchKey } from './search';
 import { products } from './tables';
 
-/** Keeps a statement far below PostgreSQL's 65,535 parameters. */
 const BATCH_SIZE = 1000;
 
 export interface StoreCounts {
@@ -55,6 +54,15 @@ const everyNewValue: Record<string, SQL> = Object.fromEntries(
   ]),
 );
 
+/** The rows as one parameter, which loads several times faster than a parameter for each value. */
+function asRecords(rows: (typeof products.$inferInsert)[]): SQL {
+  const fields = Object.entries(getTableColumns(products)).map(
+    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)
+    as given(${sql.join(fields, sql`, `)})`;
+}
+
 /** Updates in place. Call it in a transaction, so that a long list goes in whole or not at all. */
 export async function storeProducts(
   tx: Db,
@@ -68,7 +76,7 @@ export async function storeProducts(
     const known = await tx.$count(products, inArray(products.id, ids));
     const written = await tx
       .insert(products)
-      .values(rows)
+      .select(asRecords(rows))
       .onConflictDoUpdate({
         target: products.id,
         set: everyNewValue,
