@@ -52,6 +52,7 @@ it('greys an offer as it expires, and "Compare again" refills the form', async (
   expect(screen.queryByText('Expired')).toBeNull();
   await advance(11_000);
   expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(screen.queryByText('Lowest rate')).toBeNull();
   expect(screen.queryByRole('button', { name: /KakaoBank/ })).toBeNull();
 
   await press('Compare again');

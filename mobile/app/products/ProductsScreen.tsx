@@ -2,6 +2,7 @@ import { formatNumber } from '@csf/contract/money/format';
 import { PRODUCT_KINDS } from '@csf/contract/products/rules';
 import type { Product } from '@csf/contract/products/schemas';
 import { useState, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
 import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
@@ -21,6 +22,7 @@ import { useProductsInfiniteQuery } from '@/services/api/products';
 
 export function ProductsScreen(): ReactElement {
   const text = useText(productsText);
+  const { space } = useTheme();
   const search = useProductSearch();
   const { kind, filter } = search;
   const query = useProductsInfiniteQuery(search.request);
@@ -52,7 +54,7 @@ export function ProductsScreen(): ReactElement {
         paging: query,
       }}
     >
-      <Card gap="xs">
+      <Card gap="xs" style={{ paddingBottom: space.xs }}>
         <Input
           label={text.search}
           placeholder={text.searchExample}

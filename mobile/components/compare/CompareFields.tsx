@@ -22,6 +22,9 @@ export function CompareFields({ control }: Pick<CompareForm, 'control'>): ReactE
   const { field: term } = useController({ control, name: 'termMonths' });
   return (
     <Card gap="lg">
+      <Text variant="caption" color="muted">
+        {text.sharing}
+      </Text>
       <PickerField
         control={control}
         name="purpose"
@@ -60,9 +63,6 @@ export function CompareFields({ control }: Pick<CompareForm, 'control'>): ReactE
         label={text.housing}
         options={HOUSINGS.map((value) => ({ value, label: text.housings[value] }))}
       />
-      <Text variant="caption" color="muted">
-        {text.sharing}
-      </Text>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Divider, Stack } from '@/components/base/Layout';
 import { Fact } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenOffers } from '@/hooks/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { compareText } from './words';
 
@@ -32,8 +33,9 @@ export function RequestLines({
 export function ComparisonOverview({ comparison }: { comparison: Comparison }): ReactElement {
   const text = useText(compareText);
   const format = useFormat();
-  const [best] = comparison.offers;
-  const highestLimit = Math.max(...comparison.offers.map((offer) => offer.limit));
+  const openOffers = useOpenOffers(comparison.offers);
+  const [best] = openOffers;
+  const highestLimit = Math.max(...openOffers.map((offer) => offer.limit));
   return (
     <Card>
       <RequestLines comparison={comparison} />
@@ -44,7 +46,7 @@ export function ComparisonOverview({ comparison }: { comparison: Comparison }): 
           <Fact label={text.highestLimit} value={format.wonSummary(highestLimit)} />
         </>
       ) : (
-        <Text variant="heading">{text.allDeclinedTitle}</Text>
+        <Text variant="heading">{comparison.offers.length > 0 ? text.allExpiredTitle : text.allDeclinedTitle}</Text>
       )}
       <Stack gap="none">
         <Text variant="small" color="muted">

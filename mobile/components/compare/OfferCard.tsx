@@ -6,7 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Card, cardStyle } from '@/components/base/Card';
 import { Inline } from '@/components/base/Layout';
 import { Touchable } from '@/components/base/Touchable';
-import { useOfferExpired } from '@/hooks/useOfferExpired';
+import { useOfferExpired } from '@/hooks/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { OfferRow } from './OfferRow';
 import { compareText } from './words';
@@ -33,7 +33,7 @@ export function OfferCard({
         <OfferRow offer={offer} />
         <Inline wrap justify="space-between">
           <Inline>
-            <Badge label={text.expired} icon="time" />
+            <Badge label={text.expired} />
           </Inline>
           <Button variant="text" compact label={text.compareAgain} onPress={onCompareAgain} />
         </Inline>

@@ -1,28 +1,35 @@
 import type { Offer } from '@csf/contract/compare/schemas';
 import { formatPercent } from '@csf/contract/money/format';
 import type { ReactElement } from 'react';
+import { RoundIcon } from '@/components/base/Icon';
 import { Inline, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
+import { Monogram } from '@/components/links/Monogram';
 import { useFormat } from '@/hooks/useFormat';
-import { useInstitutionLabel } from '@/hooks/useInstitutionLabel';
-import { useOfferExpired } from '@/hooks/useOfferExpired';
-import { useText } from '@/hooks/useText';
+import { useIsCramped } from '@/hooks/useIsCramped';
+import { useOfferExpired } from '@/hooks/useOfferExpiry';
+import { useLanguage, useText } from '@/hooks/useText';
+import { institutionNameIn } from '@/utils/institution';
+import { offeredBy } from '@/utils/offered-by';
 import { compareText } from './words';
 
 /** The lender, the rate, the limit and the payment. All of it turns grey at the expiry. */
 export function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const text = useText(compareText);
   const format = useFormat();
-  const labelOf = useInstitutionLabel();
+  const institutionName = institutionNameIn(useLanguage(), offeredBy(offer));
   const isExpired = useOfferExpired(offer);
+  const isCramped = useIsCramped();
+  const mark = isExpired ? <RoundIcon name="time" tone="neutral" /> : <Monogram institution={offeredBy(offer)} size={40} />;
   const detailColor = isExpired ? 'subtle' : 'muted';
   const payment = offer.repayment === 'equal_principal' ? text.firstMonth : text.monthly;
   return (
-    <Stack gap="xs">
-      <Inline justify="space-between" align="flex-start">
+    <Stack gap="sm">
+      <Inline gap="md" align="flex-start">
+        {!isCramped && mark}
         <Stack gap="none" grow>
           <Text variant="label" color={isExpired ? 'subtle' : 'text'}>
-            {labelOf(offer)}
+            {institutionName}
           </Text>
           <Text variant="small" color="subtle">
             {offer.product}

@@ -7,11 +7,12 @@ import { Sheet } from '@/components/base/Sheet';
 import { Text } from '@/components/base/Text';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
-import { useInstitutionLabel } from '@/hooks/useInstitutionLabel';
-import { useOfferExpired } from '@/hooks/useOfferExpired';
+import { useOfferExpired } from '@/hooks/useOfferExpiry';
 import { useOpenLink } from '@/hooks/useOpenLink';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
 import { useHandOffMutation } from '@/services/api/compare';
+import { institutionNameIn } from '@/utils/institution';
+import { offeredBy } from '@/utils/offered-by';
 import { compareText } from './words';
 
 interface OfferSheetProps {
@@ -23,7 +24,7 @@ interface OfferSheetProps {
 export function OfferSheet({ offer, onClose, onCompareAgain }: OfferSheetProps): ReactElement {
   const text = useText(compareText);
   const format = useFormat();
-  const labelOf = useInstitutionLabel();
+  const institutionName = institutionNameIn(useLanguage(), offeredBy(offer));
   const isExpired = useOfferExpired(offer);
   const openLink = useOpenLink();
   const toastFailure = useFailureToast();
@@ -43,7 +44,7 @@ export function OfferSheet({ offer, onClose, onCompareAgain }: OfferSheetProps):
     <Button label={text.handOff} icon="open" needsNetwork loading={isLoading} onPress={apply} />
   );
   return (
-    <Sheet visible title={`${labelOf(offer)} ${offer.product}`} onClose={onClose} footer={footer}>
+    <Sheet visible title={`${institutionName} ${offer.product}`} onClose={onClose} footer={footer}>
       <Text variant="figure" color={isExpired ? 'subtle' : 'primary'}>
         {format.rate(offer.rate)}
       </Text>

@@ -8,7 +8,7 @@ import { Icon } from '@/components/base/Icon';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Heading, Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { useOfferExpired } from '@/hooks/useOfferExpired';
+import { useOfferExpired } from '@/hooks/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { RequestLines } from './ComparisonOverview';
 import { OfferRow } from './OfferRow';
@@ -21,7 +21,7 @@ function SavedOffer({ offer }: { offer: Offer }): ReactElement {
     <Stack gap="sm">
       <Divider />
       <OfferRow offer={offer} />
-      {isExpired && <Badge label={text.expired} icon="time" />}
+      {isExpired && <Badge label={text.expired} />}
     </Stack>
   );
 }

@@ -68,6 +68,7 @@ export const compareText = defineText({
     handOffNote:
       '신청은 금융사 페이지에서 이어져요. 서류 확인 결과에 따라 조건이 달라질 수 있고, 대출을 받으면 신용점수가 내려갈 수 있어요.',
     allDeclinedTitle: '지금은 승인한 금융사가 없어요',
+    allExpiredTitle: '받은 조건의 유효 기간이 모두 지났어요',
     whyDeclined: '거절 사유',
     lenderCount: (count: number) => `${count}곳`,
     reasons: {
@@ -109,9 +110,9 @@ export const compareText = defineText({
       other: 'Something else',
     },
     amount: 'Amount (won)',
-    amountExample: '10,000,000 or 10 million',
+    amountExample: 'e.g. 10,000,000 or 10 million',
     income: 'Annual income (won)',
-    incomeExample: '42 million, or 0 if none',
+    incomeExample: 'e.g. 42 million, or 0 if none',
     employment: 'Employment type',
     employments: {
       employee: 'Employee',
@@ -164,6 +165,7 @@ export const compareText = defineText({
     handOffNote:
       "You apply on the lender's own page. Terms can change once it checks your documents, and taking a loan can lower your score.",
     allDeclinedTitle: 'No lender made an offer this time',
+    allExpiredTitle: 'These offers have all run out',
     whyDeclined: 'Why lenders declined',
     lenderCount: (count) => (count === 1 ? '1 lender' : `${count} lenders`),
     reasons: {

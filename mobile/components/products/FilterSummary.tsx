@@ -17,12 +17,15 @@ interface FilterSummaryProps {
 export function FilterSummary({ kind, filter, onEdit }: FilterSummaryProps): ReactElement {
   const text = useText(productsText);
   const amount = useFormat().wonSummary(filter.amount);
-  const labels: string[] = [text.institutionKinds[filter.institutionKind]];
+  const labels: string[] = [];
   if (kind !== 'loan') {
-    labels.unshift(
+    labels.push(
       kind === 'savings' ? text.monthly(amount) : amount,
       text.months(filter.termMonths),
     );
+  }
+  if (kind === 'loan' || filter.institutionKind !== 'any') {
+    labels.push(text.institutionKinds[filter.institutionKind]);
   }
   if (filter.rate !== 'any') {
     labels.push(kind === 'loan' ? text.atMost(filter.rate) : text.atLeast(filter.rate));

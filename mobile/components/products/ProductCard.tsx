@@ -8,9 +8,11 @@ import { Inline } from '@/components/base/Layout';
 import { RowContent } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
+import { Monogram } from '@/components/links/Monogram';
 import { useFormat } from '@/hooks/useFormat';
-import { useInstitutionLabel } from '@/hooks/useInstitutionLabel';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
+import { institutionNameIn } from '@/utils/institution';
+import { offeredBy } from '@/utils/offered-by';
 import { productsText } from './words';
 
 interface ProductCardProps {
@@ -30,14 +32,15 @@ export function ProductCard({ product, askedAmount, onOpen }: ProductCardProps):
   const text = useText(productsText);
   const format = useFormat();
   const theme = useTheme();
-  const labelOf = useInstitutionLabel();
+  const institutionName = institutionNameIn(useLanguage(), offeredBy(product));
   const { rate, eligibility } = product;
   const interest = product.kind === 'loan' ? null : product.interest;
   const isCapped = interest !== null && interest.amount < askedAmount;
   return (
     <Touchable style={[cardStyle(theme), { gap: theme.space.sm }]} onPress={onOpen}>
       <RowContent
-        title={labelOf(product)}
+        leading={<Monogram institution={offeredBy(product)} size={40} />}
+        title={institutionName}
         subtitle={product.name}
         value={rate === null ? text.noRate : formatPercent(rate, 2)}
         valueColor={rate === null ? 'subtle' : 'primary'}

@@ -5,8 +5,9 @@ import { Fact } from '@/components/base/Row';
 import { Sheet } from '@/components/base/Sheet';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useInstitutionLabel } from '@/hooks/useInstitutionLabel';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
+import { institutionNameIn } from '@/utils/institution';
+import { offeredBy } from '@/utils/offered-by';
 import { productsText } from './words';
 
 function Passage({ label, words }: { label: string; words: string }): ReactElement | null {
@@ -65,9 +66,9 @@ interface ProductSheetProps {
 export function ProductSheet({ product, onClose }: ProductSheetProps): ReactElement {
   const text = useText(productsText);
   const format = useFormat();
-  const labelOf = useInstitutionLabel();
+  const institutionName = institutionNameIn(useLanguage(), offeredBy(product));
   return (
-    <Sheet visible title={`${labelOf(product)} ${product.name}`} onClose={onClose}>
+    <Sheet visible title={`${institutionName} ${product.name}`} onClose={onClose}>
       <Text variant="figure" color={product.rate === null ? 'subtle' : 'primary'}>
         {product.rate === null ? text.noRate : format.rate(product.rate)}
       </Text>

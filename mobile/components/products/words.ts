@@ -70,7 +70,7 @@ export const productsText = defineText({
     kind: 'Kind of product',
     kinds: { deposit: 'Deposits', savings: 'Savings', loan: 'Loans' },
     search: 'Institution or product',
-    searchExample: 'KakaoBank',
+    searchExample: 'e.g. KakaoBank',
     filter: 'Filter',
     applyFilter: 'Apply',
     institutionKind: 'Kind of institution',

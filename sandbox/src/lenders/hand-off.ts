@@ -24,7 +24,7 @@ function offerCard({ say }: PhoneView, terms: OfferedTerms): Html {
   const limit = terms.limit.toLocaleString('en');
   return html`<h1>${institutionName(terms.lender)}</h1>
     <section class="card">
-      <h2>${terms.product}</h2>
+      <p>${terms.product}</p>
       <p class="code">${rate}%</p>
       <p>${say(`한도 ${limit}원`, `Up to ₩${limit}`)}</p>
       <p>${say(`기간 ${terms.term_months}개월`, `Over ${terms.term_months} months`)}</p>
