@@ -19,7 +19,8 @@ function borrower(demo: DemoSystem, life: object = { score: 850, loans: [] }) {
   return demo.newMember({ choices: { life, traits: { lenders } } });
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 test("compare, apply on the lender's page, and delete", async ({ demo, page, openAs }) => {
   const member = await borrower(demo);
@@ -69,7 +70,9 @@ test('acceptance 5: Offline compare', async ({ demo, page, openAs }) => {
   await page.getByRole('tab', { name: 'More' }).click();
   await button(page, /^Loan compar/).click();
   await expect(button(page, 'Compare offers')).toBeDisabled();
-  await expect(page.getByRole('main').getByText(/offline · last updated \w+ \d+, \d\d:\d\d/)).toBeVisible();
+  await expect(
+    page.getByRole('main').getByText(/offline · last updated \w+ \d+, \d\d:\d\d/),
+  ).toBeVisible();
   await expect(button(page, /Compared \w+ \d+, \d\d:\d\d.*KakaoBank.*3\.50%/)).toBeInViewport();
   await expectAccessible(page);
   await screenshot(page, 'compare-offline');
@@ -104,7 +107,11 @@ test.describe('a day later', () => {
 test.describe('in Korean', () => {
   test.use({ language: 'ko' });
 
-  test('a member whom all decline is told why, and where to get help', async ({ demo, page, openAs }) => {
+  test('a member whom all decline is told why, and where to get help', async ({
+    demo,
+    page,
+    openAs,
+  }) => {
     await openAs(await borrower(demo, { loans: [{ daysPastDue: 3 }] }), '/compare');
     await page.getByLabel('필요한 금액(원)').fill('500만원');
     await page.getByLabel('연 소득(원)').fill('3500');

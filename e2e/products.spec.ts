@@ -1,7 +1,9 @@
 import { expect, expectAccessible, screenshot, test } from './support';
 
 test('products are searched, filtered and matched to the score', async ({ demo, page, openAs }) => {
-  const member = await demo.newMember({ choices: { birthDate: '1980-05-05', life: { score: 900 } } });
+  const member = await demo.newMember({
+    choices: { birthDate: '1980-05-05', life: { score: 900 } },
+  });
   await member.call('POST /credit/refresh');
   await openAs(member, '/products');
   await expect(page.getByText('104 found')).toBeVisible();
@@ -29,7 +31,11 @@ test('products are searched, filtered and matched to the score', async ({ demo, 
 test.describe('in Korean', () => {
   test.use({ language: 'ko' });
 
-  test('a young member with no score sees youth plans and average loan rates', async ({ demo, page, openAs }) => {
+  test('a young member with no score sees youth plans and average loan rates', async ({
+    demo,
+    page,
+    openAs,
+  }) => {
     await openAs(await demo.newMember({ choices: { birthDate: '2005-05-05' } }), '/products');
     await page.getByRole('radio', { name: '적금' }).click();
     const youthPlan = page.getByRole('button', { name: /청년 첫걸음적금/ }).first();

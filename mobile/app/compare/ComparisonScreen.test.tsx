@@ -8,7 +8,9 @@ const openURL = jest.spyOn(Linking, 'openURL');
 beforeEach(() => openURL.mockReset().mockResolvedValue(true));
 
 async function open(comparison = aComparison(), client = new FakeClient()) {
-  client.reply('GET /compare/:id', comparison).reply('GET /compare', { items: [], nextCursor: null });
+  client
+    .reply('GET /compare/:id', comparison)
+    .reply('GET /compare', { items: [], nextCursor: null });
   const rendered = await renderScreen('Comparison', { client, params: { id: comparison.id } });
   await screen.findByText('Compared Jan 6, 12:00');
   return rendered;
@@ -29,7 +31,10 @@ it('shows each offer, and how many lenders declined or did not answer', async ()
 
 it("hands an offer off to the lender's page", async () => {
   const url = 'https://lender.example/apply';
-  const { client } = await open(aComparison(), new FakeClient().reply('POST /compare/:id/hand-off', { url }));
+  const { client } = await open(
+    aComparison(),
+    new FakeClient().reply('POST /compare/:id/hand-off', { url }),
+  );
   await press(/KakaoBank/);
   await press('Apply with the lender');
   expect(client.requests('POST /compare/:id/hand-off')).toEqual([
@@ -70,7 +75,9 @@ it('gives the reasons and public counselling when every lender declined', async 
 });
 
 it('deletes after a question, and keeps no copy on the device', async () => {
-  const client = new FakeClient().reply('DELETE /compare/:id', { ok: true }).delay('DELETE /compare/:id', 50);
+  const client = new FakeClient()
+    .reply('DELETE /compare/:id', { ok: true })
+    .delay('DELETE /compare/:id', 50);
   const { store, currentRoute } = await open(aComparison(), client);
   await press('Delete this comparison');
   expect(client.requests('DELETE /compare/:id')).toEqual([]);

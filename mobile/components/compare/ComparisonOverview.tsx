@@ -46,7 +46,9 @@ export function ComparisonOverview({ comparison }: { comparison: Comparison }): 
           <Fact label={text.highestLimit} value={format.wonSummary(highestLimit)} />
         </>
       ) : (
-        <Text variant="heading">{comparison.offers.length > 0 ? text.allExpiredTitle : text.allDeclinedTitle}</Text>
+        <Text variant="heading">
+          {comparison.offers.length > 0 ? text.allExpiredTitle : text.allDeclinedTitle}
+        </Text>
       )}
       <Stack gap="none">
         <Text variant="small" color="muted">

@@ -20,7 +20,11 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const institutionName = institutionNameIn(useLanguage(), offeredBy(offer));
   const isExpired = useOfferExpired(offer);
   const isCramped = useIsCramped();
-  const mark = isExpired ? <RoundIcon name="time" tone="neutral" /> : <Monogram institution={offeredBy(offer)} size={40} />;
+  const mark = isExpired ? (
+    <RoundIcon name="time" tone="neutral" />
+  ) : (
+    <Monogram institution={offeredBy(offer)} size={40} />
+  );
   const detailColor = isExpired ? 'subtle' : 'muted';
   const payment = offer.repayment === 'equal_principal' ? text.firstMonth : text.monthly;
   return (

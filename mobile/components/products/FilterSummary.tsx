@@ -19,10 +19,7 @@ export function FilterSummary({ kind, filter, onEdit }: FilterSummaryProps): Rea
   const amount = useFormat().wonSummary(filter.amount);
   const labels: string[] = [];
   if (kind !== 'loan') {
-    labels.push(
-      kind === 'savings' ? text.monthly(amount) : amount,
-      text.months(filter.termMonths),
-    );
+    labels.push(kind === 'savings' ? text.monthly(amount) : amount, text.months(filter.termMonths));
   }
   if (kind === 'loan' || filter.institutionKind !== 'any') {
     labels.push(text.institutionKinds[filter.institutionKind]);

@@ -61,30 +61,43 @@ export function lotAddressOf({ road, lot, name }: Building): string {
   return `${placeOf(road)} ${road.neighbourhood} ${lot} ${name}`;
 }
 
-let everyBuilding: Building[] | undefined;
-
-function allBuildings(): Building[] {
-  everyBuilding ??= ROADS.flatMap((road, roadIndex) =>
-    Array.from({ length: HIGHEST_NUMBER }, (_, index) => buildingAt(road, roadIndex, index + 1)),
-  );
-  return everyBuilding;
+interface Street {
+  road: Road;
+  buildings: Building[];
+  /** Every name on the road, so that a search can pass over a whole road at once. */
+  buildingNames: string;
 }
 
-function hasWord({ road, name }: Building, word: string): boolean {
-  const names = [road.region, road.district, road.neighbourhood, road.name, name];
-  return names.some((entry) => entry.includes(word.replace(/(?<=..)시$/, '')));
+let streets: Street[] | undefined;
+
+function allStreets(): Street[] {
+  streets ??= ROADS.map((road, roadIndex) => {
+    const buildings = Array.from({ length: HIGHEST_NUMBER }, (_, index) =>
+      buildingAt(road, roadIndex, index + 1),
+    );
+    const buildingNames = [...new Set(buildings.map((building) => building.name))].join(' ');
+    return { road, buildings, buildingNames };
+  });
+  return streets;
 }
 
 /** Every word must be in the address. A number is a road's building, or else a lot. */
 export function searchBuildings(keyword: string): Building[] {
   const parts = keyword.replace(/(?<=[로길동가])(\d+)(?= |$)/g, ' $1').split(' ');
-  const words = parts.filter((part) => !/^[\d-]*$/.test(part));
+  const words = parts
+    .filter((part) => !/^[\d-]*$/.test(part))
+    .map((word) => word.replace(/(?<=..)시$/, ''));
   const numbers = parts.filter((part) => /^\d[\d-]*$/.test(part));
-  return allBuildings().filter((building) => {
-    const number = words.includes(building.road.name) ? building.number : building.lot;
-    return (
-      numbers.every((part) => part === String(number)) &&
-      words.every((word) => hasWord(building, word))
+
+  return allStreets().flatMap(({ road, buildings, buildingNames }) => {
+    const place = `${placeOf(road)} ${road.neighbourhood} ${road.name}`;
+    const nameWords = words.filter((word) => !place.includes(word));
+    if (nameWords.some((word) => !buildingNames.includes(word))) return [];
+    const numbering = words.includes(road.name) ? 'number' : 'lot';
+    return buildings.filter(
+      (building) =>
+        numbers.every((part) => part === String(building[numbering])) &&
+        nameWords.every((word) => building.name.includes(word)),
     );
   });
 }
