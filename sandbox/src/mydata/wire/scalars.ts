@@ -1,4 +1,4 @@
-import { seoulDay, seoulTime } from '@csf/contract/time/seoul';
+import { seoulInstant } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 
 export interface Fields {
@@ -22,9 +22,14 @@ export function wireDay(day: string): string {
   return day.replaceAll('-', '');
 }
 
+const SEOUL_OFFSET_MS = -seoulInstant('1970-01-01').getTime();
+
+/** By arithmetic: formatting a `Date` for each row was most of the cost of a large page. */
 export function wireTime(at: number): string {
-  const instant = new Date(at);
-  return wireDay(seoulDay(instant)) + seoulTime(instant).replaceAll(':', '');
+  const wall = new Date(at + SEOUL_OFFSET_MS);
+  const day = wall.getUTCFullYear() * 1e4 + (wall.getUTCMonth() + 1) * 100 + wall.getUTCDate();
+  const time = wall.getUTCHours() * 1e4 + wall.getUTCMinutes() * 100 + wall.getUTCSeconds();
+  return String(day * 1e6 + time);
 }
 
 export function wireMoney(amount: number): string {
