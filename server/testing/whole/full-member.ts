@@ -1,7 +1,7 @@
 import type { CompareRequest } from '@csf/contract/compare/schemas';
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import { approve, approveByFile } from '../approvals/approve';
-import type { TestMember, TestSystem } from '../client';
+import type { TestClient, TestMember, TestSystem } from '../client';
 import { approveItems, follow, PAYMENT_ITEMS, startRaise, STEADY_WORKER } from '../raise/helpers';
 import { until } from './until';
 
@@ -48,7 +48,7 @@ function firstId(records: { id: string }[]): string {
  * A member with a record of every kind, made through the API. It needs a running worker. The
  * deletion test fails until a new table gets a row from here.
  */
-export async function fullMember(system: TestSystem, agent: TestMember): Promise<FullMember> {
+export async function fullMember(system: TestSystem, agent: TestClient): Promise<FullMember> {
   const life = {
     ...STEADY_WORKER.life,
     annualIncome: 60_000_000,
