@@ -1,5 +1,6 @@
 import { routes } from '@csf/contract/routes';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { TestClient } from '../../../testing/client';
 import { startHarness } from '../../../testing/harness';
 import { members } from '../tables';
 import { RequestCall } from './request-call';
@@ -121,4 +122,18 @@ test('the OpenAPI document describes every route of the contract', async () => {
 test('an unknown API path is a JSON 404, and metrics are not on the public port', async () => {
   expect((await harness.stranger.send('GET /nothing')).body.code).toBe('not_found');
   expect((await fetch(`${harness.url}/metrics`)).status).toBe(404);
+});
+
+test('requests that arrive together are each answered as their own member', async () => {
+  const accounts = await Promise.all([1, 2, 3, 4].map(() => harness.newAccount()));
+  const callers = [
+    ...accounts,
+    harness.stranger,
+    new TestClient(harness.url, { accessToken: 'made-up' }),
+    ...accounts,
+  ];
+  const replies = await Promise.all(callers.map((caller) => caller.send('GET /me')));
+  expect(replies.map(({ body }) => body.id)).toEqual(
+    callers.map(({ session }) => session?.user?.id),
+  );
 });

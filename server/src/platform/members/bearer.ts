@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Context, Resource } from '../context';
 import { AppError } from '../errors';
@@ -6,37 +7,50 @@ import { packedSummariesOf, type Summaries, unpackSummaries } from '../summaries
 import { members, tokenPairs } from '../tables';
 import { type Account, accountColumns, type AccountRow, openAccount } from './member';
 
+const MAX_BATCH = 32;
+
 export interface Bearer {
   account: Account;
   sessionId: string;
   summaries: Summaries | undefined;
 }
 
-interface BearerQuery {
-  execute(values: {
-    accessHash: Buffer;
-  }): Promise<(AccountRow & { sessionId: string; expiresAt: Date; packed: string | null })[]>;
+interface BearerRow extends AccountRow {
+  sessionId: string;
+  expiresAt: Date;
+  packed: string | null;
 }
 
 export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 
-// Prepared once, because this runs before every request.
-function bearerQuery(name: string, packed: SQL<string | null>): Resource<BearerQuery> {
+/**
+ * This runs before every request, and round trips are its cost. So it is prepared once, and the
+ * requests that arrive together share one query. Nothing is cached: a sign-out holds at once.
+ */
+function bearerQuery(
+  name: string,
+  packed: SQL<string | null>,
+): Resource<DataLoader<string, BearerRow | undefined>> {
   return {
-    open: ({ db }) =>
-      db
-        .select({
-          ...accountColumns,
-          sessionId: tokenPairs.sessionId,
-          expiresAt: tokenPairs.accessExpiresAt,
-          packed,
-        })
+    open({ db }) {
+      const { accessHash, sessionId, accessExpiresAt: expiresAt } = tokenPairs;
+      const query = db
+        .select({ ...accountColumns, accessHash, sessionId, expiresAt, packed })
         .from(tokenPairs)
         .innerJoin(members, eq(members.id, tokenPairs.memberId))
-        .where(eq(tokenPairs.accessHash, sql.placeholder('accessHash')))
-        .prepare(name),
+        .where(sql`${accessHash} = any(${sql.placeholder('hashes')}::bytea[])`)
+        .prepare(name);
+      return new DataLoader(
+        async (tokens) => {
+          const hashes = tokens.map(hashToken);
+          const rows = await query.execute({ hashes });
+          return hashes.map((each) => rows.find((row) => each.equals(row.accessHash)));
+        },
+        { cache: false, batchScheduleFn: setImmediate, maxBatchSize: MAX_BATCH },
+      );
+    },
   };
 }
 
@@ -49,8 +63,7 @@ export async function authenticate(
   preloadSummaries: boolean,
 ): Promise<Bearer> {
   if (!token) throw new AppError('unauthenticated');
-  const query = context.use(preloadSummaries ? withSummaries : alone);
-  const [row] = await query.execute({ accessHash: hashToken(token) });
+  const row = await context.use(preloadSummaries ? withSummaries : alone).load(token);
   if (!row || row.expiresAt <= context.clock.now()) throw new AppError('unauthenticated');
   const account = openAccount(context, row);
   const summaries = preloadSummaries ? unpackSummaries(account, row.packed) : undefined;
