@@ -1,11 +1,12 @@
+export {
+  type CardSpending,
+  cardSpending,
+  type CardTransaction,
+  cardTransactionPage,
+  cardTransactions,
+} from './history/read-cards';
 export { readLedgerPage } from './history/read-ledger';
 export { excludeFromTotals, mayShowMemos, readAccounts } from './holdings/accounts';
-export {
-  type CardTransaction,
-  cardTransactions,
-  firstCardMonth,
-  listCards,
-  type MemberCard,
-} from './holdings/cards';
+export { firstCardMonth, listCards, type MemberCard } from './holdings/cards';
 export { pageOfList } from './lists';
 export { type Assets, assetsOf } from './summary';

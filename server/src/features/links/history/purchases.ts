@@ -70,6 +70,15 @@ function applyChange(standing: Standing, change: CardEvent): void {
   standing.status = standing.net === 0 ? 'cancelled' : 'partly_refunded';
 }
 
+function unchanged(original: CardEvent): Standing {
+  return {
+    original,
+    net: original.amount,
+    wonRate: wonRateOf(original, original.amount),
+    status: 'approved',
+  };
+}
+
 function settle(events: CardEvent[]): Standing[] {
   const approvals = events.filter((event) => event.type === 'approved');
   const changes = events
@@ -79,12 +88,7 @@ function settle(events: CardEvent[]): Standing[] {
     );
   // Some issuers send a change in place of its approval and others beside it.
   const originals = approvals.length > 0 ? approvals : changes.slice(0, 1);
-  const standings = originals.map((original): Standing => ({
-    original,
-    net: original.amount,
-    wonRate: wonRateOf(original, original.amount),
-    status: 'approved',
-  }));
+  const standings = originals.map(unchanged);
   for (const change of changes) {
     const open = standings.filter(({ status }) => status !== 'cancelled');
     const target = open.find(({ original }) => original.amount === change.amount) ?? open[0];
@@ -104,6 +108,17 @@ function toPurchase({ original, net, wonRate, status }: Standing, key: string): 
     instalments: original.instalments ?? null,
     foreign: original.currency === WON ? null : { currency: original.currency, amount: net },
   };
+}
+
+/** The amounts alone, for totals. Most days hold no change, and then there is nothing to match up. */
+export function netAmountsOf(events: CardEvent[]): Pick<Purchase, 'merchant' | 'amount'>[] {
+  const standings = events.every(({ type }) => type === 'approved')
+    ? events.map(unchanged)
+    : [...groupBy(events, purchaseKey).values()].flatMap(settle);
+  return standings.map(({ original, net, wonRate }) => ({
+    merchant: original.merchant ?? null,
+    amount: Math.round(net * wonRate),
+  }));
 }
 
 export function purchasesOf(events: CardEvent[]): Purchase[] {

@@ -24,7 +24,7 @@ export interface LedgerQuery {
   showMemos: boolean;
 }
 
-function readCursor(cursor: string | undefined): { day: string; number: number } | undefined {
+export function readPlace(cursor: string | undefined): { day: string; number: number } | undefined {
   if (!cursor) return undefined;
   const parts = place.safeParse(cursor.split('_')).data;
   if (!parts) throw new AppError('invalid_input', { field: 'cursor' });
@@ -35,7 +35,7 @@ export function periodOfMonths(fromMonth: string, toMonth: string): Period {
   // PostgreSQL has no year 0, and the calendar arithmetic has no year 10000.
   const from = fromMonth < '1900' ? ALL_TIME.from : `${fromMonth}-01`;
   if (toMonth < '1900') return { from, to: ALL_TIME.from };
-  return { from, to: toMonth >= '9999' ? ALL_TIME.to : lastDayOfMonth(toMonth) };
+  return { from, to: toMonth === '9999-12' ? ALL_TIME.to : lastDayOfMonth(toMonth) };
 }
 
 function toTransaction(query: LedgerQuery, entry: LedgerEntry, number: number): AccountTransaction {
@@ -60,7 +60,7 @@ export async function readLedgerPage(
   member: Account,
   query: LedgerQuery,
 ): Promise<Page<AccountTransaction>> {
-  const after = readCursor(query.cursor);
+  const after = readPlace(query.cursor);
   const { from, to } = query.month ? periodOfMonths(query.month, query.month) : ALL_TIME;
   const period = { from, to: after && after.day < to ? after.day : to };
 

@@ -1,10 +1,7 @@
 import type { LinkedCard, LinkStatus } from '@csf/contract/links/schemas';
 import type { Context } from '../../../platform/context';
 import type { Account } from '../../../platform/members/member';
-import type { CardEvent } from '../../../providers/mydata/types';
-import { type Purchase, purchasesOf } from '../history/purchases';
-import { periodOfMonths } from '../history/read-ledger';
-import { firstStoredDay, loadCursors, loadPeriod, openDay } from '../history/repository';
+import { firstStoredDay, loadCursors } from '../history/repository';
 import { institutionOf, statusOf } from '../present';
 import { loadLinks } from '../repository';
 import { asCard } from './present';
@@ -16,11 +13,6 @@ export interface MemberCard extends LinkedCard {
   merchantNames: boolean;
   linkStatus: LinkStatus;
   lastSyncAt: string;
-}
-
-export interface CardTransaction extends Omit<Purchase, 'key'> {
-  id: string;
-  cardId: string;
 }
 
 /** Every linked card, closed ones too, since their past spending still counts. */
@@ -42,37 +34,6 @@ export async function listCards(context: Context, member: Account): Promise<Memb
         lastSyncAt: link.lastSyncAt.toISOString(),
       })),
   );
-}
-
-function newestFirst(first: CardTransaction, second: CardTransaction): number {
-  if (first.postedAt !== second.postedAt) return first.postedAt < second.postedAt ? 1 : -1;
-  return first.id < second.id ? 1 : -1;
-}
-
-/** Net purchases approved in these Seoul months, newest first. No other month is opened. */
-export async function cardTransactions(
-  context: Context,
-  member: Account,
-  query: { fromMonth: string; toMonth: string; cardId?: string | undefined },
-): Promise<CardTransaction[]> {
-  const cards = (await listCards(context, member)).filter(({ id }) => id === (query.cardId ?? id));
-  const named = new Set(cards.filter((card) => card.merchantNames).map((card) => card.id));
-  const period = periodOfMonths(query.fromMonth, query.toMonth);
-  const days = await loadPeriod(
-    context.db,
-    cards.map((card) => card.id),
-    period,
-  );
-  return days
-    .flatMap((day) =>
-      purchasesOf(openDay<CardEvent>(member, day)).map(({ key, merchant, ...purchase }) => ({
-        ...purchase,
-        id: `${day.holdingId}.${key}`,
-        cardId: day.holdingId,
-        merchant: named.has(day.holdingId) ? merchant : null,
-      })),
-    )
-    .sort(newestFirst);
 }
 
 /** The earliest month with a card transaction. */

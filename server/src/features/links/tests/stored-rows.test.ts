@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
 import { loadMember } from '../../../platform/members/member';
-import { cardTransactions, firstCardMonth } from '../service';
+import { cardSpending, cardTransactionPage, cardTransactions, firstCardMonth } from '../service';
 
 let harness: Harness;
 beforeAll(async () => {
@@ -260,6 +260,42 @@ describe('transactions', () => {
     await customer.link();
     await harness.runJobs();
     expect(await spent(customer, '2027-05')).toEqual(amounts);
+  });
+
+  it("pages and sums a month of two cards to the same purchases as the month's whole list", async () => {
+    const twin = { amount: 9_000, at: '2027-04-30T23:59:00+09:00', merchant: '서점' };
+    const { customer } = await linked({
+      cards: [{ bulk: 500 }, { purchases: [twin, { ...twin, approvalNumber: '7' }, twin] }],
+    });
+    await customer.bank('POST /purchase-change', {
+      asset: (await customer.ledger()).cards[1]?.id,
+      approvalNumber: '7',
+      amount: 4_000,
+    });
+    await resync(customer);
+    const member = await memberOf(customer);
+
+    const paged = [];
+    let cursor: string | undefined;
+    do {
+      const page = await cardTransactionPage(
+        harness.context,
+        member,
+        { month: '2027-04' },
+        { limit: 2, cursor },
+      );
+      paged.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    expect(paged).toEqual(await purchases(customer, '2027-04'));
+
+    const sums = await cardSpending(harness.context, member, {
+      fromMonth: '2027-04',
+      toMonth: '2027-04',
+    });
+    const total = (rows: { amount: number }[]) => rows.reduce((sum, { amount }) => sum + amount, 0);
+    expect(sums).toContainEqual(expect.objectContaining({ merchant: '서점', amount: 22_000 }));
+    expect(total(sums)).toBe(total(paged));
   });
 
   it('pages without a gap or a repeat while new rows arrive', async () => {
