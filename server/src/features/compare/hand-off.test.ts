@@ -27,7 +27,7 @@ lender.post('/v1/lenders/one/hand-offs', (_request, reply) =>
 let harness: Harness;
 beforeAll(async () => {
   harness = await startHarness({
-    settings: { LENDERS_URL: await lender.listen({ host: '127.0.0.1' }) },
+    settings: { LENDERS_URL: await lender.listen({ host: '127.0.0.1', port: 0 }) },
   });
 });
 afterAll(() => Promise.all([harness.close(), lender.close()]));
