@@ -8,12 +8,14 @@ import { Card } from '@/components/base/Card';
 import { Divider, Stack } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
 import { useFormat } from '@/hooks/useFormat';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useText } from '@/hooks/useText';
 import { TargetBar } from './TargetBar';
 import { TargetSheet } from './TargetSheet';
 import { cardsText } from './words';
 
 function CardEntry({ card, onEdit }: { card: LinkedCard; onEdit: () => void }): ReactElement {
+  const nameOf = useInstitutionName();
   const text = useText(cardsText);
   const format = useFormat();
   const { navigate } = useNavigation();
@@ -25,7 +27,7 @@ function CardEntry({ card, onEdit }: { card: LinkedCard; onEdit: () => void }): 
         icon="card"
         tone={kind === 'credit' ? 'secondary' : 'primary'}
         title={name}
-        subtitle={`${card.institutionName} · ${text.kinds[kind]}`}
+        subtitle={`${nameOf(card.institutionName)} · ${text.kinds[kind]}`}
         value={format.won(spent)}
       />
       {closed && <Badge label={text.closed} />}

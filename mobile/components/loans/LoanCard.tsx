@@ -12,6 +12,7 @@ import { ProgressBar } from '@/components/base/ProgressBar';
 import { Fact, Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useText } from '@/hooks/useText';
 import { loansText } from './words';
 
@@ -44,10 +45,12 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
 }
 
 export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
+  const nameOf = useInstitutionName();
   const text = useText(loansText);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { name, institutionName, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
+  const { name, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
+  const lender = nameOf(loan.institutionName);
   const isLate = isOverdue(loan);
   const overdueLabel = overdueIsEstimate ? text.overdueEstimate : text.overdue;
   return (
@@ -56,7 +59,7 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         icon="cash"
         tone={isLate ? 'danger' : 'primary'}
         title={name}
-        subtitle={rate === null ? institutionName : `${institutionName} · ${format.rate(rate)}`}
+        subtitle={rate === null ? lender : `${lender} · ${format.rate(rate)}`}
       >
         {isLate && (
           <Badge tone="danger" icon="alert-circle" label={overdueLabel(loan.daysPastDue)} />

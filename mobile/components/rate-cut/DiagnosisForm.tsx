@@ -7,6 +7,7 @@ import { Select } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { Checkbox } from '@/components/form/Toggle';
 import { useFormat } from '@/hooks/useFormat';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import type { RateCutForm } from '@/hooks/useRateCutForm';
 import { useText } from '@/hooks/useText';
 import { rateCutText } from './words';
@@ -18,12 +19,13 @@ interface DiagnosisFormProps {
 }
 
 export function DiagnosisForm({ form, loans, loan }: DiagnosisFormProps): ReactElement {
+  const nameOf = useInstitutionName();
   const text = useText(rateCutText);
   const format = useFormat();
   const takenOn = text.takenOn(format.day(loan.startDate));
   const options = loans.map(({ id, institutionName, name }) => ({
     value: id,
-    label: `${institutionName} · ${name}`,
+    label: `${nameOf(institutionName)} · ${name}`,
   }));
   return (
     <>

@@ -8,6 +8,7 @@ import { RoundIcon, type IconName } from '@/components/base/Icon';
 import { Fact } from '@/components/base/Row';
 import { Heading, Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { Points } from './Points';
@@ -25,12 +26,13 @@ function isWorthAsking({ result, cautions }: Diagnosis): boolean {
 }
 
 function Guidance(diagnosis: Diagnosis): ReactElement {
+  const nameOf = useInstitutionName();
   const text = useText(resultText);
   const format = useFormat();
   const { navigate } = useNavigation();
   const { institutionName, createdAt, answerBy } = diagnosis;
   const steps = text.howToAsk(
-    institutionName,
+    nameOf(institutionName),
     format.shortDay(createdAt),
     format.shortDay(answerBy),
   );
@@ -50,6 +52,7 @@ function Guidance(diagnosis: Diagnosis): ReactElement {
 }
 
 export function DiagnosisResult({ diagnosis }: { diagnosis: Diagnosis }): ReactElement {
+  const nameOf = useInstitutionName();
   const text = useText(resultText);
   const { result, reasons, cautions, startScore, currentScore, incomeRisePercent } = diagnosis;
   const { icon, tone } = RESULT_LOOKS[result];
@@ -58,7 +61,7 @@ export function DiagnosisResult({ diagnosis }: { diagnosis: Diagnosis }): ReactE
       <Card align="center" gap="sm" role="status">
         <RoundIcon name={icon} tone={tone} size={64} />
         <Text variant="small" color="muted" align="center">
-          {`${diagnosis.institutionName} · ${diagnosis.loanName}`}
+          {`${nameOf(diagnosis.institutionName)} · ${diagnosis.loanName}`}
         </Text>
         <Heading variant="figure" color={tone} align="center">
           {text.results[result]}

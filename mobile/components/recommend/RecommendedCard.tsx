@@ -9,6 +9,7 @@ import { Heading, Text } from '@/components/base/Text';
 import { categoryText } from '@/components/cards/categories';
 import { cardsText } from '@/components/cards/words';
 import { useFormat } from '@/hooks/useFormat';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useText } from '@/hooks/useText';
 import { recommendText } from './words';
 
@@ -44,6 +45,7 @@ function Working({ name, working }: Recommended): ReactElement {
 }
 
 export function RecommendedCard({ card, rank }: { card: Recommended; rank: number }): ReactElement {
+  const nameOf = useInstitutionName();
   const text = useText(recommendText);
   const { kinds } = useText(cardsText);
   const format = useFormat();
@@ -54,7 +56,7 @@ export function RecommendedCard({ card, rank }: { card: Recommended; rank: numbe
         <Stack gap="none" grow>
           <Heading>{card.name}</Heading>
           <Text variant="small" color="muted">
-            {`${card.institutionName} · ${kinds[card.kind]}`}
+            {`${nameOf(card.institutionName)} · ${kinds[card.kind]}`}
           </Text>
         </Stack>
         <Badge label={text.rank(rank)} tone={rank === 1 ? 'primary' : 'neutral'} />
