@@ -14,10 +14,11 @@ import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { loadSummaries } from '../../platform/summaries';
 import {
   assetsOf,
-  cardTransactions,
+  cardSpending,
+  cardTransactionPage,
   firstCardMonth,
   listCards,
-  pageOfList,
+  type CardSpending,
   type CardTransaction as Purchase,
   type MemberCard,
 } from '../links/service';
@@ -32,18 +33,13 @@ export function coverageOf(cards: readonly MemberCard[]): Coverage {
   return cards.every(({ history }) => history.status === 'complete') ? 'complete' : 'partial';
 }
 
-/** One entry a merchant, so that a name is looked up once however often it recurs. */
-export function spendingOf(purchases: readonly Purchase[]): CategoryAmount[] {
-  const byMerchant = new Map<string | null, number>();
-  for (const { merchant, amount } of purchases) {
-    byMerchant.set(merchant, (byMerchant.get(merchant) ?? 0) + amount);
-  }
-  return [...byMerchant].map(([merchant, amount]) => ({ category: categoryOf(merchant), amount }));
+export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
+  return spending.map(({ merchant, amount }) => ({ category: categoryOf(merchant), amount }));
 }
 
-function toCard(card: MemberCard, purchases: Purchase[], monthlyTarget: number | null): Card {
+function toCard(card: MemberCard, spending: CardSpending[], monthlyTarget: number | null): Card {
   const { id, linkId, linkStatus, institutionId, institutionName, name, maskedNumber, kind } = card;
-  const spent = totalOf(purchases.filter(({ cardId }) => cardId === id));
+  const spent = totalOf(spending.filter(({ cardId }) => cardId === id));
   return {
     id,
     linkId,
@@ -70,23 +66,23 @@ export async function monthOfCards(
 ): Promise<MonthOfCards> {
   const currentMonth = seoulMonth(context.clock.now());
   const month = askedMonth ?? currentMonth;
-  const [cards, purchases, targets, firstMonth] = await Promise.all([
+  const [cards, spending, targets, firstMonth] = await Promise.all([
     listCards(context, member),
-    cardTransactions(context, member, { fromMonth: month, toMonth: month }),
+    cardSpending(context, member, { fromMonth: month, toMonth: month }),
     loadTargets(context.db, member),
     firstCardMonth(context, member),
   ]);
-  const used = new Set(purchases.map(({ cardId }) => cardId));
+  const used = new Set(spending.map(({ cardId }) => cardId));
   return {
     items: cards
-      .map((card) => toCard(card, purchases, targets.get(card.id) ?? null))
+      .map((card) => toCard(card, spending, targets.get(card.id) ?? null))
       .filter(({ id, closed }) => !closed || used.has(id)),
     nextCursor: null,
     month,
     firstMonth: firstMonth ?? currentMonth,
     currentMonth,
-    spent: totalOf(purchases),
-    categories: totalsByCategory(spendingOf(purchases)),
+    spent: totalOf(spending),
+    categories: totalsByCategory(categorised(spending)),
     coverage: coverageOf(cards),
   };
 }
@@ -103,13 +99,13 @@ export async function setTarget(
   const card = await findCard(call, cardId);
   const month = seoulMonth(call.context.clock.now());
   const period = { fromMonth: month, toMonth: month, cardId };
-  const purchases = await cardTransactions(call.context, call.member, period);
+  const spending = await cardSpending(call.context, call.member, period);
   return call.commit(async (tx, member) => {
     // Looked for again under the member's lock, in case it has just been unlinked.
     found(assetsOf(await loadSummaries(tx, member))?.cards.find(({ id }) => id === cardId));
     if (monthlyTarget === null) await removeTarget(tx, member, cardId);
     else await saveTarget(tx, member, cardId, monthlyTarget);
-    return toCard(card, purchases, monthlyTarget);
+    return toCard(card, spending, monthlyTarget);
   });
 }
 
@@ -120,7 +116,6 @@ export async function listTransactions(
   const { context, member } = call;
   const { cardId, month = seoulMonth(context.clock.now()) } = query;
   if (cardId) await findCard(call, cardId);
-  const period = { fromMonth: month, toMonth: month, cardId };
-  const page = pageOfList(context, query, await cardTransactions(context, member, period));
+  const page = await cardTransactionPage(context, member, { month, cardId }, query);
   return { ...page, items: page.items.map(toTransaction) };
 }

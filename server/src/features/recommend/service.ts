@@ -5,8 +5,8 @@ import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
-import { coverageOf, spendingOf } from '../cards/service';
-import { cardTransactions, firstCardMonth, listCards } from '../links/service';
+import { categorised, coverageOf } from '../cards/service';
+import { cardSpending, firstCardMonth, listCards } from '../links/service';
 
 function nothingYet(status: Recommendation['status'], coverage: Coverage): Recommendation {
   return {
@@ -35,13 +35,13 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   const [fromMonth, toMonth] = [months[0], months.at(-1)];
   if (!fromMonth || !toMonth) return nothingYet('no_spending', coverage);
 
-  const purchases = await cardTransactions(context, member, { fromMonth, toMonth });
-  const spent = totalOf(purchases);
-  const unnamed = totalOf(purchases.filter(({ merchant }) => merchant === null));
+  const spending = await cardSpending(context, member, { fromMonth, toMonth });
+  const spent = totalOf(spending);
+  const unnamed = totalOf(spending.filter(({ merchant }) => merchant === null));
   if (spent <= 0) return nothingYet('no_spending', coverage);
   if (unnamed === spent) return nothingYet('no_merchant_names', coverage);
 
-  const monthlySpend = averageByCategory(spendingOf(purchases), months.length);
+  const monthlySpend = averageByCategory(categorised(spending), months.length);
   const best = topCards(await fetchCardCatalogue(context, call.signal), monthlySpend);
   return {
     status: 'ready',
