@@ -1,4 +1,3 @@
-import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
 import { NOW } from '@/testing/fixtures';
@@ -10,7 +9,7 @@ const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('butto
 
 async function compose(client: FakeClient, message: string) {
   const rendered = await renderScreen('InquiryCompose', { client });
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'other');
+  fireEvent(screen.getByLabelText('Category'), 'valueChange', 'other');
   fireEvent.changeText(screen.getByLabelText('Your message'), message);
   return rendered;
 }
