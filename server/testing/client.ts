@@ -37,7 +37,7 @@ export class TestClient {
     request?: RequestOf<Key>,
     headers?: Headers,
   ): Promise<ReplyOf<Key>> {
-    const response = await this.#exchange(route, request ?? {}, headers);
+    const response = await this.#exchange(route, request, headers);
     const reply = JSON.parse(await response.text());
     if (!response.ok) throw new ApiRefusal(route, response.status, reply);
     return reply;
@@ -53,7 +53,11 @@ export class TestClient {
     };
   }
 
-  async #exchange(route: string, request: UncheckedRequest, headers?: Headers): Promise<Response> {
+  async #exchange(
+    route: string,
+    request: UncheckedRequest = {},
+    headers?: Headers,
+  ): Promise<Response> {
     const send = (): Promise<Response> =>
       sendToApi(this.url, route, request, {
         'accept-language': 'en',

@@ -24,12 +24,10 @@ async function press(name: string | RegExp) {
   await advance(0);
 }
 const willPick = (name: string, size = 3000) =>
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({
-      canceled: false,
-      assets: [{ name, size, lastModified: 0, uri: 'file:///copy' }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ name, size, lastModified: 0, uri: 'file:///copy' }],
+  });
 
 type Options = Partial<ApprovalSheetProps> & { storage?: PermissionState; config?: Config };
 

@@ -22,17 +22,15 @@ export function changeConsents(
     const member = { ...before, consents };
     const at = context.clock.now();
     await setConsents(tx, member, consents);
-    await tx
-      .insert(consentChanges)
-      .values(
-        changed.map((type) => ({
-          id: newId(),
-          memberId: member.id,
-          type,
-          granted: consents[type],
-          at,
-        })),
-      );
+    await tx.insert(consentChanges).values(
+      changed.map((type) => ({
+        id: newId(),
+        memberId: member.id,
+        type,
+        granted: consents[type],
+        at,
+      })),
+    );
     for (const type of changed.filter((each) => !consents[each])) {
       for (const feature of context.features)
         await feature.onConsentWithdrawn?.(context, tx, member, type);
