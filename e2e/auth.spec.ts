@@ -203,7 +203,7 @@ test('a member who withdraws a required consent still reaches Settings', async (
   openAs,
 }) => {
   await openAs(await demo.newMember(), '/consents');
-  await page.getByRole('switch', { name: 'Credit inquiry' }).click();
+  await page.getByRole('switch', { name: 'Credit inquiry' }).press('Space');
   await button(page, 'Save').click();
   await expectAccessible(page);
   await button(page, 'Withdraw').click();

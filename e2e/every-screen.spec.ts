@@ -28,15 +28,15 @@ const WORDS = {
 
 const MENU = {
   '/raise': { ko: '신용점수 올리기', en: 'Credit-raising' },
-  '/reports': { ko: '신용 분석 리포트', en: 'Reports' },
+  '/reports': { ko: '신용 리포트', en: 'Reports' },
   '/compare': { ko: '대출 비교', en: 'Loan compare' },
   '/loans': { ko: '대출 관리', en: 'Loan manager' },
-  '/rate-cut': { ko: '금리 인하 진단', en: 'Rate-cut diagnosis' },
-  '/spending': { ko: '카드와 소비', en: 'Cards & spending' },
+  '/rate-cut': { ko: '금리인하 진단', en: 'Rate-cut diagnosis' },
+  '/spending': { ko: '카드·소비', en: 'Cards & spending' },
   '/recommend': { ko: '카드 추천', en: 'Card recommendation' },
-  '/products': { ko: '금융상품', en: 'Products' },
+  '/products': { ko: '금융 상품', en: 'Products' },
   '/valuation': { ko: '차·집 시세', en: 'Valuation' },
-  '/inquiries': { ko: '문의하기', en: 'Inquiries' },
+  '/inquiries': { ko: '1:1 문의', en: 'Inquiries' },
   '/settings': { ko: '설정', en: 'Settings' },
 };
 

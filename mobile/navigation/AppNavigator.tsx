@@ -36,14 +36,16 @@ const linking: LinkingOptions<StackParams> = {
   },
 };
 
-function isPlace(name: string): name is keyof FeatureParams {
-  return name in places;
+type LaterPlace = Exclude<keyof FeatureParams, 'Welcome'>;
+
+function isLaterPlace(name: string): name is LaterPlace {
+  return name in places && name !== 'Welcome';
 }
 
-/** The first of them is where that stage starts. */
-function screensOf(stage: Stage): (keyof FeatureParams)[] {
+/** Where a stage has neither Welcome nor Home, it starts at the first of them. */
+function screensOf(stage: Stage): LaterPlace[] {
   return Object.keys(places)
-    .filter(isPlace)
+    .filter(isLaterPlace)
     .filter((name) => AUDIENCES[stage].includes(places[name].audience ?? 'member'));
 }
 
@@ -67,13 +69,10 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* A new stage starts afresh, even from a screen that the last one had too. */}
         <Stack.Group navigationKey={stage}>
+          {stage === 'guest' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
           {stage === 'member' && <Stack.Screen name="Tabs" component={Tabs} />}
           {screensOf(stage).map((name) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={name === 'Welcome' ? WelcomeScreen : ScreenByName}
-            />
+            <Stack.Screen key={name} name={name} component={ScreenByName} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

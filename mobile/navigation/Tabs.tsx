@@ -4,17 +4,15 @@ import { HomeScreen } from '@/app/core/HomeScreen';
 import type { TabParams } from './routes';
 import { ScreenByName } from './ScreenByName';
 import { TabBar } from './TabBar';
-import { useHasScreen } from './useHasScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const LATER_TABS = ['Credit', 'Assets', 'More'] as const;
 
 export function Tabs(): ReactElement {
-  const hasScreen = useHasScreen();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      {LATER_TABS.filter(hasScreen).map((name) => (
+      {LATER_TABS.map((name) => (
         <Tab.Screen key={name} name={name} component={ScreenByName} />
       ))}
     </Tab.Navigator>

@@ -14,9 +14,9 @@ import { recommendScreens } from '@/app/recommend/screens';
 import { reportsScreens } from '@/app/reports/screens';
 import { settingsScreens } from '@/app/settings/screens';
 import { valuationsScreens } from '@/app/valuations/screens';
-import type { Screens } from './types';
+import type { AllScreens } from './types';
 
-export const allScreens: Screens = {
+export const allScreens: AllScreens = {
   ...coreScreens,
   ...accountsScreens,
   ...agentScreens,

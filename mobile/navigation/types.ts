@@ -5,13 +5,17 @@ import type { StackParams, TabParams } from './routes';
 
 export type Params = StackParams & TabParams;
 export type ScreenName = Exclude<keyof Params, 'Tabs'>;
+/** Welcome and Home are the navigator's own. Features register the rest. */
+export type LaterScreenName = Exclude<ScreenName, 'Welcome' | 'Home'>;
 
 export interface ScreenProps<Name extends ScreenName> {
   navigation: NativeStackNavigationProp<StackParams>;
   route: RouteProp<Params, Name>;
 }
 
-export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+/** Complete, so a name that leads to no screen fails the type check. */
+export type AllScreens = { [Name in LaterScreenName]: ComponentType<ScreenProps<Name>> };
+export type Screens = Partial<AllScreens>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types

@@ -1,8 +1,8 @@
 import { allScreens } from './all-screens';
-import type { Screens } from './types';
+import type { AllScreens } from './types';
 
 /** Undefined while the screens are on their way, which happens only in a browser. */
-export function useScreens(): Screens | 'failed' | undefined {
+export function useScreens(): AllScreens | 'failed' | undefined {
   return allScreens;
 }
 

@@ -1,4 +1,3 @@
-/* global caches, self, location */
 // Keeps the app's own files, so that it opens offline. API replies never pass through here: the
 // app stores those itself, encrypted.
 const CACHE = 'app-files';

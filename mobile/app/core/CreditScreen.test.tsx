@@ -92,10 +92,11 @@ test('the list of checks follows its cursor', async () => {
 });
 
 test("a raise is marked with its gain, in its month by Seoul's clock", () => {
-  const snapshots = [
-    aScore({ score: 830, cause: 'check' }),
-    aScore({ score: 824, cause: 'raise', fetchedAt: '2026-12-31T15:10:00Z' }),
-    aScore({ score: 812, cause: 'check' }),
+  const requests = [
+    { pointsGained: null, finishedAt: null },
+    { pointsGained: 4, finishedAt: '2027-01-05T03:00:00Z' },
+    { pointsGained: 8, finishedAt: '2026-12-31T15:10:00Z' },
+    { pointsGained: 0, finishedAt: '2026-11-02T03:00:00Z' },
   ];
-  expect(raiseMarkers(snapshots)).toEqual({ '2027-01': '+12' });
+  expect(raiseMarkers(requests)).toEqual({ '2027-01': '+12' });
 });

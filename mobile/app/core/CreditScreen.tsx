@@ -25,7 +25,7 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
   return (
     <Page title={text.title} query={query}>
       <QueryState query={query}>
-        {({ latest, unscored, history, snapshots, reasons, loans, cards }) => (
+        {({ latest, unscored, history, reasons, loans, cards }) => (
           <>
             {latest ? (
               <StandingCard latest={latest} check={check} />
@@ -36,7 +36,7 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
               <Banner tone="success" icon="shield-checkmark" message={text.noImpact} />
             )}
             <RaiseEntryCard />
-            {latest && <HistoryCard history={history} snapshots={snapshots} />}
+            {latest && <HistoryCard history={history} />}
             {latest && <ReasonsCard reasons={reasons} />}
             {/* Before a check, an empty list would claim what nobody has asked the bureau. */}
             {(latest !== null || loans.length > 0) && <HeldLoansCard loans={loans} />}

@@ -8,7 +8,6 @@ import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
 import { MENU_ICONS, type MenuEntry } from '@/navigation/menu';
 import type { ScreenProps } from '@/navigation/types';
-import { useHasScreen } from '@/navigation/useHasScreen';
 
 const GROUPS: { name: keyof typeof moreText.ko.groups; entries: MenuEntry[] }[] = [
   { name: 'staff', entries: ['AgentConsole'] },
@@ -21,10 +20,7 @@ const GROUPS: { name: keyof typeof moreText.ko.groups; entries: MenuEntry[] }[] 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const text = useText(moreText);
   const { user } = useSession();
-  const hasScreen = useHasScreen();
-  const groups = GROUPS.filter(
-    ({ name, entries }) => entries.some(hasScreen) && (name !== 'staff' || user?.isAgent),
-  );
+  const groups = GROUPS.filter(({ name }) => name !== 'staff' || user?.isAgent);
   return (
     <Page title={text.title}>
       {groups.map(({ name, entries }) => (
@@ -37,7 +33,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
           >
             {text.groups[name]}
           </Heading>
-          {entries.filter(hasScreen).map((entry) => (
+          {entries.map((entry) => (
             <MenuCard
               key={entry}
               {...MENU_ICONS[entry]}

@@ -1,5 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from '@/theme';
@@ -18,17 +18,16 @@ interface IconProps {
 /** Decoration only. Its box keeps its size while the font is on its way, so nothing jumps. */
 export function Icon({ name, size = 20, tone = 'primary', color }: IconProps): ReactElement {
   const { tones } = useTheme();
-  const Glyph = useGlyphs();
+  const glyphs = useGlyphs();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {Glyph && (
-        <Glyph
-          name={name}
-          size={size}
-          color={color ?? tones[tone].fill}
-          style={{ lineHeight: size }}
-        />
-      )}
+      {glyphs &&
+        createElement(glyphs, {
+          name,
+          size,
+          color: color ?? tones[tone].fill,
+          style: { lineHeight: size },
+        })}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useSnapshotsInfiniteQuery } from '@/services/api/credit';
 import { itemsOf } from '@/services/api/endpoints';
+import { useRaiseHistoryInfiniteQuery } from '@/services/api/raise';
 import { formatRelative } from '@/utils/relative-time';
 import { raiseMarkers } from './raise-markers';
 import { ScoreChart } from './ScoreChart';
@@ -42,13 +43,10 @@ function SnapshotList(): ReactElement {
   );
 }
 
-export function HistoryCard({
-  history,
-  snapshots,
-}: Pick<CreditDetail, 'history' | 'snapshots'>): ReactElement {
+export function HistoryCard({ history }: Pick<CreditDetail, 'history'>): ReactElement {
   const text = useText(creditText);
   const [isListShown, setListShown] = useState(false);
-  const markers = raiseMarkers(snapshots);
+  const markers = raiseMarkers(itemsOf(useRaiseHistoryInfiniteQuery().currentData));
   const notes = [text.historyNote, ...(Object.keys(markers).length > 0 ? [text.markerNote] : [])];
   return (
     <Card

@@ -7,12 +7,14 @@ import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useText } from '@/hooks/useText';
 import { creditText } from './words';
 
 export function HeldLoansCard({ loans }: Pick<CreditDetail, 'loans'>): ReactElement {
   const text = useText(creditText);
   const format = useFormat();
+  const nameOf = useInstitutionName();
   const navigation = useNavigation();
   const manage = { label: text.manageLoans, onPress: () => navigation.navigate('Loans') };
   return (
@@ -24,7 +26,7 @@ export function HeldLoansCard({ loans }: Pick<CreditDetail, 'loans'>): ReactElem
           icon="cash"
           tone={isOverdue(loan) ? 'danger' : 'primary'}
           title={loan.name}
-          subtitle={loan.institutionName}
+          subtitle={nameOf(loan.institutionName)}
           value={format.won(loan.outstanding)}
           valueNote={loan.rate === null ? undefined : format.rate(loan.rate)}
         >
@@ -40,6 +42,7 @@ export function HeldLoansCard({ loans }: Pick<CreditDetail, 'loans'>): ReactElem
 export function HeldCardsCard({ cards }: Pick<CreditDetail, 'cards'>): ReactElement {
   const text = useText(creditText);
   const format = useFormat();
+  const nameOf = useInstitutionName();
   const navigation = useNavigation();
   const spending = { label: text.spending, onPress: () => navigation.navigate('Spending') };
   return (
@@ -51,7 +54,7 @@ export function HeldCardsCard({ cards }: Pick<CreditDetail, 'cards'>): ReactElem
           icon="card"
           tone="secondary"
           title={card.name}
-          subtitle={`${card.institutionName} · ${text.cardKinds[card.kind]}`}
+          subtitle={`${nameOf(card.institutionName)} · ${text.cardKinds[card.kind]}`}
           value={card.used === null ? undefined : format.won(card.used)}
           valueNote={card.limit === null ? undefined : text.limit(format.wonSummary(card.limit))}
         />

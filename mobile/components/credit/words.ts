@@ -46,7 +46,7 @@ export const creditText = defineText({
     newLoansNote: '새로 대출받을 때 조건이 좋아질 수 있어요',
     refinance: '더 싼 대출로 갈아타기',
     refinanceNote: '지금 대출을 금리가 낮은 대출로 바꿀 수 있어요',
-    rateCut: '금리 인하 요구',
+    rateCut: '금리인하 요구',
     rateCutNote: '쓰고 있는 대출의 금리를 내려 달라고 할 수 있어요',
   },
   en: {

@@ -8,7 +8,6 @@ import { Touchable } from '@/components/base/Touchable';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
 import { MENU_ICONS } from '@/navigation/menu';
-import { useHasScreen } from '@/navigation/useHasScreen';
 import { homeText } from './words';
 
 const SHORTCUTS = ['Compare', 'Loans', 'RateCut', 'Spending', 'Recommend', 'Valuation'] as const;
@@ -16,12 +15,11 @@ const SHORTCUTS = ['Compare', 'Loans', 'RateCut', 'Spending', 'Recommend', 'Valu
 export function ShortcutsCard(): ReactElement {
   const text = useText(homeText);
   const navigation = useNavigation();
-  const hasScreen = useHasScreen();
   const width = useIsCramped() ? '50%' : '33.3%';
   return (
     <Card title={text.shortcuts} gap="xs">
       <Inline wrap gap="none" align="flex-start">
-        {SHORTCUTS.filter(hasScreen).map((name) => (
+        {SHORTCUTS.map((name) => (
           <Touchable
             key={name}
             style={{ width, alignItems: 'center', gap: 6, paddingVertical: 10 }}

@@ -27,7 +27,7 @@ export const homeText = defineText({
     shortcut: {
       Compare: '대출 비교',
       Loans: '대출 관리',
-      RateCut: '금리 인하',
+      RateCut: '금리인하',
       Spending: '카드·소비',
       Recommend: '카드 추천',
       Valuation: '차·집 시세',

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { usePermission } from '@/hooks/usePermission';
 import { useText } from '@/hooks/useText';
-import { useHasScreen } from '@/navigation/useHasScreen';
 import { welcomeText } from './words';
 
 /** Hidden once the storage permission is denied. */
@@ -11,8 +10,7 @@ export function CertificateEntry(): ReactElement | null {
   const text = useText(welcomeText);
   const navigation = useNavigation();
   const storage = usePermission('storage');
-  const hasScreen = useHasScreen();
-  if (storage.state === 'denied' || !hasScreen('CertificateSignIn')) return null;
+  if (storage.state === 'denied') return null;
   return (
     <Button
       variant="text"

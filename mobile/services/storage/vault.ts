@@ -24,7 +24,9 @@ const deviceVault: Vault = {
   async read(name) {
     const [key, stored] = await Promise.all([readKey(), AsyncStorage.getItem(PREFIX + name)]);
     if (!key || !stored) return null;
-    const bytes = await aesDecryptAsync(AESSealedData.fromCombined(stored), key);
+    // Its types allow base64, but the Android module takes only bytes.
+    const sealed = Uint8Array.from(atob(stored), (character) => character.charCodeAt(0));
+    const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), key);
     return new TextDecoder().decode(bytes);
   },
 
