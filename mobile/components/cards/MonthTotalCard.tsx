@@ -4,12 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
-import { Stack } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
-import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { CATEGORY_LOOKS, categoryText } from './categories';
+import { Total } from './Total';
 import { cardsText } from './words';
 
 const TOP_CATEGORIES = 3;
@@ -23,12 +22,7 @@ export function MonthTotalCard({ month, spent, categories }: MonthOfCards): Reac
   const shown = showsAll ? categories : categories.slice(0, TOP_CATEGORIES);
   return (
     <Card gap="sm">
-      <Stack gap="none">
-        <Text variant="small" color="muted">
-          {text.spentIn(format.monthName(month))}
-        </Text>
-        <Text variant="figure">{format.wonSummary(spent)}</Text>
-      </Stack>
+      <Total label={text.spentIn(format.monthName(month))} won={spent} />
       {shown.map(({ category, amount }) => (
         <Row
           key={category}

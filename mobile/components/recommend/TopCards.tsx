@@ -5,6 +5,7 @@ import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
 import { Text } from '@/components/base/Text';
 import { CoverageNotice } from '@/components/cards/CoverageNotice';
+import { Total } from '@/components/cards/Total';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { RecommendedCard } from './RecommendedCard';
@@ -17,10 +18,10 @@ export function TopCards(recommendation: Recommendation): ReactElement {
   return (
     <>
       <Card gap="xs">
-        <Text variant="small" color="muted">
-          {text.average(months.map(format.monthName).join('·'))}
-        </Text>
-        <Text variant="figure">{format.wonSummary(totalOf(monthlySpend))}</Text>
+        <Total
+          label={text.average(months.map(format.monthName).join('·'))}
+          won={totalOf(monthlySpend)}
+        />
         <Text variant="small" color="muted">
           {text.basis}
         </Text>
