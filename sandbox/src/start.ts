@@ -20,6 +20,8 @@ export interface SandboxOptions {
   /** 0, the default, picks a free one. */
   port?: number;
   host?: string;
+  /** The name by which other devices reach this machine, for the pages that they open. */
+  publicHost?: string;
   /** When set, `/control` and the phone page need it. */
   secret?: string;
   /** Replaces the sandbox's own clock, which is real time plus a stored offset. */
@@ -38,12 +40,13 @@ export interface Sandbox {
   close(): Promise<void>;
 }
 
-function createWorld({ dataDir, clock: givenClock, startAt }: SandboxOptions): World {
+function createWorld({ dataDir, publicHost, clock: givenClock, startAt }: SandboxOptions): World {
   const storage = { dataDir };
   const clock = givenClock ?? createClock(storage, startAt);
   const fictional = [...Object.values(FICTIONAL), ...PARTS.flatMap((part) => part.people ?? [])];
   return {
     dataDir,
+    publicHost,
     clock,
     people: createPeople(storage, clock, fictional),
     faults: createFaults(),

@@ -1,4 +1,5 @@
 import { seoulDay } from '@csf/contract/time/seoul';
+import type { FastifyRequest } from 'fastify';
 import type { People } from '../people/people';
 import type { SandboxClock } from './clock';
 import type { Faults } from './faults';
@@ -9,6 +10,12 @@ export interface World extends Storage {
   readonly clock: SandboxClock;
   readonly people: People;
   readonly faults: Faults;
+  readonly publicHost?: string;
+}
+
+/** Where a member's browser finds the sandbox. The server may have called it by another name. */
+export function browserOrigin({ publicHost }: World, request: FastifyRequest): string {
+  return `${request.protocol}://${publicHost ?? request.hostname}:${request.port}`;
 }
 
 /** Today in Seoul, by the sandbox's clock. */

@@ -3,14 +3,14 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../core/refusal';
 import { defineTable } from '../core/store';
-import type { World } from '../core/world';
+import { browserOrigin, type World } from '../core/world';
 import { institutionName } from '../life/institutions';
 import { html, type Html } from '../phone/html';
 import { STYLE } from '../phone/style';
 import { viewOf, type PhoneView } from '../phone/view';
 import { termsOf, type OfferedTerms } from './offer-reference';
 
-const handOffRequest = z.object({ offer_reference: z.string().max(1000), origin: z.url() });
+const handOffRequest = z.object({ offer_reference: z.string().max(1000) });
 const ticketParams = z.object({ ticket: z.string().max(100) });
 
 const tickets = defineTable<OfferedTerms>('lender-hand-offs');
@@ -61,15 +61,12 @@ function applicationPage(view: PhoneView, terms: OfferedTerms | null): Html {
 
 export function mountHandOff(app: FastifyInstance, world: World): void {
   app.post('/v1/lenders/:id/hand-offs', (request) => {
-    const { offer_reference, origin } = handOffRequest.parse(request.body);
+    const { offer_reference } = handOffRequest.parse(request.body);
     const terms = termsOf(offer_reference);
     if (hasExpired(world, terms)) throw new Refusal(410, 'offer_expired', 'The offer has expired');
     const ticket = randomUUID();
     tickets(world).set(ticket, terms);
-    const url = new URL(`${request.protocol}://${request.host}/lenders/apply/${ticket}`);
-    // The demo calls over loopback, but a phone reaches this machine by the name that the app has.
-    if (url.hostname === '127.0.0.1') url.hostname = new URL(origin).hostname;
-    return { url };
+    return { url: `${browserOrigin(world, request)}/lenders/apply/${ticket}` };
   });
 
   app.get('/apply/:ticket', (request, reply) => {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { browserOrigin } from '../../core/world';
 import type { Network } from '../network';
 import { OPERATOR } from '../operator';
 import { signIns, type SignIn } from '../tables';
@@ -57,13 +58,6 @@ function openSignIn(network: Network, signIn: Omit<SignIn, 'id' | 'expiresAt'>):
   return id;
 }
 
-/** The browser may be on another machine, which reaches the sandbox by the callback's host. */
-function browserOrigin(request: FastifyRequest, redirectUri: string): string {
-  const callback = new URL(redirectUri);
-  const host = NEARBY_HOST.test(callback.hostname) ? callback.hostname : request.hostname;
-  return `${request.protocol}://${host}:${request.port}`;
-}
-
 function authorize(network: Network, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   if (request.method !== 'GET') throw new OAuthRefusal('method_not_allowed', 'GET', 405);
   const query = readOAuth(caller.loose(), request.query);
@@ -97,7 +91,7 @@ function authorize(network: Network, request: FastifyRequest, reply: FastifyRepl
   if (!network.nameOf(given.data.ci)) return refuseByCallback('unauthorized_user', 'unknown CI');
 
   const id = openSignIn(network, { ...visit, ci: given.data.ci, orgCode: organisation.code });
-  const page = `${browserOrigin(request, visit.redirectUri)}${request.server.prefix}/sign-in/${id}`;
+  const page = `${browserOrigin(network.world, request)}${request.server.prefix}/sign-in/${id}`;
   if (organisation.quirks.authorizeStyle === 'web') return reply.redirect(page);
   // No bank's app exists here, so its links lead to the same page.
   return reply.send(

@@ -158,3 +158,11 @@ describe('tokens', () => {
     expect((await refresh('false')).error).toBe('invalid_grant');
   });
 });
+
+test("a phone is sent to the bank's page by the name that it can reach", async () => {
+  const shared = await startTestSandbox({ publicHost: 'demo.example' });
+  const caller = new Caller(shared, shared.world.people.create({}), 'kakaobank');
+  const reply = await caller.authorize({ redirect_uri: 'example://link/return' });
+  await shared.close();
+  expect(new URL(reply.headers.get('location')).host).toBe(`demo.example:${shared.port}`);
+});

@@ -9,7 +9,6 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { askProvider, ProviderError } from '../../platform/provider-client';
 import { isPrivateChannel } from '../../platform/provider-settings';
-import { operatorSettings } from '../../platform/settings';
 
 const LARGEST_PANEL = 300;
 const GONE = 410;
@@ -91,7 +90,7 @@ export async function openHandOff(
   reference: string,
   signal: AbortSignal,
 ): Promise<string | null> {
-  const json = { offer_reference: reference, origin: context.read(operatorSettings).PUBLIC_URL };
+  const json = { offer_reference: reference };
   const path = `/v1/lenders/${lenderId}/hand-offs`;
   try {
     const { url } = await askProvider(context, 'lenders', { path, json, signal }, handOffReply);
