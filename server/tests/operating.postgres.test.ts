@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+import pg from 'pg';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { findPrograms } from '../../scripts/postgres';
 import { TestClient } from '../testing/client';
@@ -146,6 +147,21 @@ test('a dump reveals nothing, and restores into a working system with the key', 
   expect((await restored.call('POST /credit/refresh')).status).toBe('scored');
   expect((await restored.call('POST /links/sync')).items).toMatchObject([{ syncing: true }]);
   await api.process().stop();
+});
+
+test("a member's lock held by a frozen process fails their writes, and nobody else's", async () => {
+  const stuck = await cluster.through(apis[0]).newMember();
+  const frozen = new pg.Client(cluster.databaseUrl('csf_app'));
+  await frozen.connect();
+  await frozen.query(`begin; select 1 from members where id = '${stuck.id}' for no key update`);
+  const writes = Array.from({ length: 10 }, () =>
+    stuck.send('PUT /consents', { body: { marketing: true } }),
+  );
+  expect((await full.member.send('GET /home')).status).toBe(200);
+  expect((await Promise.all(writes)).map(({ body }) => body.code)).toEqual(
+    Array(10).fill('timeout'),
+  );
+  await frozen.end();
 });
 
 test('service resumes by itself after PostgreSQL crashes', async () => {

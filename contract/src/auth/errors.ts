@@ -65,6 +65,11 @@ export const authErrors = {
     ko: ({ minutes }) => `인증번호를 5번 틀렸어요. ${minutes}분 뒤에 다시 시도해 주세요.`,
     en: ({ minutes }) => `Five wrong codes. Try again in ${minutes} min.`,
   },
+  identity_attempts_limit: {
+    status: 429,
+    ko: '본인 인증을 너무 여러 번 시도했어요. 내일 다시 시도해 주세요.',
+    en: 'Too many attempts to verify. Try again tomorrow.',
+  },
   sms_limit: {
     status: 429,
     ko: ({ limit }) => `인증번호는 한 번호로 하루 ${limit}번까지 받을 수 있어요.`,

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import type { PoolConfig } from 'pg';
 import { FEATURES } from '../all-features';
 import { systemClock } from '../platform/clock';
 import type { Context } from '../platform/context';
@@ -35,13 +36,14 @@ async function contextOn(
   return context;
 }
 
-export function openOnPostgres(shutdown: Shutdown): Promise<Context> {
+export function openOnPostgres(shutdown: Shutdown, limits?: PoolConfig): Promise<Context> {
   checkSettings([databaseSettings, coreSettings], process.env);
   const settings = readSettings(coreSettings, process.env);
   const { DATABASE_URL, DATABASE_POOL_SIZE } = readSettings(databaseSettings, process.env);
   const log = createLog(settings.LOG_LEVEL);
   const connection = connectPostgres(
     {
+      ...limits,
       connectionString: DATABASE_URL,
       max: DATABASE_POOL_SIZE,
       application_name: applicationName(new MasterKeys(settings)),

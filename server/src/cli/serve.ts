@@ -1,3 +1,4 @@
+import type { PoolConfig } from 'pg';
 import type { Context } from '../platform/context';
 import { OperatorError } from '../platform/errors';
 import { buildApp } from '../platform/http/app';
@@ -11,6 +12,10 @@ import { checkServiceSettings } from './service-settings';
 import { Shutdown } from './shutdown';
 
 const PROBE_MS = 3_000;
+// A frozen process must not hold a member's lock for long.
+const WORKER_LIMITS: PoolConfig = { idle_in_transaction_session_timeout: 30_000 };
+// Requests that wait on one member's lock give up before they starve the others of connections.
+const API_LIMITS: PoolConfig = { ...WORKER_LIMITS, lock_timeout: 3_000, statement_timeout: 10_000 };
 
 /** A provider that is merely down does not stop a start: every later reply is checked as well. */
 async function refuseSandboxes(context: Context): Promise<void> {
@@ -36,11 +41,12 @@ async function refuseSandboxes(context: Context): Promise<void> {
 }
 
 async function runService(
+  limits: PoolConfig,
   start: (context: Context) => Promise<() => Promise<unknown>>,
 ): Promise<void> {
   checkServiceSettings(process.env, [databaseSettings, metricsSettings]);
   const shutdown = new Shutdown();
-  const context = await openOnPostgres(shutdown);
+  const context = await openOnPostgres(shutdown, limits);
   await refuseSandboxes(context);
   const metrics = await serveMetrics(context);
   shutdown.add(async () => metrics?.close());
@@ -49,7 +55,7 @@ async function runService(
 }
 
 export function serve({ port, host }: { port: number; host: string }): Promise<void> {
-  return runService(async (context) => {
+  return runService(API_LIMITS, async (context) => {
     const app = await buildApp(context);
     context.log.info({ address: await app.listen({ port, host }) }, 'serving');
     return () => app.close();
@@ -57,7 +63,7 @@ export function serve({ port, host }: { port: number; host: string }): Promise<v
 }
 
 export function work(): Promise<void> {
-  return runService(async (context) => {
+  return runService(WORKER_LIMITS, async (context) => {
     context.log.info('working');
     return startWorker(context).stop;
   });

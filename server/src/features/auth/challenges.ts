@@ -1,11 +1,10 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 import type { IdentityInput, SentCode } from '@csf/contract/auth/schemas';
 import { readBirthDate } from '@csf/contract/input/birth-date';
-import { DAY_MS, MINUTE_MS, seoulDay } from '@csf/contract/time/seoul';
+import { MINUTE_MS, seoulDay } from '@csf/contract/time/seoul';
 import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { addToCount } from '../../platform/counters';
 import type { Db } from '../../platform/db/database';
 import { accepted, AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
@@ -13,16 +12,12 @@ import type { Identity } from '../../platform/members/member';
 import { operatorSettings } from '../../platform/settings';
 import { ProviderError } from '../../platform/provider-client';
 import { sendCode } from '../../providers/identity';
+import { reserveAttempt } from './allowances';
 import { countWrongCodes, lockedUntil, lockRefusal, MAX_WRONG_CODES } from './lock';
-import { authSettings } from './settings';
 import { challenges } from './tables';
 
 const CODE_LIFE_MS = 3 * MINUTE_MS;
 const RESEND_AFTER_MS = 30_000;
-const TEXTS = { name: 'texts', windowMs: DAY_MS };
-// Bounds guessing at a subscriber's name and birth date, and one account's texts to many numbers.
-const LOOKUPS = { name: 'subscriber-lookups', windowMs: DAY_MS };
-const LOOKUPS_PER_TEXT = 3;
 
 export interface Challenge {
   identity: Identity;
@@ -56,22 +51,9 @@ export function isLive({ clock }: Context, challenge: Challenge): boolean {
   return later(challenge.sentAt, CODE_LIFE_MS) > clock.now();
 }
 
-async function reserveText(context: Context, phone: string, memberId?: string): Promise<void> {
-  const limit = context.read(authSettings).SMS_PER_NUMBER_PER_DAY;
-  const allowances = [
-    ...(memberId ? [{ counter: LOOKUPS, subject: memberId, most: limit * LOOKUPS_PER_TEXT }] : []),
-    { counter: LOOKUPS, subject: phone, most: limit * LOOKUPS_PER_TEXT },
-    { counter: TEXTS, subject: phone, most: limit },
-  ];
-  for (const { counter, subject, most } of allowances) {
-    const { count, expiresAt } = await addToCount(context, context.db, counter, subject);
-    if (count > most) throw new AppError('sms_limit', { limit, retryAt: expiresAt.toISOString() });
-  }
-}
-
 /** Texts a code if the details are the subscriber's. It stores nothing but the counts. */
 export async function textCode(
-  { context, signal }: PublicCall,
+  { context, signal, callerAddress }: PublicCall,
   input: IdentityInput,
   memberId?: string,
 ): Promise<Challenge> {
@@ -82,12 +64,16 @@ export async function textCode(
   );
   const until = await lockedUntil(context, context.db, [memberId, phone]);
   if (until) throw lockRefusal(context, until);
-  await reserveText(context, phone, memberId);
-  const releaseText = (): Promise<unknown> => addToCount(context, context.db, TEXTS, phone, -1);
+  const { releaseText, releaseLookup } = await reserveAttempt(
+    context,
+    phone,
+    memberId ?? `${callerAddress} ${phone}`,
+  );
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const answer = await sendCode(context, { name, birthDate, phone, code }, signal).catch(
     async (error: unknown) => {
+      await releaseLookup();
       // After a time-out the text may have gone out all the same.
       if (error instanceof ProviderError && error.code !== 'timeout') await releaseText();
       throw error;

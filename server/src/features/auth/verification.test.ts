@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
+import { lockAccount } from '../../platform/members/member';
+import { recordIdentity } from '../members/service';
 
 let harness;
 beforeAll(async () => {
@@ -128,4 +130,32 @@ test('a person has one account, even on another line', async () => {
 test("a verified account cannot take another person's identity", async () => {
   const member = await harness.newMember();
   expect((await start(member, await harness.newPerson())).body.code).toBe('already_verified');
+});
+
+test("neither retries in an outage nor a stranger's guesses lock the subscriber out", async () => {
+  const [account, stranger, person] = [
+    await harness.newAccount(),
+    await harness.newAccount(),
+    await harness.newPerson(),
+  ];
+  await harness.control('PUT /faults/identity', { mode: 'down' });
+  for (let retry = 0; retry < 31; retry += 1)
+    expect((await start(account, person)).status).toBe(502);
+  await harness.control('PUT /faults/identity', { mode: 'ok' });
+
+  const guesses = [];
+  for (let guess = 0; guess < 31; guess += 1)
+    guesses.push((await start(stranger, { ...person, name: '아무개' })).body.code);
+  expect(guesses).toEqual([...Array(30).fill('subscriber_mismatch'), 'identity_attempts_limit']);
+  expect((await start(account, person)).status).toBe(200);
+});
+
+test('an agent whose number passes to someone else is no longer an agent', async () => {
+  const [agent, { session }] = [await harness.newAgent(), await harness.newAccount()];
+  const { context } = harness;
+  await context.db.transaction(async (tx) => {
+    const newHolder = await lockAccount(context, tx, session.user.id);
+    await recordIdentity(context, tx, newHolder, { ...agent.person, ci: 'another person' });
+  });
+  expect((await agent.send('GET /agent/inquiries')).status).toBe(403);
 });

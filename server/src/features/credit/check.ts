@@ -5,7 +5,7 @@ import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import type { MemberCall } from '../../platform/http/call';
 import type { Member } from '../../platform/members/member';
-import { writeSummary } from '../../platform/summaries';
+import { readSummary, writeSummary } from '../../platform/summaries';
 import { type BureauReport, softInquiry } from '../../providers/bureau';
 import { type CreditFile, creditSummary } from './file';
 import { insertSnapshot, latestSnapshot } from './repository';
@@ -78,6 +78,15 @@ export async function recordReport(
 }
 
 export async function checkScore(call: MemberCall<CheckOutcome>): Promise<CheckOutcome> {
-  const report = await softInquiry(call.context, call.member.identity.ci, call.signal);
-  return call.commit((tx, member) => recordReport(call.context, tx, member, report, 'check'));
+  const { context } = call;
+  const askedAt = context.clock.now().toISOString();
+  const report = await softInquiry(context, call.member.identity.ci, call.signal);
+  return call.commit(async (tx, member) => {
+    const latest = (await readSummary(tx, member, creditSummary))?.latest;
+    // A raise or a lapse that landed meanwhile may be newer than this report, which must not undo it.
+    const isOvertaken = latest && latest.cause !== 'check' && latest.fetchedAt > askedAt;
+    return isOvertaken
+      ? { status: 'scored', ...latest }
+      : recordReport(context, tx, member, report, 'check');
+  });
 }

@@ -1,5 +1,8 @@
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
+import { loadMember, withMember } from '../../platform/members/member';
+import { softInquiry } from '../../providers/bureau';
+import { checkScore, recordReport } from './check';
 
 let harness;
 beforeAll(async () => {
@@ -123,4 +126,37 @@ test('withdrawing the credit consent stops checks, and the history keeps both ch
     { type: 'credit_query', granted: true },
     { type: 'required_terms', granted: true },
   ]);
+});
+
+test('a check that a raise overtook does not undo the raise', async () => {
+  const member = await harness.newMember({ choices: { life: { score: 700 } } });
+  const { context } = harness;
+  const account = await loadMember(context, context.db, member.id);
+  const raised = { ...(await softInquiry(context, account.identity.ci)), score: 712 };
+  const commit = (work) => {
+    harness.advance(1000);
+    return withMember(context, member.id, async (tx, locked) => {
+      await recordReport(context, tx, locked, raised, 'raise');
+      return work(tx, locked);
+    });
+  };
+  expect(await checkScore({ context, member: account, commit })).toMatchObject({ score: 712 });
+  expect(await snapshotsOf(member)).toMatchObject([{ score: 712, cause: 'raise' }]);
+});
+
+test('a check whose caller gave up is not stored when the bureau answers after all', async () => {
+  const member = await harness.newMember();
+  await harness.control('PUT /faults/bureau', { mode: 'slow', delayMs: 1000 });
+  const headers = {
+    authorization: `Bearer ${member.session.accessToken}`,
+    'x-request-id': 'gave-up-on',
+  };
+  const abandoned = fetch(`${harness.url}/api/v1/credit/refresh`, {
+    method: 'POST',
+    headers,
+    signal: AbortSignal.timeout(500),
+  });
+  await expect(abandoned).rejects.toMatchObject({ name: 'TimeoutError' });
+  await expect.poll(() => harness.logs.join()).toContain('gave-up-on');
+  expect(await snapshotsOf(member)).toEqual([]);
 });

@@ -108,8 +108,12 @@ export async function recordIdentity(
   const { service } = context.keys;
   const verifiedAt = context.clock.now();
   const phoneHash = service.hash('phone', identity.phone);
-  // Carriers reissue numbers, so a number stands for whoever proved it last.
-  await tx.update(members).set({ phoneHash: null }).where(eq(members.phoneHash, phoneHash));
+  // Carriers reissue numbers, so a number stands for whoever proved it last. The earlier holder
+  // loses any staff flag with it, since `agent revoke` could no longer find them.
+  await tx
+    .update(members)
+    .set({ phoneHash: null, isAgent: false })
+    .where(eq(members.phoneHash, phoneHash));
   await update(tx, account, {
     verifiedAt,
     phoneHash,

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { SignedInCall } from '../../platform/http/call';
 import { lockAccount } from '../../platform/members/member';
 import { members } from '../../platform/tables';
@@ -12,6 +12,7 @@ export async function deleteAccount({
   member,
 }: SignedInCall<{ ok: true }>): Promise<{ ok: true }> {
   await context.db.transaction(async (tx) => {
+    await tx.execute(sql`set local statement_timeout = 0`);
     const account = await lockAccount(context, tx, member.id);
     if (!account) return;
     for (const feature of context.features) await feature.onMemberDeleted?.(context, tx, account);

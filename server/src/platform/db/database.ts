@@ -42,6 +42,11 @@ export function violatesUnique(error: unknown, constraint: string): boolean {
   return cause.code === '23505' && cause.constraint === constraint;
 }
 
+/** True when `lock_timeout` or `statement_timeout` ended the statement. */
+export function tookTooLong(error: unknown): boolean {
+  return ['55P03', '57014'].includes(String(driverError(error).code));
+}
+
 /** True when the database is down, restarting or too busy, as against refusing the statement. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

@@ -5,7 +5,13 @@ import type { Log } from '../log';
 import type { Connection } from './database';
 
 export function connectPostgres(options: pg.PoolConfig, log: Log): Connection {
-  const pool = new pg.Pool({ min: 1, connectionTimeoutMillis: 5_000, keepAlive: true, ...options });
+  const pool = new pg.Pool({
+    min: 1,
+    connectionTimeoutMillis: 5_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...options,
+  });
   // An unheard error event ends the process; the query that was running fails by itself.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => {

@@ -7,10 +7,12 @@ import type { Summaries } from '../summaries';
 export interface PublicCall {
   context: Context;
   language: Language;
+  /** The caller's network address, as the trusted proxies report it. */
+  callerAddress: string;
   bearerToken: string | undefined;
   /** Aborts at the request's deadline. Pass it to every provider. */
   readonly signal: AbortSignal;
-  /** A transaction that rolls back if the deadline has passed by its end. */
+  /** A transaction that rolls back if, by its end, the deadline has passed or the caller has left. */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
 }
 

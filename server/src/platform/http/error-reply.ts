@@ -2,7 +2,7 @@ import type { ErrorReply } from '@csf/contract/client';
 import { statusOfError, wordError } from '@csf/contract/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { isOutage } from '../db/database';
+import { isOutage, tookTooLong } from '../db/database';
 import { AppError } from '../errors';
 import { ProviderError } from '../provider-client';
 import { languageOf } from './request-headers';
@@ -12,6 +12,7 @@ function refusalFor({ settings }: Context, error: unknown): AppError {
   if (error instanceof ProviderError) {
     return new AppError(error.code === 'timeout' ? 'timeout' : 'provider_unavailable');
   }
+  if (tookTooLong(error)) return new AppError('timeout');
   // Fastify's own refusals: a body too large, not JSON, or a URL that does not decode.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
   if (status === 413) return new AppError('body_too_large', { limit: settings.BODY_LIMIT_KB });

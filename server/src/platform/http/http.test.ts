@@ -74,9 +74,12 @@ test("a member past the minute's limit is told when to come back, and others go 
   expect((await busy.send('GET /me')).status).toBe(200);
 });
 
-test('a write that ends past the deadline is rolled back', async () => {
+test.each([
+  ['past the deadline', { elapsedTime: 13_000, raw: { destroyed: false } }],
+  ['after its caller has left', { elapsedTime: 0, raw: { destroyed: true } }],
+])('a write that ends %s is rolled back', async (_when, reply) => {
   const member = await harness.newMember();
-  const late = new RequestCall(harness.context, {}, { elapsedTime: 13_000 });
+  const late = new RequestCall(harness.context, {}, reply);
   await expect(
     late.transaction((tx) => tx.update(members).set({ isAgent: true })),
   ).rejects.toMatchObject({ code: 'timeout' });

@@ -32,6 +32,10 @@ export class RequestCall implements PublicCall {
     return languageOf(this.request);
   }
 
+  get callerAddress(): string {
+    return this.request.ip;
+  }
+
   get bearerToken(): string | undefined {
     return bearerTokenOf(this.request);
   }
@@ -49,7 +53,9 @@ export class RequestCall implements PublicCall {
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
     return this.context.db.transaction(async (tx) => {
       const result = await work(tx);
-      if (this.#remainingMs <= 0) throw new AppError('timeout');
+      // The app's 15 seconds can end first, as they include a token refresh and the network.
+      const hasCallerLeft = this.reply.raw.destroyed;
+      if (this.#remainingMs <= 0 || hasCallerLeft) throw new AppError('timeout');
       return result;
     });
   }

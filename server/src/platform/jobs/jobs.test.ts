@@ -78,3 +78,14 @@ test('of several workers, one runs a sweep in each period', async () => {
   await runDueSweeps(context);
   expect(sweep.run).toHaveBeenCalledTimes(2);
 });
+
+test('a job whose worker dies every time gives up in the end', async () => {
+  await enqueue({});
+  for (let death = 0; death < 8; death += 1) {
+    await context.jobs.claim('quick', 1, true);
+    await context.jobs.reclaim(0);
+  }
+  await harness.runJobs();
+  expect(job.run).not.toHaveBeenCalled();
+  expect(job.giveUp).toHaveBeenCalledOnce();
+});

@@ -3,6 +3,8 @@ import type { Job, JobData } from './job';
 import type { ClaimedJob } from './queue';
 
 const DEFAULT_ATTEMPTS = 8;
+/** A run whose worker died throws nothing. A job that keeps killing workers gets this many more. */
+const SPARE_ATTEMPTS = 5;
 
 type Outcome = 'done' | 'again' | 'retry' | 'gave_up';
 
@@ -19,7 +21,9 @@ async function attempt(
 ): Promise<Outcome> {
   const job = definitionOf(context, claimed.job);
   const number = claimed.failures + 1;
+  const attempts = job.attempts ?? DEFAULT_ATTEMPTS;
   try {
+    if (number > attempts + SPARE_ATTEMPTS) throw new Error('The job never ran to its end');
     const next = await job.run(context, claimed.data, { number, signal });
     await (next ? context.jobs.repeat(claimed, next.againInSeconds) : context.jobs.finish(claimed));
     return next ? 'again' : 'done';
@@ -28,7 +32,7 @@ async function attempt(
       await context.jobs.repeat(claimed, 0);
       return 'again';
     }
-    if (number < (job.attempts ?? DEFAULT_ATTEMPTS)) throw error;
+    if (number < attempts) throw error;
     context.log.error({ job: job.name, error }, 'job gave up');
     await job.giveUp?.(context, claimed.data, error);
     await context.jobs.finish(claimed);
