@@ -7,6 +7,7 @@ import type { Period } from '../../../providers/mydata/types';
 import type { Holding } from '../holdings/repository';
 import { linkSettings } from '../settings';
 import { type Run, write } from '../sync/run';
+import { inBatches } from './batches';
 import { advance, isMidPass, nextPeriod, type Pass, passFor } from './cursor';
 import { cardDays, type DayChanges, ledgerDays } from './days';
 import { countLinkRows, saveCursor, saveDays, type StoredCursor } from './repository';
@@ -71,18 +72,16 @@ export class StreamFetch {
     pass: Pass,
   ): AsyncGenerator<{ wholeFrom: string; changes: (tx: Db) => Promise<DayChanges> }> {
     const { id, listing } = this.holding;
-    const { member } = this.run;
+    const { context, member } = this.run;
+    const minRows = context.read(linkSettings).HISTORY_BATCH_ROWS;
     if (listing.type === 'card') {
-      for await (const { rows, wholeFrom } of readCardEvents(
-        this.session,
-        listing,
-        this.cursor.stream,
-        period,
-      )) {
+      const pages = readCardEvents(this.session, listing, this.cursor.stream, period);
+      for await (const { rows, wholeFrom } of inBatches(pages, minRows)) {
         yield { wholeFrom, changes: (tx) => cardDays(tx, member, id, rows, pass.coveredFrom) };
       }
     } else if (listing.type !== 'card_loan') {
-      for await (const { rows, wholeFrom } of readLedger(this.session, listing, period)) {
+      const pages = readLedger(this.session, listing, period);
+      for await (const { rows, wholeFrom } of inBatches(pages, minRows)) {
         yield { wholeFrom, changes: (tx) => ledgerDays(tx, member, id, rows) };
       }
     }

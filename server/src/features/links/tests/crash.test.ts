@@ -5,7 +5,9 @@ import { booksOfBank, booksOfMember } from '../../../../testing/links-ledger';
 
 let server: KillableServer;
 beforeAll(async () => {
-  server = await startKillableServer({ settings: { MEMBER_REQUESTS_PER_MINUTE: '100000' } });
+  server = await startKillableServer({
+    settings: { HISTORY_BATCH_ROWS: '1', MEMBER_REQUESTS_PER_MINUTE: '100000' },
+  });
 });
 afterAll(() => server.close());
 

@@ -7,7 +7,7 @@ const [FIRST, SECOND] = ['333300000001', '333300000002'];
 let harness: Harness;
 beforeAll(async () => {
   harness = await startHarness({
-    settings: { MYDATA_CALL_TIMEOUT_MS: '3000', TRANSACTIONS_PER_LINK: '1000' },
+    settings: { MYDATA_CALL_TIMEOUT_MS: '3000', TRANSACTIONS_PER_LINK: '2000' },
   });
 });
 afterAll(() => harness.close());
@@ -201,12 +201,14 @@ describe('query windows', () => {
   });
 
   it('keeps the newest rows of a link that is over its limit, and says so', async () => {
-    const customer = await newCustomer(harness, { accounts: [{ bulk: 1_800 }] });
+    const customer = await newCustomer(harness, { accounts: [{ bulk: 3_600 }] });
     await customer.link();
     await harness.runJobs();
     const { status, accounts } = await customer.detail();
     expect([status, accounts[0]?.history.status]).toEqual(['active', 'over_limit']);
-    expect((await customer.history(accounts[0]?.id ?? '')).length).toBeLessThanOrEqual(1_000);
+    const { length } = await customer.history(accounts[0]?.id ?? '');
+    expect(length).toBeGreaterThan(0);
+    expect(length).toBeLessThanOrEqual(2_000);
   });
 });
 

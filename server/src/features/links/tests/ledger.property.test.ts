@@ -61,7 +61,9 @@ type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
 let harness: Harness;
 beforeAll(async () => {
-  harness = await startHarness({ settings: { MEMBER_REQUESTS_PER_MINUTE: '100000' } });
+  harness = await startHarness({
+    settings: { HISTORY_BATCH_ROWS: '5', MEMBER_REQUESTS_PER_MINUTE: '100000' },
+  });
 });
 afterAll(() => harness.close());
 
