@@ -1,3 +1,4 @@
+import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
 import {
   finalStatusOf,
@@ -83,7 +84,14 @@ export function anOpenRaise(
     status: 'submitted',
     pointsGained: null,
     automatic: false,
-    consent: { approvalId: 'approval-1', bureau: 'KCB', at: NOW },
+    consent: {
+      approvalId: 'approval-1',
+      bureau: 'KCB',
+      method: 'app',
+      at: NOW,
+      validUntil: '2027-02-05T03:00:00.000Z',
+      disclosures: disclosuresOf(progress.map(({ item }) => item)),
+    },
     progress,
     scoreMove: null,
     createdAt: NOW,

@@ -3,7 +3,7 @@ import { session } from '../auth/schemas';
 import { institutionId, linkTerms } from '../links/terms';
 import { raiseItems } from '../raise/schemas';
 import { id, instant } from '../route';
-import { MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES } from './limits';
+import { APPROVAL_METHODS, MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES } from './limits';
 
 const raiseRequest = z.object({ purpose: z.literal('raise'), items: raiseItems });
 /** The standing approval on which automatic renewal rests, for a year at most. */
@@ -26,8 +26,7 @@ export type ApprovalPurpose = ApprovalRequest['purpose'];
 export const approvalStatus = z.enum(['pending', 'approved', 'declined', 'expired']);
 export type ApprovalStatus = z.output<typeof approvalStatus>;
 
-/** Signed in a certificate app, or with a certificate file. */
-export const approvalMethod = z.enum(['app', 'file']);
+export const approvalMethod = z.enum(APPROVAL_METHODS);
 export type ApprovalMethod = z.output<typeof approvalMethod>;
 
 export const approval = z.object({

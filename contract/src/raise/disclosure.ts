@@ -1,16 +1,11 @@
-import type { Language } from '../language';
 import type { RaiseItem } from './items';
+import type { ItemDisclosure } from './schemas';
 
 /** How far back payment records are collected. */
 export const RECORD_MONTHS = 36;
 
-interface Disclosure {
-  from: string;
-  what: string;
-}
-
 /** Who hands over what, for each item. The member approves exactly this. */
-export const DISCLOSURES: Record<RaiseItem, Record<Language, Disclosure>> = {
+const DISCLOSURES: Record<RaiseItem, Omit<ItemDisclosure, 'item'>> = {
   health_insurance: {
     ko: { from: '국민건강보험공단', what: `최근 ${RECORD_MONTHS}개월 보험료와 납부 여부` },
     en: {
@@ -37,3 +32,7 @@ export const DISCLOSURES: Record<RaiseItem, Record<Language, Disclosure>> = {
     en: { from: 'National Tax Service', what: 'Your income for the latest year filed' },
   },
 };
+
+export function disclosuresOf(items: readonly RaiseItem[]): ItemDisclosure[] {
+  return items.map((item) => ({ item, ...DISCLOSURES[item] }));
+}

@@ -73,7 +73,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   dependant: {
     ko: {
       label: '피부양자',
-      reason: '가족의 피부양자로 올라 있어서 본인 이름으로 낸 보험료가 없어요.',
+      reason: '가족의 피부양자로 등록돼 있어서 본인 이름으로 낸 보험료가 없어요.',
       action: '취업이나 세대 분리로 보험료를 직접 내게 되면 보낼 수 있어요.',
     },
     en: {
@@ -169,7 +169,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   not_scorable: {
     ko: {
       label: '평가 대상 아님',
-      reason: '신용평가사가 점수를 매기는 나이가 아니에요.',
+      reason: '신용점수를 매기는 연령대에 해당하지 않아요.',
       action: '점수 조회에서 평가 대상이 된 것을 확인한 뒤에 보내 주세요.',
     },
     en: {
@@ -180,7 +180,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   },
   approval_refused: {
     ko: {
-      label: '인증 만료',
+      label: '인증 거절됨',
       reason: '기관이 인증을 받아 주지 않았어요. 유효 기간이 지났을 수 있어요.',
       action: '새로 인증하면 바로 다시 보낼 수 있어요.',
     },
@@ -206,12 +206,14 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '신용평가사 응답 없음',
       reason: '여러 번 시도했지만 신용평가사의 답을 받지 못했어요.',
-      action: '언제든 다시 보낼 수 있어요. 이미 접수됐더라도 두 번 반영되지 않아요.',
+      action:
+        '이미 접수됐을 수도 있어서, 뒤늦게 결과가 나오면 홈에서 알려 드려요. 다시 보내도 두 번 반영되지 않아요.',
     },
     en: {
       label: 'No answer from the bureau',
       reason: 'We tried several times but got no answer from the bureau.',
-      action: 'You can send it again at any time. It is never counted twice.',
+      action:
+        'The bureau may have it all the same, and Home tells you if a late answer comes. Sending it again never counts it twice.',
     },
   },
   cancelled: {

@@ -38,6 +38,11 @@ export function isItemOpen(status: ItemStatus): status is OpenItemStatus {
   return OPEN_ITEM_STATUSES.some((open) => open === status);
 }
 
+/** True for an item that ended without a decision, although the bureau may have its record. */
+export function isUnconfirmed(item: { status: ItemStatus; collectedAt: string | null }): boolean {
+  return item.status === 'failed' && item.collectedAt !== null;
+}
+
 export function isRequestOpen(status: RaiseStatus): status is 'submitted' | 'processing' {
   return status === 'submitted' || status === 'processing';
 }

@@ -31,7 +31,7 @@ function inKorean(step: PlanStep): PlanWords {
     }
     case 'send_items':
       return {
-        title: '보낼 수 있는 내역을 보내요',
+        title: '도움이 되는 내역을 보내요',
         text: `${nameItems(step.items, 'ko')} 내역을 지금 보낼 수 있어요. 보낸다고 점수가 내려가지는 않아요.`,
       };
     case 'next_grade':

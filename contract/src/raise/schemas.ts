@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { APPROVAL_METHODS } from '../approvals/limits';
 import { bureauName, score } from '../credit/schemas';
 import { day, id, instant, won } from '../route';
 import { inItemOrder, RAISE_ITEMS } from './items';
@@ -54,6 +55,27 @@ export const scoreMove = z.object({
 });
 export type ScoreMove = z.output<typeof scoreMove>;
 
+const disclosureWords = z.object({ from: z.string(), what: z.string() });
+
+/** Who hands over what for one item. */
+export const itemDisclosure = z.object({
+  item: raiseItem,
+  ko: disclosureWords,
+  en: disclosureWords,
+});
+export type ItemDisclosure = z.output<typeof itemDisclosure>;
+
+/** What the member approved, in the words that they saw then. */
+export const keptConsent = z.object({
+  approvalId: id,
+  bureau: bureauName,
+  method: z.enum(APPROVAL_METHODS),
+  at: instant,
+  validUntil: instant,
+  /** A standing approval may name more items than one of its requests sends. */
+  disclosures: z.array(itemDisclosure),
+});
+
 export const raiseRequest = z.object({
   id,
   userId: id,
@@ -63,8 +85,7 @@ export const raiseRequest = z.object({
   pointsGained: z.int().nullable(),
   /** True when automatic renewal sent it. */
   automatic: z.boolean(),
-  /** The kept consent: under which approval the items went to which bureau. */
-  consent: z.object({ approvalId: id, bureau: bureauName, at: instant }),
+  consent: keptConsent,
   progress: z.array(itemProgress),
   scoreMove: scoreMove.nullable(),
   createdAt: instant,

@@ -9,8 +9,10 @@ import {
   anItem,
   anOpenRaise,
   anOverview,
+  aStanding,
   withRaising,
 } from '@/testing/fake-raise';
+import { NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 
 const params = { id: 'raise-1' };
@@ -134,11 +136,34 @@ describe('the result', () => {
     expect(screen.queryAllByText('Could your loan rate be cut?')).toHaveLength(count);
   });
 
-  it('keeps the consent on view', async () => {
-    await show(anEndedRaise([aCountedItem('pension')]));
+  it('does not offer to send again what a later request has sent', async () => {
+    const items = [aStanding('telecom', { state: 'counted', canHelp: false })];
+    await show(anEndedRaise([anEndedItem('telecom', 'source_unavailable')]), anOverview({ items }));
+    expect(screen.getByRole('button', { name: 'See my score' })).toBeTruthy();
+  });
+
+  it.each(['bureau_unavailable', 'cancelled'] as const)(
+    'never calls a record rejected that the bureau may hold (%s)',
+    async (outcome) => {
+      const unconfirmed = anEndedItem('pension', outcome, { collectedAt: NOW });
+      await show(anEndedRaise([unconfirmed, anEndedItem('telecom', 'budget_carrier')]));
+
+      expect(screen.getByText('We could not confirm the result')).toBeTruthy();
+      expect(screen.queryByText('Rejected')).toBeNull();
+    },
+  );
+
+  it.each([
+    ['an ended', anEndedRaise([aCountedItem('pension')])],
+    ['an open', anOpenRaise([anItem('pension')])],
+  ])('shows the consent of %s request in the words of its day', async (_, request) => {
+    const words = { from: 'The old pension office', what: 'Twelve months' };
+    const disclosures = [{ item: 'pension' as const, ko: words, en: words }];
+    await show({ ...request, consent: { ...request.consent, disclosures } });
     fireEvent.press(screen.getByRole('button', { name: 'What you approved' }));
     await advance(500);
 
-    expect(screen.getByText('National Pension Service to KCB')).toBeTruthy();
+    expect(screen.getByText('The old pension office to KCB')).toBeTruthy();
+    expect(screen.getByText('Certificate app')).toBeTruthy();
   });
 });

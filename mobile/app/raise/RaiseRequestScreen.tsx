@@ -1,4 +1,5 @@
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import { helpfulItems } from '@csf/contract/raise/standing';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
@@ -9,10 +10,11 @@ import { raiseText } from '@/components/raise/words';
 import { useFollowedRaise } from '@/hooks/useFollowedRaise';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
+import { useRaiseOverviewQuery } from '@/services/api/raise';
 import { defineText } from '@/utils/text';
 
 const requestText = defineText({
-  ko: { leave: '홈에서 기다리기', resend: '못 보낸 내역 다시 보내기', done: '내 점수 보기' },
+  ko: { leave: '홈에서 기다리기', resend: '남은 내역 다시 보내기', done: '내 점수 보기' },
   en: { leave: 'Wait on Home', resend: 'Send the unfinished ones again', done: 'See my score' },
 });
 
@@ -23,6 +25,7 @@ export function RaiseRequestScreen({
   const text = useText(requestText);
   const { title } = useText(raiseText);
   const query = useFollowedRaise(route.params.id);
+  const sendable = helpfulItems(useRaiseOverviewQuery().currentData?.items ?? []);
 
   function footer(): ReactElement | undefined {
     const request = shownData(query);
@@ -36,8 +39,9 @@ export function RaiseRequestScreen({
         />
       );
     }
+    // A later request may have sent them since.
     const failed = request.progress
-      .filter(({ status }) => status === 'failed')
+      .filter(({ item, status }) => status === 'failed' && sendable.includes(item))
       .map(({ item }) => item);
     if (failed.length > 0) {
       return (

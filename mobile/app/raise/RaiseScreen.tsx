@@ -1,3 +1,4 @@
+import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import type { ReactElement } from 'react';
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
 import { Banner } from '@/components/base/Banner';
@@ -96,7 +97,7 @@ export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactE
               onApproved={sending.onApproved}
               onClose={sending.close}
             >
-              <Disclosure items={approving} bureau={shown.bureau} />
+              <Disclosure disclosures={disclosuresOf(approving)} bureau={shown.bureau} />
             </ApprovalSheet>
           </>
         )}

@@ -1,5 +1,4 @@
-import { DISCLOSURES } from '@csf/contract/raise/disclosure';
-import type { RaiseItem } from '@csf/contract/raise/items';
+import type { ItemDisclosure } from '@csf/contract/raise/schemas';
 import type { ReactElement } from 'react';
 import { RoundIcon } from '@/components/base/Icon';
 import { Inline, Stack } from '@/components/base/Layout';
@@ -23,25 +22,25 @@ const disclosureText = defineText({
 
 /** Exactly what goes from whom to whom. */
 export function Disclosure({
-  items,
+  disclosures,
   bureau,
 }: {
-  items: readonly RaiseItem[];
+  disclosures: ItemDisclosure[];
   bureau: string;
 }): ReactElement {
   const text = useText(disclosureText);
   const language = useLanguage();
   return (
     <Stack>
-      {items.map((item) => (
+      {disclosures.map(({ item, [language]: words }) => (
         <Inline key={item} gap="md">
           <RoundIcon name={ITEM_ICONS[item]} size={32} />
           <Stack gap="none" grow>
             <Text variant="small" weight="600">
-              {text.route(DISCLOSURES[item][language].from, bureau)}
+              {text.route(words.from, bureau)}
             </Text>
             <Text variant="caption" color="muted">
-              {DISCLOSURES[item][language].what}
+              {words.what}
             </Text>
           </Stack>
         </Inline>

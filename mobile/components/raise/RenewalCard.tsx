@@ -1,3 +1,4 @@
+import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import { nameItems } from '@csf/contract/raise/items';
 import type { RaiseOverview } from '@csf/contract/raise/schemas';
 import { useState, type ReactElement } from 'react';
@@ -88,7 +89,7 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
         onClose={() => setApproving(false)}
       >
         <Text variant="small">{text.terms}</Text>
-        <Disclosure items={items} bureau={bureau} />
+        <Disclosure disclosures={disclosuresOf(items)} bureau={bureau} />
       </ApprovalSheet>
     </Card>
   );

@@ -8,7 +8,7 @@ import { Heading, Text } from '@/components/base/Text';
 import { useText } from '@/hooks/useText';
 import { defineText } from '@/utils/text';
 import { ItemRow } from './ItemRow';
-import { Timeline } from './Timeline';
+import { RequestRecord } from './RequestRecord';
 
 const waitText = defineText({
   ko: {
@@ -51,13 +51,13 @@ export function RequestProgress({ request }: { request: RaiseRequest }): ReactEl
           </Text>
         </Stack>
         <ProgressBar value={shareDone(request)} label={text.progress} />
-        <Timeline request={request} />
       </Card>
       <Card gap="sm">
         {request.progress.map((progress) => (
           <ItemRow key={progress.item} progress={progress} />
         ))}
       </Card>
+      <RequestRecord request={request} />
     </>
   );
 }

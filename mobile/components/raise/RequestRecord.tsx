@@ -1,5 +1,6 @@
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { useState, type ReactElement } from 'react';
+import { approvalText } from '@/components/approvals/words';
 import { Card } from '@/components/base/Card';
 import { Fact } from '@/components/base/Row';
 import { Sheet } from '@/components/base/Sheet';
@@ -15,18 +16,24 @@ const recordText = defineText({
     consent: '동의한 내용',
     approvedAt: '동의한 때',
     standingSince: '자동 연장에 동의한 때',
+    validUntil: '동의 만료일',
+    method: '인증 방법',
   },
   en: {
     title: 'Timeline',
     consent: 'What you approved',
     approvedAt: 'Approved',
     standingSince: 'Renewal approved',
+    validUntil: 'Given until',
+    method: 'Signed with',
   },
 });
 
-/** When an ended request did what, and the consent under which it was sent. */
+/** When a request did what, and the consent under which it was sent. */
 export function RequestRecord({ request }: { request: RaiseRequest }): ReactElement {
   const text = useText(recordText);
+  const { appTitle, fileTitle } = useText(approvalText);
+  const { consent } = request;
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -35,9 +42,11 @@ export function RequestRecord({ request }: { request: RaiseRequest }): ReactElem
       <Sheet visible={isOpen} title={text.consent} onClose={() => setOpen(false)}>
         <Fact
           label={request.automatic ? text.standingSince : text.approvedAt}
-          value={format.dateTime(request.consent.at)}
+          value={format.dateTime(consent.at)}
         />
-        <Disclosure items={request.items} bureau={request.consent.bureau} />
+        <Fact label={text.validUntil} value={format.day(consent.validUntil)} />
+        <Fact label={text.method} value={consent.method === 'app' ? appTitle : fileTitle} />
+        <Disclosure disclosures={consent.disclosures} bureau={consent.bureau} />
       </Sheet>
     </Card>
   );

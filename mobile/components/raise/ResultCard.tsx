@@ -18,20 +18,23 @@ const resultText = defineText({
       no_gain: '흔히 있는 결과이고, 점수에 불이익은 없어요. 이유는 아래에 있어요.',
       rejected: '점수에 불이익은 없어요. 이유와 할 수 있는 일을 아래에 정리했어요.',
       failed: '점수에 불이익은 없어요. 다시 보낼 수 있어요.',
+      unconfirmed: '신용평가사에 도착한 내역은 반영됐을 수도 있어요. 점수에 불이익은 없어요.',
     },
-    partial: (counted: number, all: number) => `보낸 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
+    partial: (counted: number, all: number) => `고른 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
     move: (before: number, after: number) => `${before}점 → ${after}점`,
     standing: (score: number, grade: number) => `${score}점 · ${grade}등급`,
     grade: (grade: number) => `${grade}등급`,
     newGrade: (before: number, after: number) => `${before}등급 → ${after}등급`,
     other: (points: number) =>
-      `이와 별개로, 지난 조회 뒤에 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
+      `이와 별개로, 신청 전 마지막 조회보다 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
   },
   en: {
     notes: {
       no_gain: 'This is a common result, and it does your score no harm. The reasons are below.',
       rejected: 'This does your score no harm. The reasons, and what you can do, are below.',
       failed: 'This does your score no harm, and you can send it again.',
+      unconfirmed:
+        'A record that reached the bureau may still count. This does your score no harm.',
     },
     partial: (counted, all) => `${counted} of your ${all} records counted.`,
     move: (before, after) => `${before} → ${after}`,
@@ -39,7 +42,7 @@ const resultText = defineText({
     grade: (grade) => `Grade ${grade}`,
     newGrade: (before, after) => `Grade ${before} → ${after}`,
     other: (points) =>
-      `Separately, your score ${points > 0 ? 'rose' : 'fell'} ${englishPoints(Math.abs(points))} for other reasons since your last check.`,
+      `Separately, your score ${points > 0 ? 'rose' : 'fell'} ${englishPoints(Math.abs(points))} for other reasons since your last check before this request.`,
   },
 });
 
@@ -66,7 +69,8 @@ function noteOf(
   kind: VerdictKind,
   text: typeof resultText.ko,
 ): string | null {
-  if (kind === 'no_gain' || kind === 'rejected' || kind === 'failed') return text.notes[kind];
+  if (kind === 'no_gain' || kind === 'rejected' || kind === 'failed' || kind === 'unconfirmed')
+    return text.notes[kind];
   const counted = progress.filter(({ status }) => status === 'applied').length;
   return counted < progress.length ? text.partial(counted, progress.length) : null;
 }
@@ -77,7 +81,7 @@ export function ResultCard({ request }: { request: RaiseRequest }): ReactElement
   const { kind, headline, icon, tone } = useVerdict(request);
   const { scoreMove } = request;
   // With nothing gained the reason matters most, and the dial would push it out of sight.
-  const arcMove = kind === 'no_gain' ? null : scoreMove;
+  const arcMove = kind === 'no_gain' || kind === 'unconfirmed' ? null : scoreMove;
   const notes = [
     noteOf(request, kind, text),
     scoreMove?.otherChange ? text.other(scoreMove.otherChange) : null,

@@ -16,6 +16,7 @@ const timelineText = defineText({
     ending: '결과',
     applied: '반영 완료',
     rejected: '반영되지 않음',
+    failed: '결과 없이 끝남',
     now: '진행 중',
   },
   en: {
@@ -24,6 +25,7 @@ const timelineText = defineText({
     ending: 'Result',
     applied: 'Applied',
     rejected: 'Rejected',
+    failed: 'Ended without a result',
     now: 'Now',
   },
 });
@@ -61,11 +63,12 @@ function stagesOf(
     rejected: 'done',
   } as const;
   const hasEnded = status === 'applied' || status === 'rejected';
+  const isBrokenOff = status === 'rejected' && progress.some((item) => item.status === 'failed');
   return [
     { label: text.submitted, at: createdAt, state: 'done' },
     { label: text.processing, at: firstAnswerAt ?? null, state: processing[status] },
     {
-      label: hasEnded ? text[status] : text.ending,
+      label: hasEnded ? text[isBrokenOff ? 'failed' : status] : text.ending,
       at: finishedAt,
       state: hasEnded ? 'done' : 'ahead',
     },

@@ -1,4 +1,4 @@
-import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import { isRequestOpen, isUnconfirmed } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import type { IconName } from '@/components/base/Icon';
 import { useText } from '@/hooks/useText';
@@ -7,7 +7,7 @@ import { defineText } from '@/utils/text';
 import { englishPoints } from './words';
 
 export type VerdictKind =
-  'open' | 'first_score' | 'gain' | 'kept' | 'no_gain' | 'rejected' | 'failed';
+  'open' | 'first_score' | 'gain' | 'kept' | 'no_gain' | 'rejected' | 'failed' | 'unconfirmed';
 
 export interface Verdict {
   kind: VerdictKind;
@@ -25,6 +25,7 @@ const headlines = defineText<Record<VerdictKind, (points: number) => string>>({
     no_gain: () => '이번에는 점수가 그대로예요',
     rejected: () => '이번에는 반영되지 않았어요',
     failed: () => '끝까지 보내지 못했어요',
+    unconfirmed: () => '결과를 확인하지 못했어요',
   },
   en: {
     open: () => 'In progress',
@@ -34,6 +35,7 @@ const headlines = defineText<Record<VerdictKind, (points: number) => string>>({
     no_gain: () => 'No change this time',
     rejected: () => 'Not counted this time',
     failed: () => 'We could not finish this',
+    unconfirmed: () => 'We could not confirm the result',
   },
 });
 
@@ -44,6 +46,7 @@ const LOOKS: Record<VerdictKind, Pick<Verdict, 'icon' | 'tone'>> = {
   kept: { icon: 'shield-checkmark', tone: 'success' },
   no_gain: { icon: 'remove', tone: 'neutral' },
   rejected: { icon: 'document-text', tone: 'warning' },
+  unconfirmed: { icon: 'help', tone: 'warning' },
   failed: { icon: 'cloud-offline', tone: 'warning' },
 };
 
@@ -55,12 +58,12 @@ function keptPoints({ progress }: RaiseRequest): number {
 
 function kindOf(request: RaiseRequest): VerdictKind {
   if (isRequestOpen(request.status)) return 'open';
-  if (request.status === 'rejected') {
-    return request.progress.every(({ status }) => status === 'failed') ? 'failed' : 'rejected';
-  }
   if (request.scoreMove?.before === null) return 'first_score';
   if (request.pointsGained) return 'gain';
-  return keptPoints(request) > 0 ? 'kept' : 'no_gain';
+  if (keptPoints(request) > 0) return 'kept';
+  if (request.progress.some(isUnconfirmed)) return 'unconfirmed';
+  if (request.status === 'applied') return 'no_gain';
+  return request.progress.every(({ status }) => status === 'failed') ? 'failed' : 'rejected';
 }
 
 /** A request in one line. */

@@ -3,9 +3,10 @@ import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { randomFrom, type Random } from '@csf/sandbox/core/random';
-import { ApiRefusal } from '../../src/platform/http/api-client';
+import pLimit from 'p-limit';
 import type { TestMember } from '../client';
 import { type KillableServer, startKillableServer } from '../killable';
+import { until } from '../whole/until';
 import { approveItems, follow, receivedByBureau, STEADY_WORKER } from './helpers';
 
 export interface FaultRunOptions {
@@ -33,8 +34,6 @@ interface Case {
 }
 
 const MEMBERS_AT_ONCE = 25;
-const POLL_MS = 400;
-const PATIENCE_MS = 5 * 60 * 1000;
 const LIVES = [
   STEADY_WORKER,
   STEADY_WORKER,
@@ -56,41 +55,15 @@ async function newCase(server: KillableServer, random: Random): Promise<Case> {
   return { member, items, approvalId: await approveItems(server, member, items) };
 }
 
-/** Calls until the answer will do, as an app does through a dead server. A refusal is an error. */
-async function persist<Reply>(
-  call: () => Promise<Reply>,
-  willDo: (reply: Reply) => boolean = () => true,
-): Promise<Reply> {
-  const deadline = Date.now() + PATIENCE_MS;
-  while (Date.now() < deadline) {
-    try {
-      const reply = await call();
-      if (willDo(reply)) return reply;
-    } catch (error) {
-      if (error instanceof ApiRefusal && error.status < 500) throw error;
-    }
-    await delay(POLL_MS);
-  }
-  throw new Error('A request never reached its final state');
-}
-
 async function carryOut({ member, items, approvalId }: Case): Promise<RaiseRequest> {
   const headers = { 'idempotency-key': approvalId };
-  const request = await persist(() =>
+  const request = await until(() =>
     member.call('POST /raise', { body: { items, approvalId } }, headers),
   );
-  return persist(
+  return until(
     () => follow(member, request),
     ({ status }) => !isRequestOpen(status),
   );
-}
-
-async function inParallel<Item>(items: Item[], work: (item: Item) => Promise<void>): Promise<void> {
-  const queue = items.values();
-  const lane = async (): Promise<void> => {
-    for (const item of queue) await work(item);
-  };
-  await Promise.all(Array.from({ length: MEMBERS_AT_ONCE }, lane));
 }
 
 async function audit(
@@ -103,7 +76,7 @@ async function audit(
   const received = await receivedByBureau(server, member);
   const granted = received.reduce((total, { decision }) => total + decision.points, 0);
   const owedSnapshots = request?.status === 'applied' ? 1 : 0;
-  const snapshots = await persist(
+  const snapshots = await until(
     () => member.call('GET /credit/snapshots'),
     ({ items }) => items.length >= owedSnapshots,
   );
@@ -157,23 +130,24 @@ export async function runWithFaults({
       await server.control(`PUT /faults/${provider}`, { mode: 'flaky', seed });
     }
 
-    const traffic = inParallel(cases, async (each) => {
-      await carryOut(each);
+    const limit = pLimit(MEMBERS_AT_ONCE);
+    const traffic = cases.map(async (each) => {
+      await limit(carryOut, each);
       result.finished += 1;
     });
     const killing = (async (): Promise<void> => {
       for (; result.kills < kills; result.kills += 1) {
         // Spread by progress, so that the kills meet open requests on a machine of any speed.
         const due = Math.floor((result.kills * requests * 0.9) / kills);
-        await persist(async () => result.finished >= due, Boolean);
+        await until(async () => result.finished >= due, Boolean);
         await delay(random.int(20, 900));
         await server.crash();
       }
     })();
-    await Promise.all([traffic, killing]);
+    await Promise.all([...traffic, killing]);
 
     await server.control('PUT /faults/bureau', { mode: 'ok' });
-    await inParallel(cases, (each) => audit(server, each, result));
+    await Promise.all(cases.map((each) => limit(audit, server, each, result)));
     return result;
   } finally {
     await server.close();

@@ -17,6 +17,7 @@ export const STEADY_WORKER = {
 const DECISION_MS = 3000;
 
 export interface BureauSubmission {
+  id: string;
   kind: RaiseItem;
   deliveries: number;
   decision: { result: string; points: number; decided_at: string };

@@ -47,6 +47,19 @@ test('a Hangul password opens a file whose cipher took it as UTF-8', () => {
   expect(openCertificateFile(toBytes(tree), '비밀1234').ok).toBe(true);
 });
 
+test("a file as costly as Java's opens, and one with many such parts is refused", () => {
+  const tree = forge.asn1.fromDer(archive({ useMac: false, count: 10_000 }).toString('binary'));
+  const content = tree.value[1].value[1].value[0];
+  const safes = forge.asn1.fromDer(content.value);
+  const withKeys = (count) => {
+    const value = [safes.value[0], ...Array(count).fill(safes.value[1])];
+    content.value = toBytes({ ...safes, value }).toString('binary');
+    return toBytes(tree);
+  };
+  expect(problem(withKeys(3))).toBeUndefined();
+  expect(problem(withKeys(4))).toBe('certificate_too_costly');
+});
+
 describe('each bad file gets its own answer', () => {
   test('a wrong password', () => {
     expect(problem(archive(), 'Correct horse!')).toBe('certificate_wrong_password');

@@ -4,9 +4,26 @@ import forge from 'node-forge';
 
 /** Windows and OpenSSL export with about 2,000 rounds, and Java with 10,000. */
 export const MAX_ROUNDS = 10_000;
-// forge reads this limit, which its types leave out, for each part of a file. All parts together
-// may take ten times as many.
-Object.assign(Reflect.get(forge.pki, 'pbe'), { maxIterations: MAX_ROUNDS });
+/** Enough for Java's checksum, certificates and key. Each round holds the event loop. */
+const MAX_ROUNDS_IN_ALL = 3 * MAX_ROUNDS;
+
+/** The part of forge, left out of its types, that opens each encrypted part of a file. */
+interface PasswordEncryption {
+  maxIterations: number;
+  getCipher(oid: string, params: unknown, password: string, done?: { iterations: number }): unknown;
+}
+
+// forge's own limit for a whole file is ten parts' worth. Parts can hide inside encrypted ones,
+// so they can be counted only as forge comes to them.
+const encryption: PasswordEncryption = Reflect.get(forge.pki, 'pbe');
+const openPart = encryption.getCipher.bind(encryption);
+encryption.maxIterations = MAX_ROUNDS;
+encryption.getCipher = (oid, params, password, done) => {
+  if (done && done.iterations + MAX_ROUNDS > MAX_ROUNDS_IN_ALL) {
+    throw new Error("The parts' iteration counts are too large");
+  }
+  return openPart(oid, params, password, done);
+};
 
 /** A 4,096-bit key takes about 3,300 characters. Signing with a far larger one takes seconds. */
 const MAX_KEY_PEM_LENGTH = 3500;

@@ -1,5 +1,5 @@
 import type { BureauName } from '@csf/contract/credit/schemas';
-import { DISCLOSURES } from '@csf/contract/raise/disclosure';
+import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import type { RaiseItem } from '@csf/contract/raise/items';
 import { DAY_MS } from '@csf/contract/time/seoul';
 
@@ -22,7 +22,7 @@ export function recordsDocument(
     purpose: request.purpose,
     items: request.items,
     recipient: bureau,
-    disclosures: request.items.map((item) => DISCLOSURES[item].ko),
+    disclosures: disclosuresOf(request.items).map(({ ko }) => ko),
     signedAt: askedAt.toISOString(),
     validUntil: recordsValidUntil(request.purpose, askedAt).toISOString(),
   });

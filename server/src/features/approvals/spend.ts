@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
 import type { ApprovalMethod, ApprovalPurpose } from '@csf/contract/approvals/schemas';
 import type { Industry } from '@csf/contract/links/schemas';
+import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
+import type { ItemDisclosure } from '@csf/contract/raise/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { AppError } from '../../platform/errors';
@@ -33,11 +35,13 @@ export interface SignedLinkConsent {
 }
 
 export interface RecordsApproval {
+  approvalId: string;
+  method: ApprovalMethod;
   /** The document and its signature, as the record holders take them. */
   evidence: string;
-  items: RaiseItem[];
-  approvedAt: Date;
-  validUntil: Date;
+  disclosures: ItemDisclosure[];
+  at: string;
+  validUntil: string;
 }
 
 export type RecordsSpending = { approvalId: string } & (
@@ -102,10 +106,12 @@ export async function spendRecordsApproval(
   const use = { purpose: spending.purpose, target: RECORDS };
   const [signed] = await spend(context, tx, member, approval, use);
   return {
+    approvalId: approval.id,
+    method: approval.signing.method,
     evidence: JSON.stringify({ document: signed?.document, signature: signed?.signature }),
-    items: request.items,
-    approvedAt: createdAt,
-    validUntil: recordsValidUntil(request.purpose, createdAt),
+    disclosures: disclosuresOf(request.items),
+    at: createdAt.toISOString(),
+    validUntil: recordsValidUntil(request.purpose, createdAt).toISOString(),
   };
 }
 

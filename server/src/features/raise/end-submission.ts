@@ -8,7 +8,7 @@ import type { Decision } from '../../providers/bureau-raising';
 import { addNotice } from '../notices/service';
 import { adoptBonus } from './bonuses';
 import { loadFile, saveFile } from './file';
-import type { StoredRequest, Submission } from './model';
+import type { SubmissionInRequest } from './model';
 import { dropRecord } from './repository';
 import { retryPolicyOf } from './settings';
 
@@ -17,7 +17,7 @@ export async function endSubmission(
   context: Context,
   tx: Db,
   member: Account,
-  { request, submission }: { request: StoredRequest; submission: Submission },
+  { request, submission }: SubmissionInRequest,
   ending: Decision | Outcome,
 ): Promise<void> {
   const decision = typeof ending === 'string' ? null : ending;
@@ -35,9 +35,18 @@ export async function endSubmission(
   const retryOn = retryDate(outcome, facts, retryPolicyOf(context));
 
   const file = await loadFile(tx, member);
-  file.attempts[item] = { outcome, retryOn, finishedAt, score: decision?.scoreAfter ?? null };
+  // A late decision leaves the file alone when a later request has had an answer for the item.
+  const lastOutcome = file.attempts[item]?.outcome;
+  const isOvertaken =
+    submission.progress.finishedAt !== null &&
+    lastOutcome !== undefined &&
+    OUTCOME_STATUS[lastOutcome] !== 'failed';
+  if (!isOvertaken) {
+    file.attempts[item] = { outcome, retryOn, finishedAt, score: decision?.scoreAfter ?? null };
+  }
   const isNewBonus =
     bonus !== null &&
+    !isOvertaken &&
     (await adoptBonus(tx, member, file, { item, requestId: request.id, bonus }, today));
   const isStandingRefused =
     outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;

@@ -12,7 +12,7 @@ import { recordReport } from '../credit/service';
 import { addNotice } from '../notices/service';
 import { loadFile, saveFile } from './file';
 import type { StoredRequest } from './model';
-import { findRequest, saveCurrentRequest } from './repository';
+import { findRequest, saveCurrentRequest, saveRequest } from './repository';
 import { oweSnapshot } from './snapshot';
 
 /** The result is known by now, so it waits no longer than this for its snapshot. */
@@ -37,22 +37,37 @@ async function promptReport(context: Context, member: Member): Promise<BureauRep
   }
 }
 
-async function closeRequest(
-  context: Context,
-  tx: Db,
-  member: Account,
-  request: StoredRequest,
-): Promise<void> {
+function withResult(request: StoredRequest): StoredRequest {
   const status = finalStatusOf(statusesOf(request));
   const decisions = request.submissions.flatMap(({ decision }) => decision ?? []);
-  await saveCurrentRequest(tx, member, {
-    ...request,
-    status,
-    scoreMove:
-      status === 'applied' ? scoreMoveOf(decisions, request.scoreSeen, request.bureau) : null,
-    finishedAt: context.clock.now(),
-  });
+  const scoreMove =
+    status === 'applied' ? scoreMoveOf(decisions, request.scoreSeen, request.bureau) : null;
+  return { ...request, status, scoreMove };
+}
+
+function needsSnapshot(member: Account, request: StoredRequest): boolean {
+  return (
+    finalStatusOf(statusesOf(request)) === 'applied' && !missingRequiredConsent(member.consents)
+  );
+}
+
+/** Tells the member of a result, and records the score that goes with it, now or when it can. */
+async function announce(
+  context: Context,
+  tx: Db,
+  member: Member,
+  request: StoredRequest,
+  report: BureauReport | null,
+): Promise<void> {
   await addNotice(context, tx, member, { kind: 'raise_finished', targetId: request.id });
+  if (!needsSnapshot(member, request)) return;
+  if (report) {
+    await recordReport(context, tx, member, report, causeOf(request));
+    return;
+  }
+  const file = await loadFile(tx, member);
+  await oweSnapshot(context, tx, member, file, causeOf(request));
+  await saveFile(tx, member, file);
 }
 
 export const finishJob = defineJob<{ memberId: string; requestId: string }>({
@@ -62,25 +77,33 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
     const asker = await loadMember(context, context.db, memberId);
     const asked = asker && (await findRequest(context.db, asker, requestId));
     if (!asker || !asked || asked.finishedAt) return;
-    const needsSnapshot = (member: Account): boolean =>
-      finalStatusOf(statusesOf(asked)) === 'applied' && !missingRequiredConsent(member.consents);
-    const report = needsSnapshot(asker) ? await promptReport(context, asker) : null;
+    const report = needsSnapshot(asker, asked) ? await promptReport(context, asker) : null;
 
     await withMember(context, memberId, async (tx, member) => {
       const request = await findRequest(tx, member, requestId);
       if (!request || request.finishedAt) return;
-      await closeRequest(context, tx, member, request);
-      if (!needsSnapshot(member)) return;
-      if (report) {
-        await recordReport(context, tx, member, report, causeOf(request));
-        return;
-      }
-      const file = await loadFile(tx, member);
-      await oweSnapshot(context, tx, member, file, causeOf(request));
-      await saveFile(tx, member, file);
+      await saveCurrentRequest(tx, member, {
+        ...withResult(request),
+        // The signature could still collect records, and nothing needs it now.
+        consent: { ...request.consent, evidence: '' },
+        finishedAt: context.clock.now(),
+      });
+      await announce(context, tx, member, request, report);
     });
   },
 });
+
+/** Saves a request after a late decision on one of its items. */
+export async function amendResult(
+  context: Context,
+  tx: Db,
+  member: Member,
+  request: StoredRequest,
+): Promise<void> {
+  if (!request.finishedAt) return saveRequest(tx, member, request);
+  await saveRequest(tx, member, withResult(request));
+  await announce(context, tx, member, request, null);
+}
 
 /** Saves an open request, and has it finished once none of its items is open. */
 export async function saveProgress(

@@ -1,5 +1,6 @@
 import { defineFeature } from '../../platform/feature';
 import { finishJob } from './finish';
+import { lateDecisionJob } from './late-decision';
 import { raiseOverview } from './overview';
 import { startRenewal, stopRenewal, stopWithoutConsent } from './renewal';
 import { listRequests } from './repository';
@@ -19,7 +20,7 @@ export const raiseFeature = defineFeature({
     'DELETE /raise/renewal': (call) => stopRenewal(call),
   },
   preloadSummaries: ['GET /raise/overview'],
-  jobs: [submissionJob, finishJob, snapshotJob],
+  jobs: [submissionJob, finishJob, lateDecisionJob, snapshotJob],
   sweeps: [upkeepSweep],
   settings: [raiseSettings],
   onConsentWithdrawn: stopWithoutConsent,

@@ -4,6 +4,7 @@ import type { RaiseStatus } from '@csf/contract/raise/outcomes';
 import type { ItemProgress, RaiseRequest, ScoreMove } from '@csf/contract/raise/schemas';
 import type { ScoredDecision } from '@csf/contract/raise/score-move';
 import type { Attempt, Bonus } from '@csf/contract/raise/standing';
+import type { RecordsApproval } from '../approvals/service';
 
 /** One item of a request, on its way to the bureau and back. */
 export interface Submission {
@@ -20,17 +21,11 @@ export interface Submission {
   isResting: boolean;
 }
 
-export interface SignedConsent {
-  approvalId: string;
-  /** The member's signature over what may be sent, which the record holders check. */
-  evidence: string;
-  at: string;
-}
-
 export interface RequestContents {
   automatic: boolean;
   bureau: BureauName;
-  consent: SignedConsent;
+  /** Its evidence is emptied when the request ends. */
+  consent: RecordsApproval;
   /** The member's last known score when they asked. */
   scoreSeen: number | null;
   submissions: Submission[];
@@ -45,22 +40,24 @@ export interface StoredRequest extends RequestContents {
   finishedAt: Date | null;
 }
 
+export type SubmissionAddress = { memberId: string; requestId: string; submissionId: string };
+
+export interface SubmissionInRequest {
+  request: StoredRequest;
+  submission: Submission;
+}
+
 export interface HeldBonus extends Bonus {
   requestId: string;
   /** True once the member has been told that it is about to lapse. */
   isNoticed: boolean;
 }
 
-export interface StandingApproval extends SignedConsent {
-  items: RaiseItem[];
-  validUntil: string;
-}
-
 /** What outlasts a member's requests. */
 export interface RaiseFile {
   attempts: Partial<Record<RaiseItem, Attempt>>;
   bonuses: Partial<Record<RaiseItem, HeldBonus>>;
-  renewal: StandingApproval | null;
+  renewal: RecordsApproval | null;
   /** A snapshot that is still to be taken, and why. */
   owedSnapshot: SnapshotCause | null;
   /** The last day on which its lapses and renewals were seen to. */
@@ -69,6 +66,7 @@ export interface RaiseFile {
 
 export function toRaiseRequest(request: StoredRequest): RaiseRequest {
   const { id, memberId, status, automatic, bureau, consent, scoreMove } = request;
+  const { approvalId, method, at, validUntil, disclosures } = consent;
   const progress = request.submissions.map((submission) => submission.progress);
   const points = progress.reduce((total, item) => total + item.points, 0);
   return {
@@ -78,7 +76,7 @@ export function toRaiseRequest(request: StoredRequest): RaiseRequest {
     status,
     pointsGained: status === 'applied' ? points : null,
     automatic,
-    consent: { approvalId: consent.approvalId, bureau, at: consent.at },
+    consent: { approvalId, bureau, method, at, validUntil, disclosures },
     progress,
     scoreMove,
     createdAt: request.createdAt.toISOString(),

@@ -171,6 +171,8 @@ describe('a slow decision', () => {
 });
 
 it('a member who is deleted mid-way leaves no job, and nothing is sent', async () => {
+  // Earlier tests have left records that the bureau is still being asked about.
+  await pass(14 * DAY_MS);
   const { member } = await started();
   await member.call('DELETE /me');
 

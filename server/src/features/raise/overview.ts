@@ -15,10 +15,11 @@ import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
 import type { Account } from '../../platform/members/member';
 import { loadSummaries, type Summaries } from '../../platform/summaries';
+import type { RecordsApproval } from '../approvals/service';
 import { type CreditFile, creditFileOf } from '../credit/service';
 import { loansOf } from '../loans/service';
 import { loadFile } from './file';
-import type { RaiseFile, StandingApproval, StoredRequest } from './model';
+import type { RaiseFile, StoredRequest } from './model';
 import { findOpenRequest } from './repository';
 import { planPolicyOf } from './settings';
 
@@ -45,8 +46,8 @@ export function standingsOf(
   });
 }
 
-export function toRenewal({ items, validUntil }: StandingApproval): Renewal {
-  return { items, approvedUntil: validUntil };
+export function toRenewal({ disclosures, validUntil }: RecordsApproval): Renewal {
+  return { items: disclosures.map(({ item }) => item), approvedUntil: validUntil };
 }
 
 /** A linked bank may know of arrears that the last score check did not. */

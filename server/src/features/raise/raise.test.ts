@@ -10,6 +10,8 @@ import {
   startRaise,
   STEADY_WORKER,
 } from '../../../testing/raise/helpers';
+import { loadMember } from '../../platform/members/member';
+import { findRequest } from './repository';
 import { raiseRecords } from './tables';
 
 let harness: Harness;
@@ -85,7 +87,20 @@ describe('a request', () => {
     const request = await member.call('POST /raise', { body: { items: ['income'], approvalId } });
     await letBureauDecide(harness);
 
-    expect((await follow(member, request)).consent).toMatchObject({ approvalId, bureau: 'KCB' });
+    expect((await follow(member, request)).consent).toMatchObject({
+      approvalId,
+      bureau: 'KCB',
+      method: 'app',
+      validUntil: expect.stringMatching(/^2027-04-09T/),
+      disclosures: [{ item: 'income', ko: { from: '국세청' } }],
+    });
+    const { db } = harness.context;
+    const stored = await findRequest(
+      db,
+      await loadMember(harness.context, db, member.id),
+      request.id,
+    );
+    expect(stored.consent.evidence).toBe('');
   });
 
   it('holds a raw record only until the bureau has it', async () => {

@@ -24,17 +24,10 @@ export async function startRenewal(
     // A retry after a lost reply finds its own approval in place.
     if (file.renewal?.approvalId === approvalId) return toRenewal(file.renewal);
 
-    const spent = await spendRecordsApproval(context, tx, member, {
+    const renewal = await spendRecordsApproval(context, tx, member, {
       approvalId,
       purpose: 'renewal',
     });
-    const renewal = {
-      approvalId,
-      evidence: spent.evidence,
-      at: spent.approvedAt.toISOString(),
-      items: spent.items,
-      validUntil: spent.validUntil.toISOString(),
-    };
     await removeNotices(tx, member, ({ kind }) => kind === 'renewal_ended');
     await tendFile(context, tx, member, { ...file, renewal });
     return toRenewal(renewal);

@@ -8,7 +8,12 @@ import type { Db } from '../../platform/db/database';
 import { paging } from '../../platform/db/paging';
 import type { Account } from '../../platform/members/member';
 import { writeSummary } from '../../platform/summaries';
-import { type StoredRequest, toRaiseRequest } from './model';
+import {
+  type StoredRequest,
+  type SubmissionAddress,
+  type SubmissionInRequest,
+  toRaiseRequest,
+} from './model';
 import { raiseSummary } from './summary';
 import { raiseRecords, raiseRequests } from './tables';
 
@@ -37,6 +42,16 @@ export function findRequest(
   id: string,
 ): Promise<StoredRequest | undefined> {
   return findOne(db, member, eq(raiseRequests.id, id));
+}
+
+export async function findSubmission(
+  db: Db,
+  member: Account,
+  { requestId, submissionId }: SubmissionAddress,
+): Promise<SubmissionInRequest | undefined> {
+  const request = await findRequest(db, member, requestId);
+  const submission = request?.submissions.find(({ id }) => id === submissionId);
+  return request && submission && { request, submission };
 }
 
 export function findOpenRequest(db: Db, member: Account): Promise<StoredRequest | undefined> {

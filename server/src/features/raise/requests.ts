@@ -7,12 +7,12 @@ import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { type Account, withMember } from '../../platform/members/member';
-import { refreshApproval, spendRecordsApproval } from '../approvals/service';
+import { type RecordsApproval, refreshApproval, spendRecordsApproval } from '../approvals/service';
 import { latestSnapshot } from '../credit/service';
 import { removeNotices } from '../notices/service';
-import { endSubmission } from './end-submission';
 import { saveProgress } from './finish';
-import { type SignedConsent, type StoredRequest, type Submission, toRaiseRequest } from './model';
+import { endUndecided } from './late-decision';
+import { type StoredRequest, type Submission, toRaiseRequest } from './model';
 import { findOpenRequest, findRequest, saveCurrentRequest, saveRequest } from './repository';
 import { submissionJob } from './submission-job';
 import { ticketFor } from './turn';
@@ -48,7 +48,11 @@ export async function openRequest(
   context: Context,
   tx: Db,
   member: Account,
-  { items, consent, automatic }: { items: RaiseItem[]; consent: SignedConsent; automatic: boolean },
+  {
+    items,
+    consent,
+    automatic,
+  }: { items: RaiseItem[]; consent: RecordsApproval; automatic: boolean },
 ): Promise<StoredRequest> {
   const bureau = context.settings.BUREAU;
   const seen = await latestSnapshot(tx, member);
@@ -81,12 +85,11 @@ export async function startRaise(
   return call.commit(async (tx, member) => {
     const open = await findOpenRequest(tx, member);
     if (open) throw new AppError('raise_already_open', { requestId: open.id });
-    const { evidence, approvedAt } = await spendRecordsApproval(context, tx, member, {
+    const consent = await spendRecordsApproval(context, tx, member, {
       approvalId,
       purpose: 'raise',
       items,
     });
-    const consent = { approvalId, evidence, at: approvedAt.toISOString() };
     return toRaiseRequest(
       await openRequest(context, tx, member, { items, consent, automatic: false }),
     );
@@ -139,7 +142,7 @@ export async function cancelItems(
   );
   if (stopping.length === 0) return;
   for (const submission of stopping) {
-    await endSubmission(context, tx, member, { request, submission }, 'cancelled');
+    await endUndecided(context, tx, member, { request, submission }, 'cancelled');
   }
   await saveProgress(context, tx, member, request);
 }

@@ -1,5 +1,6 @@
 import type { PlanPolicy } from '@csf/contract/raise/plan';
 import type { RetryPolicy } from '@csf/contract/raise/retry';
+import { DAY_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { defineSettings, wholeNumber } from '../../platform/settings-group';
@@ -21,6 +22,13 @@ export const raiseSettings = defineSettings({
   PLAN_CARD_USE_PERCENT: wholeNumber(30),
   PLAN_HIGH_COST_RATE: z.coerce.number().positive().default(11),
 });
+
+export function isPastDecisionLimit(context: Context, awaitedSince: string | null): boolean {
+  const limitMs = context.read(raiseSettings).RAISE_DECISION_DAYS * DAY_MS;
+  return (
+    awaitedSince !== null && context.clock.now().getTime() - Date.parse(awaitedSince) >= limitMs
+  );
+}
 
 export function retryPolicyOf(context: Context): RetryPolicy {
   const settings = context.read(raiseSettings);

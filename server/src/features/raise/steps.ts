@@ -1,6 +1,6 @@
 import type { OpenItemStatus } from '@csf/contract/raise/outcomes';
 import type { ItemProgress } from '@csf/contract/raise/schemas';
-import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { readDecision, submitRecord } from '../../providers/bureau-raising';
@@ -9,7 +9,7 @@ import { endSubmission } from './end-submission';
 import type { Submission } from './model';
 import { EAGER_SECONDS, outageDelay, reviewDelay, secondsSince } from './pacing';
 import { dropRecord, heldRecord, holdRecord } from './repository';
-import { raiseSettings } from './settings';
+import { isPastDecisionLimit, raiseSettings } from './settings';
 import { changeSubmission, endTurn, type Turn } from './turn';
 
 /** Asks one provider one thing, stores the answer, and gives the seconds until the next step. */
@@ -21,12 +21,6 @@ const AT_ONCE = 0;
 function moveOn(submission: Submission, progress: Partial<ItemProgress> = {}): void {
   submission.failingSince = null;
   submission.progress = { ...submission.progress, ...progress, nextAttemptAt: null };
-}
-
-function isPastDecisionLimit(context: Context, { progress }: Submission): boolean {
-  if (!progress.submittedAt) return false;
-  const limitMs = context.read(raiseSettings).RAISE_DECISION_DAYS * DAY_MS;
-  return secondsSince(progress.submittedAt, context.clock.now()) * 1000 >= limitMs;
 }
 
 const collect: Step = async (context, turn, signal) => {
@@ -74,7 +68,7 @@ const submit: Step = async (context, turn, signal) => {
 const review: Step = async (context, turn, signal) => {
   const { submission } = turn;
   const decision = await readDecision(context, submission.id, signal);
-  if (decision || isPastDecisionLimit(context, submission)) {
+  if (decision || isPastDecisionLimit(context, submission.progress.submittedAt)) {
     await endTurn(context, turn, decision ?? 'bureau_unavailable');
     return AT_ONCE;
   }
@@ -109,7 +103,7 @@ export async function waitOutOutage(context: Context, turn: Turn): Promise<numbe
   const failingSeconds = secondsSince(failingSince, now);
   const isHopeless =
     submission.progress.status === 'reviewing'
-      ? isPastDecisionLimit(context, submission)
+      ? isPastDecisionLimit(context, submission.progress.submittedAt)
       : failingSeconds * 1000 >= context.read(raiseSettings).RAISE_OUTAGE_MINUTES * MINUTE_MS;
   if (isHopeless) {
     await giveUp(context, turn);

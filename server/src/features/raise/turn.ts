@@ -5,17 +5,16 @@ import { type Member, withMember } from '../../platform/members/member';
 import type { Decision } from '../../providers/bureau-raising';
 import { endSubmission } from './end-submission';
 import { saveProgress } from './finish';
-import type { StoredRequest, Submission } from './model';
-import { findRequest } from './repository';
+import { endUndecided } from './late-decision';
+import type { StoredRequest, Submission, SubmissionAddress, SubmissionInRequest } from './model';
+import { findSubmission } from './repository';
 
 /** A job's right to act on one submission. */
-export type Ticket = { memberId: string; requestId: string; submissionId: string; turn: number };
+export type Ticket = SubmissionAddress & { turn: number };
 
-export interface Turn {
+export interface Turn extends SubmissionInRequest {
   ticket: Ticket;
   member: Member;
-  request: StoredRequest;
-  submission: Submission;
 }
 
 export function ticketFor(request: StoredRequest, { id, turn }: Submission): Ticket {
@@ -24,12 +23,9 @@ export function ticketFor(request: StoredRequest, { id, turn }: Submission): Tic
 
 /** Undefined when the submission has ended, or a newer job has taken it over. */
 export async function loadTurn(db: Db, member: Member, ticket: Ticket): Promise<Turn | undefined> {
-  const request = await findRequest(db, member, ticket.requestId);
-  const submission = request?.submissions.find(({ id }) => id === ticket.submissionId);
-  if (!request || submission?.turn !== ticket.turn) return undefined;
-  return isItemOpen(submission.progress.status)
-    ? { ticket, member, request, submission }
-    : undefined;
+  const found = await findSubmission(db, member, ticket);
+  if (found?.submission.turn !== ticket.turn) return undefined;
+  return isItemOpen(found.submission.progress.status) ? { ticket, member, ...found } : undefined;
 }
 
 /** Changes a submission under the member's lock, unless it has moved on since it was `seen`. */
@@ -48,6 +44,8 @@ export async function changeSubmission(
 
 export function endTurn(context: Context, seen: Turn, ending: Decision | Outcome): Promise<void> {
   return changeSubmission(context, seen, (tx, current) =>
-    endSubmission(context, tx, current.member, current, ending),
+    typeof ending === 'string'
+      ? endUndecided(context, tx, current.member, current, ending)
+      : endSubmission(context, tx, current.member, current, ending),
   );
 }

@@ -1,5 +1,5 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
-import { MINUTE_MS } from '@csf/contract/time/seoul';
+import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
@@ -177,6 +177,17 @@ describe('automatic renewal', () => {
     expect(await notices()).toMatchObject([{ kind: 'bonus_lapsing' }]);
     await letBureauDecide(harness);
     expect(await history()).toMatchObject([{ status: 'applied' }, {}, {}]);
+    expect(await notices()).toEqual([]);
+  });
+
+  it('gives no warning while the bureau is still reviewing the renewal', async () => {
+    await turnOnRenewal();
+    await harness.control('PUT /raising', { decisionMs: 3 * DAY_MS });
+    await moveTo(harness, RENEWABLE_FROM);
+    await harness.stepJobs();
+    await moveTo(harness, RENEWABLE_FROM, 1);
+
+    expect(await history()).toMatchObject([{ status: 'processing' }, {}]);
     expect(await notices()).toEqual([]);
   });
 

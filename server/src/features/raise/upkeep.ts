@@ -1,4 +1,5 @@
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
+import { isItemOpen } from '@csf/contract/raise/outcomes';
 import { helpfulItems } from '@csf/contract/raise/standing';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
@@ -11,7 +12,7 @@ import { addNotice } from '../notices/service';
 import { retireBonus } from './bonuses';
 import { dueMemberIds, loadFile, saveFile } from './file';
 import type { HeldBonus, RaiseFile } from './model';
-import { standingsOf } from './overview';
+import { standingsOf, toRenewal } from './overview';
 import { findOpenRequest } from './repository';
 import { openRequest } from './requests';
 import { oweSnapshot } from './snapshot';
@@ -43,24 +44,24 @@ async function endExpiredRenewal({ context, tx, member, file }: Upkeep): Promise
   });
 }
 
-/** Sends the due items that the standing approval covers, and says which those were. */
+/** Sends the due items that the standing approval covers, and says which items are under way. */
 async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
   const { context, tx, member, file, today } = upkeep;
-  const { renewal } = file;
-  if (!renewal || (await findOpenRequest(tx, member))) return [];
+  const open = await findOpenRequest(tx, member);
+  if (open) {
+    return open.submissions.flatMap(({ progress }) =>
+      isItemOpen(progress.status) ? progress.item : [],
+    );
+  }
+  const consent = file.renewal;
+  if (!consent) return [];
   const credit = creditFileOf(await loadSummaries(tx, member));
   const helpful = helpfulItems(standingsOf(file, undefined, credit, today));
+  const covered = toRenewal(consent).items;
   const items = dueBonuses(upkeep)
     .map(([item]) => item)
-    .filter((item) => renewal.items.includes(item) && helpful.includes(item));
-  if (items.length === 0) return [];
-
-  const { approvalId, evidence, at } = renewal;
-  await openRequest(context, tx, member, {
-    items,
-    consent: { approvalId, evidence, at },
-    automatic: true,
-  });
+    .filter((item) => covered.includes(item) && helpful.includes(item));
+  if (items.length > 0) await openRequest(context, tx, member, { items, consent, automatic: true });
   return items;
 }
 
@@ -78,7 +79,7 @@ async function lapse(upkeep: Upkeep): Promise<void> {
   if (lapsed.length > 0) await oweSnapshot(context, tx, member, file, 'lapse');
 }
 
-/** A first automatic try needs no warning. If it fails, the next day's upkeep gives one. */
+/** A first try that is under way needs no warning. If it fails, the next day's upkeep gives one. */
 async function warn(upkeep: Upkeep, renewing: RaiseItem[]): Promise<void> {
   const { context, tx, member, file } = upkeep;
   for (const [item, bonus] of dueBonuses(upkeep)) {
