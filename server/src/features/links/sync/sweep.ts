@@ -1,5 +1,6 @@
+import { REQUIRED_CONSENTS } from '@csf/contract/consents/rules';
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { and, gt, lte } from 'drizzle-orm';
+import { and, gt, lte, sql } from 'drizzle-orm';
 import { later } from '../../../platform/clock';
 import type { Sweep } from '../../../platform/jobs/job';
 import { members } from '../../../platform/tables';
@@ -11,14 +12,21 @@ import { syncJob } from './job';
 import { nextOffPeak } from './schedule';
 import { beginSync } from './start';
 
-/** Starts the weekly syncs and the retries that are due, except for members who are long away. */
+const CONSENTING = REQUIRED_CONSENTS.map(
+  (type) => sql`(${members.consents} ->> ${type}::text)::boolean`,
+);
+
+/**
+ * Starts the weekly syncs and the retries that are due. They wait while a member is long away, or
+ * has withdrawn a required consent.
+ */
 export const startDueSyncs: Sweep = {
   name: 'links.due-syncs',
   everyMinutes: 1,
   async run(context) {
     const now = context.clock.now();
     const awaySince = later(now, -context.read(linkSettings).LINK_PAUSE_AFTER_DAYS_AWAY * DAY_MS);
-    const isDue = and(lte(links.nextSyncAt, now), gt(members.lastSeenAt, awaySince));
+    const isDue = and(lte(links.nextSyncAt, now), gt(members.lastSeenAt, awaySince), ...CONSENTING);
 
     await forEachLink(context, isDue, async (tx, member, link) => {
       const orgs = (await loadGrants(tx, member, link.id)).map(({ org }) => org);

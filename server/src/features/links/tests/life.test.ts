@@ -103,6 +103,17 @@ describe('syncing', () => {
     ]);
   });
 
+  it.each(['required_terms', 'credit_query'])('pauses while %s is withdrawn', async (type) => {
+    const customer = await linked();
+    const granted = { required_terms: true, credit_query: true, mydata: true, marketing: false };
+    await customer.member.call('PUT /consents', { body: { ...granted, [type]: false } });
+    await pass(8 * DAY_MS);
+    expect(await listCalls(customer, 'scheduled')).toBe(0);
+    await customer.member.call('PUT /consents', { body: granted });
+    await pass(MINUTE_MS);
+    expect(await listCalls(customer, 'scheduled')).toBe(1);
+  });
+
   it('joins two syncs of one link', async () => {
     const customer = await linked();
     await Promise.all([customer.sync(), customer.sync(), customer.member.call('POST /links/sync')]);
