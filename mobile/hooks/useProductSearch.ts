@@ -1,4 +1,5 @@
 import { defaultFilter, queryOf, type ProductFilter } from '@csf/contract/products/filter';
+import { LONGEST_SEARCH } from '@csf/contract/products/rules';
 import type { ProductKind } from '@csf/contract/products/schemas';
 import type { RequestOf } from '@csf/contract/client';
 import { useEffect, useState } from 'react';
@@ -11,6 +12,8 @@ interface ProductSearch {
   setKind: (kind: ProductKind) => void;
   typed: string;
   setTyped: (text: string) => void;
+  /** Such text is not searched for. */
+  isTooLong: boolean;
   /** Each kind keeps its own. */
   filter: ProductFilter;
   setFilter: (filter: ProductFilter) => void;
@@ -23,10 +26,12 @@ export function useProductSearch(): ProductSearch {
   const [filters, setFilters] = useState<Partial<Record<ProductKind, ProductFilter>>>({});
   const [typed, setTyped] = useState('');
   const [searched, setSearched] = useState('');
+  const isTooLong = typed.trim().length > LONGEST_SEARCH;
   useEffect(() => {
+    if (isTooLong) return;
     const timer = setTimeout(() => setSearched(typed.trim()), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed]);
+  }, [typed, isTooLong]);
 
   const filter = filters[kind] ?? defaultFilter(kind);
   const setFilter = (chosen: ProductFilter): void => setFilters({ ...filters, [kind]: chosen });
@@ -35,6 +40,7 @@ export function useProductSearch(): ProductSearch {
     setKind,
     typed,
     setTyped,
+    isTooLong,
     filter,
     setFilter,
     clear() {

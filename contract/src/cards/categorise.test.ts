@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { categoryOf } from './categorise';
-import { BRANDS, GATEWAYS, TRADES } from './merchant-table';
+import { BRANDS, GATEWAYS, PREMISES, TRADES } from './merchant-table';
 
 test.each([
   ['스타벅스 강남R점', 'cafe'],
@@ -22,6 +22,14 @@ test.each([
   ['집중 스터디카페', 'education'],
   ['네이버페이_배달의민족', 'delivery'],
   ['네이버페이', 'shopping'],
+  ['온누리약국 이마트점', 'health'],
+  ['할매순대국밥 스타필드점', 'dining'],
+  ['신세계약국', 'health'],
+  ['배민수치과의원', 'health'],
+  ['자라나는 어린이집', 'education'],
+  ['(주) 스타벅스강남점', 'cafe'],
+  ['행복 편의점', 'convenience'],
+  ['(주)케이티앤지', 'other'],
   ['KT&G', 'other'],
   ['CUCKOO', 'other'],
   ['스마트세탁', 'other'],
@@ -33,7 +41,7 @@ test.each([
 });
 
 test('no keyword of the table is hidden by another', () => {
-  const entries = [BRANDS, TRADES, GATEWAYS].flatMap((table) => Object.entries(table));
+  const entries = [BRANDS, TRADES, PREMISES, GATEWAYS].flatMap((table) => Object.entries(table));
   const hidden = entries.flatMap(([category, keywords]) =>
     keywords.split(/,\s+/).filter((keyword) => categoryOf(keyword) !== category),
   );

@@ -21,7 +21,7 @@ export const BRANDS: KeywordTable = {
     자라, 나이키, 하이마트, 신세계, 스타필드, 카카오선물하기, 알리익스프레스, ALIEXPRESS, AMAZON, 테무, TEMU,
     IHERB`,
   transport: `티머니, 캐시비, 이동의즐거움, 카카오T, 카카오모빌리티, 우티, UBER, 코레일, 한국철도, KTX, SRT,
-    에스알, 쏘카, 그린카, 따릉이, 하이패스, 도로공사, 교통공사`,
+    케이티엑스, 에스알, 쏘카, 그린카, 따릉이, 하이패스, 도로공사, 교통공사`,
   fuel: `GS칼텍스, 지에스칼텍스, SK에너지, SK엔크린, S-OIL, 에쓰오일, 에스오일, 오일뱅크, 차지비`,
   bills: `SKT, SK텔레콤, 에스케이텔레콤, SK브로드밴드, KT, 케이티, LGU+, LG U+, 유플러스, 헬로모바일, 한국전력,
     아파트아이, 코웨이`,
@@ -31,6 +31,8 @@ export const BRANDS: KeywordTable = {
   education: `교보문고, 영풍문고, 예스24, YES24, 알라딘, 메가스터디, 해커스, 인프런, 클래스101, 구몬, 눈높이`,
   travel: `대한항공, 아시아나, 진에어, 티웨이, 에어부산, 야놀자, 여기어때, 아고다, AGODA, 에어비앤비, AIRBNB,
     BOOKING.COM, 트립닷컴, TRIP.COM, 하나투어, 모두투어, 마이리얼트립`,
+  // Listed so that it is not taken for 케이티.
+  other: `케이티앤지`,
 };
 
 /** Words that name a trade, for independent shops. */
@@ -47,11 +49,15 @@ export const TRADES: KeywordTable = {
   bills: `통신요금, 알뜰폰, 도시가스, 전기요금, 수도요금, 상수도, 관리비, 보험`,
   leisure: `시네마, 극장, 노래방, 노래연습장, PC방, 피시방, 볼링, 골프, 헬스, 피트니스, 휘트니스, 필라테스, 요가,
     클라이밍`,
-  health: `약국, 병원, 의원, 치과, 내과, 외과, 안과, 피부과, 소아과, 이비인후과, 산부인과, 의료원, 안경, PHARMACY`,
-  education: `학원, 교습소, 독서실, 스터디카페, 서점, 문고, 유치원, 어린이집`,
   travel: `항공, 호텔, 리조트, 펜션, 모텔, 게스트하우스, 여행사, 렌터카, HOTEL, AIRLINES`,
   // Listed so that the 마트 inside it is not taken for a supermarket.
   other: `스마트`,
+};
+
+/** Trade words that outrank even a chain when they end the name: `신세계약국` is a pharmacy. */
+export const PREMISES: KeywordTable = {
+  health: `약국, 병원, 의원, 치과, 내과, 외과, 안과, 피부과, 소아과, 이비인후과, 산부인과, 의료원, 안경, PHARMACY`,
+  education: `학원, 교습소, 독서실, 스터디카페, 서점, 문고, 유치원, 어린이집`,
 };
 
 /** Payment gateways hide the shop. When nothing else is known, the purchase was made online. */

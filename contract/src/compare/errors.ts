@@ -10,7 +10,7 @@ export const compareErrors = {
   housing_missing: { status: 400, ko: '주거 형태를 골라 주세요.', en: 'Choose a housing type.' },
   loan_amount_range: {
     status: 400,
-    ko: '대출 금액은 50만 원부터 3억 원까지 비교할 수 있어요.',
+    ko: '대출 금액은 50만 원부터 3억 원까지 비교할 수 있어요. 3,000만처럼 단위까지 써 주세요.',
     en: 'You can compare loans from ₩500,000 to ₩300,000,000.',
   },
   income_range: {

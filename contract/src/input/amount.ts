@@ -3,8 +3,6 @@ import type { ErrorCode } from '../errors';
 import { checkWon, readAmount } from './read-amount';
 import type { Reading } from './reading';
 
-export { readAmount, type AmountUnit } from './read-amount';
-
 export interface AmountRange {
   min: number;
   max: number;

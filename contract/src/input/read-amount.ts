@@ -2,12 +2,8 @@ import { splitIntoTerms, valueOfTerm, type Term } from './amount-terms';
 import type { Reading } from './reading';
 import { cleanText } from './text';
 
-/** The unit printed beside a field. It applies only to text that names no unit, such as `3500`. */
-export type AmountUnit = 'won' | 'man_won';
-
 // A Korean keyboard's won key types a backslash.
 const CURRENCY = /^(₩|\\|krw)|(원|won|krw)$/gi;
-const LARGE_UNIT = /[조억만a-z]/i;
 // `1 000 000` is one number, but `10 5` is two.
 const SPLIT_NUMBER = /\d (?!\d{3}(\D|$))\d/;
 
@@ -27,17 +23,14 @@ export function checkWon(won: number): Reading<number> {
 }
 
 /** Reads `5,000,000`, `500만원`, `1억 2천`, `삼천오백만원` or `5 million` as whole won. */
-export function readAmount(text: string, unit: AmountUnit = 'won'): Reading<number> {
+export function readAmount(text: string): Reading<number> {
   const clean = cleanText(text);
   if (clean === '') return { ok: false, problem: 'amount_empty' };
   if (/^[₩\\]? ?-./.test(clean)) return { ok: false, problem: 'amount_negative' };
   if (SPLIT_NUMBER.test(clean)) return { ok: false, problem: 'amount_invalid' };
 
   const joined = clean.replaceAll(' ', '');
-  const bare = joined.replace(CURRENCY, '');
-  const namesCurrency = bare !== joined;
-  const takesFieldUnit = unit === 'man_won' && !namesCurrency && !LARGE_UNIT.test(bare);
-  const terms = splitIntoTerms(takesFieldUnit ? `${bare}만` : bare, joined.endsWith('원'));
+  const terms = splitIntoTerms(joined.replace(CURRENCY, ''), joined.endsWith('원'));
   if (!terms || !descends(terms)) return { ok: false, problem: 'amount_invalid' };
   return checkWon(terms.reduce((sum, term) => sum + valueOfTerm(term), 0));
 }

@@ -5,6 +5,7 @@ export const PRODUCT_KINDS = ['deposit', 'savings', 'loan'] as const;
 export const SAVING_TERMS = [1, 3, 6, 12, 24, 36] as const;
 export const DEFAULT_AMOUNTS = { deposit: 10_000_000, savings: 300_000 } as const;
 export const MAX_SAVING_AMOUNT = 10_000_000_000;
+export const LONGEST_SEARCH = 100;
 
 /** The FSS's score bands, best first. They are not grades: 900 itself is in the second. */
 export const SCORE_BANDS = [

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { score } from '../credit/schemas';
 import { institutionKind } from '../institutions/schemas';
 import { day, month, pageOf, pageQuery, won } from '../route';
-import { MAX_SAVING_AMOUNT, PRODUCT_KINDS, SCORE_BANDS } from './rules';
+import { LONGEST_SEARCH, MAX_SAVING_AMOUNT, PRODUCT_KINDS, SCORE_BANDS } from './rules';
 
 export const productKind = z.enum(PRODUCT_KINDS);
 export type ProductKind = z.output<typeof productKind>;
@@ -72,7 +72,11 @@ export const productQuery = pageQuery.extend({
   kind: productKind.default('deposit'),
   institutionId: z.string().max(100).optional(),
   institutionKind: institutionKind.optional(),
-  q: z.string().max(100).optional().describe("Part of an institution's or a product's name"),
+  q: z
+    .string()
+    .max(LONGEST_SEARCH)
+    .optional()
+    .describe("Part of an institution's or a product's name"),
   termMonths: z.coerce.number<number>().int().min(1).max(120).optional(),
   minRate: percent.optional(),
   maxRate: percent.optional(),

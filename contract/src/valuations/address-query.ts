@@ -3,13 +3,19 @@ import { cleanText } from '../input/text';
 
 const LONGEST_QUERY = 40;
 /** A block, floor or unit, which people paste with an address and the search does not know. */
-const UNIT = /(?<=^| )(지하 ?)?\d+(동|층|호)+(\d+호)?(?= |$)/g;
+const UNIT =
+  /(?<=^| )(지하 ?|제|B)?\d+(동|층|호)+(\d+호)?(?= |$)|(?<= )[A-Z가나다라]동(\d+호)?(?= |$)/gi;
+/** In a postal address, what follows the building's number and a comma is inside the building. */
+const DETAIL = /(?<=[로길] ?\d+(-\d+)?)( ?,.*| \d+-\d+호?(?= |$))/;
+const POSTCODE = /^\[?\d{5}\b/;
 
 /** Reads what was typed into the address search, down to the words that can find a building. */
 export function readAddressQuery(text: string): Reading<string> {
   const query = cleanText(
     cleanText(text)
       .replace(/\(.*?\)/g, ' ')
+      .replace(POSTCODE, ' ')
+      .replace(DETAIL, ' ')
       .replace(/[^\p{L}\p{N}.·-]/gu, ' ')
       .replace(UNIT, ' '),
   );

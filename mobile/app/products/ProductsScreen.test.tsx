@@ -58,7 +58,7 @@ async function press(name: string | RegExp, role = 'button') {
 it('shows the rate, the interest after tax, a limit that cuts it, and the date', async () => {
   await open();
   expect(screen.getByRole('button', { name: /K bank/ })).toHaveTextContent(
-    /3\.00%up to 3\.20%₩126,900 after taxAs of Dec 2026On its limit of ₩5 million/,
+    /3\.00%up to 3\.20%Earns ₩126,900 after taxAs of Dec 2026On its limit of ₩5 million/,
   );
   await press(/K bank/);
   expect(screen.getByText('실명의 개인')).toBeOnTheScreen();
@@ -92,6 +92,14 @@ it('searches once typing pauses, and offers a way out of an empty list', async (
   expect(queries().map((query) => query?.q)).toEqual([undefined, '없는 은행']);
   await press('Clear filters');
   expect(await screen.findByText('K bank')).toBeOnTheScreen();
+});
+
+it('refuses a search that is too long beside its field, and sends nothing', async () => {
+  const queries = await open();
+  fireEvent.changeText(screen.getByLabelText('Institution or product'), '가'.repeat(101));
+  await advance(1000);
+  expect(screen.getByText('Search with 100 characters or fewer.')).toBeOnTheScreen();
+  expect(queries()).toHaveLength(1);
 });
 
 it.each([

@@ -58,6 +58,7 @@ export function ProductsScreen(): ReactElement {
         <Input
           label={text.search}
           placeholder={text.searchExample}
+          error={search.isTooLong ? text.searchTooLong : undefined}
           returnKeyType="search"
           value={search.typed}
           onChangeText={search.setTyped}

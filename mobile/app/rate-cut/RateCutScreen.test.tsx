@@ -69,7 +69,8 @@ test('a loan that the law leaves out says so, and is not sent to its lender', as
   await renderScreen('RateCut', { client: clientWith({ cautions: ['excluded_loan'] }) });
   await run();
   expect(await screen.findByText(/does not cover policy loans/)).toBeOnTheScreen();
-  expect(screen.queryByText(/answered by/)).toBeNull();
+  expect(screen.queryByText(/answered by|Raise (my|your) score/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Compare loans' })).toBeOnTheScreen();
 });
 
 test('with no change and no score it leads to raising, and shows no score of 0', async () => {

@@ -44,7 +44,7 @@ export const compareText = defineText({
     lowestRate: '가장 낮은 금리',
     highestLimit: '가장 높은 한도',
     counts: ({ asked, offered, declined, silent }: Counts) =>
-      `금융사 ${asked}곳 중 승인 ${offered} · 거절 ${declined} · 응답 없음 ${silent}`,
+      `금융사 ${asked}곳에 물었어요.\n승인 ${offered}곳 · 거절 ${declined}곳 · 응답 없음 ${silent}곳`,
     soft: '이 비교는 신용점수에 영향을 주지 않았어요.',
     byRate: '금리 낮은 순',
     limit: (amount: string) => `한도 ${amount}`,

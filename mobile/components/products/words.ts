@@ -1,3 +1,4 @@
+import { LONGEST_SEARCH } from '@csf/contract/products/rules';
 import { defineText } from '@/utils/text';
 
 export const productsText = defineText({
@@ -7,6 +8,7 @@ export const productsText = defineText({
     kinds: { deposit: '예금', savings: '적금', loan: '대출' },
     search: '금융사나 상품 이름',
     searchExample: '예: 카카오뱅크',
+    searchTooLong: `검색어는 ${LONGEST_SEARCH}자까지 입력할 수 있어요.`,
     filter: '필터',
     applyFilter: '적용하기',
     institutionKind: '금융사 종류',
@@ -71,6 +73,7 @@ export const productsText = defineText({
     kinds: { deposit: 'Deposits', savings: 'Savings', loan: 'Loans' },
     search: 'Institution or product',
     searchExample: 'e.g. KakaoBank',
+    searchTooLong: `Search with ${LONGEST_SEARCH} characters or fewer.`,
     filter: 'Filter',
     applyFilter: 'Apply',
     institutionKind: 'Kind of institution',
@@ -105,7 +108,7 @@ export const productsText = defineText({
     noRate: 'No rate given',
     best: (rate) => `up to ${rate}`,
     rateBases: { band: 'your score band', average: 'overall average' },
-    afterTax: (interest) => `${interest} after tax`,
+    afterTax: (interest) => `Earns ${interest} after tax`,
     capped: (amount) => `On its limit of ${amount}`,
     asOf: (month) => `As of ${month}`,
     demo: 'Demo data',

@@ -20,17 +20,25 @@ export const RESULT_LOOKS: Record<Diagnosis['result'], { icon: IconName; tone: T
   unlikely: { icon: 'remove', tone: 'neutral' },
 };
 
-/** With an excluded loan the result stands, but asking would lead nowhere. */
-function isWorthAsking({ result, cautions }: Diagnosis): boolean {
-  return result !== 'unlikely' && !cautions.includes('excluded_loan');
-}
-
 function Guidance(diagnosis: Diagnosis): ReactElement {
   const nameOf = useInstitutionName();
   const text = useText(resultText);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { institutionName, createdAt, answerBy } = diagnosis;
+  const { result, cautions, institutionName, createdAt, answerBy } = diagnosis;
+  // With an excluded loan the result stands, but neither asking nor a higher score leads anywhere.
+  const isExcluded = cautions.includes('excluded_loan');
+  if (isExcluded || result === 'unlikely') {
+    return (
+      <Card title={text.next}>
+        <Text variant="small">{isExcluded ? text.whenExcluded : text.howToImprove}</Text>
+        {!isExcluded && (
+          <Button variant="secondary" label={text.raise} onPress={() => navigate('Raise')} />
+        )}
+        <Button variant="text" label={text.compare} onPress={() => navigate('Compare')} />
+      </Card>
+    );
+  }
   const steps = text.howToAsk(
     nameOf(institutionName),
     format.shortDay(createdAt),
@@ -38,15 +46,7 @@ function Guidance(diagnosis: Diagnosis): ReactElement {
   );
   return (
     <Card title={text.next}>
-      {isWorthAsking(diagnosis) ? (
-        <Points numbered lines={steps} />
-      ) : (
-        <>
-          <Text variant="small">{text.howToImprove}</Text>
-          <Button variant="secondary" label={text.raise} onPress={() => navigate('Raise')} />
-          <Button variant="text" label={text.compare} onPress={() => navigate('Compare')} />
-        </>
-      )}
+      <Points numbered lines={steps} />
     </Card>
   );
 }

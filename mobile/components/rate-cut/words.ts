@@ -48,7 +48,7 @@ export const rateCutText = defineText({
     past: 'Past diagnoses',
     rightTitle: 'Your right to ask for a lower rate',
     right: [
-      'When you get a job, a promotion, more assets or a higher score, you may ask your lender to lower your rate. Article 30-2 of the Banking Act, and like laws for other lenders, give you this right.',
+      'When you get a job, a promotion, more assets or a higher score, you may ask your lender to lower your rate. Article 30-2 of the Banking Act, and similar laws for other lenders, give you this right.',
       'The lender must give its decision, and the reason, within 10 business days.',
       'You may ask at any time and as often as you like. A refusal cannot raise your rate.',
     ],

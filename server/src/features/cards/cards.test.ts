@@ -228,6 +228,8 @@ describe('a target', () => {
     await customer.bank('POST /end-consent');
     await syncAgain(customer);
     expect((await cardsOf(customer)).items).toMatchObject([{ linkStatus: 'expired' }]);
+    expect((await cardsOf(customer)).coverage).toBe('partial');
+    expect((await cardsOf(customer, '2027-04')).coverage).toBe('complete');
 
     await customer.link();
     await harness.runJobs();

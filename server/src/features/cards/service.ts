@@ -28,9 +28,15 @@ function isFetching({ linkStatus, history }: MemberCard): boolean {
   return linkStatus === 'active' && ['waiting', 'fetching'].includes(history.status);
 }
 
-export function coverageOf(cards: readonly MemberCard[]): Coverage {
+/** A link that has stopped syncing is whole only for the months that ended before it stopped. */
+function isWhole({ history, linkStatus, lastSyncAt }: MemberCard, lastMonth: string): boolean {
+  if (history.status !== 'complete') return false;
+  return linkStatus === 'active' || seoulMonth(lastSyncAt) > lastMonth;
+}
+
+export function coverageOf(cards: readonly MemberCard[], lastMonth: string): Coverage {
   if (cards.some(isFetching)) return 'fetching';
-  return cards.every(({ history }) => history.status === 'complete') ? 'complete' : 'partial';
+  return cards.every((card) => isWhole(card, lastMonth)) ? 'complete' : 'partial';
 }
 
 export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
@@ -83,7 +89,7 @@ export async function monthOfCards(
     currentMonth,
     spent: totalOf(spending),
     categories: totalsByCategory(categorised(spending)),
-    coverage: coverageOf(cards),
+    coverage: coverageOf(cards, month),
   };
 }
 

@@ -1,11 +1,16 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { type Harness, startHarness } from '../../../testing/harness';
+import { askLender } from '../../providers/lenders';
+
+vi.mock('../../providers/lenders', { spy: true });
+
+const WAIT_MS = 12_345;
 
 let harness: Harness;
 beforeAll(async () => {
   harness = await startHarness({
-    settings: { LENDER_WAIT_MS: '4000', SAVED_COMPARISONS_LIMIT: '3' },
+    settings: { LENDER_WAIT_MS: String(WAIT_MS), SAVED_COMPARISONS_LIMIT: '3' },
   });
 });
 afterEach(() => harness.control('PUT /faults/lenders', { mode: 'ok' }));
@@ -78,8 +83,19 @@ describe('comparing', () => {
       'k-bank': { mode: 'garbled' },
       'toss-bank': { mode: 'silent' },
     };
-    const comparison = await (await borrower({ each })).call('POST /compare', { body });
-    expect(comparison.lenders).toEqual({ asked: 64, offered: 61, declined: 0, silent: 3 });
+    const member = await borrower({ each });
+    const timers = vi.spyOn(globalThis, 'setTimeout');
+    onTestFinished(() => timers.mockRestore());
+    const asked = vi.mocked(askLender).mockClear();
+    const comparing = member.call('POST /compare', { body });
+
+    // The cut-off is rung by hand, once only the silent lender is left.
+    const settled = () => asked.mock.settledResults.filter(({ type }) => type !== 'incomplete');
+    await expect.poll(() => settled().length).toBe(63);
+    const cutOffs = timers.mock.calls.filter(([, delay]) => delay === WAIT_MS);
+    expect(cutOffs).toHaveLength(1);
+    for (const [cutOff] of cutOffs) cutOff();
+    expect((await comparing).lenders).toEqual({ asked: 64, offered: 61, declined: 0, silent: 3 });
   });
 
   test('a rate of 20% is shown, and one above it is not', async () => {

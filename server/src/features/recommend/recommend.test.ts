@@ -2,6 +2,8 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { startHarness, type Harness } from '../../../testing/harness';
 import { newCustomer } from '../../../testing/links';
 
+const HOUR_MS = 3_600_000;
+
 let harness: Harness;
 beforeAll(async () => {
   harness = await startHarness({ startAt: new Date('2027-03-10T03:00:00Z') });
@@ -94,11 +96,31 @@ test('without merchant names the member is told to allow them', async () => {
   expect((await member.call('GET /cards/recommend')).status).toBe('no_merchant_names');
 });
 
-test('with the catalogue down the member is asked to retry', async () => {
+test('the catalogue is kept for an hour; after that, with it down, the member is asked to retry', async () => {
+  harness.advance(HOUR_MS);
   const member = await debitSpender([purchase('2027-02-03', 4500)]);
+  await member.call('GET /cards/recommend');
   await harness.control('PUT /faults/lenders', { mode: 'down' });
+  expect((await member.call('GET /cards/recommend')).items).toHaveLength(3);
+
+  harness.advance(HOUR_MS);
   expect(await member.send('GET /cards/recommend')).toMatchObject({
     status: 502,
     body: { code: 'provider_unavailable' },
   });
+});
+
+test('an average over a month that an expired link missed is marked as partial', async () => {
+  const purchases = [purchase('2027-02-03', 4500)];
+  const customer = await newCustomer(harness, { cards: [{ purchases }] });
+  await customer.link();
+  await harness.runJobs();
+  await customer.bank('POST /end-consent');
+  harness.advance(HOUR_MS);
+  await customer.sync();
+  await harness.runJobs();
+  expect((await customer.member.call('GET /cards/recommend')).coverage).toBe('complete');
+
+  harness.advance(30 * 24 * HOUR_MS);
+  expect((await customer.member.call('GET /cards/recommend')).coverage).toBe('partial');
 });

@@ -2,7 +2,7 @@ import type { Coverage } from '@csf/contract/cards/schemas';
 import { totalOf } from '@csf/contract/cards/spending';
 import { averageByCategory, monthsToAverage, topCards } from '@csf/contract/recommend/benefit';
 import type { Recommendation } from '@csf/contract/recommend/schemas';
-import { seoulMonth } from '@csf/contract/time/seoul';
+import { seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
 import { categorised, coverageOf } from '../cards/service';
@@ -26,12 +26,13 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
     listCards(context, member),
     firstCardMonth(context, member),
   ]);
-  const coverage = coverageOf(cards);
+  const currentMonth = seoulMonth(context.clock.now());
+  const coverage = coverageOf(cards, shiftMonth(currentMonth, -1));
   if (cards.length === 0) return nothingYet('no_cards', coverage);
   // An average over half-fetched months would be too low.
   if (coverage === 'fetching') return nothingYet('fetching', coverage);
 
-  const months = firstMonth ? monthsToAverage(seoulMonth(context.clock.now()), firstMonth) : [];
+  const months = firstMonth ? monthsToAverage(currentMonth, firstMonth) : [];
   const [fromMonth, toMonth] = [months[0], months.at(-1)];
   if (!fromMonth || !toMonth) return nothingYet('no_spending', coverage);
 

@@ -1,12 +1,11 @@
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
 
 let harness: Harness;
 let member: TestMember;
 beforeAll(async () => {
-  const settings = { REQUEST_DEADLINE_MS: '4000', SAVED_VALUATIONS_LIMIT: '2' };
-  harness = await startHarness({ settings });
+  harness = await startHarness({ settings: { SAVED_VALUATIONS_LIMIT: '2' } });
 });
 beforeEach(async () => {
   member = await harness.newMember();
@@ -29,14 +28,21 @@ describe('a vehicle', () => {
   });
 
   test.each([
-    ['down', 502, 'provider_unavailable'],
-    ['slow', 504, 'timeout'],
-  ])('with the source %s, the member is told and nothing is saved', async (mode, status, code) => {
-    await harness.control('PUT /faults/valuation', { mode });
-    const reply = await member.send('POST /valuations', { body: { plate: '12가3456' } });
-    expect(reply).toMatchObject({ status, body: { code } });
-    expect(await saved()).toEqual([]);
-  });
+    ['down', 13_000, 502, 'provider_unavailable'],
+    ['slow', 100, 504, 'timeout'],
+  ])(
+    'with the source %s, the member is told and nothing is saved',
+    async (mode, deadlineMs, status, code) => {
+      await harness.control('PUT /faults/valuation', { mode });
+      const deadline = vi
+        .spyOn(harness.context.settings, 'REQUEST_DEADLINE_MS', 'get')
+        .mockReturnValue(deadlineMs);
+      const reply = await member.send('POST /valuations', { body: { plate: '12가3456' } });
+      deadline.mockRestore();
+      expect(reply).toMatchObject({ status, body: { code } });
+      expect(await saved()).toEqual([]);
+    },
+  );
 });
 
 describe('a property', () => {

@@ -1,9 +1,13 @@
 import { CATEGORIES } from '@csf/contract/cards/categories';
 import { findInstitutionByName } from '@csf/contract/institutions/directory';
 import type { CatalogueCard } from '@csf/contract/recommend/schemas';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
-import type { Context } from '../../platform/context';
+import type { Context, Resource } from '../../platform/context';
 import { askProvider } from '../../platform/provider-client';
+
+/** Issuers change their cards a few times a year. */
+const KEPT_MS = 60 * MINUTE_MS;
 
 const percent = z.number().min(0).max(100);
 const won = z.int().min(0);
@@ -38,11 +42,21 @@ function toCard(listed: z.output<typeof listedCard>): CatalogueCard {
   };
 }
 
+const lastReply: Resource<{ cards: CatalogueCard[]; keptUntil: number }> = {
+  open: () => ({ cards: [], keptUntil: 0 }),
+};
+
 /** The request says nothing about the member: their spending never leaves the server. */
 export async function fetchCardCatalogue(
   context: Context,
   signal: AbortSignal,
 ): Promise<CatalogueCard[]> {
-  const { cards } = await askProvider(context, 'lenders', { path: '/v1/cards', signal }, catalogue);
-  return cards.map(toCard);
+  const kept = context.use(lastReply);
+  const now = context.clock.now().getTime();
+  if (now >= kept.keptUntil) {
+    const reply = await askProvider(context, 'lenders', { path: '/v1/cards', signal }, catalogue);
+    kept.cards = reply.cards.map(toCard);
+    kept.keptUntil = now + KEPT_MS;
+  }
+  return kept.cards;
 }
