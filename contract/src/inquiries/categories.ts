@@ -1,2 +1,1 @@
 export const INQUIRY_CATEGORIES = ['credit', 'raise', 'link', 'loan', 'account', 'other'] as const;
-export type InquiryCategory = (typeof INQUIRY_CATEGORIES)[number];

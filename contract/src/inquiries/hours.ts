@@ -2,7 +2,7 @@ import { addBusinessDays, isBusinessDay } from '../time/business-days';
 import { seoulDay, seoulInstant } from '../time/seoul';
 import type { SupportHours } from './schemas';
 
-export type WeekdayHours = Pick<SupportHours, 'opensAt' | 'closesAt'>;
+type WeekdayHours = Pick<SupportHours, 'opensAt' | 'closesAt'>;
 
 /** When support next opens, or null while it is open. */
 export function nextOpening(now: Date, { opensAt, closesAt }: WeekdayHours): Date | null {

@@ -18,8 +18,8 @@ export function writtenText(limit: number, tooLong: ErrorCode): z.ZodString {
 
 const message = writtenText(MESSAGE_LIMIT, 'message_too_long').min(1, 'message_empty');
 
-export const inquiryCategory = z.enum(INQUIRY_CATEGORIES, { error: 'inquiry_category_unknown' });
-export const inquiryStatus = z.enum(['open', 'answered', 'closed']);
+const inquiryCategory = z.enum(INQUIRY_CATEGORIES, { error: 'inquiry_category_unknown' });
+const inquiryStatus = z.enum(['open', 'answered', 'closed']);
 export type InquiryStatus = z.output<typeof inquiryStatus>;
 
 export const inquiryInput = z.object({ category: inquiryCategory, body: message });

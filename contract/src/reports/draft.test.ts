@@ -33,7 +33,7 @@ test('a member who pays on time and uses little of a card hears what is going we
     factors: [
       { name: 'Repayment record', effect: '+', text: 'You have no overdue loan.' },
       { name: 'Card use', effect: '+', text: 'You stay well within your card limits.' },
-      { name: 'Score trend', effect: '+', text: 'Your score is up by 60 since February 2026.' },
+      { name: 'Score trend', effect: '+', text: 'Your score is up 60 points since February 2026.' },
     ],
     tips: ['8 points to grade 4. Each loan and card bill that you pay on time builds your score.'],
     agentNote: null,
@@ -55,6 +55,7 @@ test('each step of the raising plan becomes a tip, and its cause a factor', () =
     '- Costly borrowing',
     '- Score trend',
   ]);
+  expect(report.factors[0].text).toBe('One loan is overdue. Nothing weighs more on a score.');
   expect(report.tips).toHaveLength(4);
   expect(report.tips[0]).toMatch(/^Clear your arrears first\./);
 });
@@ -75,5 +76,5 @@ test('the trend looks back one year, however long the history is', () => {
     month: shiftMonth('2022-02', index),
     score: 701 + index,
   }));
-  expect(draft({ history }).factors.at(-1).text).toBe('Your score is up by 12 since January 2026.');
+  expect(draft({ history }).factors.at(-1).text).toBe('Your score is up 12 points since January 2026.');
 });

@@ -9,14 +9,16 @@ type Words = Record<Language, [name: string, text: string]>;
 
 function wordsOf(finding: Finding): Words {
   switch (finding.kind) {
-    case 'clear_arrears':
+    case 'clear_arrears': {
+      const loansAre = finding.loanCount === 1 ? 'One loan is' : `${finding.loanCount} loans are`;
       return {
         ko: [
           '연체',
           `연체 중인 대출이 ${finding.loanCount}건 있어요. 점수에 가장 크게 영향을 줘요.`,
         ],
-        en: ['Arrears', `Overdue loans: ${finding.loanCount}. Nothing weighs more on a score.`],
+        en: ['Arrears', `${loansAre} overdue. Nothing weighs more on a score.`],
       };
+    }
     case 'no_arrears':
       return {
         ko: ['상환 이력', '지금 연체 중인 대출이 없어요.'],
@@ -56,6 +58,7 @@ function wordsOf(finding: Finding): Words {
     case 'trend': {
       const [year, month] = finding.since.split('-').map(Number);
       const size = Math.abs(finding.points);
+      const points = size === 1 ? '1 point' : `${size} points`;
       const isUp = finding.points > 0;
       const monthName = new Date(finding.since).toLocaleString('en-US', {
         month: 'long',
@@ -65,7 +68,7 @@ function wordsOf(finding: Finding): Words {
         ko: ['점수 흐름', `${year}년 ${month}월보다 ${size}점 ${isUp ? '올랐어요' : '내렸어요'}.`],
         en: [
           'Score trend',
-          `Your score is ${isUp ? 'up' : 'down'} by ${size} since ${monthName} ${year}.`,
+          `Your score is ${isUp ? 'up' : 'down'} ${points} since ${monthName} ${year}.`,
         ],
       };
     }

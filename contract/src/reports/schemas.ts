@@ -6,15 +6,15 @@ import { LANGUAGES } from '../language';
 import { id, instant } from '../route';
 import { REPORT_LIMITS } from './limits';
 
-export const reportStatus = z.enum(['requested', 'drafting', 'published']);
+const reportStatus = z.enum(['requested', 'drafting', 'published']);
 export type ReportStatus = z.output<typeof reportStatus>;
 
 const effect = z.enum(['+', '-']);
 
-export const reportFactor = z.object({ name: z.string(), effect, text: z.string() });
+const reportFactor = z.object({ name: z.string(), effect, text: z.string() });
 export type ReportFactor = z.output<typeof reportFactor>;
 
-export const reportContent = z.object({
+const reportContent = z.object({
   factors: z.array(reportFactor),
   tips: z.array(z.string()),
   agentNote: z.string().nullable(),

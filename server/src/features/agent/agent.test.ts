@@ -121,3 +121,14 @@ test("a deleted member's inquiry is gone for agents too", async () => {
   await expect(answer(agent, inquiry)).rejects.toMatchObject({ status: 404 });
   expect(await accessesTo(member)).toEqual([]);
 });
+
+test("two agents who answer each other's own inquiries at once both get through", async () => {
+  const [one, other] = [await harness.newAgent(), await harness.newAgent()];
+  const [ones, others] = [await ask(one, 'mine'), await ask(other, 'theirs')];
+  // Only PostgreSQL runs the two side by side, and not every round brings them together.
+  for (let round = 0; round < 3; round += 1) {
+    await Promise.all([answer(one, others), answer(other, ones)]);
+  }
+  expect((await one.call('GET /inquiries/:id', { params: { id: ones.id } })).replies).toHaveLength(3);
+  expect((await other.call('GET /inquiries/:id', { params: { id: others.id } })).replies).toHaveLength(3);
+});

@@ -2,8 +2,8 @@ import type { PublishReceipt, QueueQuery, ReplyReceipt } from '@csf/contract/age
 import type { Inquiry, InquiryThread } from '@csf/contract/inquiries/schemas';
 import type { ReportContent, ReportDraft, ReportRequest } from '@csf/contract/reports/schemas';
 import type { Page } from '@csf/contract/route';
-import type { Db } from '../../platform/db/database';
-import { found } from '../../platform/errors';
+import { type Db, driverError } from '../../platform/db/database';
+import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { type Account, lockAccount } from '../../platform/members/member';
 import { addReply, findInquirer, listInquiryQueue, readThread } from '../inquiries/service';
@@ -18,6 +18,8 @@ import {
 import { logAccess } from './access-log';
 import type { AgentAction } from './tables';
 
+const DEADLOCK = '40P01';
+
 /** An agent's only way to a member: through one inquiry or report, and with the access logged. */
 async function reachOwner(
   call: ReadCall,
@@ -30,6 +32,23 @@ async function reachOwner(
   const owner = found(await lockAccount(call.context, tx, userId));
   await logAccess(call, tx, action, [{ id, userId }]);
   return owner;
+}
+
+/**
+ * A write locks the agent and then the owner, so two agents who write to each other's records can
+ * deadlock. PostgreSQL then undoes one of the writes, and that one starts again.
+ */
+async function commitAcrossMembers<Reply>(
+  call: MemberCall<Reply>,
+  work: (tx: Db) => Promise<Reply>,
+): Promise<Reply> {
+  try {
+    return await call.commit(work);
+  } catch (error) {
+    if (driverError(error).code !== DEADLOCK) throw error;
+    if (call.signal.aborted) throw new AppError('timeout');
+    return commitAcrossMembers(call, work);
+  }
 }
 
 export function inquiryQueue(call: ReadCall, query: QueueQuery): Promise<Page<Inquiry>> {
@@ -52,9 +71,9 @@ export function answerInquiry(
   id: string,
   body: string,
 ): Promise<ReplyReceipt> {
-  return call.commit(async (tx, agent) => {
+  return commitAcrossMembers(call, async (tx) => {
     const owner = await reachOwner(call, tx, 'inquiry_answered', id, findInquirer);
-    return addReply(call.context, tx, owner, { inquiryId: id, agentId: agent.id, body });
+    return addReply(call.context, tx, owner, { inquiryId: id, agentId: call.member.id, body });
   });
 }
 
@@ -77,7 +96,7 @@ export function saveReport(
   call: MemberCall<ReportDraft>,
   edited: SeenDraft & ReportContent,
 ): Promise<ReportDraft> {
-  return call.commit(async (tx) => {
+  return commitAcrossMembers(call, async (tx) => {
     const owner = await reachOwner(call, tx, 'report_saved', edited.id, findRequester);
     return saveDraft(tx, owner, edited);
   });
@@ -87,7 +106,7 @@ export function publishReport(
   call: MemberCall<PublishReceipt>,
   seen: SeenDraft,
 ): Promise<PublishReceipt> {
-  return call.commit(async (tx) => {
+  return commitAcrossMembers(call, async (tx) => {
     const owner = await reachOwner(call, tx, 'report_published', seen.id, findRequester);
     return publishDraft(call.context, tx, owner, seen);
   });

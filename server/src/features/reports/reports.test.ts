@@ -1,4 +1,5 @@
 import { startHarness } from '@csf/server/testing/harness';
+import { Customer } from '@csf/server/testing/links';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 let harness;
@@ -51,6 +52,28 @@ test("a request carries a draft from the member's own credit, in their language"
   });
   expect(draft.factors[0]).toMatchObject({ name: '연체', effect: '-' });
   expect(draft.tips[0]).toContain('케이뱅크 대출이 3일 밀렸어요');
+});
+
+test('a loan and a card that only a linked bank knows of leave no trace in the draft', async () => {
+  const life = { loans: [], cards: [], score: 684, frozen: true };
+  const member = await harness.newMember({ choices: { life } });
+  await member.call('POST /credit/refresh');
+  async function nextDraft() {
+    const { id } = await member.call('POST /reports');
+    const { factors, tips } = await draftOf(id);
+    await publish(agent, id, 0);
+    return { factors, tips };
+  }
+  const unlinked = await nextDraft();
+
+  const customer = new Customer(harness, member);
+  const loan = { principal: 5_000_000, outstanding: 4_321_000, rate: 19, nextDueOn: '2026-12-01' };
+  await customer.bank('PUT /holdings', { loans: [loan], cards: [{ kind: 'credit' }] });
+  await customer.link();
+  expect((await member.call('GET /loans')).items).toMatchObject([{ source: 'link', rate: 19 }]);
+
+  expect(unlinked.factors[0].name).toBe('Credit in use');
+  expect(await nextDraft()).toEqual(unlinked);
 });
 
 test('the member sees no content until it is published, and then gets a notice', async () => {

@@ -5,7 +5,6 @@ import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { creditFileOf } from '../credit/service';
-import { cardsOf, loansOf } from '../loans/service';
 import { planFor } from '../raise/service';
 import { findDraft, insertReport, listDrafts } from './repository';
 
@@ -15,20 +14,18 @@ function asMemberSees({ revision, language, ...report }: ReportDraft): Report {
   return { ...report, factors: [], tips: [], agentNote: null };
 }
 
-/** The draft is made here, from the member's own data, so that no agent needs to reach that data. */
+/** Agents read the draft, so it is made from the bureau's file alone and never from linked accounts. */
 export async function requestReport(call: MemberCall<Report>): Promise<Report> {
   const { context, language } = call;
-  const summaries = await call.summaries();
-  const { latest, history } = creditFileOf(summaries);
-  const facts = { latest, history, loans: loansOf(summaries), cards: cardsOf(summaries) };
+  const file = creditFileOf(await call.summaries());
   const draft: ReportDraft = {
-    ...draftReport(facts, await planFor(context, call.member), language),
+    ...draftReport(file, await planFor(context, call.member), language),
     id: newId(),
     userId: call.member.id,
     status: 'requested',
     revision: 0,
     language,
-    basis: latest && reportBasis.parse(latest),
+    basis: file.latest && reportBasis.parse(file.latest),
     createdAt: context.clock.now().toISOString(),
     publishedAt: null,
   };
