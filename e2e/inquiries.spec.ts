@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { DESK } from './support/phone';
 
@@ -39,14 +40,23 @@ test('acceptance 9: Inquiry reply', async ({ page, demo, openAs, openElsewhere }
   await screenshot(page, 'inquiries');
 });
 
-test('a message outlives a failed send and a tap on Back', async ({ page, demo, openAs }) => {
+test('a message outlives a failed send and a tap on Back, during it or after', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await demo.newMember();
   await openAs(member, '/inquiries');
   await page.getByRole('button', { name: 'Write an inquiry' }).click();
   await page.getByLabel('Category').selectOption({ label: 'Other' });
   await page.getByLabel('Your message').fill('A long message');
-  await page.route('**/api/v1/inquiries', (route) => route.abort(), { times: 1 });
+  const held = new Promise<Route>((hold) => page.route('**/api/v1/inquiries', hold, { times: 1 }));
   await page.getByRole('button', { name: 'Send', exact: true }).click();
+  const sending = await held;
+  await expect(page.getByLabel('Your message')).not.toBeEditable();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await sending.abort();
   await expect(page.getByText(/We could not reach the server/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();

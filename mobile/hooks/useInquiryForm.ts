@@ -8,16 +8,17 @@ import { useText } from './useText';
 interface InquiryForm {
   form: SchemaForm<InquiryInput, InquiryInput>;
   send: () => Promise<void>;
+  /** Set once the server has the inquiry. Until then, leaving could lose the text. */
+  sentId: string | undefined;
 }
 
-export function useInquiryForm(onSent: (id: string) => void): InquiryForm {
+export function useInquiryForm(): InquiryForm {
   const text = useText(inquiryText);
   const form = useSchemaForm(inquiryInput, { body: '' });
-  const [sendInquiry] = useSendInquiryMutation();
+  const [sendInquiry, { data: sent }] = useSendInquiryMutation();
   const send = form.submit(async (body) => {
-    const { id } = await sendInquiry({ body }).unwrap();
+    await sendInquiry({ body }).unwrap();
     showToast(text.sent);
-    onSent(id);
   });
-  return { form, send };
+  return { form, send, sentId: sent?.id };
 }

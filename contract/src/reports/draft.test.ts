@@ -76,5 +76,7 @@ test('the trend looks back one year, however long the history is', () => {
     month: shiftMonth('2022-02', index),
     score: 701 + index,
   }));
-  expect(draft({ history }).factors.at(-1).text).toBe('Your score is up 12 points since January 2026.');
+  expect(draft({ history }).factors.at(-1).text).toBe(
+    'Your score is up 12 points since January 2026.',
+  );
 });

@@ -1,6 +1,6 @@
 import { INQUIRY_CATEGORIES } from '@csf/contract/inquiries/categories';
 import { MESSAGE_LIMIT } from '@csf/contract/inquiries/message';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
@@ -15,7 +15,10 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function InquiryComposeScreen({ navigation }: ScreenProps<'InquiryCompose'>): ReactElement {
   const text = useText(inquiryText);
-  const { form, send } = useInquiryForm((id) => navigation.replace('Inquiry', { id }));
+  const { form, send, sentId } = useInquiryForm();
+  useEffect(() => {
+    if (sentId) navigation.replace('Inquiry', { id: sentId });
+  }, [sentId, navigation]);
   const categories = INQUIRY_CATEGORIES.map((value) => ({ value, label: text.categories[value] }));
   return (
     <Page
@@ -36,9 +39,10 @@ export function InquiryComposeScreen({ navigation }: ScreenProps<'InquiryCompose
           label={text.body}
           hint={text.bodyHint}
           limit={MESSAGE_LIMIT}
+          readOnly={form.isSubmitting}
         />
       </Card>
-      <LeaveGuard when={form.hasUnsavedText} />
+      <LeaveGuard when={form.formState.isDirty && !sentId} />
     </Page>
   );
 }

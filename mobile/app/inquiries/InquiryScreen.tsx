@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
-import { QueryState } from '@/components/base/States';
+import { QueryState, shownData } from '@/components/base/States';
 import { Text } from '@/components/base/Text';
 import { CloseInquiryButton } from '@/components/inquiries/CloseInquiryButton';
 import { SupportHoursBanner } from '@/components/inquiries/SupportHoursBanner';
@@ -12,10 +13,12 @@ import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useInquiryQuery } from '@/services/api/inquiries';
 
-export function InquiryScreen({ route }: ScreenProps<'Inquiry'>): ReactElement {
+export function InquiryScreen({ route, navigation }: ScreenProps<'Inquiry'>): ReactElement {
   const text = useText(inquiryText);
   const query = useInquiryQuery({ params: { id: route.params.id } });
-  useAwaitingAgent(query, query.currentData?.status === 'open');
+  const status = shownData(query)?.status;
+  // An answered inquiry can still get further replies.
+  useAwaitingAgent(query, status === 'open' || status === 'answered');
   return (
     <Page title={text.threadTitle} query={query}>
       <QueryState query={query}>
@@ -30,6 +33,13 @@ export function InquiryScreen({ route }: ScreenProps<'Inquiry'>): ReactElement {
                 </Text>
                 <CloseInquiryButton id={thread.id} />
               </Card>
+            )}
+            {thread.status !== 'open' && (
+              <Button
+                variant="text"
+                label={text.writeAnother}
+                onPress={() => navigation.replace('InquiryCompose')}
+              />
             )}
           </>
         )}

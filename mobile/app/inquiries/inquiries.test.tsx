@@ -70,6 +70,28 @@ test('a reply appears while the member watches the thread', async () => {
   await advance(10_000);
   expect(await screen.findByText('확인했어요')).toBeOnTheScreen();
   expect(screen.getByText('답변 완료')).toBeOnTheScreen();
+
+  const replies = [reply, { ...reply, id: 'reply-2', body: '하나 더 알려 드려요' }];
+  client.reply('GET /inquiries/:id', aThread({ status: 'answered', replies }));
+  await advance(10_000);
+  expect(await screen.findByText('하나 더 알려 드려요')).toBeOnTheScreen();
+});
+
+test('a finished thread leads to a new inquiry', async () => {
+  const client = new FakeClient().reply('GET /inquiries/:id', aThread({ status: 'closed' }));
+  const { currentRoute } = await renderScreen('Inquiry', { client, params: { id: 'inquiry-1' } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Write a new inquiry' }));
+  expect(currentRoute()).toMatchObject({ name: 'InquiryCompose' });
+});
+
+test('support closing while a member writes is shown', async () => {
+  const client = new FakeClient().reply('GET /inquiries/hours', HOURS);
+  await compose(client, 'Still writing');
+  await screen.findByText(/weekdays, 09:00–18:00/);
+
+  client.reply('GET /inquiries/hours', { ...HOURS, nextOpenAt: '2027-02-10T00:00:00.000Z' });
+  await advance(60_000);
+  expect(await screen.findByText(/Support is closed now/)).toBeOnTheScreen();
 });
 
 test('closing asks first', async () => {

@@ -4,6 +4,7 @@ export const inquiryText = defineText({
   ko: {
     title: '1:1 문의',
     write: '문의하기',
+    writeAnother: '새 문의 쓰기',
     emptyTitle: '아직 보낸 문의가 없어요',
     emptyMessage: '궁금한 점을 남기면 상담원이 받은 순서대로 답해 드려요.',
     hours: (opensAt: string, closesAt: string) =>
@@ -37,6 +38,7 @@ export const inquiryText = defineText({
   en: {
     title: 'Inquiries',
     write: 'Write an inquiry',
+    writeAnother: 'Write a new inquiry',
     emptyTitle: 'No inquiries yet',
     emptyMessage: 'Ask us anything about the app or your credit, and an agent will reply.',
     hours: (opensAt, closesAt) =>
@@ -44,13 +46,13 @@ export const inquiryText = defineText({
     closedUntil: (when) => `Support is closed now and opens on ${when}.`,
     category: 'Category',
     body: 'Your message',
-    bodyHint: 'Leave out passwords and your resident number.',
+    bodyHint: 'Leave out passwords and your resident registration number.',
     send: 'Send',
-    sent: 'Your inquiry is sent.',
+    sent: 'Inquiry sent.',
     threadTitle: 'Inquiry',
     support: 'Support agent',
     next: {
-      open: 'Home will tell you when the reply arrives.',
+      open: 'You will see a notice on Home when the reply arrives.',
       answered: 'If that settles it, close the inquiry. For anything more, write a new one.',
     },
     close: 'Close inquiry',

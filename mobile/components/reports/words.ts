@@ -8,7 +8,8 @@ export const reportText = defineText({
     requested: '리포트를 신청했어요.',
     emptyTitle: '내 신용을 상담원이 분석해 드려요',
     emptyMessage: '점수를 올리고 내리는 요인과 나에게 맞는 관리 팁을 무료로 받아 보세요.',
-    shared: '상담원은 점수와 분석 초안만 보고, 계좌나 거래 내역은 볼 수 없어요.',
+    shared:
+      '상담원은 신용평가사에 등록된 점수·대출·카드 정보로 분석해요. 연결한 계좌나 거래 내역은 볼 수 없어요.',
     oneAtATime: '준비 중인 리포트를 받은 뒤에 다시 신청할 수 있어요.',
     name: (day: string) => `${day} 리포트`,
     preparingTitle: '상담원이 리포트를 준비하고 있어요',
@@ -25,15 +26,17 @@ export const reportText = defineText({
     title: 'Credit reports',
     detailTitle: 'Your report',
     request: 'Request report',
-    requested: 'Your report is requested.',
+    requested: 'Report requested.',
     emptyTitle: 'Have an agent go through your credit',
     emptyMessage:
       'See what helps and what hurts your score, with tips written for you. It is free.',
-    shared: 'The agent sees your score and a draft analysis, never your accounts or transactions.',
+    shared:
+      'The agent works from the score, loans and cards that the credit bureau has on file, and never sees your linked accounts or transactions.',
     oneAtATime: 'You can request another once the open one arrives.',
     name: (day) => `Report of ${day}`,
     preparingTitle: 'An agent is preparing your report',
-    preparingMessage: 'Reports are written in order. Home will tell you when yours is ready.',
+    preparingMessage:
+      'Reports are written in order. You will see a notice on Home when yours is ready.',
     basis: (score, grade) => `Score ${score} · grade ${grade}`,
     basisNote: (bureau, day) => `From ${bureau}, checked on ${day}`,
     factors: 'What shapes your score',

@@ -86,7 +86,7 @@ export const passwordText = defineText({
     hint: 'At least 8 characters, and not a common one.',
     others: 'Changing it signs you out everywhere but on this device.',
     save: 'Save new password',
-    saved: 'Your password is changed.',
+    saved: 'Password changed.',
   },
 });
 
@@ -117,6 +117,6 @@ export const deletionText = defineText({
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This cannot be undone.',
     confirm: 'Erase everything',
-    done: 'Your account is deleted.',
+    done: 'Your account has been deleted.',
   },
 });

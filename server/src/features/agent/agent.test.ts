@@ -129,6 +129,10 @@ test("two agents who answer each other's own inquiries at once both get through"
   for (let round = 0; round < 3; round += 1) {
     await Promise.all([answer(one, others), answer(other, ones)]);
   }
-  expect((await one.call('GET /inquiries/:id', { params: { id: ones.id } })).replies).toHaveLength(3);
-  expect((await other.call('GET /inquiries/:id', { params: { id: others.id } })).replies).toHaveLength(3);
+  expect((await one.call('GET /inquiries/:id', { params: { id: ones.id } })).replies).toHaveLength(
+    3,
+  );
+  expect(
+    (await other.call('GET /inquiries/:id', { params: { id: others.id } })).replies,
+  ).toHaveLength(3);
 });
