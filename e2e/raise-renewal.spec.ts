@@ -27,7 +27,7 @@ test.describe('with the clock moved', () => {
 
     await demo.advanceClock(12 * DAY_MS);
     await page.goto('/raise-history');
-    await expect(shown(page, /which is why your score fell 4 points/)).toBeVisible();
+    await expect(shown(page, /which took 4 points off your score/)).toBeVisible();
     await expect(shown(page, '+6 points')).toBeVisible();
     const renewal = page.getByRole('switch', { name: 'Automatic renewal' });
     await renewal.click();

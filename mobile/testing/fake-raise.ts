@@ -6,6 +6,7 @@ import {
   OUTCOME_STATUS,
   type Outcome,
 } from '@csf/contract/raise/outcomes';
+import { startingProgress } from '@csf/contract/raise/progress';
 import type {
   ItemProgress,
   ItemStanding,
@@ -36,22 +37,7 @@ export function anOverview(changes: Partial<RaiseOverview> = {}): RaiseOverview 
 }
 
 export function anItem(item: RaiseItem, changes: Partial<ItemProgress> = {}): ItemProgress {
-  return {
-    item,
-    status: 'collecting',
-    outcome: null,
-    monthsFound: null,
-    points: 0,
-    bonusPoints: 0,
-    countedUntil: null,
-    retryOn: null,
-    bonus: null,
-    nextAttemptAt: null,
-    collectedAt: null,
-    submittedAt: null,
-    finishedAt: null,
-    ...changes,
-  };
+  return { ...startingProgress(item), ...changes };
 }
 
 export function anEndedItem(

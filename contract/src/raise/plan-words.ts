@@ -1,3 +1,4 @@
+import { findInstitutionByName } from '../institutions/directory';
 import type { Language } from '../language';
 import { formatRate, formatWon } from '../money/format';
 import { nameItems } from './items';
@@ -48,13 +49,17 @@ function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+function englishName(institutionName: string): string {
+  return findInstitutionByName(institutionName)?.nameEn ?? institutionName;
+}
+
 function inEnglish(step: PlanStep): PlanWords {
   switch (step.kind) {
     case 'clear_arrears': {
       const others = step.loanCount > 1 ? ` In all, ${step.loanCount} loans are overdue.` : '';
       return {
         title: 'Clear your arrears first',
-        text: `Your loan from ${step.institutionName} is ${counted(step.daysPastDue, 'day')} overdue.${others} The longer arrears last, the more they cost your score.`,
+        text: `Your loan from ${englishName(step.institutionName)} is ${counted(step.daysPastDue, 'day')} overdue.${others} The longer arrears last, the more they cost your score.`,
       };
     }
     case 'lower_card_use':
@@ -66,7 +71,7 @@ function inEnglish(step: PlanStep): PlanWords {
       const rate = step.rate === null ? '' : ` at ${formatRate(step.rate, 'en')}`;
       return {
         title: 'Pay down your costliest loan',
-        text: `You owe ${step.institutionName} ${formatWon(step.outstanding, 'en')}${rate}. Repay it first, or move it to a cheaper loan.`,
+        text: `You owe ${englishName(step.institutionName)} ${formatWon(step.outstanding, 'en')}${rate}. Repay it first, or move it to a cheaper loan.`,
       };
     }
     case 'send_items':

@@ -95,6 +95,10 @@ describe('what next', () => {
     expect(plan(troubled).map((step) => wordPlanStep(step, 'ko').text)[1]).toBe(
       '지금 한도의 50%를 쓰고 있어요. 600,000원을 먼저 갚거나 덜 쓰면 돼요.',
     );
+    const arrears = { institutionName: '카카오뱅크', daysPastDue: 3, loanCount: 1 };
+    expect(wordPlanStep({ kind: 'clear_arrears', ...arrears }, 'en').text).toMatch(
+      /^Your loan from Kakao ?Bank is 3 days/,
+    );
     expect(wordPlanStep({ kind: 'next_grade', grade: 4, points: 1 }, 'en').title).toBe(
       '1 point to grade 4',
     );

@@ -22,6 +22,15 @@ it('totals the points in force, and says why a lapse lowered the score', async (
   expect(await screen.findByText('+2 points')).toBeTruthy();
   expect(screen.getByText('Jan 6, 2027 · Automatic renewal')).toBeTruthy();
   expect(
-    screen.getByText(/lapsed after Dec 20, 2026, which is why your score fell 10 points/),
+    screen.getByText(/lapsed after Dec 20, 2026, which took 10 points off your score/),
   ).toBeTruthy();
+});
+
+it('says that a first score ended with its bonus, and not that it fell', async () => {
+  const scoreMove = { before: null, after: { score: 712, grade: 5 }, otherChange: 0 };
+  const items = [anEndedRaise([aCountedItem('pension', { bonus: 'lapsed' })], { scoreMove })];
+  const client = withRaising(new FakeClient()).reply('GET /raise', { items, nextCursor: null });
+  await renderScreen('RaiseHistory', { client });
+
+  expect(await screen.findByText(/A score that rests on these records alone ends/)).toBeTruthy();
 });

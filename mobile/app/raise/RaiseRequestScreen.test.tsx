@@ -136,6 +136,11 @@ describe('the result', () => {
     expect(screen.queryAllByText('Could your loan rate be cut?')).toHaveLength(count);
   });
 
+  it('does not point to the rate cut after a rejection', async () => {
+    await show(anEndedRaise([anEndedItem('pension', 'overdue')]), anOverview({ hasLoan: true }));
+    expect(screen.queryByText('Could your loan rate be cut?')).toBeNull();
+  });
+
   it('does not offer to send again what a later request has sent', async () => {
     const items = [aStanding('telecom', { state: 'counted', canHelp: false })];
     await show(anEndedRaise([anEndedItem('telecom', 'source_unavailable')]), anOverview({ items }));

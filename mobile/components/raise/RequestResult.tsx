@@ -36,7 +36,7 @@ export function RequestResult({ request }: { request: RaiseRequest }): ReactElem
       <OutcomeCards progress={request.progress} />
       {overview && <RenewalCard overview={overview} />}
       {overview && <PlanCard plan={overview.plan} />}
-      {overview?.hasLoan && (
+      {overview?.hasLoan && overview.situation !== 'overdue' && request.status === 'applied' && (
         <MenuCard
           icon="trending-down"
           title={text.title}

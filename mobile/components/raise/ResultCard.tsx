@@ -20,6 +20,8 @@ const resultText = defineText({
       failed: '점수에 불이익은 없어요. 다시 보낼 수 있어요.',
       unconfirmed: '신용평가사에 도착한 내역은 반영됐을 수도 있어요. 점수에 불이익은 없어요.',
     },
+    firstScore:
+      '보낸 내역으로 매긴 점수예요. 다른 신용 이력이 없으면 가점이 끝날 때 함께 없어질 수 있어요.',
     partial: (counted: number, all: number) => `고른 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
     move: (before: number, after: number) => `${before}점 → ${after}점`,
     standing: (score: number, grade: number) => `${score}점 · ${grade}등급`,
@@ -36,6 +38,8 @@ const resultText = defineText({
       unconfirmed:
         'A record that reached the bureau may still count. This does your score no harm.',
     },
+    firstScore:
+      'It rests on these records. With no other credit history, it may end when their bonus does.',
     partial: (counted, all) => `${counted} of your ${all} records counted.`,
     move: (before, after) => `${before} → ${after}`,
     standing: (score, grade) => `Score ${score} · Grade ${grade}`,
@@ -84,6 +88,7 @@ export function ResultCard({ request }: { request: RaiseRequest }): ReactElement
   const arcMove = kind === 'no_gain' || kind === 'unconfirmed' ? null : scoreMove;
   const notes = [
     noteOf(request, kind, text),
+    kind === 'first_score' ? text.firstScore : null,
     scoreMove?.otherChange ? text.other(scoreMove.otherChange) : null,
   ];
   return (

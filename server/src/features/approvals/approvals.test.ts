@@ -170,14 +170,18 @@ test('a transaction that fails leaves the approval unspent', async () => {
     throw new Error('later step');
   });
   await expect(failing).rejects.toThrow('later step');
-  expect((await spendRecords(member, approvalId)).items).toEqual(['health_insurance', 'pension']);
+  expect((await spendRecords(member, approvalId)).disclosures.map(({ item }) => item)).toEqual([
+    'health_insurance',
+    'pension',
+  ]);
 });
 
 test('a standing approval lasts a year', async () => {
   const member = await harness.newMember();
   const id = await approve(harness, member, { purpose: 'renewal', items: ['telecom'] });
-  const { approvedAt, validUntil, items } = await spendRecords(member, id, { purpose: 'renewal' });
-  expect([(validUntil - approvedAt) / DAY_MS, items]).toEqual([365, ['telecom']]);
+  const { at, validUntil, disclosures } = await spendRecords(member, id, { purpose: 'renewal' });
+  expect(Date.parse(validUntil) - Date.parse(at)).toBe(365 * DAY_MS);
+  expect(disclosures).toMatchObject([{ item: 'telecom' }]);
 });
 
 test('withdrawing a consent ends the approvals given under it', async () => {

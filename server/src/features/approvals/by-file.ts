@@ -1,14 +1,22 @@
 import { approvalsRoutes } from '@csf/contract/approvals/routes';
-import type {
-  Approval,
-  ApprovalRequest,
-  CertificateInput,
-  CertificateUpload,
+import {
+  type Approval,
+  approval as approvalReply,
+  type ApprovalRequest,
+  type CertificateInput,
+  type CertificateUpload,
 } from '@csf/contract/approvals/schemas';
 import type { Session } from '@csf/contract/auth/schemas';
+import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
+import {
+  earlierReply,
+  type Idempotency,
+  idempotencyOf,
+  keepReply,
+} from '../../platform/http/idempotency';
 import { requireAccess } from '../../platform/members/access';
 import { authenticate } from '../../platform/members/bearer';
 import { type Account, lockAccount } from '../../platform/members/member';
@@ -24,15 +32,24 @@ function requireApprover(account: Account, request: ApprovalRequest): void {
   requireConsentFor(account, request.purpose);
 }
 
+async function earlierApproval(db: Db, idempotency?: Idempotency): Promise<Approval | undefined> {
+  return idempotency && approvalReply.optional().parse(await earlierReply(db, idempotency));
+}
+
 async function approveByFile(
   call: PublicCall,
   request: ApprovalRequest,
   upload: CertificateUpload,
 ): Promise<Approval> {
-  const { context } = call;
+  const { context, idempotencyKey } = call;
   const { account } = await authenticate(context, call.bearerToken, false);
   requireApprover(account, request);
-  const { ci, sign, proof } = await signerOfUpload(call, account.id, upload);
+  // The file and its password stay out of the digest, so that no trace of them is stored.
+  const idempotency = idempotencyKey ? idempotencyOf(account, idempotencyKey, request) : undefined;
+  const replayed = await earlierApproval(context.db, idempotency);
+  if (replayed) return replayed;
+
+  const { ci, sign, proof } = await signerOfUpload(call, { memberId: account.id }, upload);
   if (ci !== account.identity?.ci) throw new AppError('certificate_not_yours', { field: 'file' });
 
   const createdAt = context.clock.now();
@@ -50,8 +67,13 @@ async function approveByFile(
     const member = await lockAccount(context, tx, account.id);
     if (!member) throw new AppError('unauthenticated');
     requireApprover(member, request);
+    const earlier = await earlierApproval(tx, idempotency);
+    if (earlier) return earlier;
+
     await saveApproval(tx, member, approval);
-    return toApproval(approval, createdAt);
+    const reply = toApproval(approval, createdAt);
+    if (idempotency) await keepReply(tx, idempotency, reply, createdAt);
+    return reply;
   });
 }
 

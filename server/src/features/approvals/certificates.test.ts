@@ -15,8 +15,8 @@ beforeAll(async () => {
 });
 afterAll(() => harness.close());
 
-const present = (client, request, { file, password }) =>
-  client.send('POST /auth/cert', { body: { ...request, file, password } });
+const present = (client, request, { file, password }, headers?) =>
+  client.send('POST /auth/cert', { body: { ...request, file, password } }, headers);
 const outcome = async (...parts) => {
   const { status, body } = await present(...parts);
   return [status, body.code];
@@ -63,6 +63,22 @@ describe('approving with a file', () => {
       403,
       'verification_required',
     ]);
+  });
+
+  test('sent again with its Idempotency-Key, even at once, it is one approval', async () => {
+    const { member, certificate } = await memberWithFile();
+    const key = { 'idempotency-key': 'once' };
+    const send = async () => (await present(member, RAISE, certificate, key)).body.id;
+    const ids = [...(await Promise.all([send(), send()])), await send()];
+
+    const rows = await harness.context.db
+      .select()
+      .from(approvals)
+      .where(eq(approvals.memberId, member.id));
+    expect(ids).toEqual(Array(3).fill(rows[0].id));
+    expect(rows).toHaveLength(1);
+    const other = await present(member, { ...RAISE, items: ['income'] }, certificate, key);
+    expect(other.body.code).toBe('idempotency_key_reused');
   });
 
   test('revocation is checked on every use', async () => {
@@ -124,12 +140,22 @@ describe('signing in with a file', () => {
   });
 });
 
-test("strangers who use up their time for files do not use up a member's", async () => {
-  const tight = await startHarness({ settings: { CERTIFICATE_MS_PER_MINUTE: '1' } });
-  const member = await tight.newMember();
-  const certificate = await issueCertificate(tight, member.person.phone);
-  await present(tight.stranger, SIGN_IN, certificate);
-  expect(await outcome(tight.stranger, SIGN_IN, certificate)).toEqual([429, 'rate_limited']);
-  expect((await present(member, RAISE, certificate)).status).toBe(200);
-  await tight.close();
-});
+test.each([
+  ['CERTIFICATE_MS_PER_MINUTE', 200],
+  ['CERTIFICATE_SIGN_IN_MS_PER_MINUTE', 429],
+])(
+  'when one address uses up %s, another gets %i, and a member is served',
+  async (limit, status) => {
+    const tight = await startHarness({ settings: { [limit]: '1', TRUSTED_PROXIES: '1' } });
+    const member = await tight.newMember();
+    await setSignIn(member, true);
+    const certificate = await issueCertificate(tight, member.person.phone);
+    const signInFrom = async (address) =>
+      (await present(tight.stranger, SIGN_IN, certificate, { 'x-forwarded-for': address })).status;
+
+    expect([await signInFrom('192.0.2.1'), await signInFrom('192.0.2.1')]).toEqual([200, 429]);
+    expect(await signInFrom('192.0.2.2')).toBe(status);
+    expect((await present(member, RAISE, certificate)).status).toBe(200);
+    await tight.close();
+  },
+);

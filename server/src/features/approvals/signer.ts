@@ -1,14 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import type { CertificateUpload } from '@csf/contract/approvals/schemas';
-import { MINUTE_MS } from '@csf/contract/time/seoul';
-import { LRUCache } from 'lru-cache';
-import type { Context, Resource } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
 import { identifySigner } from '../../providers/identity/signature-check';
 import { MAX_ROUNDS, openCertificateFile, type Signer } from './certificate-file';
-import { approvalSettings } from './settings';
 import type { SignerProof } from './tables';
+import { type Opener, withinBudget } from './time-budget';
 
 const REFUSALS = {
   bad_signature: 'certificate_damaged',
@@ -17,28 +15,14 @@ const REFUSALS = {
   revoked: 'certificate_revoked',
 } as const;
 
-const millisecondsSpent: Resource<LRUCache<string, number>> = {
-  open: () => new LRUCache({ max: 10_000 }),
-};
-
-/** Stretching a password holds the event loop, so each caller has a budget of time for it. */
-function openWithinBudget(
+function openUpload(
   context: Context,
-  caller: string,
+  opener: Opener,
   { file, password }: CertificateUpload,
 ): Signer {
-  const minute = Math.floor(context.clock.now().getTime() / MINUTE_MS);
-  const key = `${minute}:${caller}`;
-  const spent = context.use(millisecondsSpent).get(key) ?? 0;
-  if (spent >= context.read(approvalSettings).CERTIFICATE_MS_PER_MINUTE) {
-    throw new AppError('rate_limited', {
-      retryAt: new Date((minute + 1) * MINUTE_MS).toISOString(),
-    });
-  }
-  const startedAt = performance.now();
-  const opened = openCertificateFile(Buffer.from(file, 'base64'), password);
-  context.use(millisecondsSpent).set(key, spent + performance.now() - startedAt);
-
+  const opened = withinBudget(context, opener, () =>
+    openCertificateFile(Buffer.from(file, 'base64'), password),
+  );
   if (opened.ok) return opened.sign;
   throw new AppError(opened.problem, {
     field: opened.problem === 'certificate_wrong_password' ? 'password' : 'file',
@@ -49,10 +33,10 @@ function openWithinBudget(
 /** Opens the file, and has the authority say whose it is. Neither key nor password is stored. */
 export async function signerOfUpload(
   call: PublicCall,
-  caller: string,
+  opener: Opener,
   upload: CertificateUpload,
 ): Promise<{ ci: string; sign: Signer; proof: SignerProof }> {
-  const sign = openWithinBudget(call.context, caller, upload);
+  const sign = openUpload(call.context, opener, upload);
   const nonce = randomBytes(16).toString('base64url');
   const signed = { nonce, signature: sign(nonce) };
   const check = await identifySigner(call.context, signed, call.signal);

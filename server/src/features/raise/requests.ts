@@ -1,5 +1,6 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
 import { isItemOpen, type OpenItemStatus } from '@csf/contract/raise/outcomes';
+import { startingProgress } from '@csf/contract/raise/progress';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
@@ -20,21 +21,7 @@ import { ticketFor } from './turn';
 function newSubmission(item: RaiseItem): Submission {
   return {
     id: newId(),
-    progress: {
-      item,
-      status: 'collecting',
-      outcome: null,
-      monthsFound: null,
-      points: 0,
-      bonusPoints: 0,
-      countedUntil: null,
-      retryOn: null,
-      bonus: null,
-      nextAttemptAt: null,
-      collectedAt: null,
-      submittedAt: null,
-      finishedAt: null,
-    },
+    progress: startingProgress(item),
     decision: null,
     turn: 0,
     failingSince: null,

@@ -32,6 +32,11 @@ export class RequestCall implements PublicCall {
     return languageOf(this.request);
   }
 
+  get idempotencyKey(): string | undefined {
+    const key = this.request.method === 'POST' && this.request.headers['idempotency-key'];
+    return key ? String(key) : undefined;
+  }
+
   get callerAddress(): string {
     return this.request.ip;
   }
@@ -78,9 +83,9 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
     this.member = bearer.account;
     this.sessionId = bearer.sessionId;
     this.#summaries = bearer.summaries;
-    const key = request.method === 'POST' && request.headers['idempotency-key'];
+    const key = this.idempotencyKey;
     this.#idempotency = key
-      ? idempotencyOf(this.member, String(key), [request.url, request.body])
+      ? idempotencyOf(this.member, key, [request.url, request.body])
       : undefined;
   }
 
