@@ -38,7 +38,7 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      style={[type, own, { flexShrink: 1 }, style]}
+      style={[type, own, { flexShrink: 1, maxWidth: '100%' }, style]}
       {...rest}
     />
   );

@@ -2,7 +2,7 @@ import { isErrorCode, wordError } from '@csf/contract/errors';
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import type { ViewStyle } from 'react-native';
-import { Inline, Stack } from '@/components/base/Layout';
+import { Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useLanguage } from '@/hooks/useText';
 import type { Theme } from '@/theme';
@@ -59,22 +59,9 @@ export function Field({
         {label}
       </Text>
       {children}
-      {Boolean(error ?? hint ?? note) && (
-        <Inline align="flex-start">
-          <Stack grow>
-            {error ? (
-              <FieldError error={error} />
-            ) : (
-              <Text variant="small" color="subtle">
-                {hint}
-              </Text>
-            )}
-          </Stack>
-          <Text variant="small" color="subtle">
-            {note}
-          </Text>
-        </Inline>
-      )}
+      {note !== undefined && (<Text variant="caption" color="subtle" align="right">{note}</Text>)}
+      {error !== undefined && <FieldError error={error} />}
+      {error === undefined && hint !== undefined && (<Text variant="small" color="subtle">{hint}</Text>)}
     </Stack>
   );
 }
