@@ -16,6 +16,7 @@ const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
 
 async function save(page: Page, name: string): Promise<void> {
   await page.waitForLoadState('networkidle');
+  await page.waitForFunction("[...document.fonts].some((font) => font.status === 'loaded')");
   await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
   await page.screenshot({ path: join(ROOT, 'docs/images', `${name}.png`), animations: 'disabled' });
 }

@@ -6,6 +6,7 @@ import { useOnline } from './useOnline';
 import { useRefetchOnReturn } from './useRefetchOnReturn';
 
 const POLL_MS = 1500;
+const START_SECONDS = 10;
 
 /** Home's one request, repeated while a raise is under way and the member is looking. */
 export function useHome(): QueryResult<Home> {
@@ -15,6 +16,8 @@ export function useHome(): QueryResult<Home> {
   const query = useHomeQuery(undefined, {
     pollingInterval: isRaising && isFocused && isOnline ? POLL_MS : 0,
     skipPollingIfUnfocused: true,
+    // The store sends this request as it opens, before anything is drawn.
+    refetchOnMountOrArgChange: START_SECONDS,
   });
   useRefetchOnReturn(query.refetch);
   return query;

@@ -1,15 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { api, cacheRestored } from '@/services/api/api';
+import { homeApi } from '@/services/api/home';
 import { watchConnection } from '@/services/device/connection';
 import { declareLanguage, readDeviceLanguage } from '@/services/device/language';
 import { announceMemberChange } from '@/services/device/tabs';
 import { baseUrl } from '@/services/http/base-url';
 import { createHttpClient } from '@/services/http/client';
 import { tokenStore as tokens } from '@/services/storage/tokens';
+import type { Tokens, TokenStore } from '@/services/storage/types';
 import { vault } from '@/services/storage/vault';
 import { loadCache, pickReplies, saveCache, withReplies, type Cache } from './cache';
 import { connectionChanged, initialDevice, selectLanguage, type Preferences } from './device';
+import { selectStage } from './session';
 import { createStore, type AppStore } from './store';
 
 const PREFERENCES = 'preferences';
@@ -23,9 +26,22 @@ async function loadPreferences(): Promise<Partial<Preferences> | null> {
   return JSON.parse((await AsyncStorage.getItem(PREFERENCES)) ?? 'null');
 }
 
-async function loadMember(): Promise<Cache | null> {
+async function loadMember(): Promise<(Cache & { held: Tokens }) | null> {
   const [held, cache] = await Promise.all([tokens.read(), loadCache(vault)]);
-  return cache && held?.memberId === cache.user.id ? cache : null;
+  return cache && held?.memberId === cache.user.id ? { ...cache, held } : null;
+}
+
+/** Answers the first read from memory, so that Home's request leaves before the first draw. */
+function primed(store: TokenStore, held: Tokens | undefined): TokenStore {
+  let first = held;
+  return {
+    write: store.write,
+    async read() {
+      const known = first;
+      first = undefined;
+      return known ?? store.read();
+    },
+  };
 }
 
 function saveChanges(store: AppStore): void {
@@ -70,7 +86,7 @@ export async function openStore(): Promise<AppStore> {
   ]);
   const client = createHttpClient({
     baseUrl,
-    tokens,
+    tokens: primed(tokens, cache?.held),
     language: () => selectLanguage(store.getState()),
   });
   const store: AppStore = createStore(
@@ -88,5 +104,8 @@ export async function openStore(): Promise<AppStore> {
   declareLanguage(selectLanguage(store.getState()));
   followDevice(store);
   saveChanges(store);
+  if (selectStage(store.getState()) === 'member') {
+    store.dispatch(homeApi.util.prefetch('home', undefined, { force: true }));
+  }
   return store;
 }

@@ -14,9 +14,9 @@ export const homeText = defineText({
     dismiss: (notice: string) => `알림 지우기: ${notice}`,
     notice: {
       raise_finished: '점수 올리기 결과가 나왔어요',
-      bonus_lapsing: '가점이 곧 끝나요. 다시 제출해 주세요',
-      bonus_lapsed: '가점이 끝났어요. 다시 제출해 보세요',
-      renewal_ended: '자동 제출이 끝났어요. 다시 신청해 주세요',
+      bonus_lapsing: '가점이 곧 끝나요. 연장할 수 있는지 확인해 보세요',
+      bonus_lapsed: '가점이 끝났어요. 다시 받을 수 있는지 확인해 보세요',
+      renewal_ended: '자동 연장이 끝났어요. 다시 켜 주세요',
       link_expiring: '기관 연결이 곧 만료돼요',
       link_expired: '기관 연결이 만료됐어요. 다시 연결해 주세요',
       inquiry_answered: '문의에 답변이 도착했어요',
@@ -46,8 +46,8 @@ export const homeText = defineText({
     dismiss: (notice) => `Dismiss: ${notice}`,
     notice: {
       raise_finished: 'Your credit-raising result is in',
-      bonus_lapsing: 'Your bonus points lapse soon. Send your records again',
-      bonus_lapsed: 'Your bonus points have lapsed. Send your records again',
+      bonus_lapsing: 'Your bonus points lapse soon. See if you can renew them',
+      bonus_lapsed: 'Your bonus points have lapsed. See if you can earn them again',
       renewal_ended: 'Automatic renewal has ended. Set it up again',
       link_expiring: 'A link to an institution expires soon',
       link_expired: 'A link has expired. Reconnect it',
