@@ -16,7 +16,9 @@ const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
 
 async function save(page: Page, name: string): Promise<void> {
   await page.waitForLoadState('networkidle');
-  await page.waitForFunction("[...document.fonts].some((font) => font.status === 'loaded')");
+  await page.waitForFunction(() =>
+    Array.from(document.fonts).some((font) => font.status === 'loaded'),
+  );
   await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
   await page.screenshot({ path: join(ROOT, 'docs/images', `${name}.png`), animations: 'disabled' });
 }
@@ -46,6 +48,7 @@ async function takeAll(page: Page, demo: DemoSystem, language: Language): Promis
 
   await page.goto('/link');
   await save(page, 'link');
+  await member.call('PUT /consents', { body: { mydata: true } });
   await linkAlready(demo, member, ['kakaobank', 'k-bank', 'toss-bank']);
   for (const name of ['assets', 'spending', 'credit']) {
     await page.goto(`/${name}`);

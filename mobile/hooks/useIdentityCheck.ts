@@ -43,7 +43,13 @@ export function useIdentityCheck(
   const form = useSchemaForm(
     detailsSchema,
     { name: '', birthDate: '', phone: '' },
-    { fieldOfError: { subscriber_mismatch: 'phone', sms_limit: 'phone' } },
+    {
+      fieldOfError: {
+        subscriber_mismatch: 'phone',
+        sms_limit: 'phone',
+        identity_attempts_limit: 'phone',
+      },
+    },
   );
 
   async function minding(call: Promise<unknown>): Promise<void> {

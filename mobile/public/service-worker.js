@@ -31,9 +31,9 @@ async function page(request) {
 async function keep(urls) {
   const paths = urls.map((url) => new URL(url).pathname).filter((path) => HASHED.test(path));
   const response = await fetch(PAGE);
-  const html = await response.clone().text();
+  const scripts = (await response.clone().text()).match(/\/_expo\/[^"]+/g);
   // A tab that was opened before an update must not pair its files with the new page.
-  if (!response.ok || !paths.some((path) => html.includes(path))) return;
+  if (!response.ok || !scripts?.every((script) => paths.includes(script))) return;
 
   await Promise.all(paths.map(hashedFile));
   const cache = await caches.open(CACHE);

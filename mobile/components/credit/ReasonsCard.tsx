@@ -35,7 +35,9 @@ export function ReasonsCard({ reasons }: { reasons: ScoreReason[] }): ReactEleme
           />
         );
       })}
-      {shown.length < reasons.length && <Button variant="text" compact label={showMore} onPress={() => setExpanded(true)} />}
+      {shown.length < reasons.length && (
+        <Button variant="text" compact label={showMore} onPress={() => setExpanded(true)} />
+      )}
     </Card>
   );
 }

@@ -59,9 +59,17 @@ export function Field({
         {label}
       </Text>
       {children}
-      {note !== undefined && (<Text variant="caption" color="subtle" align="right">{note}</Text>)}
+      {note !== undefined && (
+        <Text variant="caption" color="subtle" align="right">
+          {note}
+        </Text>
+      )}
       {error !== undefined && <FieldError error={error} />}
-      {error === undefined && hint !== undefined && (<Text variant="small" color="subtle">{hint}</Text>)}
+      {error === undefined && hint !== undefined && (
+        <Text variant="small" color="subtle">
+          {hint}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
@@ -6,7 +7,9 @@ void preventAutoHideAsync();
 
 /** Keeps figures out of the app switcher. Android does that only by refusing screenshots too. */
 function coverInAppSwitcher(): Promise<void> {
-  return Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync();
+  if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(1);
+  // The library ignores a key that it has seen, but a recreated activity has a new window.
+  return preventScreenCaptureAsync(nanoid());
 }
 
 export function onFirstScreen(): void {

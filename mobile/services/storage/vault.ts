@@ -6,6 +6,7 @@ import type { Vault } from './types';
 
 const KEY_NAME = 'vault-key';
 const PREFIX = 'vault:';
+const NONCE_AND_TAG_BYTES = 12 + 16;
 
 export const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -27,7 +28,8 @@ const deviceVault: Vault = {
     // Its types allow base64, but the Android module takes only bytes.
     const sealed = Uint8Array.from(atob(stored), (character) => character.charCodeAt(0));
     const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), key);
-    return new TextDecoder().decode(bytes);
+    // Some Android versions hand back a buffer that is longer than the text.
+    return new TextDecoder().decode(bytes.subarray(0, sealed.length - NONCE_AND_TAG_BYTES));
   },
 
   async write(name, text) {

@@ -1,4 +1,5 @@
 import { clear, get, getMany, set } from 'idb-keyval';
+import { orInMemory } from './forgiving';
 import { inTurn } from './in-turn';
 import { createMemoryVault } from './memory';
 import type { Vault } from './types';
@@ -32,4 +33,6 @@ const browserVault: Vault = {
 };
 
 /** Over plain HTTP a browser offers no encryption, so nothing is stored and a reload signs out. */
-export const vault: Vault = isSecureContext ? inTurn(browserVault) : createMemoryVault();
+export const vault: Vault = isSecureContext
+  ? inTurn(orInMemory(browserVault))
+  : createMemoryVault();
