@@ -1,5 +1,8 @@
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { LedgerView } from '@csf/sandbox/mydata/control/ledger-view';
+import type { Context } from '../src/platform/context';
+import { loadMember } from '../src/platform/members/member';
+import { type CardTransaction, cardTransactionPage } from '../src/features/links/service';
 import type { Customer } from './links';
 
 /** What each account holds and every row of it, in a form that both sides can be put into. */
@@ -42,4 +45,22 @@ export async function booksOfMember(customer: Customer): Promise<Books> {
     books.push({ name, won: kind === 'loan' ? -shown : shown, rows });
   }
   return inOrder(books);
+}
+
+/** Every page of a month's card purchases. */
+export async function purchasesIn(
+  context: Context,
+  customer: Customer,
+  month: string,
+): Promise<CardTransaction[]> {
+  const member = await loadMember(context, context.db, customer.member.id);
+  if (!member) throw new Error('The member has gone');
+  const rows: CardTransaction[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await cardTransactionPage(context, member, { month }, { limit: 100, cursor });
+    rows.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return rows;
 }

@@ -2,23 +2,26 @@ import type { BankPage } from '@csf/contract/links/schemas';
 import * as Linking from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
-import { isWebAddress, type BankWindow } from './bank-return';
+import { isCodeToCome, isWebAddress, type BankWindow } from './bank-return';
 
 // The deep link can arrive just after the app is back in front.
 const RETURN_GRACE_MS = 1000;
 
 function awaitReturn(redirectUri: string): Promise<string | null> {
   return new Promise((resolve) => {
+    let heard: string | null = null;
     const finish = (url: string | null): void => {
       links.remove();
       states.remove();
       resolve(url);
     };
     const links = Linking.addEventListener('url', ({ url }) => {
-      if (url.startsWith(redirectUri)) finish(url);
+      if (!url.startsWith(redirectUri)) return;
+      heard = url;
+      if (!isCodeToCome(url)) finish(url);
     });
     const states = AppState.addEventListener('change', (state) => {
-      if (state === 'active') setTimeout(() => finish(null), RETURN_GRACE_MS);
+      if (state === 'active') setTimeout(() => finish(heard), RETURN_GRACE_MS);
     });
   });
 }

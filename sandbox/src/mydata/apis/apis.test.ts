@@ -102,6 +102,14 @@ describe('the wire', () => {
     expect(await pull(await holder('kb-kookmin-bank'))).toBe('50009');
   });
 
+  test('counts a paged pull as one, and refuses another for other dates', async () => {
+    const bank = await holder('kakaobank');
+    const pull = (fields) => bank.call(ROWS, { ...week, ...fields }, scheduled);
+    const { next_page } = await pull({ limit: '2' });
+    expect((await pull({ limit: '2', next_page })).trans_cnt).toBe('1');
+    expect((await pull({ from_date: '20270301' })).rsp_code).toBe('42901');
+  });
+
   test('a closed account leaves the list and answers 40305; a stranger gets 40403', async () => {
     const bank = await holder('kakaobank');
     await bank.control('POST /close');

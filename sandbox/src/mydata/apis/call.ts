@@ -85,9 +85,9 @@ function checkRights({ network, grant, organisation, now }: Call, api: Api): voi
     throw new ApiRefusal('40104');
 }
 
-/** The pages of one query count as one transfer, and so do the windows of one period. */
+/** The quota is for an API and an asset, whatever the dates. A month's bill counts as an asset. */
 function transferKey({ path, asset, input }: Call): string {
-  return [path, asset, input.from_date, input.to_date, input.charge_month].join(' ');
+  return [path, asset, input.charge_month].join(' ');
 }
 
 function checkSchedule(call: Call): void {

@@ -3,7 +3,6 @@ export {
   cardSpending,
   type CardTransaction,
   cardTransactionPage,
-  cardTransactions,
 } from './history/read-cards';
 export { readLedgerPage } from './history/read-ledger';
 export { excludeFromTotals, mayShowMemos, readAccounts } from './holdings/accounts';

@@ -32,7 +32,15 @@ export async function readConsent(session: Session): Promise<LinkConsent> {
 
 function keep<Value>(previous: Stamped<Value> | undefined): Stamped<Value> {
   if (!previous) throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
-  return previous;
+  return { value: previous.value, stamp: previous.stamp };
+}
+
+function keepIfWithheld<Value>(
+  error: unknown,
+  previous: Stamped<Value> | undefined,
+): Stamped<Value> {
+  if (!hasFault(error, 'already_read')) throw error;
+  return { ...keep(previous), isWithheld: true };
 }
 
 async function readStamped<Value>(
@@ -42,8 +50,12 @@ async function readStamped<Value>(
   previous: Stamped<Value> | undefined,
 ): Promise<Stamped<Value>> {
   const fields = { ...call.fields, search_timestamp: previous?.stamp ?? FIRST_STAMP };
-  const reply = await session.call({ ...call, fields }, schema);
-  return reply ? { value: reply.value, stamp: reply.stamp ?? FIRST_STAMP } : keep(previous);
+  try {
+    const reply = await session.call({ ...call, fields }, schema);
+    return reply ? { value: reply.value, stamp: reply.stamp ?? FIRST_STAMP } : keep(previous);
+  } catch (error) {
+    return keepIfWithheld(error, previous);
+  }
 }
 
 async function readList(
@@ -55,10 +67,14 @@ async function readList(
   const firstPageFields = { search_timestamp: previous?.stamp ?? FIRST_STAMP };
   const byKey = new Map<string, Listing>();
   let stamp: string | undefined;
-  for await (const page of pagesOf(session, { method: 'GET', path }, schema, firstPageFields)) {
-    stamp ??= page.stamp ?? FIRST_STAMP;
-    for (const listing of page.value) byKey.set(listing.key, listing);
-    if (byKey.size > MAX_LISTINGS) throw new MyDataError('bad_reply', 'too_many_assets');
+  try {
+    for await (const page of pagesOf(session, { method: 'GET', path }, schema, firstPageFields)) {
+      stamp ??= page.stamp ?? FIRST_STAMP;
+      for (const listing of page.value) byKey.set(listing.key, listing);
+      if (byKey.size > MAX_LISTINGS) throw new MyDataError('bad_reply', 'too_many_assets');
+    }
+  } catch (error) {
+    return keepIfWithheld(error, previous);
   }
   return stamp === undefined ? keep(previous) : { value: [...byKey.values()], stamp };
 }
@@ -66,6 +82,11 @@ async function readList(
 export interface Lists {
   assets?: Stamped<Listing[]>;
   cardLoans?: Stamped<Listing[]>;
+}
+
+/** Makes the provider send the list in full next time. Until it does, the known one stands. */
+export function markStale(lists: Lists): Lists {
+  return { ...lists, assets: lists.assets && { ...lists.assets, stamp: FIRST_STAMP } };
 }
 
 async function readCardLoans(session: Session, previous: Lists): Promise<Lists['cardLoans']> {
@@ -136,6 +157,20 @@ async function readLoan(
   };
 }
 
+/** A credit line opened after the consent, or just ended, leaves its account readable. */
+async function readCreditLine(
+  session: Session,
+  listing: DepositListing,
+  previous: Figures,
+): Promise<Figures> {
+  try {
+    return await readLoan(session, listing, previous);
+  } catch (error) {
+    if (hasFault(error, 'not_consented', 'asset_closed')) return {};
+    throw error;
+  }
+}
+
 /** The terms and balance of one asset. An overdraft has those of a deposit and of a loan. */
 export async function readFigures(
   session: Session,
@@ -146,7 +181,7 @@ export async function readFigures(
     case 'deposit':
       return {
         ...(await readDeposit(session, listing, previous)),
-        ...(listing.overdraft ? await readLoan(session, listing, previous) : {}),
+        ...(listing.overdraft ? await readCreditLine(session, listing, previous) : {}),
       };
     case 'loan':
       return readLoan(session, listing, previous);

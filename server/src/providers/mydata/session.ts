@@ -94,7 +94,6 @@ export class TokenSession implements Session {
     try {
       return await this.#send(call, schema, used);
     } catch (error) {
-      if (hasFault(error, 'already_read') && call.fields?.search_timestamp) return undefined;
       if (hasFault(error, 'token_invalid')) await this.#refresh(used);
       else if (!hasFault(error, 'bad_reply') || error.code !== UNCONVERTED_BY_RELAY) throw error;
     }

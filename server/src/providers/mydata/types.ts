@@ -93,6 +93,8 @@ export interface LoanBalance {
 export interface Stamped<Value> {
   value: Value;
   stamp: string;
+  /** The weekly quota refused the last call, so the value may have changed since. */
+  isWithheld?: boolean;
 }
 
 export interface Figures {

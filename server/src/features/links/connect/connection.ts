@@ -31,8 +31,10 @@ export interface Connection {
 export async function connectTo(
   { context, signal }: ReadCall,
   { id, org, proof }: Attempt,
+  onIssued: () => void,
 ): Promise<Connection> {
   let tokens = await issueTokens(context, org, proof, signal);
+  onIssued();
   if (await isTokenHeld(context, { org, tokens }))
     throw new MyDataError('operator_fault', 'duplicate_token');
 

@@ -1,4 +1,4 @@
-import type { LinkDetail, NewLink } from '@csf/contract/links/schemas';
+import type { Industry, LinkDetail, NewLink } from '@csf/contract/links/schemas';
 import { addToCount, clearCount } from '../../../platform/counters';
 import { AppError } from '../../../platform/errors';
 import type { MemberCall } from '../../../platform/http/call';
@@ -21,7 +21,10 @@ async function connectAll(
   orgs: Org[],
   attempts: Attempt[],
 ): Promise<Omit<Connected, 'institutionId'>> {
-  const results = await Promise.allSettled(attempts.map((attempt) => connectTo(call, attempt)));
+  const reissued: Industry[] = [];
+  const results = await Promise.allSettled(
+    attempts.map((attempt) => connectTo(call, attempt, () => reissued.push(attempt.org.industry))),
+  );
   const connections: Connection[] = [];
   const strangeTo = new Set<Org | undefined>();
   let refusal: unknown;
@@ -36,6 +39,7 @@ async function connectAll(
   if (connections.length === 0) throw new AppError('link_nothing_held');
   return {
     connections,
+    reissued,
     industries: orgs.filter((org) => !strangeTo.has(org)).map((org) => org.industry),
   };
 }

@@ -8,7 +8,7 @@ import { removeNotices } from '../../notices/service';
 import { rewindCursors } from '../history/repository';
 import { applySurvey } from '../holdings/apply-survey';
 import { type Holding, isLive, loadHoldings, saveHoldings } from '../holdings/repository';
-import { nextNoticeAt } from '../life/expiry';
+import { endsSoon, nextNoticeAt } from '../life/expiry';
 import { dropRevocation, revokeSoon } from '../life/revocation';
 import {
   deleteGrant,
@@ -31,6 +31,8 @@ import type { Connection } from './connection';
 export interface Connected {
   institutionId: string;
   connections: Connection[];
+  /** The businesses that issued new tokens and so killed the old, even if they then failed. */
+  reissued: Industry[];
   /** The businesses at which the member may hold something. */
   industries: Industry[];
 }
@@ -63,19 +65,19 @@ function combineConsents(grants: Grant[]): LinkConsent {
   };
 }
 
-/** Removes the grants that are renewed or dead, and returns those that still stand. */
+/** Removes the grants that are replaced or dead, and returns those that still stand. */
 async function retireGrants(
   context: Context,
   tx: Db,
   member: Account,
   linkId: string,
-  renewed: Industry[],
+  reissued: Industry[],
 ): Promise<Grant[]> {
   const standing: Grant[] = [];
   for (const grant of await loadGrants(tx, member, linkId)) {
     const { org, tokens } = grant;
     const isDead = grant.isRefused || consentEnd(grant.consent) <= context.clock.now();
-    if (renewed.includes(org.industry)) {
+    if (reissued.includes(org.industry)) {
       await deleteGrant(tx, grant.id);
     } else if (isDead) {
       await deleteGrant(tx, grant.id);
@@ -135,11 +137,13 @@ export async function saveLink(
   }));
   const grants = [
     ...fresh,
-    ...(existing ? await retireGrants(context, tx, member, id, renewed) : []),
+    ...(existing ? await retireGrants(context, tx, member, id, connected.reissued) : []),
   ];
   const granted = grants.map(({ org }) => org.industry);
   const consent = combineConsents(grants);
-  const pendingIndustries = connected.industries.filter((industry) => !granted.includes(industry));
+  const lasting = grants.filter((grant) => !endsSoon(grant.consent, now));
+  const settled = [...renewed, ...lasting.map(({ org }) => org.industry)];
+  const pendingIndustries = connected.industries.filter((industry) => !settled.includes(industry));
   const verdict = verdictOfAssets(connections.flatMap(({ survey }) => survey.errors));
   const syncId = newId();
 

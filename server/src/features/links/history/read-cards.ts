@@ -85,17 +85,6 @@ export async function cardSpending(
   });
 }
 
-/** Every net purchase approved in these Seoul months, newest first. */
-export async function cardTransactions(
-  context: Context,
-  member: Account,
-  query: MonthsQuery,
-): Promise<CardTransaction[]> {
-  const cards = await chooseCards(context, member, query.cardId);
-  const period = periodOfMonths(query.fromMonth, query.toMonth);
-  return transactionsOf(member, cards, await loadPeriod(context.db, [...cards.keys()], period));
-}
-
 /** One page of a month's purchases, newest first. Days are opened only until it is full. */
 export async function cardTransactionPage(
   context: Context,

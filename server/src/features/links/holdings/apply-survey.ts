@@ -1,22 +1,32 @@
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { type Holding, loadHoldings, saveHoldings } from './repository';
-import type { Survey } from './survey';
+import type { Reading, Survey } from './survey';
+
+function isCurrent({ listing, figures }: Reading, { lists }: Survey): boolean {
+  if (!figures) return false;
+  if (listing.type === 'card_loan') return !lists.cardLoans?.isWithheld;
+  return ![figures.depositBalance, figures.loanBalance, figures.cardTerms].some(
+    (part) => part?.isWithheld,
+  );
+}
 
 /** Stores a survey. What the institution no longer lists is closed, and keeps its history. */
 export async function applySurvey(
   tx: Db,
   member: Account,
   linkId: string,
-  { org, readings }: Survey,
+  survey: Survey,
   now: Date,
 ): Promise<void> {
+  const { org, readings } = survey;
   const stored = await loadHoldings(tx, member, { linkId });
   const known = new Map(
     stored.filter(({ industry }) => industry === org.industry).map((each) => [each.id, each]),
   );
 
-  const listed = readings.map(({ listing, state, figures }, position): Holding => {
+  const listed = readings.map((reading, position): Holding => {
+    const { listing, state, figures } = reading;
     const id = member.vault.stableId('holding', `${linkId}:${org.industry}:${listing.key}`);
     const before = known.get(id);
     known.delete(id);
@@ -26,7 +36,7 @@ export async function applySurvey(
       state,
       position,
       excluded: false,
-      syncedAt: figures ? now : (before?.syncedAt ?? null),
+      syncedAt: isCurrent(reading, survey) ? now : (before?.syncedAt ?? null),
       institutionId: org.institutionId,
       industry: org.industry,
       listing,

@@ -1,7 +1,7 @@
 import type { AccountState } from '@csf/contract/accounts/schemas';
 import pLimit from 'p-limit';
 import { type Fault, hasFault, MyDataError } from '../../../providers/mydata/faults';
-import { type Lists, readFigures, readLists } from '../../../providers/mydata/holdings';
+import { type Lists, markStale, readFigures, readLists } from '../../../providers/mydata/holdings';
 import type { Session } from '../../../providers/mydata/session';
 import type { Figures, Listing, Org } from '../../../providers/mydata/types';
 import { Brake } from '../sync/brake';
@@ -75,5 +75,5 @@ export async function survey(
 
   const limit = pLimit(CALLS_AT_ONCE);
   const readings = await Promise.all(listings.map((listing) => limit(read, listing)));
-  return { org, lists: isListStale ? {} : lists, readings, errors: brake.errors };
+  return { org, lists: isListStale ? markStale(lists) : lists, readings, errors: brake.errors };
 }

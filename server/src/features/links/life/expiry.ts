@@ -18,6 +18,10 @@ export function nextNoticeAt({ endsOn }: LinkConsent, now: Date): Date | null {
   return times.find((time) => time > now) ?? null;
 }
 
+export function endsSoon({ endsOn }: LinkConsent, now: Date): boolean {
+  return addDays(endsOn, -Math.max(...NOTICE_DAYS_BEFORE)) <= seoulDay(now);
+}
+
 /** Stops all syncing until the member reconnects. The data stays. */
 export async function expireLink(
   context: Context,

@@ -71,6 +71,13 @@ async function updateGrants(
   }
 }
 
+/** A link is as fresh as its oldest balance, which a repeated weekly sync may not have re-read. */
+async function freshAsOf({ member, linkId }: Run, tx: Db, now: Date): Promise<Date> {
+  const held = await loadHoldings(tx, member, { linkId });
+  const times = held.flatMap(({ state, syncedAt }) => (state === 'active' && syncedAt) || []);
+  return times.reduce((oldest, time) => (time < oldest ? time : oldest), now);
+}
+
 /** Refreshes the lists and balances. True when the sync goes on to the history. */
 export async function syncBalances(run: Run): Promise<boolean> {
   const outcomes = await atEachGrant(run, async (session, grant, held) => {
@@ -96,7 +103,7 @@ export async function syncBalances(run: Run): Promise<boolean> {
     }
     await updateLink(tx, link.id, {
       ...standingAfter(verdict),
-      ...(!verdict && { lastSyncAt: now }),
+      ...(!verdict && { lastSyncAt: await freshAsOf(run, tx, now) }),
       syncPhase: 'history',
     });
     await writeAssetsSummary(tx, run.member);

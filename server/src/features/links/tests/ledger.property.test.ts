@@ -3,11 +3,9 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
-import { booksOfBank, booksOfMember } from '../../../../testing/links-ledger';
+import { booksOfBank, booksOfMember, purchasesIn } from '../../../../testing/links-ledger';
 import type { Db } from '../../../platform/db/database';
 import { runJob } from '../../../platform/jobs/run-job';
-import { loadMember } from '../../../platform/members/member';
-import { cardTransactions } from '../service';
 
 const RUNS = Number(process.env.LINK_PROPERTY_RUNS ?? 16);
 const ACCOUNTS = ['333300000001', '333300000002'];
@@ -170,10 +168,11 @@ async function expectEqualLedgers(customer: Customer, since: string) {
   expect(await customer.detail()).toMatchObject({ status: 'active', syncing: false });
   expect(await booksOfMember(customer)).toEqual(booksOfBank(ledger, since));
 
-  const member = await loadMember(harness.context, harness.context.db, customer.member.id);
-  const ours =
-    member &&
-    (await cardTransactions(harness.context, member, { fromMonth: '2000-01', toMonth: '2999-12' }));
+  const ours = [];
+  const today = seoulDay(harness.context.clock.now());
+  for (let day = `${since.slice(0, 7)}-01`; day <= today; day = addMonths(day, 1)) {
+    ours.push(...(await purchasesIn(harness.context, customer, day.slice(0, 7))));
+  }
   const theirs = ledger.cards
     .flatMap(({ purchases }) => purchases)
     .filter(({ at }) => seoulDay(at) >= since)
@@ -181,9 +180,9 @@ async function expectEqualLedgers(customer: Customer, since: string) {
       ({ at, netAmount, abroad }) =>
         `${at.slice(0, 19)} ${abroad?.wonKnown === false ? 0 : netAmount}`,
     );
-  expect(
-    ours?.map(({ postedAt, amount: won }) => `${postedAt.slice(0, 19)} ${won}`).sort(),
-  ).toEqual(theirs.sort());
+  expect(ours.map(({ postedAt, amount: won }) => `${postedAt.slice(0, 19)} ${won}`).sort()).toEqual(
+    theirs.sort(),
+  );
 }
 
 const aYearBack = () => addDays(addMonths(seoulDay(harness.context.clock.now()), -12), 1);

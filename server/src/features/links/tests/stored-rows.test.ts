@@ -2,8 +2,9 @@ import { DAY_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
+import { purchasesIn } from '../../../../testing/links-ledger';
 import { loadMember } from '../../../platform/members/member';
-import { cardSpending, cardTransactionPage, cardTransactions, firstCardMonth } from '../service';
+import { cardSpending, cardTransactionPage, firstCardMonth } from '../service';
 
 let harness: Harness;
 beforeAll(async () => {
@@ -30,13 +31,8 @@ async function memberOf(customer: Customer) {
   return member;
 }
 
-async function purchases(customer: Customer, month: string) {
-  return cardTransactions(harness.context, await memberOf(customer), {
-    fromMonth: month,
-    toMonth: month,
-  });
-}
-
+const purchases = (customer: Customer, month: string) =>
+  purchasesIn(harness.context, customer, month);
 const spent = async (customer: Customer, month: string) =>
   (await purchases(customer, month)).map(({ amount }) => amount);
 const totalsOf = async (customer: Customer) => (await customer.member.call('GET /accounts')).totals;
