@@ -7,7 +7,7 @@ import type { Account } from '../../platform/members/member';
 import { loadCursors } from './history/repository';
 import { asAccount, asCard } from './holdings/present';
 import { loadHoldings } from './holdings/repository';
-import { loadLink, type StoredLink } from './repository';
+import { isSyncing, loadLink, type StoredLink } from './repository';
 
 export function institutionOf({ institutionId }: { institutionId: string }): Institution {
   return found(findInstitution(institutionId));
@@ -29,7 +29,7 @@ export function toLink(link: StoredLink, now: Date): Link {
     status,
     failure: isFailed ? link.failure : null,
     retryAt: isFailed ? (link.nextSyncAt?.toISOString() ?? null) : null,
-    syncing: link.syncPhase !== null,
+    syncing: isSyncing(link),
     lastSyncAt: link.lastSyncAt.toISOString(),
     consent: link.consent,
     pendingIndustries: link.pendingIndustries,
@@ -49,7 +49,7 @@ export async function readLinkDetail(
   const cursors = await loadCursors(db, member, linkId);
   return {
     ...toLink(link, now),
-    accounts: holdings.flatMap((holding) => asAccount(holding, cursors)),
-    cards: holdings.flatMap((holding) => asCard(holding, cursors)),
+    accounts: holdings.flatMap((holding) => asAccount(holding, cursors, isSyncing(link))),
+    cards: holdings.flatMap((holding) => asCard(holding, cursors, isSyncing(link))),
   };
 }

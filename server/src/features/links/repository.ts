@@ -17,6 +17,10 @@ export function openLink(member: Account, row: LinkRow): StoredLink {
   return { ...row, ...member.vault.open(row.sealed, links, row.id) };
 }
 
+export function isSyncing({ syncPhase }: LinkRow): boolean {
+  return syncPhase !== null;
+}
+
 export function institutionHashOf(member: Account, institutionId: string): Buffer {
   return member.vault.hash('institution', institutionId);
 }

@@ -27,7 +27,7 @@ export function assetsOf(summaries: Summaries): Assets | undefined {
 function totalsOf(links: StoredLink[], holdings: Holding[]): AssetTotals {
   const counted = holdings
     .filter(({ excluded }) => !excluded)
-    .flatMap((holding) => asAccount(holding, []));
+    .flatMap((holding) => asAccount(holding, [], false));
   const totalOf = (kind: AccountKind): number =>
     counted.reduce((sum, account) => sum + (account.kind === kind ? account.balance : 0), 0);
   const [deposit, savings, loan] = [totalOf('deposit'), totalOf('savings'), totalOf('loan')];

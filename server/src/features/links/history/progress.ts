@@ -13,15 +13,20 @@ function percentOf(cursor: StoredCursor | undefined): number {
   return (100 * stored) / (daysBetween(cursor.passFrom, cursor.passTo) + 1);
 }
 
-function overall(statuses: Status[], holding: Holding): Status {
+function overall(statuses: Status[], holding: Holding, isSyncing: boolean): Status {
   const stopped = statuses.find((status) => status === 'failed' || status === 'over_limit');
   if (stopped) return stopped;
   if (statuses.every((status) => status === 'complete')) return 'complete';
-  if (holding.state === 'failed') return 'failed';
+  // What a finished sync left unread is not on its way.
+  if (holding.state === 'failed' || !isSyncing) return 'failed';
   return statuses.every((status) => status === 'waiting') ? 'waiting' : 'fetching';
 }
 
-export function progressOf(holding: Holding, cursors: StoredCursor[]): HistoryProgress {
+export function progressOf(
+  holding: Holding,
+  cursors: StoredCursor[],
+  isSyncing: boolean,
+): HistoryProgress {
   const own = cursors.filter((cursor) => cursor.holdingId === holding.id);
   const transactionCount = own.reduce((sum, cursor) => sum + cursor.rowCount, 0);
   const streams = streamsOf(holding.listing).map((name) =>
@@ -32,5 +37,9 @@ export function progressOf(holding: Holding, cursors: StoredCursor[]): HistoryPr
 
   const statuses = streams.map((cursor) => cursor?.status ?? 'waiting');
   const percent = streams.reduce((sum, cursor) => sum + percentOf(cursor), 0) / streams.length;
-  return { status: overall(statuses, holding), percent: Math.floor(percent), transactionCount };
+  return {
+    status: overall(statuses, holding, isSyncing),
+    percent: Math.floor(percent),
+    transactionCount,
+  };
 }

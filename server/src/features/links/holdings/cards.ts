@@ -3,7 +3,7 @@ import type { Context } from '../../../platform/context';
 import type { Account } from '../../../platform/members/member';
 import { firstStoredDay, loadCursors } from '../history/repository';
 import { institutionOf, statusOf } from '../present';
-import { loadLinks } from '../repository';
+import { isSyncing, loadLinks } from '../repository';
 import { asCard } from './present';
 import { loadHoldings } from './repository';
 
@@ -17,15 +17,15 @@ export interface MemberCard extends LinkedCard {
 
 /** Every linked card, closed ones too, since their past spending still counts. */
 export async function listCards(context: Context, member: Account): Promise<MemberCard[]> {
-  const [links, holdings, cursors] = await Promise.all([
-    loadLinks(context.db, member),
+  const links = await loadLinks(context.db, member);
+  const [holdings, cursors] = await Promise.all([
     loadHoldings(context.db, member),
     loadCursors(context.db, member),
   ]);
   return links.flatMap((link) =>
     holdings
       .filter((holding) => holding.linkId === link.id)
-      .flatMap((holding) => asCard(holding, cursors))
+      .flatMap((holding) => asCard(holding, cursors, isSyncing(link)))
       .map((card) => ({
         ...card,
         institutionName: institutionOf(link).name,

@@ -96,3 +96,16 @@ describe('a renewal that misses the cards', () => {
     });
   });
 });
+
+it('shows no history as on its way once the sync has stopped', async () => {
+  const customer = await newCustomer(harness, { accounts: [{}, {}], cards: [{}] });
+  await customer.link();
+  await customer.bank('POST /end-consent');
+  await harness.runJobs();
+  const { status, accounts, cards } = await customer.detail();
+  const listed = (await customer.member.call('GET /accounts')).items;
+  expect(status).toBe('expired');
+  expect([...accounts, ...cards, ...listed].map(({ history }) => history.status)).toEqual(
+    Array(5).fill('failed'),
+  );
+});
