@@ -1,15 +1,17 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/base/Sheet';
 import { useText } from '@/hooks/useText';
+import { askBeforeUnload } from '@/services/device/unload';
 import { formText } from './words';
 
-/** Asks before Back drops typed text. Pass a form's `hasUnsavedText`. */
+/** Asks before Back or a reload drops typed text. Pass a form's `hasUnsavedText`. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement {
   const text = useText(formText);
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  useEffect(() => (when ? askBeforeUnload() : undefined), [when]);
   return (
     <ConfirmSheet
       visible={leaving !== undefined}

@@ -6,7 +6,7 @@ import { CheckMark } from '@/components/base/MenuCard';
 import { RowContent } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { FieldError, type Bound } from './Field';
+import type { Bound } from './Field';
 
 interface ToggleProps {
   label: string;
@@ -102,19 +102,4 @@ export function ToggleField<Values extends FieldValues, Output>({
 }: BoundToggleProps<Values, Output>): ReactElement {
   const { field } = useController({ control, name });
   return <Toggle value={Boolean(field.value)} onChange={field.onChange} {...toggle} />;
-}
-
-export function CheckboxField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...checkbox
-}: BoundToggleProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const error = fieldState.error?.message;
-  return (
-    <Stack gap="xs">
-      <Checkbox value={Boolean(field.value)} onChange={field.onChange} {...checkbox} />
-      {error !== undefined && <FieldError error={error} />}
-    </Stack>
-  );
 }
