@@ -4,8 +4,10 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { type Account, withMember } from '../../../platform/members/member';
 import { orgsOf } from '../../../providers/mydata/directory';
+import { MyDataError } from '../../../providers/mydata/faults';
+import { reportFault } from '../../../providers/mydata/refusals';
 import { type Session, TokenSession } from '../../../providers/mydata/session';
-import type { CallReason, Tokens } from '../../../providers/mydata/types';
+import type { CallReason, Org, Tokens } from '../../../providers/mydata/types';
 import { revokeSoon } from '../life/revocation';
 import { type Grant, loadGrants, loadLink, saveGrant, type StoredLink } from '../repository';
 
@@ -62,10 +64,21 @@ async function keepTokens(
   throw new RunSuperseded();
 }
 
+/** The portal may know a newer address. While it cannot be asked, the stored one serves. */
+async function currentOrg(context: Context, known: Org): Promise<Org> {
+  try {
+    const listed = await orgsOf(context, known.institutionId);
+    return listed.find(({ code }) => code === known.code) ?? known;
+  } catch (error) {
+    if (!(error instanceof MyDataError)) throw error;
+    reportFault(context, error);
+    return known;
+  }
+}
+
 export async function openSession(run: Run, grant: Grant): Promise<Session> {
-  const listed = await orgsOf(run.context, grant.org.institutionId);
   const session = new TokenSession(run.context, {
-    org: listed.find(({ code }) => code === grant.org.code) ?? grant.org,
+    org: await currentOrg(run.context, grant.org),
     reason: run.reason,
     isRepeat: run.isRepeat,
     tokens: grant.tokens,
