@@ -136,6 +136,11 @@ describe('the result', () => {
     expect(screen.queryAllByText('Could your loan rate be cut?')).toHaveLength(count);
   });
 
+  it('does not say that it is collecting once it is sending', async () => {
+    await show(anOpenRaise([anItem('pension', { status: 'submitting' })]));
+    expect(screen.getByText('Sending your records to KCB')).toBeTruthy();
+  });
+
   it('does not point to the rate cut after a rejection', async () => {
     await show(anEndedRaise([anEndedItem('pension', 'overdue')]), anOverview({ hasLoan: true }));
     expect(screen.queryByText('Could your loan rate be cut?')).toBeNull();

@@ -13,12 +13,14 @@ import { RequestRecord } from './RequestRecord';
 const waitText = defineText({
   ko: {
     collecting: '납부 내역을 모으고 있어요',
+    submitting: (bureau: string) => `${bureau}에 내역을 보내고 있어요`,
     reviewing: (bureau: string) => `${bureau}가 심사하고 있어요`,
     wait: '보통 1분이면 끝나지만 며칠 걸릴 수도 있어요. 앱을 닫아도 계속되고, 끝나면 홈에서 알려 드려요.',
     progress: '진행률',
   },
   en: {
     collecting: 'Collecting your records',
+    submitting: (bureau) => `Sending your records to ${bureau}`,
     reviewing: (bureau) => `${bureau} is reviewing your records`,
     wait: 'This usually takes a minute, but can take days. It carries on if you leave, and Home tells you when it ends.',
     progress: 'Progress',
@@ -36,28 +38,31 @@ function shareDone({ progress }: RaiseRequest): number {
   return (done + 1) / (progress.length * stages + 2);
 }
 
+function headingOf({ progress, consent }: RaiseRequest, text: typeof waitText.ko): string {
+  if (progress.some(({ submittedAt }) => submittedAt)) return text.reviewing(consent.bureau);
+  const isSending = progress.some(({ status }) => status === 'submitting');
+  return isSending ? text.submitting(consent.bureau) : text.collecting;
+}
+
 export function RequestProgress({ request }: { request: RaiseRequest }): ReactElement {
   const text = useText(waitText);
-  const isWithBureau = request.progress.some(({ submittedAt }) => submittedAt !== null);
   return (
     <>
       <Card gap="lg">
         <Stack gap="xs">
-          <Heading aria-live="polite">
-            {isWithBureau ? text.reviewing(request.consent.bureau) : text.collecting}
-          </Heading>
+          <Heading aria-live="polite">{headingOf(request, text)}</Heading>
           <Text variant="small" color="muted">
             {text.wait}
           </Text>
         </Stack>
         <ProgressBar value={shareDone(request)} label={text.progress} />
       </Card>
+      <RequestRecord request={request} />
       <Card gap="sm">
         {request.progress.map((progress) => (
           <ItemRow key={progress.item} progress={progress} />
         ))}
       </Card>
-      <RequestRecord request={request} />
     </>
   );
 }
