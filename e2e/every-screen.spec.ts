@@ -16,7 +16,7 @@ const WORDS = {
   confirm: { ko: '확인', en: 'Confirm' },
   agree: { ko: '필수 항목에 모두 동의', en: 'Agree to the required ones' },
   proceed: { ko: '계속하기', en: 'Continue' },
-  link: { ko: '계좌 연결하기', en: 'Link accounts' },
+  link: { ko: '자산 연결하기', en: 'Link accounts' },
   back: { ko: '뒤로', en: 'Back' },
   loading: { ko: '불러오는 중', en: 'Loading' },
   home: { ko: '홈', en: 'Home' },

@@ -2,12 +2,13 @@ import { cacheRestored } from '@/services/api/api';
 import { configApi } from '@/services/api/config';
 import { homeApi } from '@/services/api/home';
 import { inTurn } from '@/services/storage/in-turn';
-import { createMemoryTokenStore, createMemoryVault } from '@/services/storage/memory';
+import { createMemoryVault } from '@/services/storage/memory';
 import { FakeClient } from '@/testing/fake-client';
 import { aConfig, aHome, aUser } from '@/testing/fixtures';
 import { loadCache, pickReplies, saveCache, withReplies } from './cache';
 import { signOut, startSession } from './session-thunks';
 import { createStore } from './store';
+import { createMemoryTokenStore } from '@/testing/token-store';
 
 async function signedIn(client: FakeClient) {
   const [vault, tokens] = [createMemoryVault(), createMemoryTokenStore()];

@@ -7,11 +7,12 @@ import { AppProviders } from '@/components/AppProviders';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { tabPaths, type StackParams } from '@/navigation/routes';
 import type { Params, ScreenName } from '@/navigation/types';
-import { createMemoryTokenStore, createMemoryVault } from '@/services/storage/memory';
+import { createMemoryVault } from '@/services/storage/memory';
 import { connectionChanged, initialDevice, type Preferences } from '@/store/device';
 import { createStore, type AppStore } from '@/store/store';
 import { FakeClient } from './fake-client';
 import { aUser } from './fixtures';
+import { createMemoryTokenStore } from './token-store';
 
 interface Options {
   client?: FakeClient;

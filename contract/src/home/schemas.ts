@@ -25,11 +25,14 @@ export const openRaise = z.object({
 });
 export type OpenRaise = z.output<typeof openRaise>;
 
+export const overdueLoan = loan.extend({ institutionNameEn: z.string().optional() });
+export type OverdueLoan = z.output<typeof overdueLoan>;
+
 export const home = z.object({
   user,
   demoData: z.boolean(),
   credit: creditStanding,
-  overdueLoans: z.array(loan),
+  overdueLoans: z.array(overdueLoan),
   /** Null while nothing is linked. */
   assets: assetTotals.nullable(),
   openRaise: openRaise.nullable(),

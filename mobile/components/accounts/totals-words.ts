@@ -10,7 +10,7 @@ export const totalsText = defineText({
     stale: (count: number) => `${count}곳은 예전 정보예요`,
     updating: '업데이트하는 중',
     updated: (when: string) => `${when} 기준`,
-    link: '계좌 연결하기',
+    link: '자산 연결하기',
     linkHelp: '카카오뱅크, 케이뱅크, 토스뱅크의 계좌와 대출, 카드를 인증 한 번으로 모아 보세요.',
   },
   en: {

@@ -24,14 +24,14 @@ export const consentsText = defineText({
         name: '이용약관과 개인정보 수집·이용',
         purpose: '계정 관리, 본인 확인, 서비스 제공',
         items: '이메일, 이름, 생년월일, 휴대폰 번호, 연계정보(CI)',
-        retention: '계정을 삭제할 때까지',
+        retention: '탈퇴할 때까지',
         refusal: '서비스를 이용할 수 없어요',
       },
       credit_query: {
         name: '개인신용정보 조회',
         purpose: '신용평가사에 내 점수를 조회해 보여 주기. 점수에는 영향이 없어요',
         items: '신용점수와 변동 사유, 대출, 카드, 연체 정보',
-        retention: '계정을 삭제할 때까지',
+        retention: '탈퇴할 때까지',
         refusal: '서비스를 이용할 수 없어요',
       },
       mydata: {

@@ -1,16 +1,16 @@
-import type { Loan } from '@csf/contract/loans/schemas';
+import type { OverdueLoan } from '@csf/contract/home/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
 import { homeText } from './words';
 
-export function OverdueAlert({ loan }: { loan: Loan }): ReactElement {
+export function OverdueAlert({ loan }: { loan: OverdueLoan }): ReactElement {
   const text = useText(homeText);
   const navigation = useNavigation();
-  const name = loan.name.includes(loan.institutionName)
-    ? loan.name
-    : `${loan.institutionName} ${loan.name}`;
+  const lender = (useLanguage() === 'en' && loan.institutionNameEn) || loan.institutionName;
+  // A product's name may hold the lender's already.
+  const name = `${lender} ${loan.name.replace(loan.institutionName, '').trim()}`;
   return (
     <Banner
       tone="danger"

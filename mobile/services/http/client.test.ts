@@ -1,4 +1,4 @@
-import { createMemoryTokenStore } from '@/services/storage/memory';
+import { createMemoryTokenStore } from '@/testing/token-store';
 import { createHttpClient } from './client';
 
 const expired = { memberId: 'member-1', accessToken: 'old', refreshToken: 'first' };

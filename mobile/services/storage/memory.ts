@@ -1,4 +1,4 @@
-import type { Tokens, TokenStore, Vault } from './types';
+import type { Vault } from './types';
 
 export function createMemoryVault(): Vault {
   let values: Map<string, string> | undefined;
@@ -12,16 +12,6 @@ export function createMemoryVault(): Vault {
     },
     async wipe() {
       values = undefined;
-    },
-  };
-}
-
-export function createMemoryTokenStore(first: Tokens | null = null): TokenStore {
-  let held = first;
-  return {
-    read: async () => held,
-    async write(tokens) {
-      held = tokens;
     },
   };
 }

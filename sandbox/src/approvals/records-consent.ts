@@ -1,7 +1,5 @@
 import { z } from 'zod';
 import type { World } from '../core/world';
-import type { Person } from '../people/person';
-import { signForTest } from './signing';
 import { verifySignedConsent } from './verify';
 
 const evidenceFields = z.object({ document: z.string(), signature: z.string() });
@@ -31,10 +29,4 @@ export function readSignedConsent(world: World, evidence: string): RecordsConsen
   const signed = given && verifySignedConsent(world, given.signature, given.document);
   const document = signed && readJson(documentFields, signed.document);
   return signed && document ? { ...document, ci: signed.person.ci } : null;
-}
-
-/** Evidence that `readSignedConsent` accepts, without going through an approval. */
-export function evidenceForTest(world: World, person: Person, fields: RecordsDocument): string {
-  const document = JSON.stringify(fields);
-  return JSON.stringify({ document, signature: signForTest(world, person, document) });
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { evidenceForTest } from '../approvals/records-consent';
+import { signForTest } from '../approvals/signing';
 import type { Person } from '../people/person';
 import { startTestSandbox, type TestSandbox } from '../testing';
 import { readDocument } from './document';
@@ -14,12 +14,13 @@ afterAll(() => sandbox.close());
 function consentOf(person: Person, items: string[], daysLeft = 30) {
   const now = sandbox.clock.now();
   const validUntil = new Date(now.getTime() + daysLeft * DAY_MS).toISOString();
-  return evidenceForTest(sandbox.world, person, {
+  const document = JSON.stringify({
     purpose: 'raise',
     items,
     signedAt: now.toISOString(),
     validUntil,
   });
+  return JSON.stringify({ document, signature: signForTest(sandbox.world, person, document) });
 }
 
 async function collect(person: Person, kind: string, consent = consentOf(person, [kind])) {

@@ -53,11 +53,13 @@ test('a member with no credit file is told so, and no snapshot is stored', async
 });
 
 test('an overdue loan is a Home alert, and keeps its id from one check to the next', async () => {
-  const loans = [{ principal: 10_000_000, outstanding: 4_000_000, daysPastDue: 3 }];
+  const loans = [
+    { institutionId: 'k-bank', principal: 10_000_000, outstanding: 4_000_000, daysPastDue: 3 },
+  ];
   const member = await harness.newMember({ choices: { life: { loans, frozen: true } } });
   await member.call('POST /credit/refresh');
   const { overdueLoans } = await member.call('GET /home');
-  expect(overdueLoans).toMatchObject(loans);
+  expect(overdueLoans).toMatchObject([{ ...loans[0], institutionNameEn: 'K bank' }]);
 
   await member.call('POST /credit/refresh');
   expect((await member.call('GET /credit')).loans.map((loan) => loan.id)).toEqual([

@@ -1,5 +1,7 @@
-import type { Home } from '@csf/contract/home/schemas';
+import type { Home, OverdueLoan } from '@csf/contract/home/schemas';
+import { findInstitutionByName } from '@csf/contract/institutions/directory';
 import { isOverdue } from '@csf/contract/loans/overdue';
+import type { Loan } from '@csf/contract/loans/schemas';
 import type { ReadCall } from '../../platform/http/call';
 import { toUser } from '../../platform/members/member';
 import { assetsOf } from '../accounts/service';
@@ -10,6 +12,11 @@ import { openRaiseOf } from '../raise/service';
 
 const TREND_MONTHS = 12;
 
+// The app's first script is too small to hold the directory.
+function withEnglishName(loan: Loan): OverdueLoan {
+  return { ...loan, institutionNameEn: findInstitutionByName(loan.institutionName)?.nameEn };
+}
+
 export async function homeOf(call: ReadCall): Promise<Home> {
   const summaries = await call.summaries();
   const { latest, unscored, history } = creditFileOf(summaries);
@@ -17,7 +24,7 @@ export async function homeOf(call: ReadCall): Promise<Home> {
     user: toUser(call.member),
     demoData: call.context.settings.STAGING,
     credit: { latest, unscored, history: history.slice(-TREND_MONTHS) },
-    overdueLoans: loansOf(summaries).filter(isOverdue),
+    overdueLoans: loansOf(summaries).filter(isOverdue).map(withEnglishName),
     assets: assetsOf(summaries)?.totals ?? null,
     openRaise: openRaiseOf(summaries),
     notices: noticesOf(summaries),
