@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo } from '../expo';
 import { MOBILE, WEB } from '../paths';
+import { splitEntry } from './split-entry';
 import type { BuildStep } from './when-changed';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
@@ -26,6 +27,8 @@ export const webStep: BuildStep = {
     await rm(WEB, { recursive: true, force: true });
     await cp(join(MOBILE, 'dist'), WEB, { recursive: true });
     await rm(join(MOBILE, 'dist'), { recursive: true });
+
+    await splitEntry(WEB);
 
     const files = await readdir(WEB, { recursive: true });
     const compressible = files.filter((file) => COMPRESSIBLE.test(file));
