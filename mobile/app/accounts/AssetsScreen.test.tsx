@@ -25,6 +25,7 @@ test("shows each bank's products as its customers know them", async () => {
       debt: { principal: 3_000_000, outstanding: 1_200_000, nextDueDate: null },
     },
     { name: '옛 통장', state: 'closed', balance: 0 },
+    { name: '못 읽은 통장', state: 'failed', balance: 0 },
   ];
   const accounts = products.map((changes) => anAccount({ id: changes.name, ...changes }));
   const client = withLinks([aLink({ accounts })], { netWorth: 120_000_000 });
@@ -36,6 +37,7 @@ test("shows each bank's products as its customers know them", async () => {
   expect(await row(/외화통장/)).toHaveTextContent(/\$100\.00/);
   expect(await row(/비상금대출/)).toHaveTextContent(/1,200,000원한도 300만 원/);
   expect(await row(/옛 통장/)).toHaveTextContent(/해지됨$/);
+  expect(await row(/못 읽은 통장/)).not.toHaveTextContent(/0원/);
 });
 
 test('a failing link names its cause and keeps its data, without asking to reconnect', async () => {

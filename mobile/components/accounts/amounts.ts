@@ -8,7 +8,8 @@ export function balanceLines({ balance, foreignBalances }: Account, language: La
   return balance === 0 && foreign.length > 0 ? foreign : [formatWon(balance, language), ...foreign];
 }
 
-/** A closed account, or one outside the consent, has no balance that we know. */
-export function hasBalance({ state }: Account): boolean {
-  return state === 'active' || state === 'failed';
+/** A closed account, one outside the consent, and one never read have no balance that we know. */
+export function hasBalance({ state, balance, foreignBalances }: Account): boolean {
+  const hasLastFigures = balance !== 0 || foreignBalances.length > 0;
+  return state === 'active' || (state === 'failed' && hasLastFigures);
 }
