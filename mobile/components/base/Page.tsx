@@ -131,7 +131,9 @@ export function Page<Item>({
           data={list.items}
           keyExtractor={list.keyOf}
           renderItem={({ item, index }) => list.renderItem(item, index)}
-          initialNumToRender={20}
+          initialNumToRender={10}
+          // The default keeps 21 screens of rows drawn, which holds a slow phone up for seconds.
+          windowSize={5}
           onEndReached={() => fetchMore(list.paging)}
           ListHeaderComponent={<Stack style={{ marginBottom: space.md - gap }}>{body}</Stack>}
           ListFooterComponent={<ShowMore paging={list.paging} />}
