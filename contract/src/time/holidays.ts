@@ -66,8 +66,11 @@ const FIXED_DATES = [
   '12-25',
 ];
 
+const DATES_BY_YEAR = new Map(
+  Object.entries(HOLIDAYS).map(([year, named]) => [year, Object.values(named).flat()]),
+);
+
 export function isHoliday(day: string): boolean {
-  const year = HOLIDAYS[day.slice(0, 4)];
-  const dates = year ? Object.values(year).flat() : FIXED_DATES;
+  const dates = DATES_BY_YEAR.get(day.slice(0, 4)) ?? FIXED_DATES;
   return dates.includes(day.slice(5));
 }
