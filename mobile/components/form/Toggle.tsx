@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import styled from 'styled-components/native';
 import { Inline, Stack } from '@/components/base/Layout';
@@ -31,23 +31,34 @@ const Knob = styled.View`
   background-color: ${({ theme }) => theme.colors.onButton};
 `;
 
-/** The whole row is the switch, so that a thumb and a screen reader meet one large control. */
-export function Toggle({
+/** The whole row is the control, so that a thumb and a screen reader meet one large target. */
+function CheckableRow({
+  role,
   label,
   description,
   value,
   onChange,
   disabled,
-}: ToggleProps): ReactElement {
+  children,
+}: ToggleProps & { role: 'switch' | 'checkbox'; children: ReactNode }): ReactElement {
   return (
     <Touchable
-      role="switch"
+      role={role}
       aria-label={label}
       accessibilityHint={description}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
     >
+      {children}
+    </Touchable>
+  );
+}
+
+export function Toggle(props: ToggleProps): ReactElement {
+  const { label, description, value } = props;
+  return (
+    <CheckableRow {...props} role="switch">
       <RowContent
         title={label}
         subtitle={description}
@@ -57,26 +68,14 @@ export function Toggle({
           </Track>
         }
       />
-    </Touchable>
+    </CheckableRow>
   );
 }
 
-export function Checkbox({
-  label,
-  description,
-  value,
-  onChange,
-  disabled,
-}: ToggleProps): ReactElement {
+export function Checkbox(props: ToggleProps): ReactElement {
+  const { label, description, value } = props;
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      accessibilityHint={description}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-    >
+    <CheckableRow {...props} role="checkbox">
       <Inline gap="md">
         <CheckMark checked={value} />
         <Stack gap="none" grow>
@@ -88,7 +87,7 @@ export function Checkbox({
           )}
         </Stack>
       </Inline>
-    </Touchable>
+    </CheckableRow>
   );
 }
 
