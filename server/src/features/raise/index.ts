@@ -1,14 +1,14 @@
 import { defineFeature } from '../../platform/feature';
-import { finishJob } from './finish';
-import { lateDecisionJob } from './late-decision';
+import { finishJob } from './requests/finish';
+import { lateDecisionJob } from './submissions/late-decision';
 import { raiseOverview } from './overview';
-import { startRenewal, stopRenewal, stopWithoutConsent } from './renewal';
-import { listRequests } from './repository';
-import { followRaise, startRaise } from './requests';
+import { startRenewal, stopRenewal, stopWithoutConsent } from './bonuses/renewal';
+import { listRequests } from './requests/repository';
+import { followRaise, startRaise } from './requests/requests';
 import { raiseSettings } from './settings';
-import { snapshotJob } from './snapshot';
-import { submissionJob } from './submission-job';
-import { upkeepSweep } from './upkeep';
+import { snapshotJob } from './requests/snapshot';
+import { submissionJob } from './submissions/submission-job';
+import { upkeepSweep } from './bonuses/upkeep';
 
 export const raiseFeature = defineFeature({
   routes: {

@@ -18,9 +18,9 @@ import { loadSummaries, type Summaries } from '../../platform/summaries';
 import type { RecordsApproval } from '../approvals/service';
 import { type CreditFile, creditFileOf } from '../credit/service';
 import { loansOf } from '../loans/service';
-import { loadFile } from './file';
+import { loadFile } from './bonuses/file';
 import type { RaiseFile, StoredRequest } from './model';
-import { findOpenRequest } from './repository';
+import { findOpenRequest } from './requests/repository';
 import { planPolicyOf } from './settings';
 
 function lastCheckOf({ latest, unscored, loans }: CreditFile): LastCheck | null {

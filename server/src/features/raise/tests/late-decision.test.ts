@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { type Harness, startHarness } from '../../../testing/harness';
+import { type Harness, startHarness } from '../../../../testing/harness';
 import {
   follow,
   letBureauDecide,
@@ -8,7 +8,7 @@ import {
   receivedByBureau,
   startRaise,
   STEADY_WORKER,
-} from '../../../testing/raise/helpers';
+} from '../../../../testing/raise/helpers';
 
 const LOSES_REPLIES = { mode: 'flaky', failureRate: 0, lostReplyRate: 1 };
 

@@ -1,13 +1,13 @@
 import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import type { SnapshotCause } from '@csf/contract/credit/schemas';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { defineJob } from '../../platform/jobs/job';
-import { type Account, loadMember, withMember } from '../../platform/members/member';
-import { softInquiry } from '../../providers/bureau';
-import { recordReport } from '../credit/service';
-import { loadFile, saveFile } from './file';
-import type { RaiseFile } from './model';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { defineJob } from '../../../platform/jobs/job';
+import { type Account, loadMember, withMember } from '../../../platform/members/member';
+import { softInquiry } from '../../../providers/bureau';
+import { recordReport } from '../../credit/service';
+import { loadFile, saveFile } from '../bonuses/file';
+import type { RaiseFile } from '../model';
 
 /** The debt is on the file, so a job that runs twice still takes one snapshot. */
 export const snapshotJob = defineJob<{ memberId: string }>({

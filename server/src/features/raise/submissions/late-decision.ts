@@ -1,17 +1,17 @@
 import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import { isUnconfirmed, type Outcome } from '@csf/contract/raise/outcomes';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { defineJob } from '../../platform/jobs/job';
-import { type Account, loadMember, withMember } from '../../platform/members/member';
-import { ProviderError } from '../../platform/provider-client';
-import { type Decision, readDecision } from '../../providers/bureau-raising';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { defineJob } from '../../../platform/jobs/job';
+import { type Account, loadMember, withMember } from '../../../platform/members/member';
+import { ProviderError } from '../../../platform/provider-client';
+import { type Decision, readDecision } from '../../../providers/bureau-raising';
 import { endSubmission } from './end-submission';
-import { amendResult } from './finish';
-import type { SubmissionAddress, SubmissionInRequest } from './model';
+import { amendResult } from '../requests/finish';
+import type { SubmissionAddress, SubmissionInRequest } from '../model';
 import { reviewDelay, secondsSince } from './pacing';
-import { findSubmission } from './repository';
-import { isPastDecisionLimit } from './settings';
+import { findSubmission } from '../requests/repository';
+import { isPastDecisionLimit } from '../settings';
 
 /** A record that was on its way as its item ended has arrived by then, or never will. */
 const SETTLE_SECONDS = 60;

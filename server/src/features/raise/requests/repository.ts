@@ -3,19 +3,19 @@ import { isItemOpen, isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { paging } from '../../platform/db/paging';
-import type { Account } from '../../platform/members/member';
-import { writeSummary } from '../../platform/summaries';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { paging } from '../../../platform/db/paging';
+import type { Account } from '../../../platform/members/member';
+import { writeSummary } from '../../../platform/summaries';
 import {
   type StoredRequest,
   type SubmissionAddress,
   type SubmissionInRequest,
   toRaiseRequest,
-} from './model';
-import { raiseSummary } from './summary';
-import { raiseRecords, raiseRequests } from './tables';
+} from '../model';
+import { raiseSummary } from '../summary';
+import { raiseRecords, raiseRequests } from '../tables';
 
 function openRow(
   member: Account,

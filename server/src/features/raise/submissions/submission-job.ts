@@ -1,8 +1,8 @@
 import { isItemOpen } from '@csf/contract/raise/outcomes';
-import type { Context } from '../../platform/context';
-import { defineJob } from '../../platform/jobs/job';
-import { loadMember } from '../../platform/members/member';
-import { ProviderError } from '../../platform/provider-client';
+import type { Context } from '../../../platform/context';
+import { defineJob } from '../../../platform/jobs/job';
+import { loadMember } from '../../../platform/members/member';
+import { ProviderError } from '../../../platform/provider-client';
 import { giveUp, STEPS, waitOutOutage } from './steps';
 import { loadTurn, type Ticket, type Turn } from './turn';
 

@@ -1,16 +1,16 @@
 import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import { OPEN_ITEM_STATUSES } from '@csf/contract/raise/outcomes';
 import type { Renewal } from '@csf/contract/raise/schemas';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import type { MemberCall } from '../../platform/http/call';
-import type { Account } from '../../platform/members/member';
-import { refreshApproval, spendRecordsApproval } from '../approvals/service';
-import { removeNotices } from '../notices/service';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import type { MemberCall } from '../../../platform/http/call';
+import type { Account } from '../../../platform/members/member';
+import { refreshApproval, spendRecordsApproval } from '../../approvals/service';
+import { removeNotices } from '../../notices/service';
 import { loadFile, saveFile } from './file';
-import { toRenewal } from './overview';
-import { findOpenRequest } from './repository';
-import { cancelItems } from './requests';
+import { toRenewal } from '../overview';
+import { findOpenRequest } from '../requests/repository';
+import { cancelItems } from '../requests/requests';
 import { tendFile } from './upkeep';
 
 export async function startRenewal(

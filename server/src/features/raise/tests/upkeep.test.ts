@@ -1,8 +1,8 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import type { TestMember } from '../../../testing/client';
-import { type Harness, startHarness } from '../../../testing/harness';
+import type { TestMember } from '../../../../testing/client';
+import { type Harness, startHarness } from '../../../../testing/harness';
 import {
   approveItems,
   follow,
@@ -12,7 +12,7 @@ import {
   raise,
   receivedByBureau,
   STEADY_WORKER,
-} from '../../../testing/raise/helpers';
+} from '../../../../testing/raise/helpers';
 
 // A raise on 10 March 2027 earns 15 points.
 const RENEWABLE_FROM = '2027-08-27';

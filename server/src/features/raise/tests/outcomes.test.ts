@@ -2,8 +2,8 @@ import { RAISE_ITEMS } from '@csf/contract/raise/items';
 import { RAISING_PEOPLE } from '@csf/sandbox/bureau-raising/people';
 import { FICTIONAL } from '@csf/sandbox/people/fictional';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { type Harness, startHarness } from '../../../testing/harness';
-import { raise, STEADY_WORKER } from '../../../testing/raise/helpers';
+import { type Harness, startHarness } from '../../../../testing/harness';
+import { raise, STEADY_WORKER } from '../../../../testing/raise/helpers';
 
 let harness: Harness;
 beforeAll(async () => {

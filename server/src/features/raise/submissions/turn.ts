@@ -1,13 +1,13 @@
 import { isItemOpen, type Outcome } from '@csf/contract/raise/outcomes';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { type Member, withMember } from '../../platform/members/member';
-import type { Decision } from '../../providers/bureau-raising';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { type Member, withMember } from '../../../platform/members/member';
+import type { Decision } from '../../../providers/bureau-raising';
 import { endSubmission } from './end-submission';
-import { saveProgress } from './finish';
+import { saveProgress } from '../requests/finish';
 import { endUndecided } from './late-decision';
-import type { StoredRequest, Submission, SubmissionAddress, SubmissionInRequest } from './model';
-import { findSubmission } from './repository';
+import type { StoredRequest, Submission, SubmissionAddress, SubmissionInRequest } from '../model';
+import { findSubmission } from '../requests/repository';
 
 /** A job's right to act on one submission. */
 export type Ticket = SubmissionAddress & { turn: number };

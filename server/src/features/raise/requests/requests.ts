@@ -2,21 +2,25 @@ import type { RaiseItem } from '@csf/contract/raise/items';
 import { isItemOpen, type OpenItemStatus } from '@csf/contract/raise/outcomes';
 import { startingProgress } from '@csf/contract/raise/progress';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { newId } from '../../platform/db/ids';
-import { AppError, found } from '../../platform/errors';
-import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { type Account, withMember } from '../../platform/members/member';
-import { type RecordsApproval, refreshApproval, spendRecordsApproval } from '../approvals/service';
-import { latestSnapshot } from '../credit/service';
-import { removeNotices } from '../notices/service';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { AppError, found } from '../../../platform/errors';
+import type { MemberCall, ReadCall } from '../../../platform/http/call';
+import { type Account, withMember } from '../../../platform/members/member';
+import {
+  type RecordsApproval,
+  refreshApproval,
+  spendRecordsApproval,
+} from '../../approvals/service';
+import { latestSnapshot } from '../../credit/service';
+import { removeNotices } from '../../notices/service';
 import { saveProgress } from './finish';
-import { endUndecided } from './late-decision';
-import { type StoredRequest, type Submission, toRaiseRequest } from './model';
+import { endUndecided } from '../submissions/late-decision';
+import { type StoredRequest, type Submission, toRaiseRequest } from '../model';
 import { findOpenRequest, findRequest, saveCurrentRequest, saveRequest } from './repository';
-import { submissionJob } from './submission-job';
-import { ticketFor } from './turn';
+import { submissionJob } from '../submissions/submission-job';
+import { ticketFor } from '../submissions/turn';
 
 function newSubmission(item: RaiseItem): Submission {
   return {

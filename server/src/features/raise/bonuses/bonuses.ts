@@ -1,10 +1,10 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
 import type { Bonus } from '@csf/contract/raise/standing';
-import type { Db } from '../../platform/db/database';
-import type { Account } from '../../platform/members/member';
-import { removeNotices } from '../notices/service';
-import type { RaiseFile } from './model';
-import { findRequest, saveRequest } from './repository';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import { removeNotices } from '../../notices/service';
+import type { RaiseFile } from '../model';
+import { findRequest, saveRequest } from '../requests/repository';
 
 /** Takes an item's bonus off the file, and notes its fate on the request that earned it. */
 export async function retireBonus(

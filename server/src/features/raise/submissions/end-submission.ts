@@ -1,16 +1,16 @@
 import { OUTCOME_STATUS, type Outcome } from '@csf/contract/raise/outcomes';
 import { retryDate } from '@csf/contract/raise/retry';
 import { seoulDay } from '@csf/contract/time/seoul';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import type { Account } from '../../platform/members/member';
-import type { Decision } from '../../providers/bureau-raising';
-import { addNotice } from '../notices/service';
-import { adoptBonus } from './bonuses';
-import { loadFile, saveFile } from './file';
-import type { SubmissionInRequest } from './model';
-import { dropRecord } from './repository';
-import { retryPolicyOf } from './settings';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import type { Decision } from '../../../providers/bureau-raising';
+import { addNotice } from '../../notices/service';
+import { adoptBonus } from '../bonuses/bonuses';
+import { loadFile, saveFile } from '../bonuses/file';
+import type { SubmissionInRequest } from '../model';
+import { dropRecord } from '../requests/repository';
+import { retryPolicyOf } from '../settings';
 
 /** Gives a submission its final state, and the member's file what follows from it. The caller saves the request. */
 export async function endSubmission(

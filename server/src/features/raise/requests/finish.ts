@@ -2,16 +2,21 @@ import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import type { SnapshotCause } from '@csf/contract/credit/schemas';
 import { finalStatusOf, isItemOpen, type ItemStatus } from '@csf/contract/raise/outcomes';
 import { scoreMoveOf } from '@csf/contract/raise/score-move';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { defineJob } from '../../platform/jobs/job';
-import { type Account, loadMember, type Member, withMember } from '../../platform/members/member';
-import { ProviderError } from '../../platform/provider-client';
-import { type BureauReport, softInquiry } from '../../providers/bureau';
-import { recordReport } from '../credit/service';
-import { addNotice } from '../notices/service';
-import { loadFile, saveFile } from './file';
-import type { StoredRequest } from './model';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { defineJob } from '../../../platform/jobs/job';
+import {
+  type Account,
+  loadMember,
+  type Member,
+  withMember,
+} from '../../../platform/members/member';
+import { ProviderError } from '../../../platform/provider-client';
+import { type BureauReport, softInquiry } from '../../../providers/bureau';
+import { recordReport } from '../../credit/service';
+import { addNotice } from '../../notices/service';
+import { loadFile, saveFile } from '../bonuses/file';
+import type { StoredRequest } from '../model';
 import { findRequest, saveCurrentRequest, saveRequest } from './repository';
 import { oweSnapshot } from './snapshot';
 

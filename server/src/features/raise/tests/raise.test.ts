@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { type Harness, startHarness } from '../../../testing/harness';
+import { type Harness, startHarness } from '../../../../testing/harness';
 import {
   approveItems,
   follow,
@@ -9,10 +9,10 @@ import {
   receivedByBureau,
   startRaise,
   STEADY_WORKER,
-} from '../../../testing/raise/helpers';
-import { loadMember } from '../../platform/members/member';
-import { findRequest } from './repository';
-import { raiseRecords } from './tables';
+} from '../../../../testing/raise/helpers';
+import { loadMember } from '../../../platform/members/member';
+import { findRequest } from '../requests/repository';
+import { raiseRecords } from '../tables';
 
 let harness: Harness;
 beforeAll(async () => {

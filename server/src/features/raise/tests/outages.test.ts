@@ -1,15 +1,15 @@
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { type Harness, startHarness } from '../../../testing/harness';
+import { type Harness, startHarness } from '../../../../testing/harness';
 import {
   follow,
   letBureauDecide,
   receivedByBureau,
   startRaise,
   STEADY_WORKER,
-} from '../../../testing/raise/helpers';
-import { outageDelay, reviewDelay } from './pacing';
-import { raiseRecords } from './tables';
+} from '../../../../testing/raise/helpers';
+import { outageDelay, reviewDelay } from '../submissions/pacing';
+import { raiseRecords } from '../tables';
 
 let harness: Harness;
 const switchedOn: [string, string | undefined][] = [];

@@ -1,9 +1,9 @@
 import { addDays, seoulInstant } from '@csf/contract/time/seoul';
 import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Db } from '../../platform/db/database';
-import type { Account } from '../../platform/members/member';
-import type { RaiseFile } from './model';
-import { raiseFiles } from './tables';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import type { RaiseFile } from '../model';
+import { raiseFiles } from '../tables';
 
 const SWEEP_BATCH = 200;
 

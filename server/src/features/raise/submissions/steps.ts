@@ -1,15 +1,15 @@
 import type { OpenItemStatus } from '@csf/contract/raise/outcomes';
 import type { ItemProgress } from '@csf/contract/raise/schemas';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
-import { later } from '../../platform/clock';
-import type { Context } from '../../platform/context';
-import { readDecision, submitRecord } from '../../providers/bureau-raising';
-import { collectRecord } from '../../providers/records';
+import { later } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import { readDecision, submitRecord } from '../../../providers/bureau-raising';
+import { collectRecord } from '../../../providers/records';
 import { endSubmission } from './end-submission';
-import type { Submission } from './model';
+import type { Submission } from '../model';
 import { EAGER_SECONDS, outageDelay, reviewDelay, secondsSince } from './pacing';
-import { dropRecord, heldRecord, holdRecord } from './repository';
-import { isPastDecisionLimit, raiseSettings } from './settings';
+import { dropRecord, heldRecord, holdRecord } from '../requests/repository';
+import { isPastDecisionLimit, raiseSettings } from '../settings';
 import { changeSubmission, endTurn, type Turn } from './turn';
 
 /** Asks one provider one thing, stores the answer, and gives the seconds until the next step. */
