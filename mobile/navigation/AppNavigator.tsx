@@ -8,7 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, Ref } from 'react';
 import { useTheme } from 'styled-components/native';
-import { WelcomeScreen } from '@/app/core/WelcomeScreen';
+import { WelcomeScreen } from '@/app/welcome/WelcomeScreen';
 import { useConfigQuery } from '@/services/api/config';
 import { useAppSelector } from '@/store/hooks';
 import { selectStage, type Stage } from '@/store/session';

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { HomeScreen } from '@/app/core/HomeScreen';
+import { HomeScreen } from '@/app/home/HomeScreen';
 import type { TabParams } from './routes';
 import { ScreenByName } from './ScreenByName';
 import { TabBar } from './TabBar';

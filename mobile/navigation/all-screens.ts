@@ -1,12 +1,16 @@
 import { accountsScreens } from '@/app/accounts/screens';
 import { agentScreens } from '@/app/agent/screens';
 import { approvalsScreens } from '@/app/approvals/screens';
+import { authScreens } from '@/app/auth/screens';
 import { cardsScreens } from '@/app/cards/screens';
 import { compareScreens } from '@/app/compare/screens';
-import { coreScreens } from '@/app/core/screens';
+import { consentsScreens } from '@/app/consents/screens';
+import { creditScreens } from '@/app/credit/screens';
 import { inquiriesScreens } from '@/app/inquiries/screens';
 import { linksScreens } from '@/app/links/screens';
 import { loansScreens } from '@/app/loans/screens';
+import { moreScreens } from '@/app/more/screens';
+import { notFoundScreens } from '@/app/not-found/screens';
 import { productsScreens } from '@/app/products/screens';
 import { raiseScreens } from '@/app/raise/screens';
 import { rateCutScreens } from '@/app/rate-cut/screens';
@@ -16,16 +20,21 @@ import { settingsScreens } from '@/app/settings/screens';
 import { valuationsScreens } from '@/app/valuations/screens';
 import type { AllScreens } from './types';
 
+/** The navigator holds Welcome and Home itself, so that they are in the first script. */
 export const allScreens: AllScreens = {
-  ...coreScreens,
   ...accountsScreens,
   ...agentScreens,
   ...approvalsScreens,
+  ...authScreens,
   ...cardsScreens,
   ...compareScreens,
+  ...consentsScreens,
+  ...creditScreens,
   ...inquiriesScreens,
   ...linksScreens,
   ...loansScreens,
+  ...moreScreens,
+  ...notFoundScreens,
   ...productsScreens,
   ...raiseScreens,
   ...rateCutScreens,

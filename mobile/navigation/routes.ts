@@ -2,12 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { accountsPlaces, type AccountsParams } from './features/accounts';
 import { agentPlaces, type AgentParams } from './features/agent';
 import { approvalsPlaces, type ApprovalsParams } from './features/approvals';
+import { authPlaces, type AuthParams } from './features/auth';
 import { cardsPlaces, type CardsParams } from './features/cards';
 import { comparePlaces, type CompareParams } from './features/compare';
-import { corePlaces, type CoreParams } from './features/core';
+import { consentsPlaces, type ConsentsParams } from './features/consents';
 import { inquiriesPlaces, type InquiriesParams } from './features/inquiries';
 import { linksPlaces, type LinksParams } from './features/links';
 import { loansPlaces, type LoansParams } from './features/loans';
+import { notFoundPlaces, type NotFoundParams } from './features/not-found';
 import { productsPlaces, type ProductsParams } from './features/products';
 import { raisePlaces, type RaiseParams } from './features/raise';
 import { rateCutPlaces, type RateCutParams } from './features/rate-cut';
@@ -15,11 +17,15 @@ import { recommendPlaces, type RecommendParams } from './features/recommend';
 import { reportsPlaces, type ReportsParams } from './features/reports';
 import { settingsPlaces, type SettingsParams } from './features/settings';
 import { valuationsPlaces, type ValuationsParams } from './features/valuations';
+import { welcomePlaces, type WelcomeParams } from './features/welcome';
 import type { Places } from './place';
 
 export type TabParams = { Home: undefined; Credit: undefined; Assets: undefined; More: undefined };
 
-export type FeatureParams = CoreParams &
+export type FeatureParams = AuthParams &
+  ConsentsParams &
+  NotFoundParams &
+  WelcomeParams &
   AccountsParams &
   AgentParams &
   ApprovalsParams &
@@ -46,7 +52,11 @@ export const tabPaths: Record<keyof TabParams, string> = {
 };
 
 export const places: Places<FeatureParams> = {
-  ...corePlaces,
+  // These two lead: a new account starts at its first screen among them.
+  ...authPlaces,
+  ...consentsPlaces,
+  ...notFoundPlaces,
+  ...welcomePlaces,
   ...accountsPlaces,
   ...agentPlaces,
   ...approvalsPlaces,

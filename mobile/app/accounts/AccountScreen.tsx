@@ -10,7 +10,7 @@ import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState, shownData } from '@/components/base/States';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
-import { useSyncPolling } from '@/hooks/useSyncPolling';
+import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import {

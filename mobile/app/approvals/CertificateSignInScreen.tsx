@@ -7,7 +7,7 @@ import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
-import { useCertificateForm } from '@/hooks/useCertificateForm';
+import { useCertificateForm } from '@/hooks/approvals/useCertificateForm';
 import { usePermission } from '@/hooks/usePermission';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';

@@ -9,7 +9,7 @@ import { MonthTotalCard } from '@/components/cards/MonthTotalCard';
 import { NoCards } from '@/components/cards/NoCards';
 import { TransactionsHeader } from '@/components/cards/TransactionsHeader';
 import { cardsText } from '@/components/cards/words';
-import { useSpending } from '@/hooks/useSpending';
+import { useSpending } from '@/hooks/cards/useSpending';
 import { useText } from '@/hooks/useText';
 
 export function SpendingScreen(): ReactElement {

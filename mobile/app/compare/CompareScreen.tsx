@@ -7,7 +7,7 @@ import { CompareFields } from '@/components/compare/CompareFields';
 import { SavedComparisons } from '@/components/compare/SavedComparisons';
 import { compareText } from '@/components/compare/words';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
-import { useCompareForm } from '@/hooks/useCompareForm';
+import { useCompareForm } from '@/hooks/compare/useCompareForm';
 import { useOnline } from '@/hooks/useOnline';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';

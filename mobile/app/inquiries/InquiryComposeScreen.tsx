@@ -9,7 +9,7 @@ import { PickerField } from '@/components/form/PickerField';
 import { MultilineField } from '@/components/form/TextField';
 import { SupportHoursBanner } from '@/components/inquiries/SupportHoursBanner';
 import { inquiryText } from '@/components/inquiries/words';
-import { useInquiryForm } from '@/hooks/useInquiryForm';
+import { useInquiryForm } from '@/hooks/inquiries/useInquiryForm';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -7,7 +7,7 @@ import { showToast } from '@/components/base/Toast';
 import { linkText } from '@/components/links/link-words';
 import { LinkDetails } from '@/components/links/LinkDetails';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { useLiveLink } from '@/hooks/useLiveLink';
+import { useLiveLink } from '@/hooks/links/useLiveLink';
 import { useLanguage, useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useSyncLinkMutation, useUnlinkMutation } from '@/services/api/links';

@@ -15,7 +15,7 @@ import { LoanMatchNote } from '@/components/products/LoanMatchNote';
 import { ProductCard } from '@/components/products/ProductCard';
 import { ProductSheet } from '@/components/products/ProductSheet';
 import { productsText } from '@/components/products/words';
-import { useProductSearch } from '@/hooks/useProductSearch';
+import { useProductSearch } from '@/hooks/products/useProductSearch';
 import { useText } from '@/hooks/useText';
 import { itemsOf } from '@/services/api/endpoints';
 import { useProductsInfiniteQuery } from '@/services/api/products';

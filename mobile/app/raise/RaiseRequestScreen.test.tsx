@@ -1,6 +1,6 @@
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { POLL_MS } from '@/hooks/useFollowedRaise';
+import { POLL_MS } from '@/hooks/raise/useFollowedRaise';
 import { FakeClient } from '@/testing/fake-client';
 import {
   aCountedItem,

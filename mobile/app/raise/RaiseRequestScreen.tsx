@@ -7,7 +7,7 @@ import { QueryState, shownData } from '@/components/base/States';
 import { RequestProgress } from '@/components/raise/RequestProgress';
 import { RequestResult } from '@/components/raise/RequestResult';
 import { raiseText } from '@/components/raise/words';
-import { useFollowedRaise } from '@/hooks/useFollowedRaise';
+import { useFollowedRaise } from '@/hooks/raise/useFollowedRaise';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useRaiseOverviewQuery } from '@/services/api/raise';

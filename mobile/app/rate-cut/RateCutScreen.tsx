@@ -9,7 +9,7 @@ import { DiagnosisResult } from '@/components/rate-cut/DiagnosisResult';
 import { PastDiagnoses } from '@/components/rate-cut/PastDiagnoses';
 import { RightCard } from '@/components/rate-cut/RightCard';
 import { rateCutText } from '@/components/rate-cut/words';
-import { useRateCutForm } from '@/hooks/useRateCutForm';
+import { useRateCutForm } from '@/hooks/rate-cut/useRateCutForm';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useLoansQuery } from '@/services/api/loans';

@@ -5,7 +5,7 @@ import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { PasswordField } from '@/components/form/TextField';
 import { passwordText, settingsText } from '@/components/settings/words';
-import { usePasswordChangeForm } from '@/hooks/usePasswordChangeForm';
+import { usePasswordChangeForm } from '@/hooks/settings/usePasswordChangeForm';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -9,7 +9,7 @@ import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Fact } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Toggle } from '@/components/form/Toggle';
-import { Monogram } from '@/components/links/Monogram';
+import { Monogram } from '@/components/base/Monogram';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Text } from '@/components/base/Text';
-import { useLinkRefresh } from '@/hooks/useLinkRefresh';
+import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useText } from '@/hooks/useText';
 import { Totals } from './Totals';
 import { totalsText } from './totals-words';

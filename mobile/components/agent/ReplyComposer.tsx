@@ -6,7 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { MultilineField } from '@/components/form/TextField';
-import { useReplyForm } from '@/hooks/useReplyForm';
+import { useReplyForm } from '@/hooks/agent/useReplyForm';
 import { useText } from '@/hooks/useText';
 import { agentText } from './words';
 

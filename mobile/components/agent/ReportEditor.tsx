@@ -10,7 +10,7 @@ import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { MultilineField } from '@/components/form/TextField';
 import { ReportBody } from '@/components/reports/ReportBody';
 import { ReportHead } from '@/components/reports/ReportCard';
-import { useReportEditor } from '@/hooks/useReportEditor';
+import { useReportEditor } from '@/hooks/agent/useReportEditor';
 import { useText } from '@/hooks/useText';
 import { FactorFields, TipFields } from './ReportFields';
 import { agentText } from './words';

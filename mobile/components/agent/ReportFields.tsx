@@ -7,7 +7,7 @@ import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { PickerField } from '@/components/form/PickerField';
 import { MultilineField, TextField } from '@/components/form/TextField';
 import { reportText } from '@/components/reports/words';
-import type { ReportForm } from '@/hooks/useReportEditor';
+import type { ReportForm } from '@/hooks/agent/useReportEditor';
 import { useText } from '@/hooks/useText';
 import { agentText } from './words';
 

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
-import { useAppApproval } from '@/hooks/useAppApproval';
-import { useCertificateForm } from '@/hooks/useCertificateForm';
+import { useAppApproval } from '@/hooks/approvals/useAppApproval';
+import { useCertificateForm } from '@/hooks/approvals/useCertificateForm';
 import { usePermission } from '@/hooks/usePermission';
 import { useLanguage, useText } from '@/hooks/useText';
 import { usePresentCertificateMutation } from '@/services/api/approvals';

@@ -9,7 +9,7 @@ import { RowContent } from '@/components/base/Row';
 import { Touchable } from '@/components/base/Touchable';
 import { boxStyle } from '@/components/form/Field';
 import { PasswordField } from '@/components/form/TextField';
-import type { CertificateForm } from '@/hooks/useCertificateForm';
+import type { CertificateForm } from '@/hooks/approvals/useCertificateForm';
 import { useDemoPhone } from '@/hooks/useDemoPhone';
 import { usePermission } from '@/hooks/usePermission';
 import { useLanguage, useText } from '@/hooks/useText';

@@ -6,7 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Inline, Stack } from '@/components/base/Layout';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Text } from '@/components/base/Text';
-import type { AppApproval } from '@/hooks/useAppApproval';
+import type { AppApproval } from '@/hooks/approvals/useAppApproval';
 import { useDemoPhone } from '@/hooks/useDemoPhone';
 import { useText } from '@/hooks/useText';
 import { formatCountdown } from '@/utils/dates';

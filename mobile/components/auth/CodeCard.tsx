@@ -11,7 +11,7 @@ import { showToast } from '@/components/base/Toast';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useDemoPhone } from '@/hooks/useDemoPhone';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import type { IdentityCheck } from '@/hooks/useIdentityCheck';
+import type { IdentityCheck } from '@/hooks/auth/useIdentityCheck';
 import { useText } from '@/hooks/useText';
 import { formatCountdown } from '@/utils/dates';
 import { verifyText } from './words';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { TextField } from '@/components/form/TextField';
-import type { IdentityCheck } from '@/hooks/useIdentityCheck';
+import type { IdentityCheck } from '@/hooks/auth/useIdentityCheck';
 import { useText } from '@/hooks/useText';
 import { SimNumberOffer } from './SimNumberOffer';
 import { verifyText } from './words';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
-import type { IdentityCheck } from '@/hooks/useIdentityCheck';
+import type { IdentityCheck } from '@/hooks/auth/useIdentityCheck';
 import { useText } from '@/hooks/useText';
 import { CodeCard } from './CodeCard';
 import { DetailsCard } from './DetailsCard';

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Inline } from '@/components/base/Layout';
-import type { DetailsForm } from '@/hooks/useIdentityCheck';
+import type { DetailsForm } from '@/hooks/auth/useIdentityCheck';
 import { usePermission } from '@/hooks/usePermission';
 import { useText } from '@/hooks/useText';
 import { readSimNumber } from '@/services/device/sim-number';

@@ -6,7 +6,7 @@ import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { Heading } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { DayOfSpending } from '@/hooks/useSpending';
+import type { DayOfSpending } from '@/hooks/cards/useSpending';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatTime } from '@/utils/dates';
 import { CATEGORY_LOOKS, categoryText } from './categories';

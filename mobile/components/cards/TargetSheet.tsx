@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
 import { AmountField } from '@/components/form/TextField';
-import { useTargetForm } from '@/hooks/useTargetForm';
+import { useTargetForm } from '@/hooks/cards/useTargetForm';
 import { useText } from '@/hooks/useText';
 import { cardsText } from './words';
 

@@ -13,7 +13,7 @@ import { Text } from '@/components/base/Text';
 import { Field } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerField';
 import { AmountField } from '@/components/form/TextField';
-import type { CompareForm } from '@/hooks/useCompareForm';
+import type { CompareForm } from '@/hooks/compare/useCompareForm';
 import { useText } from '@/hooks/useText';
 import { compareText } from './words';
 

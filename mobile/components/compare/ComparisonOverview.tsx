@@ -5,7 +5,7 @@ import { Divider, Stack } from '@/components/base/Layout';
 import { Fact } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useOpenOffers } from '@/hooks/useOfferExpiry';
+import { useOpenOffers } from '@/hooks/compare/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { compareText } from './words';
 

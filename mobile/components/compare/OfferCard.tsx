@@ -6,7 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Card, cardStyle } from '@/components/base/Card';
 import { Inline } from '@/components/base/Layout';
 import { Touchable } from '@/components/base/Touchable';
-import { useOfferExpired } from '@/hooks/useOfferExpiry';
+import { useOfferExpired } from '@/hooks/compare/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { OfferRow } from './OfferRow';
 import { compareText } from './words';

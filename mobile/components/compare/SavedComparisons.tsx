@@ -8,7 +8,7 @@ import { Icon } from '@/components/base/Icon';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Heading, Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { useOfferExpired } from '@/hooks/useOfferExpiry';
+import { useOfferExpired } from '@/hooks/compare/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { RequestLines } from './ComparisonOverview';
 import { OfferRow } from './OfferRow';

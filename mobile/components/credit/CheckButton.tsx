@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
-import type { ScoreCheck } from '@/hooks/useScoreCheck';
+import type { ScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { scoreText } from './score-words';
 

@@ -7,7 +7,7 @@ import { ScoreArc } from '@/components/base/ScoreArc';
 import { EmptyState } from '@/components/base/States';
 import { Heading, Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { ScoreCheck } from '@/hooks/useScoreCheck';
+import type { ScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { CheckButton } from './CheckButton';
 import { scoreText } from './score-words';

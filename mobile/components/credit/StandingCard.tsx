@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
-import type { ScoreCheck } from '@/hooks/useScoreCheck';
+import type { ScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { CheckButton } from './CheckButton';
 import { ScoreDial } from './ScoreDial';

@@ -7,7 +7,7 @@ import { NoScoreCard } from '@/components/credit/NoScoreCard';
 import { scoreText } from '@/components/credit/score-words';
 import { ScoreChart } from '@/components/credit/ScoreChart';
 import { ScoreDial } from '@/components/credit/ScoreDial';
-import type { ScoreCheck } from '@/hooks/useScoreCheck';
+import type { ScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { homeText } from './words';
 

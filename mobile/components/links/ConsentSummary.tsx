@@ -8,7 +8,7 @@ import { useLanguage, useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { institutionNameIn } from '@/utils/institution';
 import { consentText } from './consent-words';
-import { Monogram } from './Monogram';
+import { Monogram } from '@/components/base/Monogram';
 
 function Point({
   icon,

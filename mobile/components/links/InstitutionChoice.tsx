@@ -6,7 +6,7 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { tick } from '@/services/device/haptics';
 import { institutionNameIn } from '@/utils/institution';
 import { chooseText } from './choose-words';
-import { Monogram } from './Monogram';
+import { Monogram } from '@/components/base/Monogram';
 
 interface InstitutionChoiceProps {
   institution: Institution;

@@ -9,7 +9,7 @@ import { serverNow } from '@/services/clock';
 import { institutionNameIn } from '@/utils/institution';
 import { formatRelative } from '@/utils/relative-time';
 import { linkText } from './link-words';
-import { Monogram } from './Monogram';
+import { Monogram } from '@/components/base/Monogram';
 
 const STATUS_TONES = { active: 'success', failed: 'warning', expired: 'danger' } as const;
 

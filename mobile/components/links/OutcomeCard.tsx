@@ -9,13 +9,13 @@ import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Divider } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
-import type { Outcome } from '@/hooks/useLinking';
-import { useLiveLink } from '@/hooks/useLiveLink';
+import type { Outcome } from '@/hooks/links/useLinking';
+import { useLiveLink } from '@/hooks/links/useLiveLink';
 import { useLanguage, useText } from '@/hooks/useText';
 import { isRefusal } from '@/services/http/failure';
 import { institutionNameIn } from '@/utils/institution';
 import { HistoryProgressList } from './HistoryProgressList';
-import { Monogram } from './Monogram';
+import { Monogram } from '@/components/base/Monogram';
 import { outcomeText } from './outcome-words';
 import { PendingCards } from './PendingCards';
 

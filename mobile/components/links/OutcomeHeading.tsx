@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/base/States';
-import type { Outcome } from '@/hooks/useLinking';
+import type { Outcome } from '@/hooks/links/useLinking';
 import { useText } from '@/hooks/useText';
 import { outcomeText } from './outcome-words';
 

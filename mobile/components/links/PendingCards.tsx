@@ -1,7 +1,7 @@
 import type { Link } from '@csf/contract/links/schemas';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
-import { useBankSignIn } from '@/hooks/useBankSignIn';
+import { useBankSignIn } from '@/hooks/links/useBankSignIn';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
 import { outcomeText } from './outcome-words';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import type { ButtonProps } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/States';
-import { useScoreCheck } from '@/hooks/useScoreCheck';
+import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { loansText } from './words';
 

@@ -8,7 +8,7 @@ import { Inline } from '@/components/base/Layout';
 import { RowContent } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { Monogram } from '@/components/links/Monogram';
+import { Monogram } from '@/components/base/Monogram';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { institutionNameIn } from '@/utils/institution';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
 import { Heading, Text } from '@/components/base/Text';
-import { useScoreCheck } from '@/hooks/useScoreCheck';
+import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { defineText } from '@/utils/text';
 import { englishPoints } from './words';

@@ -8,7 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { Checkbox } from '@/components/form/Toggle';
 import { useFormat } from '@/hooks/useFormat';
 import { useInstitutionName } from '@/hooks/useInstitutionName';
-import type { RateCutForm } from '@/hooks/useRateCutForm';
+import type { RateCutForm } from '@/hooks/rate-cut/useRateCutForm';
 import { useText } from '@/hooks/useText';
 import { rateCutText } from './words';
 

@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/base/States';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useOnline } from '@/hooks/useOnline';
 import { useLanguage, useText } from '@/hooks/useText';
-import { useValuation } from '@/hooks/useValuation';
+import { useValuation } from '@/hooks/valuations/useValuation';
 import { itemsOf } from '@/services/api/endpoints';
 import { useAddressesInfiniteQuery } from '@/services/api/valuations';
 import { toFailure } from '@/services/http/failure';

@@ -7,7 +7,7 @@ import { Card } from '@/components/base/Card';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
-import { useValuation } from '@/hooks/useValuation';
+import { useValuation } from '@/hooks/valuations/useValuation';
 import { valuationText } from './words';
 
 export function VehicleForm(): ReactElement {

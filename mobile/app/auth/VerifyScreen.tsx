@@ -1,0 +1,79 @@
+import { smsCode } from '@csf/contract/auth/schemas';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { CODE_INPUT } from '@/components/auth/CodeCard';
+import { IdentityPage } from '@/components/auth/IdentityPage';
+import { SettingsButton } from '@/components/auth/SettingsButton';
+import { verifyText } from '@/components/auth/words';
+import { Banner } from '@/components/base/Banner';
+import { Button } from '@/components/base/Button';
+import { Page } from '@/components/base/Page';
+import { Skeleton } from '@/components/base/States';
+import { TextField } from '@/components/form/TextField';
+import { useIdentityCheck } from '@/hooks/auth/useIdentityCheck';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSession } from '@/hooks/useSession';
+import { useText } from '@/hooks/useText';
+import { useSendCodeMutation, useVerificationQuery } from '@/services/api/auth';
+import { useConfigQuery } from '@/services/api/config';
+import { useConfirmCodeMutation, useMeQuery } from '@/services/api/members';
+
+const codeSchema = z.object({ code: smsCode });
+
+export function VerifyScreen(): ReactElement {
+  const text = useText(verifyText);
+  const session = useSession();
+  const sample = useConfigQuery().data?.demo?.sample;
+  const verification = useVerificationQuery();
+  // The account may have been verified on another device, or by a call whose reply was lost.
+  useMeQuery();
+  const [sendCode] = useSendCodeMutation();
+  const [confirmCode] = useConfirmCodeMutation();
+
+  const form = useSchemaForm(
+    codeSchema,
+    { code: '' },
+    { fieldOfError: { code_wrong: 'code', code_expired: 'code', person_has_account: 'code' } },
+  );
+  const check = useIdentityCheck(async (body) => {
+    form.reset();
+    return sendCode({ body }).unwrap();
+  }, verification.data);
+  const confirm = form.submit((body) => check.minding(confirmCode({ body }).unwrap()));
+
+  if (verification.isLoading) {
+    return (
+      <Page title={text.title}>
+        <Skeleton cards={1} />
+      </Page>
+    );
+  }
+  return (
+    <IdentityPage
+      title={text.title}
+      heading={text.heading}
+      right={<SettingsButton />}
+      check={check}
+      confirm={{ label: text.confirm, loading: form.isSubmitting, onPress: confirm }}
+      codeFields={
+        <TextField
+          control={form.control}
+          name="code"
+          label={text.code}
+          onSubmitEditing={confirm}
+          {...CODE_INPUT}
+        />
+      }
+    >
+      {sample && (
+        <Banner
+          tone="warning"
+          icon="flask"
+          message={text.sampleNote}
+          action={{ label: text.useSample, onPress: () => check.form.reset(sample) }}
+        />
+      )}
+      <Button variant="text" compact label={text.otherAccount} onPress={session.signOut} />
+    </IdentityPage>
+  );
+}

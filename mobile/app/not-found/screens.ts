@@ -1,0 +1,4 @@
+import type { Screens } from '@/navigation/types';
+import { NotFoundScreen } from './NotFoundScreen';
+
+export const notFoundScreens = { NotFound: NotFoundScreen } satisfies Screens;

@@ -1,0 +1,40 @@
+import type { Account } from '@csf/contract/accounts/schemas';
+import type { Link } from '@csf/contract/links/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Divider } from '@/components/base/Layout';
+import { Row } from '@/components/base/Row';
+import { linkText } from './link-words';
+import { LinkHeading } from './LinkHeading';
+import { LinkTrouble } from './LinkTrouble';
+import { useLanguage, useText } from '@/hooks/useText';
+import { institutionNameIn } from '@/utils/institution';
+import { AccountGroups } from '@/components/accounts/AccountGroups';
+
+export function InstitutionCard({
+  link,
+  accounts,
+}: {
+  link: Link;
+  accounts: Account[];
+}): ReactElement {
+  const text = useText(linkText);
+  const navigation = useNavigation();
+  return (
+    <Card role="group" aria-label={institutionNameIn(useLanguage(), link.institution)}>
+      <LinkHeading link={link} onPress={() => navigation.navigate('Link', { id: link.id })} />
+      <LinkTrouble link={link} />
+      <Divider />
+      <AccountGroups accounts={accounts} />
+      {link.institution.kind === 'card' && (
+        <Row
+          icon="card"
+          tone="secondary"
+          title={text.seeSpending}
+          onPress={() => navigation.navigate('Spending')}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ApprovalRequestInput, ApprovalStatus } from '@csf/contract/approvals/schemas';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import {
+  useApprovalQuery,
+  useAskApprovalMutation,
+  useCancelApprovalMutation,
+} from '@/services/api/approvals';
+import { serverNow } from '@/services/clock';
+import { useCountdown } from '@/hooks/useCountdown';
+
+const POLL_MS = 1000;
+
+interface Asked {
+  id: string;
+  appUrl: string | null;
+  endsAt: number;
+}
+
+export interface AppApproval {
+  /** `unasked` before the first request and after a cancellation. */
+  status: ApprovalStatus | 'unasked';
+  asked: Asked | undefined;
+  secondsLeft: number;
+  isAsking: boolean;
+  /** Why the request could not be sent. */
+  error: unknown;
+  /** True while the answer cannot be fetched. Polling goes on. */
+  isOutOfTouch: boolean;
+  ask: () => Promise<void>;
+  cancel: () => void;
+}
+
+/** Sends a request to the member's certificate app, and watches for the answer. */
+export function useAppApproval(request: ApprovalRequestInput): AppApproval {
+  const [asked, setAsked] = useState<Asked>();
+  const [send, sending] = useAskApprovalMutation();
+  const [withdraw] = useCancelApprovalMutation();
+  const address = asked ? { params: { id: asked.id } } : skipToken;
+  const answer = useApprovalQuery(address);
+  const known = answer.currentData?.status ?? 'pending';
+  useApprovalQuery(known === 'pending' ? address : skipToken, { pollingInterval: POLL_MS });
+  const secondsLeft = useCountdown(known === 'pending' ? asked?.endsAt : undefined);
+  const isOutOfTouch = answer.error !== undefined;
+  // At zero the server has the last word, since the member may have approved just in time.
+  const status = known === 'pending' && secondsLeft === 0 && isOutOfTouch ? 'expired' : known;
+
+  return {
+    status: asked ? status : 'unasked',
+    asked,
+    secondsLeft,
+    isAsking: sending.isLoading,
+    error: sending.error,
+    isOutOfTouch,
+    async ask() {
+      const { data } = await send({ body: request });
+      if (!data) return;
+      setAsked({ id: data.id, appUrl: data.appUrl, endsAt: serverNow() + data.secondsLeft * 1000 });
+    },
+    cancel() {
+      if (asked && known === 'pending') void withdraw({ params: { id: asked.id } });
+      setAsked(undefined);
+      sending.reset();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { QueryResult } from '@/components/base/States';
+import { api } from '@/services/api/api';
+import { useRaiseRequestQuery, useRaiseRequestState } from '@/services/api/raise';
+import { useAppDispatch } from '@/store/hooks';
+import { useOnline } from '@/hooks/useOnline';
+
+export const POLL_MS = 500;
+
+/** A request, asked for again while it is open and in view. Its end refreshes whatever shows the score. */
+export function useFollowedRaise(id: string): QueryResult<RaiseRequest> {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isOnline = useOnline();
+  const request = { params: { id } };
+  const status = useRaiseRequestState(request).currentData?.status;
+  const isOpen = status !== undefined && isRequestOpen(status);
+  const hasEnded = status !== undefined && !isOpen;
+
+  useEffect(() => {
+    if (hasEnded) dispatch(api.util.invalidateTags(['Credit']));
+  }, [dispatch, hasEnded]);
+
+  return useRaiseRequestQuery(request, {
+    pollingInterval: isOpen && isFocused && isOnline ? POLL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
+}

@@ -1,0 +1,11 @@
+import type { Places } from '../place';
+
+export type ConsentsParams = {
+  Consents: undefined;
+  Document: { name: 'terms' | 'privacy' };
+};
+
+export const consentsPlaces: Places<ConsentsParams> = {
+  Consents: { path: 'consents', audience: 'verified' },
+  Document: { path: 'documents/:name', audience: 'anyone' },
+};
