@@ -6,6 +6,7 @@ import { authErrors } from './auth/errors';
 import { cardsErrors } from './cards/errors';
 import { compareErrors } from './compare/errors';
 import { moneyErrors } from './money/errors';
+import { importsErrors } from './imports/errors';
 import { inputErrors } from './input/errors';
 import { inquiriesErrors } from './inquiries/errors';
 import { linksErrors } from './links/errors';
@@ -21,6 +22,7 @@ const errors = {
   ...authErrors,
   ...cardsErrors,
   ...compareErrors,
+  ...importsErrors,
   ...inputErrors,
   ...moneyErrors,
   ...inquiriesErrors,
