@@ -58,7 +58,7 @@ export interface Statement {
   asOf: string;
   period: Period;
   holdings: StatementHolding[];
-  score: { bureau: 'kcb'; score: number } | null;
+  score: { bureau: 'KCB'; score: number } | null;
   loans: StatementLoan[];
   /** The newest 50 gaps at most. */
   findings: Finding[];
