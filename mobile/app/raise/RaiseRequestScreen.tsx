@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState, shownData } from '@/components/base/States';
+import { requestText } from '@/components/raise/request-words';
 import { RequestProgress } from '@/components/raise/RequestProgress';
 import { RequestResult } from '@/components/raise/RequestResult';
 import { raiseText } from '@/components/raise/words';
@@ -11,12 +12,6 @@ import { useFollowedRaise } from '@/hooks/raise/useFollowedRaise';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
-
-const requestText = defineText({
-  ko: { leave: '홈에서 기다리기', resend: '남은 내역 다시 보내기', done: '내 점수 보기' },
-  en: { leave: 'Wait on Home', resend: 'Send the unfinished ones again', done: 'See my score' },
-});
 
 export function RaiseRequestScreen({
   navigation,

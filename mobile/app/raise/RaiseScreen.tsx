@@ -5,6 +5,7 @@ import { Banner } from '@/components/base/Banner';
 import { Button, IconButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState, shownData } from '@/components/base/States';
+import { chooseText } from '@/components/raise/choose-words';
 import { Disclosure } from '@/components/raise/Disclosure';
 import { ItemCard } from '@/components/raise/ItemCard';
 import { PlanCard } from '@/components/raise/PlanCard';
@@ -16,20 +17,6 @@ import { useRaiseSending } from '@/hooks/raise/useRaiseSending';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
-
-const chooseText = defineText({
-  ko: {
-    send: (count: number) => (count === 0 ? '보낼 내역을 골라 주세요' : `내역 ${count}개 보내기`),
-    follow: '진행 중인 신청 보기',
-    sheetTitle: '이렇게 보낼게요',
-  },
-  en: {
-    send: (count) => ['Choose what to send', 'Send 1 record'][count] ?? `Send ${count} records`,
-    follow: 'See the request in progress',
-    sheetTitle: 'Here is what we send',
-  },
-});
 
 export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactElement {
   const text = useText(chooseText);

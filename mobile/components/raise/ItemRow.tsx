@@ -10,30 +10,9 @@ import { Text } from '@/components/base/Text';
 import { useLanguage, useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
-import { defineText } from '@/utils/text';
 import { ITEM_ICONS } from './item-look';
+import { rowText } from './request-words';
 import { raiseText } from './words';
-
-const rowText = defineText({
-  ko: {
-    stages: {
-      collecting: '내역을 가져오고 있어요',
-      submitting: '신용평가사에 보내고 있어요',
-      reviewing: '심사 중이에요',
-    },
-    months: (count: number) => `${count}개월 확인`,
-    retrying: (time: string) => `기관의 답이 없어 ${time}에 다시 시도해요`,
-  },
-  en: {
-    stages: {
-      collecting: 'Collecting the record',
-      submitting: 'Sending to the bureau',
-      reviewing: 'Under review',
-    },
-    months: (count) => (count === 1 ? '1 month found' : `${count} months found`),
-    retrying: (time) => `No answer yet. We try again at ${time}`,
-  },
-});
 
 const TONES: Partial<Record<ItemStatus, Tone>> = {
   applied: 'success',

@@ -5,28 +5,8 @@ import type { ReactElement } from 'react';
 import { MenuCard } from '@/components/base/MenuCard';
 import { useText } from '@/hooks/useText';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
-import { englishPoints, raiseText } from './words';
-
-const entryText = defineText({
-  ko: {
-    invite: '건강보험, 국민연금, 통신비 낸 기록을 보내요',
-    open: '진행 중인 신청이 있어요',
-    renewable: '곧 끝나는 가점을 연장할 수 있어요',
-    sendable: (count: number) => `지금 보낼 수 있는 내역이 ${count}개 있어요`,
-    inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
-    nothing: '다음에 할 일을 확인해 보세요',
-  },
-  en: {
-    invite: 'Send your insurance, pension and phone payments',
-    open: 'A request is in progress',
-    renewable: 'A bonus is about to lapse. Renew it now',
-    sendable: (count) =>
-      count === 1 ? '1 record is ready to send' : `${count} records are ready to send`,
-    inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
-    nothing: 'See what to do next',
-  },
-});
+import { entryText } from './choose-words';
+import { raiseText } from './words';
 
 function describe(overview: RaiseOverview | undefined, text: typeof entryText.ko): string {
   if (!overview?.hasHistory) return text.invite;

@@ -12,28 +12,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useStartRenewalMutation, useStopRenewalMutation } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
+import { renewalText } from './choose-words';
 import { Disclosure } from './Disclosure';
 import { raiseText } from './words';
-
-const renewalText = defineText({
-  ko: {
-    off: '가점은 6개월쯤 지나면 끝나요. 켜 두면 끝나기 전에 대신 보내 드려요.',
-    on: (items: string, day: string) => `${items} 내역을 ${day}까지 대신 보내 드려요.`,
-    add: (items: string) => `${items}도 자동 연장하기`,
-    sheetTitle: '자동 연장에 동의할까요?',
-    terms:
-      '앞으로 1년 동안, 가점이 끝나기 전에 아래 내역을 다시 보내요. 언제든 끌 수 있고, 끄면 바로 멈춰요.',
-  },
-  en: {
-    off: 'A bonus lapses after about six months. Turn this on and we send it again in time.',
-    on: (items, day) => `Until ${day} we renew these for you: ${items}.`,
-    add: (items) => `Also renew: ${items}`,
-    sheetTitle: 'Approve automatic renewal?',
-    terms:
-      'For one year, we send these records again before their bonus lapses. Turn it off at any time, and it stops at once.',
-  },
-});
 
 /** Drawn once there is a bonus to keep, or renewal to turn off. */
 export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactElement | null {

@@ -6,26 +6,9 @@ import { Stack } from '@/components/base/Layout';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Heading, Text } from '@/components/base/Text';
 import { useText } from '@/hooks/useText';
-import { defineText } from '@/utils/text';
 import { ItemRow } from './ItemRow';
+import { waitText } from './request-words';
 import { RequestRecord } from './RequestRecord';
-
-const waitText = defineText({
-  ko: {
-    collecting: '납부 내역을 모으고 있어요',
-    submitting: (bureau: string) => `${bureau}에 내역을 보내고 있어요`,
-    reviewing: (bureau: string) => `${bureau}가 심사하고 있어요`,
-    wait: '보통 1분이면 끝나지만 며칠 걸릴 수도 있어요. 앱을 닫아도 계속되고, 끝나면 홈에서 알려 드려요.',
-    progress: '진행률',
-  },
-  en: {
-    collecting: 'Collecting your records',
-    submitting: (bureau) => `Sending your records to ${bureau}`,
-    reviewing: (bureau) => `${bureau} is reviewing your records`,
-    wait: 'This usually takes a minute, but can take days. It carries on if you leave, and Home tells you when it ends.',
-    progress: 'Progress',
-  },
-});
 
 /** Each item has its three stages, and the request one step at each end. */
 function shareDone({ progress }: RaiseRequest): number {

@@ -6,28 +6,9 @@ import { Fact } from '@/components/base/Row';
 import { Sheet } from '@/components/base/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
-import { defineText } from '@/utils/text';
 import { Disclosure } from './Disclosure';
+import { recordText } from './request-words';
 import { Timeline } from './Timeline';
-
-const recordText = defineText({
-  ko: {
-    title: '진행 기록',
-    consent: '동의한 내용',
-    approvedAt: '동의한 때',
-    standingSince: '자동 연장에 동의한 때',
-    validUntil: '동의 만료일',
-    method: '인증 방법',
-  },
-  en: {
-    title: 'Timeline',
-    consent: 'What you approved',
-    approvedAt: 'Approved',
-    standingSince: 'Renewal approved',
-    validUntil: 'Given until',
-    method: 'Signed with',
-  },
-});
 
 /** When a request did what, and the consent under which it was sent. */
 export function RequestRecord({ request }: { request: RaiseRequest }): ReactElement {

@@ -7,28 +7,7 @@ import { Inline, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
-import { defineText } from '@/utils/text';
-
-const timelineText = defineText({
-  ko: {
-    submitted: '신청 접수',
-    processing: '내역 수집과 심사',
-    ending: '결과',
-    applied: '반영 완료',
-    rejected: '반영되지 않음',
-    failed: '결과 없이 끝남',
-    now: '진행 중',
-  },
-  en: {
-    submitted: 'Submitted',
-    processing: 'Processing',
-    ending: 'Result',
-    applied: 'Applied',
-    rejected: 'Rejected',
-    failed: 'Ended without a result',
-    now: 'Now',
-  },
-});
+import { timelineText } from './request-words';
 
 interface Stage {
   label: string;

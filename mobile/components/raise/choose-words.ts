@@ -1,0 +1,124 @@
+import { defineText } from '@/utils/text';
+import { englishPoints } from './words';
+
+export const entryText = defineText({
+  ko: {
+    invite: '건강보험, 국민연금, 통신비 낸 기록을 보내요',
+    open: '진행 중인 신청이 있어요',
+    renewable: '곧 끝나는 가점을 연장할 수 있어요',
+    sendable: (count: number) => `지금 보낼 수 있는 내역이 ${count}개 있어요`,
+    inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
+    nothing: '다음에 할 일을 확인해 보세요',
+  },
+  en: {
+    invite: 'Send your insurance, pension and phone payments',
+    open: 'A request is in progress',
+    renewable: 'A bonus is about to lapse. Renew it now',
+    sendable: (count) =>
+      count === 1 ? '1 record is ready to send' : `${count} records are ready to send`,
+    inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
+    nothing: 'See what to do next',
+  },
+});
+
+export const chooseText = defineText({
+  ko: {
+    send: (count: number) => (count === 0 ? '보낼 내역을 골라 주세요' : `내역 ${count}개 보내기`),
+    follow: '진행 중인 신청 보기',
+    sheetTitle: '이렇게 보낼게요',
+  },
+  en: {
+    send: (count) => ['Choose what to send', 'Send 1 record'][count] ?? `Send ${count} records`,
+    follow: 'See the request in progress',
+    sheetTitle: 'Here is what we send',
+  },
+});
+
+export const introText = defineText({
+  ko: {
+    heading: '제때 낸 기록을 점수에 보태요',
+    inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
+    terms: (bureau: string) =>
+      `몇 점을 줄지는 ${bureau}가 정해요. 점수가 그대로일 수는 있어도, 보냈다고 내려가지는 않아요.`,
+    overdueTitle: '연체 중에는 가점을 받기 어려워요',
+    overdue: '밀린 금액을 먼저 갚는 것이 점수에 가장 도움이 돼요.',
+    unchecked: '점수를 먼저 조회하면, 가점을 막는 연체가 있는지 미리 알려 드릴 수 있어요.',
+    check: '내 점수 조회하기',
+    unscoredTitle: '첫 점수를 받을 수 있어요',
+    unscored: '카드나 대출이 없어도, 납부 기록으로 점수가 생길 수 있어요.',
+  },
+  en: {
+    heading: 'Make your on-time payments count',
+    inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
+    terms: (bureau) =>
+      `${bureau} decides the points. Your score may stay the same, but sending never lowers it.`,
+    overdueTitle: 'A bonus is unlikely while you are overdue',
+    overdue: 'Clearing your arrears first will help your score most.',
+    unchecked: 'Check your score first, and we can tell you if arrears would block a bonus.',
+    check: 'Check my score',
+    unscoredTitle: 'You can earn a first score',
+    unscored: 'Payment records can give you a score, even with no card or loan.',
+  },
+});
+
+export const itemText = defineText({
+  ko: {
+    qualifies: {
+      health_insurance: '본인 이름으로 6개월 이상 낸 분',
+      pension: '6개월 이상 밀리지 않고 낸 분',
+      telecom: 'SKT·KT·LG U+를 본인 명의로 6개월 이상 쓴 분',
+      income: '국세청에 신고된 소득이 있는 분',
+    },
+    neverSent: '아직 안 보냈어요',
+    inProgress: '진행 중',
+    ready: '다시 보낼 수 있어요',
+    renewNow: '지금 보내면 연장돼요',
+    againFrom: (day: string) => `${day}부터 다시 보낼 수 있어요`,
+  },
+  en: {
+    qualifies: {
+      health_insurance: 'If you have paid in your own name for 6 months',
+      pension: 'If you have paid on time for 6 months',
+      telecom: 'If you have had your own SKT, KT or LG U+ line for 6 months',
+      income: 'If you have income filed with the tax service',
+    },
+    neverSent: 'Never sent',
+    inProgress: 'In progress',
+    ready: 'Can be sent again',
+    renewNow: 'Send it now to renew it',
+    againFrom: (day) => `Can be sent again from ${day}`,
+  },
+});
+
+export const disclosureText = defineText({
+  ko: {
+    route: (from: string, bureau: string) => `${from}에서 ${bureau}로`,
+    use: (bureau: string) =>
+      `신용평가사 ${bureau}가 점수를 매기는 데만 써요. 저희는 전달한 뒤 원본을 바로 지우고, 결과와 이 동의 기록만 남겨요.`,
+  },
+  en: {
+    route: (from, bureau) => `${from} to ${bureau}`,
+    use: (bureau) =>
+      `${bureau}, the credit bureau, uses these only for your score. We delete each record once it is delivered, and keep only the result and this consent.`,
+  },
+});
+
+export const renewalText = defineText({
+  ko: {
+    off: '가점은 6개월쯤 지나면 끝나요. 켜 두면 끝나기 전에 대신 보내 드려요.',
+    on: (items: string, day: string) => `${items} 내역을 ${day}까지 대신 보내 드려요.`,
+    add: (items: string) => `${items}도 자동 연장하기`,
+    sheetTitle: '자동 연장에 동의할까요?',
+    terms:
+      '앞으로 1년 동안, 가점이 끝나기 전에 아래 내역을 다시 보내요. 언제든 끌 수 있고, 끄면 바로 멈춰요.',
+  },
+  en: {
+    off: 'A bonus lapses after about six months. Turn this on and we send it again in time.',
+    on: (items, day) => `Until ${day} we renew these for you: ${items}.`,
+    add: (items) => `Also renew: ${items}`,
+    sheetTitle: 'Approve automatic renewal?',
+    terms:
+      'For one year, we send these records again before their bonus lapses. Turn it off at any time, and it stops at once.',
+  },
+});
+
