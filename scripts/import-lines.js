@@ -1,7 +1,10 @@
 // The lines between workspaces and features, as ESLint configuration.
 import { existsSync, readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { noFeatureCycles } from './feature-cycles.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const FEATURES = new URL('../server/src/features', import.meta.url);
 
 function workspace(name, message) {
@@ -20,6 +23,12 @@ const noWireCode = {
   message: 'The sandbox shares no wire code with the server, so that each checks the other.',
 };
 const noFeature = { regex: '(^|/)features(/|$)', message: 'A provider knows no feature.' };
+const noScreen = { regex: '^@/app/', message: 'Only the navigator imports a screen.' };
+const noAppFeature = {
+  regex: '^@/(components|hooks)/(?!base/|form/)[^/]+/',
+  message: 'What all features share knows none of them.',
+};
+const noParent = { regex: '^\\.\\./', message: 'Import from another folder by `@/`.' };
 
 /** For one file, a later entry replaces an earlier one, so each lists all that it forbids. */
 function forbid(files, patterns, ignores = []) {
@@ -49,9 +58,22 @@ function featureLines() {
   });
 }
 
+const noCycles = {
+  files: ['server/src/features/**/*.ts', 'mobile/{components,hooks}/**/*.{ts,tsx}'],
+  ignores: TESTS,
+  plugins: { features: { rules: { 'no-cycles': noFeatureCycles(ROOT) } } },
+  rules: { 'features/no-cycles': 'error' },
+};
+
 export const importLines = [
   forbid('contract/**/*.ts', [noMobile, noServer, noSandbox]),
   forbid('mobile/**/*.{ts,tsx}', [noServer, noSandbox]),
+  forbid('mobile/{app,components,hooks}/**/*.{ts,tsx}', [noServer, noSandbox, noScreen, noParent]),
+  forbid(
+    'mobile/{hooks,components/base,components/form,{services,store,theme,utils}/**}/*.{ts,tsx}',
+    [noServer, noSandbox, noScreen, noAppFeature],
+    TESTS,
+  ),
   forbid('sandbox/**/*.ts', [noMobile, noServer, noWireCode]),
   forbid('server/**/*.ts', [noMobile]),
   forbid(
@@ -61,4 +83,5 @@ export const importLines = [
   ),
   forbid('server/src/providers/**/*.ts', [noMobile, noSandbox, noFeature], TESTS),
   ...featureLines(),
+  noCycles,
 ];

@@ -121,4 +121,3 @@ export const renewalText = defineText({
       'For one year, we send these records again before their bonus lapses. Turn it off at any time, and it stops at once.',
   },
 });
-

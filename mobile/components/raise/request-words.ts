@@ -82,4 +82,3 @@ export const timelineText = defineText({
     now: 'Now',
   },
 });
-
