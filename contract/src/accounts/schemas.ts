@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { day, id, instant, won } from '../route';
 
-export const accountKind = z.enum(['deposit', 'savings', 'loan']);
+/** `property` is a home or a 전세 deposit. */
+export const accountKind = z.enum([
+  'deposit',
+  'savings',
+  'investment',
+  'property',
+  'other',
+  'loan',
+]);
 export type AccountKind = z.output<typeof accountKind>;
 
 /** What the account is to its holder, which the standard's type codes do not say. */
@@ -15,6 +23,7 @@ export const accountProduct = z.enum([
   'time_deposit',
   'instalment_savings',
   'weekly_savings',
+  'housing_subscription',
   'loan',
   'other',
 ]);

@@ -20,6 +20,7 @@ export const PRODUCT_ICONS: Record<AccountProduct, IconName> = {
   time_deposit: 'lock-closed',
   instalment_savings: 'trending-up',
   weekly_savings: 'calendar',
+  housing_subscription: 'home',
   loan: 'cash',
   other: 'folder',
 };

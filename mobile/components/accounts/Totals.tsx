@@ -11,7 +11,14 @@ import { useText } from '@/hooks/useText';
 import { totalsText } from './totals-words';
 
 export const ACCOUNT_KINDS = ['deposit', 'savings', 'loan'] as const;
-export const KIND_TONES = { deposit: 'primary', savings: 'success', loan: 'warning' } as const;
+export const KIND_TONES = {
+  deposit: 'primary',
+  savings: 'success',
+  investment: 'secondary',
+  property: 'secondary',
+  other: 'neutral',
+  loan: 'warning',
+} as const;
 
 const Dot = styled.View`
   width: 10px;
