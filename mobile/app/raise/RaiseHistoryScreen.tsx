@@ -3,6 +3,7 @@ import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState, shownData } from '@/components/base/States';
 import { Text } from '@/components/base/Text';
+import { historyText } from '@/components/raise/history-words';
 import { HistoryCard } from '@/components/raise/HistoryCard';
 import { RenewalCard } from '@/components/raise/RenewalCard';
 import { raiseText } from '@/components/raise/words';
@@ -10,22 +11,6 @@ import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { itemsOf } from '@/services/api/endpoints';
 import { useRaiseHistoryInfiniteQuery, useRaiseOverviewQuery } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
-
-const historyText = defineText({
-  ko: {
-    inForce: '지금 반영 중인 가점',
-    none: '없어요',
-    empty: '아직 보낸 내역이 없어요',
-    emptyHelp: '납부 기록을 보내면 결과가 여기에 모여요.',
-  },
-  en: {
-    inForce: 'Points now in force',
-    none: 'None',
-    empty: 'Nothing sent yet',
-    emptyHelp: 'Send your payment records, and the results gather here.',
-  },
-});
 
 export function RaiseHistoryScreen({ navigation }: ScreenProps<'RaiseHistory'>): ReactElement {
   const text = useText(historyText);

@@ -5,23 +5,7 @@ import { Banner } from '@/components/base/Banner';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
-import { englishPoints } from './words';
-
-const lapseText = defineText({
-  ko: {
-    lapsed: (items: string, points: number, day: string) =>
-      `${items} 가점이 ${day}에 끝나서 점수에서 ${points}점이 빠졌어요. 신용이 나빠진 것은 아니에요.`,
-    scoreLapsed: (items: string, day: string) =>
-      `${items} 가점이 ${day}에 끝났어요. 이 내역만으로 매긴 점수는 가점과 함께 없어져요. 신용이 나빠진 것은 아니에요.`,
-  },
-  en: {
-    lapsed: (items, points, day) =>
-      `${items}: the bonus lapsed after ${day}, which took ${englishPoints(points)} off your score. Your credit did not get worse.`,
-    scoreLapsed: (items, day) =>
-      `${items}: the bonus lapsed after ${day}. A score that rests on these records alone ends with it. Your credit did not get worse.`,
-  },
-});
+import { lapseText } from './history-words';
 
 /** Says why the score fell, for a request whose bonus has lapsed. */
 export function LapseNote({ request }: { request: RaiseRequest }): ReactElement | null {

@@ -8,22 +8,9 @@ import { Divider, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
-import { defineText } from '@/utils/text';
 import { ItemRow } from './ItemRow';
+import { outcomeText } from './result-words';
 import { raiseText } from './words';
-
-const outcomeText = defineText({
-  ko: {
-    retryOn: (day: string) => `${day}부터 다시 보내면 도움이 될 수 있어요`,
-    replaced: '그 뒤의 신청으로 연장됐어요',
-    lapsed: (day: string) => `${day}에 끝났어요`,
-  },
-  en: {
-    retryOn: (day) => `Trying again can help from ${day}`,
-    replaced: 'Extended by a later request',
-    lapsed: (day) => `Lapsed after ${day}`,
-  },
-});
 
 interface Group {
   /** What its items have in common. */

@@ -7,9 +7,7 @@ import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useLanguage, useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
-import { defineText } from '@/utils/text';
-
-const planText = defineText({ ko: { title: '다음에 할 일' }, en: { title: 'What next' } });
+import { planText } from './result-words';
 
 const LOOKS: Record<PlanStep['kind'], { icon: IconName; tone: Tone }> = {
   clear_arrears: { icon: 'alert-circle', tone: 'danger' },

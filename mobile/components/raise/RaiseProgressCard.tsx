@@ -5,18 +5,7 @@ import { Card } from '@/components/base/Card';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Row } from '@/components/base/Row';
 import { useText } from '@/hooks/useText';
-import { defineText } from '@/utils/text';
-
-const progressText = defineText({
-  ko: {
-    title: '신용점수를 올리는 중이에요',
-    count: (done: number, all: number) => `${all}개 중 ${done}개 끝났어요`,
-  },
-  en: {
-    title: 'Your raise is in progress',
-    count: (done, all) => `${done} of ${all} finished`,
-  },
-});
+import { progressText } from './home-words';
 
 export function RaiseProgressCard({ openRaise }: { openRaise: OpenRaise }): ReactElement {
   const text = useText(progressText);

@@ -4,24 +4,13 @@ import type { ReactElement } from 'react';
 import { MenuCard } from '@/components/base/MenuCard';
 import { useText } from '@/hooks/useText';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
-import { defineText } from '@/utils/text';
 import { LapseNote } from './LapseNote';
 import { OutcomeCards } from './OutcomeCards';
 import { PlanCard } from './PlanCard';
 import { RenewalCard } from './RenewalCard';
 import { RequestRecord } from './RequestRecord';
+import { rateCutText } from './result-words';
 import { ResultCard } from './ResultCard';
-
-const rateCutText = defineText({
-  ko: {
-    title: '대출 금리를 낮출 수 있을까요?',
-    description: '점수나 소득이 올랐다면 금리 인하를 요구할 수 있어요',
-  },
-  en: {
-    title: 'Could your loan rate be cut?',
-    description: 'A better score or income gives you the right to ask',
-  },
-});
 
 export function RequestResult({ request }: { request: RaiseRequest }): ReactElement {
   const text = useText(rateCutText);

@@ -3,8 +3,7 @@ import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import type { IconName } from '@/components/base/Icon';
 import { useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
-import { defineText } from '@/utils/text';
-import { englishPoints } from './words';
+import { headlineText } from './result-words';
 
 export type VerdictKind =
   'open' | 'first_score' | 'gain' | 'kept' | 'no_gain' | 'rejected' | 'failed' | 'unconfirmed';
@@ -15,29 +14,6 @@ export interface Verdict {
   icon: IconName;
   tone: Tone;
 }
-
-const headlines = defineText<Record<VerdictKind, (points: number) => string>>({
-  ko: {
-    open: () => '진행 중이에요',
-    first_score: () => '첫 신용점수가 생겼어요',
-    gain: (points) => `${points}점 올랐어요`,
-    kept: (points) => `가점 ${points}점을 지켰어요`,
-    no_gain: () => '이번에는 점수가 그대로예요',
-    rejected: () => '이번에는 반영되지 않았어요',
-    failed: () => '끝까지 보내지 못했어요',
-    unconfirmed: () => '결과를 확인하지 못했어요',
-  },
-  en: {
-    open: () => 'In progress',
-    first_score: () => 'You have your first score',
-    gain: (points) => `You gained ${englishPoints(points)}`,
-    kept: (points) => `You kept ${englishPoints(points)}`,
-    no_gain: () => 'No change this time',
-    rejected: () => 'Not counted this time',
-    failed: () => 'We could not finish this',
-    unconfirmed: () => 'We could not confirm the result',
-  },
-});
 
 const LOOKS: Record<VerdictKind, Pick<Verdict, 'icon' | 'tone'>> = {
   open: { icon: 'hourglass', tone: 'primary' },
@@ -69,6 +45,6 @@ function kindOf(request: RaiseRequest): VerdictKind {
 /** A request in one line. */
 export function useVerdict(request: RaiseRequest): Verdict {
   const kind = kindOf(request);
-  const headline = useText(headlines)[kind](request.pointsGained || keptPoints(request));
+  const headline = useText(headlineText)[kind](request.pointsGained || keptPoints(request));
   return { kind, headline, ...LOOKS[kind] };
 }

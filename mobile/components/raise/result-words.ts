@@ -1,0 +1,89 @@
+import { defineText } from '@/utils/text';
+import { englishPoints } from './words';
+
+export const headlineText = defineText({
+  ko: {
+    open: () => '진행 중이에요',
+    first_score: () => '첫 신용점수가 생겼어요',
+    gain: (points: number) => `${points}점 올랐어요`,
+    kept: (points: number) => `가점 ${points}점을 지켰어요`,
+    no_gain: () => '이번에는 점수가 그대로예요',
+    rejected: () => '이번에는 반영되지 않았어요',
+    failed: () => '끝까지 보내지 못했어요',
+    unconfirmed: () => '결과를 확인하지 못했어요',
+  },
+  en: {
+    open: () => 'In progress',
+    first_score: () => 'You have your first score',
+    gain: (points) => `You gained ${englishPoints(points)}`,
+    kept: (points) => `You kept ${englishPoints(points)}`,
+    no_gain: () => 'No change this time',
+    rejected: () => 'Not counted this time',
+    failed: () => 'We could not finish this',
+    unconfirmed: () => 'We could not confirm the result',
+  },
+});
+
+export const resultText = defineText({
+  ko: {
+    notes: {
+      no_gain: '흔히 있는 결과이고, 점수에 불이익은 없어요. 이유는 아래에 있어요.',
+      rejected: '점수에 불이익은 없어요. 이유와 할 수 있는 일을 아래에 정리했어요.',
+      failed: '점수에 불이익은 없어요. 다시 보낼 수 있어요.',
+      unconfirmed: '신용평가사에 도착한 내역은 반영됐을 수도 있어요. 점수에 불이익은 없어요.',
+    },
+    firstScore:
+      '보낸 내역으로 매긴 점수예요. 다른 신용 이력이 없으면 가점이 끝날 때 함께 없어질 수 있어요.',
+    partial: (counted: number, all: number) => `고른 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
+    move: (before: number, after: number) => `${before}점 → ${after}점`,
+    standing: (score: number, grade: number) => `${score}점 · ${grade}등급`,
+    grade: (grade: number) => `${grade}등급`,
+    newGrade: (before: number, after: number) => `${before}등급 → ${after}등급`,
+    other: (points: number) =>
+      `이와 별개로, 신청 전 마지막 조회보다 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
+  },
+  en: {
+    notes: {
+      no_gain: 'This is a common result, and it does your score no harm. The reasons are below.',
+      rejected: 'This does your score no harm. The reasons, and what you can do, are below.',
+      failed: 'This does your score no harm, and you can send it again.',
+      unconfirmed:
+        'A record that reached the bureau may still count. This does your score no harm.',
+    },
+    firstScore:
+      'It rests on these records. With no other credit history, it may end when their bonus does.',
+    partial: (counted, all) => `${counted} of your ${all} records counted.`,
+    move: (before, after) => `${before} → ${after}`,
+    standing: (score, grade) => `Score ${score} · Grade ${grade}`,
+    grade: (grade) => `Grade ${grade}`,
+    newGrade: (before, after) => `Grade ${before} → ${after}`,
+    other: (points) =>
+      `Separately, your score ${points > 0 ? 'rose' : 'fell'} ${englishPoints(Math.abs(points))} for other reasons since your last check before this request.`,
+  },
+});
+
+export const outcomeText = defineText({
+  ko: {
+    retryOn: (day: string) => `${day}부터 다시 보내면 도움이 될 수 있어요`,
+    replaced: '그 뒤의 신청으로 연장됐어요',
+    lapsed: (day: string) => `${day}에 끝났어요`,
+  },
+  en: {
+    retryOn: (day) => `Trying again can help from ${day}`,
+    replaced: 'Extended by a later request',
+    lapsed: (day) => `Lapsed after ${day}`,
+  },
+});
+
+export const rateCutText = defineText({
+  ko: {
+    title: '대출 금리를 낮출 수 있을까요?',
+    description: '점수나 소득이 올랐다면 금리 인하를 요구할 수 있어요',
+  },
+  en: {
+    title: 'Could your loan rate be cut?',
+    description: 'A better score or income gives you the right to ask',
+  },
+});
+
+export const planText = defineText({ ko: { title: '다음에 할 일' }, en: { title: 'What next' } });
