@@ -61,6 +61,12 @@ export const commonErrors = {
     ko: '찾는 내용이 없어요.',
     en: 'There is no such record.',
   },
+  not_offered: {
+    status: 409,
+    ko: '이 서버에서는 제공하지 않는 기능이에요.',
+    en: ({ need }) =>
+      `This server does not offer that${need ? `: it has no ${need === 'agents' ? 'support agents' : `${need} provider`}` : ''}.`,
+  },
   body_too_large: {
     status: 413,
     ko: ({ limit }) => `보낸 내용이 너무 커요. ${limit}KB까지 보낼 수 있어요.`,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Need } from './config/offering';
 import type { ConsentType } from './consents/schemas';
 
 /**
@@ -12,6 +13,8 @@ export interface RouteSpec {
   access: Access;
   /** An optional consent that this route needs on top of its access level. */
   consent?: ConsentType;
+  /** Without any of these the route is refused with `not_offered`. */
+  needs?: readonly Need[];
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -1,3 +1,4 @@
+import { type Offering, PROVIDERS } from '@csf/contract/config/offering';
 import type { Config } from '@csf/contract/config/schemas';
 import type { LatestScore } from '@csf/contract/credit/schemas';
 import type { Home } from '@csf/contract/home/schemas';
@@ -56,8 +57,11 @@ export function aLoan(changes: Partial<Loan> = {}): Loan {
   };
 }
 
+const EVERYTHING: Offering = { providers: [...PROVIDERS], hasAgents: true, hasProducts: true };
+
 export function aHome(changes: Partial<Home> = {}): Home {
   return {
+    ...EVERYTHING,
     user: aUser(),
     demoData: false,
     credit: { latest: null, unscored: null, history: [] },
@@ -71,6 +75,8 @@ export function aHome(changes: Partial<Home> = {}): Home {
 
 export function aConfig(changes: Partial<Config> = {}): Config {
   return {
+    ...EVERYTHING,
+    needsSetup: false,
     demoData: false,
     demo: null,
     bureau: 'KCB',

@@ -13,6 +13,7 @@ import {
 } from '../src/platform/http/api-client';
 
 export const TEST_PASSWORD = 'a long test passphrase';
+export const TEST_SETUP_CODE = 'test-setup-code';
 
 type Headers = Record<string, string>;
 
@@ -110,6 +111,8 @@ const person = z.object({ name: z.string(), birthDate: z.string(), phone: z.stri
 
 /** A server and its sandbox as a test sees them from outside, in this process or another. */
 export class TestSystem {
+  #owner: TestClient | undefined;
+
   constructor(
     readonly url: string,
     readonly sandboxUrl: string,
@@ -146,6 +149,16 @@ export class TestSystem {
     const body = { email: `${randomUUID()}@members.example`, password: TEST_PASSWORD };
     const session = await callApi(this.url, 'POST /auth/sign-up', { body });
     return Object.assign(new TestClient(this.url, session, body), { session });
+  }
+
+  /** The one member of a server with no providers. Any earlier one is deleted first. */
+  async newOwner(): Promise<TestClient & { session: Session; id: string }> {
+    await this.#owner?.send('DELETE /me');
+    const credentials = { email: 'owner@members.example', password: TEST_PASSWORD };
+    const body = { ...credentials, setupCode: TEST_SETUP_CODE };
+    const session = await callApi(this.url, 'POST /auth/sign-up', { body });
+    this.#owner = new TestClient(this.url, session, credentials);
+    return Object.assign(this.#owner, { session, id: session.user.id });
   }
 
   /** Signed up, verified and consenting, with no score checked yet. */

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { type ProviderName, PROVIDERS } from '@csf/contract/config/offering';
 import { startTestSandbox, type TestSandbox } from '@csf/sandbox/testing';
 import { FEATURES } from '../src/all-features';
 import { checkServiceSettings } from '../src/cli/service-settings';
@@ -15,14 +16,17 @@ import { runSweeps } from '../src/platform/jobs/sweeps';
 import { startWorker } from '../src/platform/jobs/worker';
 import { createLog } from '../src/platform/log';
 import { openContext } from '../src/platform/open-context';
+import { onlyProviders } from '../src/platform/provider-settings';
 import type { Environment } from '../src/platform/settings-group';
-import { type TestMember, TestSystem } from './client';
+import { TEST_SETUP_CODE, type TestMember, TestSystem } from './client';
 import { openTestDatabase } from './database';
 import { testEnvironment } from './environment';
 
 export interface HarnessOptions {
   /** Settings, by their environment names. */
   settings?: Environment;
+  /** The only providers that the server has; all unless set. With none, use `newOwner`. */
+  providers?: ProviderName[];
   /** Where the clock starts; noon in Seoul on 10 March 2027 unless set. It then runs on. */
   startAt?: Date;
   /** Runs a real worker. Without one, jobs wait for `runJobs`. */
@@ -93,7 +97,7 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   shutdown.add(() => connection.close());
   const { server, url } = await listenOnFreePort();
 
-  const environment = { ...testEnvironment(sandbox.url, url), ...options.settings };
+  const environment = { ...testEnvironment(sandbox.url, url), ...onlyProviders(options.providers ?? PROVIDERS), ...options.settings };
   checkServiceSettings(environment);
   const logs: string[] = [];
   const log = createLog('info', {
@@ -108,6 +112,7 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
     environment,
     features,
     clock: sandbox.clock,
+    setupCode: TEST_SETUP_CODE,
     log,
   });
   shutdown.add(() => context.close());

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { PROVIDERS } from '@csf/contract/config/offering';
 import { expect, test } from 'vitest';
 import { metricsSettings } from '../src/cli/metrics-server';
-import { checkServiceSettings, SERVICE_SETTINGS } from '../src/cli/service-settings';
+import { checkServiceSettings, serviceSettingsWith } from '../src/cli/service-settings';
 import { databaseSettings } from '../src/platform/settings';
 import { testEnvironment } from '../testing/environment';
 
@@ -41,7 +42,7 @@ test('the manual names every setting', () => {
   const folder = new URL('../../docs/', import.meta.url);
   const pages = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.md'));
   const manual = pages.map((name) => readFileSync(new URL(name, folder), 'utf8')).join();
-  const names = [...SERVICE_SETTINGS, databaseSettings, metricsSettings].flatMap((group) =>
+  const names = [...serviceSettingsWith(PROVIDERS), databaseSettings, metricsSettings].flatMap((group) =>
     Object.keys(group.shape),
   );
   expect(names.filter((name) => !manual.includes(`\`${name}`))).toEqual([]);

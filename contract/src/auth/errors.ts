@@ -6,6 +6,16 @@ export const authErrors = {
     ko: '이미 가입한 이메일이에요. 로그인해 주세요.',
     en: 'This email already has an account. Sign in instead.',
   },
+  setup_code_wrong: {
+    status: 403,
+    ko: '설정 코드가 없거나 맞지 않아요. 터미널에 마지막으로 나온 링크를 열어 주세요.',
+    en: 'The set-up code is missing or wrong. Open the latest link printed in the terminal.',
+  },
+  already_set_up: {
+    status: 409,
+    ko: '이미 계정을 만들었어요. 그 계정으로 로그인해 주세요.',
+    en: 'The one account here has been made already. Sign in to it.',
+  },
   password_common: {
     status: 400,
     ko: '너무 흔한 비밀번호예요. 다른 비밀번호를 써 주세요.',

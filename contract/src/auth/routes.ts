@@ -54,24 +54,28 @@ export const authRoutes = {
   'POST /auth/verify/start': {
     summary: "Match the details to the line's subscriber and send a code",
     access: 'signed_in',
+ needs: ['identity'],
     body: identityInput,
     reply: sentCode,
   },
   'POST /auth/verify/confirm': {
     summary: 'Confirm the code',
     access: 'signed_in',
+ needs: ['identity'],
     body: z.object({ code: smsCode }),
     reply: user,
   },
   'POST /auth/reset/start': {
     summary: 'Send a code to reset a forgotten password',
     access: 'public',
+ needs: ['identity'],
     body: identityInput,
     reply: sentCode.extend({ resetId: id }),
   },
   'POST /auth/reset/confirm': {
     summary: "Confirm the code and set a new password on that person's account",
     access: 'public',
+ needs: ['identity'],
     body: z.object({ resetId: id, code: smsCode, password: newPassword }),
     reply: z.object({ email: z.string() }),
   },

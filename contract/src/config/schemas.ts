@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { bureauName } from '../credit/schemas';
+import { type Offering, PROVIDERS } from './offering';
 
 const inBothLanguages = z.object({ ko: z.string(), en: z.string() });
 
@@ -16,7 +17,15 @@ export const demoGuide = z.object({
 });
 export type DemoGuide = z.output<typeof demoGuide>;
 
-export const config = z.object({
+export const offering = z.object({
+  providers: z.array(z.enum(PROVIDERS)),
+  hasAgents: z.boolean(),
+  hasProducts: z.boolean(),
+}) satisfies z.ZodType<Offering>;
+
+export const config = offering.extend({
+  /** True until the one account of a server without `identity` has been made. */
+  needsSetup: z.boolean(),
   /** True when figures come from a sandbox; every screen then says so. */
   demoData: z.boolean(),
   demo: demoGuide.nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { offering } from '../config/schemas';
 import { creditStanding } from '../credit/schemas';
 import { loan } from '../loans/schemas';
 import { user } from '../members/schemas';
@@ -28,7 +29,7 @@ export type OpenRaise = z.output<typeof openRaise>;
 export const overdueLoan = loan.extend({ institutionNameEn: z.string().optional() });
 export type OverdueLoan = z.output<typeof overdueLoan>;
 
-export const home = z.object({
+export const home = offering.extend({
   user,
   demoData: z.boolean(),
   credit: creditStanding,

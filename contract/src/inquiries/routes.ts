@@ -11,6 +11,7 @@ export const inquiriesRoutes = {
   'POST /inquiries': {
     summary: 'Send an inquiry to support',
     access: 'member',
+ needs: ['agents'],
     body: inquiryInput,
     reply: inquiryThread,
   },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { RAISE_NEEDS } from '../config/offering';
 import { done, id, idParams, pageOf, pageQuery, type RouteTable } from '../route';
 import { raiseItems, raiseOverview, raiseRequest, renewal } from './schemas';
 
@@ -11,6 +12,7 @@ export const raiseRoutes = {
   'POST /raise': {
     summary: 'Spend an approval to send the chosen records to the bureau',
     access: 'member',
+ needs: RAISE_NEEDS,
     body: z.object({ items: raiseItems, approvalId: id }),
     reply: raiseRequest,
   },
@@ -29,6 +31,7 @@ export const raiseRoutes = {
   'PUT /raise/renewal': {
     summary: 'Turn automatic renewal on, under a standing approval',
     access: 'member',
+ needs: RAISE_NEEDS,
     body: z.object({ approvalId: id }),
     reply: renewal,
   },

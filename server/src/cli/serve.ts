@@ -4,7 +4,7 @@ import { OperatorError } from '../platform/errors';
 import { buildApp } from '../platform/http/app';
 import { startWorker } from '../platform/jobs/worker';
 import { ProviderError, sendToProvider } from '../platform/provider-client';
-import { PROVIDERS } from '../platform/provider-settings';
+import { identityRequired, providersOf } from '../platform/provider-settings';
 import { databaseSettings } from '../platform/settings';
 import { metricsSettings, serveMetrics } from './metrics-server';
 import { openOnPostgres } from './operator-context';
@@ -20,12 +20,13 @@ const API_LIMITS: PoolConfig = { ...WORKER_LIMITS, lock_timeout: 3_000, statemen
 /** A provider that is merely down does not stop a start: every later reply is checked as well. */
 async function refuseSandboxes(context: Context): Promise<void> {
   if (context.settings.STAGING) return;
+  const providers = providersOf(context);
   const probes = await Promise.allSettled(
-    PROVIDERS.map((provider) =>
+    providers.map((provider) =>
       sendToProvider(context, provider, { path: '/health', signal: AbortSignal.timeout(PROBE_MS) }),
     ),
   );
-  const sandboxes = PROVIDERS.filter((_, index) => {
+  const sandboxes = providers.filter((_, index) => {
     const probe = probes[index];
     return (
       probe?.status === 'rejected' &&
@@ -44,7 +45,7 @@ async function runService(
   limits: PoolConfig,
   start: (context: Context) => Promise<() => Promise<unknown>>,
 ): Promise<void> {
-  checkServiceSettings(process.env, [databaseSettings, metricsSettings]);
+  checkServiceSettings(process.env, [databaseSettings, metricsSettings, identityRequired]);
   const shutdown = new Shutdown();
   const context = await openOnPostgres(shutdown, limits);
   await refuseSandboxes(context);

@@ -28,6 +28,8 @@ export interface Context {
   features: readonly Feature[];
   /** Set by `demo` alone. */
   demoGuide?: () => Promise<DemoGuide>;
+  /** What makes the one account of a server that has no `identity` provider. */
+  setupCode?: string;
   read<Values>(group: SettingsGroup<Values>): Values;
   use<Value>(resource: Resource<Value>): Value;
 }

@@ -1,4 +1,5 @@
 import type { InputOf, ReplyOf } from '@csf/contract/client';
+import type { ProviderName } from '@csf/contract/config/offering';
 import type { ConsentType } from '@csf/contract/consents/schemas';
 import type { RouteKey, Routes } from '@csf/contract/routes';
 import type { Command } from 'commander';
@@ -35,6 +36,8 @@ export interface Feature {
   sweeps?: Sweep[];
   /** Checked when `serve` and `worker` start. */
   settings?: SettingsGroup[];
+  /** Checked as well, when that provider is set. */
+  settingsWith?: Partial<Record<ProviderName, SettingsGroup[]>>;
   /** The values that make those settings work against the sandbox. */
   demoSettings?(sandboxUrl: string): Environment;
   /** Runs at every start of `demo`, so it must be quick and safe to repeat. */

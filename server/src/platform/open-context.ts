@@ -16,6 +16,7 @@ export interface ContextParts {
   clock: Clock;
   log: Log;
   demoGuide?: Context['demoGuide'];
+  setupCode?: string;
 }
 
 export interface OpenContext extends Context {

@@ -1,9 +1,10 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { ConnectionOptions } from 'node:tls';
+import type { ProviderName } from '@csf/contract/config/offering';
 import { Agent, type Dispatcher, errors, request } from 'undici';
 import { z } from 'zod';
 import type { Context, Resource } from './context';
-import { providerAddress, type ProviderName } from './provider-settings';
+import { hasProvider, providerAddress } from './provider-settings';
 
 export type ProviderFault =
   'unreachable' | 'timeout' | 'refused' | 'malformed' | 'too_large' | 'sandbox';
@@ -92,6 +93,7 @@ export async function sendToProvider(
   provider: ProviderName,
   call: ProviderRequest,
 ): Promise<ProviderReply> {
+  if (!hasProvider(context, provider)) throw new ProviderError(provider, 'unreachable');
   const { url, ...options } = prepare(context, provider, call);
   // A plain timer, because Node 20 can collect an AbortSignal.timeout that is only held by `any`.
   const limit = new AbortController();

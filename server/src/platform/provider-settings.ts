@@ -1,16 +1,7 @@
+import { type ProviderName, PROVIDERS } from '@csf/contract/config/offering';
 import { z } from 'zod';
 import type { Context } from './context';
 import { defineSettings, type Environment } from './settings-group';
-
-export const PROVIDERS = [
-  'identity',
-  'bureau',
-  'records',
-  'mydata',
-  'lenders',
-  'valuation',
-] as const;
-export type ProviderName = (typeof PROVIDERS)[number];
 
 /** Personal data leaves this machine only over TLS. */
 export function isPrivateChannel(url: string): boolean {
@@ -28,11 +19,26 @@ const keyName = (provider: ProviderName): string => `${provider.toUpperCase()}_A
 export const providerSettings = defineSettings(
   Object.fromEntries(
     PROVIDERS.flatMap((provider): [string, z.ZodType<string | undefined>][] => [
-      [urlName(provider), address],
+      [urlName(provider), address.optional()],
       [keyName(provider), z.string().optional()],
     ]),
   ),
 );
+
+/** `serve` and `worker` take members whom they can verify, and no others. */
+export const identityRequired = defineSettings({ IDENTITY_URL: z.string() });
+
+export function providersIn(environment: Environment): ProviderName[] {
+  return PROVIDERS.filter((provider) => environment[urlName(provider)]?.trim());
+}
+
+export function providersOf(context: Context): ProviderName[] {
+  return providersIn(context.read(providerSettings));
+}
+
+export function hasProvider(context: Context, provider: ProviderName): boolean {
+  return context.read(providerSettings)[urlName(provider)] !== undefined;
+}
 
 export function providerAddress(
   context: Context,
@@ -40,6 +46,12 @@ export function providerAddress(
 ): { baseUrl: string; apiKey?: string } {
   const values = context.read(providerSettings);
   return { baseUrl: String(values[urlName(provider)]), apiKey: values[keyName(provider)] };
+}
+
+/** Unsets the address of every provider but these. */
+export function onlyProviders(kept: readonly ProviderName[]): Environment {
+  const others = PROVIDERS.filter((provider) => !kept.includes(provider));
+  return Object.fromEntries(others.map((provider) => [urlName(provider), undefined]));
 }
 
 export function providersAt(sandboxUrl: string): Environment {

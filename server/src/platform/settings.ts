@@ -13,6 +13,8 @@ export const coreSettings = defineSettings({
   BUREAU: z.string().toUpperCase().pipe(bureauName).default('KCB'),
   /** Lets sandboxes stand in for providers, and labels every screen as demo data. */
   STAGING: z.stringbool().default(false),
+  /** False where nobody answers inquiries or writes reports. */
+  SUPPORT_AGENTS: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** How many reverse proxies stand in front, so that the caller's address can be trusted. */
   TRUSTED_PROXIES: wholeNumber(0, 0),

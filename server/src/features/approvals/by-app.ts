@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { type Account, withMember } from '../../platform/members/member';
+import { type Account, identityOf, withMember } from '../../platform/members/member';
 import {
   fetchSignatures,
   requestSignatures,
@@ -29,7 +29,7 @@ export async function askForApproval(
 
   const drafts = await draftsFor(call, request, createdAt);
   const title = REQUEST_TITLES[request.purpose][call.language];
-  const asked = { ci: member.identity.ci, title, consents: drafts };
+  const asked = { ci: identityOf(member).ci, title, consents: drafts };
   const approval: StoredApproval = {
     id: newId(),
     status: 'pending',

@@ -1,4 +1,5 @@
 import type { ApprovalPurpose, ApprovalRequest } from '@csf/contract/approvals/schemas';
+import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import { findInstitution } from '@csf/contract/institutions/directory';
 import type { Language } from '@csf/contract/language';
 import { DEFAULT_LINK_TERMS } from '@csf/contract/links/terms';
@@ -6,6 +7,7 @@ import { nameItems } from '@csf/contract/raise/items';
 import type { Context } from '../../platform/context';
 import { AppError } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
+import { requireOffered } from '../../platform/offered';
 import { consentDocuments } from '../../providers/mydata/consent-document';
 import { recordsDocument } from './records-document';
 import type { ConsentDraft } from './tables';
@@ -36,6 +38,7 @@ export async function draftsFor(
   request: ApprovalRequest,
   askedAt: Date,
 ): Promise<ConsentDraft[]> {
+  requireOffered(context, request.purpose === 'link' ? ['mydata'] : RAISE_NEEDS);
   if (request.purpose !== 'link') {
     const bureau = context.settings.BUREAU;
     const title = `${nameItems(request.items, language)} → ${bureau}`;

@@ -17,7 +17,8 @@ export const approvalsFeature = defineFeature({
     'GET /auth/cert/sign-in': (call) => showCertificateSignIn(call),
     'PUT /auth/cert/sign-in': (call, { body }) => setCertificateSignIn(call, body.enabled),
   },
-  settings: [approvalSettings, authoritySettings],
+  settings: [approvalSettings],
+  settingsWith: { identity: [authoritySettings] },
   demoSettings: () => ({
     IDENTITY_CLIENT_ID: 'sandboxClient',
     IDENTITY_CLIENT_SECRET: 'sandboxSecret',

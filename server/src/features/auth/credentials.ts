@@ -3,14 +3,18 @@ import type { InputOf } from '@csf/contract/client';
 import { AppError } from '../../platform/errors';
 import type { PublicCall, SignedInCall } from '../../platform/http/call';
 import { lockAccount } from '../../platform/members/member';
+import { hasProvider } from '../../platform/provider-settings';
 import { createAccount, findCredentials, setPasswordHash } from '../members/service';
 import { hashNewPassword, isRightPassword } from './passwords';
 import { endSessions, startSession } from './sessions';
+import { setUp } from './setup';
 
 type Credentials = InputOf<'POST /auth/sign-in'>['body'];
 
-export async function signUp(call: PublicCall, { email, password }: Credentials): Promise<Session> {
+export async function signUp(call: PublicCall, input: InputOf<'POST /auth/sign-up'>['body']): Promise<Session> {
   const { context } = call;
+  if (!hasProvider(context, 'identity')) return setUp(call, input);
+  const { email, password } = input;
   const passwordHash = await hashNewPassword(context, password, 'password');
   return call.transaction(async (tx) =>
     startSession(context, tx, await createAccount(context, tx, email, passwordHash)),

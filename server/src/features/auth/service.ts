@@ -1,1 +1,2 @@
 export { startSession } from './sessions';
+export { needsSetup } from './setup';

@@ -4,6 +4,7 @@ import type { CompareRequest, DeclineReason } from '@csf/contract/compare/schema
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { newId } from '../../platform/db/ids';
 import type { ReadCall } from '../../platform/http/call';
+import { identityOf } from '../../platform/members/member';
 import { ProviderError } from '../../platform/provider-client';
 import {
   askLender,
@@ -30,7 +31,7 @@ function asSilence(error: unknown): null {
 
 async function askEveryLender(call: ReadCall, request: CompareRequest): Promise<Answer[]> {
   const { context, member } = call;
-  const application = { ...request, ci: member.identity.ci };
+  const application = { ...request, ci: identityOf(member).ci };
   const cutOff = new AbortController();
   const timer = setTimeout(() => cutOff.abort(), context.read(compareSettings).LENDER_WAIT_MS);
   const signal = AbortSignal.any([call.signal, cutOff.signal]);

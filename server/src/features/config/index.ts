@@ -1,7 +1,7 @@
 import { DEMO_DOCUMENTS_FOLDER } from '../../platform/assets';
 import { defineFeature } from '../../platform/feature';
 import { documentSettings, readDocument } from './documents';
-import { describeService } from './service';
+import { describeService } from './describe';
 
 export const configFeature = defineFeature({
   routes: {
@@ -10,6 +10,7 @@ export const configFeature = defineFeature({
       text: readDocument(context, params.name, language),
     }),
   },
-  settings: [documentSettings],
+  // Terms are agreed at sign-up, which only a server with `identity` has.
+  settingsWith: { identity: [documentSettings] },
   demoSettings: () => ({ DOCUMENTS_DIR: DEMO_DOCUMENTS_FOLDER }),
 });

@@ -1,13 +1,8 @@
-import type { Config } from '@csf/contract/config/schemas';
+import type { Offering } from '@csf/contract/config/offering';
 import type { Context } from '../../platform/context';
-import { operatorSettings } from '../../platform/settings';
+import { contracted } from '../../platform/offered';
+import { hasProducts } from '../products/service';
 
-export async function describeService(context: Context): Promise<Config> {
-  const { OPERATOR_NAME, OPERATOR_CONTACT } = context.read(operatorSettings);
-  return {
-    demoData: context.settings.STAGING,
-    demo: (await context.demoGuide?.()) ?? null,
-    bureau: context.settings.BUREAU,
-    operator: { name: OPERATOR_NAME, contact: OPERATOR_CONTACT },
-  };
+export async function offeringOf(context: Context): Promise<Offering> {
+  return { ...context.use(contracted), hasProducts: await hasProducts(context) };
 }

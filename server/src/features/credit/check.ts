@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import type { MemberCall } from '../../platform/http/call';
-import type { Member } from '../../platform/members/member';
+import { identityOf, type Member } from '../../platform/members/member';
 import { readSummary, writeSummary } from '../../platform/summaries';
 import { type BureauReport, softInquiry } from '../../providers/bureau';
 import { type CreditFile, creditSummary } from './file';
@@ -80,7 +80,7 @@ export async function recordReport(
 export async function checkScore(call: MemberCall<CheckOutcome>): Promise<CheckOutcome> {
   const { context } = call;
   const askedAt = context.clock.now().toISOString();
-  const report = await softInquiry(context, call.member.identity.ci, call.signal);
+  const report = await softInquiry(context, identityOf(call.member).ci, call.signal);
   return call.commit(async (tx, member) => {
     const latest = (await readSummary(tx, member, creditSummary))?.latest;
     // A raise or a lapse that landed meanwhile may be newer than this report, which must not undo it.

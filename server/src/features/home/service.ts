@@ -5,6 +5,7 @@ import type { Loan } from '@csf/contract/loans/schemas';
 import type { ReadCall } from '../../platform/http/call';
 import { toUser } from '../../platform/members/member';
 import { assetsOf } from '../accounts/service';
+import { offeringOf } from '../config/service';
 import { creditFileOf } from '../credit/service';
 import { loansOf } from '../loans/service';
 import { noticesOf } from '../notices/service';
@@ -21,6 +22,7 @@ export async function homeOf(call: ReadCall): Promise<Home> {
   const summaries = await call.summaries();
   const { latest, unscored, history } = creditFileOf(summaries);
   return {
+    ...(await offeringOf(call.context)),
     user: toUser(call.member),
     demoData: call.context.settings.STAGING,
     credit: { latest, unscored, history: history.slice(-TREND_MONTHS) },

@@ -26,7 +26,8 @@ export const linksFeature = defineFeature({
   },
   jobs: [syncJob, revokeJob],
   sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
-  settings: [mydataSettings, linkSettings],
+  settings: [linkSettings],
+  settingsWith: { mydata: [mydataSettings] },
   demoSettings: () => ({
     MYDATA_ORG_CODE: 'ZM00000000',
     MYDATA_CLIENT_ID: 'sandboxClient',

@@ -63,6 +63,29 @@ export async function createAccount(
   return openAccount(context, row);
 }
 
+export async function firstAccountId(db: Db): Promise<string | undefined> {
+  const [row] = await db.select({ id: members.id }).from(members).limit(1);
+  return row?.id;
+}
+
+/** The one account of a server without `identity`. Its owner has nobody to give consent to. */
+export async function createOwner(
+  context: Context,
+  tx: Db,
+  email: string,
+  passwordHash: string,
+): Promise<Member> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('credit-score-finance set-up'))`);
+  if (await firstAccountId(tx)) throw new AppError('already_set_up');
+  const account = await createAccount(context, tx, email, passwordHash);
+  const admission = {
+    verifiedAt: context.clock.now(),
+    consents: { ...NO_CONSENTS, required_terms: true, credit_query: true },
+  };
+  await update(tx, account, admission);
+  return { ...account, ...admission };
+}
+
 export async function findCredentials(
   context: Context,
   db: Db,

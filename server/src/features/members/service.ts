@@ -1,6 +1,8 @@
 export {
   createAccount,
+  createOwner,
   findCredentials,
+  firstAccountId,
   lockAccountByCi,
   markSeen,
   recordIdentity,

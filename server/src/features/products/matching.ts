@@ -11,7 +11,7 @@ import type {
 
 /** Whom a product is matched to, and what they asked for. */
 export interface Match {
-  age: number;
+  age: number | null;
   today: string;
   band: ScoreBand | null;
   termMonths?: number;

@@ -34,7 +34,7 @@ function ranking({ kind, termMonths }: ProductQuery, { band }: Match): { rate: S
 
 /** `eligibilityOf`, for the two outcomes that rule a member out. */
 function joinable({ age, today }: Match): SQL {
-  return sql`${age}::int between coalesce(${products.minAge}, 0) and coalesce(${products.maxAge}, 200)
+  return sql`(${age}::int between coalesce(${products.minAge}, 0) and coalesce(${products.maxAge}, 200)) is not false
     and coalesce(${products.lastDay} >= ${today}::date, true)`;
 }
 

@@ -1,12 +1,29 @@
 import { ageOn } from '@csf/contract/input/birth-date';
 import { scoreBandOf } from '@csf/contract/products/rules';
 import type { ProductPage, ProductQuery } from '@csf/contract/products/schemas';
-import { seoulDay } from '@csf/contract/time/seoul';
+import { MINUTE_MS, seoulDay } from '@csf/contract/time/seoul';
+import { type Context, type Resource } from '../../platform/context';
 import { pageSize } from '../../platform/db/paging';
 import type { ReadCall } from '../../platform/http/call';
 import { creditFileOf } from '../credit/service';
 import { matchProduct } from './matching';
 import { searchProducts } from './search';
+import { stockedKinds } from './store';
+
+const lastLook: Resource<{ isStocked: boolean; keptUntil: number }> = {
+  open: () => ({ isStocked: false, keptUntil: 0 }),
+};
+
+/** Home asks on every visit, so the answer is kept for a minute. */
+export async function hasProducts(context: Context): Promise<boolean> {
+  const kept = context.use(lastLook);
+  const now = context.clock.now().getTime();
+  if (now >= kept.keptUntil) {
+    kept.isStocked = (await stockedKinds(context.db)).length > 0;
+    kept.keptUntil = now + MINUTE_MS;
+  }
+  return kept.isStocked;
+}
 
 async function latestBand(call: ReadCall): Promise<ProductPage['matchedTo']> {
   const { latest } = creditFileOf(await call.summaries());
@@ -18,7 +35,7 @@ export async function listProducts(call: ReadCall, query: ProductQuery): Promise
   const today = seoulDay(context.clock.now());
   const matchedTo = query.kind === 'loan' ? await latestBand(call) : null;
   const match = {
-    age: ageOn(member.identity.birthDate, today),
+    age: member.identity && ageOn(member.identity.birthDate, today),
     today,
     band: matchedTo?.band ?? null,
     termMonths: query.termMonths,

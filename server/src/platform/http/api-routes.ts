@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { requireAccess } from '../members/access';
 import { authenticate } from '../members/bearer';
+import { requireOffered } from '../offered';
 import { countRequest } from './rate-limit';
 import { BearerCall, RequestCall } from './request-call';
 import { bearerTokenOf } from './request-headers';
@@ -35,11 +36,13 @@ async function answer(
   const { spec, handler } = route;
   if (spec.access === 'public') {
     countRequest(context, request.ip, context.settings.ADDRESS_REQUESTS_PER_MINUTE);
+    requireOffered(context, spec.needs);
     return handler(new RequestCall(context, request, reply), inputOf(spec, request));
   }
   const bearer = await authenticate(context, bearerTokenOf(request), route.preloadSummaries);
   countRequest(context, bearer.account.id, context.settings.MEMBER_REQUESTS_PER_MINUTE);
   requireAccess(bearer.account, spec);
+  requireOffered(context, spec.needs);
   const input = inputOf(spec, request);
   const call = new BearerCall(context, request, reply, bearer, spec);
   return (await call.replay(context.db)) ?? handler(call, input);

@@ -33,7 +33,7 @@ function operationOf(method: string, spec: RouteSpec): object {
   const retryKey = { name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } };
   return {
     summary: spec.summary,
-    description: `Access: ${spec.access}${spec.consent ? `, with the ${spec.consent} consent` : ''}.`,
+    description: `Access: ${spec.access}${spec.consent ? `, with the ${spec.consent} consent` : ''}.${spec.needs ? ` Needs: ${spec.needs.join(', ')}.` : ''}`,
     security: isPublic ? [] : [{ bearer: [] }],
     parameters: [
       ...parametersOf('path', spec.params),

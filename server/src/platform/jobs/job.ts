@@ -1,3 +1,4 @@
+import type { Need } from '@csf/contract/config/offering';
 import type { Context } from '../context';
 
 /** Long work has a lane of its own, so that it never holds up short work. */
@@ -18,6 +19,8 @@ export interface Attempt {
 export interface Job<Data extends JobData> {
   name: string;
   lane?: Lane;
+  /** Once any of these has been removed, a job that was left waiting gives up without running. */
+  needs?: readonly Need[];
   /** How many failures in a row lead to `giveUp`. 8 unless set. */
   attempts?: number;
   /** The first wait after a failure; it doubles each time, with jitter. 2 unless set. */
@@ -36,5 +39,7 @@ export function defineJob<Data extends JobData>(job: Job<Data>): Job<Data> {
 export interface Sweep {
   name: string;
   everyMinutes: number;
+  /** It does not run without these. */
+  needs?: readonly Need[];
   run(context: Context): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { isOffered, requireOffered } from '../offered';
 import type { Job, JobData } from './job';
 import type { ClaimedJob } from './queue';
 
@@ -23,6 +24,7 @@ async function attempt(
   const number = claimed.failures + 1;
   const attempts = job.attempts ?? DEFAULT_ATTEMPTS;
   try {
+    requireOffered(context, job.needs);
     if (number > attempts + SPARE_ATTEMPTS) throw new Error('The job never ran to its end');
     const next = await job.run(context, claimed.data, { number, signal });
     await (next ? context.jobs.repeat(claimed, next.againInSeconds) : context.jobs.finish(claimed));
@@ -32,7 +34,7 @@ async function attempt(
       await context.jobs.repeat(claimed, 0);
       return 'again';
     }
-    if (number < attempts) throw error;
+    if (number < attempts && isOffered(context, job.needs)) throw error;
     context.log.error({ job: job.name, error }, 'job gave up');
     await job.giveUp?.(context, claimed.data, error);
     await context.jobs.finish(claimed);

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { addToCount } from '../counters';
+import { isOffered } from '../offered';
 import { counters, idempotentReplies } from '../tables';
 import type { Sweep } from './job';
 
@@ -14,8 +15,9 @@ const dropExpiredRows: Sweep = {
   },
 };
 
-function sweepsOf({ features }: Context): Sweep[] {
-  return [dropExpiredRows, ...features.flatMap((feature) => feature.sweeps ?? [])];
+function sweepsOf(context: Context): Sweep[] {
+  const sweeps = context.features.flatMap((feature) => feature.sweeps ?? []);
+  return [dropExpiredRows, ...sweeps.filter(({ needs }) => isOffered(context, needs))];
 }
 
 /** Runs every sweep now, as is needed after the clock has been moved. */

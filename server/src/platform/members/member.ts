@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Vault } from '../crypto/vault';
 import type { Db } from '../db/database';
+import { AppError } from '../errors';
 import { members } from '../tables';
 
 export interface Identity {
@@ -31,8 +32,9 @@ export interface Account extends Profile {
   createdAt: Date;
 }
 
+/** Proved by the `identity` provider or, where there is none, by the set-up code and with no identity. */
 export interface Member extends Account {
-  identity: Identity;
+  verifiedAt: Date;
 }
 
 export const accountColumns = {
@@ -55,7 +57,13 @@ export function openAccount({ keys }: Context, row: AccountRow): Account {
 }
 
 export function isVerified(account: Account): account is Member {
-  return account.identity !== null;
+  return account.verifiedAt !== null;
+}
+
+/** For work that names the member to an institution. */
+export function identityOf({ identity }: Account): Identity {
+  if (!identity) throw new AppError('verification_required');
+  return identity;
 }
 
 export function toUser({

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { later } from '../../../platform/clock';
 import { AppError } from '../../../platform/errors';
 import type { ReadCall } from '../../../platform/http/call';
+import { identityOf } from '../../../platform/members/member';
 import { findSignInPage } from '../../../providers/mydata/authorize';
 import { linkableOrgs } from '../../../providers/mydata/consent-document';
 import { refusalOf } from '../../../providers/mydata/refusals';
@@ -27,7 +28,7 @@ export async function openBankPage(
     const page = await findSignInPage(
       context,
       org,
-      { ci: member.identity.ci, redirectUri, state },
+      { ci: identityOf(member).ci, redirectUri, state },
       signal,
     );
     return { ...page, state, expiresAt: expiresAt.toISOString() };

@@ -3,6 +3,7 @@ import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { AppError } from '../../../platform/errors';
 import type { ReadCall } from '../../../platform/http/call';
+import { identityOf } from '../../../platform/members/member';
 import type { Org } from '../../../providers/mydata/types';
 import { readLinkApproval, spendLinkApproval } from '../../approvals/service';
 import type { Attempt } from './connection';
@@ -52,7 +53,7 @@ async function fromApproval(
       {
         id: newId(),
         org,
-        proof: { kind: 'signature', ci: member.identity.ci, consent: { ...signing, ...signed } },
+        proof: { kind: 'signature', ci: identityOf(member).ci, consent: { ...signing, ...signed } },
       },
     ];
   });

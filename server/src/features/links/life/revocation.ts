@@ -46,6 +46,7 @@ async function revoke(context: Context, id: string, record: RevocationRecord): P
 
 export const revokeJob = defineJob<{ revocationId: string }>({
   name: 'links.revoke',
+  needs: ['mydata'],
   lane: 'bulk',
   async run(context, { revocationId: id }) {
     const [row] = await context.db.select().from(linkRevocations).where(eq(linkRevocations.id, id));
@@ -73,6 +74,7 @@ export async function revokeSoon(
 
 export const retryRevocations: Sweep = {
   name: 'links.revocations',
+  needs: ['mydata'],
   everyMinutes: 1,
   async run(context) {
     const now = context.clock.now();

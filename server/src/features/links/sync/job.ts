@@ -26,6 +26,7 @@ function withRunningSync<Result>(
 /** Takes the sync over at its stored phase, so a killed worker's job goes on where it stopped. */
 export const syncJob = defineJob<SyncTicket>({
   name: 'links.sync',
+  needs: ['mydata'],
   lane: 'bulk',
   async run(context, ticket, { signal }) {
     const runnerId = newId();

@@ -22,6 +22,7 @@ const CONSENTING = REQUIRED_CONSENTS.map(
  */
 export const startDueSyncs: Sweep = {
   name: 'links.due-syncs',
+  needs: ['mydata'],
   everyMinutes: 1,
   async run(context) {
     const now = context.clock.now();

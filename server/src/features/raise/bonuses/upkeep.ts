@@ -1,3 +1,4 @@
+import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
 import { isItemOpen } from '@csf/contract/raise/outcomes';
 import { helpfulItems } from '@csf/contract/raise/standing';
@@ -6,6 +7,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Sweep } from '../../../platform/jobs/job';
 import { type Account, withMember } from '../../../platform/members/member';
+import { isOffered } from '../../../platform/offered';
 import { loadSummaries } from '../../../platform/summaries';
 import { creditFileOf } from '../../credit/service';
 import { addNotice } from '../../notices/service';
@@ -54,7 +56,7 @@ async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
     );
   }
   const consent = file.renewal;
-  if (!consent) return [];
+  if (!consent || !isOffered(context, RAISE_NEEDS)) return [];
   const credit = creditFileOf(await loadSummaries(tx, member));
   const helpful = helpfulItems(standingsOf(file, undefined, credit, today));
   const covered = toRenewal(consent).items;

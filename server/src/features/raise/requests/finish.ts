@@ -5,12 +5,7 @@ import { scoreMoveOf } from '@csf/contract/raise/score-move';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { defineJob } from '../../../platform/jobs/job';
-import {
-  type Account,
-  loadMember,
-  type Member,
-  withMember,
-} from '../../../platform/members/member';
+import { type Account, identityOf, loadMember, type Member, withMember } from '../../../platform/members/member';
 import { ProviderError } from '../../../platform/provider-client';
 import { type BureauReport, softInquiry } from '../../../providers/bureau';
 import { recordReport } from '../../credit/service';
@@ -35,7 +30,7 @@ function causeOf({ submissions }: StoredRequest): SnapshotCause {
 async function promptReport(context: Context, member: Member): Promise<BureauReport | null> {
   const patience = AbortSignal.timeout(INQUIRY_PATIENCE_MS);
   try {
-    return await softInquiry(context, member.identity.ci, patience);
+    return await softInquiry(context, identityOf(member).ci, patience);
   } catch (error) {
     if (patience.aborted || error instanceof ProviderError) return null;
     throw error;

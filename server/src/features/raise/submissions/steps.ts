@@ -3,6 +3,7 @@ import type { ItemProgress } from '@csf/contract/raise/schemas';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
+import { identityOf } from '../../../platform/members/member';
 import { readDecision, submitRecord } from '../../../providers/bureau-raising';
 import { collectRecord } from '../../../providers/records';
 import { endSubmission } from './end-submission';
@@ -26,7 +27,7 @@ function moveOn(submission: Submission, progress: Partial<ItemProgress> = {}): v
 const collect: Step = async (context, turn, signal) => {
   const { member, request, submission } = turn;
   const wanted = {
-    ci: member.identity.ci,
+    ci: identityOf(member).ci,
     item: submission.progress.item,
     evidence: request.consent.evidence,
   };
@@ -52,7 +53,7 @@ const submit: Step = async (context, turn, signal) => {
   const document = await heldRecord(context.db, member, submission.id);
   // A record is dropped only as its submission moves on, which the next step will find.
   if (document === undefined) return EAGER_SECONDS;
-  const sent = { id: submission.id, ci: member.identity.ci, bureau: request.bureau, document };
+  const sent = { id: submission.id, ci: identityOf(member).ci, bureau: request.bureau, document };
   const decision = await submitRecord(context, sent, signal);
   await changeSubmission(context, turn, async (tx, current) => {
     await dropRecord(tx, member, submission.id);
