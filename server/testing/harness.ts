@@ -97,7 +97,11 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   shutdown.add(() => connection.close());
   const { server, url } = await listenOnFreePort();
 
-  const environment = { ...testEnvironment(sandbox.url, url), ...onlyProviders(options.providers ?? PROVIDERS), ...options.settings };
+  const environment = {
+    ...testEnvironment(sandbox.url, url),
+    ...onlyProviders(options.providers ?? PROVIDERS),
+    ...options.settings,
+  };
   checkServiceSettings(environment);
   const logs: string[] = [];
   const log = createLog('info', {

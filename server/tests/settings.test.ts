@@ -42,8 +42,8 @@ test('the manual names every setting', () => {
   const folder = new URL('../../docs/', import.meta.url);
   const pages = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.md'));
   const manual = pages.map((name) => readFileSync(new URL(name, folder), 'utf8')).join();
-  const names = [...serviceSettingsWith(PROVIDERS), databaseSettings, metricsSettings].flatMap((group) =>
-    Object.keys(group.shape),
+  const names = [...serviceSettingsWith(PROVIDERS), databaseSettings, metricsSettings].flatMap(
+    (group) => Object.keys(group.shape),
   );
   expect(names.filter((name) => !manual.includes(`\`${name}`))).toEqual([]);
 });

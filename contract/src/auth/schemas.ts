@@ -12,10 +12,11 @@ export const givenPassword = z.string().min(1, 'password_empty').max(1024);
 export const smsCode = typed(readCode);
 
 export const signUpInput = z.object({
- email,
- password: newPassword,
- /** Needed where there is no `identity` provider: the code in the link that `personal` prints. */
- setupCode: z.string().max(200).optional() });
+  email,
+  password: newPassword,
+  /** Needed where there is no `identity` provider: the code in the link that `personal` prints. */
+  setupCode: z.string().max(200).optional(),
+});
 export const signInInput = z.object({ email, password: givenPassword });
 export const passwordChangeInput = z.object({ currentPassword: givenPassword, newPassword });
 

@@ -5,7 +5,7 @@ export const compareRoutes = {
   'POST /compare': {
     summary: 'Ask every lender for a confirmed offer, by a soft inquiry, and save the comparison',
     access: 'member',
- needs: ['lenders'],
+    needs: ['lenders'],
     body: compareRequest,
     reply: comparison,
   },
@@ -30,7 +30,7 @@ export const compareRoutes = {
   'POST /compare/:id/hand-off': {
     summary: "The lender's page on which to apply for an offer that has not expired",
     access: 'member',
- needs: ['lenders'],
+    needs: ['lenders'],
     params: idParams,
     body: handOffRequest,
     reply: handOff,

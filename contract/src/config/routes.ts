@@ -7,7 +7,7 @@ export const configRoutes = {
   'GET /documents/:name': {
     summary: "The operator's terms or privacy policy, as plain text",
     access: 'public',
- needs: ['identity'],
+    needs: ['identity'],
     params: z.object({ name: z.enum(['terms', 'privacy']) }),
     reply: legalDocument,
   },

@@ -10,7 +10,7 @@ export const creditRoutes = {
   'POST /credit/refresh': {
     summary: 'Ask the bureau, by a soft inquiry, and store a snapshot',
     access: 'member',
- needs: ['bureau'],
+    needs: ['bureau'],
     reply: checkOutcome,
   },
   'GET /credit/snapshots': {

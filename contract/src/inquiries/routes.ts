@@ -11,7 +11,7 @@ export const inquiriesRoutes = {
   'POST /inquiries': {
     summary: 'Send an inquiry to support',
     access: 'member',
- needs: ['agents'],
+    needs: ['agents'],
     body: inquiryInput,
     reply: inquiryThread,
   },

@@ -25,7 +25,7 @@ export const linksRoutes = {
   'POST /links/bank-page': {
     summary: "Get the address of an institution's own sign-in page. Nothing is stored",
     access: 'member',
- needs: ['mydata'],
+    needs: ['mydata'],
     consent: 'mydata',
     body: bankPageRequest,
     reply: bankPage,
@@ -33,7 +33,7 @@ export const linksRoutes = {
   'POST /links': {
     summary: 'Link or reconnect an institution and fetch its accounts. History follows in a job',
     access: 'member',
- needs: ['mydata'],
+    needs: ['mydata'],
     consent: 'mydata',
     body: newLink,
     reply: linkDetail,
@@ -41,13 +41,13 @@ export const linksRoutes = {
   'POST /links/sync': {
     summary: 'Queue a refresh of every link, as the app does when it opens',
     access: 'member',
- needs: ['mydata'],
+    needs: ['mydata'],
     reply: pageOf(link),
   },
   'POST /links/:id/sync': {
     summary: 'Refresh balances now, or join the running sync. A failure shows in the status',
     access: 'member',
- needs: ['mydata'],
+    needs: ['mydata'],
     params: idParams,
     reply: linkDetail,
   },

@@ -28,9 +28,9 @@ export function scoreBandOf(score: number): ScoreBand {
 export function eligibilityOf(joining: Joining, age: number | null, today: string): Eligibility {
   if (joining.lastDay !== null && joining.lastDay < today) return 'ended';
   if (age === null) {
- const hasAgeLimit = joining.minAge !== null || joining.maxAge !== null;
- return joining.restricted || hasAgeLimit ? 'conditional' : 'open';
- }
+    const hasAgeLimit = joining.minAge !== null || joining.maxAge !== null;
+    return joining.restricted || hasAgeLimit ? 'conditional' : 'open';
+  }
   if (age < (joining.minAge ?? 0) || age > (joining.maxAge ?? Infinity)) return 'outside_age';
   return joining.restricted ? 'conditional' : 'open';
 }

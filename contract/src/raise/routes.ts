@@ -12,7 +12,7 @@ export const raiseRoutes = {
   'POST /raise': {
     summary: 'Spend an approval to send the chosen records to the bureau',
     access: 'member',
- needs: RAISE_NEEDS,
+    needs: RAISE_NEEDS,
     body: z.object({ items: raiseItems, approvalId: id }),
     reply: raiseRequest,
   },
@@ -31,7 +31,7 @@ export const raiseRoutes = {
   'PUT /raise/renewal': {
     summary: 'Turn automatic renewal on, under a standing approval',
     access: 'member',
- needs: RAISE_NEEDS,
+    needs: RAISE_NEEDS,
     body: z.object({ approvalId: id }),
     reply: renewal,
   },

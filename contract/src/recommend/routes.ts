@@ -5,7 +5,7 @@ export const recommendRoutes = {
   'GET /cards/recommend': {
     summary: "The three cards that would give most back on the member's recent spending",
     access: 'member',
- needs: ['lenders'],
+    needs: ['lenders'],
     reply: recommendation,
   },
 } satisfies RouteTable;

@@ -11,7 +11,7 @@ export const reportsRoutes = {
   'POST /reports': {
     summary: 'Request a report; only one can be open at a time',
     access: 'member',
- needs: ['agents'],
+    needs: ['agents'],
     reply: report,
   },
   'GET /reports/:id': {

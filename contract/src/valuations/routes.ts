@@ -5,14 +5,14 @@ export const valuationsRoutes = {
   'GET /addresses': {
     summary: 'Search road-name addresses, for the id that a property valuation takes',
     access: 'member',
- needs: ['valuation'],
+    needs: ['valuation'],
     query: addressQuery,
     reply: pageOf(address),
   },
   'POST /valuations': {
     summary: 'Value a vehicle by its plate, or a property by a searched address, and save it',
     access: 'member',
- needs: ['valuation'],
+    needs: ['valuation'],
     body: valuationRequest,
     reply: valuation,
   },

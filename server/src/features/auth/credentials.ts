@@ -11,7 +11,10 @@ import { setUp } from './setup';
 
 type Credentials = InputOf<'POST /auth/sign-in'>['body'];
 
-export async function signUp(call: PublicCall, input: InputOf<'POST /auth/sign-up'>['body']): Promise<Session> {
+export async function signUp(
+  call: PublicCall,
+  input: InputOf<'POST /auth/sign-up'>['body'],
+): Promise<Session> {
   const { context } = call;
   if (!hasProvider(context, 'identity')) return setUp(call, input);
   const { email, password } = input;

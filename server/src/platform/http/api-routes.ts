@@ -41,8 +41,8 @@ async function answer(
   }
   const bearer = await authenticate(context, bearerTokenOf(request), route.preloadSummaries);
   countRequest(context, bearer.account.id, context.settings.MEMBER_REQUESTS_PER_MINUTE);
-  requireAccess(bearer.account, spec);
   requireOffered(context, spec.needs);
+  requireAccess(bearer.account, spec);
   const input = inputOf(spec, request);
   const call = new BearerCall(context, request, reply, bearer, spec);
   return (await call.replay(context.db)) ?? handler(call, input);

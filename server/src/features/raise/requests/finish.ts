@@ -5,7 +5,13 @@ import { scoreMoveOf } from '@csf/contract/raise/score-move';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { defineJob } from '../../../platform/jobs/job';
-import { type Account, identityOf, loadMember, type Member, withMember } from '../../../platform/members/member';
+import {
+  type Account,
+  identityOf,
+  loadMember,
+  type Member,
+  withMember,
+} from '../../../platform/members/member';
 import { ProviderError } from '../../../platform/provider-client';
 import { type BureauReport, softInquiry } from '../../../providers/bureau';
 import { recordReport } from '../../credit/service';
