@@ -1,10 +1,9 @@
+import { isRealDay, matchDay } from './day';
 import type { Reading } from './reading';
 import { cleanText } from './text';
 
 const MINIMUM_AGE = 14;
 
-const SPELLED = /^(\d{4}|\d{2}) ?[-./년 ] ?(\d{1,2}) ?[-./월 ] ?(\d{1,2}) ?(?:\.|일 ?생?)?$/;
-const PACKED = /^(\d{4}|\d{2})(\d{2})(\d{2})$/;
 // The digit after the hyphen gives the century. Without the hyphen, seven digits are ambiguous.
 const WITH_CENTURY_DIGIT = /^(\d{2})(\d{2})(\d{2}) ?- ?([1-8])\**$/;
 
@@ -21,16 +20,12 @@ function toDay(match: RegExpExecArray, today: string): string {
   return (isThisCentury ? '20' : '19') + date;
 }
 
-function isRealDay(day: string): boolean {
-  return day >= '1900' && new Date(day).toJSON()?.startsWith(day) === true;
-}
-
 export function readBirthDate(text: string, today: string): Reading<string> {
   const clean = cleanText(text);
   if (clean === '') return { ok: false, problem: 'birth_date_empty' };
   if (clean.replace(/\D/g, '').length === 13)
     return { ok: false, problem: 'resident_number_refused' };
-  const match = SPELLED.exec(clean) ?? PACKED.exec(clean) ?? WITH_CENTURY_DIGIT.exec(clean);
+  const match = matchDay(clean) ?? WITH_CENTURY_DIGIT.exec(clean);
   const day = match && toDay(match, today);
   if (!day || !isRealDay(day)) return { ok: false, problem: 'birth_date_invalid' };
   if (day > today) return { ok: false, problem: 'birth_date_future' };

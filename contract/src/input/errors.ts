@@ -40,6 +40,17 @@ export const inputErrors = {
     ko: '010으로 시작하는 국내 휴대폰 번호를 입력해 주세요.',
     en: 'Enter a Korean mobile number, starting with 010.',
   },
+  day_invalid: {
+    status: 400,
+    ko: '날짜를 2027-01-06처럼 입력해 주세요.',
+    en: 'Write a real date, like 2027-01-06.',
+  },
+  day_future: { status: 400, ko: '오늘보다 뒤의 날짜예요.', en: 'That date is in the future.' },
+  score_invalid: {
+    status: 400,
+    ko: '신용점수는 1에서 1,000 사이의 숫자예요.',
+    en: 'A score is a whole number from 1 to 1,000.',
+  },
   birth_date_empty: { status: 400, ko: '생년월일을 입력해 주세요.', en: 'Enter your birth date.' },
   birth_date_invalid: {
     status: 400,
