@@ -38,6 +38,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** Send the same key again when retrying a creating call, and it happens once. */
   idempotencyKey?: string;
+  /** In place of the 15 seconds, for an upload. */
+  timeLimitMs?: number;
 }
 
 export interface ApiClient {

@@ -31,6 +31,11 @@ export const commonErrors = {
     ko: '요청을 읽을 수 없어요. 올바른 주소와 JSON으로 보내 주세요.',
     en: 'The request cannot be read. Send a well-formed URL and JSON.',
   },
+  file_not_base64: {
+    status: 400,
+    ko: '파일 내용은 base64로 보내 주세요.',
+    en: "Send the file's contents in base64.",
+  },
   idempotency_key_reused: {
     status: 400,
     ko: '이 Idempotency-Key는 다른 요청에 이미 쓰였어요.',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Need } from './config/offering';
 import type { ConsentType } from './consents/schemas';
+import type { ErrorCode } from './errors';
 
 /**
  * Who may call a route. Each level includes the ones before it, and `member` adds the required
@@ -15,6 +16,8 @@ export interface RouteSpec {
   consent?: ConsentType;
   /** Without any of these the route is refused with `not_offered`. */
   needs?: readonly Need[];
+  /** Its body holds files, each as a `file` in base64, of up to `maxBytes` together. */
+  upload?: { maxBytes: number; tooLarge: ErrorCode };
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

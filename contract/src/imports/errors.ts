@@ -1,5 +1,5 @@
 import type { ErrorTable } from '../error';
-import { megabytes, STATEMENT_LIMITS } from './limits';
+import { FILES_AT_ONCE, megabytes, STATEMENT_LIMITS } from './limits';
 
 const FILE_MB = megabytes(STATEMENT_LIMITS.fileBytes);
 const UNPACKED_MB = megabytes(STATEMENT_LIMITS.unpackedBytes);
@@ -100,5 +100,15 @@ export const importsErrors = {
     status: 400,
     ko: `파일 하나에 계좌, 카드, 대출을 ${STATEMENT_LIMITS.holdings}개까지 읽을 수 있어요.`,
     en: `One file may hold up to ${STATEMENT_LIMITS.holdings} accounts, cards and loans.`,
+  },
+  files_too_many: {
+    status: 400,
+    ko: `한 번에 ${FILES_AT_ONCE}개, 모두 ${FILE_MB}MB까지 가져올 수 있어요. 나눠서 가져와 주세요.`,
+    en: `Import up to ${FILES_AT_ONCE} files and ${FILE_MB} MB at a time, and the rest afterwards.`,
+  },
+  import_limit: {
+    status: 409,
+    ko: ({ limit }) => `파일은 ${limit}개까지 가져올 수 있어요. 겹치는 파일을 먼저 되돌려 주세요.`,
+    en: ({ limit }) => `You can keep ${limit} imports. Undo some that others overlap first.`,
   },
 } satisfies ErrorTable;

@@ -9,6 +9,9 @@ export const STATEMENT_LIMITS = {
   holdings: 300,
 };
 
+/** They may be as large together as one file alone. */
+export const FILES_AT_ONCE = 20;
+
 export function megabytes(bytes: number): number {
   return Math.round(bytes / MEGABYTE);
 }

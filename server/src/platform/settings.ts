@@ -19,6 +19,8 @@ export const coreSettings = defineSettings({
   /** How many reverse proxies stand in front, so that the caller's address can be trusted. */
   TRUSTED_PROXIES: wholeNumber(0, 0),
   REQUEST_DEADLINE_MS: wholeNumber(13_000),
+  /** For a route that takes files, whose sending counts too. */
+  UPLOAD_DEADLINE_MS: wholeNumber(300_000),
   BODY_LIMIT_KB: wholeNumber(64),
   PROVIDER_REPLY_LIMIT_KB: wholeNumber(5 * 1024),
   PAGE_LIMIT: wholeNumber(100),

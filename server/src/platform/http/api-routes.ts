@@ -1,14 +1,15 @@
 import { API_PREFIX } from '@csf/contract/client';
 import type { RouteSpec } from '@csf/contract/route';
 import { routes } from '@csf/contract/routes';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { Context } from '../context';
 import { requireAccess } from '../members/access';
-import { authenticate } from '../members/bearer';
+import { authenticate, type Bearer } from '../members/bearer';
 import { requireOffered } from '../offered';
 import { countRequest } from './rate-limit';
 import { BearerCall, RequestCall } from './request-call';
 import { bearerTokenOf } from './request-headers';
+import { acceptUploads, admitUpload, bodyLimitOf } from './upload';
 import { validate } from './validate';
 
 interface Route {
@@ -19,12 +20,22 @@ interface Route {
 
 export const routeSpecs: Record<string, RouteSpec> = routes;
 
+const admittedEarly = new WeakMap<FastifyRequest, Bearer>();
+
 function inputOf(spec: RouteSpec, request: FastifyRequest): unknown {
   return {
     params: validate(spec.params, request.params),
     query: validate(spec.query, request.query),
     body: validate(spec.body, request.body),
   };
+}
+
+async function admit(context: Context, route: Route, request: FastifyRequest): Promise<Bearer> {
+  const bearer = await authenticate(context, bearerTokenOf(request), route.preloadSummaries);
+  countRequest(context, bearer.account.id, context.settings.MEMBER_REQUESTS_PER_MINUTE);
+  requireOffered(context, route.spec.needs);
+  requireAccess(bearer.account, route.spec);
+  return bearer;
 }
 
 async function answer(
@@ -39,13 +50,34 @@ async function answer(
     requireOffered(context, spec.needs);
     return handler(new RequestCall(context, request, reply), inputOf(spec, request));
   }
-  const bearer = await authenticate(context, bearerTokenOf(request), route.preloadSummaries);
-  countRequest(context, bearer.account.id, context.settings.MEMBER_REQUESTS_PER_MINUTE);
-  requireOffered(context, spec.needs);
-  requireAccess(bearer.account, spec);
+  const bearer = admittedEarly.get(request) ?? (await admit(context, route, request));
   const input = inputOf(spec, request);
   const call = new BearerCall(context, request, reply, bearer, spec);
   return (await call.replay(context.db)) ?? handler(call, input);
+}
+
+function addRoute(
+  app: FastifyInstance,
+  context: Context,
+  route: Route,
+  options: RouteOptions,
+): void {
+  const { upload } = route.spec;
+  if (!upload) return void app.route(options);
+  app.register(async (scope) => {
+    acceptUploads(scope, context);
+    scope.route({
+      ...options,
+      config: { isUpload: true },
+      bodyLimit: bodyLimitOf(upload),
+      // Before the body is read, so that no stranger can make the server hold one this large.
+      async onRequest(request, reply) {
+        const bearer = await admit(context, route, request);
+        admitUpload(context, upload, bearer.account.id, reply);
+        admittedEarly.set(request, bearer);
+      },
+    });
+  });
 }
 
 export function addApiRoutes(app: FastifyInstance, context: Context): void {
@@ -57,7 +89,7 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
       const preloadSummaries = feature.preloadSummaries?.some((each) => each === key) ?? false;
       // `Feature` has checked each handler against its own key; a loop over all keys cannot.
       const route = { spec, handler, preloadSummaries } as Route;
-      app.route({
+      addRoute(app, context, route, {
         method,
         url: API_PREFIX + path,
         async handler(request, reply) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { API_PREFIX } from '@csf/contract/client';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { Context, Resource } from '../context';
 import { addApiRoutes } from './api-routes';
 import { sendError } from './error-reply';
@@ -23,6 +23,15 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** Node has one limit for receiving any request, and that must leave time for an upload. */
+function cutOffSlowBody(request: FastifyRequest, limitMs: number): void {
+  const { raw, headers } = request;
+  const hasBody = headers['content-length'] ?? headers['transfer-encoding'];
+  if (!hasBody || request.routeOptions.config.isUpload) return;
+  const timer = setTimeout(() => raw.complete || raw.destroy(), limitMs).unref();
+  raw.once('close', () => clearTimeout(timer));
+}
+
 function addProbes(app: FastifyInstance, context: Context): void {
   for (const prefix of ['', API_PREFIX]) {
     app.get(`${prefix}/openapi.json`, () => context.use(apiDescription));
@@ -38,7 +47,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const { settings, metrics, log } = context;
   const app = Fastify({
     bodyLimit: settings.BODY_LIMIT_KB * 1024,
-    requestTimeout: settings.REQUEST_DEADLINE_MS,
+    requestTimeout: settings.UPLOAD_DEADLINE_MS,
+    http: { headersTimeout: settings.REQUEST_DEADLINE_MS },
     trustProxy: settings.TRUSTED_PROXIES > 0 && ((_, hop) => hop < settings.TRUSTED_PROXIES),
     genReqId: ({ headers }) =>
       REQUEST_ID.exec(String(headers['x-request-id'] ?? ''))?.[0] ?? randomUUID(),
@@ -48,6 +58,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(headers).header('x-request-id', request.id);
+    cutOffSlowBody(request, settings.REQUEST_DEADLINE_MS);
     done();
   });
   // The route's pattern is logged and never the URL, which can hold what a member searched for.

@@ -7,7 +7,7 @@ import { AppError } from '../errors';
 import { ProviderError } from '../provider-client';
 import { languageOf } from './request-headers';
 
-function refusalFor({ settings }: Context, error: unknown): AppError {
+function refusalFor(request: FastifyRequest, error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (error instanceof ProviderError) {
     return new AppError(error.code === 'timeout' ? 'timeout' : 'provider_unavailable');
@@ -15,7 +15,9 @@ function refusalFor({ settings }: Context, error: unknown): AppError {
   if (tookTooLong(error)) return new AppError('timeout');
   // Fastify's own refusals: a body too large, not JSON, or a URL that does not decode.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
-  if (status === 413) return new AppError('body_too_large', { limit: settings.BODY_LIMIT_KB });
+  if (status === 413) {
+    return new AppError('body_too_large', { limit: request.routeOptions.bodyLimit / 1024 });
+  }
   if (status < 500) return new AppError('malformed_request');
   return new AppError(isOutage(error) ? 'service_unavailable' : 'internal');
 }
@@ -26,7 +28,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, details } = refusalFor(context, error);
+  const { code, details } = refusalFor(request, error);
   const status = statusOfError(code);
   if (status >= 500) {
     const level = code === 'internal' ? 'error' : 'warn';

@@ -18,6 +18,7 @@ import {
   keepReply,
 } from './idempotency';
 import { bearerTokenOf, languageOf } from './request-headers';
+import { digestOfUpload } from './upload';
 
 export class RequestCall implements PublicCall {
   #signal: AbortSignal | undefined;
@@ -52,7 +53,9 @@ export class RequestCall implements PublicCall {
   }
 
   get #remainingMs(): number {
-    return this.context.settings.REQUEST_DEADLINE_MS - this.reply.elapsedTime;
+    const { REQUEST_DEADLINE_MS, UPLOAD_DEADLINE_MS } = this.context.settings;
+    const isUpload = digestOfUpload(this.request) !== undefined;
+    return (isUpload ? UPLOAD_DEADLINE_MS : REQUEST_DEADLINE_MS) - this.reply.elapsedTime;
   }
 
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
@@ -85,7 +88,7 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
     this.#summaries = bearer.summaries;
     const key = this.idempotencyKey;
     this.#idempotency = key
-      ? idempotencyOf(this.member, key, [request.url, request.body])
+      ? idempotencyOf(this.member, key, [request.url, digestOfUpload(request) ?? request.body])
       : undefined;
   }
 

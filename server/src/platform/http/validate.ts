@@ -1,13 +1,17 @@
+/// <reference lib="es2024.string" />
 import { isErrorCode } from '@csf/contract/errors';
 import type { z } from 'zod';
 import { AppError } from '../errors';
 
 const MAX_DEPTH = 8;
+
 // PostgreSQL cannot store NUL, and a lone surrogate does not survive UTF-8.
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
+function isUnstorable(text: string): boolean {
+  return text.includes('\0') || !text.isWellFormed();
+}
 
 function checkStructure(value: unknown, path: string[]): void {
-  if (typeof value === 'string' && UNSTORABLE.test(value)) {
+  if (typeof value === 'string' && isUnstorable(value)) {
     throw new AppError('input_bad_character', { field: path.join('.').slice(0, 100) });
   }
   if (typeof value !== 'object' || value === null) return;
