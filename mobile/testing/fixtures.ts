@@ -69,6 +69,7 @@ export function aHome(changes: Partial<Home> = {}): Home {
     assets: null,
     openRaise: null,
     notices: [],
+    noticeCount: 0,
     ...changes,
   };
 }

@@ -37,6 +37,8 @@ export const home = offering.extend({
   /** Null while nothing is linked. */
   assets: assetTotals.nullable(),
   openRaise: openRaise.nullable(),
+  /** The newest. `GET /notices` has them all. */
   notices: z.array(notice),
+  noticeCount: z.int(),
 });
 export type Home = z.output<typeof home>;

@@ -9,6 +9,7 @@ import type { MemberCall, PublicCall, SignedInCall } from './http/call';
 import type { Job, Sweep } from './jobs/job';
 import type { Account } from './members/member';
 import type { Environment, SettingsGroup } from './settings-group';
+import type { SummaryPart } from './summaries';
 
 type CallOf<Key extends RouteKey> = Routes[Key]['access'] extends 'public'
   ? PublicCall
@@ -32,6 +33,7 @@ export interface Feature {
   routes?: { [Key in RouteKey]?: Handler<Key> };
   /** Routes whose `call.summaries()` arrive with the session, in the same round trip. */
   preloadSummaries?: RouteKey[];
+  summaries?: SummaryPart<unknown>[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];
   /** Checked when `serve` and `worker` start. */
@@ -43,6 +45,8 @@ export interface Feature {
   /** Runs at every start of `demo`, so it must be quick and safe to repeat. */
   seedDemo?(context: Context): Promise<void>;
   commands?(program: Command, withContext: WithContext): void;
+  /** Moves a member's rows out of the first release's tables, once. Their summaries are then rebuilt. */
+  upgradeFromFormat1?(context: Context, tx: Db, member: Account): Promise<void>;
   onConsentWithdrawn?(context: Context, tx: Db, member: Account, type: ConsentType): Promise<void>;
   onPasswordReset?(context: Context, tx: Db, member: Account): Promise<void>;
   /** Runs just before the member's rows, key and jobs go. */

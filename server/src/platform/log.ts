@@ -1,4 +1,5 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
+import { UnreadableValue } from './crypto/vault';
 
 export type Log = Logger;
 
@@ -9,6 +10,7 @@ function describeError(error: unknown): object {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    ...(error instanceof UnreadableValue && { table: error.table, rowId: error.rowId }),
     frames: stack.slice(stack.indexOf(message) + message.length).match(/(?<=^ {4}at ).+/gm),
     cause: error.cause === undefined ? undefined : describeError(error.cause),
   };

@@ -32,6 +32,8 @@ export const members = pgTable(
     sealed: sealed<Profile>().notNull(),
     consents: jsonb().$type<Consents>().notNull(),
     isAgent: boolean().notNull().default(false),
+    /** See `members/format.ts`. The default is for the rows that were there before the column. */
+    format: integer().notNull().default(1),
     verifiedAt: instant(),
     lastSeenAt: instant().notNull(),
     createdAt: instant().notNull(),
@@ -86,7 +88,12 @@ export const tokenPairs = pgTable(
 
 export const summaries = pgTable(
   'summaries',
-  { memberId: owner(), part: text().notNull(), sealed: bytes().notNull() },
+  {
+    memberId: owner(),
+    part: text().notNull(),
+    version: integer().notNull().default(1),
+    sealed: bytes().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.memberId, table.part] })],
 );
 

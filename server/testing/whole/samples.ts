@@ -41,6 +41,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'PUT /consents': { body: { marketing: true } },
     'GET /consents/history': {},
     'GET /home': {},
+    'GET /notices': {},
     'GET /credit': {},
     'POST /credit/refresh': {},
     'GET /credit/snapshots': {},

@@ -108,7 +108,11 @@ export async function setTarget(
   const spending = await cardSpending(call.context, call.member, period);
   return call.commit(async (tx, member) => {
     // Looked for again under the member's lock, in case it has just been unlinked.
-    found(assetsOf(await loadSummaries(tx, member))?.cards.find(({ id }) => id === cardId));
+    found(
+      assetsOf(await loadSummaries(call.context, tx, member))?.cards.find(
+        ({ id }) => id === cardId,
+      ),
+    );
     if (monthlyTarget === null) await removeTarget(tx, member, cardId);
     else await saveTarget(tx, member, cardId, monthlyTarget);
     return toCard(card, spending, monthlyTarget);

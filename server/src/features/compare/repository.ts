@@ -44,7 +44,7 @@ export async function insertComparison(
     id,
     memberId: member.id,
     sealed: member.vault.seal({ ...outline, bestOffers }, comparisons, id),
-    sealedOffers: member.vault.seal(offers, comparisons, offersBinding(id)),
+    sealedOffers: member.vault.seal(offers, comparisons.sealedOffers, offersBinding(id)),
     createdAt,
   });
 }
@@ -60,7 +60,11 @@ export async function findComparison(
 ): Promise<SavedComparison | undefined> {
   const [row] = await db.select().from(comparisons).where(owned(member, id));
   if (!row) return undefined;
-  const offers = member.vault.open(row.sealedOffers, comparisons, offersBinding(row.id));
+  const offers = member.vault.open(
+    row.sealedOffers,
+    comparisons.sealedOffers,
+    offersBinding(row.id),
+  );
   return { ...openWithBestOffers(member, row), offers };
 }
 

@@ -82,7 +82,7 @@ export async function checkScore(call: MemberCall<CheckOutcome>): Promise<CheckO
   const askedAt = context.clock.now().toISOString();
   const report = await softInquiry(context, identityOf(call.member).ci, call.signal);
   return call.commit(async (tx, member) => {
-    const latest = (await readSummary(tx, member, creditSummary))?.latest;
+    const latest = (await readSummary(context, tx, member, creditSummary))?.latest;
     // A raise or a lapse that landed meanwhile may be newer than this report, which must not undo it.
     const isOvertaken = latest && latest.cause !== 'check' && latest.fetchedAt > askedAt;
     return isOvertaken

@@ -19,7 +19,11 @@ const NEVER_CHECKED: CreditFile = {
   cards: [],
 };
 
-export const creditSummary = defineSummary<CreditFile>('credit');
+export const creditSummary = defineSummary<CreditFile>({
+  name: 'credit',
+  version: 1,
+  build: async () => null,
+});
 
 export function creditFileOf(summaries: Summaries): CreditFile {
   return summaries.get(creditSummary) ?? NEVER_CHECKED;

@@ -1,6 +1,7 @@
 import { defineFeature } from '../../platform/feature';
 import { checkScore } from './check';
 import { creditDetail } from './detail';
+import { creditSummary } from './file';
 import { listSnapshots } from './repository';
 
 export const creditFeature = defineFeature({
@@ -10,5 +11,6 @@ export const creditFeature = defineFeature({
     'GET /credit/snapshots': ({ context, member }, { query }) =>
       listSnapshots(context, member, query),
   },
+  summaries: [creditSummary],
   preloadSummaries: ['GET /credit'],
 });

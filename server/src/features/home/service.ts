@@ -29,6 +29,6 @@ export async function homeOf(call: ReadCall): Promise<Home> {
     overdueLoans: loansOf(summaries).filter(isOverdue).map(withEnglishName),
     assets: assetsOf(summaries)?.totals ?? null,
     openRaise: openRaiseOf(summaries),
-    notices: noticesOf(summaries),
+    ...noticesOf(summaries),
   };
 }

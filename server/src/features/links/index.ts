@@ -8,6 +8,7 @@ import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
 import { listInstitutions, listLinks } from './lists';
 import { readLinkDetail } from './present';
 import { linkSettings } from './settings';
+import { assetsSummary } from './summary';
 import { syncJob } from './sync/job';
 import { queueSyncs, syncNow } from './sync/start';
 import { startDueSyncs } from './sync/sweep';
@@ -24,6 +25,7 @@ export const linksFeature = defineFeature({
     'POST /links/:id/sync': (call, { params }) => syncNow(call, params.id),
     'DELETE /links/:id': (call, { params }) => unlink(call, params.id),
   },
+  summaries: [assetsSummary],
   jobs: [syncJob, revokeJob],
   sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
   settings: [linkSettings],

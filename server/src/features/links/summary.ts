@@ -17,7 +17,11 @@ export interface Assets {
   cards: HeldCard[];
 }
 
-export const assetsSummary = defineSummary<Assets>('assets');
+export const assetsSummary = defineSummary<Assets>({
+  name: 'assets',
+  version: 1,
+  build: (_context, db, member) => buildAssets(db, member),
+});
 
 /** Undefined while nothing is linked. */
 export function assetsOf(summaries: Summaries): Assets | undefined {
@@ -84,14 +88,18 @@ function asHeldCard(holding: Holding): HeldCard[] {
   ];
 }
 
-/** Call it in every transaction that changes a link's status or its holdings. */
-export async function writeAssetsSummary(tx: Db, member: Account): Promise<void> {
+async function buildAssets(tx: Db, member: Account): Promise<Assets | null> {
   const links = await loadLinks(tx, member);
-  if (links.length === 0) return writeSummary(tx, member, assetsSummary, null);
+  if (links.length === 0) return null;
   const live = (await loadHoldings(tx, member)).filter(isLive);
-  await writeSummary(tx, member, assetsSummary, {
+  return {
     totals: totalsOf(links, live),
     loans: live.flatMap(asLoan),
     cards: live.flatMap(asHeldCard),
-  });
+  };
+}
+
+/** Call it in every transaction that changes a link's status or its holdings. */
+export async function writeAssetsSummary(tx: Db, member: Account): Promise<void> {
+  await writeSummary(tx, member, assetsSummary, await buildAssets(tx, member));
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { type Db, violatesUnique } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
+import { CURRENT_FORMAT } from '../../platform/members/format';
 import {
   type Account,
   type Identity,
@@ -54,6 +55,7 @@ export async function createAccount(
       passwordHash,
       sealed,
       consents: NO_CONSENTS,
+      format: CURRENT_FORMAT,
       lastSeenAt: now,
       createdAt: now,
     })

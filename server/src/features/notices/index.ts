@@ -1,6 +1,18 @@
+import type { Notice } from '@csf/contract/notices/schemas';
 import { defineFeature } from '../../platform/feature';
-import { dismissNotice } from './service';
+import { takeFormat1Summary } from '../../platform/members/format';
+import { dismissNotice } from './dismiss';
+import { listNotices, saveNotice } from './repository';
+import { noticesSummary } from './summary';
 
 export const noticesFeature = defineFeature({
-  routes: { 'DELETE /notices/:id': (call, { params }) => dismissNotice(call, params.id) },
+  routes: {
+    'GET /notices': ({ context, member }, { query }) => listNotices(context, member, query),
+    'DELETE /notices/:id': (call, { params }) => dismissNotice(call, params.id),
+  },
+  summaries: [noticesSummary],
+  async upgradeFromFormat1(_context, tx, member) {
+    const kept = await takeFormat1Summary<Notice[]>(tx, member, 'notices');
+    for (const notice of kept ?? []) await saveNotice(tx, member, notice);
+  },
 });

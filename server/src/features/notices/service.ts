@@ -2,60 +2,37 @@ import type { Notice } from '@csf/contract/notices/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
-import { AppError } from '../../platform/errors';
-import type { MemberCall } from '../../platform/http/call';
 import type { Account } from '../../platform/members/member';
-import { defineSummary, readSummary, type Summaries, writeSummary } from '../../platform/summaries';
+import { refreshSummary } from '../../platform/summaries';
+import { deleteNotices, loadNotices, saveNotice } from './repository';
+import { noticesSummary } from './summary';
 
-const MAX_NOTICES = 20;
-const noticesSummary = defineSummary<Notice[]>('notices');
+export { noticesOf } from './summary';
 
-export type NewNotice = Pick<Notice, 'kind' | 'targetId'> & { date?: string };
-
-export function noticesOf(summaries: Summaries): Notice[] {
-  return summaries.get(noticesSummary) ?? [];
-}
+export type NewNotice = Omit<Notice, 'id' | 'date' | 'createdAt'> & { date?: string };
 
 /** Replaces any earlier notice about the same thing. Call it with the member locked. */
 export async function addNotice(
-  { clock }: Context,
+  context: Context,
   tx: Db,
   member: Account,
-  { kind, targetId, date }: NewNotice,
+  { date, ...notice }: NewNotice,
 ): Promise<void> {
-  const earlier = (await readSummary(tx, member, noticesSummary)) ?? [];
-  const others = earlier.filter((notice) => notice.targetId !== targetId);
-  const added = {
-    id: newId(),
-    kind,
-    targetId,
-    date: date ?? null,
-    createdAt: clock.now().toISOString(),
-  };
-  await writeSummary(tx, member, noticesSummary, [added, ...others].slice(0, MAX_NOTICES));
+  const createdAt = context.clock.now().toISOString();
+  await saveNotice(tx, member, { ...notice, id: newId(), date: date ?? null, createdAt });
+  await refreshSummary(context, tx, member, noticesSummary);
 }
 
 /** Call it with the member locked. It says whether any notice matched. */
 export async function removeNotices(
+  context: Context,
   tx: Db,
   member: Account,
   matches: (notice: Notice) => boolean,
 ): Promise<boolean> {
-  const notices = (await readSummary(tx, member, noticesSummary)) ?? [];
-  if (!notices.some(matches)) return false;
-  await writeSummary(
-    tx,
-    member,
-    noticesSummary,
-    notices.filter((notice) => !matches(notice)),
-  );
+  const ids = (await loadNotices(tx, member)).filter(matches).map(({ id }) => id);
+  if (ids.length === 0) return false;
+  await deleteNotices(tx, member, ids);
+  await refreshSummary(context, tx, member, noticesSummary);
   return true;
-}
-
-export function dismissNotice(call: MemberCall<{ ok: true }>, id: string): Promise<{ ok: true }> {
-  return call.commit(async (tx, member) => {
-    const wasThere = await removeNotices(tx, member, (notice) => notice.id === id);
-    if (!wasThere) throw new AppError('not_found');
-    return { ok: true };
-  });
 }

@@ -8,6 +8,7 @@ import { followRaise, startRaise } from './requests/requests';
 import { raiseSettings } from './settings';
 import { snapshotJob } from './requests/snapshot';
 import { submissionJob } from './submissions/submission-job';
+import { raiseSummary } from './summary';
 import { upkeepSweep } from './bonuses/upkeep';
 
 export const raiseFeature = defineFeature({
@@ -20,6 +21,7 @@ export const raiseFeature = defineFeature({
     'DELETE /raise/renewal': (call) => stopRenewal(call),
   },
   preloadSummaries: ['GET /raise/overview'],
+  summaries: [raiseSummary],
   jobs: [submissionJob, finishJob, lateDecisionJob, snapshotJob],
   sweeps: [upkeepSweep],
   settings: [raiseSettings],

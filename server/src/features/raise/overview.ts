@@ -96,6 +96,10 @@ export async function raiseOverview(call: ReadCall): Promise<RaiseOverview> {
 
 /** What the member should do next, from their last score check. Call it outside a transaction. */
 export async function planFor(context: Context, member: Account): Promise<PlanStep[]> {
-  const { plan } = await overviewFrom(context, member, await loadSummaries(context.db, member));
+  const { plan } = await overviewFrom(
+    context,
+    member,
+    await loadSummaries(context, context.db, member),
+  );
   return plan;
 }

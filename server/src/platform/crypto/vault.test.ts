@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { expect, test } from 'vitest';
 import { members, summaries } from '../tables';
-import { Vault } from './vault';
+import { UnreadableValue, Vault } from './vault';
 
 const vault = new Vault(Buffer.alloc(32, 1));
 const otherVault = new Vault(Buffer.alloc(32, 2));
@@ -14,10 +14,10 @@ test('a sealed value opens in its own row', () => {
 
 test('it opens in no other row or table, under no other key, and not once altered', () => {
   const altered = Uint8Array.from(sealed, (byte, index) => (index === 14 ? byte ^ 1 : byte));
-  expect(() => vault.open(sealed, members, 'row-2')).toThrow('unable to authenticate');
-  expect(() => vault.open(sealed, summaries, 'row-1')).toThrow('unable to authenticate');
-  expect(() => otherVault.open(sealed, members, 'row-1')).toThrow('unable to authenticate');
-  expect(() => vault.open(altered, members, 'row-1')).toThrow('unable to authenticate');
+  expect(() => vault.open(sealed, members, 'row-2')).toThrow(UnreadableValue);
+  expect(() => vault.open(sealed, summaries, 'row-1')).toThrow(UnreadableValue);
+  expect(() => otherVault.open(sealed, members, 'row-1')).toThrow(UnreadableValue);
+  expect(() => vault.open(altered, members, 'row-1')).toThrow(UnreadableValue);
 });
 
 test('the same value never seals to the same bytes', () => {

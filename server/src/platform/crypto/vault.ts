@@ -1,11 +1,23 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
-import { getTableName, type Table } from 'drizzle-orm';
+import { isNewerVersion, type Place, readVersioned, tableNameOf, writeVersioned } from './versions';
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** Bytes that open to a JSON value of type `Contents`. */
 export type Sealed<Contents> = Uint8Array & { readonly contents?: Contents };
+
+/** A sealed value that is damaged, another row's or key's, or from a later release. */
+export class UnreadableValue extends Error {
+  constructor(
+    readonly table: string,
+    readonly rowId: string,
+    cause: unknown,
+  ) {
+    const reason = isNewerVersion(cause) ? ` ${cause.message}` : '';
+    super(`The sealed value in ${table}, row ${rowId}, cannot be opened.${reason}`, { cause });
+  }
+}
 
 export function encrypt(key: Uint8Array, plain: Uint8Array, binding: string): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
@@ -32,16 +44,19 @@ export class Vault {
     this.#key = key;
   }
 
-  seal<Contents>(contents: Contents, table: Table, rowId: string): Sealed<Contents> {
-    return encrypt(
-      this.#key,
-      Buffer.from(JSON.stringify(contents)),
-      `${getTableName(table)}:${rowId}`,
-    );
+  seal<Contents>(contents: Contents, place: Place, rowId: string): Sealed<Contents> {
+    const plain = Buffer.from(writeVersioned(contents, place));
+    return encrypt(this.#key, plain, `${tableNameOf(place)}:${rowId}`);
   }
 
-  open<Contents>(sealed: Sealed<Contents>, table: Table, rowId: string): Contents {
-    return JSON.parse(decrypt(this.#key, sealed, `${getTableName(table)}:${rowId}`).toString());
+  /** Gives today's shape, whichever version was sealed. */
+  open<Contents>(sealed: Sealed<Contents>, place: Place, rowId: string): Contents {
+    const table = tableNameOf(place);
+    try {
+      return readVersioned(decrypt(this.#key, sealed, `${table}:${rowId}`).toString(), place);
+    } catch (cause) {
+      throw new UnreadableValue(table, rowId, cause);
+    }
   }
 
   /** A keyed hash, for finding a row by a value that must not be stored in clear. */

@@ -38,22 +38,30 @@ async function admit(context: Context, route: Route, request: FastifyRequest): P
   return bearer;
 }
 
+async function run({ spec, handler }: Route, call: RequestCall, input: unknown): Promise<unknown> {
+  // Parsing drops any field that the contract does not name, so none can leak.
+  return spec.reply.parse(await handler(call, input));
+}
+
 async function answer(
   context: Context,
   route: Route,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<unknown> {
-  const { spec, handler } = route;
+  const { spec } = route;
   if (spec.access === 'public') {
     countRequest(context, request.ip, context.settings.ADDRESS_REQUESTS_PER_MINUTE);
     requireOffered(context, spec.needs);
-    return handler(new RequestCall(context, request, reply), inputOf(spec, request));
+    return run(route, new RequestCall(context, request, reply), inputOf(spec, request));
   }
   const bearer = admittedEarly.get(request) ?? (await admit(context, route, request));
   const input = inputOf(spec, request);
   const call = new BearerCall(context, request, reply, bearer, spec);
-  return (await call.replay(context.db)) ?? handler(call, input);
+  const earlier = await call.replay(context.db);
+  if (earlier === undefined) return run(route, call, input);
+  // A reply kept by an earlier release lacks any field added since, and is repeated as it was.
+  return spec.reply.safeParse(earlier).data ?? earlier;
 }
 
 function addRoute(
@@ -92,11 +100,10 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
       addRoute(app, context, route, {
         method,
         url: API_PREFIX + path,
-        async handler(request, reply) {
+        handler(request, reply) {
           // The app corrects its countdowns by this date.
           reply.headers({ 'cache-control': 'no-store', date: context.clock.now().toUTCString() });
-          // Parsing drops any field that the contract does not name, so none can leak.
-          return spec.reply.parse(await answer(context, route, request, reply));
+          return answer(context, route, request, reply);
         },
       });
     }

@@ -93,7 +93,7 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
   }
 
   async summaries(): Promise<Summaries> {
-    this.#summaries ??= await loadSummaries(this.context.db, this.member);
+    this.#summaries ??= await loadSummaries(this.context, this.context.db, this.member);
     return this.#summaries;
   }
 
@@ -111,8 +111,10 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
       if (earlier) return earlier;
 
       const reply = await work(tx, member);
-      if (this.#idempotency)
-        await keepReply(tx, this.#idempotency, reply, this.context.clock.now());
+      if (this.#idempotency) {
+        const asSent = this.spec.reply.parse(reply);
+        await keepReply(tx, this.#idempotency, asSent, this.context.clock.now());
+      }
       const deletedId = this.request.method === 'DELETE' && idOf(this.request.params);
       if (deletedId) await forgetReplies(tx, member, deletedId);
       return reply;

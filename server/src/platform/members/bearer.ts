@@ -5,7 +5,8 @@ import type { Context, Resource } from '../context';
 import { AppError } from '../errors';
 import { packedSummariesOf, type Summaries, unpackSummaries } from '../summaries';
 import { members, tokenPairs } from '../tables';
-import { type Account, accountColumns, type AccountRow, openAccount } from './member';
+import { CURRENT_FORMAT } from './format';
+import { type Account, accountColumns, type AccountRow, currentAccount } from './member';
 
 const MAX_BATCH = 32;
 
@@ -65,7 +66,9 @@ export async function authenticate(
   if (!token) throw new AppError('unauthenticated');
   const row = await context.use(preloadSummaries ? withSummaries : alone).load(token);
   if (!row || row.expiresAt <= context.clock.now()) throw new AppError('unauthenticated');
-  const account = openAccount(context, row);
-  const summaries = preloadSummaries ? unpackSummaries(account, row.packed) : undefined;
+  const account = await currentAccount(context, context.db, row);
+  if (!account) throw new AppError('unauthenticated');
+  const isPreloaded = preloadSummaries && row.format === CURRENT_FORMAT;
+  const summaries = isPreloaded ? await unpackSummaries(context, account, row.packed) : undefined;
   return { account, sessionId: row.sessionId, summaries };
 }

@@ -6,6 +6,7 @@ import type { Vault } from '../crypto/vault';
 import type { Db } from '../db/database';
 import { AppError } from '../errors';
 import { members } from '../tables';
+import { CURRENT_FORMAT, upgradeMember } from './format';
 
 export interface Identity {
   name: string;
@@ -43,6 +44,7 @@ export const accountColumns = {
   sealed: members.sealed,
   consents: members.consents,
   isAgent: members.isAgent,
+  format: members.format,
   verifiedAt: members.verifiedAt,
   lastSeenAt: members.lastSeenAt,
   createdAt: members.createdAt,
@@ -88,6 +90,16 @@ export function toUser({
   };
 }
 
+/** The account of a row that was read without a lock. One in an older format is upgraded first. */
+export async function currentAccount(
+  context: Context,
+  db: Db,
+  row: AccountRow,
+): Promise<Account | undefined> {
+  if (row.format === CURRENT_FORMAT) return openAccount(context, row);
+  return db.transaction((tx) => lockAccount(context, tx, row.id));
+}
+
 /** Undefined once the member is deleted: a job should then simply end. */
 export async function loadMember(
   context: Context,
@@ -95,7 +107,7 @@ export async function loadMember(
   id: string,
 ): Promise<Member | undefined> {
   const [row] = await db.select(accountColumns).from(members).where(eq(members.id, id));
-  const account = row && openAccount(context, row);
+  const account = row && (await currentAccount(context, db, row));
   return account && isVerified(account) ? account : undefined;
 }
 
@@ -110,7 +122,10 @@ export async function lockAccount(
     .from(members)
     .where(eq(members.id, id))
     .for('no key update');
-  return row && openAccount(context, row);
+  if (!row) return undefined;
+  const account = openAccount(context, row);
+  if (row.format < CURRENT_FORMAT) await upgradeMember(context, tx, account);
+  return account;
 }
 
 /**

@@ -173,7 +173,7 @@ export async function saveLink(
 
   if (existing) {
     await resetHoldings(tx, member, id, renewed, granted);
-    await removeNotices(tx, member, ({ targetId }) => targetId === id);
+    await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
   }
   for (const grant of fresh) {
     await saveGrant(context, tx, member, id, grant);

@@ -30,7 +30,7 @@ async function removeLink(
     await revokeSoon(context, tx, { org, tokens, cause });
   }
   await tx.delete(links).where(eq(links.id, linkId));
-  await removeNotices(tx, member, ({ targetId }) => targetId === linkId);
+  await removeNotices(context, tx, member, ({ targetId }) => targetId === linkId);
   await forgetReplies(tx, member, linkId);
 }
 

@@ -1,5 +1,6 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
 import type { Bonus } from '@csf/contract/raise/standing';
+import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { removeNotices } from '../../notices/service';
@@ -8,6 +9,7 @@ import { findRequest, saveRequest } from '../requests/repository';
 
 /** Takes an item's bonus off the file, and notes its fate on the request that earned it. */
 export async function retireBonus(
+  context: Context,
   tx: Db,
   member: Account,
   file: RaiseFile,
@@ -29,6 +31,7 @@ export async function retireBonus(
   );
   if (isLastOfRequest) {
     await removeNotices(
+      context,
       tx,
       member,
       ({ kind, targetId }) => kind === 'bonus_lapsing' && targetId === held.requestId,
@@ -38,6 +41,7 @@ export async function retireBonus(
 
 /** Puts a bonus on the file. False when it is the one that the file holds already. */
 export async function adoptBonus(
+  context: Context,
   tx: Db,
   member: Account,
   file: RaiseFile,
@@ -47,6 +51,7 @@ export async function adoptBonus(
   const held = file.bonuses[item];
   if (held?.countedUntil === bonus.countedUntil) return false;
   await retireBonus(
+    context,
     tx,
     member,
     file,
@@ -54,6 +59,6 @@ export async function adoptBonus(
     held && held.countedUntil < today ? 'lapsed' : 'replaced',
   );
   file.bonuses[item] = { ...bonus, requestId, isNoticed: false };
-  await removeNotices(tx, member, ({ kind }) => kind === 'bonus_lapsed');
+  await removeNotices(context, tx, member, ({ kind }) => kind === 'bonus_lapsed');
   return true;
 }

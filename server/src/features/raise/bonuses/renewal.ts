@@ -28,7 +28,7 @@ export async function startRenewal(
       approvalId,
       purpose: 'renewal',
     });
-    await removeNotices(tx, member, ({ kind }) => kind === 'renewal_ended');
+    await removeNotices(context, tx, member, ({ kind }) => kind === 'renewal_ended');
     await tendFile(context, tx, member, { ...file, renewal });
     return toRenewal(renewal);
   });

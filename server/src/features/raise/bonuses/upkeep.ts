@@ -57,7 +57,7 @@ async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
   }
   const consent = file.renewal;
   if (!consent || !isOffered(context, RAISE_NEEDS)) return [];
-  const credit = creditFileOf(await loadSummaries(tx, member));
+  const credit = creditFileOf(await loadSummaries(context, tx, member));
   const helpful = helpfulItems(standingsOf(file, undefined, credit, today));
   const covered = toRenewal(consent).items;
   const items = dueBonuses(upkeep)
@@ -71,7 +71,7 @@ async function lapse(upkeep: Upkeep): Promise<void> {
   const { context, tx, member, file, today } = upkeep;
   const lapsed = dueBonuses(upkeep).filter(([, { countedUntil }]) => countedUntil < today);
   for (const [item, { requestId, countedUntil }] of lapsed) {
-    await retireBonus(tx, member, file, item, 'lapsed');
+    await retireBonus(context, tx, member, file, item, 'lapsed');
     await addNotice(context, tx, member, {
       kind: 'bonus_lapsed',
       targetId: requestId,

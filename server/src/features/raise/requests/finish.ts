@@ -18,7 +18,8 @@ import { recordReport } from '../../credit/service';
 import { addNotice } from '../../notices/service';
 import { loadFile, saveFile } from '../bonuses/file';
 import type { StoredRequest } from '../model';
-import { findRequest, saveCurrentRequest, saveRequest } from './repository';
+import { findRequest, saveRequest } from './repository';
+import { saveCurrentRequest } from '../summary';
 import { oweSnapshot } from './snapshot';
 
 /** The result is known by now, so it waits no longer than this for its snapshot. */
@@ -88,7 +89,7 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
     await withMember(context, memberId, async (tx, member) => {
       const request = await findRequest(tx, member, requestId);
       if (!request || request.finishedAt) return;
-      await saveCurrentRequest(tx, member, {
+      await saveCurrentRequest(context, tx, member, {
         ...withResult(request),
         // The signature could still collect records, and nothing needs it now.
         consent: { ...request.consent, evidence: '' },
@@ -118,7 +119,7 @@ export async function saveProgress(
   member: Account,
   request: StoredRequest,
 ): Promise<void> {
-  await saveCurrentRequest(tx, member, { ...request, status: 'processing' });
+  await saveCurrentRequest(context, tx, member, { ...request, status: 'processing' });
   if (statusesOf(request).some(isItemOpen)) return;
   await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id });
 }

@@ -1,5 +1,3 @@
-import type { OpenRaise } from '@csf/contract/home/schemas';
-import { isItemOpen, isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
@@ -7,14 +5,12 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { paging } from '../../../platform/db/paging';
 import type { Account } from '../../../platform/members/member';
-import { writeSummary } from '../../../platform/summaries';
 import {
   type StoredRequest,
   type SubmissionAddress,
   type SubmissionInRequest,
   toRaiseRequest,
 } from '../model';
-import { raiseSummary } from '../summary';
 import { raiseRecords, raiseRequests } from '../tables';
 
 function openRow(
@@ -84,22 +80,6 @@ export async function saveRequest(tx: Db, member: Account, request: StoredReques
     .insert(raiseRequests)
     .values({ id, memberId, createdAt, ...changing })
     .onConflictDoUpdate({ target: raiseRequests.id, set: changing });
-}
-
-function summaryOf({ id, status, submissions }: StoredRequest): OpenRaise | null {
-  if (!isRequestOpen(status)) return null;
-  const finished = submissions.filter(({ progress }) => !isItemOpen(progress.status));
-  return { id, status, itemCount: submissions.length, finishedCount: finished.length };
-}
-
-/** Saves the request that is open, or has just ended, with what Home shows of it. */
-export async function saveCurrentRequest(
-  tx: Db,
-  member: Account,
-  request: StoredRequest,
-): Promise<void> {
-  await saveRequest(tx, member, request);
-  await writeSummary(tx, member, raiseSummary, summaryOf(request));
 }
 
 function recordOf(member: Account, id: string): SQL | undefined {

@@ -18,7 +18,8 @@ import { removeNotices } from '../../notices/service';
 import { saveProgress } from './finish';
 import { endUndecided } from '../submissions/late-decision';
 import { type StoredRequest, type Submission, toRaiseRequest } from '../model';
-import { findOpenRequest, findRequest, saveCurrentRequest, saveRequest } from './repository';
+import { findOpenRequest, findRequest, saveRequest } from './repository';
+import { saveCurrentRequest } from '../summary';
 import { submissionJob } from '../submissions/submission-job';
 import { ticketFor } from '../submissions/turn';
 
@@ -60,8 +61,8 @@ export async function openRequest(
     createdAt: context.clock.now(),
     finishedAt: null,
   };
-  await saveCurrentRequest(tx, member, request);
-  await removeNotices(tx, member, ({ kind }) => kind === 'raise_finished');
+  await saveCurrentRequest(context, tx, member, request);
+  await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
   const tickets = request.submissions.map((submission) => ticketFor(request, submission));
   await context.jobs.enqueue(tx, submissionJob, tickets);
   return request;

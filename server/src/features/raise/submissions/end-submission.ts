@@ -47,7 +47,7 @@ export async function endSubmission(
   const isNewBonus =
     bonus !== null &&
     !isOvertaken &&
-    (await adoptBonus(tx, member, file, { item, requestId: request.id, bonus }, today));
+    (await adoptBonus(context, tx, member, file, { item, requestId: request.id, bonus }, today));
   const isStandingRefused =
     outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;
   if (isStandingRefused) {
