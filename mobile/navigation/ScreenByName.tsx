@@ -1,8 +1,10 @@
 import { createElement, useEffect, type ReactElement } from 'react';
 import { Page } from '@/components/base/Page';
 import { ErrorState, Skeleton } from '@/components/base/States';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { baseText } from '@/components/base/words';
+import { NotOffered } from './NotOffered';
 import type { LaterScreenName, ScreenProps } from './types';
 import { fetchScreens, useScreens } from './useScreens';
 
@@ -22,6 +24,8 @@ export function ScreenByName<Name extends LaterScreenName>(
 ): ReactElement {
   const name: Name = props.route.name;
   const screens = useScreens();
+  const { canOpen } = useOffering();
+  if (!canOpen(name)) return <NotOffered />;
   if (typeof screens !== 'object') return <Waiting hasFailed={screens === 'failed'} />;
   return createElement<ScreenProps<Name>>(screens[name], props);
 }

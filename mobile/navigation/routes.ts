@@ -18,7 +18,7 @@ import { reportsPlaces, type ReportsParams } from './features/reports';
 import { settingsPlaces, type SettingsParams } from './features/settings';
 import { valuationsPlaces, type ValuationsParams } from './features/valuations';
 import { welcomePlaces, type WelcomeParams } from './features/welcome';
-import type { Places } from './place';
+import type { Place, PlaceNeed, Places } from './place';
 
 export type TabParams = { Home: undefined; Credit: undefined; Assets: undefined; More: undefined };
 
@@ -73,3 +73,8 @@ export const places: Places<FeatureParams> = {
   ...settingsPlaces,
   ...valuationsPlaces,
 };
+
+export function needsOf(name: string): readonly PlaceNeed[] {
+  const byName: Partial<Record<string, Place>> = places;
+  return byName[name]?.needs ?? [];
+}

@@ -1,3 +1,4 @@
+import { PROVIDERS, type Offering } from '@csf/contract/config/offering';
 import type { Language } from '@csf/contract/language';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -10,6 +11,8 @@ export interface Preferences extends Record<PermissionName, PermissionState> {
   language: LanguageChoice;
   /** The server's last word on whether its figures come from a sandbox. */
   demoData: boolean;
+  /** And on what it has. Until it has spoken, nothing is hidden. */
+  offering: Offering;
 }
 
 export interface DeviceState {
@@ -21,7 +24,13 @@ export interface DeviceState {
 export const initialDevice: DeviceState = {
   isOnline: true,
   systemLanguage: 'ko',
-  preferences: { language: 'system', phone: 'undecided', storage: 'undecided', demoData: false },
+  preferences: {
+    language: 'system',
+    phone: 'undecided',
+    storage: 'undecided',
+    demoData: false,
+    offering: { providers: [...PROVIDERS], hasAgents: true, hasProducts: true },
+  },
 };
 
 export const deviceSlice = createSlice({

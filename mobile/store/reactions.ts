@@ -17,7 +17,12 @@ export const reactions: Middleware<object, RootState, AppDispatch> =
       configApi.endpoints.config.matchFulfilled(action) ||
       homeApi.endpoints.home.matchFulfilled(action)
     ) {
-      dispatch(preferencesChanged({ demoData: action.payload.demoData }));
+      const { demoData, providers, hasAgents, hasProducts } = action.payload;
+      const said = { demoData, offering: { providers, hasAgents, hasProducts } };
+      // Home is polled, and most screens draw again when this changes.
+      const { preferences } = getState().device;
+      if (JSON.stringify({ ...preferences, ...said }) !== JSON.stringify(preferences))
+        dispatch(preferencesChanged(said));
     }
     if (isRejectedWithValue(action) && isFailure(action.payload) && getState().session.user) {
       const { code } = action.payload;

@@ -59,6 +59,8 @@ export function aLoan(changes: Partial<Loan> = {}): Loan {
 
 const EVERYTHING: Offering = { providers: [...PROVIDERS], hasAgents: true, hasProducts: true };
 
+export const NO_PROVIDERS: Offering = { providers: [], hasAgents: false, hasProducts: false };
+
 export function aHome(changes: Partial<Home> = {}): Home {
   return {
     ...EVERYTHING,

@@ -12,6 +12,7 @@ import { EmptyState, QueryState } from '@/components/base/States';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { accountsApi, useHoldingsQuery } from '@/services/api/accounts';
@@ -50,6 +51,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
   const text = useText(assetsText);
   const totalsWords = useText(totalsText);
   const toastFailure = useFailureToast();
+  const { canOpen } = useOffering();
   const known = accountsApi.endpoints.holdings.useQueryState().currentData;
   const query = useHoldingsQuery(undefined, useSyncPolling(known?.links.some((it) => it.syncing)));
   const { links = [], accounts = [], totals } = query.currentData ?? {};
@@ -57,7 +59,8 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
 
   const refreshAll = (): Promise<unknown> => refresh().catch(toastFailure);
   const add = { needsNetwork: true, onPress: () => navigation.navigate('LinkInstitution') };
-  const actions = totals && (
+  const canLink = canOpen('LinkInstitution');
+  const actions = totals && canLink && (
     <>
       <IconButton
         icon="refresh"
@@ -105,7 +108,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
               icon="wallet"
               title={text.empty}
               message={totalsWords.linkHelp}
-              action={{ label: totalsWords.link, ...add }}
+              action={canLink ? { label: totalsWords.link, ...add } : undefined}
             />
           )
         }

@@ -11,6 +11,7 @@ import { ReasonsCard } from '@/components/credit/ReasonsCard';
 import { StandingCard } from '@/components/credit/StandingCard';
 import { creditText } from '@/components/credit/words';
 import { RaiseEntryCard } from '@/components/raise/RaiseEntryCard';
+import { useOffering } from '@/hooks/useOffering';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
@@ -19,6 +20,7 @@ import { useCreditQuery } from '@/services/api/credit';
 
 export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElement {
   const text = useText(creditText);
+  const { canOpen } = useOffering();
   const query = useCreditQuery();
   const check = useScoreCheck(query.currentData);
   useRefetchOnReturn(query.refetch);
@@ -41,12 +43,14 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
             {/* Before a check, an empty list would claim what nobody has asked the bureau. */}
             {(latest !== null || loans.length > 0) && <HeldLoansCard loans={loans} />}
             {(latest !== null || cards.length > 0) && <HeldCardsCard cards={cards} />}
-            <MenuCard
-              icon="document-text"
-              title={text.report}
-              description={text.reportNote}
-              onPress={() => navigation.navigate('Reports')}
-            />
+            {canOpen('Reports') && (
+              <MenuCard
+                icon="document-text"
+                title={text.report}
+                description={text.reportNote}
+                onPress={() => navigation.navigate('Reports')}
+              />
+            )}
             <BenefitsCard />
           </>
         )}

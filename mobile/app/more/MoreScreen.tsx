@@ -4,6 +4,7 @@ import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { Heading } from '@/components/base/Text';
 import { moreText } from '@/components/more/words';
+import { useOffering } from '@/hooks/useOffering';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
 import { MENU_ICONS, type MenuEntry } from '@/navigation/menu';
@@ -20,7 +21,10 @@ const GROUPS: { name: keyof typeof moreText.ko.groups; entries: MenuEntry[] }[] 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const text = useText(moreText);
   const { user } = useSession();
-  const groups = GROUPS.filter(({ name }) => name !== 'staff' || user?.isAgent);
+  const { canOpen } = useOffering();
+  const groups = GROUPS.filter(
+    ({ name, entries }) => entries.some(canOpen) && (name !== 'staff' || user?.isAgent),
+  );
   return (
     <Page title={text.title}>
       {groups.map(({ name, entries }) => (
@@ -31,9 +35,9 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
             color="muted"
             style={{ marginTop: 4, marginLeft: 4 }}
           >
-            {text.groups[name]}
+            {name === 'help' && !canOpen('Inquiries') ? text.groups.app : text.groups[name]}
           </Heading>
-          {entries.map((entry) => (
+          {entries.filter(canOpen).map((entry) => (
             <MenuCard
               key={entry}
               {...MENU_ICONS[entry]}

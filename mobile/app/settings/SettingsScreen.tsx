@@ -7,22 +7,26 @@ import { Row } from '@/components/base/Row';
 import { LanguageCard } from '@/components/settings/LanguageCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { settingsText } from '@/components/settings/words';
+import { useOffering } from '@/hooks/useOffering';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const text = useText(settingsText);
+  const { canOpen } = useOffering();
   const isVerified = Boolean(useSession().user?.verifiedAt);
   return (
     <Page title={text.title}>
-      <MenuCard
-        icon="phone-portrait"
-        title={text.permissions}
-        description={text.permissionsAbout}
-        onPress={() => navigation.navigate('Permissions')}
-      />
-      {isVerified && (
+      {canOpen('Permissions') && (
+        <MenuCard
+          icon="phone-portrait"
+          title={text.permissions}
+          description={text.permissionsAbout}
+          onPress={() => navigation.navigate('Permissions')}
+        />
+      )}
+      {isVerified && canOpen('Consents') && (
         <MenuCard
           icon="shield-checkmark"
           title={text.consents}
@@ -36,22 +40,26 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           subtitle={text.passwordAbout}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <CertificateSignInSetting />
+        {canOpen('CertificateSignIn') && <CertificateSignInSetting />}
       </Card>
       <LanguageCard />
       <Card gap="xs">
-        <Row
-          icon="document-text"
-          tone="neutral"
-          title={text.terms}
-          onPress={() => navigation.navigate('Document', { name: 'terms' })}
-        />
-        <Row
-          icon="lock-closed"
-          tone="neutral"
-          title={text.privacy}
-          onPress={() => navigation.navigate('Document', { name: 'privacy' })}
-        />
+        {canOpen('Document') && (
+          <>
+            <Row
+              icon="document-text"
+              tone="neutral"
+              title={text.terms}
+              onPress={() => navigation.navigate('Document', { name: 'terms' })}
+            />
+            <Row
+              icon="lock-closed"
+              tone="neutral"
+              title={text.privacy}
+              onPress={() => navigation.navigate('Document', { name: 'privacy' })}
+            />
+          </>
+        )}
         <SignOutRow />
         <Row
           icon="trash"

@@ -5,6 +5,7 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Text } from '@/components/base/Text';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { Totals } from './Totals';
 import { totalsText } from './totals-words';
@@ -12,6 +13,7 @@ import { totalsText } from './totals-words';
 export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): ReactElement {
   const text = useText(totalsText);
   const navigation = useNavigation();
+  const { canOpen } = useOffering();
   const { isRefreshing } = useLinkRefresh(assets);
 
   if (!assets) {
@@ -20,13 +22,15 @@ export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): Rea
         <Text variant="small" color="muted">
           {text.linkHelp}
         </Text>
-        <Button
-          variant="secondary"
-          icon="link"
-          label={text.link}
-          needsNetwork
-          onPress={() => navigation.navigate('LinkInstitution')}
-        />
+        {canOpen('LinkInstitution') && (
+          <Button
+            variant="secondary"
+            icon="link"
+            label={text.link}
+            needsNetwork
+            onPress={() => navigation.navigate('LinkInstitution')}
+          />
+        )}
       </Card>
     );
   }

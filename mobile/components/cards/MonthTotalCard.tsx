@@ -6,6 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { useFormat } from '@/hooks/useFormat';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { CATEGORY_LOOKS, categoryText } from './categories';
 import { Total } from './Total';
@@ -18,6 +19,7 @@ export function MonthTotalCard({ month, spent, categories }: MonthOfCards): Reac
   const names = useText(categoryText);
   const format = useFormat();
   const { navigate } = useNavigation();
+  const { canOpen } = useOffering();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? categories : categories.slice(0, TOP_CATEGORIES);
   return (
@@ -40,13 +42,15 @@ export function MonthTotalCard({ month, spent, categories }: MonthOfCards): Reac
           onPress={() => setShowsAll(!showsAll)}
         />
       )}
-      <Button
-        variant="secondary"
-        compact
-        icon="sparkles"
-        label={text.recommend}
-        onPress={() => navigate('Recommend')}
-      />
+      {canOpen('Recommend') && (
+        <Button
+          variant="secondary"
+          compact
+          icon="sparkles"
+          label={text.recommend}
+          onPress={() => navigate('Recommend')}
+        />
+      )}
     </Card>
   );
 }

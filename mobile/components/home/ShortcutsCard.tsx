@@ -6,6 +6,7 @@ import { Inline } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useIsCramped } from '@/hooks/useIsCramped';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { MENU_ICONS } from '@/navigation/menu';
 import { homeText } from './words';
@@ -15,11 +16,12 @@ const SHORTCUTS = ['Compare', 'Loans', 'RateCut', 'Spending', 'Recommend', 'Valu
 export function ShortcutsCard(): ReactElement {
   const text = useText(homeText);
   const navigation = useNavigation();
+  const { canOpen } = useOffering();
   const width = useIsCramped() ? '50%' : '33.3%';
   return (
     <Card title={text.shortcuts} gap="xs">
       <Inline wrap gap="none" align="flex-start">
-        {SHORTCUTS.map((name) => (
+        {SHORTCUTS.filter(canOpen).map((name) => (
           <Touchable
             key={name}
             style={{ width, alignItems: 'center', gap: 6, paddingVertical: 10 }}

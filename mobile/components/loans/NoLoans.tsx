@@ -4,6 +4,7 @@ import { Banner } from '@/components/base/Banner';
 import type { ButtonProps } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/States';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { loansText } from './words';
 
@@ -23,6 +24,7 @@ function useCheckButton(): ButtonProps {
 export function NoLoans({ bureauChecked }: { bureauChecked: boolean }): ReactElement {
   const text = useText(loansText);
   const { navigate } = useNavigation();
+  const { canOpen } = useOffering();
   const check = useCheckButton();
   if (!bureauChecked) {
     return (
@@ -40,7 +42,11 @@ export function NoLoans({ bureauChecked }: { bureauChecked: boolean }): ReactEle
       tone="success"
       title={text.none}
       message={text.noneHelp}
-      action={{ label: text.compare, variant: 'secondary', onPress: () => navigate('Compare') }}
+      action={
+        canOpen('Compare')
+          ? { label: text.compare, variant: 'secondary', onPress: () => navigate('Compare') }
+          : undefined
+      }
     />
   );
 }

@@ -9,6 +9,7 @@ export const moreText = defineText({
       loans: '대출',
       money: '카드와 자산',
       help: '도움과 설정',
+      app: '앱',
     },
     entries: {
       Raise: { title: '신용점수 올리기', description: '납부 내역을 제출하고 가점을 받아요' },
@@ -21,7 +22,7 @@ export const moreText = defineText({
       Products: { title: '금융 상품', description: '나에게 맞는 예금, 적금, 대출' },
       Valuation: { title: '차·집 시세', description: '차량 번호나 주소로 조회해요' },
       Inquiries: { title: '1:1 문의', description: '평일에 순서대로 답변해요' },
-      Settings: { title: '설정', description: '권한, 동의, 언어, 계정' },
+      Settings: { title: '설정', description: '계정, 언어, 내 정보' },
       AgentConsole: { title: '상담원 콘솔', description: '문의와 리포트 요청 처리' },
     },
   },
@@ -33,6 +34,7 @@ export const moreText = defineText({
       loans: 'Loans',
       money: 'Cards and assets',
       help: 'Help and settings',
+      app: 'App',
     },
     entries: {
       Raise: { title: 'Credit-raising', description: 'Earn points for bills you paid' },
@@ -45,7 +47,7 @@ export const moreText = defineText({
       Products: { title: 'Products', description: 'Deposits, savings and loans' },
       Valuation: { title: 'Valuation', description: 'A car by plate, a home by address' },
       Inquiries: { title: 'Inquiries', description: 'Answered in order on weekdays' },
-      Settings: { title: 'Settings', description: 'Permissions, consents, account' },
+      Settings: { title: 'Settings', description: 'Account, language, privacy' },
       AgentConsole: { title: 'Agent console', description: 'Inquiries and report requests' },
     },
   },

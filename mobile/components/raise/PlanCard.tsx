@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
+import { useOffering } from '@/hooks/useOffering';
 import { useLanguage, useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { planText } from './result-words';
@@ -22,11 +23,13 @@ export function PlanCard({ plan }: { plan: PlanStep[] }): ReactElement | null {
   const text = useText(planText);
   const language = useLanguage();
   const navigation = useNavigation();
+  const { canOpen } = useOffering();
   if (plan.length === 0) return null;
 
   function actionOf(step: PlanStep): (() => void) | undefined {
     if (step.kind === 'clear_arrears') return () => navigation.navigate('Loans');
-    if (step.kind === 'repay_high_cost') return () => navigation.navigate('Compare');
+    if (step.kind === 'repay_high_cost')
+      return () => navigation.navigate(canOpen('Compare') ? 'Compare' : 'Loans');
     if (step.kind === 'send_items')
       return () => navigation.navigate('Raise', { items: step.items.join(',') });
     return undefined;

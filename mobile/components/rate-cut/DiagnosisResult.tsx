@@ -9,6 +9,7 @@ import { Fact } from '@/components/base/Row';
 import { Heading, Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useInstitutionName } from '@/hooks/useInstitutionName';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { Points } from './Points';
@@ -25,6 +26,7 @@ function Guidance(diagnosis: Diagnosis): ReactElement {
   const text = useText(resultText);
   const format = useFormat();
   const { navigate } = useNavigation();
+  const { canOpen } = useOffering();
   const { result, cautions, institutionName, createdAt, answerBy } = diagnosis;
   // With an excluded loan the result stands, but neither asking nor a higher score leads anywhere.
   const isExcluded = cautions.includes('excluded_loan');
@@ -35,7 +37,9 @@ function Guidance(diagnosis: Diagnosis): ReactElement {
         {!isExcluded && (
           <Button variant="secondary" label={text.raise} onPress={() => navigate('Raise')} />
         )}
-        <Button variant="text" label={text.compare} onPress={() => navigate('Compare')} />
+        {canOpen('Compare') && (
+          <Button variant="text" label={text.compare} onPress={() => navigate('Compare')} />
+        )}
       </Card>
     );
   }

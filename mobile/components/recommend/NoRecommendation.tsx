@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/base/States';
 import { NoCards } from '@/components/cards/NoCards';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { recommendText } from './words';
 
@@ -11,6 +12,7 @@ type Missing = Exclude<Recommendation['status'], 'ready'>;
 export function NoRecommendation({ status }: { status: Missing }): ReactElement {
   const text = useText(recommendText);
   const { navigate } = useNavigation();
+  const { canOpen } = useOffering();
   switch (status) {
     case 'no_cards':
       return <NoCards message={text.noCardsHelp} />;
@@ -22,11 +24,15 @@ export function NoRecommendation({ status }: { status: Missing }): ReactElement 
           icon="receipt"
           title={text.noSpending}
           message={text.noSpendingHelp}
-          action={{
-            label: text.linkAnother,
-            needsNetwork: true,
-            onPress: () => navigate('LinkInstitution'),
-          }}
+          action={
+            canOpen('LinkInstitution')
+              ? {
+                  label: text.linkAnother,
+                  needsNetwork: true,
+                  onPress: () => navigate('LinkInstitution'),
+                }
+              : undefined
+          }
         />
       );
     case 'no_merchant_names':

@@ -94,7 +94,7 @@ export const deletionText = defineText({
   ko: {
     heading: '탈퇴하면 이렇게 돼요',
     records: '모든 기록이 바로 지워져요',
-    recordsAbout: '점수 기록, 자산, 리포트, 문의는 되살릴 수 없어요.',
+    recordsAbout: '점수 기록과 자산을 비롯해 어느 것도 되살릴 수 없어요.',
     links: '연결한 기관의 접근 권한을 철회해요',
     linksAbout: '보통 몇 분 안에 끝나고, 기관이 응답하지 않으면 30일까지 다시 시도해요.',
     work: '진행 중인 일이 멈춰요',
@@ -108,7 +108,7 @@ export const deletionText = defineText({
   en: {
     heading: 'What deleting does',
     records: 'Every record is erased at once',
-    recordsAbout: 'Score history, assets, reports and inquiries cannot be brought back.',
+    recordsAbout: 'Score history, assets and all the rest cannot be brought back.',
     links: 'Our access to your banks is revoked',
     linksAbout: 'This usually takes minutes. If a bank is down, we keep trying for up to 30 days.',
     work: 'Work in progress stops',

@@ -1,6 +1,7 @@
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { useOffering } from '@/hooks/useOffering';
 import { useRefreshLinksMutation } from '@/services/api/link-refresh';
 import { serverNow } from '@/services/clock';
 import { useOnline } from '@/hooks/useOnline';
@@ -18,7 +19,8 @@ interface LinkRefresh {
  */
 export function useLinkRefresh(totals: AssetTotals | null | undefined): LinkRefresh {
   const [refresh, last] = useRefreshLinksMutation({ fixedCacheKey: 'link refresh' });
-  const canRefresh = useOnline() && Boolean(totals);
+  const { has } = useOffering();
+  const canRefresh = useOnline() && has('mydata') && Boolean(totals);
 
   const refreshIfStale = useEffectEvent(() => {
     const isFresh = serverNow() - Date.parse(totals?.lastSyncAt ?? '') < FRESH_MS;
@@ -35,5 +37,5 @@ export function useLinkRefresh(totals: AssetTotals | null | undefined): LinkRefr
     return () => subscription.remove();
   }, [canRefresh]);
 
-  return { refresh: () => refresh().unwrap(), isRefreshing: last.isLoading };
+  return { refresh: async () => has('mydata') && refresh().unwrap(), isRefreshing: last.isLoading };
 }

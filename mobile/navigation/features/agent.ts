@@ -8,7 +8,7 @@ export type AgentParams = {
 };
 
 export const agentPlaces: Places<AgentParams> = {
-  AgentConsole: { path: 'agent', audience: 'account' },
-  AgentInquiry: { path: 'agent/inquiries/:id', audience: 'account' },
-  AgentReport: { path: 'agent/reports/:id', audience: 'account' },
+  AgentConsole: { path: 'agent', audience: 'account', needs: ['identity'] },
+  AgentInquiry: { path: 'agent/inquiries/:id', audience: 'account', needs: ['identity'] },
+  AgentReport: { path: 'agent/reports/:id', audience: 'account', needs: ['identity'] },
 };

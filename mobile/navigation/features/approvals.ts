@@ -5,5 +5,5 @@ export type ApprovalsParams = {
 };
 
 export const approvalsPlaces: Places<ApprovalsParams> = {
-  CertificateSignIn: { path: 'sign-in/certificate', audience: 'guest' },
+  CertificateSignIn: { path: 'sign-in/certificate', audience: 'guest', needs: ['identity'] },
 };

@@ -7,6 +7,6 @@ export type CompareParams = {
 };
 
 export const comparePlaces: Places<CompareParams> = {
-  Compare: { path: 'compare' },
+  Compare: { path: 'compare', needs: ['lenders'] },
   Comparison: { path: 'compare/:id' },
 };

@@ -6,6 +6,6 @@ export type ConsentsParams = {
 };
 
 export const consentsPlaces: Places<ConsentsParams> = {
-  Consents: { path: 'consents', audience: 'verified' },
-  Document: { path: 'documents/:name', audience: 'anyone' },
+  Consents: { path: 'consents', audience: 'verified', needs: ['identity'] },
+  Document: { path: 'documents/:name', audience: 'anyone', needs: ['identity'] },
 };

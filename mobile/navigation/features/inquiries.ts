@@ -7,7 +7,7 @@ export type InquiriesParams = {
 };
 
 export const inquiriesPlaces: Places<InquiriesParams> = {
-  Inquiries: { path: 'inquiries' },
-  InquiryCompose: { path: 'inquiries/new' },
+  Inquiries: { path: 'inquiries', needs: ['agents'] },
+  InquiryCompose: { path: 'inquiries/new', needs: ['agents'] },
   Inquiry: { path: 'inquiries/:id' },
 };

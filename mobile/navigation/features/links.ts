@@ -9,8 +9,8 @@ export type LinksParams = {
 };
 
 export const linksPlaces: Places<LinksParams> = {
-  LinkInstitution: { path: 'link' },
-  LinkConsent: { path: 'link/consent' },
-  LinkReturn: { path: 'link/return', audience: 'anyone' },
+  LinkInstitution: { path: 'link', needs: ['mydata'] },
+  LinkConsent: { path: 'link/consent', needs: ['mydata'] },
+  LinkReturn: { path: 'link/return', audience: 'anyone', needs: ['mydata'] },
   Link: { path: 'links/:id' },
 };

@@ -5,5 +5,5 @@ export type ProductsParams = {
 };
 
 export const productsPlaces: Places<ProductsParams> = {
-  Products: { path: 'products' },
+  Products: { path: 'products', needs: ['products'] },
 };

@@ -5,5 +5,5 @@ export type RecommendParams = {
 };
 
 export const recommendPlaces: Places<RecommendParams> = {
-  Recommend: { path: 'recommend' },
+  Recommend: { path: 'recommend', needs: ['lenders'] },
 };

@@ -6,6 +6,6 @@ export type ReportsParams = {
 };
 
 export const reportsPlaces: Places<ReportsParams> = {
-  Reports: { path: 'reports' },
+  Reports: { path: 'reports', needs: ['agents', 'bureau'] },
   Report: { path: 'reports/:id' },
 };

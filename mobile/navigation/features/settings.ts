@@ -9,7 +9,7 @@ export type SettingsParams = {
 
 export const settingsPlaces: Places<SettingsParams> = {
   Settings: { path: 'settings', audience: 'account' },
-  Permissions: { path: 'settings/permissions', audience: 'account' },
+  Permissions: { path: 'settings/permissions', audience: 'account', needs: ['identity'] },
   ChangePassword: { path: 'settings/password', audience: 'account' },
   DeleteAccount: { path: 'settings/delete-account', audience: 'account' },
 };

@@ -5,5 +5,5 @@ export type ValuationsParams = {
 };
 
 export const valuationsPlaces: Places<ValuationsParams> = {
-  Valuation: { path: 'valuation' },
+  Valuation: { path: 'valuation', needs: ['valuation'] },
 };
