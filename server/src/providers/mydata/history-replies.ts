@@ -1,11 +1,12 @@
+import type { CardEvent } from '@csf/contract/ledger/card-events';
+import { type Entry, WON } from '@csf/contract/ledger/entries';
 import { z } from 'zod';
-import { amountOf, count, currency, decimal, listOf, moment, optional, text, WON } from './scalars';
-import type { CardEvent, LedgerEntry } from './types';
+import { amountOf, count, currency, decimal, listOf, moment, optional, text } from './scalars';
 
 const MIDNIGHT = '00:00:00';
 
 interface Movement {
-  type: LedgerEntry['type'];
+  type: Entry['type'];
   /** Whether the money came to the member. Where left out, the amount's own sign stands. */
   incoming?: boolean;
 }
@@ -45,9 +46,9 @@ function signed(amount: number, incoming: boolean | undefined): number {
   return incoming ? Math.abs(amount) : 0 - Math.abs(amount);
 }
 
-function ledgerPage(movements: Partial<Record<string, Movement>>): z.ZodType<LedgerEntry[]> {
+function ledgerPage(movements: Partial<Record<string, Movement>>): z.ZodType<Entry[]> {
   return z.object({ trans_list: listOf(ledgerRow) }).transform((reply) =>
-    reply.trans_list.map((row): LedgerEntry => {
+    reply.trans_list.map((row): Entry => {
       const { type, incoming } = movements[row.trans_type] ?? { type: 'other' };
       return {
         day: row.trans_dtime.day,

@@ -1,3 +1,5 @@
+import type { CardEvent } from '@csf/contract/ledger/card-events';
+import type { Entry, Period } from '@csf/contract/ledger/entries';
 import type { z } from 'zod';
 import { MyDataError } from './faults';
 import { approvalPage, depositPage, loanPage } from './history-replies';
@@ -5,16 +7,7 @@ import { accountCall } from './holdings';
 import { pagesOf } from './paging';
 import { toWireDay } from './scalars';
 import type { DataCall, Session } from './session';
-import type {
-  CardEvent,
-  CardListing,
-  DepositListing,
-  LedgerEntry,
-  Listing,
-  LoanListing,
-  Period,
-  StreamName,
-} from './types';
+import type { CardListing, DepositListing, Listing, LoanListing, StreamName } from './types';
 
 const MAX_ROWS_A_DAY = 20_000;
 
@@ -72,7 +65,7 @@ export function readLedger(
   session: Session,
   listing: DepositListing | LoanListing,
   period: Period,
-): AsyncGenerator<WholeDays<LedgerEntry>> {
+): AsyncGenerator<WholeDays<Entry>> {
   const call = accountCall(session, listing, listing.type, 'transactions');
   return wholeDays(session, call, listing.type === 'deposit' ? depositPage : loanPage, period);
 }

@@ -1,3 +1,4 @@
+import { WON } from '@csf/contract/ledger/entries';
 import type { LoanKind } from '@csf/contract/loans/schemas';
 import { z } from 'zod';
 import {
@@ -13,7 +14,6 @@ import {
   optional,
   rate,
   text,
-  WON,
 } from './scalars';
 import type {
   CardListing,

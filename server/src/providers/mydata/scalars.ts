@@ -1,9 +1,9 @@
+import { WON } from '@csf/contract/ledger/entries';
 import { z } from 'zod';
 
 // The standard sends every scalar as a string and leaves empty fields out. Some providers send
 // native numbers, booleans, null or "" instead, and all are accepted.
 
-export const WON = 'KRW';
 const OPEN_ENDED = '9999-12-31';
 const DECIMAL = /^-?\d{1,15}(\.\d{1,5})?$/;
 

@@ -1,4 +1,4 @@
-import type { AccountTransaction } from '@csf/contract/accounts/schemas';
+import type { Money } from '@csf/contract/ledger/entries';
 import type { Industry } from '@csf/contract/links/schemas';
 import type { LoanKind } from '@csf/contract/loans/schemas';
 
@@ -22,12 +22,6 @@ export interface Tokens {
   accessExpiresAt: string;
   refreshToken: string;
   refreshExpiresAt: string;
-}
-
-/** Whole won, or up to three decimals of another currency. */
-export interface Money {
-  currency: string;
-  amount: number;
 }
 
 interface Listed {
@@ -107,42 +101,3 @@ export interface Figures {
 
 /** Each is one of the standard's history calls, and has its own cursor. */
 export type StreamName = 'deposit' | 'loan' | 'domestic' | 'overseas';
-
-/** Seoul days, both ends included. */
-export interface Period {
-  from: string;
-  to: string;
-}
-
-export interface LedgerEntry {
-  day: string;
-  /** `HH:mm:ss`, where the bank gives it. */
-  time?: string | undefined;
-  /** The bank's own number for the row within its day, where it gives one. */
-  reference?: string | undefined;
-  type: AccountTransaction['type'];
-  currency: string;
-  amount: number;
-  balance: number;
-  interest?: number | undefined;
-  memo?: string | undefined;
-  channel?: string | undefined;
-}
-
-/** An approval, or a later change to one. */
-export interface CardEvent {
-  /** The day of this event, by which the issuer orders its rows. */
-  day: string;
-  time: string;
-  type: 'approved' | 'cancelled' | 'corrected';
-  approvalNumber: string;
-  approvedOn: string;
-  approvedTime: string;
-  currency: string;
-  amount: number;
-  correctedAmount?: number | undefined;
-  /** Abroad, where the issuer fixes it at approval. */
-  wonAmount?: number | undefined;
-  merchant?: string | undefined;
-  instalments?: number | undefined;
-}

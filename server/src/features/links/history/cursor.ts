@@ -1,5 +1,5 @@
+import type { Period } from '@csf/contract/ledger/entries';
 import { addDays, addMonths } from '@csf/contract/time/seoul';
-import type { Period } from '../../../providers/mydata/types';
 
 /** Days that are read again, for rows that an institution posts late under an earlier date. */
 const OVERLAP_DAYS = 7;

@@ -1,8 +1,9 @@
+import { groupBy } from '@csf/contract/group-by';
+import type { CardEvent } from '@csf/contract/ledger/card-events';
+import { mergeEvents } from '@csf/contract/ledger/card-events';
+import type { Entry } from '@csf/contract/ledger/entries';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
-import type { CardEvent, LedgerEntry } from '../../../providers/mydata/types';
-import { groupBy } from './group-by';
-import { mergeEvents } from './purchases';
 import { countDays, type DayRow, loadDays, openDay, sealDay } from './repository';
 
 /** Days ready to be written, and how many rows they add to what is stored. */
@@ -16,7 +17,7 @@ function total(days: { rowCount: number }[]): number {
 }
 
 /** A row that arrives mid-query can push a numbered row onto the next page as well. */
-function withoutRepeats(entries: LedgerEntry[]): LedgerEntry[] {
+function withoutRepeats(entries: Entry[]): Entry[] {
   const seen = new Set<string>();
   return entries.filter(({ reference, time, currency, amount, balance }) => {
     if (reference === undefined) return true;
@@ -30,7 +31,7 @@ export async function ledgerDays(
   tx: Db,
   member: Account,
   holdingId: string,
-  entries: LedgerEntry[],
+  entries: Entry[],
 ): Promise<DayChanges> {
   const [newest, oldest] = [entries[0], entries.at(-1)];
   if (!newest || !oldest) return { days: [], added: 0 };

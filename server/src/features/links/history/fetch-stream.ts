@@ -1,9 +1,9 @@
+import type { Period } from '@csf/contract/ledger/entries';
 import { daysBetween, seoulDay } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import { hasFault } from '../../../providers/mydata/faults';
 import { readCardEvents, readLedger } from '../../../providers/mydata/history';
 import type { Session } from '../../../providers/mydata/session';
-import type { Period } from '../../../providers/mydata/types';
 import type { Holding } from '../holdings/repository';
 import { linkSettings } from '../settings';
 import { type Run, write } from '../sync/run';

@@ -1,13 +1,13 @@
+import { groupBy } from '@csf/contract/group-by';
+import type { CardEvent } from '@csf/contract/ledger/card-events';
+import { netAmountsOf, type Purchase, purchasesOf } from '@csf/contract/ledger/card-events';
 import type { Page, PageQuery } from '@csf/contract/route';
 import { addDays } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import { pageSize } from '../../../platform/db/paging';
 import type { Account } from '../../../platform/members/member';
-import type { CardEvent } from '../../../providers/mydata/types';
 import { loadHoldings } from '../holdings/repository';
 import { loadLinks } from '../repository';
-import { groupBy } from './group-by';
-import { netAmountsOf, type Purchase, purchasesOf } from './purchases';
 import { periodOfMonths, readPlace } from './read-ledger';
 import { type DayRow, loadPeriod, openDay } from './repository';
 

@@ -1,11 +1,11 @@
 import type { AccountTransaction } from '@csf/contract/accounts/schemas';
+import type { Entry, Period } from '@csf/contract/ledger/entries';
 import type { Page } from '@csf/contract/route';
 import { lastDayOfMonth, seoulInstant } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/database';
 import { AppError } from '../../../platform/errors';
 import type { Account } from '../../../platform/members/member';
-import type { LedgerEntry, Period } from '../../../providers/mydata/types';
 import { countDays, loadDays, openDay } from './repository';
 
 const ALL_TIME: Period = { from: '1900-01-01', to: '9999-12-31' };
@@ -38,7 +38,7 @@ export function periodOfMonths(fromMonth: string, toMonth: string): Period {
   return { from, to: toMonth === '9999-12' ? ALL_TIME.to : lastDayOfMonth(toMonth) };
 }
 
-function toTransaction(query: LedgerQuery, entry: LedgerEntry, number: number): AccountTransaction {
+function toTransaction(query: LedgerQuery, entry: Entry, number: number): AccountTransaction {
   return {
     id: `${entry.day}_${number}`,
     accountId: query.accountId,
@@ -47,7 +47,7 @@ function toTransaction(query: LedgerQuery, entry: LedgerEntry, number: number): 
     type: entry.type,
     currency: entry.currency,
     amount: entry.amount,
-    balance: entry.balance,
+    balance: entry.balance ?? 0,
     interest: entry.interest ?? null,
     memo: (query.showMemos ? entry.memo : undefined) ?? null,
     channel: entry.channel ?? null,
@@ -75,7 +75,7 @@ export async function readLedgerPage(
 
   const items: AccountTransaction[] = [];
   for (const row of await loadDays(db, query.accountId, [...unread.keys()])) {
-    const oldestFirst = openDay<LedgerEntry>(member, row).reverse();
+    const oldestFirst = openDay<Entry>(member, row).reverse();
     const end = unread.get(row.day) ?? 0;
     const start = Math.max(0, end - (query.size - items.length));
     const shown = oldestFirst

@@ -1,7 +1,7 @@
+import type { Period } from '@csf/contract/ledger/entries';
 import { and, between, desc, eq, inArray, min, sql, sum } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
-import type { Period } from '../../../providers/mydata/types';
 import { historyCursors, historyDays } from '../tables';
 import { NO_PASS } from './cursor';
 

@@ -1,13 +1,12 @@
 import type { Account, AccountProduct } from '@csf/contract/accounts/schemas';
+import { type Money, WON } from '@csf/contract/ledger/entries';
 import type { LoanKind } from '@csf/contract/loans/schemas';
 import { daysBetween } from '@csf/contract/time/seoul';
-import { WON } from '../../../providers/mydata/scalars';
 import type {
   CardListing,
   DepositListing,
   Figures,
   Listing,
-  Money,
 } from '../../../providers/mydata/types';
 import { particularsOf } from '../banks';
 import type { ProductRule } from '../banks/particulars';

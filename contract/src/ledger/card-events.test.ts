@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { CardEvent } from '../../../providers/mydata/types';
-import { mergeEvents, purchasesOf } from './purchases';
+import { type CardEvent, mergeEvents, purchasesOf } from './card-events';
 
 const approved: CardEvent = {
   day: '2027-03-28',

@@ -1,7 +1,24 @@
-import { seoulInstant } from '@csf/contract/time/seoul';
-import { WON } from '../../../providers/mydata/scalars';
-import type { CardEvent, Money } from '../../../providers/mydata/types';
-import { groupBy } from './group-by';
+import { groupBy } from '../group-by';
+import { seoulInstant } from '../time/seoul';
+import { type Money, WON } from './entries';
+
+/** An approval, or a later change to one. */
+export interface CardEvent {
+  /** The day of this event, by which the issuer orders its rows. */
+  day: string;
+  time: string;
+  type: 'approved' | 'cancelled' | 'corrected';
+  approvalNumber: string;
+  approvedOn: string;
+  approvedTime: string;
+  currency: string;
+  amount: number;
+  correctedAmount?: number | undefined;
+  /** Abroad, where the issuer fixes it at approval. */
+  wonAmount?: number | undefined;
+  merchant?: string | undefined;
+  instalments?: number | undefined;
+}
 
 /** A purchase after every cancellation, refund and correction of it. */
 export interface Purchase {
