@@ -61,6 +61,11 @@ export const commonErrors = {
     ko: '상담원만 이용할 수 있어요.',
     en: 'Only support agents can open this.',
   },
+  wrong_host: {
+    status: 403,
+    ko: '터미널에 나온 주소로만 열 수 있어요.',
+    en: 'This server answers only at the address that it printed.',
+  },
   not_found: {
     status: 404,
     ko: '찾는 내용이 없어요.',

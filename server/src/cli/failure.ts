@@ -12,9 +12,16 @@ export function explainFailure(error: unknown): string | undefined {
   const code = String(codeOf(error));
   if (code === 'EADDRINUSE' && 'port' in error)
     return `Port ${error.port} is in use. Stop what is using it, or choose another with --port.`;
+  if (code === 'ENOSPC' || code === 'EDQUOT')
+    return 'The disk is full. What was saved before is safe: free some space and start again.';
   if (isOutage(error)) return 'Cannot reach the database at DATABASE_URL.';
   // PostgreSQL's refusals of a role, a password, a database name or a privilege.
   if (/^(28|3D|42501|42704)/.test(code))
     return `The database refused: ${(error.cause instanceof Error ? error.cause : error).message}`;
   return 'syscall' in error ? error.message : undefined;
+}
+
+export function halt(error: unknown): never {
+  console.error(explainFailure(error) ?? error);
+  process.exit(1);
 }

@@ -3,9 +3,10 @@ import { version } from '../../../package.json';
 import { FEATURES } from '../all-features';
 import { rotateKeys } from '../platform/crypto/rotate';
 import { runDemo } from './demo/run';
-import { explainFailure } from './failure';
+import { halt } from './failure';
 import { runMigrations } from './migrate';
 import { withContext } from './operator-context';
+import { definePersonal } from './personal/commands';
 import { serve, work } from './serve';
 
 function readPort(text: string): number {
@@ -14,15 +15,17 @@ function readPort(text: string): number {
   throw new InvalidArgumentError('A port is a number from 1 to 65534.');
 }
 
+function withPort(command: Command): Command {
+  return command.addOption(
+    new Option('--port <number>', 'the port to listen on')
+      .env('PORT')
+      .argParser(readPort)
+      .default(3000),
+  );
+}
+
 function listening(command: Command): Command {
-  return command
-    .addOption(
-      new Option('--port <number>', 'the port to listen on')
-        .env('PORT')
-        .argParser(readPort)
-        .default(3000),
-    )
-    .option('--host <address>', 'the address to listen on', '127.0.0.1');
+  return withPort(command).option('--host <address>', 'the address to listen on', '127.0.0.1');
 }
 
 const program = new Command('credit-score-finance').version(version);
@@ -32,6 +35,8 @@ listening(program.command('demo'))
   .option('--data <folder>', 'where the demo keeps its data', '.data')
   .option('--public-host <address>', 'the address at which other devices reach this one')
   .action(runDemo);
+
+definePersonal(withPort(program.command('personal')));
 
 listening(program.command('serve'))
   .description('answer the API and serve the web app')
@@ -60,13 +65,8 @@ program
 const builtIn = new Set(program.commands);
 for (const feature of FEATURES) feature.commands?.(program, withContext);
 for (const command of program.commands.filter((each) => !builtIn.has(each))) {
-  command.option('--data <folder>', "work on a stopped demo's data instead of DATABASE_URL");
+  command.option('--data <folder>', 'work on the folder of a stopped demo or personal');
   for (const subcommand of command.commands) subcommand.configureHelp({ showGlobalOptions: true });
 }
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(explainFailure(error) ?? error);
-  process.exit(1);
-}
+await program.parseAsync().catch(halt);

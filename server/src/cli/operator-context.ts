@@ -14,7 +14,9 @@ import { createLog, type Log } from '../platform/log';
 import { openContext } from '../platform/open-context';
 import { coreSettings, databaseSettings } from '../platform/settings';
 import { checkSettings, type Environment, readSettings } from '../platform/settings-group';
-import { holdsDemo, lockFolder, masterKeyOf, openDemoDatabase } from './demo/folder';
+import { lockDemoFolder, openDemoDatabase } from './demo/folder';
+import { holdsDatabase, holdsPersonalData, masterKeyOf } from './folder/store';
+import { withStoppedPersonal } from './personal/tasks';
 import { Shutdown } from './shutdown';
 
 async function contextOn(
@@ -54,14 +56,16 @@ export function openOnPostgres(shutdown: Shutdown, limits?: PoolConfig): Promise
 }
 
 async function openOnDemo(folder: string, shutdown: Shutdown): Promise<Context> {
-  if (!holdsDemo(folder)) throw new OperatorError(`${folder} holds no demo.`);
-  lockFolder(folder);
-  const environment = { ...process.env, STAGING: 'true', MASTER_KEY: masterKeyOf(folder) };
+  if (!holdsDatabase(folder)) throw new OperatorError(`${folder} holds no demo.`);
+  await lockDemoFolder(folder);
+  const environment = { ...process.env, STAGING: 'true', MASTER_KEY: await masterKeyOf(folder) };
   return contextOn(await openDemoDatabase(folder), environment, createLog('warn'), shutdown);
 }
 
 export const withContext: WithContext = async (command, work) => {
   const { data } = command.optsWithGlobals<{ data?: string }>();
+  if (data && holdsPersonalData(resolve(data)))
+    return withStoppedPersonal(resolve(data), ({ context }) => work(context));
   const shutdown = new Shutdown();
   try {
     await work(await (data ? openOnDemo(resolve(data), shutdown) : openOnPostgres(shutdown)));

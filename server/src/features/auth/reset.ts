@@ -1,12 +1,26 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { IdentityInput } from '@csf/contract/auth/schemas';
 import type { InputOf, ReplyOf } from '@csf/contract/client';
-import { AppError } from '../../platform/errors';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/db/database';
+import { AppError, OperatorError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
-import { lockAccountByCi, setPasswordHash } from '../members/service';
+import { type Account, withMember } from '../../platform/members/member';
+import { firstAccountId, lockAccountByCi, setPasswordHash } from '../members/service';
 import { judgeCode, storeChallenge, textCode, toSentCode } from './challenges';
 import { forgiveGuesses, hashNewPassword } from './passwords';
 import { endSessions } from './sessions';
+
+async function replacePassword(
+  context: Context,
+  tx: Db,
+  account: Account,
+  passwordHash: string,
+): Promise<void> {
+  await setPasswordHash(tx, account, passwordHash);
+  await endSessions(tx, account);
+  for (const feature of context.features) await feature.onPasswordReset?.(context, tx, account);
+}
 
 export async function startReset(
   call: PublicCall,
@@ -31,12 +45,29 @@ export async function confirmReset(
     const account = await lockAccountByCi(context, tx, identity.ci);
     if (!account) return new AppError('person_has_no_account');
 
-    await setPasswordHash(tx, account, passwordHash);
-    await endSessions(tx, account);
-    for (const feature of context.features) await feature.onPasswordReset?.(context, tx, account);
+    await replacePassword(context, tx, account, passwordHash);
     return account;
   });
   if (outcome instanceof AppError) throw outcome;
   await forgiveGuesses(context, outcome.email);
   return { email: outcome.email };
+}
+
+/** For the one account of a server without `identity`, whose owner proves it by having the folder. */
+export async function resetOwnerPassword(
+  context: Context,
+): Promise<{ email: string; password: string }> {
+  const password = Array.from({ length: 4 }, () => randomBytes(2).toString('hex')).join('-');
+  const passwordHash = await hashNewPassword(context, password, 'password');
+  const id = await firstAccountId(context.db);
+  const email =
+    id &&
+    (await withMember(context, id, async (tx, member) => {
+      await replacePassword(context, tx, member, passwordHash);
+      return member.email;
+    }));
+  if (!email)
+    throw new OperatorError('There is no account yet. Open the link that `personal` prints.');
+  await forgiveGuesses(context, email);
+  return { email, password };
 }

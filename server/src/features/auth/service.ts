@@ -1,2 +1,3 @@
 export { startSession } from './sessions';
+export { resetOwnerPassword } from './reset';
 export { needsSetup } from './setup';

@@ -1,0 +1,39 @@
+import { TEST_PASSWORD, TestClient } from '@csf/server/testing/client';
+import { type PersonalProcess, startPersonal } from '../../scripts/personal-process';
+import { test as base } from './index';
+
+export { expect, expectAccessible, screenshot } from './index';
+
+export const OWNER = { email: 'me@example.com', password: TEST_PASSWORD };
+const START_LIMIT_MS = 240_000;
+
+interface Fixtures {
+  /** The built `personal`, on an empty folder of this test's own. */
+  personal: PersonalProcess;
+  /** Its one account, set up through the API. `openAs(owner, path)` signs the page in. */
+  owner: TestClient;
+}
+
+/** The same `test` as the other journeys', with its pages pointed at `personal`. */
+export const test = base.extend<Fixtures>({
+  baseURL: ({ personal }, use) => use(personal.url),
+
+  personal: [
+    async ({}, use, testInfo) => {
+      const personal = await startPersonal();
+      await use(personal);
+      if (testInfo.status !== testInfo.expectedStatus) {
+        await testInfo.attach('personal output', { body: personal.output().slice(-4000) });
+      }
+      await personal.stop();
+    },
+    { timeout: START_LIMIT_MS },
+  ],
+
+  owner: async ({ personal }, use) => {
+    const setupCode = new URL(personal.setupLink()).searchParams.get('code') ?? '';
+    const body = { ...OWNER, setupCode };
+    const session = await new TestClient(personal.url).call('POST /auth/sign-up', { body });
+    await use(new TestClient(personal.url, session, OWNER));
+  },
+});
