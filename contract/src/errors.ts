@@ -5,6 +5,8 @@ import { approvalsErrors } from './approvals/errors';
 import { authErrors } from './auth/errors';
 import { cardsErrors } from './cards/errors';
 import { compareErrors } from './compare/errors';
+import { creditErrors } from './credit/errors';
+import { loansErrors } from './loans/errors';
 import { moneyErrors } from './money/errors';
 import { importsErrors } from './imports/errors';
 import { inputErrors } from './input/errors';
@@ -22,11 +24,13 @@ const errors = {
   ...authErrors,
   ...cardsErrors,
   ...compareErrors,
+  ...creditErrors,
   ...importsErrors,
   ...inputErrors,
   ...moneyErrors,
   ...inquiriesErrors,
   ...linksErrors,
+  ...loansErrors,
   ...productsErrors,
   ...raiseErrors,
   ...rateCutErrors,

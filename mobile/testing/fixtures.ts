@@ -33,6 +33,7 @@ export function aScore(changes: Partial<LatestScore> = {}): LatestScore {
     cause: 'check',
     fetchedAt: '2027-01-05T03:00:00.000Z',
     change: null,
+    freshness: { sources: ['bureau'], asOf: '2027-01-05T03:00:00.000Z', gaps: [] },
     ...changes,
   };
 }
@@ -49,10 +50,16 @@ export function aLoan(changes: Partial<Loan> = {}): Loan {
     outstanding: 4_000_000,
     rate: 5.2,
     startDate: '2025-06-10',
+    maturityDate: null,
+    method: null,
+    monthlyPayment: null,
+    payingAccountId: null,
     nextDueDate: '2027-01-10',
+    scheduledDueDate: '2027-01-10',
     daysPastDue: 0,
     overdueIsEstimate: false,
     source: 'bureau',
+    freshness: { sources: ['bureau'], asOf: '2027-01-05T03:00:00.000Z', gaps: [] },
     ...changes,
   };
 }

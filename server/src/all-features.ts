@@ -8,6 +8,7 @@ import { compareFeature } from './features/compare';
 import { configFeature } from './features/config';
 import { consentsFeature } from './features/consents';
 import { creditFeature } from './features/credit';
+import { debtsFeature } from './features/debts';
 import { homeFeature } from './features/home';
 import { inquiriesFeature } from './features/inquiries';
 import { linksFeature } from './features/links';
@@ -30,7 +31,9 @@ export const FEATURES: readonly Feature[] = [
   compareFeature,
   configFeature,
   consentsFeature,
+  // Before any other source of loans, so that an upgraded loan keeps the bureau's id.
   creditFeature,
+  debtsFeature,
   homeFeature,
   inquiriesFeature,
   linksFeature,

@@ -1,5 +1,6 @@
-import { pageOf, pageQuery, type RouteTable } from '../route';
-import { checkOutcome, creditDetail, snapshot } from './schemas';
+import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
+import { scoreInput } from './input';
+import { checkOutcome, creditDetail, ownScore, snapshot } from './schemas';
 
 export const creditRoutes = {
   'GET /credit': {
@@ -18,5 +19,24 @@ export const creditRoutes = {
     access: 'member',
     query: pageQuery,
     reply: pageOf(snapshot),
+  },
+  'POST /credit/scores': {
+    summary: 'Record a score that the member saw elsewhere. It is not a snapshot',
+    access: 'member',
+    body: scoreInput,
+    reply: ownScore,
+  },
+  'PUT /credit/scores/:id': {
+    summary: 'Change a typed score',
+    access: 'member',
+    params: idParams,
+    body: scoreInput,
+    reply: ownScore,
+  },
+  'DELETE /credit/scores/:id': {
+    summary: 'Delete a typed or imported score',
+    access: 'member',
+    params: idParams,
+    reply: done,
   },
 } satisfies RouteTable;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { heldCard } from '../cards/held-card';
+import { freshness, sourceKind } from '../freshness/schemas';
 import { loan } from '../loans/schemas';
-import { id, instant, month } from '../route';
+import { day, id, instant, month } from '../route';
 
 export const bureauName = z.enum(['KCB', 'NICE']);
 export type BureauName = z.output<typeof bureauName>;
@@ -23,8 +24,25 @@ export const snapshot = z.object({
 });
 export type Snapshot = z.output<typeof snapshot>;
 
-/** The latest snapshot. `change` is null on a first check. */
-export const latestScore = snapshot.extend({ change: z.int().nullable() });
+/** A score that the member typed, or that came in one of their files. */
+export const ownScore = z.object({
+  id,
+  bureau: bureauName,
+  score,
+  date: day,
+  source: sourceKind.extract(['typed', 'file', 'app']),
+});
+export type OwnScore = z.output<typeof ownScore>;
+
+/**
+ * The latest snapshot. Where no bureau has given one, it is the member's own latest score: `cause`
+ * is then `typed` or `imported`, and `fetchedAt` the start of its day. `change` is null on a first.
+ */
+export const latestScore = snapshot.extend({
+  cause: z.enum([...snapshotCause.options, 'typed', 'imported']),
+  change: z.int().nullable(),
+  freshness,
+});
 export type LatestScore = z.output<typeof latestScore>;
 
 export const unscored = z.object({
@@ -55,11 +73,11 @@ export const reasonCode = z.enum([
 export const scoreReason = z.object({ code: reasonCode, month, points: z.int() });
 export type ScoreReason = z.output<typeof scoreReason>;
 
-/** Both `latest` and `unscored` are null until the first check. */
+/** Both `latest` and `unscored` are null until a score is checked, typed or imported. */
 export const creditStanding = z.object({
   latest: latestScore.nullable(),
   unscored: unscored.nullable(),
-  /** The bureau's months, oldest first, ending with the latest score. */
+  /** One bureau's months, oldest first, ending with the latest score. */
   history: z.array(monthlyScore),
 });
 export type CreditStanding = z.output<typeof creditStanding>;
@@ -68,6 +86,8 @@ export const creditDetail = creditStanding.extend({
   /** The most recent ones, newest first. */
   snapshots: z.array(snapshot),
   reasons: z.array(scoreReason),
+  /** Newest first. */
+  ownScores: z.array(ownScore),
   loans: z.array(loan),
   cards: z.array(heldCard),
 });

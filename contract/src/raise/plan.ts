@@ -2,7 +2,7 @@ import type { HeldCard } from '../cards/held-card';
 import { nextGrade } from '../credit/grade';
 import type { BureauName } from '../credit/schemas';
 import { isOverdue } from '../loans/overdue';
-import type { Loan } from '../loans/schemas';
+import type { BureauLoan } from '../loans/schemas';
 import type { RaiseItem } from './items';
 import type { PlanStep } from './schemas';
 
@@ -16,13 +16,13 @@ export interface PlanPolicy {
 export interface PlanFacts {
   bureau: BureauName;
   score: number | null;
-  loans: readonly Loan[];
+  loans: readonly BureauLoan[];
   cards: readonly HeldCard[];
   /** The items that can help if sent today. */
   sendable: RaiseItem[];
 }
 
-function clearArrears(loans: readonly Loan[]): PlanStep | null {
+function clearArrears(loans: readonly BureauLoan[]): PlanStep | null {
   const overdue = loans.filter(isOverdue).sort((a, b) => b.daysPastDue - a.daysPastDue);
   const [longest] = overdue;
   if (!longest) return null;
@@ -41,8 +41,8 @@ function lowerCardUse(cards: readonly HeldCard[], targetPercent: number): PlanSt
   return { kind: 'lower_card_use', usedPercent, targetPercent, reduceBy };
 }
 
-function repayHighCost(loans: readonly Loan[], highCostRate: number): PlanStep | null {
-  const costOf = (loan: Loan): number => loan.rate ?? highCostRate;
+function repayHighCost(loans: readonly BureauLoan[], highCostRate: number): PlanStep | null {
+  const costOf = (loan: BureauLoan): number => loan.rate ?? highCostRate;
   const [dearest] = loans
     .filter(({ outstanding }) => outstanding > 0)
     .filter(({ kind, rate }) => kind === 'card_loan' || (rate ?? 0) >= highCostRate)

@@ -1,7 +1,10 @@
 import type { CreditDetail } from '../credit/schemas';
+import type { BureauLoan } from '../loans/schemas';
 import type { PlanStep } from '../raise/schemas';
 
-export type CreditFacts = Pick<CreditDetail, 'latest' | 'history' | 'loans' | 'cards'>;
+export interface CreditFacts extends Pick<CreditDetail, 'latest' | 'history' | 'cards'> {
+  loans: BureauLoan[];
+}
 
 /** What a report says about the member's credit. What weighs on it comes from the raising plan. */
 export type Finding =

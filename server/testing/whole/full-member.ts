@@ -13,6 +13,15 @@ export const LOAN_REQUEST: CompareRequest = {
   housing: 'jeonse',
   termMonths: 36,
 };
+export const TYPED_SCORE = { bureau: 'NICE', score: '803점', date: '2025. 3. 2.' };
+export const TYPED_LOAN = {
+  name: '삼촌에게 빌린 돈',
+  kind: 'other',
+  principal: '432만',
+  outstanding: 3_210_000,
+  rate: '1.5%',
+  startDate: '2024-02-29',
+} as const;
 export const PLATE = '123가4567';
 export const QUESTION = '점수가 왜 내려갔는지 궁금해요';
 export const ANSWER = '카드 사용액이 늘어서 그래요';
@@ -29,6 +38,8 @@ type Kind =
   | 'offer'
   | 'raise'
   | 'report'
+  | 'score'
+  | 'typedLoan'
   | 'valuation'
   | 'unspentRaise'
   | 'unspentRenewal'
@@ -75,6 +86,8 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   const valuation = await member.call('POST /valuations', { body: { plate: PLATE } });
   const loan = firstId((await member.call('GET /loans')).items);
   await member.call('POST /rate-cut', { body: { loanId: loan, changes: ['promotion'] } });
+  const typedLoan = await member.call('POST /loans', { body: TYPED_LOAN });
+  const score = await member.call('POST /credit/scores', { body: TYPED_SCORE });
   const card = firstId(link.cards);
   await member.call('PATCH /cards/:id', { params: { id: card }, body: { monthlyTarget: 876_000 } });
   const report = await member.call('POST /reports');
@@ -112,6 +125,8 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       offer: firstId(comparison.offers),
       raise: raise.id,
       report: report.id,
+      score: score.id,
+      typedLoan: typedLoan.id,
       valuation: valuation.id,
       unspentRaise: await approveItems(system, member, ['income']),
       unspentRenewal: await approveItems(system, member, PAYMENT_ITEMS, 'renewal'),

@@ -1,7 +1,15 @@
 import type { RequestOf } from '@csf/contract/client';
 import type { RouteKey } from '@csf/contract/routes';
 import { TEST_PASSWORD } from '../client';
-import { ANSWER, type FullMember, LOAN_REQUEST, PLATE, QUESTION } from './full-member';
+import {
+  ANSWER,
+  type FullMember,
+  LOAN_REQUEST,
+  PLATE,
+  QUESTION,
+  TYPED_LOAN,
+  TYPED_SCORE,
+} from './full-member';
 
 export type Samples = { [Key in RouteKey]: RequestOf<Key> };
 
@@ -45,6 +53,8 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /credit': {},
     'POST /credit/refresh': {},
     'GET /credit/snapshots': {},
+    'POST /credit/scores': { body: TYPED_SCORE },
+    'PUT /credit/scores/:id': { ...of(ids.score), body: TYPED_SCORE },
     'POST /approvals': { body: { purpose: 'link', institutionIds: ['k-bank'] } },
     'GET /approvals/:id': of(ids.approval),
     'GET /raise/overview': {},
@@ -70,6 +80,8 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /cards/transactions': { query: { cardId: ids.card } },
     'GET /cards/recommend': {},
     'GET /loans': {},
+    'POST /loans': { body: TYPED_LOAN },
+    'PUT /loans/:id': { ...of(ids.typedLoan), body: TYPED_LOAN },
     'POST /rate-cut': {
       body: { loanId: ids.loan, changes: ['promotion'], incomeRisePercent: '12%' },
     },
@@ -108,6 +120,8 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'POST /inquiries/:id/close': of(ids.inquiry),
     'DELETE /approvals/:id': of(ids.approval),
     'DELETE /raise/renewal': {},
+    'DELETE /credit/scores/:id': of(ids.score),
+    'DELETE /loans/:id': of(ids.typedLoan),
     'DELETE /compare/:id': of(ids.comparison),
     'DELETE /valuations/:id': of(ids.valuation),
     'DELETE /links/:id': of(ids.link),

@@ -5,19 +5,18 @@ import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import type { MemberCall } from '../../platform/http/call';
 import { identityOf, type Member } from '../../platform/members/member';
-import { readSummary, writeSummary } from '../../platform/summaries';
+import { readSummary } from '../../platform/summaries';
 import { type BureauReport, softInquiry } from '../../providers/bureau';
-import { type CreditFile, creditSummary } from './file';
-import { insertSnapshot, latestSnapshot } from './repository';
+import type { CreditFile } from './files/file';
+import { asLatest, keepFile } from './files/keep';
+import { insertSnapshot, latestSnapshot } from './snapshots/repository';
+import { creditSummary } from './summary';
 
 function holdingsOf({ vault }: Member, report: BureauReport): Pick<CreditFile, 'loans' | 'cards'> {
   return {
     loans: report.loans.map(({ reference, ...loan }) => ({
       ...loan,
       id: vault.stableId('bureau-loan', reference),
-      accountId: null,
-      overdueIsEstimate: false,
-      source: 'bureau',
     })),
     cards: report.cards.map(({ reference, ...card }) => ({
       ...card,
@@ -52,7 +51,7 @@ async function takeSnapshot(
   };
   await insertSnapshot(tx, member, snapshot);
   // Two bureaus' scores are on different scales, so a change between them would mean nothing.
-  return { ...snapshot, change: previous?.bureau === bureau ? score - previous.score : null };
+  return asLatest(snapshot, previous?.bureau === bureau ? score - previous.score : null);
 }
 
 /** Stores what the bureau said, with a snapshot if it gave a score. Call it with the member locked. */
@@ -63,17 +62,21 @@ export async function recordReport(
   report: BureauReport,
   cause: SnapshotCause,
 ): Promise<CheckOutcome> {
-  const facts = { history: report.history, reasons: report.reasons, ...holdingsOf(member, report) };
+  const { history, reasons } = report;
+  const facts = {
+    bureau: context.settings.BUREAU,
+    history,
+    reasons,
+    ...holdingsOf(member, report),
+  };
+  const checkedAt = context.clock.now().toISOString();
   if (report.score === null) {
-    const unscored = {
-      reason: report.unscoredReason ?? 'no_history',
-      checkedAt: context.clock.now().toISOString(),
-    };
-    await writeSummary(tx, member, creditSummary, { ...facts, latest: null, unscored });
+    const unscored = { reason: report.unscoredReason ?? 'no_history', checkedAt };
+    await keepFile(context, tx, member, { ...facts, checkedAt, latest: null, unscored });
     return { status: 'unscored', ...unscored };
   }
   const latest = await takeSnapshot(context, tx, member, report.score, cause);
-  await writeSummary(tx, member, creditSummary, { ...facts, latest, unscored: null });
+  await keepFile(context, tx, member, { ...facts, checkedAt, latest, unscored: null });
   return { status: 'scored', ...latest };
 }
 

@@ -1,16 +1,25 @@
+import { mergeCards } from '@csf/contract/cards/merge';
 import type { CreditDetail } from '@csf/contract/credit/schemas';
+import { withComingDueDate } from '@csf/contract/loans/own-word';
+import { seoulDay } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
-import { cardsOf, loansOf } from '../loans/service';
-import { creditFileOf } from './file';
-import { listSnapshots } from './repository';
+import { assetsOf } from '../accounts/service';
+import { debtsOf } from '../debts/service';
+import { loadOwnScores } from './own-scores/repository';
+import { listSnapshots } from './snapshots/repository';
+import { creditFileOf, standingOf } from './summary';
 
 export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
+  const { context, member } = call;
   const summaries = await call.summaries();
-  const { items: snapshots } = await listSnapshots(call.context, call.member, {});
+  const { reasons, cards } = creditFileOf(summaries);
+  const today = seoulDay(context.clock.now());
   return {
-    ...creditFileOf(summaries),
-    snapshots,
-    loans: loansOf(summaries),
-    cards: cardsOf(summaries),
+    ...standingOf(summaries),
+    snapshots: (await listSnapshots(context, member, {})).items,
+    ownScores: await loadOwnScores(context.db, member),
+    reasons,
+    loans: debtsOf(summaries).loans.map((loan) => withComingDueDate(loan, today)),
+    cards: mergeCards(cards, assetsOf(summaries)?.cards ?? []),
   };
 }

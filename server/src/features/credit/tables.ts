@@ -1,7 +1,8 @@
-import type { Snapshot } from '@csf/contract/credit/schemas';
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import type { BureauName, OwnScore, Snapshot } from '@csf/contract/credit/schemas';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, sealed } from '../../platform/db/columns';
 import { owner } from '../../platform/tables';
+import type { BureauFile } from './files/file';
 
 export const snapshots = pgTable(
   'snapshots',
@@ -12,4 +13,26 @@ export const snapshots = pgTable(
     fetchedAt: instant().notNull(),
   },
   (table) => [index('snapshots_member').on(table.memberId, table.fetchedAt, table.id)],
+);
+
+export const creditFiles = pgTable(
+  'credit_files',
+  {
+    memberId: owner(),
+    bureau: text().$type<BureauName>().notNull(),
+    sealed: sealed<BureauFile>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.bureau] })],
+);
+
+/** Scores that the member typed or imported. */
+export const ownScores = pgTable(
+  'own_scores',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    sourceId: text().notNull(),
+    sealed: sealed<Omit<OwnScore, 'id'>>().notNull(),
+  },
+  (table) => [index('own_scores_member').on(table.memberId)],
 );

@@ -6,8 +6,8 @@ import type { ReadCall } from '../../platform/http/call';
 import { toUser } from '../../platform/members/member';
 import { assetsOf } from '../accounts/service';
 import { offeringOf } from '../config/service';
-import { creditFileOf } from '../credit/service';
-import { loansOf } from '../loans/service';
+import { standingOf } from '../credit/service';
+import { debtsOf } from '../debts/service';
 import { noticesOf } from '../notices/service';
 import { openRaiseOf } from '../raise/service';
 
@@ -20,13 +20,13 @@ function withEnglishName(loan: Loan): OverdueLoan {
 
 export async function homeOf(call: ReadCall): Promise<Home> {
   const summaries = await call.summaries();
-  const { latest, unscored, history } = creditFileOf(summaries);
+  const { latest, unscored, history } = standingOf(summaries);
   return {
     ...(await offeringOf(call.context)),
     user: toUser(call.member),
     demoData: call.context.settings.STAGING,
     credit: { latest, unscored, history: history.slice(-TREND_MONTHS) },
-    overdueLoans: loansOf(summaries).filter(isOverdue).map(withEnglishName),
+    overdueLoans: debtsOf(summaries).loans.filter(isOverdue).map(withEnglishName),
     assets: assetsOf(summaries)?.totals ?? null,
     openRaise: openRaiseOf(summaries),
     ...noticesOf(summaries),

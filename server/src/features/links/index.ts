@@ -7,6 +7,7 @@ import { retryRevocations, revokeJob } from './life/revocation';
 import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
 import { listInstitutions, listLinks } from './lists';
 import { readLinkDetail } from './present';
+import { reportEveryLinksLoans } from './report-loans';
 import { linkSettings } from './settings';
 import { assetsSummary } from './summary';
 import { syncJob } from './sync/job';
@@ -40,5 +41,6 @@ export const linksFeature = defineFeature({
   async onConsentWithdrawn(context, tx, member, type) {
     if (type === 'mydata') await unlinkAll(context, tx, member);
   },
+  upgradeFromFormat1: reportEveryLinksLoans,
   onMemberDeleted: unlinkAll,
 });

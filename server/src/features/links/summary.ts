@@ -1,11 +1,9 @@
 import type { AccountKind } from '@csf/contract/accounts/schemas';
 import type { HeldCard } from '@csf/contract/cards/held-card';
 import type { AssetTotals } from '@csf/contract/home/schemas';
-import type { LinkedLoan } from '@csf/contract/loans/merge';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
 import { defineSummary, type Summaries, writeSummary } from '../../platform/summaries';
-import { describeAccount } from './holdings/describe';
 import { asAccount } from './holdings/present';
 import { type Holding, isLive, loadHoldings } from './holdings/repository';
 import { institutionOf } from './present';
@@ -13,7 +11,6 @@ import { loadLinks, type StoredLink } from './repository';
 
 export interface Assets {
   totals: AssetTotals;
-  loans: LinkedLoan[];
   cards: HeldCard[];
 }
 
@@ -46,30 +43,6 @@ function totalsOf(links: StoredLink[], holdings: Holding[]): AssetTotals {
   };
 }
 
-function asLoan(holding: Holding): LinkedLoan[] {
-  const { id, institutionId, listing, figures, syncedAt } = holding;
-  if (listing.type === 'card') return [];
-  const { loan, debt } = describeAccount(institutionId, listing, figures);
-  const terms = figures.loanTerms?.value;
-  if (!loan || !debt || !terms?.openedOn) return [];
-  return [
-    {
-      id,
-      accountId: id,
-      institutionId,
-      institutionName: institutionOf(holding).name,
-      ...loan,
-      ...debt,
-      rate: terms.rate,
-      startDate: terms.openedOn,
-      daysPastDue: 0,
-      overdueIsEstimate: false,
-      source: 'link',
-      lastSyncAt: syncedAt?.toISOString() ?? null,
-    },
-  ];
-}
-
 function asHeldCard(holding: Holding): HeldCard[] {
   const { id, institutionId, listing, figures } = holding;
   if (listing.type !== 'card') return [];
@@ -94,7 +67,6 @@ async function buildAssets(tx: Db, member: Account): Promise<Assets | null> {
   const live = (await loadHoldings(tx, member)).filter(isLive);
   return {
     totals: totalsOf(links, live),
-    loans: live.flatMap(asLoan),
     cards: live.flatMap(asHeldCard),
   };
 }

@@ -17,7 +17,7 @@ import type { Account } from '../../platform/members/member';
 import { loadSummaries, type Summaries } from '../../platform/summaries';
 import type { RecordsApproval } from '../approvals/service';
 import { type CreditFile, creditFileOf } from '../credit/service';
-import { loansOf } from '../loans/service';
+import { debtsOf } from '../debts/service';
 import { loadFile } from './bonuses/file';
 import type { RaiseFile, StoredRequest } from './model';
 import { findOpenRequest } from './requests/repository';
@@ -65,7 +65,7 @@ async function overviewFrom(
   const now = context.clock.now();
   const bureau = context.settings.BUREAU;
   const credit = creditFileOf(summaries);
-  const loans = loansOf(summaries);
+  const { loans } = debtsOf(summaries);
   const file = await loadFile(context.db, member);
   const open = await findOpenRequest(context.db, member);
   const items = standingsOf(file, open, credit, seoulDay(now));

@@ -6,19 +6,32 @@ import { seoulDay, seoulInstant } from '@csf/contract/time/seoul';
 import { newId } from '../../platform/db/ids';
 import { found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { creditFileOf, latestSnapshot } from '../credit/service';
-import { loansOf } from '../loans/service';
+import { creditFileOf, latestSnapshot, loadOwnScores, standingOf } from '../credit/service';
+import { debtsOf } from '../debts/service';
 import { insertDiagnosis } from './repository';
 
 async function scoreSince(call: ReadCall, { startDate }: Loan): Promise<ScoreMovement> {
-  const { latest, history } = creditFileOf(await call.summaries());
-  const endOfDay = seoulInstant(startDate, '23:59:59.999');
-  const snapshot = await latestSnapshot(call.context.db, call.member, endOfDay);
-  // The bureaus score on different scales, so only the present one's snapshots compare.
-  const snapshots = snapshot && snapshot.bureau === latest?.bureau ? [snapshot] : [];
+  const { context, member } = call;
+  const summaries = await call.summaries();
+  const { latest } = standingOf(summaries);
+  if (!latest || !startDate) return { startScore: null, currentScore: latest?.score ?? null };
+
+  const file = creditFileOf(summaries);
+  const snapshot = await latestSnapshot(
+    context.db,
+    member,
+    seoulInstant(startDate, '23:59:59.999'),
+  );
+  const own = (await loadOwnScores(context.db, member))
+    .reverse()
+    .map((each) => ({ ...each, fetchedAt: seoulInstant(each.date).toISOString() }));
+  // The bureaus score on different scales, so only the present one's scores compare.
+  const dated = [...own, ...(snapshot ? [snapshot] : [])].filter(
+    ({ bureau }) => bureau === latest.bureau,
+  );
   return {
-    startScore: startingScore(startDate, history, snapshots),
-    currentScore: latest?.score ?? null,
+    startScore: startingScore(startDate, file.latest ? file.history : [], dated),
+    currentScore: latest.score,
   };
 }
 
@@ -26,8 +39,8 @@ export async function runDiagnosis(
   call: MemberCall<Diagnosis>,
   { loanId, changes, incomeRisePercent }: DiagnosisRequest,
 ): Promise<Diagnosis> {
-  const loans = loansOf(await call.summaries());
-  // A linked loan is known by its account's id until the bureau first reports it.
+  const { loans } = debtsOf(await call.summaries());
+  // An account's screen knows its loan by the account's id.
   const loan = found(loans.find(({ id, accountId }) => loanId === id || loanId === accountId));
   const facts = {
     changes: [...new Set(changes)],

@@ -1,7 +1,7 @@
 import type { HeldCard } from '@csf/contract/cards/held-card';
 import type { MonthlyScore, ScoreReason, Unscored } from '@csf/contract/credit/schemas';
 import { findInstitutionByName } from '@csf/contract/institutions/directory';
-import type { Loan } from '@csf/contract/loans/schemas';
+import type { BureauLoan } from '@csf/contract/loans/schemas';
 import type { Context } from '../../platform/context';
 import { askProvider, ProviderError } from '../../platform/provider-client';
 import { inquiryReply } from './reply';
@@ -19,7 +19,7 @@ export interface BureauReport {
   /** Oldest first. */
   history: MonthlyScore[];
   reasons: ScoreReason[];
-  loans: (Omit<Loan, 'id' | 'accountId' | 'source' | 'overdueIsEstimate'> & Referenced)[];
+  loans: (Omit<BureauLoan, 'id'> & Referenced)[];
   cards: (Omit<HeldCard, 'id' | 'source'> & Referenced)[];
 }
 
@@ -27,7 +27,7 @@ function toHolding(row: {
   reference: string;
   institution: string;
   product: string;
-}): Referenced & Pick<Loan, 'institutionId' | 'institutionName' | 'name'> {
+}): Referenced & Pick<BureauLoan, 'institutionId' | 'institutionName' | 'name'> {
   const known = findInstitutionByName(row.institution);
   return {
     reference: row.reference,

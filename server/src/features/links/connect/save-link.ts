@@ -20,6 +20,7 @@ import {
   type StoredLink,
 } from '../repository';
 import { linkSettings } from '../settings';
+import { reportLinkLoans } from '../report-loans';
 import { writeAssetsSummary } from '../summary';
 import { standingAfter } from '../sync/finish';
 import { syncJob } from '../sync/job';
@@ -181,6 +182,7 @@ export async function saveLink(
   }
   for (const { survey } of connections) await applySurvey(tx, member, id, survey, now);
   await writeAssetsSummary(tx, member);
+  await reportLinkLoans(context, tx, member, id);
   await context.jobs.enqueue(tx, syncJob, { memberId: member.id, linkId: id, syncId });
   return id;
 }

@@ -10,6 +10,7 @@ import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
 import { members } from '../../../platform/tables';
 import type { RevocationCause } from '../../../providers/mydata/tokens';
+import { forgetLoans } from '../../debts/service';
 import { removeNotices } from '../../notices/service';
 import { loadGrants, loadLink, loadLinks } from '../repository';
 import { linkSettings } from '../settings';
@@ -31,6 +32,7 @@ async function removeLink(
   }
   await tx.delete(links).where(eq(links.id, linkId));
   await removeNotices(context, tx, member, ({ targetId }) => targetId === linkId);
+  await forgetLoans(context, tx, member, linkId);
   await forgetReplies(tx, member, linkId);
 }
 

@@ -4,6 +4,7 @@ import { loadCursors } from '../history/repository';
 import { isLive, loadHoldings } from '../holdings/repository';
 import { expireLink } from '../life/expiry';
 import { type LinkChanges, loadGrants, type StoredLink, updateLink } from '../repository';
+import { reportLinkLoans } from '../report-loans';
 import { writeAssetsSummary } from '../summary';
 import type { Run } from './run';
 import { planNextSync } from './schedule';
@@ -57,4 +58,5 @@ export async function finishSync(
   };
   await updateLink(tx, link.id, changes);
   await writeAssetsSummary(tx, member);
+  await reportLinkLoans(context, tx, member, link.id);
 }

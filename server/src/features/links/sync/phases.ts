@@ -11,6 +11,7 @@ import { applySurvey } from '../holdings/apply-survey';
 import { type Holding, loadHoldings, saveHoldings } from '../holdings/repository';
 import { stateAfter, type Survey, survey } from '../holdings/survey';
 import { type Grant, loadGrants, saveGrant, updateLink } from '../repository';
+import { reportLinkLoans } from '../report-loans';
 import { writeAssetsSummary } from '../summary';
 import { Brake } from './brake';
 import { finishSync, standingAfter } from './finish';
@@ -107,6 +108,7 @@ export async function syncBalances(run: Run): Promise<boolean> {
       syncPhase: 'history',
     });
     await writeAssetsSummary(tx, run.member);
+    await reportLinkLoans(run.context, tx, run.member, link.id);
     return true;
   });
 }

@@ -1,11 +1,11 @@
 import type { Snapshot } from '@csf/contract/credit/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
 import { and, desc, eq, lte } from 'drizzle-orm';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { paging } from '../../platform/db/paging';
-import type { Account } from '../../platform/members/member';
-import { snapshots } from './tables';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { paging } from '../../../platform/db/paging';
+import type { Account } from '../../../platform/members/member';
+import { snapshots } from '../tables';
 
 function toSnapshot(
   member: Account,

@@ -1,0 +1,66 @@
+import type { SourceKind } from '../freshness/schemas';
+import { seoulInstant } from '../time/seoul';
+import { gradeOf } from './grade';
+import type { BureauName, CreditStanding, LatestScore, MonthlyScore, OwnScore } from './schemas';
+
+const HISTORY_MONTHS = 60;
+
+function causeOf(source: SourceKind): LatestScore['cause'] {
+  return source === 'typed' ? 'typed' : 'imported';
+}
+
+/** On one day, the member's word goes before a file's, and a later entry before an earlier. */
+export function newestScoreFirst(first: OwnScore, second: OwnScore): number {
+  return (
+    second.date.localeCompare(first.date) ||
+    Number(second.source === 'typed') - Number(first.source === 'typed') ||
+    second.id.localeCompare(first.id)
+  );
+}
+
+function asLatest(newest: OwnScore, scores: readonly OwnScore[], userId: string): LatestScore {
+  const { id, score, bureau, date, source } = newest;
+  const previous = scores.find(
+    (each) => each.bureau === bureau && (each.date !== date || each.score !== score),
+  );
+  const asOf = seoulInstant(date).toISOString();
+  return {
+    id,
+    userId,
+    score,
+    grade: gradeOf(score, bureau),
+    bureau,
+    cause: causeOf(source),
+    fetchedAt: asOf,
+    change: previous ? score - previous.score : null,
+    freshness: { sources: [source], asOf, gaps: [] },
+  };
+}
+
+/** A month's score is its last one. The bureaus' scales differ, so a chart holds only one. */
+function monthsOf(scores: readonly OwnScore[], bureau: BureauName): MonthlyScore[] {
+  const oldestFirst = scores.filter((each) => each.bureau === bureau).reverse();
+  const byMonth = new Map(oldestFirst.map(({ date, score }) => [date.slice(0, 7), score]));
+  return [...byMonth].map(([month, score]) => ({ month, score }));
+}
+
+/**
+ * The bureau's standing, with the scores that the member typed or imported wherever it has none:
+ * as the latest score, and in the months before its history begins. `scores` are newest first.
+ */
+export function withOwnScores(
+  checked: CreditStanding,
+  scores: readonly OwnScore[],
+  userId: string,
+): CreditStanding {
+  const { unscored } = checked;
+  const [newest] = scores;
+  if (!newest) return { latest: checked.latest, unscored, history: checked.history };
+
+  const latest = checked.latest ?? asLatest(newest, scores, userId);
+  const reported = checked.latest ? checked.history : [];
+  const own = monthsOf(scores, latest.bureau).filter(
+    ({ month }) => !reported[0] || month < reported[0].month,
+  );
+  return { latest, unscored, history: [...own, ...reported].slice(-HISTORY_MONTHS) };
+}

@@ -1,0 +1,38 @@
+import type { LatestScore, Snapshot } from '@csf/contract/credit/schemas';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import { refreshSummary } from '../../../platform/summaries';
+import { forgetLoans, reportLoans } from '../../debts/service';
+import { creditSummary, standingSummary } from '../summary';
+import type { BureauFile } from './file';
+import { deleteFilesExcept, saveFile } from './repository';
+
+export function asLatest(snapshot: Snapshot, change: number | null): LatestScore {
+  const { fetchedAt: asOf } = snapshot;
+  return { ...snapshot, change, freshness: { sources: ['bureau'], asOf, gaps: [] } };
+}
+
+/** Call it with the member locked. */
+export async function keepFile(
+  context: Context,
+  tx: Db,
+  member: Account,
+  file: BureauFile,
+): Promise<void> {
+  const { bureau, checkedAt, loans } = file;
+  await saveFile(tx, member, file);
+  await reportLoans(context, tx, member, {
+    sourceId: bureau,
+    kind: 'bureau',
+    loans: loans.map((loan) => ({ ...loan, asOf: checkedAt })),
+    wholeListAt: checkedAt,
+    gaps: [],
+  });
+  // A bureau that the operator no longer asks would never close the loans that it listed.
+  for (const former of await deleteFilesExcept(tx, member, bureau)) {
+    await forgetLoans(context, tx, member, former);
+  }
+  await refreshSummary(context, tx, member, creditSummary);
+  await refreshSummary(context, tx, member, standingSummary);
+}

@@ -1,0 +1,33 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import { creditFiles } from '../tables';
+import type { BureauFile } from './file';
+
+export async function loadFiles(db: Db, member: Account): Promise<BureauFile[]> {
+  const rows = await db.select().from(creditFiles).where(eq(creditFiles.memberId, member.id));
+  return rows.map(({ sealed, bureau }) => member.vault.open(sealed, creditFiles, bureau));
+}
+
+export async function saveFile(tx: Db, member: Account, file: BureauFile): Promise<void> {
+  const { bureau } = file;
+  const sealed = member.vault.seal(file, creditFiles, bureau);
+  await tx
+    .insert(creditFiles)
+    .values({ memberId: member.id, bureau, sealed })
+    .onConflictDoUpdate({ target: [creditFiles.memberId, creditFiles.bureau], set: { sealed } });
+}
+
+/** Returns the bureaus whose files went. */
+export async function deleteFilesExcept(
+  tx: Db,
+  member: Account,
+  kept: BureauName,
+): Promise<BureauName[]> {
+  const rows = await tx
+    .delete(creditFiles)
+    .where(and(eq(creditFiles.memberId, member.id), ne(creditFiles.bureau, kept)))
+    .returning({ bureau: creditFiles.bureau });
+  return rows.map(({ bureau }) => bureau);
+}

@@ -1,0 +1,4 @@
+import { defineFeature } from '../../platform/feature';
+import { debtsSummary } from './summary';
+
+export const debtsFeature = defineFeature({ summaries: [debtsSummary] });
