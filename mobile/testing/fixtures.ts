@@ -1,7 +1,10 @@
 import { type Offering, PROVIDERS } from '@csf/contract/config/offering';
 import type { Config } from '@csf/contract/config/schemas';
-import type { LatestScore } from '@csf/contract/credit/schemas';
+import type { LatestScore, Snapshot } from '@csf/contract/credit/schemas';
 import type { Home } from '@csf/contract/home/schemas';
+import type { ReplyOf } from '@csf/contract/client';
+import { combineFreshness } from '@csf/contract/freshness/combine';
+import { repaymentRate } from '@csf/contract/loans/repayment';
 import type { Loan } from '@csf/contract/loans/schemas';
 import type { User } from '@csf/contract/members/schemas';
 
@@ -35,6 +38,21 @@ export function aScore(changes: Partial<LatestScore> = {}): LatestScore {
     change: null,
     freshness: { sources: ['bureau'], asOf: '2027-01-05T03:00:00.000Z', gaps: [] },
     ...changes,
+  };
+}
+
+export function aSnapshot(changes: Partial<Snapshot> = {}): Snapshot {
+  const { change: _, freshness: __, ...snapshot } = aScore();
+  return { ...snapshot, cause: 'check', ...changes };
+}
+
+export function aLoanList(loans: Loan[], bureauChecked = true): ReplyOf<'GET /loans'> {
+  return {
+    items: loans.map((loan) => ({ ...loan, repaymentRate: repaymentRate(loan) })),
+    nextCursor: null,
+    outstanding: loans.reduce((sum, loan) => sum + loan.outstanding, 0),
+    freshness: combineFreshness(loans.map(({ freshness }) => freshness)),
+    bureauChecked,
   };
 }
 

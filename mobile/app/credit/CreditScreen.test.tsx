@@ -2,7 +2,7 @@ import type { CreditDetail } from '@csf/contract/credit/schemas';
 import { screen } from '@testing-library/react-native';
 import { raiseMarkers } from '@/components/credit/raise-markers';
 import { FakeClient } from '@/testing/fake-client';
-import { aLoan, aScore, NOW } from '@/testing/fixtures';
+import { aLoan, aScore, aSnapshot, NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 import { button, press } from '@/testing/steps';
 
@@ -14,7 +14,8 @@ const detail: CreditDetail = {
     { month: '2026-12', score: 801 },
     { month: '2027-01', score: 812 },
   ],
-  snapshots: [aScore()],
+  snapshots: [aSnapshot()],
+  ownScores: [],
   reasons: [{ code: 'new_loan', month: '2026-11', points: -14 }],
   loans: [aLoan({ daysPastDue: 3 })],
   cards: [
@@ -81,8 +82,8 @@ test('the list of checks follows its cursor', async () => {
     .reply('GET /credit', detail)
     .handle('GET /credit/snapshots', ({ query }) =>
       query?.cursor === 'next'
-        ? { items: [aScore({ id: 'older', score: 640 })], nextCursor: null }
-        : { items: [aScore()], nextCursor: 'next' },
+        ? { items: [aSnapshot({ id: 'older', score: 640 })], nextCursor: null }
+        : { items: [aSnapshot()], nextCursor: 'next' },
     );
   await renderScreen('Credit', { client });
   await press('All checks');

@@ -1,19 +1,12 @@
-import type { ReplyOf } from '@csf/contract/client';
-import { repaymentRate } from '@csf/contract/loans/repayment';
 import type { Loan } from '@csf/contract/loans/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aLoan, aScore } from '@/testing/fixtures';
+import { aLoan, aLoanList, aScore } from '@/testing/fixtures';
 import { renderScreen } from '@/testing/render';
-
-function listOf(loans: Loan[], bureauChecked = true): ReplyOf<'GET /loans'> {
-  const items = loans.map((loan) => ({ ...loan, repaymentRate: repaymentRate(loan) }));
-  return { items, nextCursor: null, outstanding: 4_000_000, bureauChecked };
-}
 
 const show = (loans: Loan[], bureauChecked?: boolean) =>
   renderScreen('Loans', {
-    client: new FakeClient().reply('GET /loans', listOf(loans, bureauChecked)),
+    client: new FakeClient().reply('GET /loans', aLoanList(loans, bureauChecked)),
   });
 
 test('a loan in good standing shows its repayment rate and due date, and no badge', async () => {
@@ -43,7 +36,7 @@ test('before a score check it claims nothing, and one tap finds the loans', asyn
   const { client } = await show([], false);
   const check = await screen.findByRole('button', { name: 'Check my score' });
   client.reply('POST /credit/refresh', { ...aScore(), status: 'scored' });
-  client.reply('GET /loans', listOf([aLoan()]));
+  client.reply('GET /loans', aLoanList([aLoan()]));
   fireEvent.press(check);
   expect(await screen.findByText('60.0%')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { Diagnosis } from '@csf/contract/rate-cut/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aLoan, NOW } from '@/testing/fixtures';
+import { aLoan, aLoanList, NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 
 const likely: Diagnosis = {
@@ -22,9 +22,8 @@ const likely: Diagnosis = {
 };
 
 function clientWith(changes: Partial<Diagnosis> = {}, loanIds = ['loan-1', 'loan-2']) {
-  const items = loanIds.map((id) => ({ ...aLoan({ id }), repaymentRate: 60 }));
   return new FakeClient()
-    .reply('GET /loans', { items, nextCursor: null, outstanding: 0, bureauChecked: true })
+    .reply('GET /loans', aLoanList(loanIds.map((id) => aLoan({ id }))))
     .reply('GET /rate-cut', { items: [], nextCursor: null })
     .reply('POST /rate-cut', { ...likely, ...changes });
 }

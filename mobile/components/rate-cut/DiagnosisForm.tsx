@@ -22,17 +22,20 @@ export function DiagnosisForm({ form, loans, loan }: DiagnosisFormProps): ReactE
   const nameOf = useInstitutionName();
   const text = useText(rateCutText);
   const format = useFormat();
-  const takenOn = text.takenOn(format.day(loan.startDate));
+  const terms = [
+    loan.rate !== null && format.rate(loan.rate),
+    loan.startDate && text.takenOn(format.day(loan.startDate)),
+  ];
   const options = loans.map(({ id, institutionName, name }) => ({
     value: id,
-    label: `${nameOf(institutionName)} · ${name}`,
+    label: [nameOf(institutionName), name].filter(Boolean).join(' · '),
   }));
   return (
     <>
       <Card>
         <Select
           label={text.loan}
-          hint={loan.rate === null ? takenOn : `${format.rate(loan.rate)} · ${takenOn}`}
+          hint={terms.filter(Boolean).join(' · ')}
           options={options}
           value={loan.id}
           onChange={form.chooseLoan}
