@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-const isBundled = import.meta.url.endsWith('.js');
+export const isBundled = import.meta.url.endsWith('.js');
 
 function locate(besideBundle: string, fromSource: string): string {
   return fileURLToPath(new URL(isBundled ? besideBundle : fromSource, import.meta.url));

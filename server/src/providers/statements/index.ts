@@ -1,12 +1,30 @@
+import { setImmediate } from 'node:timers/promises';
+import { STATEMENT_LIMITS } from '@csf/contract/imports/limits';
+import type { Entry } from '@csf/contract/ledger/entries';
 import type { Context } from '../../platform/context';
 import { AppError } from '../../platform/errors';
+import { offLoop } from '../../platform/threads/pool';
+import type { PagedStatement, StatementTask } from './statement.thread';
 import type { Statement, StatementFile } from './types';
 
+const readOffLoop = offLoop<StatementTask, PagedStatement>(
+  new URL('statement.thread.ts', import.meta.url),
+);
+
 /** Reads a member's file off the event loop, or refuses it with the cause. */
-export function readStatement(
-  _context: Context,
-  _file: StatementFile & { memberId: string },
-  _signal: AbortSignal,
+export async function readStatement(
+  context: Pick<Context, 'use' | 'clock'>,
+  { memberId, ...file }: StatementFile & { memberId: string },
+  signal: AbortSignal,
 ): Promise<Statement> {
-  return Promise.reject(new AppError('statement_layout_unknown'));
+  if (file.bytes.length > STATEMENT_LIMITS.fileBytes) throw new AppError('file_too_large');
+  const task = { file, now: context.clock.now() };
+  const { statement, pages } = await readOffLoop(context, task, { memberId, signal });
+  const decoder = new TextDecoder();
+  for (const { holding, json } of pages) {
+    const entries: Entry[] = JSON.parse(decoder.decode(json));
+    statement.holdings[holding]?.entries.push(...entries);
+    await setImmediate();
+  }
+  return statement;
 }

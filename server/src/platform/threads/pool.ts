@@ -1,0 +1,97 @@
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import pLimit, { type LimitFunction } from 'p-limit';
+import { Piscina } from 'piscina';
+import { isBundled } from '../assets';
+import type { Context, Resource } from '../context';
+import { AppError } from '../errors';
+import type { Outcome } from './handler';
+
+/** At least two, so that one member's file never holds the only thread. */
+const THREADS = Math.min(4, Math.max(2, availableParallelism() - 1));
+const TIME_LIMIT_MS = 10_000;
+const HEAP_LIMIT_MB = 512;
+const IDLE_MS = 60_000;
+
+export interface ThreadCall {
+  memberId: string;
+  signal: AbortSignal;
+}
+
+interface Pool {
+  threads: Piscina;
+  freeThread: LimitFunction;
+  turns: Map<string, { turn: LimitFunction; waiting: number }>;
+}
+
+const pool: Resource<Pool> = {
+  open: () => ({
+    threads: new Piscina({
+      minThreads: 0,
+      maxThreads: THREADS,
+      idleTimeout: IDLE_MS,
+      atomics: 'disabled',
+      recordTiming: false,
+      resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB, maxYoungGenerationSizeMb: 16 },
+    }),
+    freeThread: pLimit(THREADS),
+    turns: new Map(),
+  }),
+  close: ({ threads }) => threads.destroy(),
+};
+
+/** A member's tasks run one at a time, and each goes to the back of everyone's queue. */
+async function inTurn<Result>(
+  { freeThread, turns }: Pool,
+  memberId: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const member = turns.get(memberId) ?? { turn: pLimit(1), waiting: 0 };
+  turns.set(memberId, member);
+  member.waiting += 1;
+  try {
+    return await member.turn(() => freeThread(work));
+  } finally {
+    member.waiting -= 1;
+    if (member.waiting === 0) turns.delete(memberId);
+  }
+}
+
+function start(threads: Piscina, source: URL, input: unknown, signal: AbortSignal) {
+  if (isBundled) {
+    const built = source.pathname.replace(/^.*\/(.*)\.ts$/, 'threads/$1.js');
+    return threads.run(input, { filename: fileURLToPath(new URL(built, import.meta.url)), signal });
+  }
+  const filename = fileURLToPath(new URL('from-source.js', import.meta.url));
+  return threads.run({ source: source.href, input }, { filename, signal });
+}
+
+function isOutOfMemory(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+}
+
+/**
+ * A function that runs the default export of a `*.thread.ts` file off the event loop, within limits
+ * of time and memory. It is for opening what members send.
+ */
+export function offLoop<Input, Output>(
+  source: URL,
+  timeLimitMs = TIME_LIMIT_MS,
+): (context: Pick<Context, 'use'>, input: Input, call: ThreadCall) => Promise<Output> {
+  return async (context, input, { memberId, signal }) => {
+    const opened = context.use(pool);
+    const outcome = await inTurn(opened, memberId, async (): Promise<Outcome<Output>> => {
+      signal.throwIfAborted();
+      const tooLong = AbortSignal.timeout(timeLimitMs);
+      try {
+        return await start(opened.threads, source, input, AbortSignal.any([signal, tooLong]));
+      } catch (error) {
+        signal.throwIfAborted();
+        if (tooLong.aborted || isOutOfMemory(error)) throw new AppError('file_too_demanding');
+        throw error;
+      }
+    });
+    if ('refusal' in outcome) throw new AppError(outcome.refusal, outcome.details);
+    return outcome.output;
+  };
+}

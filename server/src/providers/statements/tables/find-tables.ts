@@ -1,0 +1,122 @@
+import { AppError } from '../../../platform/errors';
+import { readDecimal, readWon } from '../cells/amounts';
+import { dateStyleOf } from '../cells/date-order';
+import { isDate, readMoment } from '../cells/dates';
+import { quoted, textOf, wordOf } from '../cells/text';
+import { checkShape } from '../files/shape';
+import { type Cell, isBlank, type Row, type Sheet } from '../files/sheet';
+import { AMOUNT_FIELDS } from './columns';
+import { type Header, isHeading, readHeader } from './header';
+import { HEADLESS } from './layouts';
+import { isLabelled, readRemarks } from './remarks';
+import { cellOf, type Table } from './table';
+
+const TOTAL = /합계|소계|총계|^총?[\d,]+건|^(SUB|GRAND)?TOTAL$/;
+const MOST_REMARKS = 60;
+const MOST_HEADINGS_QUOTED = 15;
+
+/** The rows from one heading to the next. */
+interface Section {
+  header: Header | null;
+  rows: Row[];
+}
+
+function filled({ cells }: Row): Cell[] {
+  return cells.filter((cell) => !isBlank(cell));
+}
+
+function isFigure(cell: Cell): boolean {
+  return Number.isFinite(readDecimal(cell));
+}
+
+/** A date near its start and a figure after that, whatever the columns are called. */
+function looksLikeTransaction(row: Row): boolean {
+  const cells = filled(row);
+  const date = cells.slice(0, 3).findIndex(isDate);
+  return cells.length > 2 && date >= 0 && cells.slice(date + 1).some(isFigure) && !isLabelled(row);
+}
+
+function headlessHeader(first: Row | undefined): Header | null {
+  const start = first?.cells.slice(0, 2).findIndex((cell) => readMoment(cell)?.time) ?? -1;
+  const amounts = [1, 2, 3].map((offset) => readWon(first?.cells[start + offset]));
+  if (start < 0 || amounts.some(Number.isNaN) || amounts.at(-1) === undefined) return null;
+  const headings = HEADLESS.headers.flatMap((header) => header.split('|'));
+  const header = readHeader([...Array<Cell>(start).fill(''), ...headings]);
+  return header && { ...header, layout: HEADLESS };
+}
+
+function sectionsOf({ rows }: Sheet): Section[] {
+  let section: Section = { header: headlessHeader(rows[0]), rows: [] };
+  const sections = [section];
+  for (const row of rows) {
+    if (isHeading(row.cells)) {
+      const header = readHeader(row.cells);
+      section = { header, rows: header ? [] : [row] };
+      sections.push(section);
+    } else section.rows.push(row);
+  }
+  return sections;
+}
+
+/** Quotes the row that has the most words, which is the header if there is one. */
+export function unknownLayout(rows: Row[]): AppError {
+  const firstFigures = rows.findIndex(looksLikeTransaction);
+  const [words = []] = rows
+    .slice(0, firstFigures < 0 ? MOST_REMARKS : firstFigures)
+    .map((row) => filled(row).filter((cell) => !/^-?\d/.test(String(cell))))
+    .sort((a, b) => b.length - a.length);
+  const headers = words.slice(0, MOST_HEADINGS_QUOTED).map(quoted).join(', ');
+  return new AppError('statement_layout_unknown', { headers });
+}
+
+/** Whatever might be a transaction is called one, so that it is read or else refuses the file. */
+function kindOfRow(header: Header, row: Row): 'transaction' | 'total' | 'remark' {
+  const date = textOf(cellOf(header, row, 'date'));
+  const startsAsDate = date !== undefined && /^\d/.test(date);
+  const has = (field: 'memo' | 'balance') => textOf(cellOf(header, row, field)) !== undefined;
+  const hasAmount = AMOUNT_FIELDS.some((field) => isFigure(cellOf(header, row, field)));
+  if (startsAsDate && hasAmount && has('memo')) return 'transaction';
+
+  if (isLabelled(row)) return 'remark';
+  if (!isDate(date) && row.cells.some((cell) => TOTAL.test(wordOf(cell)))) return 'total';
+  if (hasAmount) return date || has('memo') || has('balance') ? 'transaction' : 'total';
+  if (startsAsDate && (has('memo') || has('balance'))) return 'transaction';
+  return looksLikeTransaction(row) ? 'transaction' : 'remark';
+}
+
+function tableOf(sheet: Sheet, header: Header, rows: Row[], around: Row[], today: string): Table {
+  const remarks = readRemarks(around, { countsFrom1904: sheet.countsFrom1904 });
+  const within = remarks.period ?? { from: '', to: today };
+  const dateStyle = dateStyleOf(sheet, rows, header.columns.date ?? 0, within);
+  return { sheetName: sheet.name, header, remarks, dateStyle, transactions: rows, totals: [] };
+}
+
+/** Every table of every sheet. Remarks belong to the table after them, or to their sheet's last. */
+export function findTables(sheets: Sheet[], today: string): Table[] {
+  const tables: Table[] = [];
+  let above: Row[] = [];
+  for (const sheet of sheets) {
+    sectionsOf(sheet).forEach(({ header, rows }, at, sections) => {
+      if (!header) {
+        if (rows.some(looksLikeTransaction)) throw unknownLayout(rows);
+        above = [...above, ...rows].slice(-MOST_REMARKS);
+        return;
+      }
+      const sorted: Record<ReturnType<typeof kindOfRow>, Row[]> = {
+        transaction: [],
+        total: [],
+        remark: [],
+      };
+      for (const row of rows) sorted[kindOfRow(header, row)].push(row);
+      checkShape(sheet, header.cells, sorted.transaction);
+      const below = sorted.remark.slice(-MOST_REMARKS);
+      const isLast = at === sections.length - 1;
+      const around = isLast ? [...below.filter(isLabelled), ...above] : above;
+      const table = tableOf(sheet, header, sorted.transaction, around, today);
+      tables.push({ ...table, totals: sorted.total });
+      above = isLast ? [] : below;
+    });
+  }
+  if (tables.length === 0) throw unknownLayout(sheets.flatMap(({ rows }) => rows.slice(0, MOST_REMARKS)));
+  return tables;
+}
