@@ -1,5 +1,5 @@
-import { chmod, cp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { chmod, cp, readdir, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { CLI, DIST, ROOT } from '../paths';
@@ -15,19 +15,30 @@ const __dirname = import.meta.dirname;`;
 /** Folders of the server's that it reads while it runs. */
 const BESIDE_BUNDLE = ['migrations', 'demo-documents'];
 
+/** What `platform/threads` runs. Each file is a bundle of its own, in `dist/threads`. */
+async function threadFiles(): Promise<Record<string, string>> {
+  const source = join(ROOT, 'server/src');
+  const paths = await readdir(source, { recursive: true });
+  return Object.fromEntries(
+    paths
+      .filter((path) => path.endsWith('.thread.ts'))
+      .map((path) => [`threads/${basename(path, '.ts')}`, join(source, path)]),
+  );
+}
+
 export const serverStep: BuildStep = {
   name: 'server',
   inputs: ['server/src', 'sandbox/src', ...BESIDE_BUNDLE.map((folder) => `server/${folder}`)],
   output: CLI,
   async build() {
     await build({
-      entryPoints: [join(ROOT, 'server/src/cli/main.ts')],
-      outfile: CLI,
+      entryPoints: { cli: join(ROOT, 'server/src/cli/main.ts'), ...(await threadFiles()) },
+      outdir: DIST,
       bundle: true,
       platform: 'node',
       target: 'node20',
       format: 'esm',
-      // These ship WebAssembly or native code, so they are the package's only dependencies.
+      // These ship WebAssembly, native code or a thread's script, so they are the package's only dependencies.
       external: Object.keys(manifest.dependencies),
       banner: { js: `#!/usr/bin/env node${COMMONJS_GLOBALS}` },
     });

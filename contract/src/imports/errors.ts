@@ -2,7 +2,6 @@ import type { ErrorTable } from '../error';
 import { FILES_AT_ONCE, megabytes, STATEMENT_LIMITS } from './limits';
 
 const FILE_MB = megabytes(STATEMENT_LIMITS.fileBytes);
-const UNPACKED_MB = megabytes(STATEMENT_LIMITS.unpackedBytes);
 const ROWS = STATEMENT_LIMITS.rows.toLocaleString('en-US');
 
 export const importsErrors = {
@@ -33,8 +32,8 @@ export const importsErrors = {
   },
   file_unpacks_too_large: {
     status: 400,
-    ko: `압축을 풀면 너무 큰 파일이에요. 푼 크기는 ${UNPACKED_MB}MB까지 읽을 수 있어요.`,
-    en: `The file is too large once unpacked. The limit is ${UNPACKED_MB} MB.`,
+    ko: ({ limit }) => `압축을 풀면 너무 큰 파일이에요. 푼 크기는 ${limit}MB까지 읽을 수 있어요.`,
+    en: ({ limit }) => `The file is too large once unpacked. The limit is ${limit} MB.`,
   },
   file_too_demanding: {
     status: 400,
@@ -83,6 +82,18 @@ export const importsErrors = {
       `${row}행의 ${column} 값 “${value}”을(를) 읽을 수 없어요. 고치거나 파일을 다시 받아 주세요.`,
     en: ({ row, column, value }) =>
       `Row ${row} cannot be read: its ${column} is “${value}”. Correct it, or export the file again.`,
+  },
+  statement_row_too_wide: {
+    status: 400,
+    ko: ({ row }) =>
+      `${row}행의 칸이 머리글보다 많아요. 쉼표가 든 값은 따옴표로 묶어서 저장해 주세요.`,
+    en: ({ row }) =>
+      `Row ${row} has more cells than the header. A value that holds the separator must be in quotes.`,
+  },
+  statement_has_no_rows: {
+    status: 400,
+    ko: '파일에 거래내역이 없어요. 조회 기간을 확인하고 다시 받아 주세요.',
+    en: 'The file has no transactions. Check the period, and export it again.',
   },
   statement_date_ambiguous: {
     status: 400,

@@ -11,8 +11,10 @@ export interface Hints {
 }
 
 /** What a reader found, before it is counted and dated. */
-export interface Contents
-  extends Omit<Statement, 'rows' | 'moneyIn' | 'moneyOut' | 'asOf' | 'period'> {
+export interface Contents extends Omit<
+  Statement,
+  'rows' | 'moneyIn' | 'moneyOut' | 'asOf' | 'period'
+> {
   period?: Period | null;
   savedAt?: Moment | undefined;
 }

@@ -70,7 +70,9 @@ export function blockOf(
 /** The rows above the totals. Those are formulas with no stored result, and so of no use. */
 export function itemsOf(sheet: Sheet, headings: string[], rows: Row[]): Item[] {
   const first = headings.findIndex(Boolean);
-  const end = rows.findIndex(({ cells }) => /^(총계|총자산|총부채|순자산)$/.test(wordOf(cells[first])));
+  const end = rows.findIndex(({ cells }) =>
+    /^(총계|총자산|총부채|순자산)$/.test(wordOf(cells[first])),
+  );
   return (end < 0 ? rows : rows.slice(0, end)).map((row) => new Item(sheet, headings, row));
 }
 

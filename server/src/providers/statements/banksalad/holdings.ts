@@ -11,11 +11,13 @@ import type { Payment } from './transactions';
 type Holding = Omit<StatementHolding, 'covered'>;
 
 const NAMES_A_CARD = /카드|card|체크/i;
-const NAMES_AN_ACCOUNT = /통장|예금|예탁금|적금|저축|계좌|대출|박스|머니|페이|포인트|현금|기타|CMA/i;
+const NAMES_AN_ACCOUNT =
+  /통장|예금|예탁금|적금|저축|계좌|대출|박스|머니|페이|포인트|현금|기타|CMA/i;
 
 function formOf({ group, name }: Asset): AccountForm {
   if (/입출금/.test(group)) return formOfName(name);
-  if (/저축/.test(group)) return formOfName(name, /예금/.test(name) ? 'time_deposit' : 'instalment_savings');
+  if (/저축/.test(group))
+    return formOfName(name, /예금/.test(name) ? 'time_deposit' : 'instalment_savings');
   if (/투자|신탁|연금/.test(group)) return { kind: 'investment', product: 'other' };
   return { kind: /부동산/.test(group) ? 'property' : 'other', product: 'other' };
 }
@@ -70,13 +72,18 @@ function byMethod(payments: Payment[]): Map<string, { name: string; entries: Ent
 }
 
 /** Rows join the asset of their name. Where two share it, nothing says which, and they stay apart. */
-export function holdingsOf(assets: Asset[], loans: StatementLoan[], payments: Payment[]): Holding[] {
+export function holdingsOf(
+  assets: Asset[],
+  loans: StatementLoan[],
+  payments: Payment[],
+): Holding[] {
   const keyOf = keyMaker('asset');
   const held = assets.map((asset) => holdingOfAsset(asset, keyOf(asset.name), loans));
   const words = assets.map(({ name }) => wordOf(name));
   const others = [...byMethod(payments)].flatMap(([word, { name, entries }]) => {
     const [asset, namesake] = held.filter((_, at) => words[at] === word);
-    if (!asset || namesake) return [holdingOfMethod(name, newestFirst(entries), asset !== undefined)];
+    if (!asset || namesake)
+      return [holdingOfMethod(name, newestFirst(entries), asset !== undefined)];
     asset.entries = newestFirst(entries);
     return [];
   });

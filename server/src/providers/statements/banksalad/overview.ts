@@ -73,7 +73,10 @@ export function readOverview(sheet: Sheet): Overview {
   return {
     holder: customer?.text('이름'),
     score: scoreOf(customer),
-    assets: [...assets, ...unlisted].map((line) => ({ ...line, company: companies.get(line.name) })),
+    assets: [...assets, ...unlisted].map((line) => ({
+      ...line,
+      company: companies.get(line.name),
+    })),
     debts,
     loans: itemsIn(sheet, '대출현황', '상품명').filter(
       (item) => item.text('상품명') ?? item.won('대출잔액'),

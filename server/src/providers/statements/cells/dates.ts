@@ -21,11 +21,15 @@ const MONTH_NAMES = 'janfebmaraprmayjunjulaugsepoctnovdec'.match(/.../g) ?? [];
 
 const AS_BANKS_WRITE = /^(\d{4})[-./](\d\d)[-./](\d\d)\s((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)$/;
 const PACKED = /^(\d{4})(\d\d)(\d\d)(?:[ T]?(.+))?$/;
-const THREE_PARTS = /^(\d{1,4}) ?[-./년 ] ?(\d{1,2}) ?[-./월 ] ?(\d{4}|\d{1,2})(?!\d) ?[.일,]? ?T?(.*)$/;
-const NAMED_MONTH = /^(?:(\d{1,2})[-. ]+([a-z]{3})[a-z]*|([a-z]{3})[a-z]*[-. ]+(\d{1,2}))[-., ]+(\d{4}|\d\d)(?!\d),? ?(?:at )?(.*)$/i;
-const WEEKDAY = /\([월화수목금토일]\)|[월화수목금토일]요일|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?/i;
+const THREE_PARTS =
+  /^(\d{1,4}) ?[-./년 ] ?(\d{1,2}) ?[-./월 ] ?(\d{4}|\d{1,2})(?!\d) ?[.일,]? ?T?(.*)$/;
+const NAMED_MONTH =
+  /^(?:(\d{1,2})[-. ]+([a-z]{3})[a-z]*|([a-z]{3})[a-z]*[-. ]+(\d{1,2}))[-., ]+(\d{4}|\d\d)(?!\d),? ?(?:at )?(.*)$/i;
+const WEEKDAY =
+  /\([월화수목금토일]\)|[월화수목금토일]요일|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?/i;
 const ZONED = /^\d{4}-\d\d-\d\d[T ][\d:.]+ ?(Z|[+-]\d\d:?\d\d)$/;
-const CLOCK = /^(오전|오후|[AP]M)? ?(\d{1,2}) ?[:시] ?(\d{1,2})(?: ?[:분] ?(\d{1,2})(?:\.\d+)?)? ?[분초]? ?(오전|오후|[AP]M)?$/i;
+const CLOCK =
+  /^(오전|오후|[AP]M)? ?(\d{1,2}) ?[:시] ?(\d{1,2})(?: ?[:분] ?(\d{1,2})(?:\.\d+)?)? ?[분초]? ?(오전|오후|[AP]M)?$/i;
 const PACKED_CLOCK = /^(\d{1,2})(\d\d)(\d\d)$/;
 
 function twoDigits(value: number): string {
@@ -47,7 +51,8 @@ function clockOf(seconds: number): string {
 export function readTime(cell: Cell): string | null | undefined {
   const text = cleanText(String(cell ?? ''));
   if (text === '' || text === '-') return undefined;
-  if (/^(0|\d*\.\d+(e-\d+)?)$/.test(text)) return clockOf(Math.round((Number(text) % 1) * SECONDS_A_DAY));
+  if (/^(0|\d*\.\d+(e-\d+)?)$/.test(text))
+    return clockOf(Math.round((Number(text) % 1) * SECONDS_A_DAY));
   const packed = typeof cell === 'number' ? text.padStart(6, '0') : text;
   const [, before, hours, minutes, seconds, after] =
     CLOCK.exec(packed.replace(PACKED_CLOCK, '$1:$2:$3')) ?? [];
@@ -93,8 +98,11 @@ export function readMoment(cell: Cell, style: DateStyle = {}): Moment | null {
     return { day: seoulDay(text), time: seoulTime(text) };
   const parts = PACKED.exec(text) ?? THREE_PARTS.exec(text);
   if (parts) return fromParts(parts, style);
-  const [, dayFirst, monthSecond, monthFirst, daySecond, year, clock] = NAMED_MONTH.exec(text) ?? [];
-  const month = MONTH_NAMES.findIndex((name) => name === (monthSecond ?? monthFirst)?.toLowerCase());
+  const [, dayFirst, monthSecond, monthFirst, daySecond, year, clock] =
+    NAMED_MONTH.exec(text) ?? [];
+  const month = MONTH_NAMES.findIndex(
+    (name) => name === (monthSecond ?? monthFirst)?.toLowerCase(),
+  );
   return year ? momentOf(toDay(year, month + 1, Number(dayFirst ?? daySecond)), clock) : null;
 }
 

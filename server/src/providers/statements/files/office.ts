@@ -39,7 +39,9 @@ export async function decryptOffice(
   if (isBinary || (info && sealed)) {
     return { workbook: await decryptOlder(bytes, passwords), isBinary };
   }
-  if (streamOf(container, 'FileHeader')) throw new AppError('statement_kind_unknown', { kind: 'hwp' });
-  if (streamOf(container, 'WordDocument')) throw new AppError('statement_kind_unknown', { kind: 'doc' });
+  if (streamOf(container, 'FileHeader'))
+    throw new AppError('statement_kind_unknown', { kind: 'hwp' });
+  if (streamOf(container, 'WordDocument'))
+    throw new AppError('statement_kind_unknown', { kind: 'doc' });
   throw new AppError('file_cut_off');
 }

@@ -100,7 +100,10 @@ async function readSharedStrings(entry: FileEntry | undefined): Promise<string[]
   return strings;
 }
 
-function cellHandlers(strings: string[], addRow: (number: number, cells: Cell[]) => void): Handlers {
+function cellHandlers(
+  strings: string[],
+  addRow: (number: number, cells: Cell[]) => void,
+): Handlers {
   let cells: Cell[] = [];
   let number = 0;
   let column = -1;

@@ -52,7 +52,11 @@ export function readCards(tables: Table[], { institutionId, lastDay }: Source): 
       key: id ? `${institutionId}:card:${id}` : null,
       institutionId,
       last4: ending && /^\d{4}$/.test(ending) ? ending : null,
-      facts: cardFacts(name || (findInstitution(institutionId)?.name ?? ''), masked(ending), isDebit),
+      facts: cardFacts(
+        name || (findInstitution(institutionId)?.name ?? ''),
+        masked(ending),
+        isDebit,
+      ),
       covered: coveredBy(entries, stated, lastDay),
       entries,
     };

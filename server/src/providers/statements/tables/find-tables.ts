@@ -117,6 +117,7 @@ export function findTables(sheets: Sheet[], today: string): Table[] {
       above = isLast ? [] : below;
     });
   }
-  if (tables.length === 0) throw unknownLayout(sheets.flatMap(({ rows }) => rows.slice(0, MOST_REMARKS)));
+  if (tables.length === 0)
+    throw unknownLayout(sheets.flatMap(({ rows }) => rows.slice(0, MOST_REMARKS)));
   return tables;
 }

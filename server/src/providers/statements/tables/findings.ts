@@ -20,7 +20,12 @@ export function balanceGaps(newestFirst: Entry[]): Finding[] {
   for (const { day, amount, balance } of newestFirst) {
     if (balance !== undefined) {
       if (expected && expected.balance !== balance)
-        gaps.push({ kind: 'balance_gap', from: day, to: expected.day, amount: expected.balance - balance });
+        gaps.push({
+          kind: 'balance_gap',
+          from: day,
+          to: expected.day,
+          amount: expected.balance - balance,
+        });
       expected = { balance, day };
     }
     if (expected) expected.balance -= amount;
@@ -50,7 +55,9 @@ function waysToCount(entries: Entry[]): Record<Figure, number>[] {
 function statedBy({ header, remarks, totals }: Table): [Figure, number | undefined][] {
   const grand = totals.filter(({ cells }) => !wordOf(cells.join()).includes('소계'));
   // A total that is labelled as one kind of use is a subtotal too.
-  const whole = grand.filter(({ cells }) => !/국내|해외|일시불|할부|취소|본인|가족/.test(cells.join()));
+  const whole = grand.filter(
+    ({ cells }) => !/국내|해외|일시불|할부|취소|본인|가족/.test(cells.join()),
+  );
   const inFooters = whole.flatMap((row): [Figure, number | undefined][] => [
     ['count', readWon(/([\d,]+)건/.exec(row.cells.map(wordOf).join('\t'))?.[1])],
     ['in', readWon(cellOf(header, row, 'in'))],

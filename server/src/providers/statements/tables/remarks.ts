@@ -61,7 +61,9 @@ export function isLabelled(row: Row): boolean {
 function valueOf(lines: string[], label: Label): string | undefined {
   const value = `[\\s:]*?(?!${ANY_LABEL}${AFTER_LABEL})[\\s:]([^\\s:][^\\t]*?)`;
   const end = `(?=${ANY_LABEL}${AFTER_LABEL}|\\t|$)`;
-  const pattern = new RegExp(`(?:^|\\s)\\[?(?:${spaced(LABELS[label])})${AFTER_LABEL}${value}${end}`);
+  const pattern = new RegExp(
+    `(?:^|\\s)\\[?(?:${spaced(LABELS[label])})${AFTER_LABEL}${value}${end}`,
+  );
   return lines.map((line) => pattern.exec(line)?.[1]).findLast(Boolean);
 }
 
