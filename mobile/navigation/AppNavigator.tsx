@@ -36,10 +36,10 @@ const linking: LinkingOptions<StackParams> = {
   },
 };
 
-type LaterPlace = Exclude<keyof FeatureParams, 'Welcome'>;
+type LaterPlace = Exclude<keyof FeatureParams, 'Welcome' | 'Setup'>;
 
 function isLaterPlace(name: string): name is LaterPlace {
-  return name in places && name !== 'Welcome';
+  return name in places && name !== 'Welcome' && name !== 'Setup';
 }
 
 /** Where a stage has neither Welcome nor Home, it starts at the first of them. */
@@ -75,6 +75,8 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
             <Stack.Screen key={name} name={name} component={ScreenByName} />
           ))}
         </Stack.Group>
+        {/* Its link must outlive a session left by a demo that ran at the same address. */}
+        <Stack.Screen name="Setup" component={ScreenByName} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,12 +2,14 @@ import { newPassword, smsCode } from '@csf/contract/auth/schemas';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { CODE_INPUT } from '@/components/auth/CodeCard';
+import { ResetCommandHelp } from '@/components/auth/CommandHelp';
 import { IdentityPage } from '@/components/auth/IdentityPage';
 import { accountText, verifyText } from '@/components/auth/words';
 import { Page } from '@/components/base/Page';
 import { EmptyState } from '@/components/base/States';
 import { PasswordField, TextField } from '@/components/form/TextField';
 import { useIdentityCheck } from '@/hooks/auth/useIdentityCheck';
+import { useOffering } from '@/hooks/useOffering';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,6 +20,7 @@ const resetSchema = z.object({ code: smsCode, password: newPassword });
 export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>): ReactElement {
   const text = useText(accountText);
   const codeLabel = useText(verifyText).code;
+  const { has } = useOffering();
   const [sendCode] = useSendResetCodeMutation();
   const [resetPassword, { data: account }] = useResetPasswordMutation();
   const [resetId, setResetId] = useState('');
@@ -44,6 +47,13 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
     check.minding(resetPassword({ body: { ...values, resetId } }).unwrap()),
   );
 
+  if (!has('identity')) {
+    return (
+      <Page title={text.reset}>
+        <ResetCommandHelp />
+      </Page>
+    );
+  }
   if (account) {
     const signIn = { label: text.signIn, onPress: () => navigation.popTo('SignIn') };
     return (

@@ -1,29 +1,17 @@
-import { signUpInput } from '@csf/contract/auth/schemas';
+import { NewAccountCard } from '@/components/auth/NewAccountCard';
 import type { ReactElement } from 'react';
-import { EmailField } from '@/components/auth/EmailField';
 import { accountText } from '@/components/auth/words';
 import { Button } from '@/components/base/Button';
-import { Card } from '@/components/base/Card';
 import { Inline } from '@/components/base/Layout';
 import { Page } from '@/components/base/Page';
 import { Text } from '@/components/base/Text';
 import { DocumentLink } from '@/components/consents/DocumentLink';
-import { PasswordField } from '@/components/form/TextField';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSession } from '@/hooks/useSession';
+import { useNewAccountForm } from '@/hooks/auth/useNewAccountForm';
 import { useText } from '@/hooks/useText';
-import { useSignUpMutation } from '@/services/api/auth';
 
 export function SignUpScreen(): ReactElement {
   const text = useText(accountText);
-  const session = useSession();
-  const [signUp] = useSignUpMutation();
-  const form = useSchemaForm(
-    signUpInput,
-    { email: '', password: '' },
-    { fieldOfError: { email_taken: 'email', password_common: 'password' } },
-  );
-  const submit = form.submit((body) => signUp({ body }).unwrap().then(session.start));
+  const { form, submit } = useNewAccountForm();
 
   return (
     <Page
@@ -37,18 +25,7 @@ export function SignUpScreen(): ReactElement {
         />
       }
     >
-      <Card gap="lg" title={text.signUpHeading}>
-        <EmailField control={form.control} onNext={() => form.setFocus('password')} />
-        <PasswordField
-          isNew
-          control={form.control}
-          name="password"
-          label={text.password}
-          hint={text.passwordRule}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-      </Card>
+      <NewAccountCard form={form} submit={submit} />
       <Text variant="small" color="muted" align="center">
         {text.signUpSteps}
       </Text>

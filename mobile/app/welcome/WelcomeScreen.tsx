@@ -8,6 +8,7 @@ import { DemoPeopleCard } from '@/components/welcome/DemoPeopleCard';
 import { ValueCard } from '@/components/welcome/ValueCard';
 import { welcomeText } from '@/components/welcome/words';
 import { useLanguageChoice } from '@/hooks/useLanguageChoice';
+import { useOffering } from '@/hooks/useOffering';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useConfigQuery } from '@/services/api/config';
 
@@ -16,9 +17,15 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();
   const [, chooseLanguage] = useLanguageChoice();
-  const demo = useConfigQuery().data?.demo;
+  const { canOpen } = useOffering();
+  const { demo, needsSetup } = useConfigQuery().data ?? {};
 
-  const footer = (
+  const onlyWayIn = needsSetup ? (
+    <Button label={text.setUp} onPress={() => navigation.navigate('Setup')} />
+  ) : (
+    <Button label={text.signIn} onPress={() => navigation.navigate('SignIn')} />
+  );
+  const bothWaysIn = (
     <Inline align="stretch">
       <Stack grow>
         <Button
@@ -33,7 +40,7 @@ export function WelcomeScreen(): ReactElement {
     </Inline>
   );
   return (
-    <Page title={text.title} footer={footer}>
+    <Page title={text.title} footer={canOpen('SignUp') ? bothWaysIn : onlyWayIn}>
       <ValueCard />
       <Inline wrap justify="space-evenly" style={{ marginVertical: -8 }}>
         <CertificateEntry />

@@ -104,3 +104,32 @@ export const verifyText = defineText({
     settings: 'Settings',
   },
 });
+
+export const personalText = defineText({
+  ko: {
+    setup: '처음 설정',
+    staysHere: '내 정보는 이 컴퓨터에만 저장돼요',
+    staysHereNote: '이메일은 로그인할 때만 쓰고, 어디에도 보내지 않아요.',
+    nextStep: '계정을 만든 다음 은행에서 받은 거래내역 파일을 넣어요.',
+    openLink: '터미널에 나온 링크를 열어 주세요',
+    openLinkNote:
+      '이 프로그램을 실행한 창에 /setup?code= 가 들어간 링크가 있어요. 계정은 그 링크로만 만들 수 있어요.',
+    resetHeading: '이 컴퓨터의 터미널에서 바꿔요',
+    resetNote: '아래 명령을 실행하면 이메일과 새 비밀번호가 나와요. 저장한 정보는 그대로예요.',
+    resetVariants:
+      '--data 를 붙여 실행했다면 여기에도 똑같이 붙여 주세요. 패키지로 설치했다면 credit-score-finance personal reset-password 예요.',
+  },
+  en: {
+    setup: 'Set up',
+    staysHere: 'Your data stays on this computer',
+    staysHereNote: 'The email is only for signing in, and is sent nowhere.',
+    nextStep: 'Next, you add a statement file from your bank.',
+    openLink: 'Open the link in your terminal',
+    openLinkNote:
+      'The window where you started this shows a link with /setup?code= in it. Only that link can make the account.',
+    resetHeading: 'Reset it in a terminal on this computer',
+    resetNote: 'This command prints your email and a new password. Your data stays as it is.',
+    resetVariants:
+      'If you start it with --data, add the same here. With the installed package, run credit-score-finance personal reset-password.',
+  },
+});

@@ -1,14 +1,20 @@
+import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { Divider, Inline } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
 import { Heading } from '@/components/base/Text';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { Logo } from './Logo';
 import { welcomeText } from './words';
 
 export function ValueCard(): ReactElement {
   const text = useText(welcomeText);
+  const { has } = useOffering();
+  const check = has('bureau') ? text.check : text.record;
+  const raise = has(...RAISE_NEEDS) ? text.raise : text.guide;
+  const link = has('mydata') ? text.link : text.files;
   return (
     <Card>
       <Inline wrap gap="lg">
@@ -16,9 +22,9 @@ export function ValueCard(): ReactElement {
         <Heading>{text.headline}</Heading>
       </Inline>
       <Divider />
-      <Row icon="speedometer" title={text.check} subtitle={text.checkNote} />
-      <Row icon="trending-up" tone="success" title={text.raise} subtitle={text.raiseNote} />
-      <Row icon="wallet" tone="secondary" title={text.link} subtitle={text.linkNote} />
+      <Row icon="speedometer" {...check} />
+      <Row icon="trending-up" tone="success" {...raise} />
+      <Row icon="wallet" tone="secondary" {...link} />
     </Card>
   );
 }
