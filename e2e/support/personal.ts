@@ -8,6 +8,8 @@ export const OWNER = { email: 'me@example.com', password: TEST_PASSWORD };
 const START_LIMIT_MS = 240_000;
 
 interface Fixtures {
+  /** Environment variables for it. */
+  personalSettings: NodeJS.ProcessEnv;
   /** The built `personal`, on an empty folder of this test's own. */
   personal: PersonalProcess;
   /** Its one account, set up through the API. `openAs(owner, path)` signs the page in. */
@@ -16,11 +18,12 @@ interface Fixtures {
 
 /** The same `test` as the other journeys', with its pages pointed at `personal`. */
 export const test = base.extend<Fixtures>({
+  personalSettings: [{}, { option: true }],
   baseURL: ({ personal }, use) => use(personal.url),
 
   personal: [
-    async ({}, use, testInfo) => {
-      const personal = await startPersonal();
+    async ({ personalSettings }, use, testInfo) => {
+      const personal = await startPersonal({ env: personalSettings });
       await use(personal);
       if (testInfo.status !== testInfo.expectedStatus) {
         await testInfo.attach('personal output', { body: personal.output().slice(-4000) });

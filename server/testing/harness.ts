@@ -8,6 +8,7 @@ import { checkServiceSettings } from '../src/cli/service-settings';
 import { Shutdown } from '../src/cli/shutdown';
 import { setStaffFlag } from '../src/features/members/service';
 import type { Context } from '../src/platform/context';
+import type { Connection } from '../src/platform/db/database';
 import type { Feature } from '../src/platform/feature';
 import { buildApp } from '../src/platform/http/app';
 import { LANES } from '../src/platform/jobs/job';
@@ -35,6 +36,8 @@ export interface HarnessOptions {
   features?: Feature[];
   /** A PostgreSQL server to make a database on; `TEST_DATABASE_URL`, else PGlite, unless set. */
   databaseUrl?: string;
+  /** Uses that harness's database and sandbox, as a restart with other settings would. */
+  after?: Harness;
 }
 
 /** The whole server over real HTTP, on a database of its own, against a sandbox of its own. */
@@ -43,6 +46,7 @@ export class Harness extends TestSystem {
     url: string,
     readonly sandbox: TestSandbox,
     readonly context: Context,
+    readonly connection: Connection,
     /** Every line that the server has logged. `TEST_LOG=1` prints them too. */
     readonly logs: string[],
     readonly close: () => Promise<void>,
@@ -89,12 +93,20 @@ async function listenOnFreePort(): Promise<{ server: Server; url: string }> {
   return { server, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
 }
 
+async function startSurroundings(
+  { startAt, databaseUrl }: HarnessOptions,
+  shutdown: Shutdown,
+): Promise<Pick<Harness, 'sandbox' | 'connection'>> {
+  const sandbox = await startTestSandbox(startAt && { startAt });
+  shutdown.add(() => sandbox.close());
+  const connection = await openTestDatabase(databaseUrl);
+  shutdown.add(() => connection.close());
+  return { sandbox, connection };
+}
+
 export async function startHarness(options: HarnessOptions = {}): Promise<Harness> {
   const shutdown = new Shutdown();
-  const sandbox = await startTestSandbox(options.startAt && { startAt: options.startAt });
-  shutdown.add(() => sandbox.close());
-  const connection = await openTestDatabase(options.databaseUrl);
-  shutdown.add(() => connection.close());
+  const { sandbox, connection } = options.after ?? (await startSurroundings(options, shutdown));
   const { server, url } = await listenOnFreePort();
 
   const environment = {
@@ -126,5 +138,5 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   server.on('request', app.routing);
   shutdown.add(async () => server.close().closeAllConnections());
   if (options.worker) shutdown.add(startWorker(context).stop);
-  return new Harness(url, sandbox, context, logs, () => shutdown.run());
+  return new Harness(url, sandbox, context, connection, logs, () => shutdown.run());
 }

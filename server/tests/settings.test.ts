@@ -3,6 +3,7 @@ import { PROVIDERS } from '@csf/contract/config/offering';
 import { expect, test } from 'vitest';
 import { metricsSettings } from '../src/cli/metrics-server';
 import { checkServiceSettings, serviceSettingsWith } from '../src/cli/service-settings';
+import { identityRequired, onlyProviders } from '../src/platform/provider-settings';
 import { databaseSettings } from '../src/platform/settings';
 import { testEnvironment } from '../testing/environment';
 
@@ -36,6 +37,15 @@ test('stray spaces and letter case in a setting do no harm', () => {
       STAGING: 'TRUE',
     }),
   ).not.toThrow();
+});
+
+test("a provider's own settings are required only with it", () => {
+  const unlicensed = { ...working, MYDATA_ORG_CODE: '', MYDATA_CLIENT_ID: '' };
+  expect(() => checkServiceSettings(unlicensed)).toThrow('MYDATA_ORG_CODE is missing');
+  expect(() => checkServiceSettings({ ...unlicensed, ...onlyProviders(['identity']) })).not.toThrow();
+  expect(() => checkServiceSettings({ ...working, IDENTITY_URL: ' ' }, [identityRequired])).toThrow(
+    'IDENTITY_URL is missing',
+  );
 });
 
 test('the manual names every setting', () => {

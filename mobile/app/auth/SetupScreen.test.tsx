@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
 import { aConfig, aUser, NO_PROVIDERS } from '@/testing/fixtures';
 import { renderScreen } from '@/testing/render';
@@ -18,12 +18,13 @@ test('a stale link says so and keeps what was typed, and a good one leads to Hom
   expect(currentRoute()?.name).toBe('Setup');
 
   const user = aUser({ name: null, phone: null, birthDate: null });
-  client.reply('POST /auth/sign-up', { accessToken: 'access', refreshToken: 'refresh', user });
+  client
+.reply('POST /auth/sign-up', { accessToken: 'access', refreshToken: 'refresh', user }).reply('GET /config', aConfig(NO_PROVIDERS));
   await press('Create account');
   expect(client.requests('POST /auth/sign-up').at(-1)).toEqual({
     body: { email: 'me@example.com', password: 'tangerines in january', setupCode: 'abc' },
   });
-  expect(currentRoute()?.name).toBe('Home');
+  await waitFor(() => expect(currentRoute()?.name).toBe('Home'));
 });
 
 test('with no account yet, Welcome leads only to where the link is', async () => {
