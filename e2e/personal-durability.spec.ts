@@ -43,7 +43,10 @@ test('every acknowledged write survives kill -9', async ({ personal, owner }) =>
   }
 });
 
-test('a full disk stops it with a reason, and nothing saved is lost', async ({ personal, owner }) => {
+test('a full disk stops it with a reason, and nothing saved is lost', async ({
+  personal,
+  owner,
+}) => {
   const { id } = await owner.call('POST /loans', { body: loanOwing(5_000_000) });
   const flag = join(personal.dataFolder, 'disk-is-full');
   writeFileSync(flag, '');

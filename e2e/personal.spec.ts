@@ -97,8 +97,11 @@ test('a kill loses nothing, and a backup made while it runs is restored', async 
   owner,
 }, { outputDir }) => {
   const opensWith = async (password) =>
-    (await new TestClient(personal.url).send('POST /auth/sign-in', { body: { ...OWNER, password } }))
-      .status === 200;
+    (
+      await new TestClient(personal.url).send('POST /auth/sign-in', {
+        body: { ...OWNER, password },
+      })
+    ).status === 200;
   const refusal = (text) => ({ status: 1, stdout: '', stderr: expect.stringContaining(text) });
   mkdirSync(outputDir, { recursive: true });
   const [backup, damaged] = ['backup.zip', 'damaged.zip'].map((name) => join(outputDir, name));

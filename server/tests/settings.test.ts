@@ -42,7 +42,9 @@ test('stray spaces and letter case in a setting do no harm', () => {
 test("a provider's own settings are required only with it", () => {
   const unlicensed = { ...working, MYDATA_ORG_CODE: '', MYDATA_CLIENT_ID: '' };
   expect(() => checkServiceSettings(unlicensed)).toThrow('MYDATA_ORG_CODE is missing');
-  expect(() => checkServiceSettings({ ...unlicensed, ...onlyProviders(['identity']) })).not.toThrow();
+  expect(() =>
+    checkServiceSettings({ ...unlicensed, ...onlyProviders(['identity']) }),
+  ).not.toThrow();
   expect(() => checkServiceSettings({ ...working, IDENTITY_URL: ' ' }, [identityRequired])).toThrow(
     'IDENTITY_URL is missing',
   );

@@ -19,7 +19,8 @@ test('a stale link says so and keeps what was typed, and a good one leads to Hom
 
   const user = aUser({ name: null, phone: null, birthDate: null });
   client
-.reply('POST /auth/sign-up', { accessToken: 'access', refreshToken: 'refresh', user }).reply('GET /config', aConfig(NO_PROVIDERS));
+    .reply('POST /auth/sign-up', { accessToken: 'access', refreshToken: 'refresh', user })
+    .reply('GET /config', aConfig(NO_PROVIDERS));
   await press('Create account');
   expect(client.requests('POST /auth/sign-up').at(-1)).toEqual({
     body: { email: 'me@example.com', password: 'tangerines in january', setupCode: 'abc' },

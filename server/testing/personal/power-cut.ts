@@ -32,14 +32,23 @@ export class PromisedDisk {
   }
 
   /** Writes the folder as it would be found if the power went now. */
-  cutInto(target: string, damage: Damage, source = this.root, inode = fs.statSync(source).ino): void {
+  cutInto(
+    target: string,
+    damage: Damage,
+    source = this.root,
+    inode = fs.statSync(source).ino,
+  ): void {
     fs.mkdirSync(target, { recursive: true, mode: 0o700 });
     const listing = damage === 'torn' ? listingOf(source) : this.#listings.get(inode);
     for (const [name, entry] of listing ?? []) {
       const [from, to] = [join(source, name), join(target, name)];
       const synced = this.#contents.get(entry.inode) ?? Buffer.alloc(0);
       if (entry.isFolder) this.cutInto(to, damage, from, entry.inode);
-      else fs.writeFileSync(to, damage === 'torn' ? this.#tear(synced, fs.readFileSync(from)) : synced);
+      else
+        fs.writeFileSync(
+          to,
+          damage === 'torn' ? this.#tear(synced, fs.readFileSync(from)) : synced,
+        );
     }
   }
 

@@ -20,7 +20,7 @@ afterEach(() => fs.rmSync(folder, { recursive: true }));
 const modeOf = (path: string) => fs.statSync(path).mode & 0o777;
 const open = () => openPersonal(storeIn(folder), new Shutdown());
 
-test("a claim holds while its port answers, and not once another program has its process id", async () => {
+test('a claim holds while its port answers, and not once another program has its process id', async () => {
   const holder = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
   await once(holder, 'listening');
   const claim = join(folder, `in-use.${process.ppid}.${holder.address().port}`);

@@ -24,10 +24,14 @@ let personal;
 let acknowledged = 0;
 
 type Moment = (synced: fs.Stats) => boolean;
-const nth = (count: number, matches: Moment = () => true): Moment => (synced) =>
-  matches(synced) && (count -= 1) === 0;
-const syncOf = (path: string): Moment => (synced) =>
-  synced.ino === fs.statSync(path, { throwIfNoEntry: false })?.ino;
+const nth =
+  (count: number, matches: Moment = () => true): Moment =>
+  (synced) =>
+    matches(synced) && (count -= 1) === 0;
+const syncOf =
+  (path: string): Moment =>
+  (synced) =>
+    synced.ino === fs.statSync(path, { throwIfNoEntry: false })?.ino;
 
 let beforeSync: ((synced: fs.Stats) => void) | undefined;
 beforeAll(() => {
