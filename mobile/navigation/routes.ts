@@ -6,6 +6,7 @@ import { authPlaces, type AuthParams } from './features/auth';
 import { cardsPlaces, type CardsParams } from './features/cards';
 import { comparePlaces, type CompareParams } from './features/compare';
 import { consentsPlaces, type ConsentsParams } from './features/consents';
+import { creditPlaces, type CreditParams } from './features/credit';
 import { inquiriesPlaces, type InquiriesParams } from './features/inquiries';
 import { linksPlaces, type LinksParams } from './features/links';
 import { loansPlaces, type LoansParams } from './features/loans';
@@ -31,6 +32,7 @@ export type FeatureParams = AuthParams &
   ApprovalsParams &
   CardsParams &
   CompareParams &
+  CreditParams &
   InquiriesParams &
   LinksParams &
   LoansParams &
@@ -62,6 +64,7 @@ export const places: Places<FeatureParams> = {
   ...approvalsPlaces,
   ...cardsPlaces,
   ...comparePlaces,
+  ...creditPlaces,
   ...inquiriesPlaces,
   ...linksPlaces,
   ...loansPlaces,

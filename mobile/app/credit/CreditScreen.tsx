@@ -1,12 +1,16 @@
+import { isOwnScore } from '@csf/contract/credit/own-score';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
+import { IconButton } from '@/components/base/Button';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
 import { BenefitsCard } from '@/components/credit/BenefitsCard';
-import { HistoryCard } from '@/components/credit/HistoryCard';
+import { HistoryCard, OwnHistoryCard } from '@/components/credit/HistoryCard';
 import { HeldCardsCard, HeldLoansCard } from '@/components/credit/HoldingsCards';
 import { NoScoreCard } from '@/components/credit/NoScoreCard';
+import { ownScoreText } from '@/components/credit/own-score-words';
+import { OwnScoresCard } from '@/components/credit/OwnScoresCard';
 import { ReasonsCard } from '@/components/credit/ReasonsCard';
 import { StandingCard } from '@/components/credit/StandingCard';
 import { creditText } from '@/components/credit/words';
@@ -24,25 +28,37 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
   const query = useCreditQuery();
   const check = useScoreCheck(query.currentData);
   useRefetchOnReturn(query.refetch);
+  const { record } = useText(ownScoreText);
+  const shown = query.currentData?.latest;
+  const isChecked = Boolean(shown && !isOwnScore(shown));
+  const add = (
+    <IconButton icon="add" label={record} onPress={() => navigation.navigate('RecordScore')} />
+  );
   return (
-    <Page title={text.title} query={query}>
+    <Page title={text.title} query={query} right={add}>
       <QueryState query={query}>
-        {({ latest, unscored, history, reasons, loans, cards }) => (
+        {({ latest, unscored, history, reasons, ownScores, loans, cards }) => (
           <>
             {latest ? (
               <StandingCard latest={latest} check={check} />
             ) : (
               <NoScoreCard unscored={unscored} check={check} />
             )}
-            {(latest ?? unscored) && (
+            {(latest ? isChecked : unscored) && (
               <Banner tone="success" icon="shield-checkmark" message={text.noImpact} />
             )}
             <RaiseEntryCard />
-            {latest && <HistoryCard history={history} />}
-            {latest && <ReasonsCard reasons={reasons} />}
+            {latest &&
+              (isChecked ? (
+                <HistoryCard history={history} />
+              ) : (
+                <OwnHistoryCard history={history} />
+              ))}
+            {ownScores.length > 0 && <OwnScoresCard scores={ownScores} />}
+            {isChecked && <ReasonsCard reasons={reasons} />}
+            <HeldLoansCard loans={loans} isChecked={isChecked || unscored !== null} />
             {/* Before a check, an empty list would claim what nobody has asked the bureau. */}
-            {(latest !== null || loans.length > 0) && <HeldLoansCard loans={loans} />}
-            {(latest !== null || cards.length > 0) && <HeldCardsCard cards={cards} />}
+            {(isChecked || cards.length > 0) && <HeldCardsCard cards={cards} />}
             {canOpen('Reports') && (
               <MenuCard
                 icon="document-text"

@@ -1,4 +1,8 @@
 import type { Screens } from '@/navigation/types';
 import { CreditScreen } from './CreditScreen';
+import { RecordScoreScreen } from './RecordScoreScreen';
 
-export const creditScreens = { Credit: CreditScreen } satisfies Screens;
+export const creditScreens = {
+  Credit: CreditScreen,
+  RecordScore: RecordScoreScreen,
+} satisfies Screens;

@@ -1,3 +1,4 @@
+import { isOwnScore } from '@csf/contract/credit/own-score';
 import type { ReactElement } from 'react';
 import { AssetTotalsCard } from '@/components/accounts/AssetTotalsCard';
 import { IconButton } from '@/components/base/Button';
@@ -20,7 +21,8 @@ export function HomeScreen(): ReactElement {
   const query = useHome();
   const check = useScoreCheck(query.currentData?.credit);
 
-  const refreshButton = query.currentData?.credit.latest && (
+  const latest = query.currentData?.credit.latest;
+  const refreshButton = latest && !isOwnScore(latest) && (
     <IconButton
       icon="refresh"
       label={check.secondsLeft > 0 ? refreshIn(check.secondsLeft) : refresh}

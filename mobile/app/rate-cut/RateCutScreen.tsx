@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
-import { NoLoans, OnlyLinkedLoansNotice } from '@/components/loans/NoLoans';
+import { NoLoans, UncheckedLoansNotice } from '@/components/loans/NoLoans';
 import { DiagnosisForm } from '@/components/rate-cut/DiagnosisForm';
 import { DiagnosisResult } from '@/components/rate-cut/DiagnosisResult';
 import { PastDiagnoses } from '@/components/rate-cut/PastDiagnoses';
@@ -41,7 +41,7 @@ export function RateCutScreen({ route }: ScreenProps<'RateCut'>): ReactElement {
         {({ items, bureauChecked }) =>
           loan ? (
             <>
-              {!bureauChecked && <OnlyLinkedLoansNotice />}
+              {!bureauChecked && <UncheckedLoansNotice />}
               <DiagnosisForm form={form} loans={items} loan={loan} />
             </>
           ) : (

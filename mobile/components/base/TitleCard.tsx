@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
-import { useGoToStart } from '@/navigation/useGoToStart';
+import { useGoBack } from '@/navigation/useGoBack';
 import { useAppSelector } from '@/store/hooks';
 import { Badge } from './Badge';
 import { IconButton } from './Button';
@@ -21,14 +21,14 @@ export interface TitleCardProps {
   below?: ReactNode;
 }
 
-/** Null on a tab and on the first screen of a stage. A screen opened by its URL goes back to that one. */
-function useGoBack(): (() => void) | null {
+/** Null on a tab and on the first screen of a stage. */
+function useBackAction(): (() => void) | null {
   const navigation = useNavigation();
   const { name } = useRoute();
   const state = navigation.getState();
-  const goToStart = useGoToStart();
+  const goBack = useGoBack();
   if (state?.type !== 'stack' || name === state.routeNames[0]) return null;
-  return () => (navigation.canGoBack() ? navigation.goBack() : goToStart());
+  return goBack;
 }
 
 export function TitleCard({ title, left, right, below }: TitleCardProps): ReactElement {
@@ -36,7 +36,7 @@ export function TitleCard({ title, left, right, below }: TitleCardProps): ReactE
   const text = useText(baseText);
   const isDemo = useAppSelector((state) => state.device.preferences.demoData);
   const isCramped = useIsCramped();
-  const goBack = useGoBack();
+  const goBack = useBackAction();
   const start =
     left ?? (goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />);
   return (

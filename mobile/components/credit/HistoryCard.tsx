@@ -12,6 +12,7 @@ import { useSnapshotsInfiniteQuery } from '@/services/api/credit';
 import { itemsOf } from '@/services/api/endpoints';
 import { useRaiseHistoryInfiniteQuery } from '@/services/api/raise';
 import { formatRelative } from '@/utils/relative-time';
+import { ownScoreText } from './own-score-words';
 import { raiseMarkers } from './raise-markers';
 import { ScoreChart } from './ScoreChart';
 import { creditText } from './words';
@@ -40,6 +41,19 @@ function SnapshotList(): ReactElement {
       </QueryState>
       <ShowMore paging={query} />
     </>
+  );
+}
+
+export function OwnHistoryCard({ history }: Pick<CreditDetail, 'history'>): ReactElement {
+  const text = useText(creditText);
+  const { historyNote } = useText(ownScoreText);
+  return (
+    <Card title={text.history}>
+      <ScoreChart history={history.slice(-CHART_MONTHS)} height={200} />
+      <Text variant="caption" color="subtle">
+        {history.length > 1 ? historyNote : text.oneMonth}
+      </Text>
+    </Card>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { CreditDetail } from '@csf/contract/credit/schemas';
 import { isOverdue } from '@csf/contract/loans/overdue';
+import { isEditable } from '@csf/contract/loans/own-word';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
@@ -11,25 +12,41 @@ import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useText } from '@/hooks/useText';
 import { creditText } from './words';
 
-export function HeldLoansCard({ loans }: Pick<CreditDetail, 'loans'>): ReactElement {
+interface HeldLoansProps extends Pick<CreditDetail, 'loans'> {
+  /** Until the bureau has been asked, "no loans" would be a guess. */
+  isChecked: boolean;
+}
+
+export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElement {
   const text = useText(creditText);
   const format = useFormat();
   const nameOf = useInstitutionName();
   const navigation = useNavigation();
   const manage = { label: text.manageLoans, onPress: () => navigation.navigate('Loans') };
+  const add = { label: text.addLoan, onPress: () => navigation.navigate('LoanForm') };
   return (
-    <Card title={text.loans} gap="sm" action={loans.length > 0 ? manage : undefined}>
-      {loans.length === 0 && <Text color="muted">{text.noLoans}</Text>}
+    <Card title={text.loans} gap="sm" action={loans.length > 0 ? manage : add}>
+      {loans.length === 0 && (
+        <Text color="muted">{isChecked ? text.noLoans : text.noLoansKnown}</Text>
+      )}
       {loans.map((loan) => (
         <Row
           key={loan.id}
           icon="cash"
           tone={isOverdue(loan) ? 'danger' : 'primary'}
           title={loan.name}
-          subtitle={nameOf(loan.institutionName)}
+          subtitle={nameOf(loan.institutionName) || undefined}
           value={format.won(loan.outstanding)}
           valueNote={loan.rate === null ? undefined : format.rate(loan.rate)}
+          onPress={
+            isEditable(loan) ? () => navigation.navigate('LoanForm', { id: loan.id }) : undefined
+          }
         >
+          {(loan.source === 'typed' || loan.source === 'file') && loan.freshness.asOf && (
+            <Text variant="caption" color="subtle">
+              {text.ownLoan[loan.source](format.day(loan.freshness.asOf))}
+            </Text>
+          )}
           {isOverdue(loan) && (
             <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />
           )}

@@ -1,4 +1,5 @@
 import type { MonthlyScore } from '@csf/contract/credit/schemas';
+import { shiftMonth } from '@csf/contract/time/seoul';
 import type { ReactElement } from 'react';
 import { LineChart } from '@/components/base/LineChart';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,6 +19,8 @@ export function ScoreChart({ history, markers, height }: ScoreChartProps): React
   const format = useFormat();
   const [first, last] = [history[0], history.at(-1)];
   if (!first || !last || first === last) return null;
+  // Recorded scores may skip months, and a month's name alone would then hide the years.
+  const hasGaps = shiftMonth(first.month, history.length - 1) !== last.month;
   return (
     <LineChart
       height={height}
@@ -28,7 +31,7 @@ export function ScoreChart({ history, markers, height }: ScoreChartProps): React
         last.score,
       )}
       points={history.map(({ month, score }) => ({
-        label: format.monthName(month),
+        label: hasGaps ? month.slice(2).replace('-', '.') : format.monthName(month),
         value: score,
         marker: markers?.[month],
       }))}

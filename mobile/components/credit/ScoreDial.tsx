@@ -1,3 +1,4 @@
+import { isOwnScore } from '@csf/contract/credit/own-score';
 import type { LatestScore } from '@csf/contract/credit/schemas';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
@@ -9,9 +10,11 @@ import { useText } from '@/hooks/useText';
 import { signed } from '@/utils/signed';
 import { scoreText } from './score-words';
 
-function ChangeBadge({ change }: Pick<LatestScore, 'change'>): ReactElement {
-  const text = useText(scoreText);
-  if (change === null) return <Badge label={text.firstCheck} />;
+function ChangeBadge({ latest }: { latest: LatestScore }): ReactElement {
+  const words = useText(scoreText);
+  const text = isOwnScore(latest) ? words.own : { ...words, first: words.firstCheck };
+  const { change } = latest;
+  if (change === null) return <Badge label={text.first} />;
   if (change === 0) return <Badge label={text.unchanged} />;
   const label = text.change(signed(change));
   return change > 0 ? (
@@ -24,14 +27,17 @@ function ChangeBadge({ change }: Pick<LatestScore, 'change'>): ReactElement {
 export function ScoreDial({ latest }: { latest: LatestScore }): ReactElement {
   const text = useText(scoreText);
   const format = useFormat();
+  const { cause, bureau, fetchedAt } = latest;
   return (
     <ScoreArc score={latest.score}>
       <Inline wrap justify="center" aria-live="polite" style={{ maxWidth: '100%' }}>
         <Badge tone="primary" label={text.grade(latest.grade)} />
-        <ChangeBadge change={latest.change} />
+        <ChangeBadge latest={latest} />
       </Inline>
       <Text variant="caption" color="subtle" align="center">
-        {text.source(latest.bureau, format.dateTime(latest.fetchedAt))}
+        {cause === 'typed' || cause === 'imported'
+          ? text.own[cause](bureau, format.day(fetchedAt))
+          : text.source(bureau, format.dateTime(fetchedAt))}
       </Text>
     </ScoreArc>
   );

@@ -14,6 +14,14 @@ export const scoreText = defineText({
     unchanged: '지난 조회와 같아요',
     change: (signed: string) => `지난 조회보다 ${signed}점`,
     source: (bureau: string, when: string) => `${bureau} · ${when} 기준`,
+    own: {
+      first: '첫 기록',
+      unchanged: '지난 기록과 같아요',
+      change: (signed: string) => `지난 기록보다 ${signed}점`,
+      typed: (bureau: string, day: string) => `${bureau} · ${day} · 직접 입력`,
+      imported: (bureau: string, day: string) => `${bureau} · ${day} · 파일에서 가져옴`,
+      record: '새 점수 기록하기',
+    },
     trend: (from: string, first: number, to: string, last: number) =>
       `점수 변화: ${from} ${first}점에서 ${to} ${last}점`,
     unscoredTitle: '아직 신용점수가 없어요',
@@ -43,6 +51,14 @@ export const scoreText = defineText({
     unchanged: 'No change since last check',
     change: (signed) => `${signed} since last check`,
     source: (bureau, when) => `${bureau} · as of ${when}`,
+    own: {
+      first: 'First record',
+      unchanged: 'Same as your last record',
+      change: (signed) => `${signed} since your last record`,
+      typed: (bureau, day) => `${bureau} · ${day} · typed by you`,
+      imported: (bureau, day) => `${bureau} · ${day} · from a file`,
+      record: 'Record a new score',
+    },
     trend: (from, first, to, last) => `Score history: from ${first} in ${from} to ${last} in ${to}`,
     unscoredTitle: 'You have no score yet',
     unscored: {

@@ -32,6 +32,12 @@ export const creditText = defineText({
     },
     loans: '내 대출',
     manageLoans: '대출 관리',
+    addLoan: '대출 추가',
+    noLoansKnown: '아직 등록된 대출이 없어요.',
+    ownLoan: {
+      typed: (day: string) => `${day} 직접 입력`,
+      file: (day: string) => `${day} 파일 기준`,
+    },
     noLoans: '이용 중인 대출이 없어요.',
     overdue: (days: number, isEstimate: boolean) => `${days}일 연체${isEstimate ? ' (추정)' : ''}`,
     cards: '내 카드',
@@ -81,6 +87,9 @@ export const creditText = defineText({
     },
     loans: 'My loans',
     manageLoans: 'Manage',
+    addLoan: 'Add a loan',
+    noLoansKnown: 'We know of no loan yet.',
+    ownLoan: { typed: (day) => `Typed by you, ${day}`, file: (day) => `From a file, ${day}` },
     noLoans: 'You have no loans.',
     overdue: (days, isEstimate) =>
       `${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,

@@ -1,3 +1,4 @@
+import { readDay } from '@csf/contract/input/day';
 import { readAmount } from '@csf/contract/input/read-amount';
 import { messageLength } from '@csf/contract/inquiries/message';
 import { formatNumber } from '@csf/contract/money/format';
@@ -72,4 +73,15 @@ export function AmountField<Values extends FieldValues, Output>({
   const format = useFormat();
   const reading = readAmount(String(useWatch({ control: field.control, name: field.name }) ?? ''));
   return <TextField hint={reading.ok ? format.wonSummary(reading.value) : hint} {...field} />;
+}
+
+/** Holds the text as typed (`20250310`, `25.3.10`) and says back the day that it reads. */
+export function DayField<Values extends FieldValues, Output>(
+  field: TextFieldProps<Values, Output>,
+): ReactElement {
+  const text = useText(formText);
+  const format = useFormat();
+  const reading = readDay(String(useWatch({ control: field.control, name: field.name }) ?? ''));
+  const hint = reading.ok ? format.day(reading.value) : text.dayHint;
+  return <TextField inputMode="numeric" hint={hint} {...field} />;
 }

@@ -2,6 +2,11 @@ import { defineText } from '@/utils/text';
 
 export const formText = defineText({
   ko: {
+    save: '저장',
+    delete: '삭제',
+    dayHint: '20250310처럼 입력해 주세요',
+    gone: '찾을 수 없어요',
+    goneNote: '이미 삭제됐을 수 있어요. 목록으로 돌아가 주세요.',
     showPassword: '비밀번호 보기',
     hidePassword: '비밀번호 숨기기',
     choose: '선택해 주세요',
@@ -12,6 +17,11 @@ export const formText = defineText({
     stay: '계속 작성하기',
   },
   en: {
+    save: 'Save',
+    delete: 'Delete',
+    dayHint: 'Year, month and day, such as 20250310',
+    gone: 'It is no longer here',
+    goneNote: 'It may have been deleted. Go back to the list.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     choose: 'Choose one',

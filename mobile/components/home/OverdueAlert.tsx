@@ -10,7 +10,7 @@ export function OverdueAlert({ loan }: { loan: OverdueLoan }): ReactElement {
   const navigation = useNavigation();
   const lender = (useLanguage() === 'en' && loan.institutionNameEn) || loan.institutionName;
   // A product's name may hold the lender's already.
-  const name = `${lender} ${loan.name.replace(loan.institutionName, '').trim()}`;
+  const name = `${lender} ${loan.name.replace(loan.institutionName, '').trim()}`.trim();
   return (
     <Banner
       tone="danger"

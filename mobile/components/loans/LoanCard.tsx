@@ -1,4 +1,5 @@
 import { isOverdue } from '@csf/contract/loans/overdue';
+import { isEditable } from '@csf/contract/loans/own-word';
 import { limitUsedRate } from '@csf/contract/loans/repayment';
 import type { ManagedLoan } from '@csf/contract/loans/schemas';
 import { formatPercent } from '@csf/contract/money/format';
@@ -44,13 +45,29 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
   );
 }
 
+function Provenance({ loan }: { loan: ManagedLoan }): ReactElement {
+  const text = useText(loansText);
+  const format = useFormat();
+  const { source, freshness, overdueIsEstimate } = loan;
+  const notes = [
+    freshness.asOf && text.asOf[source](format.day(freshness.asOf)),
+    freshness.gaps.length > 0 && text.notCurrent,
+    overdueIsEstimate && (source === 'typed' ? text.typedLateHelp : text.estimateHelp),
+  ];
+  return (
+    <Text variant="caption" color={freshness.gaps.length > 0 ? 'warning' : 'subtle'}>
+      {notes.filter(Boolean).join(' ')}
+    </Text>
+  );
+}
+
 export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
   const nameOf = useInstitutionName();
   const text = useText(loansText);
   const format = useFormat();
   const { navigate } = useNavigation();
   const { name, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
-  const lender = nameOf(loan.institutionName);
+  const terms = [nameOf(loan.institutionName), rate !== null && format.rate(rate)];
   const isLate = isOverdue(loan);
   const overdueLabel = overdueIsEstimate ? text.overdueEstimate : text.overdue;
   return (
@@ -59,7 +76,7 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         icon="cash"
         tone={isLate ? 'danger' : 'primary'}
         title={name}
-        subtitle={rate === null ? lender : `${lender} · ${format.rate(rate)}`}
+        subtitle={terms.filter(Boolean).join(' · ') || undefined}
       >
         {isLate && (
           <Badge tone="danger" icon="alert-circle" label={overdueLabel(loan.daysPastDue)} />
@@ -71,12 +88,21 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         value={nextDueDate ? format.day(nextDueDate) : text.unknown}
         color={isLate ? 'danger' : undefined}
       />
-      {(overdueIsEstimate || loan.source === 'bureau') && (
-        <Text variant="caption" color="subtle">
-          {overdueIsEstimate ? text.estimateHelp : text.fromBureau}
-        </Text>
+      {loan.monthlyPayment !== null && (
+        <Fact label={text.monthlyPayment} value={format.won(loan.monthlyPayment)} />
       )}
+      {loan.maturityDate && <Fact label={text.maturity} value={format.day(loan.maturityDate)} />}
+      <Provenance loan={loan} />
       <Inline wrap justify="flex-end">
+        {isEditable(loan) && (
+          <Button
+            variant="text"
+            compact
+            label={text.edit}
+            aria-label={`${text.edit}, ${name}`}
+            onPress={() => navigate('LoanForm', { id: loan.id })}
+          />
+        )}
         {accountId && (
           <Button
             variant="text"

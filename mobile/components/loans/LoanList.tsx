@@ -6,7 +6,7 @@ import { Card } from '@/components/base/Card';
 import { Total } from '@/components/cards/Total';
 import { useText } from '@/hooks/useText';
 import { LoanCard } from './LoanCard';
-import { NoLoans, OnlyLinkedLoansNotice } from './NoLoans';
+import { NoLoans, UncheckedLoansNotice } from './NoLoans';
 import { loansText } from './words';
 
 export function LoanList({
@@ -25,7 +25,7 @@ export function LoanList({
       {overdueCount > 0 && (
         <Banner tone="danger" title={text.overdueTitle(overdueCount)} message={text.overdueHelp} />
       )}
-      {!bureauChecked && <OnlyLinkedLoansNotice />}
+      {!bureauChecked && <UncheckedLoansNotice />}
       {items.map((loan) => (
         <LoanCard key={loan.id} loan={loan} />
       ))}

@@ -24,8 +24,14 @@ function useCheckButton(): ButtonProps {
 export function NoLoans({ bureauChecked }: { bureauChecked: boolean }): ReactElement {
   const text = useText(loansText);
   const { navigate } = useNavigation();
-  const { canOpen } = useOffering();
+  const { has, canOpen } = useOffering();
   const check = useCheckButton();
+  if (!bureauChecked && !has('bureau')) {
+    const add = { label: text.addByHand, onPress: () => navigate('LoanForm') };
+    return (
+      <EmptyState icon="cash" title={text.noneAdded} message={text.noneAddedHelp} action={add} />
+    );
+  }
   if (!bureauChecked) {
     return (
       <EmptyState
@@ -51,7 +57,8 @@ export function NoLoans({ bureauChecked }: { bureauChecked: boolean }): ReactEle
   );
 }
 
-export function OnlyLinkedLoansNotice(): ReactElement {
+export function UncheckedLoansNotice(): ReactElement | null {
   const text = useText(loansText);
-  return <Banner message={text.onlyLinked} action={useCheckButton()} />;
+  const check = useCheckButton();
+  return useOffering().has('bureau') ? <Banner message={text.mayBeMore} action={check} /> : null;
 }

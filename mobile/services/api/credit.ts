@@ -6,9 +6,19 @@ export const creditApi = api.injectEndpoints({
     credit: routeQuery(build, 'GET /credit', { providesTags: ['Credit', 'Assets'] }),
     snapshots: routePages(build, 'GET /credit/snapshots', { providesTags: ['Credit'] }),
     checkScore: routeMutation(build, 'POST /credit/refresh', {
-      invalidatesTags: (outcome) => (outcome ? ['Credit'] : []),
+      invalidatesTags: (outcome) => (outcome ? ['Credit', 'Assets'] : []),
     }),
+    addScore: routeMutation(build, 'POST /credit/scores', { invalidatesTags: ['Credit'] }),
+    changeScore: routeMutation(build, 'PUT /credit/scores/:id', { invalidatesTags: ['Credit'] }),
+    deleteScore: routeMutation(build, 'DELETE /credit/scores/:id', { invalidatesTags: ['Credit'] }),
   }),
 });
 
-export const { useCreditQuery, useSnapshotsInfiniteQuery, useCheckScoreMutation } = creditApi;
+export const {
+  useCreditQuery,
+  useSnapshotsInfiniteQuery,
+  useCheckScoreMutation,
+  useAddScoreMutation,
+  useChangeScoreMutation,
+  useDeleteScoreMutation,
+} = creditApi;

@@ -1,10 +1,14 @@
 import { api } from './api';
-import { routeQuery } from './endpoints';
+import { routeMutation, routeQuery } from './endpoints';
 
 const loansApi = api.injectEndpoints({
   endpoints: (build) => ({
     loans: routeQuery(build, 'GET /loans', { providesTags: ['Credit', 'Assets'] }),
+    addLoan: routeMutation(build, 'POST /loans', { invalidatesTags: ['Assets'] }),
+    changeLoan: routeMutation(build, 'PUT /loans/:id', { invalidatesTags: ['Assets'] }),
+    deleteLoan: routeMutation(build, 'DELETE /loans/:id', { invalidatesTags: ['Assets'] }),
   }),
 });
 
-export const { useLoansQuery } = loansApi;
+export const { useLoansQuery, useAddLoanMutation, useChangeLoanMutation, useDeleteLoanMutation } =
+  loansApi;

@@ -1,4 +1,4 @@
-import { withOwnScores } from '@csf/contract/credit/own-scores';
+import { withOwnScores } from '@csf/contract/credit/standing';
 import type { CreditStanding } from '@csf/contract/credit/schemas';
 import { defineSummary, type Summaries } from '../../platform/summaries';
 import type { CreditFile } from './files/file';

@@ -1,4 +1,4 @@
-import { newestScoreFirst } from '@csf/contract/credit/own-scores';
+import { newestScoreFirst } from '@csf/contract/credit/standing';
 import type { OwnScore } from '@csf/contract/credit/schemas';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';

@@ -45,22 +45,20 @@ function monthsOf(scores: readonly OwnScore[], bureau: BureauName): MonthlyScore
 }
 
 /**
- * The bureau's standing, with the scores that the member typed or imported wherever it has none:
- * as the latest score, and in the months before its history begins. `scores` are newest first.
+ * The bureau's standing or, where it has no score, one made of the scores that the member typed or
+ * imported. The two are never mixed, so that neither passes for the other. `scores` are newest first.
  */
 export function withOwnScores(
   checked: CreditStanding,
   scores: readonly OwnScore[],
   userId: string,
 ): CreditStanding {
-  const { unscored } = checked;
+  const { latest, unscored, history } = checked;
   const [newest] = scores;
-  if (!newest) return { latest: checked.latest, unscored, history: checked.history };
-
-  const latest = checked.latest ?? asLatest(newest, scores, userId);
-  const reported = checked.latest ? checked.history : [];
-  const own = monthsOf(scores, latest.bureau).filter(
-    ({ month }) => !reported[0] || month < reported[0].month,
-  );
-  return { latest, unscored, history: [...own, ...reported].slice(-HISTORY_MONTHS) };
+  if (latest || !newest) return { latest, unscored, history };
+  return {
+    latest: asLatest(newest, scores, userId),
+    unscored,
+    history: monthsOf(scores, newest.bureau).slice(-HISTORY_MONTHS),
+  };
 }
