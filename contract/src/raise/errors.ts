@@ -1,5 +1,6 @@
 import type { ErrorTable } from '../error';
 import { RAISE_ITEMS } from './items';
+import { MAX_RECORDED_RAISES } from './recorded';
 
 export const raiseErrors = {
   raise_items_empty: {
@@ -16,5 +17,15 @@ export const raiseErrors = {
     status: 409,
     ko: '이미 진행 중인 신청이 있어요. 결과가 나오면 다시 신청할 수 있어요.',
     en: 'A request is already in progress. You can send another once it ends.',
+  },
+  raise_points_invalid: {
+    status: 400,
+    ko: '오른 점수를 숫자로 입력해 주세요. 그대로였다면 0이에요.',
+    en: 'Enter the points gained as a whole number, or 0 for no change.',
+  },
+  raise_records_full: {
+    status: 409,
+    ko: `제출 기록은 ${MAX_RECORDED_RAISES}개까지 둘 수 있어요. 오래된 기록을 지워 주세요.`,
+    en: `Up to ${MAX_RECORDED_RAISES} raises can be recorded. Delete an old one first.`,
   },
 } satisfies ErrorTable;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { RAISE_NEEDS } from '../config/offering';
 import { done, id, idParams, pageOf, pageQuery, type RouteTable } from '../route';
+import { recordedRaise, recordedRaiseInput } from './recorded-schemas';
 import { raiseItems, raiseOverview, raiseRequest, renewal } from './schemas';
 
 export const raiseRoutes = {
@@ -38,6 +39,30 @@ export const raiseRoutes = {
   'DELETE /raise/renewal': {
     summary: 'Turn automatic renewal off, and end its standing approval',
     access: 'member',
+    reply: done,
+  },
+  'GET /raise/recorded': {
+    summary: 'The raises that the member made at a bureau by themselves, newest first',
+    access: 'member',
+    reply: z.object({ items: z.array(recordedRaise) }),
+  },
+  'POST /raise/recorded': {
+    summary: 'Write down such a raise, to be warned before its bonus lapses',
+    access: 'member',
+    body: recordedRaiseInput,
+    reply: recordedRaise,
+  },
+  'PUT /raise/recorded/:id': {
+    summary: 'Correct a recorded raise, or add its result',
+    access: 'member',
+    params: idParams,
+    body: recordedRaiseInput,
+    reply: recordedRaise,
+  },
+  'DELETE /raise/recorded/:id': {
+    summary: 'Delete a recorded raise, and the score that was recorded with it',
+    access: 'member',
+    params: idParams,
     reply: done,
   },
 } satisfies RouteTable;

@@ -10,10 +10,18 @@ export interface Attempt {
   score: number | null;
 }
 
-export interface Bonus {
-  points: number;
+export interface BonusDates {
   countedUntil: string;
   renewableFrom: string;
+}
+
+export interface Bonus extends BonusDates {
+  points: number;
+}
+
+export function bonusPhase(bonus: BonusDates, today: string): 'counted' | 'renewable' | 'lapsed' {
+  if (today > bonus.countedUntil) return 'lapsed';
+  return today < bonus.renewableFrom ? 'counted' : 'renewable';
 }
 
 export interface ItemHistory {
@@ -56,7 +64,7 @@ export function standingOf(
   check: LastCheck | null,
   today: string,
 ): ItemStanding {
-  const bonus = lastBonus && today <= lastBonus.countedUntil ? lastBonus : null;
+  const bonus = lastBonus && bonusPhase(lastBonus, today) !== 'lapsed' ? lastBonus : null;
   const blocked = lastAttempt !== null && isBlocked(lastAttempt, check);
   const futureDays = [lastAttempt?.retryOn, bonus?.renewableFrom].filter(
     (day): day is string => typeof day === 'string' && day > today,

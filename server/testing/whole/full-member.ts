@@ -1,5 +1,6 @@
 import type { CompareRequest } from '@csf/contract/compare/schemas';
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
+import type { RecordedRaiseForm } from '@csf/contract/raise/recorded-schemas';
 import { approve, approveByFile } from '../approvals/approve';
 import type { TestClient, TestMember, TestSystem } from '../client';
 import { approveItems, follow, PAYMENT_ITEMS, startRaise, STEADY_WORKER } from '../raise/helpers';
@@ -22,6 +23,7 @@ export const TYPED_LOAN = {
   rate: '1.5%',
   startDate: '2024-02-29',
 } as const;
+export const OWN_RAISE: RecordedRaiseForm = { bureau: 'NICE', items: ['pension'], date: '2026-01-05', points: 12 };
 export const PLATE = '123가4567';
 export const QUESTION = '점수가 왜 내려갔는지 궁금해요';
 export const ANSWER = '카드 사용액이 늘어서 그래요';
@@ -37,6 +39,7 @@ type Kind =
   | 'notice'
   | 'offer'
   | 'raise'
+  | 'recordedRaise'
   | 'report'
   | 'score'
   | 'typedLoan'
@@ -80,6 +83,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
     items: PAYMENT_ITEMS,
   });
   await member.call('PUT /raise/renewal', { body: { approvalId: renewalId } });
+  const recordedRaise = await member.call('POST /raise/recorded', { body: OWN_RAISE });
   await member.call('PUT /auth/cert/sign-in', { body: { enabled: true } });
 
   const comparison = await member.call('POST /compare', { body: LOAN_REQUEST });
@@ -124,6 +128,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       notice: firstId((await member.call('GET /home')).notices),
       offer: firstId(comparison.offers),
       raise: raise.id,
+      recordedRaise: recordedRaise.id,
       report: report.id,
       score: score.id,
       typedLoan: typedLoan.id,

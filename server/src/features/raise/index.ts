@@ -1,4 +1,5 @@
 import { defineFeature } from '../../platform/feature';
+import { deleteRecorded, listRecorded, saveRecorded } from './recorded/entries';
 import { finishJob } from './requests/finish';
 import { lateDecisionJob } from './submissions/late-decision';
 import { raiseOverview } from './overview';
@@ -19,6 +20,10 @@ export const raiseFeature = defineFeature({
     'GET /raise/:id': (call, { params }) => followRaise(call, params.id),
     'PUT /raise/renewal': (call, { body }) => startRenewal(call, body.approvalId),
     'DELETE /raise/renewal': (call) => stopRenewal(call),
+    'GET /raise/recorded': (call) => listRecorded(call),
+    'POST /raise/recorded': (call, { body }) => saveRecorded(call, body),
+    'PUT /raise/recorded/:id': (call, { params, body }) => saveRecorded(call, body, params.id),
+    'DELETE /raise/recorded/:id': (call, { params }) => deleteRecorded(call, params.id),
   },
   preloadSummaries: ['GET /raise/overview'],
   summaries: [raiseSummary],

@@ -1,6 +1,7 @@
 import type { BureauName, SnapshotCause } from '@csf/contract/credit/schemas';
 import type { RaiseItem } from '@csf/contract/raise/items';
 import type { RaiseStatus } from '@csf/contract/raise/outcomes';
+import type { RecordedRaiseFacts } from '@csf/contract/raise/recorded-schemas';
 import type { ItemProgress, RaiseRequest, ScoreMove } from '@csf/contract/raise/schemas';
 import type { ScoredDecision } from '@csf/contract/raise/score-move';
 import type { Attempt, Bonus } from '@csf/contract/raise/standing';
@@ -53,11 +54,18 @@ export interface HeldBonus extends Bonus {
   isNoticed: boolean;
 }
 
+export interface KeptRaise extends RecordedRaiseFacts {
+  /** The last thing that the member was told of its bonus. */
+  told: 'renewable' | 'lapsed' | null;
+}
+
 /** What outlasts a member's requests. */
 export interface RaiseFile {
   attempts: Partial<Record<RaiseItem, Attempt>>;
   bonuses: Partial<Record<RaiseItem, HeldBonus>>;
   renewal: RecordsApproval | null;
+  /** The raises that the member made at a bureau by themselves. */
+  recorded: KeptRaise[];
   /** A snapshot that is still to be taken, and why. */
   owedSnapshot: SnapshotCause | null;
   /** The last day on which its lapses and renewals were seen to. */

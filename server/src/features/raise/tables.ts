@@ -1,6 +1,7 @@
 import type { RaiseStatus } from '@csf/contract/raise/outcomes';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { withUpgrades } from '../../platform/crypto/versions';
 import { instant, sealed } from '../../platform/db/columns';
 import { owner } from '../../platform/tables';
 import type { RaiseFile, RequestContents } from './model';
@@ -30,7 +31,7 @@ export const raiseRecords = pgTable(
   (table) => [index('raise_records_member').on(table.memberId)],
 );
 
-export const raiseFiles = pgTable(
+export const raiseFiles = withUpgrades(pgTable(
   'raise_files',
   {
     memberId: owner().primaryKey(),
@@ -39,4 +40,4 @@ export const raiseFiles = pgTable(
     dueAt: instant(),
   },
   (table) => [index('raise_files_due').on(table.dueAt, table.memberId)],
-);
+), [(first: Omit<RaiseFile, 'recorded'>): RaiseFile => ({ ...first, recorded: [] })]);

@@ -3,6 +3,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import type { RaiseFile } from '../model';
+import { reminderDays } from '../recorded/reminders';
 import { raiseFiles } from '../tables';
 
 const SWEEP_BATCH = 200;
@@ -10,14 +11,15 @@ const SWEEP_BATCH = 200;
 export async function loadFile(db: Db, member: Account): Promise<RaiseFile> {
   const [row] = await db.select().from(raiseFiles).where(eq(raiseFiles.memberId, member.id));
   if (row) return member.vault.open(row.sealed, raiseFiles, member.id);
-  return { attempts: {}, bonuses: {}, renewal: null, owedSnapshot: null, tendedOn: null };
+  return { attempts: {}, bonuses: {}, renewal: null, recorded: [], owedSnapshot: null, tendedOn: null };
 }
 
 /** A bonus is seen to once a day, from the day that it can be renewed until it has lapsed. */
-function dueAtOf({ bonuses, renewal, tendedOn }: RaiseFile): Date | null {
+function dueAtOf({ bonuses, renewal, recorded, tendedOn }: RaiseFile): Date | null {
   const nextUntendedDay = tendedOn ? addDays(tendedOn, 1) : '';
   const times = Object.values(bonuses)
     .map(({ renewableFrom }) => (renewableFrom > nextUntendedDay ? renewableFrom : nextUntendedDay))
+    .concat(reminderDays(recorded))
     .map((day) => seoulInstant(day).getTime());
   if (renewal) times.push(Date.parse(renewal.validUntil));
   return times.length > 0 ? new Date(Math.min(...times)) : null;

@@ -11,6 +11,7 @@ import { isOffered } from '../../../platform/offered';
 import { loadSummaries } from '../../../platform/summaries';
 import { creditFileOf } from '../../credit/service';
 import { addNotice } from '../../notices/service';
+import { remind } from '../recorded/reminders';
 import { retireBonus } from './bonuses';
 import { dueMemberIds, loadFile, saveFile } from './file';
 import type { HeldBonus, RaiseFile } from '../model';
@@ -110,6 +111,7 @@ export async function tendFile(
   const renewing = await renew(upkeep);
   await lapse(upkeep);
   await warn(upkeep, renewing);
+  await remind(context, tx, member, file.recorded);
   await saveFile(tx, member, { ...file, tendedOn: upkeep.today });
 }
 
