@@ -44,3 +44,13 @@ test('the URL of a screen that cannot work says so, and leads Home', async () =>
   await press('Go to the start');
   expect(currentRoute()?.name).toBe('Home');
 });
+
+test('with no bureau, checking the score opens the guide, which leads to the form', async () => {
+  const client = new FakeClient().reply('GET /home', aHome(NO_PROVIDERS));
+  const { currentRoute } = await renderScreen('Home', { client });
+  await press('Check my score');
+  expect(screen.getByText('Free once every 4 months')).toBeOnTheScreen();
+  await press('Record my score');
+  expect(currentRoute()?.name).toBe('RecordScore');
+  expect(client.requests('POST /credit/refresh')).toHaveLength(0);
+});

@@ -9,11 +9,11 @@ type Typed = number | string;
 
 function orBlank(
   schema: z.ZodType<number, Typed>,
-): z.ZodType<number | null, Typed | null | undefined> {
+): z.ZodType<number | null, Typed | null> {
   return z
     .union([z.number(), z.string()])
-    .nullish()
-    .transform((input) => (String(input ?? '').trim() === '' ? null : (input ?? null)))
+    .nullable()
+    .transform((input) => (String(input ?? '').trim() === '' ? null : input))
     .pipe(schema.nullable());
 }
 
@@ -22,8 +22,8 @@ export const recordedRaiseInput = z.object({
   bureau: bureauName,
   items: raiseItems,
   date: typedDay,
-  points: orBlank(typedPoints(0, 'raise_points_invalid')),
-  score: orBlank(typedScore),
+  points: orBlank(typedPoints(0, 'raise_points_invalid')).default(null),
+  score: orBlank(typedScore).default(null),
 });
 export type RecordedRaiseForm = z.input<typeof recordedRaiseInput>;
 export type RecordedRaiseInput = z.output<typeof recordedRaiseInput>;

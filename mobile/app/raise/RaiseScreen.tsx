@@ -1,3 +1,4 @@
+import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import type { ReactElement } from 'react';
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
@@ -14,11 +15,18 @@ import { RenewalCard } from '@/components/raise/RenewalCard';
 import { raiseText } from '@/components/raise/words';
 import { useRaiseChoice } from '@/hooks/raise/useRaiseChoice';
 import { useRaiseSending } from '@/hooks/raise/useRaiseSending';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
+import { DirectRaiseScreen } from './DirectRaiseScreen';
 
-export function RaiseScreen({ navigation, route }: ScreenProps<'Raise'>): ReactElement {
+export function RaiseScreen(props: ScreenProps<'Raise'>): ReactElement {
+  const canSend = useOffering().has(...RAISE_NEEDS);
+  return canSend ? <SendRecordsScreen {...props} /> : <DirectRaiseScreen {...props} />;
+}
+
+function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactElement {
   const text = useText(chooseText);
   const { title, history } = useText(raiseText);
   const query = useRaiseOverviewQuery();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { Fact, Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
-import { useOpenLink } from '@/hooks/compare/useOpenLink';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useText } from '@/hooks/useText';
 import { compareText } from './words';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/base/Text';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useOfferExpired } from '@/hooks/compare/useOfferExpiry';
-import { useOpenLink } from '@/hooks/compare/useOpenLink';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useHandOffMutation } from '@/services/api/compare';
 import { institutionNameIn } from '@/utils/institution';

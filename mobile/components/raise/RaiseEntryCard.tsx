@@ -1,10 +1,12 @@
+import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import type { RaiseOverview } from '@csf/contract/raise/schemas';
 import { helpfulItems } from '@csf/contract/raise/standing';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuCard } from '@/components/base/MenuCard';
+import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
-import { useRaiseOverviewQuery } from '@/services/api/raise';
+import { useRaiseOverviewQuery, useRecordedRaisesQuery } from '@/services/api/raise';
 import { entryText } from './choose-words';
 import { raiseText } from './words';
 
@@ -21,13 +23,16 @@ export function RaiseEntryCard(): ReactElement {
   const { title } = useText(raiseText);
   const text = useText(entryText);
   const navigation = useNavigation();
+  const { has } = useOffering();
   const overview = useRaiseOverviewQuery().currentData;
+  const recorded = useRecordedRaisesQuery(undefined, { skip: has(...RAISE_NEEDS) }).currentData;
+  const isLapsing = recorded?.items.some(({ state }) => state === 'renewable');
   const id = overview?.openRequestId;
   return (
     <MenuCard
       icon="trending-up"
       title={title}
-      description={describe(overview, text)}
+      description={isLapsing ? text.renewable : describe(overview, text)}
       onPress={() =>
         id ? navigation.navigate('RaiseRequest', { id }) : navigation.navigate('Raise')
       }

@@ -1,10 +1,13 @@
 import { REFRESH_INTERVAL_MS } from '@csf/contract/credit/grade';
 import type { CheckOutcome, CreditStanding } from '@csf/contract/credit/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useOffering } from '@/hooks/useOffering';
 import { useCheckScoreMutation } from '@/services/api/credit';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useFailureToast } from '@/hooks/useFailureToast';
 
 export interface ScoreCheck {
+  /** Asks the bureau or, with none, opens the guide to getting the score free. */
   run: () => void;
   isRunning: boolean;
   /** Until the next check is allowed. */
@@ -25,10 +28,14 @@ function lastCheckTime(
 
 /** One check in 10 seconds, across Home, Credit detail and a restart. A failed one can be retried at once. */
 export function useScoreCheck(standing: CreditStanding | undefined): ScoreCheck {
+  const navigation = useNavigation();
   const toastFailure = useFailureToast();
+  const { has } = useOffering();
   const [checkScore, { data, isLoading }] = useCheckScoreMutation({ fixedCacheKey: 'score-check' });
   const lastTime = lastCheckTime(standing, data);
   const seconds = useCountdown(lastTime && lastTime + REFRESH_INTERVAL_MS);
+  if (!has('bureau'))
+    return { run: () => navigation.navigate('FreeScore'), isRunning: false, secondsLeft: 0 };
   return {
     run: () => void checkScore().unwrap().catch(toastFailure),
     isRunning: isLoading,

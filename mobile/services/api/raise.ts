@@ -14,6 +14,10 @@ const raiseApi = api.enhanceEndpoints({ addTagTypes: ['Raise'] }).injectEndpoint
     stopRenewal: routeMutation(build, 'DELETE /raise/renewal', {
       invalidatesTags: ['Raise', 'Home'],
     }),
+    recordedRaises: routeQuery(build, 'GET /raise/recorded', { providesTags: ['Raise'] }),
+    recordRaise: routeMutation(build, 'POST /raise/recorded', { invalidatesTags: ['Raise', 'Credit'] }),
+    correctRaise: routeMutation(build, 'PUT /raise/recorded/:id', { invalidatesTags: ['Raise', 'Credit'] }),
+    deleteRaise: routeMutation(build, 'DELETE /raise/recorded/:id', { invalidatesTags: ['Raise', 'Credit'] }),
   }),
 });
 
@@ -24,6 +28,10 @@ export const {
   useStartRaiseMutation,
   useStartRenewalMutation,
   useStopRenewalMutation,
+  useRecordedRaisesQuery,
+  useRecordRaiseMutation,
+  useCorrectRaiseMutation,
+  useDeleteRaiseMutation,
 } = raiseApi;
 
 /** Reads a request from the cache, without asking for it. */

@@ -1,10 +1,10 @@
 import { Linking } from 'react-native';
 import { showToast } from '@/components/base/Toast';
-import { compareText } from '@/components/compare/words';
-import { useText } from '@/hooks/useText';
+import { baseText } from '@/components/base/words';
+import { useText } from './useText';
 
-/** Leaves the app for a lender's page or the dialler. In a browser, the new tab gets no opener. */
+/** Leaves the app for a web page or the dialler. In a browser, the new tab gets no opener. */
 export function useOpenLink(): (url: string) => void {
-  const text = useText(compareText);
+  const text = useText(baseText);
   return (url) => void Linking.openURL(url).catch(() => showToast(text.cannotOpen, 'danger'));
 }
