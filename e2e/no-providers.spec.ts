@@ -1,0 +1,117 @@
+import { addDays, addMonths, seoulDay } from '@csf/contract/time/seoul';
+import { button, field } from './core/steps';
+import { expect, expectAccessible, screenshot, test } from './support/personal';
+
+const WORDS = {
+  ko: {
+    loading: '불러오는 중',
+    trouble: /여기서는 제공하지 않아요|이 주소에는 화면이 없어요|불러오지 못했어요|열 수 없어요|데모/,
+    notPressed: /^(뒤로|로그아웃|한국어|English|기기 설정)|credit\.co\.kr/,
+    back: '뒤로',
+    notOffered: '여기서는 제공하지 않아요',
+    start: '처음으로',
+    record: '제출 결과 기록하기',
+    pension: '국민연금',
+    date: '반영된 날',
+    points: '오른 점수',
+    score: '반영 뒤 신용점수',
+    save: '저장하기',
+    notice: /^가점이 곧 끝나요/,
+    warning: 'NICE 가점이 곧 끝나요',
+  },
+  en: {
+    loading: 'Loading',
+    trouble: /not offered here|no screen at this address|Could not load|cannot be opened|Demo/i,
+    notPressed: /^(Back|Sign out|한국어|English|Device)|credit\.co\.kr/,
+    back: 'Back',
+    notOffered: 'This is not offered here',
+    start: 'Go to the start',
+    record: 'Record a submission',
+    pension: 'National pension',
+    date: 'Date counted',
+    points: 'Points gained',
+    score: 'Score afterwards',
+    save: 'Save',
+    notice: /^Your bonus points lapse soon/,
+    warning: 'Your NICE bonus lapses soon',
+  },
+};
+
+const TABS = ['/', '/credit', '/assets', '/more'];
+
+for (const [language, words] of Object.entries(WORDS)) {
+  test.describe(language, () => {
+    test.use({ language });
+
+    test('with no providers, every screen that a tap reaches works and leads on', async ({
+      page,
+      owner,
+      openAs,
+    }) => {
+      test.slow();
+      const refusals = [];
+      page.on('response', (reply) => {
+        if (reply.status() === 409 || reply.status() >= 500) refusals.push(reply.url());
+      });
+      const main = page.getByRole('main');
+      const here = () => new URL(page.url()).pathname;
+      const buttons = main
+        .getByRole('button', { disabled: false })
+        .filter({ hasNotText: words.notPressed })
+        .and(page.locator(`:not([aria-label="${words.back}"])`));
+
+      async function settle() {
+        await expect(main.getByRole('heading', { level: 1 })).toBeVisible();
+        await expect(main.getByRole('progressbar', { name: words.loading })).toHaveCount(0);
+        await expect(main, here()).not.toContainText(words.trouble);
+      }
+
+      await openAs(owner);
+      const reached = new Set(TABS);
+      for (const path of reached) {
+        await page.goto(path);
+        await settle();
+        await expectAccessible(page);
+        await screenshot(page, `bare-${language}${path.replaceAll('/', '-')}`);
+        const count = await buttons.count();
+        expect.soft(count, `ways on from ${path}`).toBeGreaterThan(0);
+        for (let index = 0; index < count; index++) {
+          await buttons.nth(index).click();
+          await page.evaluate(() => new Promise(requestAnimationFrame));
+          if (!(await page.getByRole('dialog').isVisible())) await settle();
+          reached.add(here());
+          await page.goto(path);
+          await settle();
+        }
+      }
+      expect([...reached]).toEqual(
+        expect.arrayContaining(['/free-score', '/raise', '/record-raise', '/loans', '/settings']),
+      );
+
+      for (const path of ['/compare', '/link', '/inquiries/new', '/consents']) {
+        await page.goto(path);
+        await expect(main).toContainText(words.notOffered);
+      }
+      await screenshot(page, `bare-${language}-not-offered`);
+      await button(page, words.start).click();
+      await expect(page).toHaveURL('/');
+
+      await page.goto('/raise');
+      await button(page, words.record).click();
+      await page.getByRole('checkbox', { name: words.pension }).click();
+      await field(page, words.date).fill(addDays(addMonths(seoulDay(new Date()), -6), 7));
+      await field(page, words.points).fill('12');
+      await field(page, words.score).fill('796');
+      await button(page, words.save).click();
+      await expect(page).toHaveURL('/raise');
+      await button(page, words.back).click();
+      await expect(main).toContainText('796');
+      await screenshot(page, `bare-${language}-home-with-notice`);
+      await button(page, words.notice).click();
+      await expect(main).toContainText(words.warning);
+      await expectAccessible(page);
+      await screenshot(page, `bare-${language}-raise-lapsing`);
+      expect(refusals).toEqual([]);
+    });
+  });
+}
