@@ -21,7 +21,7 @@ const WORDS = {
   },
   en: {
     loading: 'Loading',
-    trouble: /not offered here|no screen at this address|Could not load|cannot be opened|Demo/i,
+    trouble: /not offered here|no screen at this address|did not load|cannot be opened|Demo/i,
     notPressed: /^(Back|Sign out|한국어|English|Device)|credit\.co\.kr/,
     back: 'Back',
     notOffered: 'This is not offered here',
