@@ -5,7 +5,8 @@ import { expect, expectAccessible, screenshot, test } from './support/personal';
 const WORDS = {
   ko: {
     loading: '불러오는 중',
-    trouble: /여기서는 제공하지 않아요|이 주소에는 화면이 없어요|불러오지 못했어요|열 수 없어요|데모/,
+    trouble:
+      /여기서는 제공하지 않아요|이 주소에는 화면이 없어요|불러오지 못했어요|열 수 없어요|데모/,
     notPressed: /^(뒤로|로그아웃|한국어|English|기기 설정)|credit\.co\.kr/,
     back: '뒤로',
     notOffered: '여기서는 제공하지 않아요',

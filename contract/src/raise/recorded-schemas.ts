@@ -7,9 +7,7 @@ import { raiseItem, raiseItems } from './schemas';
 
 type Typed = number | string;
 
-function orBlank(
-  schema: z.ZodType<number, Typed>,
-): z.ZodType<number | null, Typed | null> {
+function orBlank(schema: z.ZodType<number, Typed>): z.ZodType<number | null, Typed | null> {
   return z
     .union([z.number(), z.string()])
     .nullable()

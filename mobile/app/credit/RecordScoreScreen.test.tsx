@@ -45,7 +45,7 @@ test("a typed score is shown as the member's own word, and claims nothing of a b
 
 test('a score is sent as it was typed, cleaned, and the form closes', async () => {
   const { client, currentRoute } = await showCredit(TYPED);
-  await press('Record a new score');
+  await press('Record a score');
   await press('NICE', 'radio');
   type({ Score: '8O1' });
   await press('Save');

@@ -54,7 +54,10 @@ export function RecordRaiseScreen({ navigation, route }: ScreenProps<'RecordRais
   const { title } = useText(raiseText);
   const { id, renew } = route.params ?? {};
   const query = useRecordedRaisesQuery(undefined, { skip: !id && !renew });
-  const named = query.currentData?.items.find((raise) => raise.id === (id ?? renew));
+  const listed = query.currentData?.items.find((raise) => raise.id === (id ?? renew));
+  // Kept once seen, so that the form outlives the record's deletion and can close itself.
+  const [named, setNamed] = useState(listed);
+  if (listed && listed.id !== named?.id) setNamed(listed);
 
   if (!id && !renew) return <FormPage navigation={navigation} />;
   if (named && id) return <FormPage navigation={navigation} edited={named} />;

@@ -31,7 +31,7 @@ export function StandingCard({
           {text.gradeNote}
         </Text>
       </Stack>
-              <CheckButton check={check} isFirst={isOwnScore(latest)} />
+      <CheckButton check={check} isFirst={isOwnScore(latest)} />
     </Card>
   );
 }

@@ -20,7 +20,6 @@ export const scoreText = defineText({
       change: (signed: string) => `지난 기록보다 ${signed}점`,
       typed: (bureau: string, day: string) => `${bureau} · ${day} · 직접 입력`,
       imported: (bureau: string, day: string) => `${bureau} · ${day} · 파일에서 가져옴`,
-      record: '새 점수 기록하기',
     },
     trend: (from: string, first: number, to: string, last: number) =>
       `점수 변화: ${from} ${first}점에서 ${to} ${last}점`,
@@ -57,7 +56,6 @@ export const scoreText = defineText({
       change: (signed) => `${signed} since your last record`,
       typed: (bureau, day) => `${bureau} · ${day} · typed by you`,
       imported: (bureau, day) => `${bureau} · ${day} · from a file`,
-      record: 'Record a new score',
     },
     trend: (from, first, to, last) => `Score history: from ${first} in ${from} to ${last} in ${to}`,
     unscoredTitle: 'You have no score yet',

@@ -15,9 +15,15 @@ const raiseApi = api.enhanceEndpoints({ addTagTypes: ['Raise'] }).injectEndpoint
       invalidatesTags: ['Raise', 'Home'],
     }),
     recordedRaises: routeQuery(build, 'GET /raise/recorded', { providesTags: ['Raise'] }),
-    recordRaise: routeMutation(build, 'POST /raise/recorded', { invalidatesTags: ['Raise', 'Credit'] }),
-    correctRaise: routeMutation(build, 'PUT /raise/recorded/:id', { invalidatesTags: ['Raise', 'Credit'] }),
-    deleteRaise: routeMutation(build, 'DELETE /raise/recorded/:id', { invalidatesTags: ['Raise', 'Credit'] }),
+    recordRaise: routeMutation(build, 'POST /raise/recorded', {
+      invalidatesTags: ['Raise', 'Credit'],
+    }),
+    correctRaise: routeMutation(build, 'PUT /raise/recorded/:id', {
+      invalidatesTags: ['Raise', 'Credit'],
+    }),
+    deleteRaise: routeMutation(build, 'DELETE /raise/recorded/:id', {
+      invalidatesTags: ['Raise', 'Credit'],
+    }),
   }),
 });
 

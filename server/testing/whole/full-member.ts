@@ -23,7 +23,12 @@ export const TYPED_LOAN = {
   rate: '1.5%',
   startDate: '2024-02-29',
 } as const;
-export const OWN_RAISE: RecordedRaiseForm = { bureau: 'NICE', items: ['pension'], date: '2026-01-05', points: 12 };
+export const OWN_RAISE: RecordedRaiseForm = {
+  bureau: 'NICE',
+  items: ['pension'],
+  date: '2026-01-05',
+  points: 12,
+};
 export const PLATE = '123가4567';
 export const QUESTION = '점수가 왜 내려갔는지 궁금해요';
 export const ANSWER = '카드 사용액이 늘어서 그래요';

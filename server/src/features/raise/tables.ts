@@ -31,13 +31,16 @@ export const raiseRecords = pgTable(
   (table) => [index('raise_records_member').on(table.memberId)],
 );
 
-export const raiseFiles = withUpgrades(pgTable(
-  'raise_files',
-  {
-    memberId: owner().primaryKey(),
-    sealed: sealed<RaiseFile>().notNull(),
-    /** When a bonus or the standing approval next needs seeing to. */
-    dueAt: instant(),
-  },
-  (table) => [index('raise_files_due').on(table.dueAt, table.memberId)],
-), [(first: Omit<RaiseFile, 'recorded'>): RaiseFile => ({ ...first, recorded: [] })]);
+export const raiseFiles = withUpgrades(
+  pgTable(
+    'raise_files',
+    {
+      memberId: owner().primaryKey(),
+      sealed: sealed<RaiseFile>().notNull(),
+      /** When a bonus or the standing approval next needs seeing to. */
+      dueAt: instant(),
+    },
+    (table) => [index('raise_files_due').on(table.dueAt, table.memberId)],
+  ),
+  [(first: Omit<RaiseFile, 'recorded'>): RaiseFile => ({ ...first, recorded: [] })],
+);

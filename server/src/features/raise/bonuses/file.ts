@@ -11,7 +11,14 @@ const SWEEP_BATCH = 200;
 export async function loadFile(db: Db, member: Account): Promise<RaiseFile> {
   const [row] = await db.select().from(raiseFiles).where(eq(raiseFiles.memberId, member.id));
   if (row) return member.vault.open(row.sealed, raiseFiles, member.id);
-  return { attempts: {}, bonuses: {}, renewal: null, recorded: [], owedSnapshot: null, tendedOn: null };
+  return {
+    attempts: {},
+    bonuses: {},
+    renewal: null,
+    recorded: [],
+    owedSnapshot: null,
+    tendedOn: null,
+  };
 }
 
 /** A bonus is seen to once a day, from the day that it can be renewed until it has lapsed. */
