@@ -1,6 +1,7 @@
 import { commonErrors } from './common-errors';
 import type { ErrorDetails, Wording } from './error';
 import type { Language } from './language';
+import { accountsErrors } from './accounts/errors';
 import { approvalsErrors } from './approvals/errors';
 import { authErrors } from './auth/errors';
 import { cardsErrors } from './cards/errors';
@@ -20,6 +21,7 @@ import { valuationsErrors } from './valuations/errors';
 
 const errors = {
   ...commonErrors,
+  ...accountsErrors,
   ...approvalsErrors,
   ...authErrors,
   ...cardsErrors,

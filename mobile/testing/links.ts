@@ -1,10 +1,13 @@
 import type { Account, AccountTransaction } from '@csf/contract/accounts/schemas';
+import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import { findInstitution, INSTITUTIONS } from '@csf/contract/institutions/directory';
 import { mainIndustry } from '@csf/contract/links/linkable';
 import type { LinkDetail } from '@csf/contract/links/schemas';
 import { FakeClient } from './fake-client';
 import { NOW } from './fixtures';
+
+export const JUST_SYNCED: Freshness = { sources: ['link'], asOf: NOW, gaps: [] };
 
 export function anAccount(changes: Partial<Account> = {}): Account {
   return {
@@ -25,6 +28,9 @@ export function anAccount(changes: Partial<Account> = {}): Account {
     excluded: false,
     state: 'active',
     history: { status: 'complete', percent: 100, transactionCount: 12 },
+    covered: [{ from: '2026-01-07', to: '2027-01-06' }],
+    sources: [{ id: 'link-kakaobank', kind: 'link' }],
+    freshness: JUST_SYNCED,
     ...changes,
   };
 }
@@ -53,8 +59,16 @@ export function aLink(changes: Partial<LinkDetail> = {}): LinkDetail {
 }
 
 export function someTotals(changes: Partial<AssetTotals> = {}): AssetTotals {
-  const amounts = { deposit: 500_000, savings: 0, loan: 0, netWorth: 500_000 };
-  return { ...amounts, linkCount: 1, staleLinkCount: 0, lastSyncAt: NOW, ...changes };
+  const amounts = { deposit: 500_000, savings: 0, otherAssets: 0, loan: 0, netWorth: 500_000 };
+  return {
+    ...amounts,
+    accountCount: 1,
+    linkCount: 1,
+    staleLinkCount: 0,
+    lastSyncAt: NOW,
+    freshness: JUST_SYNCED,
+    ...changes,
+  };
 }
 
 export function aTransaction(changes: Partial<AccountTransaction> = {}): AccountTransaction {
@@ -69,6 +83,7 @@ export function aTransaction(changes: Partial<AccountTransaction> = {}): Account
     balance: 495_500,
     interest: null,
     memo: '동네 카페',
+    note: null,
     channel: '체크카드',
     ...changes,
   };
@@ -97,6 +112,7 @@ export function withLinks(
     .reply('GET /accounts', {
       items: links.flatMap((link) => link.accounts),
       nextCursor: null,
+      questions: [],
       totals: links.length > 0 ? someTotals(totals) : null,
     });
 }

@@ -11,6 +11,7 @@ import { creditFeature } from './features/credit';
 import { debtsFeature } from './features/debts';
 import { homeFeature } from './features/home';
 import { inquiriesFeature } from './features/inquiries';
+import { ledgerFeature } from './features/ledger';
 import { linksFeature } from './features/links';
 import { loansFeature } from './features/loans';
 import { membersFeature } from './features/members';
@@ -36,6 +37,7 @@ export const FEATURES: readonly Feature[] = [
   debtsFeature,
   homeFeature,
   inquiriesFeature,
+  ledgerFeature,
   linksFeature,
   loansFeature,
   membersFeature,

@@ -1,8 +1,6 @@
+import type { CardTransaction } from '@csf/contract/cards/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { LedgerView } from '@csf/sandbox/mydata/control/ledger-view';
-import type { Context } from '../src/platform/context';
-import { loadMember } from '../src/platform/members/member';
-import { type CardTransaction, cardTransactionPage } from '../src/features/links/service';
 import type { Customer } from './links';
 
 /** What each account holds and every row of it, in a form that both sides can be put into. */
@@ -42,23 +40,19 @@ export async function booksOfMember(customer: Customer): Promise<Books> {
       ({ postedAt, amount, currency, balance, memo }) =>
         `${seoulDay(postedAt)} ${amount} ${currency} ${balance} ${memo}`,
     );
-    books.push({ name, won: kind === 'loan' ? -shown : shown, rows });
+    books.push({ name, won: Number(shown) * (kind === 'loan' ? -1 : 1), rows });
   }
   return inOrder(books);
 }
 
 /** Every page of a month's card purchases. */
-export async function purchasesIn(
-  context: Context,
-  customer: Customer,
-  month: string,
-): Promise<CardTransaction[]> {
-  const member = await loadMember(context, context.db, customer.member.id);
-  if (!member) throw new Error('The member has gone');
+export async function purchasesIn({ member }: Customer, month: string): Promise<CardTransaction[]> {
   const rows: CardTransaction[] = [];
   let cursor: string | undefined;
   do {
-    const page = await cardTransactionPage(context, member, { month }, { limit: 100, cursor });
+    const page = await member.call('GET /cards/transactions', {
+      query: { month, limit: 100, cursor },
+    });
     rows.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -1,14 +1,23 @@
 import { z } from 'zod';
 import { assetTotals } from '../home/schemas';
-import { id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
-import { account, accountTransaction } from './schemas';
+import { done, id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
+import { account, accountTransaction, pairingAnswer, pairingQuestion } from './schemas';
 
 export const accountsRoutes = {
   'GET /accounts': {
-    summary: 'Linked accounts, with the totals of them all (null while nothing is linked)',
+    summary: 'Accounts from every source, with the totals (null while nothing is known)',
     access: 'member',
     query: pageQuery.extend({ linkId: id.optional() }),
-    reply: pageOf(account).extend({ totals: assetTotals.nullable() }),
+    reply: pageOf(account).extend({
+      totals: assetTotals.nullable(),
+      questions: z.array(pairingQuestion),
+    }),
+  },
+  'PUT /accounts/pairing': {
+    summary: 'Say whether two accounts, or two cards, are one',
+    access: 'member',
+    body: pairingAnswer,
+    reply: done,
   },
   'GET /accounts/:id': {
     summary: 'One account',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { freshness, sourceKind } from '../freshness/schemas';
 import { day, id, instant, won } from '../route';
 
 /** `property` is a home or a 전세 deposit. */
@@ -47,15 +48,16 @@ export type HistoryProgress = z.output<typeof historyProgress>;
 
 export const account = z.object({
   id,
-  linkId: id,
-  institutionId: z.string(),
+  /** Null for an account that is known only from files or typed. */
+  linkId: id.nullable(),
+  institutionId: z.string().nullable(),
   /** An overdraft is a loan while it is drawn, and a deposit otherwise. */
   kind: accountKind,
   product: accountProduct,
   name: z.string(),
   maskedNumber: z.string(),
-  /** Won held, or for a loan the won owed, as a positive number. */
-  balance: won,
+  /** Won held, or for a loan the won owed, as a positive number. Null while no source has given it. */
+  balance: won.nullable(),
   /** Never converted, and never part of a won total. */
   foreignBalances: z.array(z.object({ currency: z.string(), amount: z.number() })),
   /** Percent a year. */
@@ -70,6 +72,12 @@ export const account = z.object({
   excluded: z.boolean(),
   state: accountState,
   history: historyProgress,
+  /** The stretches of days whose transactions are known, oldest first. */
+  covered: z.array(z.object({ from: day, to: day })),
+  /** Each link, import and typed entry that tells of it. */
+  sources: z.array(z.object({ id, kind: sourceKind })),
+  /** Of the balance, which is the newest source's. */
+  freshness,
 });
 export type Account = z.output<typeof account>;
 
@@ -91,12 +99,26 @@ export const accountTransaction = z.object({
   currency: z.string(),
   /** Positive for money that came to the member. Whole for won. */
   amount: z.number(),
-  /** The balance afterwards. For a loan, what is still owed. */
-  balance: z.number(),
+  /** The balance afterwards. For a loan, what is still owed. Null where a file gives none. */
+  balance: z.number().nullable(),
   /** The part of a loan repayment that was interest. */
   interest: z.number().nullable(),
   /** Null without the member's consent to memos. */
   memo: z.string().nullable(),
+  /** What the member wrote beside it at its source. */
+  note: z.string().nullable(),
   channel: z.string().nullable(),
 });
 export type AccountTransaction = z.output<typeof accountTransaction>;
+
+export const pairingSide = account
+  .pick({ id: true, institutionId: true, name: true, maskedNumber: true, balance: true })
+  .extend({ type: z.enum(['account', 'card']), source: sourceKind, asOf: instant.nullable() });
+export type PairingSide = z.output<typeof pairingSide>;
+
+/** Two accounts, or two cards, that may be one. Both count until the member answers. */
+export const pairingQuestion = z.object({ first: pairingSide, second: pairingSide });
+export type PairingQuestion = z.output<typeof pairingQuestion>;
+
+export const pairingAnswer = z.object({ firstId: id, secondId: id, isSame: z.boolean() });
+export type PairingAnswer = z.output<typeof pairingAnswer>;

@@ -12,6 +12,6 @@ export const heldCard = z.object({
   limit: won.nullable(),
   used: won.nullable(),
   openedOn: day.nullable(),
-  source,
+  source: z.enum([...source.options, 'typed', 'file']),
 });
 export type HeldCard = z.output<typeof heldCard>;

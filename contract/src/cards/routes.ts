@@ -4,7 +4,7 @@ import { card, cardTransaction, monthOfCards, targetChange } from './schemas';
 
 export const cardsRoutes = {
   'GET /cards': {
-    summary: 'Linked cards with their spending and targets, this month unless another is given',
+    summary: 'Cards with their spending and targets, this month unless another is given',
     access: 'member',
     query: z.object({ month: month.optional() }),
     reply: monthOfCards,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { freshness } from '../freshness/schemas';
 import { typedAmount } from '../input/amount';
 import { linkStatus } from '../links/schemas';
 import { id, instant, month, pageOf, won } from '../route';
@@ -13,11 +14,14 @@ export const categoryAmount = z.object({ category, amount: won });
 export const coverage = z.enum(['complete', 'fetching', 'partial']);
 export type Coverage = z.output<typeof coverage>;
 
+/** A card, or an account whose file shows debit purchases. */
 export const card = z.object({
   id,
-  linkId: id,
-  linkStatus,
-  institutionId: z.string(),
+  /** Null for a card that is known only from files. */
+  linkId: id.nullable(),
+  linkStatus: linkStatus.nullable(),
+  institutionId: z.string().nullable(),
+  /** Empty where no source names the issuer. */
   institutionName: z.string(),
   name: z.string(),
   maskedNumber: z.string(),
@@ -29,6 +33,7 @@ export const card = z.object({
   spent: won,
   /** Whole percent of the target, which can pass 100. Null without a target. */
   progress: z.int().nullable(),
+  freshness,
 });
 export type Card = z.output<typeof card>;
 
@@ -48,10 +53,13 @@ export const cardTransaction = z.object({
   cardId: id,
   /** When the purchase was approved. A later refund lowers this row and adds none. */
   postedAt: instant,
+  /** False where a file gives only the day. `postedAt` is then Seoul's midnight. */
+  hasTime: z.boolean(),
   amount: won,
   /** As first approved, before any cancellation, refund or correction. */
   originalAmount: won,
-  status: z.enum(['approved', 'cancelled', 'corrected', 'partly_refunded']),
+  /** `refund` is money back for a purchase that no source shows, and its amount is negative. */
+  status: z.enum(['approved', 'cancelled', 'corrected', 'partly_refunded', 'refund']),
   /** For a purchase abroad, whose `amount` is 0 until the issuer fixes it in won. */
   foreign: z.object({ currency: z.string(), amount: z.number() }).nullable(),
   /** Null without the member's consent to merchant names. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { offering } from '../config/schemas';
 import { creditStanding } from '../credit/schemas';
+import { freshness } from '../freshness/schemas';
 import { loan } from '../loans/schemas';
 import { user } from '../members/schemas';
 import { notice } from '../notices/schemas';
@@ -9,12 +10,19 @@ import { id, instant, won } from '../route';
 export const assetTotals = z.object({
   deposit: won,
   savings: won,
+  /** Investments, property and the rest. */
+  otherAssets: won,
+  /** Every debt, whoever knows of it. */
   loan: won,
   netWorth: won,
+  /** With none, nothing is known of what the member holds, and net worth is the debts alone. */
+  accountCount: z.int(),
   linkCount: z.int(),
   /** Links that are expired or failing, so that their share of the totals may be out of date. */
   staleLinkCount: z.int(),
+  /** Of the link that synced longest ago. */
   lastSyncAt: instant.nullable(),
+  freshness,
 });
 export type AssetTotals = z.output<typeof assetTotals>;
 
@@ -34,7 +42,7 @@ export const home = offering.extend({
   demoData: z.boolean(),
   credit: creditStanding,
   overdueLoans: z.array(overdueLoan),
-  /** Null while nothing is linked. */
+  /** Null while no account and no loan is known. */
   assets: assetTotals.nullable(),
   openRaise: openRaise.nullable(),
   /** The newest. `GET /notices` has them all. */

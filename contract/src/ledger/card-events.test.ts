@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { type CardEvent, mergeEvents, purchasesOf } from './card-events';
+import { type CardEvent, entriesOfEvents, mergeEvents } from './card-events';
+import { purchasesOf } from './purchases';
 
 const approved: CardEvent = {
   day: '2027-03-28',
@@ -25,7 +26,7 @@ const corrected: CardEvent = {
   correctedAmount: 54_000,
 };
 
-describe('purchasesOf', () => {
+describe('entriesOfEvents', () => {
   it.each<[string, CardEvent[], string[]]>([
     ['a cancellation beside its approval', [cancelled(50_000), approved], ['0 cancelled']],
     ['a cancellation in place of its approval', [cancelled(50_000)], ['0 cancelled']],
@@ -53,15 +54,15 @@ describe('purchasesOf', () => {
       ['50000 approved', '50000 approved'],
     ],
   ])('settles %s', (_, events, expected) => {
-    expect(purchasesOf(events).map(({ amount, status }) => `${amount} ${status}`)).toEqual(
-      expected,
-    );
+    expect(
+      purchasesOf(entriesOfEvents(events)).map(({ amount, status }) => `${amount} ${status}`),
+    ).toEqual(expected);
   });
 
   it('scales the won of a purchase abroad by the share that was refunded', () => {
     const abroad = { ...approved, currency: 'USD', amount: 30.3, wonAmount: 42_000 };
     const refund: CardEvent = { ...abroad, type: 'cancelled', day: '2027-04-01', amount: 10.1 };
-    expect(purchasesOf([abroad, refund])).toMatchObject([
+    expect(purchasesOf(entriesOfEvents([abroad, refund]))).toMatchObject([
       { amount: 28_000, foreign: { amount: 20.2 } },
     ]);
   });

@@ -1,8 +1,7 @@
 import { groupBy } from '../group-by';
-import { seoulInstant } from '../time/seoul';
-import { type Money, WON } from './entries';
+import { type Entry, WON } from './entries';
 
-/** An approval, or a later change to one. */
+/** An approval, or a later change to one, from an issuer that reports the two apart. */
 export interface CardEvent {
   /** The day of this event, by which the issuer orders its rows. */
   day: string;
@@ -18,21 +17,6 @@ export interface CardEvent {
   wonAmount?: number | undefined;
   merchant?: string | undefined;
   instalments?: number | undefined;
-}
-
-/** A purchase after every cancellation, refund and correction of it. */
-export interface Purchase {
-  /** Unique among the card's purchases, and the same after every sync. */
-  key: string;
-  /** When it was approved. A later refund lowers this day's spending, not its own day's. */
-  postedAt: string;
-  /** Net won. Abroad it is 0 where the issuer fixed no won amount. */
-  amount: number;
-  originalAmount: number;
-  status: 'approved' | 'cancelled' | 'corrected' | 'partly_refunded';
-  merchant: string | null;
-  instalments: number | null;
-  foreign: Money | null;
 }
 
 const THOUSANDTHS = 1000;
@@ -65,7 +49,7 @@ interface Standing {
   net: number;
   /** The won that one unit of that currency cost. 0 where the issuer fixed no won amount. */
   wonRate: number;
-  status: Purchase['status'];
+  status: 'approved' | 'cancelled' | 'corrected' | 'partly_refunded';
 }
 
 function wonRateOf({ currency, wonAmount = 0 }: CardEvent, charged: number): number {
@@ -114,32 +98,31 @@ function settle(events: CardEvent[]): Standing[] {
   return standings;
 }
 
-function toPurchase({ original, net, wonRate, status }: Standing, key: string): Purchase {
+function toEntry({ original, net, wonRate, status }: Standing): Entry {
+  const inWon = wonRate !== 0;
+  const valueOf = (amount: number): number => (inWon ? Math.round(amount * wonRate) : amount);
+  const [first, left] = [valueOf(original.amount), valueOf(net)];
+  const isRefunded = status === 'cancelled' || status === 'partly_refunded';
   return {
-    key,
-    postedAt: seoulInstant(original.approvedOn, original.approvedTime).toISOString(),
-    amount: Math.round(net * wonRate),
-    originalAmount: Math.round(original.amount * wonRate),
-    status,
-    merchant: original.merchant ?? null,
-    instalments: original.instalments ?? null,
-    foreign: original.currency === WON ? null : { currency: original.currency, amount: net },
+    day: original.approvedOn,
+    time: original.approvedTime,
+    reference: original.approvalNumber || undefined,
+    type: 'withdrawal',
+    purpose: 'purchase',
+    currency: inWon ? WON : original.currency,
+    amount: 0 - (isRefunded ? first : left),
+    refunded: isRefunded ? first - left : undefined,
+    firstAmount: status === 'corrected' ? 0 - first : undefined,
+    memo: original.merchant,
+    instalments: original.instalments,
+    foreign: original.currency === WON ? undefined : { currency: original.currency, amount: net },
   };
 }
 
-/** The amounts alone, for totals. Most days hold no change, and then there is nothing to match up. */
-export function netAmountsOf(events: CardEvent[]): Pick<Purchase, 'merchant' | 'amount'>[] {
+/** A row for each purchase, after every change to it. Most days hold none, and need no matching. */
+export function entriesOfEvents(events: CardEvent[]): Entry[] {
   const standings = events.every(({ type }) => type === 'approved')
     ? events.map(unchanged)
     : [...groupBy(events, purchaseKey).values()].flatMap(settle);
-  return standings.map(({ original, net, wonRate }) => ({
-    merchant: original.merchant ?? null,
-    amount: Math.round(net * wonRate),
-  }));
-}
-
-export function purchasesOf(events: CardEvent[]): Purchase[] {
-  return [...groupBy(events, purchaseKey)].flatMap(([key, related]) =>
-    settle(related).map((standing, twin) => toPurchase(standing, `${key}.${twin}`)),
-  );
+  return standings.map(toEntry);
 }

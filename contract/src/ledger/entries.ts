@@ -50,7 +50,7 @@ export interface Entry {
   isVoid?: true | undefined;
   /** Of a purchase: how much of it came back, on whatever day. */
   refunded?: number | undefined;
-  /** Of a purchase whose price the issuer changed: what was first approved. */
+  /** Of a purchase whose price the issuer changed: what was first approved, signed like `amount`. */
   firstAmount?: number | undefined;
   /** Of a refund: it is counted in its purchase's `refunded`, and so not on its own day. */
   isSettled?: true | undefined;

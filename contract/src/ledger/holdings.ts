@@ -4,6 +4,9 @@ import type { Period } from './entries';
 
 export type LedgerSourceKind = Exclude<SourceKind, 'bureau'>;
 
+/** Whose word counts for more, where two sources tell of the same thing. */
+export const SOURCE_RANK: Record<LedgerSourceKind, number> = { link: 0, file: 1, app: 2, typed: 3 };
+
 export interface AccountFacts extends Pick<
   Account,
   | 'kind'
@@ -50,4 +53,14 @@ export interface Holding {
   /** The days whose rows the source has given. */
   covered: Period | null;
   history: HistoryProgress;
+}
+
+/** A holding as the ledger keeps it, with who told of it. */
+export interface SourcedHolding extends Holding {
+  source: LedgerSourceKind;
+  sourceId: string;
+  /** The balance before its oldest row, by which a file with no number joins the one before. */
+  opening: number | null;
+  /** Whether any of an account's rows is a purchase, so that it takes part in spending. */
+  hasPurchases: boolean;
 }

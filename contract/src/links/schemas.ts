@@ -48,7 +48,8 @@ export const link = z.object({
 });
 export type Link = z.output<typeof link>;
 
-export const linkedCard = account.pick({ id: true, linkId: true, institutionId: true }).extend({
+export const linkedCard = link.pick({ id: true, institutionId: true }).extend({
+  linkId: id,
   ...account.pick({ name: true, maskedNumber: true, state: true, history: true }).shape,
   kind: z.enum(['credit', 'debit']),
 });

@@ -52,6 +52,7 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
   useFollowCount(account?.history.transactionCount, history.refetch);
 
   const rows = account ? itemsOf(history.currentData) : [];
+  const linkId = account?.linkId;
   const firstMonth = account?.openedOn?.slice(0, 7);
   const earlier = {
     label: text.earlierMonth,
@@ -77,11 +78,12 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
       }
       query={query}
       onRefresh={
-        account &&
-        (() =>
-          sync({ params: { id: account.linkId } })
-            .unwrap()
-            .catch(toastFailure))
+        linkId
+          ? () =>
+              sync({ params: { id: linkId } })
+                .unwrap()
+                .catch(toastFailure)
+          : undefined
       }
       list={{
         items: rows,

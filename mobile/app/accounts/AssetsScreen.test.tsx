@@ -25,7 +25,7 @@ test("shows each bank's products as its customers know them", async () => {
       debt: { principal: 3_000_000, outstanding: 1_200_000, nextDueDate: null },
     },
     { name: '옛 통장', state: 'closed', balance: 0 },
-    { name: '못 읽은 통장', state: 'failed', balance: 0 },
+    { name: '못 읽은 통장', state: 'failed', balance: null },
   ];
   const accounts = products.map((changes) => anAccount({ id: changes.name, ...changes }));
   const client = withLinks([aLink({ accounts })], { netWorth: 120_000_000 });

@@ -41,7 +41,10 @@ const assetsText = defineText({
 function inOrderOfWeight(links: Link[], accounts: Account[]): Link[] {
   const isExpired = (link: Link): number => Number(link.status === 'expired');
   const held = (link: Link): number =>
-    accounts.reduce((sum, account) => sum + (account.linkId === link.id ? account.balance : 0), 0);
+    accounts.reduce(
+      (sum, account) => sum + (account.linkId === link.id ? (account.balance ?? 0) : 0),
+      0,
+    );
   return [...links].sort(
     (one, other) => isExpired(other) - isExpired(one) || held(other) - held(one),
   );

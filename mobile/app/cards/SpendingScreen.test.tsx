@@ -2,6 +2,7 @@ import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/sc
 import { targetProgress } from '@csf/contract/cards/spending';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
+import { JUST_SYNCED } from '@/testing/links';
 import { advance, renderScreen } from '@/testing/render';
 
 const card: Card = {
@@ -17,12 +18,14 @@ const card: Card = {
   monthlyTarget: null,
   spent: 150_000,
   progress: null,
+  freshness: JUST_SYNCED,
 };
 
 const coffee: CardTransaction = {
   id: 'purchase-1',
   cardId: 'card-1',
   postedAt: '2027-01-04T15:10:00.000Z',
+  hasTime: true,
   amount: 4500,
   originalAmount: 4500,
   status: 'approved',

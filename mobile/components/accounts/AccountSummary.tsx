@@ -88,7 +88,7 @@ export function AccountSummary({ account }: { account: Account }): ReactElement 
   const text = useText(accountText);
   const language = useLanguage();
   const navigation = useNavigation();
-  const institution = findInstitution(account.institutionId);
+  const institution = findInstitution(account.institutionId ?? '');
   const owner = institution && institutionNameIn(language, institution);
   const isKnown = hasBalance(account);
   const canExclude = isKnown && account.kind !== 'loan' && account.product !== 'foreign_currency';

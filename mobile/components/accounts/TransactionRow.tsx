@@ -61,7 +61,7 @@ export const TransactionRow = memo(function TransactionRow(
         subtitle={details.join(' · ') || undefined}
         value={(isIncoming ? '+' : '') + money(amount)}
         valueColor={isIncoming ? 'primary' : 'text'}
-        valueNote={money(balance)}
+        valueNote={balance === null ? undefined : money(balance)}
       />
     </Slice>
   );

@@ -19,7 +19,7 @@ function CardEntry({ card, onEdit }: { card: LinkedCard; onEdit: () => void }): 
   const text = useText(cardsText);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { name, kind, spent, monthlyTarget, progress, linkStatus, closed } = card;
+  const { name, kind, spent, monthlyTarget, progress, linkStatus, closed, institutionId } = card;
   const editLabel = monthlyTarget === null ? text.setTarget : text.editTarget;
   return (
     <Stack gap="sm">
@@ -32,13 +32,13 @@ function CardEntry({ card, onEdit }: { card: LinkedCard; onEdit: () => void }): 
       />
       {closed && <Badge label={text.closed} />}
       {linkStatus === 'failed' && <Badge tone="warning" icon="warning" label={text.failed} />}
-      {linkStatus === 'expired' && (
+      {linkStatus === 'expired' && institutionId && (
         <Banner
           tone="warning"
           message={text.expired}
           action={{
             label: text.reconnect,
-            onPress: () => navigate('LinkConsent', { institutions: card.institutionId }),
+            onPress: () => navigate('LinkConsent', { institutions: institutionId }),
           }}
         />
       )}

@@ -21,12 +21,15 @@ const PurchaseRow = memo(function PurchaseRow(purchase: CardTransaction): ReactE
   const language = useLanguage();
   const abroad = foreign ? formatMoney(foreign.amount, foreign.currency, language) : undefined;
   const lacksWon = abroad !== undefined && originalAmount === 0;
-  const before = lacksWon ? '' : ` · ${text.was(format.won(originalAmount))}`;
+  const before =
+    lacksWon || status === 'refund' ? '' : ` · ${text.was(format.won(originalAmount))}`;
   return (
     <Row
       {...CATEGORY_LOOKS[category]}
       title={merchant ?? text.unnamed}
-      subtitle={`${formatTime(postedAt)} · ${names[category]}`}
+      subtitle={[purchase.hasTime && formatTime(postedAt), names[category]]
+        .filter(Boolean)
+        .join(' · ')}
       value={lacksWon ? abroad : format.won(amount)}
       valueColor={status === 'cancelled' ? 'subtle' : 'text'}
       valueNote={lacksWon ? text.notInWon : abroad}

@@ -99,6 +99,8 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   const score = await member.call('POST /credit/scores', { body: TYPED_SCORE });
   const card = firstId(link.cards);
   await member.call('PATCH /cards/:id', { params: { id: card }, body: { monthlyTarget: 876_000 } });
+  const apart = { firstId: firstId(link.accounts), secondId: card, isSame: false };
+  await member.call('PUT /accounts/pairing', { body: apart });
   const report = await member.call('POST /reports');
   const inquiry = await member.call('POST /inquiries', {
     body: { category: 'other', body: QUESTION },

@@ -76,6 +76,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'POST /links/sync': {},
     'POST /links/:id/sync': of(ids.link),
     'GET /accounts': { query: { linkId: ids.link } },
+    'PUT /accounts/pairing': { body: { firstId: ids.account, secondId: ids.card, isSame: false } },
     'GET /accounts/:id': of(ids.account),
     'PATCH /accounts/:id': { ...of(ids.account), body: { excluded: false } },
     'GET /accounts/:id/transactions': of(ids.account),

@@ -1,5 +1,5 @@
 import { defineFeature } from '../../platform/feature';
-import { listTransactions, monthOfCards, setTarget } from './service';
+import { listTransactions, monthOfCards, setTarget } from './spending';
 
 export const cardsFeature = defineFeature({
   routes: {

@@ -4,7 +4,7 @@ import { isOverdue } from '@csf/contract/loans/overdue';
 import type { Loan } from '@csf/contract/loans/schemas';
 import type { ReadCall } from '../../platform/http/call';
 import { toUser } from '../../platform/members/member';
-import { assetsOf } from '../accounts/service';
+import { totalsOf } from '../accounts/service';
 import { offeringOf } from '../config/service';
 import { standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
@@ -27,7 +27,7 @@ export async function homeOf(call: ReadCall): Promise<Home> {
     demoData: call.context.settings.STAGING,
     credit: { latest, unscored, history: history.slice(-TREND_MONTHS) },
     overdueLoans: debtsOf(summaries).loans.filter(isOverdue).map(withEnglishName),
-    assets: assetsOf(summaries)?.totals ?? null,
+    assets: totalsOf(summaries),
     openRaise: openRaiseOf(summaries),
     ...noticesOf(summaries),
   };

@@ -7,9 +7,8 @@ import { retryRevocations, revokeJob } from './life/revocation';
 import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
 import { listInstitutions, listLinks } from './lists';
 import { readLinkDetail } from './present';
-import { reportEveryLinksLoans } from './report-loans';
+import { publishFormat1Links } from './publish/link';
 import { linkSettings } from './settings';
-import { assetsSummary } from './summary';
 import { syncJob } from './sync/job';
 import { queueSyncs, syncNow } from './sync/start';
 import { startDueSyncs } from './sync/sweep';
@@ -26,7 +25,6 @@ export const linksFeature = defineFeature({
     'POST /links/:id/sync': (call, { params }) => syncNow(call, params.id),
     'DELETE /links/:id': (call, { params }) => unlink(call, params.id),
   },
-  summaries: [assetsSummary],
   jobs: [syncJob, revokeJob],
   sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
   settings: [linkSettings],
@@ -41,6 +39,6 @@ export const linksFeature = defineFeature({
   async onConsentWithdrawn(context, tx, member, type) {
     if (type === 'mydata') await unlinkAll(context, tx, member);
   },
-  upgradeFromFormat1: reportEveryLinksLoans,
+  upgradeFromFormat1: publishFormat1Links,
   onMemberDeleted: unlinkAll,
 });

@@ -1,12 +1,10 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
 import type { Institution } from '@csf/contract/institutions/schemas';
-import type { Link, LinkDetail, LinkStatus } from '@csf/contract/links/schemas';
+import type { Link, LinkDetail, LinkedCard, LinkStatus } from '@csf/contract/links/schemas';
 import type { Db } from '../../platform/db/database';
 import { found } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
-import { loadCursors } from './history/repository';
-import { asAccount, asCard } from './holdings/present';
-import { loadHoldings } from './holdings/repository';
+import { asAccount, type Book, historyOf, linkedHolding, loadLedger } from '../ledger/service';
 import { isSyncing, loadLink, type StoredLink } from './repository';
 
 export function institutionOf({ institutionId }: { institutionId: string }): Institution {
@@ -37,6 +35,13 @@ export function toLink(link: StoredLink, now: Date): Link {
   };
 }
 
+function asLinkedCard({ id: linkId, institutionId }: StoredLink, book: Book): LinkedCard[] {
+  if (book.facts.type !== 'card') return [];
+  const { name, kind, maskedNumber } = book.facts;
+  const { id, state } = book;
+  return [{ id, linkId, institutionId, name, kind, maskedNumber, state, history: historyOf(book) }];
+}
+
 export async function readLinkDetail(
   db: Db,
   member: Account,
@@ -45,11 +50,11 @@ export async function readLinkDetail(
 ): Promise<LinkDetail> {
   // The link is read first, so that once it says the sync is over, the rest is final.
   const link = found(await loadLink(db, member, linkId));
-  const holdings = await loadHoldings(db, member, { linkId });
-  const cursors = await loadCursors(db, member, linkId);
+  const ledger = await loadLedger(db, member);
+  const books = ledger.books.filter((book) => linkedHolding(book)?.sourceId === linkId);
   return {
     ...toLink(link, now),
-    accounts: holdings.flatMap((holding) => asAccount(holding, cursors, isSyncing(link))),
-    cards: holdings.flatMap((holding) => asCard(holding, cursors, isSyncing(link))),
+    accounts: books.flatMap((book) => asAccount(ledger, book, now)),
+    cards: books.flatMap((book) => asLinkedCard(link, book)),
   };
 }

@@ -90,15 +90,18 @@ export const linkGrants = pgTable(
   ],
 );
 
-export interface HoldingRecord {
+export interface AssetRecord {
   institutionId: string;
   industry: Industry;
   listing: Listing;
   figures: Figures;
 }
 
-/** An account, a loan or a card. Its id comes from the institution's key, so a reconnect keeps it. */
-export const holdings = pgTable(
+/**
+ * What the next sync needs of an account, a loan or a card: the institution's key for it, and its
+ * last replies, which it may answer with "unchanged". A reconnect keeps its id.
+ */
+export const linkAssets = pgTable(
   'holdings',
   {
     id: uuid().primaryKey(),
@@ -107,11 +110,12 @@ export const holdings = pgTable(
       .notNull()
       .references(() => links.id, { onDelete: 'cascade' }),
     state: text().$type<AccountState>().notNull(),
+    /** Read only by the upgrade from format 1. The ledger keeps the member's edits. */
     excluded: boolean().notNull().default(false),
     /** Its place in the institution's own list. */
     position: integer().notNull(),
     syncedAt: instant(),
-    sealed: sealed<HoldingRecord>().notNull(),
+    sealed: sealed<AssetRecord>().notNull(),
   },
   (table) => [index('holdings_member').on(table.memberId), index('holdings_link').on(table.linkId)],
 );
@@ -121,7 +125,7 @@ export const historyCursors = pgTable(
   {
     holdingId: uuid()
       .notNull()
-      .references(() => holdings.id, { onDelete: 'cascade' }),
+      .references(() => linkAssets.id, { onDelete: 'cascade' }),
     stream: text().$type<StreamName>().notNull(),
     memberId: owner(),
     linkId: uuid().notNull(),
@@ -139,27 +143,6 @@ export const historyCursors = pgTable(
   (table) => [
     primaryKey({ columns: [table.holdingId, table.stream] }),
     index('history_cursors_member').on(table.memberId, table.linkId),
-  ],
-);
-
-/**
- * A holding's transactions of one Seoul day, sealed together. The standard gives a transaction no
- * id, but a whole day can simply be written again, so nothing is doubled and no twins are merged.
- */
-export const historyDays = pgTable(
-  'history_days',
-  {
-    holdingId: uuid()
-      .notNull()
-      .references(() => holdings.id, { onDelete: 'cascade' }),
-    day: date().notNull(),
-    memberId: owner(),
-    rowCount: integer().notNull(),
-    sealed: bytes().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.holdingId, table.day] }),
-    index('history_days_member').on(table.memberId),
   ],
 );
 

@@ -6,7 +6,13 @@ import { seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
 import { categorised, coverageOf } from '../cards/service';
-import { cardSpending, firstCardMonth, listCards } from '../links/service';
+import {
+  cardSpending,
+  firstCardMonth,
+  loadLedger,
+  periodOfMonths,
+  spendersIn,
+} from '../ledger/service';
 
 function nothingYet(status: Recommendation['status'], coverage: Coverage): Recommendation {
   return {
@@ -22,21 +28,20 @@ function nothingYet(status: Recommendation['status'], coverage: Coverage): Recom
 
 export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   const { context, member } = call;
-  const [cards, firstMonth] = await Promise.all([
-    listCards(context, member),
-    firstCardMonth(context, member),
-  ]);
-  const currentMonth = seoulMonth(context.clock.now());
-  const coverage = coverageOf(cards, shiftMonth(currentMonth, -1));
-  if (cards.length === 0) return nothingYet('no_cards', coverage);
+  const now = context.clock.now();
+  const currentMonth = seoulMonth(now);
+  const ledger = await loadLedger(context.db, member);
+  const firstMonth = await firstCardMonth(context.db, ledger);
+  const months = firstMonth ? monthsToAverage(currentMonth, firstMonth) : [];
+  const toMonth = months.at(-1) ?? shiftMonth(currentMonth, -1);
+  const fromMonth = months[0] ?? toMonth;
+  const coverage = coverageOf(ledger, periodOfMonths(fromMonth, toMonth), now);
+  if (spendersIn(ledger).length === 0) return nothingYet('no_cards', coverage);
   // An average over half-fetched months would be too low.
   if (coverage === 'fetching') return nothingYet('fetching', coverage);
+  if (months.length === 0) return nothingYet('no_spending', coverage);
 
-  const months = firstMonth ? monthsToAverage(currentMonth, firstMonth) : [];
-  const [fromMonth, toMonth] = [months[0], months.at(-1)];
-  if (!fromMonth || !toMonth) return nothingYet('no_spending', coverage);
-
-  const spending = await cardSpending(context, member, { fromMonth, toMonth });
+  const spending = await cardSpending(context.db, member, ledger, { fromMonth, toMonth });
   const spent = totalOf(spending);
   const unnamed = totalOf(spending.filter(({ merchant }) => merchant === null));
   if (spent <= 0) return nothingYet('no_spending', coverage);

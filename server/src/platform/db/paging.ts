@@ -56,3 +56,12 @@ export function paging(context: Context, query: PageQuery, order: PageOrder): Pa
     },
   };
 }
+
+/** A page of a list that is short enough to hold whole. The cursor is the count already given. */
+export function pageOfList<Item>(context: Context, query: PageQuery, items: Item[]): Page<Item> {
+  if (query.cursor && !/^\d{1,6}$/.test(query.cursor))
+    throw new AppError('invalid_input', { field: 'cursor' });
+  const start = Number(query.cursor ?? 0);
+  const end = start + pageSize(context, query);
+  return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
+}

@@ -5,7 +5,7 @@ import { readConsent } from '../../../providers/mydata/holdings';
 import { TokenSession } from '../../../providers/mydata/session';
 import { issueTokens, type Proof } from '../../../providers/mydata/tokens';
 import type { Org, Tokens } from '../../../providers/mydata/types';
-import { type Survey, survey } from '../holdings/survey';
+import { type Survey, survey } from '../assets/survey';
 import { holdForRevocation } from '../life/revocation';
 import { isTokenHeld } from '../repository';
 

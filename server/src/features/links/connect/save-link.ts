@@ -6,8 +6,8 @@ import { AppError } from '../../../platform/errors';
 import type { Account } from '../../../platform/members/member';
 import { removeNotices } from '../../notices/service';
 import { rewindCursors } from '../history/repository';
-import { applySurvey } from '../holdings/apply-survey';
-import { type Holding, isLive, loadHoldings, saveHoldings } from '../holdings/repository';
+import { applySurvey } from '../assets/apply-survey';
+import { type Asset, isLive, loadAssets, saveAssets } from '../assets/repository';
 import { endsSoon, nextNoticeAt } from '../life/expiry';
 import { dropRevocation, revokeSoon } from '../life/revocation';
 import {
@@ -20,8 +20,7 @@ import {
   type StoredLink,
 } from '../repository';
 import { linkSettings } from '../settings';
-import { reportLinkLoans } from '../report-loans';
-import { writeAssetsSummary } from '../summary';
+import { publishLink } from '../publish/link';
 import { standingAfter } from '../sync/finish';
 import { syncJob } from '../sync/job';
 import { consentEnd } from '../sync/run';
@@ -91,26 +90,24 @@ async function retireGrants(
 }
 
 /** A renewed consent may add memos or names, so its year is read again. The ungranted go quiet. */
-async function resetHoldings(
+async function resetAssets(
   tx: Db,
   member: Account,
   linkId: string,
   renewed: Industry[],
   granted: Industry[],
 ): Promise<void> {
-  const held = await loadHoldings(tx, member, { linkId });
+  const held = await loadAssets(tx, member, { linkId });
   const rewound = held.filter(({ industry }) => renewed.includes(industry));
   await rewindCursors(
     tx,
     rewound.map(({ id }) => id),
   );
-  const ungranted = held.filter(
-    (holding) => isLive(holding) && !granted.includes(holding.industry),
-  );
-  await saveHoldings(
+  const ungranted = held.filter((asset) => isLive(asset) && !granted.includes(asset.industry));
+  await saveAssets(
     tx,
     member,
-    ungranted.map((holding): Holding => ({ ...holding, state: 'not_consented' })),
+    ungranted.map((asset): Asset => ({ ...asset, state: 'not_consented' })),
   );
 }
 
@@ -173,7 +170,7 @@ export async function saveLink(
     .onConflictDoUpdate({ target: links.id, set: state });
 
   if (existing) {
-    await resetHoldings(tx, member, id, renewed, granted);
+    await resetAssets(tx, member, id, renewed, granted);
     await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
   }
   for (const grant of fresh) {
@@ -181,8 +178,7 @@ export async function saveLink(
     await dropRevocation(tx, grant.id);
   }
   for (const { survey } of connections) await applySurvey(tx, member, id, survey, now);
-  await writeAssetsSummary(tx, member);
-  await reportLinkLoans(context, tx, member, id);
+  await publishLink(context, tx, member, id);
   await context.jobs.enqueue(tx, syncJob, { memberId: member.id, linkId: id, syncId });
   return id;
 }

@@ -4,26 +4,33 @@ import type { Db } from '../../../platform/db/database';
 import { hasFault } from '../../../providers/mydata/faults';
 import { readCardEvents, readLedger } from '../../../providers/mydata/history';
 import type { Session } from '../../../providers/mydata/session';
-import type { Holding } from '../holdings/repository';
+import {
+  cardDays,
+  type DayChanges,
+  ledgerDays,
+  saveDays,
+  saveProgress,
+} from '../../ledger/service';
+import type { Asset } from '../assets/repository';
 import { linkSettings } from '../settings';
 import { type Run, write } from '../sync/run';
 import { inBatches } from './batches';
 import { advance, isMidPass, nextPeriod, type Pass, passFor } from './cursor';
-import { cardDays, type DayChanges, ledgerDays } from './days';
-import { countLinkRows, saveCursor, saveDays, type StoredCursor } from './repository';
+import { coveredBy, progressOf } from './progress';
+import { loadCursors, saveCursor, type StoredCursor } from './repository';
 
 const YEAR_DAYS = 366;
 /** The longest period of a scheduled call, and of any call to a provider that allows no more. */
 const MONTH_DAYS = 31;
 
-/** Reads one stream of one holding from its cursor on, storing each batch with the cursor. */
+/** Reads one stream of one asset from its cursor on, storing each batch with the cursor. */
 export class StreamFetch {
   #maxDays: number;
 
   constructor(
     private readonly run: Run,
     private readonly session: Session,
-    private readonly holding: Holding,
+    private readonly asset: Asset,
     private cursor: StoredCursor,
   ) {
     this.#maxDays = session.reason === 'scheduled' ? MONTH_DAYS : YEAR_DAYS;
@@ -44,7 +51,27 @@ export class StreamFetch {
   }
 
   async markFailed(): Promise<void> {
-    await write(this.run, (tx) => saveCursor(tx, { ...this.cursor, status: 'failed' }));
+    await write(this.run, (tx) =>
+      this.#moveCursor(tx, () => ({ ...this.cursor, status: 'failed' })),
+    );
+  }
+
+  /** Stores the cursor that `move` makes of the link's rows so far, and tells the ledger of it. */
+  async #moveCursor(tx: Db, move: (linkRows: number) => StoredCursor): Promise<StoredCursor> {
+    const { asset, run } = this;
+    const before = await loadCursors(tx, run.member, run.linkId);
+    const moved = move(before.reduce((sum, { rowCount }) => sum + rowCount, 0));
+    const others = before.filter(
+      (each) => each.holdingId !== asset.id || each.stream !== moved.stream,
+    );
+    const after = [...others, moved];
+    await saveCursor(tx, moved);
+    await saveProgress(tx, {
+      id: asset.id,
+      covered: coveredBy(asset, after),
+      history: progressOf(asset, after, true),
+    });
+    return moved;
   }
 
   async #fetchPeriod(pass: Pass): Promise<void> {
@@ -71,7 +98,7 @@ export class StreamFetch {
     period: Period,
     pass: Pass,
   ): AsyncGenerator<{ wholeFrom: string; changes: (tx: Db) => Promise<DayChanges> }> {
-    const { id, listing } = this.holding;
+    const { id, listing } = this.asset;
     const { context, member } = this.run;
     const minRows = context.read(linkSettings).HISTORY_BATCH_ROWS;
     if (listing.type === 'card') {
@@ -92,24 +119,20 @@ export class StreamFetch {
     wholeFrom: string,
     changes: (tx: Db) => Promise<DayChanges>,
   ): Promise<void> {
-    const { context, member, linkId } = this.run;
-    const limit = context.read(linkSettings).TRANSACTIONS_PER_LINK;
+    const limit = this.run.context.read(linkSettings).TRANSACTIONS_PER_LINK;
     this.cursor = await write(this.run, async (tx) => {
       const { days, added } = await changes(tx);
-      if (added > 0 && (await countLinkRows(tx, member, linkId)) + added > limit) {
-        const stopped: StoredCursor = { ...this.cursor, status: 'over_limit' };
-        await saveCursor(tx, stopped);
-        return stopped;
-      }
-      const position = advance(pass, wholeFrom);
-      const moved: StoredCursor = {
-        ...this.cursor,
-        ...position,
-        rowCount: this.cursor.rowCount + added,
-        status: isMidPass(position) ? 'fetching' : 'complete',
-      };
-      await saveDays(tx, days);
-      await saveCursor(tx, moved);
+      const moved = await this.#moveCursor(tx, (linkRows) => {
+        if (added > 0 && linkRows + added > limit) return { ...this.cursor, status: 'over_limit' };
+        const position = advance(pass, wholeFrom);
+        return {
+          ...this.cursor,
+          ...position,
+          rowCount: this.cursor.rowCount + added,
+          status: isMidPass(position) ? 'fetching' : 'complete',
+        };
+      });
+      if (moved.status !== 'over_limit') await saveDays(tx, days);
       return moved;
     });
   }

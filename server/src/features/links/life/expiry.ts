@@ -7,8 +7,7 @@ import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
 import { addNotice } from '../../notices/service';
 import { type StoredLink, updateLink } from '../repository';
-import { reportLinkLoans } from '../report-loans';
-import { writeAssetsSummary } from '../summary';
+import { publishLink } from '../publish/link';
 import { links } from '../tables';
 import { forEachLink } from './each-link';
 
@@ -41,8 +40,7 @@ export async function expireLink(
     expiresAt: null,
     nextNoticeAt: null,
   });
-  await writeAssetsSummary(tx, member);
-  await reportLinkLoans(context, tx, member, link.id);
+  await publishLink(context, tx, member, link.id);
   const today = seoulDay(context.clock.now());
   const date = link.consent.endsOn < today ? link.consent.endsOn : today;
   await addNotice(context, tx, member, { kind: 'link_expired', targetId: link.id, date });

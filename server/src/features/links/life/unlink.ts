@@ -10,11 +10,10 @@ import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
 import { members } from '../../../platform/tables';
 import type { RevocationCause } from '../../../providers/mydata/tokens';
-import { forgetLoans } from '../../debts/service';
 import { removeNotices } from '../../notices/service';
 import { loadGrants, loadLink, loadLinks } from '../repository';
 import { linkSettings } from '../settings';
-import { writeAssetsSummary } from '../summary';
+import { unpublishLink } from '../publish/link';
 import { links } from '../tables';
 import { forEachLink } from './each-link';
 import { revokeSoon } from './revocation';
@@ -32,7 +31,7 @@ async function removeLink(
   }
   await tx.delete(links).where(eq(links.id, linkId));
   await removeNotices(context, tx, member, ({ targetId }) => targetId === linkId);
-  await forgetLoans(context, tx, member, linkId);
+  await unpublishLink(context, tx, member, linkId);
   await forgetReplies(tx, member, linkId);
 }
 
@@ -40,7 +39,6 @@ export function unlink(call: MemberCall<{ ok: true }>, linkId: string): Promise<
   return call.commit(async (tx, member) => {
     found(await loadLink(tx, member, linkId));
     await removeLink(call.context, tx, member, linkId, 'withdrawn');
-    await writeAssetsSummary(tx, member);
     return { ok: true };
   });
 }
@@ -48,7 +46,6 @@ export function unlink(call: MemberCall<{ ok: true }>, linkId: string): Promise<
 export async function unlinkAll(context: Context, tx: Db, member: Account): Promise<void> {
   for (const { id } of await loadLinks(tx, member))
     await removeLink(context, tx, member, id, 'withdrawn');
-  await writeAssetsSummary(tx, member);
 }
 
 export const unlinkAbsentMembers: Sweep = {
@@ -57,9 +54,8 @@ export const unlinkAbsentMembers: Sweep = {
   async run(context) {
     const days = context.read(linkSettings).LINK_DELETE_AFTER_DAYS_AWAY;
     const isAbsent = lte(members.lastSeenAt, later(context.clock.now(), -days * DAY_MS));
-    await forEachLink(context, isAbsent, async (tx, member, link) => {
-      await removeLink(context, tx, member, link.id, 'away');
-      await writeAssetsSummary(tx, member);
-    });
+    await forEachLink(context, isAbsent, (tx, member, link) =>
+      removeLink(context, tx, member, link.id, 'away'),
+    );
   },
 };

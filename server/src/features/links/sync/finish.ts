@@ -1,11 +1,10 @@
 import type { LinkFailure } from '@csf/contract/links/schemas';
 import type { Db } from '../../../platform/db/database';
 import { loadCursors } from '../history/repository';
-import { isLive, loadHoldings } from '../holdings/repository';
+import { isLive, loadAssets } from '../assets/repository';
 import { expireLink } from '../life/expiry';
 import { type LinkChanges, loadGrants, type StoredLink, updateLink } from '../repository';
-import { reportLinkLoans } from '../report-loans';
-import { writeAssetsSummary } from '../summary';
+import { publishLink } from '../publish/link';
 import type { Run } from './run';
 import { planNextSync } from './schedule';
 import type { Verdict } from './verdict';
@@ -19,7 +18,7 @@ export function standingAfter(
 }
 
 async function hasFailedAsset({ member }: Party, tx: Db, linkId: string): Promise<boolean> {
-  const live = (await loadHoldings(tx, member, { linkId })).filter(isLive);
+  const live = (await loadAssets(tx, member, { linkId })).filter(isLive);
   const failed = (await loadCursors(tx, member, linkId)).filter(
     ({ status }) => status === 'failed',
   );
@@ -57,6 +56,5 @@ export async function finishSync(
     runnerId: null,
   };
   await updateLink(tx, link.id, changes);
-  await writeAssetsSummary(tx, member);
-  await reportLinkLoans(context, tx, member, link.id);
+  await publishLink(context, tx, member, link.id);
 }

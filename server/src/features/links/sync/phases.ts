@@ -7,12 +7,11 @@ import type { StreamName } from '../../../providers/mydata/types';
 import { NO_PASS } from '../history/cursor';
 import { StreamFetch } from '../history/fetch-stream';
 import { loadCursors, type StoredCursor } from '../history/repository';
-import { applySurvey } from '../holdings/apply-survey';
-import { type Holding, loadHoldings, saveHoldings } from '../holdings/repository';
-import { stateAfter, type Survey, survey } from '../holdings/survey';
+import { applySurvey } from '../assets/apply-survey';
+import { type Asset, loadAssets, saveAssets } from '../assets/repository';
+import { stateAfter, type Survey, survey } from '../assets/survey';
 import { type Grant, loadGrants, saveGrant, updateLink } from '../repository';
-import { reportLinkLoans } from '../report-loans';
-import { writeAssetsSummary } from '../summary';
+import { publishLink } from '../publish/link';
 import { Brake } from './brake';
 import { finishSync, standingAfter } from './finish';
 import { openSession, type Run, write } from './run';
@@ -27,17 +26,17 @@ interface Outcome {
 type Work = (
   session: Session,
   grant: Grant,
-  held: Holding[],
+  held: Asset[],
 ) => Promise<{ errors: MyDataError[]; survey?: Survey }>;
 
 /** Does the same work at each business of the link, side by side. */
 async function atEachGrant(run: Run, work: Work): Promise<Outcome[]> {
   const { context, member, linkId } = run;
   const grants = await loadGrants(context.db, member, linkId);
-  const holdings = await loadHoldings(context.db, member, { linkId });
+  const assets = await loadAssets(context.db, member, { linkId });
 
   async function attempt(grant: Grant): Promise<Outcome> {
-    const held = holdings.filter(({ industry }) => industry === grant.org.industry);
+    const held = assets.filter(({ industry }) => industry === grant.org.industry);
     try {
       const { errors, survey: surveyed } = await work(await openSession(run, grant), grant, held);
       for (const error of errors) reportFault(context, error);
@@ -74,7 +73,7 @@ async function updateGrants(
 
 /** A link is as fresh as its oldest balance, which a repeated weekly sync may not have re-read. */
 async function freshAsOf({ member, linkId }: Run, tx: Db, now: Date): Promise<Date> {
-  const held = await loadHoldings(tx, member, { linkId });
+  const held = await loadAssets(tx, member, { linkId });
   const times = held.flatMap(({ state, syncedAt }) => (state === 'active' && syncedAt) || []);
   return times.reduce((oldest, time) => (time < oldest ? time : oldest), now);
 }
@@ -107,8 +106,7 @@ export async function syncBalances(run: Run): Promise<boolean> {
       ...(!verdict && { lastSyncAt: await freshAsOf(run, tx, now) }),
       syncPhase: 'history',
     });
-    await writeAssetsSummary(tx, run.member);
-    await reportLinkLoans(run.context, tx, run.member, link.id);
+    await publishLink(run.context, tx, run.member, link.id);
     return true;
   });
 }
@@ -126,21 +124,19 @@ function newCursor({ member, linkId }: Run, holdingId: string, stream: StreamNam
   };
 }
 
-async function fetchHistories(run: Run, session: Session, held: Holding[]): Promise<MyDataError[]> {
+async function fetchHistories(run: Run, session: Session, held: Asset[]): Promise<MyDataError[]> {
   const cursors = await loadCursors(run.context.db, run.member, run.linkId);
   const brake = new Brake();
 
-  for (const holding of held.filter(({ state }) => state === 'active')) {
-    for (const stream of streamsOf(holding.listing)) {
+  for (const asset of held.filter(({ state }) => state === 'active')) {
+    for (const stream of streamsOf(asset.listing)) {
       if (brake.isOn) return brake.errors;
-      const stored = cursors.find(
-        (each) => each.holdingId === holding.id && each.stream === stream,
-      );
+      const stored = cursors.find((each) => each.holdingId === asset.id && each.stream === stream);
       const fetch = new StreamFetch(
         run,
         session,
-        holding,
-        stored ?? newCursor(run, holding.id, stream),
+        asset,
+        stored ?? newCursor(run, asset.id, stream),
       );
       try {
         await fetch.fetch();
@@ -149,14 +145,14 @@ async function fetchHistories(run: Run, session: Session, held: Holding[]): Prom
         brake.note(error);
         const state = stateAfter(error);
         if (state === 'failed') await fetch.markFailed();
-        else await write(run, (tx) => saveHoldings(tx, run.member, [{ ...holding, state }]));
+        else await write(run, (tx) => saveAssets(tx, run.member, [{ ...asset, state }]));
       }
     }
   }
   return brake.errors;
 }
 
-/** Brings every holding's transactions up to date, and ends the sync. */
+/** Brings every asset's transactions up to date, and ends the sync. */
 export async function syncHistory(run: Run): Promise<void> {
   const outcomes = await atEachGrant(run, async (session, _, held) => ({
     errors: await fetchHistories(run, session, held),

@@ -171,7 +171,7 @@ async function expectEqualLedgers(customer: Customer, since: string) {
   const ours = [];
   const today = seoulDay(harness.context.clock.now());
   for (let day = `${since.slice(0, 7)}-01`; day <= today; day = addMonths(day, 1)) {
-    ours.push(...(await purchasesIn(harness.context, customer, day.slice(0, 7))));
+    ours.push(...(await purchasesIn(customer, day.slice(0, 7))));
   }
   const theirs = ledger.cards
     .flatMap(({ purchases }) => purchases)

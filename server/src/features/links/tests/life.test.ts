@@ -4,14 +4,8 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
-import {
-  historyCursors,
-  historyDays,
-  holdings,
-  linkGrants,
-  linkRevocations,
-  links,
-} from '../tables';
+import { historyDays, ledgerAccounts, ledgerHoldings, ledgerSources } from '../../ledger/tables';
+import { historyCursors, linkAssets, linkGrants, linkRevocations, links } from '../tables';
 
 const HELD = {
   accounts: [{ opening: 1_000, entries: [{ amount: 500, at: '2027-03-01T09:00:00+09:00' }] }],
@@ -39,7 +33,16 @@ async function pass(milliseconds: number) {
 }
 
 async function rowsLeft({ member }: Customer) {
-  const tables = [links, linkGrants, holdings, historyCursors, historyDays];
+  const tables = [
+    links,
+    linkGrants,
+    linkAssets,
+    historyCursors,
+    historyDays,
+    ledgerSources,
+    ledgerHoldings,
+    ledgerAccounts,
+  ];
   const counts = await Promise.all(
     tables.map((table) => harness.context.db.$count(table, eq(table.memberId, member.id))),
   );
@@ -196,7 +199,7 @@ describe('expiry', () => {
     expect(await customer.detail()).toMatchObject({
       id: before.id,
       status: 'active',
-      accounts: before.accounts,
+      accounts: before.accounts.map(({ freshness: _, ...account }) => account),
       cards: before.cards,
     });
     expect([await customer.history(id), await noticesOf(customer)]).toEqual([history, []]);
@@ -227,6 +230,7 @@ describe('unlinking', () => {
       items: [],
       nextCursor: null,
       totals: null,
+      questions: [],
     });
     expect(await rowsLeft(customer)).toBe(0);
     await harness.runJobs();

@@ -1,10 +1,9 @@
+import { totalOf, totalsByCategory } from '@csf/contract/cards/spending';
 import { DAY_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
 import { purchasesIn } from '../../../../testing/links-ledger';
-import { loadMember } from '../../../platform/members/member';
-import { cardSpending, cardTransactionPage, firstCardMonth } from '../service';
 
 let harness: Harness;
 beforeAll(async () => {
@@ -25,16 +24,8 @@ async function resync(customer: Customer) {
   return customer.detail();
 }
 
-async function memberOf(customer: Customer) {
-  const member = await loadMember(harness.context, harness.context.db, customer.member.id);
-  if (!member) throw new Error('The member has gone');
-  return member;
-}
-
-const purchases = (customer: Customer, month: string) =>
-  purchasesIn(harness.context, customer, month);
 const spent = async (customer: Customer, month: string) =>
-  (await purchases(customer, month)).map(({ amount }) => amount);
+  (await purchasesIn(customer, month)).map(({ amount }) => amount);
 const totalsOf = async (customer: Customer) => (await customer.member.call('GET /accounts')).totals;
 const firstHistory = async (customer: Customer) =>
   customer.history((await customer.detail()).accounts[0]?.id ?? '');
@@ -269,29 +260,22 @@ describe('transactions', () => {
       amount: 4_000,
     });
     await resync(customer);
-    const member = await memberOf(customer);
 
     const paged = [];
     let cursor: string | undefined;
     do {
-      const page = await cardTransactionPage(
-        harness.context,
-        member,
-        { month: '2027-04' },
-        { limit: 2, cursor },
-      );
+      const page = await customer.member.call('GET /cards/transactions', {
+        query: { month: '2027-04', limit: 2, cursor },
+      });
       paged.push(...page.items);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
-    expect(paged).toEqual(await purchases(customer, '2027-04'));
+    expect(paged).toEqual(await purchasesIn(customer, '2027-04'));
 
-    const sums = await cardSpending(harness.context, member, {
-      fromMonth: '2027-04',
-      toMonth: '2027-04',
-    });
-    const total = (rows: { amount: number }[]) => rows.reduce((sum, { amount }) => sum + amount, 0);
-    expect(sums).toContainEqual(expect.objectContaining({ merchant: '서점', amount: 22_000 }));
-    expect(total(sums)).toBe(total(paged));
+    const month = await customer.member.call('GET /cards', { query: { month: '2027-04' } });
+    expect(totalOf(paged.filter(({ merchant }) => merchant === '서점'))).toBe(22_000);
+    expect(month.categories).toEqual(expect.arrayContaining(totalsByCategory(paged)));
+    expect(month.spent).toBe(totalOf(paged));
   });
 
   it('pages without a gap or a repeat while new rows arrive', async () => {
@@ -335,7 +319,7 @@ describe('transactions', () => {
     await customer.link({ memos: false, merchantNames: false });
     expect(await firstHistory(customer)).toMatchObject([{ amount: 5, memo: null }]);
     await harness.runJobs();
-    expect(await purchases(customer, '2027-05')).toMatchObject([{ amount: 7, merchant: null }]);
+    expect(await purchasesIn(customer, '2027-05')).toMatchObject([{ amount: 7, merchant: null }]);
   });
 });
 
@@ -357,10 +341,10 @@ describe.each(['kakaobank', 'toss-bank'])('card purchases at %s', (institutionId
       at: '2027-05-09T19:00:00+09:00',
       approvalNumber: '1',
     });
-    const [before] = await purchases(customer, '2027-05');
+    const [before] = await purchasesIn(customer, '2027-05');
     await customer.bank('POST /purchase-change', { approvalNumber: '1', amount: 24_000 });
     await resync(customer);
-    expect(await purchases(customer, '2027-05')).toMatchObject([
+    expect(await purchasesIn(customer, '2027-05')).toMatchObject([
       { id: before?.id, amount: 24_000, status: 'corrected' },
     ]);
   });
@@ -388,7 +372,7 @@ describe.each(['kakaobank', 'toss-bank'])('card purchases at %s', (institutionId
     });
     await customer.bank('POST /purchase-change', { approvalNumber: '1' });
     await resync(customer);
-    expect(await firstCardMonth(harness.context, await memberOf(customer))).toBeNull();
+    expect((await customer.member.call('GET /cards')).firstMonth).toBe('2027-05');
   });
 
   it('counts a purchase abroad in won, and never its dollars as won', async () => {
@@ -396,7 +380,7 @@ describe.each(['kakaobank', 'toss-bank'])('card purchases at %s', (institutionId
       { amount: 27_000, at: '2027-05-03T12:00:00+09:00', abroad: { amount: 19.99 } },
       { amount: 13_500, at: '2027-05-02T12:00:00+09:00', abroad: { amount: 10, wonKnown: false } },
     );
-    expect(await purchases(customer, '2027-05')).toMatchObject([
+    expect(await purchasesIn(customer, '2027-05')).toMatchObject([
       { amount: 27_000, foreign: { currency: 'USD', amount: 19.99 } },
       { amount: 0, foreign: { currency: 'USD', amount: 10 } },
     ]);

@@ -1,5 +1,6 @@
 import type { Account, AccountProduct } from '@csf/contract/accounts/schemas';
 import { type Money, WON } from '@csf/contract/ledger/entries';
+import type { AccountFacts } from '@csf/contract/ledger/holdings';
 import type { LoanKind } from '@csf/contract/loans/schemas';
 import { daysBetween } from '@csf/contract/time/seoul';
 import type {
@@ -13,13 +14,10 @@ import type { ProductRule } from '../banks/particulars';
 
 export type AccountListing = Exclude<Listing, CardListing>;
 
-export type AccountFacts = Omit<
-  Account,
-  'id' | 'linkId' | 'institutionId' | 'excluded' | 'state' | 'history'
-> & {
+export interface Described extends AccountFacts {
   /** How the debt, if there is one, is listed among the member's loans. */
   loan: { name: string; kind: LoanKind } | null;
-};
+}
 
 const OVERDRAFT_NAME = '마이너스통장';
 const NAMES_A_CREDIT_LINE = /대출|마이너스/;
@@ -63,7 +61,7 @@ function describeDeposit(
   institutionId: string,
   listing: DepositListing,
   figures: Figures,
-): AccountFacts {
+): Described {
   const rule = findRule(institutionId, listing);
   const balances = figures.depositBalance?.value.balances ?? [];
   const product = listing.foreign
@@ -71,11 +69,12 @@ function describeDeposit(
     : (rule?.product ?? PRODUCT_OF_FORM[listing.form]);
   const isSavings = listing.form === 'instalment' || product === 'weekly_savings';
   return {
+    type: 'account',
     kind: isSavings ? 'savings' : 'deposit',
     product,
     name: listing.name,
     maskedNumber: maskNumber(listing.number),
-    balance: wonIn(balances),
+    balance: figures.depositBalance ? wonIn(balances) : null,
     foreignBalances: balances.filter((money) => money.currency !== WON),
     rate: figures.depositBalance?.value.rate ?? null,
     openedOn: figures.depositTerms?.value.openedOn ?? null,
@@ -92,11 +91,8 @@ function overdraftName(institutionId: string, limit: number): string {
 }
 
 /** A bank may show the drawn amount as a negative deposit, as a loan, or as both. It is one debt. */
-function describeOverdraft(
-  institutionId: string,
-  deposit: AccountFacts,
-  figures: Figures,
-): AccountFacts {
+function describeOverdraft(institutionId: string, deposit: Described, figures: Figures): Described {
+  if (deposit.balance === null) return { ...deposit, product: 'overdraft' };
   const line = figures.loanBalance?.value;
   const outstanding = deposit.balance < 0 ? 0 - deposit.balance : (line?.outstanding ?? 0);
   const principal = line?.principal ?? outstanding;
@@ -119,17 +115,18 @@ function describeOverdraft(
 function describeLoan(
   listing: Exclude<AccountListing, DepositListing>,
   figures: Figures,
-): AccountFacts {
+): Described {
   const terms = figures.loanTerms?.value;
   const owed = figures.loanBalance?.value;
   const inWon = owed?.currency === WON ? owed : undefined;
   const listedKind = listing.type === 'loan' ? listing.loanKind : 'card_loan';
   return {
+    type: 'account',
     kind: 'loan',
     product: terms?.isCreditLine ? 'overdraft' : 'loan',
     name: listing.name,
     maskedNumber: maskNumber(listing.number),
-    balance: inWon?.outstanding ?? 0,
+    balance: owed ? (inWon?.outstanding ?? 0) : null,
     foreignBalances: owed && !inWon ? [{ currency: owed.currency, amount: owed.outstanding }] : [],
     rate: terms?.rate ?? null,
     openedOn: terms?.openedOn ?? null,
@@ -151,7 +148,7 @@ export function describeAccount(
   institutionId: string,
   listing: AccountListing,
   figures: Figures,
-): AccountFacts {
+): Described {
   if (listing.type !== 'deposit') return describeLoan(listing, figures);
   const deposit = describeDeposit(institutionId, listing, figures);
   return listing.overdraft ? describeOverdraft(institutionId, deposit, figures) : deposit;

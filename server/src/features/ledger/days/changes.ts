@@ -39,12 +39,7 @@ export async function ledgerDays(
   const days = [...fetched].map(([day, rows]) =>
     sealDay(member, holdingId, day, withoutRepeats(rows)),
   );
-  const stored = await countDays(
-    tx,
-    holdingId,
-    { from: oldest.day, to: newest.day },
-    Number.MAX_SAFE_INTEGER,
-  );
+  const stored = await countDays(tx, [holdingId], { from: oldest.day, to: newest.day });
   return { days, added: total(days) - total(stored.filter(({ day }) => fetched.has(day))) };
 }
 
@@ -62,7 +57,7 @@ export async function cardDays(
   const covered = events.filter((event) => event.approvedOn >= coveredFrom);
   if (covered.length === 0) return { days: [], added: 0 };
   const fetched = groupBy(covered, (event) => event.approvedOn);
-  const stored = await loadDays(tx, holdingId, [...fetched.keys()]);
+  const stored = await loadDays(tx, [holdingId], [...fetched.keys()]);
   const before = new Map(stored.map((row) => [row.day, openDay<CardEvent>(member, row)]));
   const days = [...fetched].map(([day, rows]) =>
     sealDay(member, holdingId, day, mergeEvents(before.get(day) ?? [], rows)),

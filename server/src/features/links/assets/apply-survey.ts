@@ -1,6 +1,6 @@
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
-import { type Holding, loadHoldings, saveHoldings } from './repository';
+import { type Asset, loadAssets, saveAssets } from './repository';
 import type { Reading, Survey } from './survey';
 
 function isCurrent({ listing, figures }: Reading, { lists }: Survey): boolean {
@@ -20,12 +20,12 @@ export async function applySurvey(
   now: Date,
 ): Promise<void> {
   const { org, readings } = survey;
-  const stored = await loadHoldings(tx, member, { linkId });
+  const stored = await loadAssets(tx, member, { linkId });
   const known = new Map(
     stored.filter(({ industry }) => industry === org.industry).map((each) => [each.id, each]),
   );
 
-  const listed = readings.map((reading, position): Holding => {
+  const listed = readings.map((reading, position): Asset => {
     const { listing, state, figures } = reading;
     const id = member.vault.stableId('holding', `${linkId}:${org.industry}:${listing.key}`);
     const before = known.get(id);
@@ -45,6 +45,6 @@ export async function applySurvey(
   });
   const gone = [...known.values()]
     .filter(({ state }) => state !== 'closed')
-    .map((holding): Holding => ({ ...holding, state: 'closed' }));
-  await saveHoldings(tx, member, [...listed, ...gone]);
+    .map((asset): Asset => ({ ...asset, state: 'closed' }));
+  await saveAssets(tx, member, [...listed, ...gone]);
 }

@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../../platform/db/database';
-import type { Member } from '../../platform/members/member';
-import { cardTargets } from './tables';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import { cardTargets } from '../tables';
 
 /** By card id. */
-export async function loadTargets(db: Db, member: Member): Promise<Map<string, number>> {
+export async function loadTargets(db: Db, member: Account): Promise<Map<string, number>> {
   const rows = await db.select().from(cardTargets).where(eq(cardTargets.memberId, member.id));
   return new Map(
     rows.map(({ cardId, sealed }) => [
@@ -16,7 +16,7 @@ export async function loadTargets(db: Db, member: Member): Promise<Map<string, n
 
 export async function saveTarget(
   tx: Db,
-  member: Member,
+  member: Account,
   cardId: string,
   monthlyTarget: number,
 ): Promise<void> {
@@ -27,7 +27,7 @@ export async function saveTarget(
     .onConflictDoUpdate({ target: cardTargets.cardId, set: { sealed } });
 }
 
-export async function removeTarget(tx: Db, member: Member, cardId: string): Promise<void> {
+export async function removeTarget(tx: Db, member: Account, cardId: string): Promise<void> {
   await tx
     .delete(cardTargets)
     .where(and(eq(cardTargets.cardId, cardId), eq(cardTargets.memberId, member.id)));

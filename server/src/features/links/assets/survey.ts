@@ -5,7 +5,7 @@ import { type Lists, markStale, readFigures, readLists } from '../../../provider
 import type { Session } from '../../../providers/mydata/session';
 import type { Figures, Listing, Org } from '../../../providers/mydata/types';
 import { Brake } from '../sync/brake';
-import type { Holding } from './repository';
+import type { Asset } from './repository';
 
 const CALLS_AT_ONCE = 5;
 
@@ -50,11 +50,11 @@ export async function survey(
   session: Session,
   org: Org,
   previousLists: Lists,
-  known: Holding[],
+  known: Asset[],
 ): Promise<Survey> {
   const lists = await listAssets(session, previousLists);
   const listings = [...(lists.assets?.value ?? []), ...(lists.cardLoans?.value ?? [])];
-  const knownFigures = new Map(known.map((holding) => [holding.listing.key, holding.figures]));
+  const knownFigures = new Map(known.map((asset) => [asset.listing.key, asset.figures]));
   const brake = new Brake();
   let isListStale = false;
 

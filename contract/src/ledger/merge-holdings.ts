@@ -1,0 +1,95 @@
+import type { AccountState } from '../accounts/schemas';
+import type { Period } from './entries';
+import { addDays } from '../time/seoul';
+import { type AccountFacts, type CardFacts, SOURCE_RANK, type SourcedHolding } from './holdings';
+
+/** One account or card, from all that its sources say. */
+export interface MergedHolding<Told extends SourcedHolding> {
+  facts: AccountFacts | CardFacts;
+  state: AccountState;
+  institutionId: string | null;
+  /** The holding whose figures are shown. */
+  newest: Told;
+  /** The stretches whose rows some source has given, oldest first. */
+  covered: Period[];
+}
+
+function byAge(first: SourcedHolding, second: SourcedHolding): number {
+  return (second.asOf ?? '').localeCompare(first.asOf ?? '');
+}
+
+function byRank(first: SourcedHolding, second: SourcedHolding): number {
+  return SOURCE_RANK[first.source] - SOURCE_RANK[second.source];
+}
+
+/** Settles a tie by contents alone, so that the order of importing changes nothing. */
+function byFacts(first: SourcedHolding, second: SourcedHolding): number {
+  return JSON.stringify(first.facts).localeCompare(JSON.stringify(second.facts));
+}
+
+export function bestFirst(first: SourcedHolding, second: SourcedHolding): number {
+  return byRank(first, second) || byAge(first, second) || byFacts(first, second);
+}
+
+function hasFigures({ facts, state }: SourcedHolding): boolean {
+  return state !== 'not_consented' && (facts.type === 'card' || facts.balance !== null);
+}
+
+export function joinPeriods(periods: readonly Period[]): Period[] {
+  const joined: Period[] = [];
+  for (const { from, to } of periods.toSorted((one, other) => one.from.localeCompare(other.from))) {
+    const last = joined.at(-1);
+    if (last && from <= addDays(last.to, 1)) last.to = to > last.to ? to : last.to;
+    else joined.push({ from, to });
+  }
+  return joined;
+}
+
+/** An overdraft is a loan while it is drawn and a deposit otherwise, whichever source saw it last. */
+function withBalance(described: AccountFacts, told: AccountFacts): AccountFacts {
+  const { kind, balance, debt } = told;
+  if (told === described) return described;
+  if (![described.product, told.product].includes('overdraft')) return { ...described, balance };
+  const line = described.debt ?? debt;
+  return {
+    ...described,
+    kind,
+    product: 'overdraft',
+    balance,
+    debt: line && { ...line, outstanding: debt?.outstanding ?? 0 },
+  };
+}
+
+function mergeFacts(
+  best: SourcedHolding['facts'],
+  newestFirst: SourcedHolding['facts'][],
+): SourcedHolding['facts'] {
+  if (best.type === 'card') {
+    const cards = newestFirst.filter((facts) => facts.type === 'card');
+    const latest = <Field extends keyof CardFacts>(field: Field): CardFacts[Field] =>
+      cards.find((facts) => facts[field] !== null)?.[field] ?? best[field];
+    return { ...best, limit: latest('limit'), used: latest('used'), openedOn: latest('openedOn') };
+  }
+  const [told = best] = newestFirst;
+  return told.type === 'account' ? withBalance(best, told) : best;
+}
+
+/** The best source names the account, and the newest gives its figures. Only a lender closes it. */
+export function mergeHoldings<Told extends SourcedHolding>(
+  holdings: readonly [Told, ...Told[]],
+): MergedHolding<Told> {
+  const ranked = holdings.toSorted(bestFirst);
+  const best = ranked[0] ?? holdings[0];
+  const newestFirst = ranked.filter(hasFigures).sort(byAge);
+  const newest = best.state === 'closed' ? best : (newestFirst[0] ?? best);
+  return {
+    facts: mergeFacts(
+      best.facts,
+      newestFirst.map(({ facts }) => facts),
+    ),
+    state: newest.state,
+    institutionId: ranked.find(({ institutionId }) => institutionId)?.institutionId ?? null,
+    newest,
+    covered: joinPeriods(holdings.flatMap(({ covered }) => covered ?? [])),
+  };
+}

@@ -1,0 +1,61 @@
+import { daysBetween } from '../time/seoul';
+import type { Entry } from './entries';
+
+const LONGEST_WAIT_DAYS = 120;
+
+function leftOf({ amount, refunded = 0 }: Entry): number {
+  return 0 - amount - refunded;
+}
+
+/** An approval number ties a refund to its purchase, in part or whole. A name ties only a whole one. */
+function keysOf({ reference, memo, currency, amount }: Entry): string[] {
+  const byName = memo ? [`name ${memo} ${currency} ${Math.abs(amount)}`] : [];
+  return reference ? [`number ${reference} ${currency}`, ...byName] : byName;
+}
+
+/**
+ * Marks each refund among a file's rows, newest first, on the purchase that it belongs to, so that
+ * it lowers that day's spending. Both rows stay. A refund of an unseen purchase lowers its own day.
+ */
+export function settleRefunds(entries: readonly Entry[]): Entry[] {
+  const isCharge = ({ purpose, isVoid }: Entry): boolean => purpose === 'purchase' && !isVoid;
+  if (!entries.some((entry) => isCharge(entry) && entry.amount > 0)) return [...entries];
+  const settled = entries.map((entry) => ({ ...entry }));
+  // Within a day purchases go first, since an issuer may date a refund as it did its purchase.
+  const inTurn = settled
+    .filter(isCharge)
+    .reverse()
+    .sort((first, second) =>
+      first.day === second.day
+        ? Math.sign(first.amount) - Math.sign(second.amount)
+        : daysBetween(second.day, first.day),
+    );
+  const open = new Map<string, Entry[]>();
+  function purchaseFor(refund: Entry, key: string): Entry | undefined {
+    const alike = open.get(key) ?? [];
+    let latest = alike.at(-1);
+    while (latest && leftOf(latest) <= 0) {
+      alike.pop();
+      latest = alike.at(-1);
+    }
+    if (!latest || daysBetween(latest.day, refund.day) > LONGEST_WAIT_DAYS) return undefined;
+    return leftOf(latest) >= refund.amount ? latest : undefined;
+  }
+  for (const entry of inTurn) {
+    if (entry.amount < 0) {
+      for (const key of keysOf(entry)) {
+        const alike = open.get(key);
+        if (alike) alike.push(entry);
+        else open.set(key, [entry]);
+      }
+      continue;
+    }
+    const purchase = keysOf(entry)
+      .map((key) => purchaseFor(entry, key))
+      .find(Boolean);
+    if (!purchase || entry.amount === 0) continue;
+    purchase.refunded = (purchase.refunded ?? 0) + entry.amount;
+    entry.isSettled = true;
+  }
+  return settled;
+}

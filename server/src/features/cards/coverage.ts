@@ -1,0 +1,44 @@
+import type { Coverage } from '@csf/contract/cards/schemas';
+import type { Period } from '@csf/contract/ledger/entries';
+import { joinPeriods } from '@csf/contract/ledger/merge-holdings';
+import type { LinkStatus } from '@csf/contract/links/schemas';
+import { addDays, seoulDay } from '@csf/contract/time/seoul';
+import { type Book, feedStatus, type Ledger, linkedHolding, spendersIn } from '../ledger/service';
+
+export function linkStatusOf({ sources }: Ledger, card: Book, now: Date): LinkStatus | null {
+  const link = sources.get(linkedHolding(card)?.sourceId ?? '');
+  return link ? feedStatus(link, now) : null;
+}
+
+/** A working link is taken to reach today, and a closed card to have had no more to tell. */
+function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
+  return joinPeriods(
+    card.holdings.flatMap(({ source, state, covered, history, hasMissingRows }) => {
+      if (!covered || hasMissingRows || history.status !== 'complete') return [];
+      if (source !== 'link') return covered;
+      // A link that has stopped saw only part of its last day.
+      return {
+        ...covered,
+        to: isLinkActive || state === 'closed' ? today : addDays(covered.to, -1),
+      };
+    }),
+  );
+}
+
+/** Whether every card's purchases are known for all of these days that have come. */
+export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date): Coverage {
+  const today = seoulDay(now);
+  const coverages = spendersIn(ledger).map((card): Coverage => {
+    const isLinkActive = linkStatusOf(ledger, card, now) === 'active';
+    const status = linkedHolding(card)?.history.status;
+    if (isLinkActive && (status === 'waiting' || status === 'fetching')) return 'fetching';
+    // A card that the member never shared, or closed before the link, is not theirs to miss.
+    if (card.covered.length === 0 && status === 'complete') return 'complete';
+    const isWhole = knownDays(card, isLinkActive, today).some(
+      (known) => known.from <= from && known.to >= (to < today ? to : today),
+    );
+    return isWhole ? 'complete' : 'partial';
+  });
+  if (coverages.includes('fetching')) return 'fetching';
+  return coverages.includes('partial') ? 'partial' : 'complete';
+}

@@ -1,0 +1,73 @@
+import { groupBy } from '@csf/contract/group-by';
+import { type CardEvent, entriesOfEvents } from '@csf/contract/ledger/card-events';
+import type { Entry, Period } from '@csf/contract/ledger/entries';
+import { mergeDay } from '@csf/contract/ledger/merge-day';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import type { Book } from '../books';
+import type { StoredHolding } from '../sources/repository';
+import { countDays, type DayRow, loadDays, openDay } from './repository';
+
+export const ALL_TIME: Period = { from: '1900-01-01', to: '9999-12-31' };
+const DAYS_A_QUERY = 31;
+
+export function idsOf(holdings: readonly StoredHolding[]): string[] {
+  return holdings.map(({ id }) => id);
+}
+
+/** The rows that one holding gives for one day. */
+export function entriesOf(member: Account, holding: StoredHolding, row: DayRow): Entry[] {
+  const entries = holding.hasEvents
+    ? entriesOfEvents(openDay<CardEvent>(member, row))
+    : openDay<Entry>(member, row);
+  return holding.hidesText ? entries.map(({ memo: _, ...entry }) => entry) : entries;
+}
+
+function netsRefundsOn({ hasEvents, covered }: StoredHolding, day: string): boolean {
+  return Boolean(hasEvents && covered && covered.from <= day && day <= covered.to);
+}
+
+/** One day of one account, from the stored rows of its holdings. Each transaction is there once. */
+export function mergeStored(
+  member: Account,
+  holdings: readonly StoredHolding[],
+  rows: readonly DayRow[],
+  open = entriesOf,
+): Entry[] {
+  const merged = mergeDay(
+    rows.flatMap((row) => {
+      const holding = holdings.find(({ id }) => id === row.holdingId);
+      return holding ? { source: holding.source, entries: open(member, holding, row) } : [];
+    }),
+  );
+  // The issuer has taken a refund off its purchase, so a file's row for it must not count again.
+  const isNetted =
+    holdings.length > 1 && holdings.some((each) => netsRefundsOn(each, rows[0]?.day ?? ''));
+  if (!isNetted) return merged;
+  return merged.map((entry) => (entry.amount > 0 ? { ...entry, isSettled: true } : entry));
+}
+
+/** These days of an account, newest first, each with its rows newest first. */
+export async function mergedDays(
+  db: Db,
+  member: Account,
+  holdings: readonly StoredHolding[],
+  days: string[] | Period,
+): Promise<Map<string, Entry[]>> {
+  const stored = groupBy(await loadDays(db, idsOf(holdings), days), ({ day }) => day);
+  return new Map([...stored].map(([day, rows]) => [day, mergeStored(member, holdings, rows)]));
+}
+
+/** Every row of an account or a card, newest first, a few weeks at a time. */
+export async function* everyEntry(
+  db: Db,
+  member: Account,
+  { holdings }: Book,
+  period = ALL_TIME,
+): AsyncGenerator<Entry[]> {
+  const days = (await countDays(db, idsOf(holdings), period)).map(({ day }) => day);
+  for (let start = 0; start < days.length; start += DAYS_A_QUERY) {
+    const merged = await mergedDays(db, member, holdings, days.slice(start, start + DAYS_A_QUERY));
+    yield [...merged.values()].flat();
+  }
+}

@@ -1,0 +1,75 @@
+import type { Period } from '@csf/contract/ledger/entries';
+import { and, between, desc, inArray, max, min, sql } from 'drizzle-orm';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import { historyDays } from '../tables';
+
+export type DayRow = typeof historyDays.$inferSelect;
+
+export function openDay<Row>(member: Account, { holdingId, day, sealed }: DayRow): Row[] {
+  return member.vault.open<Row[]>(sealed, historyDays, `${holdingId}:${day}`);
+}
+
+export function sealDay<Row>(member: Account, holdingId: string, day: string, rows: Row[]): DayRow {
+  const sealed = member.vault.seal(rows, historyDays, `${holdingId}:${day}`);
+  return { holdingId, day, memberId: member.id, rowCount: rows.length, sealed };
+}
+
+/** Newest first. */
+export function loadDays(db: Db, holdingIds: string[], days: string[] | Period): Promise<DayRow[]> {
+  const ofDays = Array.isArray(days)
+    ? inArray(historyDays.day, days)
+    : between(historyDays.day, days.from, days.to);
+  return db
+    .select()
+    .from(historyDays)
+    .where(and(inArray(historyDays.holdingId, holdingIds), ofDays))
+    .orderBy(desc(historyDays.day));
+}
+
+/** Newest first, without their contents. Of several holdings, the count is the largest. */
+export function countDays(
+  db: Db,
+  holdingIds: string[],
+  { from, to }: Period,
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<Pick<DayRow, 'day' | 'rowCount'>[]> {
+  return db
+    .select({ day: historyDays.day, rowCount: max(historyDays.rowCount).mapWith(Number) })
+    .from(historyDays)
+    .where(and(inArray(historyDays.holdingId, holdingIds), between(historyDays.day, from, to)))
+    .groupBy(historyDays.day)
+    .orderBy(desc(historyDays.day))
+    .limit(limit);
+}
+
+/** Which holding has rows on which day, newest first. */
+export function indexDays(
+  db: Db,
+  holdingIds: string[],
+): Promise<Pick<DayRow, 'holdingId' | 'day'>[]> {
+  return db
+    .select({ holdingId: historyDays.holdingId, day: historyDays.day })
+    .from(historyDays)
+    .where(inArray(historyDays.holdingId, holdingIds))
+    .orderBy(desc(historyDays.day));
+}
+
+export async function firstStoredDay(db: Db, holdingIds: string[]): Promise<string | null> {
+  const [first] = await db
+    .select({ day: min(historyDays.day) })
+    .from(historyDays)
+    .where(inArray(historyDays.holdingId, holdingIds));
+  return first?.day ?? null;
+}
+
+export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
+  if (days.length === 0) return;
+  await tx
+    .insert(historyDays)
+    .values(days)
+    .onConflictDoUpdate({
+      target: [historyDays.holdingId, historyDays.day],
+      set: { rowCount: sql`excluded.row_count`, sealed: sql`excluded.sealed` },
+    });
+}

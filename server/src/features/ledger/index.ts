@@ -1,0 +1,5 @@
+import { defineFeature } from '../../platform/feature';
+import { assetsSummary } from './summary';
+
+/** It has no routes: sources write to it and readers read from it, through its service. */
+export const ledgerFeature = defineFeature({ summaries: [assetsSummary] });

@@ -1,0 +1,27 @@
+// For sources.
+export type { Placement } from './accounts/regroup';
+export { cardDays, type DayChanges, ledgerDays } from './days/changes';
+export { saveDays } from './days/repository';
+export { type NewHolding, saveProgress, type Source } from './sources/repository';
+export { addSource, type FiledHolding, putSource, removeSources } from './sources/write';
+
+// For the member's edits.
+export { answerPairing, openQuestions, setExcluded } from './accounts/edits';
+export { loadTargets, removeTarget, saveTarget } from './accounts/targets-repository';
+
+// For readers.
+export { asAccount, feedStatus, freshnessOf, historyOf } from './accounts/present';
+export { type Book, isLive, type Ledger, linkedHolding, loadLedger } from './books';
+export { accountTransactionPage } from './days/account-page';
+export { everyEntry } from './days/merged';
+export { periodOfMonths } from './days/places';
+export {
+  type CardSpending,
+  cardSpending,
+  type CardTransaction,
+  cardTransactionPage,
+  firstCardMonth,
+  isDebitCardOf,
+  spendersIn,
+} from './days/spending';
+export { type Assets, assetsOf } from './summary';

@@ -1,0 +1,64 @@
+import type { AccountKind } from '@csf/contract/accounts/schemas';
+import type { HeldCard } from '@csf/contract/cards/held-card';
+import { combineFreshness } from '@csf/contract/freshness/combine';
+import type { AssetTotals } from '@csf/contract/home/schemas';
+import { findInstitution } from '@csf/contract/institutions/directory';
+import { defineSummary, type Summaries } from '../../platform/summaries';
+import { asAccount, feedStatus } from './accounts/present';
+import { type Book, isLive, type Ledger, loadLedger } from './books';
+
+export interface Assets {
+  /** What is held. What is owed is the debts' to say, and its accounts are not counted here. */
+  totals: Omit<AssetTotals, 'loan' | 'netWorth'>;
+  cards: HeldCard[];
+  excludedIds: string[];
+}
+
+function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
+  const accounts = ledger.books.filter(isLive).flatMap((book) => asAccount(ledger, book, now));
+  const counted = accounts.filter(({ excluded }) => !excluded);
+  const totalOf = (...kinds: AccountKind[]): number =>
+    counted.reduce(
+      (sum, { kind, balance }) => sum + (kinds.includes(kind) ? (balance ?? 0) : 0),
+      0,
+    );
+  const links = [...ledger.sources.values()].filter(({ feed }) => feed);
+  const syncTimes = links.flatMap(({ feed }) => feed?.lastSyncAt ?? []);
+  return {
+    deposit: totalOf('deposit'),
+    savings: totalOf('savings'),
+    otherAssets: totalOf('investment', 'property', 'other'),
+    accountCount: accounts.length,
+    linkCount: links.length,
+    staleLinkCount: links.filter((link) => feedStatus(link, now) !== 'active').length,
+    lastSyncAt: syncTimes.sort()[0] ?? null,
+    freshness: combineFreshness(counted.map(({ freshness }) => freshness)),
+  };
+}
+
+function asHeldCard({ id, institutionId, facts, newest }: Book): HeldCard[] {
+  if (facts.type !== 'card') return [];
+  const { name, kind, limit, used, openedOn } = facts;
+  const institutionName = findInstitution(institutionId ?? '')?.name ?? '';
+  const source = newest.source === 'app' ? 'file' : newest.source;
+  return [{ id, institutionId, institutionName, name, kind, limit, used, openedOn, source }];
+}
+
+export const assetsSummary = defineSummary<Assets>({
+  name: 'assets',
+  version: 2,
+  async build({ clock }, db, member) {
+    const ledger = await loadLedger(db, member);
+    if (ledger.sources.size === 0) return null;
+    return {
+      totals: totalsOf(ledger, clock.now()),
+      cards: ledger.books.filter(isLive).flatMap(asHeldCard),
+      excludedIds: ledger.books.filter(({ excluded }) => excluded).map(({ id }) => id),
+    };
+  },
+});
+
+/** Undefined while the ledger is empty. */
+export function assetsOf(summaries: Summaries): Assets | undefined {
+  return summaries.get(assetsSummary);
+}

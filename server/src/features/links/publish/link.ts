@@ -1,0 +1,107 @@
+import type { AccountFacts, CardFacts } from '@csf/contract/ledger/holdings';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
+import { forgetLoans, reportLoans } from '../../debts/service';
+import {
+  type NewHolding,
+  putSource,
+  removeSources,
+  setExcluded,
+  type Source,
+} from '../../ledger/service';
+import { describeAccount, maskNumber } from '../assets/describe';
+import { type Asset, loadAssets } from '../assets/repository';
+import { coveredBy, progressOf } from '../history/progress';
+import { loadCursors, type StoredCursor } from '../history/repository';
+import { isSyncing, loadLink, loadLinks, type StoredLink } from '../repository';
+import { loanReportOf } from './loans';
+
+function factsOf({ institutionId, listing, figures }: Asset): AccountFacts | CardFacts {
+  if (listing.type !== 'card') {
+    const { loan: _, ...facts } = describeAccount(institutionId, listing, figures);
+    return facts;
+  }
+  return {
+    type: 'card',
+    kind: listing.kind,
+    name: listing.name,
+    maskedNumber: maskNumber(listing.number),
+    openedOn: figures.cardTerms?.value.openedOn ?? null,
+    limit: null,
+    used: null,
+  };
+}
+
+function asHolding(link: StoredLink, asset: Asset, cursors: StoredCursor[]): NewHolding {
+  const { id, institutionId, listing, state, syncedAt } = asset;
+  const isCard = listing.type === 'card';
+  return {
+    id,
+    key: id,
+    institutionId,
+    last4: /\d{4}$/.exec(listing.number.replace(/[\s-]/g, ''))?.[0] ?? null,
+    facts: factsOf(asset),
+    state,
+    asOf: syncedAt?.toISOString() ?? null,
+    covered: coveredBy(asset, cursors),
+    history: progressOf(asset, cursors, isSyncing(link)),
+    hasEvents: isCard,
+    hidesText: !(isCard ? link.consent.merchantNames : link.consent.memos),
+  };
+}
+
+function asSource({ id, institutionId, status, lastSyncAt, expiresAt }: StoredLink): Source {
+  const validUntil = expiresAt?.toISOString() ?? null;
+  const feed = { status, lastSyncAt: lastSyncAt.toISOString(), validUntil };
+  return { id, kind: 'link', institutionId, feed };
+}
+
+/** Tells the ledger and the debts what the link knows. Call it whenever its status or assets change. */
+export async function publishLink(
+  context: Context,
+  tx: Db,
+  member: Account,
+  linkId: string,
+): Promise<void> {
+  const link = await loadLink(tx, member, linkId);
+  if (!link) return;
+  const assets = await loadAssets(tx, member, { linkId });
+  const cursors = await loadCursors(tx, member, linkId);
+  const holdings = assets.map((asset) => asHolding(link, asset, cursors));
+  const placed = await putSource(context, tx, member, asSource(link), holdings);
+  const accountIds = (assetId: string): string => placed.get(assetId)?.accountId ?? assetId;
+  await reportLoans(
+    context,
+    tx,
+    member,
+    loanReportOf(link, assets, accountIds, context.clock.now()),
+  );
+}
+
+export async function unpublishLink(
+  context: Context,
+  tx: Db,
+  member: Account,
+  linkId: string,
+): Promise<void> {
+  await removeSources(context, tx, member, [linkId]);
+  await forgetLoans(context, tx, member, linkId);
+}
+
+/** Format 1 had no ledger. An asset's days and target already lie under the id that it keeps there. */
+export async function publishFormat1Links(
+  context: Context,
+  tx: Db,
+  member: Account,
+): Promise<void> {
+  for (const { id } of await loadLinks(tx, member)) await publishLink(context, tx, member, id);
+  const excluded = (await loadAssets(tx, member)).filter((asset) => asset.excluded);
+  await setExcluded(
+    context,
+    tx,
+    member,
+    excluded.map(({ id }) => id),
+    true,
+  );
+}
