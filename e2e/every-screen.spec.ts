@@ -23,6 +23,8 @@ const WORDS = {
   credit: { ko: '신용', en: 'Credit' },
   assets: { ko: '자산', en: 'Assets' },
   more: { ko: '전체', en: 'More' },
+  recordScore: { ko: '점수 기록하기', en: 'Record a score' },
+  addLoan: { ko: '대출 추가', en: 'Add a loan' },
   console: { ko: '상담원 콘솔', en: 'Agent console' },
 };
 
@@ -112,6 +114,9 @@ for (const { name: device, ...options } of DEVICES) {
 
       await tab(words.credit);
       await inspect('/credit');
+      await button(page, words.recordScore).click();
+      await inspect('/record-score');
+      await button(page, words.back).click();
       await tab(words.assets);
       await inspect('/assets');
       await tab(words.home);
@@ -121,6 +126,11 @@ for (const { name: device, ...options } of DEVICES) {
       for (const [path, name] of Object.entries(MENU)) {
         await entry(name[language]);
         await inspect(path);
+        if (path === '/loans') {
+          await button(page, words.addLoan).click();
+          await inspect('/loans/entry');
+          await button(page, words.back).click();
+        }
         await button(page, words.back).click();
       }
 

@@ -94,6 +94,17 @@ describe('pairing', () => {
     ]);
   });
 
+  test("a statement's overdraft is the bureau's, repaid and drawn again", () => {
+    const [file, line] = [said('file'), { kind: 'overdraft' } as const];
+    const seen = { ...line, name: '입출금통장', principal: null, startDate: null, outstanding: 700_000 };
+    expect(loansAfter(bureau(1, line), file(2, seen))).toMatchObject([
+      { principal: 10_000_000, outstanding: 700_000 },
+    ]);
+    const repaid = file(3, { ...seen, isClosed: true });
+    expect(debtsAfter(bureau(1, line), repaid).outstanding).toBe(0);
+    expect(debtsAfter(repaid, bureau(4, line)).outstanding).toBe(4_000_000);
+  });
+
   test("a policy loan keeps the bureau's kind, which MyData cannot express", () => {
     expect(loansAfter(bureau(6, { kind: 'policy' }), link(7, {}))).toMatchObject([
       { kind: 'policy' },

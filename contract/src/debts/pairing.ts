@@ -22,7 +22,7 @@ function lendersOf(first: Claim, second: Claim): 'same' | 'different' | 'unknown
     : 'different';
 }
 
-function agreeOn(field: 'startDate' | 'principal' | 'outstanding' | 'kind'): Likeness {
+function agreeOn(field: 'accountId' | 'startDate' | 'principal' | 'outstanding' | 'kind'): Likeness {
   return (first, second) => Boolean(first[field]) && first[field] === second[field];
 }
 
@@ -42,10 +42,13 @@ const kindsFit: Likeness = ({ kind: first }, { kind: second }) =>
   first === second || first === 'other' || second === 'other';
 const oneIsTyped: Likeness = (first, second) => [first, second].some(isFrom('typed'));
 const oneIsUndated: Likeness = (first, second) => !first.startDate || !second.startDate;
+const bothAreOverdrafts: Likeness = (first, second) =>
+  first.kind === 'overdraft' && second.kind === 'overdraft';
 const bothAreOpen: Likeness = (first, second) => !first.isClosed && !second.isClosed;
 
 /** Surest first. Sources share no key, so likeness is all that there is to go by. */
 const LIKENESSES: Likeness[] = [
+  agreeOn('accountId'),
   all(sameLender, sameTerms, agreeOn('outstanding')),
   all(sameLender, sameTerms),
   all(sameTerms, agreeOn('outstanding')),
@@ -59,6 +62,8 @@ const LIKENESSES: Likeness[] = [
   all(oneIsUndated, kindsFit, sameName),
   all(oneIsUndated, sameLender, agreeOn('outstanding')),
   all(oneIsUndated, sameLender, kindsFit, agreeOn('principal')),
+  // A statement shows an overdraft only as a balance below zero.
+  all(oneIsUndated, sameLender, bothAreOverdrafts),
 ];
 
 /** Of equal candidates, an open loan takes an open one before one that was closed. */

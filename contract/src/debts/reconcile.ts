@@ -10,7 +10,8 @@ const isTyped = isFrom('typed');
 
 /** A bureau hears of a payment days or weeks after the lender took it. */
 function lagsBehind(bureau: Claim, lender: Claim): boolean {
-  if (lender.isClosed) return true;
+  // A statement back above zero shows an overdraft repaid, and it can be drawn again.
+  if (lender.isClosed) return lender.source.kind === 'link' || lender.kind !== 'overdraft';
   const [bureauDue, lenderDue] = [unpaidFrom(bureau), unpaidFrom(lender)];
   if (bureauDue && lenderDue && bureauDue < lenderDue) return true;
   // A debt grows only by a new drawing or by unpaid interest.
