@@ -96,7 +96,13 @@ describe('pairing', () => {
 
   test("a statement's overdraft is the bureau's, repaid and drawn again", () => {
     const [file, line] = [said('file'), { kind: 'overdraft' } as const];
-    const seen = { ...line, name: '입출금통장', principal: null, startDate: null, outstanding: 700_000 };
+    const seen = {
+      ...line,
+      name: '입출금통장',
+      principal: null,
+      startDate: null,
+      outstanding: 700_000,
+    };
     expect(loansAfter(bureau(1, line), file(2, seen))).toMatchObject([
       { principal: 10_000_000, outstanding: 700_000 },
     ]);

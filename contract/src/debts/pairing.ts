@@ -22,7 +22,9 @@ function lendersOf(first: Claim, second: Claim): 'same' | 'different' | 'unknown
     : 'different';
 }
 
-function agreeOn(field: 'accountId' | 'startDate' | 'principal' | 'outstanding' | 'kind'): Likeness {
+function agreeOn(
+  field: 'accountId' | 'startDate' | 'principal' | 'outstanding' | 'kind',
+): Likeness {
   return (first, second) => Boolean(first[field]) && first[field] === second[field];
 }
 

@@ -54,7 +54,9 @@ test('a loan typed as people type is added, changed and deleted under one id', a
 
   const body = { ...LOAN, outstanding: 6_000_000, institutionId: 'k-bank' };
   await member.call('PUT /loans/:id', { params: { id }, body });
-  expect(await loansOf(member)).toMatchObject([{ id, repaymentRate: 60, institutionName: '케이뱅크' }]);
+  expect(await loansOf(member)).toMatchObject([
+    { id, repaymentRate: 60, institutionName: '케이뱅크' },
+  ]);
 
   await member.call('DELETE /loans/:id', { params: { id } });
   expect(await loansOf(member)).toEqual([]);
@@ -104,7 +106,12 @@ test("a file's loan can be corrected and closed, until a later file lists it", a
   const [{ id = '' } = {}, twin] = await loansOf(who);
   expect(twin).toBeUndefined();
 
-  const corrected = { ...LOAN, outstanding: 8_000_000, startDate: '2024-01-02', principal: 9_900_000 };
+  const corrected = {
+    ...LOAN,
+    outstanding: 8_000_000,
+    startDate: '2024-01-02',
+    principal: 9_900_000,
+  };
   await who.call('PUT /loans/:id', { params: { id }, body: corrected });
   expect(await loansOf(who)).toMatchObject([{ ...corrected, id, source: 'typed' }]);
 
