@@ -65,6 +65,7 @@ export function aLoan(changes: Partial<Loan> = {}): Loan {
     name: '신용대출',
     kind: 'credit',
     principal: 10_000_000,
+    isPrincipalKnown: true,
     outstanding: 4_000_000,
     rate: 5.2,
     startDate: '2025-06-10',

@@ -1,4 +1,4 @@
-import { pairUp } from '../loans/pair-up';
+import { pairUp } from './pair-up';
 import type { HeldCard } from './held-card';
 
 const LIKENESSES: ((reported: HeldCard, linked: HeldCard) => boolean)[] = [

@@ -106,6 +106,7 @@ describe('pairing', () => {
     expect(loansAfter(bureau(1, line), file(2, seen))).toMatchObject([
       { principal: 10_000_000, outstanding: 700_000 },
     ]);
+    expect(loansAfter(file(2, seen))).toMatchObject([{ isPrincipalKnown: false }]);
     const repaid = file(3, { ...seen, isClosed: true });
     expect(debtsAfter(bureau(1, line), repaid).outstanding).toBe(0);
     expect(debtsAfter(repaid, bureau(4, line)).outstanding).toBe(4_000_000);

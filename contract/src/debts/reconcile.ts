@@ -72,6 +72,7 @@ export function reconcile({ id, claims }: Pairing): Loan | null {
 
   const open = claims.filter(({ isClosed }) => !isClosed);
   const byAge = [...current, ...open];
+  const principal = firstKnown(byAge, 'principal');
   const lender =
     open.find((claim) => claim.institutionId) ?? open.find((claim) => claim.institutionName);
   return {
@@ -81,7 +82,8 @@ export function reconcile({ id, claims }: Pairing): Loan | null {
     institutionName: lender?.institutionName ?? '',
     name: (open.find(isTyped) ?? open[0] ?? newest).name,
     kind: kindOf(open),
-    principal: firstKnown(byAge, 'principal') ?? newest.outstanding,
+    principal: principal ?? newest.outstanding,
+    isPrincipalKnown: principal !== null,
     outstanding: newest.outstanding,
     rate: firstKnown(byAge, 'rate'),
     startDate: firstKnown(open, 'startDate'),

@@ -34,6 +34,8 @@ export const loan = z.object({
   kind: loanKind,
   /** For an overdraft, its limit. */
   principal: won,
+  /** False where no source gives it. `principal` then only repeats `outstanding`. */
+  isPrincipalKnown: z.boolean(),
   outstanding: won,
   /** Percent a year. */
   rate: z.number().nullable(),

@@ -52,3 +52,17 @@ test('a loan leads to its own diagnosis', async () => {
   await screen.findByText('Run the diagnosis');
   expect(currentRoute()).toMatchObject({ name: 'RateCut', params: { loanId: 'loan-1' } });
 });
+
+test('a loan whose principal is unknown shows no repayment rate', async () => {
+  await show([aLoan({ principal: 4_000_000, isPrincipalKnown: false })]);
+  expect(await screen.findByText('Outstanding')).toBeOnTheScreen();
+  expect(screen.queryByText(/%$|Borrowed/)).toBeNull();
+});
+
+test('the total is as old as its oldest loan, and a loan that could not be updated says so', async () => {
+  const gaps = [{ kind: 'expired' as const, linkId: 'link', institutionId: 'k-bank' }];
+  const freshness = { sources: ['link' as const], asOf: '2026-10-28T03:00:00.000Z', gaps };
+  await show([aLoan(), aLoan({ id: 'old', source: 'link', freshness })]);
+  expect(await screen.findByText(/^As of Oct 28, 2026 · a lender/)).toBeOnTheScreen();
+  expect(screen.getByText(/as of Oct 28, 2026. We could not update it/)).toBeOnTheScreen();
+});

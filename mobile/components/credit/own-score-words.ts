@@ -26,7 +26,7 @@ export const ownScoreText = defineText({
     record: 'Record a score',
     edit: 'Change a score',
     bureau: 'Bureau',
-    bureauHint: 'It is named beside the score. AllCredit is KCB, and NICE 지키미 is NICE.',
+    bureauHint: 'It is named beside the score. AllCredit shows KCB’s.',
     score: 'Score',
     scoreHint: 'From 1 to 1,000',
     date: 'Day you saw it',

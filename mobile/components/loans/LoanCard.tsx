@@ -21,6 +21,8 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
   const text = useText(loansText);
   const format = useFormat();
   const isOverdraft = loan.kind === 'overdraft';
+  const owed = <Fact label={isOverdraft ? text.used : text.outstanding} value={format.won(loan.outstanding)} />;
+  if (!loan.isPrincipalKnown) return owed;
   const label = isOverdraft ? text.limitUsed : text.repaid;
   const percent = isOverdraft ? limitUsedRate(loan) : loan.repaymentRate;
   return (
@@ -36,10 +38,7 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
         value={percent / 100}
         tone={isOverdraft ? 'warning' : 'primary'}
       />
-      <Fact
-        label={isOverdraft ? text.used : text.outstanding}
-        value={format.won(loan.outstanding)}
-      />
+      {owed}
       <Fact label={isOverdraft ? text.limit : text.principal} value={format.won(loan.principal)} />
     </Stack>
   );

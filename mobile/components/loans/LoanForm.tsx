@@ -3,6 +3,7 @@ import { loanKind, repaymentMethod, type Loan } from '@csf/contract/loans/schema
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
 import { EntryPage } from '@/components/form/EntryPage';
 import { PickerField } from '@/components/form/PickerField';
 import { AmountField, DayField, TextField } from '@/components/form/TextField';
@@ -79,7 +80,8 @@ function RepaymentCard({ control }: Fields): ReactElement {
     .map(({ id, name, maskedNumber }) => ({ value: id, label: `${name} ${maskedNumber}` }));
   return (
     <Card title={text.repayment} gap="lg">
-      <DayField control={control} name="nextDueDate" label={text.nextDue} note={text.nextDueNote} />
+      <Text variant="small" color="muted">{text.nextDueNote}</Text>
+      <DayField control={control} name="nextDueDate" label={text.nextDue} />
       <AmountField control={control} name="monthlyPayment" label={text.monthlyPayment} />
       <PickerField
         control={control}

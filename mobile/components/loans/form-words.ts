@@ -31,7 +31,7 @@ export const loanFormText = defineText({
     startDate: '대출받은 날',
     repayment: '상환 정보 (선택)',
     nextDue: '다음 납입일',
-    nextDueNote: '밀렸다면 못 낸 날짜',
+    nextDueNote: '연체 중이라면 다음 납입일에 내지 못한 날짜를 적어 주세요.',
     monthlyPayment: '한 달에 내는 금액',
     method: '상환 방식',
     methods: { equal_payment: '원리금균등', equal_principal: '원금균등', bullet: '만기일시' },
@@ -89,7 +89,7 @@ export const loanFormText = defineText({
     startDate: 'Start date',
     repayment: 'Repayment (optional)',
     nextDue: 'Next due date',
-    nextDueNote: 'If late, the day missed',
+    nextDueNote: 'If a payment is late, give the day that you missed as the due date.',
     monthlyPayment: 'Monthly payment',
     method: 'Repayment method',
     methods: {

@@ -4,6 +4,8 @@ export const loansText = defineText({
   ko: {
     title: '대출 관리',
     owed: (count: number) => `대출 ${count}건의 남은 금액`,
+    totalAsOf: (day: string) => `${day} 기준`,
+    partTotalAsOf: (day: string) => `${day} 기준 · 새 정보를 받지 못한 금융회사가 있어요`,
     overdueTitle: (count: number) => `연체된 대출이 ${count}건 있어요`,
     overdueHelp:
       '10만 원 이상이 5영업일 이상 밀리면 다른 금융회사에도 알려져 점수가 내려갈 수 있어요. 되도록 빨리 갚아 주세요.',
@@ -49,6 +51,8 @@ export const loansText = defineText({
   en: {
     title: 'Loan manager',
     owed: (count) => (count === 1 ? 'Left to repay on 1 loan' : `Left to repay on ${count} loans`),
+    totalAsOf: (day) => `As of ${day}`,
+    partTotalAsOf: (day) => `As of ${day} · a lender could not be updated`,
     overdueTitle: (count) => (count === 1 ? '1 loan is overdue' : `${count} loans are overdue`),
     overdueHelp:
       'Once ₩100,000 or more is 5 business days late, other lenders are told and your score can fall. Pay as soon as you can.',

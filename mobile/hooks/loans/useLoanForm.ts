@@ -26,7 +26,7 @@ function valuesOf(loan: Loan | undefined): LoanValues {
     name: loan?.name ?? '',
     kind: loan?.kind ?? 'credit',
     institutionId: loan?.institutionId ?? '',
-    principal: asTyped(loan?.principal),
+    principal: loan?.isPrincipalKnown ? asTyped(loan.principal) : '',
     outstanding: asTyped(loan?.outstanding),
     rate: String(loan?.rate ?? ''),
     startDate: loan?.startDate ?? '',
