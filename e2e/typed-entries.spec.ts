@@ -10,7 +10,7 @@ test('with no provider, a typed score and a typed loan are kept, used, changed a
     body: { bureau: 'KCB', score: 720, date: '2025-03-01' },
   });
   await openAs(owner, '/credit');
-  await button(page, 'Record a new score').click();
+  await button(page, 'Record a score').click();
   await field(page, 'Score').fill('784');
   await expectAccessible(page);
   await screenshot(page, 'record-score');

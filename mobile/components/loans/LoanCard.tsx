@@ -21,7 +21,9 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
   const text = useText(loansText);
   const format = useFormat();
   const isOverdraft = loan.kind === 'overdraft';
-  const owed = <Fact label={isOverdraft ? text.used : text.outstanding} value={format.won(loan.outstanding)} />;
+  const owed = (
+    <Fact label={isOverdraft ? text.used : text.outstanding} value={format.won(loan.outstanding)} />
+  );
   if (!loan.isPrincipalKnown) return owed;
   const label = isOverdraft ? text.limitUsed : text.repaid;
   const percent = isOverdraft ? limitUsedRate(loan) : loan.repaymentRate;

@@ -80,7 +80,9 @@ function RepaymentCard({ control }: Fields): ReactElement {
     .map(({ id, name, maskedNumber }) => ({ value: id, label: `${name} ${maskedNumber}` }));
   return (
     <Card title={text.repayment} gap="lg">
-      <Text variant="small" color="muted">{text.nextDueNote}</Text>
+      <Text variant="small" color="muted">
+        {text.nextDueNote}
+      </Text>
       <DayField control={control} name="nextDueDate" label={text.nextDue} />
       <AmountField control={control} name="monthlyPayment" label={text.monthlyPayment} />
       <PickerField

@@ -26,7 +26,11 @@ export function LoanList({
     <>
       <Card>
         <Total label={text.owed(items.length)} won={outstanding} />
-{freshness.asOf && <Text variant="caption" color={hasGaps ? 'warning' : 'subtle'}>{(hasGaps ? text.partTotalAsOf : text.totalAsOf)(format.day(freshness.asOf))}</Text>}
+        {freshness.asOf && (
+          <Text variant="caption" color={hasGaps ? 'warning' : 'subtle'}>
+            {(hasGaps ? text.partTotalAsOf : text.totalAsOf)(format.day(freshness.asOf))}
+          </Text>
+        )}
       </Card>
       {overdueCount > 0 && (
         <Banner tone="danger" title={text.overdueTitle(overdueCount)} message={text.overdueHelp} />
