@@ -24,6 +24,10 @@ function read(cell: Cell, readDigits: (digits: string) => number): number | unde
   return negated ? -readDigits(negated.trim()) : readDigits(text.replace(/^\+ ?/, ''));
 }
 
+function wonOfDigits(digits: string): number {
+  return Number(WON_DIGITS.exec(digits)?.[1]?.replace(/\D/g, '') ?? NaN);
+}
+
 function bounded(amount: number): number {
   // Adding 0 turns -0 into 0.
   return Math.abs(amount) < MAX_AMOUNT ? amount + 0 : NaN;
@@ -31,9 +35,7 @@ function bounded(amount: number): number {
 
 /** Whole won. Undefined for an empty cell, and NaN for anything else. */
 export function readWon(cell: Cell): number | undefined {
-  const amount = read(cell, (digits) =>
-    Number(WON_DIGITS.exec(digits)?.[1]?.replace(/\D/g, '') ?? NaN),
-  );
+  const amount = read(cell, wonOfDigits);
   if (amount === undefined) return undefined;
   return Math.abs(amount - Math.round(amount)) < 1e-6 ? bounded(Math.round(amount)) : NaN;
 }

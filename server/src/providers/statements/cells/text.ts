@@ -4,6 +4,7 @@ import type { Cell, Row } from '../files/sheet';
 
 const MAX_TEXT_LENGTH = 200;
 const MAX_QUOTED_LENGTH = 40;
+const NEEDS_TIDYING = /[^ -~가-힣]|^ | $| {2}/;
 const SPACING = /[\s\p{Cc}\u200B]+/gu;
 
 function shortened(text: string, length: number): string {
@@ -13,7 +14,8 @@ function shortened(text: string, length: number): string {
 /** A cell as one line, or undefined for one that is empty or holds only a dash. */
 export function textOf(cell: Cell): string | undefined {
   if (cell === undefined) return undefined;
-  const text = String(cell).normalize('NFC').replace(SPACING, ' ').trim();
+  const raw = String(cell);
+  const text = NEEDS_TIDYING.test(raw) ? raw.normalize('NFC').replace(SPACING, ' ').trim() : raw;
   return text === '' || text === '-' ? undefined : shortened(text, MAX_TEXT_LENGTH);
 }
 

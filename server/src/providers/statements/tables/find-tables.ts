@@ -26,7 +26,7 @@ function filled({ cells }: Row): Cell[] {
 }
 
 function isFigure(cell: Cell): boolean {
-  return Number.isFinite(readDecimal(cell));
+  return Number.isFinite(readWon(cell)) || Number.isFinite(readDecimal(cell));
 }
 
 /** A date near its start and a figure after that, whatever the columns are called. */
