@@ -1,6 +1,6 @@
 import { chmod, cp, readdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { CLI, DIST, ROOT } from '../paths';
 import type { BuildStep } from './when-changed';
@@ -15,14 +15,26 @@ const __dirname = import.meta.dirname;`;
 /** Folders of the server's that it reads while it runs. */
 const BESIDE_BUNDLE = ['migrations', 'demo-documents'];
 
-/** What `platform/threads` runs. Each file is a bundle of its own, in `dist/threads`. */
+const THREADS = join(DIST, 'threads');
+
+const BUNDLE: BuildOptions = {
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // These need files of their own while they run, so they are the package's only dependencies.
+  external: Object.keys(manifest.dependencies),
+  banner: { js: `#!/usr/bin/env node${COMMONJS_GLOBALS}` },
+};
+
+/** What `platform/threads` runs. */
 async function threadFiles(): Promise<Record<string, string>> {
   const source = join(ROOT, 'server/src');
   const paths = await readdir(source, { recursive: true });
   return Object.fromEntries(
     paths
       .filter((path) => path.endsWith('.thread.ts'))
-      .map((path) => [`threads/${basename(path, '.ts')}`, join(source, path)]),
+      .map((path) => [basename(path, '.ts'), join(source, path)]),
   );
 }
 
@@ -31,17 +43,10 @@ export const serverStep: BuildStep = {
   inputs: ['server/src', 'sandbox/src', ...BESIDE_BUNDLE.map((folder) => `server/${folder}`)],
   output: CLI,
   async build() {
-    await build({
-      entryPoints: { cli: join(ROOT, 'server/src/cli/main.ts'), ...(await threadFiles()) },
-      outdir: DIST,
-      bundle: true,
-      platform: 'node',
-      target: 'node20',
-      format: 'esm',
-      // These ship WebAssembly, native code or a thread's script, so they are the package's only dependencies.
-      external: Object.keys(manifest.dependencies),
-      banner: { js: `#!/usr/bin/env node${COMMONJS_GLOBALS}` },
-    });
+    await build({ ...BUNDLE, entryPoints: [join(ROOT, 'server/src/cli/main.ts')], outfile: CLI });
+    await rm(THREADS, { recursive: true, force: true });
+    // Split, so that a thread starts without reading the libraries that its file does not need.
+    await build({ ...BUNDLE, entryPoints: await threadFiles(), outdir: THREADS, splitting: true });
     await chmod(CLI, 0o755);
     for (const folder of BESIDE_BUNDLE) {
       await rm(join(DIST, folder), { recursive: true, force: true });

@@ -32,6 +32,10 @@ function turnBackwardRuns(entries: Entry[]): void {
   });
 }
 
+export function byNewest(a: Entry, b: Entry): number {
+  return compare(b, a);
+}
+
 /** Files come in either order, and people sort them again. */
 export function newestFirst(inFileOrder: Entry[]): Entry[] {
   const rise = inFileOrder.reduce(
@@ -39,7 +43,7 @@ export function newestFirst(inFileOrder: Entry[]): Entry[] {
     0,
   );
   const entries = rise > 0 ? inFileOrder.toReversed() : [...inFileOrder];
-  entries.sort((a, b) => compare(b, a));
+  entries.sort(byNewest);
   turnBackwardRuns(entries);
   return entries;
 }

@@ -1,16 +1,19 @@
 import { readDecimal } from '../cells/amounts';
-import { readMoment } from '../cells/dates';
+import { dateStyleOf } from '../cells/date-order';
+import { type DateStyle, readMoment } from '../cells/dates';
 import { textOf, unreadable, wordOf } from '../cells/text';
 import type { Cell, Row, Sheet } from '../files/sheet';
+import { isFigure, unknownLayout } from '../tables/strays';
 
+const LOAN_DATE = /^대출.*일$/;
 const TITLE = /^\d\.(고객정보|\S+현황)$/;
 
 /** One row under a header, whose cells are asked for by their heading. */
 export class Item {
   constructor(
-    private readonly sheet: Sheet,
     private readonly headings: string[],
     private readonly row: Row,
+    private readonly dateStyle: DateStyle = {},
   ) {}
 
   cell(heading: string): Cell {
@@ -33,10 +36,9 @@ export class Item {
     return amount === undefined ? undefined : Math.round(amount) + 0;
   }
 
+  /** Null too for the ways of saying that a loan has no end. */
   day(heading: string): string | null {
-    if (this.text(heading) === undefined) return null;
-    const { countsFrom1904 } = this.sheet;
-    return readMoment(this.cell(heading), { countsFrom1904 })?.day ?? null;
+    return readMoment(this.cell(heading), this.dateStyle)?.day ?? null;
   }
 
   refuse(heading: string): never {
@@ -63,7 +65,11 @@ export function blockOf(
   const end = after.findIndex(titleOf);
   const block = end < 0 ? after : after.slice(0, end);
   const header = block.find((row) => headingsOf(row).includes(heading));
-  if (!header) return { headings: [], rows: [] };
+  if (!header) {
+    if (block.some(({ cells }) => cells.some((cell) => isFigure(cell) && cell !== 0)))
+      throw unknownLayout(block);
+    return { headings: [], rows: [] };
+  }
   return { headings: headingsOf(header), rows: block.slice(block.indexOf(header) + 1) };
 }
 
@@ -73,7 +79,10 @@ export function itemsOf(sheet: Sheet, headings: string[], rows: Row[]): Item[] {
   const end = rows.findIndex(({ cells }) =>
     /^(총계|총자산|총부채|순자산)$/.test(wordOf(cells[first])),
   );
-  return (end < 0 ? rows : rows.slice(0, end)).map((row) => new Item(sheet, headings, row));
+  const items = end < 0 ? rows : rows.slice(0, end);
+  const dates = headings.flatMap((heading, at) => (LOAN_DATE.test(heading) ? [at] : []));
+  const style = dateStyleOf(sheet, items, dates, { from: '', to: '9999' });
+  return items.map((row) => new Item(headings, row, style));
 }
 
 export function itemsIn(sheet: Sheet, title: string, heading: string): Item[] {

@@ -34,7 +34,9 @@ export function readBanksalad(sheets: Sheet[], { names, today }: Hints): Content
   if (Math.max(assets.length, debts.length, overview.loans.length) > STATEMENT_LIMITS.holdings)
     throw new AppError('statement_too_many_holdings');
   const loans = loansOf(overview);
-  const payments = sheets.flatMap((sheet) => readPayments(sheet, holder, today));
+  const payments = sheets
+    .filter((sheet) => !isOverview(sheet))
+    .flatMap((sheet) => readPayments(sheet, holder, today));
   const holdings = holdingsOf(assets, loans, payments);
   const stated = names.map(periodInName).find(Boolean);
   const period = spanOf([

@@ -55,12 +55,13 @@ export function readOverview(sheet: Sheet): Overview {
   const [customer] = itemsIn(sheet, '고객정보', '이름');
   const { assets, debts } = balanceSheetOf(sheet);
   const investments = itemsIn(sheet, '투자현황', '상품명').filter((item) => item.text('상품명'));
-  const companies = new Map([
-    ...investments.map((item) => [item.text('상품명'), item.text('금융사')] as const),
-    ...itemsIn(sheet, '보험현황', '보험명').map(
-      (item) => [item.text('보험명'), item.text('금융사')] as const,
-    ),
-  ]);
+  const insurances = itemsIn(sheet, '보험현황', '금융사');
+  const companies = new Map(
+    [...investments, ...insurances].map((item) => [
+      item.text('상품명') ?? item.text('보험명'),
+      item.text('금융사'),
+    ]),
+  );
   const names = new Set(assets.map(({ name }) => name));
   const isListed = assets.some(({ group }) => group.includes('투자'));
   const unlisted = investments

@@ -5,9 +5,10 @@ import { type DateStyle, readMoment, readTime } from '../cells/dates';
 import { checkShape } from '../files/shape';
 import type { Row, Sheet } from '../files/sheet';
 import { isCardIssuer } from '../institutions';
+import { refuseStrays } from '../tables/strays';
 import { headingsOf, Item } from './blocks';
 
-const HEADINGS = ['날짜', '타입', '금액', '결제수단'];
+const HEADINGS = ['날짜', '타입', '대분류', '금액'];
 const HEADER_WITHIN_ROWS = 20;
 
 const PURPOSE_OF_CATEGORY = new Map<string | undefined, Purpose>([
@@ -72,11 +73,13 @@ function isTransaction(item: Item): boolean {
 
 export function readPayments(sheet: Sheet, holder: string | undefined, today: string): Payment[] {
   const header = headerOf(sheet);
+  const above = header ? sheet.rows.slice(0, sheet.rows.indexOf(header)) : sheet.rows;
+  refuseStrays(above);
   if (!header) return [];
   const headings = headingsOf(header);
-  const itemOf = (row: Row) => new Item(sheet, headings, row);
-  const rows = sheet.rows.filter((row) => row.number > header.number && isTransaction(itemOf(row)));
+  const itemOf = (row: Row) => new Item(headings, row);
+  const rows = sheet.rows.slice(above.length).filter((row) => isTransaction(itemOf(row)));
   checkShape(sheet, header.cells, rows);
-  const style = dateStyleOf(sheet, rows, headings.indexOf('날짜'), { from: '', to: today });
+  const style = dateStyleOf(sheet, rows, [headings.indexOf('날짜')], { from: '', to: today });
   return rows.map((row) => readPayment(itemOf(row), style, holder));
 }

@@ -13,19 +13,28 @@ function isSorted(days: string[]): boolean {
 }
 
 /**
- * How a column spells its dates. `10/02/26` is settled by the other rows: only one order gives real
+ * How columns spell their dates. `10/02/26` is settled by the other rows: only one order gives real
  * days, within the period, that run one way. Where two do, the file is refused.
  */
-export function dateStyleOf(sheet: Sheet, rows: Row[], column: number, within: Period): DateStyle {
+export function dateStyleOf(
+  sheet: Sheet,
+  rows: Row[],
+  columns: number[],
+  within: Period,
+): DateStyle {
   const { countsFrom1904 } = sheet;
-  const open = rows.filter(({ cells }) => hasOpenOrder(cells[column]));
+  const open = columns.flatMap((column) =>
+    rows
+      .filter(({ cells }) => hasOpenOrder(cells[column]))
+      .map(({ number, cells }) => ({ number, cell: cells[column] })),
+  );
   const [first] = open;
   if (!first) return { countsFrom1904 };
-  const value = quoted(first.cells[column]);
+  const value = quoted(first.cell);
 
   let readings = ORDERS.map((order) => ({
     order,
-    days: open.flatMap(({ cells }) => readMoment(cells[column], { order })?.day ?? []),
+    days: open.flatMap(({ cell }) => readMoment(cell, { order })?.day ?? []),
   }));
   const most = Math.max(...readings.map(({ days }) => days.length));
   const tests: ((reading: (typeof readings)[number]) => boolean)[] = [

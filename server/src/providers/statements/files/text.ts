@@ -15,10 +15,10 @@ function decode(bytes: Buffer): string {
   return iconv.decode(bytes, guesses.find((name) => UNICODE.test(name)) ?? 'cp949');
 }
 
-/** A CSV, or the HTML that some institutions name `.xls`. */
-export function readText(bytes: Buffer): Sheet {
+/** A CSV, or the HTML that some institutions name `.xls`. Null for a file that is no text. */
+export function readText(bytes: Buffer): Sheet | null {
   const text = decode(bytes);
-  if (text.includes('\0')) throw new AppError('statement_kind_unknown', { kind: 'binary' });
+  if (text.includes('\0')) return null;
   if (text.endsWith('\uFFFD')) throw new AppError('file_cut_off');
   return MARKUP.test(text) ? readHtml(text) : readCsv(text);
 }

@@ -2,7 +2,7 @@ import { findInstitution } from '@csf/contract/institutions/directory';
 import { wordOf } from '../cells/text';
 import { coveredBy, spanOf } from '../contents';
 import { cardFacts, masked } from '../facts';
-import { newestFirst } from '../order';
+import { byNewest } from '../order';
 import type { StatementHolding } from '../types';
 import { type CardRow, markVoids, readCardRows } from './card-rows';
 import { totalsFindings } from './findings';
@@ -45,8 +45,9 @@ export function readCards(tables: Table[], { institutionId, lastDay }: Source): 
   const all = read.flatMap(({ rows }) => rows);
   markVoids(all);
   const stated = spanOf(tables.map(({ remarks }) => remarks.period));
+  const covered = coveredBy(all.map(({ entry }) => entry).sort(byNewest), stated, lastDay);
   const holdings = [...byCard(all)].map(([id, { name, ending, rows }]): StatementHolding => {
-    const entries = newestFirst(rows.map(({ entry }) => entry));
+    const entries = rows.map(({ entry }) => entry).sort(byNewest);
     const isDebit = rows.every((row) => row.isDebit);
     return {
       key: id ? `${institutionId}:card:${id}` : null,
@@ -57,7 +58,7 @@ export function readCards(tables: Table[], { institutionId, lastDay }: Source): 
         masked(ending),
         isDebit,
       ),
-      covered: coveredBy(entries, stated, lastDay),
+      covered,
       entries,
     };
   });

@@ -1,39 +1,23 @@
-import { AppError } from '../../../platform/errors';
-import { readDecimal, readWon } from '../cells/amounts';
+import { readWon } from '../cells/amounts';
 import { dateStyleOf } from '../cells/date-order';
 import { isDate, readMoment } from '../cells/dates';
-import { quoted, textOf, wordOf } from '../cells/text';
+import { textOf, wordOf } from '../cells/text';
 import { checkShape } from '../files/shape';
-import { type Cell, isBlank, type Row, type Sheet } from '../files/sheet';
+import type { Cell, Row, Sheet } from '../files/sheet';
 import { AMOUNT_FIELDS } from './columns';
 import { type Header, isHeading, readHeader } from './header';
 import { HEADLESS } from './layouts';
 import { isLabelled, readRemarks } from './remarks';
+import { isFigure, looksLikeTransaction, refuseStrays, unknownLayout } from './strays';
 import { cellOf, type Table } from './table';
 
 const TOTAL = /합계|소계|총계|^총?[\d,]+건|^(SUB|GRAND)?TOTAL$/;
 const MOST_REMARKS = 60;
-const MOST_HEADINGS_QUOTED = 15;
 
 /** The rows from one heading to the next. */
 interface Section {
   header: Header | null;
   rows: Row[];
-}
-
-function filled({ cells }: Row): Cell[] {
-  return cells.filter((cell) => !isBlank(cell));
-}
-
-function isFigure(cell: Cell): boolean {
-  return Number.isFinite(readWon(cell)) || Number.isFinite(readDecimal(cell));
-}
-
-/** A date near its start and a figure after that, whatever the columns are called. */
-function looksLikeTransaction(row: Row): boolean {
-  const cells = filled(row);
-  const date = cells.slice(0, 3).findIndex(isDate);
-  return cells.length > 2 && date >= 0 && cells.slice(date + 1).some(isFigure) && !isLabelled(row);
 }
 
 function headlessHeader(first: Row | undefined): Header | null {
@@ -58,17 +42,6 @@ function sectionsOf({ rows }: Sheet): Section[] {
   return sections;
 }
 
-/** Quotes the row that has the most words, which is the header if there is one. */
-export function unknownLayout(rows: Row[]): AppError {
-  const firstFigures = rows.findIndex(looksLikeTransaction);
-  const [words = []] = rows
-    .slice(0, firstFigures < 0 ? MOST_REMARKS : firstFigures)
-    .map((row) => filled(row).filter((cell) => !/^-?\d/.test(String(cell))))
-    .sort((a, b) => b.length - a.length);
-  const headers = words.slice(0, MOST_HEADINGS_QUOTED).map(quoted).join(', ');
-  return new AppError('statement_layout_unknown', { headers });
-}
-
 /** Whatever might be a transaction is called one, so that it is read or else refuses the file. */
 function kindOfRow(header: Header, row: Row): 'transaction' | 'total' | 'remark' {
   const date = textOf(cellOf(header, row, 'date'));
@@ -87,7 +60,7 @@ function kindOfRow(header: Header, row: Row): 'transaction' | 'total' | 'remark'
 function tableOf(sheet: Sheet, header: Header, rows: Row[], around: Row[], today: string): Table {
   const remarks = readRemarks(around, { countsFrom1904: sheet.countsFrom1904 });
   const within = remarks.period ?? { from: '', to: today };
-  const dateStyle = dateStyleOf(sheet, rows, header.columns.date ?? 0, within);
+  const dateStyle = dateStyleOf(sheet, rows, [header.columns.date ?? 0], within);
   return { sheetName: sheet.name, header, remarks, dateStyle, transactions: rows, totals: [] };
 }
 
@@ -98,7 +71,7 @@ export function findTables(sheets: Sheet[], today: string): Table[] {
   for (const sheet of sheets) {
     sectionsOf(sheet).forEach(({ header, rows }, at, sections) => {
       if (!header) {
-        if (rows.some(looksLikeTransaction)) throw unknownLayout(rows);
+        refuseStrays(rows);
         above = [...above, ...rows].slice(-MOST_REMARKS);
         return;
       }

@@ -60,11 +60,11 @@ export function isLabelled(row: Row): boolean {
 
 function valueOf(lines: string[], label: Label): string | undefined {
   const value = `[\\s:]*?(?!${ANY_LABEL}${AFTER_LABEL})[\\s:]([^\\s:][^\\t]*?)`;
-  const end = `(?=${ANY_LABEL}${AFTER_LABEL}|\\t|$)`;
+  const end = `(?=${ANY_LABEL}${AFTER_LABEL}|[ ,/|]+[가-힣]+ ?:|\\t|$)`;
   const pattern = new RegExp(
     `(?:^|\\s)\\[?(?:${spaced(LABELS[label])})${AFTER_LABEL}${value}${end}`,
   );
-  return lines.map((line) => pattern.exec(line)?.[1]).findLast(Boolean);
+  return lines.map((line) => pattern.exec(line)?.[1]?.replace(/[ ,/|]+$/, '')).findLast(Boolean);
 }
 
 function periodOf(text: string, style: DateStyle): Period | undefined {
@@ -81,7 +81,7 @@ export function readRemarks(rows: Row[], style: DateStyle): Remarks {
   const lines = rows.map(lineOf).filter((line) => !line.startsWith('※'));
   const value = (label: Label) => valueOf(lines, label);
   const holder = value('holder');
-  const number = /^'?[\d*][\d* -]*/.exec(value('number') ?? '')?.[0].replace(/[^\d*]/g, '');
+  const number = /^'?[\d*][\d* -]{3,}/.exec(value('number') ?? '')?.[0].replace(/[^\d*]/g, '');
   const hasNumber = number !== undefined && /\d/.test(number);
   return {
     titles: lines.filter((line) => !line.includes('\t') && !STARTS_WITH_LABEL.test(line)),
