@@ -45,6 +45,8 @@ for (const [language, words] of Object.entries(WORDS)) {
       page,
       personal,
     }) => {
+      // A laptop with no network still reaches its own server.
+      await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
       const origins = new Set();
       page.on('request', (sent) => origins.add(new URL(sent.url()).origin));
       async function inspect(name, shown) {
@@ -62,7 +64,6 @@ for (const [language, words] of Object.entries(WORDS)) {
       await enter(page, words, OWNER, words.create);
       await expect(page).toHaveURL('/');
       await expect(page.getByText(/Demo data|데모 데이터/)).toHaveCount(0);
-      await screenshot(page, `personal-home-${language}`);
 
       const { stdout } = await personal.run('reset-password');
       const [, email, password] = /Email +(\S+)\s+Password +(\S+)/.exec(stdout);
@@ -130,6 +131,11 @@ test('a kill loses nothing, and a backup made while it runs is restored', async 
   });
   expect([await opensWith(later), await opensWith(OWNER.password)]).toEqual([false, true]);
   expect((await personal.run('reset-password', '--data', keptIn)).stdout).toContain(OWNER.email);
+
+  writeFileSync(join(keptIn, 'personal-store/database/global/pg_control'), Buffer.alloc(8192, 1));
+  expect(await personal.run('reset-password', '--data', keptIn)).toEqual(
+    refusal('restore a backup'),
+  );
 });
 
 test('it is private: one host name, one owner, and no demo in its folder', async ({ personal }) => {

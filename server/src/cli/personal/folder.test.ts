@@ -69,6 +69,12 @@ test('a missing or damaged key is named, and never replaced', async () => {
   await expect(open()).rejects.toThrow('master.key is damaged');
 });
 
+test('a database that has lost a file is not made anew over what is left', async () => {
+  fs.mkdirSync(join(storeIn(folder), 'database'), { recursive: true });
+  fs.writeFileSync(join(storeIn(folder), 'master.key'), Buffer.alloc(32).toString('base64'));
+  await expect(open()).rejects.toThrow('PG_VERSION file is missing');
+});
+
 test('a stray DATABASE_URL does not hide what is in the folder', async () => {
   fs.mkdirSync(join(storeIn(folder), 'database'), { recursive: true });
   vi.stubEnv('DATABASE_URL', 'postgres://unused');
