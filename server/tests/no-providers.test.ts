@@ -1,6 +1,7 @@
 import { routes } from '@csf/contract/routes';
-import { DAY_MS } from '@csf/contract/time/seoul';
+import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { seedDemoCatalogue } from '../src/features/products/catalogue';
 import { TEST_PASSWORD, TEST_SETUP_CODE, TestClient } from '../testing/client';
 import { type Harness, startHarness } from '../testing/harness';
 
@@ -58,4 +59,15 @@ test('a route is refused when it needs what is absent, and no other read fails',
       expect((await owner.send(key, { params })).status, key).toBeLessThan(500);
     }
   }
+});
+
+test('a loaded catalogue is offered, and an age limit is a condition where no age is known', async () => {
+  const owner = await harness.newOwner();
+  await seedDemoCatalogue(harness.context);
+  harness.advance(MINUTE_MS);
+  expect((await owner.call('GET /home')).hasProducts).toBe(true);
+  const { items } = await owner.call('GET /products', { query: { kind: 'savings', limit: 100 } });
+  const eligibilities = new Set(items.map(({ eligibility }) => eligibility));
+  expect(eligibilities).toContain('conditional');
+  expect(eligibilities).not.toContain('outside_age');
 });
