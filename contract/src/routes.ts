@@ -8,6 +8,7 @@ import { configRoutes } from './config/routes';
 import { consentsRoutes } from './consents/routes';
 import { creditRoutes } from './credit/routes';
 import { homeRoutes } from './home/routes';
+import { importsRoutes } from './imports/routes';
 import { inquiriesRoutes } from './inquiries/routes';
 import { linksRoutes } from './links/routes';
 import { loansRoutes } from './loans/routes';
@@ -31,6 +32,7 @@ export const routes = {
   ...consentsRoutes,
   ...creditRoutes,
   ...homeRoutes,
+  ...importsRoutes,
   ...inquiriesRoutes,
   ...linksRoutes,
   ...loansRoutes,

@@ -10,6 +10,7 @@ import { consentsFeature } from './features/consents';
 import { creditFeature } from './features/credit';
 import { debtsFeature } from './features/debts';
 import { homeFeature } from './features/home';
+import { importsFeature } from './features/imports';
 import { inquiriesFeature } from './features/inquiries';
 import { ledgerFeature } from './features/ledger';
 import { linksFeature } from './features/links';
@@ -36,6 +37,7 @@ export const FEATURES: readonly Feature[] = [
   creditFeature,
   debtsFeature,
   homeFeature,
+  importsFeature,
   inquiriesFeature,
   ledgerFeature,
   linksFeature,

@@ -114,8 +114,8 @@ export const importsErrors = {
   },
   files_too_many: {
     status: 400,
-    ko: `한 번에 ${FILES_AT_ONCE}개, 모두 ${FILE_MB}MB까지 가져올 수 있어요. 나눠서 가져와 주세요.`,
-    en: `Import up to ${FILES_AT_ONCE} files and ${FILE_MB} MB at a time, and the rest afterwards.`,
+    ko: `한 번에 ${FILES_AT_ONCE}개, 모두 ${FILE_MB}MB, 거래 ${ROWS}건까지 가져올 수 있어요. 나눠서 가져와 주세요.`,
+    en: `Import up to ${FILES_AT_ONCE} files, ${FILE_MB} MB and ${ROWS} rows at a time, and the rest afterwards.`,
   },
   import_limit: {
     status: 409,

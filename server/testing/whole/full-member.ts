@@ -3,6 +3,7 @@ import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RecordedRaiseForm } from '@csf/contract/raise/recorded-schemas';
 import { approve, approveByFile } from '../approvals/approve';
 import type { TestClient, TestMember, TestSystem } from '../client';
+import { importSample } from '../imports';
 import { approveItems, follow, PAYMENT_ITEMS, startRaise, STEADY_WORKER } from '../raise/helpers';
 import { until } from './until';
 
@@ -38,6 +39,7 @@ type Kind =
   | 'approval'
   | 'card'
   | 'comparison'
+  | 'import'
   | 'inquiry'
   | 'link'
   | 'loan'
@@ -129,6 +131,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       approval: approvalId,
       card,
       comparison: comparison.id,
+      import: String((await importSample(member, 'kbank.xlsx')).id),
       inquiry: inquiry.id,
       link: link.id,
       loan,

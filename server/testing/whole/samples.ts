@@ -1,6 +1,7 @@
 import type { RequestOf } from '@csf/contract/client';
 import type { RouteKey } from '@csf/contract/routes';
 import { TEST_PASSWORD } from '../client';
+import { sampleUpload } from '../imports';
 import {
   ANSWER,
   type FullMember,
@@ -75,6 +76,8 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'POST /links': { body: { institutionId: 'toss-bank', approvalId: ids.unspentLink } },
     'POST /links/sync': {},
     'POST /links/:id/sync': of(ids.link),
+    'POST /imports': { body: sampleUpload('kb-business.csv') },
+    'GET /imports': {},
     'GET /accounts': { query: { linkId: ids.link } },
     'PUT /accounts/pairing': { body: { firstId: ids.account, secondId: ids.card, isSame: false } },
     'GET /accounts/:id': of(ids.account),
@@ -130,6 +133,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'DELETE /raise/recorded/:id': of(ids.recordedRaise),
     'DELETE /compare/:id': of(ids.comparison),
     'DELETE /valuations/:id': of(ids.valuation),
+    'DELETE /imports/:id': of(ids.import),
     'DELETE /links/:id': of(ids.link),
     'POST /auth/sign-out': {},
     'DELETE /me': {},

@@ -1,3 +1,4 @@
+import type { Finding } from '@csf/contract/imports/schemas';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import type { Holding } from '@csf/contract/ledger/holdings';
 import type { LoanKind } from '@csf/contract/loans/schemas';
@@ -34,13 +35,6 @@ export interface StatementLoan {
   startDate: string | null;
   maturityDate: string | null;
 }
-
-/** Where a file disagrees with itself. None of these stops an import. */
-export type Finding =
-  /** Between the rows of these two days, the balance moved by `amount` more than the rows say. */
-  | { kind: 'balance_gap'; from: string; to: string; amount: number }
-  | { kind: 'count_differs'; stated: number; found: number }
-  | { kind: 'total_differs'; of: 'in' | 'out' | 'net'; stated: number; found: number };
 
 export interface Statement {
   /** An institution's own `file`, or the export of another `app`. */

@@ -1,7 +1,7 @@
+import type { Finding } from '@csf/contract/imports/schemas';
 import { type Entry, WON } from '@csf/contract/ledger/entries';
 import { readWon } from '../cells/amounts';
 import { wordOf } from '../cells/text';
-import type { Finding } from '../types';
 import { cellOf, type Table } from './table';
 
 const MOST_GAPS = 50;

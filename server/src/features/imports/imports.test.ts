@@ -1,0 +1,138 @@
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { STATEMENT_LIMITS } from '@csf/contract/imports/limits';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startHarness } from '../../../testing/harness';
+import { importSample, sampleUpload, transactionsHeld } from '../../../testing/imports';
+
+let harness, member, kbank, kakaobank;
+beforeAll(async () => {
+  harness = await startHarness({ settings: { IMPORTS_LIMIT: '3' } });
+  member = await harness.newMember();
+  [kbank, kakaobank] = ['kbank.xlsx', 'kakaobank.xlsx'].map(sampleUpload);
+});
+afterAll(() => harness.close());
+
+const base64 = (contents) => Buffer.from(contents).toString('base64');
+const NAMELESS = base64('거래일시,내용,출금,입금,잔액\n2026-10-01 09:00:00,편의점,1000,0,9000\n');
+
+test.each([
+  ['no password', () => ({ ...kakaobank, password: undefined }), 'file_password_needed'],
+  ['a wrong password', () => ({ ...kakaobank, password: '000000' }), 'file_password_wrong'],
+  ['a PDF', () => ({ ...kbank, file: base64('%PDF-1.7\n%âãÏÓ\n') }), 'statement_is_pdf'],
+  ['an unknown layout', () => ({ ...kbank, file: base64('a,b\n1,2') }), 'statement_layout_unknown'],
+  ['a cut-off file', () => ({ ...kbank, file: kbank.file.slice(0, 4000) }), 'file_cut_off'],
+  ['an empty file', () => ({ ...kbank, file: '' }), 'file_empty'],
+  ['no institution', () => ({ fileName: 'a.csv', file: NAMELESS }), 'statement_institution_needed'],
+  ['an unknown institution', () => ({ ...kbank, institutionId: 'nowhere' }), 'invalid_input'],
+  ['text that is not base64', () => ({ ...kbank, file: '거래일시,금액' }), 'file_not_base64'],
+  [
+    'a file one byte past the limit',
+    () => ({ ...kbank, file: base64(Buffer.alloc(STATEMENT_LIMITS.fileBytes + 1)) }),
+    'file_too_large',
+  ],
+])('%s is refused with its cause, and changes nothing', async (_name, bodyOf, code) => {
+  const reply = await member.send('POST /imports', { body: bodyOf() });
+  expect([reply.status, reply.body.code]).toEqual([400, code]);
+  expect((await member.call('GET /imports')).items).toEqual([]);
+  expect((await member.call('GET /home')).assets).toBeNull();
+});
+
+test('one refused file keeps the others out too, and is named', async () => {
+  const body = { ...kbank, others: [{ ...kakaobank, password: '000000' }] };
+  expect((await member.send('POST /imports', { body })).body).toMatchObject({
+    code: 'file_password_wrong',
+    field: 'others.0.password',
+  });
+  expect((await member.call('GET /accounts')).items).toEqual([]);
+});
+
+test('a file that names no institution is imported once the member has', async () => {
+  const body = { fileName: 'a.csv', file: NAMELESS, institutionId: 'busan-bank', preview: true };
+  expect(await member.call('POST /imports', { body })).toMatchObject({
+    institutionId: 'busan-bank',
+    added: 1,
+  });
+});
+
+/** Sends the headers alone, so an answer shows that the body was not waited for. */
+function announce(size, token) {
+  const headers = {
+    'content-type': 'application/json',
+    'content-length': size,
+    ...(token && { authorization: `Bearer ${token}` }),
+  };
+  const call = request(`${harness.url}/api/v1/imports`, { method: 'POST', headers });
+  call.flushHeaders();
+  return new Promise((resolve) => call.on('response', (reply) => resolve(json(reply)))).finally(
+    () => call.destroy(),
+  );
+}
+
+test("a stranger's body, and one past the limit, are refused before they are read", async () => {
+  expect((await announce(1_000_000)).code).toBe('unauthenticated');
+  expect((await announce(40_000_000, member.session.accessToken)).code).toBe('file_too_large');
+});
+
+test('only the files may be large', async () => {
+  const body = { ...kbank, padding: Array(100_000).fill(0) };
+  expect((await member.send('POST /imports', { body })).body.code).toBe('body_too_large');
+});
+
+test.each([
+  ['wrapped in lines', (file) => file.replace(/.{76}/g, '$&\\r\\n')],
+  ['with escaped slashes', (file) => file.replaceAll('/', '\\/').replaceAll('+', '\\u002B')],
+  ['as a data URL', (file) => `data:application/octet-stream;base64,${file}`],
+  ['URL-safe', (file) => Buffer.from(file, 'base64').toString('base64url')],
+])('base64 %s reads the same', async (_name, spell) => {
+  const response = await fetch(`${harness.url}/api/v1/imports`, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      authorization: `Bearer ${member.session.accessToken}`,
+    },
+    body: `{ "fileName": "file", "preview": true, "file" : "${spell(kbank.file)}" }`,
+  });
+  expect(await response.json()).toMatchObject({ fileName: 'file', rows: 21 });
+});
+
+test('a retry with the same key imports once, and the key fits no other file', async () => {
+  const owner = await harness.newMember();
+  const headers = { 'idempotency-key': 'once' };
+  const send = () => owner.call('POST /imports', { body: kakaobank }, headers);
+  const [first, second] = await Promise.all([send(), send()]);
+  expect([second, await send()]).toEqual([first, first]);
+  expect((await owner.call('GET /imports')).items).toMatchObject([{ id: first.id, added: 28 }]);
+  const other = await owner.send('POST /imports', { body: kbank }, headers);
+  expect(other.body.code).toBe('idempotency_key_reused');
+  expect(harness.logs.join()).not.toContain(`"${kakaobank.password}"`);
+  expect(harness.logs.join()).not.toContain(kakaobank.file.slice(0, 40));
+});
+
+test('undoing one of two imports of a file keeps its rows, and makes room for another', async () => {
+  const owner = await harness.newMember();
+  const first = await owner.call('POST /imports', { body: { ...kbank, others: [kbank] } });
+  const tooMany = await owner.send('POST /imports', { body: { ...kbank, others: [kbank] } });
+  expect(tooMany.body).toMatchObject({ code: 'import_limit', limit: 3 });
+
+  await owner.call('DELETE /imports/:id', { params: { id: first.id } });
+  expect(await transactionsHeld(owner)).toHaveLength(21);
+  expect((await owner.send('DELETE /imports/:id', { params: { id: first.id } })).status).toBe(404);
+  expect((await importSample(owner, 'kbank.xlsx')).added).toBe(0);
+});
+
+test('a balance below zero is a debt until a later file shows it repaid, in either order', async () => {
+  const owner = await harness.newMember();
+  const upload = (row) => {
+    const csv = `카카오뱅크 거래내역\n계좌번호,****-**-***4072\n거래일시,구분,거래금액,거래 후 잔액,거래구분,내용,메모\n${row}\n`;
+    return owner.call('POST /imports', { body: { fileName: 'a.csv', file: base64(csv) } });
+  };
+  const totals = async () => (await owner.call('GET /home')).assets;
+  const repaid = await upload('2026-11-01 09:00:00,입금,800000,300000,일반입금,월급,');
+  await upload('2026-10-01 09:00:00,출금,-600000,-500000,일반이체,월세,');
+  expect(await totals()).toMatchObject({ loan: 0, netWorth: 300_000 });
+  await owner.call('DELETE /imports/:id', { params: { id: repaid.id } });
+  expect(await totals()).toMatchObject({ loan: 500_000, netWorth: -500_000 });
+  await upload('2026-11-01 09:00:00,입금,800000,300000,일반입금,월급,');
+  expect((await owner.call('GET /loans')).items).toEqual([]);
+});

@@ -1,0 +1,13 @@
+import { defineFeature } from '../../platform/feature';
+import { importFiles, undoImport } from './import-files';
+import { listImports } from './repository';
+import { importSettings } from './settings';
+
+export const importsFeature = defineFeature({
+  routes: {
+    'POST /imports': (call, { body }) => importFiles(call, body),
+    'GET /imports': ({ context, member }, { query }) => listImports(context, member, query),
+    'DELETE /imports/:id': (call, { params }) => undoImport(call, params.id),
+  },
+  settings: [importSettings],
+});

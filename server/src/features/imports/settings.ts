@@ -1,0 +1,3 @@
+import { defineSettings, wholeNumber } from '../../platform/settings-group';
+
+export const importSettings = defineSettings({ IMPORTS_LIMIT: wholeNumber(500) });
