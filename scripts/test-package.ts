@@ -1,4 +1,4 @@
-// Installs the tarball and the git URL outside the checkout, and uses the demo from each.
+// Installs the tarball and the git URL outside the checkout, and uses `demo` and `personal` from each.
 import assert from 'node:assert/strict';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -6,12 +6,14 @@ import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import type { ApprovalRequestInput } from '@csf/contract/approvals/schemas';
-import { TestSystem, type TestMember } from '@csf/server/testing/client';
+import { TEST_PASSWORD, TestClient, TestSystem, type TestMember } from '@csf/server/testing/client';
+import { importSample } from '@csf/server/testing/imports';
 import { chromium } from '@playwright/test';
 import manifest from '../package.json' with { type: 'json' };
 import { chromiumOptions, ensureChromium } from './chromium';
 import { startDemo } from './demo-process';
 import { ROOT } from './paths';
+import { type PersonalProcess, startPersonal } from './personal-process';
 import { run, runScript, ScriptError } from './run';
 
 async function eventually(what: string, isDone: () => Promise<boolean>): Promise<void> {
@@ -68,6 +70,21 @@ async function checkWebApp(url: string): Promise<void> {
   }
 }
 
+async function checkOwnFiles(personal: PersonalProcess): Promise<void> {
+  const setupCode = new URL(personal.setupLink()).searchParams.get('code') ?? '';
+  const body = { email: 'me@example.com', password: TEST_PASSWORD, setupCode };
+  const session = await new TestClient(personal.url).call('POST /auth/sign-up', { body });
+  const owner = new TestClient(personal.url, session);
+  const added: number[] = [];
+  for (const name of ['kakaobank.xlsx', 'tossbank.xlsx', 'kbank.xlsx', 'banksalad.zip']) {
+    added.push((await importSample(owner, name)).added);
+  }
+  // Of Banksalad's 53 rows, 28 are KakaoBank's.
+  assert.deepEqual(added, [28, 32, 21, 25]);
+  const { credit, assets } = await owner.call('GET /home');
+  assert.deepEqual([credit.latest?.score, assets?.loan], [784, 93_260_400]);
+}
+
 async function checkInstalled(source: string, project: string): Promise<void> {
   await mkdir(project);
   await writeFile(join(project, 'package.json'), '{ "private": true }');
@@ -82,7 +99,9 @@ async function checkInstalled(source: string, project: string): Promise<void> {
   } finally {
     await demo.stop();
   }
-  console.log(`${source} runs the demo: web app, score check, raise and link.`);
+  const personal = await startPersonal({ cli });
+  await checkOwnFiles(personal).finally(() => personal.stop());
+  console.log(`${source} runs the demo (web app, score check, raise and link), and imports files.`);
 }
 
 await runScript(async () => {

@@ -6,6 +6,7 @@ import { cardsScreens } from '@/app/cards/screens';
 import { compareScreens } from '@/app/compare/screens';
 import { consentsScreens } from '@/app/consents/screens';
 import { creditScreens } from '@/app/credit/screens';
+import { importsScreens } from '@/app/imports/screens';
 import { inquiriesScreens } from '@/app/inquiries/screens';
 import { linksScreens } from '@/app/links/screens';
 import { loansScreens } from '@/app/loans/screens';
@@ -30,6 +31,7 @@ export const allScreens: AllScreens = {
   ...compareScreens,
   ...consentsScreens,
   ...creditScreens,
+  ...importsScreens,
   ...inquiriesScreens,
   ...linksScreens,
   ...loansScreens,

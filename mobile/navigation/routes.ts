@@ -7,6 +7,7 @@ import { cardsPlaces, type CardsParams } from './features/cards';
 import { comparePlaces, type CompareParams } from './features/compare';
 import { consentsPlaces, type ConsentsParams } from './features/consents';
 import { creditPlaces, type CreditParams } from './features/credit';
+import { importsPlaces, type ImportsParams } from './features/imports';
 import { inquiriesPlaces, type InquiriesParams } from './features/inquiries';
 import { linksPlaces, type LinksParams } from './features/links';
 import { loansPlaces, type LoansParams } from './features/loans';
@@ -33,6 +34,7 @@ export type FeatureParams = AuthParams &
   CardsParams &
   CompareParams &
   CreditParams &
+  ImportsParams &
   InquiriesParams &
   LinksParams &
   LoansParams &
@@ -65,6 +67,7 @@ export const places: Places<FeatureParams> = {
   ...cardsPlaces,
   ...comparePlaces,
   ...creditPlaces,
+  ...importsPlaces,
   ...inquiriesPlaces,
   ...linksPlaces,
   ...loansPlaces,

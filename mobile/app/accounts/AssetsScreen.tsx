@@ -9,6 +9,7 @@ import { Card } from '@/components/base/Card';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState } from '@/components/base/States';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
@@ -26,6 +27,7 @@ const assetsText = defineText({
     empty: '흩어진 자산을 한곳에서 봐요',
     spending: '카드와 소비',
     loans: '대출 관리',
+    import: '파일 가져오기',
   },
   en: {
     title: 'Assets',
@@ -34,6 +36,7 @@ const assetsText = defineText({
     empty: 'All your money in one place',
     spending: 'Spending',
     loans: 'Loan manager',
+    import: 'Import files',
   },
 });
 
@@ -75,7 +78,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
       <IconButton icon="add" label={text.add} {...add} />
     </>
   );
-  const shortcut = (name: 'Spending' | 'Loans', label: string): ReactElement => (
+  const shortcut = (name: 'Spending' | 'Loans' | 'Import', label: string): ReactElement => (
     <Stack style={{ flexGrow: 1 }}>
       <Button variant="secondary" compact label={label} onPress={() => navigation.navigate(name)} />
     </Stack>
@@ -104,15 +107,18 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
               <Inline wrap>
                 {shortcut('Spending', text.spending)}
                 {shortcut('Loans', text.loans)}
+                {shortcut('Import', text.import)}
               </Inline>
             </Card>
           ) : (
             <EmptyState
               icon="wallet"
               title={text.empty}
-              message={totalsWords.linkHelp}
-              action={canLink ? { label: totalsWords.link, ...add } : undefined}
-            />
+              message={canLink ? totalsWords.linkHelp : totalsWords.importHelp}
+            >
+              {canLink && <Button label={totalsWords.link} {...add} />}
+              <ImportButton />
+            </EmptyState>
           )
         }
       </QueryState>

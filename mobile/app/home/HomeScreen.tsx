@@ -10,6 +10,7 @@ import { OverdueAlert } from '@/components/home/OverdueAlert';
 import { ScoreCard } from '@/components/home/ScoreCard';
 import { ShortcutsCard } from '@/components/home/ShortcutsCard';
 import { homeText } from '@/components/home/words';
+import { ImportInvitation } from '@/components/imports/ImportInvitation';
 import { RaiseProgressCard } from '@/components/raise/RaiseProgressCard';
 import { useHome } from '@/hooks/home/useHome';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
       <QueryState query={query}>
         {(home) => (
           <>
+            <ImportInvitation home={home} />
             <ScoreCard home={home} check={check} />
             {home.overdueLoans.map((loan) => (
               <OverdueAlert key={loan.id} loan={loan} />

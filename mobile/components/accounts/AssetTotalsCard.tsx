@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Text } from '@/components/base/Text';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
@@ -20,7 +21,7 @@ export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): Rea
     return (
       <Card title={text.title}>
         <Text variant="small" color="muted">
-          {text.linkHelp}
+          {canOpen('LinkInstitution') ? text.linkHelp : text.importHelp}
         </Text>
         {canOpen('LinkInstitution') && (
           <Button
@@ -31,6 +32,7 @@ export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): Rea
             onPress={() => navigation.navigate('LinkInstitution')}
           />
         )}
+        <ImportButton />
       </Card>
     );
   }

@@ -11,6 +11,7 @@ export const totalsText = defineText({
     updating: '업데이트하는 중',
     updated: (when: string) => `${when} 기준`,
     link: '자산 연결하기',
+    importHelp: '은행이나 뱅크샐러드에서 받은 파일을 가져오면 계좌와 대출을 모아 보여 드려요.',
     linkHelp: '카카오뱅크, 케이뱅크, 토스뱅크의 계좌와 대출, 카드를 인증 한 번으로 모아 보세요.',
   },
   en: {
@@ -22,6 +23,7 @@ export const totalsText = defineText({
     updating: 'Updating',
     updated: (when) => `As of ${when}`,
     link: 'Link accounts',
+    importHelp: 'Import a file from your bank or Banksalad to see your accounts and loans.',
     linkHelp:
       'See your accounts, loans and cards from KakaoBank, K bank and Toss Bank with one approval.',
   },

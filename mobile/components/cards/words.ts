@@ -42,6 +42,8 @@ export const cardsText = defineText({
     noCards: '연결된 카드가 없어요',
     noCardsHelp: '카드사나 체크카드가 있는 은행을 연결하면 소비를 한곳에 모아 드려요.',
     link: '카드 연결하기',
+    nothingYet: '아직 소비 내역이 없어요',
+    importHelp: '카드사, 은행, 뱅크샐러드에서 받은 파일을 가져오면 소비를 한곳에 모아 드려요.',
   },
   en: {
     title: 'Cards & spending',
@@ -84,5 +86,7 @@ export const cardsText = defineText({
     noCards: 'No cards are linked',
     noCardsHelp: 'Link a card issuer, or a bank where you have a debit card, to see your spending.',
     link: 'Link a card',
+    nothingYet: 'No spending yet',
+    importHelp: 'Import a file from a card issuer, a bank or Banksalad to see your spending.',
   },
 });

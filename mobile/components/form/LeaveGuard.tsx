@@ -5,9 +5,15 @@ import { useText } from '@/hooks/useText';
 import { askBeforeUnload } from '@/services/device/unload';
 import { formText } from './words';
 
+interface LeaveGuardProps {
+  when: boolean;
+  /** Where what would be lost is not typed text. */
+  words?: Record<'leaveTitle' | 'leaveMessage' | 'leave' | 'stay', string>;
+}
+
 /** Asks before Back or a reload drops typed text. Pass a form's `hasUnsavedText`. */
-export function LeaveGuard({ when }: { when: boolean }): ReactElement {
-  const text = useText(formText);
+export function LeaveGuard({ when, words }: LeaveGuardProps): ReactElement {
+  const text = { ...useText(formText), ...words };
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setLeaving(data.action));

@@ -1,8 +1,10 @@
 import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/States';
 import { NoCards } from '@/components/cards/NoCards';
+import { ImportButton } from '@/components/imports/ImportButton';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { recommendText } from './words';
@@ -24,16 +26,12 @@ export function NoRecommendation({ status }: { status: Missing }): ReactElement 
           icon="receipt"
           title={text.noSpending}
           message={text.noSpendingHelp}
-          action={
-            canOpen('LinkInstitution')
-              ? {
-                  label: text.linkAnother,
-                  needsNetwork: true,
-                  onPress: () => navigate('LinkInstitution'),
-                }
-              : undefined
-          }
-        />
+        >
+          {canOpen('LinkInstitution') && (
+            <Button label={text.linkAnother} needsNetwork onPress={() => navigate('LinkInstitution')} />
+          )}
+          <ImportButton />
+        </EmptyState>
       );
     case 'no_merchant_names':
       return (

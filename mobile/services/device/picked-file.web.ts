@@ -1,8 +1,12 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-export async function readBase64({ file }: DocumentPickerAsset): Promise<string> {
-  const bytes = new Uint8Array(file ? await file.arrayBuffer() : []);
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+export function readBase64({ file }: DocumentPickerAsset): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(';base64,')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file ?? new Blob());
+  });
 }
 
 export function discardCopy(asset: DocumentPickerAsset): void {
