@@ -81,7 +81,12 @@ function importingClient() {
 }
 
 async function choose(names: string[], { size = 12_000, by = 'Choose files' } = {}) {
-  const assets = names.map((name) => ({ name, uri: `contents of ${name}`.padEnd(size), size, lastModified: 0 }));
+  const assets = names.map((name) => ({
+    name,
+    uri: `contents of ${name}`.padEnd(size),
+    size,
+    lastModified: 0,
+  }));
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
   await press(by);
   await settle();
@@ -98,7 +103,8 @@ async function open(password: string) {
   await settle();
 }
 
-const saves = (client: FakeClient) => client.requests('POST /imports').filter(({ body }) => !body.preview);
+const saves = (client: FakeClient) =>
+  client.requests('POST /imports').filter(({ body }) => !body.preview);
 const openImport = (client = importingClient()) => renderScreen('Import', { client });
 
 test('a source tells how to get its file, and that menus may differ', async () => {
@@ -144,7 +150,10 @@ test('one password opens every file that shares it, and overlapping rows are new
   expect(banksalad.getByText('784')).toBeOnTheScreen();
   await press('Save 3 files');
   expect(saves(client)).toHaveLength(1);
-  expect(saves(client)[0]?.body.others?.map(({ password }) => password)).toEqual(['871123', '4821']);
+  expect(saves(client)[0]?.body.others?.map(({ password }) => password)).toEqual([
+    '871123',
+    '4821',
+  ]);
   expect(JSON.stringify(store.getState())).not.toMatch(/871123|contents of/);
 });
 

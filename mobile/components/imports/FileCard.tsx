@@ -36,7 +36,9 @@ export function ReadFileCard(props: ReadFileCardProps): ReactElement {
   return (
     <Card gap="sm" role="group" aria-label={outcome.fileName}>
       <Row
-        leading={<SourceMark institutionId={outcome.institutionId} isApp={outcome.kind === 'app'} />}
+        leading={
+          <SourceMark institutionId={outcome.institutionId} isApp={outcome.kind === 'app'} />
+        }
         title={labels.source(outcome)}
         subtitle={labels.period(outcome.period)}
         trailing={removal}
@@ -72,7 +74,12 @@ interface UnreadFileCardProps {
 }
 
 /** A file that is being read, waits for an answer, or was refused. */
-export function UnreadFileCard({ file, removal, onAsk, onRetry }: UnreadFileCardProps): ReactElement {
+export function UnreadFileCard({
+  file,
+  removal,
+  onAsk,
+  onRetry,
+}: UnreadFileCardProps): ReactElement {
   const { fileName, failure, problem } = file;
   const text = useText(importText);
   const { retry } = useText(baseText);

@@ -26,7 +26,13 @@ export function CreditFacts({ outcome }: { outcome: ImportOutcome }): ReactEleme
   );
 }
 
-function Section({ title, children }: { title: string; children: ReactNode[] }): ReactElement | null {
+function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode[];
+}): ReactElement | null {
   if (children.length === 0) return null;
   return (
     <Stack gap="xs">

@@ -58,7 +58,13 @@ export function Review({ flow }: { flow: ImportFlow }): ReactElement {
     <>
       <ReviewHeading flow={flow} />
       {files.map(cardOf)}
-      <Button variant="text" icon="add" label={text.pickMore} disabled={isSaving} onPress={flow.pick} />
+      <Button
+        variant="text"
+        icon="add"
+        label={text.pickMore}
+        disabled={isSaving}
+        onPress={flow.pick}
+      />
       {asked && (
         <QuestionSheet
           key={asked.id}

@@ -53,7 +53,13 @@ export function ReviewHeading({ flow }: { flow: ImportFlow }): ReactElement {
   if (previewFailure) {
     return (
       <Status title={text.notCompared} lines={[previewFailure.message]}>
-        <Button variant="secondary" compact label={retry} needsNetwork onPress={flow.previewAgain} />
+        <Button
+          variant="secondary"
+          compact
+          label={retry}
+          needsNetwork
+          onPress={flow.previewAgain}
+        />
       </Status>
     );
   }

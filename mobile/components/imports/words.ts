@@ -78,7 +78,8 @@ export const importText = defineText({
     details: '자세히 보기',
     fewerDetails: '접기',
     findingsTitle: '빠진 거래가 있는 것 같아요',
-    findingsHelp: '파일에 있는 거래는 그대로 가져와요. 전체 거래로 다시 받아 넣으면 빈 곳이 채워져요.',
+    findingsHelp:
+      '파일에 있는 거래는 그대로 가져와요. 전체 거래로 다시 받아 넣으면 빈 곳이 채워져요.',
     gap: (period: string, amount: string) => `${period}: 잔액이 거래와 ${amount} 달라요.`,
     countDiffers: (stated: number, found: number) =>
       `파일에는 ${formatNumber(stated)}건이라고 적혀 있는데 ${formatNumber(found)}건이 들어 있어요.`,

@@ -22,13 +22,13 @@ export function NoRecommendation({ status }: { status: Missing }): ReactElement 
       return <EmptyState icon="hourglass" title={text.fetching} message={text.fetchingHelp} />;
     case 'no_spending':
       return (
-        <EmptyState
-          icon="receipt"
-          title={text.noSpending}
-          message={text.noSpendingHelp}
-        >
+        <EmptyState icon="receipt" title={text.noSpending} message={text.noSpendingHelp}>
           {canOpen('LinkInstitution') && (
-            <Button label={text.linkAnother} needsNetwork onPress={() => navigate('LinkInstitution')} />
+            <Button
+              label={text.linkAnother}
+              needsNetwork
+              onPress={() => navigate('LinkInstitution')}
+            />
           )}
           <ImportButton />
         </EmptyState>

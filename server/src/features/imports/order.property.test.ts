@@ -34,13 +34,13 @@ const history = fc
   });
 
 const dayIndex = fc.integer({ min: 0, max: DAYS - 1 });
-const file = fc.tuple(fc.constantFrom('bank', 'bank', 'banksalad'), dayIndex, dayIndex).map(
-  ([kind, one, other]) => ({
+const file = fc
+  .tuple(fc.constantFrom('bank', 'bank', 'banksalad'), dayIndex, dayIndex)
+  .map(([kind, one, other]) => ({
     kind,
     from: addDays(FIRST_DAY, Math.min(one, other)),
     to: addDays(FIRST_DAY, Math.max(one, other)),
-  }),
-);
+  }));
 const step = fc.oneof(
   { arbitrary: fc.record({ file }), weight: 4 },
   { arbitrary: fc.record({ undo: fc.nat(5) }), weight: 2 },
@@ -95,7 +95,10 @@ async function newWorld(rows) {
       if (file) {
         const before = world.told().length;
         const write = file.kind === 'bank' ? bankFile : banksaladFile;
-        const body = write(rows.filter((it) => holds(file, it)), file);
+        const body = write(
+          rows.filter((it) => holds(file, it)),
+          file,
+        );
         const { id, added } = await member.call('POST /imports', { body });
         world.files.push({ ...file, id });
         expect(added).toBe(world.told().length - before);
@@ -116,7 +119,9 @@ async function newWorld(rows) {
       const { items, totals } = await member.call('GET /accounts');
       const held = await transactionsHeld(member);
       return {
-        accounts: items.map((it) => `${it.name} ${it.balance} ${it.history.transactionCount}`).sort(),
+        accounts: items
+          .map((it) => `${it.name} ${it.balance} ${it.history.transactionCount}`)
+          .sort(),
         netWorth: totals?.netWorth,
         rows: held.map(({ postedAt, amount }) => `${postedAt} ${amount}`).sort(),
         spent: await spentIn(member, WHOLE),

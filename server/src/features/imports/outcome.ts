@@ -10,7 +10,19 @@ export function figuresOf({ fileName, statement }: ReadFile, placements: Placeme
   const { kind, institutionId, period, rows, moneyIn, moneyOut, score, findings } = statement;
   const added = placements.reduce((sum, placement) => sum + placement.added, 0);
   const loanCount = statement.loans.length;
-  return { fileName, kind, institutionId, period, rows, added, moneyIn, moneyOut, score, loanCount, findings };
+  return {
+    fileName,
+    kind,
+    institutionId,
+    period,
+    rows,
+    added,
+    moneyIn,
+    moneyOut,
+    score,
+    loanCount,
+    findings,
+  };
 }
 
 type Contents = Pick<ImportOutcome, 'accounts' | 'cards' | 'loans'>;

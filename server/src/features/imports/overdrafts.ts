@@ -41,5 +41,11 @@ export async function reportOverdrafts(context: Context, tx: Db, member: Member)
   const sourceId = member.vault.stableId('imports', 'overdrafts');
   const loans = (await loadLedger(tx, member)).books.flatMap(overdraftOf);
   if (loans.length === 0) return forgetLoans(context, tx, member, sourceId);
-  await reportLoans(context, tx, member, { sourceId, kind: 'file', loans, wholeListAt: null, gaps: [] });
+  await reportLoans(context, tx, member, {
+    sourceId,
+    kind: 'file',
+    loans,
+    wholeListAt: null,
+    gaps: [],
+  });
 }

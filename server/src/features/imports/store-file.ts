@@ -20,7 +20,8 @@ async function storeCredit(
   sourceId: string,
   { kind, asOf, score, loans }: Statement,
 ): Promise<void> {
-  if (score) await recordScore(context, tx, member, { ...score, sourceId, kind, date: seoulDay(asOf) });
+  if (score)
+    await recordScore(context, tx, member, { ...score, sourceId, kind, date: seoulDay(asOf) });
   if (loans.length === 0) return;
   await reportLoans(context, tx, member, {
     sourceId,
@@ -57,7 +58,12 @@ export async function storeFile(
   return { id, ...figures, ...contentsOf(statement, placements), latestRows: [] };
 }
 
-export async function forgetFile(context: Context, tx: Db, member: Member, id: string): Promise<void> {
+export async function forgetFile(
+  context: Context,
+  tx: Db,
+  member: Member,
+  id: string,
+): Promise<void> {
   await removeSources(context, tx, member, [id]);
   await reportOverdrafts(context, tx, member);
   await forgetLoans(context, tx, member, id);
