@@ -21,7 +21,7 @@ export interface KakaobankOptions {
   lastDay?: string;
 }
 
-const dotted = (day: string) => day.replaceAll('-', '.');
+const dotted = (day: string): string => day.replaceAll('-', '.');
 
 /** Invented rows with an unbroken balance, oldest first. The same options give the same rows. */
 export function kakaobankCells(options: KakaobankOptions): Cells {

@@ -25,14 +25,15 @@ export function encrypted(workbook: Buffer, password: string, scheme = 'agile'):
 }
 
 export function csvOf(cells: Cells, separator = ','): string {
-  const quote = (text: string) =>
+  const quote = (text: string): string =>
     text.includes(separator) || /["\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
   const lines = cells.map((row) => Array.from(row, (cell) => quote(String(cell ?? ''))));
   return lines.map((line) => `${line.join(separator)}\r\n`).join('');
 }
 
 export function htmlOf(...tables: Cells[]): Buffer {
-  const rowOf = (row: Cells[number]) => row.map((cell) => `<td>${cell ?? '&nbsp;'}</td>`).join('');
+  const rowOf = (row: Cells[number]): string =>
+    row.map((cell) => `<td>${cell ?? '&nbsp;'}</td>`).join('');
   const html = tables.map((rows) => `<table><tr>${rows.map(rowOf).join('</tr><tr>')}</tr></table>`);
   return Buffer.from(`\r\n\r\n<html><body>${html.join('')}</body></html>`);
 }

@@ -57,7 +57,12 @@ async function inTurn<Result>(
   }
 }
 
-function start(threads: Piscina, source: URL, input: unknown, signal: AbortSignal) {
+function start<Output>(
+  threads: Piscina,
+  source: URL,
+  input: unknown,
+  signal: AbortSignal,
+): Promise<Outcome<Output>> {
   if (isBundled) {
     const built = source.pathname.replace(/^.*\/(.*)\.ts$/, 'threads/$1.js');
     return threads.run(input, { filename: fileURLToPath(new URL(built, import.meta.url)), signal });

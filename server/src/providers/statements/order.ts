@@ -24,7 +24,7 @@ function turnBackwardRuns(entries: Entry[]): void {
     if (next && compare(entry, next) === 0) return;
     if (at > start) {
       const run = entries.slice(start, at + 1);
-      const breaks = (rows: Entry[]) => breaksIn([entries[start - 1], ...rows, next]);
+      const breaks = (rows: Entry[]): number => breaksIn([entries[start - 1], ...rows, next]);
       if (breaks(run.toReversed()) < breaks(run))
         run.reverse().forEach((moved, offset) => (entries[start + offset] = moved));
     }

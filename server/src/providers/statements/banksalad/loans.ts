@@ -70,9 +70,9 @@ function bare({ name, amount }: Line): Loan {
 export function loansOf({ loans, debts }: Overview): StatementLoan[] {
   const listed = loans.map(detailed);
   const unpaired = new Set(listed);
-  const sameName = (a: Loan, b: Loan) => a.name === b.name;
-  const sameAmount = (a: Loan, b: Loan) => a.outstanding === b.outstanding;
-  const sameInBoth = (a: Loan, b: Loan) => sameName(a, b) && sameAmount(a, b);
+  const sameName = (a: Loan, b: Loan): boolean => a.name === b.name;
+  const sameAmount = (a: Loan, b: Loan): boolean => a.outstanding === b.outstanding;
+  const sameInBoth = (a: Loan, b: Loan): boolean => sameName(a, b) && sameAmount(a, b);
   let others = debts.map(bare);
   for (const isSame of [sameInBoth, sameAmount, sameName]) {
     others = others.filter((debt) => {

@@ -38,8 +38,9 @@ function linesOf(items: Item[]): Line[] {
 function balanceSheetOf(sheet: Sheet): { assets: Line[]; debts: Line[] } {
   const { headings, rows } = blockOf(sheet, '재무현황', '상품명');
   const second = headings.indexOf('항목', headings.indexOf('항목') + 1);
-  const isLeft = (at: number) => second < 0 || at < second;
-  const side = (left: boolean) => headings.map((word, at) => (isLeft(at) === left ? word : ''));
+  const isLeft = (at: number): boolean => second < 0 || at < second;
+  const side = (left: boolean): string[] =>
+    headings.map((word, at) => (isLeft(at) === left ? word : ''));
   return {
     assets: linesOf(itemsOf(sheet, side(true), rows)),
     debts: linesOf(itemsOf(sheet, side(false), rows)),

@@ -77,7 +77,7 @@ export function readPayments(sheet: Sheet, holder: string | undefined, today: st
   refuseStrays(above);
   if (!header) return [];
   const headings = headingsOf(header);
-  const itemOf = (row: Row) => new Item(headings, row);
+  const itemOf = (row: Row): Item => new Item(headings, row);
   const rows = sheet.rows.slice(above.length).filter((row) => isTransaction(itemOf(row)));
   checkShape(sheet, header.cells, rows);
   const style = dateStyleOf(sheet, rows, [headings.indexOf('날짜')], { from: '', to: today });

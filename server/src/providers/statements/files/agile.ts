@@ -42,8 +42,9 @@ export function isAgile(info: Buffer): boolean {
 
 function describe(info: Buffer): Description {
   const tags = new Map<string, unknown>();
-  const onopentag = (name: string, attributes: unknown) =>
+  const onopentag = (name: string, attributes: unknown): void => {
     tags.set(name.replace(/^.*:/, ''), attributes);
+  };
   new Parser({ onopentag }, { xmlMode: true }).end(info.toString('utf8', 8));
   return description.parse(Object.fromEntries(tags));
 }
@@ -77,7 +78,7 @@ function stretch(password: string, lock: Description['encryptedKey']): Buffer {
 
 function secretFor(password: string, lock: Description['encryptedKey']): Buffer | null {
   const stretched = stretch(password, lock);
-  const open = (blockKey: Buffer, bytes: Buffer) => {
+  const open = (blockKey: Buffer, bytes: Buffer): Buffer => {
     const key = fitted(digest(lock.hashAlgorithm, stretched, blockKey), lock.keyBits / 8);
     return decrypt(key, lock.saltValue, bytes);
   };

@@ -23,13 +23,13 @@ export function readHtml(html: string): Sheet {
   /** For each column, the last row that a cell from above reaches down to. */
   let takenUntil: number[] = [];
 
-  function endCell() {
+  function endCell(): void {
     if (column < MAX_COLUMNS) cells[column] = text.trim().slice(0, MAX_CELL_LENGTH);
     column += width;
     text = '';
   }
 
-  function endRow() {
+  function endRow(): void {
     if (text.trim()) endCell();
     if (cells.some(Boolean) || column > 0) collect(sheet, { number: ++number, cells });
     [cells, column, width, text] = [[], 0, 1, ''];

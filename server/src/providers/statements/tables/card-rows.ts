@@ -90,7 +90,7 @@ export function readCardRows(table: Table): CardRow[] {
 export function markVoids(rows: CardRow[]): void {
   const refunds = rows.filter(({ entry }) => entry.amount > 0);
   const approvals = new Set(refunds.map(({ entry }) => entry.reference));
-  const sameAs = ({ memo, amount }: Entry) => `${memo}:${Math.abs(amount)}`;
+  const sameAs = ({ memo, amount }: Entry): string => `${memo}:${Math.abs(amount)}`;
   const charged = new Set(rows.flatMap(({ entry }) => (entry.amount < 0 ? [entry.reference] : [])));
   const unpaired = new Map<string, number>();
   for (const { entry } of refunds) {

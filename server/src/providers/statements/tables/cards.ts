@@ -15,7 +15,8 @@ const WHOSE = /^(본인|가족)\s*[A-Z]?$/;
 /** From `5***-****-****-6208`, `현대카드 M(1234)` or `본인917*`. */
 function nameAndEnding(label: string): { name: string; ending: string | null } {
   const ending = NUMBER_AT_END.exec(label)?.[1]?.replace(/[ -]/g, '').slice(-4) ?? '';
-  if (!/\d/.test(ending)) return { name: label, ending: null };
+  // Some names end in a number of their own, as LOCA 365 does.
+  if (ending.length < 4 || !/\d/.test(ending)) return { name: label, ending: null };
   return { name: label.replace(NUMBER_AT_END, '').trim().replace(WHOSE, ''), ending };
 }
 

@@ -3,7 +3,7 @@ import { dateStyleOf } from '../cells/date-order';
 import { isDate, readMoment } from '../cells/dates';
 import { textOf, wordOf } from '../cells/text';
 import { checkShape } from '../files/shape';
-import type { Cell, Row, Sheet } from '../files/sheet';
+import { type Cell, isBlank, type Row, type Sheet } from '../files/sheet';
 import { AMOUNT_FIELDS } from './columns';
 import { type Header, isHeading, readHeader } from './header';
 import { HEADLESS } from './layouts';
@@ -12,6 +12,7 @@ import { isFigure, looksLikeTransaction, refuseStrays, unknownLayout } from './s
 import { cellOf, type Table } from './table';
 
 const TOTAL = /합계|소계|총계|^총?[\d,]+건|^(SUB|GRAND)?TOTAL$/;
+const DATED_TOTAL = /^(총? ?합|[소총일월]) ?계$/;
 const MOST_REMARKS = 60;
 
 /** The rows from one heading to the next. */
@@ -45,15 +46,19 @@ function sectionsOf({ rows }: Sheet): Section[] {
 /** Whatever might be a transaction is called one, so that it is read or else refuses the file. */
 function kindOfRow(header: Header, row: Row): 'transaction' | 'total' | 'remark' {
   const date = textOf(cellOf(header, row, 'date'));
+  const memo = textOf(cellOf(header, row, 'memo'));
+  const balance = cellOf(header, row, 'balance');
+  const amounts = AMOUNT_FIELDS.map((field) => cellOf(header, row, field));
+  const hasAmount = amounts.some(isFigure);
   const startsAsDate = date !== undefined && /^\d/.test(date);
-  const has = (field: 'memo' | 'balance') => textOf(cellOf(header, row, field)) !== undefined;
-  const hasAmount = AMOUNT_FIELDS.some((field) => isFigure(cellOf(header, row, field)));
-  if (startsAsDate && hasAmount && has('memo')) return 'transaction';
+  if (memo && DATED_TOTAL.test(memo) && isBlank(balance)) return 'total';
+  if (startsAsDate && hasAmount && memo) return 'transaction';
 
   if (isLabelled(row)) return 'remark';
   if (!isDate(date) && row.cells.some((cell) => TOTAL.test(wordOf(cell)))) return 'total';
-  if (hasAmount) return date || has('memo') || has('balance') ? 'transaction' : 'total';
-  if (startsAsDate && (has('memo') || has('balance'))) return 'transaction';
+  if (hasAmount) return date || memo || textOf(balance) ? 'transaction' : 'total';
+  if (startsAsDate && (memo || textOf(balance))) return 'transaction';
+  if ((isDate(date) && amounts.some(textOf)) || (memo && isFigure(balance))) return 'transaction';
   return looksLikeTransaction(row) ? 'transaction' : 'remark';
 }
 

@@ -53,7 +53,7 @@ function waysToCount(entries: Entry[]): Record<Figure, number>[] {
 }
 
 function statedBy({ header, remarks, totals }: Table): [Figure, number | undefined][] {
-  const grand = totals.filter(({ cells }) => !wordOf(cells.join()).includes('소계'));
+  const grand = totals.filter(({ cells }) => !/[소일월]계/.test(wordOf(cells.join())));
   // A total that is labelled as one kind of use is a subtotal too.
   const whole = grand.filter(
     ({ cells }) => !/국내|해외|일시불|할부|취소|본인|가족/.test(cells.join()),

@@ -79,7 +79,7 @@ function figureOf(text: string | undefined): number | undefined {
 
 export function readRemarks(rows: Row[], style: DateStyle): Remarks {
   const lines = rows.map(lineOf).filter((line) => !line.startsWith('※'));
-  const value = (label: Label) => valueOf(lines, label);
+  const value = (label: Label): string | undefined => valueOf(lines, label);
   const holder = value('holder');
   const number = /^'?[\d*][\d* -]{3,}/.exec(value('number') ?? '')?.[0].replace(/[^\d*]/g, '');
   const hasNumber = number !== undefined && /\d/.test(number);

@@ -190,6 +190,11 @@ test('one side alone is read, unless an unknown heading may be the other', async
   });
 });
 
+test('a bad amount refuses the file, however few its columns', async () => {
+  const file = csv('거래일자|입금(원)', '2026-10-02|오만');
+  expect(await refusalOf(file, { institutionId: 'shinhan-bank' })).toMatchObject({ value: '오만' });
+});
+
 test('a sheet for each account gives an account for each, though their numbers end alike', async () => {
   const sheet = (number) =>
     cellsOf(

@@ -188,6 +188,18 @@ test('a second table that cannot be read refuses the file', async () => {
   });
 });
 
+test("a day's subtotal is no purchase, and a number in a card's name is not the card's", async () => {
+  const statement = await read(
+    csv(
+      '이용일자|이용시간|이용카드|이용가맹점|업종|이용금액|이용구분|할부개월|승인번호',
+      '2026.10.07|12:30|달빛 365|합계식당|식비|6,000|일시불|0|10000000',
+      '2026.10.07|||소 계||6,000',
+    ),
+  );
+  expect(statement).toMatchObject({ rows: 1, findings: [] });
+  expect(statement.holdings).toMatchObject([{ last4: null, facts: { name: '달빛 365' } }]);
+});
+
 test('a monthly bill is refused, since it repeats instalments', async () => {
   const bill = csv('이용일|가맹점명|이용금액|회차|원금', '2026.10.03|새벽길치과|300000|2|100000');
   expect(await refusalOf(bill)).toEqual({ code: 'statement_is_bill' });
