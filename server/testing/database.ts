@@ -32,11 +32,12 @@ export async function runSql(url: string, statement: string): Promise<unknown[]>
   }
 }
 
-/** A new, migrated database on the PostgreSQL server at this address. */
-export async function createScratchDatabase(serverUrl: string): Promise<ScratchDatabase> {
+/** A new, migrated database on the PostgreSQL server at this address, from any dump given. */
+export async function createScratchDatabase(serverUrl: string, dump?: string): Promise<ScratchDatabase> {
   const name = `test_${randomBytes(8).toString('hex')}`;
   await runSql(serverUrl, `create database ${name}`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  if (dump) await runSql(url, dump);
   const connection = connectPostgres({ connectionString: url }, createLog('silent'));
   await migrate(connection);
   await connection.close();
@@ -66,9 +67,21 @@ async function migratedImage(): Promise<Blob> {
   return new Blob([readFileSync(file)]);
 }
 
-export async function openTestDatabase(serverUrl = TEST_DATABASE_URL): Promise<Connection> {
-  if (!serverUrl) return connectEmbedded({ loadDataDir: await migratedImage() });
-  const scratch = await createScratchDatabase(serverUrl);
+function connectScratch(scratch: ScratchDatabase): Connection {
   const connection = connectPostgres({ connectionString: scratch.url }, createLog('silent'));
   return { ...connection, close: () => connection.close().then(scratch.drop) };
+}
+
+export async function openTestDatabase(serverUrl = TEST_DATABASE_URL): Promise<Connection> {
+  if (!serverUrl) return connectEmbedded({ loadDataDir: await migratedImage() });
+  return connectScratch(await createScratchDatabase(serverUrl));
+}
+
+/** Loads a dump of an earlier release's database, and migrates it. */
+export async function restoreTestDatabase(dump: string): Promise<Connection> {
+  if (TEST_DATABASE_URL) return connectScratch(await createScratchDatabase(TEST_DATABASE_URL, dump));
+  const connection = await connectEmbedded({});
+  await connection.executeSql(dump);
+  await migrate(connection);
+  return connection;
 }

@@ -37,7 +37,7 @@ export interface HarnessOptions {
   /** A PostgreSQL server to make a database on; `TEST_DATABASE_URL`, else PGlite, unless set. */
   databaseUrl?: string;
   /** Uses that harness's database and sandbox, as a restart with other settings would. */
-  after?: Harness;
+  after?: Pick<Harness, 'sandbox' | 'connection'>;
 }
 
 /** The whole server over real HTTP, on a database of its own, against a sandbox of its own. */
