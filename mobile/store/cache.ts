@@ -1,10 +1,12 @@
+import type { Home } from '@csf/contract/home/schemas';
 import type { User } from '@csf/contract/members/schemas';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import type { ApiState } from '@/services/api/api';
 import type { Vault } from '@/services/storage/types';
+import { type Dates, FROM_VERSION_1 } from './cache-upgrades';
 
-/** Raise it when a reply's shape changes, so that an update never draws an old one. */
-const CACHE_VERSION = 1;
+/** When a released reply changes its shape, raise this and add upgrades from the version before. */
+const CACHE_VERSION = 2;
 const NAME = 'cache';
 
 // In characters. At three bytes each and in base64, the total stays under Android's 2 MB a value.
@@ -66,7 +68,25 @@ export function saveCache(vault: Vault, user: User, replies: Replies): Promise<v
   return vault.write(NAME, JSON.stringify(cache));
 }
 
+function upgraded(replies: Replies): Replies {
+  // Each endpoint's name decides the type of its data, which the stored entries cannot say.
+  const home = replies['home(undefined)']?.entry.data as Home | undefined;
+  const entries = Object.entries(replies).map(([key, { entry, tags }]) => {
+    const repliedAt = new Date(entry.fulfilledTimeStamp ?? 0).toISOString();
+    const dates: Dates = {
+      bureau: home?.credit.latest?.fetchedAt ?? repliedAt,
+      link: home?.assets?.lastSyncAt ?? repliedAt,
+    };
+    const upgrade = FROM_VERSION_1[entry.endpointName ?? ''];
+    const data = upgrade ? upgrade(entry.data as never, dates) : entry.data;
+    return [key, { entry: { ...entry, data }, tags }];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** An earlier release's replies are upgraded. A later one's cannot be read, and the member stays. */
 export async function loadCache(vault: Vault): Promise<Cache | null> {
   const cache: Cache | null = JSON.parse((await vault.read(NAME)) ?? 'null');
-  return cache && cache.version !== CACHE_VERSION ? { ...cache, replies: {} } : cache;
+  if (!cache || cache.version === CACHE_VERSION) return cache;
+  return { ...cache, replies: cache.version === 1 ? upgraded(cache.replies) : {} };
 }

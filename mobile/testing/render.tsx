@@ -21,6 +21,8 @@ interface Options {
   /** English unless given. */
   language?: Language;
   preferences?: Partial<Preferences>;
+  /** In place of one made from the options above. */
+  store?: AppStore;
 }
 
 interface Rendered {
@@ -45,7 +47,7 @@ async function renderInApp(element: ReactElement, options: Options): Promise<Ren
     user && { memberId: user.id, accessToken: 'access', refreshToken: 'refresh' },
   );
   const preferences = { ...initialDevice.preferences, ...options.preferences };
-  const store = createStore(
+  const store = options.store ?? createStore(
     { client, tokens, vault: createMemoryVault(), onMemberChange: () => undefined },
     { session: { user }, device: { isOnline: true, systemLanguage: language, preferences } },
   );

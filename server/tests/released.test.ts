@@ -1,4 +1,4 @@
-import { DAY_MS } from '@csf/contract/time/seoul';
+import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { members, summaries } from '../src/platform/tables';
@@ -15,6 +15,11 @@ const CHANGED = [
   /\.secondsLeft:/,
   // Three days late on Wednesday 10 March: the date shown now agrees with the count.
   /^expired .*\.nextDueDate: "2027-03-08" -> "2027-03-07"$/,
+  // Totals count the loans that only the bureau knows: 5,000,000 and 4,000,000 won.
+  /^full .*\.(loan: 9200000 -> 14200000|netWorth: 2092000 -> -2908000)$/,
+  /^expired .*\.(loan: 2500000 -> 6500000|netWorth: -2162000 -> -6162000)$/,
+  // A total is as old as its oldest link, and was dated by its newest.
+  /^full .*(assets|totals)\.lastSyncAt: .* -> "2027-03-10T02:40:00.325Z"$/,
 ];
 
 /** What a sealed value is bound to, where that is not its row's id. */
@@ -93,7 +98,9 @@ describe('when members come back first', () => {
   });
 
   test('a request repeated across the upgrade gets the reply that it had', async () => {
-    for (const { member, key, route, request, reply } of RELEASED.kept) {
+    // A sync is safe to repeat, so its reply was never kept.
+    const kept = RELEASED.kept.filter(({ route }) => !route.endsWith('/sync'));
+    for (const { member, key, route, request, reply } of kept) {
       const { body } = await restored.member(member).send(route, request, { 'idempotency-key': key });
       expect(differences(reply, body, route)).toEqual([]);
     }
@@ -156,6 +163,10 @@ describe('when the worker starts first', () => {
     expect((await restored.member('raising').call('GET /raise')).items).toMatchObject([
       { status: 'applied', pointsGained: 15 },
     ]);
+
+    harness.advance(11 * MINUTE_MS);
+    await harness.runSweeps();
+    await harness.runJobs();
     expect(await leaver.liveTokens()).toBe(0);
   });
 

@@ -35,20 +35,6 @@ export function allSummaryParts({ features }: Context): AnyPart[] {
   return features.flatMap((feature) => feature.summaries ?? []);
 }
 
-/** @deprecated Use `refreshSummary`. */
-export async function writeSummary<Contents>(
-  tx: Db,
-  member: Account,
-  { name, version }: SummaryPart<Contents>,
-  contents: NoInfer<Contents> | null,
-): Promise<void> {
-  const changing = { version, sealed: member.vault.seal(contents, summaries, name) };
-  await tx
-    .insert(summaries)
-    .values({ memberId: member.id, part: name, ...changing })
-    .onConflictDoUpdate({ target: [summaries.memberId, summaries.part], set: changing });
-}
-
 /** Builds the part and stores it. Call it with the member locked (`call.commit` or `withMember`). */
 export async function refreshSummary<Contents>(
   context: Context,
@@ -57,7 +43,12 @@ export async function refreshSummary<Contents>(
   part: SummaryPart<Contents>,
 ): Promise<Contents | undefined> {
   const contents = await part.build(context, tx, member);
-  await writeSummary(tx, member, part, contents);
+  const { name, version } = part;
+  const changing = { version, sealed: member.vault.seal(contents, summaries, name) };
+  await tx
+    .insert(summaries)
+    .values({ memberId: member.id, part: name, ...changing })
+    .onConflictDoUpdate({ target: [summaries.memberId, summaries.part], set: changing });
   return contents ?? undefined;
 }
 

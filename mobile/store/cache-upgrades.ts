@@ -1,0 +1,116 @@
+import type { Account, AccountTransaction } from '@csf/contract/accounts/schemas';
+import type { Card, CardTransaction } from '@csf/contract/cards/schemas';
+import { PROVIDERS } from '@csf/contract/config/offering';
+import type { CreditStanding, LatestScore } from '@csf/contract/credit/schemas';
+import type { Freshness, SourceKind } from '@csf/contract/freshness/schemas';
+import type { AssetTotals, Home } from '@csf/contract/home/schemas';
+import type { Loan } from '@csf/contract/loans/schemas';
+import type { Page } from '@csf/contract/route';
+
+/** When the figures of an old cache were read from the bureau, and from the links. */
+export interface Dates {
+  bureau: string;
+  link: string;
+}
+
+/** Gives today's shape of a reply that the first release stored. It may lack any field added since. */
+type Upgrade = (released: never, dates: Dates) => unknown;
+
+function readFrom(source: SourceKind, asOf: string, isWhole = true): Freshness {
+  const gaps = isWhole ? [] : [{ kind: 'failed', linkId: null, institutionId: null } as const];
+  return { sources: [source], asOf, gaps };
+}
+
+function score(old: LatestScore): LatestScore {
+  return { ...old, freshness: readFrom('bureau', old.fetchedAt) };
+}
+
+function standing<Standing extends CreditStanding>(old: Standing): Standing {
+  return { ...old, latest: old.latest && score(old.latest) };
+}
+
+function loans(old: Loan[], dates: Dates): Loan[] {
+  return old.map((loan) => {
+    const source = loan.source === 'bureau' ? 'bureau' : 'link';
+    return {
+      ...loan,
+      maturityDate: null,
+      method: null,
+      monthlyPayment: null,
+      payingAccountId: null,
+      scheduledDueDate: loan.nextDueDate,
+      freshness: readFrom(source, dates[source]),
+    };
+  });
+}
+
+function totals(old: AssetTotals | null, dates: Dates): AssetTotals | null {
+  return (
+    old && {
+      ...old,
+      otherAssets: 0,
+      // Only whether it is zero is ever shown.
+      accountCount: old.linkCount,
+      freshness: readFrom('link', old.lastSyncAt ?? dates.link, old.staleLinkCount === 0),
+    }
+  );
+}
+
+function account(old: Account, dates: Dates): Account {
+  return {
+    ...old,
+    covered: [],
+    sources: old.linkId ? [{ id: old.linkId, kind: 'link' }] : [],
+    freshness: readFrom('link', dates.link, old.state !== 'failed'),
+  };
+}
+
+function card(old: Card, dates: Dates): Card {
+  return { ...old, freshness: readFrom('link', dates.link, old.linkStatus === 'active') };
+}
+
+function withAccounts(old: { accounts: Account[] }, dates: Dates): object {
+  return { ...old, accounts: old.accounts.map((each) => account(each, dates)) };
+}
+
+function eachItem<Item>(upgrade: (item: Item) => Item): Upgrade {
+  return (old: { pages: Page<Item>[] }) => ({
+    ...old,
+    pages: old.pages.map((page) => ({ ...page, items: page.items.map(upgrade) })),
+  });
+}
+
+/** By endpoint. One whose reply has not changed needs none. */
+export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
+  home: (old: Home, dates): Home => ({
+    ...old,
+    providers: [...PROVIDERS],
+    hasAgents: true,
+    hasProducts: true,
+    credit: standing(old.credit),
+    overdueLoans: loans(old.overdueLoans, dates),
+    assets: totals(old.assets, dates),
+    noticeCount: old.notices.length,
+  }),
+  credit: (old: CreditStanding & { loans: Loan[] }, dates) => ({
+    ...standing(old),
+    ownScores: [],
+    loans: loans(old.loans, dates),
+  }),
+  loans: (old: Page<Loan>, dates) => {
+    const items = loans(old.items, dates);
+    const sources = [...new Set(items.flatMap(({ freshness }) => freshness.sources))];
+    const [asOf = dates.bureau] = items.map(({ freshness }) => freshness.asOf).sort();
+    return { ...old, items, freshness: { sources, asOf, gaps: [] } };
+  },
+  holdings: (old: { accounts: Account[]; totals: AssetTotals | null }, dates) => ({
+    ...withAccounts(old, dates),
+    totals: totals(old.totals, dates),
+    questions: [],
+  }),
+  account,
+  link: withAccounts,
+  accountHistory: eachItem<AccountTransaction>((old) => ({ ...old, note: null })),
+  cards: (old: Page<Card>, dates) => ({ ...old, items: old.items.map((each) => card(each, dates)) }),
+  cardTransactions: eachItem<CardTransaction>((old) => ({ ...old, hasTime: true })),
+};
