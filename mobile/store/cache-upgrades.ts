@@ -111,6 +111,9 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
   account,
   link: withAccounts,
   accountHistory: eachItem<AccountTransaction>((old) => ({ ...old, note: null })),
-  cards: (old: Page<Card>, dates) => ({ ...old, items: old.items.map((each) => card(each, dates)) }),
+  cards: (old: Page<Card>, dates) => ({
+    ...old,
+    items: old.items.map((each) => card(each, dates)),
+  }),
   cardTransactions: eachItem<CardTransaction>((old) => ({ ...old, hasTime: true })),
 };

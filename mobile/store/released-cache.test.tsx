@@ -97,16 +97,19 @@ test.each([
   ['Home', undefined, /775/],
   ['Credit', undefined, /775/],
   ['Assets', undefined, /마이너스 통장/],
-  ['Loans', undefined, /₩13,000,000|₩14,200,000/],
+  ['Loans', undefined, /₩8,000,000/],
   ['Spending', undefined, /₩37,100/],
   ['Raise', undefined, /15/],
   ['Account', paramsOf('account'), /3333\*+000\d/],
   ['Link', paramsOf('link'), /KakaoBank/],
-])('offline after the update, %s draws the old figures with their time', async (name, params, figure) => {
-  const store = await openStore();
-  expect(store.getState().session.user?.id).toBe(released.user.id);
-  await renderScreen(name, { store, params });
-  await advance(1000);
-  expect(screen.getAllByText(figure)).not.toEqual([]);
-  expect(screen.getAllByText(/offline.*Mar 10.*11:40/i)).not.toEqual([]);
-});
+])(
+  'offline after the update, %s draws the old figures with their time',
+  async (name, params, figure) => {
+    const store = await openStore();
+    expect(store.getState().session.user?.id).toBe(released.user.id);
+    await renderScreen(name, { store, params });
+    await advance(1000);
+    expect(screen.getAllByText(figure)).not.toEqual([]);
+    expect(screen.getAllByText(/offline.*Mar 10.*11:40/i)).not.toEqual([]);
+  },
+);

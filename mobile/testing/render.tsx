@@ -47,10 +47,12 @@ async function renderInApp(element: ReactElement, options: Options): Promise<Ren
     user && { memberId: user.id, accessToken: 'access', refreshToken: 'refresh' },
   );
   const preferences = { ...initialDevice.preferences, ...options.preferences };
-  const store = options.store ?? createStore(
-    { client, tokens, vault: createMemoryVault(), onMemberChange: () => undefined },
-    { session: { user }, device: { isOnline: true, systemLanguage: language, preferences } },
-  );
+  const store =
+    options.store ??
+    createStore(
+      { client, tokens, vault: createMemoryVault(), onMemberChange: () => undefined },
+      { session: { user }, device: { isOnline: true, systemLanguage: language, preferences } },
+    );
   render(<AppProviders store={store}>{element}</AppProviders>);
   await advance(0);
   return {

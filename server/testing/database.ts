@@ -33,7 +33,10 @@ export async function runSql(url: string, statement: string): Promise<unknown[]>
 }
 
 /** A new, migrated database on the PostgreSQL server at this address, from any dump given. */
-export async function createScratchDatabase(serverUrl: string, dump?: string): Promise<ScratchDatabase> {
+export async function createScratchDatabase(
+  serverUrl: string,
+  dump?: string,
+): Promise<ScratchDatabase> {
   const name = `test_${randomBytes(8).toString('hex')}`;
   await runSql(serverUrl, `create database ${name}`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
@@ -79,7 +82,8 @@ export async function openTestDatabase(serverUrl = TEST_DATABASE_URL): Promise<C
 
 /** Loads a dump of an earlier release's database, and migrates it. */
 export async function restoreTestDatabase(dump: string): Promise<Connection> {
-  if (TEST_DATABASE_URL) return connectScratch(await createScratchDatabase(TEST_DATABASE_URL, dump));
+  if (TEST_DATABASE_URL)
+    return connectScratch(await createScratchDatabase(TEST_DATABASE_URL, dump));
   const connection = await connectEmbedded({});
   await connection.executeSql(dump);
   await migrate(connection);

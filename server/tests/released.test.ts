@@ -101,7 +101,9 @@ describe('when members come back first', () => {
     // A sync is safe to repeat, so its reply was never kept.
     const kept = RELEASED.kept.filter(({ route }) => !route.endsWith('/sync'));
     for (const { member, key, route, request, reply } of kept) {
-      const { body } = await restored.member(member).send(route, request, { 'idempotency-key': key });
+      const { body } = await restored
+        .member(member)
+        .send(route, request, { 'idempotency-key': key });
       expect(differences(reply, body, route)).toEqual([]);
     }
   });
@@ -142,7 +144,9 @@ describe('when members come back first', () => {
       accounts.map((account) => account.id),
     );
     for (const { request, reply } of released('full', 'GET /cards/transactions')) {
-      expect(differences(reply, await customer.member.call('GET /cards/transactions', request))).toEqual([]);
+      expect(
+        differences(reply, await customer.member.call('GET /cards/transactions', request)),
+      ).toEqual([]);
     }
   });
 });
@@ -172,12 +176,18 @@ describe('when the worker starts first', () => {
 
   test('a standing approval renews its bonus, for a member who has not been back', async () => {
     const [{ reply: overview }] = released('full', 'GET /raise/overview');
-    const lapses = overview.items.map(({ countedUntil }) => countedUntil).filter(Boolean).sort();
+    const lapses = overview.items
+      .map(({ countedUntil }) => countedUntil)
+      .filter(Boolean)
+      .sort();
     await moveTo(harness, lapses[0], -1);
     await letBureauDecide(harness);
 
     const full = restored.member('full');
-    expect((await full.call('GET /raise')).items[0]).toMatchObject({ automatic: true, status: 'applied' });
+    expect((await full.call('GET /raise')).items[0]).toMatchObject({
+      automatic: true,
+      status: 'applied',
+    });
     expect(harness.logs.filter((line) => line.startsWith('{"level":50'))).toEqual([]);
   });
 });

@@ -40,7 +40,9 @@ test.each([
   expect(transaction).not.toHaveBeenCalled();
   transaction.mockRestore();
   const logged = harness.logs.map((line) => JSON.parse(line)).filter(({ part }) => part);
-  expect(logged.filter(({ memberId }) => memberId === member.id)).toMatchObject([{ part: 'notices' }]);
+  expect(logged.filter(({ memberId }) => memberId === member.id)).toMatchObject([
+    { part: 'notices' },
+  ]);
 });
 
 test("no notice is lost beyond those that Home's summary holds", async () => {

@@ -12,14 +12,7 @@ import { restoreTestDatabase } from '../database';
 import { type Harness, startHarness } from '../harness';
 
 export type ReleasedName =
-  | 'full'
-  | 'expired'
-  | 'syncing'
-  | 'raising'
-  | 'unlinked'
-  | 'unscored'
-  | 'agent'
-  | 'unverified';
+  'full' | 'expired' | 'syncing' | 'raising' | 'unlinked' | 'unscored' | 'agent' | 'unverified';
 
 export interface Exchange {
   member: ReleasedName;

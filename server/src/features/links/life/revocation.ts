@@ -5,6 +5,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { defineJob, type Sweep } from '../../../platform/jobs/job';
+import { currentOrg } from '../../../providers/mydata/current-org';
 import { hasFault, MyDataError } from '../../../providers/mydata/faults';
 import { reportFault } from '../../../providers/mydata/refusals';
 import { refreshTokens, revokeTokens } from '../../../providers/mydata/tokens';
@@ -34,14 +35,15 @@ export async function dropRevocation(db: Db, id: string): Promise<void> {
 
 /** Refreshes first: a lapsed access token would be answered "not valid" and leave its refresh token alive. */
 async function revoke(context: Context, id: string, record: RevocationRecord): Promise<void> {
+  const org = await currentOrg(context, record.org);
   let { tokens } = record;
   try {
-    tokens = await refreshTokens(context, record.org, tokens, false);
+    tokens = await refreshTokens(context, org, tokens, false);
     await holdForRevocation(context, context.db, id, { ...record, tokens });
   } catch (error) {
     if (!hasFault(error, 'consent_ended', 'other_person')) throw error;
   }
-  await revokeTokens(context, record.org, tokens, record.cause);
+  await revokeTokens(context, org, tokens, record.cause);
 }
 
 export const revokeJob = defineJob<{ revocationId: string }>({

@@ -3,11 +3,9 @@ import type { LinkConsent } from '@csf/contract/links/schemas';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { type Account, withMember } from '../../../platform/members/member';
-import { orgsOf } from '../../../providers/mydata/directory';
-import { MyDataError } from '../../../providers/mydata/faults';
-import { reportFault } from '../../../providers/mydata/refusals';
+import { currentOrg } from '../../../providers/mydata/current-org';
 import { type Session, TokenSession } from '../../../providers/mydata/session';
-import type { CallReason, Org, Tokens } from '../../../providers/mydata/types';
+import type { CallReason, Tokens } from '../../../providers/mydata/types';
 import { revokeSoon } from '../life/revocation';
 import { type Grant, loadGrants, loadLink, saveGrant, type StoredLink } from '../repository';
 
@@ -62,18 +60,6 @@ async function keepTokens(
     revokeSoon(context, tx, { org: grant.org, tokens, cause: 'withdrawn' }),
   );
   throw new RunSuperseded();
-}
-
-/** The portal may know a newer address. While it cannot be asked, the stored one serves. */
-async function currentOrg(context: Context, known: Org): Promise<Org> {
-  try {
-    const listed = await orgsOf(context, known.institutionId);
-    return listed.find(({ code }) => code === known.code) ?? known;
-  } catch (error) {
-    if (!(error instanceof MyDataError)) throw error;
-    reportFault(context, error);
-    return known;
-  }
 }
 
 export async function openSession(run: Run, grant: Grant): Promise<Session> {
