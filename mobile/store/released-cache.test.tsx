@@ -3,9 +3,10 @@ import { routes } from '@csf/contract/routes';
 import { screen } from '@testing-library/react-native';
 import { tokenStore } from '@/services/storage/tokens';
 import { vault } from '@/services/storage/vault';
-import released from '@/testing/released/cache.json';
+import stored from '@/testing/released/cache.json';
 import { advance, renderScreen } from '@/testing/render';
-import { loadCache } from './cache';
+import { loadCache, type Cache } from './cache';
+import type { ScreenName } from '@/navigation/types';
 import { openStore } from './open-store';
 
 jest.mock('@/services/storage/vault', () => ({
@@ -21,6 +22,8 @@ jest.mock('@/services/device/language', () => ({
   readDeviceLanguage: () => 'en',
   declareLanguage: () => undefined,
 }));
+
+const released: Cache = JSON.parse(JSON.stringify(stored));
 
 const ROUTES: Record<string, RouteKey> = {
   account: 'GET /accounts/:id',
@@ -53,9 +56,9 @@ const ROUTES: Record<string, RouteKey> = {
 };
 
 /** The routes' replies that an endpoint's data was made from. */
-function repliesIn(endpoint: string, data): [RouteKey, unknown][] {
-  const route = ROUTES[endpoint];
-  const page = (items) => ({ items, nextCursor: null });
+function repliesIn(endpoint: string, data: Record<string, unknown[]>): [RouteKey, unknown][] {
+  const route = ROUTES[endpoint]!;
+  const page = (items: unknown) => ({ items, nextCursor: null });
   if (endpoint === 'institutions') return [[route, page(data)]];
   if (endpoint !== 'holdings') return (data.pages ?? [data]).map((reply) => [route, reply]);
   return [
@@ -64,9 +67,8 @@ function repliesIn(endpoint: string, data): [RouteKey, unknown][] {
   ];
 }
 
-const paramsOf = (endpoint: string) =>
-  Object.values(released.replies).find(({ entry }) => entry.endpointName === endpoint).entry
-    .originalArgs.params;
+const ACCOUNT = { id: 'e8d9f9d4-41a3-8070-8330-8f901bcd2ad2' };
+const LINK = { id: '01a2ea8c-46b0-726d-9b18-c18e9db133a1' };
 
 beforeEach(async () => {
   jest.setSystemTime(new Date('2027-03-12T03:00:00Z'));
@@ -77,14 +79,14 @@ beforeEach(async () => {
 });
 
 test("every reply that the first release stored is kept, in today's shape", async () => {
-  const { user, replies } = await loadCache(vault);
+  const { user, replies } = (await loadCache(vault))!;
   expect(Object.keys(replies)).toEqual(Object.keys(released.replies));
   expect(replies).toMatchObject(released.replies);
   expect(routes['GET /me'].reply.safeParse(user).error).toBeUndefined();
 
   // Whatever is listed here needs an upgrade in `cache-upgrades.ts`.
   const lacking = Object.values(replies).flatMap(({ entry: { endpointName, data } }) =>
-    repliesIn(endpointName, data).flatMap(([route, reply]) =>
+    repliesIn(endpointName!, Object(data)).flatMap(([route, reply]) =>
       (routes[route].reply.safeParse(reply).error?.issues ?? []).map(
         ({ path }) => `${endpointName}: ${path.filter((key) => typeof key === 'string').join('.')}`,
       ),
@@ -93,15 +95,15 @@ test("every reply that the first release stored is kept, in today's shape", asyn
   expect([...new Set(lacking)]).toEqual([]);
 });
 
-test.each([
+test.each<[ScreenName, { id: string } | undefined, RegExp]>([
   ['Home', undefined, /775/],
   ['Credit', undefined, /775/],
   ['Assets', undefined, /마이너스 통장/],
   ['Loans', undefined, /₩8,000,000/],
   ['Spending', undefined, /₩37,100/],
   ['Raise', undefined, /15/],
-  ['Account', paramsOf('account'), /3333\*+000\d/],
-  ['Link', paramsOf('link'), /KakaoBank/],
+  ['Account', ACCOUNT, /3333\*+000\d/],
+  ['Link', LINK, /KakaoBank/],
 ])(
   'offline after the update, %s draws the old figures with their time',
   async (name, params, figure) => {
