@@ -2,12 +2,12 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { StatementFile } from '../../src/providers/statements/types';
-import expected from './samples/expected.json' with { type: 'json' };
+import expected from './files/expected.json' with { type: 'json' };
 
 export const SAMPLES = expected;
 
 export function samplePath(fileName: string): string {
-  return fileURLToPath(new URL(`samples/${fileName}`, import.meta.url));
+  return fileURLToPath(new URL(`files/${fileName}`, import.meta.url));
 }
 
 /** A sample by its file's name, with its password if it has one. */
