@@ -1,4 +1,6 @@
 import { addDays, addMonths, seoulDay } from '@csf/contract/time/seoul';
+import { readSample } from '@csf/server/testing/statements/samples';
+import { TYPED_LOAN, TYPED_SCORE } from '@csf/server/testing/whole/full-member';
 import { button, field } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support/personal';
 
@@ -39,6 +41,17 @@ const WORDS = {
 };
 
 const TABS = ['/', '/credit', '/assets', '/more'];
+// Past these, a screen has only more rows of one list.
+const BUTTONS_PRESSED = 12;
+
+async function addOwnMoney(owner) {
+  const { fileName, bytes, password } = readSample('kakaobank-plain.xlsx');
+  await owner.call('POST /imports', {
+    body: { fileName, password: password ?? undefined, file: bytes.toString('base64') },
+  });
+  await owner.call('POST /loans', { body: TYPED_LOAN });
+  await owner.call('POST /credit/scores', { body: TYPED_SCORE });
+}
 
 for (const [language, words] of Object.entries(WORDS)) {
   test.describe(language, () => {
@@ -67,6 +80,8 @@ for (const [language, words] of Object.entries(WORDS)) {
         await expect(main, here()).not.toContainText(words.trouble);
       }
 
+      // One language meets the empty states, and the other the filled screens.
+      if (language === 'en') await addOwnMoney(owner);
       await openAs(owner);
       const reached = new Set(TABS);
       for (const path of reached) {
@@ -74,7 +89,7 @@ for (const [language, words] of Object.entries(WORDS)) {
         await settle();
         await expectAccessible(page);
         await screenshot(page, `bare-${language}${path.replaceAll('/', '-')}`);
-        const count = await buttons.count();
+        const count = Math.min(await buttons.count(), BUTTONS_PRESSED);
         expect.soft(count, `ways on from ${path}`).toBeGreaterThan(0);
         for (let index = 0; index < count; index++) {
           await buttons.nth(index).click();
