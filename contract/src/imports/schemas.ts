@@ -73,7 +73,7 @@ const importedHolding = z.object({
 const importOutcome = fileFigures.extend({
   /** Null in a preview. */
   id: id.nullable(),
-  /** Each `balance` is the file's own, and null where it gives none. */
+  /** Each `balance` is the file's own: below zero for a drawn overdraft, null where it gives none. */
   accounts: z.array(importedHolding.extend({ balance: won.nullable() })),
   cards: z.array(importedHolding),
   loans: z.array(z.object({ name: z.string(), outstanding: won, rate: z.number().nullable() })),

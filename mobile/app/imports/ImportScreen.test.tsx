@@ -146,7 +146,7 @@ test('one password opens every file that shares it, and overlapping rows are new
 
   expect(screen.getByText('85 new transactions found')).toBeOnTheScreen();
   const banksalad = within(screen.getByLabelText('banksalad.zip'));
-  expect(banksalad.getByText('53 · 25 new')).toBeOnTheScreen();
+  expect(banksalad.getByText('25 new of 53')).toBeOnTheScreen();
   expect(banksalad.getByText('784')).toBeOnTheScreen();
   await press('Save 3 files');
   expect(saves(client)).toHaveLength(1);
@@ -231,4 +231,18 @@ test('Home invites a file while nothing is known, asks before leaving, and refre
   expect(client.requests('GET /home').length).toBeGreaterThan(asked);
   await press('See it on Home');
   expect(currentRoute()?.name).toBe('Home');
+});
+
+test('a save goes on after the member leaves, and says when it has ended', async () => {
+  const client = importingClient().reply('GET /home', aHome(NO_PROVIDERS));
+  const { currentRoute } = await renderScreen('Home', { client });
+  await press('Start with my files');
+  await choose(['kbank.xlsx']);
+  client.delay('POST /imports', 5_000);
+  await press('Save');
+  await press('Back');
+  await press('Leave');
+  expect(currentRoute()?.name).toBe('Home');
+  await advance(5_000);
+  expect(screen.getByText('21 transactions imported')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { wordError } from '@csf/contract/errors';
 import type { ImportOutcome } from '@csf/contract/imports/schemas';
 import { useState, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
@@ -29,12 +30,17 @@ export function ReadFileCard(props: ReadFileCardProps): ReactElement {
   const { outcome, isSettled, isAlone, removal } = props;
   const text = useText(importText);
   const format = useFormat();
+  const { space } = useTheme();
   const labels = useFileLabels();
   const [isOpen = isAlone, setOpen] = useState<boolean>();
   const isCard = outcome.accounts.length === 0 && outcome.cards.length > 0;
-  const rows = [text.rowCount(outcome.rows), ...(isSettled ? [text.added(outcome.added)] : [])];
+  const rows = text.rowCount(outcome.rows);
+  const news =
+    outcome.added === outcome.rows
+      ? text.allNew(rows)
+      : text.someNew(rows, text.rowCount(outcome.added));
   return (
-    <Card gap="sm" role="group" aria-label={outcome.fileName}>
+    <Card gap="sm" role="group" aria-label={outcome.fileName} style={{ paddingBottom: space.xs }}>
       <Row
         leading={
           <SourceMark institutionId={outcome.institutionId} isApp={outcome.kind === 'app'} />
@@ -43,7 +49,7 @@ export function ReadFileCard(props: ReadFileCardProps): ReactElement {
         subtitle={labels.period(outcome.period)}
         trailing={removal}
       />
-      <Fact label={text.rows} value={rows.join(' · ')} />
+      <Fact label={text.rows} value={isSettled && outcome.rows > 0 ? news : rows} />
       <Fact label={isCard ? text.cardIn : text.moneyIn} value={format.won(outcome.moneyIn)} />
       <Fact label={isCard ? text.cardOut : text.moneyOut} value={format.won(outcome.moneyOut)} />
       <CreditFacts outcome={outcome} />

@@ -8,6 +8,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { importText } from './words';
 
+type Held = ImportOutcome['cards'][number];
+
 /** A file's score and loans, where it has them. */
 export function CreditFacts({ outcome }: { outcome: ImportOutcome }): ReactElement {
   const { score, loans } = outcome;
@@ -50,29 +52,30 @@ export function FileContents({ outcome }: { outcome: ImportOutcome }): ReactElem
   const text = useText(importText);
   const format = useFormat();
   const language = useLanguage();
-  const holdings = [
-    ...outcome.accounts.map((it) => ({ ...it, icon: 'wallet' as const, fresh: text.newAccount })),
-    ...outcome.cards.map((it) => ({
-      ...it,
-      icon: 'card' as const,
-      fresh: text.newCard,
-      balance: null,
-    })),
-  ];
+  const noteOn = ({ last4, isNew }: Held, asNew: string, more?: string | false): string =>
+    [last4, isNew ? asNew : text.alreadyHeld, more].filter(Boolean).join(' · ');
+  const accounts = outcome.accounts.map((account, index) => (
+    <Row
+      key={`account ${index}`}
+      icon="wallet"
+      tone={account.isNew ? 'primary' : 'neutral'}
+      title={account.name}
+      subtitle={noteOn(account, text.newAccount, account.balance === null && text.noBalance)}
+      value={account.balance === null ? undefined : format.won(account.balance)}
+    />
+  ));
+  const cards = outcome.cards.map((card, index) => (
+    <Row
+      key={`card ${index}`}
+      icon="card"
+      tone={card.isNew ? 'primary' : 'neutral'}
+      title={card.name}
+      subtitle={noteOn(card, text.newCard)}
+    />
+  ));
   return (
     <>
-      <Section title={text.holdings}>
-        {holdings.map(({ name, last4, icon, isNew, fresh, balance }, index) => (
-          <Row
-            key={index}
-            icon={icon}
-            tone={isNew ? 'primary' : 'neutral'}
-            title={name}
-            subtitle={[last4, isNew ? fresh : text.alreadyHeld].filter(Boolean).join(' · ')}
-            value={balance === null ? undefined : format.won(balance)}
-          />
-        ))}
-      </Section>
+      <Section title={text.holdings}>{[...accounts, ...cards]}</Section>
       <Section title={text.loans}>
         {outcome.loans.map(({ name, rate, outstanding }, index) => (
           <Row

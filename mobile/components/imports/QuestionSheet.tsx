@@ -1,7 +1,7 @@
 import { filePassword } from '@csf/contract/imports/schemas';
 import { INSTITUTIONS } from '@csf/contract/institutions/directory';
 import { searchInstitutions } from '@csf/contract/links/search';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/base/Button';
 import { Stack } from '@/components/base/Layout';
@@ -31,6 +31,10 @@ function PasswordSheet({ file, onAnswer, onClose }: QuestionProps): ReactElement
   const form = useSchemaForm(passwordInput, { password: '' });
   const submit = form.submit(async (answer) => onAnswer(answer));
   const isWrong = file.failure?.code === 'file_password_wrong';
+  const { setFocus } = form;
+  useEffect(() => {
+    if (isWrong) setFocus('password', { shouldSelect: true });
+  }, [isWrong, setFocus]);
   return (
     <Sheet
       visible

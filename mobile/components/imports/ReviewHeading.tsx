@@ -6,8 +6,10 @@ import { Heading, Text } from '@/components/base/Text';
 import { baseText } from '@/components/base/words';
 import { isWaiting } from '@/hooks/imports/chosen-files';
 import type { ImportFlow } from '@/hooks/imports/useImport';
+import { totalAdded } from '@/hooks/imports/usePreview';
 import { useOnline } from '@/hooks/useOnline';
 import { useText } from '@/hooks/useText';
+import { CreditFacts } from './FileContents';
 import { importText } from './words';
 
 const LARGE_BYTES = 2 * 1024 * 1024;
@@ -39,15 +41,22 @@ export function ReviewHeading({ flow }: { flow: ImportFlow }): ReactElement {
   const text = useText(importText);
   const { retry } = useText(baseText);
   const isOnline = useOnline();
+  const isLarge = files.some(({ size }) => size > LARGE_BYTES);
 
+  if (flow.isSaving) return <Status title={text.saving} lines={[isLarge && text.large]} />;
   if (outcomes) {
-    const added = outcomes.reduce((sum, file) => sum + file.added, 0);
+    const added = totalAdded(outcomes);
     const known = outcomes.reduce((sum, file) => sum + file.rows, 0) - added;
+    const [withCredit] = outcomes
+      .filter(({ score, loans }) => score || loans.length > 0)
+      .sort((one, other) => other.period.to.localeCompare(one.period.to));
     return (
       <Status
         title={added > 0 ? text.found(added) : text.nothingNew}
-        lines={[known > 0 && text.known(known), text.notSavedYet]}
-      />
+        lines={[known > 0 && text.known(known), !flow.saveFailure && text.notSavedYet]}
+      >
+        {outcomes.length > 1 && withCredit && <CreditFacts outcome={withCredit} />}
+      </Status>
     );
   }
   if (previewFailure) {
@@ -71,7 +80,6 @@ export function ReviewHeading({ flow }: { flow: ImportFlow }): ReactElement {
   }
   const done = files.length - unread;
   const doing = waiting > 0 ? text.reading : text.comparing;
-  const isLarge = files.some(({ size }) => size > LARGE_BYTES);
   return (
     <Status title={isOnline ? doing : text.offline} lines={[isLarge && text.large]}>
       <ProgressBar

@@ -4,6 +4,7 @@ import { Divider, Stack } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
 import { EmptyState } from '@/components/base/States';
 import { useFileLabels } from '@/hooks/imports/useFileLabels';
+import { totalAdded } from '@/hooks/imports/usePreview';
 import { useText } from '@/hooks/useText';
 import { CreditFacts } from './FileContents';
 import { SourceMark } from './SourceMark';
@@ -12,7 +13,7 @@ import { importText } from './words';
 export function Saved({ outcomes }: { outcomes: ImportOutcome[] }): ReactElement {
   const text = useText(importText);
   const labels = useFileLabels();
-  const added = outcomes.reduce((sum, file) => sum + file.added, 0);
+  const added = totalAdded(outcomes);
   return (
     <EmptyState icon="checkmark" tone="success" title={text.saved(added)} message={text.savedHelp}>
       <Divider />

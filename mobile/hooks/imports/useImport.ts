@@ -1,14 +1,17 @@
-import type { ImportOutcome } from '@csf/contract/imports/schemas';
+import type { ImportOutcome, ImportReply } from '@csf/contract/imports/schemas';
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useMemo, useReducer, useState } from 'react';
+import { showToast } from '@/components/base/Toast';
+import { importText } from '@/components/imports/words';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { useLanguage } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
 import { useSaveImportMutation, type Upload } from '@/services/api/imports';
 import { pickStatements, readStatements } from '@/services/device/statement-picker';
-import { toFailure, type Failure } from '@/services/http/failure';
+import { isRefusal, toFailure, type Failure } from '@/services/http/failure';
 import { applyChange, isWaiting, uploadOf, type Answer, type ChosenFile } from './chosen-files';
-import { outcomesOf, usePreview, type Preview } from './usePreview';
+import { outcomesOf, totalAdded, usePreview, type Preview } from './usePreview';
 
 export interface ImportFlow {
   files: ChosenFile[];
@@ -36,6 +39,8 @@ function uploadOfAll([first, ...others]: ChosenFile[]): Upload | undefined {
 /** The files and their passwords live in this hook alone, and go when it does. */
 export function useImport(): ImportFlow {
   const language = useLanguage();
+  const text = useText(importText);
+  const navigation = useNavigation();
   const toastFailure = useFailureToast();
   const [files, change] = useReducer(applyChange, []);
   const [together, setTogether] = useState<Preview & { files: ChosenFile[] }>();
@@ -74,10 +79,19 @@ export function useImport(): ImportFlow {
     change({ type: 'added', files: added });
   }
 
+  /** For a member who left while it was saving. */
+  function tellOutcome(reply: ImportReply | undefined, error: unknown): void {
+    if (reply) return showToast(text.saved(totalAdded(outcomesOf(reply))), 'success');
+    const failure = toFailure(error, language);
+    showToast(isRefusal(failure) ? failure.message : text.saveUnknown, 'danger');
+  }
+
   async function save(): Promise<void> {
     if (!upload) return;
     // The same files give the same key, so a retry after a lost reply stores them once.
-    const { data } = await saveImport({ files: upload, key: files.map(({ id }) => id).join('') });
+    const key = files.map(({ id }) => id).join('');
+    const { data, error } = await saveImport({ files: upload, key });
+    if (!navigation.isFocused()) tellOutcome(data, error);
     if (!data) return;
     change({ type: 'cleared' });
     setTogether(undefined);

@@ -12,6 +12,10 @@ export function outcomesOf({ others, ...first }: ImportReply): Outcomes {
   return [first, ...others];
 }
 
+export function totalAdded(outcomes: ImportOutcome[]): number {
+  return outcomes.reduce((sum, { added }) => sum + added, 0);
+}
+
 /** Previews the upload whenever it changes and the device is online, and drops one that is overtaken. */
 export function usePreview(upload: Upload | undefined, onEnd: (preview: Preview) => void): void {
   const language = useLanguage();

@@ -129,7 +129,8 @@ test('a balance below zero is a debt until a later file shows it repaid, in eith
   };
   const totals = async () => (await owner.call('GET /home')).assets;
   const repaid = await upload('2026-11-01 09:00:00,입금,800000,300000,일반입금,월급,');
-  await upload('2026-10-01 09:00:00,출금,-600000,-500000,일반이체,월세,');
+  const drawn = await upload('2026-10-01 09:00:00,출금,-600000,-500000,일반이체,월세,');
+  expect(drawn.accounts[0].balance).toBe(-500_000);
   expect(await totals()).toMatchObject({ loan: 0, netWorth: 300_000 });
   await owner.call('DELETE /imports/:id', { params: { id: repaid.id } });
   expect(await totals()).toMatchObject({ loan: 500_000, netWorth: -500_000 });

@@ -36,7 +36,11 @@ export function contentsOf({ holdings, loans }: Statement, placements: Placement
     const { accountId: id, isNewAccount: isNew, added } = placement;
     const held = { id, name: facts.name, last4, isNew, rows: entries.length, added };
     if (facts.type === 'card') contents.cards.push(held);
-    else contents.accounts.push({ ...held, balance: facts.balance });
+    else
+      contents.accounts.push({
+        ...held,
+        balance: facts.debt ? -facts.debt.outstanding : facts.balance,
+      });
   }
   return contents;
 }
