@@ -34,6 +34,7 @@ function loans(old: Loan[], dates: Dates): Loan[] {
     const source = loan.source === 'bureau' ? 'bureau' : 'link';
     return {
       ...loan,
+      isPrincipalKnown: true,
       maturityDate: null,
       method: null,
       monthlyPayment: null,
