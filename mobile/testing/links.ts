@@ -62,6 +62,7 @@ export function someTotals(changes: Partial<AssetTotals> = {}): AssetTotals {
   const amounts = { deposit: 500_000, savings: 0, otherAssets: 0, loan: 0, netWorth: 500_000 };
   return {
     ...amounts,
+    loanCoverage: 'complete',
     accountCount: 1,
     linkCount: 1,
     staleLinkCount: 0,
@@ -112,6 +113,7 @@ export function withLinks(
     .reply('GET /accounts', {
       items: links.flatMap((link) => link.accounts),
       nextCursor: null,
+      otherLoans: [],
       questions: [],
       totals: links.length > 0 ? someTotals(totals) : null,
     });

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { assetTotals } from '../home/schemas';
+import { loan } from '../loans/schemas';
 import { done, id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
+import { accountInput } from './input';
 import { account, accountTransaction, pairingAnswer, pairingQuestion } from './schemas';
 
 export const accountsRoutes = {
@@ -10,8 +12,16 @@ export const accountsRoutes = {
     query: pageQuery.extend({ linkId: id.optional() }),
     reply: pageOf(account).extend({
       totals: assetTotals.nullable(),
+      /** The debts that no account stands for. */
+      otherLoans: z.array(loan),
       questions: z.array(pairingQuestion),
     }),
+  },
+  'POST /accounts': {
+    summary: 'Add an account or another asset by hand',
+    access: 'member',
+    body: accountInput,
+    reply: account,
   },
   'PUT /accounts/pairing': {
     summary: 'Say whether two accounts, or two cards, are one',
@@ -24,6 +34,19 @@ export const accountsRoutes = {
     access: 'member',
     params: idParams,
     reply: account,
+  },
+  'PUT /accounts/:id': {
+    summary: 'Change a typed account',
+    access: 'member',
+    params: idParams,
+    body: accountInput,
+    reply: account,
+  },
+  'DELETE /accounts/:id': {
+    summary: 'Delete a typed account. What another source says of it stays',
+    access: 'member',
+    params: idParams,
+    reply: done,
   },
   'PATCH /accounts/:id': {
     summary: "Leave an account, such as a group's, out of the totals, or put it back",

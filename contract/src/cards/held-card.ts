@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { freshness } from '../freshness/schemas';
 import { source } from '../loans/schemas';
 import { day, id, won } from '../route';
 
-/** A card as Credit detail lists it. Only the bureau knows limits, and only a link knows debit cards. */
+/** A bureau knows limits and no debit cards, and a link debit cards and no limits. */
 export const heldCard = z.object({
   id,
   institutionId: z.string().nullable(),
@@ -15,3 +16,12 @@ export const heldCard = z.object({
   source: z.enum([...source.options, 'typed', 'file']),
 });
 export type HeldCard = z.output<typeof heldCard>;
+
+/** A card as Credit detail lists it. */
+export const listedCard = heldCard.extend({
+  /** Empty where no source gives it. */
+  maskedNumber: z.string(),
+  /** Every source that lists the card, with the date of its limit and use. */
+  freshness,
+});
+export type ListedCard = z.output<typeof listedCard>;

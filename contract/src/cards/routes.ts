@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
+import { done, id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
+import { listedCard } from './held-card';
+import { cardInput } from './input';
 import { card, cardTransaction, monthOfCards, targetChange } from './schemas';
 
 export const cardsRoutes = {
@@ -8,6 +10,25 @@ export const cardsRoutes = {
     access: 'member',
     query: z.object({ month: month.optional() }),
     reply: monthOfCards,
+  },
+  'POST /cards': {
+    summary: "Add a credit card's limit and use by hand. `GET /credit` lists it",
+    access: 'member',
+    body: cardInput,
+    reply: listedCard,
+  },
+  'PUT /cards/:id': {
+    summary: 'Change a typed card',
+    access: 'member',
+    params: idParams,
+    body: cardInput,
+    reply: listedCard,
+  },
+  'DELETE /cards/:id': {
+    summary: 'Delete a typed card. What another source says of it stays',
+    access: 'member',
+    params: idParams,
+    reply: done,
   },
   'PATCH /cards/:id': {
     summary: "Set or remove a card's monthly target",

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { freshness } from '../freshness/schemas';
 import { typedAmount } from '../input/amount';
 import { linkStatus } from '../links/schemas';
-import { id, instant, month, pageOf, won } from '../route';
+import { day, id, instant, month, pageOf, won } from '../route';
 import { CATEGORIES } from './categories';
 import { MAX_MONTHLY_TARGET } from './spending';
 
@@ -33,6 +33,8 @@ export const card = z.object({
   spent: won,
   /** Whole percent of the target, which can pass 100. Null without a target. */
   progress: z.int().nullable(),
+  /** The stretches of days whose purchases are known. Outside them `spent` says nothing. */
+  covered: z.array(z.object({ from: day, to: day })),
   freshness,
 });
 export type Card = z.output<typeof card>;

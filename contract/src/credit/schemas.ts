@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { heldCard } from '../cards/held-card';
+import { listedCard } from '../cards/held-card';
 import { freshness, sourceKind } from '../freshness/schemas';
 import { loan } from '../loans/schemas';
 import { day, id, instant, month } from '../route';
@@ -89,7 +89,7 @@ export const creditDetail = creditStanding.extend({
   /** Newest first. */
   ownScores: z.array(ownScore),
   loans: z.array(loan),
-  cards: z.array(heldCard),
+  cards: z.array(listedCard),
 });
 export type CreditDetail = z.output<typeof creditDetail>;
 

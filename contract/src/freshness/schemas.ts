@@ -22,6 +22,8 @@ export const freshness = z.object({
   sources: z.array(sourceKind),
   /** Of its oldest part. Null when nothing has been read. */
   asOf: instant.nullable(),
+  /** In a total of several sources, the oldest part of each. */
+  asOfBySource: z.partialRecord(sourceKind, instant).optional(),
   gaps: z.array(gap),
 });
 export type Freshness = z.output<typeof freshness>;

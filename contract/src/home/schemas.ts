@@ -14,6 +14,8 @@ export const assetTotals = z.object({
   otherAssets: won,
   /** Every debt, whoever knows of it. */
   loan: won,
+  /** `unknown` while no source has told of debts, and `partial` while one could not be read. */
+  loanCoverage: z.enum(['complete', 'partial', 'unknown']),
   netWorth: won,
   /** With none, nothing is known of what the member holds, and net worth is the debts alone. */
   accountCount: z.int(),

@@ -145,6 +145,10 @@ export function likenessOf(
   const isTelling = any((one, other) => sharedBalance(one, other) % ROUND_WON !== 0);
   const isSure = isTelling || (isOneInstitution && isOneKind && hasOneBalance && hasOneName);
   if (isSure && !isTyped) return { verdict: 'same', strength };
+  const isCard = any((one) => one.facts.type === 'card');
+  if (isTyped && isCard && isOneInstitution && isOneKind && hasOneName) {
+    return { verdict: 'same', strength };
+  }
   const isSuggested = isOneKind && (isOneInstitution || hasOneBalance || hasOneName);
   return isSuggested || rows.byTime > 0 ? { verdict: 'unclear', strength } : undefined;
 }

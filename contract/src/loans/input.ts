@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { ErrorCode } from '../errors';
 import { typedAmount } from '../input/amount';
+import { orBlank } from '../input/blank';
 import { typedDay } from '../input/day';
-import { type Reading, typed } from '../input/reading';
+import { typedLabel } from '../input/label';
 import { cleanText } from '../input/text';
 import { id } from '../route';
 import { MAX_LOAN_NAME } from './errors';
@@ -12,12 +13,6 @@ const MAX_WON = 100_000_000_000;
 const MAX_RATE = 100;
 /** Unpaid interest can lift a balance past its principal: by this much in a year at the legal cap. */
 const MAX_GROWTH = 1.2;
-
-function readName(text: string): Reading<string> {
-  const value = cleanText(text.replace(/\p{Cc}/gu, ' '));
-  const fits = value.length > 0 && value.length <= MAX_LOAN_NAME;
-  return fits ? { ok: true, value } : { ok: false, problem: 'loan_name_length' };
-}
 
 /** Percent a year, from `5.4`, `5,4`, `연 5.4%` or `5.4프로`. */
 const typedRate = z.union([z.number(), z.string().max(30)]).transform((input, context) => {
@@ -30,17 +25,8 @@ const typedRate = z.union([z.number(), z.string().max(30)]).transform((input, co
   return z.NEVER;
 });
 
-/** Null where it is left out, null or blank. */
-function orBlank<Value, Input>(
-  schema: z.ZodType<Value, Input>,
-): z.ZodOptional<z.ZodType<Value | null, Input | string | null>> {
-  const blanked = (input: Input | string | null): Input | string | null =>
-    typeof input === 'string' && cleanText(input) === '' ? null : input;
-  return z.preprocess(blanked, schema.nullable()).optional();
-}
-
 const fields = z.object({
-  name: typed(readName),
+  name: typedLabel(MAX_LOAN_NAME, 'loan_name_length'),
   kind: z.string().pipe(z.enum(loanKind.options, 'loan_kind_unknown')),
   /** For an overdraft, its limit. */
   principal: typedAmount({ min: 1, max: MAX_WON }),

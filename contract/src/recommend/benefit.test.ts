@@ -52,11 +52,12 @@ test('the top three are ranked after the cap, and a lower fee breaks a tie', () 
 });
 
 test.each([
-  ['2024-05', ['2026-10', '2026-11', '2026-12']],
-  ['2026-11', ['2026-11', '2026-12']],
-  ['2027-01', []],
-])('in January 2027, a history from %s gives the months %j', (firstMonth, months) => {
-  expect(monthsToAverage('2027-01', firstMonth)).toEqual(months);
+  ['2024-05-20', ['2026-10', '2026-11', '2026-12']],
+  ['2026-11-02', ['2026-11', '2026-12']],
+  ['2026-11-29', ['2026-12']],
+  ['2027-01-01', []],
+])('in January 2027, a history from %s gives the months %j', (firstDay, months) => {
+  expect(monthsToAverage('2027-01', firstDay)).toEqual(months);
 });
 
 test('the average is over the months that count', () => {

@@ -5,10 +5,10 @@ import type { BenefitEstimate, BenefitLine, CatalogueCard } from './schemas';
 const MONTHS_BACK = [3, 2, 1];
 const TOP_COUNT = 3;
 
-/** The three full months before this one, or as many of them as the history reaches. */
-export function monthsToAverage(currentMonth: string, firstMonth: string): string[] {
+/** Of the three months before this one, those in which spending had begun by the first week. */
+export function monthsToAverage(currentMonth: string, firstDay: string): string[] {
   const months = MONTHS_BACK.map((back) => shiftMonth(currentMonth, -back));
-  return months.filter((month) => month >= firstMonth);
+  return months.filter((month) => firstDay <= `${month}-07`);
 }
 
 export function averageByCategory(

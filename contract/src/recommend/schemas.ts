@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { category, categoryAmount, coverage } from '../cards/schemas';
+import { freshness } from '../freshness/schemas';
 import { month, pageOf, won } from '../route';
 
 export const catalogueCard = z.object({
@@ -48,5 +49,7 @@ export const recommendation = pageOf(recommendedCard).extend({
   /** The part of the monthly average that came without a merchant's name and counts as `other`. */
   unnamedSpend: won,
   coverage,
+  /** Of the cards whose purchases were averaged. */
+  freshness,
 });
 export type Recommendation = z.output<typeof recommendation>;

@@ -1,8 +1,10 @@
+import type { HeldCard } from '../cards/held-card';
 import type { CreditDetail } from '../credit/schemas';
 import type { BureauLoan } from '../loans/schemas';
 import type { PlanStep } from '../raise/schemas';
 
-export interface CreditFacts extends Pick<CreditDetail, 'latest' | 'history' | 'cards'> {
+export interface CreditFacts extends Pick<CreditDetail, 'latest' | 'history' > {
+  cards: HeldCard[];
   loans: BureauLoan[];
 }
 

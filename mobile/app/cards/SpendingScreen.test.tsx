@@ -18,6 +18,7 @@ const card: Card = {
   monthlyTarget: null,
   spent: 150_000,
   progress: null,
+  covered: [{ from: '2026-01-07', to: '2027-01-06' }],
   freshness: JUST_SYNCED,
 };
 

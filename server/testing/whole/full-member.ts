@@ -24,6 +24,13 @@ export const TYPED_LOAN = {
   rate: '1.5%',
   startDate: '2024-02-29',
 } as const;
+export const TYPED_ACCOUNT = { name: '망원동 전세 보증금', kind: 'property', balance: '1억 2,345만' };
+export const TYPED_CARD = {
+  name: '장보기 전용 카드',
+  institutionId: 'lotte-card',
+  limit: '567만',
+  used: 1_234_500,
+};
 export const OWN_RAISE: RecordedRaiseForm = {
   bureau: 'NICE',
   items: ['pension'],
@@ -49,6 +56,8 @@ type Kind =
   | 'recordedRaise'
   | 'report'
   | 'score'
+  | 'typedAccount'
+  | 'typedCard'
   | 'typedLoan'
   | 'valuation'
   | 'unspentRaise'
@@ -98,6 +107,8 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   const loan = firstId((await member.call('GET /loans')).items);
   await member.call('POST /rate-cut', { body: { loanId: loan, changes: ['promotion'] } });
   const typedLoan = await member.call('POST /loans', { body: TYPED_LOAN });
+  const typedAccount = await member.call('POST /accounts', { body: TYPED_ACCOUNT });
+  const typedCard = await member.call('POST /cards', { body: TYPED_CARD });
   const score = await member.call('POST /credit/scores', { body: TYPED_SCORE });
   const card = firstId(link.cards);
   await member.call('PATCH /cards/:id', { params: { id: card }, body: { monthlyTarget: 876_000 } });
@@ -141,6 +152,8 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       recordedRaise: recordedRaise.id,
       report: report.id,
       score: score.id,
+      typedAccount: typedAccount.id,
+      typedCard: typedCard.id,
       typedLoan: typedLoan.id,
       valuation: valuation.id,
       unspentRaise: await approveItems(system, member, ['income']),

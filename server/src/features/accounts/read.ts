@@ -1,6 +1,6 @@
+import { loansWithoutAccount, withListedDebt } from '@csf/contract/accounts/debts';
 import type { Account, AccountTransaction } from '@csf/contract/accounts/schemas';
 import type { InputOf, ReplyOf } from '@csf/contract/client';
-import type { Loan } from '@csf/contract/loans/schemas';
 import type { Page } from '@csf/contract/route';
 import { pageOfList, pageSize } from '../../platform/db/paging';
 import { found } from '../../platform/errors';
@@ -16,19 +16,12 @@ import {
 } from '../ledger/service';
 import { totalsOf } from './totals';
 
-/** A loan's account shows the due date that Loan manager does. */
-function withDueDate(account: Account, loans: Loan[]): Account {
-  const loan = account.debt && loans.find(({ accountId }) => accountId === account.id);
-  if (!account.debt || !loan) return account;
-  return { ...account, debt: { ...account.debt, nextDueDate: loan.nextDueDate } };
-}
-
 async function accountsAmong(call: ReadCall, ledger: Ledger, books: Book[]): Promise<Account[]> {
   const { loans } = debtsOf(await call.summaries());
   const now = call.context.clock.now();
   return books
     .flatMap((book) => asAccount(ledger, book, now))
-    .map((account) => withDueDate(account, loans));
+    .map((account) => withListedDebt(account, loans));
 }
 
 function findBook({ books }: Ledger, id: string): Book {
@@ -41,12 +34,13 @@ export async function listAccounts(
 ): Promise<ReplyOf<'GET /accounts'>> {
   const { context, member } = call;
   const ledger = await loadLedger(context.db, member);
-  const accounts = (await accountsAmong(call, ledger, ledger.books)).filter(
-    ({ linkId }) => linkId === (query.linkId ?? linkId),
-  );
+  const summaries = await call.summaries();
+  const all = await accountsAmong(call, ledger, ledger.books);
+  const accounts = all.filter(({ linkId }) => linkId === (query.linkId ?? linkId));
   return {
     ...pageOfList(context, query, accounts),
-    totals: totalsOf(await call.summaries()),
+    totals: totalsOf(summaries),
+    otherLoans: loansWithoutAccount(debtsOf(summaries).loans, all),
     questions: await openQuestions(context.db, member, ledger),
   };
 }

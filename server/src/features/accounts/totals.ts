@@ -1,4 +1,5 @@
 import { combineFreshness } from '@csf/contract/freshness/combine';
+import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import type { Summaries } from '../../platform/summaries';
 import { debtsOf } from '../debts/service';
@@ -15,6 +16,11 @@ const NOTHING_HELD: Assets['totals'] = {
   freshness: combineFreshness([]),
 };
 
+function coverageOf({ asOf, gaps }: Freshness): AssetTotals['loanCoverage'] {
+  if (gaps.some(({ kind }) => kind === 'unread')) return 'partial';
+  return asOf === null ? 'unknown' : 'complete';
+}
+
 /** What the ledger holds less every debt. Null while neither knows of anything. */
 export function totalsOf(summaries: Summaries): AssetTotals | null {
   const assets = assetsOf(summaries);
@@ -27,6 +33,7 @@ export function totalsOf(summaries: Summaries): AssetTotals | null {
   return {
     ...held,
     loan,
+    loanCoverage: coverageOf(ofDebts),
     netWorth: held.deposit + held.savings + held.otherAssets - loan,
     freshness: combineFreshness([held.freshness, ofDebts]),
   };

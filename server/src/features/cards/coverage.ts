@@ -1,13 +1,27 @@
 import type { Coverage } from '@csf/contract/cards/schemas';
+import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { Period } from '@csf/contract/ledger/entries';
-import { joinPeriods } from '@csf/contract/ledger/merge-holdings';
+import { joinPeriods, mergeHoldings } from '@csf/contract/ledger/merge-holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
-import { type Book, feedStatus, type Ledger, linkedHolding, spendersIn } from '../ledger/service';
+import { type Book, feedStatus, freshnessOf, type Ledger, linkedHolding, spendersIn } from '../ledger/service';
 
 export function linkStatusOf({ sources }: Ledger, card: Book, now: Date): LinkStatus | null {
   const link = sources.get(linkedHolding(card)?.sourceId ?? '');
   return link ? feedStatus(link, now) : null;
+}
+
+/** Of its purchases, so a limit typed since then does not make them newer. */
+export function purchasesFreshness(ledger: Ledger, card: Book, now: Date): Freshness {
+  const [first, ...others] = card.holdings.filter(({ source }) => source !== 'typed');
+  const told = first ? { ...card, ...mergeHoldings([first, ...others]) } : card;
+  return freshnessOf(ledger, told, now);
+}
+
+/** The days of which anything is known. A working link is taken to reach today. */
+export function coveredDays(ledger: Ledger, card: Book, now: Date): Period[] {
+  const linked = linkStatusOf(ledger, card, now) === 'active' && linkedHolding(card)?.covered;
+  return joinPeriods(linked ? [...card.covered, { ...linked, to: seoulDay(now) }] : card.covered);
 }
 
 /** A working link is taken to reach today, and a closed card to have had no more to tell. */

@@ -1,2 +1,2 @@
-export { coverageOf } from './coverage';
+export { coverageOf, coveredDays, purchasesFreshness } from './coverage';
 export { categorised } from './spending';

@@ -18,8 +18,7 @@ import {
   type CardSpending,
   cardSpending,
   cardTransactionPage,
-  firstCardMonth,
-  freshnessOf,
+  firstCardDay,
   isDebitCardOf,
   isLive,
   type Ledger,
@@ -31,7 +30,7 @@ import {
   saveTarget,
   spendersIn,
 } from '../ledger/service';
-import { coverageOf, linkStatusOf } from './coverage';
+import { coverageOf, coveredDays, linkStatusOf, purchasesFreshness } from './coverage';
 
 export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
   return spending.map(({ merchant, amount }) => ({ category: categoryOf(merchant), amount }));
@@ -58,7 +57,8 @@ function toCard(
     monthlyTarget,
     spent,
     progress: monthlyTarget === null ? null : targetProgress(spent, monthlyTarget),
-    freshness: freshnessOf(ledger, card, now),
+    covered: coveredDays(ledger, card, now),
+    freshness: purchasesFreshness(ledger, card, now),
   };
 }
 
@@ -76,10 +76,10 @@ export async function monthOfCards(
   const currentMonth = seoulMonth(now);
   const month = askedMonth ?? currentMonth;
   const ledger = await loadLedger(db, member);
-  const [spending, targets, firstMonth] = await Promise.all([
+  const [spending, targets, firstDay] = await Promise.all([
     cardSpending(db, member, ledger, { fromMonth: month, toMonth: month }),
     loadTargets(db, member),
-    firstCardMonth(db, ledger),
+    firstCardDay(db, ledger),
   ]);
   const spenders = spendersIn(ledger);
   const used = new Set(spending.map(({ cardId }) => cardId));
@@ -91,7 +91,7 @@ export async function monthOfCards(
       ),
     nextCursor: null,
     month,
-    firstMonth: firstMonth ?? currentMonth,
+    firstMonth: firstDay?.slice(0, 7) ?? currentMonth,
     currentMonth,
     spent: totalOf(spending),
     categories: totalsByCategory(categorised(spending)),

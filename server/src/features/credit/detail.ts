@@ -12,7 +12,8 @@ import { creditFileOf, standingOf } from './summary';
 export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
   const { context, member } = call;
   const summaries = await call.summaries();
-  const { reasons, cards } = creditFileOf(summaries);
+  const { reasons, cards, latest, unscored } = creditFileOf(summaries);
+  const asOf = latest?.fetchedAt ?? unscored?.checkedAt ?? null;
   const today = seoulDay(context.clock.now());
   return {
     ...standingOf(summaries),
@@ -20,6 +21,6 @@ export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
     ownScores: await loadOwnScores(context.db, member),
     reasons,
     loans: debtsOf(summaries).loans.map((loan) => withComingDueDate(loan, today)),
-    cards: mergeCards(cards, assetsOf(summaries)?.cards ?? []),
+    cards: mergeCards({ cards, asOf }, assetsOf(summaries)?.cards ?? []),
   };
 }

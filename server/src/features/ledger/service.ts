@@ -3,6 +3,7 @@ export type { Placement } from './accounts/regroup';
 export { cardDays, type DayChanges, ledgerDays } from './days/changes';
 export { saveDays } from './days/repository';
 export { type NewHolding, saveProgress, type Source } from './sources/repository';
+export { removeTyped, saveTyped } from './sources/typed';
 export { addSource, type FiledHolding, putSource, removeSources } from './sources/write';
 
 // For the member's edits.
@@ -10,7 +11,7 @@ export { answerPairing, openQuestions, setExcluded } from './accounts/edits';
 export { loadTargets, removeTarget, saveTarget } from './accounts/targets-repository';
 
 // For readers.
-export { asAccount, feedStatus, freshnessOf, historyOf } from './accounts/present';
+export { asAccount, asListedCard, feedStatus, freshnessOf, historyOf } from './accounts/present';
 export { type Book, isLive, type Ledger, linkedHolding, loadLedger } from './books';
 export { accountTransactionPage } from './days/account-page';
 export { everyEntry } from './days/merged';
@@ -20,7 +21,7 @@ export {
   cardSpending,
   type CardTransaction,
   cardTransactionPage,
-  firstCardMonth,
+  firstCardDay,
   isDebitCardOf,
   spendersIn,
 } from './days/spending';

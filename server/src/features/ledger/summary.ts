@@ -1,16 +1,15 @@
 import type { AccountKind } from '@csf/contract/accounts/schemas';
-import type { HeldCard } from '@csf/contract/cards/held-card';
+import type { ListedCard } from '@csf/contract/cards/held-card';
 import { combineFreshness } from '@csf/contract/freshness/combine';
 import type { AssetTotals } from '@csf/contract/home/schemas';
-import { findInstitution } from '@csf/contract/institutions/directory';
 import { defineSummary, type Summaries } from '../../platform/summaries';
-import { asAccount, feedStatus } from './accounts/present';
-import { type Book, isLive, type Ledger, loadLedger } from './books';
+import { asAccount, asListedCard, feedStatus } from './accounts/present';
+import { isLive, type Ledger, loadLedger } from './books';
 
 export interface Assets {
   /** What is held. What is owed is the debts' to say, and its accounts are not counted here. */
-  totals: Omit<AssetTotals, 'loan' | 'netWorth'>;
-  cards: HeldCard[];
+  totals: Omit<AssetTotals, 'loan' | 'loanCoverage' | 'netWorth'>;
+  cards: ListedCard[];
   excludedIds: string[];
 }
 
@@ -36,23 +35,15 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
   };
 }
 
-function asHeldCard({ id, institutionId, facts, newest }: Book): HeldCard[] {
-  if (facts.type !== 'card') return [];
-  const { name, kind, limit, used, openedOn } = facts;
-  const institutionName = findInstitution(institutionId ?? '')?.name ?? '';
-  const source = newest.source === 'app' ? 'file' : newest.source;
-  return [{ id, institutionId, institutionName, name, kind, limit, used, openedOn, source }];
-}
-
 export const assetsSummary = defineSummary<Assets>({
   name: 'assets',
-  version: 2,
+  version: 3,
   async build({ clock }, db, member) {
     const ledger = await loadLedger(db, member);
     if (ledger.sources.size === 0) return null;
     return {
       totals: totalsOf(ledger, clock.now()),
-      cards: ledger.books.filter(isLive).flatMap(asHeldCard),
+      cards: ledger.books.filter(isLive).flatMap(asListedCard),
       excludedIds: ledger.books.filter(({ excluded }) => excluded).map(({ id }) => id),
     };
   },

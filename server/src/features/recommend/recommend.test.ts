@@ -65,6 +65,14 @@ test('a shorter history is averaged over the months that it has', async () => {
   });
 });
 
+test('a first month of two days is left out of the average', async () => {
+  const member = await debitSpender([purchase('2027-01-30', 10_000), purchase('2027-02-15', 90_000)]);
+  expect(await member.call('GET /cards/recommend')).toMatchObject({
+    months: ['2027-02'],
+    monthlySpend: [{ category: 'cafe', amount: 90_000 }],
+  });
+});
+
 test('a member with no links is told to link a card, even with the catalogue down', async () => {
   await harness.control('PUT /faults/lenders', { mode: 'down' });
   const member = await harness.newMember();
@@ -110,7 +118,7 @@ test('the catalogue is kept for an hour; after that, with it down, the member is
   });
 });
 
-test('an average over a month that an expired link missed is marked as partial', async () => {
+test('a month that an expired link saw only part of is left out, and the link is named', async () => {
   const purchases = [purchase('2027-02-03', 4500)];
   const customer = await newCustomer(harness, { cards: [{ purchases }] });
   await customer.link();
@@ -122,5 +130,9 @@ test('an average over a month that an expired link missed is marked as partial',
   expect((await customer.member.call('GET /cards/recommend')).coverage).toBe('complete');
 
   harness.advance(30 * 24 * HOUR_MS);
-  expect((await customer.member.call('GET /cards/recommend')).coverage).toBe('partial');
+  expect(await customer.member.call('GET /cards/recommend')).toMatchObject({
+    months: ['2027-02'],
+    monthlySpend: [{ amount: 4500 }],
+    freshness: { gaps: [{ kind: 'expired', institutionId: 'kakaobank' }] },
+  });
 });

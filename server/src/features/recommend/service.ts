@@ -1,61 +1,83 @@
 import type { Coverage } from '@csf/contract/cards/schemas';
 import { totalOf } from '@csf/contract/cards/spending';
+import { combineFreshness } from '@csf/contract/freshness/combine';
+import { coversMonth } from '@csf/contract/ledger/periods';
 import { averageByCategory, monthsToAverage, topCards } from '@csf/contract/recommend/benefit';
 import type { Recommendation } from '@csf/contract/recommend/schemas';
-import { seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
+import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
-import { categorised, coverageOf } from '../cards/service';
+import { categorised, coverageOf, coveredDays, purchasesFreshness } from '../cards/service';
 import {
   cardSpending,
-  firstCardMonth,
+  firstCardDay,
+  isLive,
+  type Ledger,
   loadLedger,
   periodOfMonths,
   spendersIn,
 } from '../ledger/service';
 
-function nothingYet(status: Recommendation['status'], coverage: Coverage): Recommendation {
+type Basis = Pick<Recommendation, 'months' | 'coverage' | 'freshness'>;
+
+function nothingYet(status: Recommendation['status'], basis: Basis): Recommendation {
   return {
+    ...basis,
     status,
     items: [],
     nextCursor: null,
     months: [],
     monthlySpend: [],
     unnamedSpend: 0,
-    coverage,
   };
+}
+
+/** Whole months only: those known for every card, or failing that, for any. */
+function basisOf(ledger: Ledger, firstDay: string | null, now: Date): Basis {
+  const cards = spendersIn(ledger);
+  const freshness = combineFreshness(
+    cards.filter(isLive).map((card) => purchasesFreshness(ledger, card, now)),
+  );
+  const coverageIn = (month: string): Coverage =>
+    coverageOf(ledger, periodOfMonths(month, month), now);
+  const currentMonth = seoulMonth(now);
+  if (coverageIn(currentMonth) === 'fetching') return { months: [], coverage: 'fetching', freshness };
+
+  const recent = firstDay ? monthsToAverage(currentMonth, firstDay) : [];
+  const whole = recent.filter((month) => coverageIn(month) === 'complete');
+  if (whole.length > 0 || recent.length === 0) return { months: whole, coverage: 'complete', freshness };
+  const months = recent.filter((month) =>
+    cards.some((card) => coversMonth(coveredDays(ledger, card, now), month)),
+  );
+  return { months, coverage: 'partial', freshness };
 }
 
 export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   const { context, member } = call;
-  const now = context.clock.now();
-  const currentMonth = seoulMonth(now);
   const ledger = await loadLedger(context.db, member);
-  const firstMonth = await firstCardMonth(context.db, ledger);
-  const months = firstMonth ? monthsToAverage(currentMonth, firstMonth) : [];
-  const toMonth = months.at(-1) ?? shiftMonth(currentMonth, -1);
-  const fromMonth = months[0] ?? toMonth;
-  const coverage = coverageOf(ledger, periodOfMonths(fromMonth, toMonth), now);
-  if (spendersIn(ledger).length === 0) return nothingYet('no_cards', coverage);
+  const basis = basisOf(ledger, await firstCardDay(context.db, ledger), context.clock.now());
+  const { months } = basis;
+  if (spendersIn(ledger).length === 0) return nothingYet('no_cards', basis);
   // An average over half-fetched months would be too low.
-  if (coverage === 'fetching') return nothingYet('fetching', coverage);
-  if (months.length === 0) return nothingYet('no_spending', coverage);
+  if (basis.coverage === 'fetching') return nothingYet('fetching', basis);
 
-  const spending = await cardSpending(context.db, member, ledger, { fromMonth, toMonth });
+  const monthly = months.map((month) =>
+    cardSpending(context.db, member, ledger, { fromMonth: month, toMonth: month }),
+  );
+  const spending = (await Promise.all(monthly)).flat();
   const spent = totalOf(spending);
   const unnamed = totalOf(spending.filter(({ merchant }) => merchant === null));
-  if (spent <= 0) return nothingYet('no_spending', coverage);
-  if (unnamed === spent) return nothingYet('no_merchant_names', coverage);
+  if (spent <= 0) return nothingYet('no_spending', basis);
+  if (unnamed === spent) return nothingYet('no_merchant_names', basis);
 
   const monthlySpend = averageByCategory(categorised(spending), months.length);
   const best = topCards(await fetchCardCatalogue(context, call.signal), monthlySpend);
   return {
+    ...basis,
     status: 'ready',
     items: best.map(({ baseRate, categoryRates, ...card }) => card),
     nextCursor: null,
-    months,
     monthlySpend,
     unnamedSpend: Math.round(unnamed / months.length),
-    coverage,
   };
 }

@@ -1,5 +1,7 @@
 import type { Account, HistoryProgress, PairingSide } from '@csf/contract/accounts/schemas';
+import type { ListedCard } from '@csf/contract/cards/held-card';
 import type { Freshness, Gap } from '@csf/contract/freshness/schemas';
+import { findInstitution } from '@csf/contract/institutions/directory';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { payableDueDate } from '@csf/contract/loans/overdue';
 import { type Book, isLive, type Ledger, linkedHolding } from '../books';
@@ -59,6 +61,27 @@ export function asAccount(ledger: Ledger, book: Book, now: Date): Account[] {
       covered,
       sources: holdings.map(({ sourceId, source }) => ({ id: sourceId, kind: source })),
       freshness: freshnessOf(ledger, book, now),
+    },
+  ];
+}
+
+/** Empty for an account, so that a mixed list can be flat-mapped. */
+export function asListedCard({ id, institutionId, facts, newest, holdings }: Book): ListedCard[] {
+  if (facts.type !== 'card') return [];
+  const { type: _, ...card } = facts;
+  const sources = [...new Set(holdings.map(({ source }) => source))].sort();
+  const usedAt = holdings
+    .filter((holding) => holding.facts.type === 'card' && holding.facts.used !== null)
+    .flatMap(({ asOf }) => asOf ?? []);
+  const unlinked = sources.every((source) => source === 'typed') ? 'typed' : 'file';
+  return [
+    {
+      id,
+      institutionId,
+      institutionName: findInstitution(institutionId ?? '')?.name ?? '',
+      ...card,
+      source: sources.includes('link') ? 'link' : unlinked,
+      freshness: { sources, asOf: usedAt.sort().at(-1) ?? newest.asOf, gaps: [] },
     },
   ];
 }

@@ -145,8 +145,8 @@ export async function cardTransactionPage(
   return { items, nextCursor: null };
 }
 
-/** The earliest month with a row on any card. */
-export async function firstCardMonth(db: Db, ledger: Ledger): Promise<string | null> {
+/** The earliest day with a row on any card. */
+export async function firstCardDay(db: Db, ledger: Ledger): Promise<string | null> {
   const holdingIds = spendersIn(ledger).flatMap(({ holdings }) => idsOf(holdings));
-  return (await firstStoredDay(db, holdingIds))?.slice(0, 7) ?? null;
+  return (await firstStoredDay(db, holdingIds)) ?? null;
 }
