@@ -52,6 +52,13 @@ const darkColors: typeof lightColors = {
   overlay: 'rgba(0, 0, 0, 0.6)',
 };
 
+/** The internet-only banks' own colours, by which their customers know them in either theme. */
+const bankTiles: Partial<Record<string, { face: string; ink: string }>> = {
+  kakaobank: { face: '#FFE300', ink: '#1E1E1E' },
+  'k-bank': { face: '#0114A7', ink: '#FFFFFF' },
+  'toss-bank': { face: '#0064FF', ink: '#FFFFFF' },
+};
+
 export type Weight = '400' | '500' | '600' | '700';
 
 function typeStyle(
@@ -66,6 +73,7 @@ export const lightTheme = {
   isDark: false,
   colors: lightColors,
   tones: lightTones,
+  bankTiles,
   space: { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 },
   radius: { sm: 6, md: 10, lg: 14, xl: 20, round: 9999 },
   type: {

@@ -8,3 +8,9 @@ export function touchesMonth(periods: readonly Period[], month: string): boolean
 export function coversMonth(periods: readonly Period[], month: string): boolean {
   return periods.some(({ from, to }) => from <= `${month}-01` && to >= lastDayOfMonth(month));
 }
+
+/** For a month that these periods, oldest first, do not touch: the last before it, or the first. */
+export function nearestCoveredMonth(periods: readonly Period[], month: string): string | undefined {
+  const before = periods.findLast(({ to }) => to < `${month}-01`);
+  return (before?.to ?? periods[0]?.from)?.slice(0, 7);
+}

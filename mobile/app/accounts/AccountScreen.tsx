@@ -1,15 +1,16 @@
 import type { AccountTransaction } from '@csf/contract/accounts/schemas';
-import { seoulDay, seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
+import { seoulDay } from '@csf/contract/time/seoul';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AccountSummary } from '@/components/accounts/AccountSummary';
-import { isFetchingHistory } from '@/components/accounts/history';
+import { EmptyMonth } from '@/components/accounts/EmptyMonth';
+import { isFetchingHistory, isTyped, lastMonthOf } from '@/components/accounts/history';
 import { TransactionRow } from '@/components/accounts/TransactionRow';
 import { accountText } from '@/components/accounts/words';
+import { IconButton } from '@/components/base/Button';
 import { MonthStepper } from '@/components/base/MonthStepper';
 import { Page } from '@/components/base/Page';
-import { EmptyState, QueryState, shownData } from '@/components/base/States';
+import { QueryState, shownData } from '@/components/base/States';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { useFormat } from '@/hooks/useFormat';
 import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +21,6 @@ import {
 } from '@/services/api/accounts';
 import { itemsOf } from '@/services/api/endpoints';
 import { useSyncLinkMutation } from '@/services/api/links';
-import { serverNow } from '@/services/clock';
 
 function dayOf(transaction: AccountTransaction | undefined): string | undefined {
   return transaction && seoulDay(transaction.postedAt);
@@ -35,56 +35,38 @@ function useFollowCount(count: number | undefined, refetch: () => unknown): void
   }, [count, refetch]);
 }
 
-export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
+export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): ReactElement {
   const text = useText(accountText);
-  const format = useFormat();
   const toastFailure = useFailureToast();
   const params = { id: route.params.id };
-  const thisMonth = seoulMonth(new Date(serverNow()));
-  const [month, setMonth] = useState(thisMonth);
+  const [chosenMonth, setMonth] = useState<string>();
   const [sync] = useSyncLinkMutation();
 
   const known = accountsApi.endpoints.account.useQueryState({ params });
   const isFilling = known.currentData && isFetchingHistory(known.currentData) && !known.isError;
   const query = useAccountQuery({ params }, useSyncPolling(isFilling));
   const account = shownData(query);
-  const history = useAccountHistoryInfiniteQuery({ params, query: { month } });
-  useFollowCount(account?.history.transactionCount, history.refetch);
+  const lastMonth = account && lastMonthOf(account);
+  const month = lastMonth && (chosenMonth ?? lastMonth);
+  const history = useAccountHistoryInfiniteQuery({ params, query: { month } }, { skip: !month });
+  useFollowCount(month ? account?.history.transactionCount : undefined, history.refetch);
 
-  const rows = account ? itemsOf(history.currentData) : [];
+  const rows = month ? itemsOf(history.currentData) : [];
   const linkId = account?.linkId;
   const firstMonth = account?.openedOn?.slice(0, 7);
-  const earlier = {
-    label: text.earlierMonth,
-    variant: 'secondary',
-    onPress: () => setMonth(shiftMonth(month, -1)),
-  } as const;
-  const noRows = (
-    <EmptyState
-      icon="receipt"
-      tone="neutral"
-      title={text.noRows(format.month(month))}
-      action={!firstMonth || month > firstMonth ? earlier : undefined}
-    />
-  );
+  const refresh = linkId
+    ? () => sync({ params: { id: linkId } }).unwrap().catch(toastFailure)
+    : undefined;
+  const edit = (): void => navigation.navigate('AccountForm', params);
 
   return (
     <Page
       title={account?.name ?? text.title}
-      below={
-        account && (
-          <MonthStepper month={month} min={firstMonth} max={thisMonth} onChange={setMonth} />
-        )
-      }
+      right={account && isTyped(account) && <IconButton icon="create" label={text.edit} onPress={edit} />}
+      below={month && <MonthStepper month={month} min={firstMonth} max={lastMonth} onChange={setMonth} />}
       query={query}
-      onRefresh={
-        linkId
-          ? () =>
-              sync({ params: { id: linkId } })
-                .unwrap()
-                .catch(toastFailure)
-          : undefined
-      }
+      onRefresh={refresh}
+      scrollKey={month}
       list={{
         items: rows,
         joined: true,
@@ -102,10 +84,17 @@ export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
       <QueryState query={query}>
         {(shown) => (
           <>
-            <AccountSummary account={shown} />
-            <QueryState query={history}>
-              {() => rows.length === 0 && !isFetchingHistory(shown) && noRows}
-            </QueryState>
+            <AccountSummary account={shown} renew={{ link: refresh, typed: edit }} />
+            {month && (
+              <QueryState query={history}>
+                {() =>
+                  rows.length === 0 &&
+                  !isFetchingHistory(shown) && (
+                    <EmptyMonth month={month} covered={shown.covered} min={firstMonth} onChange={setMonth} />
+                  )
+                }
+              </QueryState>
+            )}
           </>
         )}
       </QueryState>

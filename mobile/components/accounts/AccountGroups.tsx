@@ -1,12 +1,13 @@
-import type { Account } from '@csf/contract/accounts/schemas';
+import { type Account, accountKind } from '@csf/contract/accounts/schemas';
+import type { Loan } from '@csf/contract/loans/schemas';
 import type { ReactElement } from 'react';
 import { Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useText } from '@/hooks/useText';
 import { AccountRow } from './AccountRow';
 import { hasBalance } from './amounts';
-import { ACCOUNT_KINDS } from './Totals';
-import { totalsText } from './totals-words';
+import { DebtRow } from './DebtRow';
+import { accountText } from './words';
 
 /** The everyday account first and closed ones last; otherwise as the institution lists them. */
 function placeOf(account: Account): number {
@@ -14,10 +15,16 @@ function placeOf(account: Account): number {
   return account.product === 'checking' ? 0 : 1;
 }
 
-export function AccountGroups({ accounts }: { accounts: Account[] }): ReactElement {
-  const text = useText(totalsText);
+interface AccountGroupsProps {
+  accounts: Account[];
+  /** Debts that have no account. */
+  loans?: Loan[];
+}
+
+export function AccountGroups({ accounts, loans = [] }: AccountGroupsProps): ReactElement {
+  const text = useText(accountText);
   const ordered = [...accounts].sort((first, second) => placeOf(first) - placeOf(second));
-  const kinds = ACCOUNT_KINDS.filter((kind) => accounts.some((account) => account.kind === kind));
+  const kinds = accountKind.options.filter((kind) => accounts.some((account) => account.kind === kind) || (kind === 'loan' && loans.length > 0));
   return (
     <>
       {kinds.map((kind) => (
@@ -30,6 +37,7 @@ export function AccountGroups({ accounts }: { accounts: Account[] }): ReactEleme
             .map((account) => (
               <AccountRow key={account.id} account={account} />
             ))}
+          {kind === 'loan' && loans.map((loan) => <DebtRow key={loan.id} loan={loan} />)}
         </Stack>
       ))}
     </>

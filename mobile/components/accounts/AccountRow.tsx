@@ -1,16 +1,26 @@
-import type { Account, AccountProduct } from '@csf/contract/accounts/schemas';
+import type { Account, AccountKind, AccountProduct } from '@csf/contract/accounts/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
+import type { Tone } from '@/theme';
 import { AccountMarks } from './AccountMarks';
 import { balanceLines, hasBalance } from './amounts';
-import { KIND_TONES } from './Totals';
 import { accountText } from './words';
 
-export const PRODUCT_ICONS: Record<AccountProduct, IconName> = {
+const KIND_LOOKS: Record<AccountKind, { icon: IconName; tone: Tone }> = {
+  deposit: { icon: 'wallet', tone: 'primary' },
+  savings: { icon: 'trending-up', tone: 'success' },
+  investment: { icon: 'stats-chart', tone: 'secondary' },
+  property: { icon: 'home', tone: 'secondary' },
+  other: { icon: 'folder', tone: 'secondary' },
+  loan: { icon: 'cash', tone: 'warning' },
+};
+
+const PRODUCT_ICONS: Partial<Record<AccountProduct, IconName>> = {
   checking: 'wallet',
   parking: 'cube',
   coin_box: 'sparkles',
@@ -22,7 +32,6 @@ export const PRODUCT_ICONS: Record<AccountProduct, IconName> = {
   weekly_savings: 'calendar',
   housing_subscription: 'home',
   loan: 'cash',
-  other: 'folder',
 };
 
 /** The one thing beside the balance that a holder of this product looks for. */
@@ -43,18 +52,21 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
   const note = useNote(account);
   const isKnown = hasBalance(account);
   const isCounted = isKnown && !account.excluded;
+  // A link's own date heads its card.
+  const isDatedAbove = account.freshness.sources.every((source) => source === 'link');
   return (
     <Row
-      icon={PRODUCT_ICONS[account.product]}
-      tone={isCounted ? KIND_TONES[account.kind] : 'neutral'}
+      icon={PRODUCT_ICONS[account.product] ?? KIND_LOOKS[account.kind].icon}
+      tone={isCounted ? KIND_LOOKS[account.kind].tone : 'neutral'}
       title={account.name}
-      subtitle={account.maskedNumber}
+      subtitle={account.maskedNumber || undefined}
       value={isKnown ? balance : undefined}
       valueColor={isCounted ? 'text' : 'subtle'}
       valueNote={otherCurrencies.join(' · ') || note}
       trailing={false}
       onPress={() => navigation.navigate('Account', { id: account.id })}
     >
+      {!isDatedAbove && <AsOf freshness={account.freshness} brief="all" />}
       <AccountMarks item={account} />
     </Row>
   );

@@ -2,6 +2,7 @@ import type { Account } from '@csf/contract/accounts/schemas';
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AsOf, type AsOfProps } from '@/components/base/AsOf';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
@@ -10,6 +11,7 @@ import { Fact } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Toggle } from '@/components/form/Toggle';
 import { Monogram } from '@/components/base/Monogram';
+import { useCoveredDays } from '@/hooks/accounts/useCoveredDays';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
@@ -45,12 +47,15 @@ function Balance({ account }: { account: Account }): ReactElement {
   );
 }
 
-function Facts({ account }: { account: Account }): ReactElement {
+function Facts({ account }: { account: Account }): ReactElement | null {
   const text = useText(accountText);
   const format = useFormat();
   const { rate, debt, product, openedOn, maturesOn } = account;
+  const covered = useCoveredDays(account.covered);
+  if (rate === null && !debt && !openedOn && !maturesOn && !covered) return null;
   return (
     <Stack gap="sm">
+      <Divider />
       {rate !== null && <Fact label={text.rate} value={format.rate(rate)} />}
       {debt && (
         <Fact
@@ -61,6 +66,7 @@ function Facts({ account }: { account: Account }): ReactElement {
       {debt?.nextDueDate && <Fact label={text.nextDue} value={format.day(debt.nextDueDate)} />}
       {openedOn && <Fact label={text.opened} value={format.day(openedOn)} />}
       {maturesOn && <Fact label={text.matures} value={format.day(maturesOn)} />}
+      {covered && <Text variant="caption" color="subtle">{covered}</Text>}
     </Stack>
   );
 }
@@ -84,40 +90,43 @@ function Exclusion({ account }: { account: Account }): ReactElement {
   );
 }
 
-export function AccountSummary({ account }: { account: Account }): ReactElement {
+interface AccountSummaryProps extends Pick<AsOfProps, 'renew'> {
+  account: Account;
+}
+
+export function AccountSummary({ account, renew }: AccountSummaryProps): ReactElement {
   const text = useText(accountText);
   const language = useLanguage();
   const navigation = useNavigation();
   const institution = findInstitution(account.institutionId ?? '');
   const owner = institution && institutionNameIn(language, institution);
+  const { product, kind, maskedNumber, state, freshness } = account;
+  const what = product === 'other' ? text.kinds[kind] : text.products[product];
   const isKnown = hasBalance(account);
-  const canExclude = isKnown && account.kind !== 'loan' && account.product !== 'foreign_currency';
+  const canExclude = isKnown && kind !== 'loan' && product !== 'foreign_currency';
   return (
     <Card>
       <Inline gap="md">
         {institution && <Monogram institution={institution} size={36} />}
         <Stack gap="none" grow>
           <Text variant="small" weight="600">
-            {[owner, text.products[account.product]].filter(Boolean).join(' · ')}
+            {[owner, what].filter(Boolean).join(' · ')}
           </Text>
-          <Text variant="caption" color="subtle">
-            {account.maskedNumber}
-          </Text>
+          {maskedNumber !== '' && <Text variant="caption" color="subtle">{maskedNumber}</Text>}
         </Stack>
       </Inline>
-      {account.state === 'active' ? (
-        <AccountMarks item={{ ...account, excluded: false }} />
+      {state === 'active' && <AccountMarks item={{ ...account, excluded: false }} />}
+      {state === 'closed' || state === 'not_consented' ? (
+        <Banner tone="neutral" message={text.stateHelp[state]} />
       ) : (
-        <Banner
-          tone={account.state === 'failed' ? 'warning' : 'neutral'}
-          message={text.stateHelp[account.state]}
-        />
+        <Stack gap="none">
+          {isKnown && <Balance account={account} />}
+          <AsOf freshness={freshness} renew={renew} />
+        </Stack>
       )}
-      {isKnown && <Balance account={account} />}
       {isKnown && <ProductProgress account={account} />}
-      <Divider />
       <Facts account={account} />
-      {isKnown && account.kind === 'loan' && (
+      {isKnown && kind === 'loan' && (
         <Button
           variant="secondary"
           compact

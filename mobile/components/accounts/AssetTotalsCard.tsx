@@ -1,45 +1,25 @@
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
-import { Text } from '@/components/base/Text';
-import { ImportButton } from '@/components/imports/ImportButton';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
-import { useOffering } from '@/hooks/useOffering';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
+import { AccountsInvitation } from './AccountsInvitation';
 import { Totals } from './Totals';
 import { totalsText } from './totals-words';
 
 export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): ReactElement {
   const text = useText(totalsText);
   const navigation = useNavigation();
-  const { canOpen } = useOffering();
-  const { isRefreshing } = useLinkRefresh(assets);
-
-  if (!assets) {
-    return (
-      <Card title={text.title}>
-        <Text variant="small" color="muted">
-          {canOpen('LinkInstitution') ? text.linkHelp : text.importHelp}
-        </Text>
-        {canOpen('LinkInstitution') && (
-          <Button
-            variant="secondary"
-            icon="link"
-            label={text.link}
-            needsNetwork
-            onPress={() => navigation.navigate('LinkInstitution')}
-          />
-        )}
-        <ImportButton />
-      </Card>
-    );
-  }
-  const seeAll = (): void => navigation.navigate('Tabs', { screen: 'Assets' });
+  const toastFailure = useFailureToast();
+  const { refresh, isRefreshing } = useLinkRefresh(assets);
+  const seeAll = { label: text.seeAll, onPress: () => navigation.navigate('Tabs', { screen: 'Assets' }) };
+  const renew = { link: () => void refresh().catch(toastFailure) };
   return (
-    <Card title={text.title} action={{ label: text.seeAll, onPress: seeAll }}>
-      <Totals totals={assets} isRefreshing={isRefreshing} />
+    <Card title={text.title} action={assets ? seeAll : undefined}>
+      {assets && <Totals totals={assets} isRefreshing={isRefreshing} renew={renew} />}
+      {!assets?.accountCount && <AccountsInvitation />}
     </Card>
   );
 }

@@ -2,23 +2,17 @@ import type { AssetTotals } from '@csf/contract/home/schemas';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { Badge } from '@/components/base/Badge';
-import { Inline, Stack } from '@/components/base/Layout';
+import { AsOf, type AsOfProps } from '@/components/base/AsOf';
+import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
+import type { Tone } from '@/theme';
 import { totalsText } from './totals-words';
 
-export const ACCOUNT_KINDS = ['deposit', 'savings', 'loan'] as const;
-export const KIND_TONES = {
-  deposit: 'primary',
-  savings: 'success',
-  investment: 'secondary',
-  property: 'secondary',
-  other: 'neutral',
-  loan: 'warning',
-} as const;
+const PARTS = ['deposit', 'savings', 'otherAssets'] as const;
+const PART_TONES = { deposit: 'primary', savings: 'success', otherAssets: 'secondary' } as const;
 
 const Dot = styled.View`
   width: 10px;
@@ -26,64 +20,79 @@ const Dot = styled.View`
   border-radius: 5px;
 `;
 
-/** The three totals side by side. The lines below it say the same in words. */
-function ShareBar({ totals }: { totals: AssetTotals }): ReactElement {
-  const { tones } = useTheme();
+function Line({ tone, label, value }: { tone: Tone; label: string; value: string }): ReactElement {
   return (
-    <Inline aria-hidden style={{ gap: 3 }}>
-      {ACCOUNT_KINDS.filter((kind) => totals[kind] > 0).map((kind) => (
-        <Dot
-          key={kind}
-          style={{ flexGrow: totals[kind], backgroundColor: tones[KIND_TONES[kind]].fill }}
-        />
-      ))}
+    <Inline wrap accessible>
+      <Dot style={{ backgroundColor: useTheme().tones[tone].fill }} />
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+      <View style={{ flexGrow: 1 }} />
+      <Text variant="small" weight="600">
+        {value}
+      </Text>
     </Inline>
   );
 }
 
-interface TotalsProps {
-  totals: AssetTotals;
-  isRefreshing: boolean;
-}
-
-export function Totals({ totals, isRefreshing }: TotalsProps): ReactElement {
+/** What is held, as a bar and in words. A debt is no part of it. */
+function Held({ totals }: { totals: AssetTotals }): ReactElement | null {
   const text = useText(totalsText);
   const format = useFormat();
   const { tones } = useTheme();
+  const parts = PARTS.filter((part) => totals[part] > 0);
+  if (parts.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      <Inline aria-hidden testID="held-bar" style={{ gap: 3 }}>
+        {parts.map((part) => (
+          <Dot key={part} style={{ flexGrow: totals[part], backgroundColor: tones[PART_TONES[part]].fill }} />
+        ))}
+      </Inline>
+      {parts.map((part) => (
+        <Line key={part} tone={PART_TONES[part]} label={text.parts[part]} value={format.won(totals[part])} />
+      ))}
+      <Divider />
+    </Stack>
+  );
+}
+
+function useOwed({ loan, loanCoverage }: AssetTotals): string {
+  const text = useText(totalsText);
+  const format = useFormat();
+  if (loan === 0) return loanCoverage === 'complete' ? format.won(0) : text.loanUnknown;
+  return loanCoverage === 'partial' ? text.atLeast(format.won(loan)) : format.won(loan);
+}
+
+interface TotalsProps extends Pick<AsOfProps, 'isRefreshing' | 'renew' | 'brief'> {
+  totals: AssetTotals;
+}
+
+/** With no account known there is no net worth to give, only the debts, if any. */
+export function Totals({ totals, ...asOf }: TotalsProps): ReactElement | null {
+  const text = useText(totalsText);
+  const format = useFormat();
   const isCramped = useIsCramped();
-  const age = totals.lastSyncAt && text.updated(format.dateTime(totals.lastSyncAt));
+  const owed = useOwed(totals);
+  const hasAccounts = totals.accountCount > 0;
+  if (!hasAccounts && totals.loan === 0) return null;
+  const heading = totals.loanCoverage === 'unknown' ? text.held : text.netWorth;
   return (
     <>
       <Stack gap="none">
-        <Inline wrap justify="space-between">
-          <Text variant="small" color="muted">
-            {text.netWorth}
-          </Text>
-          <Text variant="caption" color="subtle">
-            {isRefreshing ? text.updating : age}
-          </Text>
-        </Inline>
-        <Text variant={isCramped ? 'heading' : 'figure'} testID="net-worth">
-          {format.wonSummary(totals.netWorth)}
+        <Text variant="small" color="muted">
+          {hasAccounts ? heading : text.loan}
         </Text>
+        <Text variant={isCramped ? 'heading' : 'figure'} testID={hasAccounts ? 'net-worth' : undefined}>
+          {format.wonSummary(hasAccounts ? totals.netWorth : totals.loan)}
+        </Text>
+        <AsOf freshness={totals.freshness} {...asOf} />
       </Stack>
-      <ShareBar totals={totals} />
-      <Stack gap="sm">
-        {ACCOUNT_KINDS.map((kind) => (
-          <Inline key={kind} wrap>
-            <Dot style={{ backgroundColor: tones[KIND_TONES[kind]].fill }} />
-            <Text variant="small" color="muted">
-              {text.kinds[kind]}
-            </Text>
-            <View style={{ flexGrow: 1 }} />
-            <Text variant="small" weight="600">
-              {format.won(totals[kind])}
-            </Text>
-          </Inline>
-        ))}
-      </Stack>
-      {totals.staleLinkCount > 0 && (
-        <Badge tone="warning" icon="time" label={text.stale(totals.staleLinkCount)} />
+      {hasAccounts && (
+        <Stack gap="sm">
+          <Held totals={totals} />
+          <Line tone="warning" label={text.loan} value={owed} />
+        </Stack>
       )}
     </>
   );

@@ -32,7 +32,7 @@ interface TransactionRowProps {
 export const TransactionRow = memo(function TransactionRow(
   props: TransactionRowProps,
 ): ReactElement {
-  const { postedAt, hasTime, type, currency, amount, balance, interest, channel } =
+  const { postedAt, hasTime, type, currency, amount, balance, interest, channel, note } =
     props.transaction;
   const text = useText(accountText);
   const language = useLanguage();
@@ -62,7 +62,9 @@ export const TransactionRow = memo(function TransactionRow(
         value={(isIncoming ? '+' : '') + money(amount)}
         valueColor={isIncoming ? 'primary' : 'text'}
         valueNote={balance === null ? undefined : money(balance)}
-      />
+      >
+        {note && <Text variant="small" color="primary">{note}</Text>}
+      </Row>
     </Slice>
   );
 });

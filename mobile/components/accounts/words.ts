@@ -5,6 +5,8 @@ import { defineText } from '@/utils/text';
 export const accountText = defineText({
   ko: {
     title: '계좌',
+    edit: '고치기',
+    kinds: { deposit: '입출금·예금', savings: '적금', investment: '투자', property: '부동산·보증금', other: '기타 자산', loan: '대출' },
     products: {
       checking: '입출금 계좌',
       parking: '파킹통장',
@@ -17,11 +19,9 @@ export const accountText = defineText({
       weekly_savings: '주간 적금',
       housing_subscription: '청약통장',
       loan: '대출',
-      other: '기타 계좌',
     },
     states: { failed: '업데이트 실패', closed: '해지됨', not_consented: '동의 안 함' },
     stateHelp: {
-      failed: '이 계좌만 새로 가져오지 못해 마지막 정보를 보여 드려요. 자동으로 다시 시도할게요.',
       closed: '해지된 계좌예요. 내역은 남아 있고, 합계에는 들어가지 않아요.',
       not_consented: '동의에 포함하지 않은 계좌예요. 보려면 연결 관리에서 동의 내용을 바꿔 주세요.',
     },
@@ -64,11 +64,17 @@ export const accountText = defineText({
     interest: (amount: string) => `이자 ${amount}`,
     weekdays: ['일요일', '월요일', '화요일', '수요일', '목요일', '금요일', '토요일'],
     noRows: (month: string) => `${month}에는 거래가 없어요`,
+    notCovered: (month: string) => `${month} 내역은 가져오지 않았어요`,
+    covered: (stretches: string) => `가져온 기간: ${stretches}`,
+    stretch: (from: string, to: string) => `${from} ~ ${to}`,
+    seeMonth: (month: string) => `${month} 보기`,
     seeLoans: '대출 관리에서 보기',
     earlierMonth: '이전 달 보기',
   },
   en: {
     title: 'Account',
+    edit: 'Edit',
+    kinds: { deposit: 'Deposits', savings: 'Savings', investment: 'Investments', property: 'Property and housing deposits', other: 'Other assets', loan: 'Loans' },
     products: {
       checking: 'Current account',
       parking: 'Parking pocket',
@@ -81,11 +87,9 @@ export const accountText = defineText({
       weekly_savings: 'Weekly savings',
       housing_subscription: 'Housing subscription',
       loan: 'Loan',
-      other: 'Other account',
     },
     states: { failed: 'Not updated', closed: 'Closed', not_consented: 'Not shared' },
     stateHelp: {
-      failed: 'This account did not update, so these are its last figures. We will try again.',
       closed: 'This account is closed. Its history stays, and it is not in your totals.',
       not_consented: "Your consent leaves this account out. Change it on the institution's page.",
     },
@@ -127,6 +131,10 @@ export const accountText = defineText({
     interest: (amount) => `${amount} interest`,
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
     noRows: (month) => `No transactions in ${month}`,
+    notCovered: (month) => `We have no history for ${month}`,
+    covered: (stretches) => `History covers ${stretches}`,
+    stretch: (from, to) => `${from} to ${to}`,
+    seeMonth: (month) => `See ${month}`,
     seeLoans: 'Open in Loan manager',
     earlierMonth: 'See the month before',
   },

@@ -1,6 +1,6 @@
 import type { Institution } from '@csf/contract/institutions/schemas';
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { Text } from './Text';
 import { useLanguage } from '@/hooks/useText';
 import type { Tone } from '@/theme';
@@ -8,24 +8,18 @@ import { institutionNameIn, monogramOf } from '@/utils/institution';
 
 const TONES: Tone[] = ['primary', 'secondary', 'success', 'warning', 'danger'];
 
-const FAMILIAR_TONES: Partial<Record<string, Tone>> = {
-  kakaobank: 'warning',
-  'k-bank': 'secondary',
-  'toss-bank': 'primary',
-};
-
-const Tile = styled.View<{ $size: number; $tone: Tone }>`
+const Tile = styled.View<{ $size: number; $face: string }>`
   width: ${({ $size }) => $size}px;
   height: ${({ $size }) => $size}px;
   border-radius: ${({ $size }) => $size / 3}px;
-  background-color: ${({ theme, $tone }) => theme.tones[$tone].tint};
+  background-color: ${({ $face }) => $face};
   align-items: center;
   justify-content: center;
 `;
 
 function toneOf(id: string): Tone {
   const sum = [...id].reduce((total, character) => total + character.charCodeAt(0), 0);
-  return FAMILIAR_TONES[id] ?? TONES[sum % TONES.length] ?? 'neutral';
+  return TONES[sum % TONES.length] ?? 'neutral';
 }
 
 interface MonogramProps {
@@ -36,15 +30,16 @@ interface MonogramProps {
 /** Stands in for a logo. A tile, so that an institution never looks like an account's round icon. */
 export function Monogram({ institution, size = 44 }: MonogramProps): ReactElement {
   const letters = monogramOf(institutionNameIn(useLanguage(), institution));
-  const tone = toneOf(institution.id);
+  const { bankTiles, tones } = useTheme();
+  const { tint, text } = tones[toneOf(institution.id)];
+  const { face, ink } = bankTiles[institution.id] ?? { face: tint, ink: text };
   const fontSize = size * (letters.length > 2 ? 0.3 : 0.4);
   return (
-    <Tile aria-hidden $size={size} $tone={tone}>
+    <Tile aria-hidden $size={size} $face={face}>
       <Text
         allowFontScaling={false}
         weight="700"
-        color={tone}
-        style={{ fontSize, lineHeight: size }}
+        style={{ fontSize, lineHeight: size, color: ink }}
       >
         {letters}
       </Text>

@@ -38,6 +38,8 @@ interface PageProps<Item> extends TitleCardProps {
   onRefresh?: () => unknown;
   /** Rows that are drawn as they scroll into view, below `children`. */
   list?: ListProps<Item>;
+  /** When it changes, as with the month shown, the page starts again from its top. */
+  scrollKey?: string;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Uses a wide window instead of the phone-width column. */
@@ -83,6 +85,7 @@ export function Page<Item>({
   query,
   onRefresh,
   list,
+  scrollKey,
   footer,
   wide,
   children,
@@ -127,6 +130,7 @@ export function Page<Item>({
       </View>
       {list ? (
         <FlatList
+          key={scrollKey}
           {...scrolling}
           data={list.items}
           keyExtractor={list.keyOf}
@@ -139,7 +143,7 @@ export function Page<Item>({
           ListFooterComponent={<ShowMore paging={list.paging} />}
         />
       ) : (
-        <FormScroll {...scrolling}>{body}</FormScroll>
+        <FormScroll key={scrollKey} {...scrolling}>{body}</FormScroll>
       )}
       {Boolean(footer) && (
         <AboveKeyboard

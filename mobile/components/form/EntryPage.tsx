@@ -23,15 +23,18 @@ interface EntryPageProps {
   entry: Entry;
   /** Left out for a new entry. */
   removal?: { label: string; question: string; message: string; confirm?: string };
+  /** In place of going back, where the screen before shows what was deleted. */
+  onDone?: () => void;
   children: ReactNode;
 }
 
 /** Saves from its footer, asks before deleting or dropping typed text, and goes back when done. */
-export function EntryPage({ title, entry, removal, children }: EntryPageProps): ReactElement {
+export function EntryPage({ title, entry, removal, onDone, children }: EntryPageProps): ReactElement {
   const text = useText(formText);
   const [isAsking, setAsking] = useState(false);
   const { save, isBusy, isDone } = entry;
-  const leave = useEffectEvent(useGoBack());
+  const goBack = useGoBack();
+  const leave = useEffectEvent(onDone ?? goBack);
   useEffect(() => {
     if (isDone) leave();
   }, [isDone]);

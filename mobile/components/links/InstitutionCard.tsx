@@ -1,5 +1,6 @@
 import type { Account } from '@csf/contract/accounts/schemas';
 import type { Link } from '@csf/contract/links/schemas';
+import type { Loan } from '@csf/contract/loans/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
@@ -15,9 +16,11 @@ import { AccountGroups } from '@/components/accounts/AccountGroups';
 export function InstitutionCard({
   link,
   accounts,
+  loans,
 }: {
   link: Link;
   accounts: Account[];
+  loans: Loan[];
 }): ReactElement {
   const text = useText(linkText);
   const navigation = useNavigation();
@@ -26,7 +29,7 @@ export function InstitutionCard({
       <LinkHeading link={link} onPress={() => navigation.navigate('Link', { id: link.id })} />
       <LinkTrouble link={link} />
       <Divider />
-      <AccountGroups accounts={accounts} />
+      <AccountGroups accounts={accounts} loans={loans} />
       {link.institution.kind === 'card' && (
         <Row
           icon="card"

@@ -10,7 +10,7 @@ import { AmountField, DayField, TextField } from '@/components/form/TextField';
 import { useLoanForm, type LoanSchemaForm } from '@/hooks/loans/useLoanForm';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useHoldingsQuery } from '@/services/api/accounts';
-import { institutionNameIn } from '@/utils/institution';
+import { institutionOptions } from '@/utils/institution';
 import { loanFormText } from './form-words';
 
 type Fields = Pick<LoanSchemaForm, 'control'>;
@@ -19,11 +19,7 @@ const LENDERS = INSTITUTIONS.filter(({ sector }) => sector !== 'not_retail');
 
 function NamingCard({ control }: Fields): ReactElement {
   const text = useText(loanFormText);
-  const language = useLanguage();
-  const lenders = LENDERS.map((lender) => ({
-    value: lender.id,
-    label: institutionNameIn(language, lender),
-  })).sort((first, second) => first.label.localeCompare(second.label, language));
+  const lenders = institutionOptions(useLanguage(), LENDERS);
   return (
     <Card gap="lg">
       <TextField control={control} name="name" label={text.name} placeholder={text.nameExample} />

@@ -1,14 +1,13 @@
 import type { Account } from '@csf/contract/accounts/schemas';
-import type { AssetTotals } from '@csf/contract/home/schemas';
+import type { ReplyOf } from '@csf/contract/client';
 import type { Link } from '@csf/contract/links/schemas';
 import { api } from './api';
 import { routeMutation, routePages, routeQuery } from './endpoints';
 import { everyPage } from './every-page';
 
-export interface Holdings {
+export interface Holdings extends Omit<ReplyOf<'GET /accounts'>, 'items' | 'nextCursor'> {
   links: Link[];
   accounts: Account[];
-  totals: AssetTotals | null;
 }
 
 export const accountsApi = api.injectEndpoints({
@@ -18,10 +17,10 @@ export const accountsApi = api.injectEndpoints({
       query: () => async (client, options) => {
         // Links first: accounts read after a link says "not syncing" are that sync's own.
         const links = await everyPage((query) => client.call('GET /links', { query }, options));
-        const accounts = await everyPage((query) =>
+        const { items, totals, otherLoans, questions } = await everyPage((query) =>
           client.call('GET /accounts', { query }, options),
         );
-        return { links: links.items, accounts: accounts.items, totals: accounts.totals };
+        return { links: links.items, accounts: items, totals, otherLoans, questions };
       },
     }),
     account: routeQuery(build, 'GET /accounts/:id', { providesTags: ['Assets'] }),
@@ -29,6 +28,10 @@ export const accountsApi = api.injectEndpoints({
       providesTags: ['Assets'],
     }),
     excludeAccount: routeMutation(build, 'PATCH /accounts/:id', { invalidatesTags: ['Assets'] }),
+    addAccount: routeMutation(build, 'POST /accounts', { invalidatesTags: ['Assets'] }),
+    changeAccount: routeMutation(build, 'PUT /accounts/:id', { invalidatesTags: ['Assets'] }),
+    deleteAccount: routeMutation(build, 'DELETE /accounts/:id', { invalidatesTags: ['Assets'] }),
+    answerPairing: routeMutation(build, 'PUT /accounts/pairing', { invalidatesTags: ['Assets'] }),
   }),
 });
 
@@ -37,4 +40,8 @@ export const {
   useAccountQuery,
   useAccountHistoryInfiniteQuery,
   useExcludeAccountMutation,
+  useAddAccountMutation,
+  useChangeAccountMutation,
+  useDeleteAccountMutation,
+  useAnswerPairingMutation,
 } = accountsApi;

@@ -5,10 +5,13 @@ export const cardsApi = api.enhanceEndpoints({ addTagTypes: ['Targets'] }).injec
   endpoints: (build) => ({
     cards: routeQuery(build, 'GET /cards', { providesTags: ['Assets', 'Targets'] }),
     cardTransactions: routePages(build, 'GET /cards/transactions', { providesTags: ['Assets'] }),
+    addCard: routeMutation(build, 'POST /cards', { invalidatesTags: ['Assets'] }),
+    changeCard: routeMutation(build, 'PUT /cards/:id', { invalidatesTags: ['Assets'] }),
+    deleteCard: routeMutation(build, 'DELETE /cards/:id', { invalidatesTags: ['Assets'] }),
     saveTarget: routeMutation(build, 'PATCH /cards/:id', {
       invalidatesTags: (card) => (card ? ['Targets'] : []),
     }),
   }),
 });
 
-export const { useCardsQuery, useCardTransactionsInfiniteQuery, useSaveTargetMutation } = cardsApi;
+export const { useCardsQuery, useCardTransactionsInfiniteQuery, useAddCardMutation, useChangeCardMutation, useDeleteCardMutation, useSaveTargetMutation } = cardsApi;
