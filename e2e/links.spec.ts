@@ -163,7 +163,7 @@ test('a failing bank keeps its figures, and so does going offline', async ({
   await context.setOffline(true);
   await expect(shown(page, /You are offline · last updated/).last()).toBeVisible();
   await expect(netWorth(page)).toHaveText('₩123,400');
-  await expect(button(page, 'Add an institution')).toBeDisabled();
+  await expect(button(page, /^Add$/)).toBeDisabled();
   await expect(button(page, 'Refresh')).toBeDisabled();
   await look(page, 'offline');
 });

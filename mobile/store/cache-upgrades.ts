@@ -1,11 +1,13 @@
 import type { Account, AccountTransaction } from '@csf/contract/accounts/schemas';
-import type { Card, CardTransaction } from '@csf/contract/cards/schemas';
+import type { HeldCard } from '@csf/contract/cards/held-card';
+import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import { PROVIDERS } from '@csf/contract/config/offering';
 import type { CreditStanding, LatestScore } from '@csf/contract/credit/schemas';
 import type { Freshness, SourceKind } from '@csf/contract/freshness/schemas';
 import type { AssetTotals, Home } from '@csf/contract/home/schemas';
 import type { Loan } from '@csf/contract/loans/schemas';
 import type { Page } from '@csf/contract/route';
+import { seoulDay } from '@csf/contract/time/seoul';
 
 /** When the figures of an old cache were read from the bureau, and from the links. */
 export interface Dates {
@@ -50,6 +52,7 @@ function totals(old: AssetTotals | null, dates: Dates): AssetTotals | null {
     old && {
       ...old,
       otherAssets: 0,
+      loanCoverage: 'complete',
       // Only whether it is zero is ever shown.
       accountCount: old.linkCount,
       freshness: readFrom('link', old.lastSyncAt ?? dates.link, old.staleLinkCount === 0),
@@ -66,8 +69,9 @@ function account(old: Account, dates: Dates): Account {
   };
 }
 
-function card(old: Card, dates: Dates): Card {
-  return { ...old, freshness: readFrom('link', dates.link, old.linkStatus === 'active') };
+function card(old: Card, firstMonth: string, dates: Dates): Card {
+  const covered = [{ from: `${firstMonth}-01`, to: seoulDay(dates.link) }];
+  return { ...old, covered, freshness: readFrom('link', dates.link, old.linkStatus === 'active') };
 }
 
 function withAccounts(old: { accounts: Account[] }, dates: Dates): object {
@@ -93,9 +97,13 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
     assets: totals(old.assets, dates),
     noticeCount: old.notices.length,
   }),
-  credit: (old: CreditStanding & { loans: Loan[] }, dates) => ({
+  credit: (old: CreditStanding & { loans: Loan[]; cards: HeldCard[] }, dates) => ({
     ...standing(old),
     ownScores: [],
+    cards: old.cards.map((each) => {
+      const source = each.source === 'link' ? 'link' : 'bureau';
+      return { ...each, maskedNumber: '', freshness: readFrom(source, dates[source]) };
+    }),
     loans: loans(old.loans, dates),
   }),
   loans: (old: Page<Loan>, dates) => {
@@ -107,14 +115,16 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
   holdings: (old: { accounts: Account[]; totals: AssetTotals | null }, dates) => ({
     ...withAccounts(old, dates),
     totals: totals(old.totals, dates),
+    otherLoans: [],
     questions: [],
   }),
   account,
   link: withAccounts,
   accountHistory: eachItem<AccountTransaction>((old) => ({ ...old, note: null })),
-  cards: (old: Page<Card>, dates) => ({
+  cards: (old: MonthOfCards, dates) => ({
     ...old,
-    items: old.items.map((each) => card(each, dates)),
+    items: old.items.map((each) => card(each, old.firstMonth, dates)),
   }),
+  recommendation: (old: object, dates) => ({ ...old, freshness: readFrom('link', dates.link) }),
   cardTransactions: eachItem<CardTransaction>((old) => ({ ...old, hasTime: true })),
 };

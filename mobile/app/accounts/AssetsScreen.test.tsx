@@ -71,7 +71,7 @@ test('offline it shows what it had, and neither refreshes nor links', async () =
   goOffline();
   expect(screen.getByText(/last updated Jan 6, 12:00/)).toBeTruthy();
   expect(await row('Refresh')).toBeDisabled();
-  expect(await row('Add an institution')).toBeDisabled();
+  expect(await row('Add')).toBeDisabled();
 });
 
 test.each([

@@ -29,6 +29,8 @@ const detail: CreditDetail = {
       used: 480_000,
       openedOn: null,
       source: 'bureau',
+      maskedNumber: '',
+      freshness: { sources: ['bureau'], asOf: '2027-01-06T03:00:00.000Z', gaps: [] },
     },
   ],
 };

@@ -1,6 +1,7 @@
 import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
+import { JUST_SYNCED } from '@/testing/links';
 import { advance, renderScreen } from '@/testing/render';
 
 const ready: Recommendation = {
@@ -10,6 +11,7 @@ const ready: Recommendation = {
   monthlySpend: [{ category: 'cafe', amount: 200_000 }],
   unnamedSpend: 0,
   coverage: 'complete',
+  freshness: JUST_SYNCED,
   items: [
     {
       id: 'credit-8',

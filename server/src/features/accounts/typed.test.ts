@@ -83,7 +83,7 @@ test('an account typed and then linked is asked about once, and the link outlive
 });
 
 test("a typed card and its link's are one card on Credit, and only the link's in spending", async () => {
-  const customer = await newCustomer(harness, { cards: [{ name: '생활카드' }] }, 'shinhan-card');
+  const customer = await newCustomer(harness, { cards: [{ name: '생활카드', type: 'credit' }] }, 'shinhan-card');
   const { member } = customer;
   await member.call('POST /cards', { body: CARD });
   expect((await member.call('GET /cards')).items).toEqual([]);

@@ -45,16 +45,17 @@ export function loanReportOf(
     .flatMap((asset) => asLoan(asset, link, now))
     .map((loan) => ({ ...loan, accountId: accountIds(loan.id) }));
   const candidates = assets.filter(mayBeLoan);
-  const isWhole = candidates.every(({ id }) => loans.some((loan) => loan.id === id));
+  const untold = candidates.filter(({ id }) => !loans.some((loan) => loan.id === id));
 
   const troubles: Gap['kind'][] = [];
+  if (untold.some(({ state }) => state === 'failed')) troubles.push('unread');
   if (link.status !== 'active') troubles.push(link.status);
   else if (candidates.some(({ state }) => state === 'failed')) troubles.push('failed');
   return {
     sourceId: linkId,
     kind: 'link',
     loans,
-    wholeListAt: isWhole ? link.lastSyncAt.toISOString() : null,
+    wholeListAt: untold.length === 0 ? link.lastSyncAt.toISOString() : null,
     gaps: troubles.map((kind) => ({ kind, linkId, institutionId: link.institutionId })),
   };
 }
