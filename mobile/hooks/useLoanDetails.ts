@@ -10,7 +10,9 @@ const words = defineText({
 });
 
 /** The lender and the start, by which two loans of one name are told apart. */
-export function useLoanDetails(): (loan: Pick<Loan, 'institutionName' | 'startDate'>) => string | undefined {
+export function useLoanDetails(): (
+  loan: Pick<Loan, 'institutionName' | 'startDate'>,
+) => string | undefined {
   const text = useText(words);
   const format = useFormat();
   const nameOf = useInstitutionName();

@@ -34,13 +34,10 @@ test("a card that both know appears once, with the issuer's name and the bureau'
 });
 
 test("a debit card, or another issuer's, is never taken for the bureau's card", () => {
-  const cards = mergeCards(
-    bureau(reported),
-    [
-      { ...linked, id: 'debit', kind: 'debit' },
-      { ...linked, id: 'elsewhere', institutionId: 'samsung-card' },
-    ],
-  );
+  const cards = mergeCards(bureau(reported), [
+    { ...linked, id: 'debit', kind: 'debit' },
+    { ...linked, id: 'elsewhere', institutionId: 'samsung-card' },
+  ]);
   expect(cards.map(({ id }) => id)).toEqual(['elsewhere', 'reported', 'debit']);
 });
 

@@ -3,7 +3,13 @@ import { datesOf } from './combine';
 import type { Freshness, SourceKind } from './schemas';
 
 /** A link syncs at least weekly, a bureau's file moves monthly, and what is typed seldom moves. */
-const DAYS_CURRENT: Record<SourceKind, number> = { link: 7, file: 7, app: 7, bureau: 31, typed: 92 };
+const DAYS_CURRENT: Record<SourceKind, number> = {
+  link: 7,
+  file: 7,
+  app: 7,
+  bureau: 31,
+  typed: 92,
+};
 
 /** A score moves by the month, whoever told it. */
 export const SCORE_DAYS_CURRENT = DAYS_CURRENT.bureau;

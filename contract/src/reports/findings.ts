@@ -3,7 +3,7 @@ import type { CreditDetail } from '../credit/schemas';
 import type { BureauLoan } from '../loans/schemas';
 import type { PlanStep } from '../raise/schemas';
 
-export interface CreditFacts extends Pick<CreditDetail, 'latest' | 'history' > {
+export interface CreditFacts extends Pick<CreditDetail, 'latest' | 'history'> {
   cards: HeldCard[];
   loans: BureauLoan[];
 }

@@ -55,15 +55,22 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
   const linkId = account?.linkId;
   const firstMonth = account?.openedOn?.slice(0, 7);
   const refresh = linkId
-    ? () => sync({ params: { id: linkId } }).unwrap().catch(toastFailure)
+    ? () =>
+        sync({ params: { id: linkId } })
+          .unwrap()
+          .catch(toastFailure)
     : undefined;
   const edit = (): void => navigation.navigate('AccountForm', params);
 
   return (
     <Page
       title={account?.name ?? text.title}
-      right={account && isTyped(account) && <IconButton icon="create" label={text.edit} onPress={edit} />}
-      below={month && <MonthStepper month={month} min={firstMonth} max={lastMonth} onChange={setMonth} />}
+      right={
+        account && isTyped(account) && <IconButton icon="create" label={text.edit} onPress={edit} />
+      }
+      below={
+        month && <MonthStepper month={month} min={firstMonth} max={lastMonth} onChange={setMonth} />
+      }
       query={query}
       onRefresh={refresh}
       scrollKey={month}
@@ -90,7 +97,12 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
                 {() =>
                   rows.length === 0 &&
                   !isFetchingHistory(shown) && (
-                    <EmptyMonth month={month} covered={shown.covered} min={firstMonth} onChange={setMonth} />
+                    <EmptyMonth
+                      month={month}
+                      covered={shown.covered}
+                      min={firstMonth}
+                      onChange={setMonth}
+                    />
                   )
                 }
               </QueryState>

@@ -36,7 +36,13 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
   const actions = (
     <>
       {canRefresh && (
-        <IconButton icon="refresh" label={text.refresh} needsNetwork loading={isRefreshing} onPress={refreshAll} />
+        <IconButton
+          icon="refresh"
+          label={text.refresh}
+          needsNetwork
+          loading={isRefreshing}
+          onPress={refreshAll}
+        />
       )}
       <IconButton icon="add" label={text.add} needsNetwork onPress={() => setAdding(true)} />
     </>
@@ -69,14 +75,21 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
           totals ? (
             <>
               <Card>
-                <Totals totals={totals} isRefreshing={isRefreshing} renew={{ link: refreshAll }} brief="gaps" />
+                <Totals
+                  totals={totals}
+                  isRefreshing={isRefreshing}
+                  renew={{ link: refreshAll }}
+                  brief="gaps"
+                />
                 {totals.accountCount === 0 && <AccountsInvitation />}
                 <Inline wrap>
                   {shortcut('Spending', text.spending)}
                   {shortcut('Loans', text.loans)}
                 </Inline>
               </Card>
-              {question && <PairingCard key={question.first.id + question.second.id} {...question} />}
+              {question && (
+                <PairingCard key={question.first.id + question.second.id} {...question} />
+              )}
             </>
           ) : (
             <NoAssets />

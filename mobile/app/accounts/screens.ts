@@ -3,4 +3,8 @@ import { AccountFormScreen } from './AccountFormScreen';
 import { AccountScreen } from './AccountScreen';
 import { AssetsScreen } from './AssetsScreen';
 
-export const accountsScreens = { Assets: AssetsScreen, Account: AccountScreen, AccountForm: AccountFormScreen } satisfies Screens;
+export const accountsScreens = {
+  Assets: AssetsScreen,
+  Account: AccountScreen,
+  AccountForm: AccountFormScreen,
+} satisfies Screens;

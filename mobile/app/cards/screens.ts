@@ -2,4 +2,7 @@ import type { Screens } from '@/navigation/types';
 import { CardFormScreen } from './CardFormScreen';
 import { SpendingScreen } from './SpendingScreen';
 
-export const cardsScreens = { Spending: SpendingScreen, CardForm: CardFormScreen } satisfies Screens;
+export const cardsScreens = {
+  Spending: SpendingScreen,
+  CardForm: CardFormScreen,
+} satisfies Screens;

@@ -14,7 +14,9 @@ import { institutionOptions } from '@/utils/institution';
 import { accountFormText } from './form-words';
 import { accountText } from './words';
 
-const HOLDERS = INSTITUTIONS.filter(({ kind, sector }) => kind !== 'card' && sector !== 'not_retail');
+const HOLDERS = INSTITUTIONS.filter(
+  ({ kind, sector }) => kind !== 'card' && sector !== 'not_retail',
+);
 
 export function AccountForm({ account }: { account: Account | undefined }): ReactElement {
   const text = useText(accountFormText);
@@ -23,7 +25,8 @@ export function AccountForm({ account }: { account: Account | undefined }): Reac
   const navigation = useNavigation();
   const entry = useAccountForm(account);
   const { control } = entry.form;
-  const toAssets = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' }));
+  const toAssets = (): void =>
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' }));
   return (
     <EntryPage
       title={account ? text.edit : text.add}

@@ -24,7 +24,10 @@ interface AccountGroupsProps {
 export function AccountGroups({ accounts, loans = [] }: AccountGroupsProps): ReactElement {
   const text = useText(accountText);
   const ordered = [...accounts].sort((first, second) => placeOf(first) - placeOf(second));
-  const kinds = accountKind.options.filter((kind) => accounts.some((account) => account.kind === kind) || (kind === 'loan' && loans.length > 0));
+  const kinds = accountKind.options.filter(
+    (kind) =>
+      accounts.some((account) => account.kind === kind) || (kind === 'loan' && loans.length > 0),
+  );
   return (
     <>
       {kinds.map((kind) => (

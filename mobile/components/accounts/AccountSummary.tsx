@@ -66,7 +66,11 @@ function Facts({ account }: { account: Account }): ReactElement | null {
       {debt?.nextDueDate && <Fact label={text.nextDue} value={format.day(debt.nextDueDate)} />}
       {openedOn && <Fact label={text.opened} value={format.day(openedOn)} />}
       {maturesOn && <Fact label={text.matures} value={format.day(maturesOn)} />}
-      {covered && <Text variant="caption" color="subtle">{covered}</Text>}
+      {covered && (
+        <Text variant="caption" color="subtle">
+          {covered}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -112,7 +116,11 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
           <Text variant="small" weight="600">
             {[owner, what].filter(Boolean).join(' · ')}
           </Text>
-          {maskedNumber !== '' && <Text variant="caption" color="subtle">{maskedNumber}</Text>}
+          {maskedNumber !== '' && (
+            <Text variant="caption" color="subtle">
+              {maskedNumber}
+            </Text>
+          )}
         </Stack>
       </Inline>
       {state === 'active' && <AccountMarks item={{ ...account, excluded: false }} />}

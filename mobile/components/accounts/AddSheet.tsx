@@ -14,7 +14,13 @@ const WAYS = [
   { screen: 'LoanForm', icon: 'cash', tone: 'warning' },
 ] as const;
 
-export function AddSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+export function AddSheet({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
   const text = useText(assetsText);
   const { navigate } = useNavigation();
   const { canOpen } = useOffering();

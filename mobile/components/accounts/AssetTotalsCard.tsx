@@ -14,7 +14,10 @@ export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): Rea
   const navigation = useNavigation();
   const toastFailure = useFailureToast();
   const { refresh, isRefreshing } = useLinkRefresh(assets);
-  const seeAll = { label: text.seeAll, onPress: () => navigation.navigate('Tabs', { screen: 'Assets' }) };
+  const seeAll = {
+    label: text.seeAll,
+    onPress: () => navigation.navigate('Tabs', { screen: 'Assets' }),
+  };
   const renew = { link: () => void refresh().catch(toastFailure) };
   return (
     <Card title={text.title} action={assets ? seeAll : undefined}>

@@ -17,9 +17,16 @@ export function NoAssets(): ReactElement {
   return (
     <EmptyState icon="wallet" title={text.empty} message={canLink ? linkHelp : importHelp}>
       <Stack gap="xs">
-        {canLink && <Button label={link} needsNetwork onPress={() => navigate('LinkInstitution')} />}
+        {canLink && (
+          <Button label={link} needsNetwork onPress={() => navigate('LinkInstitution')} />
+        )}
         <ImportButton />
-        <Button variant="text" icon="create" label={text.byHand} onPress={() => navigate('AccountForm')} />
+        <Button
+          variant="text"
+          icon="create"
+          label={text.byHand}
+          onPress={() => navigate('AccountForm')}
+        />
       </Stack>
     </EmptyState>
   );

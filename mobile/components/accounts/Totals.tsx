@@ -46,11 +46,19 @@ function Held({ totals }: { totals: AssetTotals }): ReactElement | null {
     <Stack gap="sm">
       <Inline aria-hidden testID="held-bar" style={{ gap: 3 }}>
         {parts.map((part) => (
-          <Dot key={part} style={{ flexGrow: totals[part], backgroundColor: tones[PART_TONES[part]].fill }} />
+          <Dot
+            key={part}
+            style={{ flexGrow: totals[part], backgroundColor: tones[PART_TONES[part]].fill }}
+          />
         ))}
       </Inline>
       {parts.map((part) => (
-        <Line key={part} tone={PART_TONES[part]} label={text.parts[part]} value={format.won(totals[part])} />
+        <Line
+          key={part}
+          tone={PART_TONES[part]}
+          label={text.parts[part]}
+          value={format.won(totals[part])}
+        />
       ))}
       <Divider />
     </Stack>
@@ -83,7 +91,10 @@ export function Totals({ totals, ...asOf }: TotalsProps): ReactElement | null {
         <Text variant="small" color="muted">
           {hasAccounts ? heading : text.loan}
         </Text>
-        <Text variant={isCramped ? 'heading' : 'figure'} testID={hasAccounts ? 'net-worth' : undefined}>
+        <Text
+          variant={isCramped ? 'heading' : 'figure'}
+          testID={hasAccounts ? 'net-worth' : undefined}
+        >
           {format.wonSummary(hasAccounts ? totals.netWorth : totals.loan)}
         </Text>
         <AsOf freshness={totals.freshness} {...asOf} />

@@ -63,7 +63,11 @@ export const TransactionRow = memo(function TransactionRow(
         valueColor={isIncoming ? 'primary' : 'text'}
         valueNote={balance === null ? undefined : money(balance)}
       >
-        {note && <Text variant="small" color="primary">{note}</Text>}
+        {note && (
+          <Text variant="small" color="primary">
+            {note}
+          </Text>
+        )}
       </Row>
     </Slice>
   );

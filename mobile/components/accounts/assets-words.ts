@@ -36,7 +36,10 @@ export const assetsText = defineText({
     add: 'Add',
     addTitle: 'What would you like to add?',
     ways: {
-      LinkInstitution: { title: 'Link an institution', note: 'Accounts and cards that update by themselves' },
+      LinkInstitution: {
+        title: 'Link an institution',
+        note: 'Accounts and cards that update by themselves',
+      },
       Import: { title: 'Import files', note: 'From a bank, a card issuer or Banksalad' },
       AccountForm: { title: 'Type an account or asset', note: 'A jeonse deposit, shares or cash' },
       CardForm: { title: 'Type a credit card', note: 'Its limit and what you have used' },

@@ -14,7 +14,11 @@ export const accountFormText = defineText({
     note: '직접 입력한 금액은 저절로 바뀌지 않아요. 달라지면 여기에서 고쳐 주세요.',
     saved: '자산을 저장했어요',
     removals: {
-      delete: { label: '자산 삭제', question: '이 자산을 삭제할까요?', message: '자산 목록과 순자산에서 빠져요.' },
+      delete: {
+        label: '자산 삭제',
+        question: '이 자산을 삭제할까요?',
+        message: '자산 목록과 순자산에서 빠져요.',
+      },
       withdraw: {
         label: '내가 입력한 내용 삭제',
         question: '입력한 내용을 삭제할까요?',
@@ -35,7 +39,11 @@ export const accountFormText = defineText({
     note: 'A typed amount does not change by itself. Edit it here when it does.',
     saved: 'Asset saved',
     removals: {
-      delete: { label: 'Delete asset', question: 'Delete this asset?', message: 'It leaves your assets and your net worth.' },
+      delete: {
+        label: 'Delete asset',
+        question: 'Delete this asset?',
+        message: 'It leaves your assets and your net worth.',
+      },
       withdraw: {
         label: 'Delete what I typed',
         question: 'Delete what you typed?',

@@ -9,7 +9,10 @@ export function isFetchingHistory({ history, state }: Pick<Account, 'history' | 
 export function lastMonthOf({ covered, linkId, freshness }: Account): string | undefined {
   const wasSynced = linkId !== null && freshness.sources.includes('link');
   const months = [covered.at(-1)?.to, wasSynced && freshness.asOf];
-  return months.flatMap((at) => (at ? seoulMonth(at) : [])).sort().at(-1);
+  return months
+    .flatMap((at) => (at ? seoulMonth(at) : []))
+    .sort()
+    .at(-1);
 }
 
 export function isTyped({ sources }: Account): boolean {

@@ -20,7 +20,10 @@ function rankOf({ link, institution }: Holder): number {
 }
 
 function weightOf({ accounts, loans }: Holder): number {
-  const amounts = [...accounts.map(({ balance }) => balance ?? 0), ...loans.map((loan) => loan.outstanding)];
+  const amounts = [
+    ...accounts.map(({ balance }) => balance ?? 0),
+    ...loans.map((loan) => loan.outstanding),
+  ];
   return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 

@@ -6,7 +6,14 @@ export const accountText = defineText({
   ko: {
     title: '계좌',
     edit: '고치기',
-    kinds: { deposit: '입출금·예금', savings: '적금', investment: '투자', property: '부동산·보증금', other: '기타 자산', loan: '대출' },
+    kinds: {
+      deposit: '입출금·예금',
+      savings: '적금',
+      investment: '투자',
+      property: '부동산·보증금',
+      other: '기타 자산',
+      loan: '대출',
+    },
     products: {
       checking: '입출금 계좌',
       parking: '파킹통장',
@@ -74,7 +81,14 @@ export const accountText = defineText({
   en: {
     title: 'Account',
     edit: 'Edit',
-    kinds: { deposit: 'Deposits', savings: 'Savings', investment: 'Investments', property: 'Property and housing deposits', other: 'Other assets', loan: 'Loans' },
+    kinds: {
+      deposit: 'Deposits',
+      savings: 'Savings',
+      investment: 'Investments',
+      property: 'Property and housing deposits',
+      other: 'Other assets',
+      loan: 'Loans',
+    },
     products: {
       checking: 'Current account',
       parking: 'Parking pocket',

@@ -16,7 +16,14 @@ import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
 /** Only the most pressing is shown. Age ranks just before the last, which it often explains. */
-const GAP_ORDER = ['expired', 'needs_sign_in', 'unread', 'failed', 'fetching', 'missing_rows'] as const;
+const GAP_ORDER = [
+  'expired',
+  'needs_sign_in',
+  'unread',
+  'failed',
+  'fetching',
+  'missing_rows',
+] as const;
 
 export interface AsOfProps {
   freshness: Freshness;
@@ -90,7 +97,8 @@ export function AsOf(props: AsOfProps): ReactElement {
   const tone = gap === 'fetching' ? 'primary' : 'warning';
 
   const tellsGap = gap && !brief;
-  const tellsAge = stale && !tellsGap && brief !== 'all' && !(stale.source === 'link' && (gap || isRefreshing));
+  const tellsAge =
+    stale && !tellsGap && brief !== 'all' && !(stale.source === 'link' && (gap || isRefreshing));
   const hasBadges = (gap && !tellsGap) || (age && !tellsAge);
   return (
     <Stack gap="xs" align={centred ? 'center' : undefined}>
@@ -104,10 +112,21 @@ export function AsOf(props: AsOfProps): ReactElement {
         </Inline>
       )}
       {tellsGap && (
-        <Banner tone={tone} title={text.gaps[gap]} message={text.gapHelp} action={mend.ofGap(gap)} />
+        <Banner
+          tone={tone}
+          title={text.gaps[gap]}
+          message={text.gapHelp}
+          action={mend.ofGap(gap)}
+        />
       )}
       {tellsAge && (
-        <Banner tone="warning" icon="time" title={age} message={text.oldHelp} action={mend.ofAge(stale.source)} />
+        <Banner
+          tone="warning"
+          icon="time"
+          title={age}
+          message={text.oldHelp}
+          action={mend.ofAge(stale.source)}
+        />
       )}
     </Stack>
   );

@@ -143,7 +143,9 @@ export function Page<Item>({
           ListFooterComponent={<ShowMore paging={list.paging} />}
         />
       ) : (
-        <FormScroll key={scrollKey} {...scrolling}>{body}</FormScroll>
+        <FormScroll key={scrollKey} {...scrolling}>
+          {body}
+        </FormScroll>
       )}
       {Boolean(footer) && (
         <AboveKeyboard

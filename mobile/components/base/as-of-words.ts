@@ -46,7 +46,13 @@ export const asOfText = defineText({
     openLink: '연결 확인하기',
   },
   en: {
-    sources: { link: 'Linked', file: 'File', app: 'Banksalad', typed: 'Typed by you', bureau: 'Bureau' },
+    sources: {
+      link: 'Linked',
+      file: 'File',
+      app: 'Banksalad',
+      typed: 'Typed by you',
+      bureau: 'Bureau',
+    },
     asOf: (when) => `as of ${when}`,
     oldest: (when) => `oldest part as of ${when}`,
     updating: 'Updating',

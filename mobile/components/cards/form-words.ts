@@ -14,7 +14,11 @@ export const cardFormText = defineText({
     note: '한도에 비해 얼마나 쓰는지가 신용점수에 반영돼요. 입력한 카드는 신용 탭에서 볼 수 있어요.',
     saved: '카드를 저장했어요. 신용 탭에서 볼 수 있어요',
     removals: {
-      delete: { label: '카드 삭제', question: '이 카드를 삭제할까요?', message: '내 카드 목록에서 빠져요.' },
+      delete: {
+        label: '카드 삭제',
+        question: '이 카드를 삭제할까요?',
+        message: '내 카드 목록에서 빠져요.',
+      },
       withdraw: {
         label: '내가 입력한 내용 삭제',
         question: '입력한 내용을 삭제할까요?',
@@ -35,7 +39,11 @@ export const cardFormText = defineText({
     note: 'How much of your limit you use affects your score. The card is listed on Credit.',
     saved: 'Card saved. It is listed on Credit',
     removals: {
-      delete: { label: 'Delete card', question: 'Delete this card?', message: 'It leaves your list of cards.' },
+      delete: {
+        label: 'Delete card',
+        question: 'Delete this card?',
+        message: 'It leaves your list of cards.',
+      },
       withdraw: {
         label: 'Delete what I typed',
         question: 'Delete what you typed?',

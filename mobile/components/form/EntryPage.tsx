@@ -29,7 +29,13 @@ interface EntryPageProps {
 }
 
 /** Saves from its footer, asks before deleting or dropping typed text, and goes back when done. */
-export function EntryPage({ title, entry, removal, onDone, children }: EntryPageProps): ReactElement {
+export function EntryPage({
+  title,
+  entry,
+  removal,
+  onDone,
+  children,
+}: EntryPageProps): ReactElement {
   const text = useText(formText);
   const [isAsking, setAsking] = useState(false);
   const { save, isBusy, isDone } = entry;

@@ -8,7 +8,11 @@ import type { Entry } from '@/components/form/EntryPage';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
-import { useAddAccountMutation, useChangeAccountMutation, useDeleteAccountMutation } from '@/services/api/accounts';
+import {
+  useAddAccountMutation,
+  useChangeAccountMutation,
+  useDeleteTypedAccountMutation,
+} from '@/services/api/accounts';
 
 interface AccountEntry extends Entry {
   form: SchemaForm<z.input<typeof accountInput>, AccountInput>;
@@ -26,7 +30,7 @@ export function useAccountForm(account: Account | undefined): AccountEntry {
   });
   const [add, adding] = useAddAccountMutation();
   const [change, changing] = useChangeAccountMutation();
-  const [remove, removing] = useDeleteAccountMutation();
+  const [remove, removing] = useDeleteTypedAccountMutation();
   const params = account && { id: account.id };
   return {
     form,

@@ -17,7 +17,9 @@ interface LinkRefresh {
  * Banks allow background syncs only weekly, so fresh figures come from asking when the app opens
  * or comes back. Home, Assets and Spending share one refresh.
  */
-export function useLinkRefresh(totals: Pick<AssetTotals, 'lastSyncAt'> | null | undefined): LinkRefresh {
+export function useLinkRefresh(
+  totals: Pick<AssetTotals, 'lastSyncAt'> | null | undefined,
+): LinkRefresh {
   const [refresh, last] = useRefreshLinksMutation({ fixedCacheKey: 'link refresh' });
   const { has } = useOffering();
   const canRefresh = useOnline() && has('mydata') && Boolean(totals?.lastSyncAt);

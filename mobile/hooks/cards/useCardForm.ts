@@ -8,7 +8,11 @@ import type { Entry } from '@/components/form/EntryPage';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
-import { useAddCardMutation, useChangeCardMutation, useDeleteCardMutation } from '@/services/api/cards';
+import {
+  useAddCardMutation,
+  useChangeCardMutation,
+  useDeleteCardMutation,
+} from '@/services/api/cards';
 
 interface CardEntry extends Entry {
   form: SchemaForm<z.input<typeof cardInput>, CardInput>;

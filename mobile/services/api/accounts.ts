@@ -30,7 +30,9 @@ export const accountsApi = api.injectEndpoints({
     excludeAccount: routeMutation(build, 'PATCH /accounts/:id', { invalidatesTags: ['Assets'] }),
     addAccount: routeMutation(build, 'POST /accounts', { invalidatesTags: ['Assets'] }),
     changeAccount: routeMutation(build, 'PUT /accounts/:id', { invalidatesTags: ['Assets'] }),
-    deleteAccount: routeMutation(build, 'DELETE /accounts/:id', { invalidatesTags: ['Assets'] }),
+    deleteTypedAccount: routeMutation(build, 'DELETE /accounts/:id', {
+      invalidatesTags: ['Assets'],
+    }),
     answerPairing: routeMutation(build, 'PUT /accounts/pairing', { invalidatesTags: ['Assets'] }),
   }),
 });
@@ -42,6 +44,6 @@ export const {
   useExcludeAccountMutation,
   useAddAccountMutation,
   useChangeAccountMutation,
-  useDeleteAccountMutation,
+  useDeleteTypedAccountMutation,
   useAnswerPairingMutation,
 } = accountsApi;

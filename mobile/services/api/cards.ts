@@ -14,4 +14,11 @@ export const cardsApi = api.enhanceEndpoints({ addTagTypes: ['Targets'] }).injec
   }),
 });
 
-export const { useCardsQuery, useCardTransactionsInfiniteQuery, useAddCardMutation, useChangeCardMutation, useDeleteCardMutation, useSaveTargetMutation } = cardsApi;
+export const {
+  useCardsQuery,
+  useCardTransactionsInfiniteQuery,
+  useAddCardMutation,
+  useChangeCardMutation,
+  useDeleteCardMutation,
+  useSaveTargetMutation,
+} = cardsApi;

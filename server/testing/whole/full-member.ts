@@ -24,7 +24,11 @@ export const TYPED_LOAN = {
   rate: '1.5%',
   startDate: '2024-02-29',
 } as const;
-export const TYPED_ACCOUNT = { name: '망원동 전세 보증금', kind: 'property', balance: '1억 2,345만' };
+export const TYPED_ACCOUNT = {
+  name: '망원동 전세 보증금',
+  kind: 'property',
+  balance: '1억 2,345만',
+};
 export const TYPED_CARD = {
   name: '장보기 전용 카드',
   institutionId: 'lotte-card',

@@ -10,7 +10,12 @@ beforeAll(async () => {
 afterAll(() => harness.close());
 
 const DEPOSIT = { name: ' 전세  보증금 ', kind: 'property', balance: '1억 5천' };
-const CARD = { name: '생활 카드', institutionId: 'shinhan-card', limit: '500만', used: '1,200,000원' };
+const CARD = {
+  name: '생활 카드',
+  institutionId: 'shinhan-card',
+  limit: '500만',
+  used: '1,200,000원',
+};
 
 test('a typed asset counts in net worth, is dated by its last change, and can be deleted', async () => {
   const member = await harness.newMember();
@@ -83,7 +88,11 @@ test('an account typed and then linked is asked about once, and the link outlive
 });
 
 test("a typed card and its link's are one card on Credit, and only the link's in spending", async () => {
-  const customer = await newCustomer(harness, { cards: [{ name: '생활카드', type: 'credit' }] }, 'shinhan-card');
+  const customer = await newCustomer(
+    harness,
+    { cards: [{ name: '생활카드', type: 'credit' }] },
+    'shinhan-card',
+  );
   const { member } = customer;
   await member.call('POST /cards', { body: CARD });
   expect((await member.call('GET /cards')).items).toEqual([]);
@@ -104,7 +113,9 @@ test("a typed card and its link's are one card on Credit, and only the link's in
 });
 
 test('a debt with no account is listed beside the accounts', async () => {
-  const member = await harness.newMember({ choices: { life: { loans: [{ principal: 9_000_000 }] } } });
+  const member = await harness.newMember({
+    choices: { life: { loans: [{ principal: 9_000_000 }] } },
+  });
   await member.call('POST /credit/refresh');
   expect(await member.call('GET /accounts')).toMatchObject({
     items: [],

@@ -4,7 +4,14 @@ import type { Period } from '@csf/contract/ledger/entries';
 import { joinPeriods, mergeHoldings } from '@csf/contract/ledger/merge-holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
-import { type Book, feedStatus, freshnessOf, type Ledger, linkedHolding, spendersIn } from '../ledger/service';
+import {
+  type Book,
+  feedStatus,
+  freshnessOf,
+  type Ledger,
+  linkedHolding,
+  spendersIn,
+} from '../ledger/service';
 
 export function linkStatusOf({ sources }: Ledger, card: Book, now: Date): LinkStatus | null {
   const link = sources.get(linkedHolding(card)?.sourceId ?? '');

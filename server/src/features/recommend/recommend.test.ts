@@ -66,7 +66,10 @@ test('a shorter history is averaged over the months that it has', async () => {
 });
 
 test('a first month of two days is left out of the average', async () => {
-  const member = await debitSpender([purchase('2027-01-30', 10_000), purchase('2027-02-15', 90_000)]);
+  const member = await debitSpender([
+    purchase('2027-01-30', 10_000),
+    purchase('2027-02-15', 90_000),
+  ]);
   expect(await member.call('GET /cards/recommend')).toMatchObject({
     months: ['2027-02'],
     monthlySpend: [{ category: 'cafe', amount: 90_000 }],

@@ -41,11 +41,13 @@ function basisOf(ledger: Ledger, firstDay: string | null, now: Date): Basis {
   const coverageIn = (month: string): Coverage =>
     coverageOf(ledger, periodOfMonths(month, month), now);
   const currentMonth = seoulMonth(now);
-  if (coverageIn(currentMonth) === 'fetching') return { months: [], coverage: 'fetching', freshness };
+  if (coverageIn(currentMonth) === 'fetching')
+    return { months: [], coverage: 'fetching', freshness };
 
   const recent = firstDay ? monthsToAverage(currentMonth, firstDay) : [];
   const whole = recent.filter((month) => coverageIn(month) === 'complete');
-  if (whole.length > 0 || recent.length === 0) return { months: whole, coverage: 'complete', freshness };
+  if (whole.length > 0 || recent.length === 0)
+    return { months: whole, coverage: 'complete', freshness };
   const months = recent.filter((month) =>
     cards.some((card) => coversMonth(coveredDays(ledger, card, now), month)),
   );
