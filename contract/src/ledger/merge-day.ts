@@ -52,13 +52,20 @@ function combine(kept: Entry, offered: Entry): Entry {
   return { ...combined, refunded: Math.max(kept.refunded ?? 0, offered.refunded ?? 0) };
 }
 
-/** By rank and then by contents alone, so that the order of importing changes nothing. */
-function bestFirst(first: Telling, second: Telling): number {
-  return (
-    SOURCE_RANK[first.source] - SOURCE_RANK[second.source] ||
-    second.entries.length - first.entries.length ||
-    (JSON.stringify(first.entries) < JSON.stringify(second.entries) ? -1 : 1)
-  );
+/**
+ * By rank and then by contents alone, so that the order of importing changes nothing. Overlapping
+ * files mostly tell a day word for word alike, and one of those is enough.
+ */
+function bestFirst(tellings: readonly Telling[]): Telling[] {
+  const distinct = new Map(tellings.map((it) => [it.source + JSON.stringify(it.entries), it]));
+  return [...distinct]
+    .sort(
+      ([firstText, first], [secondText, second]) =>
+        SOURCE_RANK[first.source] - SOURCE_RANK[second.source] ||
+        second.entries.length - first.entries.length ||
+        (firstText < secondText ? -1 : 1),
+    )
+    .map(([, telling]) => telling);
 }
 
 function newestFirst(first: Entry, second: Entry): number {
@@ -70,7 +77,7 @@ export function mergeDay(tellings: readonly Telling[]): Entry[] {
   if (tellings.length <= 1) return tellings[0]?.entries ?? [];
   let merged: Entry[] = [];
   const firstTold = new Map<Entry, LedgerSourceKind | undefined>();
-  for (const { source, entries } of tellings.toSorted(bestFirst)) {
+  for (const { source, entries } of bestFirst(tellings)) {
     const tests = testsFor((kept) => firstTold.get(kept) !== source);
     const { partners, unpaired } = pairRows(merged, entries, tests);
     merged = merged.map((kept) => {

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@csf/contract/group-by';
 import type { Entry } from '@csf/contract/ledger/entries';
 import type { Candidates } from '@csf/contract/ledger/grouping';
@@ -91,6 +92,7 @@ export async function countRepeats(
       const inAll = repeatsAmong(holdings);
       repeats.inAll += inAll;
       repeats.before += earlier.length === holdings.length ? inAll : repeatsAmong(earlier);
+      await nextTurn();
     }
   }
   return repeats;
