@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { STATEMENT_LIMITS } from '@csf/contract/imports/limits';
@@ -55,23 +56,29 @@ test('a file that names no institution is imported once the member has', async (
   });
 });
 
-/** Sends the headers alone, so an answer shows that the body was not waited for. */
-function announce(size, token) {
-  const headers = {
-    'content-type': 'application/json',
-    'content-length': size,
-    ...(token && { authorization: `Bearer ${token}` }),
-  };
-  const call = request(`${harness.url}/api/v1/imports`, { method: 'POST', headers });
-  call.flushHeaders();
-  return new Promise((resolve) => call.on('response', (reply) => resolve(json(reply)))).finally(
-    () => call.destroy(),
-  );
+/** Sends the headers alone, so the first answer shows that no body was waited for. */
+async function announce(sizes, token) {
+  const calls = sizes.map((size) => {
+    const headers = {
+      'content-type': 'application/json',
+      'content-length': size,
+      ...(token && { authorization: `Bearer ${token}` }),
+    };
+    const call = request(`${harness.url}/api/v1/imports`, { method: 'POST', headers });
+    call.flushHeaders();
+    return call;
+  });
+  const [reply] = await Promise.race(calls.map((call) => once(call, 'response')));
+  const { code } = await json(reply);
+  for (const call of calls) call.destroy();
+  return code;
 }
 
-test("a stranger's body, and one past the limit, are refused before they are read", async () => {
-  expect((await announce(1_000_000)).code).toBe('unauthenticated');
-  expect((await announce(40_000_000, member.session.accessToken)).code).toBe('file_too_large');
+test("a stranger's body, one past the limit, and too much at once are refused unread", async () => {
+  const { accessToken } = (await harness.newMember()).session;
+  expect(await announce([1_000_000])).toBe('unauthenticated');
+  expect(await announce([40_000_000], accessToken)).toBe('file_too_large');
+  expect(await announce([28_000_000, 28_000_000, 28_000_000], accessToken)).toBe('rate_limited');
 });
 
 test('only the files may be large', async () => {
