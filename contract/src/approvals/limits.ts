@@ -6,3 +6,6 @@ export const MAX_APPROVED_INSTITUTIONS = 100;
 
 /** Signed in a certificate app, or with a certificate file. */
 export const APPROVAL_METHODS = ['app', 'file'] as const;
+
+/** What the one consent of a raise or a renewal is spent on. A link's targets are institutions. */
+export const RECORDS_TARGET = 'records';

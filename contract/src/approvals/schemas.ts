@@ -5,13 +5,17 @@ import { raiseItems } from '../raise/schemas';
 import { id, instant } from '../route';
 import { APPROVAL_METHODS, MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES } from './limits';
 
-const raiseRequest = z.object({ purpose: z.literal('raise'), items: raiseItems });
+/** True has the server spend the approval once it is given, and report a failure by a notice. */
+const proceed = z.boolean().optional();
+
+const raiseRequest = z.object({ purpose: z.literal('raise'), items: raiseItems, proceed });
 /** The standing approval on which automatic renewal rests, for a year at most. */
-const renewalRequest = z.object({ purpose: z.literal('renewal'), items: raiseItems });
+const renewalRequest = z.object({ purpose: z.literal('renewal'), items: raiseItems, proceed });
 const linkRequest = z.object({
   purpose: z.literal('link'),
   institutionIds: z.array(institutionId).min(1).max(MAX_APPROVED_INSTITUTIONS),
   consent: linkTerms.optional(),
+  proceed,
 });
 
 export const approvalRequest = z.discriminatedUnion('purpose', [
@@ -29,6 +33,18 @@ export type ApprovalStatus = z.output<typeof approvalStatus>;
 export const approvalMethod = z.enum(APPROVAL_METHODS);
 export type ApprovalMethod = z.output<typeof approvalMethod>;
 
+/** What became of one thing that the server was asked to go ahead with. */
+export const approvalOutcome = z.object({
+  /** An institution's id, or `records` for a raise or a renewal. */
+  target: z.string(),
+  status: z.enum(['working', 'done', 'failed']),
+  /** The link or the raise request that the server made. */
+  id: id.nullable(),
+  /** The refusal that the spending route would have given. */
+  error: z.object({ code: z.string(), message: z.string() }).nullable(),
+});
+export type ApprovalOutcome = z.output<typeof approvalOutcome>;
+
 export const approval = z.object({
   id,
   status: approvalStatus,
@@ -40,6 +56,8 @@ export const approval = z.object({
   secondsLeft: z.int(),
   /** Opens the certificate app at this request, where the authority gives such a link. */
   appUrl: z.string().nullable(),
+  /** Empty without `proceed`, and until the member approves. */
+  outcomes: z.array(approvalOutcome).default([]),
 });
 export type Approval = z.output<typeof approval>;
 

@@ -10,7 +10,7 @@ export type BureauName = z.output<typeof bureauName>;
 export const score = z.int().min(0).max(1000);
 
 /** Why a snapshot was taken: the member asked, a raise was applied, or a bonus lapsed. */
-export const snapshotCause = z.enum(['check', 'raise', 'lapse']);
+export const snapshotCause = z.enum(['check', 'raise', 'lapse', 'renewal']);
 export type SnapshotCause = z.output<typeof snapshotCause>;
 
 export const snapshot = z.object({

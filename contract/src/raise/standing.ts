@@ -98,3 +98,7 @@ export function pointsInForce(standings: readonly ItemStanding[]): number {
 export function helpfulItems(standings: readonly ItemStanding[]): RaiseItem[] {
   return standings.filter(({ canHelp }) => canHelp).map(({ item }) => item);
 }
+
+export function isHeldUpByArrears({ canHelp, lastOutcome }: ItemStanding): boolean {
+  return !canHelp && lastOutcome === 'overdue';
+}

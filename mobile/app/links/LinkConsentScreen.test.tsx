@@ -47,6 +47,7 @@ test('signs the terms that the member chose', async () => {
   await advance(0);
   expect(client.requests('POST /approvals')[0]?.body).toEqual({
     purpose: 'link',
+    proceed: true,
     institutionIds: ['kakaobank'],
     consent: { years: 3, backgroundSync: true, memos: false, merchantNames: true },
   });

@@ -51,7 +51,7 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
       onClose={() => setToApprove([])}
       onApproved={(approvalId) => {
         setToApprove([]);
-        void linking.linkApproved(toApprove, approvalId);
+        void linking.follow(toApprove, approvalId);
       }}
     >
       <Text color="muted">{text.ways(toApprove.length)}</Text>
@@ -76,7 +76,7 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
             institution={institution}
             outcome={linking.outcomes[institution.id] ?? { status: 'needs_sign_in' }}
             onSignIn={() => linking.signIn(institution.id)}
-            onRetry={(approvalId) => linking.linkApproved([institution.id], approvalId)}
+            onRetry={(approvalId) => linking.retry(institution.id, approvalId)}
             onUseCertificate={() => setToApprove([institution.id])}
           />
         ))}

@@ -6,6 +6,8 @@ import { FakeClient } from '@/testing/fake-client';
 import {
   aCountedItem,
   anEndedRaise,
+  anItem,
+  anOpenRaise,
   anOverview,
   aStanding,
   withRaising,
@@ -101,6 +103,20 @@ describe('choosing', () => {
     expect(ticks()).toEqual([false, true, false, false]);
   });
 
+  it('says that the bonus has lapsed, when its notice leads here', async () => {
+    const lapsed = anEndedRaise([aCountedItem('pension', { bonus: 'lapsed' })]);
+    await open(fake().reply('GET /raise/:id', lapsed), { renew: 'raise-1' });
+    expect(screen.getByText(/National pension: the bonus lapsed after Jul 5, 2027/)).toBeTruthy();
+  });
+
+  it('stops saying that a request is in progress once it has ended', async () => {
+    const client = fake(anOverview({ openRequestId: 'raise-1' }));
+    await open(client.reply('GET /raise/:id', anOpenRaise([anItem('pension')])));
+    client.reply('GET /raise/overview', mixed).reply('GET /raise/:id', anEndedRaise([aCountedItem('pension')]));
+    await advance(1000);
+    expect(screen.getByRole('button', { name: 'Send 1 record' })).toBeEnabled();
+  });
+
   it('leads to the open request instead of a second one', async () => {
     const { currentRoute } = await open(fake(anOverview({ openRequestId: 'raise-9' })));
     await press('See the request in progress');
@@ -146,13 +162,20 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Approve in certificate app' })).toBeTruthy();
   });
 
-  it('follows the request that another device opened meanwhile', async () => {
-    const { currentRoute } = await open(
-      fake().refuse('POST /raise', 'raise_already_open', { requestId: 'raise-7' }),
-    );
-    await press('Send 4 records');
-    await approve();
-    expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-7' } });
+  it("says what another device's request kept back, and sends it afterwards with no new approval", async () => {
+    const { client, currentRoute } = await open(fake());
+    await press(/Proof of income/, 'checkbox');
+    await press('Send 3 records');
+    await client.call('POST /raise', { body: { items: ['income'], approvalId: APPROVAL_ID } });
+    await press('Approve in certificate app');
+    await advance(300);
+    expect(screen.getByText('Not sent: Health insurance, National pension, Telecom bills')).toBeTruthy();
+    expect(screen.getByText(/Another request was already in progress/)).toBeTruthy();
+
+    await advance(3000);
+    await press('Send 3 records');
+    expect(client.requests('POST /approvals')).toHaveLength(1);
+    expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-2' } });
   });
 });
 
@@ -169,7 +192,7 @@ describe('automatic renewal', () => {
     await approve();
 
     expect(client.requests('POST /approvals')).toEqual([
-      { body: { purpose: 'renewal', items: ['health_insurance'] } },
+      { body: { purpose: 'renewal', items: ['health_insurance'], proceed: true } },
     ]);
     expect(client.requests('PUT /raise/renewal')).toEqual([{ body: { approvalId: APPROVAL_ID } }]);
   });

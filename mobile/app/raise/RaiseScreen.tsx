@@ -2,17 +2,19 @@ import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import type { ReactElement } from 'react';
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
-import { Banner } from '@/components/base/Banner';
 import { Button, IconButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState, shownData } from '@/components/base/States';
 import { chooseText } from '@/components/raise/choose-words';
 import { Disclosure } from '@/components/raise/Disclosure';
 import { ItemCard } from '@/components/raise/ItemCard';
+import { LapseNote } from '@/components/raise/LapseNote';
 import { PlanCard } from '@/components/raise/PlanCard';
 import { RaiseIntro } from '@/components/raise/RaiseIntro';
 import { RenewalCard } from '@/components/raise/RenewalCard';
+import { UnsentNote } from '@/components/raise/UnsentNote';
 import { raiseText } from '@/components/raise/words';
+import { useFollowedRaise } from '@/hooks/raise/useFollowedRaise';
 import { useRaiseChoice } from '@/hooks/raise/useRaiseChoice';
 import { useRaiseSending } from '@/hooks/raise/useRaiseSending';
 import { useOffering } from '@/hooks/useOffering';
@@ -31,29 +33,39 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
   const { title, history } = useText(raiseText);
   const query = useRaiseOverviewQuery();
   const overview = shownData(query);
-  const { selected, toggle } = useRaiseChoice(overview?.items ?? [], route.params);
+  const { selected, earlier, choose, toggle } = useRaiseChoice(overview?.items ?? [], route.params);
   const sending = useRaiseSending((id) => navigation.replace('RaiseRequest', { id }));
-  const openId = overview?.openRequestId;
+  const openId = overview?.openRequestId ?? null;
+  useFollowedRaise(openId);
   const hasAction = Boolean(
     overview && (openId || selected.length > 0 || overview.items.some(({ canHelp }) => canHelp)),
   );
   const approving = sending.approving ?? [];
 
-  const footer = openId ? (
+  function send(): void {
+    // The choice must outlast whatever another device's request does to the standings.
+    choose(selected);
+    sending.begin(selected);
+  }
+
+  const action = openId ? (
     <Button
       label={text.follow}
       onPress={() => navigation.navigate('RaiseRequest', { id: openId })}
     />
   ) : (
-    <>
-      {sending.problem !== undefined && <Banner tone="danger" message={sending.problem} />}
       <Button
         label={text.send(selected.length)}
         needsNetwork
         disabled={selected.length === 0}
         loading={sending.isSending}
-        onPress={() => sending.begin(selected)}
+        onPress={send}
       />
+  );
+  const footer = (
+    <>
+      {sending.unsent && <UnsentNote unsent={sending.unsent} isAnotherOpen={openId !== null} />}
+      {action}
     </>
   );
 
@@ -73,6 +85,7 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
       <QueryState query={query}>
         {(shown) => (
           <>
+            {earlier && <LapseNote request={earlier} />}
             <RaiseIntro overview={shown} />
             {shown.items.map((standing) => (
               <ItemCard

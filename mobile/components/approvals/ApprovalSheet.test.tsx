@@ -52,7 +52,7 @@ describe('in the certificate app', () => {
     const { client, onApproved } = await open();
     expect(screen.getByText('Pension records go to KCB')).toBeOnTheScreen();
     await press('Approve in certificate app');
-    expect(client.requests('POST /approvals')).toEqual([{ body: REQUEST }]);
+    expect(client.requests('POST /approvals')).toEqual([{ body: { ...REQUEST, proceed: true } }]);
     await advance(2000);
     expect(screen.getByText('4:58')).toBeOnTheScreen();
 
@@ -66,7 +66,7 @@ describe('in the certificate app', () => {
 
   test.each([
     ['declined', 'The request was declined'],
-    ['expired', 'The five minutes ran out'],
+    ['expired', 'The request has expired'],
   ] as const)(
     '%s is a state of its own, from which the member asks again',
     async (status, title) => {
@@ -82,6 +82,23 @@ describe('in the certificate app', () => {
       expect(onApproved).not.toHaveBeenCalled();
     },
   );
+
+  test('a member who comes back long after approving is not told that time ran out', async () => {
+    const { client, onApproved } = await open();
+    const outcomes = [{ target: 'records', status: 'done', id: null, error: null } as const];
+    client.reply('GET /approvals/:id', anApproval({ status: 'expired', outcomes }));
+    await press('Approve in certificate app');
+    await screen.findByText('Approved');
+    expect(onApproved).toHaveBeenCalledTimes(1);
+  });
+
+  test('with no answer heard in time, it does not claim that nothing was sent', async () => {
+    const { client } = await open();
+    client.reply('POST /approvals', anApproval({ secondsLeft: 2 })).refuse('GET /approvals/:id', 'provider_unavailable');
+    await press('Approve in certificate app');
+    await advance(3000);
+    expect(screen.getByText(/If you approved, it goes ahead/)).toBeOnTheScreen();
+  });
 
   test('a poll that fails is said, and polling goes on', async () => {
     const { client, onApproved } = await open();
@@ -144,6 +161,7 @@ describe('with a certificate file', () => {
     await screen.findByText('Approved');
     expect(client.requests('POST /auth/cert')[1]?.body).toEqual({
       ...REQUEST,
+      proceed: true,
       file: 'MIIK',
       password: 'right',
     });

@@ -17,7 +17,7 @@ import { approvalText } from './words';
 export interface ApprovalSheetProps {
   visible: boolean;
   request: ApprovalRequestInput;
-  /** Called once. Hide the sheet then, or when the call that spends the approval has ended. */
+  /** Called once. The server then goes ahead by itself, which `useOutcomes` follows. */
   onApproved: (approvalId: string) => void;
   onClose: () => void;
   title?: string;
@@ -34,7 +34,8 @@ interface Step {
 }
 
 function OpenSheet(props: ApprovalSheetProps): ReactElement {
-  const { request, otherWay } = props;
+  const { otherWay } = props;
+  const request = { ...props.request, proceed: true };
   const text = useText(approvalText);
   const language = useLanguage();
   const mayUseFile = usePermission('storage').state !== 'denied';
@@ -100,7 +101,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
         ),
       };
     }
-    if (inApp.status === 'declined' || inApp.status === 'expired') {
+    if (inApp.status === 'declined' || inApp.status === 'expired' || inApp.status === 'unknown') {
       const icon = inApp.status === 'declined' ? 'hand-left' : 'hourglass';
       return {
         title: text.appTitle,

@@ -8,13 +8,14 @@ import { Inline, Stack } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
+import type { RaiseParams } from '@/navigation/features/raise';
 import { useDismissNoticeMutation } from '@/services/api/home';
 import { homeText } from './words';
 
 interface Kind {
   icon: IconName;
-  screen: 'Raise' | 'RaiseRequest' | 'Link' | 'Inquiry' | 'Report';
+  screen: 'Raise' | 'RaiseRequest' | 'Link' | 'LinkConsent' | 'Inquiry' | 'Report';
   /** News is done with once it is opened. A reminder stays until it is acted on or dismissed. */
   isNews?: boolean;
 }
@@ -24,27 +25,36 @@ const KINDS: Record<NoticeKind, Kind> = {
   bonus_lapsing: { icon: 'hourglass', screen: 'Raise' },
   bonus_lapsed: { icon: 'hourglass', screen: 'Raise' },
   renewal_ended: { icon: 'repeat', screen: 'Raise' },
+  raise_not_sent: { icon: 'paper-plane', screen: 'Raise' },
+  renewal_not_started: { icon: 'repeat', screen: 'Raise' },
+  link_failed: { icon: 'unlink', screen: 'LinkConsent' },
   link_expiring: { icon: 'link', screen: 'Link' },
   link_expired: { icon: 'unlink', screen: 'Link' },
   inquiry_answered: { icon: 'chatbubbles', screen: 'Inquiry', isNews: true },
   report_published: { icon: 'document-text', screen: 'Report', isNews: true },
 };
 
-function NoticeRow({
-  notice: { id, kind, targetId, date, createdAt },
-}: {
-  notice: Notice;
-}): ReactElement {
+function raiseParamsOf({ kind, targetId, items }: Notice): RaiseParams['Raise'] {
+  if (items) return { items: items.join(',') };
+  return kind === 'bonus_lapsing' || kind === 'bonus_lapsed' ? { renew: targetId } : undefined;
+}
+
+function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+  const { id, kind, targetId, date, createdAt, institutionId = '', institutionName } = notice;
+  const language = useLanguage();
   const text = useText(homeText);
   const format = useFormat();
   const navigation = useNavigation();
   const toastFailure = useFailureToast();
   const [dismiss, { isLoading }] = useDismissNoticeMutation();
   const { icon, screen, isNews } = KINDS[kind];
+  const name = (language === 'en' && notice.institutionNameEn) || institutionName;
+  const title = name ? `${name}: ${text.notice[kind]}` : text.notice[kind];
 
   function open(): void {
-    if (screen !== 'Raise') navigation.navigate(screen, { id: targetId });
-    else navigation.navigate(screen, kind === 'renewal_ended' ? undefined : { renew: targetId });
+    if (screen === 'Raise') navigation.navigate(screen, raiseParamsOf(notice));
+    else if (screen === 'LinkConsent') navigation.navigate(screen, { institutions: institutionId });
+    else navigation.navigate(screen, { id: targetId });
     if (isNews) void dismiss({ params: { id } });
   }
 
@@ -54,7 +64,7 @@ function NoticeRow({
         <Row
           icon={icon}
           tone={isNews ? 'primary' : 'warning'}
-          title={text.notice[kind]}
+          title={title}
           subtitle={date ? text.endsOn(format.day(date)) : format.dateTime(createdAt)}
           trailing={false}
           onPress={open}
@@ -63,7 +73,7 @@ function NoticeRow({
       <IconButton
         icon="close"
         tone="neutral"
-        label={text.dismiss(text.notice[kind])}
+        label={text.dismiss(title)}
         loading={isLoading}
         needsNetwork
         onPress={() => dismiss({ params: { id } }).unwrap().catch(toastFailure)}

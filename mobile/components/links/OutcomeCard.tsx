@@ -1,5 +1,4 @@
 import type { Institution } from '@csf/contract/institutions/schemas';
-import type { LinkDetail } from '@csf/contract/links/schemas';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -19,21 +18,21 @@ import { Monogram } from '@/components/base/Monogram';
 import { outcomeText } from './outcome-words';
 import { PendingCards } from './PendingCards';
 
-function LinkedCard({ created }: { created: LinkDetail }): ReactElement {
+function LinkedCard({ institution, linkId }: { institution: Institution; linkId: string | null }): ReactElement {
   const text = useText(outcomeText);
-  const link = useLiveLink(created.id).currentData ?? created;
-  const name = institutionNameIn(useLanguage(), link.institution);
+  const link = useLiveLink(linkId).currentData;
+  const name = institutionNameIn(useLanguage(), institution);
   return (
     <Card role="group" aria-label={name}>
       <Row
-        leading={<Monogram institution={link.institution} />}
+        leading={<Monogram institution={institution} />}
         title={name}
-        subtitle={text.held(link.accounts.length, link.cards.length) || text.status.linked}
+        subtitle={(link && text.held(link.accounts.length, link.cards.length)) || text.status.linked}
         trailing={<Icon name="checkmark-circle" tone="success" size={26} />}
       />
-      <PendingCards link={link} />
+      {link && (<><PendingCards link={link} />
       <Divider />
-      <HistoryProgressList items={[...link.accounts, ...link.cards]} />
+      <HistoryProgressList items={[...link.accounts, ...link.cards]} /></>)}
     </Card>
   );
 }
@@ -83,7 +82,7 @@ export function OutcomeCard(props: OutcomeCardProps): ReactElement {
   const text = useText(outcomeText);
   const name = institutionNameIn(useLanguage(), institution);
   const { tones } = useTheme();
-  if (outcome.status === 'linked') return <LinkedCard created={outcome.link} />;
+  if (outcome.status === 'linked') return <LinkedCard institution={institution} linkId={outcome.linkId} />;
 
   const trailing = {
     needs_sign_in: <Button compact needsNetwork label={text.signIn} onPress={props.onSignIn} />,

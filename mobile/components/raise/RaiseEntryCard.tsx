@@ -11,8 +11,9 @@ import { entryText } from './choose-words';
 import { raiseText } from './words';
 
 function describe(overview: RaiseOverview | undefined, text: typeof entryText.ko): string {
+  if (overview?.openRequestId) return text.open;
+  if (overview?.situation === 'overdue') return text.overdue;
   if (!overview?.hasHistory) return text.invite;
-  if (overview.openRequestId) return text.open;
   if (overview.items.some(({ state }) => state === 'renewable')) return text.renewable;
   const sendable = helpfulItems(overview.items).length;
   if (sendable > 0) return text.sendable(sendable);

@@ -7,11 +7,12 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Text } from '@/components/base/Text';
 import { Toggle } from '@/components/form/Toggle';
+import { useOutcomes } from '@/hooks/approvals/useOutcomes';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useLanguage, useText } from '@/hooks/useText';
-import { useStartRenewalMutation, useStopRenewalMutation } from '@/services/api/raise';
+import { useStopRenewalMutation } from '@/services/api/raise';
 import { renewalText } from './choose-words';
 import { Disclosure } from './Disclosure';
 import { raiseText } from './words';
@@ -24,18 +25,23 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
   const format = useFormat();
   const isOnline = useOnline();
   const toastFailure = useFailureToast();
-  const [startRenewal, starting] = useStartRenewalMutation();
+  const follow = useOutcomes();
   const [stopRenewal, stopping] = useStopRenewalMutation();
   const [isApproving, setApproving] = useState(false);
+  const [isStarting, setStarting] = useState(false);
 
   const { renewal, bureau } = overview;
-  const items = overview.items.filter(({ countedUntil }) => countedUntil).map(({ item }) => item);
+  const items = overview.items.filter(({ item, countedUntil }) => countedUntil || renewal?.items.includes(item)).map(({ item }) => item);
   const uncovered = renewal ? items.filter((item) => !renewal.items.includes(item)) : [];
   if (!renewal && items.length === 0) return null;
 
   function onApproved(approvalId: string): void {
     setApproving(false);
-    startRenewal({ body: { approvalId } }).unwrap().catch(toastFailure);
+    setStarting(true);
+    void follow(approvalId, (ending) => {
+      setStarting(false);
+      if ('failure' in ending) toastFailure(ending.failure);
+    });
   }
 
   return (
@@ -48,7 +54,7 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
             : text.off
         }
         value={renewal !== null}
-        disabled={!isOnline || starting.isLoading || stopping.isLoading}
+        disabled={!isOnline || isStarting || stopping.isLoading}
         onChange={(isOn) =>
           isOn ? setApproving(true) : stopRenewal().unwrap().catch(toastFailure)
         }

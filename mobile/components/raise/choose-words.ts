@@ -5,6 +5,7 @@ export const entryText = defineText({
   ko: {
     invite: '건강보험, 국민연금, 통신비 낸 기록을 보내요',
     open: '진행 중인 신청이 있어요',
+    overdue: '연체를 먼저 갚아야 가점을 받을 수 있어요',
     renewable: '곧 끝나는 가점을 연장할 수 있어요',
     sendable: (count: number) => `지금 보낼 수 있는 내역이 ${count}개 있어요`,
     inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
@@ -13,6 +14,7 @@ export const entryText = defineText({
   en: {
     invite: 'Send your insurance, pension and phone payments',
     open: 'A request is in progress',
+    overdue: 'Clear your arrears first, and records can then count',
     renewable: 'A bonus is about to lapse. Renew it now',
     sendable: (count) =>
       count === 1 ? '1 record is ready to send' : `${count} records are ready to send`,
@@ -25,11 +27,17 @@ export const chooseText = defineText({
   ko: {
     send: (count: number) => (count === 0 ? '보낼 내역을 골라 주세요' : `내역 ${count}개 보내기`),
     follow: '진행 중인 신청 보기',
+    unsent: (items: string) => `${items} 내역은 보내지 못했어요`,
+    waitForOther: '먼저 시작한 신청이 진행 중이에요. 끝나면 여기서 바로 보낼 수 있고, 홈에도 알림을 남겨 뒀어요.',
+    otherEnded: '먼저 시작한 신청이 끝났어요. 이제 보낼 수 있어요.',
     sheetTitle: '이렇게 보낼게요',
   },
   en: {
     send: (count) => ['Choose what to send', 'Send 1 record'][count] ?? `Send ${count} records`,
     follow: 'See the request in progress',
+    unsent: (items) => `Not sent: ${items}`,
+    waitForOther: 'Another request was already in progress. Send these here once it ends. Home keeps a reminder.',
+    otherEnded: 'The other request has ended, so you can send these now.',
     sheetTitle: 'Here is what we send',
   },
 });

@@ -18,8 +18,8 @@ interface Asked {
 }
 
 export interface AppApproval {
-  /** `unasked` before the first request and after a cancellation. */
-  status: ApprovalStatus | 'unasked';
+  /** `unasked` before the first request and after a cancellation; `unknown` if time ran out unheard. */
+  status: ApprovalStatus | 'unasked' | 'unknown';
   asked: Asked | undefined;
   secondsLeft: number;
   isAsking: boolean;
@@ -38,12 +38,13 @@ export function useAppApproval(request: ApprovalRequestInput): AppApproval {
   const [withdraw] = useCancelApprovalMutation();
   const address = asked ? { params: { id: asked.id } } : skipToken;
   const answer = useApprovalQuery(address);
-  const known = answer.currentData?.status ?? 'pending';
+  // One that the server went ahead with was approved, however long ago that is.
+  const known = answer.currentData?.outcomes.length ? 'approved' : (answer.currentData?.status ?? 'pending');
   useApprovalQuery(known === 'pending' ? address : skipToken, { pollingInterval: POLL_MS });
   const secondsLeft = useCountdown(known === 'pending' ? asked?.endsAt : undefined);
   const isOutOfTouch = answer.error !== undefined;
   // At zero the server has the last word, since the member may have approved just in time.
-  const status = known === 'pending' && secondsLeft === 0 && isOutOfTouch ? 'expired' : known;
+  const status = known === 'pending' && secondsLeft === 0 && isOutOfTouch ? 'unknown' : known;
 
   return {
     status: asked ? status : 'unasked',

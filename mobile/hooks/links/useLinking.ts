@@ -1,27 +1,31 @@
-import type { LinkDetail } from '@csf/contract/links/schemas';
 import { useState } from 'react';
+import { useOutcomes } from '@/hooks/approvals/useOutcomes';
 import { useCreateLinkMutation } from '@/services/api/links';
 import { toFailure, type Failure } from '@/services/http/failure';
 import { useBankSignIn } from './useBankSignIn';
 import { useLanguage } from '@/hooks/useText';
 
-// More at once would queue in the browser, and run out of time there.
-const AT_ONCE = 4;
-
 export type Outcome =
   | { status: 'needs_sign_in' | 'linking' | 'nothing_held' }
-  | { status: 'linked'; link: LinkDetail }
+  | { status: 'linked'; linkId: string | null }
   /** `approvalId` is the approval that a retry can use; without one it signs in at the bank. */
   | { status: 'failed'; failure: Failure; approvalId?: string };
 
 export interface Linking {
   /** By institution id. Empty until a way of authenticating has been gone through. */
   outcomes: Partial<Record<string, Outcome>>;
-  linkApproved: (institutionIds: string[], approvalId: string) => Promise<void>;
+  /** Shows how the server gets on with an approval. */
+  follow: (institutionIds: string[], approvalId: string) => Promise<void>;
+  retry: (institutionId: string, approvalId: string) => Promise<void>;
   /** Resolves with false when the member cancelled at the bank. */
   signIn: (institutionId: string) => Promise<boolean>;
   awaitSignIns: (institutionIds: string[]) => void;
   reset: () => void;
+}
+
+function afterFailure(failure: Failure, approvalId?: string): Outcome {
+  if (failure.code === 'link_nothing_held') return { status: 'nothing_held' };
+  return { status: 'failed', failure, approvalId };
 }
 
 /** Links several institutions, each to its own outcome. */
@@ -29,6 +33,7 @@ export function useLinking(): Linking {
   const language = useLanguage();
   const [outcomes, setOutcomes] = useState<Linking['outcomes']>({});
   const [createLink] = useCreateLinkMutation();
+  const followOutcomes = useOutcomes();
   const signInAtBank = useBankSignIn();
 
   function set(institutionIds: string[], outcome: Outcome): void {
@@ -37,31 +42,31 @@ export function useLinking(): Linking {
   }
 
   async function settle(
-    attempt: Promise<LinkDetail | null>,
+    attempt: Promise<{ id: string } | null>,
     approvalId?: string,
   ): Promise<Outcome> {
     try {
       const link = await attempt;
-      return link ? { status: 'linked', link } : { status: 'needs_sign_in' };
+      return link ? { status: 'linked', linkId: link.id } : { status: 'needs_sign_in' };
     } catch (error) {
-      const failure = toFailure(error, language);
-      if (failure.code === 'link_nothing_held') return { status: 'nothing_held' };
-      return { status: 'failed', failure, approvalId };
+      return afterFailure(toFailure(error, language), approvalId);
     }
   }
 
   return {
     outcomes,
-    async linkApproved(institutionIds, approvalId) {
+    follow(institutionIds, approvalId) {
       set(institutionIds, { status: 'linking' });
-      const queue = [...institutionIds];
-      async function work(): Promise<void> {
-        for (let id = queue.shift(); id !== undefined; id = queue.shift()) {
-          const attempt = createLink({ body: { institutionId: id, approvalId } }).unwrap();
-          set([id], await settle(attempt, approvalId));
-        }
-      }
-      await Promise.all(Array.from({ length: AT_ONCE }, work));
+      return followOutcomes(
+        approvalId,
+        (ending, id) => set([id], 'failure' in ending ? afterFailure(ending.failure, approvalId) : { status: 'linked', linkId: ending.id }),
+        institutionIds,
+      );
+    },
+    async retry(institutionId, approvalId) {
+      set([institutionId], { status: 'linking' });
+      const attempt = createLink({ body: { institutionId, approvalId } }).unwrap();
+      set([institutionId], await settle(attempt, approvalId));
     },
     async signIn(institutionId) {
       set([institutionId], { status: 'linking' });

@@ -1,6 +1,7 @@
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import type { QueryResult } from '@/components/base/States';
 import { api } from '@/services/api/api';
@@ -11,11 +12,11 @@ import { useOnline } from '@/hooks/useOnline';
 export const POLL_MS = 500;
 
 /** A request, asked for again while it is open and in view. Its end refreshes whatever shows the score. */
-export function useFollowedRaise(id: string): QueryResult<RaiseRequest> {
+export function useFollowedRaise(id: string | null): QueryResult<RaiseRequest> {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isOnline = useOnline();
-  const request = { params: { id } };
+  const request = id === null ? skipToken : { params: { id } };
   const status = useRaiseRequestState(request).currentData?.status;
   const isOpen = status !== undefined && isRequestOpen(status);
   const hasEnded = status !== undefined && !isOpen;

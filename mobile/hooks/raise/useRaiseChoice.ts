@@ -1,5 +1,5 @@
 import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
-import type { ItemStanding } from '@csf/contract/raise/schemas';
+import type { ItemStanding, RaiseRequest } from '@csf/contract/raise/schemas';
 import { helpfulItems } from '@csf/contract/raise/standing';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
@@ -8,6 +8,9 @@ import { useRaiseRequestQuery } from '@/services/api/raise';
 
 export interface RaiseChoice {
   selected: RaiseItem[];
+  /** The request whose bonus a notice led the member here to renew. */
+  earlier: RaiseRequest | undefined;
+  choose: (items: RaiseItem[]) => void;
   toggle: (item: RaiseItem) => void;
 }
 
@@ -29,6 +32,8 @@ export function useRaiseChoice(
 
   return {
     selected,
+    earlier: earlier.currentData,
+    choose: setChosen,
     toggle(item) {
       const others = selected.filter((each) => each !== item);
       setChosen(selected.includes(item) ? others : inItemOrder([...others, item]));

@@ -1,55 +1,66 @@
 import type { RaiseItem } from '@csf/contract/raise/items';
 import { useState } from 'react';
-import { useStartRaiseMutation } from '@/services/api/raise';
-import { isRefusal, toFailure } from '@/services/http/failure';
+import { useOutcomes, type Ending } from '@/hooks/approvals/useOutcomes';
 import { useLanguage } from '@/hooks/useText';
-
-export interface RaiseSending {
-  /** The items whose approval is being asked for. They hold still while the sheet is open. */
-  approving: RaiseItem[] | undefined;
-  isSending: boolean;
-  problem: string | undefined;
-  begin: (items: RaiseItem[]) => void;
-  onApproved: (approvalId: string) => void;
-  close: () => void;
-}
+import { useStartRaiseMutation } from '@/services/api/raise';
+import { isRefusal, toFailure, type Failure } from '@/services/http/failure';
 
 interface Approved {
   items: RaiseItem[];
   approvalId: string;
 }
 
-/** Asks for an approval and spends it. One that a fault left unspent is used again, not asked for again. */
+export interface RaiseSending {
+  /** The items whose approval is being asked for. They hold still while the sheet is open. */
+  approving: RaiseItem[] | undefined;
+  isSending: boolean;
+  /** What was approved last and did not go, and why. */
+  unsent: (Approved & { failure: Failure }) | undefined;
+  begin: (items: RaiseItem[]) => void;
+  onApproved: (approvalId: string) => void;
+  close: () => void;
+}
+
+function leavesApprovalUsable(failure: Failure): boolean {
+  return !isRefusal(failure) || failure.code === 'raise_already_open';
+}
+
+/** Asks for an approval, which the server spends. One left unspent is used again, not asked for again. */
 export function useRaiseSending(onStarted: (requestId: string) => void): RaiseSending {
   const language = useLanguage();
-  const [startRaise, { isLoading }] = useStartRaiseMutation();
+  const follow = useOutcomes();
+  const [startRaise] = useStartRaiseMutation();
   const [approving, setApproving] = useState<RaiseItem[]>();
-  const [unspent, setUnspent] = useState<Approved>();
-  const [problem, setProblem] = useState<string>();
+  const [isSending, setSending] = useState(false);
+  const [unsent, setUnsent] = useState<RaiseSending['unsent']>();
 
-  async function send(body: Approved): Promise<void> {
-    try {
-      onStarted((await startRaise({ body }).unwrap()).id);
-    } catch (error) {
-      const failure = toFailure(error, language);
-      if (failure.code === 'raise_already_open') return onStarted(String(failure.requestId));
-      setUnspent(isRefusal(failure) ? undefined : body);
-      setProblem(failure.message);
-    }
+  function settle(approved: Approved, ending: Ending): void {
+    setSending(false);
+    if ('failure' in ending) setUnsent({ ...approved, ...ending });
+    else if (ending.id) onStarted(ending.id);
+  }
+
+  async function sendAgain({ items, approvalId }: Approved): Promise<void> {
+    setSending(true);
+    const { data, error } = await startRaise({ body: { items, approvalId } });
+    settle({ items, approvalId }, data ? { id: data.id } : { failure: toFailure(error, language) });
   }
 
   return {
     approving,
-    isSending: isLoading,
-    problem,
+    isSending,
+    unsent,
     begin(items) {
-      setProblem(undefined);
-      if (unspent?.items.join() === items.join()) void send(unspent);
+      setUnsent(undefined);
+      const isApproved = unsent?.items.join() === items.join() && leavesApprovalUsable(unsent.failure);
+      if (isApproved) void sendAgain(unsent);
       else setApproving(items);
     },
     onApproved(approvalId) {
+      if (!approving) return;
       setApproving(undefined);
-      if (approving) void send({ items: approving, approvalId });
+      setSending(true);
+      void follow(approvalId, (ending) => settle({ items: approving, approvalId }, ending));
     },
     close: () => setApproving(undefined),
   };

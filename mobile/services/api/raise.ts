@@ -8,9 +8,6 @@ const raiseApi = api.enhanceEndpoints({ addTagTypes: ['Raise'] }).injectEndpoint
     raiseHistory: routePages(build, 'GET /raise', { providesTags: ['Raise', 'Credit'] }),
     raiseRequest: routeQuery(build, 'GET /raise/:id'),
     startRaise: routeMutation(build, 'POST /raise', { invalidatesTags: ['Raise', 'Home'] }),
-    startRenewal: routeMutation(build, 'PUT /raise/renewal', {
-      invalidatesTags: ['Raise', 'Home'],
-    }),
     stopRenewal: routeMutation(build, 'DELETE /raise/renewal', {
       invalidatesTags: ['Raise', 'Home'],
     }),
@@ -32,7 +29,6 @@ export const {
   useRaiseHistoryInfiniteQuery,
   useRaiseRequestQuery,
   useStartRaiseMutation,
-  useStartRenewalMutation,
   useStopRenewalMutation,
   useRecordedRaisesQuery,
   useRecordRaiseMutation,

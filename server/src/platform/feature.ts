@@ -8,6 +8,7 @@ import type { Db } from './db/database';
 import type { MemberCall, PublicCall, SignedInCall } from './http/call';
 import type { Job, Sweep } from './jobs/job';
 import type { Account } from './members/member';
+import type { Proceedings } from './proceeding';
 import type { Environment, SettingsGroup } from './settings-group';
 import type { SummaryPart } from './summaries';
 
@@ -36,6 +37,8 @@ export interface Feature {
   summaries?: SummaryPart<unknown>[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];
+  /** The approvals that this feature spends, by their purpose. */
+  proceedings?: Proceedings;
   /** Checked when `serve` and `worker` start. */
   settings?: SettingsGroup[];
   /** Checked as well, when that provider is set. */

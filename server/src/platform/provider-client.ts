@@ -4,6 +4,7 @@ import type { ProviderName } from '@csf/contract/config/offering';
 import { Agent, type Dispatcher, errors, request } from 'undici';
 import { z } from 'zod';
 import type { Context, Resource } from './context';
+import { AppError } from './errors';
 import { hasProvider, providerAddress } from './provider-settings';
 
 export type ProviderFault =
@@ -17,6 +18,10 @@ export class ProviderError extends Error {
     readonly status?: number,
   ) {
     super(`${provider}: ${code}`);
+  }
+
+  asRefusal(): AppError {
+    return new AppError(this.code === 'timeout' ? 'timeout' : 'provider_unavailable');
   }
 }
 

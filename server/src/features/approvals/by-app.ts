@@ -1,19 +1,18 @@
 import type { Approval, ApprovalRequest } from '@csf/contract/approvals/schemas';
 import { later } from '../../platform/clock';
-import type { Context } from '../../platform/context';
 import { newId } from '../../platform/db/ids';
-import { AppError, found } from '../../platform/errors';
+import { AppError } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { type Account, identityOf, withMember } from '../../platform/members/member';
+import { identityOf } from '../../platform/members/member';
 import {
-  fetchSignatures,
   requestSignatures,
   withdrawRequest,
 } from '../../providers/identity/certificate-app';
+import { refreshApproval, WATCH_SECONDS, watchJob } from './answer';
 import { draftsFor, REQUEST_TITLES, requireConsentFor } from './drafts';
 import { countPending, readApproval, saveApproval, type StoredApproval } from './repository';
 import { approvalSettings } from './settings';
-import { toApproval, USABLE_MS, WAIT_MS } from './status';
+import { toApproval, WAIT_MS } from './status';
 
 export async function askForApproval(
   call: MemberCall<Approval>,
@@ -38,48 +37,22 @@ export async function askForApproval(
     signing: { method: 'app', ...(await requestSignatures(context, asked, call.signal)) },
     consents: drafts.map((draft) => ({ ...draft, signature: null })),
     spentTargets: [],
+    endings: {},
   };
   return call.commit(async (tx, locked) => {
     requireConsentFor(locked, request.purpose);
     await saveApproval(tx, locked, approval);
-    return toApproval(approval, context.clock.now());
+    if (request.proceed) {
+      const address = { memberId: member.id, approvalId: approval.id };
+      await context.jobs.enqueue(tx, watchJob, address, { delaySeconds: WATCH_SECONDS });
+    }
+    return toApproval(approval, context.clock.now(), call.language);
   });
-}
-
-/**
- * Learns the member's answer from the certificate app, if there was none yet. It asks even after
- * the five minutes, since the member may have approved in time and come back late.
- */
-export async function refreshApproval(
-  context: Context,
-  member: Account,
-  approvalId: string,
-  signal?: AbortSignal,
-): Promise<StoredApproval> {
-  const known = await readApproval(context.db, member, approvalId);
-  const isTooOld = later(known.createdAt, USABLE_MS) <= context.clock.now();
-  if (known.status !== 'pending' || known.signing.method !== 'app' || isTooOld) return known;
-  const { status, signatures } = await fetchSignatures(context, known.signing, signal);
-  if (status === 'pending') return known;
-
-  const saved = await withMember(context, member.id, async (tx) => {
-    // A cancellation or another poll may have come first.
-    const current = await readApproval(tx, member, approvalId);
-    if (current.status !== 'pending') return current;
-    const consents = current.consents.map((consent, index) => ({
-      ...consent,
-      signature: signatures[index] ?? null,
-    }));
-    const answered = { ...current, status, consents };
-    await saveApproval(tx, member, answered);
-    return answered;
-  });
-  return found(saved);
 }
 
 export async function showApproval(call: ReadCall, approvalId: string): Promise<Approval> {
   const approval = await refreshApproval(call.context, call.member, approvalId, call.signal);
-  return toApproval(approval, call.context.clock.now());
+  return toApproval(approval, call.context.clock.now(), call.language);
 }
 
 export async function cancelApproval(
@@ -92,7 +65,7 @@ export async function cancelApproval(
     const current = await readApproval(tx, member, approvalId);
     const cancelled: StoredApproval = { ...current, status: 'declined', consents: [] };
     await saveApproval(tx, member, cancelled);
-    return toApproval(cancelled, context.clock.now());
+    return toApproval(cancelled, context.clock.now(), call.language);
   });
   if (status === 'pending' && signing.method === 'app') {
     // This only tidies the member's phone: a signature made there now is never fetched.

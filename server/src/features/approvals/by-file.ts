@@ -21,6 +21,7 @@ import { requireAccess } from '../../platform/members/access';
 import { authenticate } from '../../platform/members/bearer';
 import { type Account, lockAccount } from '../../platform/members/member';
 import { draftsFor, requireConsentFor } from './drafts';
+import { proceedIfApproved } from './proceed';
 import { saveApproval, type StoredApproval } from './repository';
 import { signInByFile } from './sign-in';
 import { signerOfUpload } from './signer';
@@ -62,6 +63,7 @@ async function approveByFile(
     signing: { method: 'file', ...proof },
     consents: drafts.map((draft) => ({ ...draft, signature: sign(draft.document) })),
     spentTargets: [],
+    endings: {},
   };
   return call.transaction(async (tx) => {
     const member = await lockAccount(context, tx, account.id);
@@ -71,7 +73,8 @@ async function approveByFile(
     if (earlier) return earlier;
 
     await saveApproval(tx, member, approval);
-    const reply = toApproval(approval, createdAt);
+    await proceedIfApproved(context, tx, member, approval);
+    const reply = toApproval(approval, createdAt, call.language);
     if (idempotency) await keepReply(tx, idempotency, reply, createdAt);
     return reply;
   });

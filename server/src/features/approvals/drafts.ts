@@ -1,3 +1,4 @@
+import { RECORDS_TARGET } from '@csf/contract/approvals/limits';
 import type { ApprovalPurpose, ApprovalRequest } from '@csf/contract/approvals/schemas';
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import { findInstitution } from '@csf/contract/institutions/directory';
@@ -12,8 +13,9 @@ import { consentDocuments } from '../../providers/mydata/consent-document';
 import { recordsDocument } from './records-document';
 import type { ConsentDraft } from './tables';
 
-/** The target of the one consent that a raise or a renewal has. */
-export const RECORDS = 'records';
+export function targetsOf(request: ApprovalRequest): string[] {
+  return request.purpose === 'link' ? [...new Set(request.institutionIds)] : [RECORDS_TARGET];
+}
 
 export const REQUEST_TITLES: Record<ApprovalPurpose, Record<Language, string>> = {
   raise: { ko: '신용점수 올리기: 납부 내역 제출', en: 'Raise your score: send payment records' },
@@ -44,7 +46,7 @@ export async function draftsFor(
     const title = `${nameItems(request.items, language)} → ${bureau}`;
     return [
       {
-        target: RECORDS,
+        target: RECORDS_TARGET,
         business: null,
         title,
         document: recordsDocument(request, bureau, askedAt),
@@ -53,7 +55,7 @@ export async function draftsFor(
   }
   const terms = request.consent ?? DEFAULT_LINK_TERMS;
   const drafts: ConsentDraft[] = [];
-  for (const id of new Set(request.institutionIds)) {
+  for (const id of targetsOf(request)) {
     const title = institutionTitle(id, language);
     for (const { business, text } of await consentDocuments(context, id, terms)) {
       drafts.push({ target: id, business, title, document: text });

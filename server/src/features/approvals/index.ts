@@ -2,8 +2,10 @@ import { DAY_MS } from '@csf/contract/time/seoul';
 import { later } from '../../platform/clock';
 import { defineFeature } from '../../platform/feature';
 import { authoritySettings } from '../../providers/identity/authority-token';
+import { watchJob } from './answer';
 import { askForApproval, cancelApproval, showApproval } from './by-app';
 import { presentCertificate } from './by-file';
+import { proceedJob } from './proceed';
 import { declineAll, deleteApprovalsUpTo, optOut } from './repository';
 import { approvalSettings } from './settings';
 import { setCertificateSignIn, showCertificateSignIn } from './sign-in';
@@ -17,6 +19,7 @@ export const approvalsFeature = defineFeature({
     'GET /auth/cert/sign-in': (call) => showCertificateSignIn(call),
     'PUT /auth/cert/sign-in': (call, { body }) => setCertificateSignIn(call, body.enabled),
   },
+  jobs: [watchJob, proceedJob],
   settings: [approvalSettings],
   settingsWith: { identity: [authoritySettings] },
   demoSettings: () => ({

@@ -19,14 +19,19 @@ export interface StoredApproval extends ApprovalContents {
   createdAt: Date;
 }
 
-/** In a transaction, call it with the member locked. Someone else's approval is not found. */
-export async function readApproval(db: Db, member: Account, id: string): Promise<StoredApproval> {
-  const rows = await db
+export async function findApproval(db: Db, member: Account, id: string): Promise<StoredApproval | undefined> {
+  const [row] = await db
     .select()
     .from(approvals)
     .where(and(eq(approvals.id, id), eq(approvals.memberId, member.id)));
-  const { status, createdAt, sealed } = found(rows[0]);
+  if (!row) return undefined;
+  const { status, createdAt, sealed } = row;
   return { id, status, createdAt, ...member.vault.open(sealed, approvals, id) };
+}
+
+/** In a transaction, call it with the member locked. Someone else's approval is not found. */
+export async function readApproval(db: Db, member: Account, id: string): Promise<StoredApproval> {
+  return found(await findApproval(db, member, id));
 }
 
 export async function saveApproval(

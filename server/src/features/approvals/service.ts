@@ -1,4 +1,4 @@
-export { refreshApproval } from './by-app';
+export { refreshApproval } from './answer';
 export {
   readLinkApproval,
   type RecordsApproval,

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { RECORDS_TARGET } from '@csf/contract/approvals/limits';
 import type { ApprovalMethod, ApprovalPurpose } from '@csf/contract/approvals/schemas';
 import type { Industry } from '@csf/contract/links/schemas';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
@@ -8,8 +9,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { AppError } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
-import { refreshApproval } from './by-app';
-import { RECORDS } from './drafts';
+import { refreshApproval } from './answer';
 import { keepConsents, readApproval, saveApproval, type StoredApproval } from './repository';
 import { recordsValidUntil } from './records-document';
 import { statusAt } from './status';
@@ -103,7 +103,7 @@ export async function spendRecordsApproval(
   if (spending.purpose === 'raise' && inItemOrder(spending.items).join() !== request.items.join()) {
     throw new AppError('approval_mismatch');
   }
-  const use = { purpose: spending.purpose, target: RECORDS };
+  const use = { purpose: spending.purpose, target: RECORDS_TARGET };
   const [signed] = await spend(context, tx, member, approval, use);
   return {
     approvalId: approval.id,

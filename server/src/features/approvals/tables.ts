@@ -3,14 +3,17 @@ import type {
   ApprovalRequest,
   ApprovalStatus,
 } from '@csf/contract/approvals/schemas';
+import type { ErrorDetails } from '@csf/contract/error';
+import type { ErrorCode } from '@csf/contract/errors';
 import type { Industry } from '@csf/contract/links/schemas';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { withUpgrades } from '../../platform/crypto/versions';
 import { instant, sealed } from '../../platform/db/columns';
 import { owner } from '../../platform/tables';
 import type { SignRequest } from '../../providers/identity/certificate-app';
 
 export interface ConsentDraft {
-  /** What it is spent on: an institution's id, or `RECORDS`. A bank's two businesses share one. */
+  /** What it is spent on: an institution's id, or `RECORDS_TARGET`. A bank's two businesses share one. */
   target: string;
   business: Industry | null;
   title: string;
@@ -24,15 +27,19 @@ export interface SignerProof {
   caCode: string;
 }
 
+export type Ending = { id: string | null } | { code: ErrorCode; details: ErrorDetails };
+
 export interface ApprovalContents {
   request: ApprovalRequest;
   signing: ({ method: 'app' } & SignRequest) | ({ method: 'file' } & SignerProof);
   /** Those not spent yet. A signature is null until the member approves. */
   consents: (ConsentDraft & { signature: string | null })[];
   spentTargets: string[];
+  /** By target, what came of going ahead with it. */
+  endings: Partial<Record<string, Ending>>;
 }
 
-export const approvals = pgTable(
+export const approvals = withUpgrades(pgTable(
   'approvals',
   {
     id: uuid().primaryKey(),
@@ -45,7 +52,7 @@ export const approvals = pgTable(
     index('approvals_member').on(table.memberId, table.createdAt),
     index('approvals_age').on(table.createdAt),
   ],
-);
+), [(first: Omit<ApprovalContents, 'endings'>): ApprovalContents => ({ ...first, endings: {} })]);
 
 /** It holds the signature's hash only: the signature itself could get a token from a bank. */
 export interface KeptConsent {

@@ -1,6 +1,7 @@
 import { defineFeature } from '../../platform/feature';
 import { mydataSettings } from '../../providers/mydata/settings';
 import { openBankPage } from './connect/bank-page';
+import { linkProceeding } from './connect/approved-link';
 import { createLink } from './connect/create-link';
 import { expireLinks } from './life/expiry';
 import { retryRevocations, revokeJob } from './life/revocation';
@@ -25,6 +26,7 @@ export const linksFeature = defineFeature({
     'POST /links/:id/sync': (call, { params }) => syncNow(call, params.id),
     'DELETE /links/:id': (call, { params }) => unlink(call, params.id),
   },
+  proceedings: { link: linkProceeding },
   jobs: [syncJob, revokeJob],
   sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
   settings: [linkSettings],

@@ -1,3 +1,4 @@
+import { findInstitution } from '@csf/contract/institutions/directory';
 import type { Notice } from '@csf/contract/notices/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
@@ -19,7 +20,9 @@ export async function addNotice(
   { date, ...notice }: NewNotice,
 ): Promise<void> {
   const createdAt = context.clock.now().toISOString();
-  await saveNotice(tx, member, { ...notice, id: newId(), date: date ?? null, createdAt });
+  const about = notice.institutionId ? findInstitution(notice.institutionId) : undefined;
+  const names = about && { institutionName: about.name, institutionNameEn: about.nameEn };
+  await saveNotice(tx, member, { ...notice, ...names, id: newId(), date: date ?? null, createdAt });
   await refreshSummary(context, tx, member, noticesSummary);
 }
 

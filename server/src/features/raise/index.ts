@@ -3,6 +3,8 @@ import { deleteRecorded, listRecorded, saveRecorded } from './recorded/entries';
 import { finishJob } from './requests/finish';
 import { lateDecisionJob } from './submissions/late-decision';
 import { raiseOverview } from './overview';
+import { raiseProceedings } from './proceedings';
+import { rescheduleFile } from './bonuses/file';
 import { startRenewal, stopRenewal, stopWithoutConsent } from './bonuses/renewal';
 import { listRequests } from './requests/repository';
 import { followRaise, startRaise } from './requests/requests';
@@ -28,7 +30,10 @@ export const raiseFeature = defineFeature({
   preloadSummaries: ['GET /raise/overview'],
   summaries: [raiseSummary],
   jobs: [submissionJob, finishJob, lateDecisionJob, snapshotJob],
+  proceedings: raiseProceedings,
   sweeps: [upkeepSweep],
   settings: [raiseSettings],
+  // Saving works out anew when the file is due, which the first release missed after a lapse.
+  upgradeFromFormat1: (_context, tx, member) => rescheduleFile(tx, member),
   onConsentWithdrawn: stopWithoutConsent,
 });

@@ -74,7 +74,7 @@ async function overviewFrom(
     score: credit.latest?.score ?? null,
     loans: credit.loans,
     cards: credit.cards,
-    sendable: helpfulItems(items),
+    sendable: credit.loans.some(isOverdue) ? [] : helpfulItems(items),
   };
   return {
     bureau,

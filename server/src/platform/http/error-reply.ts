@@ -9,9 +9,7 @@ import { languageOf } from './request-headers';
 
 function refusalFor(request: FastifyRequest, error: unknown): AppError {
   if (error instanceof AppError) return error;
-  if (error instanceof ProviderError) {
-    return new AppError(error.code === 'timeout' ? 'timeout' : 'provider_unavailable');
-  }
+  if (error instanceof ProviderError) return error.asRefusal();
   if (tookTooLong(error)) return new AppError('timeout');
   // Fastify's own refusals: a body too large, not JSON, or a URL that does not decode.
   const status = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;

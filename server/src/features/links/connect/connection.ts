@@ -1,5 +1,5 @@
 import type { LinkConsent } from '@csf/contract/links/schemas';
-import type { ReadCall } from '../../../platform/http/call';
+import type { Errand } from '../../../platform/proceeding';
 import { MyDataError } from '../../../providers/mydata/faults';
 import { readConsent } from '../../../providers/mydata/holdings';
 import { TokenSession } from '../../../providers/mydata/session';
@@ -29,7 +29,7 @@ export interface Connection {
  * before they are used, so that no failure or crash from here on leaves access without a link.
  */
 export async function connectTo(
-  { context, signal }: ReadCall,
+  { context, signal }: Omit<Errand, 'commit'>,
   { id, org, proof }: Attempt,
   onIssued: () => void,
 ): Promise<Connection> {

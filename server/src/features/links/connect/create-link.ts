@@ -1,11 +1,12 @@
 import type { Industry, LinkDetail, NewLink } from '@csf/contract/links/schemas';
 import { addToCount, clearCount } from '../../../platform/counters';
 import { AppError } from '../../../platform/errors';
-import type { MemberCall } from '../../../platform/http/call';
+import type { Errand } from '../../../platform/proceeding';
 import { linkableOrgs } from '../../../providers/mydata/consent-document';
 import { hasFault } from '../../../providers/mydata/faults';
 import { refusalOf } from '../../../providers/mydata/refusals';
 import type { Org } from '../../../providers/mydata/types';
+import { removeNotices } from '../../notices/service';
 import { revokeJob } from '../life/revocation';
 import { readLinkDetail } from '../present';
 import { type Attempt, type Connection, connectTo } from './connection';
@@ -17,7 +18,7 @@ import { type Connected, findPlaceForLink, saveLink } from './save-link';
  * waits among the link's pending industries.
  */
 async function connectAll(
-  call: MemberCall<LinkDetail>,
+  call: Errand<LinkDetail>,
   orgs: Org[],
   attempts: Attempt[],
 ): Promise<Omit<Connected, 'institutionId'>> {
@@ -44,7 +45,7 @@ async function connectAll(
   };
 }
 
-async function connect(call: MemberCall<LinkDetail>, request: NewLink): Promise<LinkDetail> {
+async function connect(call: Errand<LinkDetail>, request: NewLink): Promise<LinkDetail> {
   const { context } = call;
   const { institutionId } = request;
   const orgs = await linkableOrgs(context, institutionId);
@@ -54,6 +55,7 @@ async function connect(call: MemberCall<LinkDetail>, request: NewLink): Promise<
     const connected = await connectAll(call, orgs, attempts);
     return await call.commit(async (tx, member) => {
       await spend(tx);
+      await removeNotices(context, tx, member, (notice) => notice.kind === 'link_failed' && notice.institutionId === institutionId);
       const linkId = await saveLink(context, tx, member, { institutionId, ...connected });
       return readLinkDetail(tx, member, linkId, context.clock.now());
     });
@@ -69,7 +71,7 @@ async function connect(call: MemberCall<LinkDetail>, request: NewLink): Promise<
 
 /** Links an institution, or reconnects it. One at a time, since each new consent kills the last. */
 export async function createLink(
-  call: MemberCall<LinkDetail>,
+  call: Errand<LinkDetail>,
   request: NewLink,
 ): Promise<LinkDetail> {
   const { context, member } = call;

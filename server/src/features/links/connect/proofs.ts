@@ -2,8 +2,8 @@ import type { Credentials, NewLink } from '@csf/contract/links/schemas';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { AppError } from '../../../platform/errors';
-import type { ReadCall } from '../../../platform/http/call';
 import { identityOf } from '../../../platform/members/member';
+import type { Errand } from '../../../platform/proceeding';
 import type { Org } from '../../../providers/mydata/types';
 import { readLinkApproval, spendLinkApproval } from '../../approvals/service';
 import type { Attempt } from './connection';
@@ -17,7 +17,7 @@ interface Proofs {
 
 /** A code from a bank's page is good for the one business that its `state` was issued for. */
 function fromCredentials(
-  { context, member }: ReadCall,
+  { context, member }: Omit<Errand, 'commit'>,
   { code, state, redirectUri }: Credentials,
   orgs: Org[],
 ): Proofs {
@@ -34,7 +34,7 @@ function fromCredentials(
 }
 
 async function fromApproval(
-  { context, member, signal }: ReadCall,
+  { context, member, signal }: Omit<Errand, 'commit'>,
   approvalId: string,
   institutionId: string,
   orgs: Org[],
@@ -64,7 +64,7 @@ async function fromApproval(
 }
 
 export async function prepareAttempts(
-  call: ReadCall,
+  call: Omit<Errand, 'commit'>,
   request: NewLink,
   orgs: Org[],
 ): Promise<Proofs> {

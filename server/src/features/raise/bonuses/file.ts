@@ -1,4 +1,4 @@
-import { addDays, seoulInstant } from '@csf/contract/time/seoul';
+import { addDays, seoulDay, seoulInstant } from '@csf/contract/time/seoul';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
@@ -21,11 +21,22 @@ export async function loadFile(db: Db, member: Account): Promise<RaiseFile> {
   };
 }
 
-/** A bonus is seen to once a day, from the day that it can be renewed until it has lapsed. */
-function dueAtOf({ bonuses, renewal, recorded, tendedOn }: RaiseFile): Date | null {
+/** For each item that renewal covers and that has lost its bonus, the first day to try again. */
+function resumingDays({ attempts, bonuses, renewal }: RaiseFile): string[] {
+  return (renewal?.disclosures ?? []).flatMap(({ item }) => {
+    const attempt = attempts[item];
+    return attempt && !bonuses[item] ? (attempt.retryOn ?? seoulDay(attempt.finishedAt)) : [];
+  });
+}
+
+/** A bonus is seen to once a day from when it can be renewed: until it lapses or, with renewal on, is back. */
+function dueAtOf(file: RaiseFile): Date | null {
+  const { bonuses, renewal, recorded, tendedOn } = file;
   const nextUntendedDay = tendedOn ? addDays(tendedOn, 1) : '';
   const times = Object.values(bonuses)
-    .map(({ renewableFrom }) => (renewableFrom > nextUntendedDay ? renewableFrom : nextUntendedDay))
+    .map(({ renewableFrom }) => renewableFrom)
+    .concat(resumingDays(file))
+    .map((day) => (day > nextUntendedDay ? day : nextUntendedDay))
     .concat(reminderDays(recorded))
     .map((day) => seoulInstant(day).getTime());
   if (renewal) times.push(Date.parse(renewal.validUntil));
@@ -39,6 +50,11 @@ export async function saveFile(tx: Db, member: Account, file: RaiseFile): Promis
     .insert(raiseFiles)
     .values({ memberId: member.id, ...changing })
     .onConflictDoUpdate({ target: raiseFiles.memberId, set: changing });
+}
+
+export async function rescheduleFile(tx: Db, member: Account): Promise<void> {
+  const file = await loadFile(tx, member);
+  if (file.renewal) await saveFile(tx, member, file);
 }
 
 /** Each due member once, even one whose file stays due because seeing to it failed. */

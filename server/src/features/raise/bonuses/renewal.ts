@@ -5,6 +5,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { MemberCall } from '../../../platform/http/call';
 import type { Account } from '../../../platform/members/member';
+import type { Errand } from '../../../platform/proceeding';
 import { refreshApproval, spendRecordsApproval } from '../../approvals/service';
 import { removeNotices } from '../../notices/service';
 import { loadFile, saveFile } from './file';
@@ -14,7 +15,7 @@ import { cancelItems } from '../requests/requests';
 import { tendFile } from './upkeep';
 
 export async function startRenewal(
-  call: MemberCall<Renewal>,
+  call: Errand<Renewal>,
   approvalId: string,
 ): Promise<Renewal> {
   const { context } = call;
@@ -28,7 +29,7 @@ export async function startRenewal(
       approvalId,
       purpose: 'renewal',
     });
-    await removeNotices(context, tx, member, ({ kind }) => kind === 'renewal_ended');
+    await removeNotices(context, tx, member, ({ kind }) => kind === 'renewal_ended' || kind === 'renewal_not_started');
     await tendFile(context, tx, member, { ...file, renewal });
     return toRenewal(renewal);
   });

@@ -1,7 +1,7 @@
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
 import { isItemOpen } from '@csf/contract/raise/outcomes';
-import { helpfulItems } from '@csf/contract/raise/standing';
+import { helpfulItems, isHeldUpByArrears } from '@csf/contract/raise/standing';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -47,7 +47,7 @@ async function endExpiredRenewal({ context, tx, member, file }: Upkeep): Promise
   });
 }
 
-/** Sends the due items that the standing approval covers, and says which items are under way. */
+/** Sends the covered items that can help again, lapsed or not, and says which items are under way. */
 async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
   const { context, tx, member, file, today } = upkeep;
   const open = await findOpenRequest(tx, member);
@@ -59,11 +59,11 @@ async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
   const consent = file.renewal;
   if (!consent || !isOffered(context, RAISE_NEEDS)) return [];
   const credit = creditFileOf(await loadSummaries(context, tx, member));
-  const helpful = helpfulItems(standingsOf(file, undefined, credit, today));
   const covered = toRenewal(consent).items;
-  const items = dueBonuses(upkeep)
-    .map(([item]) => item)
-    .filter((item) => covered.includes(item) && helpful.includes(item));
+  const standings = standingsOf(file, undefined, credit, today).filter(({ item }) => covered.includes(item));
+  // Only a check can show that arrears have been cleared, and the member may never make one.
+  if (standings.some(isHeldUpByArrears)) await oweSnapshot(context, tx, member, file, file.owedSnapshot ?? 'renewal');
+  const items = helpfulItems(standings.filter(({ state }) => state !== 'never_sent'));
   if (items.length > 0) await openRequest(context, tx, member, { items, consent, automatic: true });
   return items;
 }

@@ -6,8 +6,9 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { AppError, found } from '../../../platform/errors';
-import type { MemberCall, ReadCall } from '../../../platform/http/call';
+import type { ReadCall } from '../../../platform/http/call';
 import { type Account, withMember } from '../../../platform/members/member';
+import type { Errand } from '../../../platform/proceeding';
 import {
   type RecordsApproval,
   refreshApproval,
@@ -69,7 +70,7 @@ export async function openRequest(
 }
 
 export async function startRaise(
-  call: MemberCall<RaiseRequest>,
+  call: Errand<RaiseRequest>,
   { items, approvalId }: { items: RaiseItem[]; approvalId: string },
 ): Promise<RaiseRequest> {
   const { context } = call;
@@ -82,6 +83,7 @@ export async function startRaise(
       purpose: 'raise',
       items,
     });
+    await removeNotices(context, tx, member, (notice) => notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)));
     return toRaiseRequest(
       await openRequest(context, tx, member, { items, consent, automatic: false }),
     );

@@ -217,6 +217,38 @@ describe('automatic renewal', () => {
     expect(await notices()).toEqual([]);
   });
 
+  it('resumes after an outage that outlasts the bonus', async () => {
+    await turnOnRenewal();
+    await harness.control('PUT /faults/records', { mode: 'down' });
+    await moveTo(harness, COUNTED_UNTIL, 1);
+    await harness.stepJobs();
+    harness.advance(30 * MINUTE_MS);
+    await harness.runJobs();
+    expect((await overview()).pointsInForce).toBe(0);
+
+    await harness.control('PUT /faults/records', { mode: 'ok' });
+    await moveTo(harness, COUNTED_UNTIL, 2);
+    await letBureauDecide(harness);
+    expect((await overview()).pointsInForce).toBe(15);
+  });
+
+  it('resumes once arrears that outlast the bonus are cleared, with the app never opened', async () => {
+    const live = (loans: object[]) => harness.control(`PATCH /people/${member.person.phone}`, { life: { loans } });
+    async function pass(daysAfterLapse: number) {
+      await moveTo(harness, COUNTED_UNTIL, daysAfterLapse);
+      await letBureauDecide(harness);
+    }
+    await turnOnRenewal();
+    await live([{ daysPastDue: 12 }]);
+    for (const day of [1, 2, 3]) await pass(day);
+    expect(await history()).toMatchObject([{ progress: Array(3).fill({ outcome: 'overdue' }) }, {}]);
+    expect((await overview()).plan.map(({ kind }) => kind)).not.toContain('send_items');
+
+    await live([]);
+    for (const day of [4, 5]) await pass(day);
+    expect(await history()).toMatchObject([{ automatic: true, status: 'applied' }, {}, {}]);
+  });
+
   it('ends after a year, and says so', async () => {
     expect((await turnOnRenewal()).approvedUntil).toMatch(/^2028-03-09T/);
     await moveTo(harness, '2028-03-10');
