@@ -1,4 +1,5 @@
 import { issueCertificate, type TestCertificate } from '@csf/server/testing/approvals/approve';
+import { STEADY_WORKER } from '@csf/server/testing/raise/helpers';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, screenshot, test } from './support';
 
@@ -80,4 +81,27 @@ test('a request is declined, asked again and approved on the demo phone', async 
   await button(page, 'Ask again').click();
   await button(phone, 'Approve').click();
   await expect(page).toHaveURL(/\/raise\/[\w-]+$/);
+});
+
+test('a raise that is approved after the app was closed goes ahead', async ({
+  demo,
+  page,
+  openAs,
+  openElsewhere,
+}) => {
+  const member = await demo.newMember({ choices: STEADY_WORKER });
+  await member.call('POST /credit/refresh');
+  await openAs(member, '/raise');
+  await button(page, /^Send/).click();
+  await button(page, 'Approve in certificate app').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.close();
+
+  await demo.approve(member.person.phone);
+  await expect
+    .poll(async () => (await member.call('GET /raise')).items, { timeout: 30_000 })
+    .toMatchObject([{ status: 'applied' }]);
+  const reopened = await openElsewhere(member, '/');
+  await button(reopened, /^Your credit-raising result is in/).click();
+  await expect(reopened.getByRole('heading', { name: 'You gained 17 points' })).toBeVisible();
 });

@@ -1,5 +1,9 @@
 import { RECORDS_TARGET } from '@csf/contract/approvals/limits';
-import type { Approval, ApprovalOutcome, ApprovalRequestInput } from '@csf/contract/approvals/schemas';
+import type {
+  Approval,
+  ApprovalOutcome,
+  ApprovalRequestInput,
+} from '@csf/contract/approvals/schemas';
 import { toFailure } from '@/services/http/failure';
 import type { FakeClient } from './fake-client';
 
@@ -19,7 +23,11 @@ export function anApproval(changes: Partial<Approval> = {}): Approval {
   };
 }
 
-async function spend(client: FakeClient, request: ApprovalRequestInput, target: string): Promise<string | null> {
+async function spend(
+  client: FakeClient,
+  request: ApprovalRequestInput,
+  target: string,
+): Promise<string | null> {
   const approvalId = APPROVAL_ID;
   if (request.purpose === 'link')
     return (await client.call('POST /links', { body: { institutionId: target, approvalId } })).id;
@@ -38,7 +46,8 @@ export function approvesInApp(client: FakeClient): FakeClient {
     outcomes.set(target, working);
     spend(client, request, target).then(
       (id) => outcomes.set(target, { ...working, status: 'done', id }),
-      (error: unknown) => outcomes.set(target, { ...working, status: 'failed', error: toFailure(error, 'en') }),
+      (error: unknown) =>
+        outcomes.set(target, { ...working, status: 'failed', error: toFailure(error, 'en') }),
     );
   }
 
@@ -49,5 +58,7 @@ export function approvesInApp(client: FakeClient): FakeClient {
       if (body.proceed) for (const target of targets) goAhead(body, target);
       return anApproval();
     })
-    .handle('GET /approvals/:id', () => anApproval({ status: 'approved', outcomes: [...outcomes.values()] }));
+    .handle('GET /approvals/:id', () =>
+      anApproval({ status: 'approved', outcomes: [...outcomes.values()] }),
+    );
 }

@@ -112,6 +112,12 @@ describe('the result', () => {
     expect(screen.getByText('You kept 5 points')).toBeTruthy();
   });
 
+  it('counts the points kept beside the new ones', async () => {
+    const renewed = aCountedItem('pension', { outcome: 'renewed', points: 0, bonusPoints: 15 });
+    await show(anEndedRaise([renewed, aCountedItem('income', { points: 2, bonusPoints: 2 })]));
+    expect(screen.getByText('You kept 15 points and gained 2 more')).toBeTruthy();
+  });
+
   it('calls a first score a first score', async () => {
     const scoreMove = { before: null, after: { score: 712, grade: 5 }, otherChange: 0 };
     await show(anEndedRaise([aCountedItem('pension')], { scoreMove }));

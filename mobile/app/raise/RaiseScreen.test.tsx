@@ -1,7 +1,8 @@
+import type { ApprovalOutcome } from '@csf/contract/approvals/schemas';
 import type { RaiseOverview } from '@csf/contract/raise/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { RaiseParams } from '@/navigation/features/raise';
-import { APPROVAL_ID, approvesInApp } from '@/testing/approvals';
+import { anApproval, APPROVAL_ID, approvesInApp } from '@/testing/approvals';
 import { FakeClient } from '@/testing/fake-client';
 import {
   aCountedItem,
@@ -112,7 +113,9 @@ describe('choosing', () => {
   it('stops saying that a request is in progress once it has ended', async () => {
     const client = fake(anOverview({ openRequestId: 'raise-1' }));
     await open(client.reply('GET /raise/:id', anOpenRaise([anItem('pension')])));
-    client.reply('GET /raise/overview', mixed).reply('GET /raise/:id', anEndedRaise([aCountedItem('pension')]));
+    client
+      .reply('GET /raise/overview', mixed)
+      .reply('GET /raise/:id', anEndedRaise([aCountedItem('pension')]));
     await advance(1000);
     expect(screen.getByRole('button', { name: 'Send 1 record' })).toBeEnabled();
   });
@@ -139,17 +142,23 @@ describe('sending', () => {
     expect(currentRoute()?.name).toBe('RaiseRequest');
   });
 
-  it('after a time-out, tries again under the same approval', async () => {
-    const { client, currentRoute } = await open(fake().delay('POST /raise', 20_000));
+  it('after a time-out, looks again at the same approval', async () => {
+    const working = { target: 'records', status: 'working', id: null, error: null } as const;
+    const standing = (outcome: ApprovalOutcome) =>
+      anApproval({ status: 'approved', outcomes: [outcome] });
+    const client = fake()
+      .reply('POST /approvals', anApproval())
+      .reply('GET /approvals/:id', standing(working));
+    const { currentRoute } = await open(client);
     await press('Send 4 records');
     await approve();
-    await advance(20_000);
+    await advance(15_000);
     expect(screen.getByText('That took too long. Please try again.')).toBeTruthy();
 
-    client.delay('POST /raise', 0);
+    client.reply('GET /approvals/:id', standing({ ...working, status: 'done', id: 'raise-7' }));
     await press('Send 4 records');
     expect(client.requests('POST /approvals')).toHaveLength(1);
-    expect(currentRoute()?.name).toBe('RaiseRequest');
+    expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-7' } });
   });
 
   it('after a refusal, asks for a new approval', async () => {
@@ -169,7 +178,9 @@ describe('sending', () => {
     await client.call('POST /raise', { body: { items: ['income'], approvalId: APPROVAL_ID } });
     await press('Approve in certificate app');
     await advance(300);
-    expect(screen.getByText('Not sent: Health insurance, National pension, Telecom bills')).toBeTruthy();
+    expect(
+      screen.getByText('Not sent: Health insurance, National pension, Telecom bills'),
+    ).toBeTruthy();
     expect(screen.getByText(/Another request was already in progress/)).toBeTruthy();
 
     await advance(3000);

@@ -54,13 +54,13 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
       onPress={() => navigation.navigate('RaiseRequest', { id: openId })}
     />
   ) : (
-      <Button
-        label={text.send(selected.length)}
-        needsNetwork
-        disabled={selected.length === 0}
-        loading={sending.isSending}
-        onPress={send}
-      />
+    <Button
+      label={text.send(selected.length)}
+      needsNetwork
+      disabled={selected.length === 0}
+      loading={sending.isSending}
+      onPress={send}
+    />
   );
   const footer = (
     <>

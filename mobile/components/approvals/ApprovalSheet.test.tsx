@@ -94,7 +94,9 @@ describe('in the certificate app', () => {
 
   test('with no answer heard in time, it does not claim that nothing was sent', async () => {
     const { client } = await open();
-    client.reply('POST /approvals', anApproval({ secondsLeft: 2 })).refuse('GET /approvals/:id', 'provider_unavailable');
+    client
+      .reply('POST /approvals', anApproval({ secondsLeft: 2 }))
+      .refuse('GET /approvals/:id', 'provider_unavailable');
     await press('Approve in certificate app');
     await advance(3000);
     expect(screen.getByText(/If you approved, it goes ahead/)).toBeOnTheScreen();

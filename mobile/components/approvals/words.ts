@@ -22,7 +22,8 @@ export const approvalText = defineText({
     expiredTitle: '요청이 만료됐어요',
     expired: '아무것도 보내지 않았어요. 다시 요청하고 인증서 앱에서 승인해 주세요.',
     unknownTitle: '승인했는지 확인하지 못했어요',
-    unknown: '승인했다면 그대로 진행되고, 연결되면 여기에 나와요. 승인하지 않았다면 다시 요청해 주세요.',
+    unknown:
+      '승인했다면 그대로 진행되고, 연결되면 여기에 나와요. 승인하지 않았다면 다시 요청해 주세요.',
     askAgain: '다시 요청하기',
     storageTitle: '파일 접근을 허용할까요?',
     storage: '직접 고른 인증서 파일 하나만 읽어요. 허용하지 않아도 다른 방법으로 인증할 수 있어요.',
@@ -65,7 +66,8 @@ export const approvalText = defineText({
     expiredTitle: 'The request has expired',
     expired: 'Nothing was sent. Ask again, and approve in your certificate app.',
     unknownTitle: 'We could not check your answer',
-    unknown: 'If you approved, it goes ahead, and shows here once you are connected. If not, ask again.',
+    unknown:
+      'If you approved, it goes ahead, and shows here once you are connected. If not, ask again.',
     askAgain: 'Ask again',
     storageTitle: 'Allow file access?',
     storage: 'We read only the certificate file that you choose. The other ways work without it.',

@@ -18,7 +18,13 @@ import { Monogram } from '@/components/base/Monogram';
 import { outcomeText } from './outcome-words';
 import { PendingCards } from './PendingCards';
 
-function LinkedCard({ institution, linkId }: { institution: Institution; linkId: string | null }): ReactElement {
+function LinkedCard({
+  institution,
+  linkId,
+}: {
+  institution: Institution;
+  linkId: string | null;
+}): ReactElement {
   const text = useText(outcomeText);
   const link = useLiveLink(linkId).currentData;
   const name = institutionNameIn(useLanguage(), institution);
@@ -27,12 +33,18 @@ function LinkedCard({ institution, linkId }: { institution: Institution; linkId:
       <Row
         leading={<Monogram institution={institution} />}
         title={name}
-        subtitle={(link && text.held(link.accounts.length, link.cards.length)) || text.status.linked}
+        subtitle={
+          (link && text.held(link.accounts.length, link.cards.length)) || text.status.linked
+        }
         trailing={<Icon name="checkmark-circle" tone="success" size={26} />}
       />
-      {link && (<><PendingCards link={link} />
-      <Divider />
-      <HistoryProgressList items={[...link.accounts, ...link.cards]} /></>)}
+      {link && (
+        <>
+          <PendingCards link={link} />
+          <Divider />
+          <HistoryProgressList items={[...link.accounts, ...link.cards]} />
+        </>
+      )}
     </Card>
   );
 }
@@ -82,7 +94,8 @@ export function OutcomeCard(props: OutcomeCardProps): ReactElement {
   const text = useText(outcomeText);
   const name = institutionNameIn(useLanguage(), institution);
   const { tones } = useTheme();
-  if (outcome.status === 'linked') return <LinkedCard institution={institution} linkId={outcome.linkId} />;
+  if (outcome.status === 'linked')
+    return <LinkedCard institution={institution} linkId={outcome.linkId} />;
 
   const trailing = {
     needs_sign_in: <Button compact needsNetwork label={text.signIn} onPress={props.onSignIn} />,

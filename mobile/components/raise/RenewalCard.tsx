@@ -31,7 +31,9 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
   const [isStarting, setStarting] = useState(false);
 
   const { renewal, bureau } = overview;
-  const items = overview.items.filter(({ item, countedUntil }) => countedUntil || renewal?.items.includes(item)).map(({ item }) => item);
+  const items = overview.items
+    .filter(({ item, countedUntil }) => countedUntil || renewal?.items.includes(item))
+    .map(({ item }) => item);
   const uncovered = renewal ? items.filter((item) => !renewal.items.includes(item)) : [];
   if (!renewal && items.length === 0) return null;
 

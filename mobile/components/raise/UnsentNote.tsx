@@ -1,12 +1,12 @@
 import { nameItems } from '@csf/contract/raise/items';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
-import type { RaiseSending } from '@/hooks/raise/useRaiseSending';
+import type { Unsent } from '@/hooks/raise/useRaiseSending';
 import { useLanguage, useText } from '@/hooks/useText';
 import { chooseText } from './choose-words';
 
 interface UnsentNoteProps {
-  unsent: NonNullable<RaiseSending['unsent']>;
+  unsent: Unsent;
   isAnotherOpen: boolean;
 }
 

@@ -28,7 +28,8 @@ export const chooseText = defineText({
     send: (count: number) => (count === 0 ? '보낼 내역을 골라 주세요' : `내역 ${count}개 보내기`),
     follow: '진행 중인 신청 보기',
     unsent: (items: string) => `${items} 내역은 보내지 못했어요`,
-    waitForOther: '먼저 시작한 신청이 진행 중이에요. 끝나면 여기서 바로 보낼 수 있고, 홈에도 알림을 남겨 뒀어요.',
+    waitForOther:
+      '먼저 시작한 신청이 진행 중이에요. 끝나면 여기서 바로 보낼 수 있고, 홈에도 알림을 남겨 뒀어요.',
     otherEnded: '먼저 시작한 신청이 끝났어요. 이제 보낼 수 있어요.',
     sheetTitle: '이렇게 보낼게요',
   },
@@ -36,7 +37,8 @@ export const chooseText = defineText({
     send: (count) => ['Choose what to send', 'Send 1 record'][count] ?? `Send ${count} records`,
     follow: 'See the request in progress',
     unsent: (items) => `Not sent: ${items}`,
-    waitForOther: 'Another request was already in progress. Send these here once it ends. Home keeps a reminder.',
+    waitForOther:
+      'Another request was already in progress. Send these here once it ends. Home keeps a reminder.',
     otherEnded: 'The other request has ended, so you can send these now.',
     sheetTitle: 'Here is what we send',
   },

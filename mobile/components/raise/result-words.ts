@@ -11,7 +11,8 @@ export const headlineText = defineText({
   ko: {
     open: () => '진행 중이에요',
     first_score: () => '첫 신용점수가 생겼어요',
-    gain: ({ gained, kept }: Points) => kept > 0 ? `${kept}점을 지키고 ${gained}점 더 올랐어요` : `${gained}점 올랐어요`,
+    gain: ({ gained, kept }: Points) =>
+      kept > 0 ? `${kept}점을 지키고 ${gained}점 더 올랐어요` : `${gained}점 올랐어요`,
     kept: ({ kept }: Points) => `가점 ${kept}점을 지켰어요`,
     no_gain: () => '이번에는 점수가 그대로예요',
     rejected: () => '이번에는 반영되지 않았어요',
@@ -21,7 +22,10 @@ export const headlineText = defineText({
   en: {
     open: () => 'In progress',
     first_score: () => 'You have your first score',
-    gain: ({ gained, kept }) => kept > 0 ? `You kept ${englishPoints(kept)} and gained ${gained} more` : `You gained ${englishPoints(gained)}`,
+    gain: ({ gained, kept }) =>
+      kept > 0
+        ? `You kept ${englishPoints(kept)} and gained ${gained} more`
+        : `You gained ${englishPoints(gained)}`,
     kept: ({ kept }) => `You kept ${englishPoints(kept)}`,
     no_gain: () => 'No change this time',
     rejected: () => 'Not counted this time',

@@ -45,6 +45,9 @@ function kindOf(request: RaiseRequest): VerdictKind {
 /** A request in one line. */
 export function useVerdict(request: RaiseRequest): Verdict {
   const kind = kindOf(request);
-  const headline = useText(headlineText)[kind]({ gained: request.pointsGained ?? 0, kept: keptPoints(request) });
+  const headline = useText(headlineText)[kind]({
+    gained: request.pointsGained ?? 0,
+    kept: keptPoints(request),
+  });
   return { kind, headline, ...LOOKS[kind] };
 }

@@ -39,7 +39,9 @@ export function useAppApproval(request: ApprovalRequestInput): AppApproval {
   const address = asked ? { params: { id: asked.id } } : skipToken;
   const answer = useApprovalQuery(address);
   // One that the server went ahead with was approved, however long ago that is.
-  const known = answer.currentData?.outcomes.length ? 'approved' : (answer.currentData?.status ?? 'pending');
+  const known = answer.currentData?.outcomes.length
+    ? 'approved'
+    : (answer.currentData?.status ?? 'pending');
   useApprovalQuery(known === 'pending' ? address : skipToken, { pollingInterval: POLL_MS });
   const secondsLeft = useCountdown(known === 'pending' ? asked?.endsAt : undefined);
   const isOutOfTouch = answer.error !== undefined;

@@ -34,7 +34,9 @@ export function useOutcomes(): Follow {
 
   async function read(id: string): Promise<ApprovalOutcome[]> {
     const options = { subscribe: false, forceRefetch: true };
-    const { data } = await dispatch(approvalsApi.endpoints.approval.initiate({ params: { id } }, options));
+    const { data } = await dispatch(
+      approvalsApi.endpoints.approval.initiate({ params: { id } }, options),
+    );
     return data?.outcomes ?? [];
   }
 

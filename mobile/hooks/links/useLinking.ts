@@ -25,6 +25,8 @@ export interface Linking {
 
 function afterFailure(failure: Failure, approvalId?: string): Outcome {
   if (failure.code === 'link_nothing_held') return { status: 'nothing_held' };
+  // A retry finds that the first try went through after all.
+  if (failure.code === 'approval_spent') return { status: 'linked', linkId: null };
   return { status: 'failed', failure, approvalId };
 }
 
@@ -59,7 +61,13 @@ export function useLinking(): Linking {
       set(institutionIds, { status: 'linking' });
       return followOutcomes(
         approvalId,
-        (ending, id) => set([id], 'failure' in ending ? afterFailure(ending.failure, approvalId) : { status: 'linked', linkId: ending.id }),
+        (ending, id) =>
+          set(
+            [id],
+            'failure' in ending
+              ? afterFailure(ending.failure, approvalId)
+              : { status: 'linked', linkId: ending.id },
+          ),
         institutionIds,
       );
     },

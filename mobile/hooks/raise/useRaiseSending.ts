@@ -10,12 +10,16 @@ interface Approved {
   approvalId: string;
 }
 
+/** What was approved and did not go, and why. */
+export interface Unsent extends Approved {
+  failure: Failure;
+}
+
 export interface RaiseSending {
   /** The items whose approval is being asked for. They hold still while the sheet is open. */
   approving: RaiseItem[] | undefined;
   isSending: boolean;
-  /** What was approved last and did not go, and why. */
-  unsent: (Approved & { failure: Failure }) | undefined;
+  unsent: Unsent | undefined;
   begin: (items: RaiseItem[]) => void;
   onApproved: (approvalId: string) => void;
   close: () => void;
@@ -32,7 +36,7 @@ export function useRaiseSending(onStarted: (requestId: string) => void): RaiseSe
   const [startRaise] = useStartRaiseMutation();
   const [approving, setApproving] = useState<RaiseItem[]>();
   const [isSending, setSending] = useState(false);
-  const [unsent, setUnsent] = useState<RaiseSending['unsent']>();
+  const [unsent, setUnsent] = useState<Unsent>();
 
   function settle(approved: Approved, ending: Ending): void {
     setSending(false);
@@ -40,7 +44,14 @@ export function useRaiseSending(onStarted: (requestId: string) => void): RaiseSe
     else if (ending.id) onStarted(ending.id);
   }
 
-  async function sendAgain({ items, approvalId }: Approved): Promise<void> {
+  function watch(approved: Approved): Promise<void> {
+    setSending(true);
+    return follow(approved.approvalId, (ending) => settle(approved, ending));
+  }
+
+  async function sendAgain({ items, approvalId, failure }: Unsent): Promise<void> {
+    // With no word from the server, they may have gone already.
+    if (failure.status === 0) return watch({ items, approvalId });
     setSending(true);
     const { data, error } = await startRaise({ body: { items, approvalId } });
     settle({ items, approvalId }, data ? { id: data.id } : { failure: toFailure(error, language) });
@@ -52,15 +63,15 @@ export function useRaiseSending(onStarted: (requestId: string) => void): RaiseSe
     unsent,
     begin(items) {
       setUnsent(undefined);
-      const isApproved = unsent?.items.join() === items.join() && leavesApprovalUsable(unsent.failure);
+      const isApproved =
+        unsent?.items.join() === items.join() && leavesApprovalUsable(unsent.failure);
       if (isApproved) void sendAgain(unsent);
       else setApproving(items);
     },
     onApproved(approvalId) {
       if (!approving) return;
       setApproving(undefined);
-      setSending(true);
-      void follow(approvalId, (ending) => settle({ items: approving, approvalId }, ending));
+      void watch({ items: approving, approvalId });
     },
     close: () => setApproving(undefined),
   };

@@ -4,10 +4,7 @@ import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { identityOf } from '../../platform/members/member';
-import {
-  requestSignatures,
-  withdrawRequest,
-} from '../../providers/identity/certificate-app';
+import { requestSignatures, withdrawRequest } from '../../providers/identity/certificate-app';
 import { refreshApproval, WATCH_SECONDS, watchJob } from './answer';
 import { draftsFor, REQUEST_TITLES, requireConsentFor } from './drafts';
 import { countPending, readApproval, saveApproval, type StoredApproval } from './repository';

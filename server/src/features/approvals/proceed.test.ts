@@ -5,10 +5,19 @@ import { approveByFile } from '../../../testing/approvals/approve';
 import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
 import { Customer, newCustomer } from '../../../testing/links';
-import { letBureauDecide, PAYMENT_ITEMS, startRaise, STEADY_WORKER } from '../../../testing/raise/helpers';
+import {
+  letBureauDecide,
+  PAYMENT_ITEMS,
+  startRaise,
+  STEADY_WORKER,
+} from '../../../testing/raise/helpers';
 import { runJob } from '../../platform/jobs/run-job';
 
-const RAISE = { purpose: 'raise', items: PAYMENT_ITEMS, proceed: true } satisfies ApprovalRequestInput;
+const RAISE = {
+  purpose: 'raise',
+  items: PAYMENT_ITEMS,
+  proceed: true,
+} satisfies ApprovalRequestInput;
 const HOLDINGS = { accounts: [{ opening: 1_000 }] };
 
 let harness: Harness;
@@ -42,7 +51,9 @@ describe('a raise', () => {
     const requests = await requestsOf(member);
     expect(requests).toMatchObject([{ status: 'applied', pointsGained: 15 }]);
     harness.advance(40 * MINUTE_MS);
-    expect(await outcomesOf(member, id)).toEqual([{ target: 'records', status: 'done', id: requests[0]?.id, error: null }]);
+    expect(await outcomesOf(member, id)).toEqual([
+      { target: 'records', status: 'done', id: requests[0]?.id, error: null },
+    ]);
   });
 
   it('waits for its caller without proceed', async () => {
@@ -80,8 +91,12 @@ describe('a raise', () => {
     await startRaise(harness, member, ['income']);
     const approvalId = await approveUnseen(member, RAISE);
     await harness.runJobs(2);
-    expect(await outcomesOf(member, approvalId)).toMatchObject([{ status: 'failed', error: { code: 'raise_already_open' } }]);
-    expect(await noticesOf(member)).toMatchObject([{ kind: 'raise_not_sent', items: PAYMENT_ITEMS }]);
+    expect(await outcomesOf(member, approvalId)).toMatchObject([
+      { status: 'failed', error: { code: 'raise_already_open' } },
+    ]);
+    expect(await noticesOf(member)).toMatchObject([
+      { kind: 'raise_not_sent', items: PAYMENT_ITEMS },
+    ]);
 
     await letBureauDecide(harness);
     await member.call('POST /raise', { body: { items: PAYMENT_ITEMS, approvalId } });
@@ -122,16 +137,22 @@ it('a renewal that is signed with a file is turned on', async () => {
   const member = await newWorker();
   await approveByFile(harness, member, { ...RAISE, purpose: 'renewal' });
   await harness.runJobs();
-  expect((await member.call('GET /raise/overview')).renewal).toMatchObject({ items: PAYMENT_ITEMS });
+  expect((await member.call('GET /raise/overview')).renewal).toMatchObject({
+    items: PAYMENT_ITEMS,
+  });
 });
 
 it('each bank is linked by itself, and a failed one is named until a retry works', async () => {
   const { member } = await newCustomer(harness, HOLDINGS);
   const failing = new Customer(harness, member, 'k-bank');
   await failing.bank('PUT /holdings', HOLDINGS);
-  await failing.misbehave({ status: 503 });
+  await failing.misbehave({ reply: '50002' });
   const institutionIds = ['kakaobank', 'k-bank'];
-  const approvalId = await approveUnseen(member, { purpose: 'link', institutionIds, proceed: true });
+  const approvalId = await approveUnseen(member, {
+    purpose: 'link',
+    institutionIds,
+    proceed: true,
+  });
   await harness.runJobs();
 
   const { items: links } = await member.call('GET /links');
@@ -140,7 +161,9 @@ it('each bank is linked by itself, and a failed one is named until a retry works
     { target: 'kakaobank', status: 'done', id: links[0]?.id },
     { target: 'k-bank', status: 'failed' },
   ]);
-  expect(await noticesOf(member)).toMatchObject([{ kind: 'link_failed', institutionId: 'k-bank', institutionName: '케이뱅크' }]);
+  expect(await noticesOf(member)).toMatchObject([
+    { kind: 'link_failed', institutionId: 'k-bank', institutionName: '케이뱅크' },
+  ]);
 
   await failing.misbehave();
   await member.call('POST /links', { body: { institutionId: 'k-bank', approvalId } });

@@ -19,7 +19,11 @@ export interface StoredApproval extends ApprovalContents {
   createdAt: Date;
 }
 
-export async function findApproval(db: Db, member: Account, id: string): Promise<StoredApproval | undefined> {
+export async function findApproval(
+  db: Db,
+  member: Account,
+  id: string,
+): Promise<StoredApproval | undefined> {
   const [row] = await db
     .select()
     .from(approvals)

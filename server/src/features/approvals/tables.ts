@@ -39,20 +39,23 @@ export interface ApprovalContents {
   endings: Partial<Record<string, Ending>>;
 }
 
-export const approvals = withUpgrades(pgTable(
-  'approvals',
-  {
-    id: uuid().primaryKey(),
-    memberId: owner(),
-    status: text().$type<ApprovalStatus>().notNull(),
-    sealed: sealed<ApprovalContents>().notNull(),
-    createdAt: instant().notNull(),
-  },
-  (table) => [
-    index('approvals_member').on(table.memberId, table.createdAt),
-    index('approvals_age').on(table.createdAt),
-  ],
-), [(first: Omit<ApprovalContents, 'endings'>): ApprovalContents => ({ ...first, endings: {} })]);
+export const approvals = withUpgrades(
+  pgTable(
+    'approvals',
+    {
+      id: uuid().primaryKey(),
+      memberId: owner(),
+      status: text().$type<ApprovalStatus>().notNull(),
+      sealed: sealed<ApprovalContents>().notNull(),
+      createdAt: instant().notNull(),
+    },
+    (table) => [
+      index('approvals_member').on(table.memberId, table.createdAt),
+      index('approvals_age').on(table.createdAt),
+    ],
+  ),
+  [(first: Omit<ApprovalContents, 'endings'>): ApprovalContents => ({ ...first, endings: {} })],
+);
 
 /** It holds the signature's hash only: the signature itself could get a token from a bank. */
 export interface KeptConsent {

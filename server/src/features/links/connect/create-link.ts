@@ -55,7 +55,12 @@ async function connect(call: Errand<LinkDetail>, request: NewLink): Promise<Link
     const connected = await connectAll(call, orgs, attempts);
     return await call.commit(async (tx, member) => {
       await spend(tx);
-      await removeNotices(context, tx, member, (notice) => notice.kind === 'link_failed' && notice.institutionId === institutionId);
+      await removeNotices(
+        context,
+        tx,
+        member,
+        (notice) => notice.kind === 'link_failed' && notice.institutionId === institutionId,
+      );
       const linkId = await saveLink(context, tx, member, { institutionId, ...connected });
       return readLinkDetail(tx, member, linkId, context.clock.now());
     });
@@ -70,10 +75,7 @@ async function connect(call: Errand<LinkDetail>, request: NewLink): Promise<Link
 }
 
 /** Links an institution, or reconnects it. One at a time, since each new consent kills the last. */
-export async function createLink(
-  call: Errand<LinkDetail>,
-  request: NewLink,
-): Promise<LinkDetail> {
+export async function createLink(call: Errand<LinkDetail>, request: NewLink): Promise<LinkDetail> {
   const { context, member } = call;
   const linking = { name: 'linking', windowMs: 2 * context.settings.REQUEST_DEADLINE_MS };
   const subject = `${member.id}:${request.institutionId}`;

@@ -14,10 +14,7 @@ import { findOpenRequest } from '../requests/repository';
 import { cancelItems } from '../requests/requests';
 import { tendFile } from './upkeep';
 
-export async function startRenewal(
-  call: Errand<Renewal>,
-  approvalId: string,
-): Promise<Renewal> {
+export async function startRenewal(call: Errand<Renewal>, approvalId: string): Promise<Renewal> {
   const { context } = call;
   await refreshApproval(context, call.member, approvalId, call.signal);
   return call.commit(async (tx, member) => {
@@ -29,7 +26,12 @@ export async function startRenewal(
       approvalId,
       purpose: 'renewal',
     });
-    await removeNotices(context, tx, member, ({ kind }) => kind === 'renewal_ended' || kind === 'renewal_not_started');
+    await removeNotices(
+      context,
+      tx,
+      member,
+      ({ kind }) => kind === 'renewal_ended' || kind === 'renewal_not_started',
+    );
     await tendFile(context, tx, member, { ...file, renewal });
     return toRenewal(renewal);
   });

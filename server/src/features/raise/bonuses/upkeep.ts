@@ -60,9 +60,12 @@ async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
   if (!consent || !isOffered(context, RAISE_NEEDS)) return [];
   const credit = creditFileOf(await loadSummaries(context, tx, member));
   const covered = toRenewal(consent).items;
-  const standings = standingsOf(file, undefined, credit, today).filter(({ item }) => covered.includes(item));
+  const standings = standingsOf(file, undefined, credit, today).filter(({ item }) =>
+    covered.includes(item),
+  );
   // Only a check can show that arrears have been cleared, and the member may never make one.
-  if (standings.some(isHeldUpByArrears)) await oweSnapshot(context, tx, member, file, file.owedSnapshot ?? 'renewal');
+  if (standings.some(isHeldUpByArrears))
+    await oweSnapshot(context, tx, member, file, file.owedSnapshot ?? 'renewal');
   const items = helpfulItems(standings.filter(({ state }) => state !== 'never_sent'));
   if (items.length > 0) await openRequest(context, tx, member, { items, consent, automatic: true });
   return items;

@@ -83,7 +83,13 @@ export async function startRaise(
       purpose: 'raise',
       items,
     });
-    await removeNotices(context, tx, member, (notice) => notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)));
+    await removeNotices(
+      context,
+      tx,
+      member,
+      (notice) =>
+        notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)),
+    );
     return toRaiseRequest(
       await openRequest(context, tx, member, { items, consent, automatic: false }),
     );

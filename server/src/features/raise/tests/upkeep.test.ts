@@ -233,7 +233,8 @@ describe('automatic renewal', () => {
   });
 
   it('resumes once arrears that outlast the bonus are cleared, with the app never opened', async () => {
-    const live = (loans: object[]) => harness.control(`PATCH /people/${member.person.phone}`, { life: { loans } });
+    const live = (loans: object[]) =>
+      harness.control(`PATCH /people/${member.person.phone}`, { life: { loans } });
     async function pass(daysAfterLapse: number) {
       await moveTo(harness, COUNTED_UNTIL, daysAfterLapse);
       await letBureauDecide(harness);
@@ -241,7 +242,10 @@ describe('automatic renewal', () => {
     await turnOnRenewal();
     await live([{ daysPastDue: 12 }]);
     for (const day of [1, 2, 3]) await pass(day);
-    expect(await history()).toMatchObject([{ progress: Array(3).fill({ outcome: 'overdue' }) }, {}]);
+    expect(await history()).toMatchObject([
+      { progress: Array(3).fill({ outcome: 'overdue' }) },
+      {},
+    ]);
     expect((await overview()).plan.map(({ kind }) => kind)).not.toContain('send_items');
 
     await live([]);
