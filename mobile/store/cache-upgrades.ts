@@ -2,7 +2,7 @@ import type { Account, AccountTransaction } from '@csf/contract/accounts/schemas
 import type { HeldCard } from '@csf/contract/cards/held-card';
 import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import { PROVIDERS } from '@csf/contract/config/offering';
-import type { CreditStanding, LatestScore } from '@csf/contract/credit/schemas';
+import type { CreditOverview, CreditStanding, LatestScore } from '@csf/contract/credit/schemas';
 import type { Freshness, SourceKind } from '@csf/contract/freshness/schemas';
 import type { AssetTotals, Home } from '@csf/contract/home/schemas';
 import type { Loan } from '@csf/contract/loans/schemas';
@@ -27,8 +27,11 @@ function score(old: LatestScore): LatestScore {
   return { ...old, freshness: readFrom('bureau', old.fetchedAt) };
 }
 
-function standing<Standing extends CreditStanding>(old: Standing): Standing {
-  return { ...old, latest: old.latest && score(old.latest) };
+/** The first release had one bureau, and named it only beside a score. */
+function standing<Standing extends CreditStanding>(old: Standing): Standing & CreditOverview {
+  const latest = old.latest && score(old.latest);
+  const bureaus = latest ? [{ ...old, latest, bureau: latest.bureau, delay: null }] : [];
+  return { ...old, latest, bureaus };
 }
 
 function loans(old: Loan[], dates: Dates): Loan[] {

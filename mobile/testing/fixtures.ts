@@ -1,6 +1,12 @@
 import { type Offering, PROVIDERS } from '@csf/contract/config/offering';
 import type { Config } from '@csf/contract/config/schemas';
-import type { LatestScore, Snapshot } from '@csf/contract/credit/schemas';
+import type {
+  CreditDetail,
+  CreditOverview,
+  CreditStanding,
+  LatestScore,
+  Snapshot,
+} from '@csf/contract/credit/schemas';
 import type { Home } from '@csf/contract/home/schemas';
 import type { ReplyOf } from '@csf/contract/client';
 import { combineFreshness } from '@csf/contract/freshness/combine';
@@ -44,6 +50,30 @@ export function aScore(changes: Partial<LatestScore> = {}): LatestScore {
 export function aSnapshot(changes: Partial<Snapshot> = {}): Snapshot {
   const { change: _, freshness: __, ...snapshot } = aScore();
   return { ...snapshot, cause: 'check', ...changes };
+}
+
+/** Home's scores, the main bureau's first. */
+export function anOverview(...scores: LatestScore[]): CreditOverview {
+  const bureaus = scores.map((latest) => ({
+    bureau: latest.bureau,
+    latest,
+    unscored: null,
+    delay: null,
+  }));
+  return { latest: scores[0] ?? null, unscored: null, history: [], bureaus };
+}
+
+/** The reply of a server with one bureau. */
+export function aCreditDetail(changes: Partial<Omit<CreditDetail, 'bureaus'>> = {}): CreditDetail {
+  const standing: CreditStanding = { latest: aScore(), unscored: null, history: [] };
+  const lists = { snapshots: [], ownScores: [], reasons: [], loans: [], cards: [] };
+  const detail = { ...standing, ...lists, ...changes };
+  const { latest, unscored, history, snapshots, reasons } = detail;
+  const bureau = latest?.bureau ?? 'KCB';
+  return {
+    ...detail,
+    bureaus: [{ bureau, latest, unscored, history, snapshots, reasons, delay: null }],
+  };
 }
 
 export function aLoanList(loans: Loan[], bureauChecked = true): ReplyOf<'GET /loans'> {
@@ -92,7 +122,7 @@ export function aHome(changes: Partial<Home> = {}): Home {
     ...EVERYTHING,
     user: aUser(),
     demoData: false,
-    credit: { latest: null, unscored: null, history: [] },
+    credit: anOverview(),
     overdueLoans: [],
     assets: null,
     openRaise: null,

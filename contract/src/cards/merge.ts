@@ -41,3 +41,18 @@ export function mergeCards(
   const { pairs, onlyReported } = pairUp(reported, credit, LIKENESSES);
   return [...credit.map((card) => combine(card, pairs.get(card))), ...onlyReported, ...debit];
 }
+
+/** The first bureau's cards and those that only another lists, as old as the oldest of them. */
+export function cardsAtBureaus(files: readonly { cards: HeldCard[]; checkedAt: string | null }[]): {
+  cards: HeldCard[];
+  asOf: string | null;
+} {
+  const cards: HeldCard[] = [];
+  const dates: string[] = [];
+  for (const { cards: listed, checkedAt } of files) {
+    const { onlyReported } = pairUp(listed, cards, LIKENESSES);
+    cards.push(...onlyReported);
+    if (checkedAt && onlyReported.length > 0) dates.push(checkedAt);
+  }
+  return { cards, asOf: dates.sort()[0] ?? null };
+}

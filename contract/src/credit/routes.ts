@@ -1,6 +1,6 @@
 import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
 import { scoreInput } from './input';
-import { checkOutcome, creditDetail, ownScore, snapshot } from './schemas';
+import { bureauName, checkOutcome, creditDetail, ownScore, snapshot } from './schemas';
 
 export const creditRoutes = {
   'GET /credit': {
@@ -9,15 +9,15 @@ export const creditRoutes = {
     reply: creditDetail,
   },
   'POST /credit/refresh': {
-    summary: 'Ask the bureau, by a soft inquiry, and store a snapshot',
+    summary: "Ask each bureau, by a soft inquiry, and store snapshots. The reply is the main one's",
     access: 'member',
     needs: ['bureau'],
     reply: checkOutcome,
   },
   'GET /credit/snapshots': {
-    summary: 'Every snapshot, newest first',
+    summary: "One bureau's snapshots, newest first: the main bureau's unless another is named",
     access: 'member',
-    query: pageQuery,
+    query: pageQuery.extend({ bureau: bureauName.optional() }),
     reply: pageOf(snapshot),
   },
   'POST /credit/scores': {

@@ -82,7 +82,32 @@ export const creditStanding = z.object({
 });
 export type CreditStanding = z.output<typeof creditStanding>;
 
+/** The last check got no answer: the worker is still `fetching` it, or it `failed`. */
+export const checkDelay = z.object({ kind: z.enum(['fetching', 'failed']), askedAt: instant });
+export type CheckDelay = z.output<typeof checkDelay>;
+
+export const bureauStanding = creditStanding.extend({
+  bureau: bureauName,
+  delay: checkDelay.nullable(),
+});
+export type BureauStanding = z.output<typeof bureauStanding>;
+
+export const bureauScore = bureauStanding.omit({ history: true });
+export type BureauScore = z.output<typeof bureauScore>;
+
+/** `bureaus` holds those that are asked, main first, and any of which the member has a score. */
+export const creditOverview = creditStanding.extend({ bureaus: z.array(bureauScore) });
+export type CreditOverview = z.output<typeof creditOverview>;
+
+export const bureauDetail = bureauStanding.extend({
+  snapshots: z.array(snapshot),
+  /** For every month that the bureau explains, newest first. */
+  reasons: z.array(scoreReason),
+});
+export type BureauDetail = z.output<typeof bureauDetail>;
+
 export const creditDetail = creditStanding.extend({
+  bureaus: z.array(bureauDetail),
   /** The most recent ones, newest first. */
   snapshots: z.array(snapshot),
   reasons: z.array(scoreReason),

@@ -1,7 +1,15 @@
 import type { SourceKind } from '../freshness/schemas';
 import { seoulInstant } from '../time/seoul';
 import { gradeOf } from './grade';
-import type { BureauName, CreditStanding, LatestScore, MonthlyScore, OwnScore } from './schemas';
+import type {
+  BureauName,
+  BureauStanding,
+  CheckDelay,
+  CreditStanding,
+  LatestScore,
+  MonthlyScore,
+  OwnScore,
+} from './schemas';
 
 const HISTORY_MONTHS = 60;
 
@@ -48,7 +56,7 @@ function monthsOf(scores: readonly OwnScore[], bureau: BureauName): MonthlyScore
  * The bureau's standing or, where it has no score, one made of the scores that the member typed or
  * imported. The two are never mixed, so that neither passes for the other. `scores` are newest first.
  */
-export function withOwnScores(
+function withOwnScores(
   checked: CreditStanding,
   scores: readonly OwnScore[],
   userId: string,
@@ -61,4 +69,43 @@ export function withOwnScores(
     unscored,
     history: monthsOf(scores, newest.bureau).slice(-HISTORY_MONTHS),
   };
+}
+
+interface CheckedStanding extends CreditStanding {
+  bureau: BureauName;
+  delay?: CheckDelay;
+}
+
+const NOTHING: CreditStanding = { latest: null, unscored: null, history: [] };
+
+/** A score whose last check got no answer says so itself, wherever it is shown. */
+function withDelay(file: CheckedStanding): CreditStanding {
+  const { latest, delay } = file;
+  if (!latest || !delay) return file;
+  const gaps = [{ kind: delay.kind, linkId: null, institutionId: null }];
+  return { ...file, latest: { ...latest, freshness: { ...latest.freshness, gaps } } };
+}
+
+/**
+ * Each bureau's standing, and the one that leads: the main bureau's, whose file is the first. Until
+ * some bureau has given a score, the member's own newest score leads, whichever bureau it is of.
+ */
+export function standingsOf(
+  files: readonly CheckedStanding[],
+  scores: readonly OwnScore[],
+  userId: string,
+): { main: CreditStanding; bureaus: BureauStanding[] } {
+  const ownBureaus = scores.map(({ bureau }) => bureau).sort();
+  const names = new Set([...files.map(({ bureau }) => bureau), ...ownBureaus]);
+  const bureaus = [...names].map((bureau) => {
+    const file = files.find((each) => each.bureau === bureau);
+    const own = scores.filter((each) => each.bureau === bureau);
+    const standing = withOwnScores(file ? withDelay(file) : NOTHING, own, userId);
+    return { ...standing, bureau, delay: file?.delay ?? null };
+  });
+  const isAnyChecked = files.some(({ latest }) => latest);
+  const main = isAnyChecked
+    ? withOwnScores(bureaus[0] ?? NOTHING, [], userId)
+    : withOwnScores(files[0] ?? NOTHING, scores, userId);
+  return { main, bureaus };
 }

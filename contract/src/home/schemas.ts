@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { offering } from '../config/schemas';
-import { creditStanding } from '../credit/schemas';
+import { creditOverview } from '../credit/schemas';
 import { freshness } from '../freshness/schemas';
 import { loan } from '../loans/schemas';
 import { user } from '../members/schemas';
@@ -42,7 +42,7 @@ export type OverdueLoan = z.output<typeof overdueLoan>;
 export const home = offering.extend({
   user,
   demoData: z.boolean(),
-  credit: creditStanding,
+  credit: creditOverview,
   overdueLoans: z.array(overdueLoan),
   /** Null while no account and no loan is known. */
   assets: assetTotals.nullable(),

@@ -1,21 +1,17 @@
-import type { CreditDetail } from '@csf/contract/credit/schemas';
 import { screen } from '@testing-library/react-native';
 import { raiseMarkers } from '@/components/credit/raise-markers';
 import { FakeClient } from '@/testing/fake-client';
-import { aLoan, aScore, aSnapshot, NOW } from '@/testing/fixtures';
+import { aCreditDetail, aLoan, aScore, aSnapshot, NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 import { button, press } from '@/testing/steps';
 
-const detail: CreditDetail = {
-  latest: aScore(),
-  unscored: null,
+const detail = aCreditDetail({
   history: [
     { month: '2026-11', score: 790 },
     { month: '2026-12', score: 801 },
     { month: '2027-01', score: 812 },
   ],
   snapshots: [aSnapshot()],
-  ownScores: [],
   reasons: [{ code: 'new_loan', month: '2026-11', points: -14 }],
   loans: [aLoan({ daysPastDue: 3 })],
   cards: [
@@ -33,7 +29,7 @@ const detail: CreditDetail = {
       freshness: { sources: ['bureau'], asOf: '2027-01-06T03:00:00.000Z', gaps: [] },
     },
   ],
-};
+});
 
 test('history, reasons, loans and cards are shown together', async () => {
   await renderScreen('Credit', { client: new FakeClient().reply('GET /credit', detail) });
@@ -73,7 +69,7 @@ test('a refresh counts 10 seconds down before the next', async () => {
 test('a thin file is explained, and never shown as a score of 0', async () => {
   const unscored = { reason: 'no_history', checkedAt: NOW } as const;
   await renderScreen('Credit', {
-    client: new FakeClient().reply('GET /credit', { ...detail, latest: null, unscored }),
+    client: new FakeClient().reply('GET /credit', aCreditDetail({ latest: null, unscored })),
   });
   expect(await screen.findByText('What builds a credit file')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Credit score/)).toBeNull();

@@ -1,7 +1,7 @@
-import type { CreditDetail, OwnScore } from '@csf/contract/credit/schemas';
+import type { OwnScore } from '@csf/contract/credit/schemas';
 import { screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aHome, aScore, NO_PROVIDERS } from '@/testing/fixtures';
+import { aCreditDetail, aHome, aScore, NO_PROVIDERS } from '@/testing/fixtures';
 import { renderScreen } from '@/testing/render';
 import { press, type } from '@/testing/steps';
 
@@ -15,16 +15,10 @@ const TYPED: OwnScore = {
 
 async function showCredit(own: OwnScore) {
   const cause = own.source === 'typed' ? 'typed' : 'imported';
-  const detail: CreditDetail = {
+  const detail = aCreditDetail({
     latest: aScore({ score: own.score, cause, change: 12 }),
-    unscored: null,
-    history: [],
-    snapshots: [],
     ownScores: [own],
-    reasons: [],
-    loans: [],
-    cards: [],
-  };
+  });
   const client = new FakeClient()
     .reply('GET /home', aHome(NO_PROVIDERS))
     .reply('GET /credit', detail)

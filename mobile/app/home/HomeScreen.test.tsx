@@ -1,12 +1,11 @@
 import type { Notice } from '@csf/contract/notices/schemas';
 import { screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aHome, aLoan, aScore, NOW } from '@/testing/fixtures';
+import { aHome, aLoan, anOverview, aScore, NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 import { button, press } from '@/testing/steps';
 
-const scored = (change: number | null = null) =>
-  aHome({ credit: { latest: aScore({ change }), unscored: null, history: [] } });
+const scored = (change: number | null = null) => aHome({ credit: anOverview(aScore({ change })) });
 
 function withBureau() {
   const client = new FakeClient().reply('GET /home', aHome());

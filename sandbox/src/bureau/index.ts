@@ -8,7 +8,10 @@ import { assess, MAX_SCORE } from './score';
 
 const bureau = z.enum(['KCB', 'NICE']).default('KCB');
 const inquiry = z.object({ ci: z.string().max(100), bureau });
-const scoreChange = z.object({ score: z.int().min(1).max(MAX_SCORE), bureau });
+const scoreChange = z.object({
+  score: z.int().min(1).max(MAX_SCORE),
+  bureau: bureau.unwrap().optional(),
+});
 
 export const bureauPart: SandboxPart = {
   provider: 'bureau',
@@ -33,7 +36,7 @@ export const bureauPart: SandboxPart = {
       const wanted = scoreChange.parse(request.body);
       const { score } = assess(world, person, wanted.bureau);
       if (score === null) throw new Refusal(409, 'unscored', 'This person has no score to change');
-      const shift = { day: today(world), points: wanted.score - score };
+      const shift = { day: today(world), points: wanted.score - score, bureau: wanted.bureau };
       const scoreShifts = [...person.scoreShifts, shift];
       return assess(world, world.people.change(person.phone, { scoreShifts }), wanted.bureau);
     });

@@ -11,7 +11,6 @@ import { reasonsBetween } from './reasons';
 import { assessor } from './score';
 
 const HISTORY_MONTHS = 60;
-const EXPLAINED_MONTHS = 3;
 
 function loansOn(life: Life, day: string): object[] {
   return life.loans.flatMap((loan) => {
@@ -57,7 +56,7 @@ export function reportOf(world: World, person: Person, bureau: BureauName): obje
   }).concat(current);
 
   const bonuses = bonusesOf(world, person);
-  const newestFirst = months.slice(-EXPLAINED_MONTHS - 1).reverse();
+  const newestFirst = months.toReversed();
   const reasons = newestFirst.flatMap((after, index) => {
     const before = newestFirst[index + 1];
     return before ? reasonsBetween(before, after, bonuses, now) : [];

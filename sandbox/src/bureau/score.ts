@@ -38,7 +38,8 @@ function bounded(score: number): number {
 
 /** A straight line, month by month, between the corrections that the chosen scores need. */
 function fitter(world: World, person: Person, bureau: BureauName): (day: string) => number {
-  const { score, pastScores = [], frozen } = person.choices;
+  const { score, pastScores = [], frozen, niceLead = 0 } = person.choices;
+  const lead = bureau === 'NICE' ? niceLead : 0;
   const chosen = pastScores.map((past) => ({
     day: lastDayOfMonth(shiftMonth(person.since.slice(0, 7), -past.monthsAgo)),
     score: past.score,
@@ -48,7 +49,7 @@ function fitter(world: World, person: Person, bureau: BureauName): (day: string)
   const anchors = chosen
     .map((entry) => ({
       month: monthNumber(entry.day),
-      points: entry.score - total(Object.values(factorsOn(person, entry.day, bureau))),
+      points: entry.score + lead - total(Object.values(factorsOn(person, entry.day, bureau))),
     }))
     .sort((one, other) => one.month - other.month);
 
@@ -84,7 +85,9 @@ export function assessor(
     const day = seoulDay(at);
     const factors = factorsOn(person, day, bureau);
     const fit = fitOn(day);
-    const shifts = person.scoreShifts.filter((shift) => shift.day <= day);
+    const shifts = person.scoreShifts.filter(
+      (shift) => shift.day <= day && (shift.bureau ?? bureau) === bureau,
+    );
     const shifted = total(shifts.map((shift) => shift.points));
     const baseScore = bounded(total(Object.values(factors)) + fit + shifted);
     const inForce = bonuses.filter(

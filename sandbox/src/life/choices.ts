@@ -51,6 +51,8 @@ export const lifeChoices = z
     /** The score before any bonus, on the day when the person is first seen. */
     score,
     pastScores: z.array(z.strictObject({ monthsAgo: monthsAgo.min(1), score })).max(60),
+    /** How far NICE lies above the chosen scores, which are otherwise the same at both bureaus. */
+    niceLead: z.int().min(-300).max(300),
     /** `daysPastDue` and `score` hold on every day, and do not move with the clock. */
     frozen: z.boolean(),
   })

@@ -49,8 +49,8 @@ export interface PersonRecord extends Holder {
   choices: LifeChoices;
   /** Each part's own entry, read with `readTraits`. */
   traits: Record<string, unknown>;
-  /** Movements of the score that a control made. */
-  scoreShifts: { day: string; points: number }[];
+  /** Movements of the score that a control made, at both bureaus unless one is named. */
+  scoreShifts: { day: string; points: number; bureau?: 'KCB' | 'NICE' }[];
 }
 
 export interface Person extends PersonRecord {

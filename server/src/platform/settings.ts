@@ -11,6 +11,8 @@ export const coreSettings = defineSettings({
   MASTER_KEY: masterKey,
   NEXT_MASTER_KEY: masterKey.optional(),
   BUREAU: z.string().toUpperCase().pipe(bureauName).default('KCB'),
+  /** Asks the other bureau as well. `BUREAU` is then the main one. */
+  BOTH_BUREAUS: z.stringbool().default(false),
   /** Lets sandboxes stand in for providers, and labels every screen as demo data. */
   STAGING: z.stringbool().default(false),
   /** False where nobody answers inquiries or writes reports. */

@@ -2,7 +2,8 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
 import { loadMember, withMember } from '../../platform/members/member';
 import { softInquiry } from '../../providers/bureau';
-import { checkScore, recordReport } from './check';
+import { checkScore } from './checks/live';
+import { recordReport } from './checks/record';
 
 let harness;
 beforeAll(async () => {

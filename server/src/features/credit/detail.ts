@@ -1,26 +1,39 @@
-import { mergeCards } from '@csf/contract/cards/merge';
+import { cardsAtBureaus, mergeCards } from '@csf/contract/cards/merge';
+import { recentReasons } from '@csf/contract/credit/reasons';
 import type { CreditDetail } from '@csf/contract/credit/schemas';
+import { standingsOf } from '@csf/contract/credit/standing';
 import { withComingDueDate } from '@csf/contract/loans/own-word';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { debtsOf } from '../debts/service';
 import { assetsOf } from '../ledger/service';
+import { loadFiles } from './files/repository';
+import { shownFiles } from './files/shown';
 import { loadOwnScores } from './own-scores/repository';
 import { listSnapshots } from './snapshots/repository';
-import { creditFileOf, standingOf } from './summary';
 
 export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
   const { context, member } = call;
   const summaries = await call.summaries();
-  const { reasons, cards, latest, unscored } = creditFileOf(summaries);
-  const asOf = latest?.fetchedAt ?? unscored?.checkedAt ?? null;
+  const files = shownFiles(context, await loadFiles(context.db, member));
+  const ownScores = await loadOwnScores(context.db, member);
+  const standings = standingsOf(files, ownScores, member.id);
+  const bureaus = await Promise.all(
+    standings.bureaus.map(async (standing) => ({
+      ...standing,
+      reasons: files.find(({ bureau }) => bureau === standing.bureau)?.reasons ?? [],
+      snapshots: (await listSnapshots(context, member, { bureau: standing.bureau })).items,
+    })),
+  );
+  const [main] = files;
   const today = seoulDay(context.clock.now());
   return {
-    ...standingOf(summaries),
-    snapshots: (await listSnapshots(context, member, {})).items,
-    ownScores: await loadOwnScores(context.db, member),
-    reasons,
+    ...standings.main,
+    bureaus,
+    snapshots: bureaus.find(({ bureau }) => bureau === main?.bureau)?.snapshots ?? [],
+    ownScores,
+    reasons: main ? recentReasons(main) : [],
     loans: debtsOf(summaries).loans.map((loan) => withComingDueDate(loan, today)),
-    cards: mergeCards({ cards, asOf }, assetsOf(summaries)?.cards ?? []),
+    cards: mergeCards(cardsAtBureaus(files), assetsOf(summaries)?.cards ?? []),
   };
 }

@@ -1,9 +1,10 @@
 import { defineFeature } from '../../platform/feature';
-import { checkScore } from './check';
+import { lateCheckJob } from './checks/background';
+import { checkScore } from './checks/live';
 import { creditDetail } from './detail';
 import { moveFileOutOfSummary } from './files/upgrade';
 import { addScore, changeScore, deleteScore } from './own-scores/typed';
-import { listSnapshots } from './snapshots/repository';
+import { labelSnapshots, listSnapshots } from './snapshots/repository';
 import { creditSummary, standingSummary } from './summary';
 
 export const creditFeature = defineFeature({
@@ -17,6 +18,11 @@ export const creditFeature = defineFeature({
     'DELETE /credit/scores/:id': (call, { params }) => deleteScore(call, params.id),
   },
   summaries: [creditSummary, standingSummary],
-  upgradeFromFormat1: moveFileOutOfSummary,
+  jobs: [lateCheckJob],
+  demoSettings: () => ({ BOTH_BUREAUS: 'true' }),
+  async upgradeFromFormat1(context, tx, member) {
+    await labelSnapshots(tx, member);
+    await moveFileOutOfSummary(context, tx, member);
+  },
   preloadSummaries: ['GET /credit'],
 });

@@ -1,9 +1,13 @@
-import { withOwnScores } from '@csf/contract/credit/standing';
-import type { CreditStanding } from '@csf/contract/credit/schemas';
+import { recentReasons } from '@csf/contract/credit/reasons';
+import type { BureauName, CreditOverview } from '@csf/contract/credit/schemas';
+import { standingsOf } from '@csf/contract/credit/standing';
 import { defineSummary, type Summaries } from '../../platform/summaries';
-import type { CreditFile } from './files/file';
+import type { BureauFile, CreditFile } from './files/file';
 import { loadFiles } from './files/repository';
+import { shownFiles } from './files/shown';
 import { loadOwnScores } from './own-scores/repository';
+
+const TREND_MONTHS = 12;
 
 const NEVER_CHECKED: CreditFile = {
   latest: null,
@@ -14,27 +18,51 @@ const NEVER_CHECKED: CreditFile = {
   cards: [],
 };
 
-export const creditSummary = defineSummary<CreditFile>({
+export const creditSummary = defineSummary<BureauFile[]>({
   name: 'credit',
-  version: 2,
-  build: async (_context, db, member) => (await loadFiles(db, member)).at(0) ?? null,
-});
-
-export const standingSummary = defineSummary<CreditStanding>({
-  name: 'standing',
-  version: 1,
-  async build(_context, db, member) {
-    const [file = NEVER_CHECKED] = await loadFiles(db, member);
-    return withOwnScores(file, await loadOwnScores(db, member), member.id);
+  version: 3,
+  async build(context, db, member) {
+    const files = shownFiles(context, await loadFiles(db, member));
+    return files.map((file) => ({ ...file, reasons: recentReasons(file) }));
   },
 });
 
-/** The bureau's word alone, which is all that raising acts on and that an agent may see. */
-export function creditFileOf(summaries: Summaries): CreditFile {
-  return summaries.get(creditSummary) ?? NEVER_CHECKED;
+export const standingSummary = defineSummary<CreditOverview>({
+  name: 'standing',
+  version: 2,
+  async build(context, db, member) {
+    const files = shownFiles(context, await loadFiles(db, member));
+    const { main, bureaus } = standingsOf(files, await loadOwnScores(db, member), member.id);
+    return {
+      ...main,
+      history: main.history.slice(-TREND_MONTHS),
+      bureaus: bureaus.map(({ bureau, latest, unscored, delay }) => ({
+        bureau,
+        latest,
+        unscored,
+        delay,
+      })),
+    };
+  },
+});
+
+/** Main first. */
+export function creditFilesOf(summaries: Summaries): BureauFile[] {
+  return summaries.get(creditSummary) ?? [];
 }
 
-/** The score to show the member, which may be one that they typed or imported. */
-export function standingOf(summaries: Summaries): CreditStanding {
-  return summaries.get(standingSummary) ?? { latest: null, unscored: null, history: [] };
+/**
+ * One bureau's word alone, which is all that raising acts on and that an agent may see. It is the
+ * main bureau's unless another is named.
+ */
+export function creditFileOf(summaries: Summaries, bureau?: BureauName): CreditFile {
+  const files = creditFilesOf(summaries);
+  return (bureau ? files.find((file) => file.bureau === bureau) : files[0]) ?? NEVER_CHECKED;
+}
+
+/** The scores to show the member, which may be ones that they typed or imported. */
+export function standingOf(summaries: Summaries): CreditOverview {
+  return (
+    summaries.get(standingSummary) ?? { latest: null, unscored: null, history: [], bureaus: [] }
+  );
 }

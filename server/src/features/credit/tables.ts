@@ -10,6 +10,8 @@ export const snapshots = pgTable(
     id: uuid().primaryKey(),
     memberId: owner(),
     sealed: sealed<Pick<Snapshot, 'score' | 'grade' | 'bureau' | 'cause'>>().notNull(),
+    /** Null only until its member's rows have been upgraded from format 1. */
+    bureau: text().$type<BureauName>(),
     fetchedAt: instant().notNull(),
   },
   (table) => [index('snapshots_member').on(table.memberId, table.fetchedAt, table.id)],

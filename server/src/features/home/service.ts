@@ -11,8 +11,6 @@ import { debtsOf } from '../debts/service';
 import { noticesOf } from '../notices/service';
 import { openRaiseOf } from '../raise/service';
 
-const TREND_MONTHS = 12;
-
 // The app's first script is too small to hold the directory.
 function withEnglishName(loan: Loan): OverdueLoan {
   return { ...loan, institutionNameEn: findInstitutionByName(loan.institutionName)?.nameEn };
@@ -20,12 +18,11 @@ function withEnglishName(loan: Loan): OverdueLoan {
 
 export async function homeOf(call: ReadCall): Promise<Home> {
   const summaries = await call.summaries();
-  const { latest, unscored, history } = standingOf(summaries);
   return {
     ...(await offeringOf(call.context)),
     user: toUser(call.member),
     demoData: call.context.settings.STAGING,
-    credit: { latest, unscored, history: history.slice(-TREND_MONTHS) },
+    credit: standingOf(summaries),
     overdueLoans: debtsOf(summaries).loans.filter(isOverdue).map(withEnglishName),
     assets: totalsOf(summaries),
     openRaise: openRaiseOf(summaries),

@@ -20,6 +20,7 @@ async function scoreSince(call: ReadCall, { startDate }: Loan): Promise<ScoreMov
   const snapshot = await latestSnapshot(
     context.db,
     member,
+    latest.bureau,
     seoulInstant(startDate, '23:59:59.999'),
   );
   const own = (await loadOwnScores(context.db, member))

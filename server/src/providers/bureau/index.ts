@@ -1,5 +1,5 @@
 import type { HeldCard } from '@csf/contract/cards/held-card';
-import type { MonthlyScore, ScoreReason, Unscored } from '@csf/contract/credit/schemas';
+import type { BureauName, MonthlyScore, ScoreReason, Unscored } from '@csf/contract/credit/schemas';
 import { findInstitutionByName } from '@csf/contract/institutions/directory';
 import type { BureauLoan } from '@csf/contract/loans/schemas';
 import type { Context } from '../../platform/context';
@@ -14,6 +14,7 @@ interface Referenced {
 }
 
 export interface BureauReport {
+  bureau: BureauName;
   score: number | null;
   unscoredReason: Unscored['reason'] | null;
   /** Oldest first. */
@@ -37,19 +38,26 @@ function toHolding(row: {
   };
 }
 
+/** The bureaus that the operator asks, the main one first. */
+export function bureausOf({ settings }: Context): [BureauName, ...BureauName[]] {
+  const main = settings.BUREAU;
+  return settings.BOTH_BUREAUS ? [main, main === 'KCB' ? 'NICE' : 'KCB'] : [main];
+}
+
 /** Reads a person's file without affecting their score. */
 export async function softInquiry(
   context: Context,
   ci: string,
   signal?: AbortSignal,
+  bureau = context.settings.BUREAU,
 ): Promise<BureauReport> {
-  const bureau = context.settings.BUREAU;
   const call = { path: '/v1/soft-inquiries', json: { ci, bureau }, signal };
   const reply = await askProvider(context, 'bureau', call, inquiryReply);
   // Another bureau's score would be graded by the wrong table.
   if (reply.bureau !== bureau) throw new ProviderError('bureau', 'malformed');
 
   return {
+    bureau,
     score: reply.score,
     unscoredReason: reply.unscored_reason,
     history: reply.history

@@ -21,7 +21,7 @@ export const inquiryReply = z
     score: score.nullable(),
     unscored_reason: unscored.shape.reason.nullable(),
     history: z.array(z.object({ month, score })).max(1200),
-    reasons: z.array(z.object({ code: orOther(reasonCode), month, points: z.int() })).max(200),
+    reasons: z.array(z.object({ code: orOther(reasonCode), month, points: z.int() })).max(1200),
     loans: z
       .array(
         holding.extend({

@@ -1,5 +1,10 @@
 import type { HeldCard } from '@csf/contract/cards/held-card';
-import type { BureauName, CreditStanding, ScoreReason } from '@csf/contract/credit/schemas';
+import type {
+  BureauName,
+  CheckDelay,
+  CreditStanding,
+  ScoreReason,
+} from '@csf/contract/credit/schemas';
 import type { BureauLoan } from '@csf/contract/loans/schemas';
 
 /** What a bureau last said of a member, and nothing that any other source did. */
@@ -11,5 +16,13 @@ export interface CreditFile extends CreditStanding {
 
 export interface BureauFile extends CreditFile {
   bureau: BureauName;
-  checkedAt: string;
+  /** When its loans and cards were read. Null until they have been. */
+  checkedAt: string | null;
+  /** Set from a check that got no answer until one that does. */
+  delay?: CheckDelay;
+}
+
+export function emptyFile(bureau: BureauName): BureauFile {
+  const nothing = { history: [], reasons: [], loans: [], cards: [] };
+  return { bureau, checkedAt: null, latest: null, unscored: null, ...nothing };
 }

@@ -3,10 +3,10 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { refreshSummary } from '../../../platform/summaries';
-import { forgetLoans, reportLoans } from '../../debts/service';
+import { reportLoans } from '../../debts/service';
 import { creditSummary, standingSummary } from '../summary';
 import type { BureauFile } from './file';
-import { deleteFilesExcept, saveFile } from './repository';
+import { saveFile } from './repository';
 
 export function asLatest(snapshot: Snapshot, change: number | null): LatestScore {
   const { fetchedAt: asOf } = snapshot;
@@ -20,8 +20,19 @@ export async function keepFile(
   member: Account,
   file: BureauFile,
 ): Promise<void> {
-  const { bureau, checkedAt, loans } = file;
   await saveFile(tx, member, file);
+  await refreshSummary(context, tx, member, creditSummary);
+  await refreshSummary(context, tx, member, standingSummary);
+}
+
+/** Keeps a file that has just been read whole, and hands its loans to the list of debts. */
+export async function keepReadFile(
+  context: Context,
+  tx: Db,
+  member: Account,
+  file: BureauFile & { checkedAt: string },
+): Promise<void> {
+  const { bureau, checkedAt, loans } = file;
   await reportLoans(context, tx, member, {
     sourceId: bureau,
     kind: 'bureau',
@@ -29,10 +40,5 @@ export async function keepFile(
     wholeListAt: checkedAt,
     gaps: [],
   });
-  // A bureau that the operator no longer asks would never close the loans that it listed.
-  for (const former of await deleteFilesExcept(tx, member, bureau)) {
-    await forgetLoans(context, tx, member, former);
-  }
-  await refreshSummary(context, tx, member, creditSummary);
-  await refreshSummary(context, tx, member, standingSummary);
+  await keepFile(context, tx, member, file);
 }

@@ -1,13 +1,21 @@
 import type { BureauName } from '@csf/contract/credit/schemas';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { creditFiles } from '../tables';
-import type { BureauFile } from './file';
+import { type BureauFile, emptyFile } from './file';
 
 export async function loadFiles(db: Db, member: Account): Promise<BureauFile[]> {
   const rows = await db.select().from(creditFiles).where(eq(creditFiles.memberId, member.id));
   return rows.map(({ sealed, bureau }) => member.vault.open(sealed, creditFiles, bureau));
+}
+
+export async function loadFile(db: Db, member: Account, bureau: BureauName): Promise<BureauFile> {
+  const [row] = await db
+    .select()
+    .from(creditFiles)
+    .where(and(eq(creditFiles.memberId, member.id), eq(creditFiles.bureau, bureau)));
+  return row ? member.vault.open(row.sealed, creditFiles, bureau) : emptyFile(bureau);
 }
 
 export async function saveFile(tx: Db, member: Account, file: BureauFile): Promise<void> {
@@ -23,11 +31,11 @@ export async function saveFile(tx: Db, member: Account, file: BureauFile): Promi
 export async function deleteFilesExcept(
   tx: Db,
   member: Account,
-  kept: BureauName,
+  kept: BureauName[],
 ): Promise<BureauName[]> {
   const rows = await tx
     .delete(creditFiles)
-    .where(and(eq(creditFiles.memberId, member.id), ne(creditFiles.bureau, kept)))
+    .where(and(eq(creditFiles.memberId, member.id), notInArray(creditFiles.bureau, kept)))
     .returning({ bureau: creditFiles.bureau });
   return rows.map(({ bureau }) => bureau);
 }

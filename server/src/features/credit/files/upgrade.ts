@@ -5,7 +5,7 @@ import type { Db } from '../../../platform/db/database';
 import { takeFormat1Summary } from '../../../platform/members/format';
 import type { Account } from '../../../platform/members/member';
 import type { CreditFile } from './file';
-import { asLatest, keepFile } from './keep';
+import { asLatest, keepReadFile } from './keep';
 
 interface Format1File extends Omit<CreditFile, 'latest'> {
   latest: (Snapshot & { change: number | null }) | null;
@@ -20,7 +20,7 @@ export async function moveFileOutOfSummary(
   const old = await takeFormat1Summary<Format1File>(tx, member, 'credit');
   const checkedAt = old?.latest?.fetchedAt ?? old?.unscored?.checkedAt;
   if (!old || !checkedAt) return;
-  await keepFile(context, tx, member, {
+  await keepReadFile(context, tx, member, {
     ...old,
     bureau: old.latest?.bureau ?? context.settings.BUREAU,
     checkedAt,

@@ -1,6 +1,6 @@
-import type { Snapshot } from '@csf/contract/credit/schemas';
+import type { BureauName, Snapshot } from '@csf/contract/credit/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { paging } from '../../../platform/db/paging';
@@ -19,6 +19,20 @@ function toSnapshot(
   };
 }
 
+function isOf(member: Account, bureau: BureauName): SQL | undefined {
+  return and(eq(snapshots.memberId, member.id), eq(snapshots.bureau, bureau));
+}
+
+/** Format 1 named a snapshot's bureau only inside its seal. */
+export async function labelSnapshots(tx: Db, member: Account): Promise<void> {
+  const rows = await tx.select().from(snapshots).where(eq(snapshots.memberId, member.id));
+  const opened = rows.map((row) => toSnapshot(member, row));
+  for (const bureau of new Set(opened.map((each) => each.bureau))) {
+    const ids = opened.filter((each) => each.bureau === bureau).map(({ id }) => id);
+    await tx.update(snapshots).set({ bureau }).where(inArray(snapshots.id, ids));
+  }
+}
+
 export async function insertSnapshot(
   tx: Db,
   member: Account,
@@ -27,6 +41,7 @@ export async function insertSnapshot(
   await tx.insert(snapshots).values({
     id,
     memberId: member.id,
+    bureau,
     sealed: member.vault.seal({ score, grade, bureau, cause }, snapshots, id),
     fetchedAt: new Date(fetchedAt),
   });
@@ -35,13 +50,13 @@ export async function insertSnapshot(
 export async function listSnapshots(
   context: Context,
   member: Account,
-  query: PageQuery,
+  { bureau = context.settings.BUREAU, ...query }: PageQuery & { bureau?: BureauName },
 ): Promise<Page<Snapshot>> {
   const page = paging(context, query, { time: snapshots.fetchedAt, id: snapshots.id });
   const rows = await context.db
     .select()
     .from(snapshots)
-    .where(and(eq(snapshots.memberId, member.id), page.where))
+    .where(and(isOf(member, bureau), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return page.toPage(
@@ -54,12 +69,13 @@ export async function listSnapshots(
 export async function latestSnapshot(
   db: Db,
   member: Account,
+  bureau: BureauName,
   notAfter?: Date,
 ): Promise<Snapshot | undefined> {
   const [row] = await db
     .select()
     .from(snapshots)
-    .where(and(eq(snapshots.memberId, member.id), notAfter && lte(snapshots.fetchedAt, notAfter)))
+    .where(and(isOf(member, bureau), notAfter && lte(snapshots.fetchedAt, notAfter)))
     .orderBy(desc(snapshots.fetchedAt), desc(snapshots.id))
     .limit(1);
   return row && toSnapshot(member, row);

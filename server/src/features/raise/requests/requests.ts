@@ -48,7 +48,7 @@ export async function openRequest(
   }: { items: RaiseItem[]; consent: RecordsApproval; automatic: boolean },
 ): Promise<StoredRequest> {
   const bureau = context.settings.BUREAU;
-  const seen = await latestSnapshot(tx, member);
+  const seen = await latestSnapshot(tx, member, bureau);
   const request: StoredRequest = {
     id: newId(),
     memberId: member.id,
@@ -56,7 +56,7 @@ export async function openRequest(
     automatic,
     bureau,
     consent,
-    scoreSeen: seen?.bureau === bureau ? seen.score : null,
+    scoreSeen: seen?.score ?? null,
     submissions: items.map(newSubmission),
     scoreMove: null,
     createdAt: context.clock.now(),
