@@ -38,7 +38,7 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** Send the same key again when retrying a creating call, and it happens once. */
   idempotencyKey?: string;
-  /** In place of the 15 seconds, for an upload. */
+  /** In place of the 15 seconds, for an upload or a download. */
   timeLimitMs?: number;
 }
 
@@ -53,6 +53,11 @@ export interface ApiClient {
 export interface Address {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
+}
+
+/** True for a download's reply. Every other is JSON. */
+export function isFile({ headers }: { headers: { get(name: string): string | null } }): boolean {
+  return headers.get('content-type') === 'application/zip';
 }
 
 /** The method and the URL (from the server's root) of one call. */

@@ -18,6 +18,8 @@ export interface RouteSpec {
   needs?: readonly Need[];
   /** Its body holds files, each as a `file` in base64, of up to `maxBytes` together. */
   upload?: { maxBytes: number; tooLarge: ErrorCode };
+  /** Its reply is `fileReply`: the bytes of a file, and not JSON. */
+  download?: { type: string; name: string };
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -37,6 +39,7 @@ export const day = z.iso.date();
 export const month = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const instant = z.iso.datetime();
 export const won = z.int();
+export const fileReply = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
 export const done = z.object({ ok: z.literal(true) });
 
 export const pageQuery = z.object({

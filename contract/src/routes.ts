@@ -7,6 +7,7 @@ import { compareRoutes } from './compare/routes';
 import { configRoutes } from './config/routes';
 import { consentsRoutes } from './consents/routes';
 import { creditRoutes } from './credit/routes';
+import { exportRoutes } from './export/routes';
 import { homeRoutes } from './home/routes';
 import { importsRoutes } from './imports/routes';
 import { inquiriesRoutes } from './inquiries/routes';
@@ -31,6 +32,7 @@ export const routes = {
   ...configRoutes,
   ...consentsRoutes,
   ...creditRoutes,
+  ...exportRoutes,
   ...homeRoutes,
   ...importsRoutes,
   ...inquiriesRoutes,

@@ -69,8 +69,10 @@ export class FakeClient implements ApiClient {
       throw new ApiError(localFailure('network', this.language));
     if (!handler)
       throw new ApiError({ status: 404, code: 'not_found', message: `The fake has no ${route}` });
+    const reply = await handler(request);
+    if (reply instanceof Uint8Array) return reply;
     // A copy, as over the wire: the store freezes what it is given.
-    return JSON.parse(JSON.stringify(await handler(request)));
+    return JSON.parse(JSON.stringify(reply));
   }
 
   private scriptOf<Key extends RouteKey>(route: Key): Script<Key> {

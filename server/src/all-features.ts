@@ -9,6 +9,7 @@ import { configFeature } from './features/config';
 import { consentsFeature } from './features/consents';
 import { creditFeature } from './features/credit';
 import { debtsFeature } from './features/debts';
+import { exportFeature } from './features/export';
 import { homeFeature } from './features/home';
 import { importsFeature } from './features/imports';
 import { inquiriesFeature } from './features/inquiries';
@@ -36,6 +37,7 @@ export const FEATURES: readonly Feature[] = [
   // Before any other source of loans, so that an upgraded loan keeps the bureau's id.
   creditFeature,
   debtsFeature,
+  exportFeature,
   homeFeature,
   importsFeature,
   inquiriesFeature,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@csf/contract/auth/schemas';
-import type { ErrorReply, ReplyOf, RequestOf } from '@csf/contract/client';
+import { type ErrorReply, isFile, type ReplyOf, type RequestOf } from '@csf/contract/client';
 import type { Consents } from '@csf/contract/consents/schemas';
 import type { RouteKey } from '@csf/contract/routes';
 import { z } from 'zod';
@@ -24,6 +24,11 @@ export interface RawReply {
   body: ErrorReply;
 }
 
+async function readReply<Reply>(response: Response): Promise<Reply> {
+  const reply = isFile(response) ? new Uint8Array(await response.arrayBuffer()) : JSON.parse(await response.text());
+  return reply;
+}
+
 /** Calls the API in English. With credentials, it signs in again when a moved clock expires its token. */
 export class TestClient {
   constructor(
@@ -39,9 +44,8 @@ export class TestClient {
     headers?: Headers,
   ): Promise<ReplyOf<Key>> {
     const response = await this.#exchange(route, request, headers);
-    const reply = JSON.parse(await response.text());
-    if (!response.ok) throw new ApiRefusal(route, response.status, reply);
-    return reply;
+    if (!response.ok) throw new ApiRefusal(route, response.status, await readReply(response));
+    return readReply(response);
   }
 
   /** Sends anything, and never throws for a status. */
@@ -50,7 +54,7 @@ export class TestClient {
     return {
       status: response.status,
       headers: response.headers,
-      body: JSON.parse(await response.text()),
+      body: await readReply(response),
     };
   }
 

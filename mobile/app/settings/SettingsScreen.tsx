@@ -4,6 +4,7 @@ import { Card } from '@/components/base/Card';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
+import { ExportRow } from '@/components/settings/ExportRow';
 import { LanguageCard } from '@/components/settings/LanguageCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { settingsText } from '@/components/settings/words';
@@ -60,6 +61,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </>
         )}
+        {isVerified && <ExportRow />}
         <SignOutRow />
         <Row
           icon="trash"

@@ -1,4 +1,4 @@
-import { locate, type Address, type CallOptions, type ReplyOf } from '@csf/contract/client';
+import { locate, isFile, type Address, type CallOptions, type ReplyOf } from '@csf/contract/client';
 import type { Language } from '@csf/contract/language';
 import type { RouteKey } from '@csf/contract/routes';
 import { noteServerDate } from '@/services/clock';
@@ -29,7 +29,7 @@ export async function send<Key extends RouteKey>(
   try {
     response = await fetch(baseUrl + url, { method, headers, signal, body: JSON.stringify(body) });
     // A captive portal or a proxy answers with a page, which counts as no answer.
-    reply = await response.json();
+    reply = isFile(response) ? new Uint8Array(await response.arrayBuffer()) : await response.json();
   } catch {
     throw new ApiError(localFailure('network', language));
   }

@@ -5,6 +5,7 @@ import type { RouteKey, Routes } from '@csf/contract/routes';
 import type { Command } from 'commander';
 import type { Context } from './context';
 import type { Db } from './db/database';
+import type { ExportPart } from './export-part';
 import type { MemberCall, PublicCall, SignedInCall } from './http/call';
 import type { Job, Sweep } from './jobs/job';
 import type { Account } from './members/member';
@@ -35,6 +36,8 @@ export interface Feature {
   /** Routes whose `call.summaries()` arrive with the session, in the same round trip. */
   preloadSummaries?: RouteKey[];
   summaries?: SummaryPart<unknown>[];
+  /** What it gives to a member's export. */
+  exports?: ExportPart<unknown>[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];
   /** The approvals that this feature spends, by their purpose. */

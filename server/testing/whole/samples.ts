@@ -54,6 +54,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /consents/history': {},
     'GET /home': {},
     'GET /notices': {},
+    'GET /export': {},
     'GET /credit': {},
     'POST /credit/refresh': {},
     'GET /credit/snapshots': {},

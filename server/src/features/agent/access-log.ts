@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import type { ReadCall } from '../../platform/http/call';
@@ -49,4 +49,14 @@ export async function logAccess(
     { agentId: agent.id, action, recordIds: rows.map((row) => row.recordId) },
     'agent access',
   );
+}
+
+/** What staff did with this member's records, oldest first, without saying who. */
+export function accessesTo({ context, member }: ReadCall): Promise<{ action: AgentAction; recordId: string; at: Date }[]> {
+  const { action, recordId, at } = agentAccesses;
+  return context.db
+    .select({ action, recordId, at })
+    .from(agentAccesses)
+    .where(eq(agentAccesses.memberId, member.id))
+    .orderBy(at, agentAccesses.id);
 }

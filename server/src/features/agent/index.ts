@@ -1,4 +1,5 @@
 import { defineFeature } from '../../platform/feature';
+import { accessesTo } from './access-log';
 import {
   answerInquiry,
   inquiryQueue,
@@ -8,6 +9,7 @@ import {
   reportQueue,
   saveReport,
 } from './service';
+import { agentAccesses } from './tables';
 
 export const agentFeature = defineFeature({
   routes: {
@@ -22,4 +24,5 @@ export const agentFeature = defineFeature({
     'POST /agent/reports/:id/publish': (call, { params, body }) =>
       publishReport(call, { ...body, id: params.id }),
   },
+  exports: [{ name: 'staffAccesses', tables: [agentAccesses], rows: accessesTo }],
 });

@@ -6,6 +6,7 @@ import { watchJob } from './answer';
 import { askForApproval, cancelApproval, showApproval } from './by-app';
 import { presentCertificate } from './by-file';
 import { proceedJob } from './proceed';
+import { approvalsExports } from './export';
 import { declineAll, deleteApprovalsUpTo, optOut } from './repository';
 import { approvalSettings } from './settings';
 import { setCertificateSignIn, showCertificateSignIn } from './sign-in';
@@ -40,4 +41,5 @@ export const approvalsFeature = defineFeature({
     await optOut(tx, member);
     await declineAll(tx, member);
   },
+  exports: approvalsExports,
 });

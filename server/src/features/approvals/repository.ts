@@ -91,3 +91,19 @@ export async function optIn(tx: Db, member: Account, enabledAt: Date): Promise<v
 export async function optOut(tx: Db, member: Account): Promise<void> {
   await tx.delete(certificateSignIns).where(eq(certificateSignIns.memberId, member.id));
 }
+
+/** Oldest first, and without the signatures' hashes. */
+export async function loadSignedConsents(
+  db: Db,
+  member: Account,
+): Promise<(Omit<KeptConsent, 'signatureHash'> & { spentAt: Date })[]> {
+  const rows = await db
+    .select()
+    .from(signedConsents)
+    .where(eq(signedConsents.memberId, member.id))
+    .orderBy(signedConsents.id);
+  return rows.map(({ id, sealed, spentAt }) => {
+    const { target, document, method } = member.vault.open(sealed, signedConsents, id);
+    return { target, document, method, spentAt };
+  });
+}

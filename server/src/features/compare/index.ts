@@ -1,3 +1,4 @@
+import { everyPage, inFull } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import {
   compareLoans,
@@ -7,6 +8,7 @@ import {
   readComparison,
 } from './service';
 import { compareSettings } from './settings';
+import { comparisons } from './tables';
 
 export const compareFeature = defineFeature({
   routes: {
@@ -18,4 +20,5 @@ export const compareFeature = defineFeature({
       handOff(call, params.id, body.offerId),
   },
   settings: [compareSettings],
+  exports: [{ name: 'comparisons', tables: [comparisons], rows: (call) => inFull(everyPage(call, (query) => listComparisons(call, query)), (id) => readComparison(call, id)) }],
 });

@@ -1,5 +1,7 @@
+import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { changeConsents, consentHistory } from './service';
+import { consentChanges } from './tables';
 
 export const consentsFeature = defineFeature({
   routes: {
@@ -7,4 +9,5 @@ export const consentsFeature = defineFeature({
     'PUT /consents': (call, { body }) => changeConsents(call, body),
     'GET /consents/history': (call, { query }) => consentHistory(call, query),
   },
+  exports: [{ name: 'consentChanges', tables: [consentChanges], rows: (call) => everyPage(call, (query) => consentHistory(call, query)) }],
 });

@@ -41,7 +41,7 @@ export function changeConsents(
 }
 
 export async function consentHistory(
-  { context, member }: SignedInCall<Page<Consent>>,
+  { context, member }: Pick<SignedInCall, 'context' | 'member'>,
   query: PageQuery,
 ): Promise<Page<Consent>> {
   const page = paging(context, query, { time: consentChanges.at, id: consentChanges.id });

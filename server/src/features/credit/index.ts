@@ -2,6 +2,7 @@ import { defineFeature } from '../../platform/feature';
 import { lateCheckJob } from './checks/background';
 import { checkScore } from './checks/live';
 import { creditDetail } from './detail';
+import { creditExports } from './export';
 import { moveFileOutOfSummary } from './files/upgrade';
 import { addScore, changeScore, deleteScore } from './own-scores/typed';
 import { labelSnapshots, listSnapshots } from './snapshots/repository';
@@ -25,4 +26,5 @@ export const creditFeature = defineFeature({
     await moveFileOutOfSummary(context, tx, member);
   },
   preloadSummaries: ['GET /credit'],
+  exports: creditExports,
 });

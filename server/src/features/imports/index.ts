@@ -1,7 +1,9 @@
+import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { importFiles, undoImport } from './import-files';
 import { listImports } from './repository';
 import { importSettings } from './settings';
+import { imports } from './tables';
 
 export const importsFeature = defineFeature({
   routes: {
@@ -10,4 +12,5 @@ export const importsFeature = defineFeature({
     'DELETE /imports/:id': (call, { params }) => undoImport(call, params.id),
   },
   settings: [importSettings],
+  exports: [{ name: 'imports', tables: [imports], rows: (call) => everyPage(call, (query) => listImports(call.context, call.member, query)) }],
 });

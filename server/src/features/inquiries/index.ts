@@ -1,6 +1,8 @@
+import { everyPage, inFull } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { closeInquiry, listInquiries, readThread, sendInquiry, supportHours } from './service';
 import { inquirySettings } from './settings';
+import { inquiries, inquiryReplies } from './tables';
 
 export const inquiriesFeature = defineFeature({
   routes: {
@@ -12,4 +14,5 @@ export const inquiriesFeature = defineFeature({
     'POST /inquiries/:id/close': (call, { params }) => closeInquiry(call, params.id),
   },
   settings: [inquirySettings],
+  exports: [{ name: 'inquiries', tables: [inquiries, inquiryReplies], rows: (call) => inFull(everyPage(call, (query) => listInquiries(call.context, call.member, query)), (id) => readThread(call.context.db, call.member, id)) }],
 });

@@ -1,5 +1,9 @@
 import { defineFeature } from '../../platform/feature';
+import { ledgerExports } from './export';
 import { assetsSummary } from './summary';
 
 /** It has no routes: sources write to it and readers read from it, through its service. */
-export const ledgerFeature = defineFeature({ summaries: [assetsSummary] });
+export const ledgerFeature = defineFeature({
+  summaries: [assetsSummary],
+  exports: ledgerExports,
+});

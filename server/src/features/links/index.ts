@@ -1,3 +1,4 @@
+import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { mydataSettings } from '../../providers/mydata/settings';
 import { openBankPage } from './connect/bank-page';
@@ -13,6 +14,7 @@ import { linkSettings } from './settings';
 import { syncJob } from './sync/job';
 import { queueSyncs, syncNow } from './sync/start';
 import { startDueSyncs } from './sync/sweep';
+import { links } from './tables';
 
 export const linksFeature = defineFeature({
   routes: {
@@ -43,4 +45,5 @@ export const linksFeature = defineFeature({
   },
   upgradeFromFormat1: publishFormat1Links,
   onMemberDeleted: unlinkAll,
+  exports: [{ name: 'links', tables: [links], rows: (call) => everyPage(call, (query) => listLinks(call, query)) }],
 });

@@ -1,5 +1,6 @@
 import { defineFeature } from '../../platform/feature';
 import { toUser } from '../../platform/members/member';
+import { members } from '../../platform/tables';
 import { dropAbandonedAccounts } from './accounts';
 import { deleteAccount } from './deletion';
 import { setStaffFlag } from './staff';
@@ -24,4 +25,5 @@ export const membersFeature = defineFeature({
       );
     }
   },
+  exports: [{ name: 'profile', tables: [members], rows: async ({ member }) => [toUser(member)] }],
 });

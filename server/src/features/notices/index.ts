@@ -1,9 +1,11 @@
 import type { Notice } from '@csf/contract/notices/schemas';
+import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { takeFormat1Summary } from '../../platform/members/format';
 import { dismissNotice } from './dismiss';
 import { listNotices, saveNotice } from './repository';
 import { noticesSummary } from './summary';
+import { notices } from './tables';
 
 export const noticesFeature = defineFeature({
   routes: {
@@ -15,4 +17,5 @@ export const noticesFeature = defineFeature({
     const kept = await takeFormat1Summary<Notice[]>(tx, member, 'notices');
     for (const notice of kept ?? []) await saveNotice(tx, member, notice);
   },
+  exports: [{ name: 'notices', tables: [notices], rows: (call) => everyPage(call, (query) => listNotices(call.context, call.member, query)) }],
 });

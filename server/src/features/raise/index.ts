@@ -1,4 +1,5 @@
 import { defineFeature } from '../../platform/feature';
+import { raiseExports } from './export';
 import { deleteRecorded, listRecorded, saveRecorded } from './recorded/entries';
 import { finishJob } from './requests/finish';
 import { lateDecisionJob } from './submissions/late-decision';
@@ -36,4 +37,5 @@ export const raiseFeature = defineFeature({
   // Saving works out anew when the file is due, which the first release missed after a lapse.
   upgradeFromFormat1: (_context, tx, member) => rescheduleFile(tx, member),
   onConsentWithdrawn: stopWithoutConsent,
+  exports: raiseExports,
 });

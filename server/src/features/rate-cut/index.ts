@@ -1,6 +1,8 @@
+import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { listDiagnoses } from './repository';
 import { runDiagnosis } from './service';
+import { diagnoses } from './tables';
 
 export const rateCutFeature = defineFeature({
   routes: {
@@ -8,4 +10,5 @@ export const rateCutFeature = defineFeature({
     'GET /rate-cut': ({ context, member }, { query }) => listDiagnoses(context, member, query),
   },
   preloadSummaries: ['POST /rate-cut'],
+  exports: [{ name: 'rateCutDiagnoses', tables: [diagnoses], rows: (call) => everyPage(call, (query) => listDiagnoses(call.context, call.member, query)) }],
 });

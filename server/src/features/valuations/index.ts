@@ -1,8 +1,10 @@
+import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { addressSearchSettings } from '../../providers/valuation/addresses';
 import { listValuations } from './repository';
 import { createValuation, deleteValuation, findAddresses } from './service';
 import { valuationSettings } from './settings';
+import { valuations } from './tables';
 
 export const valuationsFeature = defineFeature({
   routes: {
@@ -12,4 +14,5 @@ export const valuationsFeature = defineFeature({
     'DELETE /valuations/:id': (call, { params }) => deleteValuation(call, params.id),
   },
   settings: [valuationSettings, addressSearchSettings],
+  exports: [{ name: 'valuations', tables: [valuations], rows: (call) => everyPage(call, (query) => listValuations(call.context, call.member, query)) }],
 });

@@ -100,10 +100,16 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
       addRoute(app, context, route, {
         method,
         url: API_PREFIX + path,
-        handler(request, reply) {
+        async handler(request, reply) {
           // The app corrects its countdowns by this date.
           reply.headers({ 'cache-control': 'no-store', date: context.clock.now().toUTCString() });
-          return answer(context, route, request, reply);
+          const answered = await answer(context, route, request, reply);
+          const { download } = spec;
+          if (download) {
+            reply.type(download.type);
+            reply.header('content-disposition', `attachment; filename="${download.name}"`);
+          }
+          return answered;
         },
       });
     }

@@ -18,6 +18,11 @@ function jsonContent(schema: object): object {
   return { 'application/json': { schema } };
 }
 
+function replyContent({ download, reply }: RouteSpec): object {
+  if (!download) return jsonContent(schemaOf(reply, 'output'));
+  return { [download.type]: { schema: { type: 'string', format: 'binary' } } };
+}
+
 function parametersOf(place: 'path' | 'query', shape: z.ZodObject | undefined): object[] {
   const { properties = {}, required = [] } = shape ? schemaOf(shape, 'input') : {};
   return Object.entries(properties).map(([name, schema]) => ({
@@ -42,7 +47,7 @@ function operationOf(method: string, spec: RouteSpec): object {
     ],
     requestBody: spec.body && { content: jsonContent(schemaOf(spec.body, 'input')) },
     responses: {
-      200: { description: 'Done', content: jsonContent(schemaOf(spec.reply, 'output')) },
+      200: { description: 'Done', content: replyContent(spec) },
       default: {
         description: 'Refused or failed',
         content: jsonContent({ $ref: '#/components/schemas/Error' }),
