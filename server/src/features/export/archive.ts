@@ -15,7 +15,7 @@ const exporting: Resource<Set<string>> = { open: () => new Set() };
 /** A few rows at a time, with other members' requests served in between. */
 async function* batchesOf(call: ReadCall, part: Part): AsyncGenerator<unknown[]> {
   const rows = part.rows(call);
-  for await (const batch of rows instanceof Promise ? [await rows] : rows) {
+  for await (const batch of Symbol.asyncIterator in rows ? rows : [await rows]) {
     for (let start = 0; start < batch.length; start += ROWS_A_TURN) {
       await letOthersRun();
       yield batch.slice(start, start + ROWS_A_TURN);
