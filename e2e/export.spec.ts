@@ -3,7 +3,11 @@ import { importSample } from '@csf/server/testing/imports';
 import { unzip } from '@csf/server/testing/unzip';
 import { expect, expectAccessible, screenshot, test } from './support';
 
-test('a member downloads their data from Settings, in the language of the app', async ({ page, demo, openAs }) => {
+test('a member downloads their data from Settings, in the language of the app', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await demo.newMember();
   const { rows } = await importSample(member, 'kbank.xlsx');
   await openAs(member, '/settings');

@@ -25,7 +25,9 @@ export interface RawReply {
 }
 
 async function readReply<Reply>(response: Response): Promise<Reply> {
-  const reply = isFile(response) ? new Uint8Array(await response.arrayBuffer()) : JSON.parse(await response.text());
+  const reply = isFile(response)
+    ? new Uint8Array(await response.arrayBuffer())
+    : JSON.parse(await response.text());
   return reply;
 }
 

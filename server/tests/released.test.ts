@@ -1,12 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { linkAssets, linkRevocations } from '../src/features/links/tables';
 import { members, summaries } from '../src/platform/tables';
 import { TestClient } from '../testing/client';
 import { Customer } from '../testing/links';
 import { letBureauDecide, moveTo } from '../testing/raise/helpers';
 import { differences } from '../testing/released/differences';
 import { RELEASED, restoreReleased } from '../testing/released/restore';
+import { dumpTables } from '../testing/whole/dump';
 import { declaredTables } from '../testing/whole/tables';
 
 /** What a reply may say differently today, and why. */
@@ -189,5 +191,26 @@ describe('when the worker starts first', () => {
       status: 'applied',
     });
     expect(harness.logs.filter((line) => line.startsWith('{"level":50'))).toEqual([]);
+  });
+});
+
+describe('when a row is damaged', () => {
+  withFreshCopy();
+
+  test('the log names it, nothing is half upgraded, and the member can still leave', async () => {
+    const { db } = harness.context;
+    const full = restored.member('full');
+    await db
+      .update(linkAssets)
+      .set({ sealed: Buffer.alloc(40) })
+      .where(eq(linkAssets.memberId, full.id));
+    const stored = await dumpTables(db);
+
+    expect((await full.send('GET /home')).status).toBe(500);
+    expect(harness.logs.join()).toMatch(/"table":"holdings","rowId":"[\w-]{36}"/);
+    expect(await dumpTables(db)).toEqual(stored);
+    await full.call('DELETE /me');
+    expect(Object.values(await dumpTables(db)).join()).not.toContain(full.id);
+    expect(await db.$count(linkRevocations)).toBe(2 + 3);
   });
 });

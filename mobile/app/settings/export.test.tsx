@@ -25,7 +25,10 @@ test('the export is saved in the folder picked, however long past 15 seconds it 
   expect(row()).toBeDisabled();
 
   await advance(20_000);
-  expect(createFile).toHaveBeenCalledWith('credit-score-finance-2027-01-06-120020.zip', 'application/zip');
+  expect(createFile).toHaveBeenCalledWith(
+    'credit-score-finance-2027-01-06-120020.zip',
+    'application/zip',
+  );
   expect(write).toHaveBeenCalledWith(ZIP);
   expect(await screen.findByText(/^Downloaded/)).toBeOnTheScreen();
 });

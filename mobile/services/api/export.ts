@@ -16,7 +16,11 @@ const exportApi = api.injectEndpoints({
     // The bytes go straight to the device, and never into the store.
     exportData: build.mutation<ExportOutcome, void>({
       query: () => async (client, options) => {
-        const zip = await client.call('GET /export', {}, { ...options, timeLimitMs: TIME_LIMIT_MS });
+        const zip = await client.call(
+          'GET /export',
+          {},
+          { ...options, timeLimitMs: TIME_LIMIT_MS },
+        );
         return saveFile(fileName(new Date(serverNow())), 'application/zip', zip).then(
           (isSaved) => (isSaved ? 'saved' : 'cancelled'),
           () => 'unwritable',

@@ -52,7 +52,10 @@ export async function logAccess(
 }
 
 /** What staff did with this member's records, oldest first, without saying who. */
-export function accessesTo({ context, member }: ReadCall): Promise<{ action: AgentAction; recordId: string; at: Date }[]> {
+export function accessesTo({
+  context,
+  member,
+}: ReadCall): Promise<{ action: AgentAction; recordId: string; at: Date }[]> {
   const { action, recordId, at } = agentAccesses;
   return context.db
     .select({ action, recordId, at })

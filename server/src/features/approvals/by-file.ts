@@ -43,7 +43,7 @@ async function approveByFile(
   upload: CertificateUpload,
 ): Promise<Approval> {
   const { context, idempotencyKey } = call;
-  const { account } = await authenticate(context, call.bearerToken, false);
+  const { account } = await authenticate(context, call.bearerToken);
   requireApprover(account, request);
   // The file and its password stay out of the digest, so that no trace of them is stored.
   const idempotency = idempotencyKey ? idempotencyOf(account, idempotencyKey, request) : undefined;

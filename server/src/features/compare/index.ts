@@ -20,5 +20,15 @@ export const compareFeature = defineFeature({
       handOff(call, params.id, body.offerId),
   },
   settings: [compareSettings],
-  exports: [{ name: 'comparisons', tables: [comparisons], rows: (call) => inFull(everyPage(call, (query) => listComparisons(call, query)), (id) => readComparison(call, id)) }],
+  exports: [
+    {
+      name: 'comparisons',
+      tables: [comparisons],
+      rows: (call) =>
+        inFull(
+          everyPage(call, (query) => listComparisons(call, query)),
+          (id) => readComparison(call, id),
+        ),
+    },
+  ],
 });

@@ -9,5 +9,11 @@ export const consentsFeature = defineFeature({
     'PUT /consents': (call, { body }) => changeConsents(call, body),
     'GET /consents/history': (call, { query }) => consentHistory(call, query),
   },
-  exports: [{ name: 'consentChanges', tables: [consentChanges], rows: (call) => everyPage(call, (query) => consentHistory(call, query)) }],
+  exports: [
+    {
+      name: 'consentChanges',
+      tables: [consentChanges],
+      rows: (call) => everyPage(call, (query) => consentHistory(call, query)),
+    },
+  ],
 });

@@ -1,5 +1,10 @@
 import type { Loan } from '@csf/contract/loans/schemas';
-import { defineExport, institutionWords, SOURCE_WORDS, type Words } from '../../platform/export-part';
+import {
+  defineExport,
+  institutionWords,
+  SOURCE_WORDS,
+  type Words,
+} from '../../platform/export-part';
 import { loadReports } from './repository';
 import { debtsOf } from './summary';
 import { loanReports } from './tables';
@@ -15,7 +20,11 @@ export const debtsExports = [
     tables: [],
     rows: async (call) => debtsOf(await call.summaries()).loans,
     columns: [
-      { ko: '금융기관', en: 'Lender', cell: (loan) => institutionWords(loan.institutionId) ?? loan.institutionName },
+      {
+        ko: '금융기관',
+        en: 'Lender',
+        cell: (loan) => institutionWords(loan.institutionId) ?? loan.institutionName,
+      },
       { ko: '이름', en: 'Name', cell: (loan) => loan.name },
       { ko: '대출 원금', en: 'Borrowed', cell: (loan) => loan.principal },
       { ko: '남은 금액', en: 'Outstanding', cell: (loan) => loan.outstanding },

@@ -48,7 +48,10 @@ async function pack(call: ReadCall): Promise<Uint8Array> {
   const zip = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, zip64: false });
   for (const part of parts) {
     if (!part.columns) continue;
-    await zip.add(`${part.name}.csv`, bytesOf(csvOf(part.columns, batchesOf(call, part), call.language)));
+    await zip.add(
+      `${part.name}.csv`,
+      bytesOf(csvOf(part.columns, batchesOf(call, part), call.language)),
+    );
   }
   await zip.add('data.json', bytesOf(jsonOf(call, parts)));
   return zip.close();

@@ -7,7 +7,8 @@ import type { Column } from '../../platform/export-part';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 const FORMULA = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
-const DATE_WORDS = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|오[전후]|[년월일시분초]/gi;
+const DATE_WORDS =
+  /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|오[전후]|[년월일시분초]/gi;
 const FIGURES = /^[\d\s.,:/%()₩$e+-]+$/i;
 const TRUTH_VALUE = /^\s*(true|false)\s*$/i;
 

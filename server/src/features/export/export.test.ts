@@ -46,22 +46,49 @@ test("a full member's export has every kind of record, no secret and nothing of 
   const agent = await harness.newAgent();
   const { member, ids } = await fullMember(harness, agent);
   const files = await exportOf(member);
-  expect(Object.keys(files).sort()).toEqual(['accounts.csv', 'cards.csv', 'data.json', 'loans.csv', 'scores.csv', 'transactions.csv']);
+  expect(Object.keys(files).sort()).toEqual([
+    'accounts.csv',
+    'cards.csv',
+    'data.json',
+    'loans.csv',
+    'scores.csv',
+    'transactions.csv',
+  ]);
   const { exportedAt: _, ...parts } = JSON.parse(files['data.json']);
   const empty = Object.keys(parts).filter((name) => parts[name].length === 0);
   expect(empty).toEqual([]);
   for (const name of ['accounts', 'cards', 'loans', 'scores', 'transactions']) {
-    expect(parse(files[`${name}.csv`], { bom: true, columns: true })).toHaveLength(parts[name].length);
+    expect(parse(files[`${name}.csv`], { bom: true, columns: true })).toHaveLength(
+      parts[name].length,
+    );
   }
 
   const text = Object.values(files).join();
-  const kinds = ['account', 'card', 'comparison', 'inquiry', 'link', 'loan', 'offer', 'raise', 'report', 'valuation'];
+  const kinds = [
+    'account',
+    'card',
+    'comparison',
+    'inquiry',
+    'link',
+    'loan',
+    'offer',
+    'raise',
+    'report',
+    'valuation',
+  ];
   expect(kinds.filter((kind) => !text.includes(ids[kind]))).toEqual([]);
   const { ci } = await harness.control(`GET /people/${member.person.phone}`);
-  const { items: grants } = await harness.control(`GET /mydata/tokens?phone=${member.person.phone}`);
-  const tokens = [member.session, ...grants].flatMap((each) => [each.accessToken, each.refreshToken]);
+  const { items: grants } = await harness.control(
+    `GET /mydata/tokens?phone=${member.person.phone}`,
+  );
+  const tokens = [member.session, ...grants].flatMap((each) => [
+    each.accessToken,
+    each.refreshToken,
+  ]);
   expect([ci, ...tokens].filter((secret) => text.includes(secret))).toEqual([]);
-  expect(files['data.json'].match(/"\w*(token|hash|key|signature|password|evidence)\w*":/gi)).toBeNull();
+  expect(
+    files['data.json'].match(/"\w*(token|hash|key|signature|password|evidence)\w*":/gi),
+  ).toBeNull();
 
   const strangers = Object.values(await exportOf(agent)).join();
   expect([member.id, ...Object.values(ids)].filter((id) => strangers.includes(id))).toEqual([]);
@@ -75,7 +102,10 @@ test('the CSV suits Korean Excel, where text stays text and amounts stay numbers
   ];
   const customer = await newCustomer(harness, { accounts: [{ opening: 10_000, entries }] });
   await customer.link();
-  await until(() => customer.detail(), ({ syncing }) => !syncing);
+  await until(
+    () => customer.detail(),
+    ({ syncing }) => !syncing,
+  );
 
   const files = await exportOf(customer.member, 'ko');
   const [header, ...lines] = files['transactions.csv'].split('\r\n');
@@ -88,7 +118,9 @@ test('the CSV suits Korean Excel, where text stays text and amounts stay numbers
   ]);
   const memos = JSON.parse(files['data.json']).transactions.map(({ memo }) => memo);
   expect(memos).toEqual(['커피, "큰 것"', '00123', '=1+1']);
-  expect((await exportOf(customer.member))['transactions.csv']).toMatch(/^\uFEFFDate,Time,.*\r\n.*KakaoBank/);
+  expect((await exportOf(customer.member))['transactions.csv']).toMatch(
+    /^\uFEFFDate,Time,.*\r\n.*KakaoBank/,
+  );
 });
 
 test('it is a download, also for a member who has withdrawn every consent', async () => {
@@ -100,5 +132,7 @@ test('it is a download, also for a member who has withdrawn every consent', asyn
     'attachment; filename="credit-score-finance.zip"',
   ]);
   const { paths } = await (await fetch(`${harness.url}/openapi.json`)).json();
-  expect(Object.keys(paths['/api/v1/export'].get.responses[200].content)).toEqual(['application/zip']);
+  expect(Object.keys(paths['/api/v1/export'].get.responses[200].content)).toEqual([
+    'application/zip',
+  ]);
 });

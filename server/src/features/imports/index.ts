@@ -12,5 +12,11 @@ export const importsFeature = defineFeature({
     'DELETE /imports/:id': (call, { params }) => undoImport(call, params.id),
   },
   settings: [importSettings],
-  exports: [{ name: 'imports', tables: [imports], rows: (call) => everyPage(call, (query) => listImports(call.context, call.member, query)) }],
+  exports: [
+    {
+      name: 'imports',
+      tables: [imports],
+      rows: (call) => everyPage(call, (query) => listImports(call.context, call.member, query)),
+    },
+  ],
 });

@@ -14,5 +14,15 @@ export const inquiriesFeature = defineFeature({
     'POST /inquiries/:id/close': (call, { params }) => closeInquiry(call, params.id),
   },
   settings: [inquirySettings],
-  exports: [{ name: 'inquiries', tables: [inquiries, inquiryReplies], rows: (call) => inFull(everyPage(call, (query) => listInquiries(call.context, call.member, query)), (id) => readThread(call.context.db, call.member, id)) }],
+  exports: [
+    {
+      name: 'inquiries',
+      tables: [inquiries, inquiryReplies],
+      rows: (call) =>
+        inFull(
+          everyPage(call, (query) => listInquiries(call.context, call.member, query)),
+          (id) => readThread(call.context.db, call.member, id),
+        ),
+    },
+  ],
 });

@@ -45,5 +45,11 @@ export const linksFeature = defineFeature({
   },
   upgradeFromFormat1: publishFormat1Links,
   onMemberDeleted: unlinkAll,
-  exports: [{ name: 'links', tables: [links], rows: (call) => everyPage(call, (query) => listLinks(call, query)) }],
+  exports: [
+    {
+      name: 'links',
+      tables: [links],
+      rows: (call) => everyPage(call, (query) => listLinks(call, query)),
+    },
+  ],
 });

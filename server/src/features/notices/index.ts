@@ -17,5 +17,11 @@ export const noticesFeature = defineFeature({
     const kept = await takeFormat1Summary<Notice[]>(tx, member, 'notices');
     for (const notice of kept ?? []) await saveNotice(tx, member, notice);
   },
-  exports: [{ name: 'notices', tables: [notices], rows: (call) => everyPage(call, (query) => listNotices(call.context, call.member, query)) }],
+  exports: [
+    {
+      name: 'notices',
+      tables: [notices],
+      rows: (call) => everyPage(call, (query) => listNotices(call.context, call.member, query)),
+    },
+  ],
 });

@@ -10,5 +10,11 @@ export const rateCutFeature = defineFeature({
     'GET /rate-cut': ({ context, member }, { query }) => listDiagnoses(context, member, query),
   },
   preloadSummaries: ['POST /rate-cut'],
-  exports: [{ name: 'rateCutDiagnoses', tables: [diagnoses], rows: (call) => everyPage(call, (query) => listDiagnoses(call.context, call.member, query)) }],
+  exports: [
+    {
+      name: 'rateCutDiagnoses',
+      tables: [diagnoses],
+      rows: (call) => everyPage(call, (query) => listDiagnoses(call.context, call.member, query)),
+    },
+  ],
 });

@@ -9,5 +9,11 @@ export const reportsFeature = defineFeature({
     'POST /reports': (call) => requestReport(call),
     'GET /reports/:id': (call, { params }) => readReport(call, params.id),
   },
-  exports: [{ name: 'reports', tables: [reports], rows: (call) => everyPage(call, (query) => listReports(call, query)) }],
+  exports: [
+    {
+      name: 'reports',
+      tables: [reports],
+      rows: (call) => everyPage(call, (query) => listReports(call, query)),
+    },
+  ],
 });

@@ -14,5 +14,11 @@ export const valuationsFeature = defineFeature({
     'DELETE /valuations/:id': (call, { params }) => deleteValuation(call, params.id),
   },
   settings: [valuationSettings, addressSearchSettings],
-  exports: [{ name: 'valuations', tables: [valuations], rows: (call) => everyPage(call, (query) => listValuations(call.context, call.member, query)) }],
+  exports: [
+    {
+      name: 'valuations',
+      tables: [valuations],
+      rows: (call) => everyPage(call, (query) => listValuations(call.context, call.member, query)),
+    },
+  ],
 });

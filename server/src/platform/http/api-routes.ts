@@ -31,7 +31,7 @@ function inputOf(spec: RouteSpec, request: FastifyRequest): unknown {
 }
 
 async function admit(context: Context, route: Route, request: FastifyRequest): Promise<Bearer> {
-  const bearer = await authenticate(context, bearerTokenOf(request), route.preloadSummaries);
+  const bearer = await authenticate(context, bearerTokenOf(request), route);
   countRequest(context, bearer.account.id, context.settings.MEMBER_REQUESTS_PER_MINUTE);
   requireOffered(context, route.spec.needs);
   requireAccess(bearer.account, route.spec);

@@ -2,13 +2,25 @@ import type { Account, AccountState } from '@csf/contract/accounts/schemas';
 import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
 import type { CardFacts } from '@csf/contract/ledger/holdings';
-import { type Column, defineExport, institutionWords, SOURCE_WORDS } from '../../../platform/export-part';
+import {
+  type Column,
+  defineExport,
+  institutionWords,
+  SOURCE_WORDS,
+} from '../../../platform/export-part';
 import { asAccount, freshnessOf } from '../accounts/present';
 import { loadPairings } from '../accounts/repository';
 import { loadTargets } from '../accounts/targets-repository';
 import { loadLedger } from '../books';
 import { everyEntry } from '../days/merged';
-import { cardTargets, historyDays, ledgerAccounts, ledgerHoldings, ledgerPairings, ledgerSources } from '../tables';
+import {
+  cardTargets,
+  historyDays,
+  ledgerAccounts,
+  ledgerHoldings,
+  ledgerPairings,
+  ledgerSources,
+} from '../tables';
 import { KIND_WORDS, STATE_WORDS, typeWords } from './words';
 
 interface Held {
@@ -30,7 +42,15 @@ const NAMING: Column<Held>[] = [
 
 const STANDING: Column<Held>[] = [
   { ko: '상태', en: 'State', cell: (row) => STATE_WORDS[row.state] },
-  { ko: '출처', en: 'Source', cell: ({ freshness: { sources: [first] } }) => first && SOURCE_WORDS[first] },
+  {
+    ko: '출처',
+    en: 'Source',
+    cell: ({
+      freshness: {
+        sources: [first],
+      },
+    }) => first && SOURCE_WORDS[first],
+  },
   { ko: '기준 시각', en: 'As of', holds: 'instant', cell: (row) => row.freshness.asOf },
   { ko: '식별자', en: 'Id', cell: (row) => row.id },
 ];
@@ -45,7 +65,12 @@ const accounts = defineExport<Account>({
   columns: [
     ...NAMING,
     { ko: '잔액', en: 'Balance', cell: (row) => row.balance },
-    { ko: '외화 잔액', en: 'Foreign balances', cell: (row) => row.foreignBalances.map((each) => `${each.currency} ${each.amount}`).join(', ') },
+    {
+      ko: '외화 잔액',
+      en: 'Foreign balances',
+      cell: (row) =>
+        row.foreignBalances.map((each) => `${each.currency} ${each.amount}`).join(', '),
+    },
     { ko: '금리(%)', en: 'Rate (%)', cell: (row) => row.rate },
     { ko: '개설일', en: 'Opened', holds: 'day', cell: (row) => row.openedOn },
     { ko: '만기일', en: 'Matures', holds: 'day', cell: (row) => row.maturesOn },
@@ -64,7 +89,15 @@ const cards = defineExport<Held & CardFacts & { monthlyTarget: number | null }>(
       const { id, institutionId, facts, state, covered } = book;
       if (facts.type !== 'card') return [];
       const freshness = freshnessOf(ledger, book, context.clock.now());
-      return { id, institutionId, ...facts, state, covered, monthlyTarget: targets.get(id) ?? null, freshness };
+      return {
+        id,
+        institutionId,
+        ...facts,
+        state,
+        covered,
+        monthlyTarget: targets.get(id) ?? null,
+        freshness,
+      };
     });
   },
   columns: [
@@ -82,17 +115,27 @@ const targets = defineExport({
   name: 'spendingTargets',
   tables: [cardTargets],
   rows: async ({ context, member }) =>
-    [...(await loadTargets(context.db, member))].map(([id, monthlyTarget]) => ({ id, monthlyTarget })),
+    [...(await loadTargets(context.db, member))].map(([id, monthlyTarget]) => ({
+      id,
+      monthlyTarget,
+    })),
 });
 
-const transactions = defineExport<Entry & { accountId: string; accountName: string; institutionId: string | null }>({
+const transactions = defineExport<
+  Entry & { accountId: string; accountName: string; institutionId: string | null }
+>({
   name: 'transactions',
   tables: [historyDays],
   async *rows({ context, member }) {
     for (const book of (await loadLedger(context.db, member)).books) {
       const { id: accountId, institutionId, facts } = book;
       for await (const entries of everyEntry(context.db, member, book)) {
-        yield entries.map((entry) => ({ accountId, accountName: facts.name, institutionId, ...entry }));
+        yield entries.map((entry) => ({
+          accountId,
+          accountName: facts.name,
+          institutionId,
+          ...entry,
+        }));
       }
     }
   },
