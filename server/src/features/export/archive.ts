@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import type { Resource } from '../../platform/context';
@@ -38,8 +37,14 @@ async function* jsonOf(call: ReadCall, parts: Part[]): AsyncGenerator<string> {
   yield '}\n';
 }
 
-function bytesOf(text: AsyncIterable<string>): ReadableStream {
-  return Readable.toWeb(Readable.from(text, { objectMode: false }));
+function bytesOf(text: AsyncIterator<string>): ReadableStream<Uint8Array> {
+  return new ReadableStream({
+    async pull(stream) {
+      const { done, value } = await text.next();
+      if (done) stream.close();
+      else stream.enqueue(Buffer.from(value));
+    },
+  });
 }
 
 /** Only the packed bytes are held. None is sent early, so a failure is an error and not half a file. */
