@@ -124,14 +124,14 @@ export const deletionText = defineText({
 export const exportText = defineText({
   ko: {
     title: '내 데이터 내려받기',
-    about: '모든 기록을 엑셀에서 열리는 파일로 받아요',
+    about: '전체 기록과 엑셀용 표를 받아요',
     preparing: '파일을 만들고 있어요',
     saved: '파일을 내려받았어요. 암호가 없으니 안전한 곳에 보관하세요.',
     unwritable: '파일을 저장하지 못했어요. 남은 공간을 확인하거나 다른 폴더를 골라 주세요.',
   },
   en: {
     title: 'Download my data',
-    about: 'Every record, in files that Excel opens',
+    about: 'Every record, with tables for Excel',
     preparing: 'Preparing your file',
     saved: 'Downloaded. The file has no password, so keep it somewhere safe.',
     unwritable: 'The file could not be saved. Check the free space, or choose another folder.',

@@ -26,7 +26,11 @@ export const debtsExports = [
         cell: (loan) => institutionWords(loan.institutionId) ?? loan.institutionName,
       },
       { ko: '이름', en: 'Name', cell: (loan) => loan.name },
-      { ko: '대출 원금', en: 'Borrowed', cell: (loan) => loan.principal },
+      {
+        ko: '대출 원금',
+        en: 'Borrowed',
+        cell: (loan) => (loan.isPrincipalKnown ? loan.principal : null),
+      },
       { ko: '남은 금액', en: 'Outstanding', cell: (loan) => loan.outstanding },
       { ko: '금리(%)', en: 'Rate (%)', cell: (loan) => loan.rate },
       { ko: '월 상환액', en: 'Monthly payment', cell: (loan) => loan.monthlyPayment },
