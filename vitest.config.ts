@@ -1,16 +1,32 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { defaultExclude, defineConfig } from 'vitest/config';
+import { defineConfig } from 'vitest/config';
 
 /** Each worker may hold an embedded database of about 400 MB. */
 const MAX_WORKERS = 4;
+const FOLDERS = ['contract/src', 'sandbox/src', 'server/src', 'server/tests', 'scripts', 'bench'];
+
+const files = FOLDERS.flatMap((folder) =>
+  readdirSync(new URL(folder, import.meta.url), { recursive: true, encoding: 'utf8' }).map(
+    (file) => `${folder}/${file.replaceAll('\\', '/')}`,
+  ),
+)
+  .filter((file) => file.endsWith('.test.ts'))
+  // These need PostgreSQL itself, so they belong to `npm run test:postgres`.
+  .filter((file) => process.env.TEST_DATABASE_URL || !file.endsWith('.postgres.test.ts'));
+
+// Loading the server and compiling PGlite cost more than most files' tests do. So files share a
+// process, except those that replace a module or a global.
+const mocking = files.filter((file) =>
+  /\bvi\.\w/.test(readFileSync(new URL(file, import.meta.url), 'utf8')),
+);
+const sharing = files.filter((file) => !mocking.includes(file));
 
 export default defineConfig({
   test: {
-    include: ['{contract,server,sandbox,scripts,bench}/**/*.test.ts'],
-    // These need PostgreSQL itself, so they belong to `npm run test:postgres`.
-    exclude: [
-      ...defaultExclude,
-      ...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts']),
+    projects: [
+      { extends: true, test: { name: 'shared', include: sharing, isolate: false } },
+      { extends: true, test: { name: 'isolated', include: mocking } },
     ],
     maxWorkers: Math.min(MAX_WORKERS, availableParallelism()),
     testTimeout: 120_000,
