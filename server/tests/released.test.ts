@@ -20,6 +20,8 @@ const CHANGED = [
   // Totals count the loans that only the bureau knows: 5,000,000 and 4,000,000 won.
   /^full .*\.(loan: 9200000 -> 14200000|netWorth: 2092000 -> -2908000)$/,
   /^expired .*\.(loan: 2500000 -> 6500000|netWorth: -2162000 -> -6162000)$/,
+  // Its link expired within the only month of spending, and part of a month is not averaged.
+  /^expired GET \/cards\/recommend \.(status: .* -> "no_spending"|\w+\.length: \d -> 0)$/,
   // A total is as old as its oldest link, and was dated by its newest.
   /^full .*(assets|totals)\.lastSyncAt: .* -> "2027-03-10T02:40:00.325Z"$/,
 ];

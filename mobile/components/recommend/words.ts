@@ -21,9 +21,9 @@ export const recommendText = defineText({
     noCardsHelp: '신용카드나 체크카드를 연결하면 최근 3개월 소비로 혜택이 큰 카드를 찾아 드려요.',
     fetching: '카드 내역을 가져오고 있어요',
     fetchingHelp: '다 가져오면 바로 추천해 드릴게요.',
-    noSpending: '지난 3개월 동안의 소비가 없어요',
+    noSpending: '평균을 낼 한 달 치 소비가 없어요',
     noSpendingHelp:
-      '이번 달 소비는 달이 끝난 뒤에 반영돼요. 자주 쓰는 카드가 따로 있다면 연결해 주세요.',
+      '지난 3개월 중 한 달 내역이 다 있는 달로만 계산해요. 자주 쓰는 카드가 따로 있다면 연결해 주세요.',
     linkAnother: '다른 카드 연결하기',
     noNames: '어디에서 썼는지 알 수 없어요',
     noNamesHelp: '자산에서 카드사를 열고 가맹점 이름 제공에 동의하면 추천해 드릴 수 있어요.',
@@ -48,8 +48,9 @@ export const recommendText = defineText({
     noCardsHelp: 'Link a credit or debit card, and we match cards to your last 3 months.',
     fetching: 'Your card history is arriving',
     fetchingHelp: 'Recommendations appear as soon as it is here.',
-    noSpending: 'No spending in the last 3 months',
-    noSpendingHelp: 'This month counts once it has ended. If you mostly use another card, link it.',
+    noSpending: 'No whole month of spending yet',
+    noSpendingHelp:
+      'Of the last 3 months, only those known in full count. If you mostly use another card, link it.',
     linkAnother: 'Link another card',
     noNames: 'We cannot see where you spent',
     noNamesHelp: 'Open your card issuer in Assets and allow merchant names to get recommendations.',
