@@ -23,6 +23,7 @@ import { raiseFeature } from './features/raise';
 import { rateCutFeature } from './features/rate-cut';
 import { recommendFeature } from './features/recommend';
 import { reportsFeature } from './features/reports';
+import { textsFeature } from './features/texts';
 import { valuationsFeature } from './features/valuations';
 
 export const FEATURES: readonly Feature[] = [
@@ -51,5 +52,6 @@ export const FEATURES: readonly Feature[] = [
   rateCutFeature,
   recommendFeature,
   reportsFeature,
+  textsFeature,
   valuationsFeature,
 ];

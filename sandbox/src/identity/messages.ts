@@ -8,6 +8,8 @@ import type { PhoneView } from '../phone/view';
 export interface Message {
   text: string;
   sentAt: string;
+  /** The sender's own, by which a repeat is known. */
+  id?: string;
 }
 
 const KEPT_MESSAGES = 20;
@@ -19,14 +21,15 @@ export function messagesOf(world: World, person: Person): Message[] {
   return inboxes(world).get(person.phone) ?? [];
 }
 
-export function sendMessage(world: World, person: Person, text: string): void {
-  const message = { text, sentAt: world.clock.now().toISOString() };
+export function sendMessage(world: World, person: Person, text: string, id?: string): void {
+  if (id && messagesOf(world, person).some((message) => message.id === id)) return;
+  const message = { id, text, sentAt: world.clock.now().toISOString() };
   inboxes(world).set(person.phone, [message, ...messagesOf(world, person)].slice(0, KEPT_MESSAGES));
 }
 
 export function messagesSection(world: World, person: Person, view: PhoneView): Html {
   const messages = messagesOf(world, person).slice(0, SHOWN_MESSAGES);
-  const newestCode = messages[0]?.text.match(/\d{6}/)?.[0];
+  const newestCode = messages.flatMap(({ text }) => text.match(/\d{6}/) ?? [])[0];
   const bubbles = messages.map(
     ({ text, sentAt }) =>
       html`<div>

@@ -1,4 +1,4 @@
-import type { BureauName } from '@csf/contract/credit/schemas';
+import { type BureauName, bureauName } from '@csf/contract/credit/schemas';
 import type { SourceKind } from '@csf/contract/freshness/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { defineExport, everyPage, SOURCE_WORDS } from '../../platform/export-part';
@@ -20,8 +20,13 @@ export const creditExports = [
     tables: [snapshots, ownScores],
     async *rows(call) {
       const { context, member } = call;
-      for await (const page of everyPage(call, (query) => listSnapshots(context, member, query))) {
-        yield page.map((each) => ({ ...each, date: seoulDay(each.fetchedAt), source: 'bureau' }));
+      for (const bureau of bureauName.options) {
+        const pages = everyPage(call, (query) =>
+          listSnapshots(context, member, { ...query, bureau }),
+        );
+        for await (const page of pages) {
+          yield page.map((each) => ({ ...each, date: seoulDay(each.fetchedAt), source: 'bureau' }));
+        }
       }
       yield await loadOwnScores(context.db, member);
     },

@@ -24,3 +24,13 @@ export function sendCode(
   const json = { name, birthDate, phone, code };
   return askProvider(context, 'identity', { path: '/v1/codes', json, signal }, subscriberCheck);
 }
+
+/** The sender delivers an id once, so this is safe to repeat. */
+export async function sendText(
+  context: Context,
+  { id, ...json }: { id: string; phone: string; text: string },
+  signal: AbortSignal,
+): Promise<void> {
+  const call = { method: 'PUT', path: `/v1/texts/${id}`, json, signal } as const;
+  await askProvider(context, 'identity', call, z.object({ accepted: z.literal(true) }));
+}

@@ -11,6 +11,7 @@ import { isOffered } from '../../../platform/offered';
 import { loadSummaries } from '../../../platform/summaries';
 import { creditFileOf } from '../../credit/service';
 import { addNotice } from '../../notices/service';
+import { queueText } from '../../texts/service';
 import { remind } from '../recorded/reminders';
 import { retireBonus } from './bonuses';
 import { dueMemberIds, loadFile, saveFile } from './file';
@@ -98,6 +99,7 @@ async function warn(upkeep: Upkeep, renewing: RaiseItem[]): Promise<void> {
       targetId: bonus.requestId,
       date: bonus.countedUntil,
     });
+    await queueText(context, tx, member, 'bonus_lapsing');
   }
 }
 

@@ -4,6 +4,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { addNotice, removeNotices } from '../../notices/service';
+import { queueText } from '../../texts/service';
 import type { KeptRaise } from '../model';
 
 const NOTICE_KINDS = { renewable: 'bonus_lapsing', lapsed: 'bonus_lapsed' } as const;
@@ -33,6 +34,7 @@ export async function remind(
     if (due && bonus) {
       const notice = { kind: NOTICE_KINDS[due], targetId: id, date: bonus.countedUntil };
       await addNotice(context, tx, member, notice);
+      if (due === 'renewable') await queueText(context, tx, member, 'bonus_lapsing');
     } else {
       await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
     }

@@ -1,0 +1,16 @@
+export interface Wording {
+  /** No figure, link or offer: others can read a lock screen, and an offer makes it an advert. */
+  text: string;
+  /** Goes at any hour, every time, and whatever the member's consents. */
+  isAboutSignIn?: true;
+}
+
+export const TEXTS = {
+  score_moved: { text: '신용점수가 바뀌었어요. 앱에서 이유를 확인해 보세요.' },
+  new_loan: { text: '내 이름으로 새 대출이 등록됐어요. 내가 받은 대출인지 앱에서 확인해 주세요.' },
+  new_card: { text: '내 이름으로 새 카드가 등록됐어요. 내가 만든 카드인지 앱에서 확인해 주세요.' },
+  new_arrear: { text: '신용 정보에 바로 확인할 변동이 생겼어요. 앱을 열어 확인해 주세요.' },
+  bonus_lapsing: { text: '신용점수 가점이 곧 끝나요. 앱에서 연장할 수 있는지 확인해 보세요.' },
+} satisfies Record<string, Wording>;
+
+export type TextTopic = keyof typeof TEXTS;
