@@ -1,7 +1,5 @@
-import { isHoliday } from './holidays';
+import { isHoliday, WEEKEND } from './holidays';
 import { addDays, weekday } from './seoul';
-
-const WEEKEND = [0, 6];
 
 export function isBusinessDay(day: string): boolean {
   return !WEEKEND.includes(weekday(day)) && !isHoliday(day);

@@ -1,76 +1,64 @@
-/**
- * Korea's public holidays, substitutes included, as `MM-DD` by year. Add each new year, and each
- * holiday that the government declares at short notice. 2028 is provisional until it is gazetted.
- */
-const HOLIDAYS: Record<string, Record<string, string[]>> = {
-  2026: {
-    신정: ['01-01'],
-    설날: ['02-16', '02-17', '02-18'],
-    삼일절: ['03-01', '03-02'],
-    노동절: ['05-01'],
-    어린이날: ['05-05'],
-    부처님오신날: ['05-24', '05-25'],
-    지방선거: ['06-03'],
-    현충일: ['06-06'],
-    제헌절: ['07-17'],
-    광복절: ['08-15', '08-17'],
-    추석: ['09-24', '09-25', '09-26'],
-    개천절: ['10-03', '10-05'],
-    한글날: ['10-09'],
-    성탄절: ['12-25'],
-  },
-  2027: {
-    신정: ['01-01'],
-    설날: ['02-06', '02-07', '02-08', '02-09'],
-    삼일절: ['03-01'],
-    노동절: ['05-01', '05-03'],
-    어린이날: ['05-05'],
-    부처님오신날: ['05-13'],
-    현충일: ['06-06'],
-    제헌절: ['07-17', '07-19'],
-    광복절: ['08-15', '08-16'],
-    추석: ['09-14', '09-15', '09-16'],
-    개천절: ['10-03', '10-04'],
-    한글날: ['10-09', '10-11'],
-    성탄절: ['12-25', '12-27'],
-  },
-  2028: {
-    신정: ['01-01'],
-    설날: ['01-26', '01-27', '01-28'],
-    삼일절: ['03-01'],
-    국회의원선거: ['04-12'],
-    노동절: ['05-01'],
-    부처님오신날: ['05-02'],
-    어린이날: ['05-05'],
-    현충일: ['06-06'],
-    제헌절: ['07-17'],
-    광복절: ['08-15'],
-    추석: ['10-02', '10-03', '10-04', '10-05'],
-    개천절: ['10-03'],
-    한글날: ['10-09'],
-    성탄절: ['12-25'],
-  },
-};
+import KoreanLunarCalendar from 'korean-lunar-calendar';
+import { addDays, weekday } from './seoul';
 
-/** What a year that the table lacks still has: the holidays that fall on the same date each year. */
-const FIXED_DATES = [
-  '01-01',
-  '03-01',
-  '05-01',
-  '05-05',
-  '06-06',
-  '07-17',
-  '08-15',
-  '10-03',
-  '10-09',
-  '12-25',
-];
+/** Elections, and whatever the government declares at short notice. Add each as it is set. */
+const DECLARED = ['2026-06-03', '2028-04-12'];
 
-const DATES_BY_YEAR = new Map(
-  Object.entries(HOLIDAYS).map(([year, named]) => [year, Object.values(named).flat()]),
-);
+const SUNDAY = [0];
+export const WEEKEND = [0, 6];
+
+interface Holiday {
+  day: string;
+  /** The days of the week on which it earns a substitute (관공서의 공휴일에 관한 규정 제3조). */
+  madeUpOn: number[];
+}
+
+/** 신정 and 현충일. */
+const NEVER_MADE_UP = ['01-01', '06-06'];
+/** 삼일절, 노동절, 어린이날, 제헌절, 광복절, 개천절, 한글날 and 성탄절. */
+const MADE_UP = ['03-01', '05-01', '05-05', '07-17', '08-15', '10-03', '10-09', '12-25'];
+
+/** No day after 2050, where the calendar ends. */
+function lunar(year: string, month: number, date: number): string[] {
+  const calendar = new KoreanLunarCalendar();
+  if (!calendar.setLunarDate(Number(year), month, date, false)) return [];
+  const solar = calendar.getSolarCalendar();
+  return [new Date(Date.UTC(solar.year, solar.month - 1, solar.day)).toISOString().slice(0, 10)];
+}
+
+function statutory(year: string): Holiday[] {
+  const seollalAndChuseok = [...lunar(year, 1, 1), ...lunar(year, 8, 15)];
+  const buddhasBirthday = lunar(year, 4, 8);
+  return [
+    ...NEVER_MADE_UP.map((date) => ({ day: `${year}-${date}`, madeUpOn: [] })),
+    ...MADE_UP.map((date) => ({ day: `${year}-${date}`, madeUpOn: WEEKEND })),
+    ...buddhasBirthday.map((day) => ({ day, madeUpOn: WEEKEND })),
+    ...seollalAndChuseok.flatMap((day) =>
+      [-1, 0, 1].map((offset) => ({ day: addDays(day, offset), madeUpOn: SUNDAY })),
+    ),
+  ];
+}
+
+function holidaysOf(year: string): Set<string> {
+  const holidays = statutory(year);
+  const days = new Set([...DECLARED, ...holidays.map(({ day }) => day)]);
+  for (const [index, { day, madeUpOn }] of holidays.entries()) {
+    const isOnAnother = holidays.findIndex((other) => other.day === day) < index;
+    const isLost = WEEKEND.includes(weekday(day)) ? madeUpOn.includes(weekday(day)) : isOnAnother;
+    if (!isLost) continue;
+    let substitute = day;
+    while (days.has(substitute) || WEEKEND.includes(weekday(substitute)))
+      substitute = addDays(substitute, 1);
+    days.add(substitute);
+  }
+  return days;
+}
+
+const byYear = new Map<string, Set<string>>();
 
 export function isHoliday(day: string): boolean {
-  const dates = DATES_BY_YEAR.get(day.slice(0, 4)) ?? FIXED_DATES;
-  return dates.includes(day.slice(5));
+  const year = day.slice(0, 4);
+  const holidays = byYear.get(year) ?? holidaysOf(year);
+  byYear.set(year, holidays);
+  return holidays.has(day);
 }
