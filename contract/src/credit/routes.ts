@@ -12,6 +12,7 @@ export const creditRoutes = {
     summary: "Ask each bureau, by a soft inquiry, and store snapshots. The reply is the main one's",
     access: 'member',
     needs: ['bureau'],
+    perishable: true,
     reply: checkOutcome,
   },
   'GET /credit/snapshots': {

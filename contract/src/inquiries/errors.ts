@@ -17,6 +17,11 @@ export const inquiriesErrors = {
     ko: '회원이 종료한 문의라서 답변할 수 없어요.',
     en: 'The member has closed this inquiry, so it takes no more replies.',
   },
+  inquiry_changed: {
+    status: 409,
+    ko: '그사이 답변이 하나 나갔어요. 읽어 보고, 그래도 필요하면 다시 보내 주세요.',
+    en: 'A reply went out meanwhile. Read it, and send yours again if it is still needed.',
+  },
   inquiries_waiting: {
     status: 409,
     ko: ({ limit }) =>

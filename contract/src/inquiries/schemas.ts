@@ -25,7 +25,11 @@ export type InquiryStatus = z.output<typeof inquiryStatus>;
 export const inquiryInput = z.object({ category: inquiryCategory, body: message });
 export type InquiryInput = z.output<typeof inquiryInput>;
 
-export const replyInput = z.object({ body: message });
+export const replyInput = z.object({
+  body: message,
+  /** How many replies the agent has read. When given, any further one refuses this reply. */
+  repliesSeen: z.int32().min(0).optional(),
+});
 export type ReplyInput = z.output<typeof replyInput>;
 
 export const inquiry = z.object({

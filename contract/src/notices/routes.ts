@@ -1,4 +1,5 @@
-import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
+import { z } from 'zod';
+import { done, id, idParams, pageOf, pageQuery, type RouteTable } from '../route';
 import { notice } from './schemas';
 
 export const noticesRoutes = {
@@ -7,6 +8,12 @@ export const noticesRoutes = {
     access: 'member',
     query: pageQuery,
     reply: pageOf(notice),
+  },
+  'PUT /notices/read': {
+    summary: 'Say that a reply, a report or a result was read, which ends the notice of it',
+    access: 'member',
+    body: z.object({ targetId: id }),
+    reply: z.object({ hadNotice: z.boolean() }),
   },
   'DELETE /notices/:id': {
     summary: 'Dismiss a notice',

@@ -17,6 +17,16 @@ export const reportsErrors = {
     ko: '이미 발행된 리포트는 고칠 수 없어요.',
     en: 'This report is already published and cannot be changed.',
   },
+  report_is_own: {
+    status: 403,
+    ko: '내가 신청한 리포트는 다른 상담원이 맡아요.',
+    en: 'Another agent handles a report that you requested.',
+  },
+  report_consent_withdrawn: {
+    status: 403,
+    ko: '회원이 신용조회 동의를 철회해서 이 리포트를 열 수 없어요.',
+    en: 'The member has withdrawn their credit consent, so this report cannot be opened.',
+  },
   report_needs_factor: {
     status: 400,
     ko: '요인을 하나 이상 적어 주세요.',

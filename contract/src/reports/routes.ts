@@ -9,9 +9,9 @@ export const reportsRoutes = {
     reply: pageOf(report),
   },
   'POST /reports': {
-    summary: 'Request a report; only one can be open at a time',
+    summary: 'Check the score and request a report on it; only one can be open at a time',
     access: 'member',
-    needs: ['agents'],
+    needs: ['agents', 'bureau'],
     reply: report,
   },
   'GET /reports/:id': {

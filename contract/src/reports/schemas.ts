@@ -35,7 +35,7 @@ export const report = reportContent.extend({
   id,
   userId: id,
   status: reportStatus,
-  /** Null when the member had no score at the time of asking. */
+  /** Null when the bureau had no score for the member at the time of asking. */
   basis: reportBasis.nullable(),
   createdAt: instant,
   publishedAt: instant.nullable(),

@@ -8,12 +8,12 @@ function mayHaveHappened(error: unknown): boolean {
   return !(error instanceof ApiError) || error.failure.status === 0 || error.failure.status >= 500;
 }
 
-/** Gives each POST that has none a key, and the same key again to a retry of one whose outcome is unknown. */
+/** Gives each POST or DELETE that has none a key, and the same key again to a retry of one whose outcome is unknown. */
 export function withIdempotencyKeys(client: ApiClient): ApiClient {
   const unsettled = new Map<string, { key: string; sentAt: number }>();
   return {
     async call(route, request, options) {
-      const needsKey = route.startsWith('POST') && options?.idempotencyKey === undefined;
+      const needsKey = /^(POST|DELETE) /.test(route) && options?.idempotencyKey === undefined;
       if (!needsKey) return client.call(route, request, options);
       for (const [name, { sentAt }] of unsettled) {
         if (Date.now() - sentAt > RETRY_WINDOW_MS) unsettled.delete(name);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { RequestOf } from '@csf/contract/client';
 import type { RouteKey } from '@csf/contract/routes';
 import { TEST_PASSWORD } from '../client';
@@ -131,6 +132,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
       },
     },
     'POST /agent/reports/:id/publish': { ...of(ids.report), body: { revision: 1 } },
+    'PUT /notices/read': { body: { targetId: randomUUID() } },
     'DELETE /notices/:id': of(ids.notice),
     'POST /inquiries/:id/close': of(ids.inquiry),
     'DELETE /approvals/:id': of(ids.approval),

@@ -1,9 +1,12 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import { later } from '../../platform/clock';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import type { ReadCall } from '../../platform/http/call';
 import { members } from '../../platform/tables';
 import { agentAccesses, type AgentAction } from './tables';
+
+const RELISTING_MS = 10 * 60_000;
 
 export interface MemberRecord {
   id: string;
@@ -62,4 +65,26 @@ export function accessesTo({
     .from(agentAccesses)
     .where(eq(agentAccesses.memberId, member.id))
     .orderBy(at, agentAccesses.id);
+}
+
+/** A queue on screen keeps asking, so a record listed to the same agent minutes ago is not logged again. */
+export async function logListing(
+  call: ReadCall,
+  tx: Db,
+  action: AgentAction,
+  records: MemberRecord[],
+): Promise<void> {
+  const recent = await tx
+    .select({ id: agentAccesses.recordId })
+    .from(agentAccesses)
+    .where(
+      and(
+        eq(agentAccesses.agentId, call.member.id),
+        eq(agentAccesses.action, action),
+        gt(agentAccesses.at, later(call.context.clock.now(), -RELISTING_MS)),
+      ),
+    );
+  const logged = new Set(recent.map(({ id }) => id));
+  const unlogged = records.filter(({ id }) => !logged.has(id));
+  await logAccess(call, tx, action, unlogged);
 }

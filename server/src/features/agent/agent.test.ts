@@ -136,3 +136,24 @@ test("two agents who answer each other's own inquiries at once both get through"
     (await other.call('GET /inquiries/:id', { params: { id: others.id } })).replies,
   ).toHaveLength(3);
 });
+
+test('of two agents who answer an inquiry unaware of each other, the second is told', async () => {
+  const [member, colleague] = [await harness.newMember(), await harness.newAgent()];
+  const params = { id: (await ask(member, 'anyone?')).id };
+  const reply = (who, repliesSeen) =>
+    who.send('POST /agent/inquiries/:id/replies', { params, body: { body: 'Me', repliesSeen } });
+
+  expect((await reply(agent, 0)).status).toBe(200);
+  expect((await reply(colleague, 0)).body.code).toBe('inquiry_changed');
+  expect((await reply(colleague, 1)).status).toBe(200);
+});
+
+test('a queue that keeps asking logs each record once in ten minutes', async () => {
+  const member = await harness.newMember();
+  await ask(member, 'still waiting');
+  for (const minutes of [0, 1, 10]) {
+    harness.advance(minutes * 60_000);
+    await agent.call('GET /agent/inquiries');
+  }
+  expect(await accessesTo(member)).toHaveLength(2);
+});

@@ -16,7 +16,7 @@ export const agentFeature = defineFeature({
     'GET /agent/inquiries': (call, { query }) => inquiryQueue(call, query),
     'GET /agent/inquiries/:id': (call, { params }) => openInquiry(call, params.id),
     'POST /agent/inquiries/:id/replies': (call, { params, body }) =>
-      answerInquiry(call, params.id, body.body),
+      answerInquiry(call, params.id, body),
     'GET /agent/reports': (call, { query }) => reportQueue(call, query),
     'GET /agent/reports/:id': (call, { params }) => openReport(call, params.id),
     'PUT /agent/reports/:id': (call, { params, body }) =>

@@ -1,5 +1,5 @@
 import type { PublishReceipt, QueueQuery, ReplyReceipt } from '@csf/contract/agent/schemas';
-import type { Inquiry, InquiryThread } from '@csf/contract/inquiries/schemas';
+import type { Inquiry, InquiryThread, ReplyInput } from '@csf/contract/inquiries/schemas';
 import type { ReportContent, ReportDraft, ReportRequest } from '@csf/contract/reports/schemas';
 import type { Page } from '@csf/contract/route';
 import { type Db, driverError } from '../../platform/db/database';
@@ -15,7 +15,7 @@ import {
   saveDraft,
   type SeenDraft,
 } from '../reports/service';
-import { logAccess } from './access-log';
+import { logAccess, logListing } from './access-log';
 import type { AgentAction } from './tables';
 
 const DEADLOCK = '40P01';
@@ -31,6 +31,19 @@ async function reachOwner(
   const userId = found(await findOwner(tx, id));
   const owner = found(await lockAccount(call.context, tx, userId));
   await logAccess(call, tx, action, [{ id, userId }]);
+  return owner;
+}
+
+/** A draft holds what the bureau said, so it is reached only while its member consents. */
+async function reachRequester(
+  call: ReadCall,
+  tx: Db,
+  action: AgentAction,
+  id: string,
+): Promise<Account> {
+  const owner = await reachOwner(call, tx, action, id, findRequester);
+  if (owner.id === call.member.id) throw new AppError('report_is_own');
+  if (!owner.consents.credit_query) throw new AppError('report_consent_withdrawn');
   return owner;
 }
 
@@ -54,7 +67,7 @@ async function commitAcrossMembers<Reply>(
 export function inquiryQueue(call: ReadCall, query: QueueQuery): Promise<Page<Inquiry>> {
   return call.transaction(async (tx) => {
     const page = await listInquiryQueue(call.context, tx, query);
-    await logAccess(call, tx, 'inquiry_listed', page.items);
+    await logListing(call, tx, 'inquiry_listed', page.items);
     return page;
   });
 }
@@ -69,25 +82,25 @@ export function openInquiry(call: ReadCall, id: string): Promise<InquiryThread> 
 export function answerInquiry(
   call: MemberCall<ReplyReceipt>,
   id: string,
-  body: string,
+  reply: ReplyInput,
 ): Promise<ReplyReceipt> {
   return commitAcrossMembers(call, async (tx) => {
     const owner = await reachOwner(call, tx, 'inquiry_answered', id, findInquirer);
-    return addReply(call.context, tx, owner, { inquiryId: id, agentId: call.member.id, body });
+    return addReply(call.context, tx, owner, { ...reply, inquiryId: id, agentId: call.member.id });
   });
 }
 
 export function reportQueue(call: ReadCall, query: QueueQuery): Promise<Page<ReportRequest>> {
   return call.transaction(async (tx) => {
-    const page = await listReportQueue(call.context, tx, query);
-    await logAccess(call, tx, 'report_listed', page.items);
+    const page = await listReportQueue(call.context, tx, call.member.id, query);
+    await logListing(call, tx, 'report_listed', page.items);
     return page;
   });
 }
 
 export function openReport(call: ReadCall, id: string): Promise<ReportDraft> {
   return call.transaction(async (tx) => {
-    const owner = await reachOwner(call, tx, 'report_read', id, findRequester);
+    const owner = await reachRequester(call, tx, 'report_read', id);
     return readDraft(tx, owner, id);
   });
 }
@@ -97,7 +110,7 @@ export function saveReport(
   edited: SeenDraft & ReportContent,
 ): Promise<ReportDraft> {
   return commitAcrossMembers(call, async (tx) => {
-    const owner = await reachOwner(call, tx, 'report_saved', edited.id, findRequester);
+    const owner = await reachRequester(call, tx, 'report_saved', edited.id);
     return saveDraft(tx, owner, edited);
   });
 }
@@ -107,7 +120,7 @@ export function publishReport(
   seen: SeenDraft,
 ): Promise<PublishReceipt> {
   return commitAcrossMembers(call, async (tx) => {
-    const owner = await reachOwner(call, tx, 'report_published', seen.id, findRequester);
+    const owner = await reachRequester(call, tx, 'report_published', seen.id);
     return publishDraft(call.context, tx, owner, seen);
   });
 }

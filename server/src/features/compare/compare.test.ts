@@ -192,6 +192,15 @@ describe('saved comparisons', () => {
     expect((await other.send('POST /compare/:id/hand-off', request)).status).toBe(404);
   });
 
+  test('a saved comparison is listed by its live offers once the best have expired', async () => {
+    const brief = { rate: 1, validForMs: 60_000 };
+    const each = { kakaobank: brief, 'toss-bank': brief, 'k-bank': brief };
+    const member = await borrower({ all: { validForMs: DAY_MS }, each });
+    const { offers } = await member.call('POST /compare', { body });
+    harness.advance(60_000);
+    expect((await member.call('GET /compare')).items[0]?.bestOffers).toEqual(offers.slice(3, 6));
+  });
+
   test("an offer leads to the lender's page until it expires, and is then refused", async () => {
     const member = await borrower({
       all: { validForMs: DAY_MS },

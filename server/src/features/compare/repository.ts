@@ -1,5 +1,6 @@
+import { isExpired } from '@csf/contract/compare/rules';
 import type { Page, PageQuery } from '@csf/contract/route';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { paging } from '../../platform/db/paging';
@@ -11,12 +12,12 @@ const BEST_OFFER_COUNT = 3;
 export interface SavedComparison {
   id: string;
   outline: Outline;
-  /** Best first. In a list, only the first few. */
+  /** Best first. In a list, only the first few of those still open, or else of all. */
   offers: StoredOffer[];
   createdAt: Date;
 }
 
-const { sealedOffers: _sealedOffers, ...listColumns } = getTableColumns(comparisons);
+type Row = typeof comparisons.$inferSelect;
 
 function offersBinding(id: string): string {
   return `${id}/offers`;
@@ -28,10 +29,21 @@ function owned(member: Account, id: string): SQL | undefined {
 
 function openWithBestOffers(
   { vault }: Account,
-  { id, sealed, createdAt }: Omit<typeof comparisons.$inferSelect, 'sealedOffers'>,
+  { id, sealed, createdAt }: Row,
 ): SavedComparison {
   const { bestOffers, ...outline } = vault.open(sealed, comparisons, id);
   return { id, outline, offers: bestOffers, createdAt };
+}
+
+function openOffers({ vault }: Account, row: Row): StoredOffer[] {
+  return vault.open(row.sealedOffers, comparisons.sealedOffers, offersBinding(row.id));
+}
+
+function openForList(member: Account, row: Row, now: Date): SavedComparison {
+  const saved = openWithBestOffers(member, row);
+  if (!saved.offers.some((offer) => isExpired(offer, now))) return saved;
+  const live = openOffers(member, row).filter((offer) => !isExpired(offer, now));
+  return live.length > 0 ? { ...saved, offers: live.slice(0, BEST_OFFER_COUNT) } : saved;
 }
 
 export async function insertComparison(
@@ -59,13 +71,7 @@ export async function findComparison(
   id: string,
 ): Promise<SavedComparison | undefined> {
   const [row] = await db.select().from(comparisons).where(owned(member, id));
-  if (!row) return undefined;
-  const offers = member.vault.open(
-    row.sealedOffers,
-    comparisons.sealedOffers,
-    offersBinding(row.id),
-  );
-  return { ...openWithBestOffers(member, row), offers };
+  return row && { ...openWithBestOffers(member, row), offers: openOffers(member, row) };
 }
 
 export async function pageOfComparisons(
@@ -75,7 +81,7 @@ export async function pageOfComparisons(
 ): Promise<Page<SavedComparison>> {
   const page = paging(context, query, { time: comparisons.createdAt, id: comparisons.id });
   const rows = await context.db
-    .select(listColumns)
+    .select()
     .from(comparisons)
     .where(and(eq(comparisons.memberId, member.id), page.where))
     .orderBy(...page.orderBy)
@@ -83,7 +89,7 @@ export async function pageOfComparisons(
   return page.toPage(
     rows,
     (row) => row.createdAt,
-    (row) => openWithBestOffers(member, row),
+    (row) => openForList(member, row, context.clock.now()),
   );
 }
 

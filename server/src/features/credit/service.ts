@@ -1,3 +1,4 @@
+export { checkScore } from './checks/live';
 export { recordDecidedScore, recordReport } from './checks/record';
 export type { BureauFile, CreditFile } from './files/file';
 export { forgetScores, recordScore } from './own-scores/record';

@@ -112,3 +112,13 @@ test.each([
 ])('the hours %s stop the server from starting', (SUPPORT_HOURS, problem) => {
   expect(() => checkSettings([inquirySettings], { SUPPORT_HOURS })).toThrow(problem);
 });
+
+test('reading a reply ends its notice, and no other', async () => {
+  const member = await harness.newMember();
+  const [one, other] = [await ask(member), await ask(member)];
+  for (const inquiry of [one, other]) await answer(inquiry, 'Here you are');
+  const markRead = () => member.call('PUT /notices/read', { body: { targetId: one.id } });
+
+  expect([await markRead(), await markRead()]).toEqual([{ hadNotice: true }, { hadNotice: false }]);
+  expect((await member.call('GET /home')).notices).toMatchObject([{ targetId: other.id }]);
+});

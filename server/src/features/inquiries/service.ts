@@ -4,6 +4,7 @@ import type {
   InquiryInput,
   InquiryReply,
   InquiryThread,
+  ReplyInput,
   SupportHours,
 } from '@csf/contract/inquiries/schemas';
 import type { Context } from '../../platform/context';
@@ -50,11 +51,12 @@ export async function addReply(
   context: Context,
   tx: Db,
   member: Account,
-  reply: Omit<InquiryReply, 'id' | 'at'>,
+  { repliesSeen, ...reply }: ReplyInput & Pick<InquiryReply, 'inquiryId' | 'agentId'>,
 ): Promise<ReplyReceipt> {
   const { inquiryId } = reply;
-  const { status } = await readThread(tx, member, inquiryId);
+  const { status, replies } = await readThread(tx, member, inquiryId);
   if (status === 'closed') throw new AppError('inquiry_closed');
+  if (replies.length > (repliesSeen ?? Infinity)) throw new AppError('inquiry_changed');
 
   const receipt = { id: newId(), inquiryId, at: context.clock.now().toISOString() };
   await insertReply(tx, member, { ...reply, ...receipt });

@@ -2,7 +2,7 @@ import type { Notice } from '@csf/contract/notices/schemas';
 import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { takeFormat1Summary } from '../../platform/members/format';
-import { dismissNotice } from './dismiss';
+import { dismissNotice, markRead } from './dismiss';
 import { listNotices, saveNotice } from './repository';
 import { noticesSummary } from './summary';
 import { notices } from './tables';
@@ -10,6 +10,7 @@ import { notices } from './tables';
 export const noticesFeature = defineFeature({
   routes: {
     'GET /notices': ({ context, member }, { query }) => listNotices(context, member, query),
+    'PUT /notices/read': (call, { body }) => markRead(call, body.targetId),
     'DELETE /notices/:id': (call, { params }) => dismissNotice(call, params.id),
   },
   summaries: [noticesSummary],

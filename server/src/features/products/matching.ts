@@ -8,6 +8,7 @@ import type {
   SavingFigures,
   TermRate,
 } from '../../providers/finlife/disclosure';
+import { notedLimit } from './noted-limit';
 
 /** Whom a product is matched to, and what they asked for. */
 export interface Match {
@@ -42,7 +43,8 @@ function expectedInterest(
   return { amount, ...interestOn({ kind, amount, rate, termMonths, compound }) };
 }
 
-function matchSaving(figures: SavingFigures, match: Match): Omit<SavingProduct, Shared> {
+function matchSaving(disclosed: SavingFigures, match: Match): Omit<SavingProduct, Shared> {
+  const figures = { ...disclosed, maxAmount: disclosed.maxAmount ?? notedLimit(disclosed) };
   const { terms, ...rest } = figures;
   const term = bestTerm(terms, match.termMonths);
   return {

@@ -84,6 +84,23 @@ describe('deposits and savings', () => {
     expect(await names(query)).toEqual(expected);
   });
 
+  test('"K bank" finds that bank alone', async () => {
+    const banks = [
+      { ...key('ours'), fin_co_no: '0014674', kor_co_nm: '주식회사 케이뱅크' },
+      { ...key('theirs'), fin_co_no: '0010022', kor_co_nm: '전북은행' },
+    ];
+    await load(fssFile('D', banks.map((bank) => baseRow(bank)), banks.map((bank) => savingOption(bank))));
+    for (const q of ['K bank', 'kbank', 'our K Bank']) expect(await names({ q })).toEqual(['ours']);
+  });
+
+  test('interest is worked on a limit that only the notes state', async () => {
+    const row = baseRow({ ...key('noted'), etc_note: '가입금액 : 월 50만원 이내' });
+    await load(fssFile('S', [row], [savingOption(key('noted'))]));
+    expect((await list({ kind: 'savings', q: 'noted', amount: 1_000_000 })).items).toMatchObject([
+      { maxAmount: 500_000, interest: { amount: 500_000 } },
+    ]);
+  });
+
   test('come in pages', async () => {
     const first = await list({ limit: 3 });
     expect(first).toMatchObject({ total: 5, nextCursor: '3' });

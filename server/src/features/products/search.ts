@@ -1,4 +1,5 @@
 import { cleanText } from '@csf/contract/input/text';
+import { INSTITUTIONS } from '@csf/contract/institutions/directory';
 import type { ProductQuery } from '@csf/contract/products/schemas';
 import { and, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
@@ -14,6 +15,23 @@ export interface Found {
 /** Spaces and letter case never decide a match. */
 export function searchKey(text: string): string {
   return cleanText(text).replaceAll(' ', '').toLowerCase();
+}
+
+const idsByName = new Map(
+  INSTITUTIONS.flatMap(({ id, name, nameEn }) =>
+    [name, nameEn].flatMap((each) => (each ? [[searchKey(each), id] as const] : [])),
+  ),
+);
+
+/** Words that spell an institution's whole name mean that one: "K" and "bank" are in most others' too. */
+function matching(words: string[]): SQL[] {
+  const [first, ...others] = words;
+  if (first === undefined) return [];
+  for (let length = words.length; length > 0; length -= 1) {
+    const id = idsByName.get(words.slice(0, length).join(''));
+    if (id) return [eq(products.institutionId, id), ...matching(words.slice(length))];
+  }
+  return [sql`strpos(${products.searchText}, ${first}) > 0`, ...matching(others)];
 }
 
 function rateAt(slot: string | number): SQL<number | null> {
@@ -40,7 +58,7 @@ function joinable({ age, today }: Match): SQL {
 
 function conditions(query: ProductQuery, match: Match, rate: SQL): SQL | undefined {
   const { kind, institutionId, institutionKind, termMonths, minRate, maxRate } = query;
-  const words = cleanText(query.q ?? '').split(' ');
+  const words = cleanText(query.q ?? '').split(' ').map(searchKey);
   const hasTerm = kind !== 'loan' && termMonths !== undefined;
   return and(
     eq(products.kind, kind),
@@ -50,7 +68,7 @@ function conditions(query: ProductQuery, match: Match, rate: SQL): SQL | undefin
     minRate === undefined ? undefined : gte(rate, minRate),
     maxRate === undefined ? undefined : lte(rate, maxRate),
     query.show === 'joinable' ? joinable(match) : undefined,
-    ...words.map((word) => sql`strpos(${products.searchText}, ${searchKey(word)}) > 0`),
+    ...matching(words),
   );
 }
 

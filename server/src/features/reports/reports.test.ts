@@ -152,3 +152,57 @@ test("another member's report is not found", async () => {
   expect((await other.send('GET /reports/:id', { params: { id } })).status).toBe(404);
   expect((await other.call('GET /reports')).items).toEqual([]);
 });
+
+test('a request checks the score first, so it speaks of today and not of an old check', async () => {
+  const member = await harness.newMember({ choices: { life: { score: 760, frozen: true } } });
+  const first = await member.call('POST /reports');
+  expect(first.basis).toMatchObject({ score: 760 });
+  await publish(agent, first.id, 0);
+
+  await harness.control(`PUT /people/${member.person.phone}/score`, { score: 640 });
+  expect((await member.call('POST /reports')).basis).toMatchObject({ score: 640 });
+  expect((await member.call('GET /home')).credit.latest).toMatchObject({ score: 640 });
+});
+
+test('while the bureau is down, no request is made from what is old', async () => {
+  const member = await harness.newMember();
+  await member.call('POST /credit/refresh');
+  await harness.control('PUT /faults/bureau', { mode: 'down' });
+  const { status } = await member.send('POST /reports');
+  await harness.control('PUT /faults/bureau', { mode: 'ok' });
+
+  expect(status).toBeGreaterThanOrEqual(500);
+  expect((await member.call('GET /reports')).items).toEqual([]);
+});
+
+test('the retry of a save that went through blames no colleague', async () => {
+  const { id } = await requested();
+  await save(agent, id, 0, 'mine');
+  expect(await save(agent, id, 0, 'mine')).toMatchObject({ status: 200, body: { revision: 1 } });
+});
+
+async function reach(who, id) {
+  const replies = [
+    await who.send('GET /agent/reports/:id', { params: { id } }),
+    await save(who, id, 0, null),
+    await publish(who, id, 0),
+  ];
+  const { items } = await who.call('GET /agent/reports', { query: { limit: 100 } });
+  const codes = [...new Set(replies.map((reply) => reply.body.code))];
+  return { codes, isQueued: items.some((item) => item.id === id) };
+}
+
+test("an agent's own request is left to a colleague", async () => {
+  const { id } = await agent.call('POST /reports');
+  expect(await reach(agent, id)).toEqual({ codes: ['report_is_own'], isQueued: false });
+  expect((await publish(colleague, id, 0)).status).toBe(200);
+});
+
+test('a draft is out of reach while its member has withdrawn the credit consent', async () => {
+  const { member, id } = await requested();
+  await member.call('PUT /consents', { body: { credit_query: false } });
+  expect(await reach(agent, id)).toEqual({ codes: ['report_consent_withdrawn'], isQueued: false });
+
+  await member.call('PUT /consents', { body: { credit_query: true } });
+  expect((await draftOf(id)).status).toBe('requested');
+});

@@ -1,11 +1,12 @@
 import type { QueueQuery } from '@csf/contract/agent/schemas';
 import type { ReportDraft, ReportRequest } from '@csf/contract/reports/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { paging } from '../../platform/db/paging';
 import type { Account } from '../../platform/members/member';
+import { members } from '../../platform/tables';
 import { reports } from './tables';
 
 type Row = typeof reports.$inferSelect;
@@ -51,6 +52,11 @@ export async function insertReport(tx: Db, member: Account, draft: ReportDraft):
   return inserted.length > 0;
 }
 
+export async function hasOpenReport(db: Db, member: Account): Promise<boolean> {
+  const isOpen = and(eq(reports.memberId, member.id), ne(reports.status, 'published'));
+  return (await db.$count(reports, isOpen)) > 0;
+}
+
 export async function updateReport(tx: Db, member: Account, draft: ReportDraft): Promise<void> {
   await tx.update(reports).set(toRow(member, draft)).where(eq(reports.id, draft.id));
 }
@@ -79,7 +85,7 @@ async function listWhere<Item>(
   context: Context,
   db: Db,
   query: PageQuery,
-  list: { where: SQL; oldestFirst?: boolean; toItem: (row: Row) => Item },
+  list: { where: SQL | undefined; oldestFirst?: boolean; toItem: (row: Row) => Item },
 ): Promise<Page<Item>> {
   const { where, oldestFirst, toItem } = list;
   const page = paging(context, query, { time: reports.createdAt, id: reports.id, oldestFirst });
@@ -103,15 +109,20 @@ export function listDrafts(
   });
 }
 
-/** Every member's requests, for agents. Nothing sealed is opened. */
+/** The requests that this agent may open. Nothing sealed is opened. */
 export function listReportQueue(
   context: Context,
   db: Db,
+  agentId: string,
   query: QueueQuery,
 ): Promise<Page<ReportRequest>> {
   const isWaiting = query.view === 'waiting';
   return listWhere(context, db, query, {
-    where: isWaiting ? ne(reports.status, 'published') : eq(reports.status, 'published'),
+    where: and(
+      isWaiting ? ne(reports.status, 'published') : eq(reports.status, 'published'),
+      ne(reports.memberId, agentId),
+      sql`(select ${members.consents} -> 'credit_query' from ${members} where ${members.id} = ${reports.memberId}) = 'true'`,
+    ),
     oldestFirst: isWaiting,
     toItem: toRequest,
   });

@@ -4,9 +4,11 @@ import type { Page, PageQuery } from '@csf/contract/route';
 import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { creditFileOf } from '../credit/service';
+import { withMember } from '../../platform/members/member';
+import { loadSummaries } from '../../platform/summaries';
+import { checkScore, creditFileOf } from '../credit/service';
 import { planFor } from '../raise/service';
-import { findDraft, insertReport, listDrafts } from './repository';
+import { findDraft, hasOpenReport, insertReport, listDrafts } from './repository';
 
 /** The member sees nothing of a draft until an agent publishes it. */
 function asMemberSees({ revision, language, ...report }: ReportDraft): Report {
@@ -16,8 +18,16 @@ function asMemberSees({ revision, language, ...report }: ReportDraft): Report {
 
 /** Agents read the draft, so it is made from the bureau's file alone and never from linked accounts. */
 export async function requestReport(call: MemberCall<Report>): Promise<Report> {
-  const { context, language } = call;
-  const file = creditFileOf(await call.summaries());
+  const { context, language, signal } = call;
+  // Checked before the bureau is troubled, and again as the request is stored.
+  if (await hasOpenReport(context.db, call.member)) throw new AppError('report_already_open');
+  await checkScore({
+    context,
+    member: call.member,
+    signal,
+    commit: async (work) => found(await withMember(context, call.member.id, work)),
+  });
+  const file = creditFileOf(await loadSummaries(context, context.db, call.member));
   const draft: ReportDraft = {
     ...draftReport(file, await planFor(context, call.member), language),
     id: newId(),

@@ -1,4 +1,5 @@
 import type { PublishReceipt } from '@csf/contract/agent/schemas';
+import { isSameContent } from '@csf/contract/reports/content';
 import type { ReportContent, ReportDraft } from '@csf/contract/reports/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
@@ -16,11 +17,9 @@ export async function readDraft(db: Db, member: Account, id: string): Promise<Re
   return found(await findDraft(db, member, id));
 }
 
-async function unchangedDraft(tx: Db, member: Account, seen: SeenDraft): Promise<ReportDraft> {
-  const draft = await readDraft(tx, member, seen.id);
+function requireUnchanged(draft: ReportDraft, revision: number): void {
   if (draft.status === 'published') throw new AppError('report_published');
-  if (draft.revision !== seen.revision) throw new AppError('report_changed');
-  return draft;
+  if (draft.revision !== revision) throw new AppError('report_changed');
 }
 
 /** Call it with the member who asked locked. */
@@ -29,8 +28,13 @@ export async function saveDraft(
   member: Account,
   { id, revision, factors, tips, agentNote }: SeenDraft & ReportContent,
 ): Promise<ReportDraft> {
+  const draft = await readDraft(tx, member, id);
+  // The retry of a save whose reply was lost.
+  const isSaved = draft.status === 'drafting' && draft.revision === revision + 1;
+  if (isSaved && isSameContent(draft, { factors, tips, agentNote })) return draft;
+  requireUnchanged(draft, revision);
   const saved: ReportDraft = {
-    ...(await unchangedDraft(tx, member, { id, revision })),
+    ...draft,
     factors,
     tips,
     agentNote: agentNote || null,
@@ -48,7 +52,8 @@ export async function publishDraft(
   member: Account,
   seen: SeenDraft,
 ): Promise<PublishReceipt> {
-  const draft = await unchangedDraft(tx, member, seen);
+  const draft = await readDraft(tx, member, seen.id);
+  requireUnchanged(draft, seen.revision);
   const receipt: PublishReceipt = {
     id: draft.id,
     status: 'published',

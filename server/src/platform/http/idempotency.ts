@@ -1,10 +1,13 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import { later } from '../clock';
 import type { Db } from '../db/database';
 import { AppError } from '../errors';
 import type { Account } from '../members/member';
 import { idempotentReplies } from '../tables';
+
+/** Long enough for the retry of a call that ran out of its 15 seconds. */
+export const PERISHABLE_MS = 30_000;
 
 /** One member's `Idempotency-Key`, and a digest of the request that it came with. */
 export interface Idempotency {
@@ -36,7 +39,8 @@ export async function earlierReply(
 }
 
 export function idOf(record: unknown): string | undefined {
-  return record instanceof Object && 'id' in record ? String(record.id) : undefined;
+  // Not `instanceof`: a request's params have no prototype.
+  return typeof record === 'object' && record && 'id' in record ? String(record.id) : undefined;
 }
 
 export async function keepReply(
@@ -44,14 +48,22 @@ export async function keepReply(
   { member, keyHash, request }: Idempotency,
   reply: unknown,
   now: Date,
+  keptMs = DAY_MS,
 ): Promise<void> {
   await tx.insert(idempotentReplies).values({
     memberId: member.id,
     keyHash,
     recordId: idOf(reply),
     sealed: member.vault.seal({ request, reply }, idempotentReplies, keyHash.toString('hex')),
-    expiresAt: later(now, DAY_MS),
+    expiresAt: later(now, keptMs),
   });
+}
+
+/** Frees the keys whose time is up, ahead of the sweep. */
+export async function forgetExpiredReplies(db: Db, member: Account, now: Date): Promise<void> {
+  await db
+    .delete(idempotentReplies)
+    .where(and(eq(idempotentReplies.memberId, member.id), lte(idempotentReplies.expiresAt, now)));
 }
 
 /** Drops the kept copies of one record, or of all the member's. */

@@ -35,6 +35,7 @@ function parametersOf(place: 'path' | 'query', shape: z.ZodObject | undefined): 
 
 function operationOf(method: string, spec: RouteSpec): object {
   const isPublic = spec.access === 'public';
+  const isKeyed = method === 'POST' || (method === 'DELETE' && spec.params);
   const retryKey = { name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } };
   return {
     summary: spec.summary,
@@ -43,7 +44,7 @@ function operationOf(method: string, spec: RouteSpec): object {
     parameters: [
       ...parametersOf('path', spec.params),
       ...parametersOf('query', spec.query),
-      ...(method === 'POST' && !isPublic ? [retryKey] : []),
+      ...(isKeyed && !isPublic ? [retryKey] : []),
     ],
     requestBody: spec.body && { content: jsonContent(schemaOf(spec.body, 'input')) },
     responses: {

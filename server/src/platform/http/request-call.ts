@@ -11,11 +11,13 @@ import { loadSummaries, type Summaries } from '../summaries';
 import type { PublicCall, SignedInCall } from './call';
 import {
   earlierReply,
+  forgetExpiredReplies,
   forgetReplies,
   type Idempotency,
   idempotencyOf,
   idOf,
   keepReply,
+  PERISHABLE_MS,
 } from './idempotency';
 import { bearerTokenOf, languageOf } from './request-headers';
 import { digestOfUpload } from './upload';
@@ -34,8 +36,13 @@ export class RequestCall implements PublicCall {
   }
 
   get idempotencyKey(): string | undefined {
-    const key = this.request.method === 'POST' && this.request.headers['idempotency-key'];
+    const isKeyed = this.request.method === 'POST' || this.deletedId !== undefined;
+    const key = isKeyed && this.request.headers['idempotency-key'];
     return key ? String(key) : undefined;
+  }
+
+  protected get deletedId(): string | undefined {
+    return this.request.method === 'DELETE' ? idOf(this.request.params) : undefined;
   }
 
   get callerAddress(): string {
@@ -99,7 +106,9 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
 
   /** The reply that this request's `Idempotency-Key` has already had, if any. */
   async replay(db: Db): Promise<unknown> {
-    return this.#idempotency && earlierReply(db, this.#idempotency);
+    if (!this.#idempotency) return undefined;
+    if (this.spec.perishable) await forgetExpiredReplies(db, this.member, this.context.clock.now());
+    return earlierReply(db, this.#idempotency);
   }
 
   commit(work: (tx: Db, member: Account) => Promise<unknown>): Promise<unknown> {
@@ -111,12 +120,12 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
       if (earlier) return earlier;
 
       const reply = await work(tx, member);
+      if (this.deletedId) await forgetReplies(tx, member, this.deletedId);
       if (this.#idempotency) {
         const asSent = this.spec.reply.parse(reply);
-        await keepReply(tx, this.#idempotency, asSent, this.context.clock.now());
+        const keptMs = this.spec.perishable ? PERISHABLE_MS : undefined;
+        await keepReply(tx, this.#idempotency, asSent, this.context.clock.now(), keptMs);
       }
-      const deletedId = this.request.method === 'DELETE' && idOf(this.request.params);
-      if (deletedId) await forgetReplies(tx, member, deletedId);
       return reply;
     });
   }
