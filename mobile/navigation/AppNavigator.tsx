@@ -14,6 +14,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectStage, type Stage } from '@/store/session';
 import type { Audience } from './place';
 import { places, tabPaths, type FeatureParams, type StackParams } from './routes';
+import { withBoundary } from './ScreenBoundary';
 import { ScreenByName } from './ScreenByName';
 import { Tabs } from './Tabs';
 
@@ -66,7 +67,7 @@ export function AppNavigator(props: AppNavigatorProps): ReactElement {
 
   return (
     <NavigationContainer linking={linking} theme={theme} {...props}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={withBoundary} screenOptions={{ headerShown: false }}>
         {/* A new stage starts afresh, even from a screen that the last one had too. */}
         <Stack.Group navigationKey={stage}>
           {stage === 'guest' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}

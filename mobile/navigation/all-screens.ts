@@ -12,6 +12,7 @@ import { linksScreens } from '@/app/links/screens';
 import { loansScreens } from '@/app/loans/screens';
 import { moreScreens } from '@/app/more/screens';
 import { notFoundScreens } from '@/app/not-found/screens';
+import { noticesScreens } from '@/app/notices/screens';
 import { productsScreens } from '@/app/products/screens';
 import { raiseScreens } from '@/app/raise/screens';
 import { rateCutScreens } from '@/app/rate-cut/screens';
@@ -37,6 +38,7 @@ export const allScreens: AllScreens = {
   ...loansScreens,
   ...moreScreens,
   ...notFoundScreens,
+  ...noticesScreens,
   ...productsScreens,
   ...raiseScreens,
   ...rateCutScreens,

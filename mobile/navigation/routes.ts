@@ -12,6 +12,7 @@ import { inquiriesPlaces, type InquiriesParams } from './features/inquiries';
 import { linksPlaces, type LinksParams } from './features/links';
 import { loansPlaces, type LoansParams } from './features/loans';
 import { notFoundPlaces, type NotFoundParams } from './features/not-found';
+import { noticesPlaces, type NoticesParams } from './features/notices';
 import { productsPlaces, type ProductsParams } from './features/products';
 import { raisePlaces, type RaiseParams } from './features/raise';
 import { rateCutPlaces, type RateCutParams } from './features/rate-cut';
@@ -38,6 +39,7 @@ export type FeatureParams = AuthParams &
   InquiriesParams &
   LinksParams &
   LoansParams &
+  NoticesParams &
   ProductsParams &
   RaiseParams &
   RateCutParams &
@@ -71,6 +73,7 @@ export const places: Places<FeatureParams> = {
   ...inquiriesPlaces,
   ...linksPlaces,
   ...loansPlaces,
+  ...noticesPlaces,
   ...productsPlaces,
   ...raisePlaces,
   ...rateCutPlaces,

@@ -1,12 +1,16 @@
-import { cacheRestored } from '@/services/api/api';
+import { api, cacheRestored } from '@/services/api/api';
 import { configApi } from '@/services/api/config';
+import { creditApi } from '@/services/api/credit';
 import { homeApi } from '@/services/api/home';
+import { loansApi } from '@/services/api/loans';
 import { inTurn } from '@/services/storage/in-turn';
 import { createMemoryVault } from '@/services/storage/memory';
 import { FakeClient } from '@/testing/fake-client';
-import { aConfig, aHome, aUser } from '@/testing/fixtures';
+import { aConfig, aHome, aLoan, aLoanList, aScore, aUser } from '@/testing/fixtures';
 import { loadCache, pickReplies, saveCache, withReplies } from './cache';
-import { signOut, startSession } from './session-thunks';
+import { keepInquiryDraft, loadInquiryDraft } from './drafts';
+import { readAhead } from './read-ahead';
+import { endSession, signOut, startSession } from './session-thunks';
 import { createStore } from './store';
 import { createMemoryTokenStore } from '@/testing/token-store';
 
@@ -101,4 +105,70 @@ test('a slow write cannot land after the wipe that follows it', async () => {
   void vault.wipe();
   await jest.advanceTimersByTimeAsync(50);
   expect(order).toEqual(['write', 'wipe']);
+});
+
+async function withLoansRead() {
+  const client = new FakeClient()
+    .reply('GET /loans', aLoanList([aLoan()]))
+    .reply('POST /credit/refresh', { ...aScore(), status: 'scored' })
+    .reply('DELETE /loans/:id', { ok: true });
+  const { store } = await signedIn(client);
+  await store.dispatch(loansApi.endpoints.loans.initiate(undefined, { subscribe: false }));
+  return { store, saved: () => Object.keys(pickReplies(store.getState().api)) };
+}
+
+test('a reply that no screen shows stays saved when it is outdated, and for days', async () => {
+  const { store, saved } = await withLoansRead();
+  await store.dispatch(creditApi.endpoints.checkScore.initiate());
+  await jest.advanceTimersByTimeAsync(2 * 24 * 60 * 60 * 1000);
+  expect(saved()).toEqual(['loans(undefined)']);
+});
+
+test('a reply that may hold what was deleted leaves the device', async () => {
+  const { store, saved } = await withLoansRead();
+  await store.dispatch(loansApi.endpoints.deleteLoan.initiate({ params: { id: 'loan-1' } }));
+  expect(saved()).toEqual([]);
+});
+
+test('a restored reply still answers to its tags', async () => {
+  const { store } = await withLoansRead();
+  const restarted = (await signedIn(new FakeClient())).store;
+  const replies = pickReplies(store.getState().api);
+  restarted.dispatch(cacheRestored(withReplies(restarted.getState().api, replies)));
+  expect(api.util.selectInvalidatedBy(restarted.getState(), ['Assets'])).toMatchObject([
+    { endpointName: 'loans' },
+  ]);
+});
+
+test('the main screens are read after Home, and again only when it has changed', async () => {
+  const client = new FakeClient().reply('GET /home', aHome()).reply('GET /loans', aLoanList([]));
+  const { store } = await signedIn(client);
+  readAhead(store);
+  async function readsAfterHome() {
+    await store.dispatch(homeApi.endpoints.home.initiate(undefined, { forceRefetch: true }));
+    await jest.advanceTimersByTimeAsync(1000);
+    return client.requests('GET /loans').length;
+  }
+  expect([await readsAfterHome(), await readsAfterHome()]).toEqual([1, 1]);
+  client.reply('GET /home', aHome({ noticeCount: 1 }));
+  expect(await readsAfterHome()).toBe(2);
+});
+
+test.each([
+  ['is back after a forced sign-out', endSession, 'member-1', { body: 'Half written' }],
+  ['is not shown to the next member', endSession, 'member-2', null],
+  ['goes with a sign-out that was chosen', signOut, 'member-1', null],
+])('a half-written inquiry %s', async (_name, leave, id, expected) => {
+  const client = new FakeClient();
+  const { store, vault, tokens } = await signedIn(client);
+  await store.dispatch(keepInquiryDraft({ body: 'Half written' }));
+  await store.dispatch(leave());
+  expect(await loadCache(vault)).toBeNull();
+
+  const restarted = createStore({ client, tokens, vault, onMemberChange: () => undefined }, {});
+  await restarted.dispatch(
+    startSession({ user: aUser({ id }), accessToken: 'a', refreshToken: 'r' }),
+  );
+  expect(restarted.getState().drafts.inquiry).toEqual(expected);
+  expect((await loadInquiryDraft(vault))?.inquiry ?? null).toEqual(expected);
 });

@@ -24,6 +24,10 @@ export interface Cache {
   replies: Replies;
 }
 
+export function isTransient(tags: Tags = []): boolean {
+  return tags.some(({ type }) => type === 'Transient');
+}
+
 /** The most recent replies that fit. */
 export function pickReplies({
   queries,
@@ -37,7 +41,7 @@ export function pickReplies({
   let room = TOTAL_LIMIT;
   for (const [key, entry] of newestFirst) {
     const tags = tagsByKey.get(key) ?? [];
-    if (!entry?.fulfilledTimeStamp || tags.some(({ type }) => type === 'Transient')) continue;
+    if (!entry?.fulfilledTimeStamp || isTransient(tags)) continue;
     const { length } = JSON.stringify([key, entry, tags]);
     if (length > Math.min(REPLY_LIMIT, room)) continue;
     room -= length;
@@ -47,20 +51,15 @@ export function pickReplies({
   return replies;
 }
 
-/** Puts stored replies back in the shape from which RTK Query rehydrates. */
+/** Puts stored replies back in the shape from which RTK Query rehydrates. It indexes the tags itself. */
 export function withReplies(state: ApiState, replies: Replies): ApiState {
   const queries: ApiState['queries'] = {};
   const keys: Record<string, Tags> = {};
-  const tags: ApiState['provided']['tags'] = {};
   for (const [key, reply] of Object.entries(replies)) {
     queries[key] = reply.entry;
     keys[key] = reply.tags;
-    for (const { type, id = '__internal_without_id' } of reply.tags) {
-      const keysById = (tags[type] ??= {});
-      (keysById[id] ??= []).push(key as CacheKey);
-    }
   }
-  return { ...state, queries, provided: { keys, tags } };
+  return { ...state, queries, provided: { ...state.provided, keys } };
 }
 
 export function saveCache(vault: Vault, user: User, replies: Replies): Promise<void> {

@@ -12,6 +12,8 @@ import type { Tokens, TokenStore } from '@/services/storage/types';
 import { vault } from '@/services/storage/vault';
 import { loadCache, pickReplies, saveCache, withReplies, type Cache } from './cache';
 import { connectionChanged, initialDevice, selectLanguage, type Preferences } from './device';
+import { inquiryDrafted, loadInquiryDraft } from './drafts';
+import { readAhead } from './read-ahead';
 import { selectStage } from './session';
 import { createStore, type AppStore } from './store';
 
@@ -80,9 +82,10 @@ function followDevice({ dispatch, getState }: AppStore): void {
 
 /** The store of the running app, holding what this device remembers. */
 export async function openStore(): Promise<AppStore> {
-  const [preferences, cache] = await Promise.all([
+  const [preferences, cache, draft] = await Promise.all([
     loadPreferences().catch(doWithout),
     loadMember().catch(doWithout),
+    loadInquiryDraft(vault),
   ]);
   const client = createHttpClient({
     baseUrl,
@@ -101,9 +104,11 @@ export async function openStore(): Promise<AppStore> {
     },
   );
   if (cache) store.dispatch(cacheRestored(withReplies(store.getState().api, cache.replies)));
+  if (draft && draft.memberId === cache?.user.id) store.dispatch(inquiryDrafted(draft.inquiry));
   declareLanguage(selectLanguage(store.getState()));
   followDevice(store);
   saveChanges(store);
+  readAhead(store);
   if (selectStage(store.getState()) === 'member') {
     store.dispatch(homeApi.util.prefetch('home', undefined, { force: true }));
   }

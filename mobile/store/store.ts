@@ -12,6 +12,8 @@ import { withIdempotencyKeys } from '@/services/http/idempotency';
 import { withTimeLimit } from '@/services/http/time-limit';
 import type { TokenStore, Vault } from '@/services/storage/types';
 import { deviceSlice, selectLanguage } from './device';
+import { draftsSlice } from './drafts';
+import { keepLastReplies } from './last-replies';
 import { reactions } from './reactions';
 import { sessionSlice } from './session';
 
@@ -23,7 +25,7 @@ export interface Services {
   onMemberChange: () => void;
 }
 
-const reducer = combineSlices(api, deviceSlice, sessionSlice);
+const reducer = combineSlices(api, deviceSlice, draftsSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -42,7 +44,7 @@ export function createStore(services: Services, preloadedState: Partial<RootStat
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, reactions),
+      }).concat(keepLastReplies, api.middleware, reactions),
     devTools: __DEV__,
   });
   return store;

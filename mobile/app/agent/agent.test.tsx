@@ -27,9 +27,9 @@ async function openEditor() {
     server.draft = aReport({ ...body, status: 'drafting', revision: body.revision + 1 });
     return server.draft;
   });
-  await renderScreen('AgentReport', { client, user, params: { id: 'report-1' } });
+  const { store } = await renderScreen('AgentReport', { client, user, params: { id: 'report-1' } });
   await screen.findByLabelText('Tip 1');
-  return { client, server };
+  return { client, server, store };
 }
 
 test('a member who is no agent is refused, and no queue is asked for', async () => {
@@ -98,4 +98,55 @@ test("after a colleague's save, their draft is loaded and this agent's text is s
   fireEvent.changeText(screen.getByLabelText('Your note (optional)'), 'Both');
   await press('Save draft');
   expect(server.draft).toMatchObject({ revision: 2, agentNote: 'Both' });
+});
+
+test('a save whose reply is lost blames no colleague, and the next save builds on it', async () => {
+  const { client, server } = await openEditor();
+  client.handle('PUT /agent/reports/:id', ({ body }) => {
+    server.draft = aReport({ ...body, status: 'drafting', revision: body.revision + 1 });
+    throw client.refusal('timeout');
+  });
+  for (const note of ['Mine', 'Mine, and more']) {
+    fireEvent.changeText(screen.getByLabelText('Your note (optional)'), note);
+    await press('Save draft');
+    await advance(100);
+    expect(screen.queryByText(/Another agent/)).toBeNull();
+  }
+  expect(server.draft).toMatchObject({ revision: 2, agentNote: 'Mine, and more' });
+});
+
+test('text set aside after a conflict is there when the agent comes back', async () => {
+  const { client, server, store } = await openEditor();
+  server.draft = aReport({ revision: 1, status: 'drafting', agentNote: 'Theirs' });
+  fireEvent.changeText(screen.getByLabelText('Your note (optional)'), 'Mine');
+  await press('Save draft');
+  await press('Load the latest draft');
+  screen.unmount();
+
+  await renderScreen('AgentReport', { client, store, params: { id: 'report-1' } });
+  expect(await screen.findByText('Mine')).toBeOnTheScreen();
+});
+
+test('a reply names the replies that were read, and its retry is the same request', async () => {
+  const reply = { id: 'reply-1', inquiryId: 'inquiry-1', agentId: null, body: 'Sent', at: NOW };
+  const client = new FakeClient().reply('GET /agent/inquiries/:id', aThread());
+  await renderScreen('AgentInquiry', { client, user, params: { id: 'inquiry-1' } });
+  fireEvent.changeText(await screen.findByLabelText('Reply'), 'An answer');
+  client.reply('GET /agent/inquiries/:id', aThread({ replies: [reply] }));
+  for (const code of ['timeout', 'inquiry_changed', 'timeout'] as const) {
+    client.refuse('POST /agent/inquiries/:id/replies', code);
+    await press('Send reply');
+    await advance(100);
+  }
+  const sent = client.requests('POST /agent/inquiries/:id/replies');
+  expect(sent.map(({ body }) => body.repliesSeen)).toEqual([0, 0, 1]);
+});
+
+test('an inquiry that arrives joins the queue on screen', async () => {
+  const client = new FakeClient().reply('GET /agent/inquiries', onePage());
+  await renderScreen('AgentConsole', { client, user });
+  await screen.findByText('Nothing is waiting');
+  client.reply('GET /agent/inquiries', onePage(aThread()));
+  await advance(10_000);
+  expect(await screen.findByText('Why did my score fall?')).toBeOnTheScreen();
 });

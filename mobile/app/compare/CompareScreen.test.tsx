@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aComparison, summaryOf } from '@/testing/offers';
+import { aComparison, anOffer, summaryOf } from '@/testing/offers';
 import { advance, renderScreen } from '@/testing/render';
 
 function clientWith(...saved: ReturnType<typeof aComparison>[]) {
@@ -88,4 +88,12 @@ it('offline, disables submit and shows the cached offers with their time', async
   expect(screen.getByRole('button', { name: 'Compare offers' })).toBeDisabled();
   expect(screen.getByText('5.00%')).toBeOnTheScreen();
   expect(screen.getByText('Compared Jan 6, 12:00')).toBeOnTheScreen();
+});
+
+it('lists a saved comparison by an offer that is still open', async () => {
+  const offers = [anOffer({ expired: true }), anOffer({ id: 'offer-2', rate: 6.25 })];
+  const older = aComparison({ id: 'comparison-2', offers });
+  await renderScreen('Compare', { client: clientWith(aComparison(), older) });
+  expect(await screen.findByText(/6\.25%/)).toBeOnTheScreen();
+  expect(screen.queryByText(/expired/i)).toBeNull();
 });

@@ -39,7 +39,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
     />
   );
   return (
-    <Page title={text.title} query={query} footer={footer}>
+    <Page title={text.title} query={query} footer={footer} scrollKey={route.params?.again}>
       {/* Offline, the saved offers are all that is of use, so they come first. */}
       {!isOnline && saved}
       <Banner

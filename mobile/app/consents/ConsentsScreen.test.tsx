@@ -43,3 +43,13 @@ test('a 403 for a consent withdrawn elsewhere leads here, with Settings in reach
   await press('Settings');
   expect(currentRoute()?.name).toBe('Settings');
 });
+
+test('Back asks before it drops a consent that was switched off', async () => {
+  const { currentRoute } = await renderScreen('Settings');
+  await press(/^Consents/);
+  await press('Linking accounts (MyData)', 'switch');
+  await press('Back');
+  expect(currentRoute()?.name).toBe('Consents');
+  await press('Do not save');
+  expect(currentRoute()?.name).toBe('Settings');
+});

@@ -12,6 +12,7 @@ import { ConfirmSheet } from '@/components/base/Sheet';
 import { showToast } from '@/components/base/Toast';
 import { ConsentCard } from '@/components/consents/ConsentCard';
 import { consentsText } from '@/components/consents/words';
+import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Checkbox } from '@/components/form/Toggle';
 import { useConsentsForm } from '@/hooks/consents/useConsentsForm';
 import { useFailureToast } from '@/hooks/useFailureToast';
@@ -72,6 +73,7 @@ export function ConsentsScreen(): ReactElement {
         onConfirm={saveNow}
         onClose={() => setAsking(false)}
       />
+      <LeaveGuard when={hasChanges && !isGate} words={text.unsaved} />
     </Page>
   );
 }

@@ -44,7 +44,9 @@ export function HomeScreen(): ReactElement {
               <OverdueAlert key={loan.id} loan={loan} />
             ))}
             {home.openRaise && <RaiseProgressCard openRaise={home.openRaise} />}
-            {home.notices.length > 0 && <NoticesCard notices={home.notices} />}
+            {home.notices.length > 0 && (
+              <NoticesCard notices={home.notices} noticeCount={home.noticeCount} />
+            )}
             <AssetTotalsCard assets={home.assets} />
             <ShortcutsCard />
           </>

@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function InquiryComposeScreen({ navigation }: ScreenProps<'InquiryCompose'>): ReactElement {
   const text = useText(inquiryText);
-  const { form, send, sentId } = useInquiryForm();
+  const { form, send, sentId, hasDraft, discard } = useInquiryForm();
   useEffect(() => {
     if (sentId) navigation.replace('Inquiry', { id: sentId });
   }, [sentId, navigation]);
@@ -42,7 +42,7 @@ export function InquiryComposeScreen({ navigation }: ScreenProps<'InquiryCompose
           readOnly={form.isSubmitting}
         />
       </Card>
-      <LeaveGuard when={form.formState.isDirty && !sentId} />
+      <LeaveGuard when={hasDraft && !sentId} onLeave={discard} />
     </Page>
   );
 }

@@ -8,7 +8,8 @@ import { CloseInquiryButton } from '@/components/inquiries/CloseInquiryButton';
 import { SupportHoursBanner } from '@/components/inquiries/SupportHoursBanner';
 import { Thread } from '@/components/inquiries/Thread';
 import { inquiryText } from '@/components/inquiries/words';
-import { useAwaitingAgent } from '@/hooks/useAwaitingAgent';
+import { useMarkRead } from '@/hooks/useMarkRead';
+import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useInquiryQuery } from '@/services/api/inquiries';
@@ -18,7 +19,8 @@ export function InquiryScreen({ route, navigation }: ScreenProps<'Inquiry'>): Re
   const query = useInquiryQuery({ params: { id: route.params.id } });
   const status = shownData(query)?.status;
   // An answered inquiry can still get further replies.
-  useAwaitingAgent(query, status === 'open' || status === 'answered');
+  usePolling(query, status === 'open' || status === 'answered');
+  useMarkRead(route.params.id, shownData(query)?.replies.length);
   return (
     <Page title={text.threadTitle} query={query}>
       <QueryState query={query}>

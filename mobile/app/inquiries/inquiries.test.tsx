@@ -109,3 +109,17 @@ test('closing asks first', async () => {
   expect(await screen.findByText('Closed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Close inquiry' })).toBeNull();
 });
+
+test('what was being written is there again, until it is sent', async () => {
+  const client = new FakeClient().reply('POST /inquiries', aThread());
+  const { store } = await compose(client, 'Half written');
+  screen.unmount();
+
+  await renderScreen('InquiryCompose', { client, store });
+  press('Send');
+  await advance(100);
+  expect(client.requests('POST /inquiries')).toEqual([
+    { body: { category: 'other', body: 'Half written' } },
+  ]);
+  expect(store.getState().drafts.inquiry).toBeNull();
+});

@@ -66,3 +66,8 @@ test('the total is as old as its oldest loan, and a loan that could not be updat
   expect(await screen.findByText(/^As of Oct 28, 2026 · a lender/)).toBeOnTheScreen();
   expect(screen.getByText(/as of Oct 28, 2026. We could not update it/)).toBeOnTheScreen();
 });
+
+test('a rate that rounds to 100.0% has what is left beside it', async () => {
+  await show([aLoan({ principal: 30_000_000, outstanding: 10_000 })]);
+  expect(await screen.findByText('100.0% · ₩10,000 left')).toBeOnTheScreen();
+});

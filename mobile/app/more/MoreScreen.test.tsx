@@ -9,3 +9,9 @@ test.each([
   await renderScreen('More', { user: aUser({ isAgent }) });
   expect(screen.queryAllByRole('button', { name: /Agent console/ })).toHaveLength(count);
 });
+
+test('it says whose account this is', async () => {
+  await renderScreen('More', { user: aUser({ name: '김가상', email: 'me@members.example' }) });
+  expect(screen.getByText('김가상')).toBeOnTheScreen();
+  expect(screen.getByText('me@members.example')).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { Heading } from '@/components/base/Text';
 import { moreText } from '@/components/more/words';
+import { AccountCard } from '@/components/settings/AccountCard';
 import { useOffering } from '@/hooks/useOffering';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
@@ -27,6 +28,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   );
   return (
     <Page title={text.title}>
+      <AccountCard />
       {groups.map(({ name, entries }) => (
         <Stack key={name} gap="sm">
           <Heading

@@ -40,9 +40,9 @@ const loan: LoanProduct = {
   bureaus: ['KCB'],
 };
 
-async function open(matchedTo: ProductPage['matchedTo'] = null) {
+async function open(matchedTo: ProductPage['matchedTo'] = null, listed = loan) {
   const client = new FakeClient().handle('GET /products', ({ query }) => {
-    const items = query?.q ? [] : [query?.kind === 'loan' ? loan : deposit];
+    const items = query?.q ? [] : [query?.kind === 'loan' ? listed : deposit];
     return { items, nextCursor: null, total: items.length, matchedTo };
   });
   await renderScreen('Products', { client });
@@ -109,4 +109,12 @@ it.each([
   await open(matchedTo);
   await press('Loans', 'radio');
   expect(await screen.findByText(note)).toBeOnTheScreen();
+});
+
+it("does not call overall averages the rates of the member's band", async () => {
+  await open({ score: 420, band: '401-500' }, { ...loan, rateBasis: 'average' });
+  await press('Loans', 'radio');
+  expect(
+    await screen.findByText(/No rate is disclosed for scores of 401 to 500/),
+  ).toBeOnTheScreen();
 });

@@ -69,7 +69,7 @@ export function ProductsScreen(): ReactElement {
         {({ pages: [first] }) =>
           first?.total ? (
             <>
-              {kind === 'loan' && <LoanMatchNote matchedTo={first.matchedTo} />}
+              {kind === 'loan' && <LoanMatchNote matchedTo={first.matchedTo} items={first.items} />}
               <Text variant="small" weight="600" color="muted">
                 {text.count(formatNumber(first.total))} ·{' '}
                 {kind === 'loan' ? text.loanOrder : text.savingOrder}

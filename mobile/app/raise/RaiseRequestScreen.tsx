@@ -9,6 +9,7 @@ import { RequestProgress } from '@/components/raise/RequestProgress';
 import { RequestResult } from '@/components/raise/RequestResult';
 import { raiseText } from '@/components/raise/words';
 import { useFollowedRaise } from '@/hooks/raise/useFollowedRaise';
+import { useMarkRead } from '@/hooks/useMarkRead';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
@@ -20,6 +21,7 @@ export function RaiseRequestScreen({
   const text = useText(requestText);
   const { title } = useText(raiseText);
   const query = useFollowedRaise(route.params.id);
+  useMarkRead(route.params.id, query.currentData && !isRequestOpen(query.currentData.status));
   const sendable = helpfulItems(useRaiseOverviewQuery().currentData?.items ?? []);
 
   function footer(): ReactElement | undefined {

@@ -81,7 +81,7 @@ test('with no change and no score it leads to raising, and shows no score of 0',
   await renderScreen('RateCut', { client });
   await run();
   expect(await screen.findByRole('button', { name: 'Raise my score' })).toBeOnTheScreen();
-  expect(screen.queryByText(/→/)).toBeNull();
+  expect(screen.queryByText(/→|Nothing has improved/)).toBeNull();
 });
 
 test('a time-out asks for a retry and keeps the answers', async () => {
@@ -101,4 +101,13 @@ test('a member with no loan still reads of the right, and can open a past result
   expect(screen.queryByText('Run the diagnosis')).toBeNull();
   fireEvent.press(await screen.findByText('Likely'));
   expect(await screen.findByText('700 → 760')).toBeOnTheScreen();
+});
+
+test('Back from a result returns to the answers', async () => {
+  await renderScreen('RateCut', { client: clientWith() });
+  await tick('I was promoted');
+  await run();
+  await screen.findByText('Likely');
+  await press('button', 'Back');
+  expect(screen.getByRole('checkbox', { name: 'I was promoted' })).toBeChecked();
 });

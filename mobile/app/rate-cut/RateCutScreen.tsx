@@ -1,4 +1,5 @@
 import type { Diagnosis } from '@csf/contract/rate-cut/schemas';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
@@ -14,12 +15,16 @@ import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useLoansQuery } from '@/services/api/loans';
 
-export function RateCutScreen({ route }: ScreenProps<'RateCut'>): ReactElement {
+export function RateCutScreen({ route, navigation }: ScreenProps<'RateCut'>): ReactElement {
   const text = useText(rateCutText);
   const query = useLoansQuery();
   const [shown, show] = useState<Diagnosis>();
   const form = useRateCutForm(query.currentData?.items ?? [], route.params?.loanId, show);
   const { loan } = form;
+  // Back from a result returns to the form. A screen further on may still close this one.
+  usePreventRemove(shown !== undefined, ({ data }) =>
+    navigation.isFocused() ? show(undefined) : navigation.dispatch(data.action),
+  );
 
   if (shown) {
     const again = <Button variant="secondary" label={text.again} onPress={() => show(undefined)} />;

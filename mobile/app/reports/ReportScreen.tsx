@@ -4,7 +4,8 @@ import { EmptyState, QueryState } from '@/components/base/States';
 import { ReportBody } from '@/components/reports/ReportBody';
 import { ReportHead } from '@/components/reports/ReportCard';
 import { reportText } from '@/components/reports/words';
-import { useAwaitingAgent } from '@/hooks/useAwaitingAgent';
+import { useMarkRead } from '@/hooks/useMarkRead';
+import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useReportQuery } from '@/services/api/reports';
@@ -12,7 +13,8 @@ import { useReportQuery } from '@/services/api/reports';
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const text = useText(reportText);
   const query = useReportQuery({ params: { id: route.params.id } });
-  useAwaitingAgent(query, query.currentData?.publishedAt === null);
+  usePolling(query, query.currentData?.publishedAt === null);
+  useMarkRead(route.params.id, query.currentData?.status === 'published');
   return (
     <Page title={text.detailTitle} query={query}>
       <QueryState query={query}>

@@ -5,7 +5,7 @@ import { EmptyState, QueryState, shownData } from '@/components/base/States';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { RequestReportButton } from '@/components/reports/RequestReportButton';
 import { reportText } from '@/components/reports/words';
-import { useAwaitingAgent } from '@/hooks/useAwaitingAgent';
+import { usePolling } from '@/hooks/usePolling';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -17,7 +17,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
   const query = useReportsInfiniteQuery();
   const items = itemsOf(shownData(query));
   const hasOpen = items.some((report) => report.status !== 'published');
-  useAwaitingAgent(query, hasOpen);
+  usePolling(query, hasOpen);
   useRefetchOnReturn(query.refetch);
   return (
     <Page

@@ -4,6 +4,7 @@ import { Card } from '@/components/base/Card';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
+import { AccountCard } from '@/components/settings/AccountCard';
 import { ExportRow } from '@/components/settings/ExportRow';
 import { LanguageCard } from '@/components/settings/LanguageCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const isVerified = Boolean(useSession().user?.verifiedAt);
   return (
     <Page title={text.title}>
+      <AccountCard />
       {canOpen('Permissions') && (
         <MenuCard
           icon="phone-portrait"

@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { EmptyState, QueryState, shownData, type QueryResult } from '@/components/base/States';
 import { InquiryCard } from '@/components/inquiries/InquiryCard';
 import { ReportCard } from '@/components/reports/ReportCard';
+import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import { useInquiryQueueInfiniteQuery, useReportQueueInfiniteQuery } from '@/services/api/agent';
 import { itemsOf } from '@/services/api/endpoints';
@@ -41,6 +42,7 @@ function QueueList<Item extends { id: string }>({
   const { radius, tones } = useTheme();
   const ring = { borderRadius: radius.md, boxShadow: `0 0 0 2px ${tones.primary.fill}` };
   const items = itemsOf(shownData(query));
+  usePolling(query, view === 'waiting');
   return (
     <>
       <QueryState query={query}>

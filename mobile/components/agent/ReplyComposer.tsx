@@ -1,5 +1,5 @@
 import { MESSAGE_LIMIT } from '@csf/contract/inquiries/message';
-import type { Inquiry } from '@csf/contract/inquiries/schemas';
+import type { InquiryThread } from '@csf/contract/inquiries/schemas';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
@@ -10,9 +10,9 @@ import { useReplyForm } from '@/hooks/agent/useReplyForm';
 import { useText } from '@/hooks/useText';
 import { agentText } from './words';
 
-export function ReplyComposer({ inquiry }: { inquiry: Inquiry }): ReactElement {
+export function ReplyComposer({ inquiry }: { inquiry: InquiryThread }): ReactElement {
   const text = useText(agentText);
-  const { form, send } = useReplyForm(inquiry.id);
+  const { form, send } = useReplyForm(inquiry);
   const { isDirty } = form.formState;
   const isClosed = inquiry.status === 'closed';
   return (

@@ -1,6 +1,6 @@
 import { MESSAGE_LIMIT } from '@csf/contract/inquiries/message';
 import type { ReportDraft } from '@csf/contract/reports/schemas';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import { Button, type ButtonProps } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
@@ -12,6 +12,7 @@ import { ReportBody } from '@/components/reports/ReportBody';
 import { ReportHead } from '@/components/reports/ReportCard';
 import { useReportEditor } from '@/hooks/agent/useReportEditor';
 import { useText } from '@/hooks/useText';
+import { askBeforeUnload } from '@/services/device/unload';
 import { FactorFields, TipFields } from './ReportFields';
 import { agentText } from './words';
 
@@ -47,6 +48,8 @@ function PublishButton({
 export function ReportEditor({ draft }: { draft: ReportDraft }): ReactElement {
   const text = useText(agentText);
   const { form, save, publish, isOvertaken, loadLatest, unsaved } = useReportEditor(draft);
+  const hasUnsaved = unsaved !== undefined;
+  useEffect(() => (hasUnsaved ? askBeforeUnload() : undefined), [hasUnsaved]);
   return (
     <>
       <ReportHead report={draft} />

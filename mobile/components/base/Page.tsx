@@ -132,6 +132,7 @@ export function Page<Item>({
         <FlatList
           key={scrollKey}
           {...scrolling}
+          renderScrollComponent={(props) => <FormScroll {...props} />}
           data={list.items}
           keyExtractor={list.keyOf}
           renderItem={({ item, index }) => list.renderItem(item, index)}

@@ -6,10 +6,12 @@ import { useTheme } from 'styled-components/native';
 import type { Tone } from '@/theme';
 import { TONE_ICONS } from './Banner';
 import { Icon } from './Icon';
-import { Inline } from './Layout';
+import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
 const SHOWN_MS = { news: 2500, problem: 6000 };
+/** Clear of Back and the title's other buttons. */
+const BELOW_TITLE = 76;
 
 export function showToast(message: string, tone: Tone = 'success'): void {
   Toast.show({
@@ -28,6 +30,7 @@ function ToastCard({ message, tone }: { message?: string; tone: Tone }): ReactEl
       role="alert"
       gap="md"
       style={{
+        pointerEvents: 'none',
         width: '92%',
         maxWidth: columnWidth - space.xxxl,
         padding: space.lg,
@@ -39,9 +42,11 @@ function ToastCard({ message, tone }: { message?: string; tone: Tone }): ReactEl
       }}
     >
       <Icon name={TONE_ICONS[tone]} tone={tone} size={24} />
-      <Text variant="small" weight="600">
-        {message}
-      </Text>
+      <Stack grow>
+        <Text variant="small" weight="600">
+          {message}
+        </Text>
+      </Stack>
     </Inline>
   );
 }
@@ -53,5 +58,5 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + 12} />;
+  return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + BELOW_TITLE} />;
 }

@@ -8,7 +8,7 @@ import { Icon } from '@/components/base/Icon';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Heading, Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { useOfferExpired } from '@/hooks/compare/useOfferExpiry';
+import { useOfferExpired, useOpenOffers } from '@/hooks/compare/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { RequestLines } from './ComparisonOverview';
 import { OfferRow } from './OfferRow';
@@ -24,6 +24,12 @@ function SavedOffer({ offer }: { offer: Offer }): ReactElement {
       {isExpired && <Badge label={text.expired} />}
     </Stack>
   );
+}
+
+function BestOffers({ offers, count }: { offers: Offer[]; count?: number }): ReactElement[] {
+  const open = useOpenOffers(offers);
+  const shown = (open.length > 0 ? open : offers).slice(0, count);
+  return shown.map((offer) => <SavedOffer key={offer.id} offer={offer} />);
 }
 
 /** The newest shows its best offers, and each older one only its best. */
@@ -45,9 +51,7 @@ export function SavedComparisons({ items }: { items: ComparisonSummary[] }): Rea
             <RequestLines comparison={comparison} />
             <Icon name="chevron-forward" size={18} tone="neutral" />
           </Inline>
-          {comparison.bestOffers.slice(0, index === 0 ? undefined : 1).map((offer) => (
-            <SavedOffer key={offer.id} offer={offer} />
-          ))}
+          <BestOffers offers={comparison.bestOffers} count={index === 0 ? undefined : 1} />
           {comparison.bestOffers.length === 0 && (
             <Text variant="small" color="muted">
               {text.noOffers}

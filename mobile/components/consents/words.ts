@@ -14,6 +14,12 @@ export const consentsText = defineText({
     proceed: '계속하기',
     save: '저장하기',
     saved: '동의 내용을 저장했어요.',
+    unsaved: {
+      leaveTitle: '저장하지 않고 나갈까요?',
+      leaveMessage: '바꾼 동의는 저장해야 적용돼요.',
+      leave: '저장 안 함',
+      stay: '돌아가기',
+    },
     withdrawTitle: '동의를 철회할까요?',
     withdraw: '철회하기',
     withdrawRequired: '필수 동의를 철회하면 다시 동의할 때까지 서비스를 이용할 수 없어요.',
@@ -63,6 +69,12 @@ export const consentsText = defineText({
     proceed: 'Continue',
     save: 'Save',
     saved: 'Your consents are saved.',
+    unsaved: {
+      leaveTitle: 'Leave without saving?',
+      leaveMessage: 'A consent changes only once you save it.',
+      leave: 'Do not save',
+      stay: 'Go back and save',
+    },
     withdrawTitle: 'Withdraw your consent?',
     withdraw: 'Withdraw',
     withdrawRequired:

@@ -9,10 +9,11 @@ interface LeaveGuardProps {
   when: boolean;
   /** Where what would be lost is not typed text. */
   words?: Record<'leaveTitle' | 'leaveMessage' | 'leave' | 'stay', string>;
+  onLeave?: () => void;
 }
 
 /** Asks before Back or a reload drops typed text. Pass a form's `hasUnsavedText`. */
-export function LeaveGuard({ when, words }: LeaveGuardProps): ReactElement {
+export function LeaveGuard({ when, words, onLeave }: LeaveGuardProps): ReactElement {
   const text = { ...useText(formText), ...words };
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -26,7 +27,10 @@ export function LeaveGuard({ when, words }: LeaveGuardProps): ReactElement {
       confirmLabel={text.leave}
       cancelLabel={text.stay}
       destructive
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onLeave?.();
+        if (leaving) navigation.dispatch(leaving);
+      }}
       onClose={() => setLeaving(undefined)}
     />
   );

@@ -1,7 +1,8 @@
+import type { Home } from '@csf/contract/home/schemas';
 import type { Notice, NoticeKind } from '@csf/contract/notices/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import type { IconName } from '@/components/base/Icon';
 import { Inline, Stack } from '@/components/base/Layout';
@@ -39,7 +40,7 @@ function raiseParamsOf({ kind, targetId, items }: Notice): RaiseParams['Raise'] 
   return kind === 'bonus_lapsing' || kind === 'bonus_lapsed' ? { renew: targetId } : undefined;
 }
 
-function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const { id, kind, targetId, date, createdAt, institutionId = '', institutionName } = notice;
   const language = useLanguage();
   const text = useText(homeText);
@@ -82,12 +83,27 @@ function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   );
 }
 
-export function NoticesCard({ notices }: { notices: Notice[] }): ReactElement {
+/** More than this would push the member's totals off the screen. */
+const ON_HOME = 5;
+
+export function NoticesCard({
+  notices,
+  noticeCount,
+}: Pick<Home, 'notices' | 'noticeCount'>): ReactElement {
+  const text = useText(homeText);
+  const { navigate } = useNavigation();
   return (
-    <Card title={useText(homeText).notices} gap="sm">
-      {notices.map((notice) => (
+    <Card title={text.notices} gap="sm">
+      {notices.slice(0, ON_HOME).map((notice) => (
         <NoticeRow key={notice.id} notice={notice} />
       ))}
+      {noticeCount > ON_HOME && (
+        <Button
+          variant="text"
+          label={text.allNotices(noticeCount)}
+          onPress={() => navigate('Notices')}
+        />
+      )}
     </Card>
   );
 }

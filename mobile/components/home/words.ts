@@ -11,6 +11,8 @@ export const homeText = defineText({
     overdueNote: '연체가 길어지면 점수가 크게 떨어질 수 있어요.',
     openLoans: '대출 확인하기',
     notices: '알림',
+    allNotices: (count: number) => `알림 ${count}개 모두 보기`,
+    noNotices: '남은 알림이 없어요',
     dismiss: (notice: string) => `알림 지우기: ${notice}`,
     notice: {
       raise_finished: '점수 올리기 결과가 나왔어요',
@@ -46,6 +48,8 @@ export const homeText = defineText({
     overdueNote: 'The longer it stays unpaid, the more your score can fall.',
     openLoans: 'See the loan',
     notices: 'Notices',
+    allNotices: (count) => `See all ${count} notices`,
+    noNotices: 'No notices are left',
     dismiss: (notice) => `Dismiss: ${notice}`,
     notice: {
       raise_finished: 'Your credit-raising result is in',

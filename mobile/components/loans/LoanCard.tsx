@@ -27,13 +27,17 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
   if (!loan.isPrincipalKnown) return owed;
   const label = isOverdraft ? text.limitUsed : text.repaid;
   const percent = isOverdraft ? limitUsedRate(loan) : loan.repaymentRate;
+  const isRoundedUp = !isOverdraft && percent === 100 && loan.outstanding > 0;
   return (
     <Stack gap="sm">
       <Inline wrap justify="space-between" align="baseline">
         <Text variant="small" color="muted">
           {label}
         </Text>
-        <Text variant="heading">{formatPercent(percent)}</Text>
+        <Text variant="heading">
+          {formatPercent(percent)}
+          {isRoundedUp && ` · ${text.left(format.won(loan.outstanding))}`}
+        </Text>
       </Inline>
       <ProgressBar
         label={`${loan.name} ${label}`}

@@ -7,7 +7,10 @@ import { useText } from '@/hooks/useText';
 import { productsText } from './words';
 
 /** Says whose rates the loans show, since a disclosed average is not an offer. */
-export function LoanMatchNote({ matchedTo }: Pick<ProductPage, 'matchedTo'>): ReactElement {
+export function LoanMatchNote({
+  matchedTo,
+  items,
+}: Pick<ProductPage, 'matchedTo' | 'items'>): ReactElement {
   const text = useText(productsText);
   const navigation = useNavigation();
   const { canOpen } = useOffering();
@@ -15,9 +18,11 @@ export function LoanMatchNote({ matchedTo }: Pick<ProductPage, 'matchedTo'>): Re
     const onPress = (): void => navigation.navigate('Tabs', { screen: 'Credit' });
     return <Banner message={text.unmatched} action={{ label: text.checkScore, onPress }} />;
   }
+  // Rates for the member's band are ranked first.
+  const hasBand = items.some((item) => item.kind === 'loan' && item.rateBasis === 'band');
   return (
     <Banner
-      message={text.matched(matchedTo.score, matchedTo.band)}
+      message={(hasBand ? text.matched : text.noBandRates)(matchedTo.score, matchedTo.band)}
       action={
         canOpen('Compare')
           ? { label: text.compare, onPress: () => navigation.navigate('Compare') }

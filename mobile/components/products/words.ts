@@ -33,7 +33,9 @@ export const productsText = defineText({
     savingOrder: '기본 금리 높은 순',
     loanOrder: '금리 낮은 순',
     matched: (score: number, band: string) =>
-      `내 점수 ${score}점이 속한 ${band.replace('-', '~')}점 구간의 평균 금리예요. 내 확정 금리는 대출 비교에서 확인하세요.`,
+      `내 점수 ${score}점이 속한 ${band.replace('-', '~')}점 구간의 평균 금리예요. '전체 평균'은 이 구간의 공시가 없는 상품이에요. 내 확정 금리는 대출 비교에서 확인하세요.`,
+    noBandRates: (score: number, band: string) =>
+      `내 점수 ${score}점이 속한 ${band.replace('-', '~')}점 구간은 공시된 금리가 없어 전체 평균을 보여 드려요. 내 금리는 이보다 높거나 대출이 안 될 수도 있어요.`,
     unmatched:
       '신용점수가 없어 전체 평균 금리를 보여 드려요. 점수를 조회하면 내 구간의 금리로 바뀌어요.',
     compare: '대출 비교하기',
@@ -98,7 +100,9 @@ export const productsText = defineText({
     savingOrder: 'highest base rate first',
     loanOrder: 'lowest rate first',
     matched: (score, band) =>
-      `These are average rates for scores of ${band.replace('-', ' to ')}; yours is ${score}. Compare loans for your own confirmed rate.`,
+      `These are average rates for scores of ${band.replace('-', ' to ')}; yours is ${score}. A loan marked "overall average" discloses none for them. Compare loans for your own confirmed rate.`,
+    noBandRates: (score, band) =>
+      `No rate is disclosed for scores of ${band.replace('-', ' to ')}; yours is ${score}. These are overall averages, and you may be charged more or declined.`,
     unmatched: 'With no score yet, you see overall averages. Check your score for your own band.',
     compare: 'Compare loans',
     checkScore: 'Go to my score',

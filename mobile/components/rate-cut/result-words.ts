@@ -27,7 +27,7 @@ export const resultText = defineText({
       new_job: '취업이나 더 나은 조건의 이직은 요구 사유가 돼요.',
       debt_down: '빚이 줄어든 것은 요구 사유가 돼요.',
       assets_up: '재산이 늘어난 것은 요구 사유가 돼요.',
-      no_change: '대출을 받은 뒤 나아진 점이 없어요.',
+      no_change: '대출을 받은 뒤 나아졌다고 알려 주신 점은 없어요.',
     },
     cautions: {
       overdue: '이 대출은 연체 중이라 거절되기 쉬워요. 밀린 금액부터 갚아 주세요.',
@@ -68,7 +68,7 @@ export const resultText = defineText({
       new_job: 'A first or better job is a ground to ask.',
       debt_down: 'Less debt is a ground to ask.',
       assets_up: 'More assets are a ground to ask.',
-      no_change: 'Nothing has improved since you took the loan.',
+      no_change: 'You reported no improvement since you took the loan.',
     },
     cautions: {
       overdue: 'This loan is overdue, so a request may well be refused. Pay the arrears first.',

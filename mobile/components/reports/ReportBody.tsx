@@ -42,7 +42,9 @@ export function ReportBody({ content }: { content: ReportContent }): ReactElemen
         {content.tips.map((tip, index) => (
           <Inline key={index} gap="md" align="flex-start">
             <Badge label={String(index + 1)} tone="primary" />
-            <Text selectable>{tip}</Text>
+            <Stack grow>
+              <Text selectable>{tip}</Text>
+            </Stack>
           </Inline>
         ))}
       </Card>

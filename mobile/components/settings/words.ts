@@ -3,6 +3,7 @@ import { defineText } from '@/utils/text';
 export const settingsText = defineText({
   ko: {
     title: '설정',
+    myAccount: '내 계정',
     permissions: '권한',
     permissionsAbout: '전화, 저장공간',
     consents: '동의 관리',
@@ -21,6 +22,7 @@ export const settingsText = defineText({
   },
   en: {
     title: 'Settings',
+    myAccount: 'My account',
     permissions: 'Permissions',
     permissionsAbout: 'Phone and storage',
     consents: 'Consents',

@@ -1,7 +1,9 @@
-import { replyInput, type ReplyInput } from '@csf/contract/inquiries/schemas';
+import { replyInput, type InquiryThread, type ReplyInput } from '@csf/contract/inquiries/schemas';
+import { useState } from 'react';
 import { agentText } from '@/components/agent/words';
 import { showToast } from '@/components/base/Toast';
 import { useSendReplyMutation } from '@/services/api/agent';
+import { isFailure, isRefusal } from '@/services/http/failure';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 
@@ -10,12 +12,17 @@ interface ReplyForm {
   send: () => Promise<void>;
 }
 
-export function useReplyForm(id: string): ReplyForm {
+export function useReplyForm({ id, replies }: InquiryThread): ReplyForm {
   const text = useText(agentText);
   const form = useSchemaForm(replyInput, { body: '' });
   const [sendReply] = useSendReplyMutation();
-  const send = form.submit(async (body) => {
-    await sendReply({ params: { id }, body }).unwrap();
+  // Held while a send's outcome is unknown: its retry must be the same request, or it goes twice.
+  const [seenAtSend, setSeenAtSend] = useState<number>();
+  const send = form.submit(async ({ body }) => {
+    const repliesSeen = seenAtSend ?? replies.length;
+    const { error } = await sendReply({ params: { id }, body: { body, repliesSeen } });
+    setSeenAtSend(isFailure(error) && !isRefusal(error) ? repliesSeen : undefined);
+    if (error) throw error;
     form.reset();
     showToast(text.replySent);
   });

@@ -1,3 +1,4 @@
+import { isSameContent } from '@csf/contract/reports/content';
 import {
   reportContentInput,
   type ReportContent,
@@ -9,6 +10,8 @@ import { showToast } from '@/components/base/Toast';
 import { usePublishReportMutation, useSaveReportDraftMutation } from '@/services/api/agent';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
+import { textSetAside } from '@/store/drafts';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 export type ReportForm = SchemaForm<ReportContent, ReportContent>;
 
@@ -23,27 +26,43 @@ interface ReportEditor {
   unsaved: ReportContent | undefined;
 }
 
-function contentOf({ factors, tips, agentNote }: ReportDraft): ReportContent {
-  return { factors, tips, agentNote: agentNote ?? '' };
+function contentOf({ factors, tips, agentNote }: ReportContent): ReportContent {
+  return {
+    factors: factors.map((factor) => ({ ...factor })),
+    tips: [...tips],
+    agentNote: agentNote ?? '',
+  };
 }
 
 /** `latest` follows the server, while the form stays on the revision that it started from. */
 export function useReportEditor(latest: ReportDraft): ReportEditor {
   const text = useText(agentText);
   const form = useSchemaForm(reportContentInput, contentOf(latest));
-  const [revision, setRevision] = useState(latest.revision);
-  const [setAside, keep] = useState<ReportContent>();
+  const dispatch = useAppDispatch();
+  const [startedFrom, setStartedFrom] = useState(latest.revision);
+  const [sent, setSent] = useState<ReportContent>();
+  const setAside = useAppSelector((state) => state.drafts.setAside[latest.id]);
   const [saveDraft] = useSaveReportDraftMutation();
   const [publishReport] = usePublishReportMutation();
   const { isDirty } = form.formState;
   const params = { id: latest.id };
+  // A save whose reply was lost comes back as a newer draft, which is this agent's own.
+  const isOwn = sent !== undefined && isSameContent(latest, sent);
+  const revision = isOwn ? Math.max(latest.revision, startedFrom) : startedFrom;
+
+  function keep(content: ReportContent | undefined): void {
+    // A copy, since the store freezes what it is given.
+    dispatch(textSetAside({ id: latest.id, content: content && contentOf(content) }));
+  }
 
   function startFrom(draft: ReportDraft): void {
     form.reset(contentOf(draft));
-    setRevision(draft.revision);
+    setStartedFrom(draft.revision);
   }
 
   async function saveContent(content: ReportContent): Promise<number> {
+    setStartedFrom(revision);
+    setSent(content);
     const saved = await saveDraft({ params, body: { ...content, revision } }).unwrap();
     startFrom(saved);
     return saved.revision;

@@ -1,4 +1,5 @@
 import type { ApiClient, CallOptions } from '@csf/contract/client';
+import { createAction } from '@reduxjs/toolkit';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { toFailure, type Failure } from '@/services/http/failure';
 import { selectLanguage } from '@/store/device';
@@ -7,7 +8,10 @@ import type { AppDispatch, AppThunk } from '@/store/store';
 type Call = (client: ApiClient, options: CallOptions) => Promise<unknown>;
 type Outcome = { data: unknown } | { error: Failure };
 
-export type BaseQuery = BaseQueryFn<Call, unknown, Failure>;
+export type BaseQuery = BaseQueryFn<Call, unknown, Failure, { erases?: boolean }>;
+
+/** The server has erased something of the member's, which an earlier reply may still hold. */
+export const recordsErased = createAction('cache/recordsErased');
 
 function perform(call: Call, signal: AbortSignal): AppThunk<Promise<Outcome>> {
   return async (_dispatch, getState, { client }) => {
@@ -19,7 +23,9 @@ function perform(call: Call, signal: AbortSignal): AppThunk<Promise<Outcome>> {
   };
 }
 
-export const baseQuery: BaseQuery = (call, context) => {
+export const baseQuery: BaseQuery = async (call, context, options) => {
   const dispatch: AppDispatch = context.dispatch;
-  return dispatch(perform(call, context.signal));
+  const outcome = await dispatch(perform(call, context.signal));
+  if (options?.erases && 'data' in outcome) dispatch(recordsErased());
+  return outcome;
 };

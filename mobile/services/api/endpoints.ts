@@ -60,6 +60,9 @@ export function routeQuery<Key extends RouteKey, Tag extends string>(
   return build.query<ReplyOf<Key>, ArgOf<Key>>({ ...options, query: (arg) => callOf(route, arg) });
 }
 
+/** Neither a notice nor an approval shows in a stored reply other than Home's. */
+const ERASING = /^(DELETE (?!\/notices|\/approvals)|PUT \/consents)/;
+
 /** A write. Its trigger takes the route's `{ params, body }`. */
 export function routeMutation<Key extends RouteKey, Tag extends string>(
   build: Builder<Tag>,
@@ -68,6 +71,7 @@ export function routeMutation<Key extends RouteKey, Tag extends string>(
 ): RouteMutation<Key, Tag> {
   return build.mutation<ReplyOf<Key>, ArgOf<Key>>({
     ...options,
+    extraOptions: { erases: ERASING.test(route) },
     query: (arg) => callOf(route, arg),
   });
 }

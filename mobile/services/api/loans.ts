@@ -1,7 +1,7 @@
 import { api } from './api';
 import { routeMutation, routeQuery } from './endpoints';
 
-const loansApi = api.injectEndpoints({
+export const loansApi = api.injectEndpoints({
   endpoints: (build) => ({
     loans: routeQuery(build, 'GET /loans', { providesTags: ['Credit', 'Assets'] }),
     addLoan: routeMutation(build, 'POST /loans', { invalidatesTags: ['Assets'] }),

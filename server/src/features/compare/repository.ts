@@ -27,10 +27,7 @@ function owned(member: Account, id: string): SQL | undefined {
   return and(eq(comparisons.memberId, member.id), eq(comparisons.id, id));
 }
 
-function openWithBestOffers(
-  { vault }: Account,
-  { id, sealed, createdAt }: Row,
-): SavedComparison {
+function openWithBestOffers({ vault }: Account, { id, sealed, createdAt }: Row): SavedComparison {
   const { bestOffers, ...outline } = vault.open(sealed, comparisons, id);
   return { id, outline, offers: bestOffers, createdAt };
 }

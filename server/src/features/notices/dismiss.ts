@@ -18,7 +18,8 @@ export function markRead(
   call: MemberCall<{ hadNotice: boolean }>,
   targetId: string,
 ): Promise<{ hadNotice: boolean }> {
-  const isRead = (notice: Notice): boolean => notice.targetId === targetId && NEWS.includes(notice.kind);
+  const isRead = (notice: Notice): boolean =>
+    notice.targetId === targetId && NEWS.includes(notice.kind);
   return call.commit(async (tx, member) => ({
     hadNotice: await removeNotices(call.context, tx, member, isRead),
   }));

@@ -89,7 +89,13 @@ describe('deposits and savings', () => {
       { ...key('ours'), fin_co_no: '0014674', kor_co_nm: '주식회사 케이뱅크' },
       { ...key('theirs'), fin_co_no: '0010022', kor_co_nm: '전북은행' },
     ];
-    await load(fssFile('D', banks.map((bank) => baseRow(bank)), banks.map((bank) => savingOption(bank))));
+    await load(
+      fssFile(
+        'D',
+        banks.map((bank) => baseRow(bank)),
+        banks.map((bank) => savingOption(bank)),
+      ),
+    );
     for (const q of ['K bank', 'kbank', 'our K Bank']) expect(await names({ q })).toEqual(['ours']);
   });
 

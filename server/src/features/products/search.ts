@@ -58,7 +58,9 @@ function joinable({ age, today }: Match): SQL {
 
 function conditions(query: ProductQuery, match: Match, rate: SQL): SQL | undefined {
   const { kind, institutionId, institutionKind, termMonths, minRate, maxRate } = query;
-  const words = cleanText(query.q ?? '').split(' ').map(searchKey);
+  const words = cleanText(query.q ?? '')
+    .split(' ')
+    .map(searchKey);
   const hasTerm = kind !== 'loan' && termMonths !== undefined;
   return and(
     eq(products.kind, kind),

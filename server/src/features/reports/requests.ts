@@ -1,9 +1,11 @@
 import { draftReport } from '@csf/contract/reports/draft';
 import { type Report, reportBasis, type ReportDraft } from '@csf/contract/reports/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
+import { routes } from '@csf/contract/routes';
 import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
+import { requireAccess } from '../../platform/members/access';
 import { withMember } from '../../platform/members/member';
 import { loadSummaries } from '../../platform/summaries';
 import { checkScore, creditFileOf } from '../credit/service';
@@ -25,7 +27,14 @@ export async function requestReport(call: MemberCall<Report>): Promise<Report> {
     context,
     member: call.member,
     signal,
-    commit: async (work) => found(await withMember(context, call.member.id, work)),
+    // A write of its own, since the draft is made from what it stores.
+    commit: async (work) =>
+      found(
+        await withMember(context, call.member.id, (tx, member) => {
+          requireAccess(member, routes['POST /reports']);
+          return work(tx, member);
+        }),
+      ),
   });
   const file = creditFileOf(await loadSummaries(context, context.db, call.member));
   const draft: ReportDraft = {

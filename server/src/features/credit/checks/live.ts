@@ -12,13 +12,11 @@ import { allowsChecks, lateCheckJob } from './background';
 /** How long one bureau's answer waits for the other's, so that the two are stored together. */
 const PATIENCE_MS = 1000;
 
+type CheckCall = Pick<MemberCall<CheckOutcome>, 'context' | 'member' | 'signal' | 'commit'>;
 type Write = (tx: Db, member: Member) => Promise<void>;
 
 /** A write that the reply does not depend on, and that a failed request keeps. */
-async function writeAside(
-  { context, member }: MemberCall<CheckOutcome>,
-  write: Write,
-): Promise<void> {
+async function writeAside({ context, member }: CheckCall, write: Write): Promise<void> {
   await withMember(context, member.id, async (tx, locked) => {
     if (allowsChecks(locked)) await write(tx, locked);
   });
@@ -59,7 +57,7 @@ function noteFailures(context: Context, answers: (Answer | undefined)[]): Write 
 }
 
 /** Asks the bureaus side by side. The reply, or the error, is the main one's. */
-export async function checkScore(call: MemberCall<CheckOutcome>): Promise<CheckOutcome> {
+export async function checkScore(call: CheckCall): Promise<CheckOutcome> {
   const { context } = call;
   const [main, second] = bureausOf(context);
   const askedMain = ask(context, call.member, main, call.signal);

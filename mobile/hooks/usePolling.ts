@@ -6,8 +6,8 @@ import { useOnline } from './useOnline';
 
 const INTERVAL_MS = 10_000;
 
-/** Asks again now and then, for as long as an agent's answer may arrive while the member watches. */
-export function useAwaitingAgent({ refetch }: QueryResult, isWaiting: boolean): void {
+/** Asks again now and then, for as long as something may arrive while the screen is watched. */
+export function usePolling({ refetch }: QueryResult, isWaiting: boolean): void {
   const isFocused = useIsFocused();
   const isOnline = useOnline();
   useEffect(() => {
