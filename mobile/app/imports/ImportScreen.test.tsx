@@ -126,11 +126,12 @@ test('a plain file is previewed with no question, saved, listed and undone', asy
 
   await press('Save');
   expect(screen.getByText('21 transactions imported')).toBeOnTheScreen();
-  await press('See your imports');
+  await press('Import more files');
   await press('Undo kbank.xlsx');
   await press('Undo the import');
   expect(client.requests('DELETE /imports/:id')).toEqual([{ params: { id: 'kbank.xlsx' } }]);
   expect(screen.queryByText('kbank.xlsx')).toBeNull();
+  expect(screen.getByText('The import was undone')).toBeOnTheScreen();
 });
 
 test('one password opens every file that shares it, and overlapping rows are new once', async () => {

@@ -28,7 +28,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     const footer = (
       <>
         <Button label={text.toHome} onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
-        <Button variant="text" label={text.done} onPress={flow.startOver} />
+        <Button variant="text" label={text.importMore} onPress={flow.startOver} />
       </>
     );
     return (

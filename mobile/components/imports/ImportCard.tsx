@@ -26,10 +26,13 @@ export function ImportCard({ record }: { record: ImportRecord }): ReactElement |
   const [isAsking, setAsking] = useState(false);
   if (undoing.isSuccess) return null;
 
-  const undo = (): Promise<void> =>
+  function undo(): void {
+    // Closed first, since a toast shown in the sheet would go with it.
+    setAsking(false);
     undoImport({ params: { id: record.id } })
       .unwrap()
-      .then(() => showToast(text.undone, 'success'), toastFailure);
+      .then(() => showToast(text.undone), toastFailure);
+  }
   const heading = (
     <Row
       leading={<SourceMark institutionId={record.institutionId} isApp={record.kind === 'app'} />}
@@ -56,6 +59,7 @@ export function ImportCard({ record }: { record: ImportRecord }): ReactElement |
           label={text.undo}
           aria-label={text.undoNamed(record.fileName)}
           needsNetwork
+          loading={undoing.isLoading}
           onPress={() => setAsking(true)}
         />
       </Inline>
@@ -66,7 +70,6 @@ export function ImportCard({ record }: { record: ImportRecord }): ReactElement |
         confirmLabel={text.confirmUndo}
         destructive
         needsNetwork
-        loading={undoing.isLoading}
         onConfirm={undo}
         onClose={() => setAsking(false)}
       >
