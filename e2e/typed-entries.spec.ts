@@ -34,7 +34,12 @@ test('with no provider, a typed score and a typed loan are kept, used, changed a
 
   await button(page, 'Manage').click();
   await expect(page.getByText('60.0%')).toBeVisible();
-  await expect(page.getByText(/^Typed by you on/)).toBeVisible();
+  await expect(
+    page
+      .getByText(/^Typed by you · as of/)
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible();
   await screenshot(page, 'typed-loan');
   await button(page, /^Check for a rate cut/).click();
   await button(page, 'Run the diagnosis').click();

@@ -149,7 +149,7 @@ describe('the newer source', () => {
           outstanding: 5_000_000,
           rate: 5.2,
           nextDueDate: null,
-          freshness: { asOf: '2027-01-20T03:00:00.000Z', gaps: [] },
+          freshness: { asOfBySource: { bureau: '2027-01-20T03:00:00.000Z' }, gaps: [] },
         },
       ],
       freshness: { gaps: [{ kind: 'expired' }] },

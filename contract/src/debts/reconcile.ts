@@ -96,6 +96,7 @@ export function reconcile({ id, claims }: Pairing): Loan | null {
     freshness: {
       sources: [...new Set(open.map(({ source }) => source.kind))].sort(),
       asOf: newest.asOf,
+      asOfBySource: { [newest.source.kind]: newest.asOf },
       gaps: newest.source.gaps,
     },
   };

@@ -35,7 +35,7 @@ test('with no bureau, an empty list leads to the form, and the saved loan is the
       body: { principal: 15_000_000, outstanding: 9_260_400, rate: null, startDate: '2025-03-10' },
     },
   ]);
-  expect(screen.getByText('Typed by you on Jan 6, 2027.')).toBeOnTheScreen();
+  expect(screen.getAllByText('Typed by you · as of Jan 6, 2027')).toHaveLength(2);
 });
 
 test('a refusal is shown, and what was typed stays', async () => {
@@ -72,7 +72,7 @@ test('a change keeps the fields that were not touched', async () => {
 
 test("a file's loan is marked as one, and can be closed", async () => {
   const { client, currentRoute } = await showLoans([FILED]);
-  expect(await screen.findByText('From a file, as of Jan 6, 2027.')).toBeOnTheScreen();
+  expect(await screen.findAllByText('Banksalad · as of Jan 6, 2027')).toHaveLength(2);
   await press(/^Edit/);
   await press('Mark as repaid');
   await press('It is repaid');

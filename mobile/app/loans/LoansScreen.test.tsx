@@ -63,8 +63,17 @@ test('the total is as old as its oldest loan, and a loan that could not be updat
   const gaps = [{ kind: 'expired' as const, linkId: 'link', institutionId: 'k-bank' }];
   const freshness = { sources: ['link' as const], asOf: '2026-10-28T03:00:00.000Z', gaps };
   await show([aLoan(), aLoan({ id: 'old', source: 'link', freshness })]);
-  expect(await screen.findByText(/^As of Oct 28, 2026 · a lender/)).toBeOnTheScreen();
-  expect(screen.getByText(/as of Oct 28, 2026. We could not update it/)).toBeOnTheScreen();
+  expect(await screen.findByText(/oldest part as of Oct 28, 2026/)).toBeOnTheScreen();
+  expect(screen.getAllByText('A link has expired')).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Reconnect' })).toBeOnTheScreen();
+});
+
+test('a typed balance that has grown old leads to its own form', async () => {
+  const freshness = { sources: ['typed' as const], asOf: '2026-07-01T03:00:00.000Z', gaps: [] };
+  const { currentRoute } = await show([aLoan(), aLoan({ id: 'old', source: 'typed', freshness })]);
+  fireEvent.press(await screen.findByRole('button', { name: 'Update the amount' }));
+  await screen.findByText('Change a loan');
+  expect(currentRoute()).toMatchObject({ name: 'LoanForm', params: { id: 'old' } });
 });
 
 test('a rate that rounds to 100.0% has what is left beside it', async () => {

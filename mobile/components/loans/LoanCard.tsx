@@ -5,6 +5,7 @@ import type { ManagedLoan } from '@csf/contract/loans/schemas';
 import { formatPercent } from '@csf/contract/money/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import { Badge } from '@/components/base/Badge';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
@@ -50,22 +51,6 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
   );
 }
 
-function Provenance({ loan }: { loan: ManagedLoan }): ReactElement {
-  const text = useText(loansText);
-  const format = useFormat();
-  const { source, freshness, overdueIsEstimate } = loan;
-  const notes = [
-    freshness.asOf && text.asOf[source](format.day(freshness.asOf)),
-    freshness.gaps.length > 0 && text.notCurrent,
-    overdueIsEstimate && (source === 'typed' ? text.typedLateHelp : text.estimateHelp),
-  ];
-  return (
-    <Text variant="caption" color={freshness.gaps.length > 0 ? 'warning' : 'subtle'}>
-      {notes.filter(Boolean).join(' ')}
-    </Text>
-  );
-}
-
 export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
   const nameOf = useInstitutionName();
   const text = useText(loansText);
@@ -97,7 +82,12 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         <Fact label={text.monthlyPayment} value={format.won(loan.monthlyPayment)} />
       )}
       {loan.maturityDate && <Fact label={text.maturity} value={format.day(loan.maturityDate)} />}
-      <Provenance loan={loan} />
+      {overdueIsEstimate && (
+        <Text variant="caption" color="subtle">
+          {loan.source === 'typed' ? text.typedLateHelp : text.estimateHelp}
+        </Text>
+      )}
+      <AsOf freshness={loan.freshness} brief="all" />
       <Inline wrap justify="flex-end">
         {isEditable(loan) && (
           <Button

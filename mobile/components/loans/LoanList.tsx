@@ -1,11 +1,12 @@
 import type { ReplyOf } from '@csf/contract/client';
 import { isOverdue } from '@csf/contract/loans/overdue';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
-import { Text } from '@/components/base/Text';
 import { Total } from '@/components/cards/Total';
-import { useFormat } from '@/hooks/useFormat';
+import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import { LoanCard } from './LoanCard';
 import { NoLoans, UncheckedLoansNotice } from './NoLoans';
@@ -18,19 +19,21 @@ export function LoanList({
   bureauChecked,
 }: ReplyOf<'GET /loans'>): ReactElement {
   const text = useText(loansText);
-  const format = useFormat();
+  const { navigate } = useNavigation();
+  const check = useScoreCheck(undefined);
   if (items.length === 0) return <NoLoans bureauChecked={bureauChecked} />;
-  const hasGaps = freshness.gaps.length > 0;
   const overdueCount = items.filter(isOverdue).length;
+
+  function editOldestTyped(): void {
+    const oldest = freshness.asOfBySource?.typed ?? freshness.asOf;
+    navigate('LoanForm', { id: items.find((loan) => loan.freshness.asOf === oldest)?.id });
+  }
+
   return (
     <>
       <Card>
         <Total label={text.owed(items.length)} won={outstanding} />
-        {freshness.asOf && (
-          <Text variant="caption" color={hasGaps ? 'warning' : 'subtle'}>
-            {(hasGaps ? text.partTotalAsOf : text.totalAsOf)(format.day(freshness.asOf))}
-          </Text>
-        )}
+        <AsOf freshness={freshness} renew={{ typed: editOldestTyped, bureau: check.run }} />
       </Card>
       {overdueCount > 0 && (
         <Banner tone="danger" title={text.overdueTitle(overdueCount)} message={text.overdueHelp} />

@@ -4,8 +4,6 @@ export const loansText = defineText({
   ko: {
     title: '대출 관리',
     owed: (count: number) => `대출 ${count}건의 남은 금액`,
-    totalAsOf: (day: string) => `${day} 기준`,
-    partTotalAsOf: (day: string) => `${day} 기준 · 새 정보를 받지 못한 금융회사가 있어요`,
     overdueTitle: (count: number) => `연체된 대출이 ${count}건 있어요`,
     overdueHelp:
       '10만 원 이상이 5영업일 이상 밀리면 다른 금융회사에도 알려져 점수가 내려갈 수 있어요. 되도록 빨리 갚아 주세요.',
@@ -24,14 +22,6 @@ export const loansText = defineText({
     unknown: '정보 없음',
     monthlyPayment: '한 달에 내는 금액',
     maturity: '만기일',
-    asOf: {
-      bureau: (day: string) => `${day}에 신용평가사가 알려 준 정보예요.`,
-      link: (day: string) => `${day}에 금융회사가 알려 준 정보예요.`,
-      both: (day: string) => `${day} 기준이에요.`,
-      typed: (day: string) => `${day}에 직접 입력한 정보예요.`,
-      file: (day: string) => `${day} 기준 파일에서 가져온 정보예요.`,
-    },
-    notCurrent: '그 뒤로는 새 정보를 받지 못했어요.',
     typedLateHelp: '밀린 돈을 냈다면 다음 납입일을 고쳐 주세요.',
     add: '대출 추가',
     addByHand: '직접 입력하기',
@@ -52,8 +42,6 @@ export const loansText = defineText({
   en: {
     title: 'Loan manager',
     owed: (count) => (count === 1 ? 'Left to repay on 1 loan' : `Left to repay on ${count} loans`),
-    totalAsOf: (day) => `As of ${day}`,
-    partTotalAsOf: (day) => `As of ${day} · a lender could not be updated`,
     overdueTitle: (count) => (count === 1 ? '1 loan is overdue' : `${count} loans are overdue`),
     overdueHelp:
       'Once ₩100,000 or more is 5 business days late, other lenders are told and your score can fall. Pay as soon as you can.',
@@ -72,14 +60,6 @@ export const loansText = defineText({
     unknown: 'Not known',
     monthlyPayment: 'Monthly payment',
     maturity: 'Ends',
-    asOf: {
-      bureau: (day) => `From the credit bureau, as of ${day}.`,
-      link: (day) => `From the lender, as of ${day}.`,
-      both: (day) => `As of ${day}.`,
-      typed: (day) => `Typed by you on ${day}.`,
-      file: (day) => `From a file, as of ${day}.`,
-    },
-    notCurrent: 'We could not update it since.',
     typedLateHelp: 'Once you have paid, change the due date.',
     add: 'Add a loan',
     addByHand: 'Type one in',
