@@ -7,12 +7,12 @@ import {
   defineExport,
   institutionWords,
   SOURCE_WORDS,
-} from '../../../platform/export-part';
-import { asAccount, freshnessOf } from '../accounts/present';
-import { loadPairings } from '../accounts/repository';
-import { loadTargets } from '../accounts/targets-repository';
-import { loadLedger } from '../books';
-import { everyEntry } from '../days/merged';
+} from '../../platform/export-part';
+import { asAccount, freshnessOf } from './accounts/present';
+import { loadPairings } from './accounts/repository';
+import { loadTargets } from './accounts/targets-repository';
+import { loadLedger } from './books';
+import { everyEntry } from './days/merged';
 import {
   cardTargets,
   historyDays,
@@ -20,8 +20,8 @@ import {
   ledgerHoldings,
   ledgerPairings,
   ledgerSources,
-} from '../tables';
-import { KIND_WORDS, STATE_WORDS, typeWords } from './words';
+} from './tables';
+import { KIND_WORDS, STATE_WORDS, typeWords } from './export-words';
 
 interface Held {
   id: string;

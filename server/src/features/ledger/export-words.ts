@@ -1,7 +1,7 @@
 import type { AccountKind, AccountState } from '@csf/contract/accounts/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
 import type { CardFacts } from '@csf/contract/ledger/holdings';
-import type { Words } from '../../../platform/export-part';
+import type { Words } from '../../platform/export-part';
 
 export const KIND_WORDS: Record<AccountKind | CardFacts['kind'], Words> = {
   deposit: { ko: '입출금', en: 'Deposit' },
