@@ -22,6 +22,8 @@ const CHANGED = [
   /^expired .*\.(loan: 2500000 -> 6500000|netWorth: -2162000 -> -6162000)$/,
   // Its link expired within the only month of spending, and part of a month is not averaged.
   /^expired GET \/cards\/recommend \.(status: .* -> "no_spending"|\w+\.length: \d -> 0)$/,
+  // The plan no longer suggests sending records during an arrear, when the bureau refuses them.
+  /^expired GET \/raise\/overview \.plan\.length: 3 -> 2$/,
   // A total is as old as its oldest link, and was dated by its newest.
   /^full .*(assets|totals)\.lastSyncAt: .* -> "2027-03-10T02:40:00.325Z"$/,
 ];
