@@ -24,6 +24,8 @@ const CHANGED = [
   /^expired GET \/cards\/recommend \.(status: .* -> "no_spending"|\w+\.length: \d -> 0)$/,
   // The plan no longer suggests sending records during an arrear, when the bureau refuses them.
   /^expired GET \/raise\/overview \.plan\.length: 3 -> 2$/,
+  // A purchase abroad has no won amount yet.
+  /^full GET \/cards(\/recommend)? \.coverage: "complete" -> "partial"$/,
   // A total is as old as its oldest link, and was dated by its newest.
   /^full .*(assets|totals)\.lastSyncAt: .* -> "2027-03-10T02:40:00.325Z"$/,
 ];
@@ -134,7 +136,7 @@ describe('when members come back first', () => {
     expect(await changesIn(released('expired', 'GET /accounts/:id/transactions'))).toEqual([]);
   });
 
-  test('a link syncs with its old tokens, and adds only what is new', async () => {
+  test('a link syncs with its old tokens, and adds what is new or was missed', async () => {
     const customer = new Customer(harness, restored.member('full'));
     const { accounts } = await customer.detail();
     const { id } = accounts.find(({ name }) => name === '입출금통장');
@@ -145,7 +147,9 @@ describe('when members come back first', () => {
     await harness.runJobs(6);
 
     const [added, ...rest] = await customer.history(id);
-    expect([added.amount, rest]).toEqual([-7_700, before]);
+    // The first release read only a week again, and this salary was posted later than that.
+    const [missed] = rest.splice(rest.findIndex(({ id }) => id === '2027-02-25_0'), 1);
+    expect([added.amount, missed.amount, rest]).toEqual([-7_700, 3_200_000, before]);
     expect((await customer.detail()).accounts.map((account) => account.id)).toEqual(
       accounts.map((account) => account.id),
     );

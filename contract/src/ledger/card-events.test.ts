@@ -31,6 +31,11 @@ describe('entriesOfEvents', () => {
     ['a cancellation beside its approval', [cancelled(50_000), approved], ['0 cancelled']],
     ['a cancellation in place of its approval', [cancelled(50_000)], ['0 cancelled']],
     ['a correction in place of its approval', [corrected], ['54000 corrected']],
+    [
+      'a negative approval',
+      [approved, { ...approved, amount: -20_000 }],
+      ['50000 approved', '-20000 refund'],
+    ],
     ['a partial refund', [approved, cancelled(20_000)], ['30000 partly_refunded']],
     [
       'refunds that add up to the whole',
@@ -76,15 +81,25 @@ describe('mergeEvents', () => {
     const allAndSome = events.chain((all) => fc.tuple(fc.constant(all), fc.shuffledSubarray(all)));
     fc.assert(
       fc.property(allAndSome, ([all, some]) => {
-        expect(mergeEvents(all, some)).toHaveLength(all.length);
-        expect(mergeEvents(some, all)).toHaveLength(all.length);
+        expect(mergeEvents(all, some, () => false)).toHaveLength(all.length);
+        expect(mergeEvents(some, all, () => true)).toHaveLength(all.length);
       }),
       { seed: 4 },
     );
   });
 
+  it.each<[string, CardEvent[], CardEvent[], number[]]>([
+    ['a withdrawn approval', [approved], [], []],
+    ['a withdrawn cancellation', [approved, cancelled(50_000)], [approved], [50_000]],
+    ['a restated approval', [approved], [{ ...approved, amount: 55_000 }], [55_000]],
+    ['a partial refund in place of its approval', [approved], [cancelled(20_000)], [30_000]],
+  ])('follows %s when the day is read again', (_, stored, fetched, expected) => {
+    const events = mergeEvents(stored, fetched, () => true);
+    expect(purchasesOf(entriesOfEvents(events)).map(({ amount }) => amount)).toEqual(expected);
+  });
+
   it('takes up a merchant name that a wider consent reveals', () => {
-    expect(mergeEvents([approved], [{ ...approved, merchant: '카페' }])).toMatchObject([
+    expect(mergeEvents([approved], [{ ...approved, merchant: '카페' }], () => true)).toMatchObject([
       { merchant: '카페' },
     ]);
   });

@@ -11,12 +11,15 @@ export interface CardEvent {
   approvedOn: string;
   approvedTime: string;
   currency: string;
+  /** Negative for an approval that gives money back. */
   amount: number;
   correctedAmount?: number | undefined;
   /** Abroad, where the issuer fixes it at approval. */
   wonAmount?: number | undefined;
   merchant?: string | undefined;
   instalments?: number | undefined;
+  /** Marks a purchase abroad that was charged in won. */
+  isAbroad?: true | undefined;
 }
 
 const THOUSANDTHS = 1000;
@@ -31,12 +34,36 @@ function eventKey(event: CardEvent): string {
   return [purchaseKey(event), type, day, time, amount, correctedAmount].join('|');
 }
 
+export function isAbroad(event: CardEvent): boolean {
+  return event.isAbroad ?? (event.currency !== WON || event.wonAmount !== undefined);
+}
+
+function approvalsOf(events: CardEvent[] = []): number {
+  return events.filter(({ type }) => type === 'approved').length;
+}
+
 /**
- * Adds what the issuer has just said to what it said before. Events that look alike are counted,
- * not merged, so real twins stay two and a row read twice stays one.
+ * Joins what the issuer has just said to what it said before. An event that was asked for and did
+ * not come was withdrawn or restated, but for an approval in whose place a change is sent. Events
+ * that look alike are counted, not merged, so real twins stay two and a row read twice stays one.
  */
-export function mergeEvents(stored: CardEvent[], fetched: CardEvent[]): CardEvent[] {
-  const merged = groupBy(stored, eventKey);
+export function mergeEvents(
+  stored: CardEvent[],
+  fetched: CardEvent[],
+  wasAskedFor: (event: CardEvent) => boolean,
+): CardEvent[] {
+  if (stored.length === 0) return fetched;
+  const standing = [...stored.filter((event) => !wasAskedFor(event)), ...fetched];
+  const [before, after] = [groupBy(stored, purchaseKey), groupBy(standing, purchaseKey)];
+  function isStoodInFor(event: CardEvent): boolean {
+    const told = after.get(purchaseKey(event)) ?? [];
+    const isChanged = told.length > approvalsOf(told);
+    const isShort = approvalsOf(told) < approvalsOf(before.get(purchaseKey(event)));
+    return event.type === 'approved' && isChanged && isShort;
+  }
+
+  const kept = stored.filter((event) => !wasAskedFor(event) || isStoodInFor(event));
+  const merged = groupBy(kept, eventKey);
   for (const [key, alike] of groupBy(fetched, eventKey)) {
     if (alike.length >= (merged.get(key)?.length ?? 0)) merged.set(key, alike);
   }
@@ -54,7 +81,7 @@ interface Standing {
 
 function wonRateOf({ currency, wonAmount = 0 }: CardEvent, charged: number): number {
   if (currency === WON) return 1;
-  return charged === 0 ? 0 : wonAmount / charged;
+  return charged === 0 ? 0 : wonAmount / Math.abs(charged);
 }
 
 function applyChange(standing: Standing, change: CardEvent): void {
@@ -66,7 +93,8 @@ function applyChange(standing: Standing, change: CardEvent): void {
     return;
   }
   // A full cancellation may quote the first amount even after a correction raised it.
-  const refunded = change.amount === standing.original.amount ? standing.net : change.amount;
+  const isFull = change.amount === Math.abs(standing.original.amount);
+  const refunded = isFull ? standing.net : change.amount;
   standing.net = Math.max(0, Math.round((standing.net - refunded) * THOUSANDTHS) / THOUSANDTHS);
   standing.status = standing.net === 0 ? 'cancelled' : 'partly_refunded';
 }

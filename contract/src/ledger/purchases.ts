@@ -32,6 +32,11 @@ export function wonSpent(entry: Entry): number {
   return entry.currency === WON ? netOf(entry) : 0;
 }
 
+/** Of a purchase abroad that costs something, and whose won amount is still to come. */
+export function awaitsWon(entry: Entry): boolean {
+  return entry.currency !== WON && netOf(entry) !== 0;
+}
+
 function statusOf(entry: Entry): Purchase['status'] {
   if (entry.isVoid) return 'cancelled';
   if (entry.amount > 0) return 'refund';

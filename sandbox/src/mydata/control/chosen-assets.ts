@@ -14,6 +14,7 @@ export const chosenEntry = z.object({
   memo: z.string().default('이체'),
   currency: z.string().length(3).default(WON),
   numbered: z.boolean().default(true),
+  number: z.string().max(64).optional(),
 });
 
 export const chosenPurchase = z.object({
@@ -92,7 +93,7 @@ function nextSerial({ edits }: Editing): number {
 
 export function entryFrom(chosen: z.output<typeof chosenEntry>, editing: Editing): Entry {
   const { numbered, at = editing.now, ...rest } = chosen;
-  const number = numbered ? `C${nextSerial(editing)}` : undefined;
+  const number = chosen.number ?? (numbered ? `C${nextSerial(editing)}` : undefined);
   return { ...rest, at, number, balance: 0, channel: '모바일' };
 }
 

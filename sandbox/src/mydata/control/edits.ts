@@ -16,11 +16,20 @@ export interface Bulk {
   until: number;
 }
 
+export interface Restatement {
+  amount?: number;
+  wonKnown?: boolean;
+}
+
 export interface AssetEdits {
   entries: Entry[];
   purchases: Purchase[];
   /** By approval number. */
   changes: Record<string, PurchaseChange>;
+  /** By approval number: what the issuer now says in place of what it first said. */
+  restated?: Record<string, Restatement>;
+  /** The approval numbers and entry numbers that the institution no longer lists. */
+  withdrawn?: string[];
   bulk?: Bulk;
   closedAt?: number;
 }
@@ -78,15 +87,25 @@ function bulkPurchase(index: number, at: number, amount: number, merchant: strin
   return { approvalNumber: String(80_000_000 + index), at, amount, merchant };
 }
 
+function restated(purchase: Purchase, restatement: Restatement | undefined): Purchase {
+  if (!restatement) return purchase;
+  const { abroad } = purchase;
+  const { amount = purchase.amount, wonKnown = abroad?.wonKnown ?? true } = restatement;
+  return { ...purchase, amount, abroad: abroad && { ...abroad, wonKnown } };
+}
+
 function edited(asset: Asset, edits: AssetEdits): Asset {
   const closedAt = edits.closedAt ?? asset.closedAt;
   if (asset.kind === 'loan') return { ...asset, closedAt };
+  const withdrawn = new Set<string | undefined>(edits.withdrawn);
   if (asset.kind === 'card') {
     const purchases = [
       ...asset.purchases,
       ...bulkRows(edits.bulk, bulkPurchase),
       ...edits.purchases,
     ]
+      .filter(({ approvalNumber }) => !withdrawn.has(approvalNumber))
+      .map((purchase) => restated(purchase, edits.restated?.[purchase.approvalNumber]))
       .map((purchase) => {
         const change = edits.changes[purchase.approvalNumber];
         return change ? { ...purchase, change } : purchase;
@@ -94,7 +113,7 @@ function edited(asset: Asset, edits: AssetEdits): Asset {
       .sort((first, second) => first.at - second.at);
     return { ...asset, closedAt, purchases };
   }
-  const own = [...asset.entries, ...edits.entries].map((entry) => ({ ...entry }));
+  const own = [...asset.entries, ...edits.entries].filter(({ number }) => !withdrawn.has(number)).map((entry) => ({ ...entry }));
   const account = { ...asset, closedAt, entries: [...bulkRows(edits.bulk, bulkEntry), ...own] };
   rebalance(account);
   return account;

@@ -28,6 +28,16 @@ function namedAsset(held: Asset[], body: unknown, kind?: Asset['kind']): string 
   return assetKey(asset);
 }
 
+/** The key of the asset that has a row with this number or approval number. */
+function holderOfRow(held: Asset[], body: unknown, number: string): string {
+  const holders = held.filter((asset) =>
+    asset.kind === 'card'
+      ? asset.purchases.some((it) => it.approvalNumber === number)
+      : asset.kind === 'deposit' && asset.entries.some((it) => it.number === number),
+  );
+  return namedAsset(holders, body);
+}
+
 type Edit = (editing: Editing, body: unknown, held: () => Asset[]) => void;
 
 const EDITS: Record<string, Edit> = {
@@ -54,11 +64,24 @@ const EDITS: Record<string, Edit> = {
     } = z
       .object({ approvalNumber: z.string(), at: instant.optional(), amount: z.int().optional() })
       .parse(body);
-    const cards = held().filter(
-      (asset) =>
-        asset.kind === 'card' && asset.purchases.some((it) => it.approvalNumber === approvalNumber),
-    );
-    editsOf(editing.edits, namedAsset(cards, body)).changes[approvalNumber] = { at, amount };
+    const rows = editsOf(editing.edits, holderOfRow(held(), body, approvalNumber));
+    rows.changes[approvalNumber] = { at, amount };
+  },
+  'POST /restate': (editing, body, held) => {
+    const { approvalNumber, ...restatement } = z
+      .object({
+        approvalNumber: z.string(),
+        amount: z.int().optional(),
+        wonKnown: z.boolean().optional(),
+      })
+      .parse(body);
+    const rows = editsOf(editing.edits, holderOfRow(held(), body, approvalNumber));
+    rows.restated = { ...rows.restated, [approvalNumber]: restatement };
+  },
+  'POST /withdraw': (editing, body, held) => {
+    const { number } = z.object({ number: z.string() }).parse(body);
+    const rows = editsOf(editing.edits, holderOfRow(held(), body, number));
+    rows.withdrawn = [...(rows.withdrawn ?? []), number];
   },
   'POST /close': (editing, body, held) => {
     editsOf(editing.edits, namedAsset(held(), body)).closedAt = editing.now;

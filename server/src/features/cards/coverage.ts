@@ -6,6 +6,7 @@ import type { LinkStatus } from '@csf/contract/links/schemas';
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import {
   type Book,
+  type CardSpending,
   feedStatus,
   freshnessOf,
   type Ledger,
@@ -25,23 +26,30 @@ export function purchasesFreshness(ledger: Ledger, card: Book, now: Date): Fresh
   return freshnessOf(ledger, told, now);
 }
 
+function reachesToday({ state, needsSignIn }: Book['newest'], isLinkActive: boolean): boolean {
+  return isLinkActive && !needsSignIn && state !== 'closed' && state !== 'failed';
+}
+
 /** The days of which anything is known. A working link is taken to reach today. */
 export function coveredDays(ledger: Ledger, card: Book, now: Date): Period[] {
-  const linked = linkStatusOf(ledger, card, now) === 'active' && linkedHolding(card)?.covered;
+  const holding = linkedHolding(card);
+  const isLinkActive = linkStatusOf(ledger, card, now) === 'active';
+  const linked = holding && reachesToday(holding, isLinkActive) && holding.covered;
   return joinPeriods(linked ? [...card.covered, { ...linked, to: seoulDay(now) }] : card.covered);
 }
 
-/** A working link is taken to reach today, and a closed card to have had no more to tell. */
+/** A working link is taken to reach today. One that has stopped saw only part of its last day. */
 function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
   return joinPeriods(
-    card.holdings.flatMap(({ source, state, covered, history, hasMissingRows }) => {
-      if (!covered || hasMissingRows || history.status !== 'complete') return [];
-      if (source !== 'link') return covered;
-      // A link that has stopped saw only part of its last day.
-      return {
-        ...covered,
-        to: isLinkActive || state === 'closed' ? today : addDays(covered.to, -1),
-      };
+    card.holdings.flatMap((holding) => {
+      const { source, state, asOf, covered, history } = holding;
+      if (holding.hasMissingRows || history.status !== 'complete') return [];
+      if (source !== 'link') return covered ?? [];
+      const goesOn = reachesToday(holding, isLinkActive);
+      const read = covered ? [{ ...covered, to: goesOn ? today : addDays(covered.to, -1) }] : [];
+      // An issuer tells nothing of a closed card, so its last days of use stay unread.
+      const closed = state === 'closed' && asOf ? [addDays(seoulDay(asOf), 1)] : [];
+      return [...read, ...closed.map((from) => ({ from, to: from > today ? from : today }))];
     }),
   );
 }
@@ -54,7 +62,7 @@ export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date): Cov
     const status = linkedHolding(card)?.history.status;
     if (isLinkActive && (status === 'waiting' || status === 'fetching')) return 'fetching';
     // A card that the member never shared, or closed before the link, is not theirs to miss.
-    if (card.covered.length === 0 && status === 'complete') return 'complete';
+    if (card.covered.length === 0 && !card.newest.asOf && status === 'complete') return 'complete';
     const isWhole = knownDays(card, isLinkActive, today).some(
       (known) => known.from <= from && known.to >= (to < today ? to : today),
     );
@@ -62,4 +70,9 @@ export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date): Cov
   });
   if (coverages.includes('fetching')) return 'fetching';
   return coverages.includes('partial') ? 'partial' : 'complete';
+}
+
+/** Known days do not make a whole sum while a purchase abroad has no won amount. */
+export function coverageOfSum(ofDays: Coverage, spending: readonly CardSpending[]): Coverage {
+  return ofDays === 'complete' && spending.some(({ awaitsWon }) => awaitsWon) ? 'partial' : ofDays;
 }

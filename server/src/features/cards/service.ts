@@ -1,2 +1,2 @@
-export { coverageOf, coveredDays, purchasesFreshness } from './coverage';
+export { coverageOf, coverageOfSum, coveredDays, purchasesFreshness } from './coverage';
 export { categorised } from './spending';

@@ -30,7 +30,7 @@ import {
   saveTarget,
   spendersIn,
 } from '../ledger/service';
-import { coverageOf, coveredDays, linkStatusOf, purchasesFreshness } from './coverage';
+import { coverageOf, coverageOfSum, coveredDays, linkStatusOf, purchasesFreshness } from './coverage';
 
 export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
   return spending.map(({ merchant, amount }) => ({ category: categoryOf(merchant), amount }));
@@ -95,7 +95,7 @@ export async function monthOfCards(
     currentMonth,
     spent: totalOf(spending),
     categories: totalsByCategory(categorised(spending)),
-    coverage: coverageOf(ledger, periodOfMonths(month, month), now),
+    coverage: coverageOfSum(coverageOf(ledger, periodOfMonths(month, month), now), spending),
   };
 }
 

@@ -1,7 +1,7 @@
 // For sources.
 export type { Placement } from './accounts/regroup';
-export { cardDays, type DayChanges, ledgerDays } from './days/changes';
-export { saveDays } from './days/repository';
+export { cardDays, chainsFrom, type DayChanges, ledgerDays, saveChanges } from './days/changes';
+export { firstDayAwaitingWon } from './days/repository';
 export { type NewHolding, saveProgress, type Source } from './sources/repository';
 export { removeTyped, saveTyped } from './sources/typed';
 export { addSource, type FiledHolding, putSource, removeSources } from './sources/write';

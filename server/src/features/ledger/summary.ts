@@ -3,7 +3,7 @@ import type { ListedCard } from '@csf/contract/cards/held-card';
 import { combineFreshness } from '@csf/contract/freshness/combine';
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import { defineSummary, type Summaries } from '../../platform/summaries';
-import { asAccount, asListedCard, feedStatus } from './accounts/present';
+import { asAccount, asListedCard, feedStatus, freshnessOf } from './accounts/present';
 import { isLive, type Ledger, loadLedger } from './books';
 
 export interface Assets {
@@ -21,6 +21,10 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
       (sum, { kind, balance }) => sum + (kinds.includes(kind) ? (balance ?? 0) : 0),
       0,
     );
+  // Whatever else that business holds, such as a card loan, is out of sight too.
+  const signIns = ledger.books
+    .filter(({ newest }) => newest.needsSignIn)
+    .map((book) => ({ sources: [], asOf: null, gaps: freshnessOf(ledger, book, now).gaps }));
   const links = [...ledger.sources.values()].filter(({ feed }) => feed);
   const syncTimes = links.flatMap(({ feed }) => feed?.lastSyncAt ?? []);
   return {
@@ -31,7 +35,7 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
     linkCount: links.length,
     staleLinkCount: links.filter((link) => feedStatus(link, now) !== 'active').length,
     lastSyncAt: syncTimes.sort()[0] ?? null,
-    freshness: combineFreshness(counted.map(({ freshness }) => freshness)),
+    freshness: combineFreshness([...counted.map(({ freshness }) => freshness), ...signIns]),
   };
 }
 

@@ -54,6 +54,8 @@ export interface HoldingRecord extends Pick<
   hasEvents?: boolean;
   /** The member's consent leaves out memos or merchants, though an earlier one stored them. */
   hidesText?: boolean;
+  /** Its link goes on without it, until the member signs in to this business again. */
+  needsSignIn?: boolean;
   /** Its balances do not chain, so some rows of the days that it covers are missing. */
   hasMissingRows?: boolean;
 }
@@ -110,6 +112,8 @@ export const historyDays = pgTable(
     day: date().notNull(),
     memberId: owner(),
     rowCount: integer().notNull(),
+    /** A link's purchase abroad has no won amount yet, so syncs come back to this day. */
+    awaitsWon: boolean().notNull().default(false),
     sealed: bytes().notNull(),
   },
   (table) => [

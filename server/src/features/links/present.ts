@@ -38,7 +38,8 @@ export function toLink(link: StoredLink, now: Date): Link {
 function asLinkedCard({ id: linkId, institutionId }: StoredLink, book: Book): LinkedCard[] {
   if (book.facts.type !== 'card') return [];
   const { name, kind, maskedNumber } = book.facts;
-  const { id, state } = book;
+  const { id } = book;
+  const state = linkedHolding(book)?.needsSignIn ? 'not_consented' : book.state;
   return [{ id, linkId, institutionId, name, kind, maskedNumber, state, history: historyOf(book) }];
 }
 

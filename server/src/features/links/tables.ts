@@ -68,6 +68,8 @@ export interface GrantRecord {
   tokens: Tokens;
   consent: LinkConsent;
   lists: Lists;
+  /** Its tokens are of a newer consent than `consent`, which the next sync reads. */
+  hasUnreadTerms?: boolean;
 }
 
 /** Access to one business of a linked institution. */

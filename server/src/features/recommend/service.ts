@@ -7,7 +7,7 @@ import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
-import { categorised, coverageOf, coveredDays, purchasesFreshness } from '../cards/service';
+import { categorised, coverageOf, coverageOfSum, coveredDays, purchasesFreshness } from '../cards/service';
 import {
   cardSpending,
   firstCardDay,
@@ -76,6 +76,7 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   const best = topCards(await fetchCardCatalogue(context, call.signal), monthlySpend);
   return {
     ...basis,
+    coverage: coverageOfSum(basis.coverage, spending),
     status: 'ready',
     items: best.map(({ baseRate, categoryRates, ...card }) => card),
     nextCursor: null,

@@ -91,15 +91,18 @@ const approvalRow = z.object({
 function toCardEvent(row: z.output<typeof approvalRow>): CardEvent {
   const happened = row.trans_dtime ?? row.approved_dtime;
   const sizeOf = (digits: string): number => Math.abs(amountOf(digits, row.currency_code));
+  const type = CARD_CHANGES[row.status] ?? 'approved';
+  const charged = amountOf(row.approved_amt, row.currency_code);
   return {
     day: happened.day,
     time: happened.time ?? MIDNIGHT,
-    type: CARD_CHANGES[row.status] ?? 'approved',
+    type,
     approvalNumber: row.approved_num ?? '',
     approvedOn: row.approved_dtime.day,
     approvedTime: row.approved_dtime.time ?? MIDNIGHT,
     currency: row.currency_code ?? WON,
-    amount: sizeOf(row.approved_amt),
+    // Issuers differ on the sign of a change, but a negative approval is money back.
+    amount: type === 'approved' ? charged : Math.abs(charged),
     correctedAmount: row.modified_amt === undefined ? undefined : sizeOf(row.modified_amt),
     wonAmount: row.krw_amt === undefined ? undefined : Math.abs(amountOf(row.krw_amt)),
     merchant: row.merchant_name,
@@ -110,3 +113,7 @@ function toCardEvent(row: z.output<typeof approvalRow>): CardEvent {
 export const approvalPage: z.ZodType<CardEvent[]> = z
   .object({ approved_list: listOf(approvalRow) })
   .transform((reply) => reply.approved_list.map(toCardEvent));
+
+export const overseasPage: z.ZodType<CardEvent[]> = approvalPage.transform((events) =>
+  events.map((event): CardEvent => ({ ...event, isAbroad: true })),
+);

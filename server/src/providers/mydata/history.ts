@@ -2,7 +2,7 @@ import type { CardEvent } from '@csf/contract/ledger/card-events';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import type { z } from 'zod';
 import { MyDataError } from './faults';
-import { approvalPage, depositPage, loanPage } from './history-replies';
+import { approvalPage, depositPage, loanPage, overseasPage } from './history-replies';
 import { accountCall } from './holdings';
 import { pagesOf } from './paging';
 import { toWireDay } from './scalars';
@@ -77,5 +77,5 @@ export function readCardEvents(
   period: Period,
 ): AsyncGenerator<WholeDays<CardEvent>> {
   const call: DataCall = { method: 'GET', path: `cards/${listing.key}/approval-${stream}` };
-  return wholeDays(session, call, approvalPage, period);
+  return wholeDays(session, call, stream === 'overseas' ? overseasPage : approvalPage, period);
 }

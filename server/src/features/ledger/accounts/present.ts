@@ -20,6 +20,7 @@ function troubleWith({ facts, newest }: Book, status: LinkStatus | null): Gap['k
   if (facts.type === 'account' && facts.balance === null && newest.source !== 'app')
     return 'unread';
   if (status === 'expired') return 'expired';
+  if (newest.needsSignIn) return 'needs_sign_in';
   return status === 'failed' || newest.state === 'failed' ? 'failed' : undefined;
 }
 

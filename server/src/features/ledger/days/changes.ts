@@ -1,13 +1,39 @@
 import { groupBy } from '@csf/contract/group-by';
-import type { CardEvent } from '@csf/contract/ledger/card-events';
-import { mergeEvents } from '@csf/contract/ledger/card-events';
-import type { Entry } from '@csf/contract/ledger/entries';
+import {
+  type CardEvent,
+  entriesOfEvents,
+  isAbroad,
+  mergeEvents,
+} from '@csf/contract/ledger/card-events';
+import { balancesChain, withoutRepeats } from '@csf/contract/ledger/chain';
+import type { Entry, Money, Period } from '@csf/contract/ledger/entries';
+import { awaitsWon } from '@csf/contract/ledger/purchases';
+import { addDays } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
-import { countDays, type DayRow, loadDays, openDay, sealDay } from './repository';
+import { ALL_TIME } from './merged';
+import {
+  countDays,
+  type DayRow,
+  deleteDays,
+  loadDays,
+  openDay,
+  saveDays,
+  sealDay,
+} from './repository';
+
+/** What an institution has just said of one holding. */
+export interface Told<Row> {
+  holdingId: string;
+  rows: Row[];
+  /** The days that it gave in full: a stored row of theirs that it left out was withdrawn. */
+  whole: Period | null;
+}
 
 /** Days ready to be written, and how many rows they add to what is stored. */
 export interface DayChanges {
+  holdingId: string;
+  /** A day with no rows is deleted. */
   days: DayRow[];
   added: number;
 }
@@ -16,31 +42,25 @@ function total(days: { rowCount: number }[]): number {
   return days.reduce((sum, day) => sum + day.rowCount, 0);
 }
 
-/** A row that arrives mid-query can push a numbered row onto the next page as well. */
-function withoutRepeats(entries: Entry[]): Entry[] {
-  const seen = new Set<string>();
-  return entries.filter(({ reference, time, currency, amount, balance }) => {
-    if (reference === undefined) return true;
-    const key = [reference, time, currency, amount, balance].join('|');
-    return !seen.has(key) && seen.add(key);
-  });
+function isWithin(period: Period | null, day: string): boolean {
+  return period !== null && period.from <= day && day <= period.to;
 }
 
 /** An account's day is replaced whole. Entries are kept newest first, as they came. */
 export async function ledgerDays(
   tx: Db,
   member: Account,
-  holdingId: string,
-  entries: Entry[],
+  { holdingId, rows, whole }: Told<Entry>,
 ): Promise<DayChanges> {
-  const [newest, oldest] = [entries[0], entries.at(-1)];
-  if (!newest || !oldest) return { days: [], added: 0 };
-  const fetched = groupBy(entries, (entry) => entry.day);
-  const days = [...fetched].map(([day, rows]) =>
-    sealDay(member, holdingId, day, withoutRepeats(rows)),
+  const fetched = groupBy(rows, (entry) => entry.day);
+  const ends = [...fetched.keys(), ...(whole ? [whole.from, whole.to] : [])].sort();
+  const [from, to] = [ends[0], ends.at(-1)];
+  const stored = from && to ? await countDays(tx, [holdingId], { from, to }) : [];
+  const replaced = stored.filter(({ day }) => fetched.has(day) || isWithin(whole, day));
+  const days = [...new Set([...fetched.keys(), ...replaced.map(({ day }) => day)])].map((day) =>
+    sealDay(member, holdingId, day, withoutRepeats(fetched.get(day) ?? [])),
   );
-  const stored = await countDays(tx, [holdingId], { from: oldest.day, to: newest.day });
-  return { days, added: total(days) - total(stored.filter(({ day }) => fetched.has(day))) };
+  return { holdingId, days, added: total(days) - total(replaced) };
 }
 
 /**
@@ -50,17 +70,56 @@ export async function ledgerDays(
 export async function cardDays(
   tx: Db,
   member: Account,
-  holdingId: string,
-  events: CardEvent[],
-  coveredFrom: string,
+  { holdingId, rows, whole }: Told<CardEvent>,
+  stream: { coveredFrom: string; isAbroad: boolean },
 ): Promise<DayChanges> {
-  const covered = events.filter((event) => event.approvedOn >= coveredFrom);
-  if (covered.length === 0) return { days: [], added: 0 };
+  const covered = rows.filter((event) => event.approvedOn >= stream.coveredFrom);
   const fetched = groupBy(covered, (event) => event.approvedOn);
-  const stored = await loadDays(tx, [holdingId], [...fetched.keys()]);
+  const otherDays = [...fetched.keys()].filter((day) => !isWithin(whole, day));
+  const stored = [
+    ...(whole ? await loadDays(tx, [holdingId], whole) : []),
+    ...(otherDays.length > 0 ? await loadDays(tx, [holdingId], otherDays) : []),
+  ];
   const before = new Map(stored.map((row) => [row.day, openDay<CardEvent>(member, row)]));
-  const days = [...fetched].map(([day, rows]) =>
-    sealDay(member, holdingId, day, mergeEvents(before.get(day) ?? [], rows)),
+  const wasAskedFor = (event: CardEvent): boolean =>
+    isAbroad(event) === stream.isAbroad &&
+    isWithin(whole, event.day) &&
+    isWithin(whole, event.approvedOn);
+
+  const changes: DayChanges = { holdingId, days: [], added: 0 };
+  for (const day of new Set([...fetched.keys(), ...before.keys()])) {
+    const known = before.get(day) ?? [];
+    if (!fetched.has(day) && !known.some(wasAskedFor)) continue;
+    const events = mergeEvents(known, fetched.get(day) ?? [], wasAskedFor);
+    changes.days.push({
+      ...sealDay(member, holdingId, day, events),
+      awaitsWon: events.some(isAbroad) && entriesOfEvents(events).some(awaitsWon),
+    });
+    changes.added += events.length - known.length;
+  }
+  return changes;
+}
+
+export async function saveChanges(tx: Db, { holdingId, days }: DayChanges): Promise<void> {
+  const emptied = days.filter(({ rowCount }) => rowCount === 0).map(({ day }) => day);
+  await deleteDays(tx, holdingId, emptied);
+  await saveDays(
+    tx,
+    days.filter(({ rowCount }) => rowCount > 0),
   );
-  return { days, added: total(days) - total(stored) };
+}
+
+/** Whether an account's rows from a day on follow from those before. Null when none is before. */
+export async function chainsFrom(
+  db: Db,
+  member: Account,
+  holdingId: string,
+  from: string,
+  balances: readonly Money[],
+): Promise<boolean | null> {
+  const [last] = await countDays(db, [holdingId], { ...ALL_TIME, to: addDays(from, -1) }, 1);
+  if (!last) return null;
+  const days = await loadDays(db, [holdingId], { ...ALL_TIME, from: last.day });
+  const entries = days.map((row) => openDay<Entry>(member, row));
+  return balancesChain(entries.at(-1) ?? [], entries.slice(0, -1).flat(), balances);
 }

@@ -34,17 +34,19 @@ export function mergeStored(
   rows: readonly DayRow[],
   open = entriesOf,
 ): Entry[] {
-  const merged = mergeDay(
-    rows.flatMap((row) => {
-      const holding = holdings.find(({ id }) => id === row.holdingId);
-      return holding ? { source: holding.source, entries: open(member, holding, row) } : [];
-    }),
-  );
+  const tellings = rows.flatMap((row) => {
+    const holding = holdings.find(({ id }) => id === row.holdingId);
+    return holding ? { source: holding.source, entries: open(member, holding, row) } : [];
+  });
+  const merged = mergeDay(tellings);
   // The issuer has taken a refund off its purchase, so a file's row for it must not count again.
   const isNetted =
     holdings.length > 1 && holdings.some((each) => netsRefundsOn(each, rows[0]?.day ?? ''));
   if (!isNetted) return merged;
-  return merged.map((entry) => (entry.amount > 0 ? { ...entry, isSettled: true } : entry));
+  const issuers = tellings.flatMap(({ source, entries }) => (source === 'link' ? entries : []));
+  const isFilesRefund = ({ amount, time }: Entry): boolean =>
+    amount > 0 && !issuers.some((own) => own.amount === amount && own.time === time);
+  return merged.map((entry) => (isFilesRefund(entry) ? { ...entry, isSettled: true } : entry));
 }
 
 /** These days of an account, newest first, each with its rows newest first. */

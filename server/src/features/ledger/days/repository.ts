@@ -1,5 +1,5 @@
 import type { Period } from '@csf/contract/ledger/entries';
-import { and, between, desc, inArray, max, min, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, max, min, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { historyDays } from '../tables';
@@ -12,7 +12,7 @@ export function openDay<Row>(member: Account, { holdingId, day, sealed }: DayRow
 
 export function sealDay<Row>(member: Account, holdingId: string, day: string, rows: Row[]): DayRow {
   const sealed = member.vault.seal(rows, historyDays, `${holdingId}:${day}`);
-  return { holdingId, day, memberId: member.id, rowCount: rows.length, sealed };
+  return { holdingId, day, memberId: member.id, rowCount: rows.length, awaitsWon: false, sealed };
 }
 
 /** Newest first. */
@@ -63,6 +63,21 @@ export async function firstStoredDay(db: Db, holdingIds: string[]): Promise<stri
   return first?.day ?? null;
 }
 
+export async function firstDayAwaitingWon(db: Db, holdingId: string): Promise<string | null> {
+  const [first] = await db
+    .select({ day: min(historyDays.day) })
+    .from(historyDays)
+    .where(and(eq(historyDays.holdingId, holdingId), historyDays.awaitsWon));
+  return first?.day ?? null;
+}
+
+export async function deleteDays(tx: Db, holdingId: string, days: string[]): Promise<void> {
+  if (days.length === 0) return;
+  await tx
+    .delete(historyDays)
+    .where(and(eq(historyDays.holdingId, holdingId), inArray(historyDays.day, days)));
+}
+
 export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
   if (days.length === 0) return;
   await tx
@@ -70,6 +85,6 @@ export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
     .values(days)
     .onConflictDoUpdate({
       target: [historyDays.holdingId, historyDays.day],
-      set: { rowCount: sql`excluded.row_count`, sealed: sql`excluded.sealed` },
+      set: { rowCount: sql`excluded.row_count`, awaitsWon: sql`excluded.awaits_won`, sealed: sql`excluded.sealed` },
     });
 }

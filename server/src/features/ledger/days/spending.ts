@@ -1,6 +1,7 @@
 import { groupBy } from '@csf/contract/group-by';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import {
+  awaitsWon,
   isSpending,
   notOnCards,
   type Purchase,
@@ -24,7 +25,10 @@ export interface CardTransaction extends Omit<Purchase, 'key'> {
 }
 
 /** Net won spent with one card at one merchant. */
-export type CardSpending = Pick<CardTransaction, 'cardId' | 'merchant' | 'trade' | 'amount'>;
+export interface CardSpending extends Pick<CardTransaction, 'cardId' | 'merchant' | 'trade' | 'amount'> {
+  /** A purchase abroad is not in the amount yet. */
+  awaitsWon: boolean;
+}
 
 /** Every card whose rows some source gives, and every account whose file shows purchases. */
 export function spendersIn({ books }: Ledger): Book[] {
@@ -93,8 +97,9 @@ export async function cardSpending(
       for (const entry of entries.filter(isSpending)) {
         const { memo: merchant = null, trade = null } = entry;
         const key = `${cardId} ${trade} ${merchant}`;
-        const sum = sums.get(key) ?? { cardId, merchant, trade, amount: 0 };
+        const sum = sums.get(key) ?? { cardId, merchant, trade, amount: 0, awaitsWon: false };
         sum.amount += wonSpent(entry);
+        sum.awaitsWon ||= awaitsWon(entry);
         sums.set(key, sum);
       }
     }

@@ -1,6 +1,6 @@
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
-import { type Asset, loadAssets, saveAssets } from './repository';
+import { type Asset, isLive, loadAssets, saveAssets } from './repository';
 import type { Reading, Survey } from './survey';
 
 function isCurrent({ listing, figures }: Reading, { lists }: Survey): boolean {
@@ -11,7 +11,7 @@ function isCurrent({ listing, figures }: Reading, { lists }: Survey): boolean {
   );
 }
 
-/** Stores a survey. What the institution no longer lists is closed, and keeps its history. */
+/** Stores a survey. What the institution no longer lists is closed as of now, and keeps its history. */
 export async function applySurvey(
   tx: Db,
   member: Account,
@@ -30,13 +30,14 @@ export async function applySurvey(
     const id = member.vault.stableId('holding', `${linkId}:${org.industry}:${listing.key}`);
     const before = known.get(id);
     known.delete(id);
+    const hasJustClosed = state === 'closed' && before !== undefined && isLive(before);
     return {
       id,
       linkId,
       state,
       position,
       excluded: false,
-      syncedAt: isCurrent(reading, survey) ? now : (before?.syncedAt ?? null),
+      syncedAt: isCurrent(reading, survey) || hasJustClosed ? now : (before?.syncedAt ?? null),
       institutionId: org.institutionId,
       industry: org.industry,
       listing,
@@ -45,6 +46,6 @@ export async function applySurvey(
   });
   const gone = [...known.values()]
     .filter(({ state }) => state !== 'closed')
-    .map((asset): Asset => ({ ...asset, state: 'closed' }));
+    .map((asset): Asset => ({ ...asset, state: 'closed', syncedAt: asset.syncedAt && now }));
   await saveAssets(tx, member, [...listed, ...gone]);
 }

@@ -8,6 +8,7 @@ import type { Org, Tokens } from '../../../providers/mydata/types';
 import { type Survey, survey } from '../assets/survey';
 import { holdForRevocation } from '../life/revocation';
 import { isTokenHeld } from '../repository';
+import { adoptTokens } from './adopt-tokens';
 
 export interface Attempt {
   /** Names the tokens' revocation row until they are saved, and their grant after. */
@@ -25,21 +26,22 @@ export interface Connection {
 }
 
 /**
- * Trades a proof for tokens, and reads what is held. The tokens are written down for revocation
- * before they are used, so that no failure or crash from here on leaves access without a link.
+ * Trades a proof for tokens, and reads what is held. Before they are used, the tokens go to the link
+ * that is being reconnected, or else are written down for revocation, so that no failure or crash
+ * from here on ends a working link or leaves access without one.
  */
 export async function connectTo(
-  { context, signal }: Omit<Errand, 'commit'>,
+  { context, member, signal }: Omit<Errand, 'commit'>,
   { id, org, proof }: Attempt,
-  onIssued: () => void,
+  linkId: string | undefined,
 ): Promise<Connection> {
   let tokens = await issueTokens(context, org, proof, signal);
-  onIssued();
   if (await isTokenHeld(context, { org, tokens }))
     throw new MyDataError('operator_fault', 'duplicate_token');
 
   async function hold(latest: Tokens): Promise<void> {
     tokens = latest;
+    if (linkId && (await adoptTokens(context, member, linkId, { id, org, tokens }))) return;
     await holdForRevocation(context, context.db, id, { org, tokens, cause: 'withdrawn' });
   }
 

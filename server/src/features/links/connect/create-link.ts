@@ -1,4 +1,4 @@
-import type { Industry, LinkDetail, NewLink } from '@csf/contract/links/schemas';
+import type { LinkDetail, NewLink } from '@csf/contract/links/schemas';
 import { addToCount, clearCount } from '../../../platform/counters';
 import { AppError } from '../../../platform/errors';
 import type { Errand } from '../../../platform/proceeding';
@@ -21,10 +21,10 @@ async function connectAll(
   call: Errand<LinkDetail>,
   orgs: Org[],
   attempts: Attempt[],
+  linkId: string | undefined,
 ): Promise<Omit<Connected, 'institutionId'>> {
-  const reissued: Industry[] = [];
   const results = await Promise.allSettled(
-    attempts.map((attempt) => connectTo(call, attempt, () => reissued.push(attempt.org.industry))),
+    attempts.map((attempt) => connectTo(call, attempt, linkId)),
   );
   const connections: Connection[] = [];
   const strangeTo = new Set<Org | undefined>();
@@ -40,7 +40,6 @@ async function connectAll(
   if (connections.length === 0) throw new AppError('link_nothing_held');
   return {
     connections,
-    reissued,
     industries: orgs.filter((org) => !strangeTo.has(org)).map((org) => org.industry),
   };
 }
@@ -49,10 +48,10 @@ async function connect(call: Errand<LinkDetail>, request: NewLink): Promise<Link
   const { context } = call;
   const { institutionId } = request;
   const orgs = await linkableOrgs(context, institutionId);
-  await findPlaceForLink(context, context.db, call.member, institutionId);
+  const existing = await findPlaceForLink(context, context.db, call.member, institutionId);
   const { attempts, spend } = await prepareAttempts(call, request, orgs);
   try {
-    const connected = await connectAll(call, orgs, attempts);
+    const connected = await connectAll(call, orgs, attempts, existing?.id);
     return await call.commit(async (tx, member) => {
       await spend(tx);
       await removeNotices(

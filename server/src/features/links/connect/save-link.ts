@@ -1,15 +1,15 @@
-import type { Industry, LinkConsent } from '@csf/contract/links/schemas';
+import type { Industry } from '@csf/contract/links/schemas';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { AppError } from '../../../platform/errors';
 import type { Account } from '../../../platform/members/member';
 import { removeNotices } from '../../notices/service';
-import { rewindCursors } from '../history/repository';
 import { applySurvey } from '../assets/apply-survey';
 import { type Asset, isLive, loadAssets, saveAssets } from '../assets/repository';
-import { endsSoon, nextNoticeAt } from '../life/expiry';
+import { endsSoon } from '../life/expiry';
 import { dropRevocation, revokeSoon } from '../life/revocation';
+import { readAgain, termsOf } from '../life/terms';
 import {
   deleteGrant,
   type Grant,
@@ -31,8 +31,6 @@ import type { Connection } from './connection';
 export interface Connected {
   institutionId: string;
   connections: Connection[];
-  /** The businesses that issued new tokens and so killed the old, even if they then failed. */
-  reissued: Industry[];
   /** The businesses at which the member may hold something. */
   industries: Industry[];
 }
@@ -51,35 +49,22 @@ export async function findPlaceForLink(
   return existing;
 }
 
-function combineConsents(grants: Grant[]): LinkConsent {
-  const consents = grants.map((grant) => grant.consent);
-  const consentAt = (industry: Industry): LinkConsent | undefined =>
-    grants.find(({ org }) => org.industry === industry)?.consent;
-  return {
-    endsOn: consents
-      .map(({ endsOn }) => endsOn)
-      .reduce((first, second) => (first < second ? first : second)),
-    backgroundSync: consents.every(({ backgroundSync }) => backgroundSync),
-    memos: consentAt('bank')?.memos ?? false,
-    merchantNames: consentAt('card')?.merchantNames ?? false,
-  };
-}
-
 /** Removes the grants that are replaced or dead, and returns those that still stand. */
 async function retireGrants(
   context: Context,
   tx: Db,
   member: Account,
   linkId: string,
-  reissued: Industry[],
+  renewed: Industry[],
+  industries: Industry[],
 ): Promise<Grant[]> {
   const standing: Grant[] = [];
   for (const grant of await loadGrants(tx, member, linkId)) {
     const { org, tokens } = grant;
     const isDead = grant.isRefused || consentEnd(grant.consent) <= context.clock.now();
-    if (reissued.includes(org.industry)) {
+    if (renewed.includes(org.industry)) {
       await deleteGrant(tx, grant.id);
-    } else if (isDead) {
+    } else if (isDead || !industries.includes(org.industry)) {
       await deleteGrant(tx, grant.id);
       await revokeSoon(context, tx, { org, tokens, cause: 'withdrawn' });
     } else {
@@ -89,20 +74,14 @@ async function retireGrants(
   return standing;
 }
 
-/** A renewed consent may add memos or names, so its year is read again. The ungranted go quiet. */
-async function resetAssets(
+/** What the link has no more access to goes quiet, with its last figures. */
+async function quietAssets(
   tx: Db,
   member: Account,
   linkId: string,
-  renewed: Industry[],
   granted: Industry[],
 ): Promise<void> {
   const held = await loadAssets(tx, member, { linkId });
-  const rewound = held.filter(({ industry }) => renewed.includes(industry));
-  await rewindCursors(
-    tx,
-    rewound.map(({ id }) => id),
-  );
   const ungranted = held.filter((asset) => isLive(asset) && !granted.includes(asset.industry));
   await saveAssets(
     tx,
@@ -135,10 +114,9 @@ export async function saveLink(
   }));
   const grants = [
     ...fresh,
-    ...(existing ? await retireGrants(context, tx, member, id, connected.reissued) : []),
+    ...(existing ? await retireGrants(context, tx, member, id, renewed, connected.industries) : []),
   ];
   const granted = grants.map(({ org }) => org.industry);
-  const consent = combineConsents(grants);
   const lasting = grants.filter((grant) => !endsSoon(grant.consent, now));
   const settled = [...renewed, ...lasting.map(({ org }) => org.industry)];
   const pendingIndustries = connected.industries.filter((industry) => !settled.includes(industry));
@@ -146,7 +124,7 @@ export async function saveLink(
   const syncId = newId();
 
   const state = {
-    sealed: member.vault.seal({ institutionId, consent, pendingIndustries }, links, id),
+    ...termsOf(member, { id, institutionId, pendingIndustries }, grants, now),
     ...standingAfter(verdict === 'expired' || verdict === 'postponed' ? 'unavailable' : verdict),
     failureCount: 0,
     syncId,
@@ -155,8 +133,6 @@ export async function saveLink(
     syncReason: 'user-consent',
     lastSyncAt: now,
     nextSyncAt: null,
-    expiresAt: consentEnd(consent),
-    nextNoticeAt: nextNoticeAt(consent, now),
   } as const;
   const identity = {
     id,
@@ -170,7 +146,8 @@ export async function saveLink(
     .onConflictDoUpdate({ target: links.id, set: state });
 
   if (existing) {
-    await resetAssets(tx, member, id, renewed, granted);
+    await readAgain(tx, member, id, renewed);
+    await quietAssets(tx, member, id, granted);
     await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
   }
   for (const grant of fresh) {

@@ -12,9 +12,10 @@ it.each([
   expect(nextPeriod(passFor(UNREAD, today), 366)).toEqual({ from, to: today });
 });
 
-it('reads the last week again, but never more than a year back', () => {
+it('reads the last 31 days again, but never more than a year back', () => {
   const read = { ...UNREAD, coveredFrom: '2026-03-11', coveredThrough: '2027-03-10' };
-  expect(passFor(read, '2027-03-12').passFrom).toBe('2027-03-03');
+  expect(passFor(read, '2027-03-12').passFrom).toBe('2027-02-08');
+  expect(passFor(read, '2027-03-17', true).passFrom).toBe('2027-02-15');
   expect(passFor(read, '2029-01-01').passFrom).toBe('2028-01-02');
 });
 

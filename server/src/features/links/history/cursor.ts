@@ -1,8 +1,8 @@
 import type { Period } from '@csf/contract/ledger/entries';
 import { addDays, addMonths } from '@csf/contract/time/seoul';
 
-/** Days that are read again, for rows that an institution posts late under an earlier date. */
-const OVERLAP_DAYS = 7;
+/** Read again by every sync, for rows that an institution posts late, restates or withdraws. */
+const OVERLAP_DAYS = 31;
 
 /** How far a stream has been read. A pass reads one period, from its newest day back. */
 export interface Cursor {
@@ -41,14 +41,19 @@ export function advance(pass: Pass, wholeFrom: string): Cursor {
   return { coveredFrom, coveredThrough, passFrom, passTo, remainingTo };
 }
 
-/** The unfinished pass, or a new one up to today. Neither reaches back more than a year. */
-export function passFor(cursor: Cursor, today: string): Pass {
+/**
+ * The unfinished pass, or a new one up to today. Neither reaches back more than a year. A sync with
+ * one call of 31 days counts its overlap from today, so that it can finish.
+ */
+export function passFor(cursor: Cursor, today: string, hasOneCall = false): Pass {
   const oldest = oldestAllowed(today);
   if (isMidPass(cursor) && cursor.remainingTo >= oldest) {
     return { ...cursor, passFrom: latter(cursor.passFrom, oldest) };
   }
   const known = cursor.passTo ?? cursor.coveredThrough;
-  const from = known ? latter(addDays(earlier(known, today), -OVERLAP_DAYS), oldest) : oldest;
+  const overlapFrom = (last: string): string =>
+    earlier(last, addDays(hasOneCall ? today : last, 1 - OVERLAP_DAYS));
+  const from = known ? latter(overlapFrom(earlier(known, today)), oldest) : oldest;
   const coveredFrom = earlier(cursor.coveredFrom ?? from, from);
   return {
     coveredFrom,
@@ -57,6 +62,14 @@ export function passFor(cursor: Cursor, today: string): Pass {
     passTo: today,
     remainingTo: today,
   };
+}
+
+/** Goes on from the start of a pass to an older day. Undefined when there is none to read. */
+export function reachBack(pass: Pass, day: string, today: string): Pass | undefined {
+  const passFrom = latter(day, latter(pass.coveredFrom, oldestAllowed(today)));
+  if (passFrom >= pass.passFrom) return undefined;
+  const { coveredFrom, coveredThrough, passTo } = pass;
+  return { coveredFrom, coveredThrough, passFrom, passTo, remainingTo: addDays(pass.passFrom, -1) };
 }
 
 /** The newest stretch of a pass that is still unread, of at most this many days. */

@@ -1,5 +1,5 @@
 import type { Period } from '@csf/contract/ledger/entries';
-import { daysBetween, seoulDay } from '@csf/contract/time/seoul';
+import { addDays, daysBetween, seoulDay } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import { hasFault } from '../../../providers/mydata/faults';
 import { readCardEvents, readLedger } from '../../../providers/mydata/history';
@@ -8,7 +8,7 @@ import {
   cardDays,
   type DayChanges,
   ledgerDays,
-  saveDays,
+  saveChanges,
   saveProgress,
 } from '../../ledger/service';
 import type { Asset } from '../assets/repository';
@@ -16,6 +16,7 @@ import { linkSettings } from '../settings';
 import { type Run, write } from '../sync/run';
 import { inBatches } from './batches';
 import { advance, isMidPass, nextPeriod, type Pass, passFor } from './cursor';
+import { lookBack } from './look-back';
 import { coveredBy, progressOf } from './progress';
 import { loadCursors, saveCursor, type StoredCursor } from './repository';
 
@@ -39,28 +40,29 @@ export class StreamFetch {
   /** Finishes an interrupted pass, and then reads up to today. */
   async fetch(): Promise<void> {
     const today = seoulDay(this.run.context.clock.now());
+    const hasOneCall = this.session.reason === 'scheduled';
     let isUpToDate = false;
     let isFreshPass = false;
     while (!isUpToDate) {
       isFreshPass ||= !isMidPass(this.cursor);
-      await this.#fetchPeriod(passFor(this.cursor, today));
+      await this.#fetchPeriod(passFor(this.cursor, today, hasOneCall));
       // A scheduled call is allowed once a week, so the rest waits for the next.
-      if (this.cursor.status === 'over_limit' || this.session.reason === 'scheduled') return;
+      if (this.cursor.status === 'over_limit' || hasOneCall) return;
       isUpToDate = isFreshPass && !isMidPass(this.cursor);
     }
   }
 
   async markFailed(): Promise<void> {
     await write(this.run, (tx) =>
-      this.#moveCursor(tx, () => ({ ...this.cursor, status: 'failed' })),
+      this.#moveCursor(tx, async () => ({ ...this.cursor, status: 'failed' })),
     );
   }
 
   /** Stores the cursor that `move` makes of the link's rows so far, and tells the ledger of it. */
-  async #moveCursor(tx: Db, move: (linkRows: number) => StoredCursor): Promise<StoredCursor> {
+  async #moveCursor(tx: Db, move: (linkRows: number) => Promise<StoredCursor>): Promise<StoredCursor> {
     const { asset, run } = this;
     const before = await loadCursors(tx, run.member, run.linkId);
-    const moved = move(before.reduce((sum, { rowCount }) => sum + rowCount, 0));
+    const moved = await move(before.reduce((sum, { rowCount }) => sum + rowCount, 0));
     const others = before.filter(
       (each) => each.holdingId !== asset.id || each.stream !== moved.stream,
     );
@@ -87,7 +89,11 @@ export class StreamFetch {
         this.#maxDays = MONTH_DAYS;
         await this.#fetchPeriod(pass);
       } else if (hasFault(error, 'period_too_old')) {
-        await this.#store(pass, pass.passFrom, async () => ({ days: [], added: 0 }));
+        // Nothing older can be had, so the pass ends here.
+        const ended = { ...this.cursor, ...advance(pass, pass.passFrom) };
+        this.cursor = await write(this.run, (tx) =>
+          this.#moveCursor(tx, async () => ({ ...ended, status: 'complete' })),
+        );
       } else if (!hasFault(error, 'already_read')) {
         throw error;
       }
@@ -101,15 +107,29 @@ export class StreamFetch {
     const { id, listing } = this.asset;
     const { context, member } = this.run;
     const minRows = context.read(linkSettings).HISTORY_BATCH_ROWS;
+    // A stream with nothing stored has nothing to withdraw, so a first link opens no days for it.
+    const hasRows = this.cursor.rowCount > 0;
+    let { to } = period;
+    function wholeSince(from: string): Period | null {
+      if (!hasRows || from > to) return null;
+      const whole = { from, to };
+      to = addDays(from, -1);
+      return whole;
+    }
+
     if (listing.type === 'card') {
-      const pages = readCardEvents(this.session, listing, this.cursor.stream, period);
+      const { stream } = this.cursor;
+      const of = { coveredFrom: pass.coveredFrom, isAbroad: stream === 'overseas' };
+      const pages = readCardEvents(this.session, listing, stream, period);
       for await (const { rows, wholeFrom } of inBatches(pages, minRows)) {
-        yield { wholeFrom, changes: (tx) => cardDays(tx, member, id, rows, pass.coveredFrom) };
+        const told = { holdingId: id, rows, whole: wholeSince(wholeFrom) };
+        yield { wholeFrom, changes: (tx) => cardDays(tx, member, told, of) };
       }
     } else if (listing.type !== 'card_loan') {
       const pages = readLedger(this.session, listing, period);
       for await (const { rows, wholeFrom } of inBatches(pages, minRows)) {
-        yield { wholeFrom, changes: (tx) => ledgerDays(tx, member, id, rows) };
+        const told = { holdingId: id, rows, whole: wholeSince(wholeFrom) };
+        yield { wholeFrom, changes: (tx) => ledgerDays(tx, member, told) };
       }
     }
   }
@@ -117,23 +137,27 @@ export class StreamFetch {
   async #store(
     pass: Pass,
     wholeFrom: string,
-    changes: (tx: Db) => Promise<DayChanges>,
+    changesIn: (tx: Db) => Promise<DayChanges>,
   ): Promise<void> {
-    const limit = this.run.context.read(linkSettings).TRANSACTIONS_PER_LINK;
-    this.cursor = await write(this.run, async (tx) => {
-      const { days, added } = await changes(tx);
-      const moved = await this.#moveCursor(tx, (linkRows) => {
-        if (added > 0 && linkRows + added > limit) return { ...this.cursor, status: 'over_limit' };
-        const position = advance(pass, wholeFrom);
+    const { asset, cursor, run } = this;
+    const limit = run.context.read(linkSettings).TRANSACTIONS_PER_LINK;
+    this.cursor = await write(run, (tx) =>
+      this.#moveCursor(tx, async (linkRows) => {
+        const changes = await changesIn(tx);
+        const { added } = changes;
+        if (added > 0 && linkRows + added > limit) return { ...cursor, status: 'over_limit' };
+        await saveChanges(tx, changes);
+        const reached = advance(pass, wholeFrom);
+        const position = isMidPass(reached)
+          ? reached
+          : ((await lookBack(run, tx, asset, cursor.stream, pass)) ?? reached);
         return {
-          ...this.cursor,
+          ...cursor,
           ...position,
-          rowCount: this.cursor.rowCount + added,
+          rowCount: cursor.rowCount + added,
           status: isMidPass(position) ? 'fetching' : 'complete',
         };
-      });
-      if (moved.status !== 'over_limit') await saveDays(tx, days);
-      return moved;
-    });
+      }),
+    );
   }
 }

@@ -43,7 +43,7 @@ export async function expireLink(
   await publishLink(context, tx, member, link.id);
   const today = seoulDay(context.clock.now());
   const date = link.consent.endsOn < today ? link.consent.endsOn : today;
-  await addNotice(context, tx, member, { kind: 'link_expired', targetId: link.id, date });
+  await addNotice(context, tx, member, { kind: 'link_expired', targetId: link.id, institutionId: link.institutionId, date });
 }
 
 export const expireLinks: Sweep = {
@@ -58,6 +58,7 @@ export const expireLinks: Sweep = {
       await addNotice(context, tx, member, {
         kind: 'link_expiring',
         targetId: link.id,
+        institutionId: link.institutionId,
         date: link.consent.endsOn,
       });
       await updateLink(tx, link.id, { nextNoticeAt: nextNoticeAt(link.consent, now) });

@@ -16,6 +16,8 @@ import { coveredBy, progressOf } from '../history/progress';
 import { loadCursors, type StoredCursor } from '../history/repository';
 import { isSyncing, loadLink, loadLinks, type StoredLink } from '../repository';
 import { loanReportOf } from './loans';
+import { moveTargets } from './targets';
+import { asTold, type ToldAsset } from './told-asset';
 
 function factsOf({ institutionId, listing, figures }: Asset): AccountFacts | CardFacts {
   if (listing.type !== 'card') {
@@ -33,8 +35,8 @@ function factsOf({ institutionId, listing, figures }: Asset): AccountFacts | Car
   };
 }
 
-function asHolding(link: StoredLink, asset: Asset, cursors: StoredCursor[]): NewHolding {
-  const { id, institutionId, listing, state, syncedAt } = asset;
+function asHolding(link: StoredLink, asset: ToldAsset, cursors: StoredCursor[]): NewHolding {
+  const { id, institutionId, listing, state, syncedAt, needsSignIn } = asset;
   const isCard = listing.type === 'card';
   return {
     id,
@@ -47,6 +49,7 @@ function asHolding(link: StoredLink, asset: Asset, cursors: StoredCursor[]): New
     covered: coveredBy(asset, cursors),
     history: progressOf(asset, cursors, isSyncing(link)),
     hasEvents: isCard,
+    needsSignIn,
     hidesText: !(isCard ? link.consent.merchantNames : link.consent.memos),
   };
 }
@@ -66,11 +69,12 @@ export async function publishLink(
 ): Promise<void> {
   const link = await loadLink(tx, member, linkId);
   if (!link) return;
-  const assets = await loadAssets(tx, member, { linkId });
+  const assets = (await loadAssets(tx, member, { linkId })).map((asset) => asTold(link, asset));
   const cursors = await loadCursors(tx, member, linkId);
   const holdings = assets.map((asset) => asHolding(link, asset, cursors));
   const placed = await putSource(context, tx, member, asSource(link), holdings);
   const accountIds = (assetId: string): string => placed.get(assetId)?.accountId ?? assetId;
+  await moveTargets(tx, member, holdings, accountIds);
   await reportLoans(
     context,
     tx,

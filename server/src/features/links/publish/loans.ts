@@ -4,6 +4,7 @@ import { describeAccount } from '../assets/describe';
 import type { Asset } from '../assets/repository';
 import { institutionOf } from '../present';
 import type { StoredLink } from '../repository';
+import type { ToldAsset } from './told-asset';
 
 function mayBeLoan({ listing, state }: Asset): boolean {
   if (listing.type === 'card' || state === 'closed') return false;
@@ -36,7 +37,7 @@ function asLoan(asset: Asset, link: StoredLink, now: Date): ReportedLoan[] {
 /** `accountIds` gives the ledger's account for each asset. */
 export function loanReportOf(
   link: StoredLink,
-  assets: Asset[],
+  assets: ToldAsset[],
   accountIds: (assetId: string) => string,
   now: Date,
 ): LoanReport {
@@ -46,16 +47,18 @@ export function loanReportOf(
     .map((loan) => ({ ...loan, accountId: accountIds(loan.id) }));
   const candidates = assets.filter(mayBeLoan);
   const untold = candidates.filter(({ id }) => !loans.some((loan) => loan.id === id));
+  const needsSignIn = candidates.some((asset) => asset.needsSignIn);
 
   const troubles: Gap['kind'][] = [];
   if (untold.some(({ state }) => state === 'failed')) troubles.push('unread');
   if (link.status !== 'active') troubles.push(link.status);
   else if (candidates.some(({ state }) => state === 'failed')) troubles.push('failed');
+  if (needsSignIn) troubles.push('needs_sign_in');
   return {
     sourceId: linkId,
     kind: 'link',
     loans,
-    wholeListAt: untold.length === 0 ? link.lastSyncAt.toISOString() : null,
+    wholeListAt: untold.length === 0 && !needsSignIn ? link.lastSyncAt.toISOString() : null,
     gaps: troubles.map((kind) => ({ kind, linkId, institutionId: link.institutionId })),
   };
 }

@@ -1,6 +1,8 @@
+import type { LinkConsent } from '@csf/contract/links/schemas';
 import type { Db } from '../../../platform/db/database';
 import { MyDataError } from '../../../providers/mydata/faults';
 import { streamsOf } from '../../../providers/mydata/history';
+import { readConsent } from '../../../providers/mydata/holdings';
 import { reportFault } from '../../../providers/mydata/refusals';
 import type { Session } from '../../../providers/mydata/session';
 import type { StreamName } from '../../../providers/mydata/types';
@@ -10,24 +12,30 @@ import { loadCursors, type StoredCursor } from '../history/repository';
 import { applySurvey } from '../assets/apply-survey';
 import { type Asset, loadAssets, saveAssets } from '../assets/repository';
 import { stateAfter, type Survey, survey } from '../assets/survey';
-import { type Grant, loadGrants, saveGrant, updateLink } from '../repository';
+import { readAgain, termsOf } from '../life/terms';
+import { type Grant, loadGrants, saveGrant, type StoredLink, updateLink } from '../repository';
 import { publishLink } from '../publish/link';
 import { Brake } from './brake';
 import { finishSync, standingAfter } from './finish';
 import { openSession, type Run, write } from './run';
 import { gravest, type Verdict, verdictOf, verdictOfAssets } from './verdict';
 
-interface Outcome {
+interface Findings {
+  survey?: Survey;
+  /** Read when a reconnect gave new tokens and then failed. */
+  consent?: LinkConsent | undefined;
+}
+
+interface Outcome extends Findings {
   grantId: string;
   verdict: Verdict;
-  survey?: Survey;
 }
 
 type Work = (
   session: Session,
   grant: Grant,
   held: Asset[],
-) => Promise<{ errors: MyDataError[]; survey?: Survey }>;
+) => Promise<Findings & { errors: MyDataError[] }>;
 
 /** Does the same work at each business of the link, side by side. */
 async function atEachGrant(run: Run, work: Work): Promise<Outcome[]> {
@@ -38,9 +46,9 @@ async function atEachGrant(run: Run, work: Work): Promise<Outcome[]> {
   async function attempt(grant: Grant): Promise<Outcome> {
     const held = assets.filter(({ industry }) => industry === grant.org.industry);
     try {
-      const { errors, survey: surveyed } = await work(await openSession(run, grant), grant, held);
+      const { errors, ...findings } = await work(await openSession(run, grant), grant, held);
       for (const error of errors) reportFault(context, error);
-      return { grantId: grant.id, verdict: verdictOfAssets(errors), survey: surveyed };
+      return { grantId: grant.id, verdict: verdictOfAssets(errors), ...findings };
     } catch (error) {
       if (!(error instanceof MyDataError)) throw error;
       reportFault(context, error);
@@ -67,8 +75,22 @@ async function updateGrants(
       ...grant,
       isRefused,
       lists: outcome.survey?.lists ?? grant.lists,
+      ...(outcome.consent && { consent: outcome.consent, hasUnreadTerms: false }),
     });
   }
+}
+
+async function takeUpNewTerms(
+  { context, member }: Run,
+  tx: Db,
+  link: StoredLink,
+  outcomes: Outcome[],
+): Promise<void> {
+  const renewed = outcomes.flatMap((each) => (each.consent && each.survey?.org.industry) ?? []);
+  if (renewed.length === 0) return;
+  const grants = await loadGrants(tx, member, link.id);
+  await updateLink(tx, link.id, termsOf(member, link, grants, context.clock.now()));
+  await readAgain(tx, member, link.id, renewed);
 }
 
 /** A link is as fresh as its oldest balance, which a repeated weekly sync may not have re-read. */
@@ -81,8 +103,9 @@ async function freshAsOf({ member, linkId }: Run, tx: Db, now: Date): Promise<Da
 /** Refreshes the lists and balances. True when the sync goes on to the history. */
 export async function syncBalances(run: Run): Promise<boolean> {
   const outcomes = await atEachGrant(run, async (session, grant, held) => {
+    const consent = grant.hasUnreadTerms ? await readConsent(session) : undefined;
     const surveyed = await survey(session, grant.org, grant.lists, held);
-    return { errors: surveyed.errors, survey: surveyed };
+    return { errors: surveyed.errors, survey: surveyed, consent };
   });
   const verdict = gravest(outcomes.map((outcome) => outcome.verdict));
   const surveys = outcomes.flatMap((outcome) => outcome.survey ?? []);
@@ -90,6 +113,7 @@ export async function syncBalances(run: Run): Promise<boolean> {
   return write(run, async (tx, link) => {
     const now = run.context.clock.now();
     await updateGrants(run, tx, outcomes);
+    await takeUpNewTerms(run, tx, link, outcomes);
     for (const surveyed of surveys) await applySurvey(tx, run.member, link.id, surveyed, now);
 
     const isHalted =

@@ -23,7 +23,7 @@ const FAULTS = [
 ];
 
 const amount = fc.constantFrom(4_500, -4_500, 1_000, -1_000, 73);
-const daysAgo = fc.nat(5);
+const daysAgo = fc.oneof(fc.nat(5), fc.nat(25));
 const step = fc.oneof(
   fc.record({
     do: fc.constant('pay'),
@@ -36,8 +36,16 @@ const step = fc.oneof(
     do: fc.constant('buy'),
     twins: fc.integer({ min: 1, max: 2 }),
     daysAgo,
-    abroad: fc.boolean(),
+    abroad: fc.constantFrom(undefined, { amount: 16 }, { amount: 16, wonKnown: false }),
+    amount: fc.constantFrom(20_000, 20_000, -8_000),
   }),
+  fc.record({
+    do: fc.constant('post late'),
+    asset: fc.constantFrom(...ACCOUNTS),
+    daysAgo: fc.integer({ min: 32, max: 90 }),
+  }),
+  fc.record({ do: fc.constant('reverse and repeat'), asset: fc.constantFrom(...ACCOUNTS), daysAgo }),
+  fc.record({ do: fc.constantFrom('withdraw', 'restate', 'fix won'), which: fc.nat(20) }),
   fc.record({
     do: fc.constant('change'),
     which: fc.nat(20),
@@ -82,8 +90,16 @@ async function killWorker(afterCommits: number) {
   }
 }
 
+function takeFrom<Item>(items: Item[], which: number): Item | undefined {
+  return items.splice(which % (items.length || 1), 1)[0];
+}
+
 class Scenario {
   #changeable: string[] = [];
+  #unpriced: string[] = [];
+  /** Rows that no change has touched, and that are young enough for every sync to read again. */
+  #recent: { number: string; isPurchase: boolean }[] = [];
+  #serial = 0;
 
   constructor(readonly customer: Customer) {}
 
@@ -98,31 +114,57 @@ class Scenario {
           at: ago(next.daysAgo),
           numbered: next.numbered,
         }));
+        const number = next.numbered ? `N${(this.#serial += 1)}` : undefined;
+        if (number && entries.length === 1) this.#recent.push({ number, isPurchase: false });
+        const [only] = entries;
+        const rows = entries.length === 1 ? [{ ...only, number }] : entries;
+        return customer.bank('POST /entries', { asset: next.asset, entries: rows });
+      }
+      case 'post late': {
+        // Always money in, since two old changes that cancel out leave no trace in the balances.
+        const entries = [{ amount: 100_001, at: ago(next.daysAgo) }];
         return customer.bank('POST /entries', { asset: next.asset, entries });
       }
+      case 'reverse and repeat': {
+        const row = { at: ago(next.daysAgo), number: `R${(this.#serial += 1)}` };
+        const entries = [-5_000, 5_000, -5_000].map((won) => ({ ...row, amount: won }));
+        return customer.bank('POST /entries', { asset: next.asset, entries });
+      }
+      case 'withdraw':
+      case 'restate': {
+        const row = takeFrom(this.#recent, next.which);
+        if (!row) return;
+        const { number, isPurchase } = row;
+        this.#changeable = this.#changeable.filter((other) => other !== number);
+        return next.do === 'restate' && isPurchase
+          ? customer.bank('POST /restate', { approvalNumber: number, amount: 22_000 })
+          : customer.bank('POST /withdraw', { number });
+      }
+      case 'fix won': {
+        const approvalNumber = takeFrom(this.#unpriced, next.which);
+        return approvalNumber && customer.bank('POST /restate', { approvalNumber, wonKnown: true });
+      }
       case 'buy': {
-        const approvalNumber = String(1_000 + this.#changeable.length);
-        this.#changeable.push(next.twins === 1 ? approvalNumber : '');
-        const purchase = {
-          amount: 20_000,
-          at: ago(next.daysAgo),
-          approvalNumber,
-          abroad: next.abroad ? { amount: 16 } : undefined,
-        };
+        const approvalNumber = String(1_000 + (this.#serial += 1));
+        const abroad = next.amount > 0 ? next.abroad : undefined;
+        if (abroad && 'wonKnown' in abroad) this.#unpriced.push(approvalNumber);
+        else if (next.twins === 1 && next.amount > 0) {
+          this.#changeable.push(approvalNumber);
+          this.#recent.push({ number: approvalNumber, isPurchase: true });
+        }
+        const purchase = { amount: next.amount, at: ago(next.daysAgo), approvalNumber, abroad };
         return customer.bank('POST /purchases', { purchases: Array(next.twins).fill(purchase) });
       }
       case 'change': {
-        const [approvalNumber] = this.#changeable.splice(
-          next.which % (this.#changeable.length || 1),
-          1,
-          '',
-        );
+        const approvalNumber = takeFrom(this.#changeable, next.which);
+        this.#recent = this.#recent.filter(({ number }) => number !== approvalNumber);
         return (
           approvalNumber &&
           customer.bank('POST /purchase-change', { approvalNumber, amount: next.amount })
         );
       }
       case 'wait':
+        if (next.minutes > 700) this.#recent = [];
         return harness.advance(next.minutes * MINUTE_MS);
       case 'page':
         return customer.bank('PUT /page-size', { size: next.size });
@@ -201,11 +243,11 @@ it.each(['kakaobank', 'k-bank', 'toss-bank'])(
   },
 );
 
-it("equals the bank's own ledger after any mix of syncs, page sizes, faults, kills and reconnects", async () => {
+it("equals the bank's own ledger after any mix of later changes, syncs, page sizes, faults, kills and reconnects", async () => {
   const institution = fc.constantFrom('kakaobank', 'k-bank', 'toss-bank');
   const property = fc.asyncProperty(
     institution,
-    fc.array(step, { minLength: 12, maxLength: 30, size: 'max' }),
+    fc.array(step, { minLength: 16, maxLength: 40, size: 'max' }),
     async (institutionId, steps) => {
       // Old enough to span many pages, and recent enough to stay within the year that banks give.
       const at = (index: number) =>

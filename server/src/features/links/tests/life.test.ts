@@ -166,7 +166,7 @@ describe('syncing', () => {
 describe('expiry', () => {
   it('gives notice 30 and 7 days before, and holds through the last day', async () => {
     const customer = await linked({ backgroundSync: false });
-    const expiring = [{ kind: 'link_expiring', date: '2028-03-10' }];
+    const expiring = [{ kind: 'link_expiring', institutionName: '카카오뱅크', date: '2028-03-10' }];
     await pass(335 * DAY_MS);
     expect(await noticesOf(customer)).toEqual([]);
     await pass(DAY_MS);
@@ -183,7 +183,7 @@ describe('expiry', () => {
     harness.advance(DAY_MS);
     expect((await customer.detail()).status).toBe('expired');
     await pass(0);
-    expect(await noticesOf(customer)).toMatchObject([{ kind: 'link_expired', date: '2028-03-10' }]);
+    expect(await noticesOf(customer)).toMatchObject([{ kind: 'link_expired', institutionName: '카카오뱅크', date: '2028-03-10' }]);
   });
 
   it("reconnects to the same accounts, history and member's edits, once", async () => {
