@@ -1,9 +1,9 @@
 import {
-  agree,
   agreeAtBank,
   approveInApp,
   atBank,
   button,
+  chooseBankPage,
   heading,
   institution,
   linkAlready,
@@ -123,13 +123,14 @@ test('one approval gives each institution its own outcome', async ({ page, demo,
 test("cancelling on the bank's page leaves nothing behind", async ({ page, demo, openAs }) => {
   const member = await demo.newMember();
   await openAs(member, '/link/consent?institutions=kakaobank');
-  await agree(page);
+  await chooseBankPage(page);
+  await look(page, 'way');
   const bankPage = await openBankPage(page, 'Sign in at the institution');
   await look(bankPage, 'bank-page');
   await button(bankPage, 'Cancel').click({ noWaitAfter: true });
 
   await expect(shown(page, 'Linking was cancelled. Nothing was saved.')).toBeVisible();
-  await expect(button(page, 'Agree and continue')).toBeEnabled();
+  await expect(button(page, 'Sign in at the institution')).toBeEnabled();
   expect((await member.call('GET /links')).items).toEqual([]);
   expect(await liveTokens(demo, member)).toEqual([]);
 });
@@ -142,6 +143,39 @@ test('a bank that hangs gives a retry message and no link', async ({ page, demo,
 
   await expect(button(page, 'Try again')).toBeVisible({ timeout: 60_000 });
   expect((await member.call('GET /links')).items).toEqual([]);
+});
+
+test('a refresh at a bank that hangs or fails one account never claims to be up to date', async ({
+  page,
+  demo,
+  openAs,
+}) => {
+  const member = await demo.newMember();
+  const bank = atBank(demo, member, 'kakaobank');
+  const accounts = [
+    { number: '333300000001', name: 'Everyday', opening: 100_000 },
+    { number: '333300000002', name: 'Spare', opening: 7_000 },
+  ];
+  await bank('PUT /holdings', { accounts });
+  await linkAlready(demo, member, ['kakaobank']);
+  const [link] = (await member.call('GET /links')).items;
+  await openAs(member, `/links/${link?.id}`);
+  await expect(shown(page, '₩100,000').first()).toBeVisible();
+
+  await bank('PUT /replies', { rules: [{ reply: 'malformed', asset: '333300000002' }] });
+  await button(page, 'Refresh').click();
+  await expect(shown(page, 'Spare could not be updated')).toHaveCount(2);
+  await look(page, 'one-unread');
+
+  await bank('POST /entries', { entries: [{ amount: 11_000 }] });
+  await bank('PUT /replies', { rules: [{ reply: 'hang' }] });
+  await button(page, 'Refresh').click();
+  await expect(shown(page, /Still updating|is not answering/).first()).toBeVisible({
+    timeout: 30_000,
+  });
+  await expect(shown(page, /up to date/i)).toHaveCount(0);
+  await expect(shown(page, '₩100,000').first()).toBeVisible();
+  await look(page, 'hanging');
 });
 
 test('a failing bank keeps its figures, and so does going offline', async ({

@@ -108,8 +108,12 @@ export async function agreeAtBank(bankPage: Page): Promise<void> {
   await closing;
 }
 
+export async function chooseBankPage(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: /^(Institution's page|금융사 로그인)$/ }).click();
+}
+
 export async function signInAtBank(page: Page): Promise<void> {
-  await agree(page);
+  await chooseBankPage(page);
   await agreeAtBank(await openBankPage(page, 'Sign in at the institution'));
 }
 

@@ -31,10 +31,11 @@ async function approve() {
 async function signInAtBank(client: FakeClient, returnedQuery: string | null) {
   const page = { url: 'https://bank.example/sign-in', app: null, state: 's1', expiresAt: NOW };
   mockBankPage.mockResolvedValue(
-    returnedQuery ? { type: 'success', url: mockReturn + returnedQuery } : { type: 'cancel' },
+    returnedQuery ? { type: 'success', url: mockReturn + returnedQuery } : { type: 'dismiss' },
   );
   await open(client.reply('POST /links/bank-page', page));
-  await press('Agree and continue');
+  fireEvent.press(await screen.findByRole('radio', { name: "Institution's page" }));
+  expect(screen.queryByRole('radio', { name: '3 yr' })).toBeNull();
   await press('Sign in at the institution');
 }
 
@@ -57,6 +58,11 @@ test('reconnecting does not switch on what the member refused before', async () 
   const consent = { ...aLink().consent, merchantNames: false };
   await open(withLinks([aLink({ status: 'expired', consent })]));
   expect(await screen.findByRole('switch', { name: 'Merchant names' })).not.toBeChecked();
+});
+
+test('changing a consent starts from its present period', async () => {
+  await open(withLinks([aLink({ consent: { ...aLink().consent, endsOn: '2029-12-01' } })]));
+  expect(await screen.findByRole('radio', { name: '3 yr', checked: true })).toBeTruthy();
 });
 
 test('waits for the MyData consent, and offers it in place', async () => {
@@ -139,6 +145,20 @@ test.each([
   await signInAtBank(client, returnedQuery);
   expect(await screen.findByText(message)).toBeTruthy();
   expect(client.requests('POST /links')).toEqual([]);
+});
+
+test('a code that comes after the member looked back at the app still finishes the link', async () => {
+  const client = withLinks([aLink()]).reply('POST /links', aLink());
+  await signInAtBank(client, null);
+  await screen.findByText('Linking was cancelled. Nothing was saved.');
+  screen.unmount();
+  const params = { code: 'c1', state: 's1' };
+  const { currentRoute } = await renderScreen('LinkReturn', { client, params });
+  await screen.findByText('Your consent');
+  expect(currentRoute()?.name).toBe('Link');
+  expect(client.requests('POST /links').map(({ body }) => body)).toEqual([
+    { institutionId: 'kakaobank', credentials: { ...params, redirectUri: mockReturn } },
+  ]);
 });
 
 test('an address that names no institution leads back to choosing', async () => {

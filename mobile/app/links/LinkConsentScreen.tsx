@@ -12,6 +12,7 @@ import { outcomeText } from '@/components/links/outcome-words';
 import { OutcomeCard } from '@/components/links/OutcomeCard';
 import { OutcomeHeading } from '@/components/links/OutcomeHeading';
 import { TermsCard } from '@/components/links/TermsCard';
+import { WayCard, type Way } from '@/components/links/WayCard';
 import { useLinking } from '@/hooks/links/useLinking';
 import { useLinkTerms } from '@/hooks/links/useLinkTerms';
 import { useSession } from '@/hooks/useSession';
@@ -19,7 +20,7 @@ import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useInstitutionsQuery } from '@/services/api/links';
 
-/** The terms, then a way of authenticating, then what became of each institution. */
+/** A way of authenticating and its terms, then what became of each institution. */
 export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsent'>): ReactElement {
   const text = useText(consentText);
   const outcomeWords = useText(outcomeText);
@@ -29,12 +30,12 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
   const institutions = query.currentData?.filter(({ id }) => askedFor.includes(id)) ?? [];
   const ids = institutions.map(({ id }) => id);
   const [terms, changeTerms] = useLinkTerms(ids);
+  const [way, setWay] = useState<Way>('certificate');
   const [toApprove, setToApprove] = useState<string[]>([]);
   const linking = useLinking();
   const outcomes = ids.flatMap((id) => linking.outcomes[id] ?? []);
 
   async function signInAtBanks(chosen: string[]): Promise<void> {
-    setToApprove([]);
     const [only] = chosen;
     if (!only || chosen.length > 1) return linking.awaitSignIns(chosen);
     const wentThrough = await linking.signIn(only);
@@ -43,18 +44,19 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
     showToast(outcomeWords.cancelled, 'neutral');
   }
 
+  const termsCard = <TermsCard terms={terms} onChange={changeTerms} />;
   const approvalSheet = (
     <ApprovalSheet
       visible={toApprove.length > 0}
       request={{ purpose: 'link', institutionIds: toApprove, consent: terms }}
-      otherWay={{ label: text.withBankPage, onPress: () => signInAtBanks(toApprove) }}
       onClose={() => setToApprove([])}
       onApproved={(approvalId) => {
         setToApprove([]);
         void linking.follow(toApprove, approvalId);
       }}
     >
-      <Text color="muted">{text.ways(toApprove.length)}</Text>
+      {/* After a failure at the institution's page, the terms have yet to be asked. */}
+      {way === 'bankPage' ? termsCard : <Text color="muted">{text.ways(toApprove.length)}</Text>}
     </ApprovalSheet>
   );
 
@@ -87,10 +89,10 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
 
   const footer = ids.length > 0 && (
     <Button
-      label={text.agree}
+      label={way === 'certificate' ? text.agree : text.withBankPage}
       needsNetwork
       disabled={!hasMydata}
-      onPress={() => setToApprove(ids)}
+      onPress={() => (way === 'certificate' ? setToApprove(ids) : signInAtBanks(ids))}
     />
   );
   const choose = { label: text.choose, onPress: () => navigation.replace('LinkInstitution') };
@@ -104,7 +106,8 @@ export function LinkConsentScreen({ navigation, route }: ScreenProps<'LinkConsen
             <>
               {!hasMydata && <MydataConsentCard />}
               <ConsentSummary institutions={institutions} />
-              <TermsCard terms={terms} onChange={changeTerms} />
+              <WayCard way={way} institutionCount={ids.length} onChange={setWay} />
+              {way === 'certificate' && termsCard}
             </>
           )
         }

@@ -1,5 +1,7 @@
+import type { LinkDetail } from '@csf/contract/links/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { aLink, withLinks } from '@/testing/links';
+import { NOW } from '@/testing/fixtures';
+import { aLink, anAccount, withLinks } from '@/testing/links';
 import { advance, renderScreen } from '@/testing/render';
 
 const open = (link = aLink()) =>
@@ -30,6 +32,19 @@ test('a failed unlink says so and keeps the link', async () => {
   await advance(0);
   expect(screen.getAllByText(/The institution is busy/)).not.toHaveLength(0);
   expect(await screen.findByText('입출금통장')).toBeTruthy();
+});
+
+test.each<[string, Partial<LinkDetail>]>([
+  ['Still updating. These are the earlier figures.', { syncing: true }],
+  ['The institution is not answering', { status: 'failed', failure: 'unavailable' }],
+  ['입출금통장 could not be updated', { lastSyncAt: NOW, accounts: [anAccount({ state: 'failed' })] }],
+  ['Balances are up to date', { lastSyncAt: NOW, syncing: true }],
+])('a refresh can end in "%s"', async (message, changes) => {
+  const old = aLink({ lastSyncAt: '2027-01-01T00:00:00.000Z' });
+  const { client } = await open(old);
+  client.reply('POST /links/:id/sync', { ...old, ...changes });
+  fireEvent.press(await screen.findByRole('button', { name: 'Refresh' }));
+  expect(await screen.findByText(message)).toBeTruthy();
 });
 
 test.each([

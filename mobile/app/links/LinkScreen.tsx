@@ -8,9 +8,10 @@ import { linkText } from '@/components/links/link-words';
 import { LinkDetails } from '@/components/links/LinkDetails';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useLiveLink } from '@/hooks/links/useLiveLink';
+import { useSyncNow } from '@/hooks/links/useSyncNow';
 import { useLanguage, useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
-import { useSyncLinkMutation, useUnlinkMutation } from '@/services/api/links';
+import { useUnlinkMutation } from '@/services/api/links';
 import { institutionNameIn } from '@/utils/institution';
 
 export function LinkScreen({ navigation, route }: ScreenProps<'Link'>): ReactElement {
@@ -18,18 +19,13 @@ export function LinkScreen({ navigation, route }: ScreenProps<'Link'>): ReactEle
   const language = useLanguage();
   const toastFailure = useFailureToast();
   const request = { params: { id: route.params.id } };
-  const [sync, syncing] = useSyncLinkMutation();
   const [unlink, unlinking] = useUnlinkMutation();
   const [isConfirming, setConfirming] = useState(false);
   // Letting go of the query lets unlinking drop it from the device's cache too.
   const query = useLiveLink(unlinking.isLoading || unlinking.isSuccess ? null : route.params.id);
   const name = query.data ? institutionNameIn(language, query.data.institution) : '';
   const link = shownData(query);
-
-  async function refresh(): Promise<void> {
-    const synced = await sync(request).unwrap().catch(toastFailure);
-    if (synced?.status === 'active') showToast(text.refreshed);
-  }
+  const { refresh, isRefreshing } = useSyncNow(route.params.id, link);
 
   function onUnlinked(): void {
     setConfirming(false);
@@ -42,7 +38,7 @@ export function LinkScreen({ navigation, route }: ScreenProps<'Link'>): ReactEle
       icon="refresh"
       label={text.refresh}
       needsNetwork
-      loading={syncing.isLoading}
+      loading={isRefreshing}
       onPress={refresh}
     />
   );

@@ -23,8 +23,6 @@ export interface ApprovalSheetProps {
   title?: string;
   /** What the member is agreeing to: what goes from whom to whom. */
   children?: ReactNode;
-  /** A way of the caller's own, beside the certificate app and the file. */
-  otherWay?: { label: string; onPress: () => void };
 }
 
 interface Step {
@@ -34,7 +32,6 @@ interface Step {
 }
 
 function OpenSheet(props: ApprovalSheetProps): ReactElement {
-  const { otherWay } = props;
   const request = { ...props.request, proceed: true };
   const text = useText(approvalText);
   const language = useLanguage();
@@ -64,7 +61,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
   }
 
   function currentStep(): Step {
-    const anotherWay = (mayUseFile || otherWay) && (
+    const anotherWay = mayUseFile && (
       <Button variant="text" label={text.anotherWay} onPress={chooseAgain} />
     );
     const askButton = (label: string): ReactElement => (
@@ -147,7 +144,6 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
               onPress={() => setWantsFile(true)}
             />
           )}
-          {otherWay && <Button variant="text" {...otherWay} disabled={inApp.isAsking} />}
         </>
       ),
     };

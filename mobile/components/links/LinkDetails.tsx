@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AccountGroups } from '@/components/accounts/AccountGroups';
 import { AccountMarks } from '@/components/accounts/AccountMarks';
+import { AsOf } from '@/components/base/AsOf';
+import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
 import { Fact, Row } from '@/components/base/Row';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,12 +15,15 @@ import { LinkHeading } from './LinkHeading';
 import { LinkTrouble } from './LinkTrouble';
 import { PendingCards } from './PendingCards';
 import { TERM_SWITCHES } from './TermsCard';
+import { unreadNames } from './unread';
 
 export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
   const text = useText(linkText);
   const termNames = useText(consentText);
   const format = useFormat();
   const navigation = useNavigation();
+  // A link that has failed as a whole says so itself.
+  const unread = link.status === 'active' && !link.syncing ? unreadNames(link, 'anything') : [];
   const changeConsent = {
     label: text.changeConsent,
     needsNetwork: true,
@@ -28,7 +33,11 @@ export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
     <>
       <Card>
         <LinkHeading link={link} />
+        <AsOf brief="all" freshness={{ sources: ['link'], asOf: link.lastSyncAt, gaps: [] }} />
         <LinkTrouble link={link} />
+        {unread.length > 0 && (
+<Banner tone="warning" title={text.unread(unread)} message={text.failureHelp(null)} />
+)}
         <PendingCards link={link} />
       </Card>
       {link.accounts.length > 0 && (

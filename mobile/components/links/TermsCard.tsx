@@ -1,3 +1,4 @@
+import { TERM_YEARS } from '@csf/contract/links/present-terms';
 import type { LinkTerms } from '@csf/contract/links/terms';
 import { addMonths, seoulDay } from '@csf/contract/time/seoul';
 import type { ReactElement } from 'react';
@@ -11,7 +12,6 @@ import { useText } from '@/hooks/useText';
 import { serverNow } from '@/services/clock';
 import { consentText } from './consent-words';
 
-const YEARS = [1, 2, 3, 4, 5];
 export const TERM_SWITCHES = ['backgroundSync', 'memos', 'merchantNames'] as const;
 
 interface TermsCardProps {
@@ -26,7 +26,7 @@ export function TermsCard({ terms, onChange }: TermsCardProps): ReactElement {
     <Card title={text.period}>
       <SegmentedControl
         label={text.period}
-        options={YEARS.map((value) => ({ value, label: text.years(value) }))}
+        options={TERM_YEARS.map((value) => ({ value, label: text.years(value) }))}
         value={terms.years}
         onChange={(years) => onChange({ years })}
       />

@@ -4,7 +4,9 @@ export const linkText = defineText({
   ko: {
     title: '연결 관리',
     refresh: '새로고침',
-    refreshed: '최신 정보로 업데이트했어요',
+    refreshed: '잔액을 업데이트했어요',
+    stillWorking: '아직 가져오는 중이에요. 지금은 이전 정보가 보여요.',
+    unread: (names: string[]) => `${names.join(', ')} 정보를 가져오지 못했어요`,
     syncing: '업데이트하는 중',
     justNow: '방금',
     updated: (when: string) => `${when} 업데이트`,
@@ -42,7 +44,9 @@ export const linkText = defineText({
   en: {
     title: 'Link',
     refresh: 'Refresh',
-    refreshed: 'Up to date',
+    refreshed: 'Balances are up to date',
+    stillWorking: 'Still updating. These are the earlier figures.',
+    unread: (names) => `${names.join(', ')} could not be updated`,
     syncing: 'Updating',
     justNow: 'just now',
     updated: (when) => `Updated ${when}`,

@@ -4,6 +4,7 @@ import { useBankPageMutation, useCreateLinkMutation } from '@/services/api/links
 import { ApiError } from '@/services/http/failure';
 import { readBankReturn, returnAddress } from '@/services/links/bank-return';
 import { openBankWindow } from '@/services/links/bank-window';
+import { leaveUnfinished } from '@/services/links/unfinished';
 import { useText } from '@/hooks/useText';
 
 /** Resolves with null when the member cancels. Call it straight from a tap. */
@@ -28,6 +29,7 @@ export function useBankSignIn(): BankSignIn {
         throw signInFailure(text.pageDidNotOpen);
       });
       const reply = readBankReturn(returnedTo);
+      if (returnedTo === null) leaveUnfinished(page.state, { institutionId, redirectUri });
       if (reply.kind === 'cancelled') return null;
       if (reply.kind !== 'signed_in') throw signInFailure(text.signInFailed[reply.kind]);
       const credentials = { code: reply.code, state: reply.state, redirectUri };

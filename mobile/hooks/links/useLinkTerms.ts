@@ -1,8 +1,11 @@
-import { DEFAULT_LINK_TERMS, type LinkTerms } from '@csf/contract/links/terms';
+import { presentTerms } from '@csf/contract/links/present-terms';
+import type { LinkTerms } from '@csf/contract/links/terms';
+import { seoulDay } from '@csf/contract/time/seoul';
 import { useState } from 'react';
 import { useHoldingsQuery } from '@/services/api/accounts';
+import { serverNow } from '@/services/clock';
 
-/** The terms to sign. Whatever the member refused one of these institutions before starts off. */
+/** The terms to sign. They start from those that these institutions already have. */
 export function useLinkTerms(
   institutionIds: string[],
 ): [LinkTerms, (change: Partial<LinkTerms>) => void] {
@@ -11,12 +14,6 @@ export function useLinkTerms(
   const earlier = links
     .filter((link) => institutionIds.includes(link.institutionId))
     .map((link) => link.consent);
-  const terms = {
-    years: DEFAULT_LINK_TERMS.years,
-    backgroundSync: earlier.every((consent) => consent.backgroundSync),
-    memos: earlier.every((consent) => consent.memos),
-    merchantNames: earlier.every((consent) => consent.merchantNames),
-    ...changes,
-  };
+  const terms = { ...presentTerms(earlier, seoulDay(new Date(serverNow()))), ...changes };
   return [terms, (change) => setChanges({ ...changes, ...change })];
 }
