@@ -148,7 +148,10 @@ describe('when members come back first', () => {
 
     const [added, ...rest] = await customer.history(id);
     // The first release read only a week again, and this salary was posted later than that.
-    const [missed] = rest.splice(rest.findIndex(({ id }) => id === '2027-02-25_0'), 1);
+    const [missed] = rest.splice(
+      rest.findIndex(({ id }) => id === '2027-02-25_0'),
+      1,
+    );
     expect([added.amount, missed.amount, rest]).toEqual([-7_700, 3_200_000, before]);
     expect((await customer.detail()).accounts.map((account) => account.id)).toEqual(
       accounts.map((account) => account.id),

@@ -37,7 +37,10 @@ test('a failed unlink says so and keeps the link', async () => {
 test.each<[string, Partial<LinkDetail>]>([
   ['Still updating. These are the earlier figures.', { syncing: true }],
   ['The institution is not answering', { status: 'failed', failure: 'unavailable' }],
-  ['입출금통장 could not be updated', { lastSyncAt: NOW, accounts: [anAccount({ state: 'failed' })] }],
+  [
+    '입출금통장 could not be updated',
+    { lastSyncAt: NOW, accounts: [anAccount({ state: 'failed' })] },
+  ],
   ['Balances are up to date', { lastSyncAt: NOW, syncing: true }],
 ])('a refresh can end in "%s"', async (message, changes) => {
   const old = aLink({ lastSyncAt: '2027-01-01T00:00:00.000Z' });

@@ -36,8 +36,8 @@ export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
         <AsOf brief="all" freshness={{ sources: ['link'], asOf: link.lastSyncAt, gaps: [] }} />
         <LinkTrouble link={link} />
         {unread.length > 0 && (
-<Banner tone="warning" title={text.unread(unread)} message={text.failureHelp(null)} />
-)}
+          <Banner tone="warning" title={text.unread(unread)} message={text.failureHelp(null)} />
+        )}
         <PendingCards link={link} />
       </Card>
       {link.accounts.length > 0 && (

@@ -31,7 +31,8 @@ export const consentText = defineText({
         : '인증서로 한 번만 인증하면 카드까지 함께 연결돼요.',
     way: '인증 방법',
     wayNames: { certificate: '인증서', bankPage: '금융사 로그인' },
-    bankPageHelp: '동의 기간과 보낼 정보는 금융사 화면에서 골라요. 카드는 한 번 더 로그인해야 해요.',
+    bankPageHelp:
+      '동의 기간과 보낼 정보는 금융사 화면에서 골라요. 카드는 한 번 더 로그인해야 해요.',
     withBankPage: '금융사에 로그인해서 연결',
     nothingChosen: '연결할 금융사를 먼저 골라 주세요',
     choose: '금융사 고르기',
@@ -67,7 +68,8 @@ export const consentText = defineText({
         : 'One approval with a certificate links it, with its cards.',
     way: 'How to link',
     wayNames: { certificate: 'Certificate', bankPage: "Institution's page" },
-    bankPageHelp: 'You choose the period, and what is sent, on its own page. Cards take a second sign-in.',
+    bankPageHelp:
+      'You choose the period, and what is sent, on its own page. Cards take a second sign-in.',
     withBankPage: 'Sign in at the institution',
     nothingChosen: 'Choose an institution first',
     choose: 'Choose institutions',

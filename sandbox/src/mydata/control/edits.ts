@@ -113,7 +113,9 @@ function edited(asset: Asset, edits: AssetEdits): Asset {
       .sort((first, second) => first.at - second.at);
     return { ...asset, closedAt, purchases };
   }
-  const own = [...asset.entries, ...edits.entries].filter(({ number }) => !withdrawn.has(number)).map((entry) => ({ ...entry }));
+  const own = [...asset.entries, ...edits.entries]
+    .filter(({ number }) => !withdrawn.has(number))
+    .map((entry) => ({ ...entry }));
   const account = { ...asset, closedAt, entries: [...bulkRows(edits.bulk, bulkEntry), ...own] };
   rebalance(account);
   return account;

@@ -30,7 +30,13 @@ import {
   saveTarget,
   spendersIn,
 } from '../ledger/service';
-import { coverageOf, coverageOfSum, coveredDays, linkStatusOf, purchasesFreshness } from './coverage';
+import {
+  coverageOf,
+  coverageOfSum,
+  coveredDays,
+  linkStatusOf,
+  purchasesFreshness,
+} from './coverage';
 
 export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
   return spending.map(({ merchant, amount }) => ({ category: categoryOf(merchant), amount }));

@@ -7,7 +7,13 @@ import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
-import { categorised, coverageOf, coverageOfSum, coveredDays, purchasesFreshness } from '../cards/service';
+import {
+  categorised,
+  coverageOf,
+  coverageOfSum,
+  coveredDays,
+  purchasesFreshness,
+} from '../cards/service';
 import {
   cardSpending,
   firstCardDay,

@@ -85,6 +85,10 @@ export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
     .values(days)
     .onConflictDoUpdate({
       target: [historyDays.holdingId, historyDays.day],
-      set: { rowCount: sql`excluded.row_count`, awaitsWon: sql`excluded.awaits_won`, sealed: sql`excluded.sealed` },
+      set: {
+        rowCount: sql`excluded.row_count`,
+        awaitsWon: sql`excluded.awaits_won`,
+        sealed: sql`excluded.sealed`,
+      },
     });
 }

@@ -25,7 +25,10 @@ export interface CardTransaction extends Omit<Purchase, 'key'> {
 }
 
 /** Net won spent with one card at one merchant. */
-export interface CardSpending extends Pick<CardTransaction, 'cardId' | 'merchant' | 'trade' | 'amount'> {
+export interface CardSpending extends Pick<
+  CardTransaction,
+  'cardId' | 'merchant' | 'trade' | 'amount'
+> {
   /** A purchase abroad is not in the amount yet. */
   awaitsWon: boolean;
 }

@@ -59,7 +59,10 @@ export class StreamFetch {
   }
 
   /** Stores the cursor that `move` makes of the link's rows so far, and tells the ledger of it. */
-  async #moveCursor(tx: Db, move: (linkRows: number) => Promise<StoredCursor>): Promise<StoredCursor> {
+  async #moveCursor(
+    tx: Db,
+    move: (linkRows: number) => Promise<StoredCursor>,
+  ): Promise<StoredCursor> {
     const { asset, run } = this;
     const before = await loadCursors(tx, run.member, run.linkId);
     const moved = await move(before.reduce((sum, { rowCount }) => sum + rowCount, 0));

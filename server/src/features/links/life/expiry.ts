@@ -43,7 +43,12 @@ export async function expireLink(
   await publishLink(context, tx, member, link.id);
   const today = seoulDay(context.clock.now());
   const date = link.consent.endsOn < today ? link.consent.endsOn : today;
-  await addNotice(context, tx, member, { kind: 'link_expired', targetId: link.id, institutionId: link.institutionId, date });
+  await addNotice(context, tx, member, {
+    kind: 'link_expired',
+    targetId: link.id,
+    institutionId: link.institutionId,
+    date,
+  });
 }
 
 export const expireLinks: Sweep = {

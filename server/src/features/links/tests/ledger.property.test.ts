@@ -44,7 +44,11 @@ const step = fc.oneof(
     asset: fc.constantFrom(...ACCOUNTS),
     daysAgo: fc.integer({ min: 32, max: 90 }),
   }),
-  fc.record({ do: fc.constant('reverse and repeat'), asset: fc.constantFrom(...ACCOUNTS), daysAgo }),
+  fc.record({
+    do: fc.constant('reverse and repeat'),
+    asset: fc.constantFrom(...ACCOUNTS),
+    daysAgo,
+  }),
   fc.record({ do: fc.constantFrom('withdraw', 'restate', 'fix won'), which: fc.nat(20) }),
   fc.record({
     do: fc.constant('change'),

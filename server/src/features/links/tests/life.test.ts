@@ -183,7 +183,9 @@ describe('expiry', () => {
     harness.advance(DAY_MS);
     expect((await customer.detail()).status).toBe('expired');
     await pass(0);
-    expect(await noticesOf(customer)).toMatchObject([{ kind: 'link_expired', institutionName: '카카오뱅크', date: '2028-03-10' }]);
+    expect(await noticesOf(customer)).toMatchObject([
+      { kind: 'link_expired', institutionName: '카카오뱅크', date: '2028-03-10' },
+    ]);
   });
 
   it("reconnects to the same accounts, history and member's edits, once", async () => {
@@ -230,6 +232,7 @@ describe('unlinking', () => {
       items: [],
       nextCursor: null,
       totals: null,
+      otherLoans: [],
       questions: [],
     });
     expect(await rowsLeft(customer)).toBe(0);

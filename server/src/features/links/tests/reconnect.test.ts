@@ -86,7 +86,10 @@ it('marks the debts and the totals while a loan has never been read', async () =
   await customer.misbehave({ reply: 'malformed', path: 'accounts/loan' });
   await customer.link();
   await harness.runJobs();
-  expect((await customer.member.call('GET /loans')).freshness.gaps[0]).toMatchObject({ kind: 'unread', institutionId: 'kakaobank' });
+  expect((await customer.member.call('GET /loans')).freshness.gaps[0]).toMatchObject({
+    kind: 'unread',
+    institutionId: 'kakaobank',
+  });
   expect(await gapsOf(customer)).toContain('unread');
 
   await customer.misbehave();

@@ -1,0 +1,1 @@
+ALTER TABLE "history_days" ADD COLUMN "awaits_won" boolean DEFAULT false NOT NULL;
