@@ -69,6 +69,8 @@ export type ItemDisclosure = z.output<typeof itemDisclosure>;
 export const keptConsent = z.object({
   approvalId: id,
   bureau: bureauName,
+  /** Every bureau that it names. */
+  bureaus: z.array(bureauName).default([]),
   method: z.enum(APPROVAL_METHODS),
   at: instant,
   validUntil: instant,
@@ -76,20 +78,30 @@ export const keptConsent = z.object({
   disclosures: z.array(itemDisclosure),
 });
 
+/** How a request fares at one bureau. */
+export const bureauResult = z.object({
+  bureau: bureauName,
+  status: z.enum(RAISE_STATUSES),
+  /** The points that the bureau attributes to this request. Null until it is applied. */
+  pointsGained: z.int().nullable(),
+  progress: z.array(itemProgress),
+  scoreMove: scoreMove.nullable(),
+  finishedAt: instant.nullable(),
+});
+export type BureauResult = z.output<typeof bureauResult>;
+
+/** Its own result is that of the first of its `bureaus`. */
 export const raiseRequest = z.object({
   id,
   userId: id,
   items: z.array(raiseItem),
-  status: z.enum(RAISE_STATUSES),
-  /** The points that the bureau attributes to this request. Null until it is applied. */
-  pointsGained: z.int().nullable(),
+  ...bureauResult.omit({ bureau: true }).shape,
   /** True when automatic renewal sent it. */
   automatic: z.boolean(),
   consent: keptConsent,
-  progress: z.array(itemProgress),
-  scoreMove: scoreMove.nullable(),
+  /** Each bureau that it went to, the main one first. */
+  bureaus: z.array(bureauResult).default([]),
   createdAt: instant,
-  finishedAt: instant.nullable(),
 });
 export type RaiseRequest = z.output<typeof raiseRequest>;
 
@@ -138,17 +150,24 @@ export const planStep = z.discriminatedUnion('kind', [
 ]);
 export type PlanStep = z.output<typeof planStep>;
 
-export const renewal = z.object({ items: z.array(raiseItem), approvedUntil: instant });
+export const renewal = z.object({ items: z.array(raiseItem), bureaus: z.array(bureauName), approvedUntil: instant });
 export type Renewal = z.output<typeof renewal>;
 
-export const raiseOverview = z.object({
+export const bureauStanding = z.object({
   bureau: bureauName,
-  /** What to tell the member first: they are overdue, have no score, or have never checked. */
-  situation: z.enum(['usual', 'overdue', 'unscored', 'unchecked']),
   items: z.array(itemStanding),
   openRequestId: id.nullable(),
-  hasHistory: z.boolean(),
   pointsInForce: z.int(),
+});
+export type BureauStanding = z.output<typeof bureauStanding>;
+
+export const raiseOverview = z.object({
+  ...bureauStanding.shape,
+  /** The same for each bureau, the main one first. */
+  bureaus: z.array(bureauStanding),
+  /** What to tell the member first: they are overdue, have no score, or have never checked. */
+  situation: z.enum(['usual', 'overdue', 'unscored', 'unchecked']),
+  hasHistory: z.boolean(),
   /** Null while automatic renewal is off. */
   renewal: renewal.nullable(),
   plan: z.array(planStep),

@@ -69,7 +69,7 @@ export function decide(
   const barred = bar(person, standing);
   if (barred) return { ...unchanged, result: barred };
 
-  const held = bonusesOf(world, person).find(
+  const held = bonusesOf(world, person, bureau).find(
     ({ kind, until }) => kind === record.kind && at < new Date(until),
   );
   if (held && day < addDays(seoulDay(held.until), -policy.renewalDays)) {

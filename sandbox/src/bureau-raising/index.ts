@@ -7,13 +7,15 @@ import { readDocument } from '../records/document';
 import { decide } from './decide';
 import { RAISING_PEOPLE } from './people';
 import { raisingPolicy, setPolicy } from './policy';
-import { findSubmission, saveSubmission, submissionsOf, type Submission } from './submissions';
+import { findSubmission, saveSubmission, submissionsAt, type Submission } from './submissions';
 import { raisingTraits } from './traits';
 
 const submissionParams = z.object({ id: z.string().min(1).max(100) });
+const bureauName = z.enum(['KCB', 'NICE']);
+const bureauQuery = z.object({ bureau: bureauName.optional() });
 const delivery = z.object({
   ci: z.string().max(100),
-  bureau: z.enum(['KCB', 'NICE']),
+  bureau: bureauName,
   document: z.string().max(100_000),
 });
 
@@ -36,7 +38,7 @@ function receive(world: World, id: string, sent: z.output<typeof delivery>): Sub
     throw new Refusal(422, 'bad_document', "The document is not an issuer's record of this person");
   }
   const decision = decide(world, person, record, sent.bureau);
-  return { id, kind: record.kind, deliveries: 1, decision };
+  return { id, bureau: sent.bureau, kind: record.kind, deliveries: 1, decision };
 }
 
 export const bureauRaisingPart: SandboxPart = {
@@ -54,7 +56,9 @@ export const bureauRaisingPart: SandboxPart = {
 
     app.get('/v1/submissions/:id', (request) => {
       const known = findSubmission(world, submissionParams.parse(request.params).id);
-      if (!known) throw new Refusal(404, 'unknown_submission', 'No submission has this id');
+      const { bureau } = bureauQuery.parse(request.query);
+      const isElsewhere = bureau && (known?.submission.bureau ?? bureau) !== bureau;
+      if (!known || isElsewhere) throw new Refusal(404, 'unknown_submission', 'No submission has this id');
       return stateOf(world, known.submission);
     });
   },
@@ -68,7 +72,9 @@ export const bureauRaisingPart: SandboxPart = {
 
     app.get('/people/:phone/submissions', (request) => {
       const person = world.people.require(phoneParams.parse(request.params).phone);
-      return { items: submissionsOf(world, person.ci) };
+      const { bureau } = bureauQuery.parse(request.query);
+      const lists = (bureau ? [bureau] : bureauName.options).map((each) => submissionsAt(world, person.ci, each));
+      return { items: lists.find((list) => list.length > 0) ?? [] };
     });
   },
 };

@@ -1,3 +1,4 @@
+import type { BureauName } from '../bureau/factors';
 import { defineTable, type Storage } from '../core/store';
 import type { RecordKind } from '../records/document';
 
@@ -26,6 +27,8 @@ export interface Decision {
 
 export interface Submission {
   id: string;
+  /** One that was stored without it counts at both. */
+  bureau?: BureauName;
   kind: RecordKind;
   /** How many times it arrived. Only the first arrival is judged. */
   deliveries: number;
@@ -38,6 +41,10 @@ const owners = defineTable<string>('raising-submission-owners');
 
 export function submissionsOf(storage: Storage, ci: string): Submission[] {
   return files(storage).get(ci) ?? [];
+}
+
+export function submissionsAt(storage: Storage, ci: string, bureau: BureauName): Submission[] {
+  return submissionsOf(storage, ci).filter((entry) => (entry.bureau ?? bureau) === bureau);
 }
 
 export function findSubmission(

@@ -55,7 +55,7 @@ export function reportOf(world: World, person: Person, bureau: BureauName): obje
     return assessAt(new Date(seoulInstant(`${nextMonth}-01`).getTime() - 1));
   }).concat(current);
 
-  const bonuses = bonusesOf(world, person);
+  const bonuses = bonusesOf(world, person, bureau);
   const newestFirst = months.toReversed();
   const reasons = newestFirst.flatMap((after, index) => {
     const before = newestFirst[index + 1];

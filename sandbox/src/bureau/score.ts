@@ -79,7 +79,7 @@ export function assessor(
   bureau: BureauName,
 ): (at: Date) => Assessment {
   const fitOn = fitter(world, person, bureau);
-  const bonuses = bonusesOf(world, person);
+  const bonuses = bonusesOf(world, person, bureau);
 
   return (at) => {
     const day = seoulDay(at);

@@ -9,6 +9,7 @@ import type { Context } from '../../platform/context';
 import { AppError } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
 import { requireOffered } from '../../platform/offered';
+import { bureausOf } from '../../providers/bureau';
 import { consentDocuments } from '../../providers/mydata/consent-document';
 import { recordsDocument } from './records-document';
 import type { ConsentDraft } from './tables';
@@ -42,14 +43,14 @@ export async function draftsFor(
 ): Promise<ConsentDraft[]> {
   requireOffered(context, request.purpose === 'link' ? ['mydata'] : RAISE_NEEDS);
   if (request.purpose !== 'link') {
-    const bureau = context.settings.BUREAU;
-    const title = `${nameItems(request.items, language)} → ${bureau}`;
+    const bureaus = bureausOf(context);
+    const title = `${nameItems(request.items, language)} → ${bureaus.join(', ')}`;
     return [
       {
         target: RECORDS_TARGET,
         business: null,
         title,
-        document: recordsDocument(request, bureau, askedAt),
+        document: recordsDocument(request, bureaus, askedAt),
       },
     ];
   }

@@ -6,3 +6,4 @@ export {
   spendLinkApproval,
   spendRecordsApproval,
 } from './spend';
+export { recipientsOf } from './records-document';

@@ -1,17 +1,18 @@
 import { hash } from 'node:crypto';
 import { RECORDS_TARGET } from '@csf/contract/approvals/limits';
 import type { ApprovalMethod, ApprovalPurpose } from '@csf/contract/approvals/schemas';
+import type { BureauName } from '@csf/contract/credit/schemas';
 import type { Industry } from '@csf/contract/links/schemas';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
 import type { ItemDisclosure } from '@csf/contract/raise/schemas';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
-import { AppError } from '../../platform/errors';
+import { AppError, found } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
 import { refreshApproval } from './answer';
 import { keepConsents, readApproval, saveApproval, type StoredApproval } from './repository';
-import { recordsValidUntil } from './records-document';
+import { recipientsOf, recordsValidUntil } from './records-document';
 import { statusAt } from './status';
 
 interface SignedConsent {
@@ -37,6 +38,7 @@ export interface SignedLinkConsent {
 export interface RecordsApproval {
   approvalId: string;
   method: ApprovalMethod;
+  bureaus: BureauName[];
   /** The document and its signature, as the record holders take them. */
   evidence: string;
   disclosures: ItemDisclosure[];
@@ -104,11 +106,12 @@ export async function spendRecordsApproval(
     throw new AppError('approval_mismatch');
   }
   const use = { purpose: spending.purpose, target: RECORDS_TARGET };
-  const [signed] = await spend(context, tx, member, approval, use);
+  const { document, signature } = found((await spend(context, tx, member, approval, use)).at(0));
   return {
     approvalId: approval.id,
     method: approval.signing.method,
-    evidence: JSON.stringify({ document: signed?.document, signature: signed?.signature }),
+    bureaus: recipientsOf(document),
+    evidence: JSON.stringify({ document, signature }),
     disclosures: disclosuresOf(request.items),
     at: createdAt.toISOString(),
     validUntil: recordsValidUntil(request.purpose, createdAt).toISOString(),

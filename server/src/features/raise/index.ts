@@ -5,7 +5,7 @@ import { finishJob } from './requests/finish';
 import { lateDecisionJob } from './submissions/late-decision';
 import { raiseOverview } from './overview';
 import { raiseProceedings } from './proceedings';
-import { rescheduleFile } from './bonuses/file';
+import { placeFirstRecords } from './bonuses/file';
 import { startRenewal, stopRenewal, stopWithoutConsent } from './bonuses/renewal';
 import { listRequests } from './requests/repository';
 import { followRaise, startRaise } from './requests/requests';
@@ -34,8 +34,7 @@ export const raiseFeature = defineFeature({
   proceedings: raiseProceedings,
   sweeps: [upkeepSweep],
   settings: [raiseSettings],
-  // Saving works out anew when the file is due, which the first release missed after a lapse.
-  upgradeFromFormat1: (_context, tx, member) => rescheduleFile(tx, member),
+  upgradeFromFormat1: (_context, tx, member) => placeFirstRecords(tx, member),
   onConsentWithdrawn: stopWithoutConsent,
   exports: raiseExports,
 });

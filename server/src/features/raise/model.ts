@@ -1,8 +1,8 @@
-import type { BureauName, SnapshotCause } from '@csf/contract/credit/schemas';
+import { type BureauName, bureauName, type SnapshotCause } from '@csf/contract/credit/schemas';
 import type { RaiseItem } from '@csf/contract/raise/items';
-import type { RaiseStatus } from '@csf/contract/raise/outcomes';
+import { isItemOpen, type RaiseStatus } from '@csf/contract/raise/outcomes';
 import type { RecordedRaiseFacts } from '@csf/contract/raise/recorded-schemas';
-import type { ItemProgress, RaiseRequest, ScoreMove } from '@csf/contract/raise/schemas';
+import type { ItemProgress, ScoreMove } from '@csf/contract/raise/schemas';
 import type { ScoredDecision } from '@csf/contract/raise/score-move';
 import type { Attempt, Bonus } from '@csf/contract/raise/standing';
 import type { RecordsApproval } from '../approvals/service';
@@ -33,8 +33,11 @@ export interface RequestContents {
   scoreMove: ScoreMove | null;
 }
 
+/** What goes to one bureau. Each runs by itself, so that neither bureau holds up the other. */
 export interface StoredRequest extends RequestContents {
   id: string;
+  /** The one that it was sent along with, under whose id the member sees both. */
+  leadId: string | null;
   memberId: string;
   status: RaiseStatus;
   createdAt: Date;
@@ -49,6 +52,7 @@ export interface SubmissionInRequest {
 }
 
 export interface HeldBonus extends Bonus {
+  /** As the member knows it: see `shownIdOf`. */
   requestId: string;
   /** True once the member has been told that it is about to lapse. */
   isNoticed: boolean;
@@ -59,35 +63,44 @@ export interface KeptRaise extends RecordedRaiseFacts {
   told: 'renewable' | 'lapsed' | null;
 }
 
-/** What outlasts a member's requests. */
-export interface RaiseFile {
+export interface OwedSnapshot {
+  cause: SnapshotCause;
+  /** The snapshot that was taken from the decision meanwhile. */
+  completes?: string;
+}
+
+/** Where a member's records stand at one bureau. */
+export interface BureauRecords {
   attempts: Partial<Record<RaiseItem, Attempt>>;
   bonuses: Partial<Record<RaiseItem, HeldBonus>>;
+  owedSnapshot: OwedSnapshot | null;
+}
+
+/** What outlasts a member's requests. */
+export interface RaiseFile {
+  bureaus: Partial<Record<BureauName, BureauRecords>>;
+  /** The first release's, which did not name their bureau. Gone once the member is upgraded. */
+  unplaced?: BureauRecords;
   renewal: RecordsApproval | null;
   /** The raises that the member made at a bureau by themselves. */
   recorded: KeptRaise[];
-  /** A snapshot that is still to be taken, and why. */
-  owedSnapshot: SnapshotCause | null;
   /** The last day on which its lapses and renewals were seen to. */
   tendedOn: string | null;
 }
 
-export function toRaiseRequest(request: StoredRequest): RaiseRequest {
-  const { id, memberId, status, automatic, bureau, consent, scoreMove } = request;
-  const { approvalId, method, at, validUntil, disclosures } = consent;
-  const progress = request.submissions.map((submission) => submission.progress);
-  const points = progress.reduce((total, item) => total + item.points, 0);
-  return {
-    id,
-    userId: memberId,
-    items: progress.map(({ item }) => item),
-    status,
-    pointsGained: status === 'applied' ? points : null,
-    automatic,
-    consent: { approvalId, bureau, method, at, validUntil, disclosures },
-    progress,
-    scoreMove,
-    createdAt: request.createdAt.toISOString(),
-    finishedAt: request.finishedAt?.toISOString() ?? null,
-  };
+export function shownIdOf({ id, leadId }: StoredRequest): string {
+  return leadId ?? id;
+}
+
+export function itemsUnderWay({ submissions }: StoredRequest): RaiseItem[] {
+  return submissions.flatMap(({ progress }) => (isItemOpen(progress.status) ? progress.item : []));
+}
+
+/** Part of the file, so that changing it changes the file. */
+export function recordsAt(file: Pick<RaiseFile, 'bureaus'>, bureau: BureauName): BureauRecords {
+  return (file.bureaus[bureau] ??= { attempts: {}, bonuses: {}, owedSnapshot: null });
+}
+
+export function bureausOn(file: RaiseFile): BureauName[] {
+  return bureauName.options.filter((bureau) => bureau in file.bureaus);
 }

@@ -1,54 +1,19 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
 import { isOverdue } from '@csf/contract/loans/overdue';
 import type { Loan } from '@csf/contract/loans/schemas';
-import { RAISE_ITEMS } from '@csf/contract/raise/items';
-import { isItemOpen } from '@csf/contract/raise/outcomes';
 import { planOf } from '@csf/contract/raise/plan';
-import type { ItemStanding, PlanStep, RaiseOverview, Renewal } from '@csf/contract/raise/schemas';
-import {
-  helpfulItems,
-  type LastCheck,
-  pointsInForce,
-  standingOf,
-} from '@csf/contract/raise/standing';
-import { seoulDay } from '@csf/contract/time/seoul';
+import type { BureauStanding, PlanStep, RaiseOverview } from '@csf/contract/raise/schemas';
+import { helpfulItems, pointsInForce } from '@csf/contract/raise/standing';
 import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
 import type { Account } from '../../platform/members/member';
 import { loadSummaries, type Summaries } from '../../platform/summaries';
-import type { RecordsApproval } from '../approvals/service';
+import { bureausOf } from '../../providers/bureau';
 import { type CreditFile, creditFileOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
-import { loadFile } from './bonuses/file';
-import type { RaiseFile, StoredRequest } from './model';
-import { findOpenRequest } from './requests/repository';
 import { planPolicyOf } from './settings';
-
-function lastCheckOf({ latest, unscored, loans }: CreditFile): LastCheck | null {
-  const at = latest?.fetchedAt ?? unscored?.checkedAt;
-  return at ? { at, score: latest?.score ?? null, overdue: loans.some(isOverdue) } : null;
-}
-
-export function standingsOf(
-  file: RaiseFile,
-  open: StoredRequest | undefined,
-  credit: CreditFile,
-  today: string,
-): ItemStanding[] {
-  const underWay = (open?.submissions ?? []).filter(({ progress }) => isItemOpen(progress.status));
-  return RAISE_ITEMS.map((item) => {
-    const history = {
-      item,
-      inProgress: underWay.some(({ progress }) => progress.item === item),
-      lastAttempt: file.attempts[item] ?? null,
-      bonus: file.bonuses[item] ?? null,
-    };
-    return standingOf(history, lastCheckOf(credit), today);
-  });
-}
-
-export function toRenewal({ disclosures, validUntil }: RecordsApproval): Renewal {
-  return { items: disclosures.map(({ item }) => item), approvedUntil: validUntil };
-}
+import { raiseStandingsOf, renewalOf } from './standings';
+import { raisingOf } from './summary';
 
 /** A linked bank may know of arrears that the last score check did not. */
 function situationOf({ latest, unscored }: CreditFile, loans: Loan[]): RaiseOverview['situation'] {
@@ -57,49 +22,41 @@ function situationOf({ latest, unscored }: CreditFile, loans: Loan[]): RaiseOver
   return unscored?.reason === 'no_history' ? 'unscored' : 'usual';
 }
 
-async function overviewFrom(
-  context: Context,
-  member: Account,
-  summaries: Summaries,
-): Promise<RaiseOverview> {
-  const now = context.clock.now();
-  const bureau = context.settings.BUREAU;
+function bureauStandingOf(context: Context, summaries: Summaries, bureau: BureauName): BureauStanding {
+  const items = raiseStandingsOf(context, summaries, bureau);
+  const open = raisingOf(summaries).open.find((each) => each.bureau === bureau);
+  return { bureau, items, openRequestId: open?.requestId ?? null, pointsInForce: pointsInForce(items) };
+}
+
+function overviewFrom(context: Context, summaries: Summaries): RaiseOverview {
   const credit = creditFileOf(summaries);
   const { loans } = debtsOf(summaries);
-  const file = await loadFile(context.db, member);
-  const open = await findOpenRequest(context.db, member);
-  const items = standingsOf(file, open, credit, seoulDay(now));
+  const [bureau, ...others] = bureausOf(context);
+  const main = bureauStandingOf(context, summaries, bureau);
+  const bureaus = [main, ...others.map((other) => bureauStandingOf(context, summaries, other))];
   const facts = {
     bureau: credit.latest?.bureau ?? bureau,
     score: credit.latest?.score ?? null,
     loans: credit.loans,
     cards: credit.cards,
-    sendable: credit.loans.some(isOverdue) ? [] : helpfulItems(items),
+    sendable: credit.loans.some(isOverdue) ? [] : helpfulItems(main.items),
   };
   return {
-    bureau,
+    ...main,
+    bureaus,
     situation: situationOf(credit, loans),
-    items,
-    openRequestId: open?.id ?? null,
-    hasHistory: items.some(({ state }) => state !== 'never_sent'),
-    pointsInForce: pointsInForce(items),
-    renewal:
-      file.renewal && new Date(file.renewal.validUntil) > now ? toRenewal(file.renewal) : null,
+    hasHistory: bureaus.some(({ items }) => items.some(({ state }) => state !== 'never_sent')),
+    renewal: renewalOf(context, summaries),
     plan: planOf(facts, planPolicyOf(context)),
     hasLoan: loans.length > 0,
   };
 }
 
 export async function raiseOverview(call: ReadCall): Promise<RaiseOverview> {
-  return overviewFrom(call.context, call.member, await call.summaries());
+  return overviewFrom(call.context, await call.summaries());
 }
 
 /** What the member should do next, from their last score check. Call it outside a transaction. */
 export async function planFor(context: Context, member: Account): Promise<PlanStep[]> {
-  const { plan } = await overviewFrom(
-    context,
-    member,
-    await loadSummaries(context, context.db, member),
-  );
-  return plan;
+  return overviewFrom(context, await loadSummaries(context, context.db, member)).plan;
 }

@@ -1,2 +1,3 @@
 export { planFor } from './overview';
 export { openRaiseOf } from './summary';
+export { raiseStandingsOf, renewalOf } from './standings';

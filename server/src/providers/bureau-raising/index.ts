@@ -68,9 +68,9 @@ export async function submitRecord(
 /** Null while the bureau is reviewing. */
 export async function readDecision(
   context: Context,
-  id: string,
+  { id, bureau }: { id: string; bureau: BureauName },
   signal: AbortSignal,
 ): Promise<Decision | null> {
-  const call = { path: `/v1/submissions/${id}`, signal };
+  const call = { path: `/v1/submissions/${id}`, query: { bureau }, signal };
   return toDecision(await askProvider(context, 'bureau', call, submission));
 }

@@ -1,11 +1,18 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
 import type { RaiseItem } from '@csf/contract/raise/items';
+import { OUTCOME_STATUS } from '@csf/contract/raise/outcomes';
 import type { Bonus } from '@csf/contract/raise/standing';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { removeNotices } from '../../notices/service';
-import type { RaiseFile } from '../model';
-import { findRequest, saveRequest } from '../requests/repository';
+import { type BureauRecords, type RaiseFile, recordsAt } from '../model';
+import { findShownAs, saveRequest } from '../requests/repository';
+
+interface ItemAtBureau {
+  bureau: BureauName;
+  item: RaiseItem;
+}
 
 /** Takes an item's bonus off the file, and notes its fate on the request that earned it. */
 export async function retireBonus(
@@ -13,20 +20,21 @@ export async function retireBonus(
   tx: Db,
   member: Account,
   file: RaiseFile,
-  item: RaiseItem,
+  { bureau, item }: ItemAtBureau,
   fate: 'replaced' | 'lapsed',
 ): Promise<void> {
-  const held = file.bonuses[item];
+  const { bonuses } = recordsAt(file, bureau);
+  const held = bonuses[item];
   if (!held) return;
-  delete file.bonuses[item];
+  delete bonuses[item];
 
-  const request = await findRequest(tx, member, held.requestId);
+  const request = (await findShownAs(tx, member, held.requestId)).find((each) => each.bureau === bureau);
   const submission = request?.submissions.find(({ progress }) => progress.item === item);
   if (request && submission) {
     submission.progress.bonus = fate;
     await saveRequest(tx, member, request);
   }
-  const isLastOfRequest = Object.values(file.bonuses).every(
+  const isLastOfRequest = Object.values(file.bureaus).flatMap((records) => Object.values(records.bonuses)).every(
     ({ requestId }) => requestId !== held.requestId,
   );
   if (isLastOfRequest) {
@@ -39,26 +47,35 @@ export async function retireBonus(
   }
 }
 
+/** True when the item has lost its bonus, and the bureau has not judged it since. */
+function isStillLapsed({ attempts, bonuses }: BureauRecords, item: RaiseItem): boolean {
+  const outcome = attempts[item]?.outcome;
+  return !bonuses[item] && outcome !== undefined && ['applied', 'failed'].includes(OUTCOME_STATUS[outcome]);
+}
+
 /** Puts a bonus on the file. False when it is the one that the file holds already. */
 export async function adoptBonus(
   context: Context,
   tx: Db,
   member: Account,
   file: RaiseFile,
-  { item, requestId, bonus }: { item: RaiseItem; requestId: string; bonus: Bonus },
+  { bureau, item, requestId, bonus }: ItemAtBureau & { requestId: string; bonus: Bonus },
   today: string,
 ): Promise<boolean> {
-  const held = file.bonuses[item];
+  const { bonuses } = recordsAt(file, bureau);
+  const held = bonuses[item];
   if (held?.countedUntil === bonus.countedUntil) return false;
   await retireBonus(
     context,
     tx,
     member,
     file,
-    item,
+    { bureau, item },
     held && held.countedUntil < today ? 'lapsed' : 'replaced',
   );
-  file.bonuses[item] = { ...bonus, requestId, isNoticed: false };
+  bonuses[item] = { ...bonus, requestId, isNoticed: false };
+  if (!Object.values(file.bureaus).some((records) => isStillLapsed(records, item))) {
   await removeNotices(context, tx, member, ({ kind }) => kind === 'bonus_lapsed');
+  }
   return true;
 }

@@ -8,9 +8,9 @@ import type { Account } from '../../../platform/members/member';
 import type { Errand } from '../../../platform/proceeding';
 import { refreshApproval, spendRecordsApproval } from '../../approvals/service';
 import { removeNotices } from '../../notices/service';
-import { loadFile, saveFile } from './file';
-import { toRenewal } from '../overview';
-import { findOpenRequest } from '../requests/repository';
+import { loadFile } from './file';
+import { keepFile, toRenewal } from '../summary';
+import { findOpenRequests } from '../requests/repository';
 import { cancelItems } from '../requests/requests';
 import { tendFile } from './upkeep';
 
@@ -41,10 +41,10 @@ export async function startRenewal(call: Errand<Renewal>, approvalId: string): P
 export function stopRenewal(call: MemberCall<{ ok: true }>): Promise<{ ok: true }> {
   return call.commit(async (tx, member) => {
     const file = await loadFile(tx, member);
-    if (file.renewal) await saveFile(tx, member, { ...file, renewal: null });
-    const open = await findOpenRequest(tx, member);
-    if (open?.automatic)
-      await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
+    if (file.renewal) await keepFile(call.context, tx, member, { ...file, renewal: null });
+    for (const open of await findOpenRequests(tx, member)) {
+      if (open.automatic) await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
+    }
     return { ok: true };
   });
 }
@@ -53,9 +53,10 @@ export function stopRenewal(call: MemberCall<{ ok: true }>): Promise<{ ok: true 
 export async function stopWithoutConsent(context: Context, tx: Db, member: Account): Promise<void> {
   if (!missingRequiredConsent(member.consents)) return;
   const file = await loadFile(tx, member);
-  if (file.renewal || file.owedSnapshot) {
-    await saveFile(tx, member, { ...file, renewal: null, owedSnapshot: null });
+  const owing = Object.values(file.bureaus).filter(({ owedSnapshot }) => owedSnapshot);
+  for (const records of owing) records.owedSnapshot = null;
+  if (file.renewal || owing.length > 0) await keepFile(context, tx, member, { ...file, renewal: null });
+  for (const open of await findOpenRequests(tx, member)) {
+    await cancelItems(context, tx, member, open, OPEN_ITEM_STATUSES);
   }
-  const open = await findOpenRequest(tx, member);
-  if (open) await cancelItems(context, tx, member, open, OPEN_ITEM_STATUSES);
 }

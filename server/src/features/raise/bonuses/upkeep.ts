@@ -1,6 +1,6 @@
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
+import type { BureauName } from '@csf/contract/credit/schemas';
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
-import { isItemOpen } from '@csf/contract/raise/outcomes';
 import { helpfulItems, isHeldUpByArrears } from '@csf/contract/raise/standing';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
@@ -14,11 +14,12 @@ import { addNotice } from '../../notices/service';
 import { queueText } from '../../texts/service';
 import { remind } from '../recorded/reminders';
 import { retireBonus } from './bonuses';
-import { dueMemberIds, loadFile, saveFile } from './file';
-import type { HeldBonus, RaiseFile } from '../model';
-import { standingsOf, toRenewal } from '../overview';
-import { findOpenRequest } from '../requests/repository';
-import { openRequest } from '../requests/requests';
+import { dueMemberIds, loadFile } from './file';
+import { bureausOn, type HeldBonus, itemsUnderWay, type RaiseFile, recordsAt, type StoredRequest } from '../model';
+import { standingsAt } from '../standings';
+import { keepFile, raisingFrom, toRenewal } from '../summary';
+import { findOpenRequests } from '../requests/repository';
+import { coveredBureaus, openRequest } from '../requests/requests';
 import { oweSnapshot } from '../requests/snapshot';
 
 interface Upkeep {
@@ -30,9 +31,9 @@ interface Upkeep {
 }
 
 /** The bonuses that can be renewed by now, lapsed ones included. */
-function dueBonuses({ file, today }: Upkeep): [RaiseItem, HeldBonus][] {
+function dueBonuses({ file, today }: Upkeep, bureau: BureauName): [RaiseItem, HeldBonus][] {
   return RAISE_ITEMS.flatMap((item): [RaiseItem, HeldBonus][] => {
-    const bonus = file.bonuses[item];
+    const bonus = recordsAt(file, bureau).bonuses[item];
     return bonus && bonus.renewableFrom <= today ? [[item, bonus]] : [];
   });
 }
@@ -48,49 +49,50 @@ async function endExpiredRenewal({ context, tx, member, file }: Upkeep): Promise
   });
 }
 
-/** Sends the covered items that can help again, lapsed or not, and says which items are under way. */
-async function renew(upkeep: Upkeep): Promise<RaiseItem[]> {
-  const { context, tx, member, file, today } = upkeep;
-  const open = await findOpenRequest(tx, member);
-  if (open) {
-    return open.submissions.flatMap(({ progress }) =>
-      isItemOpen(progress.status) ? progress.item : [],
-    );
-  }
+/** Sends the covered items that can help again, lapsed or not, and gives all that is now under way. */
+async function renew({ context, tx, member, file, today }: Upkeep): Promise<StoredRequest[]> {
+  const open = await findOpenRequests(tx, member);
   const consent = file.renewal;
-  if (!consent || !isOffered(context, RAISE_NEEDS)) return [];
-  const credit = creditFileOf(await loadSummaries(context, tx, member));
+  if (!consent || !isOffered(context, RAISE_NEEDS)) return open;
+  const summaries = await loadSummaries(context, tx, member);
+  const raising = raisingFrom(context, file, open);
   const covered = toRenewal(consent).items;
-  const standings = standingsOf(file, undefined, credit, today).filter(({ item }) =>
-    covered.includes(item),
-  );
-  // Only a check can show that arrears have been cleared, and the member may never make one.
-  if (standings.some(isHeldUpByArrears))
-    await oweSnapshot(context, tx, member, file, file.owedSnapshot ?? 'renewal');
-  const items = helpfulItems(standings.filter(({ state }) => state !== 'never_sent'));
-  if (items.length > 0) await openRequest(context, tx, member, { items, consent, automatic: true });
-  return items;
+  const parcels = [];
+  for (const bureau of coveredBureaus(context, consent)) {
+    if (open.some((request) => request.bureau === bureau)) continue;
+    const standings = standingsAt(bureau, raising, creditFileOf(summaries, bureau), today).filter(
+      ({ item, state }) => covered.includes(item) && state !== 'never_sent',
+    );
+    // Only a check can show that arrears have been cleared, and the member may never make one.
+    if (standings.some(isHeldUpByArrears)) {
+      const owed = recordsAt(file, bureau).owedSnapshot ?? { cause: 'renewal' };
+      await oweSnapshot(context, tx, member, file, bureau, owed);
+    }
+    parcels.push({ bureau, items: helpfulItems(standings) });
+  }
+  return [...open, ...(await openRequest(context, tx, member, { parcels, consent, automatic: true }))];
 }
 
-async function lapse(upkeep: Upkeep): Promise<void> {
+async function lapse(upkeep: Upkeep, bureau: BureauName): Promise<void> {
   const { context, tx, member, file, today } = upkeep;
-  const lapsed = dueBonuses(upkeep).filter(([, { countedUntil }]) => countedUntil < today);
+  const lapsed = dueBonuses(upkeep, bureau).filter(([, { countedUntil }]) => countedUntil < today);
   for (const [item, { requestId, countedUntil }] of lapsed) {
-    await retireBonus(context, tx, member, file, item, 'lapsed');
+    await retireBonus(context, tx, member, file, { bureau, item }, 'lapsed');
     await addNotice(context, tx, member, {
       kind: 'bonus_lapsed',
       targetId: requestId,
       date: countedUntil,
     });
   }
-  if (lapsed.length > 0) await oweSnapshot(context, tx, member, file, 'lapse');
+  if (lapsed.length > 0) await oweSnapshot(context, tx, member, file, bureau, { cause: 'lapse' });
 }
 
 /** A first try that is under way needs no warning. If it fails, the next day's upkeep gives one. */
-async function warn(upkeep: Upkeep, renewing: RaiseItem[]): Promise<void> {
+async function warn(upkeep: Upkeep, bureau: BureauName, open: StoredRequest[]): Promise<void> {
   const { context, tx, member, file } = upkeep;
-  for (const [item, bonus] of dueBonuses(upkeep)) {
-    const lastTry = file.attempts[item]?.finishedAt;
+  const renewing = open.filter((request) => request.bureau === bureau).flatMap(itemsUnderWay);
+  for (const [item, bonus] of dueBonuses(upkeep, bureau)) {
+    const lastTry = recordsAt(file, bureau).attempts[item]?.finishedAt;
     const hasFailed = lastTry !== undefined && seoulDay(lastTry) >= bonus.renewableFrom;
     if (bonus.isNoticed || (renewing.includes(item) && !hasFailed)) continue;
     bonus.isNoticed = true;
@@ -113,11 +115,13 @@ export async function tendFile(
   const upkeep = { context, tx, member, file, today: seoulDay(context.clock.now()) };
   await endExpiredRenewal(upkeep);
   // Renewal comes first, so that a bonus whose window was missed altogether is still earned again.
-  const renewing = await renew(upkeep);
-  await lapse(upkeep);
-  await warn(upkeep, renewing);
+  const open = await renew(upkeep);
+  for (const bureau of bureausOn(file)) {
+    await lapse(upkeep, bureau);
+    await warn(upkeep, bureau, open);
+  }
   await remind(context, tx, member, file.recorded);
-  await saveFile(tx, member, { ...file, tendedOn: upkeep.today });
+  await keepFile(context, tx, member, { ...file, tendedOn: upkeep.today });
 }
 
 export const upkeepSweep: Sweep = {

@@ -1,7 +1,8 @@
-import { missingRequiredConsent } from '@csf/contract/consents/rules';
-import type { SnapshotCause } from '@csf/contract/credit/schemas';
+import type { BureauName, SnapshotCause } from '@csf/contract/credit/schemas';
 import { finalStatusOf, isItemOpen, type ItemStatus } from '@csf/contract/raise/outcomes';
 import { scoreMoveOf } from '@csf/contract/raise/score-move';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
+import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { defineJob } from '../../../platform/jobs/job';
@@ -14,16 +15,18 @@ import {
 } from '../../../platform/members/member';
 import { ProviderError } from '../../../platform/provider-client';
 import { type BureauReport, softInquiry } from '../../../providers/bureau';
-import { recordReport } from '../../credit/service';
+import { latestSnapshot, recordDecidedScore, recordReport } from '../../credit/service';
 import { addNotice } from '../../notices/service';
 import { loadFile, saveFile } from '../bonuses/file';
-import type { StoredRequest } from '../model';
-import { findRequest, saveRequest } from './repository';
-import { saveCurrentRequest } from '../summary';
-import { oweSnapshot } from './snapshot';
+import { shownIdOf, type StoredRequest } from '../model';
+import { findRequest } from './repository';
+import { keepRequest } from '../summary';
+import { mayInquire, oweSnapshot } from './snapshot';
 
 /** The result is known by now, so it waits no longer than this for its snapshot. */
 const INQUIRY_PATIENCE_MS = 1000;
+/** A decision is heard of within this time, unless there was an outage. */
+const FRESH_DECISION_MS = 30 * MINUTE_MS;
 
 function statusesOf({ submissions }: StoredRequest): ItemStatus[] {
   return submissions.map(({ progress }) => progress.status);
@@ -34,10 +37,10 @@ function causeOf({ submissions }: StoredRequest): SnapshotCause {
   return submissions.some(({ progress }) => progress.points > 0) ? 'raise' : 'check';
 }
 
-async function promptReport(context: Context, member: Member): Promise<BureauReport | null> {
+async function promptReport(context: Context, member: Member, bureau: BureauName): Promise<BureauReport | null> {
   const patience = AbortSignal.timeout(INQUIRY_PATIENCE_MS);
   try {
-    return await softInquiry(context, identityOf(member).ci, patience);
+    return await softInquiry(context, identityOf(member).ci, patience, bureau);
   } catch (error) {
     if (patience.aborted || error instanceof ProviderError) return null;
     throw error;
@@ -52,10 +55,23 @@ function withResult(request: StoredRequest): StoredRequest {
   return { ...request, status, scoreMove };
 }
 
-function needsSnapshot(member: Account, request: StoredRequest): boolean {
+function needsSnapshot(context: Context, member: Account, request: StoredRequest): boolean {
   return (
-    finalStatusOf(statusesOf(request)) === 'applied' && !missingRequiredConsent(member.consents)
+    finalStatusOf(statusesOf(request)) === 'applied' && mayInquire(context, member, request.bureau)
   );
+}
+
+/** Records the score that came with the decision, unless that is old news. Gives the snapshot's id. */
+async function recordResultScore(context: Context, tx: Db, member: Member, request: StoredRequest): Promise<string | undefined> {
+  const { bureau, scoreMove, submissions } = request;
+  const seen = await latestSnapshot(tx, member, bureau);
+  const freshFrom = later(context.clock.now(), -FRESH_DECISION_MS).toISOString();
+  const isNews = submissions.some(
+    ({ decision }) => decision && decision.decidedAt >= freshFrom && decision.decidedAt >= (seen?.fetchedAt ?? ''),
+  );
+  if (!scoreMove || !isNews) return undefined;
+  const decided = { bureau, score: scoreMove.after.score, cause: causeOf(request) };
+  return recordDecidedScore(context, tx, member, decided);
 }
 
 /** Tells the member of a result, and records the score that goes with it, now or when it can. */
@@ -66,14 +82,15 @@ async function announce(
   request: StoredRequest,
   report: BureauReport | null,
 ): Promise<void> {
-  await addNotice(context, tx, member, { kind: 'raise_finished', targetId: request.id });
-  if (!needsSnapshot(member, request)) return;
+  await addNotice(context, tx, member, { kind: 'raise_finished', targetId: shownIdOf(request) });
+  if (!needsSnapshot(context, member, request)) return;
   if (report) {
     await recordReport(context, tx, member, report, causeOf(request));
     return;
   }
+  const completes = await recordResultScore(context, tx, member, request);
   const file = await loadFile(tx, member);
-  await oweSnapshot(context, tx, member, file, causeOf(request));
+  await oweSnapshot(context, tx, member, file, request.bureau, { cause: causeOf(request), completes });
   await saveFile(tx, member, file);
 }
 
@@ -84,18 +101,19 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
     const asker = await loadMember(context, context.db, memberId);
     const asked = asker && (await findRequest(context.db, asker, requestId));
     if (!asker || !asked || asked.finishedAt) return;
-    const report = needsSnapshot(asker, asked) ? await promptReport(context, asker) : null;
+    const report = needsSnapshot(context, asker, asked) ? await promptReport(context, asker, asked.bureau) : null;
 
     await withMember(context, memberId, async (tx, member) => {
       const request = await findRequest(tx, member, requestId);
       if (!request || request.finishedAt) return;
-      await saveCurrentRequest(context, tx, member, {
+      const finished = {
         ...withResult(request),
         // The signature could still collect records, and nothing needs it now.
         consent: { ...request.consent, evidence: '' },
         finishedAt: context.clock.now(),
-      });
-      await announce(context, tx, member, request, report);
+      };
+      await keepRequest(context, tx, member, finished);
+      await announce(context, tx, member, finished, report);
     });
   },
 });
@@ -107,9 +125,10 @@ export async function amendResult(
   member: Member,
   request: StoredRequest,
 ): Promise<void> {
-  if (!request.finishedAt) return saveRequest(tx, member, request);
-  await saveRequest(tx, member, withResult(request));
-  await announce(context, tx, member, request, null);
+  if (!request.finishedAt) return keepRequest(context, tx, member, request);
+  const amended = withResult(request);
+  await keepRequest(context, tx, member, amended);
+  await announce(context, tx, member, amended, null);
 }
 
 /** Saves an open request, and has it finished once none of its items is open. */
@@ -119,7 +138,7 @@ export async function saveProgress(
   member: Account,
   request: StoredRequest,
 ): Promise<void> {
-  await saveCurrentRequest(context, tx, member, { ...request, status: 'processing' });
+  await keepRequest(context, tx, member, { ...request, status: 'processing' });
   if (statusesOf(request).some(isItemOpen)) return;
   await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id });
 }

@@ -1,6 +1,6 @@
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { paging } from '../../../platform/db/paging';
@@ -9,8 +9,8 @@ import {
   type StoredRequest,
   type SubmissionAddress,
   type SubmissionInRequest,
-  toRaiseRequest,
 } from '../model';
+import { toRaiseRequest } from './present';
 import { raiseRecords, raiseRequests } from '../tables';
 
 function openRow(
@@ -20,24 +20,26 @@ function openRow(
   return { ...row, ...member.vault.open(sealed, raiseRequests, row.id) };
 }
 
-async function findOne(
-  db: Db,
-  member: Account,
-  condition: SQL,
-): Promise<StoredRequest | undefined> {
-  const [row] = await db
+async function findAll(db: Db, member: Account, condition?: SQL): Promise<StoredRequest[]> {
+  const rows = await db
     .select()
     .from(raiseRequests)
-    .where(and(eq(raiseRequests.memberId, member.id), condition));
-  return row && openRow(member, row);
+    .where(and(eq(raiseRequests.memberId, member.id), condition))
+    .orderBy(desc(raiseRequests.createdAt));
+  return rows.map((row) => openRow(member, row));
 }
 
-export function findRequest(
-  db: Db,
-  member: Account,
-  id: string,
-): Promise<StoredRequest | undefined> {
-  return findOne(db, member, eq(raiseRequests.id, id));
+export async function findRequest(db: Db, member: Account, id: string): Promise<StoredRequest | undefined> {
+  return (await findAll(db, member, eq(raiseRequests.id, id))).at(0);
+}
+
+/** What the member sees under one id: one for each bureau. */
+export function findShownAs(db: Db, member: Account, id: string): Promise<StoredRequest[]> {
+  return findAll(db, member, or(eq(raiseRequests.id, id), eq(raiseRequests.leadId, id)));
+}
+
+export async function findLatestRequest(db: Db, member: Account): Promise<StoredRequest | undefined> {
+  return (await findAll(db, member)).at(0);
 }
 
 export async function findSubmission(
@@ -50,8 +52,9 @@ export async function findSubmission(
   return request && submission && { request, submission };
 }
 
-export function findOpenRequest(db: Db, member: Account): Promise<StoredRequest | undefined> {
-  return findOne(db, member, isNull(raiseRequests.finishedAt));
+/** Newest first. */
+export function findOpenRequests(db: Db, member: Account): Promise<StoredRequest[]> {
+  return findAll(db, member, isNull(raiseRequests.finishedAt));
 }
 
 export async function listRequests(
@@ -63,22 +66,23 @@ export async function listRequests(
   const rows = await context.db
     .select()
     .from(raiseRequests)
-    .where(and(eq(raiseRequests.memberId, member.id), page.where))
+    .where(and(eq(raiseRequests.memberId, member.id), isNull(raiseRequests.leadId), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
+  const others = await findAll(context.db, member, inArray(raiseRequests.leadId, rows.map(({ id }) => id)));
   return page.toPage(
     rows,
     (row) => row.createdAt,
-    (row) => toRaiseRequest(openRow(member, row)),
+    (row) => toRaiseRequest(openRow(member, row), others.filter(({ leadId }) => leadId === row.id)),
   );
 }
 
 export async function saveRequest(tx: Db, member: Account, request: StoredRequest): Promise<void> {
-  const { id, memberId, status, createdAt, finishedAt, ...contents } = request;
+  const { id, leadId, memberId, status, createdAt, finishedAt, ...contents } = request;
   const changing = { status, finishedAt, sealed: member.vault.seal(contents, raiseRequests, id) };
   await tx
     .insert(raiseRequests)
-    .values({ id, memberId, createdAt, ...changing })
+    .values({ id, leadId, memberId, createdAt, ...changing })
     .onConflictDoUpdate({ target: raiseRequests.id, set: changing });
 }
 

@@ -1,3 +1,4 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
 import type { RaiseItem } from '@csf/contract/raise/items';
 import { isItemOpen, type OpenItemStatus } from '@csf/contract/raise/outcomes';
 import { startingProgress } from '@csf/contract/raise/progress';
@@ -9,6 +10,7 @@ import { AppError, found } from '../../../platform/errors';
 import type { ReadCall } from '../../../platform/http/call';
 import { type Account, withMember } from '../../../platform/members/member';
 import type { Errand } from '../../../platform/proceeding';
+import { bureausOf } from '../../../providers/bureau';
 import {
   type RecordsApproval,
   refreshApproval,
@@ -18,9 +20,10 @@ import { latestSnapshot } from '../../credit/service';
 import { removeNotices } from '../../notices/service';
 import { saveProgress } from './finish';
 import { endUndecided } from '../submissions/late-decision';
-import { type StoredRequest, type Submission, toRaiseRequest } from '../model';
-import { findOpenRequest, findRequest, saveRequest } from './repository';
-import { saveCurrentRequest } from '../summary';
+import { itemsUnderWay, shownIdOf, type StoredRequest, type Submission } from '../model';
+import { toRaiseRequest } from './present';
+import { findOpenRequests, findShownAs, saveRequest } from './repository';
+import { keepRequest, openAtMainBureau } from '../summary';
 import { submissionJob } from '../submissions/submission-job';
 import { ticketFor } from '../submissions/turn';
 
@@ -36,37 +39,47 @@ function newSubmission(item: RaiseItem): Submission {
   };
 }
 
-/** Call it with the member locked, and no request open. */
+/** The bureaus that an approval names and the operator asks, the main one first. */
+export function coveredBureaus(context: Context, consent: RecordsApproval): BureauName[] {
+  return bureausOf(context).filter((bureau) => consent.bureaus.includes(bureau));
+}
+
+interface Sending {
+  parcels: { bureau: BureauName; items: RaiseItem[] }[];
+  consent: RecordsApproval;
+  automatic: boolean;
+}
+
+/** Opens one for each bureau that has anything to get. Call it with the member locked. */
 export async function openRequest(
   context: Context,
   tx: Db,
   member: Account,
-  {
-    items,
-    consent,
-    automatic,
-  }: { items: RaiseItem[]; consent: RecordsApproval; automatic: boolean },
-): Promise<StoredRequest> {
-  const bureau = context.settings.BUREAU;
-  const seen = await latestSnapshot(tx, member, bureau);
-  const request: StoredRequest = {
-    id: newId(),
-    memberId: member.id,
-    status: 'submitted',
-    automatic,
-    bureau,
-    consent,
-    scoreSeen: seen?.score ?? null,
-    submissions: items.map(newSubmission),
-    scoreMove: null,
-    createdAt: context.clock.now(),
-    finishedAt: null,
-  };
-  await saveCurrentRequest(context, tx, member, request);
-  await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
-  const tickets = request.submissions.map((submission) => ticketFor(request, submission));
-  await context.jobs.enqueue(tx, submissionJob, tickets);
-  return request;
+  { parcels, consent, automatic }: Sending,
+): Promise<StoredRequest[]> {
+  const opened: StoredRequest[] = [];
+  for (const { bureau, items } of parcels.filter((parcel) => parcel.items.length > 0)) {
+    const request: StoredRequest = {
+      id: newId(),
+      leadId: opened[0]?.id ?? null,
+      memberId: member.id,
+      status: 'submitted',
+      automatic,
+      bureau,
+      consent,
+      scoreSeen: (await latestSnapshot(tx, member, bureau))?.score ?? null,
+      submissions: items.map(newSubmission),
+      scoreMove: null,
+      createdAt: context.clock.now(),
+      finishedAt: null,
+    };
+    opened.push(request);
+    await keepRequest(context, tx, member, request);
+    const tickets = request.submissions.map((submission) => ticketFor(request, submission));
+    await context.jobs.enqueue(tx, submissionJob, tickets);
+  }
+  if (opened.length > 0) await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
+  return opened;
 }
 
 export async function startRaise(
@@ -76,57 +89,49 @@ export async function startRaise(
   const { context } = call;
   await refreshApproval(context, call.member, approvalId, call.signal);
   return call.commit(async (tx, member) => {
-    const open = await findOpenRequest(tx, member);
-    if (open) throw new AppError('raise_already_open', { requestId: open.id });
-    const consent = await spendRecordsApproval(context, tx, member, {
-      approvalId,
-      purpose: 'raise',
-      items,
+    const open = await findOpenRequests(tx, member);
+    const inTheWay = openAtMainBureau(context, open);
+    if (inTheWay) throw new AppError('raise_already_open', { requestId: shownIdOf(inTheWay) });
+    const consent = await spendRecordsApproval(context, tx, member, { approvalId, purpose: 'raise', items });
+    const parcels = coveredBureaus(context, consent).map((bureau) => {
+      const underWay = open.filter((request) => request.bureau === bureau).flatMap(itemsUnderWay);
+      return { bureau, items: items.filter((item) => !underWay.includes(item)) };
     });
-    await removeNotices(
-      context,
-      tx,
-      member,
-      (notice) =>
-        notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)),
-    );
-    return toRaiseRequest(
-      await openRequest(context, tx, member, { items, consent, automatic: false }),
-    );
+    const [lead, ...others] = await openRequest(context, tx, member, { parcels, consent, automatic: false });
+    if (!lead) throw new AppError('approval_mismatch');
+    await removeNotices(context, tx, member, (notice) => notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)));
+    return toRaiseRequest(lead, others);
   });
 }
 
-function restingIn(request: StoredRequest | undefined): Submission[] {
-  return (request?.submissions ?? []).filter(
-    ({ isResting, progress }) => isResting && isItemOpen(progress.status),
-  );
+function restingIn({ submissions }: StoredRequest): Submission[] {
+  return submissions.filter(({ isResting, progress }) => isResting && isItemOpen(progress.status));
 }
 
 /** Hands resting submissions to fresh jobs, which ask the bureau eagerly again for a while. */
-async function wake(context: Context, tx: Db, member: Account): Promise<void> {
-  const request = await findOpenRequest(tx, member);
-  const resting = restingIn(request);
-  if (!request || resting.length === 0) return;
-  for (const submission of resting) {
-    submission.turn += 1;
-    submission.isResting = false;
-    submission.watchedAt = context.clock.now().toISOString();
+async function wake(context: Context, tx: Db, member: Account, id: string): Promise<void> {
+  for (const request of await findShownAs(tx, member, id)) {
+    const resting = restingIn(request);
+    if (resting.length === 0) continue;
+    for (const submission of resting) {
+      submission.turn += 1;
+      submission.isResting = false;
+      submission.watchedAt = context.clock.now().toISOString();
+    }
+    await saveRequest(tx, member, request);
+    const tickets = resting.map((submission) => ticketFor(request, submission));
+    await context.jobs.enqueue(tx, submissionJob, tickets);
   }
-  await saveRequest(tx, member, request);
-  const tickets = resting.map((submission) => ticketFor(request, submission));
-  await context.jobs.enqueue(tx, submissionJob, tickets);
 }
 
 /** A member who is looking gets the decision as it is made, however long it has taken. */
-export async function followRaise(
-  { context, member }: ReadCall,
-  id: string,
-): Promise<RaiseRequest> {
-  const request = found(await findRequest(context.db, member, id));
-  if (restingIn(request).length > 0) {
-    await withMember(context, member.id, (tx, locked) => wake(context, tx, locked));
+export async function followRaise({ context, member }: ReadCall, id: string): Promise<RaiseRequest> {
+  const shown = await findShownAs(context.db, member, id);
+  const lead = found(shown.find(({ leadId }) => leadId === null));
+  if (shown.flatMap(restingIn).length > 0) {
+    await withMember(context, member.id, (tx, locked) => wake(context, tx, locked, id));
   }
-  return toRaiseRequest(request);
+  return toRaiseRequest(lead, shown.filter((request) => request !== lead));
 }
 
 /** Ends those items of an open request that are at one of these stages. */

@@ -8,11 +8,11 @@ import type { Decision } from '../../../providers/bureau-raising';
 import { addNotice } from '../../notices/service';
 import { adoptBonus } from '../bonuses/bonuses';
 import { loadFile, saveFile } from '../bonuses/file';
-import type { SubmissionInRequest } from '../model';
+import { recordsAt, shownIdOf, type SubmissionInRequest } from '../model';
 import { dropRecord } from '../requests/repository';
 import { retryPolicyOf } from '../settings';
 
-/** Gives a submission its final state, and the member's file what follows from it. The caller saves the request. */
+/** Gives a submission its final state, and the member's file what follows from it. The caller keeps the request, and so the summary. */
 export async function endSubmission(
   context: Context,
   tx: Db,
@@ -34,20 +34,22 @@ export async function endSubmission(
   };
   const retryOn = retryDate(outcome, facts, retryPolicyOf(context));
 
+  const { bureau } = request;
   const file = await loadFile(tx, member);
+  const { attempts } = recordsAt(file, bureau);
   // A late decision leaves the file alone when a later request has had an answer for the item.
-  const lastOutcome = file.attempts[item]?.outcome;
+  const lastOutcome = attempts[item]?.outcome;
   const isOvertaken =
     submission.progress.finishedAt !== null &&
     lastOutcome !== undefined &&
     OUTCOME_STATUS[lastOutcome] !== 'failed';
   if (!isOvertaken) {
-    file.attempts[item] = { outcome, retryOn, finishedAt, score: decision?.scoreAfter ?? null };
+    attempts[item] = { outcome, retryOn, finishedAt, score: decision?.scoreAfter ?? null };
   }
   const isNewBonus =
     bonus !== null &&
     !isOvertaken &&
-    (await adoptBonus(context, tx, member, file, { item, requestId: request.id, bonus }, today));
+    (await adoptBonus(context, tx, member, file, { bureau, item, requestId: shownIdOf(request), bonus }, today));
   const isStandingRefused =
     outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;
   if (isStandingRefused) {

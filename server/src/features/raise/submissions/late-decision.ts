@@ -29,11 +29,11 @@ async function findUnconfirmed(
 /** Null while the bureau is reviewing, or out of reach. */
 async function askAfter(
   context: Context,
-  submissionId: string,
+  { request, submission }: SubmissionInRequest,
   signal: AbortSignal,
 ): Promise<Decision | 'never_arrived' | null> {
   try {
-    return await readDecision(context, submissionId, signal);
+    return await readDecision(context, { id: submission.id, bureau: request.bureau }, signal);
   } catch (error) {
     if (signal.aborted || !(error instanceof ProviderError)) throw error;
     return error.status === 404 ? 'never_arrived' : null;
@@ -49,7 +49,7 @@ export const lateDecisionJob = defineJob<SubmissionAddress>({
     const endedAt = asked?.submission.progress.finishedAt;
     if (!endedAt) return;
 
-    const answer = await askAfter(context, address.submissionId, signal);
+    const answer = await askAfter(context, asked, signal);
     if (answer === 'never_arrived') return;
     if (answer === null) {
       if (isPastDecisionLimit(context, endedAt)) return;

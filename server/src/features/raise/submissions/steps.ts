@@ -67,8 +67,8 @@ const submit: Step = async (context, turn, signal) => {
 };
 
 const review: Step = async (context, turn, signal) => {
-  const { submission } = turn;
-  const decision = await readDecision(context, submission.id, signal);
+  const { request, submission } = turn;
+  const decision = await readDecision(context, { id: submission.id, bureau: request.bureau }, signal);
   if (decision || isPastDecisionLimit(context, submission.progress.submittedAt)) {
     await endTurn(context, turn, decision ?? 'bureau_unavailable');
     return AT_ONCE;
