@@ -29,6 +29,7 @@ test('a gain takes three taps and one approval from Credit detail', async ({
   await expect(shown(page, '760 → 777')).toBeVisible();
   await expect(shown(page, 'Grade 5 → 4')).toBeVisible();
   await expect(button(page, /Could your loan rate be cut/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'NICE · +17 points' })).toBeVisible();
   await look(page, 'gain');
 
   await button(page, 'See my score').click();
@@ -147,6 +148,26 @@ test('a member who leaves mid-way finds progress on Home, and then a notice', as
 
 test.describe('in Korean', () => {
   test.use({ language: 'ko' });
+
+  test("one bureau's outage does not hold up the other's result", async ({
+    page,
+    demo,
+    openAs,
+  }) => {
+    const member = await newMember(demo);
+    await demo.setFault('bureau', { mode: 'down', only: '"bureau":"NICE"' });
+    await openAs(member, '/raise');
+    await send(page, demo, member);
+    await expect(heading(page, '17점 올랐어요')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'NICE · 진행 중' })).toBeVisible();
+    await look(page, 'one-bureau-ko');
+
+    await page.goto('/raise');
+    await expect(shown(page, 'NICE: 진행 중')).toHaveCount(4);
+    await look(page, 'one-bureau-standing-ko');
+    await demo.clearFaults();
+    await expect(shown(page, 'NICE: 진행 중')).toHaveCount(0, { timeout: 60_000 });
+  });
 
   test('a partial result explains each item, and leaves the hopeless ones unselected', async ({
     page,

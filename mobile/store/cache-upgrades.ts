@@ -6,6 +6,7 @@ import type { CreditOverview, CreditStanding, LatestScore } from '@csf/contract/
 import type { Freshness, SourceKind } from '@csf/contract/freshness/schemas';
 import type { AssetTotals, Home } from '@csf/contract/home/schemas';
 import type { Loan } from '@csf/contract/loans/schemas';
+import type { RaiseOverview, RaiseRequest } from '@csf/contract/raise/schemas';
 import type { Page } from '@csf/contract/route';
 import { seoulDay } from '@csf/contract/time/seoul';
 
@@ -81,6 +82,25 @@ function withAccounts(old: { accounts: Account[] }, dates: Dates): object {
   return { ...old, accounts: old.accounts.map((each) => account(each, dates)) };
 }
 
+function raiseRequest(old: RaiseRequest): RaiseRequest {
+  const { consent, status, pointsGained, progress, scoreMove, finishedAt } = old;
+  const { bureau } = consent;
+  return {
+    ...old,
+    consent: { ...consent, bureaus: [bureau] },
+    bureaus: [{ bureau, status, pointsGained, progress, scoreMove, finishedAt }],
+  };
+}
+
+function raiseOverview(old: RaiseOverview): RaiseOverview {
+  const { bureau, items, openRequestId, pointsInForce, renewal } = old;
+  return {
+    ...old,
+    bureaus: [{ bureau, items, openRequestId, pointsInForce }],
+    renewal: renewal && { ...renewal, bureaus: [bureau] },
+  };
+}
+
 function eachItem<Item>(upgrade: (item: Item) => Item): Upgrade {
   return (old: { pages: Page<Item>[] }) => ({
     ...old,
@@ -123,6 +143,9 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
   }),
   account,
   link: withAccounts,
+  raiseOverview,
+  raiseRequest,
+  raiseHistory: eachItem(raiseRequest),
   accountHistory: eachItem<AccountTransaction>((old) => ({ ...old, note: null })),
   cards: (old: MonthOfCards, dates) => ({
     ...old,

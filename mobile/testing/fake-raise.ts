@@ -1,3 +1,4 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
 import {
@@ -8,6 +9,7 @@ import {
 } from '@csf/contract/raise/outcomes';
 import { startingProgress } from '@csf/contract/raise/progress';
 import type {
+  BureauResult,
   ItemProgress,
   ItemStanding,
   RaiseOverview,
@@ -22,7 +24,7 @@ export function aStanding(item: RaiseItem, changes: Partial<ItemStanding> = {}):
 }
 
 export function anOverview(changes: Partial<RaiseOverview> = {}): RaiseOverview {
-  return {
+  const overview: Omit<RaiseOverview, 'bureaus'> = {
     bureau: 'KCB',
     situation: 'usual',
     items: RAISE_ITEMS.map((item) => aStanding(item)),
@@ -33,6 +35,14 @@ export function anOverview(changes: Partial<RaiseOverview> = {}): RaiseOverview 
     plan: [{ kind: 'next_grade', grade: 3, points: 20 }],
     hasLoan: false,
     ...changes,
+  };
+  const { bureau, items, openRequestId, pointsInForce } = overview;
+  return {
+    ...overview,
+    bureaus: [
+      { bureau, items, openRequestId, pointsInForce },
+      ...(changes.bureaus?.slice(1) ?? []),
+    ],
   };
 }
 
@@ -63,7 +73,7 @@ export function anOpenRaise(
   progress: ItemProgress[],
   changes: Partial<RaiseRequest> = {},
 ): RaiseRequest {
-  return {
+  const request: Omit<RaiseRequest, 'bureaus'> = {
     id: 'raise-1',
     userId: 'member-1',
     items: progress.map(({ item }) => item),
@@ -73,6 +83,7 @@ export function anOpenRaise(
     consent: {
       approvalId: 'approval-1',
       bureau: 'KCB',
+      bureaus: ['KCB'],
       method: 'app',
       at: NOW,
       validUntil: '2027-02-05T03:00:00.000Z',
@@ -84,6 +95,17 @@ export function anOpenRaise(
     finishedAt: null,
     ...changes,
   };
+  return { ...request, bureaus: [resultOf(request, 'KCB')] };
+}
+
+function resultOf(request: Omit<BureauResult, 'bureau'>, bureau: BureauName): BureauResult {
+  const { status, pointsGained, progress, scoreMove, finishedAt } = request;
+  return { bureau, status, pointsGained, progress, scoreMove, finishedAt };
+}
+
+export function atBothBureaus(kcb: RaiseRequest, nice: RaiseRequest): RaiseRequest {
+  const consent: RaiseRequest['consent'] = { ...kcb.consent, bureaus: ['KCB', 'NICE'] };
+  return { ...kcb, consent, bureaus: [resultOf(kcb, 'KCB'), resultOf(nice, 'NICE')] };
 }
 
 /** A request that has ended this way, for a member whose score was 812. */
@@ -116,11 +138,8 @@ function advanced(request: RaiseRequest): RaiseRequest {
     collectedAt: NOW,
     submittedAt: NOW,
   } as const;
-  return {
-    ...request,
-    status: 'processing',
-    progress: request.items.map((item) => anItem(item, underReview)),
-  };
+  const progress = request.items.map((item) => anItem(item, underReview));
+  return anOpenRaise(progress, { id: request.id, status: 'processing' });
 }
 
 /** Teaches the fake to raise. Each poll gives the next status: submitted, processing, then applied. */
@@ -131,7 +150,7 @@ export function withRaising(client: FakeClient, overview = anOverview()): FakeCl
     overview.openRequestId;
 
   return client
-    .handle('GET /raise/overview', () => ({ ...overview, openRequestId: openId() }))
+    .handle('GET /raise/overview', () => anOverview({ ...overview, openRequestId: openId() }))
     .handle('GET /raise', () => ({ items: [...requests.values()].reverse(), nextCursor: null }))
     .handle('POST /raise', ({ body }) => {
       const requestId = openId();

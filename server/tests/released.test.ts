@@ -13,6 +13,8 @@ import { declaredTables } from '../testing/whole/tables';
 
 /** What a reply may say differently today, and why. */
 const CHANGED = [
+  // A member in arrears is no longer told to send records.
+  /^expired GET \/raise\/overview \.plan\.length: 3 -> 2$/,
   // The clock runs on.
   /\.secondsLeft:/,
   // Three days late on Wednesday 10 March: the date shown now agrees with the count.

@@ -5,21 +5,27 @@ import { helpfulItems } from './standing';
 
 /** The request once for each of its bureaus, as if it had gone there alone. */
 export function atEachBureau(request: RaiseRequest): RaiseRequest[] {
-  const others = request.bureaus.slice(1).map(({ bureau, ...result }) => ({
-    ...request,
-    ...result,
-    items: result.progress.map(({ item }) => item),
-    consent: { ...request.consent, bureau },
-  }));
-  return [request, ...others];
+  return request.bureaus.map((own) => {
+    const { bureau, ...result } = own;
+    const items = result.progress.map(({ item }) => item);
+    return {
+      ...request,
+      ...result,
+      items,
+      consent: { ...request.consent, bureau },
+      bureaus: [own],
+    };
+  });
 }
 
 /** The one to show first: the main bureau's, unless that has ended with nothing and another counted. */
 export function mostTelling(request: RaiseRequest): RaiseRequest {
-  if (isRequestOpen(request.status)) return request;
+  const all = atEachBureau(request);
+  const [main = request] = all;
+  if (isRequestOpen(main.status)) return main;
   const hasCounted = ({ status, progress }: RaiseRequest): boolean =>
     status === 'applied' && progress.some((item) => item.status === 'applied');
-  return atEachBureau(request).find(hasCounted) ?? request;
+  return all.find(hasCounted) ?? main;
 }
 
 export function helpfulAnywhere(bureaus: readonly BureauStanding[]): RaiseItem[] {

@@ -150,7 +150,11 @@ export const planStep = z.discriminatedUnion('kind', [
 ]);
 export type PlanStep = z.output<typeof planStep>;
 
-export const renewal = z.object({ items: z.array(raiseItem), bureaus: z.array(bureauName), approvedUntil: instant });
+export const renewal = z.object({
+  items: z.array(raiseItem),
+  bureaus: z.array(bureauName),
+  approvedUntil: instant,
+});
 export type Renewal = z.output<typeof renewal>;
 
 export const bureauStanding = z.object({

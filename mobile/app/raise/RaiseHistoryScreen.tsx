@@ -6,7 +6,7 @@ import { Text } from '@/components/base/Text';
 import { historyText } from '@/components/raise/history-words';
 import { HistoryCard } from '@/components/raise/HistoryCard';
 import { RenewalCard } from '@/components/raise/RenewalCard';
-import { raiseText } from '@/components/raise/words';
+import { onceOrEach, raiseText } from '@/components/raise/words';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { itemsOf } from '@/services/api/endpoints';
@@ -18,6 +18,13 @@ export function RaiseHistoryScreen({ navigation }: ScreenProps<'RaiseHistory'>):
   const query = useRaiseHistoryInfiniteQuery();
   const overview = useRaiseOverviewQuery().currentData;
   const requests = itemsOf(shownData(query));
+
+  const inForce = onceOrEach(
+    (overview?.bureaus ?? []).map(({ bureau, pointsInForce }) => [
+      bureau,
+      pointsInForce > 0 ? plus(pointsInForce) : null,
+    ]),
+  );
 
   const empty = (
     <EmptyState
@@ -33,8 +40,8 @@ export function RaiseHistoryScreen({ navigation }: ScreenProps<'RaiseHistory'>):
         <Text variant="small" color="muted">
           {text.inForce}
         </Text>
-        <Text variant="figure" color={overview.pointsInForce > 0 ? 'success' : 'text'}>
-          {overview.pointsInForce > 0 ? plus(overview.pointsInForce) : text.none}
+        <Text variant="figure" color={inForce.length > 0 ? 'success' : 'text'}>
+          {inForce.join('\n') || text.none}
         </Text>
       </Card>
       <RenewalCard overview={overview} />

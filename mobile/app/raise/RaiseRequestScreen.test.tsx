@@ -11,6 +11,7 @@ import {
   anOverview,
   aStanding,
   withRaising,
+  atBothBureaus,
 } from '@/testing/fake-raise';
 import { NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
@@ -116,6 +117,23 @@ describe('the result', () => {
     const renewed = aCountedItem('pension', { outcome: 'renewed', points: 0, bonusPoints: 15 });
     await show(anEndedRaise([renewed, aCountedItem('income', { points: 2, bonusPoints: 2 })]));
     expect(screen.getByText('You kept 15 points and gained 2 more')).toBeTruthy();
+  });
+
+  it("shows one bureau's result while the other is still at work, and either on a tap", async () => {
+    await show(
+      atBothBureaus(anEndedRaise([aCountedItem('pension')]), anOpenRaise([anItem('pension')])),
+    );
+    expect(screen.getByText('You gained 5 points')).toBeTruthy();
+    fireEvent.press(screen.getByRole('radio', { name: 'NICE · In progress' }));
+    expect(screen.getByText('Collecting the record')).toBeTruthy();
+    expect(screen.getByRole('radio', { name: 'KCB · +5 points' })).not.toBeChecked();
+  });
+
+  it('leads with the bureau that gave points', async () => {
+    const nothing = anEndedRaise([anEndedItem('pension', 'already_counted')]);
+    await show(atBothBureaus(nothing, anEndedRaise([aCountedItem('pension')])));
+    expect(screen.getByRole('radio', { name: 'NICE · +5 points' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'KCB · No change' })).toBeTruthy();
   });
 
   it('calls a first score a first score', async () => {

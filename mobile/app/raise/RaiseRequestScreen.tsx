@@ -1,9 +1,12 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
+import { atEachBureau, mostTelling } from '@csf/contract/raise/by-bureau';
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import { helpfulItems } from '@csf/contract/raise/standing';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState, shownData } from '@/components/base/States';
+import { BureauTabs } from '@/components/raise/BureauTabs';
 import { requestText } from '@/components/raise/request-words';
 import { RequestProgress } from '@/components/raise/RequestProgress';
 import { RequestResult } from '@/components/raise/RequestResult';
@@ -21,11 +24,18 @@ export function RaiseRequestScreen({
   const text = useText(requestText);
   const { title } = useText(raiseText);
   const query = useFollowedRaise(route.params.id);
-  useMarkRead(route.params.id, query.currentData && !isRequestOpen(query.currentData.status));
-  const sendable = helpfulItems(useRaiseOverviewQuery().currentData?.items ?? []);
+  const ended = query.currentData?.bureaus.filter(({ status }) => !isRequestOpen(status));
+  useMarkRead(route.params.id, ended?.length);
+  const overview = useRaiseOverviewQuery().currentData;
+  const [chosen, setChosen] = useState<BureauName>();
+  const whole = shownData(query);
+  const request =
+    whole &&
+    (atEachBureau(whole).find(({ consent }) => consent.bureau === chosen) ?? mostTelling(whole));
+  const standing = overview?.bureaus.find(({ bureau }) => bureau === request?.consent.bureau);
+  const sendable = helpfulItems(standing?.items ?? []);
 
   function footer(): ReactElement | undefined {
-    const request = shownData(query);
     if (!request) return undefined;
     if (isRequestOpen(request.status)) {
       return (
@@ -56,11 +66,16 @@ export function RaiseRequestScreen({
   return (
     <Page title={title} query={query} footer={footer()}>
       <QueryState query={query}>
-        {(request) =>
-          isRequestOpen(request.status) ? (
-            <RequestProgress request={request} />
-          ) : (
-            <RequestResult request={request} />
+        {(loaded) =>
+          request && (
+            <>
+              <BureauTabs request={loaded} shown={request.consent.bureau} onChange={setChosen} />
+              {isRequestOpen(request.status) ? (
+                <RequestProgress request={request} />
+              ) : (
+                <RequestResult request={request} />
+              )}
+            </>
           )
         }
       </QueryState>

@@ -1,5 +1,5 @@
 import type { ApprovalOutcome } from '@csf/contract/approvals/schemas';
-import type { RaiseOverview } from '@csf/contract/raise/schemas';
+import type { RaiseOverview, Renewal } from '@csf/contract/raise/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { RaiseParams } from '@/navigation/features/raise';
 import { anApproval, APPROVAL_ID, approvesInApp } from '@/testing/approvals';
@@ -193,6 +193,7 @@ describe('sending', () => {
 describe('automatic renewal', () => {
   const renewal = {
     items: ['health_insurance' as const],
+    bureaus: ['KCB' as const],
     approvedUntil: '2028-01-06T03:00:00.000Z',
   };
 
@@ -215,4 +216,25 @@ describe('automatic renewal', () => {
     await press('Automatic renewal', 'switch');
     expect(client.requests('DELETE /raise/renewal')).toHaveLength(1);
   });
+});
+
+it('with two bureaus, says where they differ, and offers to renew at the one not yet approved', async () => {
+  const items = mixed.items.map((each) =>
+    each.item === 'health_insurance' ? each : aStanding(each.item),
+  );
+  const nice = { bureau: 'NICE', items, openRequestId: null, pointsInForce: 5 } as const;
+  const renewal: Renewal = {
+    items: ['health_insurance'],
+    bureaus: ['KCB'],
+    approvedUntil: '2028-01-06T03:00:00.000Z',
+  };
+  await open(fake({ ...mixed, renewal, bureaus: [...mixed.bureaus, nice] }));
+
+  expect(ticks()).toEqual([false, true, true, true]);
+  expect(screen.getByText('+5 points · Counted until Jul 5, 2027')).toBeTruthy();
+  expect(screen.getByText('KCB: Can be sent again from Mar 1, 2027')).toBeTruthy();
+  expect(screen.getAllByText('NICE: Never sent')).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Also renew: NICE' })).toBeTruthy();
+  await press('Send 3 records');
+  expect(screen.getByText('National Tax Service to KCB and NICE')).toBeTruthy();
 });

@@ -1,4 +1,5 @@
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
+import { helpfulAnywhere } from '@csf/contract/raise/by-bureau';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
 import type { ReactElement } from 'react';
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
@@ -33,12 +34,13 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
   const { title, history } = useText(raiseText);
   const query = useRaiseOverviewQuery();
   const overview = shownData(query);
-  const { selected, earlier, choose, toggle } = useRaiseChoice(overview?.items ?? [], route.params);
+  const bureaus = overview?.bureaus ?? [];
+  const { selected, earlier, choose, toggle } = useRaiseChoice(bureaus, route.params);
   const sending = useRaiseSending((id) => navigation.replace('RaiseRequest', { id }));
   const openId = overview?.openRequestId ?? null;
-  useFollowedRaise(openId);
+  useFollowedRaise(bureaus.find(({ openRequestId }) => openRequestId)?.openRequestId ?? null);
   const hasAction = Boolean(
-    overview && (openId || selected.length > 0 || overview.items.some(({ canHelp }) => canHelp)),
+    overview && (openId || selected.length > 0 || helpfulAnywhere(bureaus).length > 0),
   );
   const approving = sending.approving ?? [];
 
@@ -87,13 +89,14 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
           <>
             {earlier && <LapseNote request={earlier} />}
             <RaiseIntro overview={shown} />
-            {shown.items.map((standing) => (
+            {shown.items.map(({ item }) => (
               <ItemCard
-                key={standing.item}
-                standing={standing}
-                checked={!openId && selected.includes(standing.item)}
+                key={item}
+                item={item}
+                bureaus={bureaus}
+                checked={!openId && selected.includes(item)}
                 disabled={Boolean(openId)}
-                onToggle={() => toggle(standing.item)}
+                onToggle={() => toggle(item)}
               />
             ))}
             <RenewalCard overview={shown} />
@@ -105,7 +108,10 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
               onApproved={sending.onApproved}
               onClose={sending.close}
             >
-              <Disclosure disclosures={disclosuresOf(approving)} bureau={shown.bureau} />
+              <Disclosure
+                disclosures={disclosuresOf(approving)}
+                bureaus={bureaus.map(({ bureau }) => bureau)}
+              />
             </ApprovalSheet>
           </>
         )}

@@ -6,17 +6,19 @@ import { Text } from '@/components/base/Text';
 import { useLanguage, useText } from '@/hooks/useText';
 import { disclosureText } from './choose-words';
 import { ITEM_ICONS } from './item-look';
+import { nameBureaus } from './words';
 
 /** Exactly what goes from whom to whom. */
 export function Disclosure({
   disclosures,
-  bureau,
+  bureaus,
 }: {
   disclosures: ItemDisclosure[];
-  bureau: string;
+  bureaus: string[];
 }): ReactElement {
   const text = useText(disclosureText);
   const language = useLanguage();
+  const bureau = nameBureaus(bureaus, language);
   return (
     <Stack>
       {disclosures.map(({ item, [language]: words }) => (

@@ -1,6 +1,6 @@
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
+import { helpfulAnywhere } from '@csf/contract/raise/by-bureau';
 import type { RaiseOverview } from '@csf/contract/raise/schemas';
-import { helpfulItems } from '@csf/contract/raise/standing';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuCard } from '@/components/base/MenuCard';
@@ -11,11 +11,12 @@ import { entryText } from './choose-words';
 import { raiseText } from './words';
 
 function describe(overview: RaiseOverview | undefined, text: typeof entryText.ko): string {
-  if (overview?.openRequestId) return text.open;
+  if (overview?.bureaus.some(({ openRequestId }) => openRequestId)) return text.open;
   if (overview?.situation === 'overdue') return text.overdue;
   if (!overview?.hasHistory) return text.invite;
-  if (overview.items.some(({ state }) => state === 'renewable')) return text.renewable;
-  const sendable = helpfulItems(overview.items).length;
+  if (overview.bureaus.flatMap(({ items }) => items).some(({ state }) => state === 'renewable'))
+    return text.renewable;
+  const sendable = helpfulAnywhere(overview.bureaus).length;
   if (sendable > 0) return text.sendable(sendable);
   return overview.pointsInForce > 0 ? text.inForce(overview.pointsInForce) : text.nothing;
 }

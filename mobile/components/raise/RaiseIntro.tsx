@@ -4,13 +4,21 @@ import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
 import { Heading, Text } from '@/components/base/Text';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
-import { useText } from '@/hooks/useText';
+import { useLanguage, useText } from '@/hooks/useText';
 import { introText } from './choose-words';
+import { nameBureaus, onceOrEach } from './words';
 
 export function RaiseIntro({ overview }: { overview: RaiseOverview }): ReactElement {
   const text = useText(introText);
   const check = useScoreCheck(undefined);
-  const { situation, pointsInForce, bureau } = overview;
+  const { situation, bureaus } = overview;
+  const language = useLanguage();
+  const inForce = onceOrEach(
+    bureaus.map(({ bureau, pointsInForce }) => [
+      bureau,
+      pointsInForce > 0 ? text.inForce(pointsInForce) : null,
+    ]),
+  );
   return (
     <>
       {situation === 'overdue' && (
@@ -31,9 +39,14 @@ export function RaiseIntro({ overview }: { overview: RaiseOverview }): ReactElem
         />
       )}
       <Card gap="xs">
-        <Heading>{pointsInForce > 0 ? text.inForce(pointsInForce) : text.heading}</Heading>
+        <Heading>{inForce.join('\n') || text.heading}</Heading>
         <Text variant="small" color="muted">
-          {text.terms(bureau)}
+          {text.terms(
+            nameBureaus(
+              bureaus.map(({ bureau }) => bureau),
+              language,
+            ),
+          )}
         </Text>
       </Card>
     </>

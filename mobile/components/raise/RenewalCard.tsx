@@ -1,6 +1,7 @@
+import type { Language } from '@csf/contract/language';
 import { disclosuresOf } from '@csf/contract/raise/disclosure';
-import { nameItems } from '@csf/contract/raise/items';
-import type { RaiseOverview } from '@csf/contract/raise/schemas';
+import { inItemOrder, nameItems, type RaiseItem } from '@csf/contract/raise/items';
+import type { BureauStanding, RaiseOverview, Renewal } from '@csf/contract/raise/schemas';
 import { useState, type ReactElement } from 'react';
 import { ApprovalSheet } from '@/components/approvals/ApprovalSheet';
 import { Button } from '@/components/base/Button';
@@ -15,7 +16,22 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { useStopRenewalMutation } from '@/services/api/raise';
 import { renewalText } from './choose-words';
 import { Disclosure } from './Disclosure';
-import { raiseText } from './words';
+import { nameBureaus, raiseText } from './words';
+
+function heldItems({ items }: BureauStanding): RaiseItem[] {
+  return items.filter(({ countedUntil }) => countedUntil).map(({ item }) => item);
+}
+
+/** The records and the bureaus that hold a bonus which the standing approval does not name. */
+function nameUncovered(standings: BureauStanding[], renewal: Renewal, language: Language): string {
+  const items = inItemOrder(standings.flatMap(heldItems)).filter(
+    (item) => !renewal.items.includes(item),
+  );
+  const bureaus = standings
+    .filter((each) => heldItems(each).length > 0 && !renewal.bureaus.includes(each.bureau))
+    .map(({ bureau }) => bureau);
+  return [nameItems(items, language), ...bureaus].filter(Boolean).join(', ');
+}
 
 /** Drawn once there is a bonus to keep, or renewal to turn off. */
 export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactElement | null {
@@ -30,11 +46,10 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
   const [isApproving, setApproving] = useState(false);
   const [isStarting, setStarting] = useState(false);
 
-  const { renewal, bureau } = overview;
-  const items = overview.items
-    .filter(({ item, countedUntil }) => countedUntil || renewal?.items.includes(item))
-    .map(({ item }) => item);
-  const uncovered = renewal ? items.filter((item) => !renewal.items.includes(item)) : [];
+  const { renewal } = overview;
+  const bureaus = overview.bureaus.map(({ bureau }) => bureau);
+  const items = inItemOrder([...overview.bureaus.flatMap(heldItems), ...(renewal?.items ?? [])]);
+  const uncovered = renewal ? nameUncovered(overview.bureaus, renewal, language) : '';
   if (!renewal && items.length === 0) return null;
 
   function onApproved(approvalId: string): void {
@@ -52,7 +67,11 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
         label={automatic}
         description={
           renewal
-            ? text.on(nameItems(renewal.items, language), format.day(renewal.approvedUntil))
+            ? text.on(
+                nameItems(renewal.items, language),
+                nameBureaus(renewal.bureaus, language),
+                format.day(renewal.approvedUntil),
+              )
             : text.off
         }
         value={renewal !== null}
@@ -61,12 +80,12 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
           isOn ? setApproving(true) : stopRenewal().unwrap().catch(toastFailure)
         }
       />
-      {uncovered.length > 0 && (
+      {uncovered !== '' && (
         <Button
           variant="secondary"
           compact
           needsNetwork
-          label={text.add(nameItems(uncovered, language))}
+          label={text.add(uncovered)}
           onPress={() => setApproving(true)}
         />
       )}
@@ -78,7 +97,7 @@ export function RenewalCard({ overview }: { overview: RaiseOverview }): ReactEle
         onClose={() => setApproving(false)}
       >
         <Text variant="small">{text.terms}</Text>
-        <Disclosure disclosures={disclosuresOf(items)} bureau={bureau} />
+        <Disclosure disclosures={disclosuresOf(items)} bureaus={bureaus} />
       </ApprovalSheet>
     </Card>
   );

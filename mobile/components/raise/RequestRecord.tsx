@@ -27,7 +27,7 @@ export function RequestRecord({ request }: { request: RaiseRequest }): ReactElem
         />
         <Fact label={text.validUntil} value={format.day(consent.validUntil)} />
         <Fact label={text.method} value={consent.method === 'app' ? appTitle : fileTitle} />
-        <Disclosure disclosures={consent.disclosures} bureau={consent.bureau} />
+        <Disclosure disclosures={consent.disclosures} bureaus={consent.bureaus} />
       </Sheet>
     </Card>
   );

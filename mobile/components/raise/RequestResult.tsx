@@ -17,7 +17,12 @@ export function RequestResult({ request }: { request: RaiseRequest }): ReactElem
   const navigation = useNavigation();
   const cached = useRaiseOverviewQuery().currentData;
   // One from before the result would advise on a score that the member no longer has.
-  const overview = cached?.openRequestId === request.id ? undefined : cached;
+  const overview = cached?.bureaus.some(
+    ({ bureau, openRequestId }) =>
+      bureau === request.consent.bureau && openRequestId === request.id,
+  )
+    ? undefined
+    : cached;
   return (
     <>
       <LapseNote request={request} />

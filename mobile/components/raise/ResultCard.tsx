@@ -9,7 +9,7 @@ import { ScoreArc } from '@/components/base/ScoreArc';
 import { Heading, Text } from '@/components/base/Text';
 import { useText } from '@/hooks/useText';
 import { resultText } from './result-words';
-import { useVerdict, type VerdictKind } from './verdict';
+import { useVerdicts, type VerdictKind } from './verdict';
 
 function BeforeAndAfter({ move: { before, after } }: { move: ScoreMove }): ReactElement {
   const text = useText(resultText);
@@ -43,7 +43,7 @@ function noteOf(
 export function ResultCard({ request }: { request: RaiseRequest }): ReactElement {
   const text = useText(resultText);
   const { space } = useTheme();
-  const { kind, headline, icon, tone } = useVerdict(request);
+  const { kind, headline, icon, tone } = useVerdicts()(request);
   const { scoreMove } = request;
   // With nothing gained the reason matters most, and the dial would push it out of sight.
   const arcMove = kind === 'no_gain' || kind === 'unconfirmed' ? null : scoreMove;

@@ -61,7 +61,7 @@ export const introText = defineText({
     heading: 'Make your on-time payments count',
     inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
     terms: (bureau) =>
-      `${bureau} decides the points. Your score may stay the same, but sending never lowers it.`,
+      `The points are up to ${bureau}. Your score may stay the same, but sending never lowers it.`,
     overdueTitle: 'A bonus is unlikely while you are overdue',
     overdue: 'Clearing your arrears first will help your score most.',
     unchecked: 'Check your score first, and we can tell you if arrears would block a bonus.',
@@ -109,14 +109,15 @@ export const disclosureText = defineText({
   en: {
     route: (from, bureau) => `${from} to ${bureau}`,
     use: (bureau) =>
-      `${bureau}, the credit bureau, uses these only for your score. We delete each record once it is delivered, and keep only the result and this consent.`,
+      `These are used only for your credit score at ${bureau}. We delete each record once it is delivered, and keep only the result and this consent.`,
   },
 });
 
 export const renewalText = defineText({
   ko: {
     off: '가점은 6개월쯤 지나면 끝나요. 켜 두면 끝나기 전에 대신 보내 드려요.',
-    on: (items: string, day: string) => `${items} 내역을 ${day}까지 대신 보내 드려요.`,
+    on: (items: string, bureaus: string, day: string) =>
+      `${items} 내역을 ${day}까지 ${bureaus}에 대신 보내 드려요.`,
     add: (items: string) => `${items}도 자동 연장하기`,
     sheetTitle: '자동 연장에 동의할까요?',
     terms:
@@ -124,7 +125,7 @@ export const renewalText = defineText({
   },
   en: {
     off: 'A bonus lapses after about six months. Turn this on and we send it again in time.',
-    on: (items, day) => `Until ${day} we renew these for you: ${items}.`,
+    on: (items, bureaus, day) => `Until ${day} we renew these for you at ${bureaus}: ${items}.`,
     add: (items) => `Also renew: ${items}`,
     sheetTitle: 'Approve automatic renewal?',
     terms:

@@ -34,6 +34,33 @@ export const headlineText = defineText({
   },
 });
 
+export const tabText = defineText({
+  ko: {
+    label: '신용평가사',
+    results: {
+      open: '진행 중',
+      first_score: '첫 점수',
+      kept: '가점 연장',
+      no_gain: '변화 없음',
+      rejected: '미반영',
+      failed: '못 보냄',
+      unconfirmed: '결과 미확인',
+    },
+  },
+  en: {
+    label: 'Credit bureau',
+    results: {
+      open: 'In progress',
+      first_score: 'First score',
+      kept: 'Renewed',
+      no_gain: 'No change',
+      rejected: 'Not counted',
+      failed: 'Not sent',
+      unconfirmed: 'Unconfirmed',
+    },
+  },
+});
+
 export const resultText = defineText({
   ko: {
     notes: {

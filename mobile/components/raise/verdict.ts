@@ -42,12 +42,12 @@ function kindOf(request: RaiseRequest): VerdictKind {
   return request.progress.every(({ status }) => status === 'failed') ? 'failed' : 'rejected';
 }
 
-/** A request in one line. */
-export function useVerdict(request: RaiseRequest): Verdict {
-  const kind = kindOf(request);
-  const headline = useText(headlineText)[kind]({
-    gained: request.pointsGained ?? 0,
-    kept: keptPoints(request),
-  });
-  return { kind, headline, ...LOOKS[kind] };
+/** Puts a request at one bureau in one line. */
+export function useVerdicts(): (request: RaiseRequest) => Verdict {
+  const text = useText(headlineText);
+  return (request) => {
+    const kind = kindOf(request);
+    const headline = text[kind]({ gained: request.pointsGained ?? 0, kept: keptPoints(request) });
+    return { kind, headline, ...LOOKS[kind] };
+  };
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@csf/contract/language';
 import { defineText } from '@/utils/text';
 
 export function englishPoints(points: number): string {
@@ -21,3 +22,14 @@ export const raiseText = defineText({
     automatic: 'Automatic renewal',
   },
 });
+
+export function nameBureaus(bureaus: readonly string[], language: Language): string {
+  return bureaus.join(language === 'ko' ? '·' : ' and ');
+}
+
+/** Says a thing once where the bureaus agree, and else for each by name. Null is nothing to say. */
+export function onceOrEach(lines: [bureau: string, line: string | null][]): string[] {
+  const isShared = lines.every(([, line]) => line === lines[0]?.[1]);
+  if (isShared) return lines.slice(0, 1).flatMap(([, line]) => line ?? []);
+  return lines.flatMap(([bureau, line]) => (line === null ? [] : `${bureau}: ${line}`));
+}

@@ -11,19 +11,19 @@ import { useOnline } from '@/hooks/useOnline';
 
 export const POLL_MS = 500;
 
-/** A request, asked for again while it is open and in view. Its end refreshes whatever shows the score. */
+/** A request, asked for again while it is open and in view. Each bureau's result refreshes whatever shows the score. */
 export function useFollowedRaise(id: string | null): QueryResult<RaiseRequest> {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isOnline = useOnline();
   const request = id === null ? skipToken : { params: { id } };
-  const status = useRaiseRequestState(request).currentData?.status;
-  const isOpen = status !== undefined && isRequestOpen(status);
-  const hasEnded = status !== undefined && !isOpen;
+  const results = useRaiseRequestState(request).currentData?.bureaus ?? [];
+  const endedCount = results.filter(({ status }) => !isRequestOpen(status)).length;
+  const isOpen = endedCount < results.length;
 
   useEffect(() => {
-    if (hasEnded) dispatch(api.util.invalidateTags(['Credit']));
-  }, [dispatch, hasEnded]);
+    if (endedCount > 0) dispatch(api.util.invalidateTags(['Credit']));
+  }, [dispatch, endedCount]);
 
   return useRaiseRequestQuery(request, {
     pollingInterval: isOpen && isFocused && isOnline ? POLL_MS : 0,

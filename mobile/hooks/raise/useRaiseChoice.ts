@@ -1,6 +1,6 @@
+import { helpfulAnywhere } from '@csf/contract/raise/by-bureau';
 import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
-import type { ItemStanding, RaiseRequest } from '@csf/contract/raise/schemas';
-import { helpfulItems } from '@csf/contract/raise/standing';
+import type { BureauStanding, RaiseRequest } from '@csf/contract/raise/schemas';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import type { RaiseParams } from '@/navigation/features/raise';
@@ -16,18 +16,19 @@ export interface RaiseChoice {
 
 /** Whatever can help starts selected, unless a link names items or a request to renew. */
 export function useRaiseChoice(
-  standings: ItemStanding[],
+  bureaus: BureauStanding[],
   params: RaiseParams['Raise'],
 ): RaiseChoice {
   const [chosen, setChosen] = useState<RaiseItem[]>();
   const earlier = useRaiseRequestQuery(
     params?.renew ? { params: { id: params.renew } } : skipToken,
   );
-  const helpful = helpfulItems(standings);
+  const helpful = helpfulAnywhere(bureaus);
   const named = inItemOrder(params?.items?.split(',') ?? []);
-  const toRenew = earlier.currentData?.progress
-    .filter(({ item, bonus }) => bonus !== null && helpful.includes(item))
-    .map(({ item }) => item);
+  const earned = earlier.currentData?.bureaus
+    .flatMap(({ progress }) => progress)
+    .filter(({ bonus }) => bonus !== null);
+  const toRenew = earned && helpful.filter((item) => earned.some((each) => each.item === item));
   const selected = chosen ?? (named.length > 0 ? named : (toRenew ?? helpful));
 
   return {

@@ -58,7 +58,8 @@ export const bureauRaisingPart: SandboxPart = {
       const known = findSubmission(world, submissionParams.parse(request.params).id);
       const { bureau } = bureauQuery.parse(request.query);
       const isElsewhere = bureau && (known?.submission.bureau ?? bureau) !== bureau;
-      if (!known || isElsewhere) throw new Refusal(404, 'unknown_submission', 'No submission has this id');
+      if (!known || isElsewhere)
+        throw new Refusal(404, 'unknown_submission', 'No submission has this id');
       return stateOf(world, known.submission);
     });
   },
@@ -73,7 +74,9 @@ export const bureauRaisingPart: SandboxPart = {
     app.get('/people/:phone/submissions', (request) => {
       const person = world.people.require(phoneParams.parse(request.params).phone);
       const { bureau } = bureauQuery.parse(request.query);
-      const lists = (bureau ? [bureau] : bureauName.options).map((each) => submissionsAt(world, person.ci, each));
+      const lists = (bureau ? [bureau] : bureauName.options).map((each) =>
+        submissionsAt(world, person.ci, each),
+      );
       return { items: lists.find((list) => list.length > 0) ?? [] };
     });
   },

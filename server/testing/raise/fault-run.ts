@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { RAISE_ITEMS, type RaiseItem } from '@csf/contract/raise/items';
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
-import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import type { BureauResult } from '@csf/contract/raise/schemas';
 import { randomFrom, type Random } from '@csf/sandbox/core/random';
 import pLimit from 'p-limit';
 import type { TestMember } from '../client';
 import { type KillableServer, startKillableServer } from '../killable';
 import { until } from '../whole/until';
-import { approveItems, follow, receivedByBureau, STEADY_WORKER } from './helpers';
+import { receivedByBureau, STEADY_WORKER } from './helpers';
 
 export interface FaultRunOptions {
   requests: number;
@@ -30,7 +31,8 @@ export interface FaultRunResult {
 interface Case {
   member: TestMember;
   items: RaiseItem[];
-  approvalId: string;
+  /** True when the server is left to spend the approval. */
+  proceed: boolean;
 }
 
 const MEMBERS_AT_ONCE = 25;
@@ -52,18 +54,53 @@ async function newCase(server: KillableServer, random: Random): Promise<Case> {
   const member = await server.newMember({
     choices: { ...random.pick(LIVES), seed: random.digits(9) },
   });
-  return { member, items, approvalId: await approveItems(server, member, items) };
+  return { member, items, proceed: random.chance(0.5) };
 }
 
-async function carryOut({ member, items, approvalId }: Case): Promise<RaiseRequest> {
-  const headers = { 'idempotency-key': approvalId };
-  const request = await until(() =>
-    member.call('POST /raise', { body: { items, approvalId } }, headers),
+async function carryOut(server: KillableServer, { member, items, proceed }: Case): Promise<void> {
+  const headers = { 'idempotency-key': randomUUID() };
+  const { id: approvalId } = await until(() =>
+    member.call('POST /approvals', { body: { purpose: 'raise', items, proceed } }, headers),
   );
-  return until(
-    () => follow(member, request),
-    ({ status }) => !isRequestOpen(status),
+  await server.control('POST /approve', { phone: member.person.phone });
+  if (!proceed) {
+    const again = { 'idempotency-key': approvalId };
+    await until(() => member.call('POST /raise', { body: { items, approvalId } }, again));
+  }
+  await until(
+    () => member.call('GET /raise'),
+    ({ items: [request] }) =>
+      request?.bureaus.every(({ status }) => !isRequestOpen(status)) === true,
   );
+}
+
+async function auditBureau(
+  server: KillableServer,
+  member: TestMember,
+  { bureau, status, progress, pointsGained }: BureauResult,
+  result: FaultRunResult,
+): Promise<Record<string, boolean>> {
+  const received = await receivedByBureau(server, member, bureau);
+  const granted = received.reduce((total, { decision }) => total + decision.points, 0);
+  const owedSnapshots = status === 'applied' ? 1 : 0;
+  const snapshots = await until(
+    () => member.call('GET /credit/snapshots', { query: { bureau } }),
+    ({ items }) => items.length >= owedSnapshots,
+  );
+  const outcomeOf = (kind: RaiseItem): unknown =>
+    progress.find(({ item }) => item === kind)?.outcome;
+  result.submissions += received.length;
+  result.redelivered += received.filter(({ deliveries }) => deliveries > 1).length;
+  return {
+    [`${bureau} judged each record once`]:
+      new Set(received.map(({ kind }) => kind)).size === received.length,
+    [`each outcome is ${bureau}'s`]: received.every(
+      ({ kind, decision }) => outcomeOf(kind) === decision.result,
+    ),
+    [`the points are ${bureau}'s`]: (pointsGained ?? 0) === granted,
+    [`no item was given up at ${bureau}`]: progress.every((item) => item.status !== 'failed'),
+    [`an applied request has one snapshot at ${bureau}`]: snapshots.items.length === owedSnapshots,
+  };
 }
 
 async function audit(
@@ -73,38 +110,22 @@ async function audit(
 ): Promise<void> {
   const { items: requests } = await member.call('GET /raise');
   const [request] = requests;
-  const received = await receivedByBureau(server, member);
-  const granted = received.reduce((total, { decision }) => total + decision.points, 0);
-  const owedSnapshots = request?.status === 'applied' ? 1 : 0;
-  const snapshots = await until(
-    () => member.call('GET /credit/snapshots'),
-    ({ items }) => items.length >= owedSnapshots,
-  );
   const home = await member.call('GET /home');
-  const outcomeOf = (kind: RaiseItem): unknown =>
-    request?.progress.find(({ item }) => item === kind)?.outcome;
-
   const promises = {
     'one request is stored': requests.length === 1,
-    'the bureau judged each record once':
-      new Set(received.map(({ kind }) => kind)).size === received.length,
-    "each outcome is the bureau's": received.every(
-      ({ kind, decision }) => outcomeOf(kind) === decision.result,
-    ),
-    "the points are the bureau's": (request?.pointsGained ?? 0) === granted,
-    'no item was given up': request?.progress.every(({ status }) => status !== 'failed'),
-    'an applied request has one snapshot': snapshots.items.length === owedSnapshots,
+    'it went to both bureaus': request?.bureaus.length === 2,
     'Home shows one notice and no progress': home.notices.length === 1 && home.openRaise === null,
   };
+  for (const each of request?.bureaus ?? []) {
+    Object.assign(promises, await auditBureau(server, member, each, result));
+  }
   for (const [promise, isKept] of Object.entries(promises)) {
     if (!isKept) result.problems.push(`Request ${request?.id} breaks this: ${promise}`);
   }
-  result.submissions += received.length;
-  result.redelivered += received.filter(({ deliveries }) => deliveries > 1).length;
 }
 
 /**
- * Sends requests while both providers fail and lose replies, and the server is killed. The seed fixes
+ * Sends requests to both bureaus while both providers fail and lose replies, and the server is killed. The seed fixes
  * the people, the items, the providers' draws and the kill points; the operating system, the timing.
  */
 export async function runWithFaults({
@@ -121,7 +142,7 @@ export async function runWithFaults({
     redelivered: 0,
     problems: [],
   };
-  const server = await startKillableServer({ databaseUrl });
+  const server = await startKillableServer({ databaseUrl, settings: { BOTH_BUREAUS: 'true' } });
   try {
     const cases: Case[] = [];
     for (let count = 0; count < requests; count += 1) cases.push(await newCase(server, random));
@@ -132,7 +153,7 @@ export async function runWithFaults({
 
     const limit = pLimit(MEMBERS_AT_ONCE);
     const traffic = cases.map(async (each) => {
-      await limit(carryOut, each);
+      await limit(carryOut, server, each);
       result.finished += 1;
     });
     const killing = (async (): Promise<void> => {

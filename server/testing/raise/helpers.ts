@@ -1,3 +1,4 @@
+import type { BureauName } from '@csf/contract/credit/schemas';
 import type { RaiseItem } from '@csf/contract/raise/items';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { addDays, seoulInstant } from '@csf/contract/time/seoul';
@@ -72,9 +73,10 @@ export async function moveTo(harness: Harness, day: string, daysAfter = 0): Prom
 export async function receivedByBureau(
   system: TestSystem,
   member: TestMember,
+  bureau?: BureauName,
 ): Promise<BureauSubmission[]> {
   const { items } = await system.control<{ items: BureauSubmission[] }>(
-    `GET /people/${member.person.phone}/submissions`,
+    `GET /people/${member.person.phone}/submissions${bureau ? `?bureau=${bureau}` : ''}`,
   );
   return items;
 }

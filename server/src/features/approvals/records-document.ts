@@ -30,7 +30,10 @@ export function recordsDocument(
   });
 }
 
-const recipients = z.object({ recipient: bureauName, otherRecipients: z.array(bureauName).default([]) });
+const recipients = z.object({
+  recipient: bureauName,
+  otherRecipients: z.array(bureauName).default([]),
+});
 
 /** An approval covers the bureaus that its signed text names, whatever the settings say by now. */
 export function recipientsOf(document: string): BureauName[] {

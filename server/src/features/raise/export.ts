@@ -1,8 +1,9 @@
 import { defineExport, everyPage } from '../../platform/export-part';
 import { loadFile } from './bonuses/file';
-import { toRenewal } from './overview';
+import { bureausOn, recordsAt } from './model';
 import { listRecorded } from './recorded/entries';
 import { listRequests } from './requests/repository';
+import { toRenewal } from './summary';
 import { raiseFiles, raiseRequests } from './tables';
 
 export const raiseExports = [
@@ -20,8 +21,12 @@ export const raiseExports = [
     name: 'raiseStanding',
     tables: [raiseFiles],
     async rows({ context, member }) {
-      const { attempts, bonuses, renewal } = await loadFile(context.db, member);
-      return [{ attempts, bonuses, renewal: renewal && toRenewal(renewal) }];
+      const file = await loadFile(context.db, member);
+      const bureaus = bureausOn(file).map((bureau) => {
+        const { attempts, bonuses } = recordsAt(file, bureau);
+        return { bureau, attempts, bonuses };
+      });
+      return [{ bureaus, renewal: file.renewal && toRenewal(file.renewal) }];
     },
   }),
 ];

@@ -22,10 +22,19 @@ function situationOf({ latest, unscored }: CreditFile, loans: Loan[]): RaiseOver
   return unscored?.reason === 'no_history' ? 'unscored' : 'usual';
 }
 
-function bureauStandingOf(context: Context, summaries: Summaries, bureau: BureauName): BureauStanding {
+function bureauStandingOf(
+  context: Context,
+  summaries: Summaries,
+  bureau: BureauName,
+): BureauStanding {
   const items = raiseStandingsOf(context, summaries, bureau);
   const open = raisingOf(summaries).open.find((each) => each.bureau === bureau);
-  return { bureau, items, openRequestId: open?.requestId ?? null, pointsInForce: pointsInForce(items) };
+  return {
+    bureau,
+    items,
+    openRequestId: open?.requestId ?? null,
+    pointsInForce: pointsInForce(items),
+  };
 }
 
 function overviewFrom(context: Context, summaries: Summaries): RaiseOverview {

@@ -14,7 +14,12 @@ function lastCheckOf({ latest, unscored, loans }: CreditFile): LastCheck | null 
   return at ? { at, score: latest?.score ?? null, overdue: loans.some(isOverdue) } : null;
 }
 
-export function standingsAt(bureau: BureauName, raising: Raising, credit: CreditFile, today: string): ItemStanding[] {
+export function standingsAt(
+  bureau: BureauName,
+  raising: Raising,
+  credit: CreditFile,
+  today: string,
+): ItemStanding[] {
   const records = raising.bureaus[bureau];
   const underWay = raising.open.flatMap((open) => (open.bureau === bureau ? open.underWay : []));
   return RAISE_ITEMS.map((item) => {
@@ -29,7 +34,11 @@ export function standingsAt(bureau: BureauName, raising: Raising, credit: Credit
 }
 
 /** Which records can be sent or renewed at a bureau today, and when each bonus lapses. */
-export function raiseStandingsOf(context: Context, summaries: Summaries, bureau = context.settings.BUREAU): ItemStanding[] {
+export function raiseStandingsOf(
+  context: Context,
+  summaries: Summaries,
+  bureau = context.settings.BUREAU,
+): ItemStanding[] {
   const today = seoulDay(context.clock.now());
   return standingsAt(bureau, raisingOf(summaries), creditFileOf(summaries, bureau), today);
 }

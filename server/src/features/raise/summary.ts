@@ -24,7 +24,10 @@ export function toRenewal({ disclosures, bureaus, validUntil }: RecordsApproval)
 }
 
 /** The one that keeps the member from sending another. The second bureau's never does. */
-export function openAtMainBureau(context: Context, open: StoredRequest[]): StoredRequest | undefined {
+export function openAtMainBureau(
+  context: Context,
+  open: StoredRequest[],
+): StoredRequest | undefined {
   return open.find(({ bureau }) => bureau === context.settings.BUREAU);
 }
 
@@ -64,13 +67,23 @@ export function openRaiseOf(summaries: Summaries): OpenRaise | null {
 }
 
 /** Saves a request, and the summary with it. */
-export async function keepRequest(context: Context, tx: Db, member: Account, request: StoredRequest): Promise<void> {
+export async function keepRequest(
+  context: Context,
+  tx: Db,
+  member: Account,
+  request: StoredRequest,
+): Promise<void> {
   await saveRequest(tx, member, request);
   await refreshSummary(context, tx, member, raiseSummary);
 }
 
 /** Saves the file, and the summary with it. */
-export async function keepFile(context: Context, tx: Db, member: Account, file: RaiseFile): Promise<void> {
+export async function keepFile(
+  context: Context,
+  tx: Db,
+  member: Account,
+  file: RaiseFile,
+): Promise<void> {
   await saveFile(tx, member, file);
   await refreshSummary(context, tx, member, raiseSummary);
 }

@@ -7,25 +7,30 @@ import { owner } from '../../platform/tables';
 import type { RaiseFile, RequestContents } from './model';
 import { upgradeFirstFile, upgradeFirstRequest } from './upgrades';
 
-export const raiseRequests = withUpgrades(pgTable(
-  'raise_requests',
-  {
-    id: uuid().primaryKey(),
-    memberId: owner(),
-    leadId: uuid(),
-    status: text().$type<RaiseStatus>().notNull(),
-    sealed: sealed<RequestContents>().notNull(),
-    createdAt: instant().notNull(),
-    finishedAt: instant(),
-  },
-  (table) => [
-    index('raise_requests_member').on(table.memberId, table.createdAt, table.id),
-    index('raise_requests_lead').on(table.leadId).where(sql`${table.leadId} is not null`),
-    index('raise_requests_open')
-      .on(table.memberId)
-      .where(sql`${table.finishedAt} is null`),
-  ],
-), [upgradeFirstRequest]);
+export const raiseRequests = withUpgrades(
+  pgTable(
+    'raise_requests',
+    {
+      id: uuid().primaryKey(),
+      memberId: owner(),
+      leadId: uuid(),
+      status: text().$type<RaiseStatus>().notNull(),
+      sealed: sealed<RequestContents>().notNull(),
+      createdAt: instant().notNull(),
+      finishedAt: instant(),
+    },
+    (table) => [
+      index('raise_requests_member').on(table.memberId, table.createdAt, table.id),
+      index('raise_requests_lead')
+        .on(table.leadId)
+        .where(sql`${table.leadId} is not null`),
+      index('raise_requests_open')
+        .on(table.memberId)
+        .where(sql`${table.finishedAt} is null`),
+    ],
+  ),
+  [upgradeFirstRequest],
+);
 
 /** A raw record, held only from its collection until the bureau has it. Its id is the submission's. */
 export const raiseRecords = pgTable(

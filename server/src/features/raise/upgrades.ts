@@ -21,7 +21,13 @@ export function upgradeFirstRequest(
   return { ...first, consent: { ...first.consent, bureaus: [first.bureau] } };
 }
 
-export function upgradeFirstFile({ attempts, bonuses, renewal, owedSnapshot, tendedOn }: FirstFile): RaiseFile {
+export function upgradeFirstFile({
+  attempts,
+  bonuses,
+  renewal,
+  owedSnapshot,
+  tendedOn,
+}: FirstFile): RaiseFile {
   return {
     bureaus: {},
     unplaced: { attempts, bonuses, owedSnapshot: owedSnapshot && { cause: owedSnapshot } },

@@ -28,15 +28,17 @@ export async function retireBonus(
   if (!held) return;
   delete bonuses[item];
 
-  const request = (await findShownAs(tx, member, held.requestId)).find((each) => each.bureau === bureau);
+  const request = (await findShownAs(tx, member, held.requestId)).find(
+    (each) => each.bureau === bureau,
+  );
   const submission = request?.submissions.find(({ progress }) => progress.item === item);
   if (request && submission) {
     submission.progress.bonus = fate;
     await saveRequest(tx, member, request);
   }
-  const isLastOfRequest = Object.values(file.bureaus).flatMap((records) => Object.values(records.bonuses)).every(
-    ({ requestId }) => requestId !== held.requestId,
-  );
+  const isLastOfRequest = Object.values(file.bureaus)
+    .flatMap((records) => Object.values(records.bonuses))
+    .every(({ requestId }) => requestId !== held.requestId);
   if (isLastOfRequest) {
     await removeNotices(
       context,
@@ -50,7 +52,11 @@ export async function retireBonus(
 /** True when the item has lost its bonus, and the bureau has not judged it since. */
 function isStillLapsed({ attempts, bonuses }: BureauRecords, item: RaiseItem): boolean {
   const outcome = attempts[item]?.outcome;
-  return !bonuses[item] && outcome !== undefined && ['applied', 'failed'].includes(OUTCOME_STATUS[outcome]);
+  return (
+    !bonuses[item] &&
+    outcome !== undefined &&
+    ['applied', 'failed'].includes(OUTCOME_STATUS[outcome])
+  );
 }
 
 /** Puts a bonus on the file. False when it is the one that the file holds already. */
@@ -75,7 +81,7 @@ export async function adoptBonus(
   );
   bonuses[item] = { ...bonus, requestId, isNoticed: false };
   if (!Object.values(file.bureaus).some((records) => isStillLapsed(records, item))) {
-  await removeNotices(context, tx, member, ({ kind }) => kind === 'bonus_lapsed');
+    await removeNotices(context, tx, member, ({ kind }) => kind === 'bonus_lapsed');
   }
   return true;
 }

@@ -43,7 +43,8 @@ export function stopRenewal(call: MemberCall<{ ok: true }>): Promise<{ ok: true 
     const file = await loadFile(tx, member);
     if (file.renewal) await keepFile(call.context, tx, member, { ...file, renewal: null });
     for (const open of await findOpenRequests(tx, member)) {
-      if (open.automatic) await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
+      if (open.automatic)
+        await cancelItems(call.context, tx, member, open, ['collecting', 'submitting']);
     }
     return { ok: true };
   });
@@ -55,7 +56,8 @@ export async function stopWithoutConsent(context: Context, tx: Db, member: Accou
   const file = await loadFile(tx, member);
   const owing = Object.values(file.bureaus).filter(({ owedSnapshot }) => owedSnapshot);
   for (const records of owing) records.owedSnapshot = null;
-  if (file.renewal || owing.length > 0) await keepFile(context, tx, member, { ...file, renewal: null });
+  if (file.renewal || owing.length > 0)
+    await keepFile(context, tx, member, { ...file, renewal: null });
   for (const open of await findOpenRequests(tx, member)) {
     await cancelItems(context, tx, member, open, OPEN_ITEM_STATUSES);
   }

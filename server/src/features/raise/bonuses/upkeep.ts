@@ -15,7 +15,14 @@ import { queueText } from '../../texts/service';
 import { remind } from '../recorded/reminders';
 import { retireBonus } from './bonuses';
 import { dueMemberIds, loadFile } from './file';
-import { bureausOn, type HeldBonus, itemsUnderWay, type RaiseFile, recordsAt, type StoredRequest } from '../model';
+import {
+  bureausOn,
+  type HeldBonus,
+  itemsUnderWay,
+  type RaiseFile,
+  recordsAt,
+  type StoredRequest,
+} from '../model';
 import { standingsAt } from '../standings';
 import { keepFile, raisingFrom, toRenewal } from '../summary';
 import { findOpenRequests } from '../requests/repository';
@@ -70,7 +77,10 @@ async function renew({ context, tx, member, file, today }: Upkeep): Promise<Stor
     }
     parcels.push({ bureau, items: helpfulItems(standings) });
   }
-  return [...open, ...(await openRequest(context, tx, member, { parcels, consent, automatic: true }))];
+  return [
+    ...open,
+    ...(await openRequest(context, tx, member, { parcels, consent, automatic: true })),
+  ];
 }
 
 async function lapse(upkeep: Upkeep, bureau: BureauName): Promise<void> {

@@ -37,7 +37,11 @@ function causeOf({ submissions }: StoredRequest): SnapshotCause {
   return submissions.some(({ progress }) => progress.points > 0) ? 'raise' : 'check';
 }
 
-async function promptReport(context: Context, member: Member, bureau: BureauName): Promise<BureauReport | null> {
+async function promptReport(
+  context: Context,
+  member: Member,
+  bureau: BureauName,
+): Promise<BureauReport | null> {
   const patience = AbortSignal.timeout(INQUIRY_PATIENCE_MS);
   try {
     return await softInquiry(context, identityOf(member).ci, patience, bureau);
@@ -62,35 +66,40 @@ function needsSnapshot(context: Context, member: Account, request: StoredRequest
 }
 
 /** Records the score that came with the decision, unless that is old news. Gives the snapshot's id. */
-async function recordResultScore(context: Context, tx: Db, member: Member, request: StoredRequest): Promise<string | undefined> {
+async function recordResultScore(
+  context: Context,
+  tx: Db,
+  member: Member,
+  request: StoredRequest,
+): Promise<string | undefined> {
   const { bureau, scoreMove, submissions } = request;
   const seen = await latestSnapshot(tx, member, bureau);
   const freshFrom = later(context.clock.now(), -FRESH_DECISION_MS).toISOString();
   const isNews = submissions.some(
-    ({ decision }) => decision && decision.decidedAt >= freshFrom && decision.decidedAt >= (seen?.fetchedAt ?? ''),
+    ({ decision }) =>
+      decision && decision.decidedAt >= freshFrom && decision.decidedAt >= (seen?.fetchedAt ?? ''),
   );
   if (!scoreMove || !isNews) return undefined;
   const decided = { bureau, score: scoreMove.after.score, cause: causeOf(request) };
   return recordDecidedScore(context, tx, member, decided);
 }
 
-/** Tells the member of a result, and records the score that goes with it, now or when it can. */
-async function announce(
+function announce(context: Context, tx: Db, member: Member, request: StoredRequest): Promise<void> {
+  return addNotice(context, tx, member, { kind: 'raise_finished', targetId: shownIdOf(request) });
+}
+
+async function checkLater(
   context: Context,
   tx: Db,
   member: Member,
   request: StoredRequest,
-  report: BureauReport | null,
+  completes?: string,
 ): Promise<void> {
-  await addNotice(context, tx, member, { kind: 'raise_finished', targetId: shownIdOf(request) });
-  if (!needsSnapshot(context, member, request)) return;
-  if (report) {
-    await recordReport(context, tx, member, report, causeOf(request));
-    return;
-  }
-  const completes = await recordResultScore(context, tx, member, request);
   const file = await loadFile(tx, member);
-  await oweSnapshot(context, tx, member, file, request.bureau, { cause: causeOf(request), completes });
+  await oweSnapshot(context, tx, member, file, request.bureau, {
+    cause: causeOf(request),
+    completes,
+  });
   await saveFile(tx, member, file);
 }
 
@@ -101,7 +110,9 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
     const asker = await loadMember(context, context.db, memberId);
     const asked = asker && (await findRequest(context.db, asker, requestId));
     if (!asker || !asked || asked.finishedAt) return;
-    const report = needsSnapshot(context, asker, asked) ? await promptReport(context, asker, asked.bureau) : null;
+    const report = needsSnapshot(context, asker, asked)
+      ? await promptReport(context, asker, asked.bureau)
+      : null;
 
     await withMember(context, memberId, async (tx, member) => {
       const request = await findRequest(tx, member, requestId);
@@ -113,7 +124,14 @@ export const finishJob = defineJob<{ memberId: string; requestId: string }>({
         finishedAt: context.clock.now(),
       };
       await keepRequest(context, tx, member, finished);
-      await announce(context, tx, member, finished, report);
+      await announce(context, tx, member, finished);
+      if (!needsSnapshot(context, member, finished)) return;
+      if (report) {
+        await recordReport(context, tx, member, report, causeOf(finished));
+        return;
+      }
+      const snapshotId = await recordResultScore(context, tx, member, finished);
+      await checkLater(context, tx, member, finished, snapshotId);
     });
   },
 });
@@ -128,7 +146,9 @@ export async function amendResult(
   if (!request.finishedAt) return keepRequest(context, tx, member, request);
   const amended = withResult(request);
   await keepRequest(context, tx, member, amended);
-  await announce(context, tx, member, amended, null);
+  await announce(context, tx, member, amended);
+  // Late decisions come one at a time, so no one of them need hold the present score.
+  if (needsSnapshot(context, member, amended)) await checkLater(context, tx, member, amended);
 }
 
 /** Saves an open request, and has it finished once none of its items is open. */

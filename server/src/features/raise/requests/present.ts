@@ -1,7 +1,13 @@
 import type { BureauResult, RaiseRequest } from '@csf/contract/raise/schemas';
 import type { StoredRequest } from '../model';
 
-function toResult({ bureau, status, submissions, scoreMove, finishedAt }: StoredRequest): BureauResult {
+function toResult({
+  bureau,
+  status,
+  submissions,
+  scoreMove,
+  finishedAt,
+}: StoredRequest): BureauResult {
   const progress = submissions.map((submission) => submission.progress);
   const points = progress.reduce((total, item) => total + item.points, 0);
   return {

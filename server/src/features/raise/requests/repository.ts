@@ -5,11 +5,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { paging } from '../../../platform/db/paging';
 import type { Account } from '../../../platform/members/member';
-import {
-  type StoredRequest,
-  type SubmissionAddress,
-  type SubmissionInRequest,
-} from '../model';
+import { type StoredRequest, type SubmissionAddress, type SubmissionInRequest } from '../model';
 import { toRaiseRequest } from './present';
 import { raiseRecords, raiseRequests } from '../tables';
 
@@ -29,7 +25,11 @@ async function findAll(db: Db, member: Account, condition?: SQL): Promise<Stored
   return rows.map((row) => openRow(member, row));
 }
 
-export async function findRequest(db: Db, member: Account, id: string): Promise<StoredRequest | undefined> {
+export async function findRequest(
+  db: Db,
+  member: Account,
+  id: string,
+): Promise<StoredRequest | undefined> {
   return (await findAll(db, member, eq(raiseRequests.id, id))).at(0);
 }
 
@@ -38,7 +38,10 @@ export function findShownAs(db: Db, member: Account, id: string): Promise<Stored
   return findAll(db, member, or(eq(raiseRequests.id, id), eq(raiseRequests.leadId, id)));
 }
 
-export async function findLatestRequest(db: Db, member: Account): Promise<StoredRequest | undefined> {
+export async function findLatestRequest(
+  db: Db,
+  member: Account,
+): Promise<StoredRequest | undefined> {
   return (await findAll(db, member)).at(0);
 }
 
@@ -69,11 +72,22 @@ export async function listRequests(
     .where(and(eq(raiseRequests.memberId, member.id), isNull(raiseRequests.leadId), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
-  const others = await findAll(context.db, member, inArray(raiseRequests.leadId, rows.map(({ id }) => id)));
+  const others = await findAll(
+    context.db,
+    member,
+    inArray(
+      raiseRequests.leadId,
+      rows.map(({ id }) => id),
+    ),
+  );
   return page.toPage(
     rows,
     (row) => row.createdAt,
-    (row) => toRaiseRequest(openRow(member, row), others.filter(({ leadId }) => leadId === row.id)),
+    (row) =>
+      toRaiseRequest(
+        openRow(member, row),
+        others.filter(({ leadId }) => leadId === row.id),
+      ),
   );
 }
 

@@ -78,7 +78,8 @@ export async function openRequest(
     const tickets = request.submissions.map((submission) => ticketFor(request, submission));
     await context.jobs.enqueue(tx, submissionJob, tickets);
   }
-  if (opened.length > 0) await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
+  if (opened.length > 0)
+    await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
   return opened;
 }
 
@@ -92,14 +93,28 @@ export async function startRaise(
     const open = await findOpenRequests(tx, member);
     const inTheWay = openAtMainBureau(context, open);
     if (inTheWay) throw new AppError('raise_already_open', { requestId: shownIdOf(inTheWay) });
-    const consent = await spendRecordsApproval(context, tx, member, { approvalId, purpose: 'raise', items });
+    const consent = await spendRecordsApproval(context, tx, member, {
+      approvalId,
+      purpose: 'raise',
+      items,
+    });
     const parcels = coveredBureaus(context, consent).map((bureau) => {
       const underWay = open.filter((request) => request.bureau === bureau).flatMap(itemsUnderWay);
       return { bureau, items: items.filter((item) => !underWay.includes(item)) };
     });
-    const [lead, ...others] = await openRequest(context, tx, member, { parcels, consent, automatic: false });
+    const [lead, ...others] = await openRequest(context, tx, member, {
+      parcels,
+      consent,
+      automatic: false,
+    });
     if (!lead) throw new AppError('approval_mismatch');
-    await removeNotices(context, tx, member, (notice) => notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)));
+    await removeNotices(
+      context,
+      tx,
+      member,
+      (notice) =>
+        notice.kind === 'raise_not_sent' && items.some((item) => notice.items?.includes(item)),
+    );
     return toRaiseRequest(lead, others);
   });
 }
@@ -125,13 +140,19 @@ async function wake(context: Context, tx: Db, member: Account, id: string): Prom
 }
 
 /** A member who is looking gets the decision as it is made, however long it has taken. */
-export async function followRaise({ context, member }: ReadCall, id: string): Promise<RaiseRequest> {
+export async function followRaise(
+  { context, member }: ReadCall,
+  id: string,
+): Promise<RaiseRequest> {
   const shown = await findShownAs(context.db, member, id);
   const lead = found(shown.find(({ leadId }) => leadId === null));
   if (shown.flatMap(restingIn).length > 0) {
     await withMember(context, member.id, (tx, locked) => wake(context, tx, locked, id));
   }
-  return toRaiseRequest(lead, shown.filter((request) => request !== lead));
+  return toRaiseRequest(
+    lead,
+    shown.filter((request) => request !== lead),
+  );
 }
 
 /** Ends those items of an open request that are at one of these stages. */

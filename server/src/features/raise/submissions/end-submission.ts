@@ -49,7 +49,14 @@ export async function endSubmission(
   const isNewBonus =
     bonus !== null &&
     !isOvertaken &&
-    (await adoptBonus(context, tx, member, file, { bureau, item, requestId: shownIdOf(request), bonus }, today));
+    (await adoptBonus(
+      context,
+      tx,
+      member,
+      file,
+      { bureau, item, requestId: shownIdOf(request), bonus },
+      today,
+    ));
   const isStandingRefused =
     outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;
   if (isStandingRefused) {

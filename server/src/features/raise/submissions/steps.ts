@@ -68,7 +68,11 @@ const submit: Step = async (context, turn, signal) => {
 
 const review: Step = async (context, turn, signal) => {
   const { request, submission } = turn;
-  const decision = await readDecision(context, { id: submission.id, bureau: request.bureau }, signal);
+  const decision = await readDecision(
+    context,
+    { id: submission.id, bureau: request.bureau },
+    signal,
+  );
   if (decision || isPastDecisionLimit(context, submission.progress.submittedAt)) {
     await endTurn(context, turn, decision ?? 'bureau_unavailable');
     return AT_ONCE;

@@ -5,5 +5,5 @@ it('ends every request, counted once, with providers failing, replies lost and t
   const result = await runWithFaults({ requests: 16, kills: 2, seed: 3 });
 
   expect(result).toMatchObject({ finished: 16, kills: 2, problems: [] });
-  expect(result.submissions).toBeGreaterThanOrEqual(16);
+  expect(result.submissions).toBeGreaterThanOrEqual(32);
 }, 400_000);

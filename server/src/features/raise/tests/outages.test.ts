@@ -120,11 +120,13 @@ describe('an outage', () => {
     expect((await now()).pointsGained).toBe(15);
   });
 
-  it('of score checks alone delays the snapshot, and not the result', async () => {
+  it('of score checks alone keeps the new score from no screen', async () => {
     const { member, now } = await started();
     await breakProvider('bureau', { mode: 'down', only: 'soft-inquiries' });
     await letBureauDecide(harness);
     expect(await now()).toMatchObject({ status: 'applied', scoreMove: { after: { score: 775 } } });
+    expect((await member.call('GET /credit')).latest?.score).toBe(775);
+    expect((await member.call('GET /home')).credit.latest?.score).toBe(775);
 
     await mend();
     await harness.runJobs(3);
