@@ -29,6 +29,18 @@ test.each([
   ['자라나는 어린이집', 'education'],
   ['(주) 스타벅스강남점', 'cafe'],
   ['행복 편의점', 'convenience'],
+  ['지에스(GS)25역삼', 'convenience'],
+  ['한빛식자재마트(성수', 'groceries'],
+  ['동해짬뽕', 'dining'],
+  ['DISNEY PLUS', 'leisure'],
+  ['롯데몰수원점매', 'shopping'],
+  ['버스킹포차', 'dining'],
+  ['터미널국밥', 'dining'],
+  ['행복분식병원앞점', 'dining'],
+  ['서울연세밝은이비인후', 'health'],
+  ['비알코리아(주)배스킨', 'cafe'],
+  ['달빛아이스크림', 'cafe'],
+  ['ABC마트 꽃가람점', 'shopping'],
   ['(주)케이티앤지', 'other'],
   ['KT&G', 'other'],
   ['CUCKOO', 'other'],
@@ -38,6 +50,17 @@ test.each([
   [null, 'other'],
 ])('%j is %s', (merchant, category) => {
   expect(categoryOf(merchant)).toBe(category);
+});
+
+test.each([
+  ['달무리', '일반한식', 'dining'],
+  ['솔내음', '의료/건강', 'health'],
+  ['교통상회', '할인점/슈퍼마켓', 'groceries'],
+  ['(주)우아한형제들', '전자상거래', 'delivery'],
+  ['온누리약국', '기타', 'health'],
+  [null, '주유소', 'fuel'],
+])("%j under the file's own trade %j is %s", (merchant, trade, category) => {
+  expect(categoryOf(merchant, trade)).toBe(category);
 });
 
 test('no keyword of the table is hidden by another', () => {

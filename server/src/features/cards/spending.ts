@@ -39,7 +39,10 @@ import {
 } from './coverage';
 
 export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
-  return spending.map(({ merchant, amount }) => ({ category: categoryOf(merchant), amount }));
+  return spending.map(({ merchant, trade, amount }) => ({
+    category: categoryOf(merchant, trade),
+    amount,
+  }));
 }
 
 function toCard(
@@ -146,6 +149,9 @@ export async function listTransactions(
   });
   return {
     ...page,
-    items: page.items.map((purchase) => ({ ...purchase, category: categoryOf(purchase.merchant) })),
+    items: page.items.map((purchase) => ({
+      ...purchase,
+      category: categoryOf(purchase.merchant, purchase.trade),
+    })),
   };
 }
