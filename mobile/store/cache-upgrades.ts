@@ -123,6 +123,7 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
   credit: (old: CreditStanding & { loans: Loan[]; cards: HeldCard[] }, dates) => ({
     ...standing(old),
     ownScores: [],
+    watch: { enabled: false, nextCheckAt: null },
     cards: old.cards.map((each) => {
       const source = each.source === 'link' ? 'link' : 'bureau';
       return { ...each, maskedNumber: '', freshness: readFrom(source, dates[source]) };

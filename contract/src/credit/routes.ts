@@ -1,6 +1,6 @@
 import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
 import { scoreInput } from './input';
-import { bureauName, checkOutcome, creditDetail, ownScore, snapshot } from './schemas';
+import { bureauName, checkOutcome, creditDetail, ownScore, snapshot, watch } from './schemas';
 
 export const creditRoutes = {
   'GET /credit': {
@@ -20,6 +20,13 @@ export const creditRoutes = {
     access: 'member',
     query: pageQuery.extend({ bureau: bureauName.optional() }),
     reply: pageOf(snapshot),
+  },
+  'PUT /credit/watch': {
+    summary: 'Turn the daily check, and its texts, on or off',
+    access: 'member',
+    needs: ['bureau'],
+    body: watch.pick({ enabled: true }),
+    reply: watch,
   },
   'POST /credit/scores': {
     summary: 'Record a score that the member saw elsewhere. It is not a snapshot',

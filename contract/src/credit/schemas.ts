@@ -73,6 +73,12 @@ export const reasonCode = z.enum([
 export const scoreReason = z.object({ code: reasonCode, month, points: z.int() });
 export type ScoreReason = z.output<typeof scoreReason>;
 
+export const scoreMove = z.object({ bureau: bureauName, from: score, to: score, reason: reasonCode });
+export type ScoreMove = z.output<typeof scoreMove>;
+
+export const watch = z.object({ enabled: z.boolean(), nextCheckAt: instant.nullable() });
+export type Watch = z.output<typeof watch>;
+
 /** Both `latest` and `unscored` are null until a score is checked, typed or imported. */
 export const creditStanding = z.object({
   latest: latestScore.nullable(),
@@ -108,6 +114,7 @@ export type BureauDetail = z.output<typeof bureauDetail>;
 
 export const creditDetail = creditStanding.extend({
   bureaus: z.array(bureauDetail),
+  watch,
   /** The most recent ones, newest first. */
   snapshots: z.array(snapshot),
   reasons: z.array(scoreReason),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { scoreMove } from '../credit/schemas';
 import { RAISE_ITEMS } from '../raise/items';
-import { day, id, instant } from '../route';
+import { day, id, instant, won } from '../route';
 
 export const noticeKind = z.enum([
   'raise_finished',
@@ -14,6 +15,10 @@ export const noticeKind = z.enum([
   'link_expired',
   'inquiry_answered',
   'report_published',
+  'score_moved',
+  'new_loan',
+  'new_card',
+  'new_arrear',
 ]);
 export type NoticeKind = z.output<typeof noticeKind>;
 
@@ -30,6 +35,10 @@ export const notice = z.object({
   institutionNameEn: z.string().optional(),
   /** The records that were approved and not sent. */
   items: z.array(z.enum(RAISE_ITEMS)).optional(),
+  /** How each bureau's score has moved since the member last read of it. */
+  moves: z.array(scoreMove).optional(),
+  /** What a bureau newly lists: a loan's principal or a card's limit, and the day that it began. */
+  holding: z.object({ name: z.string(), amount: won.nullable(), since: day.nullable() }).optional(),
   createdAt: instant,
 });
 export type Notice = z.output<typeof notice>;

@@ -29,6 +29,7 @@ export const coreSettings = defineSettings({
   MEMBER_REQUESTS_PER_MINUTE: wholeNumber(600),
   ADDRESS_REQUESTS_PER_MINUTE: wholeNumber(600),
   JOB_CONCURRENCY: wholeNumber(8),
+  CHECK_CONCURRENCY: wholeNumber(2),
   JOB_LEASE_SECONDS: wholeNumber(20),
 });
 export type CoreSettings = z.output<typeof coreSettings>;

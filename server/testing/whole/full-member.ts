@@ -90,6 +90,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   };
   const member = await system.newMember({ choices: { ...STEADY_WORKER, life } });
   await member.call('POST /credit/refresh', {}, { 'idempotency-key': 'first check' });
+  await member.call('PUT /credit/watch', { body: { enabled: true } });
 
   const linkTo = (id: string): Promise<string> =>
     approve(system, member, { purpose: 'link', institutionIds: [id] });

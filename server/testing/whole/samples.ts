@@ -59,6 +59,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /credit': {},
     'POST /credit/refresh': {},
     'GET /credit/snapshots': {},
+    'PUT /credit/watch': { body: { enabled: true } },
     'POST /credit/scores': { body: TYPED_SCORE },
     'PUT /credit/scores/:id': { ...of(ids.score), body: TYPED_SCORE },
     'POST /approvals': { body: { purpose: 'link', institutionIds: ['k-bank'] } },

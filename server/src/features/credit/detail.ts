@@ -11,6 +11,7 @@ import { loadFiles } from './files/repository';
 import { shownFiles } from './files/shown';
 import { loadOwnScores } from './own-scores/repository';
 import { listSnapshots } from './snapshots/repository';
+import { watchOf } from './watch/switch';
 
 export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
   const { context, member } = call;
@@ -32,6 +33,7 @@ export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
     bureaus,
     snapshots: bureaus.find(({ bureau }) => bureau === main?.bureau)?.snapshots ?? [],
     ownScores,
+    watch: await watchOf(context.db, member),
     reasons: main ? recentReasons(main) : [],
     loans: debtsOf(summaries).loans.map((loan) => withComingDueDate(loan, today)),
     cards: mergeCards(cardsAtBureaus(files), assetsOf(summaries)?.cards ?? []),

@@ -5,7 +5,8 @@ import { defineExport, everyPage, SOURCE_WORDS } from '../../platform/export-par
 import { loadFiles } from './files/repository';
 import { loadOwnScores } from './own-scores/repository';
 import { listSnapshots } from './snapshots/repository';
-import { creditFiles, ownScores, snapshots } from './tables';
+import { creditFiles, ownScores, snapshots, watches } from './tables';
+import { watchOf } from './watch/switch';
 
 interface DatedScore {
   date: string;
@@ -41,5 +42,10 @@ export const creditExports = [
     name: 'bureauFiles',
     tables: [creditFiles],
     rows: ({ context, member }) => loadFiles(context.db, member),
+  }),
+  defineExport({
+    name: 'watch',
+    tables: [watches],
+    rows: async ({ context, member }) => [await watchOf(context.db, member)],
   }),
 ];

@@ -1,5 +1,5 @@
 import { defineFeature } from '../../platform/feature';
-import { lateCheckJob } from './checks/background';
+import { CHECK_JOBS } from './checks/background';
 import { checkScore } from './checks/live';
 import { creditDetail } from './detail';
 import { creditExports } from './export';
@@ -7,6 +7,8 @@ import { moveFileOutOfSummary } from './files/upgrade';
 import { addScore, changeScore, deleteScore } from './own-scores/typed';
 import { labelSnapshots, listSnapshots } from './snapshots/repository';
 import { creditSummary, standingSummary } from './summary';
+import { watchSweep } from './watch/sweep';
+import { setWatch, stopChecking } from './watch/switch';
 
 export const creditFeature = defineFeature({
   routes: {
@@ -14,12 +16,17 @@ export const creditFeature = defineFeature({
     'POST /credit/refresh': (call) => checkScore(call),
     'GET /credit/snapshots': ({ context, member }, { query }) =>
       listSnapshots(context, member, query),
+    'PUT /credit/watch': (call, { body }) => setWatch(call, body.enabled),
     'POST /credit/scores': (call, { body }) => addScore(call, body),
     'PUT /credit/scores/:id': (call, { params, body }) => changeScore(call, params.id, body),
     'DELETE /credit/scores/:id': (call, { params }) => deleteScore(call, params.id),
   },
   summaries: [creditSummary, standingSummary],
-  jobs: [lateCheckJob],
+  jobs: Object.values(CHECK_JOBS),
+  sweeps: [watchSweep],
+  async onConsentWithdrawn(context, tx, member, type) {
+    if (type === 'credit_query' || type === 'required_terms') await stopChecking(context, tx, member);
+  },
   demoSettings: () => ({ BOTH_BUREAUS: 'true' }),
   async upgradeFromFormat1(context, tx, member) {
     await labelSnapshots(tx, member);

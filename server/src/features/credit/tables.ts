@@ -38,3 +38,10 @@ export const ownScores = pgTable(
   },
   (table) => [index('own_scores_member').on(table.memberId)],
 );
+
+/** A row for each member whose watch is on. */
+export const watches = pgTable(
+  'watches',
+  { memberId: owner().primaryKey(), dueAt: instant().notNull() },
+  (table) => [index('watches_due').on(table.dueAt)],
+);

@@ -36,6 +36,14 @@ export async function saveNotice(
     .onConflictDoUpdate({ target: [notices.memberId, notices.targetId], set: changing });
 }
 
+export async function findNotice(db: Db, member: Account, targetId: string): Promise<Notice | undefined> {
+  const [row] = await db
+    .select()
+    .from(notices)
+    .where(and(eq(notices.memberId, member.id), eq(notices.targetId, targetId)));
+  return row && toNotice(member, row);
+}
+
 /** Newest first. */
 export async function loadNotices(db: Db, member: Account, limit?: number): Promise<Notice[]> {
   const query = db

@@ -8,6 +8,7 @@ import { refreshSummary } from '../../platform/summaries';
 import { deleteNotices, loadNotices, saveNotice } from './repository';
 import { noticesSummary } from './summary';
 
+export { findNotice } from './repository';
 export { noticesOf } from './summary';
 
 export type NewNotice = Omit<Notice, 'id' | 'date' | 'createdAt'> & { date?: string };

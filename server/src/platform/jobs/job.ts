@@ -2,7 +2,10 @@ import type { Need } from '@csf/contract/config/offering';
 import type { Context } from '../context';
 
 /** Long work has a lane of its own, so that it never holds up short work. */
-export const LANES = ['quick', 'bulk'] as const;
+export const MEMBER_LANES = ['quick', 'bulk'] as const;
+/** Checks that nobody waits for: a narrow lane for each bureau. */
+export const CHECK_LANES = ['KCB', 'NICE'] as const;
+export const LANES = [...MEMBER_LANES, ...CHECK_LANES] as const;
 export type Lane = (typeof LANES)[number];
 
 /** Ids only: the queue is not sealed. A job with a `memberId` is deleted with that member. */

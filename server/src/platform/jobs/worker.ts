@@ -1,11 +1,12 @@
 import { setMaxListeners } from 'node:events';
 import type { Context } from '../context';
-import { type Lane, LANES } from './job';
+import { CHECK_LANES, type Lane, MEMBER_LANES } from './job';
 import type { ClaimedJob } from './queue';
 import { runJob } from './run-job';
 import { runDueSweeps } from './sweeps';
 
 const POLL_MS = 250;
+const CHECK_POLL_MS = 1000;
 // Long enough for the transaction that enqueued a job to have committed, as a rule.
 const WAKE_MS = 10;
 const SWEEP_CHECK_MS = 30_000;
@@ -59,22 +60,26 @@ export function startWorker(context: Context): Worker {
   setMaxListeners(0, shutdown.signal);
   const running = new Map<ClaimedJob, Promise<void>>();
 
-  async function fill(lane: Lane): Promise<void> {
-    const free =
-      settings.JOB_CONCURRENCY - [...running.keys()].filter((job) => job.lane === lane).length;
-    if (free === 0) return;
-    for (const job of await jobs.claim(lane, free)) {
-      const run = runJob(context, job, shutdown.signal).then(() => {
-        running.delete(job);
-        claiming.wake();
-      });
-      running.set(job, run);
-    }
+  /** Keeps up to `width` jobs running in each of these lanes. */
+  function keepFilled(lanes: readonly Lane[], width: number, pauseMs: number): Loop {
+    const filling = loop(context, pauseMs, async () => {
+      for (const lane of lanes) {
+        const free = width - [...running.keys()].filter((job) => job.lane === lane).length;
+        if (free === 0) continue;
+        for (const job of await jobs.claim(lane, free)) {
+          const run = runJob(context, job, shutdown.signal).then(() => {
+            running.delete(job);
+            filling.wake();
+          });
+          running.set(job, run);
+        }
+      }
+    });
+    return filling;
   }
 
-  const claiming = loop(context, POLL_MS, async () => {
-    for (const lane of LANES) await fill(lane);
-  });
+  const claiming = keepFilled(MEMBER_LANES, settings.JOB_CONCURRENCY, POLL_MS);
+  const checking = keepFilled(CHECK_LANES, settings.CHECK_CONCURRENCY, CHECK_POLL_MS);
   const leasing = loop(context, (jobs.leaseSeconds * 1000) / 4, async () => {
     await jobs.renewLeases([...running.keys()]);
     await jobs.reclaim(jobs.leaseSeconds);
@@ -85,7 +90,7 @@ export function startWorker(context: Context): Worker {
   return {
     async stop() {
       shutdown.abort();
-      await Promise.all([claiming.stop(), sweeping.stop()]);
+      await Promise.all([claiming.stop(), checking.stop(), sweeping.stop()]);
       await Promise.all(running.values());
       await leasing.stop();
     },

@@ -43,13 +43,14 @@ export async function recordAnswer(
   tx: Db,
   member: Account,
   { bureau, askedAt, report }: Reported,
+  { isAwaited = false } = {},
 ): Promise<CheckOutcome> {
   const { latest } = await loadFile(tx, member, bureau);
   // A raise or a lapse that landed meanwhile may be newer than this report, which must not undo it.
   const isOvertaken = latest && latest.cause !== 'check' && latest.fetchedAt > askedAt;
   return isOvertaken
     ? { status: 'scored', ...latest }
-    : recordReport(context, tx, member, report, 'check');
+    : recordReport(context, tx, member, report, 'check', { isAwaited });
 }
 
 /** Has the bureau's figure say why it is old, unless a later check got through. */

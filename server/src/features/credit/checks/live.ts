@@ -7,7 +7,7 @@ import { type Member, withMember } from '../../../platform/members/member';
 import { bureausOf } from '../../../providers/bureau';
 import { loadFiles } from '../files/repository';
 import { type Answer, ask, isReported, recordAnswer, recordDelay } from './answer';
-import { allowsChecks, lateCheckJob } from './background';
+import { allowsChecks, queueChecks } from './background';
 
 /** How long one bureau's answer waits for the other's, so that the two are stored together. */
 const PATIENCE_MS = 1000;
@@ -37,12 +37,12 @@ async function promptAnswers(asked: Promise<Answer>[]): Promise<(Answer | undefi
 function keepSecond(context: Context, bureau: BureauName, answer: Answer | undefined): Write {
   return async (tx, member) => {
     if (isReported(answer)) {
-      await recordAnswer(context, tx, member, answer);
+      await recordAnswer(context, tx, member, answer, { isAwaited: true });
       return;
     }
-    const question = { bureau, askedAt: context.clock.now().toISOString() };
-    await recordDelay(context, tx, member, question, answer ? 'failed' : 'fetching');
-    await context.jobs.enqueue(tx, lateCheckJob, { memberId: member.id, ...question });
+    const askedAt = context.clock.now().toISOString();
+    await recordDelay(context, tx, member, { bureau, askedAt }, answer ? 'failed' : 'fetching');
+    await queueChecks(context, tx, bureau, [{ memberId: member.id, askedAt, isWatch: false }]);
   };
 }
 
@@ -74,7 +74,7 @@ export async function checkScore(call: CheckCall): Promise<CheckOutcome> {
     throw answer.error;
   }
   return call.commit(async (tx, member) => {
-    const outcome = await recordAnswer(context, tx, member, answer);
+    const outcome = await recordAnswer(context, tx, member, answer, { isAwaited: true });
     if (!isSecondAhead) await writeSecond?.(tx, member);
     return outcome;
   });

@@ -5,10 +5,13 @@ import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { type BureauReport, bureausOf } from '../../../providers/bureau';
 import { forgetLoans } from '../../debts/service';
-import type { BureauFile, CreditFile } from '../files/file';
+import { queueText } from '../../texts/service';
+import { type BureauFile, type CreditFile, emptyFile } from '../files/file';
 import { keepFile, keepReadFile } from '../files/keep';
-import { deleteFilesExcept, loadFile } from '../files/repository';
+import { deleteFile, loadFile, loadFiles } from '../files/repository';
 import { type NewScore, takeSnapshot } from '../snapshots/take';
+import { nextCheckOf } from '../watch/repository';
+import { tellFindings } from '../watch/tell';
 
 /** Two bureaus may use one reference for different things, so a new id names its bureau. */
 function holdingsOf(
@@ -35,15 +38,28 @@ function holdingsOf(
 }
 
 /** A bureau that the operator no longer asks would never close the loans that it listed. */
-async function dropFormerBureaus(context: Context, tx: Db, member: Account): Promise<void> {
-  for (const former of await deleteFilesExcept(tx, member, bureausOf(context))) {
-    await forgetLoans(context, tx, member, former);
+async function dropFormerBureaus(
+  context: Context,
+  tx: Db,
+  member: Account,
+  files: BureauFile[],
+): Promise<void> {
+  for (const { bureau } of files.filter((file) => !bureausOf(context).includes(file.bureau))) {
+    await deleteFile(tx, member, bureau);
+    await forgetLoans(context, tx, member, bureau);
   }
 }
 
+interface Circumstances {
+  /** A snapshot of `recordDecidedScore`, which is not repeated while it holds. */
+  completes?: string;
+  /** The member is looking, and needs no text. */
+  isAwaited?: boolean;
+}
+
 /**
- * Stores what a bureau said, with a snapshot if it gave a score. `completes` names a snapshot of
- * `recordDecidedScore`, which is not repeated while it holds. Call it with the member locked.
+ * Stores what a bureau said, with a snapshot if it gave a score, and tells the member what is new
+ * in it. Call it with the member locked.
  */
 export async function recordReport(
   context: Context,
@@ -51,24 +67,34 @@ export async function recordReport(
   member: Account,
   report: BureauReport,
   cause: SnapshotCause,
-  { completes }: { completes?: string } = {},
+  { completes, isAwaited }: Circumstances = {},
 ): Promise<CheckOutcome> {
   const { bureau, score, history, reasons } = report;
-  const before = await loadFile(tx, member, bureau);
+  const earlier = await loadFiles(tx, member);
+  const before = earlier.find((file) => file.bureau === bureau) ?? emptyFile(bureau);
   const checkedAt = context.clock.now().toISOString();
-  const facts = { bureau, checkedAt, history, reasons, ...holdingsOf(member, report, before) };
-  await dropFormerBureaus(context, tx, member);
+  await dropFormerBureaus(context, tx, member, earlier);
+
+  async function keep(standing: Pick<CreditFile, 'latest' | 'unscored'>): Promise<void> {
+    const holdings = holdingsOf(member, report, before);
+    const file = { bureau, checkedAt, history, reasons, ...holdings, ...standing };
+    await keepReadFile(context, tx, member, file);
+    const news = await tellFindings(context, tx, member, file, earlier);
+    if (news && !isAwaited && (await nextCheckOf(tx, member))) {
+      await queueText(context, tx, member, news);
+    }
+  }
 
   if (score === null) {
     const unscored = { reason: report.unscoredReason ?? 'no_history', checkedAt };
-    await keepReadFile(context, tx, member, { ...facts, latest: null, unscored });
+    await keep({ latest: null, unscored });
     return { status: 'unscored', ...unscored };
   }
   const latest =
     before.latest && before.latest.id === completes && before.latest.score === score
       ? before.latest
       : await takeSnapshot(context, tx, member, { bureau, score, cause });
-  await keepReadFile(context, tx, member, { ...facts, latest, unscored: null });
+  await keep({ latest, unscored: null });
   return { status: 'scored', ...latest };
 }
 

@@ -22,6 +22,8 @@ export interface BureauFile extends CreditFile {
   delay?: CheckDelay;
 }
 
+export type ReadFile = BureauFile & { checkedAt: string };
+
 export function emptyFile(bureau: BureauName): BureauFile {
   const nothing = { history: [], reasons: [], loans: [], cards: [] };
   return { bureau, checkedAt: null, latest: null, unscored: null, ...nothing };

@@ -5,7 +5,7 @@ import type { Account } from '../../../platform/members/member';
 import { refreshSummary } from '../../../platform/summaries';
 import { reportLoans } from '../../debts/service';
 import { creditSummary, standingSummary } from '../summary';
-import type { BureauFile } from './file';
+import type { BureauFile, ReadFile } from './file';
 import { saveFile } from './repository';
 
 export function asLatest(snapshot: Snapshot, change: number | null): LatestScore {
@@ -30,7 +30,7 @@ export async function keepReadFile(
   context: Context,
   tx: Db,
   member: Account,
-  file: BureauFile & { checkedAt: string },
+  file: ReadFile,
 ): Promise<void> {
   const { bureau, checkedAt, loans } = file;
   await reportLoans(context, tx, member, {

@@ -1,5 +1,5 @@
 import type { BureauName } from '@csf/contract/credit/schemas';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { creditFiles } from '../tables';
@@ -27,15 +27,8 @@ export async function saveFile(tx: Db, member: Account, file: BureauFile): Promi
     .onConflictDoUpdate({ target: [creditFiles.memberId, creditFiles.bureau], set: { sealed } });
 }
 
-/** Returns the bureaus whose files went. */
-export async function deleteFilesExcept(
-  tx: Db,
-  member: Account,
-  kept: BureauName[],
-): Promise<BureauName[]> {
-  const rows = await tx
+export async function deleteFile(tx: Db, member: Account, bureau: BureauName): Promise<void> {
+  await tx
     .delete(creditFiles)
-    .where(and(eq(creditFiles.memberId, member.id), notInArray(creditFiles.bureau, kept)))
-    .returning({ bureau: creditFiles.bureau });
-  return rows.map(({ bureau }) => bureau);
+    .where(and(eq(creditFiles.memberId, member.id), eq(creditFiles.bureau, bureau)));
 }
