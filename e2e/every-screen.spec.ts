@@ -24,6 +24,7 @@ const WORDS = {
   assets: { ko: '자산', en: 'Assets' },
   more: { ko: '전체', en: 'More' },
   recordScore: { ko: '점수 기록하기', en: 'Record a score' },
+  notMe: { ko: '모르는 대출이나 카드가 있나요?', en: 'See a loan or card that is not yours?' },
   addLoan: { ko: '대출 추가', en: 'Add a loan' },
   console: { ko: '상담원 콘솔', en: 'Agent console' },
 };
@@ -117,6 +118,9 @@ for (const { name: device, ...options } of DEVICES) {
       await inspect('/credit');
       await button(page, words.recordScore).click();
       await inspect('/record-score');
+      await button(page, words.back).click();
+      await button(page, words.notMe).click();
+      await inspect('/not-me');
       await button(page, words.back).click();
       await tab(words.assets);
       await inspect('/assets');

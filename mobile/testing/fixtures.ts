@@ -40,9 +40,9 @@ export function aScore(changes: Partial<LatestScore> = {}): LatestScore {
     grade: 4,
     bureau: 'KCB',
     cause: 'check',
-    fetchedAt: '2027-01-05T03:00:00.000Z',
+    fetchedAt: '2027-01-05T09:00:00.000Z',
     change: null,
-    freshness: { sources: ['bureau'], asOf: '2027-01-05T03:00:00.000Z', gaps: [] },
+    freshness: { sources: ['bureau'], asOf: '2027-01-05T09:00:00.000Z', gaps: [] },
     ...changes,
   };
 }

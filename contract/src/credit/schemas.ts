@@ -9,8 +9,8 @@ export type BureauName = z.output<typeof bureauName>;
 
 export const score = z.int().min(0).max(1000);
 
-/** Why a snapshot was taken: the member asked, a raise was applied, or a bonus lapsed. */
-export const snapshotCause = z.enum(['check', 'raise', 'lapse', 'renewal']);
+/** Why a snapshot was taken: the member asked, a raise or a lapse, or the worker's own check. */
+export const snapshotCause = z.enum(['check', 'raise', 'lapse', 'renewal', 'watch']);
 export type SnapshotCause = z.output<typeof snapshotCause>;
 
 export const snapshot = z.object({

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { raiseMarkers } from '@/components/credit/raise-markers';
 import { FakeClient } from '@/testing/fake-client';
 import { aCreditDetail, aLoan, aScore, aSnapshot, NOW } from '@/testing/fixtures';
@@ -37,10 +37,9 @@ test('history, reasons, loans and cards are shown together', async () => {
     await screen.findByLabelText('Score history: from 790 in Nov 2026 to 812 in Jan 2027'),
   ).toBeOnTheScreen();
   for (const words of [
-    '20 points to grade 3',
-    'KCB · as of Jan 5, 12:00',
+    'KCB · as of Jan 5, 18:00',
     /no impact on your credit/,
-    'You took a new loan',
+    'Your debt grew',
     '-14',
     '₩4,000,000',
     '3 days overdue',
@@ -48,6 +47,19 @@ test('history, reasons, loans and cards are shown together', async () => {
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
+});
+
+test('each month of the chart has its own reasons, and each bureau its own score', async () => {
+  const nice = aCreditDetail({ latest: aScore({ bureau: 'NICE', score: 871, grade: 2 }) });
+  const both = { ...detail, bureaus: [...detail.bureaus, ...nice.bureaus] };
+  await renderScreen('Credit', { client: new FakeClient().reply('GET /credit', both) });
+  await press('Next month');
+  expect(screen.getByText('790 → 801')).toBeOnTheScreen();
+  expect(screen.queryByText('Your debt grew')).toBeNull();
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'NICE 871' }));
+  expect(screen.getByLabelText('Credit score 871')).toBeOnTheScreen();
+  expect(screen.getByText('Grade 2')).toBeOnTheScreen();
 });
 
 test('a refresh counts 10 seconds down before the next', async () => {

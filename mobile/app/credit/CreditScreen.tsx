@@ -1,22 +1,20 @@
 import { isOwnScore } from '@csf/contract/credit/own-score';
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/base/Banner';
 import { IconButton } from '@/components/base/Button';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
 import { BenefitsCard } from '@/components/credit/BenefitsCard';
-import { HistoryCard, OwnHistoryCard } from '@/components/credit/HistoryCard';
+import { BureauCards } from '@/components/credit/BureauCards';
 import { HeldCardsCard, HeldLoansCard } from '@/components/credit/HoldingsCards';
-import { NoScoreCard } from '@/components/credit/NoScoreCard';
 import { ownScoreText } from '@/components/credit/own-score-words';
 import { OwnScoresCard } from '@/components/credit/OwnScoresCard';
-import { ReasonsCard } from '@/components/credit/ReasonsCard';
-import { StandingCard } from '@/components/credit/StandingCard';
+import { WatchCard } from '@/components/credit/WatchCard';
 import { creditText } from '@/components/credit/words';
 import { RaiseEntryCard } from '@/components/raise/RaiseEntryCard';
 import { useOffering } from '@/hooks/useOffering';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { useFreshScores } from '@/hooks/credit/useFreshScores';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -29,36 +27,25 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
   const check = useScoreCheck(query.currentData);
   useRefetchOnReturn(query.refetch);
   const { record } = useText(ownScoreText);
-  const shown = query.currentData?.latest;
-  const isChecked = Boolean(shown && !isOwnScore(shown));
+  const bureaus = query.currentData?.bureaus ?? [];
+  useFreshScores(query, bureaus);
+  const isChecked = bureaus.some(({ latest, unscored }) => unscored ?? (latest && !isOwnScore(latest)));
   const add = (
     <IconButton icon="add" label={record} onPress={() => navigation.navigate('RecordScore')} />
   );
   return (
     <Page title={text.title} query={query} right={add}>
       <QueryState query={query}>
-        {({ latest, unscored, history, reasons, ownScores, loans, cards }) => (
+        {(detail) => (
           <>
-            {latest ? (
-              <StandingCard latest={latest} check={check} />
-            ) : (
-              <NoScoreCard unscored={unscored} check={check} />
-            )}
-            {(latest ? isChecked : unscored) && (
-              <Banner tone="success" icon="shield-checkmark" message={text.noImpact} />
-            )}
-            <RaiseEntryCard />
-            {latest &&
-              (isChecked ? (
-                <HistoryCard history={history} />
-              ) : (
-                <OwnHistoryCard history={history} />
-              ))}
-            {ownScores.length > 0 && <OwnScoresCard scores={ownScores} />}
-            {isChecked && <ReasonsCard reasons={reasons} />}
-            <HeldLoansCard loans={loans} isChecked={isChecked || unscored !== null} />
+            <BureauCards detail={detail} check={check}>
+              <RaiseEntryCard />
+            </BureauCards>
+            <WatchCard watch={detail.watch} />
+            {detail.ownScores.length > 0 && <OwnScoresCard scores={detail.ownScores} />}
+            <HeldLoansCard loans={detail.loans} isChecked={isChecked} />
             {/* Before a check, an empty list would claim what nobody has asked the bureau. */}
-            {(isChecked || cards.length > 0) && <HeldCardsCard cards={cards} />}
+            {(isChecked || detail.cards.length > 0) && <HeldCardsCard cards={detail.cards} />}
             {canOpen('Reports') && (
               <MenuCard
                 icon="document-text"

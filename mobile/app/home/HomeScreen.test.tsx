@@ -32,6 +32,29 @@ test.each([
   expect(await screen.findByText(words)).toBeOnTheScreen();
 });
 
+test('opening the app checks a score that is over a day old, once even if that fails', async () => {
+  const credit = anOverview(aScore({ fetchedAt: '2027-01-05T02:00:00.000Z' }));
+  const client = new FakeClient()
+    .reply('GET /home', aHome({ credit }))
+    .refuse('POST /credit/refresh', 'provider_unavailable');
+  await renderScreen('Home', { client });
+  await screen.findByLabelText('Credit score 812');
+  await advance(5000);
+  await advance(5000);
+  expect(client.requests('POST /credit/refresh')).toHaveLength(1);
+});
+
+test('a bureau that did not answer says so, and never "no change"', async () => {
+  const gaps = [{ kind: 'failed', linkId: null, institutionId: null } as const];
+  const latest = aScore({ change: 0, freshness: { ...aScore().freshness, gaps } });
+  const credit = anOverview(latest, aScore({ bureau: 'NICE', score: 871 }));
+  for (const main of credit.bureaus.slice(0, 1)) main.delay = { kind: 'failed', askedAt: NOW };
+  await renderScreen('Home', { client: new FakeClient().reply('GET /home', aHome({ credit })) });
+  expect(await screen.findByText(/^KCB did not answer/)).toBeOnTheScreen();
+  expect(screen.getByText('NICE 871')).toBeOnTheScreen();
+  expect(screen.queryByText(/No change/)).toBeNull();
+});
+
 test('a check is given up at 15 seconds, and its retry carries the same key', async () => {
   const client = withBureau().delay('POST /credit/refresh', 20_000);
   await renderScreen('Home', { client });

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
 import { scoreText } from '@/components/credit/score-words';
+import { HoldingAlert, isNewHolding } from '@/components/home/HoldingAlert';
 import { NoticesCard } from '@/components/home/NoticesCard';
 import { OverdueAlert } from '@/components/home/OverdueAlert';
 import { ScoreCard } from '@/components/home/ScoreCard';
@@ -13,6 +14,7 @@ import { homeText } from '@/components/home/words';
 import { ImportInvitation } from '@/components/imports/ImportInvitation';
 import { RaiseProgressCard } from '@/components/raise/RaiseProgressCard';
 import { useHome } from '@/hooks/home/useHome';
+import { useFreshScores } from '@/hooks/credit/useFreshScores';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 
@@ -20,10 +22,13 @@ export function HomeScreen(): ReactElement {
   const text = useText(homeText);
   const { refresh, refreshIn } = useText(scoreText);
   const query = useHome();
-  const check = useScoreCheck(query.currentData?.credit);
+  const { credit, notices = [] } = query.currentData ?? {};
+  const check = useScoreCheck(credit);
+  useFreshScores(query, credit?.bureaus);
+  const alerts = notices.filter(isNewHolding);
+  const news = notices.filter((notice) => !isNewHolding(notice));
 
-  const latest = query.currentData?.credit.latest;
-  const refreshButton = latest && !isOwnScore(latest) && (
+  const refreshButton = credit?.bureaus.some(({ latest }) => latest && !isOwnScore(latest)) && (
     <IconButton
       icon="refresh"
       label={check.secondsLeft > 0 ? refreshIn(check.secondsLeft) : refresh}
@@ -38,14 +43,17 @@ export function HomeScreen(): ReactElement {
       <QueryState query={query}>
         {(home) => (
           <>
-            <ImportInvitation home={home} />
-            <ScoreCard home={home} check={check} />
+            {alerts.map((notice) => (
+              <HoldingAlert key={notice.id} notice={notice} />
+            ))}
             {home.overdueLoans.map((loan) => (
               <OverdueAlert key={loan.id} loan={loan} />
             ))}
+            <ImportInvitation home={home} />
+            <ScoreCard home={home} check={check} />
             {home.openRaise && <RaiseProgressCard openRaise={home.openRaise} />}
-            {home.notices.length > 0 && (
-              <NoticesCard notices={home.notices} noticeCount={home.noticeCount} />
+            {news.length > 0 && (
+              <NoticesCard notices={news} noticeCount={home.noticeCount} />
             )}
             <AssetTotalsCard assets={home.assets} />
             <ShortcutsCard />

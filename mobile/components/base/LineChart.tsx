@@ -9,6 +9,9 @@ export interface ChartPoint {
   value: number;
   /** A few characters flagged above the point, such as `+12`. */
   marker?: string;
+  isChosen?: boolean;
+  /** A tap near the point. Give a screen reader another way to choose it. */
+  onChoose?: () => void;
 }
 
 interface LineChartProps {
@@ -52,10 +55,14 @@ export function LineChart({
       role="img"
       aria-label={summary}
       style={{ height }}
+      onStartShouldSetResponder={() => points.some((point) => point.onChoose)}
+      onResponderRelease={({ nativeEvent }) =>
+        placed.find(({ x }) => Math.abs(x - nativeEvent.locationX) <= step / 2)?.onChoose?.()
+      }
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && points.length > 0 && (
-        <Svg width={width} height={height}>
+        <Svg width={width} height={height} style={{ pointerEvents: 'none' }}>
           {grid.map((value) => (
             <G key={value}>
               <Line
@@ -73,8 +80,9 @@ export function LineChart({
           ))}
           <Path d={`${line}V${floor}H${placed[0]?.x}Z`} fill={tones.primary.fill} opacity={0.12} />
           <Path d={line} fill="none" stroke={tones.primary.fill} strokeWidth={2.5} />
-          {placed.map(({ x, y, label, marker }, index) => (
+          {placed.map(({ x, y, label, marker, isChosen }, index) => (
             <G key={index}>
+              {isChosen && <Circle cx={x} cy={y} r={11} fill={tones.primary.fill} opacity={0.25} />}
               <Circle
                 cx={x}
                 cy={y}

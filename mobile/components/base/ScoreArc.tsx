@@ -14,6 +14,7 @@ const text = defineText({
 });
 
 const [WIDTH, HEIGHT, RADIUS, STROKE] = [224, 152, 100, 14];
+const SMALL = 0.58;
 const CENTER = WIDTH / 2;
 const SWEEP = (210 * Math.PI) / 180;
 
@@ -33,15 +34,18 @@ interface ScoreArcProps {
   score: number | null;
   /** An earlier, lower score. The stretch gained since is drawn in green. */
   before?: number | null;
+  /** Draws it small, with this word in place of the scale. */
+  small?: string;
   /** Under the dial. */
   children?: ReactNode;
 }
 
-export function ScoreArc({ score, before, children }: ScoreArcProps): ReactElement {
+export function ScoreArc({ score, before, small, children }: ScoreArcProps): ReactElement {
   const { colors, tones } = useTheme();
   const words = useText(text);
   const share = (score ?? 0) / MAX_SCORE;
   const gainedFrom = (before ?? MAX_SCORE) / MAX_SCORE;
+  const size = small ? SMALL : 1;
   const tip = pointAt(share);
   const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
   return (
@@ -51,7 +55,7 @@ export function ScoreArc({ score, before, children }: ScoreArcProps): ReactEleme
           ? { 'aria-hidden': true }
           : { accessible: true, role: 'img', 'aria-label': words.score(score) })}
       >
-        <Svg width={WIDTH} height={HEIGHT}>
+        <Svg width={WIDTH * size} height={HEIGHT * size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
           <Path d={arcTo(1)} stroke={colors.faintLine} {...stroke} />
           {score !== null && <Path d={arcTo(share)} stroke={tones.primary.fill} {...stroke} />}
           {gainedFrom < share && (
@@ -59,16 +63,16 @@ export function ScoreArc({ score, before, children }: ScoreArcProps): ReactEleme
           )}
           {score !== null && <Circle cx={tip.x} cy={tip.y} r={4} fill={colors.onButton} />}
         </Svg>
-        <View style={[StyleSheet.absoluteFill, styles.face]}>
+        <View style={[StyleSheet.absoluteFill, styles.face, small ? styles.smallFace : null]}>
           <Text
             allowFontScaling={false}
             color={score === null ? 'subtle' : 'text'}
-            style={styles.number}
+            style={[styles.number, small ? styles.smallNumber : null]}
           >
             {score ?? '?'}
           </Text>
           <Text allowFontScaling={false} color="subtle" style={styles.scale}>
-            {words.scale}
+            {small ?? words.scale}
           </Text>
         </View>
       </View>
@@ -81,5 +85,7 @@ export function ScoreArc({ score, before, children }: ScoreArcProps): ReactEleme
 const styles = StyleSheet.create({
   face: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 10 },
   number: { fontSize: 56, lineHeight: 64, fontWeight: '700', letterSpacing: -1 },
+  smallFace: { paddingBottom: 2 },
+  smallNumber: { fontSize: 36, lineHeight: 40 },
   scale: { fontSize: 14, lineHeight: 20 },
 });

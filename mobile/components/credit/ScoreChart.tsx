@@ -10,11 +10,14 @@ interface ScoreChartProps {
   history: MonthlyScore[];
   /** By month. */
   markers?: Record<string, string>;
-  height?: number;
+  /** The month to pick out. */
+  month?: string;
+  onChoose?: (month: string) => void;
 }
 
 /** One month makes no line, so it draws nothing. */
-export function ScoreChart({ history, markers, height }: ScoreChartProps): ReactElement | null {
+export function ScoreChart(props: ScoreChartProps): ReactElement | null {
+  const { history, markers, month: chosen, onChoose } = props;
   const text = useText(scoreText);
   const format = useFormat();
   const [first, last] = [history[0], history.at(-1)];
@@ -23,7 +26,7 @@ export function ScoreChart({ history, markers, height }: ScoreChartProps): React
   const hasGaps = shiftMonth(first.month, history.length - 1) !== last.month;
   return (
     <LineChart
-      height={height}
+      height={200}
       summary={text.trend(
         format.month(first.month),
         first.score,
@@ -34,6 +37,8 @@ export function ScoreChart({ history, markers, height }: ScoreChartProps): React
         label: hasGaps ? month.slice(2).replace('-', '.') : format.monthName(month),
         value: score,
         marker: markers?.[month],
+        isChosen: month === chosen,
+        onChoose: onChoose && (() => onChoose(month)),
       }))}
     />
   );

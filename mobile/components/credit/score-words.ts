@@ -14,6 +14,16 @@ export const scoreText = defineText({
     unchanged: '지난 조회와 같아요',
     change: (signed: string) => `지난 조회보다 ${signed}점`,
     source: (bureau: string, when: string) => `${bureau} · ${when} 기준`,
+    points: (score: number) => `${score}점`,
+    whyDiffer: 'KCB는 대출·카드 종류를, NICE는 상환 이력을 더 크게 봐요.',
+    noScore: '점수 없음',
+    notChecked: '아직 조회 전이에요',
+    delay: {
+      fetching: (bureau: string) => `${bureau}의 응답을 기다리고 있어요.`,
+      failed: (bureau: string) => `${bureau}가 응답하지 않았어요.`,
+    },
+    earlierScore: '이전 점수를 보여 드려요.',
+    limit: (amount: string) => `한도 ${amount}`,
     own: {
       first: '첫 기록',
       unchanged: '지난 기록과 같아요',
@@ -50,6 +60,16 @@ export const scoreText = defineText({
     unchanged: 'No change since last check',
     change: (signed) => `${signed} since last check`,
     source: (bureau, when) => `${bureau} · as of ${when}`,
+    points: (score) => String(score),
+    whyDiffer: 'KCB puts more weight on kinds of credit, NICE on repayment.',
+    noScore: 'No score',
+    notChecked: 'Not checked yet',
+    delay: {
+      fetching: (bureau) => `Still waiting for ${bureau}.`,
+      failed: (bureau) => `${bureau} did not answer.`,
+    },
+    earlierScore: 'Its score here is an earlier one.',
+    limit: (amount) => `limit ${amount}`,
     own: {
       first: 'First record',
       unchanged: 'Same as your last record',

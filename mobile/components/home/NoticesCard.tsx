@@ -7,6 +7,7 @@ import { Card } from '@/components/base/Card';
 import type { IconName } from '@/components/base/Icon';
 import { Inline, Stack } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
+import { useFindingDetails } from '@/hooks/credit/useFindingDetails';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
@@ -16,7 +17,7 @@ import { homeText } from './words';
 
 interface Kind {
   icon: IconName;
-  screen: 'Raise' | 'RaiseRequest' | 'Link' | 'LinkConsent' | 'Inquiry' | 'Report';
+  screen: 'Raise' | 'RaiseRequest' | 'Link' | 'LinkConsent' | 'Inquiry' | 'Report' | 'Credit' | 'Loans' | 'NotMe';
   /** News is done with once it is opened. A reminder stays until it is acted on or dismissed. */
   isNews?: boolean;
 }
@@ -33,6 +34,10 @@ const KINDS: Record<NoticeKind, Kind> = {
   link_expired: { icon: 'unlink', screen: 'Link' },
   inquiry_answered: { icon: 'chatbubbles', screen: 'Inquiry', isNews: true },
   report_published: { icon: 'document-text', screen: 'Report', isNews: true },
+  score_moved: { icon: 'pulse', screen: 'Credit', isNews: true },
+  new_loan: { icon: 'warning', screen: 'NotMe' },
+  new_card: { icon: 'warning', screen: 'NotMe' },
+  new_arrear: { icon: 'alert-circle', screen: 'Loans', isNews: true },
 };
 
 function raiseParamsOf({ kind, targetId, items }: Notice): RaiseParams['Raise'] {
@@ -50,11 +55,15 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const [dismiss, { isLoading }] = useDismissNoticeMutation();
   const { icon, screen, isNews } = KINDS[kind];
   const name = (language === 'en' && notice.institutionNameEn) || institutionName;
-  const title = name ? `${name}: ${text.notice[kind]}` : text.notice[kind];
+  const details = useFindingDetails()(notice);
+  const title = name && !details ? `${name}: ${text.notice[kind]}` : text.notice[kind];
 
   function open(): void {
     if (screen === 'Raise') navigation.navigate(screen, raiseParamsOf(notice));
     else if (screen === 'LinkConsent') navigation.navigate(screen, { institutions: institutionId });
+    else if (screen === 'Credit') navigation.navigate('Tabs', { screen });
+    else if (screen === 'Loans') navigation.navigate(screen);
+    else if (screen === 'NotMe') navigation.navigate(screen, { notice: id });
     else navigation.navigate(screen, { id: targetId });
     if (isNews) void dismiss({ params: { id } });
   }
@@ -66,7 +75,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
           icon={icon}
           tone={isNews ? 'primary' : 'warning'}
           title={title}
-          subtitle={date ? text.endsOn(format.day(date)) : format.dateTime(createdAt)}
+          subtitle={details ?? (date ? text.endsOn(format.day(date)) : format.dateTime(createdAt))}
           trailing={false}
           onPress={open}
         />

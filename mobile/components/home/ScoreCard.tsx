@@ -3,38 +3,60 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
+import { Divider, Inline, Stack } from '@/components/base/Layout';
+import { ScoreArc } from '@/components/base/ScoreArc';
+import { Text } from '@/components/base/Text';
 import { NoScoreCard } from '@/components/credit/NoScoreCard';
 import { scoreText } from '@/components/credit/score-words';
-import { ScoreChart } from '@/components/credit/ScoreChart';
-import { ScoreDial } from '@/components/credit/ScoreDial';
+import { DelayNote, GradeAndChange, ScoreDate } from '@/components/credit/ScoreFacts';
 import type { ScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
+import { OtherScore } from './OtherScore';
 import { homeText } from './words';
-
-const TREND_MONTHS = 6;
 
 export function ScoreCard({ home, check }: { home: Home; check: ScoreCheck }): ReactElement {
   const text = useText(homeText);
-  const { title } = useText(scoreText);
+  const { title, whyDiffer } = useText(scoreText);
   const navigation = useNavigation();
-  const { latest, unscored, history } = home.credit;
+  const { bureaus, unscored } = home.credit;
+  const latest = home.credit.latest ?? bureaus.find((each) => each.latest)?.latest;
   const raise = !home.openRaise && (
     <Button
       icon="trending-up"
+      variant={latest ? 'secondary' : 'primary'}
+      compact={Boolean(latest)}
       label={latest ? text.raise : text.firstScore}
       onPress={() => navigation.navigate('Raise')}
     />
   );
 
   if (!latest) return <NoScoreCard unscored={unscored} check={check} remedy={raise} />;
+  const other = bureaus.find(({ bureau }) => bureau !== latest.bureau);
   const details = {
     label: text.details,
     onPress: () => navigation.navigate('Tabs', { screen: 'Credit' }),
   };
   return (
-    <Card title={title} action={details}>
-      <ScoreDial latest={latest} />
-      <ScoreChart history={history.slice(-TREND_MONTHS)} height={116} />
+    <Card title={title} action={details} gap="sm">
+      <Inline wrap gap="lg" justify="center">
+        <ScoreArc score={latest.score} small={latest.bureau} />
+        <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
+          <GradeAndChange latest={latest} />
+          <ScoreDate latest={latest} />
+          <DelayNote standing={bureaus.find(({ bureau }) => bureau === latest.bureau)} />
+        </Stack>
+      </Inline>
+      {other && (
+        <>
+          <Divider />
+          <OtherScore standing={other} />
+        </>
+      )}
+      {other?.latest && (
+        <Text variant="caption" color="muted">
+          {whyDiffer}
+        </Text>
+      )}
       {raise}
     </Card>
   );

@@ -14,6 +14,9 @@ export interface ScoreCheck {
   secondsLeft: number;
 }
 
+/** Every screen sees the one check that is running. */
+export const SHARED_CHECK = { fixedCacheKey: 'score-check' };
+
 function lastCheckTime(
   standing: CreditStanding | undefined,
   outcome: CheckOutcome | undefined,
@@ -31,7 +34,7 @@ export function useScoreCheck(standing: CreditStanding | undefined): ScoreCheck 
   const navigation = useNavigation();
   const toastFailure = useFailureToast();
   const { has } = useOffering();
-  const [checkScore, { data, isLoading }] = useCheckScoreMutation({ fixedCacheKey: 'score-check' });
+  const [checkScore, { data, isLoading }] = useCheckScoreMutation(SHARED_CHECK);
   const lastTime = lastCheckTime(standing, data);
   const seconds = useCountdown(lastTime && lastTime + REFRESH_INTERVAL_MS);
   if (!has('bureau'))

@@ -5,9 +5,9 @@ export const creditApi = api.injectEndpoints({
   endpoints: (build) => ({
     credit: routeQuery(build, 'GET /credit', { providesTags: ['Credit', 'Assets'] }),
     snapshots: routePages(build, 'GET /credit/snapshots', { providesTags: ['Credit'] }),
-    checkScore: routeMutation(build, 'POST /credit/refresh', {
-      invalidatesTags: (outcome) => (outcome ? ['Credit', 'Assets'] : []),
-    }),
+    // When the main bureau fails, the other may still have answered.
+    checkScore: routeMutation(build, 'POST /credit/refresh', { invalidatesTags: ['Credit', 'Assets'] }),
+    setWatch: routeMutation(build, 'PUT /credit/watch', { invalidatesTags: ['Credit'] }),
     addScore: routeMutation(build, 'POST /credit/scores', { invalidatesTags: ['Credit'] }),
     changeScore: routeMutation(build, 'PUT /credit/scores/:id', { invalidatesTags: ['Credit'] }),
     deleteScore: routeMutation(build, 'DELETE /credit/scores/:id', { invalidatesTags: ['Credit'] }),
@@ -18,6 +18,7 @@ export const {
   useCreditQuery,
   useSnapshotsInfiniteQuery,
   useCheckScoreMutation,
+  useSetWatchMutation,
   useAddScoreMutation,
   useChangeScoreMutation,
   useDeleteScoreMutation,

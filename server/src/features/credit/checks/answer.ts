@@ -1,4 +1,4 @@
-import type { BureauName, CheckDelay, CheckOutcome } from '@csf/contract/credit/schemas';
+import type { BureauName, CheckDelay, CheckOutcome, SnapshotCause } from '@csf/contract/credit/schemas';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { type Account, identityOf } from '../../../platform/members/member';
@@ -43,14 +43,14 @@ export async function recordAnswer(
   tx: Db,
   member: Account,
   { bureau, askedAt, report }: Reported,
-  { isAwaited = false } = {},
+  { cause = 'check', isAwaited }: { cause?: SnapshotCause; isAwaited?: boolean },
 ): Promise<CheckOutcome> {
   const { latest } = await loadFile(tx, member, bureau);
   // A raise or a lapse that landed meanwhile may be newer than this report, which must not undo it.
   const isOvertaken = latest && latest.cause !== 'check' && latest.fetchedAt > askedAt;
   return isOvertaken
     ? { status: 'scored', ...latest }
-    : recordReport(context, tx, member, report, 'check', { isAwaited });
+    : recordReport(context, tx, member, report, cause, { isAwaited });
 }
 
 /** Has the bureau's figure say why it is old, unless a later check got through. */

@@ -39,9 +39,10 @@ function checkJob(bureau: BureauName): Job<Check> {
 
       const answer = await ask(context, asker, bureau, signal);
       signal.throwIfAborted();
+      const cause = check.isWatch ? 'watch' : 'check';
       await withMember(context, asker.id, async (tx, member) => {
         if (!(await isWanted(tx, member, bureau, check))) return;
-        if (isReported(answer)) await recordAnswer(context, tx, member, answer);
+        if (isReported(answer)) await recordAnswer(context, tx, member, answer, { cause });
         else await recordDelay(context, tx, member, { bureau, askedAt: check.askedAt }, 'failed');
       });
       if (!isReported(answer)) throw answer.error;

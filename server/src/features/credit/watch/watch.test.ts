@@ -16,7 +16,8 @@ const setWatch = (member: TestMember, enabled: boolean) =>
   member.call('PUT /credit/watch', { body: { enabled } });
 const changeLife = ({ person }: TestMember, life: object) =>
   harness.control(`PATCH /people/${person.phone}`, { life });
-const noticesOf = async (member: TestMember) => (await member.call('GET /home')).notices;
+const noticesOf = async (member: TestMember) =>
+  (await member.call('GET /home')).notices.sort((one, other) => one.kind.localeCompare(other.kind));
 const checksOf = async (member: TestMember) =>
   (await member.call('GET /credit')).bureaus.map(({ snapshots }) => snapshots.length);
 

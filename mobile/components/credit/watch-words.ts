@@ -1,0 +1,69 @@
+import { defineText } from '@/utils/text';
+
+export const watchText = defineText({
+  ko: {
+    label: '매일 변동 확인',
+    off: '앱을 열지 않아도 하루에 한 번 조회하고, 점수가 바뀌거나 새 대출·카드·연체가 생기면 문자로 알려 드려요.',
+    on: (when: string) => `변동이 있으면 문자로 알려 드려요. 다음 조회는 ${when}쯤이에요.`,
+    unknown: '모르는 대출이나 카드가 있나요?',
+  },
+  en: {
+    label: 'Daily watch',
+    off: 'We check once a day while the app is closed, and text you if your score moves or a loan, card or arrear appears.',
+    on: (when) => `We text you when something changes. The next check is around ${when}.`,
+    unknown: 'See a loan or card that is not yours?',
+  },
+});
+
+export const notMeText = defineText({
+  ko: {
+    title: '명의 도용 대처',
+    first: '먼저 이렇게 하세요',
+    steps: [
+      '그 금융회사의 대표 번호로 전화해 내가 한 거래가 아니라고 알리고, 지급 정지를 요청하세요. 문자에 적힌 번호로는 걸지 마세요.',
+      '경찰에 신고하세요.',
+      '아래 서비스로 내 이름으로 대출과 계좌가 더 생기지 않게 막으세요.',
+    ],
+    call: '신고와 상담',
+    block: '더 생기지 않게 막기',
+    look: '내 이름으로 된 것 모두 보기',
+    done: '조치를 마쳤어요',
+    services: {
+      police: ['경찰', '명의 도용과 금융 사기 신고'],
+      regulator: ['금융감독원', '금융 피해 상담'],
+      loans: [
+        '여신거래 안심차단',
+        '새 대출과 카드를 막아요. 내가 신청하는 것도 막혀요. 거래하는 은행의 앱이나 영업점에서 신청하고, 영업점에서 풀 수 있어요.',
+      ],
+      accounts: ['비대면 계좌개설·오픈뱅킹 안심차단', '어카운트인포나 은행 앱에서 신청해요.'],
+      exposed: ['개인정보 노출 등록', '금융회사들이 본인 확인을 더 엄격하게 해요.'],
+      phones: ['엠세이퍼', '내 이름으로 된 휴대폰을 보고, 새 개통을 막아요.'],
+      debts: ['크레딧포유', '모든 대출과 연체를 무료로 볼 수 있어요.'],
+    },
+  },
+  en: {
+    title: 'This was not me',
+    first: 'Do this first',
+    steps: [
+      'Call the lender on its main number, say that it was not you, and ask it to stop any payout. Never call a number from a text.',
+      'Report it to the police.',
+      'Use the services below to stop more loans and accounts in your name.',
+    ],
+    call: 'Report it',
+    block: 'Stop any more',
+    look: 'See everything in your name',
+    done: 'I have dealt with it',
+    services: {
+      police: ['Police', 'Identity theft and fraud'],
+      regulator: ['Financial Supervisory Service', 'Advice for victims'],
+      loans: [
+        'Credit block (여신거래 안심차단)',
+        'Blocks new loans and cards, your own too. Ask in your bank’s app or at a branch, and lift it at a branch.',
+      ],
+      accounts: ['Remote account and open-banking blocks', 'Ask at Account Info or in your bank’s app.'],
+      exposed: ['Register your details as exposed', 'Lenders then check your identity more strictly.'],
+      phones: ['M-Safer', 'Lists the phone lines in your name, and blocks new ones.'],
+      debts: ['Credit4U', 'Shows all your debts and arrears, free.'],
+    },
+  },
+});

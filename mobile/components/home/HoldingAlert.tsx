@@ -1,0 +1,42 @@
+import type { Notice } from '@csf/contract/notices/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { Banner } from '@/components/base/Banner';
+import { Button } from '@/components/base/Button';
+import { Inline } from '@/components/base/Layout';
+import { useFindingDetails } from '@/hooks/credit/useFindingDetails';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useText } from '@/hooks/useText';
+import { useDismissNoticeMutation } from '@/services/api/home';
+import { homeText } from './words';
+
+/** Someone else may have taken it in the member's name. */
+export function isNewHolding({ kind }: Notice): boolean {
+  return kind === 'new_loan' || kind === 'new_card';
+}
+
+export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
+  const text = useText(homeText);
+  const { space } = useTheme();
+  const { navigate } = useNavigation();
+  const detailsOf = useFindingDetails();
+  const toastFailure = useFailureToast();
+  const [dismiss, { isLoading }] = useDismissNoticeMutation();
+  const { id, kind } = notice;
+  return (
+    <Banner tone="warning" title={text.notice[kind]} message={detailsOf(notice) ?? ''}>
+      <Inline wrap style={{ marginLeft: -space.xs, marginVertical: -space.sm }}>
+        <Button variant="text" compact label={text.notMe} onPress={() => navigate('NotMe', { notice: id })} />
+        <Button
+          variant="text"
+          compact
+          label={text.wasMe}
+          loading={isLoading}
+          needsNetwork
+          onPress={() => dismiss({ params: { id } }).unwrap().catch(toastFailure)}
+        />
+      </Inline>
+    </Banner>
+  );
+}
