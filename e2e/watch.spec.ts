@@ -19,7 +19,9 @@ test.describe('over days', () => {
     await screenshot(page, 'watch-on');
     await page.goto('about:blank');
 
-    await demo.control(`PATCH /people/${member.person.phone}`, { life: { loans: [STRANGERS_LOAN] } });
+    await demo.control(`PATCH /people/${member.person.phone}`, {
+      life: { loans: [STRANGERS_LOAN] },
+    });
     // To noon in Seoul, when texts go, a day or two on.
     const sinceNoon = (Date.now() - Date.parse('2000-01-01T12:00+09:00')) % DAY_MS;
     await demo.advanceClock(2 * DAY_MS - sinceNoon);

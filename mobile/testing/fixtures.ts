@@ -67,7 +67,12 @@ export function anOverview(...scores: LatestScore[]): CreditOverview {
 export function aCreditDetail(changes: Partial<Omit<CreditDetail, 'bureaus'>> = {}): CreditDetail {
   const standing: CreditStanding = { latest: aScore(), unscored: null, history: [] };
   const lists = { snapshots: [], ownScores: [], reasons: [], loans: [], cards: [] };
-  const detail = { ...standing, ...lists, watch: { enabled: false, nextCheckAt: null }, ...changes };
+  const detail = {
+    ...standing,
+    ...lists,
+    watch: { enabled: false, nextCheckAt: null },
+    ...changes,
+  };
   const { latest, unscored, history, snapshots, reasons } = detail;
   const bureau = latest?.bureau ?? 'KCB';
   return {

@@ -57,7 +57,9 @@ test('an arrear is new until some bureau has shown it, and again once it has bee
     findingsOf(today, earlier).newArrears.length;
   expect(count(late('KCB', '03-10', 2), late('KCB', '03-07', 0))).toBe(1);
   expect(count(late('KCB', '03-11', 3), late('KCB', '03-10', 2))).toBe(0);
-  expect(count(late('NICE', '03-10', 2), late('NICE', '03-07', 0), late('KCB', '03-10', 2))).toBe(0);
+  expect(count(late('NICE', '03-10', 2), late('NICE', '03-07', 0), late('KCB', '03-10', 2))).toBe(
+    0,
+  );
   expect(count(late('KCB', '06-10', 2), late('KCB', '03-10', 2))).toBe(1);
 });
 

@@ -8,13 +8,18 @@ export function reasonForMove(
   after: readonly ScoreReason[],
 ): ScoreReason['code'] {
   const pushes = new Map<ScoreReason['code'], number>();
-  for (const [reasons, sign] of [[after, 1], [before, -1]] as const) {
+  for (const [reasons, sign] of [
+    [after, 1],
+    [before, -1],
+  ] as const) {
     for (const { code, month, points: worth } of reasons) {
       if (month < sinceMonth) continue;
       pushes.set(code, (pushes.get(code) ?? 0) + sign * worth * Math.sign(points));
     }
   }
-  const [strongest] = [...pushes].filter(([, push]) => push > 0).sort((one, other) => other[1] - one[1]);
+  const [strongest] = [...pushes]
+    .filter(([, push]) => push > 0)
+    .sort((one, other) => other[1] - one[1]);
   return strongest?.[0] ?? 'other';
 }
 
@@ -24,5 +29,7 @@ export function withMove(unread: readonly ScoreMove[], move: ScoreMove): ScoreMo
   if (!earlier) return [...unread, move];
   const isLarger = Math.abs(move.to - move.from) >= Math.abs(earlier.to - earlier.from);
   const sum = { ...move, from: earlier.from, reason: (isLarger ? move : earlier).reason };
-  return unread.map((each) => (each === earlier ? sum : each)).filter(({ from, to }) => from !== to);
+  return unread
+    .map((each) => (each === earlier ? sum : each))
+    .filter(({ from, to }) => from !== to);
 }

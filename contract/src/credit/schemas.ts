@@ -73,7 +73,12 @@ export const reasonCode = z.enum([
 export const scoreReason = z.object({ code: reasonCode, month, points: z.int() });
 export type ScoreReason = z.output<typeof scoreReason>;
 
-export const scoreMove = z.object({ bureau: bureauName, from: score, to: score, reason: reasonCode });
+export const scoreMove = z.object({
+  bureau: bureauName,
+  from: score,
+  to: score,
+  reason: reasonCode,
+});
 export type ScoreMove = z.output<typeof scoreMove>;
 
 export const watch = z.object({ enabled: z.boolean(), nextCheckAt: instant.nullable() });

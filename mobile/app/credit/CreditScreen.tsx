@@ -29,7 +29,9 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
   const { record } = useText(ownScoreText);
   const bureaus = query.currentData?.bureaus ?? [];
   useFreshScores(query, bureaus);
-  const isChecked = bureaus.some(({ latest, unscored }) => unscored ?? (latest && !isOwnScore(latest)));
+  const isChecked = bureaus.some(
+    ({ latest, unscored }) => unscored ?? (latest && !isOwnScore(latest)),
+  );
   const add = (
     <IconButton icon="add" label={record} onPress={() => navigation.navigate('RecordScore')} />
   );

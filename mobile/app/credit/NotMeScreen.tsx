@@ -36,7 +36,9 @@ export function NotMeScreen({ navigation, route }: ScreenProps<'NotMe'>): ReactE
   );
   return (
     <Page title={text.title} footer={done}>
-      {notice && <Banner tone="warning" title={titles[notice.kind]} message={detailsOf(notice) ?? ''} />}
+      {notice && (
+        <Banner tone="warning" title={titles[notice.kind]} message={detailsOf(notice) ?? ''} />
+      )}
       <Card title={text.first}>
         <Steps steps={text.steps} />
       </Card>

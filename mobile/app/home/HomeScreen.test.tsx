@@ -121,7 +121,7 @@ test.each<[Notice['kind'], RegExp, string, object | undefined, number]>([
   ['bonus_lapsing', /^Your bonus points lapse soon/, 'Raise', { renew: 'target' }, 0],
   ['bonus_lapsed', /^Your bonus points have lapsed/, 'Raise', { renew: 'target' }, 0],
   ['renewal_ended', /^Automatic renewal/, 'Raise', undefined, 0],
-  ['link_expiring', /^A link to an institution/, 'Link', { id: 'target' }, 0],
+  ['link_expiring', /^The link expires soon/, 'Link', { id: 'target' }, 0],
   ['link_expired', /^The link has expired/, 'Link', { id: 'target' }, 0],
   ['inquiry_answered', /^Your inquiry/, 'Inquiry', { id: 'target' }, 1],
   ['report_published', /^Your credit report/, 'Report', { id: 'target' }, 1],

@@ -52,9 +52,7 @@ export function HomeScreen(): ReactElement {
             <ImportInvitation home={home} />
             <ScoreCard home={home} check={check} />
             {home.openRaise && <RaiseProgressCard openRaise={home.openRaise} />}
-            {news.length > 0 && (
-              <NoticesCard notices={news} noticeCount={home.noticeCount} />
-            )}
+            {news.length > 0 && <NoticesCard notices={news} noticeCount={home.noticeCount} />}
             <AssetTotalsCard assets={home.assets} />
             <ShortcutsCard />
           </>

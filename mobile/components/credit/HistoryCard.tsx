@@ -60,7 +60,13 @@ export function OwnHistoryCard({ history }: Pick<CreditDetail, 'history'>): Reac
   );
 }
 
-export function HistoryCard({ standing, isMain }: { standing: BureauDetail; isMain: boolean }): ReactElement {
+export function HistoryCard({
+  standing,
+  isMain,
+}: {
+  standing: BureauDetail;
+  isMain: boolean;
+}): ReactElement {
   const { bureau, history, reasons } = standing;
   const text = useText(creditText);
   const [isListShown, setListShown] = useState(false);

@@ -38,7 +38,13 @@ interface ScoreProps {
 export function GradeAndChange({ latest, centred }: ScoreProps): ReactElement {
   const text = useText(scoreText);
   return (
-    <Inline wrap gap="xs" justify={centred ? 'center' : undefined} aria-live="polite" style={{ maxWidth: '100%' }}>
+    <Inline
+      wrap
+      gap="xs"
+      justify={centred ? 'center' : undefined}
+      aria-live="polite"
+      style={{ maxWidth: '100%' }}
+    >
       <Badge tone="primary" label={text.grade(latest.grade)} />
       <ChangeBadge latest={latest} />
     </Inline>

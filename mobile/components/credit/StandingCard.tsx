@@ -10,7 +10,13 @@ import { CheckButton } from './CheckButton';
 import { GradeAndChange, ScoreDate } from './ScoreFacts';
 import { creditText } from './words';
 
-export function StandingCard({ latest, check }: { latest: LatestScore; check: ScoreCheck }): ReactElement {
+export function StandingCard({
+  latest,
+  check,
+}: {
+  latest: LatestScore;
+  check: ScoreCheck;
+}): ReactElement {
   return (
     <Card>
       <ScoreArc score={latest.score}>

@@ -60,8 +60,14 @@ export const notMeText = defineText({
         'Credit block (여신거래 안심차단)',
         'Blocks new loans and cards, your own too. Ask in your bank’s app or at a branch, and lift it at a branch.',
       ],
-      accounts: ['Remote account and open-banking blocks', 'Ask at Account Info or in your bank’s app.'],
-      exposed: ['Register your details as exposed', 'Lenders then check your identity more strictly.'],
+      accounts: [
+        'Remote account and open-banking blocks',
+        'Ask at Account Info or in your bank’s app.',
+      ],
+      exposed: [
+        'Register your details as exposed',
+        'Lenders then check your identity more strictly.',
+      ],
       phones: ['M-Safer', 'Lists the phone lines in your name, and blocks new ones.'],
       debts: ['Credit4U', 'Shows all your debts and arrears, free.'],
     },

@@ -27,7 +27,12 @@ export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
   return (
     <Banner tone="warning" title={text.notice[kind]} message={detailsOf(notice) ?? ''}>
       <Inline wrap style={{ marginLeft: -space.xs, marginVertical: -space.sm }}>
-        <Button variant="text" compact label={text.notMe} onPress={() => navigate('NotMe', { notice: id })} />
+        <Button
+          variant="text"
+          compact
+          label={text.notMe}
+          onPress={() => navigate('NotMe', { notice: id })}
+        />
         <Button
           variant="text"
           compact

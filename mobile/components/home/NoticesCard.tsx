@@ -17,7 +17,16 @@ import { homeText } from './words';
 
 interface Kind {
   icon: IconName;
-  screen: 'Raise' | 'RaiseRequest' | 'Link' | 'LinkConsent' | 'Inquiry' | 'Report' | 'Credit' | 'Loans' | 'NotMe';
+  screen:
+    | 'Raise'
+    | 'RaiseRequest'
+    | 'Link'
+    | 'LinkConsent'
+    | 'Inquiry'
+    | 'Report'
+    | 'Credit'
+    | 'Loans'
+    | 'NotMe';
   /** News is done with once it is opened. A reminder stays until it is acted on or dismissed. */
   isNews?: boolean;
 }

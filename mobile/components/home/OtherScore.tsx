@@ -16,7 +16,9 @@ export function OtherScore({ standing }: { standing: BureauScore }): ReactElemen
     <Stack gap="xs">
       <Inline wrap justify="space-between">
         <Inline>
-          <Text variant="heading">{latest ? `${bureau} ${text.points(latest.score)}` : bureau}</Text>
+          <Text variant="heading">
+            {latest ? `${bureau} ${text.points(latest.score)}` : bureau}
+          </Text>
           {change ? <MoveBadge change={change} label={signed(change)} /> : null}
         </Inline>
         {latest ? (

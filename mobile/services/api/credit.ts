@@ -6,7 +6,9 @@ export const creditApi = api.injectEndpoints({
     credit: routeQuery(build, 'GET /credit', { providesTags: ['Credit', 'Assets'] }),
     snapshots: routePages(build, 'GET /credit/snapshots', { providesTags: ['Credit'] }),
     // When the main bureau fails, the other may still have answered.
-    checkScore: routeMutation(build, 'POST /credit/refresh', { invalidatesTags: ['Credit', 'Assets'] }),
+    checkScore: routeMutation(build, 'POST /credit/refresh', {
+      invalidatesTags: ['Credit', 'Assets'],
+    }),
     setWatch: routeMutation(build, 'PUT /credit/watch', { invalidatesTags: ['Credit'] }),
     addScore: routeMutation(build, 'POST /credit/scores', { invalidatesTags: ['Credit'] }),
     changeScore: routeMutation(build, 'PUT /credit/scores/:id', { invalidatesTags: ['Credit'] }),

@@ -25,7 +25,8 @@ export const creditFeature = defineFeature({
   jobs: Object.values(CHECK_JOBS),
   sweeps: [watchSweep],
   async onConsentWithdrawn(context, tx, member, type) {
-    if (type === 'credit_query' || type === 'required_terms') await stopChecking(context, tx, member);
+    if (type === 'credit_query' || type === 'required_terms')
+      await stopChecking(context, tx, member);
   },
   demoSettings: () => ({ BOTH_BUREAUS: 'true' }),
   async upgradeFromFormat1(context, tx, member) {

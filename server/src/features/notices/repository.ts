@@ -36,7 +36,11 @@ export async function saveNotice(
     .onConflictDoUpdate({ target: [notices.memberId, notices.targetId], set: changing });
 }
 
-export async function findNotice(db: Db, member: Account, targetId: string): Promise<Notice | undefined> {
+export async function findNotice(
+  db: Db,
+  member: Account,
+  targetId: string,
+): Promise<Notice | undefined> {
   const [row] = await db
     .select()
     .from(notices)

@@ -1,4 +1,9 @@
-import type { BureauName, CheckDelay, CheckOutcome, SnapshotCause } from '@csf/contract/credit/schemas';
+import type {
+  BureauName,
+  CheckDelay,
+  CheckOutcome,
+  SnapshotCause,
+} from '@csf/contract/credit/schemas';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { type Account, identityOf } from '../../../platform/members/member';

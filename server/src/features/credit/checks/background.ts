@@ -16,12 +16,19 @@ export function allowsChecks(member: Account): boolean {
   return !missingRequiredConsent(member.consents);
 }
 
-async function isWanted(db: Db, member: Account, bureau: BureauName, check: Check): Promise<boolean> {
+async function isWanted(
+  db: Db,
+  member: Account,
+  bureau: BureauName,
+  check: Check,
+): Promise<boolean> {
   if (!allowsChecks(member)) return false;
   const { checkedAt, delay } = await loadFile(db, member, bureau);
   if (checkedAt && checkedAt > check.askedAt) return false;
   // Of a member's own checks, only the last one is carried on.
-  return check.isWatch ? (await nextCheckOf(db, member)) !== null : delay?.askedAt === check.askedAt;
+  return check.isWatch
+    ? (await nextCheckOf(db, member)) !== null
+    : delay?.askedAt === check.askedAt;
 }
 
 /** Each bureau has a lane, so that one that hangs holds up nothing but its own checks. */

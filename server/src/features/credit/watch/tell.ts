@@ -33,7 +33,9 @@ function noticeOf(
 }
 
 function holdingNotices(member: Account, file: ReadFile, earlier: BureauFile[]): NewNotice[] {
-  const read = earlier.flatMap(({ checkedAt, ...rest }) => (checkedAt ? { ...rest, checkedAt } : []));
+  const read = earlier.flatMap(({ checkedAt, ...rest }) =>
+    checkedAt ? { ...rest, checkedAt } : [],
+  );
   const { newLoans, newCards, newArrears } = findingsOf(file, read);
   return [
     ...newLoans.map((loan) =>
@@ -60,7 +62,12 @@ async function tellMove(
   // A raise and a lapse have notices of their own.
   if (latest.cause === 'raise' || latest.cause === 'lapse') return false;
   const [from, to] = [before.latest.score, latest.score];
-  const reason = reasonForMove(to - from, seoulMonth(before.latest.fetchedAt), before.reasons, reasons);
+  const reason = reasonForMove(
+    to - from,
+    seoulMonth(before.latest.fetchedAt),
+    before.reasons,
+    reasons,
+  );
 
   const targetId = member.vault.stableId('score_moved', 'unread');
   const unread = await findNotice(tx, member, targetId);

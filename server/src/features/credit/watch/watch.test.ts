@@ -54,7 +54,10 @@ test("a stranger's loan is found by the next day, and told once", async () => {
 test('a check of their own tells a member of a card and an arrear, with no text', async () => {
   const member = await checkedMember({ loans: [{ monthsAgo: 9 }] });
   await setWatch(member, true);
-  await changeLife(member, { loans: [{ monthsAgo: 9, daysPastDue: 2 }], cards: [{ monthsAgo: 0 }] });
+  await changeLife(member, {
+    loans: [{ monthsAgo: 9, daysPastDue: 2 }],
+    cards: [{ monthsAgo: 0 }],
+  });
   await member.call('POST /credit/refresh');
   await harness.runJobs();
   const kinds = (await noticesOf(member)).map(({ kind }) => kind);
