@@ -99,6 +99,7 @@ test.describe('a day later', () => {
     await button(page, 'Compare again').first().click();
     await expect(page.getByLabel('Amount (won)')).toHaveValue('20,000,000');
     await expect(page.getByLabel('Purpose')).toHaveValue('car');
+    await expect(page.getByText('No impact on your credit')).toBeInViewport();
     await button(page, 'Compare offers').click();
     await expect(button(page, /^KakaoBank/)).toBeVisible();
   });

@@ -139,6 +139,9 @@ for (const { name: device, ...options } of DEVICES) {
         await button(page, words.back).click();
       }
 
+      await page.goto('/notices');
+      await inspect('/notices');
+
       const agentPage = await openElsewhere(await demo.agent());
       await tab(words.more, agentPage);
       await entry(words.console, agentPage);

@@ -57,7 +57,11 @@ test('a message outlives a failed send and a tap on Back, during it or after', a
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await sending.abort();
-  await expect(page.getByText(/We could not reach the server/)).toBeVisible();
+  await expect(page.getByText(/We could not reach the server/)).toBeInViewport({ ratio: 1 });
+  await screenshot(page, 'toast');
+  const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
+  const toastTop = async () => (await page.getByRole('alert').boundingBox())?.y;
+  await expect.poll(toastTop).toBeGreaterThan((back?.y ?? 0) + (back?.height ?? 0));
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
@@ -66,4 +70,41 @@ test('a message outlives a failed send and a tap on Back, during it or after', a
   await page.getByRole('button', { name: 'Yes, close it' }).click();
   await expect(page.getByRole('main').getByText('Closed', { exact: true })).toBeVisible();
   expect((await member.call('GET /inquiries')).items).toMatchObject([{ body: 'A long message' }]);
+});
+
+test('a half-written message outlives a restart', async ({ page, demo, openAs }) => {
+  await openAs(await demo.newMember(), '/inquiries/new');
+  await page.getByLabel('Category').selectOption({ label: 'Other' });
+  await page.getByLabel('Your message').fill('Half written');
+  await expectAccessible(page);
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.reload();
+  await expect(page.getByLabel('Your message')).toHaveValue('Half written');
+  await expect(page.getByLabel('Category')).toHaveValue('other');
+});
+
+test.describe('in Korean', () => {
+  test.use({ language: 'ko' });
+
+  test('more notices than Home holds are all reached, and one that is read goes', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
+    const [member, agent] = [await demo.newMember(), await demo.agent()];
+    for (let count = 0; count < 22; count += 1) {
+      const { id } = await member.call('POST /inquiries', { body: { category: 'other', body: '문의' } });
+      await agent.call('POST /agent/inquiries/:id/replies', { params: { id }, body: { body: '답' } });
+    }
+    await openAs(member, '/inquiries');
+    await page.getByRole('button', { name: /답변 완료/ }).first().click();
+    await expect.poll(async () => (await member.call('GET /home')).noticeCount).toBe(21);
+
+    await page.goto('/');
+    await page.getByRole('button', { name: '알림 21개 모두 보기' }).click();
+    await expect(page).toHaveURL('/notices');
+    await expect(page.getByRole('button', { name: /^문의에 답변이/ }).first()).toBeVisible();
+    await expectAccessible(page);
+    await screenshot(page, 'notices');
+  });
 });

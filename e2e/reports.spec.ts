@@ -18,6 +18,7 @@ const life = {
   frozen: true,
 };
 const NOTE = '연체만 정리하면 금방 좋아질 거예요.';
+const ADDRESS = `https://help.example/${'a'.repeat(120)}`;
 
 test('a member requests a report, an agent edits and publishes it, and the member reads it', async ({
   page,
@@ -45,6 +46,8 @@ test('a member requests a report, an agent edits and publishes it, and the membe
   await expectAccessible(desk);
   await screenshot(desk, 'agent-report');
   await desk.getByLabel('상담원 한마디 (선택)').fill(NOTE);
+  await desk.getByRole('button', { name: '팁 추가' }).click();
+  await desk.getByRole('textbox', { name: /^팁 \d+$/ }).last().fill(ADDRESS);
   await desk.getByRole('button', { name: '초안 저장' }).click();
   await expect(page.getByRole('main').getByText('작성 중')).toBeVisible();
   await expect(page.getByText(NOTE)).toBeHidden();
@@ -53,6 +56,9 @@ test('a member requests a report, an agent edits and publishes it, and the membe
   await desk.getByRole('button', { name: '발행하기' }).click();
   await expect(page.getByText(NOTE)).toBeVisible();
   await expect(page.getByText(/케이뱅크 대출이 3일 밀렸어요/)).toBeVisible();
+  await page.getByText(ADDRESS).scrollIntoViewIfNeeded();
+  const tip = await page.getByText(ADDRESS).boundingBox();
+  expect(tip && tip.x + tip.width).toBeLessThan(page.viewportSize()?.width ?? 0);
   await expectAccessible(page);
   await screenshot(page, 'report');
 

@@ -11,6 +11,11 @@ export function repaymentRate({ principal, outstanding }: Balance): number {
   return percentToOneDecimal(principal - outstanding, principal);
 }
 
+/** The rate reads 100.0% while something is still owed. */
+export function isRoundedToRepaid(balance: Balance): boolean {
+  return balance.outstanding > 0 && repaymentRate(balance) === 100;
+}
+
 /** Percent of an overdraft's limit in use. */
 export function limitUsedRate({ principal, outstanding }: Balance): number {
   return percentToOneDecimal(outstanding, principal);

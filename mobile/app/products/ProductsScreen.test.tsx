@@ -1,5 +1,6 @@
 import type { LoanProduct, ProductPage, SavingProduct } from '@csf/contract/products/schemas';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { FormScroll } from '@/components/base/keyboard';
 import { FakeClient } from '@/testing/fake-client';
 import { advance, renderScreen } from '@/testing/render';
 
@@ -117,4 +118,9 @@ it("does not call overall averages the rates of the member's band", async () => 
   expect(
     await screen.findByText(/No rate is disclosed for scores of 401 to 500/),
   ).toBeOnTheScreen();
+});
+
+it('scrolls its list clear of the keyboard', async () => {
+  await open();
+  expect(within(screen.UNSAFE_getByType(FormScroll)).getByText('K bank')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import type { Account } from '@csf/contract/accounts/schemas';
-import { limitUsedRate, repaymentRate } from '@csf/contract/loans/repayment';
+import { isRoundedToRepaid, limitUsedRate, repaymentRate } from '@csf/contract/loans/repayment';
 import { formatPercent } from '@csf/contract/money/format';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Inline, Stack } from '@/components/base/Layout';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Text } from '@/components/base/Text';
+import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { accountText } from './words';
@@ -46,6 +47,7 @@ interface Progress {
 
 function useProgress({ product, instalments, debt }: Account): Progress | undefined {
   const text = useText(accountText);
+  const format = useFormat();
   if (instalments) {
     const { paid, total } = instalments;
     const label = text.paidOf(paid, total, product === 'weekly_savings');
@@ -57,7 +59,8 @@ function useProgress({ product, instalments, debt }: Account): Progress | undefi
     return { label: text.limitUsed(formatPercent(used)), share: used / 100, tone: 'warning' };
   }
   const percent = repaymentRate(debt);
-  return { label: text.repaid(formatPercent(percent)), share: percent / 100, tone: 'primary' };
+  const left = isRoundedToRepaid(debt) ? ` · ${text.left(format.won(debt.outstanding))}` : '';
+  return { label: text.repaid(formatPercent(percent)) + left, share: percent / 100, tone: 'primary' };
 }
 
 /** Weeks saved, limit used or principal repaid, for the products that have such a thing. */

@@ -42,6 +42,7 @@ export const accountText = defineText({
     outsideTotal: '외화는 원화 합계에 넣지 않아요.',
     paidOf: (paid: number, total: number, weekly: boolean) =>
       weekly ? `${total}주 중 ${paid}주 성공` : `${total}회 중 ${paid}회 납입`,
+    left: (won: string) => `${won} 남음`,
     repaid: (percent: string) => `${percent} 갚았어요`,
     limitUsed: (percent: string) => `한도의 ${percent} 사용`,
     limit: '한도',
@@ -116,6 +117,7 @@ export const accountText = defineText({
     drawn: 'Drawn',
     outsideTotal: 'Foreign currency is not part of your won totals.',
     paidOf: (paid, total, weekly) => `${paid} of ${total} ${weekly ? 'weeks' : 'payments'}`,
+    left: (won) => `${won} left`,
     repaid: (percent) => `${percent} repaid`,
     limitUsed: (percent) => `${percent} of the limit used`,
     limit: 'Limit',

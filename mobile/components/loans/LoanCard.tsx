@@ -1,6 +1,6 @@
 import { isOverdue } from '@csf/contract/loans/overdue';
 import { isEditable } from '@csf/contract/loans/own-word';
-import { limitUsedRate } from '@csf/contract/loans/repayment';
+import { isRoundedToRepaid, limitUsedRate } from '@csf/contract/loans/repayment';
 import type { ManagedLoan } from '@csf/contract/loans/schemas';
 import { formatPercent } from '@csf/contract/money/format';
 import { useNavigation } from '@react-navigation/native';
@@ -28,7 +28,7 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
   if (!loan.isPrincipalKnown) return owed;
   const label = isOverdraft ? text.limitUsed : text.repaid;
   const percent = isOverdraft ? limitUsedRate(loan) : loan.repaymentRate;
-  const isRoundedUp = !isOverdraft && percent === 100 && loan.outstanding > 0;
+  const isRoundedUp = !isOverdraft && isRoundedToRepaid(loan);
   return (
     <Stack gap="sm">
       <Inline wrap justify="space-between" align="baseline">

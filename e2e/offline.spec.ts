@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { button, dial, readyForOffline } from './core/steps';
+import { linkAlready } from './links/steps';
+import { expect, screenshot, test } from './support';
+
+const life = { score: 760, frozen: true, loans: [{ institutionId: 'kakaobank', monthsAgo: 14 }] };
+const READ_AHEAD = ['credit', 'accounts', 'loans', 'cards', 'cards/transactions'];
+
+function readAhead(page: Page): Promise<unknown> {
+  return Promise.all(
+    READ_AHEAD.map((path) =>
+      page.waitForEvent('requestfinished', (sent) => new URL(sent.url()).pathname === `/api/v1/${path}`),
+    ),
+  );
+}
+
+test('after a reopening and a refresh, the main screens open offline, visited or not', async ({
+  page,
+  context,
+  demo,
+  openAs,
+}) => {
+  const member = await demo.newMember({ choices: { life } });
+  await member.call('PUT /consents', { body: { mydata: true } });
+  await member.call('POST /credit/refresh');
+  await linkAlready(demo, member, ['kakaobank']);
+  await openAs(member, '/credit');
+  await expect(dial(page)).toHaveAccessibleName('Credit score 760');
+  await readyForOffline(page);
+
+  await Promise.all([readAhead(page), page.goto('/')]);
+  await demo.control(`PUT /people/${member.person.phone}/score`, { score: 777 });
+  await Promise.all([
+    page.waitForResponse(
+      async (reply) => reply.url().endsWith('/credit') && (await reply.json()).latest.score === 777,
+    ),
+    button(page, 'Refresh').click(),
+  ]);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page.getByText(member.credentials.email)).toBeVisible();
+  await screenshot(page, 'more');
+
+  await context.setOffline(true);
+  for (const [path, shown] of [
+    ['/credit', dial(page).and(page.getByLabel('Credit score 777'))],
+    ['/assets', page.getByText('KakaoBank')],
+    ['/loans', page.getByText('Repaid', { exact: true })],
+    ['/spending', button(page, 'Previous month')],
+  ] as const) {
+    await page.goto(path);
+    await expect(page.getByText(/You are offline · last updated/)).toBeVisible();
+    await expect(shown.first()).toBeVisible();
+    await screenshot(page, `offline-${path.slice(1)}`);
+  }
+});
