@@ -58,10 +58,10 @@ test('a message outlives a failed send and a tap on Back, during it or after', a
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await sending.abort();
   await expect(page.getByText(/We could not reach the server/)).toBeInViewport({ ratio: 1 });
-  await screenshot(page, 'toast');
   const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
   const toastTop = async () => (await page.getByRole('alert').boundingBox())?.y;
   await expect.poll(toastTop).toBeGreaterThan((back?.y ?? 0) + (back?.height ?? 0));
+  await screenshot(page, 'toast');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
