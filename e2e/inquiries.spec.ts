@@ -93,11 +93,19 @@ test.describe('in Korean', () => {
   }) => {
     const [member, agent] = [await demo.newMember(), await demo.agent()];
     for (let count = 0; count < 22; count += 1) {
-      const { id } = await member.call('POST /inquiries', { body: { category: 'other', body: '문의' } });
-      await agent.call('POST /agent/inquiries/:id/replies', { params: { id }, body: { body: '답' } });
+      const { id } = await member.call('POST /inquiries', {
+        body: { category: 'other', body: '문의' },
+      });
+      await agent.call('POST /agent/inquiries/:id/replies', {
+        params: { id },
+        body: { body: '답' },
+      });
     }
     await openAs(member, '/inquiries');
-    await page.getByRole('button', { name: /답변 완료/ }).first().click();
+    await page
+      .getByRole('button', { name: /답변 완료/ })
+      .first()
+      .click();
     await expect.poll(async () => (await member.call('GET /home')).noticeCount).toBe(21);
 
     await page.goto('/');

@@ -9,7 +9,10 @@ const READ_AHEAD = ['credit', 'accounts', 'loans', 'cards', 'cards/transactions'
 function readAhead(page: Page): Promise<unknown> {
   return Promise.all(
     READ_AHEAD.map((path) =>
-      page.waitForEvent('requestfinished', (sent) => new URL(sent.url()).pathname === `/api/v1/${path}`),
+      page.waitForEvent(
+        'requestfinished',
+        (sent) => new URL(sent.url()).pathname === `/api/v1/${path}`,
+      ),
     ),
   );
 }

@@ -47,7 +47,10 @@ test('a member requests a report, an agent edits and publishes it, and the membe
   await screenshot(desk, 'agent-report');
   await desk.getByLabel('상담원 한마디 (선택)').fill(NOTE);
   await desk.getByRole('button', { name: '팁 추가' }).click();
-  await desk.getByRole('textbox', { name: /^팁 \d+$/ }).last().fill(ADDRESS);
+  await desk
+    .getByRole('textbox', { name: /^팁 \d+$/ })
+    .last()
+    .fill(ADDRESS);
   await desk.getByRole('button', { name: '초안 저장' }).click();
   await expect(page.getByRole('main').getByText('작성 중')).toBeVisible();
   await expect(page.getByText(NOTE)).toBeHidden();

@@ -60,7 +60,11 @@ function useProgress({ product, instalments, debt }: Account): Progress | undefi
   }
   const percent = repaymentRate(debt);
   const left = isRoundedToRepaid(debt) ? ` · ${text.left(format.won(debt.outstanding))}` : '';
-  return { label: text.repaid(formatPercent(percent)) + left, share: percent / 100, tone: 'primary' };
+  return {
+    label: text.repaid(formatPercent(percent)) + left,
+    share: percent / 100,
+    tone: 'primary',
+  };
 }
 
 /** Weeks saved, limit used or principal repaid, for the products that have such a thing. */
