@@ -1,10 +1,10 @@
+import { issuerNamedBy } from '@csf/contract/institutions/brands';
 import { type Entry, type Purpose, WON } from '@csf/contract/ledger/entries';
 import { readWon } from '../cells/amounts';
 import { dateStyleOf } from '../cells/date-order';
 import { type DateStyle, readMoment, readTime } from '../cells/dates';
 import { checkShape } from '../files/shape';
 import type { Row, Sheet } from '../files/sheet';
-import { isCardIssuer } from '../institutions';
 import { refuseStrays } from '../tables/strays';
 import { headingsOf, Item } from './blocks';
 
@@ -37,7 +37,7 @@ function purposeOf(item: Item, amount: number, holder: string | undefined): Purp
   if (type === '지출') return 'purchase';
   if (type === '수입') return 'income';
   if (memo === holder) return 'own_transfer';
-  return amount < 0 && isCardIssuer(memo) ? 'card_bill' : undefined;
+  return amount < 0 && issuerNamedBy(memo) ? 'card_bill' : undefined;
 }
 
 function readPayment(item: Item, style: DateStyle, holder: string | undefined): Payment {

@@ -1,5 +1,5 @@
+import { issuerNamedBy } from '@csf/contract/institutions/brands';
 import { type Entry, type Purpose, WON } from '@csf/contract/ledger/entries';
-import { isCardIssuer } from '../institutions';
 import { RowReader, type Table } from './table';
 
 const BY_DEBIT_CARD = /체크|직불|카드결제/;
@@ -25,7 +25,7 @@ function counterpartyOf(row: RowReader): Entry['counterparty'] {
 
 function purposeOf(entry: Entry, how: string, holder: string | undefined): Purpose | undefined {
   const { amount, memo = '', counterparty } = entry;
-  if (amount < 0 && !how.includes('체크') && (isCardIssuer(memo) || how.includes('카드대금')))
+  if (amount < 0 && !how.includes('체크') && (issuerNamedBy(memo) || how.includes('카드대금')))
     return 'card_bill';
   if (BY_DEBIT_CARD.test(how) && !NOT_A_PURCHASE.test(how) && !memo.includes('캐시백'))
     return 'purchase';
