@@ -1,7 +1,10 @@
-import { DAY_MS, MINUTE_MS, seoulMonth } from '@csf/contract/time/seoul';
+import { DAY_MS, MINUTE_MS, seoulDay, seoulMonth } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
+import { newId } from '../../../platform/db/ids';
+import { withMember } from '../../../platform/members/member';
+import { addSource } from '../../ledger/service';
 
 let harness: Harness;
 beforeAll(async () => {
@@ -54,6 +57,21 @@ describe("an account's rows", () => {
     await resync(customer);
     const calls = (await customer.calls()).filter(({ path }) => path.endsWith('transactions'));
     expect(calls).toHaveLength(2);
+  });
+
+  it('are mended by weekly syncs alone, each with its one call', async () => {
+    const entries = [1, 200].map((amount) => ({ amount, at: ago(amount) }));
+    const customer = await newCustomer(harness, { accounts: [{ entries }] });
+    await customer.link();
+    await harness.runJobs();
+    await customer.bank('POST /entries', { entries: [{ amount: 40, at: ago(40) }] });
+    for (const _ of ['finds the break', 'reads back']) {
+      harness.advance(7 * DAY_MS + MINUTE_MS);
+      await harness.runSweeps();
+      await harness.runJobs();
+    }
+    expect(await amountsOf(customer)).toEqual([1, 40, 200]);
+    await customer.unlink();
   });
 
   it.each([2, 90])("lose a day's only row, withdrawn after %i days", async (days) => {
@@ -113,6 +131,38 @@ describe.each(['kakaobank', 'toss-bank'])("a card's month at %s", (institutionId
     await resync(customer);
     expect(await monthOf(customer, at)).toMatchObject({ spent: 140_000, coverage: 'complete' });
   });
+});
+
+it('still takes a negative approval off when a file tells of the card too', async () => {
+  const customer = await linked({
+    cards: [{ purchases: [{ amount: 50_000 }, { amount: -20_000 }] }],
+  });
+  const { userId, cards } = await customer.detail();
+  const { name = '', maskedNumber = '' } = cards[0] ?? {};
+  const day = seoulDay(ago(0));
+  await withMember(harness.context, userId, (tx, member) =>
+    addSource(harness.context, tx, member, { id: newId(), kind: 'file', asOf: ago(0) }, [
+      {
+        key: null,
+        institutionId: customer.institutionId,
+        last4: maskedNumber.slice(-4),
+        facts: {
+          type: 'card',
+          kind: 'debit',
+          name,
+          maskedNumber,
+          openedOn: null,
+          limit: null,
+          used: null,
+        },
+        covered: { from: day, to: day },
+        entries: [
+          { day, type: 'withdrawal', purpose: 'purchase', currency: 'KRW', amount: -50_000 },
+        ],
+      },
+    ]),
+  );
+  expect(await monthOf(customer)).toMatchObject({ spent: 30_000, items: [{ name }] });
 });
 
 it.each(['체크카드', '새 체크카드'])(
