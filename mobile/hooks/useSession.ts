@@ -1,6 +1,7 @@
 import type { Session } from '@csf/contract/auth/schemas';
 import type { User } from '@csf/contract/members/schemas';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { signOutExplained, type SignOutReason } from '@/store/session';
 import { signOut, startSession } from '@/store/session-thunks';
 
 interface SessionControls {
@@ -9,6 +10,8 @@ interface SessionControls {
   start: (session: Session) => Promise<void>;
   /** Wipes this device at once, online or not, and then tells the server. */
   signOut: () => Promise<void>;
+  /** The same, and Welcome says why. */
+  signOutBecause: (reason: SignOutReason) => Promise<void>;
 }
 
 export function useSession(): SessionControls {
@@ -17,5 +20,9 @@ export function useSession(): SessionControls {
     user: useAppSelector((state) => state.session.user),
     start: (session) => dispatch(startSession(session)),
     signOut: () => dispatch(signOut()),
+    signOutBecause(reason) {
+      dispatch(signOutExplained({ reason }));
+      return dispatch(signOut());
+    },
   };
 }

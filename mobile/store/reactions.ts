@@ -1,9 +1,12 @@
+import { SESSION_ENDS } from '@csf/contract/auth/session-end';
 import { isRejectedWithValue, type Middleware } from '@reduxjs/toolkit';
 import { configApi } from '@/services/api/config';
 import { homeApi } from '@/services/api/home';
 import { membersApi } from '@/services/api/members';
+import { settingsApi } from '@/services/api/settings';
 import { isFailure } from '@/services/http/failure';
 import { preferencesChanged } from './device';
+import { signOutExplained } from './session';
 import { endSession } from './session-thunks';
 import type { AppDispatch, RootState } from './store';
 
@@ -24,9 +27,17 @@ export const reactions: Middleware<object, RootState, AppDispatch> =
       if (JSON.stringify({ ...preferences, ...said }) !== JSON.stringify(preferences))
         dispatch(preferencesChanged(said));
     }
-    if (isRejectedWithValue(action) && isFailure(action.payload) && getState().session.user) {
-      const { code } = action.payload;
-      if (code === 'unauthenticated') void dispatch(endSession());
+    const { user, note } = getState().session;
+    if (isRejectedWithValue(action) && isFailure(action.payload) && user) {
+      const { code, reason: given } = action.payload;
+      if (code === 'unauthenticated') {
+        const unsaid = user.verifiedAt ? 'idle' : 'unverified';
+        const reason = SESSION_ENDS.find((end) => end === given) ?? unsaid;
+        const wasDeleting = settingsApi.endpoints.deleteAccount.matchRejected(action);
+        // Other calls may be refused in the same moment.
+        if (!note?.wasDeleting) dispatch(signOutExplained({ reason, wasDeleting }));
+        void dispatch(endSession());
+      }
       // A consent was withdrawn on another device.
       if (code === 'consent_required') {
         const options = { subscribe: false, forceRefetch: true };

@@ -1,11 +1,22 @@
+import type { SessionEnd } from '@csf/contract/auth/session-end';
 import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import type { User } from '@csf/contract/members/schemas';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { homeApi } from '@/services/api/home';
 import { membersApi } from '@/services/api/members';
 
+/** Why the member is out, when they did not simply choose to be. */
+export type SignOutReason = SessionEnd | 'idle' | 'unverified' | 'has_account';
+
+export interface SignOutNote {
+  reason: SignOutReason;
+  /** The request that found the session ended was the one to delete the account. */
+  wasDeleting?: boolean;
+}
+
 export interface SessionState {
   user: User | null;
+  note?: SignOutNote;
 }
 
 const initialState: SessionState = { user: null };
@@ -21,6 +32,10 @@ export const sessionSlice = createSlice({
   reducers: {
     memberChanged(state, { payload }: PayloadAction<User | null>) {
       state.user = payload;
+      if (payload) delete state.note;
+    },
+    signOutExplained(state, { payload }: PayloadAction<SignOutNote>) {
+      state.note = payload;
     },
   },
   extraReducers(builder) {
@@ -37,7 +52,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { memberChanged } = sessionSlice.actions;
+export const { memberChanged, signOutExplained } = sessionSlice.actions;
 
 /** How far someone has come, which decides the screens that exist for them. */
 export type Stage = 'guest' | 'unverified' | 'unconsented' | 'member';

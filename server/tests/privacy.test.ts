@@ -6,7 +6,7 @@ import { fullMember } from '../testing/whole/full-member';
 import { secretsOf } from '../testing/whole/secrets';
 
 /** Every other table is a member's, so a new table fails here until the full member has a row in it. */
-const NOBODYS_TABLES = ['counters', 'link_revocations', 'products', 'service_keys'];
+const NOBODYS_TABLES = ['counters', 'link_revocations', 'products', 'receipts', 'service_keys'];
 // A code is gone once it is confirmed; the unverified account below has one.
 const UNVERIFIED_TABLES = ['challenges'];
 

@@ -21,6 +21,16 @@ export const authErrors = {
     ko: '너무 흔한 비밀번호예요. 다른 비밀번호를 써 주세요.',
     en: 'That password is too common. Choose another.',
   },
+  password_unchanged: {
+    status: 400,
+    ko: '지금 쓰는 비밀번호와 같아요. 바꾸려면 다른 비밀번호를 써 주세요.',
+    en: 'That is your current password. To change it, choose another.',
+  },
+  account_expired: {
+    status: 401,
+    ko: '하루 안에 본인 인증을 하지 않아 이 계정은 지워졌어요. 같은 이메일로 다시 가입해 주세요.',
+    en: 'This account was removed, as it was not verified within a day. Sign up again with the same email.',
+  },
   wrong_credentials: {
     status: 401,
     ko: '이메일 또는 비밀번호가 맞지 않아요.',

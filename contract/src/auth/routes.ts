@@ -29,7 +29,8 @@ export const authRoutes = {
     reply: session,
   },
   'POST /auth/refresh': {
-    summary: 'Exchange a refresh token for a new pair',
+    summary:
+      'Exchange a refresh token for a new pair; a 401 may give the `reason` that the session ended',
     access: 'public',
     body: z.object({ refreshToken }),
     reply: session,

@@ -5,6 +5,7 @@ import { CODE_INPUT } from '@/components/auth/CodeCard';
 import { ResetCommandHelp } from '@/components/auth/CommandHelp';
 import { IdentityPage } from '@/components/auth/IdentityPage';
 import { accountText, verifyText } from '@/components/auth/words';
+import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { EmptyState } from '@/components/base/States';
 import { PasswordField, TextField } from '@/components/form/TextField';
@@ -14,6 +15,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useResetPasswordMutation, useSendResetCodeMutation } from '@/services/api/auth';
+import { hasCode } from '@/services/http/failure';
 
 const resetSchema = z.object({ code: smsCode, password: newPassword });
 
@@ -22,7 +24,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
   const codeLabel = useText(verifyText).code;
   const { has } = useOffering();
   const [sendCode] = useSendResetCodeMutation();
-  const [resetPassword, { data: account }] = useResetPasswordMutation();
+  const [resetPassword, { data: account, error }] = useResetPasswordMutation();
   const [resetId, setResetId] = useState('');
 
   const form = useSchemaForm(
@@ -33,6 +35,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
         code_wrong: 'code',
         code_expired: 'code',
         person_has_no_account: 'code',
+        password_unchanged: 'password',
         password_common: 'password',
       },
     },
@@ -85,6 +88,13 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
             hint={text.passwordRule}
             onSubmitEditing={confirm}
           />
+          {hasCode(error, 'person_has_no_account') && (
+            <Button
+              variant="secondary"
+              label={text.signUp}
+              onPress={() => navigation.replace('SignUp')}
+            />
+          )}
         </>
       }
     />

@@ -7,20 +7,28 @@ import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { PasswordField } from '@/components/form/TextField';
 import { CertificateEntry } from '@/components/welcome/CertificateEntry';
+import { SignedOutBanner } from '@/components/welcome/SignedOutBanner';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useSignInMutation } from '@/services/api/auth';
+import { hasCode } from '@/services/http/failure';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const text = useText(accountText);
   const session = useSession();
-  const [signIn] = useSignInMutation();
+  const [signIn, { error }] = useSignInMutation();
   const form = useSchemaForm(
     signInInput,
     { email: '', password: '' },
-    { fieldOfError: { wrong_credentials: 'password', password_locked: 'password' } },
+    {
+      fieldOfError: {
+        wrong_credentials: 'password',
+        password_locked: 'password',
+        account_expired: 'email',
+      },
+    },
   );
   const submit = form.submit((body) => signIn({ body }).unwrap().then(session.start));
 
@@ -31,6 +39,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Button label={text.signIn} needsNetwork loading={form.isSubmitting} onPress={submit} />
       }
     >
+      <SignedOutBanner />
       <Card gap="lg">
         <EmailField control={form.control} onNext={() => form.setFocus('password')} />
         <PasswordField
@@ -41,6 +50,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onSubmitEditing={submit}
         />
       </Card>
+      {hasCode(error, 'account_expired') && (
+        <Button
+          variant="secondary"
+          label={text.signUp}
+          onPress={() => navigation.replace('SignUp')}
+        />
+      )}
       <Button
         variant="text"
         compact

@@ -8,10 +8,11 @@ import { Text } from '@/components/base/Text';
 import { DocumentLink } from '@/components/consents/DocumentLink';
 import { useNewAccountForm } from '@/hooks/auth/useNewAccountForm';
 import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const text = useText(accountText);
-  const { form, submit } = useNewAccountForm();
+  const { form, submit, isTaken } = useNewAccountForm();
 
   return (
     <Page
@@ -26,6 +27,13 @@ export function SignUpScreen(): ReactElement {
       }
     >
       <NewAccountCard form={form} submit={submit} />
+      {isTaken && (
+        <Button
+          variant="secondary"
+          label={text.signIn}
+          onPress={() => navigation.replace('SignIn')}
+        />
+      )}
       <Text variant="small" color="muted" align="center">
         {text.signUpSteps}
       </Text>

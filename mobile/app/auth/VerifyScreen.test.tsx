@@ -85,6 +85,17 @@ test('a resident registration number is refused before it leaves the phone', asy
   expect(client.requests('POST /auth/verify/start')).toEqual([]);
 });
 
+test('someone who already has an account is one press from signing in to it', async () => {
+  const client = server().refuse('POST /auth/verify/confirm', 'person_has_account');
+  const { currentRoute } = await renderScreen('Verify', { client, user });
+  await sendDetails();
+  type({ Code: '123456' });
+  await press('Confirm');
+  await press('Sign in to it');
+  expect(await screen.findByRole('button', { name: 'I forgot my password' })).toBeOnTheScreen();
+  expect(currentRoute()?.name).toBe('SignIn');
+});
+
 test('a code expires, and a new one can be asked for after a pause', async () => {
   const { client } = await renderScreen('Verify', { client: server(), user });
   await sendDetails();

@@ -8,7 +8,7 @@ import { verifyText } from '@/components/auth/words';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
-import { Skeleton } from '@/components/base/States';
+import { EmptyState, Skeleton } from '@/components/base/States';
 import { TextField } from '@/components/form/TextField';
 import { useIdentityCheck } from '@/hooks/auth/useIdentityCheck';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -17,6 +17,7 @@ import { useText } from '@/hooks/useText';
 import { useSendCodeMutation, useVerificationQuery } from '@/services/api/auth';
 import { useConfigQuery } from '@/services/api/config';
 import { useConfirmCodeMutation, useMeQuery } from '@/services/api/members';
+import { hasCode } from '@/services/http/failure';
 
 const codeSchema = z.object({ code: smsCode });
 
@@ -28,7 +29,7 @@ export function VerifyScreen(): ReactElement {
   // The account may have been verified on another device, or by a call whose reply was lost.
   useMeQuery();
   const [sendCode] = useSendCodeMutation();
-  const [confirmCode] = useConfirmCodeMutation();
+  const [confirmCode, { error }] = useConfirmCodeMutation();
 
   const form = useSchemaForm(
     codeSchema,
@@ -45,6 +46,18 @@ export function VerifyScreen(): ReactElement {
     return (
       <Page title={text.title}>
         <Skeleton cards={1} />
+      </Page>
+    );
+  }
+  if (hasCode(error, 'person_has_account')) {
+    return (
+      <Page title={text.title}>
+        <EmptyState
+          icon="person-circle"
+          title={text.hasAccount}
+          message={text.hasAccountNote}
+          action={{ label: text.signInToIt, onPress: () => session.signOutBecause('has_account') }}
+        />
       </Page>
     );
   }

@@ -34,13 +34,16 @@ test.each([
 });
 
 test('a 409 at sign-up keeps what was typed, and a new account goes on to verification', async () => {
-  const client = new FakeClient().refuse('POST /auth/sign-up', 'email_taken');
+  const client = new FakeClient()
+    .refuse('POST /auth/sign-up', 'email_taken')
+    .refuse('POST /auth/sign-in', 'wrong_credentials');
   const { currentRoute } = await renderScreen('Welcome', { client, user: null });
   await press('Sign up');
   type({ Email: 'Haneul@example.com', Password: 'tangerines in january' });
   await press('Create account');
   expect(screen.getByText('This email already has an account. Sign in instead.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('tangerines in january');
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 
   client.reply('POST /auth/sign-up', session(aUser({ verifiedAt: null })));
   await press('Create account');
@@ -53,4 +56,51 @@ test('a wrong password is named, in the language chosen', async () => {
   type({ 이메일: 'haneul@example.com', 비밀번호: 'wrong' });
   await press('로그인');
   expect(screen.getByText('이메일 또는 비밀번호가 맞지 않아요.')).toBeOnTheScreen();
+});
+
+test('a sign-up repeated after a lost reply enters the account that it made', async () => {
+  const client = new FakeClient()
+    .refuse('POST /auth/sign-up', 'email_taken')
+    .reply('POST /auth/sign-in', session(aUser({ verifiedAt: null })));
+  const { currentRoute } = await renderScreen('SignUp', { client, user: null });
+  type({ Email: 'haneul@example.com', Password: 'tangerines in january' });
+  await press('Create account');
+  expect(currentRoute()?.name).toBe('Verify');
+});
+
+test('an expired account leads to signing up again', async () => {
+  const client = new FakeClient().refuse('POST /auth/sign-in', 'account_expired');
+  const { currentRoute } = await renderScreen('SignIn', { client, user: null });
+  type({ Email: 'haneul@example.com', Password: 'tangerines in january' });
+  await press('Sign in');
+  await press('Sign up');
+  expect(currentRoute()?.name).toBe('SignUp');
+});
+
+test.each([
+  ['password_changed', /The password was changed/],
+  ['account_deleted', /has been deleted/],
+  ['token_reused', /also used elsewhere/],
+  [undefined, /long time without use/],
+])('a session that ended with the reason %s is explained', async (reason, words) => {
+  const client = new FakeClient().refuse('GET /home', 'unauthenticated', { reason });
+  await renderScreen('Home', { client });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test('an account that expired unverified is explained', async () => {
+  const client = new FakeClient().refuse('GET /auth/verify', 'unauthenticated');
+  await renderScreen('Verify', { client, user: aUser({ verifiedAt: null }) });
+  expect(await screen.findByText(/not verified within a day/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['password_changed', 'Your account was not deleted'],
+  ['account_deleted', 'Your account has been deleted.'],
+])('a deletion that finds the session ended by %s says "%s"', async (reason, words) => {
+  const client = new FakeClient().refuse('DELETE /me', 'unauthenticated', { reason });
+  await renderScreen('DeleteAccount', { client });
+  await press('Delete account');
+  await press('Erase everything');
+  expect(await screen.findByText(words)).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { ConfirmSheet } from '@/components/base/Sheet';
-import { showToast } from '@/components/base/Toast';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
@@ -12,14 +11,10 @@ export function DeleteAccountButton(): ReactElement {
   const text = useText(deletionText);
   const label = useText(settingsText).deleteAccount;
   const toastFailure = useFailureToast();
-  const { signOut } = useSession();
+  const { signOutBecause } = useSession();
   const [isAsking, setAsking] = useState(false);
   const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
-
-  async function leave(): Promise<void> {
-    await signOut();
-    showToast(text.done);
-  }
+  const leave = () => signOutBecause('account_deleted');
 
   return (
     <>

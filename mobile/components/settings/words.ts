@@ -105,7 +105,6 @@ export const deletionText = defineText({
     confirmTitle: '정말 탈퇴할까요?',
     confirmMessage: '지운 기록은 되돌릴 수 없어요.',
     confirm: '모두 지우고 탈퇴하기',
-    done: '탈퇴했어요. 그동안 고마웠어요.',
   },
   en: {
     heading: 'What deleting does',
@@ -119,7 +118,6 @@ export const deletionText = defineText({
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This cannot be undone.',
     confirm: 'Erase everything',
-    done: 'Your account has been deleted.',
   },
 });
 

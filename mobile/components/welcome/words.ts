@@ -51,3 +51,36 @@ export const welcomeText = defineText({
     otherLanguage: '한국어',
   },
 });
+
+export const signedOutText = defineText({
+  ko: {
+    signedOut: '로그아웃됐어요',
+    notDeleted: '아직 탈퇴되지 않았어요',
+    deleted: '탈퇴했어요',
+    deleteAgain: '로그인한 뒤 다시 탈퇴해 주세요.',
+    because: {
+      password_changed: '비밀번호가 바뀌었어요. 직접 바꾸지 않았다면 바로 재설정해 주세요.',
+      account_deleted: '계정과 모든 기록을 지웠어요. 그동안 고마웠어요.',
+      token_reused: '이 기기의 로그인 정보가 다른 곳에서도 쓰여서 안전을 위해 끊었어요.',
+      idle: '한동안 쓰지 않아 로그인이 만료됐어요.',
+      unverified: '하루 안에 본인 인증을 하지 않은 계정은 지워져요. 다시 가입해 주세요.',
+      has_account:
+        '먼저 가입한 계정으로 로그인해 주세요. 이메일을 잊었다면 비밀번호를 재설정할 때 알려 드려요.',
+    },
+  },
+  en: {
+    signedOut: 'You were signed out',
+    notDeleted: 'Your account was not deleted',
+    deleted: 'Your account has been deleted.',
+    deleteAgain: 'Sign in, and delete it again.',
+    because: {
+      password_changed: 'The password was changed. If that was not you, reset it now.',
+      account_deleted: 'Every record is erased. Thank you for having been here.',
+      token_reused: 'This device’s session was also used elsewhere, so we ended it to be safe.',
+      idle: 'The session lapsed after a long time without use.',
+      unverified: 'An account that is not verified within a day is removed. Please sign up again.',
+      has_account:
+        'Sign in to the account that you made first. Resetting its password also shows its email.',
+    },
+  },
+});

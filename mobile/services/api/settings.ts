@@ -1,7 +1,7 @@
 import { api } from './api';
 import { routeMutation } from './endpoints';
 
-const settingsApi = api.injectEndpoints({
+export const settingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     changePassword: routeMutation(build, 'POST /auth/password'),
     deleteAccount: routeMutation(build, 'DELETE /me'),

@@ -51,3 +51,7 @@ export function toFailure(error: unknown, language: Language): Failure {
 export function isRefusal({ status }: Failure): boolean {
   return status >= 400 && status < 500 && status !== 429;
 }
+
+export function hasCode(error: unknown, ...codes: Failure['code'][]): boolean {
+  return isFailure(error) && codes.includes(error.code);
+}

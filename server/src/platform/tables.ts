@@ -113,6 +113,17 @@ export const idempotentReplies = pgTable(
   ],
 );
 
+/** See `receipts.ts`. They outlive the member, so the service key seals them. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    keyHash: bytes().primaryKey(),
+    sealed: sealed<string>().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('receipts_expiry').on(table.expiresAt)],
+);
+
 export const counters = pgTable(
   'counters',
   {

@@ -13,7 +13,13 @@ import { operatorSettings } from '../../platform/settings';
 import { ProviderError } from '../../platform/provider-client';
 import { sendCode } from '../../providers/identity';
 import { reserveAttempt } from './allowances';
-import { countWrongCodes, lockedUntil, lockRefusal, MAX_WRONG_CODES } from './lock';
+import {
+  countWrongCodes,
+  forgiveWrongCodes,
+  lockedUntil,
+  lockRefusal,
+  MAX_WRONG_CODES,
+} from './lock';
 import { challenges } from './tables';
 
 const CODE_LIFE_MS = 3 * MINUTE_MS;
@@ -113,7 +119,10 @@ export async function findChallenge(
   );
 }
 
-/** A refusal is returned and not thrown, because a wrong guess must stay counted. */
+/**
+ * A refusal is returned and not thrown, because a wrong guess must stay counted. A right code
+ * stays valid until `spendCode`, so a step that is refused for another reason can be repeated.
+ */
 export async function judgeCode(
   context: Context,
   tx: Db,
@@ -128,13 +137,17 @@ export async function judgeCode(
     return new AppError('code_expired', { field: 'code' });
 
   if (timingSafeEqual(Buffer.from(code), Buffer.from(challenge.code))) {
-    await tx.delete(challenges).where(rowOf(owner));
+    await forgiveWrongCodes(context, tx, guessers);
     return challenge.identity;
   }
   const { count, expiresAt } = await countWrongCodes(context, tx, guessers, 1);
   return count >= MAX_WRONG_CODES
     ? lockRefusal(context, expiresAt)
     : new AppError('code_wrong', { field: 'code', triesLeft: MAX_WRONG_CODES - count });
+}
+
+export async function spendCode(tx: Db, owner: ChallengeOwner): Promise<void> {
+  await tx.delete(challenges).where(rowOf(owner));
 }
 
 export async function dropExpiredChallenges({ db, clock }: Context): Promise<void> {

@@ -1,10 +1,11 @@
 import type { Session } from '@csf/contract/auth/schemas';
 import type { InputOf } from '@csf/contract/client';
+import { normalizePassword } from '@csf/contract/input/credentials';
 import { AppError } from '../../platform/errors';
 import type { PublicCall, SignedInCall } from '../../platform/http/call';
 import { lockAccount } from '../../platform/members/member';
 import { hasProvider } from '../../platform/provider-settings';
-import { createAccount, findCredentials, setPasswordHash } from '../members/service';
+import { createAccount, findCredentials, setPasswordHash, wasAbandoned } from '../members/service';
 import { hashNewPassword, isRightPassword } from './passwords';
 import { endSessions, startSession } from './sessions';
 import { setUp } from './setup';
@@ -28,7 +29,10 @@ export async function signIn(call: PublicCall, { email, password }: Credentials)
   const { context } = call;
   const checked = await findCredentials(context, context.db, email);
   const isRight = await isRightPassword(context, email, password, checked?.passwordHash);
-  if (!checked || !isRight) throw new AppError('wrong_credentials');
+  if (!checked || !isRight) {
+    const isGone = await wasAbandoned(context, context.db, email);
+    throw new AppError(isGone ? 'account_expired' : 'wrong_credentials');
+  }
 
   return call.transaction(async (tx) => {
     const account = await lockAccount(context, tx, checked.id);
@@ -49,13 +53,15 @@ export async function changePassword(
   const refusal = new AppError('wrong_password', { field: 'currentPassword' });
   if (!(await isRightPassword(context, member.email, currentPassword, checked?.passwordHash)))
     throw refusal;
+  if (newPassword === normalizePassword(currentPassword))
+    throw new AppError('password_unchanged', { field: 'newPassword' });
 
   const passwordHash = await hashNewPassword(context, newPassword, 'newPassword');
   return call.commit(async (tx) => {
     const current = await findCredentials(context, tx, member.email);
     if (current?.passwordHash !== checked?.passwordHash) throw refusal;
     await setPasswordHash(tx, member, passwordHash);
-    await endSessions(tx, member, sessionId);
+    await endSessions(context, tx, member, 'password_changed', sessionId);
     return { ok: true };
   });
 }

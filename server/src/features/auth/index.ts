@@ -2,7 +2,7 @@ import { defineFeature } from '../../platform/feature';
 import { dropExpiredChallenges } from './challenges';
 import { changePassword, signIn, signUp } from './credentials';
 import { confirmReset, startReset } from './reset';
-import { dropExpiredSessions, refreshSession, signOut } from './sessions';
+import { dropExpiredSessions, endSessions, refreshSession, signOut } from './sessions';
 import { authSettings } from './settings';
 import { confirmVerification, startVerification, verificationStateOf } from './verification';
 
@@ -19,6 +19,7 @@ export const authFeature = defineFeature({
     'POST /auth/reset/start': (call, { body }) => startReset(call, body),
     'POST /auth/reset/confirm': (call, { body }) => confirmReset(call, body),
   },
+  onMemberDeleted: (context, tx, member) => endSessions(context, tx, member, 'account_deleted'),
   settings: [authSettings],
   sweeps: [
     { name: 'auth.expired-sessions', everyMinutes: 60, run: dropExpiredSessions },

@@ -1,7 +1,7 @@
 import type { ErrorDetails } from '@csf/contract/error';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
-import { addToCount, readCount, type Tally } from '../../platform/counters';
+import { addToCount, clearCount, readCount, type Tally } from '../../platform/counters';
 import type { Db } from '../../platform/db/database';
 import { AppError } from '../../platform/errors';
 
@@ -51,4 +51,12 @@ export function countWrongCodes(
   added: 0 | 1,
 ): Promise<Tally> {
   return worstOf(guessers, (guesser) => addToCount(context, tx, WRONG_CODES, guesser, added));
+}
+
+export async function forgiveWrongCodes(
+  context: Context,
+  tx: Db,
+  guessers: Guessers,
+): Promise<void> {
+  for (const guesser of guessers) if (guesser) await clearCount(context, tx, WRONG_CODES, guesser);
 }

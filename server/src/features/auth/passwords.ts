@@ -31,6 +31,10 @@ export function forgiveGuesses(context: Context, email: string): Promise<void> {
   return clearCount(context, context.db, GUESSES, email);
 }
 
+export async function isSamePassword(password: string, passwordHash?: string): Promise<boolean> {
+  return passwordHash !== undefined && verify(passwordHash, password);
+}
+
 /** An unknown email takes as long and locks as soon as a known one, so neither gives it away. */
 export async function isRightPassword(
   context: Context,

@@ -1,15 +1,25 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { IdentityInput } from '@csf/contract/auth/schemas';
 import type { InputOf, ReplyOf } from '@csf/contract/client';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { AppError, OperatorError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
 import { type Account, withMember } from '../../platform/members/member';
-import { firstAccountId, lockAccountByCi, setPasswordHash } from '../members/service';
-import { judgeCode, storeChallenge, textCode, toSentCode } from './challenges';
-import { forgiveGuesses, hashNewPassword } from './passwords';
+import { leaveReceipts, readReceipt } from '../../platform/receipts';
+import {
+  findCredentials,
+  firstAccountId,
+  lockAccountByCi,
+  setPasswordHash,
+} from '../members/service';
+import { judgeCode, spendCode, storeChallenge, textCode, toSentCode } from './challenges';
+import { forgiveGuesses, hashNewPassword, isSamePassword } from './passwords';
 import { endSessions } from './sessions';
+
+/** Answers the very same request again, when its reply was lost. */
+const RESET_DONE = { name: 'password-reset', keptMs: 10 * MINUTE_MS };
 
 async function replacePassword(
   context: Context,
@@ -18,7 +28,7 @@ async function replacePassword(
   passwordHash: string,
 ): Promise<void> {
   await setPasswordHash(tx, account, passwordHash);
-  await endSessions(tx, account);
+  await endSessions(context, tx, account, 'password_changed');
   for (const feature of context.features) await feature.onPasswordReset?.(context, tx, account);
 }
 
@@ -39,13 +49,22 @@ export async function confirmReset(
 ): Promise<{ email: string }> {
   const { context } = call;
   const passwordHash = await hashNewPassword(context, password, 'password');
+  const request = [resetId, code, password].join(' ');
+  const earlier = await readReceipt(context, context.db, RESET_DONE, request);
+  if (earlier) return { email: earlier };
+
   const outcome = await call.transaction(async (tx) => {
     const identity = await judgeCode(context, tx, { resetId }, code);
     if (identity instanceof AppError) return identity;
     const account = await lockAccountByCi(context, tx, identity.ci);
     if (!account) return new AppError('person_has_no_account');
+    const current = await findCredentials(context, tx, account.email);
+    if (await isSamePassword(password, current?.passwordHash))
+      return new AppError('password_unchanged', { field: 'password' });
 
+    await spendCode(tx, { resetId });
     await replacePassword(context, tx, account, passwordHash);
+    await leaveReceipts(context, tx, RESET_DONE, [request], account.email);
     return account;
   });
   if (outcome instanceof AppError) throw outcome;

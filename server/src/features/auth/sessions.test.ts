@@ -78,6 +78,18 @@ describe('signing up and in', () => {
     await harness.runSweeps();
     expect((await post('sign-in', member.credentials)).status).toBe(200);
   });
+
+  test('an expired account is called expired, swept or not, until its email signs up again', async () => {
+    const { credentials } = await harness.newAccount();
+    const refusalOf = async (password) =>
+      (await post('sign-in', { ...credentials, password })).body.code;
+    harness.advance(DAY_MS);
+    expect(await refusalOf(TEST_PASSWORD)).toBe('account_expired');
+    await harness.runSweeps();
+    expect(await refusalOf(TEST_PASSWORD)).toBe('account_expired');
+    await post('sign-up', credentials);
+    expect(await refusalOf('a wrong guess')).toBe('wrong_credentials');
+  });
 });
 
 describe('tokens', () => {
@@ -103,8 +115,10 @@ describe('tokens', () => {
       const { session } = await harness.newAccount();
       const [twin, second] = [(await refresh(session)).body, (await refresh(session)).body];
       const third = (await refresh(second)).body;
-      expect((await refresh(which === 'its twin' ? twin : session)).status).toBe(401);
-      expect([await statusOf(third), (await refresh(third)).status]).toEqual([401, 401]);
+      const refusal = { status: 401, body: { reason: 'token_reused' } };
+      expect(await refresh(which === 'its twin' ? twin : session)).toMatchObject(refusal);
+      expect(await refresh(third)).toMatchObject(refusal);
+      expect(await statusOf(third)).toBe(401);
     },
   );
 
@@ -115,6 +129,18 @@ describe('tokens', () => {
     expect(renewed.status).toBe(200);
     harness.advance(30 * DAY_MS);
     expect((await refresh(renewed.body)).status).toBe(401);
+  });
+
+  test("a deleted account's devices are told so, even one whose last refresh was lost", async () => {
+    const member = await harness.newMember();
+    const other = (await post('sign-in', member.credentials)).body;
+    await refresh(other);
+    await member.call('DELETE /me');
+    for (const session of [member.session, other])
+      expect((await refresh(session)).body).toMatchObject({
+        code: 'unauthenticated',
+        reason: 'account_deleted',
+      });
   });
 
   test('signing out ends that session alone, even with an expired token', async () => {
@@ -141,18 +167,33 @@ describe('passwords', () => {
     expect((await change(TEST_PASSWORD)).status).toBe(200);
 
     expect([await statusOf(member.session), await statusOf(other)]).toEqual([200, 401]);
+    expect((await refresh(other)).body.reason).toBe('password_changed');
     expect((await post('sign-in', member.credentials)).status).toBe(401);
     expect((await post('sign-in', { ...member.credentials, password: newPassword })).status).toBe(
       200,
     );
   });
 
-  async function reset(person) {
+  test('the same password is no change, and a reset can go on with its code', async () => {
+    const member = await harness.newMember();
+    const body = { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD };
+    expect(await member.send('POST /auth/password', { body })).toMatchObject({
+      status: 400,
+      body: { code: 'password_unchanged', field: 'newPassword' },
+    });
+    const { confirmation, reply } = await reset(member.person, TEST_PASSWORD);
+    expect(reply.body).toMatchObject({ code: 'password_unchanged', field: 'password' });
+    expect((await post('reset/confirm', { ...confirmation, password: newPassword })).status).toBe(
+      200,
+    );
+  });
+
+  async function reset(person, password = newPassword) {
     const { resetId } = (await post('reset/start', person)).body;
     const confirmation = {
       resetId,
       code: await harness.lastCode(person.phone),
-      password: newPassword,
+      password,
     };
     return { confirmation, reply: await post('reset/confirm', confirmation) };
   }
@@ -166,11 +207,23 @@ describe('passwords', () => {
     expect((await post('sign-in', { ...member.credentials, password: newPassword })).status).toBe(
       200,
     );
-    expect((await post('reset/confirm', confirmation)).body.code).toBe('code_expired');
+    const another = { ...confirmation, password: 'a third long passphrase' };
+    expect((await post('reset/confirm', another)).body.code).toBe('code_expired');
+  });
+
+  test('a reset whose reply was lost answers its repeat, and ends no new session', async () => {
+    const member = await harness.newMember();
+    const { confirmation, reply } = await reset(member.person);
+    const since = (await post('sign-in', { ...member.credentials, password: newPassword })).body;
+    harness.advance(5 * MINUTE_MS);
+    expect((await post('reset/confirm', confirmation)).body).toEqual(reply.body);
+    expect(await statusOf(since)).toBe(200);
   });
 
   test('a person with no account is told so only after proving who they are', async () => {
-    expect((await reset(await harness.newPerson())).reply.body.code).toBe('person_has_no_account');
+    const { confirmation, reply } = await reset(await harness.newPerson());
+    expect(reply.body.code).toBe('person_has_no_account');
+    expect((await post('reset/confirm', confirmation)).body.code).toBe('person_has_no_account');
   });
 
   test("an account's own verification code resets nothing", async () => {

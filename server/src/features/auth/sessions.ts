@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@csf/contract/auth/schemas';
+import type { SessionEnd } from '@csf/contract/auth/session-end';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
-import { and, eq, inArray, lte, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
@@ -10,11 +11,13 @@ import { AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
 import { hashToken } from '../../platform/members/bearer';
 import { type Account, lockAccount, toUser } from '../../platform/members/member';
+import { leaveReceipts, readReceipt } from '../../platform/receipts';
 import { sessions, tokenPairs } from '../../platform/tables';
 import { markSeen } from '../members/service';
 import { authSettings } from './settings';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
+const ENDED = { name: 'ended-session', keptMs: 30 * DAY_MS };
 
 function idleExpiry(context: Context): Date {
   return later(context.clock.now(), context.read(authSettings).SESSION_IDLE_DAYS * DAY_MS);
@@ -48,14 +51,37 @@ export async function startSession(context: Context, tx: Db, account: Account): 
   return issuePair(context, tx, account, id);
 }
 
+/** Each device learns the reason when it next offers its refresh token. */
+async function endWithReason(
+  context: Context,
+  tx: Db,
+  which: SQL | undefined,
+  reason: SessionEnd,
+): Promise<void> {
+  const isCurrent = or(
+    eq(tokenPairs.id, sessions.lastUsedPairId),
+    sql`${tokenPairs.parentId} is not distinct from ${sessions.lastUsedPairId}`,
+  );
+  const held = await tx
+    .select({ refreshHash: tokenPairs.refreshHash })
+    .from(sessions)
+    .innerJoin(tokenPairs, eq(tokenPairs.sessionId, sessions.id))
+    .where(and(which, isCurrent));
+  const secrets = held.map(({ refreshHash }) => Buffer.from(refreshHash).toString('hex'));
+  await leaveReceipts(context, tx, ENDED, secrets, reason);
+  await tx.delete(sessions).where(which);
+}
+
 /** A refresh token works until a successor has been used. Using it after that ends the session. */
 export async function refreshSession(call: PublicCall, refreshToken: string): Promise<Session> {
   const { context } = call;
+  const refreshHash = hashToken(refreshToken);
+  const secret = refreshHash.toString('hex');
   const renewed = await call.transaction(async (tx) => {
     const [pair] = await tx
       .select()
       .from(tokenPairs)
-      .where(eq(tokenPairs.refreshHash, hashToken(refreshToken)));
+      .where(eq(tokenPairs.refreshHash, refreshHash));
     const account = pair && (await lockAccount(context, tx, pair.memberId));
     if (!pair || !account) return undefined;
     const thisSession = eq(sessions.id, pair.sessionId);
@@ -63,8 +89,13 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
     if (!session) return undefined;
 
     const isCurrent = [pair.id, pair.parentId].includes(session.lastUsedPairId);
-    if (!isCurrent || session.expiresAt <= context.clock.now()) {
-      if (!isCurrent) context.log.warn({ sessionId: session.id }, 'refresh token reused');
+    if (!isCurrent) {
+      context.log.warn({ sessionId: session.id }, 'refresh token reused');
+      await leaveReceipts(context, tx, ENDED, [secret], 'token_reused');
+      await endWithReason(context, tx, thisSession, 'token_reused');
+      return undefined;
+    }
+    if (session.expiresAt <= context.clock.now()) {
       await tx.delete(sessions).where(thisSession);
       return undefined;
     }
@@ -74,8 +105,9 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
       .where(thisSession);
     return issuePair(context, tx, account, session.id, pair.id);
   });
-  if (!renewed) throw new AppError('unauthenticated');
-  return renewed;
+  if (renewed) return renewed;
+  const reason = await readReceipt(context, context.db, ENDED, secret);
+  throw new AppError('unauthenticated', { reason });
 }
 
 /** An expired access token still names its session, so signing out never needs a refresh first. */
@@ -96,12 +128,18 @@ export async function signOut(
   return { ok: true };
 }
 
-export async function endSessions(tx: Db, account: Account, exceptId?: string): Promise<void> {
-  await tx
-    .delete(sessions)
-    .where(
-      and(eq(sessions.memberId, account.id), exceptId ? ne(sessions.id, exceptId) : undefined),
-    );
+export function endSessions(
+  context: Context,
+  tx: Db,
+  account: Account,
+  reason: SessionEnd,
+  exceptId?: string,
+): Promise<void> {
+  const which = and(
+    eq(sessions.memberId, account.id),
+    exceptId ? ne(sessions.id, exceptId) : undefined,
+  );
+  return endWithReason(context, tx, which, reason);
 }
 
 export async function dropExpiredSessions(context: Context): Promise<void> {

@@ -104,6 +104,18 @@ test('neither a resend nor another account adds tries for a number', async () =>
   ).toBe(429);
 });
 
+test.each(['verifies', 'finds an account'])(
+  'a right code that %s forgives the wrong ones',
+  async (what) => {
+    const known = what === 'verifies' ? undefined : (await harness.newMember()).person;
+    const { account, person, code, wrong } = await waitingForCode(known);
+    for (let tries = 0; tries < 4; tries += 1) await confirm(account, wrong);
+    await confirm(account, code);
+    const next = await waitingForCode(person);
+    expect((await confirm(next.account, next.wrong)).body.triesLeft).toBe(4);
+  },
+);
+
 test('a number is texted ten times a day, and an outage uses up none of them', async () => {
   const [account, person] = [await harness.newAccount(), await harness.newPerson()];
   await harness.control('PUT /faults/identity', { mode: 'down' });

@@ -3,11 +3,12 @@ import type { User } from '@csf/contract/members/schemas';
 import { AppError } from '../../platform/errors';
 import type { SignedInCall } from '../../platform/http/call';
 import { isVerified, lockAccount, toUser } from '../../platform/members/member';
-import { recordIdentity } from '../members/service';
+import { hasAccount, recordIdentity } from '../members/service';
 import {
   findChallenge,
   isLive,
   judgeCode,
+  spendCode,
   storeChallenge,
   textCode,
   toSentCode,
@@ -46,7 +47,11 @@ export async function confirmVerification(call: SignedInCall<User>, code: string
     // A repeat after a lost reply.
     if (isVerified(account)) return account;
     const identity = await judgeCode(context, tx, { memberId: account.id }, code);
-    return identity instanceof AppError ? identity : recordIdentity(context, tx, account, identity);
+    if (identity instanceof AppError) return identity;
+    // Returned, so that the right code's forgiveness holds for the reset that may come next.
+    if (await hasAccount(context, tx, identity.ci)) return new AppError('person_has_account');
+    await spendCode(tx, { memberId: account.id });
+    return recordIdentity(context, tx, account, identity);
   });
   if (outcome instanceof AppError) throw outcome;
   return toUser(outcome);

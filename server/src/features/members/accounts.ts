@@ -14,6 +14,7 @@ import {
   type Member,
   openAccount,
 } from '../../platform/members/member';
+import { dropReceipt, leaveReceipts, readReceipt } from '../../platform/receipts';
 import { members } from '../../platform/tables';
 
 const NO_CONSENTS: Consents = {
@@ -23,13 +24,38 @@ const NO_CONSENTS: Consents = {
   marketing: false,
 };
 
+const ABANDONED = { name: 'abandoned-account', keptMs: 90 * DAY_MS };
+
 /** An account never verified expires in a day, so nobody can hold another person's email. */
 function isAbandoned({ clock }: Context): SQL {
   return sql`(${isNull(members.verifiedAt)} and ${lte(members.createdAt, later(clock.now(), -DAY_MS))})`;
 }
 
 export async function dropAbandonedAccounts(context: Context): Promise<void> {
-  await context.db.delete(members).where(isAbandoned(context));
+  await context.db.transaction(async (tx) => {
+    const dropped = await tx
+      .delete(members)
+      .where(isAbandoned(context))
+      .returning({ emailHash: members.emailHash });
+    for (const { emailHash } of dropped)
+      await leaveReceipts(
+        context,
+        tx,
+        ABANDONED,
+        [Buffer.from(emailHash).toString('hex')],
+        'dropped',
+      );
+  });
+}
+
+/** Whether the email's last account expired unverified, swept away yet or not. */
+export async function wasAbandoned(context: Context, db: Db, email: string): Promise<boolean> {
+  const emailHash = context.keys.service.hash('email', email);
+  const unswept = await db.$count(
+    members,
+    and(eq(members.emailHash, emailHash), isAbandoned(context)),
+  );
+  return unswept > 0 || !!(await readReceipt(context, db, ABANDONED, emailHash.toString('hex')));
 }
 
 export async function createAccount(
@@ -46,6 +72,7 @@ export async function createAccount(
   const now = clock.now();
 
   await tx.delete(members).where(and(eq(members.emailHash, emailHash), isAbandoned(context)));
+  await dropReceipt(context, tx, ABANDONED, emailHash.toString('hex'));
   const [row] = await tx
     .insert(members)
     .values({
@@ -103,6 +130,10 @@ export async function findCredentials(
       ),
     );
   return row;
+}
+
+export async function hasAccount({ keys }: Context, db: Db, ci: string): Promise<boolean> {
+  return (await db.$count(members, eq(members.ciHash, keys.service.hash('ci', ci)))) > 0;
 }
 
 export async function lockAccountByCi(

@@ -3,10 +3,12 @@ export {
   createOwner,
   findCredentials,
   firstAccountId,
+  hasAccount,
   lockAccountByCi,
   markSeen,
   recordIdentity,
   setConsents,
   setPasswordHash,
+  wasAbandoned,
 } from './accounts';
 export { setStaffFlag } from './staff';

@@ -3,7 +3,7 @@ import { lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { addToCount } from '../counters';
 import { isOffered } from '../offered';
-import { counters, idempotentReplies } from '../tables';
+import { counters, receipts, idempotentReplies } from '../tables';
 import type { Sweep } from './job';
 
 const dropExpiredRows: Sweep = {
@@ -11,6 +11,7 @@ const dropExpiredRows: Sweep = {
   everyMinutes: 10,
   async run({ db, clock }) {
     await db.delete(counters).where(lte(counters.expiresAt, clock.now()));
+    await db.delete(receipts).where(lte(receipts.expiresAt, clock.now()));
     await db.delete(idempotentReplies).where(lte(idempotentReplies.expiresAt, clock.now()));
   },
 };
