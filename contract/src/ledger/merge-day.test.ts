@@ -32,6 +32,14 @@ describe('mergeDay', () => {
     expect(merged.map(({ time }) => time)).toEqual(['15:00:00', '10:00:00']);
   });
 
+  it('counts once, at its new price, a purchase that a later file shows cancelled in part', () => {
+    const first = bought(-50_000, '10:00', { reference: '00000007' });
+    const cut = { ...first, amount: -30_000, firstAmount: -50_000 };
+    const other = bought(-1_000, '09:00');
+    expect(spent(mergeDay([told('file', first, other), told('file', cut)]))).toBe(31_000);
+    expect(spent(mergeDay([told('file', first), told('file', cut, other)]))).toBe(31_000);
+  });
+
   it('pairs a file that drops the seconds with one that has them', () => {
     expect(
       mergeDay([told('file', row(-4_500, '10:00')), told('file', row(-4_500, '10:00:41'))]),

@@ -30,6 +30,12 @@ function testsFor(isOtherKind: (kept: Entry) => boolean): RowTest[] {
     // Of twins, the refunded one pairs with the refunded one, or both would count as refunded.
     { keyOf: (row) => `${sameMinute(row)} ${row.refunded}`, allows },
     { keyOf: sameMinute, allows },
+    // A later file may show a purchase that has since been cancelled in part at its new price.
+    {
+      keyOf: ({ reference, amount, firstAmount = amount }) =>
+        reference && `${reference} ${firstAmount}`,
+      allows,
+    },
     // An issuer may restate a purchase, or fix its won amount later, under one approval number.
     {
       keyOf: ({ reference, amount }) => reference && `${reference} ${Math.sign(amount)}`,
@@ -41,13 +47,15 @@ function testsFor(isOtherKind: (kept: Entry) => boolean): RowTest[] {
 }
 
 /** The better source's row, with whatever only the other knows. */
-function combine(kept: Entry, offered: Entry): Entry {
+function combine(kept: Entry, offered: Entry, isOneKind: boolean): Entry {
   const known = Object.entries(kept).filter(([, value]) => value !== undefined);
   const combined: Entry = { ...kept, ...offered, ...Object.fromEntries(known) };
   if (kept.currency !== offered.currency) {
     const { currency, amount, refunded } = offered.currency === WON ? offered : kept;
     return { ...combined, currency, amount, refunded };
   }
+  // Rows of one kind of source pair at two prices only when one of them was cancelled in part.
+  if (isOneKind && offered.amount > kept.amount) return { ...combined, amount: offered.amount };
   if (!differ(kept.refunded, offered.refunded)) return combined;
   return { ...combined, refunded: Math.max(kept.refunded ?? 0, offered.refunded ?? 0) };
 }
@@ -83,7 +91,7 @@ export function mergeDay(tellings: readonly Telling[]): Entry[] {
     merged = merged.map((kept) => {
       const partner = partners.get(kept);
       if (!partner) return kept;
-      const combined = combine(kept, partner);
+      const combined = combine(kept, partner, firstTold.get(kept) === source);
       firstTold.set(combined, firstTold.get(kept));
       return combined;
     });
