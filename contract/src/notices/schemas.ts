@@ -29,6 +29,8 @@ export const notice = z.object({
   targetId: id,
   /** The day on which something lapses or expires. */
   date: day.nullable(),
+  /** The day is reckoned from what the member recorded, and no bureau gave it. */
+  isEstimate: z.boolean().optional(),
   /** The institution that it is about. */
   institutionId: z.string().optional(),
   institutionName: z.string().optional(),

@@ -66,6 +66,9 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const name = (language === 'en' && notice.institutionNameEn) || institutionName;
   const details = useFindingDetails()(notice);
   const title = name && !details ? `${name}: ${text.notice[kind]}` : text.notice[kind];
+  const when = date
+    ? text.endsOn(format.day(date), notice.isEstimate ?? false)
+    : format.dateTime(createdAt);
 
   function open(): void {
     if (screen === 'Raise') navigation.navigate(screen, raiseParamsOf(notice));
@@ -84,7 +87,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
           icon={icon}
           tone={isNews ? 'primary' : 'warning'}
           title={title}
-          subtitle={details ?? (date ? text.endsOn(format.day(date)) : format.dateTime(createdAt))}
+          subtitle={details ?? when}
           trailing={false}
           onPress={open}
         />

@@ -33,7 +33,7 @@ export const homeText = defineText({
       new_arrear: '신용평가사에 연체가 등록됐어요',
       report_published: '신용 분석 리포트가 나왔어요',
     },
-    endsOn: (day: string) => `만료일 ${day}`,
+    endsOn: (day: string, isEstimate: boolean) => `만료일 ${day}${isEstimate ? ' (추정)' : ''}`,
     shortcuts: '바로가기',
     shortcut: {
       Compare: '대출 비교',
@@ -76,7 +76,7 @@ export const homeText = defineText({
       new_arrear: 'A bureau now lists a late payment',
       report_published: 'Your credit report is ready',
     },
-    endsOn: (day) => `End date: ${day}`,
+    endsOn: (day, isEstimate) => `End date: ${day}${isEstimate ? ' (estimate)' : ''}`,
     shortcuts: 'Shortcuts',
     shortcut: {
       Compare: 'Compare loans',

@@ -33,7 +33,7 @@ export async function remind(
     raise.told = due;
     if (due && bonus) {
       const notice = { kind: NOTICE_KINDS[due], targetId: id, date: bonus.countedUntil };
-      await addNotice(context, tx, member, notice);
+      await addNotice(context, tx, member, { ...notice, isEstimate: true });
       if (due === 'renewable') await queueText(context, tx, member, 'bonus_lapsing');
     } else {
       await removeNotices(context, tx, member, ({ targetId }) => targetId === id);

@@ -65,6 +65,7 @@ test('one that lapsed long ago gives no notice, and one about to lapse gives it 
   await record(owner, { date: '2026-01-05', bureau: 'KCB' });
   const { id } = await record(owner, { date: '2026-09-20' });
   expect(await noticesOf(owner)).toEqual(['bonus_lapsing 2027-03-19']);
+  expect((await owner.call('GET /home')).notices).toMatchObject([{ isEstimate: true }]);
   await owner.call('DELETE /raise/recorded/:id', { params: { id } });
   expect(await noticesOf(owner)).toEqual([]);
 });
