@@ -123,6 +123,26 @@ test('the CSV suits Korean Excel, where text stays text and amounts stay numbers
   );
 });
 
+test('a debit purchase that its card lists too is marked, and counts as spending once', async () => {
+  const member = await harness.newMember();
+  const csv = [
+    '날짜,시간,타입,대분류,내용,금액,결제수단',
+    '2026-10-02,09:00,지출,식비,물빛카페,-4500,물빛 체크카드',
+    '2026-10-02,09:00,지출,식비,물빛카페,-4500,물빛 통장',
+    '2026-10-02,12:00,지출,식비,물빛식당,-9000,물빛 통장',
+  ].join('\n');
+  const body = { fileName: 'a.csv', file: Buffer.from(csv).toString('base64') };
+  await member.call('POST /imports', { body });
+  const rows = parse((await exportOf(member))['transactions.csv'], { bom: true, columns: true });
+  expect(
+    rows.map((row) => [row['Also listed under its card'] !== '', row['Counted as spending']]),
+  ).toEqual([
+    [false, '4500'],
+    [false, '9000'],
+    [true, ''],
+  ]);
+});
+
 test('it is a download, also for a member who has withdrawn every consent', async () => {
   const consents = { required_terms: false, credit_query: false, mydata: false };
   const { status, headers } = await (await harness.newMember({ consents })).send('GET /export');

@@ -2,6 +2,7 @@ import type { Account, AccountState } from '@csf/contract/accounts/schemas';
 import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
 import type { CardFacts } from '@csf/contract/ledger/holdings';
+import { isSpending, wonSpent } from '@csf/contract/ledger/purchases';
 import {
   type Column,
   defineExport,
@@ -13,6 +14,7 @@ import { loadPairings } from './accounts/repository';
 import { loadTargets } from './accounts/targets-repository';
 import { loadLedger } from './books';
 import { everyEntry } from './days/merged';
+import { alsoOnCards } from './days/on-cards';
 import {
   cardTargets,
   historyDays,
@@ -121,20 +123,32 @@ const targets = defineExport({
     })),
 });
 
-const transactions = defineExport<
-  Entry & { accountId: string; accountName: string; institutionId: string | null }
->({
+interface Transaction extends Entry {
+  accountId: string;
+  accountName: string;
+  institutionId: string | null;
+  /** An account's row for a debit purchase that its card lists too. */
+  isAlsoOnCard: true | undefined;
+  /** The won that it adds to its month's spending. */
+  spent: number | undefined;
+}
+
+const transactions = defineExport<Transaction>({
   name: 'transactions',
   tables: [historyDays],
   async *rows({ context, member }) {
-    for (const book of (await loadLedger(context.db, member)).books) {
+    const ledger = await loadLedger(context.db, member);
+    for (const book of ledger.books) {
       const { id: accountId, institutionId, facts } = book;
       for await (const entries of everyEntry(context.db, member, book)) {
+        const onCards = await alsoOnCards(context.db, member, ledger, book, entries);
         yield entries.map((entry) => ({
           accountId,
           accountName: facts.name,
           institutionId,
           ...entry,
+          isAlsoOnCard: onCards.has(entry) || undefined,
+          spent: isSpending(entry) && !onCards.has(entry) ? wonSpent(entry) : undefined,
         }));
       }
     }
@@ -158,6 +172,8 @@ const transactions = defineExport<
     { ko: '상대', en: 'Counterparty', cell: (row) => row.counterparty?.name },
     { ko: '거래·승인 번호', en: 'Reference', cell: (row) => row.reference },
     { ko: '메모', en: 'Note', cell: (row) => row.note },
+    { ko: '카드 내역과 중복', en: 'Also listed under its card', cell: (row) => row.isAlsoOnCard },
+    { ko: '소비로 센 금액', en: 'Counted as spending', cell: (row) => row.spent },
     { ko: '계좌·카드 식별자', en: 'Account or card id', cell: (row) => row.accountId },
   ],
 });
@@ -169,7 +185,7 @@ const pairings = defineExport({
   async rows({ context, member }) {
     const holdings = (await loadLedger(context.db, member)).books.flatMap((book) => book.holdings);
     const { answers } = await loadPairings(context.db, member);
-    return answers.map(({ keys, isSame }) => ({
+    return answers.filter(({ isSame }) => isSame !== null).map(({ keys, isSame }) => ({
       isSame,
       between: keys.map((key) => {
         const holding = holdings.find((each) => each.key === key);
