@@ -55,6 +55,12 @@ export const accountsRoutes = {
     body: z.object({ excluded: z.boolean() }),
     reply: account,
   },
+  'DELETE /accounts/:id/pairing': {
+    summary: 'Take apart the accounts, or cards, that were joined in one. They become questions',
+    access: 'member',
+    params: idParams,
+    reply: done,
+  },
   'GET /accounts/:id/transactions': {
     summary: "An account's history, newest first, of one month if given",
     access: 'member',

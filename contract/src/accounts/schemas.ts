@@ -74,6 +74,10 @@ export const account = z.object({
   history: historyProgress,
   /** The stretches of days whose transactions are known, oldest first. */
   covered: z.array(z.object({ from: day, to: day })),
+  /** Within those, where a file's balances show rows to be missing that no other source gives. */
+  holes: z.array(z.object({ from: day, to: day })).optional(),
+  /** Two or more accounts were taken for this one, and can be taken apart. */
+  isJoined: z.boolean().optional(),
   /** Each link, import and typed entry that tells of it. */
   sources: z.array(z.object({ id, kind: sourceKind })),
   /** Of the balance, which is the newest source's. */

@@ -94,6 +94,55 @@ describe('groupHoldings', () => {
     expect(group([asset('1'), asset('2')])).toEqual({ accounts: ['1', '2'], questions: [] });
   });
 
+  it('asks about two that the member took apart, however alike their rows', () => {
+    const rows = { compared: 9, byAmount: 9, byTime: 9, byBalance: 0 };
+    expect(group([file, app], rows, [{ keys: ['app', 'file'], isSame: null }])).toEqual({
+      accounts: ['app', 'file'],
+      questions: [['app', 'file']],
+    });
+  });
+
+  describe('rows under a name that two assets of one export share', () => {
+    const exported = { source: 'app', sourceId: 'export', institutionId: null } as const;
+    const rows = holding('rows', exported, { name: '저축예금' });
+    const assets = [84_210, 650_500].map((balance, at) =>
+      holding(`asset${at + 1}`, { ...exported, covered: null }, { name: '저축예금', balance }),
+    );
+    function withFile(balance: number) {
+      const holdings = [...assets, rows, holding('file', { last4: '4072' }, { balance })];
+      const compared = candidatesAmong(holdings).map((pair) => ({
+        ...pair,
+        rows:
+          pair.keys.join() === 'file,rows'
+            ? { compared: 9, byAmount: 9, byTime: 9, byBalance: 0 }
+            : NO_ROWS,
+      }));
+      const { groups, questions } = groupHoldings(holdings, compared, []);
+      return { groups: groups.map((each) => each.map(({ id }) => id).sort()).sort(), questions };
+    }
+
+    it('are no third account', () => {
+      expect(group([...assets, rows])).toEqual({
+        accounts: ['asset1+rows', 'asset2'],
+        questions: [],
+      });
+    });
+
+    it("go with the asset whose balance their bank's file has, which then counts once", () => {
+      expect(withFile(650_500)).toEqual({
+        groups: [['asset1'], ['asset2', 'file', 'rows']],
+        questions: [],
+      });
+    });
+
+    it("bring a question when their bank's file has neither balance", () => {
+      expect(withFile(10).questions).toEqual([
+        ['asset1', 'rows'],
+        ['asset2', 'rows'],
+      ]);
+    });
+  });
+
   it('asks when it stays unclear, and only once', () => {
     expect(group([file, app]).questions).toEqual([['app', 'file']]);
     const answered = (isSame: boolean) =>

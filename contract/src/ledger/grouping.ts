@@ -1,6 +1,8 @@
 import { groupBy } from '../group-by';
 import type { SourcedHolding } from './holdings';
 import {
+  areNamesakes,
+  balanceOf,
   couldBeOne,
   likenessOf,
   mustStayApart,
@@ -14,7 +16,8 @@ export type KeyPair = readonly [string, string];
 /** What the member said of two accounts. */
 export interface Pairing {
   keys: KeyPair;
-  isSame: boolean;
+  /** Null once they have been taken apart, until the member answers. */
+  isSame: boolean | null;
 }
 
 export interface Candidates {
@@ -31,6 +34,13 @@ export interface Grouping<Told> {
 }
 
 const keyOf = ({ key }: SourcedHolding): string => key;
+
+/** Rows that nothing gives a balance, and an asset of their name that nothing gives rows. */
+function completeEachOther(ones: Sightings, others: Sightings): boolean {
+  const fit = (rows: Sightings, asset: Sightings): boolean =>
+    rows.every((each) => balanceOf(each) === null) && asset.every(({ covered }) => !covered);
+  return areNamesakes(ones, others) && (fit(ones, others) || fit(others, ones));
+}
 
 /** The pairs that might be one account, whose rows are therefore worth comparing. */
 export function candidatesAmong(holdings: Sightings): Candidates[] {
@@ -51,17 +61,21 @@ export function groupHoldings<Told extends SourcedHolding>(
   pairings: readonly Pairing[],
 ): Grouping<Told> {
   const groupOf = groupBy(holdings, keyOf);
-  const denied = pairings.filter(({ isSame }) => !isSame);
+  const answered = (answer: Pairing['isSame']): KeyPair[] =>
+    pairings.flatMap(({ keys, isSame }) => (isSame === answer ? [keys] : []));
+  const [denied, doubted] = [answered(false), answered(null)];
+
+  function liesBetween(pairs: KeyPair[], groups: [Told[], Told[]]): boolean {
+    return pairs.some((keys) =>
+      groups.every((group) => keys.some((key) => groupOf.get(key) === group)),
+    );
+  }
 
   /** The two groups of these keys, while they are two and nothing keeps them apart. */
   function joinable([key, otherKey]: KeyPair): [Told[], Told[]] | undefined {
     const [ones, others] = [groupOf.get(key), groupOf.get(otherKey)];
     if (!ones || !others || ones === others || mustStayApart(ones, others)) return undefined;
-    const isDenied = denied.some(({ keys }) => {
-      const groups = keys.map((each) => groupOf.get(each));
-      return groups.includes(ones) && groups.includes(others);
-    });
-    return isDenied ? undefined : [ones, others];
+    return liesBetween(denied, [ones, others]) ? undefined : [ones, others];
   }
   function join(groups: [Told[], Told[]] | undefined): void {
     const joined = groups?.flat() ?? [];
@@ -71,6 +85,10 @@ export function groupHoldings<Told extends SourcedHolding>(
     const groups = joinable(keys);
     return groups && couldBeOne(...groups) ? groups : undefined;
   }
+  function undoubted(keys: KeyPair): [Told[], Told[]] | undefined {
+    const groups = plausible(keys);
+    return groups && !liesBetween(doubted, groups) ? groups : undefined;
+  }
 
   const alike = compared
     .flatMap(({ keys, ones, others, rows }) => {
@@ -78,10 +96,15 @@ export function groupHoldings<Told extends SourcedHolding>(
       return likeness ? { keys, ...likeness } : [];
     })
     .sort((first, second) => second.strength - first.strength);
-  for (const { keys, isSame } of pairings) if (isSame) join(joinable(keys));
-  for (const { keys, verdict } of alike) if (verdict === 'same') join(plausible(keys));
+  for (const keys of answered(true)) join(joinable(keys));
+  for (const { keys, verdict } of alike) if (verdict === 'same') join(undoubted(keys));
+  // No total depends on which namesake shows the rows, so that is not worth a question.
+  for (const { keys } of alike) {
+    const groups = undoubted(keys);
+    if (groups && completeEachOther(...groups)) join(groups);
+  }
   return {
     groups: [...new Set(groupOf.values())],
-    questions: alike.map(({ keys }) => keys).filter(plausible),
+    questions: [...doubted.filter(joinable), ...alike.map(({ keys }) => keys).filter(undoubted)],
   };
 }

@@ -63,4 +63,6 @@ export interface SourcedHolding extends Holding {
   opening: number | null;
   /** Whether any of an account's rows is a purchase, so that it takes part in spending. */
   hasPurchases: boolean;
+  /** Where its balances do not chain, so that some rows are missing. */
+  holes?: Period[] | undefined;
 }

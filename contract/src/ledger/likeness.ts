@@ -56,6 +56,24 @@ function bothDiffer(one: string | null, other: string | null): boolean {
   return one !== null && other !== null && one !== other;
 }
 
+/**
+ * Another app names a row's account only by its product. Where two of its assets share that name,
+ * the rows are a holding with no balance, which is one of the two.
+ */
+function isRowsOf(rows: SourcedHolding, asset: SourcedHolding): boolean {
+  return (
+    rows.source === 'app' &&
+    rows.sourceId === asset.sourceId &&
+    balanceOf(rows) === null &&
+    balanceOf(asset) !== null &&
+    productName(rows) === productName(asset)
+  );
+}
+
+export function areNamesakes(ones: Sightings, others: Sightings): boolean {
+  return anyPair(ones, others, isRowsOf);
+}
+
 /** No source lists one account twice, and no account is linked twice. */
 export function mustStayApart(ones: Sightings, others: Sightings): boolean {
   return anyPair(
@@ -63,7 +81,7 @@ export function mustStayApart(ones: Sightings, others: Sightings): boolean {
     others,
     (one, other) =>
       one.facts.type !== other.facts.type ||
-      one.sourceId === other.sourceId ||
+      (one.sourceId === other.sourceId && !areNamesakes([one], [other])) ||
       (one.source === 'link' && other.source === 'link'),
   );
 }
@@ -80,7 +98,7 @@ export function couldBeOne(ones: Sightings, others: Sightings): boolean {
   );
 }
 
-function balanceOf({ facts }: SourcedHolding): number | null {
+export function balanceOf({ facts }: SourcedHolding): number | null {
   return facts.type === 'account' ? facts.balance : null;
 }
 
@@ -149,6 +167,7 @@ export function likenessOf(
   if (isTyped && isCard && isOneInstitution && isOneKind && hasOneName) {
     return { verdict: 'same', strength };
   }
-  const isSuggested = isOneKind && (isOneInstitution || hasOneBalance || hasOneName);
+  const isSuggested =
+    areNamesakes(ones, others) || (isOneKind && (isOneInstitution || hasOneBalance || hasOneName));
   return isSuggested || rows.byTime > 0 ? { verdict: 'unclear', strength } : undefined;
 }

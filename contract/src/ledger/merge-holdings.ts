@@ -28,7 +28,8 @@ function byFacts(first: SourcedHolding, second: SourcedHolding): number {
 }
 
 export function bestFirst(first: SourcedHolding, second: SourcedHolding): number {
-  return byRank(first, second) || byAge(first, second) || byFacts(first, second);
+  const byFigures = Number(hasFigures(second)) - Number(hasFigures(first));
+  return byRank(first, second) || byAge(first, second) || byFigures || byFacts(first, second);
 }
 
 function hasFigures({ facts, state }: SourcedHolding): boolean {
@@ -43,6 +44,16 @@ export function joinPeriods(periods: readonly Period[]): Period[] {
     else joined.push({ from, to });
   }
   return joined;
+}
+
+/** The holes of an account's files, oldest first, but for those that a whole source fills. */
+export function holesIn(holdings: readonly SourcedHolding[]): Period[] {
+  const whole = joinPeriods(
+    holdings.flatMap(({ covered, holes }) => (covered && !holes ? covered : [])),
+  );
+  const isFilled = (hole: Period): boolean =>
+    whole.some(({ from, to }) => from <= hole.from && hole.to <= to);
+  return joinPeriods(holdings.flatMap(({ holes = [] }) => holes).filter((hole) => !isFilled(hole)));
 }
 
 /** An overdraft is a loan while it is drawn and a deposit otherwise, whichever source saw it last. */

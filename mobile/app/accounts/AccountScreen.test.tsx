@@ -35,6 +35,22 @@ test('an empty month offers the one before, back to the opening', async () => {
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
 
+test("a file's overdraft shows no limit, and its holes are named", async () => {
+  const debt = { principal: 500_000, outstanding: 500_000, nextDueDate: null };
+  const holes = [{ from: '2026-10-02', to: '2026-10-20' }];
+  await open(anAccount({ kind: 'loan', product: 'overdraft', linkId: null, debt, holes }));
+  await screen.findByText(/^Some transactions are missing from Oct 2.* to Oct 20/);
+  expect(screen.queryByText(/limit/i)).toBeNull();
+});
+
+test('an account that was joined can be taken apart', async () => {
+  const { client } = await open(anAccount({ isJoined: true }));
+  client.reply('DELETE /accounts/:id/pairing', { ok: true });
+  fireEvent.press(await screen.findByRole('button', { name: 'These are not one account' }));
+  await advance(100);
+  expect(client.requests('DELETE /accounts/:id/pairing')).toHaveLength(1);
+});
+
 test('rows appear as their history arrives', async () => {
   const history = { status: 'fetching', percent: 0, transactionCount: 0 } as const;
   const { client } = await open(anAccount({ history }), []);

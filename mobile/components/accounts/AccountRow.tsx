@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
 import { AccountMarks } from './AccountMarks';
-import { balanceLines, hasBalance } from './amounts';
+import { balanceLines, debtWithTerms, hasBalance } from './amounts';
 import { accountText } from './words';
 
 const KIND_LOOKS: Record<AccountKind, { icon: IconName; tone: Tone }> = {
@@ -38,7 +38,8 @@ const PRODUCT_ICONS: Partial<Record<AccountProduct, IconName>> = {
 function useNote(account: Account): string | undefined {
   const text = useText(accountText);
   const format = useFormat();
-  const { product, instalments, debt, rate } = account;
+  const { product, instalments, rate } = account;
+  const debt = debtWithTerms(account);
   if (instalments) {
     return text.paidOf(instalments.paid, instalments.total, product === 'weekly_savings');
   }

@@ -20,8 +20,10 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { useExcludeAccountMutation } from '@/services/api/accounts';
 import { institutionNameIn } from '@/utils/institution';
 import { AccountMarks } from './AccountMarks';
-import { balanceLines, hasBalance } from './amounts';
+import { balanceLines, debtWithTerms, hasBalance } from './amounts';
+import { Holes } from './Holes';
 import { ProductProgress } from './ProductProgress';
+import { TakeApart } from './TakeApart';
 import { accountText } from './words';
 
 function Balance({ account }: { account: Account }): ReactElement {
@@ -50,7 +52,8 @@ function Balance({ account }: { account: Account }): ReactElement {
 function Facts({ account }: { account: Account }): ReactElement | null {
   const text = useText(accountText);
   const format = useFormat();
-  const { rate, debt, product, openedOn, maturesOn } = account;
+  const { rate, product, openedOn, maturesOn } = account;
+  const debt = debtWithTerms(account);
   const covered = useCoveredDays(account.covered);
   if (rate === null && !debt && !openedOn && !maturesOn && !covered) return null;
   return (
@@ -134,6 +137,7 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
       )}
       {isKnown && <ProductProgress account={account} />}
       <Facts account={account} />
+      {account.holes && <Holes holes={account.holes} />}
       {isKnown && kind === 'loan' && (
         <Button
           variant="secondary"
@@ -143,6 +147,7 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
         />
       )}
       {(canExclude || account.excluded) && <Exclusion account={account} />}
+      {account.isJoined && <TakeApart id={account.id} />}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
+import { debtWithTerms } from './amounts';
 import { accountText } from './words';
 
 const WEEKS_IN_A_ROW = 13;
@@ -45,7 +46,9 @@ interface Progress {
   tone: Tone;
 }
 
-function useProgress({ product, instalments, debt }: Account): Progress | undefined {
+function useProgress(account: Account): Progress | undefined {
+  const { product, instalments } = account;
+  const debt = debtWithTerms(account);
   const text = useText(accountText);
   const format = useFormat();
   if (instalments) {

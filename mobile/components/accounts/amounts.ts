@@ -13,3 +13,8 @@ export function balanceLines({ balance, foreignBalances }: Account, language: La
 export function hasBalance({ state, balance }: Account): boolean {
   return balance !== null && (state === 'active' || state === 'failed');
 }
+
+/** A file shows what is drawn of an overdraft, and never its limit. */
+export function debtWithTerms({ debt, product, linkId }: Account): Account['debt'] {
+  return product === 'overdraft' && linkId === null ? null : debt;
+}

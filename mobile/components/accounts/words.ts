@@ -74,6 +74,11 @@ export const accountText = defineText({
     noRows: (month: string) => `${month}에는 거래가 없어요`,
     notCovered: (month: string) => `${month} 내역은 가져오지 않았어요`,
     covered: (stretches: string) => `가져온 기간: ${stretches}`,
+    holes: (stretches: string) =>
+      `${stretches} 내역에 빠진 거래가 있어요. 조건 없이 전체 내역을 받아 다시 가져와 주세요.`,
+    addFile: '파일 가져오기',
+    joined: '여러 곳에서 가져온 내용을 한 계좌로 합쳤어요.',
+    takeApart: '같은 계좌가 아니에요',
     stretch: (from: string, to: string) => `${from} ~ ${to}`,
     seeMonth: (month: string) => `${month} 보기`,
     seeLoans: '대출 관리에서 보기',
@@ -149,6 +154,11 @@ export const accountText = defineText({
     noRows: (month) => `No transactions in ${month}`,
     notCovered: (month) => `We have no history for ${month}`,
     covered: (stretches) => `History covers ${stretches}`,
+    holes: (stretches) =>
+      `Some transactions are missing from ${stretches}. Export those days with no filter and import them.`,
+    addFile: 'Import files',
+    joined: 'We joined what several sources say into this one account.',
+    takeApart: 'These are not one account',
     stretch: (from, to) => `${from} to ${to}`,
     seeMonth: (month) => `See ${month}`,
     seeLoans: 'Open in Loan manager',

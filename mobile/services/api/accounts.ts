@@ -33,6 +33,9 @@ export const accountsApi = api.injectEndpoints({
     deleteTypedAccount: routeMutation(build, 'DELETE /accounts/:id', {
       invalidatesTags: ['Assets'],
     }),
+    takeAccountApart: routeMutation(build, 'DELETE /accounts/:id/pairing', {
+      invalidatesTags: ['Assets'],
+    }),
     answerPairing: routeMutation(build, 'PUT /accounts/pairing', { invalidatesTags: ['Assets'] }),
   }),
 });
@@ -46,4 +49,5 @@ export const {
   useChangeAccountMutation,
   useDeleteTypedAccountMutation,
   useAnswerPairingMutation,
+  useTakeAccountApartMutation,
 } = accountsApi;

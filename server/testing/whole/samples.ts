@@ -87,6 +87,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'PUT /accounts/pairing': { body: { firstId: ids.account, secondId: ids.card, isSame: false } },
     'GET /accounts/:id': of(ids.account),
     'PATCH /accounts/:id': { ...of(ids.account), body: { excluded: false } },
+    'DELETE /accounts/:id/pairing': of(ids.account),
     'GET /accounts/:id/transactions': of(ids.account),
     'POST /accounts': { body: TYPED_ACCOUNT },
     'PUT /accounts/:id': { ...of(ids.typedAccount), body: TYPED_ACCOUNT },

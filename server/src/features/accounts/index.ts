@@ -1,5 +1,5 @@
 import { defineFeature } from '../../platform/feature';
-import { excludeAccount, pairAccounts } from './edit';
+import { excludeAccount, pairAccounts, unpairAccount } from './edit';
 import { getAccount, listAccounts, listTransactions } from './read';
 import { deleteAccount, saveAccount } from './typed';
 
@@ -13,6 +13,7 @@ export const accountsFeature = defineFeature({
     'DELETE /accounts/:id': (call, { params }) => deleteAccount(call, params.id),
     'PATCH /accounts/:id': (call, { params, body }) =>
       excludeAccount(call, params.id, body.excluded),
+    'DELETE /accounts/:id/pairing': (call, { params }) => unpairAccount(call, params.id),
     'GET /accounts/:id/transactions': listTransactions,
   },
   preloadSummaries: ['GET /accounts', 'GET /accounts/:id'],

@@ -43,7 +43,7 @@ function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
   return joinPeriods(
     card.holdings.flatMap((holding) => {
       const { source, state, asOf, covered, history } = holding;
-      if (holding.hasMissingRows || history.status !== 'complete') return [];
+      if (holding.holes || history.status !== 'complete') return [];
       if (source !== 'link') return covered ?? [];
       const goesOn = reachesToday(holding, isLinkActive);
       const read = covered ? [{ ...covered, to: goesOn ? today : addDays(covered.to, -1) }] : [];

@@ -144,3 +144,27 @@ test('a balance below zero is a debt until a later file shows it repaid, in eith
   await upload('2026-11-01 09:00:00,입금,800000,300000,일반입금,월급,');
   expect((await owner.call('GET /loans')).items).toEqual([]);
 });
+
+test("a filtered file leaves holes until a whole one fills them, and its balance is its last row's", async () => {
+  const owner = await harness.newMember();
+  const upload = (lastDay, ...rows) => {
+    const top = `카카오뱅크 거래내역\n조회기간,2026.10.01 - ${lastDay}\n계좌번호,****-**-***4072`;
+    const csv = [top, '거래일시,구분,거래금액,거래 후 잔액,거래구분,내용,메모', ...rows].join('\n');
+    return owner.call('POST /imports', { body: { fileName: 'a.csv', file: base64(csv) } });
+  };
+  const [paid, rent, paidAgain, spent] = [
+    '2026-10-02 09:00:00,입금,900,1000,일반입금,용돈,',
+    '2026-10-05 09:00:00,출금,-600,400,일반이체,월세,',
+    '2026-10-20 09:00:00,입금,900,1300,일반입금,용돈,',
+    '2026-10-25 09:00:00,출금,-1000,300,일반이체,회비,',
+  ];
+  const params = { id: (await upload('2026.10.31', paid, paidAgain)).accounts[0].id };
+  expect((await owner.call('GET /accounts/:id', { params })).holes).toEqual([
+    { from: '2026-10-02', to: '2026-10-20' },
+  ]);
+  await upload('2026.10.28', paid, rent, paidAgain, spent);
+  expect(await owner.call('GET /accounts/:id', { params })).toMatchObject({
+    holes: [],
+    balance: 300,
+  });
+});

@@ -35,7 +35,10 @@ export function contentsOf({ holdings, loans }: Statement, placements: Placement
     if (!placement) throw new Error('The ledger gave a holding no place.');
     const { accountId: id, isNewAccount: isNew, added } = placement;
     const held = { id, name: facts.name, last4, isNew, rows: entries.length, added };
+    const twin = contents.accounts.find((account) => account.id === id);
     if (facts.type === 'card') contents.cards.push(held);
+    // Another app's rows may have been placed with an asset that it lists before them.
+    else if (twin) Object.assign(twin, { rows: twin.rows + held.rows, added: twin.added + added });
     else
       contents.accounts.push({
         ...held,

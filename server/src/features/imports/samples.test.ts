@@ -51,7 +51,8 @@ test('an overlapping period adds only what is new, and undoing it brings back th
 test("Banksalad's score, loans and assets reach Home, and go when it is undone", async () => {
   const member = await harness.newOwner();
   const known = expectedOf('banksalad.zip');
-  const { id } = await importSample(member, known.file);
+  const { id, accounts: found } = await importSample(member, known.file);
+  expect(found).toHaveLength(known.assetCount);
   const { credit, assets } = await member.call('GET /home');
   expect(credit.latest.score).toBe(known.score);
   expect(assets).toMatchObject({
@@ -60,7 +61,7 @@ test("Banksalad's score, loans and assets reach Home, and go when it is undone",
   });
   expect((await member.call('GET /loans')).items).toMatchObject(known.loans);
   const accounts = (await member.call('GET /accounts')).items;
-  expect(accounts.filter(({ balance }) => balance !== null)).toHaveLength(known.assetCount);
+  expect(accounts).toHaveLength(known.assetCount);
 
   await member.call('DELETE /imports/:id', { params: { id } });
   expect(await member.call('GET /home')).toMatchObject({ credit: { latest: null }, assets: null });
@@ -78,9 +79,30 @@ test.each([
   for (const name of names) added += (await importSample(member, name)).added;
   expect(added).toBe(bankRows + known.rows - known[figure]);
   const { items } = await member.call('GET /accounts');
-  expect(items.filter(({ balance }) => balance !== null)).toHaveLength(known.assetCount);
+  expect(items).toHaveLength(known.assetCount);
   const period = { from: '2025-12-31', to: '2026-12-31' };
   expect(await spentIn(member, period)).toBe(known.spending);
+});
+
+test('accounts that the ledger joined can be taken apart, and joined again', async () => {
+  const member = await harness.newOwner();
+  const params = { id: (await importSample(member, 'kakaobank.xlsx')).accounts[0].id };
+  await importSample(member, 'banksalad.zip');
+  const joined = await member.call('GET /accounts');
+  expect(await member.call('GET /accounts/:id', { params })).toMatchObject({ isJoined: true });
+
+  await member.call('DELETE /accounts/:id/pairing', { params });
+  await importSample(member, 'kakaobank-plain.xlsx');
+  const { items, questions } = await member.call('GET /accounts');
+  expect(items).toHaveLength(joined.items.length + 1);
+  expect(questions).toHaveLength(1);
+  const [{ first, second }] = questions;
+  const body = { firstId: first.id, secondId: second.id, isSame: true };
+  await member.call('PUT /accounts/pairing', { body });
+  expect(await member.call('GET /accounts')).toMatchObject({
+    totals: joined.totals,
+    questions: [],
+  });
 });
 
 test('files that are previewed together count an overlap once, and nothing is stored', async () => {

@@ -46,10 +46,8 @@ export async function storeFile(
   file: ReadFile,
 ): Promise<ImportOutcome> {
   const { statement } = file;
-  const { kind, asOf, findings } = statement;
+  const { kind, asOf, holdings } = statement;
   const id = newId();
-  const hasMissingRows = findings.some((finding) => finding.kind === 'balance_gap');
-  const holdings = statement.holdings.map((holding) => ({ ...holding, hasMissingRows }));
   const placements = await addSource(context, tx, member, { id, kind, asOf }, holdings);
   await storeCredit(context, tx, member, id, statement);
   await reportOverdrafts(context, tx, member);

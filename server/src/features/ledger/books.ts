@@ -39,6 +39,11 @@ export function linkedHolding({ holdings }: Book): StoredHolding | undefined {
   return holdings.find(({ source }) => source === 'link');
 }
 
+/** One for each account that was joined in it. */
+export function keysOf({ holdings }: Book): string[] {
+  return [...new Set(holdings.map(({ key }) => key))];
+}
+
 export function isLive({ state }: Pick<Book, 'state'>): boolean {
   return state === 'active' || state === 'failed';
 }

@@ -185,13 +185,15 @@ const pairings = defineExport({
   async rows({ context, member }) {
     const holdings = (await loadLedger(context.db, member)).books.flatMap((book) => book.holdings);
     const { answers } = await loadPairings(context.db, member);
-    return answers.filter(({ isSame }) => isSame !== null).map(({ keys, isSame }) => ({
-      isSame,
-      between: keys.map((key) => {
-        const holding = holdings.find((each) => each.key === key);
-        return holding ? { accountId: holding.account?.id, name: holding.facts.name } : null;
-      }),
-    }));
+    return answers
+      .filter(({ isSame }) => isSame !== null)
+      .map(({ keys, isSame }) => ({
+        isSame,
+        between: keys.map((key) => {
+          const holding = holdings.find((each) => each.key === key);
+          return holding ? { accountId: holding.account?.id, name: holding.facts.name } : null;
+        }),
+      }));
   },
 });
 

@@ -7,7 +7,7 @@ export { removeTyped, saveTyped } from './sources/typed';
 export { addSource, type FiledHolding, putSource, removeSources } from './sources/write';
 
 // For the member's edits.
-export { answerPairing, openQuestions, setExcluded } from './accounts/edits';
+export { answerPairing, openQuestions, setExcluded, takeApart } from './accounts/edits';
 export { loadTargets, removeTarget, saveTarget } from './accounts/targets-repository';
 
 // For readers.

@@ -48,7 +48,7 @@ export const ledgerAccounts = pgTable(
 
 export interface HoldingRecord extends Pick<
   SourcedHolding,
-  'key' | 'institutionId' | 'last4' | 'facts' | 'opening' | 'hasPurchases'
+  'key' | 'institutionId' | 'last4' | 'facts' | 'opening' | 'hasPurchases' | 'holes'
 > {
   /** Its days hold an issuer's events, and not finished rows. */
   hasEvents?: boolean;
@@ -56,8 +56,6 @@ export interface HoldingRecord extends Pick<
   hidesText?: boolean;
   /** Its link goes on without it, until the member signs in to this business again. */
   needsSignIn?: boolean;
-  /** Its balances do not chain, so some rows of the days that it covers are missing. */
-  hasMissingRows?: boolean;
 }
 
 /** What one source says of one account. Sources never overwrite each other, so each can be undone. */

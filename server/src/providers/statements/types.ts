@@ -19,6 +19,8 @@ export interface StatementHolding extends Pick<
   key: string | null;
   /** Newest first. */
   entries: Entry[];
+  /** Where its balances do not chain, if anywhere. */
+  holes?: Period[] | undefined;
 }
 
 export interface StatementLoan {

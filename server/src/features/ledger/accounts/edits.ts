@@ -6,7 +6,7 @@ import type { Db } from '../../../platform/db/database';
 import { AppError } from '../../../platform/errors';
 import type { Account } from '../../../platform/members/member';
 import { refreshSummary } from '../../../platform/summaries';
-import type { Book, Ledger } from '../books';
+import { type Book, keysOf, type Ledger } from '../books';
 import { assetsSummary } from '../summary';
 import { toPairingSide } from './present';
 import { regroup } from './regroup';
@@ -50,12 +50,25 @@ export async function answerPairing(
 ): Promise<void> {
   if (first === second || (isSame && mustStayApart(first.holdings, second.holdings)))
     throw new AppError('accounts_cannot_pair');
-  const keysOf = ({ holdings }: Book): string[] => [...new Set(holdings.map(({ key }) => key))];
   const answers = keysOf(first).flatMap((one) =>
     keysOf(second).map((other): Pairing => ({
       keys: one < other ? [one, other] : [other, one],
       isSame,
     })),
+  );
+  await regroup(context, tx, member, { answers });
+}
+
+/** Splits an account into those that were joined in it, and asks the member about each pair. */
+export async function takeApart(
+  context: Context,
+  tx: Db,
+  member: Account,
+  book: Book,
+): Promise<void> {
+  const keys = keysOf(book).sort();
+  const answers = keys.flatMap((one, at) =>
+    keys.slice(at + 1).map((other): Pairing => ({ keys: [one, other], isSame: null })),
   );
   await regroup(context, tx, member, { answers });
 }

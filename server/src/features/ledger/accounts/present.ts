@@ -2,9 +2,10 @@ import type { Account, HistoryProgress, PairingSide } from '@csf/contract/accoun
 import type { ListedCard } from '@csf/contract/cards/held-card';
 import type { Freshness, Gap } from '@csf/contract/freshness/schemas';
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { holesIn } from '@csf/contract/ledger/merge-holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { payableDueDate } from '@csf/contract/loans/overdue';
-import { type Book, isLive, type Ledger, linkedHolding } from '../books';
+import { type Book, isLive, keysOf, type Ledger, linkedHolding } from '../books';
 import type { Source } from '../sources/repository';
 
 const EMPTIED = { balance: 0, foreignBalances: [], debt: null };
@@ -60,6 +61,8 @@ export function asAccount(ledger: Ledger, book: Book, now: Date): Account[] {
       state,
       history: historyOf(book),
       covered,
+      holes: holesIn(holdings),
+      isJoined: keysOf(book).length > 1,
       sources: holdings.map(({ sourceId, source }) => ({ id: sourceId, kind: source })),
       freshness: freshnessOf(ledger, book, now),
     },

@@ -112,11 +112,14 @@ export async function regroup(
     });
     moves.push(...moved.map((holding) => ({ holdingId: holding.id, accountId: id })));
     await carryTarget(tx, member, id, former);
+    let repeated = repeats.inAll - repeats.before;
     for (const holding of group.filter(isNewcomer)) {
+      const added = Math.max(0, holding.history.transactionCount - repeated);
+      repeated -= holding.history.transactionCount - added;
       placements.set(holding.id, {
         accountId: id,
         isNewAccount: group.every(isNewcomer),
-        added: holding.history.transactionCount - (repeats.inAll - repeats.before),
+        added,
       });
     }
   }

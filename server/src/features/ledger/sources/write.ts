@@ -1,8 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@csf/contract/group-by';
-import { type Entry, WON } from '@csf/contract/ledger/entries';
+import { type Entry, type Period, WON } from '@csf/contract/ledger/entries';
 import type { Holding } from '@csf/contract/ledger/holdings';
 import { settleRefunds } from '@csf/contract/ledger/refunds';
+import { seoulInstant } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
@@ -29,7 +30,7 @@ export interface FiledHolding extends Pick<
   /** Null when the file gives no way to tell, so that its rows or the member must. */
   key: string | null;
   entries: Entry[];
-  hasMissingRows?: boolean;
+  holes?: Period[] | undefined;
 }
 
 /** Replaces what a source says, and gives each holding's place by its id. Lock the member first. */
@@ -72,6 +73,12 @@ function openingOf(oldest: Entry | undefined): number | null {
     : null;
 }
 
+/** A filtered file may lack its latest rows too, so its balance is no newer than the last it has. */
+function lastRowTime([newest]: Entry[], asOf: string): string {
+  const at = newest ? seoulInstant(newest.day, newest.time).toISOString() : asOf;
+  return at < asOf ? at : asOf;
+}
+
 /** Stores a file whole, as of the end of the last day that it covers. The reply is in its order. */
 export async function addSource(
   context: Context,
@@ -81,7 +88,7 @@ export async function addSource(
   filed: readonly FiledHolding[],
 ): Promise<Placement[]> {
   const holdings: NewHolding[] = [];
-  for (const { key, entries, institutionId, last4, facts, covered, hasMissingRows } of filed) {
+  for (const { key, entries, institutionId, last4, facts, covered, holes } of filed) {
     const holdingId = newId();
     await storeEntries(tx, member, holdingId, entries);
     holdings.push({
@@ -91,12 +98,12 @@ export async function addSource(
       last4,
       facts,
       state: 'active',
-      asOf,
+      asOf: holes ? lastRowTime(entries, asOf) : asOf,
       covered,
       history: { status: 'complete', percent: 100, transactionCount: entries.length },
       opening: openingOf(entries.at(-1)),
       hasPurchases: entries.some(({ purpose }) => purpose === 'purchase'),
-      hasMissingRows,
+      holes,
     });
   }
   const source = { id, kind, institutionId: null, feed: null };

@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 import { findInstitution } from '@csf/contract/institutions/directory';
 import type { Entry } from '@csf/contract/ledger/entries';
+import { joinPeriods } from '@csf/contract/ledger/merge-holdings';
 import { coveredBy, spanOf } from '../contents';
 import { accountFacts, formOfName, masked } from '../facts';
 import { newestFirst } from '../order';
 import type { StatementHolding } from '../types';
 import { readBankRows } from './bank-rows';
-import { balanceGaps, totalsFindings } from './findings';
+import { balanceGaps, MOST_GAPS, totalsFindings } from './findings';
 import type { Part, Source } from './source';
 import type { Table } from './table';
 
@@ -55,6 +56,7 @@ function readAccount(number: string | undefined, pages: Table[], source: Source)
     remarks.find((remark) => remark.product)?.product ??
     `${findInstitution(institutionId)?.name} ${product}`;
   const last4 = /\d{4}$/.exec(number ?? '')?.[0] ?? null;
+  const gaps = balanceGaps(entries);
   const holding: StatementHolding = {
     key: number ? keyOf(institutionId, number) : null,
     institutionId,
@@ -67,8 +69,9 @@ function readAccount(number: string | undefined, pages: Table[], source: Source)
     }),
     covered: coveredBy(entries, spanOf(remarks.map(({ period }) => period)), lastDay),
     entries,
+    holes: gaps.length > 0 ? joinPeriods(gaps) : undefined,
   };
-  return { holdings: [holding], findings: [...totalsFindings(read), ...balanceGaps(entries)] };
+  return { holdings: [holding], findings: [...totalsFindings(read), ...gaps.slice(0, MOST_GAPS)] };
 }
 
 export function readAccounts(tables: Table[], source: Source): Part[] {

@@ -4,18 +4,19 @@ import { readWon } from '../cells/amounts';
 import { wordOf } from '../cells/text';
 import { cellOf, type Table } from './table';
 
-const MOST_GAPS = 50;
+export const MOST_GAPS = 50;
 
 interface Page {
   table: Table;
   entries: Entry[];
 }
 
+type BalanceGap = Extract<Finding, { kind: 'balance_gap' }>;
 type Figure = 'count' | 'in' | 'out' | 'net';
 
 /** Where the balance moved by more than the rows say, as it does in a filtered export. */
-export function balanceGaps(newestFirst: Entry[]): Finding[] {
-  const gaps: Finding[] = [];
+export function balanceGaps(newestFirst: Entry[]): BalanceGap[] {
+  const gaps: BalanceGap[] = [];
   let expected: { balance: number; day: string } | undefined;
   for (const { day, amount, balance } of newestFirst) {
     if (balance !== undefined) {
@@ -30,7 +31,7 @@ export function balanceGaps(newestFirst: Entry[]): Finding[] {
     }
     if (expected) expected.balance -= amount;
   }
-  return gaps.slice(0, MOST_GAPS);
+  return gaps;
 }
 
 function figuresOf(entries: Entry[]): Record<Figure, number> {
