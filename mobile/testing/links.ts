@@ -35,6 +35,25 @@ export function anAccount(changes: Partial<Account> = {}): Account {
   };
 }
 
+export function aTypedAccount(changes: Partial<Account> = {}): Account {
+  return anAccount({
+    id: 'typed-1',
+    linkId: null,
+    institutionId: null,
+    kind: 'property',
+    product: 'other',
+    name: '전세 보증금',
+    maskedNumber: '',
+    balance: 150_000_000,
+    rate: null,
+    openedOn: null,
+    covered: [],
+    sources: [{ id: 'typed', kind: 'typed' }],
+    freshness: { sources: ['typed'], asOf: NOW, gaps: [] },
+    ...changes,
+  });
+}
+
 export function aLink(changes: Partial<LinkDetail> = {}): LinkDetail {
   const { institutionId = 'kakaobank' } = changes;
   const institution = findInstitution(institutionId);

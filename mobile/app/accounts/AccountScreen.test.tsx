@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { anAccount, aTransaction } from '@/testing/links';
+import { anAccount, aTransaction, aTypedAccount } from '@/testing/links';
 import { advance, renderScreen } from '@/testing/render';
 
 const HISTORY = 'GET /accounts/:id/transactions';
@@ -78,4 +78,42 @@ test.each([
   const debt = { principal: 10_000_000, outstanding: 4_000_000, nextDueDate: null };
   await open(anAccount({ kind: 'loan', product, debt, balance: 4_000_000 }));
   expect(await screen.findByText(words)).toBeTruthy();
+});
+
+const UNTIL_OCTOBER = { openedOn: null, covered: [{ from: '2026-10-03', to: '2026-10-28' }] };
+const OCTOBER_28 = '2026-10-28T03:00:00.000Z';
+
+test("an account from a file opens on its last month, not the device's, with a row's note", async () => {
+  const freshness = { sources: ['file' as const], asOf: OCTOBER_28, gaps: [] };
+  const account = anAccount({ ...UNTIL_OCTOBER, linkId: null, freshness });
+  const { client } = await open(account, [aTransaction({ note: '생일 선물' })]);
+  expect(await screen.findByText('생일 선물')).toBeOnTheScreen();
+  expect(client.requests(HISTORY).map(({ query }) => query?.month)).toEqual(['2026-10']);
+  expect(screen.getByText('2 months old')).toBeOnTheScreen();
+});
+
+test("an expired link's account is dated, never calls an unread month empty, and reconnects", async () => {
+  const gaps = [{ kind: 'expired' as const, linkId: 'link-kakaobank', institutionId: 'kakaobank' }];
+  const freshness = { sources: ['link' as const], asOf: OCTOBER_28, gaps };
+  const { currentRoute } = await open(anAccount({ ...UNTIL_OCTOBER, freshness }), []);
+  expect(await screen.findByText('Linked · as of Oct 28, 2026')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
+  expect(await screen.findByText('We have no history for Sep 2026')).toBeOnTheScreen();
+  expect(screen.getAllByText('History covers Oct 3, 2026 to Oct 28, 2026')).not.toHaveLength(0);
+  fireEvent.press(screen.getByRole('button', { name: 'Reconnect' }));
+  await advance(0);
+  expect(currentRoute()).toMatchObject({ name: 'LinkConsent', params: { institutions: 'kakaobank' } });
+});
+
+test('a typed asset has no history, and its amount is changed as people type it', async () => {
+  const client = new FakeClient().reply('PUT /accounts/:id', aTypedAccount());
+  await open(aTypedAccount(), [], client);
+  fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+  fireEvent.changeText(await screen.findByDisplayValue('150,000,000'), '2억');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await advance(100);
+  expect(client.requests('PUT /accounts/:id')).toMatchObject([
+    { body: { name: '전세 보증금', kind: 'property', balance: 200_000_000, institutionId: null } },
+  ]);
+  expect(client.requests(HISTORY)).toEqual([]);
 });

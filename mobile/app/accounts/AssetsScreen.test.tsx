@@ -1,7 +1,9 @@
 import type { Account } from '@csf/contract/accounts/schemas';
-import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReplyOf } from '@csf/contract/client';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AssetTotalsCard } from '@/components/accounts/AssetTotalsCard';
-import { aLink, anAccount, someTotals, withLinks } from '@/testing/links';
+import { aLoan } from '@/testing/fixtures';
+import { aLink, anAccount, aTypedAccount, JUST_SYNCED, someTotals, withLinks } from '@/testing/links';
 import { advance, renderComponent, renderScreen } from '@/testing/render';
 
 const YESTERDAY = '2027-01-05T03:00:00.000Z';
@@ -84,4 +86,66 @@ test.each([
   await advance(0);
   expect(await row(assets ? 'See all' : 'Link accounts')).toBeEnabled();
   expect(client.requests('POST /links/sync')).toHaveLength(refreshes);
+});
+
+function holding(changes: Partial<ReplyOf<'GET /accounts'>>) {
+  const totals = someTotals({ linkCount: 0, lastSyncAt: null });
+  const reply = { items: [], nextCursor: null, otherLoans: [], questions: [], totals, ...changes };
+  return withLinks([]).reply('GET /accounts', reply);
+}
+
+test('files, typed assets and debts with no account stand under their institution, dated', async () => {
+  const freshness = { sources: ['file' as const], asOf: '2026-11-05T03:00:00.000Z', gaps: [] };
+  const items = [anAccount({ linkId: null, freshness }), aTypedAccount()];
+  const otherLoans = [aLoan({ name: '비상금대출', institutionId: 'kakaobank' })];
+  await renderScreen('Assets', { client: holding({ items, otherLoans }) });
+  const bank = within(await screen.findByLabelText('KakaoBank'));
+  expect(bank.getByRole('button', { name: /입출금통장/ })).toHaveTextContent(/File · as of Nov 5, 20262 months old/);
+  expect(bank.getByRole('button', { name: /비상금대출/ })).toHaveTextContent(/Bureau · as of/);
+  expect(screen.getByLabelText('Other assets and loans')).toHaveTextContent(/전세 보증금Typed by you/);
+});
+
+test('pairing questions are asked one at a time', async () => {
+  const side = (id: string) => ({ ...anAccount({ id, name: id }), type: 'account' as const, source: 'file' as const, asOf: YESTERDAY });
+  const questions = [
+    { first: side('one'), second: side('two') },
+    { first: side('three'), second: side('four') },
+  ];
+  const client = holding({ questions }).handle('PUT /accounts/pairing', () => {
+    client.reply('GET /accounts', { items: [], nextCursor: null, otherLoans: [], totals: someTotals(), questions: questions.slice(1) });
+    return { ok: true };
+  });
+  await renderScreen('Assets', { client });
+  await screen.findByText('two');
+  expect(screen.queryByText('four')).toBeNull();
+  fireEvent.press(await row('The same'));
+  await screen.findByText('four');
+  expect(await row('Different')).toBeEnabled();
+  expect(client.requests('PUT /accounts/pairing')).toMatchObject([
+    { body: { firstId: 'one', secondId: 'two', isSame: true } },
+  ]);
+});
+
+test('with debts and no account, Home claims no holdings and still offers to link', async () => {
+  const owing = { deposit: 0, loan: 9_000_000, netWorth: -9_000_000, accountCount: 0 };
+  await renderComponent(<AssetTotalsCard assets={someTotals(owing)} />);
+  expect(screen.getByText('₩9 million')).toBeOnTheScreen();
+  expect(screen.queryByText(/₩0|Net worth/)).toBeNull();
+  expect(await row('Link accounts')).toBeEnabled();
+});
+
+test('a debt is no part of the bar of what is held', async () => {
+  await renderComponent(<AssetTotalsCard assets={someTotals({ loan: 9_000_000 })} />);
+  expect(screen.getByTestId('held-bar', { includeHiddenElements: true }).children).toHaveLength(1);
+});
+
+test.each([
+  [0, 'Not known yet'],
+  [5_000_000, 'At least ₩5,000,000'],
+])('%i of loans beside one that could not be read is shown as %j', async (loan, words) => {
+  const gaps = [{ kind: 'unread' as const, linkId: 'link-1', institutionId: 'k-bank' }];
+  const totals = someTotals({ loan, loanCoverage: 'partial', freshness: { ...JUST_SYNCED, gaps } });
+  await renderComponent(<AssetTotalsCard assets={totals} />);
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.getByText(/^Incomplete/)).toBeOnTheScreen();
 });

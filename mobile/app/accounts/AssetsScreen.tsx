@@ -78,7 +78,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
                 <Totals
                   totals={totals}
                   isRefreshing={isRefreshing}
-                  renew={{ link: refreshAll }}
+                  renew={{ link: refreshAll, typed: null }}
                   brief="gaps"
                 />
                 {totals.accountCount === 0 && <AccountsInvitation />}

@@ -1,6 +1,7 @@
 import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import { targetProgress } from '@csf/contract/cards/spending';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, RefreshControl } from 'react-native';
 import { FakeClient } from '@/testing/fake-client';
 import { JUST_SYNCED } from '@/testing/links';
 import { advance, renderScreen } from '@/testing/render';
@@ -147,7 +148,8 @@ test('a history that is arriving fills in by itself, and then the asking stops',
 });
 
 test('an expired link offers to reconnect', async () => {
-  const client = clientWith({ linkStatus: 'expired' });
+  const gaps = [{ kind: 'expired' as const, linkId: 'link-1', institutionId: 'kakaobank' }];
+  const client = clientWith({ linkStatus: 'expired', freshness: { ...JUST_SYNCED, gaps } });
   const { currentRoute } = await renderScreen('Spending', { client });
   await press('Reconnect');
   expect(currentRoute()).toMatchObject({
@@ -170,4 +172,52 @@ test('a member with no cards is led to link one', async () => {
   const { currentRoute } = await renderScreen('Spending', { client, language: 'ko' });
   await press('카드 연결하기');
   expect(currentRoute()?.name).toBe('LinkInstitution');
+});
+
+test('opening and pulling ask the issuer, and the total has its time', async () => {
+  const freshness = { ...JUST_SYNCED, asOf: '2027-01-05T03:00:00.000Z' };
+  const client = clientWith({ freshness }).reply('POST /links/sync', { items: [], nextCursor: null });
+  await renderScreen('Spending', { client });
+  await advance(100);
+  expect(await screen.findByText('Linked · as of Jan 5, 12:00')).toBeOnTheScreen();
+  expect(client.requests('POST /links/sync')).toHaveLength(1);
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advance(100);
+  expect(client.requests('POST /links/sync')).toHaveLength(2);
+});
+
+test('files that end in December open there, and January is not called ₩0', async () => {
+  const filed: Card = {
+    ...card,
+    linkId: null,
+    linkStatus: null,
+    covered: [{ from: '2026-12-01', to: '2026-12-20' }],
+    freshness: { sources: ['file'], asOf: '2026-12-20T14:59:59.000Z', gaps: [] },
+  };
+  const client = clientWith({}, []).handle('GET /cards', ({ query }) => {
+    const spent = query?.month ? 150_000 : 0;
+    const month = query?.month ?? '2027-01';
+    return aMonth({ items: [{ ...filed, spent }], month, spent, coverage: 'partial' });
+  });
+  await renderScreen('Spending', { client });
+  expect(await screen.findByText('Spent in Dec')).toBeOnTheScreen();
+  await press('Next month');
+  expect(await screen.findByText('History covers Dec 1, 2026 to Dec 20, 2026')).toBeOnTheScreen();
+  expect(screen.queryByText('₩0')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Import a newer file' })).toBeEnabled();
+});
+
+test('two cards of one name are told apart by their endings', async () => {
+  const twin = { ...card, id: 'card-2', maskedNumber: '536510******9876' };
+  await renderScreen('Spending', { client: clientWith().reply('GET /cards', aMonth({ items: [card, twin] })) });
+  expect(await screen.findByText('KakaoBank · Debit · 9876')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Set a target, 체크카드 (1234)' })).toBeEnabled();
+});
+
+test('another month starts a new list, at its top', async () => {
+  await renderScreen('Spending', { client: clientWith() });
+  await screen.findByText('스타벅스');
+  const before: unknown = screen.UNSAFE_getByType(FlatList).instance;
+  await press('Previous month');
+  expect(screen.UNSAFE_getByType(FlatList).instance === before).toBe(false);
 });

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { MonthStepper } from '@/components/base/MonthStepper';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
-import { CardList } from '@/components/cards/CardList';
-import { CoverageNotice } from '@/components/cards/CoverageNotice';
 import { DayCard } from '@/components/cards/DayCard';
-import { MonthTotalCard } from '@/components/cards/MonthTotalCard';
+import { MonthOverview } from '@/components/cards/MonthOverview';
 import { NoCards } from '@/components/cards/NoCards';
 import { TransactionsHeader } from '@/components/cards/TransactionsHeader';
 import { cardsText } from '@/components/cards/words';
@@ -14,13 +12,15 @@ import { useText } from '@/hooks/useText';
 
 export function SpendingScreen(): ReactElement {
   const text = useText(cardsText);
-  const { cards, transactions, days, stepper, cardId, chooseCard, refresh } = useSpending();
+  const spending = useSpending();
+  const { cards, transactions, days, stepper, cardId, chooseCard, chooseMonth, refresh } = spending;
   return (
     <Page
       title={text.title}
-      below={stepper && <MonthStepper {...stepper} />}
+      below={stepper && <MonthStepper {...stepper} onChange={chooseMonth} />}
       query={cards}
       onRefresh={refresh}
+      scrollKey={stepper?.month}
       list={{
         items: days,
         keyOf: ({ day }) => day,
@@ -33,19 +33,22 @@ export function SpendingScreen(): ReactElement {
           month.items.length === 0 ? (
             <NoCards />
           ) : (
-            <>
-              <CoverageNotice coverage={month.coverage} />
-              <MonthTotalCard {...month} />
-              <CardList cards={month.items} />
+            <MonthOverview
+              reply={month}
+              isRefreshing={spending.isRefreshing}
+              onRefresh={refresh}
+              onChooseMonth={chooseMonth}
+            >
               <TransactionsHeader
                 cards={month.items}
+                month={month.month}
                 cardId={cardId}
                 onChoose={chooseCard}
                 isEmpty={transactions.currentData !== undefined && days.length === 0}
               />
               {/* The rows themselves are the page's list. */}
               <QueryState query={transactions}>{() => null}</QueryState>
-            </>
+            </MonthOverview>
           )
         }
       </QueryState>

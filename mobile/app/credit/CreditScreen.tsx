@@ -46,8 +46,7 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
             <WatchCard watch={detail.watch} />
             {detail.ownScores.length > 0 && <OwnScoresCard scores={detail.ownScores} />}
             <HeldLoansCard loans={detail.loans} isChecked={isChecked} />
-            {/* Before a check, an empty list would claim what nobody has asked the bureau. */}
-            {(isChecked || detail.cards.length > 0) && <HeldCardsCard cards={detail.cards} />}
+            <HeldCardsCard cards={detail.cards} isChecked={isChecked} />
             {canOpen('Reports') && (
               <MenuCard
                 icon="document-text"

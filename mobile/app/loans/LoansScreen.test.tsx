@@ -80,3 +80,9 @@ test('a rate that rounds to 100.0% has what is left beside it', async () => {
   await show([aLoan({ principal: 30_000_000, outstanding: 10_000 })]);
   expect(await screen.findByText('100.0% · ₩10,000 left')).toBeOnTheScreen();
 });
+
+test('two loans of one name are told apart by their starts', async () => {
+  await show([aLoan({ startDate: '2024-03-02' }), aLoan({ id: 'twin', startDate: '2026-08-20' })]);
+  expect(await screen.findByText(/since Mar 2, 2024/)).toBeOnTheScreen();
+  expect(screen.getByText(/since Aug 20, 2026/)).toBeOnTheScreen();
+});

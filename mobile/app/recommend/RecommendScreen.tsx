@@ -19,7 +19,7 @@ export function RecommendScreen(): ReactElement {
           recommendation.status === 'ready' ? (
             <TopCards {...recommendation} />
           ) : (
-            <NoRecommendation status={recommendation.status} />
+            <NoRecommendation status={recommendation.status} freshness={recommendation.freshness} />
           )
         }
       </QueryState>

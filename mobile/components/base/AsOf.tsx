@@ -32,8 +32,8 @@ export interface AsOfProps {
   /** In place of each source's own allowance. */
   daysCurrent?: number;
   isRefreshing?: boolean;
-  /** A screen's own way to renew a source's figures, in place of opening the screen that can. */
-  renew?: Partial<Record<SourceKind, () => void>>;
+  /** A screen's own way to renew a source's figures, in place of opening the screen that can. Null for no button. */
+  renew?: Partial<Record<SourceKind, (() => void) | null>>;
   /** Badges without a button, where the way to mend is close by: for gaps, or for age as well. */
   brief?: 'gaps' | 'all';
   centred?: boolean;
@@ -62,6 +62,7 @@ function useMending({ freshness, renew }: AsOfProps): {
 
   function ofAge(source: SourceKind): ButtonProps | undefined {
     if ((source === 'link' && !has('mydata')) || (source === 'bureau' && !has('bureau'))) return;
+    if (renew?.[source] === null) return;
     const open = (): void =>
       source === 'file' || source === 'app'
         ? navigate('Import')

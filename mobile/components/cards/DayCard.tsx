@@ -43,7 +43,7 @@ export function DayCard({ day, transactions }: DayOfSpending): ReactElement {
   const format = useFormat();
   return (
     <Card gap="sm">
-      <Heading variant="small" weight="600" color="muted" aria-level={3}>
+      <Heading variant="small" weight="600" color="muted" aria-level={2}>
         {format.shortDay(day)}
       </Heading>
       {transactions.map((transaction) => (

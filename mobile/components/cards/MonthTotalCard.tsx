@@ -1,10 +1,14 @@
 import type { MonthOfCards } from '@csf/contract/cards/schemas';
+import { totalOf } from '@csf/contract/cards/spending';
 import { formatPercent } from '@csf/contract/money/format';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
+import { Inline } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
+import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
@@ -14,43 +18,69 @@ import { cardsText } from './words';
 
 const TOP_CATEGORIES = 3;
 
-export function MonthTotalCard({ month, spent, categories }: MonthOfCards): ReactElement {
+interface MonthTotalCardProps extends Pick<MonthOfCards, 'month' | 'spent' | 'categories'> {
+  /** Its age and gaps. */
+  children: ReactNode;
+}
+
+export function MonthTotalCard({
+  month,
+  spent,
+  categories,
+  children,
+}: MonthTotalCardProps): ReactElement {
   const text = useText(cardsText);
   const names = useText(categoryText);
   const format = useFormat();
+  const { space } = useTheme();
   const { navigate } = useNavigation();
   const { canOpen } = useOffering();
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? categories : categories.slice(0, TOP_CATEGORIES);
+  // Of their own sum, since a refund for an older purchase can take the month's total below it.
+  const shareOf = (amount: number): string =>
+    formatPercent((100 * amount) / totalOf(categories), 0);
+  const leading = categories
+    .slice(0, TOP_CATEGORIES)
+    .map(({ category, amount }) => `${names[category]} ${shareOf(amount)}`);
   return (
     <Card gap="sm">
-      <Total label={text.spentIn(format.monthName(month))} won={spent} />
-      {shown.map(({ category, amount }) => (
-        <Row
-          key={category}
-          {...CATEGORY_LOOKS[category]}
-          title={names[category]}
-          subtitle={formatPercent((100 * amount) / spent, 0)}
-          value={format.won(amount)}
-        />
-      ))}
-      {categories.length > TOP_CATEGORIES && (
-        <Button
-          variant="text"
-          compact
-          label={showsAll ? text.topCategories : text.allCategories}
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
-      {canOpen('Recommend') && (
-        <Button
-          variant="secondary"
-          compact
-          icon="sparkles"
-          label={text.recommend}
-          onPress={() => navigate('Recommend')}
-        />
-      )}
+      <Total label={text.spentIn(format.monthName(month))} won={spent}>
+        {children}
+      </Total>
+      {showsAll
+        ? categories.map(({ category, amount }) => (
+            <Row
+              key={category}
+              {...CATEGORY_LOOKS[category]}
+              title={names[category]}
+              subtitle={shareOf(amount)}
+              value={format.won(amount)}
+            />
+          ))
+        : leading.length > 0 && <Text variant="small">{leading.join(', ')}</Text>}
+      <Inline
+        wrap
+        justify="space-between"
+        style={{ margin: -space.xs, marginBottom: -space.md, rowGap: 0 }}
+      >
+        {categories.length > 0 && (
+          <Button
+            variant="text"
+            compact
+            label={showsAll ? text.topCategories : text.allCategories}
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+        {canOpen('Recommend') && (
+          <Button
+            variant="text"
+            compact
+            icon="sparkles"
+            label={text.recommend}
+            onPress={() => navigate('Recommend')}
+          />
+        )}
+      </Inline>
     </Card>
   );
 }

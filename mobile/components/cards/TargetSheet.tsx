@@ -5,6 +5,7 @@ import { Sheet } from '@/components/base/Sheet';
 import { AmountField } from '@/components/form/TextField';
 import { useTargetForm } from '@/hooks/cards/useTargetForm';
 import { useText } from '@/hooks/useText';
+import { cardName } from '@/utils/card-name';
 import { cardsText } from './words';
 
 export function TargetSheet({ card, onClose }: { card: Card; onClose: () => void }): ReactElement {
@@ -25,7 +26,7 @@ export function TargetSheet({ card, onClose }: { card: Card; onClose: () => void
     </>
   );
   return (
-    <Sheet visible title={card.name} onClose={onClose} footer={footer}>
+    <Sheet visible title={cardName(card)} onClose={onClose} footer={footer}>
       <AmountField
         control={control}
         name="monthlyTarget"

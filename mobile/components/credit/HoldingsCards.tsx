@@ -3,13 +3,17 @@ import { isOverdue } from '@csf/contract/loans/overdue';
 import { isEditable } from '@csf/contract/loans/own-word';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import { Badge } from '@/components/base/Badge';
+import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useInstitutionName } from '@/hooks/useInstitutionName';
+import { useLoanDetails } from '@/hooks/useLoanDetails';
 import { useText } from '@/hooks/useText';
+import { cardEnding } from '@/utils/card-name';
 import { creditText } from './words';
 
 interface HeldLoansProps extends Pick<CreditDetail, 'loans'> {
@@ -20,7 +24,7 @@ interface HeldLoansProps extends Pick<CreditDetail, 'loans'> {
 export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElement {
   const text = useText(creditText);
   const format = useFormat();
-  const nameOf = useInstitutionName();
+  const detailsOf = useLoanDetails();
   const navigation = useNavigation();
   const manage = { label: text.manageLoans, onPress: () => navigation.navigate('Loans') };
   const add = { label: text.addLoan, onPress: () => navigation.navigate('LoanForm') };
@@ -35,18 +39,14 @@ export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElemen
           icon="cash"
           tone={isOverdue(loan) ? 'danger' : 'primary'}
           title={loan.name}
-          subtitle={nameOf(loan.institutionName) || undefined}
+          subtitle={detailsOf(loan)}
           value={format.won(loan.outstanding)}
           valueNote={loan.rate === null ? undefined : format.rate(loan.rate)}
           onPress={
             isEditable(loan) ? () => navigation.navigate('LoanForm', { id: loan.id }) : undefined
           }
         >
-          {(loan.source === 'typed' || loan.source === 'file') && loan.freshness.asOf && (
-            <Text variant="caption" color="subtle">
-              {text.ownLoan[loan.source](format.day(loan.freshness.asOf))}
-            </Text>
-          )}
+          <AsOf freshness={loan.freshness} brief="all" />
           {isOverdue(loan) && (
             <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />
           )}
@@ -56,7 +56,11 @@ export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElemen
   );
 }
 
-export function HeldCardsCard({ cards }: Pick<CreditDetail, 'cards'>): ReactElement {
+interface HeldCardsProps extends Pick<CreditDetail, 'cards'> {
+  isChecked: boolean;
+}
+
+export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElement {
   const text = useText(creditText);
   const format = useFormat();
   const nameOf = useInstitutionName();
@@ -64,18 +68,42 @@ export function HeldCardsCard({ cards }: Pick<CreditDetail, 'cards'>): ReactElem
   const spending = { label: text.spending, onPress: () => navigation.navigate('Spending') };
   return (
     <Card title={text.cards} gap="sm" action={cards.length > 0 ? spending : undefined}>
-      {cards.length === 0 && <Text color="muted">{text.noCards}</Text>}
+      {cards.length === 0 && (
+        <Text color="muted">{isChecked ? text.noCards : text.noCardsKnown}</Text>
+      )}
       {cards.map((card) => (
         <Row
           key={card.id}
           icon="card"
           tone="secondary"
           title={card.name}
-          subtitle={`${nameOf(card.institutionName)} · ${text.cardKinds[card.kind]}`}
+          subtitle={[
+            nameOf(card.institutionName),
+            text.cardKinds[card.kind],
+            cardEnding(card.maskedNumber),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           value={card.used === null ? undefined : format.won(card.used)}
           valueNote={card.limit === null ? undefined : text.limit(format.wonSummary(card.limit))}
-        />
+          onPress={
+            card.freshness.sources.includes('typed')
+              ? () => navigation.navigate('CardForm', { id: card.id })
+              : undefined
+          }
+        >
+          {card.used !== null && <AsOf freshness={card.freshness} brief="all" />}
+        </Row>
       ))}
+      {!isChecked && (
+        <Button
+          variant="text"
+          compact
+          icon="add"
+          label={text.addCard}
+          onPress={() => navigation.navigate('CardForm')}
+        />
+      )}
     </Card>
   );
 }

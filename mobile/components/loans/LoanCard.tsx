@@ -14,7 +14,7 @@ import { ProgressBar } from '@/components/base/ProgressBar';
 import { Fact, Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { useInstitutionName } from '@/hooks/useInstitutionName';
+import { useLoanDetails } from '@/hooks/useLoanDetails';
 import { useText } from '@/hooks/useText';
 import { loansText } from './words';
 
@@ -52,12 +52,12 @@ function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
 }
 
 export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
-  const nameOf = useInstitutionName();
+  const detailsOf = useLoanDetails();
   const text = useText(loansText);
   const format = useFormat();
   const { navigate } = useNavigation();
   const { name, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
-  const terms = [nameOf(loan.institutionName), rate !== null && format.rate(rate)];
+  const terms = [detailsOf(loan), rate !== null && format.rate(rate)];
   const isLate = isOverdue(loan);
   const overdueLabel = overdueIsEstimate ? text.overdueEstimate : text.overdue;
   return (

@@ -21,7 +21,20 @@ export function LoanList({
   const text = useText(loansText);
   const { navigate } = useNavigation();
   const check = useScoreCheck(undefined);
-  if (items.length === 0) return <NoLoans bureauChecked={bureauChecked} />;
+  if (items.length === 0) {
+    // "No loans" would be untrue of one that could not be read.
+    const isUnread = freshness.gaps.some(({ kind }) => kind === 'unread');
+    return (
+      <>
+        {!isUnread && <NoLoans bureauChecked={bureauChecked} />}
+        {(isUnread || bureauChecked) && (
+          <Card>
+            <AsOf freshness={freshness} renew={{ bureau: check.run }} />
+          </Card>
+        )}
+      </>
+    );
+  }
   const overdueCount = items.filter(isOverdue).length;
 
   function editOldestTyped(): void {
@@ -32,8 +45,9 @@ export function LoanList({
   return (
     <>
       <Card>
-        <Total label={text.owed(items.length)} won={outstanding} />
+        <Total label={text.owed(items.length)} won={outstanding}>
         <AsOf freshness={freshness} renew={{ typed: editOldestTyped, bureau: check.run }} />
+</Total>
       </Card>
       {overdueCount > 0 && (
         <Banner tone="danger" title={text.overdueTitle(overdueCount)} message={text.overdueHelp} />

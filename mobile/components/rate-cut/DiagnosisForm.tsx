@@ -7,7 +7,7 @@ import { Select } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { Checkbox } from '@/components/form/Toggle';
 import { useFormat } from '@/hooks/useFormat';
-import { useInstitutionName } from '@/hooks/useInstitutionName';
+import { useLoanDetails } from '@/hooks/useLoanDetails';
 import type { RateCutForm } from '@/hooks/rate-cut/useRateCutForm';
 import { useText } from '@/hooks/useText';
 import { rateCutText } from './words';
@@ -19,16 +19,16 @@ interface DiagnosisFormProps {
 }
 
 export function DiagnosisForm({ form, loans, loan }: DiagnosisFormProps): ReactElement {
-  const nameOf = useInstitutionName();
+  const detailsOf = useLoanDetails();
   const text = useText(rateCutText);
   const format = useFormat();
   const terms = [
     loan.rate !== null && format.rate(loan.rate),
     loan.startDate && text.takenOn(format.day(loan.startDate)),
   ];
-  const options = loans.map(({ id, institutionName, name }) => ({
-    value: id,
-    label: [nameOf(institutionName), name].filter(Boolean).join(' · '),
+  const options = loans.map((each) => ({
+    value: each.id,
+    label: [each.name, detailsOf(each)].filter(Boolean).join(' · '),
   }));
   return (
     <>

@@ -1,6 +1,7 @@
 import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/States';
 import { NoCards } from '@/components/cards/NoCards';
@@ -11,7 +12,11 @@ import { recommendText } from './words';
 
 type Missing = Exclude<Recommendation['status'], 'ready'>;
 
-export function NoRecommendation({ status }: { status: Missing }): ReactElement {
+interface NoRecommendationProps extends Pick<Recommendation, 'freshness'> {
+  status: Missing;
+}
+
+export function NoRecommendation({ status, freshness }: NoRecommendationProps): ReactElement {
   const text = useText(recommendText);
   const { navigate } = useNavigation();
   const { canOpen } = useOffering();
@@ -23,6 +28,7 @@ export function NoRecommendation({ status }: { status: Missing }): ReactElement 
     case 'no_spending':
       return (
         <EmptyState icon="receipt" title={text.noSpending} message={text.noSpendingHelp}>
+          <AsOf freshness={freshness} />
           {canOpen('LinkInstitution') && (
             <Button
               label={text.linkAnother}

@@ -1,3 +1,4 @@
+import { coveredBy } from '@csf/contract/cards/known';
 import type { CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { useState } from 'react';
@@ -5,6 +6,8 @@ import type { Paging } from '@/components/base/Page';
 import type { QueryResult } from '@/components/base/States';
 import { useCardsQuery, useCardTransactionsInfiniteQuery } from '@/services/api/cards';
 import { itemsOf } from '@/services/api/endpoints';
+import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { useRefetchWhileFetching } from '@/hooks/useRefetchWhileFetching';
 
 export interface DayOfSpending {
@@ -17,10 +20,13 @@ interface Spending {
   transactions: QueryResult & Paging;
   days: DayOfSpending[];
   /** Undefined until the first reply, and for a member who has no card. */
-  stepper?: { month: string; min: string; max: string; onChange: (month: string) => void };
+  stepper?: { month: string; min: string; max: string };
+  chooseMonth: (month: string) => void;
   cardId: string | undefined;
   chooseCard: (cardId: string | undefined) => void;
-  refresh: () => Promise<void>;
+  /** Asks the issuers. */
+  refresh: () => Promise<unknown>;
+  isRefreshing: boolean;
 }
 
 function byDay(newestFirst: CardTransaction[]): DayOfSpending[] {
@@ -32,38 +38,55 @@ function byDay(newestFirst: CardTransaction[]): DayOfSpending[] {
   return [...days].map(([day, transactions]) => ({ day, transactions }));
 }
 
-export function useSpending(): Spending {
-  // No month means the server's present one, so a phone's wrong clock changes nothing.
-  const [month, setMonth] = useState<string>();
-  const [chosenId, chooseCard] = useState<string>();
-  const cards = useCardsQuery({ query: { month } });
-  // `data` outlives a change of month, which keeps the stepper in place while the next one loads.
-  const latest = cards.data;
-  const cardId = latest?.items.find(({ id }) => id === chosenId)?.id;
-  const transactions = useCardTransactionsInfiniteQuery({ query: { month, cardId } });
+/** This month, unless the files or a stopped link end before it. */
+function lastKnownMonth({ items, firstMonth, currentMonth }: MonthOfCards): string {
+  const last = coveredBy(items).at(-1)?.to.slice(0, 7) ?? currentMonth;
+  return last < firstMonth ? firstMonth : last;
+}
 
-  async function refresh(): Promise<void> {
+/** Of the working link that was asked longest ago. Null when no card has one. */
+function lastSyncOf({ items }: MonthOfCards): string | null {
+  const linked = items.filter(
+    ({ closed, linkStatus }) => !closed && linkStatus && linkStatus !== 'expired',
+  );
+  return linked.flatMap(({ freshness }) => freshness.asOf ?? []).sort()[0] ?? null;
+}
+
+export function useSpending(): Spending {
+  const toastFailure = useFailureToast();
+  const [chosenMonth, chooseMonth] = useState<string>();
+  const [chosenId, chooseCard] = useState<string>();
+  // No month means the server's present one, so a phone's wrong clock changes nothing.
+  const present = useCardsQuery({ query: {} }).currentData;
+  const shownMonth = chosenMonth ?? (present && lastKnownMonth(present));
+  const month = shownMonth === present?.currentMonth ? undefined : shownMonth;
+  const cards = useCardsQuery({ query: { month } });
+  const cardId = cards.data?.items.find(({ id }) => id === chosenId)?.id;
+  const transactions = useCardTransactionsInfiniteQuery({ query: { month, cardId } });
+  const lastSyncAt = present ? lastSyncOf(present) : null;
+  const issuers = useLinkRefresh({ lastSyncAt });
+
+  async function reread(): Promise<void> {
     // In this order, so the rows are never older than totals that say the history is complete.
     await cards.refetch();
     await transactions.refetch();
   }
-  useRefetchWhileFetching(cards, refresh);
+  useRefetchWhileFetching(cards, reread);
 
-  const hasHistory = latest && (latest.items.length > 0 || latest.firstMonth < latest.currentMonth);
+  const hasHistory =
+    present && (present.items.length > 0 || present.firstMonth < present.currentMonth);
   return {
     cards,
     transactions,
     days: cards.currentData ? byDay(itemsOf(transactions.currentData)) : [],
-    stepper: hasHistory
-      ? {
-          month: month ?? latest.currentMonth,
-          min: latest.firstMonth,
-          max: latest.currentMonth,
-          onChange: (next) => setMonth(next === latest.currentMonth ? undefined : next),
-        }
-      : undefined,
+    stepper:
+      hasHistory && shownMonth
+        ? { month: shownMonth, min: present.firstMonth, max: present.currentMonth }
+        : undefined,
+    chooseMonth,
     cardId,
     chooseCard,
-    refresh,
+    refresh: () => (lastSyncAt ? issuers.refresh().catch(toastFailure) : reread()),
+    isRefreshing: issuers.isRefreshing,
   };
 }
