@@ -22,6 +22,9 @@ const WORDS = {
   home: { ko: '홈', en: 'Home' },
   credit: { ko: '신용', en: 'Credit' },
   assets: { ko: '자산', en: 'Assets' },
+  add: { ko: '추가', en: 'Add' },
+  typeAccount: { ko: '계좌·자산 입력', en: 'Type an account' },
+  typeCard: { ko: '신용카드 입력', en: 'Type a credit card' },
   more: { ko: '전체', en: 'More' },
   recordScore: { ko: '점수 기록하기', en: 'Record a score' },
   notMe: { ko: '모르는 대출이나 카드가 있나요?', en: 'See a loan or card that is not yours?' },
@@ -124,6 +127,12 @@ for (const { name: device, ...options } of DEVICES) {
       await button(page, words.back).click();
       await tab(words.assets);
       await inspect('/assets');
+      for (const [path, way] of [['/assets/entry', words.typeAccount], ['/cards/entry', words.typeCard]]) {
+        await page.getByRole('button', { name: words.add, exact: true }).click();
+        await entry(way);
+        await inspect(path);
+        await button(page, words.back).click();
+      }
       await tab(words.home);
       await inspect('/');
       await tab(words.more);

@@ -1,3 +1,4 @@
+import { openingMonth } from '@csf/contract/cards/known';
 import type { Home } from '@csf/contract/home/schemas';
 import { accountsApi } from '@/services/api/accounts';
 import { cardsApi } from '@/services/api/cards';
@@ -14,13 +15,15 @@ const selectHome = homeApi.endpoints.home.select();
 /** Each with the arguments that its screen opens with. Unless forced, only what is missing is read. */
 function readScreens(dispatch: AppDispatch, forceRefetch: boolean): void {
   const options = { subscribe: false, forceRefetch };
-  const thisMonth = { query: {} };
   void dispatch(creditApi.endpoints.credit.initiate(undefined, options));
   void dispatch(creditApi.endpoints.snapshots.initiate(undefined, options));
   void dispatch(accountsApi.endpoints.holdings.initiate(undefined, options));
   void dispatch(loansApi.endpoints.loans.initiate(undefined, options));
-  void dispatch(cardsApi.endpoints.cards.initiate(thisMonth, options));
-  void dispatch(cardsApi.endpoints.cardTransactions.initiate(thisMonth, options));
+  void dispatch(cardsApi.endpoints.cards.initiate({ query: {} }, options)).then(({ data }) => {
+    const opening = { query: { month: data && openingMonth(data) } };
+    if (opening.query.month) void dispatch(cardsApi.endpoints.cards.initiate(opening, options));
+    void dispatch(cardsApi.endpoints.cardTransactions.initiate(opening, options));
+  });
 }
 
 /** Keeps Credit, Assets, Loans and Spending on the device, opened or not, and as new as Home. */

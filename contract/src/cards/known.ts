@@ -1,8 +1,7 @@
 import { combineFreshness } from '../freshness/combine';
 import type { Freshness, Gap } from '../freshness/schemas';
 import type { Period } from '../ledger/entries';
-import { joinPeriods } from '../ledger/merge-holdings';
-import { touchesMonth } from '../ledger/periods';
+import { joinPeriods, touchesMonth } from '../ledger/periods';
 import { seoulMonth } from '../time/seoul';
 import type { Card, Coverage, MonthOfCards } from './schemas';
 
@@ -34,4 +33,11 @@ export function freshnessOfMonth({ items, month, currentMonth, coverage }: Month
   const wasReadSince = all.asOf !== null && month < seoulMonth(all.asOf);
   const isSettled = wasReadSince || (month < currentMonth && coverage === 'complete');
   return { freshness: withCoverage(isSettled ? { ...all, gaps: [] } : all, coverage), isSettled };
+}
+
+/** The month to open on: undefined for this one, unless the files or a stopped link end before it. */
+export function openingMonth({ items, firstMonth, currentMonth }: MonthOfCards): string | undefined {
+  const last = coveredBy(items).at(-1)?.to.slice(0, 7) ?? currentMonth;
+  const month = last < firstMonth ? firstMonth : last;
+  return month < currentMonth ? month : undefined;
 }

@@ -1,7 +1,7 @@
 import type { AccountState } from '../accounts/schemas';
 import type { Period } from './entries';
-import { addDays } from '../time/seoul';
 import { type AccountFacts, type CardFacts, SOURCE_RANK, type SourcedHolding } from './holdings';
+import { joinPeriods } from './periods';
 
 /** One account or card, from all that its sources say. */
 export interface MergedHolding<Told extends SourcedHolding> {
@@ -34,16 +34,6 @@ export function bestFirst(first: SourcedHolding, second: SourcedHolding): number
 
 function hasFigures({ facts, state }: SourcedHolding): boolean {
   return state !== 'not_consented' && (facts.type === 'card' || facts.balance !== null);
-}
-
-export function joinPeriods(periods: readonly Period[]): Period[] {
-  const joined: Period[] = [];
-  for (const { from, to } of periods.toSorted((one, other) => one.from.localeCompare(other.from))) {
-    const last = joined.at(-1);
-    if (last && from <= addDays(last.to, 1)) last.to = to > last.to ? to : last.to;
-    else joined.push({ from, to });
-  }
-  return joined;
 }
 
 /** The holes of an account's files, oldest first, but for those that a whole source fills. */

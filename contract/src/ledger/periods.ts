@@ -1,5 +1,15 @@
-import { lastDayOfMonth } from '../time/seoul';
+import { addDays, lastDayOfMonth } from '../time/seoul';
 import type { Period } from './entries';
+
+export function joinPeriods(periods: readonly Period[]): Period[] {
+  const joined: Period[] = [];
+  for (const { from, to } of [...periods].sort((one, other) => one.from.localeCompare(other.from))) {
+    const last = joined.at(-1);
+    if (last && from <= addDays(last.to, 1)) last.to = to > last.to ? to : last.to;
+    else joined.push({ from, to });
+  }
+  return joined;
+}
 
 export function touchesMonth(periods: readonly Period[], month: string): boolean {
   return periods.some(({ from, to }) => from.slice(0, 7) <= month && month <= to.slice(0, 7));

@@ -48,11 +48,13 @@ function useNote(account: Account): string | undefined {
 }
 
 export function AccountRow({ account }: { account: Account }): ReactElement {
+  const text = useText(accountText);
   const navigation = useNavigation();
   const [balance, ...otherCurrencies] = balanceLines(account, useLanguage());
   const note = useNote(account);
   const isKnown = hasBalance(account);
   const isCounted = isKnown && !account.excluded;
+  const details = [account.maskedNumber, account.balance === null && text.noBalance];
   // A link's own date heads its card.
   const isDatedAbove = account.freshness.sources.every((source) => source === 'link');
   return (
@@ -60,14 +62,14 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
       icon={PRODUCT_ICONS[account.product] ?? KIND_LOOKS[account.kind].icon}
       tone={isCounted ? KIND_LOOKS[account.kind].tone : 'neutral'}
       title={account.name}
-      subtitle={account.maskedNumber || undefined}
+      subtitle={details.filter(Boolean).join(' · ') || undefined}
       value={isKnown ? balance : undefined}
       valueColor={isCounted ? 'text' : 'subtle'}
       valueNote={otherCurrencies.join(' · ') || note}
+      footnote={!isDatedAbove && <AsOf freshness={account.freshness} brief="all" />}
       trailing={false}
       onPress={() => navigation.navigate('Account', { id: account.id })}
     >
-      {!isDatedAbove && <AsOf freshness={account.freshness} brief="all" />}
       <AccountMarks item={account} />
     </Row>
   );

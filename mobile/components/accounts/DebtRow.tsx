@@ -22,8 +22,7 @@ export function DebtRow({ loan }: { loan: Loan }): ReactElement {
       valueNote={loan.rate === null ? undefined : format.rate(loan.rate)}
       trailing={false}
       onPress={() => navigation.navigate('Loans')}
-    >
-      <AsOf freshness={loan.freshness} brief="all" />
-    </Row>
+      footnote={<AsOf freshness={loan.freshness} brief="all" />}
+    />
   );
 }

@@ -26,9 +26,8 @@ function Side({ side }: { side: PairingSide }): ReactElement {
       title={name}
       subtitle={details.filter(Boolean).join(' · ') || undefined}
       value={balance === null ? undefined : format.won(balance)}
-    >
-      <AsOf freshness={{ sources: [source], asOf, gaps: [] }} brief="all" />
-    </Row>
+      footnote={<AsOf freshness={{ sources: [source], asOf, gaps: [] }} brief="all" />}
+    />
   );
 }
 

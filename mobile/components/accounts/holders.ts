@@ -19,12 +19,8 @@ function rankOf({ link, institution }: Holder): number {
   return institution ? 1 : 2;
 }
 
-function weightOf({ accounts, loans }: Holder): number {
-  const amounts = [
-    ...accounts.map(({ balance }) => balance ?? 0),
-    ...loans.map((loan) => loan.outstanding),
-  ];
-  return amounts.reduce((sum, amount) => sum + amount, 0);
+function weightOf({ accounts }: Holder): number {
+  return accounts.reduce((sum, { kind, balance }) => sum + (kind === 'loan' ? 0 : (balance ?? 0)), 0);
 }
 
 /** What needs reconnecting comes first, then wherever the most money is, and the placeless last. */

@@ -7,6 +7,9 @@ import { Inline, Stack } from './Layout';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
+/** The round icon and the gap after it. */
+const ICON_COLUMN = 52;
+
 export interface RowProps {
   title: string;
   subtitle?: string;
@@ -22,6 +25,8 @@ export interface RowProps {
   trailing?: ReactNode;
   /** Below the subtitle, such as badges. */
   children?: ReactNode;
+  /** Across the row's foot, where the amount leaves a line too little room. */
+  footnote?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
 }
@@ -71,8 +76,14 @@ export function RowContent(props: RowProps): ReactElement {
 /** A line of a list inside a card: round icon, two lines of text, amount. */
 export function Row(props: RowProps): ReactElement {
   const style = { paddingVertical: useTheme().space.xs };
-  const content = <RowContent {...props} />;
-  if (!props.onPress) return <Stack style={style}>{content}</Stack>;
+  const indent = useIsCramped() ? 0 : ICON_COLUMN;
+  const content = (
+    <>
+      <RowContent {...props} />
+      {Boolean(props.footnote) && <Stack style={{ marginLeft: indent }}>{props.footnote}</Stack>}
+    </>
+  );
+  if (!props.onPress) return <Stack gap="none" style={style}>{content}</Stack>;
   return (
     <Touchable style={style} disabled={props.disabled} onPress={() => props.onPress?.()}>
       {content}

@@ -18,7 +18,7 @@ export const asOfText = defineText({
       bureau: '신용평가사',
     },
     asOf: (when: string) => `${when} 기준`,
-    oldest: (when: string) => `가장 오래된 정보는 ${when} 기준`,
+    oldest: (when: string) => `일부는 ${when} 기준`,
     updating: '업데이트하는 중',
     old(days: number, isPart: boolean) {
       const [count, unit] = spanOf(days);

@@ -22,7 +22,7 @@ const TILE_WIDTH = 232;
 interface CardTileProps {
   card: SpendingCard;
   month: string;
-  /** It then says for itself what the month's total can only say of them all. */
+  /** It then gives its own date and gaps, since the month's total names no card. */
   isOneOfMany: boolean;
   isNarrow: boolean;
   onEdit: () => void;
@@ -72,7 +72,7 @@ export function CardTile({
       {isKnown && monthlyTarget !== null && progress !== null && (
         <TargetBar cardName={name} spent={spent} target={monthlyTarget} progress={progress} />
       )}
-      {isDated && <AsOf freshness={freshness} brief="all" />}
+      {isDated && <AsOf freshness={freshness} brief="all" daysCurrent={Infinity} />}
     </Card>
   );
 }

@@ -45,8 +45,8 @@ export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElemen
           onPress={
             isEditable(loan) ? () => navigation.navigate('LoanForm', { id: loan.id }) : undefined
           }
+          footnote={<AsOf freshness={loan.freshness} brief="all" />}
         >
-          <AsOf freshness={loan.freshness} brief="all" />
           {isOverdue(loan) && (
             <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />
           )}
@@ -91,9 +91,8 @@ export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElemen
               ? () => navigation.navigate('CardForm', { id: card.id })
               : undefined
           }
-        >
-          {card.used !== null && <AsOf freshness={card.freshness} brief="all" />}
-        </Row>
+          footnote={card.used !== null && <AsOf freshness={card.freshness} brief="all" />}
+        />
       ))}
       {!isChecked && (
         <Button

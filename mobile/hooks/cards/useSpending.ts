@@ -1,4 +1,4 @@
-import { coveredBy } from '@csf/contract/cards/known';
+import { openingMonth } from '@csf/contract/cards/known';
 import type { CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { useState } from 'react';
@@ -38,12 +38,6 @@ function byDay(newestFirst: CardTransaction[]): DayOfSpending[] {
   return [...days].map(([day, transactions]) => ({ day, transactions }));
 }
 
-/** This month, unless the files or a stopped link end before it. */
-function lastKnownMonth({ items, firstMonth, currentMonth }: MonthOfCards): string {
-  const last = coveredBy(items).at(-1)?.to.slice(0, 7) ?? currentMonth;
-  return last < firstMonth ? firstMonth : last;
-}
-
 /** Of the working link that was asked longest ago. Null when no card has one. */
 function lastSyncOf({ items }: MonthOfCards): string | null {
   const linked = items.filter(
@@ -58,7 +52,7 @@ export function useSpending(): Spending {
   const [chosenId, chooseCard] = useState<string>();
   // No month means the server's present one, so a phone's wrong clock changes nothing.
   const present = useCardsQuery({ query: {} }).currentData;
-  const shownMonth = chosenMonth ?? (present && lastKnownMonth(present));
+  const shownMonth = chosenMonth ?? (present && (openingMonth(present) ?? present.currentMonth));
   const month = shownMonth === present?.currentMonth ? undefined : shownMonth;
   const cards = useCardsQuery({ query: { month } });
   const cardId = cards.data?.items.find(({ id }) => id === chosenId)?.id;

@@ -20,6 +20,7 @@ test('a loan that cannot be read at linking leaves the total incomplete, until i
   const customer = await borrower();
   await customer.misbehave({ reply: '50002', path: 'accounts/loan' });
   await customer.link();
+  await harness.runJobs();
   expect((await customer.member.call('GET /home')).assets).toMatchObject({
     loanCoverage: 'partial',
     freshness: { gaps: expect.arrayContaining([expect.objectContaining({ kind: 'unread' })]) },
@@ -29,7 +30,6 @@ test('a loan that cannot be read at linking leaves the total incomplete, until i
   harness.advance(DAY_MS);
   await customer.sync();
   await harness.runJobs();
-  console.log(JSON.stringify(await customer.detail()));
   expect((await customer.member.call('GET /home')).assets).toMatchObject({
     loan: 40_000_000,
     loanCoverage: 'complete',
@@ -53,6 +53,7 @@ test("an expired link's loan account follows the bureau, as the total does", asy
   const { member } = customer;
   await member.call('POST /credit/refresh');
   await customer.link();
+  await harness.runJobs();
   await customer.bank('POST /end-consent');
   await customer.sync();
   async function checkWith(loans: object[]) {
@@ -60,7 +61,6 @@ test("an expired link's loan account follows the bureau, as the total does", asy
     await harness.control(`PATCH /people/${member.person.phone}`, { life: { loans } });
     await member.call('POST /credit/refresh');
     const { items, otherLoans } = await member.call('GET /accounts');
-    console.log(JSON.stringify([items.filter((i) => i.kind==='loan'), await member.call('GET /loans')]));
     return [...items.filter(({ kind }) => kind === 'loan'), ...otherLoans];
   }
   expect(await checkWith([{ ...LOAN, outstanding: 5_000_000 }])).toMatchObject([{ balance: 5_000_000 }]);

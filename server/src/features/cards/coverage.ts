@@ -1,7 +1,8 @@
 import type { Coverage } from '@csf/contract/cards/schemas';
 import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { Period } from '@csf/contract/ledger/entries';
-import { joinPeriods, mergeHoldings } from '@csf/contract/ledger/merge-holdings';
+import { mergeHoldings } from '@csf/contract/ledger/merge-holdings';
+import { joinPeriods } from '@csf/contract/ledger/periods';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import {

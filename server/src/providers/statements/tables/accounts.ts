@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { findInstitution } from '@csf/contract/institutions/directory';
 import type { Entry } from '@csf/contract/ledger/entries';
-import { joinPeriods } from '@csf/contract/ledger/merge-holdings';
+import { joinPeriods } from '@csf/contract/ledger/periods';
 import { coveredBy, spanOf } from '../contents';
 import { accountFacts, formOfName, masked } from '../facts';
 import { newestFirst } from '../order';
