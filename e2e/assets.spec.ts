@@ -3,7 +3,11 @@ import { button, field } from './core/steps';
 import { institution, netWorth } from './links/steps';
 import { expect, expectAccessible, screenshot, test } from './support/personal';
 
-test('a typed deposit and card stand beside the files, and can be changed and deleted', async ({ page, owner, openAs }) => {
+test('a typed deposit and card stand beside the files, and can be changed and deleted', async ({
+  page,
+  owner,
+  openAs,
+}) => {
   await openAs(owner, '/assets');
   await button(page, /^Add$/).click();
   await expect(button(page, /^Link an institution/)).toHaveCount(0);

@@ -127,7 +127,10 @@ for (const { name: device, ...options } of DEVICES) {
       await button(page, words.back).click();
       await tab(words.assets);
       await inspect('/assets');
-      for (const [path, way] of [['/assets/entry', words.typeAccount], ['/cards/entry', words.typeCard]]) {
+      for (const [path, way] of [
+        ['/assets/entry', words.typeAccount],
+        ['/cards/entry', words.typeCard],
+      ]) {
         await page.getByRole('button', { name: words.add, exact: true }).click();
         await entry(way);
         await inspect(path);

@@ -11,7 +11,8 @@ export function withListedDebt(account: Account, loans: readonly Loan[]): Accoun
   if (!debt || !isOwing(account)) return account;
   const loan = loans.find(({ accountId }) => accountId === account.id);
   if (!loan) {
-    const wasRepaidUnseen = account.product === 'loan' && account.linkId !== null && debt.outstanding > 0;
+    const wasRepaidUnseen =
+      account.product === 'loan' && account.linkId !== null && debt.outstanding > 0;
     return wasRepaidUnseen ? { ...account, state: 'closed', balance: 0, debt: null } : account;
   }
   const { outstanding, nextDueDate } = loan;

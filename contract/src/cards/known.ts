@@ -36,7 +36,11 @@ export function freshnessOfMonth({ items, month, currentMonth, coverage }: Month
 }
 
 /** The month to open on: undefined for this one, unless the files or a stopped link end before it. */
-export function openingMonth({ items, firstMonth, currentMonth }: MonthOfCards): string | undefined {
+export function openingMonth({
+  items,
+  firstMonth,
+  currentMonth,
+}: MonthOfCards): string | undefined {
   const last = coveredBy(items).at(-1)?.to.slice(0, 7) ?? currentMonth;
   const month = last < firstMonth ? firstMonth : last;
   return month < currentMonth ? month : undefined;

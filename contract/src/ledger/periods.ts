@@ -3,7 +3,9 @@ import type { Period } from './entries';
 
 export function joinPeriods(periods: readonly Period[]): Period[] {
   const joined: Period[] = [];
-  for (const { from, to } of [...periods].sort((one, other) => one.from.localeCompare(other.from))) {
+  for (const { from, to } of [...periods].sort((one, other) =>
+    one.from.localeCompare(other.from),
+  )) {
     const last = joined.at(-1);
     if (last && from <= addDays(last.to, 1)) last.to = to > last.to ? to : last.to;
     else joined.push({ from, to });

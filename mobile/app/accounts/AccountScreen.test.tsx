@@ -102,7 +102,10 @@ test("an expired link's account is dated, never calls an unread month empty, and
   expect(screen.getAllByText('History covers Oct 3, 2026 to Oct 28, 2026')).not.toHaveLength(0);
   fireEvent.press(screen.getByRole('button', { name: 'Reconnect' }));
   await advance(0);
-  expect(currentRoute()).toMatchObject({ name: 'LinkConsent', params: { institutions: 'kakaobank' } });
+  expect(currentRoute()).toMatchObject({
+    name: 'LinkConsent',
+    params: { institutions: 'kakaobank' },
+  });
 });
 
 test('a typed asset has no history, and its amount is changed as people type it', async () => {

@@ -176,7 +176,10 @@ test('a member with no cards is led to link one', async () => {
 
 test('opening and pulling ask the issuer, and the total has its time', async () => {
   const freshness = { ...JUST_SYNCED, asOf: '2027-01-05T03:00:00.000Z' };
-  const client = clientWith({ freshness }).reply('POST /links/sync', { items: [], nextCursor: null });
+  const client = clientWith({ freshness }).reply('POST /links/sync', {
+    items: [],
+    nextCursor: null,
+  });
   await renderScreen('Spending', { client });
   await advance(100);
   expect(await screen.findByText('Linked · as of Jan 5, 12:00')).toBeOnTheScreen();
@@ -209,7 +212,9 @@ test('files that end in December open there, and January is not called ₩0', as
 
 test('two cards of one name are told apart by their endings', async () => {
   const twin = { ...card, id: 'card-2', maskedNumber: '536510******9876' };
-  await renderScreen('Spending', { client: clientWith().reply('GET /cards', aMonth({ items: [card, twin] })) });
+  await renderScreen('Spending', {
+    client: clientWith().reply('GET /cards', aMonth({ items: [card, twin] })),
+  });
   expect(await screen.findByText('KakaoBank · Debit · 9876')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Set a target, 체크카드 (1234)' })).toBeEnabled();
 });

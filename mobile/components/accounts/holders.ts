@@ -20,7 +20,10 @@ function rankOf({ link, institution }: Holder): number {
 }
 
 function weightOf({ accounts }: Holder): number {
-  return accounts.reduce((sum, { kind, balance }) => sum + (kind === 'loan' ? 0 : (balance ?? 0)), 0);
+  return accounts.reduce(
+    (sum, { kind, balance }) => sum + (kind === 'loan' ? 0 : (balance ?? 0)),
+    0,
+  );
 }
 
 /** What needs reconnecting comes first, then wherever the most money is, and the placeless last. */

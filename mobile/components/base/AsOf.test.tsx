@@ -20,11 +20,14 @@ test('a current figure has its source and time, and no warning', async () => {
 test.each([
   ['en', '2 months old', 'Import a newer file'],
   ['ko', '2개월 전 정보예요', '새 파일 가져오기'],
-] as const)('an old file says its age in words, with the way to renew it (%s)', async (language, age, name) => {
-  await renderComponent(<AsOf freshness={from('file', '2026-11-05')} />, { language });
-  expect(screen.getByText(age)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name })).toBeEnabled();
-});
+] as const)(
+  'an old file says its age in words, with the way to renew it (%s)',
+  async (language, age, name) => {
+    await renderComponent(<AsOf freshness={from('file', '2026-11-05')} />, { language });
+    expect(screen.getByText(age)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  },
+);
 
 test('a total offers to renew the part that is old', async () => {
   const parts = [JUST_SYNCED, from('file', '2027-01-05'), from('bureau', '2026-11-27')];

@@ -83,7 +83,12 @@ export function Row(props: RowProps): ReactElement {
       {Boolean(props.footnote) && <Stack style={{ marginLeft: indent }}>{props.footnote}</Stack>}
     </>
   );
-  if (!props.onPress) return <Stack gap="none" style={style}>{content}</Stack>;
+  if (!props.onPress)
+    return (
+      <Stack gap="none" style={style}>
+        {content}
+      </Stack>
+    );
   return (
     <Touchable style={style} disabled={props.disabled} onPress={() => props.onPress?.()}>
       {content}

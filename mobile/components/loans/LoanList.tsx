@@ -46,8 +46,8 @@ export function LoanList({
     <>
       <Card>
         <Total label={text.owed(items.length)} won={outstanding}>
-        <AsOf freshness={freshness} renew={{ typed: editOldestTyped, bureau: check.run }} />
-</Total>
+          <AsOf freshness={freshness} renew={{ typed: editOldestTyped, bureau: check.run }} />
+        </Total>
       </Card>
       {overdueCount > 0 && (
         <Banner tone="danger" title={text.overdueTitle(overdueCount)} message={text.overdueHelp} />

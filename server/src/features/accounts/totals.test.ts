@@ -40,7 +40,9 @@ test('a loan that cannot be read at linking leaves the total incomplete, until i
 test('with two of three links two months old, the total is two months old', async () => {
   const first = await newCustomer(harness, { accounts: [{ opening: 1000 }] });
   const { lastSyncAt } = await first.link();
-  const [second, third] = ['k-bank', 'toss-bank'].map((id) => new Customer(harness, first.member, id));
+  const [second, third] = ['k-bank', 'toss-bank'].map(
+    (id) => new Customer(harness, first.member, id),
+  );
   await second?.link();
   harness.advance(60 * DAY_MS);
   await third?.link();
@@ -63,6 +65,8 @@ test("an expired link's loan account follows the bureau, as the total does", asy
     const { items, otherLoans } = await member.call('GET /accounts');
     return [...items.filter(({ kind }) => kind === 'loan'), ...otherLoans];
   }
-  expect(await checkWith([{ ...LOAN, outstanding: 5_000_000 }])).toMatchObject([{ balance: 5_000_000 }]);
+  expect(await checkWith([{ ...LOAN, outstanding: 5_000_000 }])).toMatchObject([
+    { balance: 5_000_000 },
+  ]);
   expect(await checkWith([])).toMatchObject([{ state: 'closed', balance: 0 }]);
 });
