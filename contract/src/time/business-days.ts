@@ -12,6 +12,21 @@ export function businessDayOnOrAfter(day: string): string {
   return candidate;
 }
 
+export function businessDayOnOrBefore(day: string): string {
+  let candidate = day;
+  while (!isBusinessDay(candidate)) candidate = addDays(candidate, -1);
+  return candidate;
+}
+
+/** The business days after `from`, up to and including `to`. */
+export function businessDaysBetween(from: string, to: string): number {
+  let count = 0;
+  for (let day = addDays(from, 1); day <= to; day = addDays(day, 1)) {
+    if (isBusinessDay(day)) count += 1;
+  }
+  return count;
+}
+
 /** The `count`th business day after `day`, which itself is not counted. */
 export function addBusinessDays(day: string, count: number): string {
   let reached = day;

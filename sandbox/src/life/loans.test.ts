@@ -47,7 +47,9 @@ test('a loan is open from its start until its last instalment', () => {
     outstanding: 10_000_000,
     nextDueDate: '2026-02-28',
   });
-  expect(loanOn(loan, '2027-01-31')).toMatchObject({ open: false, outstanding: 0 });
+  // The last falls due on a Sunday, and leaves on the Monday.
+  expect(loanOn(loan, '2027-01-31').open).toBe(true);
+  expect(loanOn(loan, '2027-02-01')).toMatchObject({ open: false, outstanding: 0 });
 });
 
 test('an arrear stops the payments until it is paid', () => {

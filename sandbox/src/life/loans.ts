@@ -1,3 +1,4 @@
+import { businessDayOnOrBefore } from '@csf/contract/time/business-days';
 import { addMonths, daysBetween } from '@csf/contract/time/seoul';
 import type { Arrear, Life, LifeLoan } from './life';
 
@@ -50,14 +51,17 @@ export function isUnpaidOn(arrear: Arrear, day: string): boolean {
   return arrear.from <= day && (arrear.until === null || day < arrear.until);
 }
 
-/** An instalment is paid on its due date, unless an arrear has stopped the payments. */
+/** An instalment is paid on its due date or the next business day, unless an arrear stops it. */
 export function loanOn(loan: LifeLoan, day: string): LoanStanding {
   if (day < loan.startDate) {
     return { open: false, outstanding: 0, nextDueDate: null, daysPastDue: 0, paid: [] };
   }
   const schedule = scheduleOf(loan);
   const arrear = loan.arrears.find((entry) => isUnpaidOn(entry, day));
-  const paid = schedule.filter(({ dueDate }) => (arrear ? dueDate < arrear.from : dueDate <= day));
+  const lastOpen = businessDayOnOrBefore(day);
+  const paid = schedule.filter(({ dueDate }) =>
+    arrear ? dueDate < arrear.from : dueDate <= lastOpen,
+  );
   const nextDueDate = arrear?.from ?? schedule[paid.length]?.dueDate ?? null;
   return {
     open: nextDueDate !== null,

@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from './context';
 import { UnreadableValue } from './crypto/vault';
@@ -15,6 +15,8 @@ export interface SummaryPart<Contents> {
   name: string;
   /** Raise it whenever the contents' shape or meaning changes. */
   version: number;
+  /** Refreshing one of these drops this part, so that it is built once, when next read. */
+  dependsOn?: SummaryPart<unknown>[];
   /** Reads through `db` alone, and never calls `loadSummaries`. Null is "nothing to say". */
   build(context: Context, db: Db, member: Account): Promise<Contents | null>;
 }
@@ -49,6 +51,14 @@ export async function refreshSummary<Contents>(
     .insert(summaries)
     .values({ memberId: member.id, part: name, ...changing })
     .onConflictDoUpdate({ target: [summaries.memberId, summaries.part], set: changing });
+  const outdated = allSummaryParts(context)
+    .filter(({ dependsOn }) => dependsOn?.includes(part))
+    .map((each) => each.name);
+  if (outdated.length > 0) {
+    await tx
+      .delete(summaries)
+      .where(and(eq(summaries.memberId, member.id), inArray(summaries.part, outdated)));
+  }
   return contents ?? undefined;
 }
 

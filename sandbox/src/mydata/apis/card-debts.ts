@@ -1,6 +1,7 @@
+import { businessDayOnOrAfter } from '@csf/contract/time/business-days';
 import { z } from 'zod';
-import { BILLING_DAY, billLines, billPaidOn, billTotal } from '../ledger/bills';
-import { isOpen, type LoanAccount } from '../ledger/model';
+import { advanceDue, BILLING_DAY, billLines, billPaidOn, billTotal } from '../ledger/bills';
+import { isOpen, type Card, type LoanAccount } from '../ledger/model';
 import { readInput } from '../wire/requests';
 import { monthField, wireDay, wireMoney, wireTime, type Fields } from '../wire/scalars';
 import { ifChanged, type Api, type Call } from './call';
@@ -29,24 +30,74 @@ function billDetail(call: Call): Fields {
   const isIssued = month <= call.network.today().slice(0, 7);
   return pageOf(call, 'bill_detail', () => {
     const lines = isIssued ? billLines(call.assets.filter(isCard), month).reverse() : [];
-    return resultOf(lines, ({ card, purchase, amount }) => ({
+    return resultOf(lines, ({ card, purchase, amount, instalment }) => ({
       card_id: card.id,
       paid_dtime: wireTime(purchase.at),
       paid_amt: wireMoney(amount),
       ...merchantFields(call, purchase),
       credit_fee_amt: 0,
-      prod_type: '01',
+      total_install_cnt: instalment && purchase.instalments,
+      cur_install_cnt: instalment?.number,
+      balance_amt: instalment?.left,
+      prod_type: instalment ? '02' : '01',
     }));
   });
 }
 
+function revolvingCards(call: Call): Card[] {
+  return call.assets.filter(isCard).filter(({ revolving }) => revolving !== undefined);
+}
+
+/** A card loan has a billing day of its own. */
 function payments(call: Call): Fields {
   const today = call.network.today();
   const dueOn = billPaidOn(today.slice(0, 7));
   const total = billTotal(call.assets.filter(isCard), today.slice(0, 7));
-  const rows =
+  const bill =
     total > 0 && dueOn >= today ? [{ pay_due_date: wireDay(dueOn), pay_amt: total }] : [];
-  return ifChanged(call, { is_revolving: false, pay_cnt: rows.length, pay_list: rows });
+  const instalments = cardLoans(call).flatMap(({ nextDueOn, nextPayment }, index) => {
+    if (nextPayment === undefined) return [];
+    const day = wireDay(businessDayOnOrAfter(nextDueOn));
+    return {
+      seqno: index + 2,
+      pay_due_date: day,
+      pay_amt: nextPayment,
+      loan_long_amt: nextPayment,
+    };
+  });
+  const rows = [...bill, ...instalments];
+  const isRevolving = revolvingCards(call).length > 0;
+  return ifChanged(call, { is_revolving: isRevolving, pay_cnt: rows.length, pay_list: rows });
+}
+
+function revolvingAgreements(call: Call): Fields {
+  const rows = revolvingCards(call).map(({ issuedOn, revolving }) => ({
+    req_date: wireDay(issuedOn),
+    min_pay_rate: 10,
+    min_pay_amt: 50_000,
+    remained_amt: revolving,
+  }));
+  return ifChanged(call, { revolving_cnt: rows.length, revolving_list: rows });
+}
+
+function cashAdvances(call: Call): Fields[] {
+  const today = call.network.today();
+  return call.assets
+    .filter(isCard)
+    .flatMap((card) => card.cashAdvances ?? [])
+    .filter((advance) => advance.takenOn <= today && today <= advanceDue(advance).on)
+    .map((advance) => ({
+      loan_dtime: `${wireDay(advance.takenOn)}100000`,
+      loan_amt: advance.amount,
+      balance_amt: advance.amount,
+      pay_due_date: wireDay(advanceDue(advance).on),
+      int_rate: advance.rate,
+    }));
+}
+
+function shortTermLoans(call: Call): Fields {
+  const rows = cashAdvances(call);
+  return ifChanged(call, { short_term_cnt: rows.length, short_term_list: rows });
 }
 
 function cardLoans(call: Call): LoanAccount[] {
@@ -72,19 +123,17 @@ function get(path: string, scope: string, answer: Api['answer']): Api {
   return { method: 'GET', path, scope, answer };
 }
 
-/** Nobody in the sandbox revolves a balance or takes a cash advance. */
 export const CARD_DEBT_APIS: Api[] = [
   get('/bills', 'bill', bills),
   get('/bills/detail', 'bill', billDetail),
   get('/payments', 'bill', payments),
-  get('/payments/revolving', 'bill', (call) =>
-    ifChanged(call, { revolving_cnt: 0, revolving_list: [] }),
-  ),
+  get('/payments/revolving', 'bill', revolvingAgreements),
   get('/loans', 'loan', (call) =>
-    ifChanged(call, { is_loan_short_term: false, is_loan_long_term: cardLoans(call).length > 0 }),
+    ifChanged(call, {
+      is_loan_short_term: cashAdvances(call).length > 0,
+      is_loan_long_term: cardLoans(call).length > 0,
+    }),
   ),
-  get('/loans/short-term', 'loan', (call) =>
-    ifChanged(call, { short_term_cnt: 0, short_term_list: [] }),
-  ),
+  get('/loans/short-term', 'loan', shortTermLoans),
   get('/loans/long-term', 'loan', longTermLoans),
 ];

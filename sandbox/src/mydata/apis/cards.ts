@@ -39,10 +39,12 @@ function list(call: Call): Fields {
 function basic(call: Call): Fields {
   const card = askedAsset(call, isCard);
   const isDebit = card.type === 'debit';
+  const bankId = isDebit ? card.institutionId : card.paidFrom?.institutionId;
   return ifChanged(call, {
     is_trans_payable: true,
     is_cash_card: isDebit,
-    linked_bank_code: isDebit ? orgCodeOf(card.institutionId, 'bank').slice(2) : UNREGISTERED_BANK,
+    linked_bank_code: bankId ? orgCodeOf(bankId, 'bank').slice(2) : UNREGISTERED_BANK,
+    account_num: card.paidFrom?.number,
     card_brand: 'I01',
     annual_fee: card.annualFee,
     issue_date: wireDay(card.issuedOn),

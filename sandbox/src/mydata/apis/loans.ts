@@ -8,6 +8,7 @@ import {
   type LoanEntry,
   type Overdraft,
 } from '../ledger/model';
+import { orgCodeOf } from '../organisations';
 import { wireDay, wireMoney, type Fields } from '../wire/scalars';
 import { askedAsset, ifChanged, type Api, type Call } from './call';
 import { transactionTime } from './common';
@@ -39,8 +40,10 @@ function basic(call: Call): Fields {
     issue_date: wireDay(debt.openedOn),
     exp_date: wireDay(debt.maturesOn),
     last_offered_rate: debt.rate,
-    repay_date: debt.nextDueOn.slice(8),
+    repay_date: debt.dueDay ?? debt.nextDueOn.slice(8),
     repay_method: debt.repayMethod,
+    repay_org_code: debt.paidFrom && orgCodeOf(debt.paidFrom.institutionId, 'bank').slice(2),
+    repay_account_num: debt.paidFrom?.number,
   });
 }
 

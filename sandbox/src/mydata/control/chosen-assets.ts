@@ -34,6 +34,8 @@ export const chosenPurchase = z.object({
     .optional(),
 });
 
+const paidFrom = z.object({ institutionId: z.string(), number: z.string().max(20) }).optional();
+
 const account = z.object({
   number: z.string().max(20).optional(),
   seqno: z.string().max(7).optional(),
@@ -61,6 +63,7 @@ const chosenLoan = account.extend({
   principal: z.int(),
   outstanding: z.int(),
   nextDueOn: day.optional(),
+  paidFrom,
 });
 
 const chosenCard = z.object({
@@ -68,6 +71,11 @@ const chosenCard = z.object({
   name: z.string().default('체크카드'),
   type: z.enum(['credit', 'debit']).default('debit'),
   issuedOn: day.optional(),
+  paidFrom,
+  revolving: z.int().min(0).optional(),
+  cashAdvances: z
+    .array(z.object({ takenOn: day, amount: z.int().min(1), rate: z.number().default(18.5) }))
+    .default([]),
   purchases: z.array(chosenPurchase).default([]),
   bulk,
 });

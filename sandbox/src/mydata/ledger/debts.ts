@@ -1,9 +1,10 @@
+import { businessDayOnOrAfter } from '@csf/contract/time/business-days';
 import { addMonths } from '@csf/contract/time/seoul';
 import { institutionName } from '../../life/institutions';
 import type { LifeLoan, LoanKind, RepaymentMethod } from '../../life/life';
-import { isUnpaidOn, loanOn, type Instalment } from '../../life/loans';
+import { isUnpaidOn, loanOn, scheduleOf, type Instalment } from '../../life/loans';
 import { at, type Books } from './books';
-import { WON, type DepositAccount, type LoanEntry } from './model';
+import { payerOf, WON, type DepositAccount, type LoanEntry } from './model';
 
 const ACCOUNT_TYPES: Record<LoanKind, string> = {
   credit: '3100',
@@ -30,7 +31,7 @@ const LATE_INTEREST_SHARE = 0.02;
 function repayment(loan: LifeLoan, instalment: Instalment): LoanEntry {
   const paidLateOn = loan.arrears.find((arrear) => isUnpaidOn(arrear, instalment.dueDate))?.until;
   return {
-    at: at(paidLateOn ?? instalment.dueDate, DAY_START),
+    at: at(paidLateOn ?? businessDayOnOrAfter(instalment.dueDate), DAY_START),
     kind: 'repayment',
     principal: instalment.principal,
     interest: instalment.interest,
@@ -77,7 +78,8 @@ export function addLoan(books: Books, loan: LifeLoan, main: DepositAccount): voi
   const maturesOn = addMonths(loan.startDate, loan.months);
 
   // A loan in arrears is paid by hand from elsewhere, so the main account never depends on it.
-  if (loan.arrears.every((arrear) => arrear.until !== null)) {
+  const isDebited = loan.arrears.every((arrear) => arrear.until !== null);
+  if (isDebited) {
     const memo = `${institutionName(loan.institutionId)} ${loan.name}`;
     for (const row of repayments.filter((it) => it.at >= at(books.firstDay, DAY_START))) {
       const total = row.principal + row.interest + (row.lateInterest ?? 0);
@@ -91,6 +93,7 @@ export function addLoan(books: Books, loan: LifeLoan, main: DepositAccount): voi
     return;
   }
 
+  const next = scheduleOf(loan)[standing.paid.length];
   const drawdown: LoanEntry = {
     at: at(loan.startDate, DAY_START),
     kind: 'drawdown',
@@ -111,6 +114,9 @@ export function addLoan(books: Books, loan: LifeLoan, main: DepositAccount): voi
     maturesOn,
     repayMethod: REPAY_METHODS[loan.method],
     nextDueOn: standing.nextDueDate ?? maturesOn,
+    nextPayment: next && next.principal + next.interest,
+    dueDay: loan.startDate.slice(8),
+    paidFrom: isDebited ? payerOf(main) : undefined,
     closedAt: standing.open ? undefined : repayments.at(-1)?.at,
     entries: [drawdown, ...repayments],
   });

@@ -58,6 +58,12 @@ export interface LoanEntry {
   balance: number;
 }
 
+/** The account that a lender or an issuer debits. */
+export interface Payer {
+  institutionId: string;
+  number: string;
+}
+
 export interface LoanAccount extends Account {
   kind: 'loan';
   principal: number;
@@ -66,6 +72,9 @@ export interface LoanAccount extends Account {
   /** The standard's repay_method. */
   repayMethod: string;
   nextDueOn: string;
+  nextPayment?: number | undefined;
+  dueDay?: string;
+  paidFrom?: Payer | undefined;
   entries: LoanEntry[];
 }
 
@@ -88,6 +97,12 @@ export interface Purchase {
   change?: PurchaseChange;
 }
 
+export interface CashAdvance {
+  takenOn: string;
+  amount: number;
+  rate: number;
+}
+
 export interface Card {
   kind: 'card';
   institutionId: string;
@@ -97,11 +112,19 @@ export interface Card {
   type: 'credit' | 'debit';
   issuedOn: string;
   annualFee: number;
+  paidFrom?: Payer | undefined;
+  /** What a revolving agreement carries over from month to month. */
+  revolving?: number | undefined;
+  cashAdvances?: CashAdvance[];
   closedAt?: number;
   purchases: Purchase[];
 }
 
 export type Asset = DepositAccount | LoanAccount | Card;
+
+export function payerOf({ institutionId, number }: DepositAccount): Payer {
+  return { institutionId, number };
+}
 
 /** How consents and controls name an asset: a card's id, or `number` or `number:seqno`. */
 export function assetKey(asset: Asset): string {

@@ -5,7 +5,7 @@ import type { LifeCard } from '../../life/life';
 import { billPaidOn, billTotal } from './bills';
 import { at, type Books } from './books';
 import { FOREIGN_MERCHANTS, SUBSCRIPTIONS, VISITS, WON_PER_DOLLAR } from './merchants';
-import { netAmountAt, type Card, type DepositAccount, type Purchase } from './model';
+import { netAmountAt, payerOf, type Card, type DepositAccount, type Purchase } from './model';
 
 function purchaseOn(day: string, random: Random): Purchase {
   const merchant = random.pick(VISITS);
@@ -93,6 +93,7 @@ export function addCreditCard(
     type: 'credit',
     issuedOn: life.openedOn,
     annualFee: 15_000,
+    paidFrom: payerOf(main),
     purchases: months.flatMap((month) =>
       monthOfPurchases(life, month, books.random(life.reference, month), isFirstCard),
     ),

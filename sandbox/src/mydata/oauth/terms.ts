@@ -16,6 +16,8 @@ export interface Terms {
   merchants: boolean;
   /** Asset keys; absent when every asset is covered, future ones too. */
   assets?: string[];
+  /** Those that a signed consent names. Absent where the provider's own page asked. */
+  scopes?: string[] | undefined;
 }
 
 export const LONGEST_YEARS = 5;
@@ -72,6 +74,7 @@ export function readSignedTerms(text: string, organisation: Organisation, today:
     memos: document.is_consent_trans_memo,
     merchants: document.is_consent_merchant_name_regno,
     assets: assets?.includes(EVERY_ASSET) ? undefined : assets,
+    scopes: document.target_info?.map(({ scope }) => scope),
   };
 }
 
@@ -91,10 +94,11 @@ function scopesOfAsset(asset: Asset, { industry }: Organisation): string[] {
   return asset.overdraft ? SCOPES.bank : ['bank.deposit'];
 }
 
-/** The provider derives the scopes from the assets that the member chose. */
+/** The provider derives the scopes from the assets that the member chose, within those signed. */
 export function scopesFor(terms: Terms, organisation: Organisation, held: Asset[]): string[] {
   const chosen = terms.assets
     ? held.filter((asset) => covers(terms, asset)).flatMap((it) => scopesOfAsset(it, organisation))
     : SCOPES[organisation.industry];
-  return [`${organisation.industry}.list`, ...new Set(chosen)];
+  const signed = chosen.filter((scope) => terms.scopes?.includes(scope) ?? true);
+  return [`${organisation.industry}.list`, ...new Set(signed)];
 }

@@ -14,7 +14,7 @@ export { loadTargets, removeTarget, saveTarget } from './accounts/targets-reposi
 export { asAccount, asListedCard, feedStatus, freshnessOf, historyOf } from './accounts/present';
 export { type Book, isLive, type Ledger, linkedHolding, loadLedger } from './books';
 export { accountTransactionPage } from './days/account-page';
-export { everyEntry } from './days/merged';
+export { type BookDay, everyDay, everyEntry } from './days/merged';
 export { periodOfMonths } from './days/places';
 export {
   type CardSpending,

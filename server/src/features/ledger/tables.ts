@@ -1,4 +1,5 @@
 import type { AccountState, HistoryProgress } from '@csf/contract/accounts/schemas';
+import type { Billing, Collection } from '@csf/contract/ledger/bills';
 import type { KeyPair, Pairing } from '@csf/contract/ledger/grouping';
 import type { LedgerSourceKind, SourcedHolding } from '@csf/contract/ledger/holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
@@ -19,6 +20,8 @@ export interface SourceRecord {
   institutionId: string | null;
   /** Of a source that goes on telling. A file or a typed entry has none. */
   feed: { status: LinkStatus; lastSyncAt: string; validUntil: string | null } | null;
+  /** Of a link to a card issuer, as of its last sync. */
+  billing?: Billing | undefined;
 }
 
 /** A link, an import or a typed entry, under the id that its own feature gives it. */
@@ -56,6 +59,9 @@ export interface HoldingRecord extends Pick<
   hidesText?: boolean;
   /** Its link goes on without it, until the member signs in to this business again. */
   needsSignIn?: boolean;
+  /** Its balances do not chain, so some rows of the days that it covers are missing. */
+  hasMissingRows?: boolean;
+  collection?: Collection;
 }
 
 /** What one source says of one account. Sources never overwrite each other, so each can be undone. */

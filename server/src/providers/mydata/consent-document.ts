@@ -18,7 +18,7 @@ const PURPOSE = '본인신용정보 통합조회와 신용관리 서비스 이�
 /** Only what the app shows. */
 const SCOPES: Record<Industry, string[]> = {
   bank: ['bank.list', 'bank.deposit', 'bank.loan'],
-  card: ['card.list', 'card.card', 'card.loan'],
+  card: ['card.list', 'card.card', 'card.bill', 'card.loan'],
   capital: ['capital.list', 'capital.loan'],
 };
 

@@ -1,15 +1,17 @@
 import { WON } from '@csf/contract/ledger/entries';
-import type { LoanKind } from '@csf/contract/loans/schemas';
+import type { LoanKind, RepaymentMethod } from '@csf/contract/loans/schemas';
 import { z } from 'zod';
 import {
   amountOf,
   count,
   currency,
   date,
+  dayOfMonth,
   decimal,
   flag,
   listOf,
   moment,
+  month,
   openDate,
   optional,
   rate,
@@ -45,6 +47,15 @@ const LOAN_KINDS: Partial<Record<string, LoanKind>> = {
   '3271': 'jeonse',
   '3500': 'auto',
   '3510': 'auto',
+};
+
+/** 03 and 05 begin with months of interest alone. */
+const METHODS: Partial<Record<string, RepaymentMethod>> = {
+  '01': 'bullet',
+  '02': 'equal_principal',
+  '03': 'equal_principal',
+  '04': 'equal_payment',
+  '05': 'equal_payment',
 };
 
 const OPERATING_LEASE = '3710';
@@ -118,6 +129,7 @@ const cardLoanRow = z
     int_rate: rate,
     exp_date: openDate,
     balance_amt: decimal,
+    repay_method: optional(text),
   })
   .transform((row): CardLoanListing => ({
     type: 'card_loan',
@@ -132,6 +144,7 @@ const cardLoanRow = z
       maturesOn: row.exp_date,
       rate: row.int_rate,
       isCreditLine: false,
+      method: METHODS[row.repay_method ?? ''] ?? null,
     },
     balance: {
       currency: WON,
@@ -146,8 +159,8 @@ export const cardLoanList = z
   .transform((reply): Listing[] => reply.long_term_list);
 
 export const cardTerms = z
-  .object({ issue_date: openDate })
-  .transform((reply) => ({ openedOn: reply.issue_date }));
+  .object({ issue_date: openDate, account_num: optional(text) })
+  .transform((reply) => ({ openedOn: reply.issue_date, paidFrom: reply.account_num ?? null }));
 
 export const depositTerms = z
   .object({ basic_list: listOf(z.object({ issue_date: openDate, exp_date: openDate })) })
@@ -175,12 +188,25 @@ export const depositBalance = z
   }));
 
 export const loanTerms = z
-  .object({ issue_date: date, exp_date: openDate, last_offered_rate: rate, repay_method: text })
+  .object({
+    issue_date: date,
+    exp_date: openDate,
+    last_offered_rate: rate,
+    repay_method: text,
+    repay_date: optional(dayOfMonth),
+    repay_account_num: optional(text),
+    // Some lenders send zeros where there is no such period.
+    unredeemed_end: optional(month).catch(undefined),
+  })
   .transform((reply): LoanTerms => ({
     openedOn: reply.issue_date,
     maturesOn: reply.exp_date,
     rate: reply.last_offered_rate,
     isCreditLine: reply.repay_method === CREDIT_LINE,
+    method: METHODS[reply.repay_method] ?? null,
+    dueDay: reply.repay_date ?? null,
+    interestOnlyUntil: reply.unredeemed_end ?? null,
+    paidFrom: reply.repay_account_num ?? null,
   }));
 
 export const loanBalance = z

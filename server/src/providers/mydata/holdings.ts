@@ -1,13 +1,14 @@
 import type { LinkConsent } from '@csf/contract/links/schemas';
 import { z } from 'zod';
+import type { Dues } from './bills';
 import { hasFault, MyDataError } from './faults';
 import * as replies from './holding-replies';
 import { pagesOf } from './paging';
 import { date, flag, optional } from './scalars';
 import type { DataCall, Session } from './session';
+import { FIRST_STAMP, keep, keepIfWithheld, readStamped } from './stamped';
 import type { DepositListing, Figures, Listing, LoanListing, Stamped } from './types';
 
-const FIRST_STAMP = '0';
 const MAX_LISTINGS = 1000;
 
 const consentReply = z
@@ -28,34 +29,6 @@ export async function readConsent(session: Session): Promise<LinkConsent> {
   const reply = await session.call({ method: 'GET', path: 'consents' }, consentReply);
   if (!reply) throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
   return reply.value;
-}
-
-function keep<Value>(previous: Stamped<Value> | undefined): Stamped<Value> {
-  if (!previous) throw new MyDataError('bad_reply', 'unchanged_without_timestamp');
-  return { value: previous.value, stamp: previous.stamp };
-}
-
-function keepIfWithheld<Value>(
-  error: unknown,
-  previous: Stamped<Value> | undefined,
-): Stamped<Value> {
-  if (!hasFault(error, 'already_read')) throw error;
-  return { ...keep(previous), isWithheld: true };
-}
-
-async function readStamped<Value>(
-  session: Session,
-  call: DataCall,
-  schema: z.ZodType<Value>,
-  previous: Stamped<Value> | undefined,
-): Promise<Stamped<Value>> {
-  const fields = { ...call.fields, search_timestamp: previous?.stamp ?? FIRST_STAMP };
-  try {
-    const reply = await session.call({ ...call, fields }, schema);
-    return reply ? { value: reply.value, stamp: reply.stamp ?? FIRST_STAMP } : keep(previous);
-  } catch (error) {
-    return keepIfWithheld(error, previous);
-  }
 }
 
 async function readList(
@@ -82,6 +55,7 @@ async function readList(
 export interface Lists {
   assets?: Stamped<Listing[]>;
   cardLoans?: Stamped<Listing[]>;
+  dues?: Dues | undefined;
 }
 
 /** Makes the provider send the list in full next time. Until it does, the known one stands. */
@@ -144,6 +118,13 @@ async function readDeposit(
   };
 }
 
+/** Terms that were stored before the paying account was read must be sent again in full. */
+function ifWhole<Terms extends Stamped<{ paidFrom?: string | null }>>(
+  terms: Terms | undefined,
+): Terms | undefined {
+  return terms && terms.value.paidFrom === undefined ? { ...terms, stamp: FIRST_STAMP } : terms;
+}
+
 async function readLoan(
   session: Session,
   listing: DepositListing | LoanListing,
@@ -152,7 +133,7 @@ async function readLoan(
   const basic = accountCall(session, listing, 'loan', 'basic');
   const detail = accountCall(session, listing, 'loan', 'detail');
   return {
-    loanTerms: await readStamped(session, basic, replies.loanTerms, previous.loanTerms),
+    loanTerms: await readStamped(session, basic, replies.loanTerms, ifWhole(previous.loanTerms)),
     loanBalance: await readStamped(session, detail, replies.loanBalance, previous.loanBalance),
   };
 }
@@ -192,7 +173,9 @@ export async function readFigures(
       };
     case 'card': {
       const call: DataCall = { method: 'GET', path: `cards/${listing.key}` };
-      return { cardTerms: await readStamped(session, call, replies.cardTerms, previous.cardTerms) };
+      return {
+        cardTerms: await readStamped(session, call, replies.cardTerms, ifWhole(previous.cardTerms)),
+      };
     }
   }
 }

@@ -58,6 +58,16 @@ export const date = text
   )
   .transform(fromWireDay);
 
+export const month = text
+  .pipe(z.string().regex(/^\d{4}(0[1-9]|1[0-2])$/))
+  .transform((digits) => `${digits.slice(0, 4)}-${digits.slice(4)}`);
+
+/** Null for anything but a day of the month, such as an issuer's own code for its last. */
+export const dayOfMonth = text.transform((digits) => {
+  const day = Number(digits);
+  return Number.isInteger(day) && day >= 1 && day <= 31 ? day : null;
+});
+
 /** Null when left out, unknown or open-ended. */
 export const openDate = optional(date).transform((day) => (day && day !== OPEN_ENDED ? day : null));
 

@@ -1,6 +1,7 @@
+import type { Bill } from '@csf/contract/ledger/bills';
 import type { Money } from '@csf/contract/ledger/entries';
 import type { Industry } from '@csf/contract/links/schemas';
-import type { LoanKind } from '@csf/contract/loans/schemas';
+import type { LoanKind, RepaymentMethod } from '@csf/contract/loans/schemas';
 
 /** One business of one institution, as the portal lists it. Each has its own token. */
 export interface Org {
@@ -72,8 +73,14 @@ export interface DepositBalance {
 }
 
 export interface LoanTerms extends DepositTerms {
-  rate: number;
+  rate: number | null;
   isCreditLine: boolean;
+  /** Null for one with a balloon, or a mix. */
+  method?: RepaymentMethod | null;
+  dueDay?: number | null;
+  interestOnlyUntil?: string | null;
+  /** The number of the account that is debited. */
+  paidFrom?: string | null;
 }
 
 export interface LoanBalance {
@@ -81,6 +88,18 @@ export interface LoanBalance {
   principal: number;
   outstanding: number;
   nextDueDate: string | null;
+}
+
+export interface IssuedBill extends Pick<Bill, 'dueDate' | 'amount'> {
+  month: string;
+  /** Tells apart the bills of a member who has several billing days. */
+  tranche?: string | undefined;
+  billingDay: number | null;
+}
+
+export interface NextPayments {
+  isRevolving: boolean;
+  due: Bill[];
 }
 
 /** A reply kept with its search timestamp, so that the next call can be told "unchanged". */
@@ -96,7 +115,7 @@ export interface Figures {
   depositBalance?: Stamped<DepositBalance>;
   loanTerms?: Stamped<LoanTerms>;
   loanBalance?: Stamped<LoanBalance>;
-  cardTerms?: Stamped<{ openedOn: string | null }>;
+  cardTerms?: Stamped<{ openedOn: string | null; paidFrom?: string | null }>;
 }
 
 /** Each is one of the standard's history calls, and has its own cursor. */

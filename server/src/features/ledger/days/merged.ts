@@ -73,3 +73,31 @@ export async function* everyEntry(
     yield [...merged.values()].flat();
   }
 }
+
+export interface BookDay extends Pick<Book, 'facts'> {
+  book: Book;
+  entries: Entry[];
+}
+
+/** Each day's rows of these accounts and cards side by side, newest day first. */
+export async function* everyDay(
+  db: Db,
+  member: Account,
+  books: readonly Book[],
+  period: Period,
+): AsyncGenerator<BookDay[]> {
+  const bookOf = new Map(books.flatMap((book) => book.holdings.map(({ id }) => [id, book])));
+  const ids = [...bookOf.keys()];
+  const days = (await countDays(db, ids, period)).map(({ day }) => day);
+  for (let start = 0; start < days.length; start += DAYS_A_QUERY) {
+    const stored = await loadDays(db, ids, days.slice(start, start + DAYS_A_QUERY));
+    for (const rows of groupBy(stored, ({ day }) => day).values()) {
+      const byBook = groupBy(rows, ({ holdingId }) => bookOf.get(holdingId)?.id ?? '');
+      yield [...byBook.values()].flatMap((own) => {
+        const book = bookOf.get(own[0]?.holdingId ?? '');
+        if (!book) return [];
+        return { book, facts: book.facts, entries: mergeStored(member, book.holdings, own) };
+      });
+    }
+  }
+}

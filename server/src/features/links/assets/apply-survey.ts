@@ -5,7 +5,13 @@ import type { Reading, Survey } from './survey';
 
 function isCurrent({ listing, figures }: Reading, { lists }: Survey): boolean {
   if (!figures) return false;
-  if (listing.type === 'card_loan') return !lists.cardLoans?.isWithheld;
+  if (listing.type === 'card_loan') {
+    const { cardLoans, dues } = lists;
+    const list = [cardLoans, dues?.revolving, dues?.cashAdvances].find((each) =>
+      each?.value.includes(listing),
+    );
+    return !list?.isWithheld && (list === cardLoans || !dues?.isBehind);
+  }
   return ![figures.depositBalance, figures.loanBalance, figures.cardTerms].some(
     (part) => part?.isWithheld,
   );

@@ -1,5 +1,6 @@
 import type { AccountState } from '@csf/contract/accounts/schemas';
 import pLimit from 'p-limit';
+import { type Dues, readDues } from '../../../providers/mydata/bills';
 import { type Fault, hasFault, MyDataError } from '../../../providers/mydata/faults';
 import { type Lists, markStale, readFigures, readLists } from '../../../providers/mydata/holdings';
 import type { Session } from '../../../providers/mydata/session';
@@ -45,17 +46,45 @@ async function listAssets(session: Session, previous: Lists): Promise<Lists> {
   }
 }
 
+function isBilled(listing: Listing): boolean {
+  const isOnCredit = listing.type === 'card' && listing.kind === 'credit';
+  return listing.consented && (isOnCredit || listing.type === 'card_loan');
+}
+
+/** Bills that cannot be read spoil no card, and the last ones read stand until they can. */
+async function listDues(
+  session: Session,
+  today: string,
+  previous: Dues | undefined,
+  brake: Brake,
+): Promise<Dues> {
+  try {
+    return await readDues(session, today, previous);
+  } catch (error) {
+    if (!(error instanceof MyDataError)) throw error;
+    brake.note(error);
+    return { isConsented: true, bills: [], instalments: [], ...previous, isBehind: true };
+  }
+}
+
 /** Throws if the list cannot be read. One asset's failure is recorded, and spoils no other. */
 export async function survey(
   session: Session,
   org: Org,
   previousLists: Lists,
   known: Asset[],
+  today: string,
 ): Promise<Survey> {
-  const lists = await listAssets(session, previousLists);
-  const listings = [...(lists.assets?.value ?? []), ...(lists.cardLoans?.value ?? [])];
-  const knownFigures = new Map(known.map((asset) => [asset.listing.key, asset.figures]));
   const brake = new Brake();
+  const held = await listAssets(session, previousLists);
+  const listed = [held.assets, held.cardLoans].flatMap((list) => list?.value ?? []);
+  // A last bill follows a card that was closed.
+  const isOwing = listed.some(isBilled) || Boolean(held.assets && previousLists.dues?.bills.length);
+  const dues = isOwing ? await listDues(session, today, previousLists.dues, brake) : undefined;
+  const lists = { ...held, dues };
+  const cardDebts = [dues?.revolving, dues?.cashAdvances].flatMap((list) => list?.value ?? []);
+  const listings = [...listed, ...cardDebts];
+  const knownFigures = new Map(known.map((asset) => [asset.listing.key, asset.figures]));
   let isListStale = false;
 
   async function read(listing: Listing): Promise<Reading> {

@@ -1,3 +1,4 @@
+import { seoulDay } from '@csf/contract/time/seoul';
 import type { LinkConsent } from '@csf/contract/links/schemas';
 import type { Errand } from '../../../platform/proceeding';
 import { MyDataError } from '../../../providers/mydata/faults';
@@ -54,7 +55,7 @@ export async function connectTo(
     onRefresh: hold,
   });
   const consent = await readConsent(session);
-  const surveyed = await survey(session, org, {}, []);
+  const surveyed = await survey(session, org, {}, [], seoulDay(context.clock.now()));
   const [firstError] = surveyed.errors;
   if (firstError && surveyed.readings.every(({ state }) => state !== 'active')) throw firstError;
   return { id, tokens, consent, survey: surveyed };

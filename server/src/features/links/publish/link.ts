@@ -14,7 +14,8 @@ import { describeAccount, maskNumber } from '../assets/describe';
 import { type Asset, loadAssets } from '../assets/repository';
 import { coveredBy, progressOf } from '../history/progress';
 import { loadCursors, type StoredCursor } from '../history/repository';
-import { isSyncing, loadLink, loadLinks, type StoredLink } from '../repository';
+import { isSyncing, loadGrants, loadLink, loadLinks, type StoredLink } from '../repository';
+import { billingOf, collectionOf, last4Of } from './bills';
 import { loanReportOf } from './loans';
 import { moveTargets } from './targets';
 import { asTold, type ToldAsset } from './told-asset';
@@ -42,13 +43,14 @@ function asHolding(link: StoredLink, asset: ToldAsset, cursors: StoredCursor[]):
     id,
     key: id,
     institutionId,
-    last4: /\d{4}$/.exec(listing.number.replace(/[\s-]/g, ''))?.[0] ?? null,
+    last4: last4Of(listing.number),
     facts: factsOf(asset),
     state,
     asOf: syncedAt?.toISOString() ?? null,
     covered: coveredBy(asset, cursors),
     history: progressOf(asset, cursors, isSyncing(link)),
     hasEvents: isCard,
+    collection: collectionOf(asset),
     needsSignIn,
     hidesText: !(isCard ? link.consent.merchantNames : link.consent.memos),
   };
@@ -72,7 +74,9 @@ export async function publishLink(
   const assets = (await loadAssets(tx, member, { linkId })).map((asset) => asTold(link, asset));
   const cursors = await loadCursors(tx, member, linkId);
   const holdings = assets.map((asset) => asHolding(link, asset, cursors));
-  const placed = await putSource(context, tx, member, asSource(link), holdings);
+  const issuer = (await loadGrants(tx, member, linkId)).find(({ org }) => org.industry === 'card');
+  const source = { ...asSource(link), billing: billingOf(issuer?.lists.dues) };
+  const placed = await putSource(context, tx, member, source, holdings);
   const accountIds = (assetId: string): string => placed.get(assetId)?.accountId ?? assetId;
   await moveTargets(tx, member, holdings, accountIds);
   await reportLoans(

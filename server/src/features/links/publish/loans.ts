@@ -28,6 +28,7 @@ function asLoan(asset: Asset, link: StoredLink, now: Date): ReportedLoan[] {
       rate: terms?.rate,
       startDate: terms?.openedOn,
       maturityDate: terms?.maturesOn,
+      method: terms?.method,
       isClosed,
       asOf: (isClosed ? now : (syncedAt ?? link.createdAt)).toISOString(),
     },

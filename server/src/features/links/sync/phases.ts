@@ -1,4 +1,5 @@
 import type { LinkConsent } from '@csf/contract/links/schemas';
+import { seoulDay } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import { MyDataError } from '../../../providers/mydata/faults';
 import { streamsOf } from '../../../providers/mydata/history';
@@ -104,7 +105,8 @@ async function freshAsOf({ member, linkId }: Run, tx: Db, now: Date): Promise<Da
 export async function syncBalances(run: Run): Promise<boolean> {
   const outcomes = await atEachGrant(run, async (session, grant, held) => {
     const consent = grant.hasUnreadTerms ? await readConsent(session) : undefined;
-    const surveyed = await survey(session, grant.org, grant.lists, held);
+    const today = seoulDay(run.context.clock.now());
+    const surveyed = await survey(session, grant.org, grant.lists, held, today);
     return { errors: surveyed.errors, survey: surveyed, consent };
   });
   const verdict = gravest(outcomes.map((outcome) => outcome.verdict));
