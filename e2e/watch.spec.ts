@@ -19,6 +19,8 @@ test.describe('over days', () => {
     await screenshot(page, 'watch-on');
     await page.goto('about:blank');
 
+    // A day on, since the chosen score holds whatever happens on the first.
+    await demo.advanceClock(DAY_MS);
     await demo.control(`PATCH /people/${member.person.phone}`, {
       life: { loans: [STRANGERS_LOAN] },
     });

@@ -42,8 +42,8 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
           <>
             <BureauCards detail={detail} check={check}>
               <RaiseEntryCard />
+              <WatchCard watch={detail.watch} />
             </BureauCards>
-            <WatchCard watch={detail.watch} />
             {detail.ownScores.length > 0 && <OwnScoresCard scores={detail.ownScores} />}
             <HeldLoansCard loans={detail.loans} isChecked={isChecked} />
             <HeldCardsCard cards={detail.cards} isChecked={isChecked} />

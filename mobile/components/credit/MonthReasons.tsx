@@ -24,7 +24,9 @@ export function MonthReasons({ month, history, reasons }: MonthReasonsProps): Re
   const movement = before === undefined || isStill ? '' : `${before} → `;
   return (
     <Stack gap="sm" aria-live="polite">
-      {after !== undefined && <Fact label={text.reasons} value={movement + text.points(after)} />}
+      {after !== undefined && (
+        <Fact label={text.monthScore} value={movement + text.points(after)} />
+      )}
       {own.length === 0 && (
         <Text variant="small" color="muted">
           {isStill ? text.noMovement : text.noReasons}

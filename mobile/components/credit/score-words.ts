@@ -61,7 +61,7 @@ export const scoreText = defineText({
     change: (signed) => `${signed} since last check`,
     source: (bureau, when) => `${bureau} · as of ${when}`,
     points: (score) => String(score),
-    whyDiffer: 'KCB puts more weight on kinds of credit, NICE on repayment.',
+    whyDiffer: 'KCB weighs credit type more, NICE repayment.',
     noScore: 'No score',
     notChecked: 'Not checked yet',
     delay: {
