@@ -143,6 +143,13 @@ test('a bank that hangs gives a retry message and no link', async ({ page, demo,
 
   await expect(button(page, 'Try again')).toBeVisible({ timeout: 60_000 });
   expect((await member.call('GET /links')).items).toEqual([]);
+
+  await page.goto('/');
+  const notice = page.getByRole('button', { name: /^KakaoBank: We could not link it/ });
+  await notice.scrollIntoViewIfNeeded();
+  await screenshot(page, 'link-failed-notice');
+  await notice.click();
+  await expect(page).toHaveURL('/link/consent?institutions=kakaobank');
 });
 
 test('a refresh at a bank that hangs or fails one account never claims to be up to date', async ({

@@ -13,8 +13,6 @@ import { declaredTables } from '../testing/whole/tables';
 
 /** What a reply may say differently today, and why. */
 const CHANGED = [
-  // A member in arrears is no longer told to send records.
-  /^expired GET \/raise\/overview \.plan\.length: 3 -> 2$/,
   // The clock runs on.
   /\.secondsLeft:/,
   // Three days late on Wednesday 10 March: the date shown now agrees with the count.
@@ -189,7 +187,8 @@ describe('when the worker starts first', () => {
     expect(await leaver.liveTokens()).toBe(0);
   });
 
-  test('a standing approval renews its bonus, for a member who has not been back', async () => {
+  test('a standing approval renews its bonus at the one bureau that it names, for a member who has not been back', async () => {
+    harness.context.settings.BOTH_BUREAUS = true;
     const [{ reply: overview }] = released('full', 'GET /raise/overview');
     const lapses = overview.items
       .map(({ countedUntil }) => countedUntil)
@@ -202,6 +201,8 @@ describe('when the worker starts first', () => {
     expect((await full.call('GET /raise')).items[0]).toMatchObject({
       automatic: true,
       status: 'applied',
+      consent: { bureaus: ['KCB'] },
+      bureaus: [{ bureau: 'KCB' }],
     });
     expect(harness.logs.filter((line) => line.startsWith('{"level":50'))).toEqual([]);
   });

@@ -11,6 +11,7 @@ import {
   startRaise,
   STEADY_WORKER,
 } from '../../../testing/raise/helpers';
+import { addToCount } from '../../platform/counters';
 import { runJob } from '../../platform/jobs/run-job';
 
 const RAISE = {
@@ -168,4 +169,22 @@ it('each bank is linked by itself, and a failed one is named until a retry works
   await failing.misbehave();
   await member.call('POST /links', { body: { institutionId: 'k-bank', approvalId } });
   expect(await noticesOf(member)).toEqual([]);
+});
+
+it('a link waits for the turn that a dead worker held, and is then made', async () => {
+  const { member } = await newCustomer(harness, HOLDINGS);
+  const { context } = harness;
+  const turn = { name: 'linking', windowMs: MINUTE_MS };
+  await addToCount(context, context.db, turn, `${member.id}:kakaobank`);
+  const id = await approveUnseen(member, {
+    purpose: 'link',
+    institutionIds: ['kakaobank'],
+    proceed: true,
+  });
+  await harness.runJobs(3);
+  expect(await outcomesOf(member, id)).toMatchObject([{ status: 'working' }]);
+
+  harness.advance(MINUTE_MS);
+  await harness.runJobs();
+  expect(await outcomesOf(member, id)).toMatchObject([{ status: 'done' }]);
 });

@@ -70,6 +70,17 @@ test('a job cut short by a shutdown runs again without losing an attempt', async
   expect(attemptNumbers()).toEqual([1, 1]);
 });
 
+test('jobs that hang on a provider do not keep the next from running', async () => {
+  const answers = [];
+  job.run.mockImplementation(() => new Promise((answer) => answers.push(answer)));
+  const count = context.settings.JOB_CONCURRENCY + 1;
+  const worker = startWorker(context);
+  await enqueue(Array(count).fill({}));
+  await expect.poll(() => answers.length, { timeout: 20_000 }).toBe(count);
+  for (const answer of answers) answer();
+  await worker.stop();
+});
+
 test('of several workers, one runs a sweep in each period', async () => {
   harness.advance(5 * 60_000);
   await Promise.all([runDueSweeps(context), runDueSweeps(context)]);

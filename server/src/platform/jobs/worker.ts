@@ -10,6 +10,9 @@ const CHECK_POLL_MS = 1000;
 // Long enough for the transaction that enqueued a job to have committed, as a rule.
 const WAKE_MS = 10;
 const SWEEP_CHECK_MS = 30_000;
+/** A quick job that has run this long is waiting on a provider, and makes room for another. */
+const WAITING_AFTER_MS = 500;
+const WAITING_PER_SLOT = 8;
 
 export interface Worker {
   stop(): Promise<void>;
@@ -58,20 +61,28 @@ export function startWorker(context: Context): Worker {
   const { jobs, settings } = context;
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
-  const running = new Map<ClaimedJob, Promise<void>>();
+  const running = new Map<ClaimedJob, { run: Promise<void>; since: number }>();
+
+  function freeSlots(lane: Lane, width: number): number {
+    const inLane = [...running].filter(([job]) => job.lane === lane);
+    const waiting = inLane.filter(
+      ([, { since }]) => lane === 'quick' && performance.now() - since > WAITING_AFTER_MS,
+    );
+    return width - inLane.length + Math.min(waiting.length, width * WAITING_PER_SLOT);
+  }
 
   /** Keeps up to `width` jobs running in each of these lanes. */
   function keepFilled(lanes: readonly Lane[], width: number, pauseMs: number): Loop {
     const filling = loop(context, pauseMs, async () => {
       for (const lane of lanes) {
-        const free = width - [...running.keys()].filter((job) => job.lane === lane).length;
-        if (free === 0) continue;
+        const free = freeSlots(lane, width);
+        if (free <= 0) continue;
         for (const job of await jobs.claim(lane, free)) {
           const run = runJob(context, job, shutdown.signal).then(() => {
             running.delete(job);
             filling.wake();
           });
-          running.set(job, run);
+          running.set(job, { run, since: performance.now() });
         }
       }
     });
@@ -91,7 +102,7 @@ export function startWorker(context: Context): Worker {
     async stop() {
       shutdown.abort();
       await Promise.all([claiming.stop(), checking.stop(), sweeping.stop()]);
-      await Promise.all(running.values());
+      await Promise.all([...running.values()].map(({ run }) => run));
       await leasing.stop();
     },
   };
