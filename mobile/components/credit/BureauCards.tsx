@@ -46,11 +46,7 @@ export function BureauCards({ detail, check, children }: BureauCardsProps): Reac
       {children}
       {shown &&
         latest &&
-        (isChecked ? (
-          <HistoryCard standing={shown} isMain={shown === bureaus[0]} />
-        ) : (
-          <OwnHistoryCard history={history} />
-        ))}
+        (isChecked ? <HistoryCard standing={shown} /> : <OwnHistoryCard history={history} />)}
     </>
   );
 }

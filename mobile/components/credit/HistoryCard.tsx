@@ -60,18 +60,14 @@ export function OwnHistoryCard({ history }: Pick<CreditDetail, 'history'>): Reac
   );
 }
 
-export function HistoryCard({
-  standing,
-  isMain,
-}: {
-  standing: BureauDetail;
-  isMain: boolean;
-}): ReactElement {
+export function HistoryCard({ standing }: { standing: BureauDetail }): ReactElement {
   const { bureau, history, reasons } = standing;
   const text = useText(creditText);
   const [isListShown, setListShown] = useState(false);
   const raises = itemsOf(useRaiseHistoryInfiniteQuery().currentData);
-  const markers = isMain ? raiseMarkers(raises) : {};
+  const markers = raiseMarkers(
+    raises.flatMap(({ bureaus }) => bureaus.filter((result) => result.bureau === bureau)),
+  );
   const charted = history.slice(-CHART_MONTHS);
   const [first, last] = [charted[0]?.month, charted.at(-1)?.month];
   const [chosen, choose] = useState<string>();

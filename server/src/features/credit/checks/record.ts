@@ -112,6 +112,12 @@ export async function recordDecidedScore(
     ...file.history.filter((each) => each.month < month),
     { month, score: latest.score },
   ];
-  await keepFile(context, tx, member, { ...file, latest, unscored: null, history });
+  await keepFile(context, tx, member, {
+    ...file,
+    latest,
+    unscored: null,
+    history,
+    delay: undefined,
+  });
   return latest.id;
 }

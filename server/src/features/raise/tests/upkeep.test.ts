@@ -13,6 +13,7 @@ import {
   receivedByBureau,
   STEADY_WORKER,
 } from '../../../../testing/raise/helpers';
+import { textsTo } from '../../../../testing/texts';
 
 // A raise on 10 March 2027 earns 15 points.
 const RENEWABLE_FROM = '2027-08-27';
@@ -57,6 +58,8 @@ describe('without automatic renewal', () => {
     expect((await overview()).items.slice(0, 3)).toMatchObject(
       Array(3).fill({ state: 'renewable', canHelp: true }),
     );
+    await harness.runJobs();
+    expect(await textsTo(harness, member)).toEqual([expect.stringContaining('가점이 곧 끝나요')]);
 
     await member.call('DELETE /notices/:id', { params: { id: String(notice?.id) } });
     await moveTo(harness, COUNTED_UNTIL);
