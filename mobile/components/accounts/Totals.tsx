@@ -1,6 +1,5 @@
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { AsOf, type AsOfProps } from '@/components/base/AsOf';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
@@ -27,8 +26,7 @@ function Line({ tone, label, value }: { tone: Tone; label: string; value: string
       <Text variant="small" color="muted">
         {label}
       </Text>
-      <View style={{ flexGrow: 1 }} />
-      <Text variant="small" weight="600">
+      <Text variant="small" weight="600" style={{ marginLeft: 'auto' }}>
         {value}
       </Text>
     </Inline>

@@ -20,7 +20,7 @@ export const totalsText = defineText({
     seeAll: 'See all',
     netWorth: 'Net worth',
     held: 'What you hold',
-    parts: { deposit: 'Deposits', savings: 'Savings', otherAssets: 'Investments and other' },
+    parts: { deposit: 'Deposits', savings: 'Savings', otherAssets: 'Other assets' },
     loan: 'Loans',
     loanUnknown: 'Not known yet',
     atLeast: (amount) => `At least ${amount}`,
