@@ -76,6 +76,8 @@ export const account = z.object({
   covered: z.array(z.object({ from: day, to: day })),
   /** Within those, where a file's balances show rows to be missing that no other source gives. */
   holes: z.array(z.object({ from: day, to: day })).optional(),
+  /** Another app's newer export no longer lists it. It counts until the member leaves it out. */
+  isUnlisted: z.boolean().optional(),
   /** Two or more accounts were taken for this one, and can be taken apart. */
   isJoined: z.boolean().optional(),
   /** Each link, import and typed entry that tells of it. */

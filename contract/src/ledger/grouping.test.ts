@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { candidatesAmong, groupHoldings, type Pairing } from './grouping';
 import type { SourcedHolding } from './holdings';
 import type { RowLikeness } from './likeness';
-import { mergeHoldings } from './merge-holdings';
+import { isUnlisted, mergeHoldings } from './merge-holdings';
 
 const NO_ROWS = { compared: 0, byAmount: 0, byTime: 0, byBalance: 0 };
 
@@ -176,6 +176,12 @@ describe('mergeHoldings', () => {
     });
   });
 
+  it('takes the balance of the file with the later row, of two that end on one day', () => {
+    const morning = holding('file', { lastRowAt: '2026-11-30T00:00:00.000Z' }, { balance: 100 });
+    const evening = holding('file', { lastRowAt: '2026-11-30T10:00:00.000Z' }, { balance: 900 });
+    expect(mergeHoldings([morning, evening]).facts).toMatchObject({ balance: 900 });
+  });
+
   it('does not take a missing balance for a newer one', () => {
     expect(mergeHoldings([link, holding('file', newer)]).facts).toMatchObject({ balance: 100 });
   });
@@ -201,4 +207,15 @@ describe('mergeHoldings', () => {
       },
     );
   });
+});
+
+it("marks an asset that another app's newer export leaves out, unless its bank has spoken since", () => {
+  const december = { asOf: '2026-12-31T14:59:59.999Z' };
+  const matured = holding('matured', { source: 'app' }, { balance: 6_000_000 });
+  const kept = holding('kept', { source: 'app', ...december }, { balance: 100 });
+  const file = holding('file', december, { balance: 100 });
+  expect(isUnlisted([matured], [matured, kept])).toBe(true);
+  expect(isUnlisted([kept], [matured, kept])).toBe(false);
+  expect(isUnlisted([matured], [matured, file])).toBe(false);
+  expect(isUnlisted([matured, file], [matured, kept, file])).toBe(false);
 });

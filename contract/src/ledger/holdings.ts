@@ -63,6 +63,8 @@ export interface SourcedHolding extends Holding {
   opening: number | null;
   /** Whether any of an account's rows is a purchase, so that it takes part in spending. */
   hasPurchases: boolean;
+  /** The time of a file's newest row, which tells the later of two that end on one day. */
+  lastRowAt?: string | undefined;
   /** Where its balances do not chain, so that some rows are missing. */
   holes?: Period[] | undefined;
 }

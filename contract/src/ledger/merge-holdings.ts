@@ -14,8 +14,12 @@ export interface MergedHolding<Told extends SourcedHolding> {
   covered: Period[];
 }
 
-function byAge(first: SourcedHolding, second: SourcedHolding): number {
-  return (second.asOf ?? '').localeCompare(first.asOf ?? '');
+/** Newest first. */
+export function byAge(first: SourcedHolding, second: SourcedHolding): number {
+  return (
+    (second.asOf ?? '').localeCompare(first.asOf ?? '') ||
+    (second.lastRowAt ?? '').localeCompare(first.lastRowAt ?? '')
+  );
 }
 
 function byRank(first: SourcedHolding, second: SourcedHolding): number {
@@ -44,6 +48,18 @@ export function holesIn(holdings: readonly SourcedHolding[]): Period[] {
   const isFilled = (hole: Period): boolean =>
     whole.some(({ from, to }) => from <= hole.from && hole.to <= to);
   return joinPeriods(holdings.flatMap(({ holes = [] }) => holes).filter((hole) => !isFilled(hole)));
+}
+
+/** Another app's export lists every asset, so one that its newest leaves out may have ended. */
+export function isUnlisted(
+  own: readonly SourcedHolding[],
+  all: readonly SourcedHolding[],
+): boolean {
+  const isListing = (each: SourcedHolding): boolean =>
+    each.source === 'app' && each.facts.type === 'account' && hasFigures(each);
+  const [newest] = own.toSorted(byAge);
+  if (!newest || !own.some(isListing) || own.some(({ source }) => source === 'link')) return false;
+  return all.some((each) => isListing(each) && (each.asOf ?? '') > (newest.asOf ?? ''));
 }
 
 /** An overdraft is a loan while it is drawn and a deposit otherwise, whichever source saw it last. */

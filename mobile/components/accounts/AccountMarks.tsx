@@ -8,13 +8,14 @@ import { isFetchingHistory } from './history';
 import { accountText } from './words';
 
 interface AccountMarksProps {
-  item: Pick<Account, 'name' | 'state' | 'history'> & { excluded?: boolean };
+  item: Pick<Account, 'name' | 'state' | 'history'> &
+    Partial<Pick<Account, 'excluded' | 'isUnlisted'>>;
 }
 
 /** Whatever is out of the ordinary about an account or a card. Usually nothing. */
 export function AccountMarks({ item }: AccountMarksProps): ReactElement {
   const text = useText(accountText);
-  const { name, state, history, excluded } = item;
+  const { name, state, history, excluded, isUnlisted } = item;
   const isIncomplete = history.status === 'failed' || history.status === 'over_limit';
   return (
     <>
@@ -22,6 +23,7 @@ export function AccountMarks({ item }: AccountMarksProps): ReactElement {
         <Badge label={text.states[state]} tone={state === 'failed' ? 'warning' : 'neutral'} />
       )}
       {excluded && <Badge label={text.excluded} />}
+      {isUnlisted && !excluded && <Badge tone="warning" label={text.unlisted} />}
       {state === 'active' && isIncomplete && (
         <Badge tone="warning" label={text.history[history.status](history)} />
       )}

@@ -126,7 +126,9 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
           )}
         </Stack>
       </Inline>
-      {state === 'active' && <AccountMarks item={{ ...account, excluded: false }} />}
+      {state === 'active' && (
+        <AccountMarks item={{ ...account, excluded: false, isUnlisted: false }} />
+      )}
       {state === 'closed' || state === 'not_consented' ? (
         <Banner tone="neutral" message={text.stateHelp[state]} />
       ) : (
@@ -145,6 +147,9 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
           label={text.seeLoans}
           onPress={() => navigation.navigate('Loans')}
         />
+      )}
+      {account.isUnlisted && canExclude && !account.excluded && (
+        <Banner tone="warning" message={text.unlistedHelp} />
       )}
       {(canExclude || account.excluded) && <Exclusion account={account} />}
       {account.isJoined && <TakeApart id={account.id} />}

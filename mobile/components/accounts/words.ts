@@ -32,6 +32,8 @@ export const accountText = defineText({
       closed: '해지된 계좌예요. 내역은 남아 있고, 합계에는 들어가지 않아요.',
       not_consented: '동의에 포함하지 않은 계좌예요. 보려면 연결 관리에서 동의 내용을 바꿔 주세요.',
     },
+    unlisted: '새 파일에 없음',
+    unlistedHelp: '최근 뱅크샐러드 파일에는 없어요. 해지했거나 팔았다면 합계에서 빼 주세요.',
     excluded: '합계 제외',
     exclude: '합계에서 빼기',
     excludeHelp: '순자산과 홈의 합계에 넣지 않아요',
@@ -114,6 +116,9 @@ export const accountText = defineText({
       closed: 'This account is closed. Its history stays, and it is not in your totals.',
       not_consented: "Your consent leaves this account out. Change it on the institution's page.",
     },
+    unlisted: 'Not in the newest file',
+    unlistedHelp:
+      'Your newest Banksalad file no longer lists this. If you closed or sold it, leave it out of your totals.',
     excluded: 'Not in totals',
     exclude: 'Leave out of totals',
     excludeHelp: 'It will not count in your net worth',

@@ -5,6 +5,7 @@ import { STATEMENT_LIMITS } from '@csf/contract/imports/limits';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
 import { importSample, sampleUpload, transactionsHeld } from '../../../testing/imports';
+import { cellsOf, workbookOf } from '../../../testing/statements/write';
 
 let harness, member, kbank, kakaobank;
 beforeAll(async () => {
@@ -167,4 +168,35 @@ test("a filtered file leaves holes until a whole one fills them, and its balance
     holes: [],
     balance: 300,
   });
+});
+
+test("Banksalad's overdraft ends when its bank's later file shows the account in credit", async () => {
+  const owner = await harness.newMember();
+  const upload = (fileName, contents) =>
+    owner.call('POST /imports', { body: { fileName, file: base64(contents) } });
+  const owed = async () => (await owner.call('GET /loans')).outstanding;
+  const days = ['2026-06-01', '2026-06-02', '2026-06-03'];
+  const exported = workbookOf({
+    뱅샐현황: cellsOf(
+      '|1.고객정보',
+      '|3.재무현황',
+      '|항목|상품명||금액|항목|상품명||금액',
+      '|자유입출금 자산|카카오뱅크 통장||#-900|단기대출|카카오뱅크 마이너스통장||#900',
+    ),
+    '가계부 내역': cellsOf(
+      '날짜|시간|타입|대분류|내용|금액|결제수단',
+      ...days.map((day) => `${day}|10:00|지출|식비|식당|#-300|카카오뱅크 통장`),
+    ),
+  });
+  await upload('2025-06-30~2026-06-30.xlsx', exported);
+  expect(await owed()).toBe(900);
+  const statement = [
+    '거래일시,구분,거래금액,거래 후 잔액,거래구분,내용,메모',
+    ...days.map((day, at) => `${day} 10:00:00,출금,-300,${-300 * (at + 1)},체크카드,식당,`),
+    '2026-12-01 10:00:00,입금,2000,1100,일반입금,월급,',
+  ];
+  const { id } = await upload('a.csv', statement.join('\n'));
+  expect(await owed()).toBe(0);
+  await owner.call('DELETE /imports/:id', { params: { id } });
+  expect(await owed()).toBe(900);
 });

@@ -86,8 +86,8 @@ test.each([
 
 test('accounts that the ledger joined can be taken apart, and joined again', async () => {
   const member = await harness.newOwner();
-  const params = { id: (await importSample(member, 'kakaobank.xlsx')).accounts[0].id };
   await importSample(member, 'banksalad.zip');
+  const params = { id: (await importSample(member, 'kakaobank.xlsx')).accounts[0].id };
   const joined = await member.call('GET /accounts');
   expect(await member.call('GET /accounts/:id', { params })).toMatchObject({ isJoined: true });
 
@@ -103,6 +103,7 @@ test('accounts that the ledger joined can be taken apart, and joined again', asy
     totals: joined.totals,
     questions: [],
   });
+  expect(await member.call('GET /accounts/:id', { params })).toMatchObject({ isJoined: true });
 });
 
 test('files that are previewed together count an overlap once, and nothing is stored', async () => {

@@ -17,6 +17,7 @@ export interface Book extends AccountRow, MergedHolding<StoredHolding> {
 /** A member's whole ledger but its rows. */
 export interface Ledger {
   sources: Map<string, Source>;
+  holdings: StoredHolding[];
   books: Book[];
 }
 
@@ -31,7 +32,7 @@ export function booksOf(holdings: readonly StoredHolding[]): Book[] {
 
 export async function loadLedger(db: Db, member: Account): Promise<Ledger> {
   const { sources, holdings } = await loadSources(db, member);
-  return { sources, books: booksOf(holdings) };
+  return { sources, holdings, books: booksOf(holdings) };
 }
 
 /** The account's link, if it has one. */

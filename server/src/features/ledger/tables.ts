@@ -51,7 +51,7 @@ export const ledgerAccounts = pgTable(
 
 export interface HoldingRecord extends Pick<
   SourcedHolding,
-  'key' | 'institutionId' | 'last4' | 'facts' | 'opening' | 'hasPurchases' | 'holes'
+  'key' | 'institutionId' | 'last4' | 'facts' | 'opening' | 'hasPurchases' | 'holes' | 'lastRowAt'
 > {
   /** Its days hold an issuer's events, and not finished rows. */
   hasEvents?: boolean;

@@ -2,7 +2,7 @@ import type { Account, HistoryProgress, PairingSide } from '@csf/contract/accoun
 import type { ListedCard } from '@csf/contract/cards/held-card';
 import type { Freshness, Gap } from '@csf/contract/freshness/schemas';
 import { findInstitution } from '@csf/contract/institutions/directory';
-import { holesIn } from '@csf/contract/ledger/merge-holdings';
+import { holesIn, isUnlisted } from '@csf/contract/ledger/merge-holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { payableDueDate } from '@csf/contract/loans/overdue';
 import { type Book, isLive, keysOf, type Ledger, linkedHolding } from '../books';
@@ -62,6 +62,7 @@ export function asAccount(ledger: Ledger, book: Book, now: Date): Account[] {
       history: historyOf(book),
       covered,
       holes: holesIn(holdings),
+      isUnlisted: isUnlisted(holdings, ledger.holdings),
       isJoined: keysOf(book).length > 1,
       sources: holdings.map(({ sourceId, source }) => ({ id: sourceId, kind: source })),
       freshness: freshnessOf(ledger, book, now),

@@ -1,4 +1,5 @@
 import { candidatesAmong, groupHoldings, type Pairing } from '@csf/contract/ledger/grouping';
+import { SOURCE_RANK } from '@csf/contract/ledger/holdings';
 import { bestFirst } from '@csf/contract/ledger/merge-holdings';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -59,6 +60,10 @@ async function carryTarget(
   if (amount) await saveTarget(tx, member, id, amount);
 }
 
+function bestRank(group: StoredHolding[]): number {
+  return Math.min(...group.map(({ source }) => SOURCE_RANK[source]));
+}
+
 async function findGroups(
   tx: Db,
   member: Account,
@@ -77,7 +82,8 @@ async function findGroups(
   const { groups, questions } = groupHoldings(holdings, compared, answers);
   const after = { answers, questions };
   if (JSON.stringify(after) !== JSON.stringify(before)) await savePairings(tx, member, after);
-  return groups;
+  // When an account comes apart, its best source is the first to claim its id.
+  return groups.sort((one, other) => bestRank(one) - bestRank(other));
 }
 
 /**

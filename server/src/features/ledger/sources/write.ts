@@ -73,12 +73,6 @@ function openingOf(oldest: Entry | undefined): number | null {
     : null;
 }
 
-/** A filtered file may lack its latest rows too, so its balance is no newer than the last it has. */
-function lastRowTime([newest]: Entry[], asOf: string): string {
-  const at = newest ? seoulInstant(newest.day, newest.time).toISOString() : asOf;
-  return at < asOf ? at : asOf;
-}
-
 /** Stores a file whole, as of the end of the last day that it covers. The reply is in its order. */
 export async function addSource(
   context: Context,
@@ -91,6 +85,8 @@ export async function addSource(
   for (const { key, entries, institutionId, last4, facts, covered, holes } of filed) {
     const holdingId = newId();
     await storeEntries(tx, member, holdingId, entries);
+    const [newest] = entries;
+    const lastRowAt = newest && seoulInstant(newest.day, newest.time).toISOString();
     holdings.push({
       id: holdingId,
       key: key ?? holdingId,
@@ -98,7 +94,9 @@ export async function addSource(
       last4,
       facts,
       state: 'active',
-      asOf: holes ? lastRowTime(entries, asOf) : asOf,
+      // A filtered file may lack its latest rows too, so its balance is only as new as its last.
+      asOf: holes && lastRowAt && lastRowAt < asOf ? lastRowAt : asOf,
+      lastRowAt,
       covered,
       history: { status: 'complete', percent: 100, transactionCount: entries.length },
       opening: openingOf(entries.at(-1)),

@@ -29,11 +29,12 @@ function holdingOfAsset(asset: Asset, key: string, loans: StatementLoan[]): Hold
   const byName = isBanked ? institutionOfProduct(name, 'bank') : null;
   // A drawn overdraft may be listed among the loans as well.
   const isOwedAsLoan = amount < 0 && loans.some(({ outstanding }) => outstanding === -amount);
+  const held: AccountForm = isOwedAsLoan ? { ...form, product: 'overdraft' } : form;
   return {
     key,
     institutionId: company ? institutionNamed(company) : byName,
     last4: null,
-    facts: accountFacts({ ...form, name, maskedNumber: '', balance: isOwedAsLoan ? 0 : amount }),
+    facts: accountFacts({ ...held, name, maskedNumber: '', balance: isOwedAsLoan ? 0 : amount }),
     entries: [],
   };
 }
