@@ -65,7 +65,7 @@ test('an overdue member is warned first, and the rejection says what to do', asy
 
   await expect(heading(page, 'Not counted this time')).toBeVisible();
   await expect(shown(page, 'The bureau gives no bonus while a debt is overdue.')).toBeVisible();
-  await expect(button(page, /Clear your arrears first/)).toBeVisible();
+  await expect(button(page, /^Clear the arrears on/)).toBeVisible();
   await expect(shown(page, /^Trying again can help/)).toHaveCount(0);
   await look(page, 'rejected');
 });

@@ -13,6 +13,7 @@ import { importsErrors } from './imports/errors';
 import { inputErrors } from './input/errors';
 import { inquiriesErrors } from './inquiries/errors';
 import { linksErrors } from './links/errors';
+import { planErrors } from './plan/errors';
 import { productsErrors } from './products/errors';
 import { raiseErrors } from './raise/errors';
 import { rateCutErrors } from './rate-cut/errors';
@@ -33,6 +34,7 @@ const errors = {
   ...inquiriesErrors,
   ...linksErrors,
   ...loansErrors,
+  ...planErrors,
   ...productsErrors,
   ...raiseErrors,
   ...rateCutErrors,

@@ -15,6 +15,7 @@ import { linksRoutes } from './links/routes';
 import { loansRoutes } from './loans/routes';
 import { membersRoutes } from './members/routes';
 import { noticesRoutes } from './notices/routes';
+import { planRoutes } from './plan/routes';
 import { productsRoutes } from './products/routes';
 import { raiseRoutes } from './raise/routes';
 import { rateCutRoutes } from './rate-cut/routes';
@@ -40,6 +41,7 @@ export const routes = {
   ...loansRoutes,
   ...membersRoutes,
   ...noticesRoutes,
+  ...planRoutes,
   ...productsRoutes,
   ...raiseRoutes,
   ...rateCutRoutes,

@@ -118,6 +118,7 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
     credit: standing(old.credit),
     overdueLoans: loans(old.overdueLoans, dates),
     assets: totals(old.assets, dates),
+    nextStep: null,
     noticeCount: old.notices.length,
   }),
   credit: (old: CreditStanding & { loans: Loan[]; cards: HeldCard[] }, dates) => ({

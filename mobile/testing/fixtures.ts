@@ -130,6 +130,7 @@ export function aHome(changes: Partial<Home> = {}): Home {
     credit: anOverview(),
     overdueLoans: [],
     assets: null,
+    nextStep: null,
     openRaise: null,
     notices: [],
     noticeCount: 0,

@@ -1,6 +1,7 @@
 import { approvalsPart, certificateFilesPart } from './approvals';
 import { bureauPart } from './bureau';
 import { bureauRaisingPart } from './bureau-raising';
+import { bureauWhatIfPart } from './bureau-what-if';
 import type { SandboxPart } from './core/part';
 import { identityPart } from './identity';
 import { lendersPart } from './lenders';
@@ -16,6 +17,7 @@ export const PARTS: readonly SandboxPart[] = [
   certificateFilesPart,
   bureauPart,
   bureauRaisingPart,
+  bureauWhatIfPart,
   recordsPart,
   mydataPart,
   lendersPart,

@@ -18,6 +18,7 @@ import { linksFeature } from './features/links';
 import { loansFeature } from './features/loans';
 import { membersFeature } from './features/members';
 import { noticesFeature } from './features/notices';
+import { planFeature } from './features/plan';
 import { productsFeature } from './features/products';
 import { raiseFeature } from './features/raise';
 import { rateCutFeature } from './features/rate-cut';
@@ -47,6 +48,7 @@ export const FEATURES: readonly Feature[] = [
   loansFeature,
   membersFeature,
   noticesFeature,
+  planFeature,
   productsFeature,
   raiseFeature,
   rateCutFeature,

@@ -18,6 +18,16 @@ export const compareErrors = {
     ko: '연 소득은 10만 원부터 100억 원까지 입력할 수 있어요. 4,000만처럼 쓰고, 없으면 0을 입력해 주세요.',
     en: 'Annual income runs from ₩100,000 to ₩10,000,000,000. Enter 0 if you have none.',
   },
+  fee_rate_invalid: {
+    status: 400,
+    ko: '중도상환수수료율은 0%부터 5%까지예요. 1.2처럼 입력해 주세요.',
+    en: 'A prepayment fee runs from 0% to 5%. Type it like 1.2.',
+  },
+  offer_rate_illegal: {
+    status: 400,
+    ko: '법정 최고 금리는 연 20%예요. 금리를 다시 확인해 주세요.',
+    en: 'The legal maximum is 20% a year. Check the rate.',
+  },
   comparison_limit: {
     status: 409,
     ko: ({ limit }) =>

@@ -1,5 +1,13 @@
 import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
-import { compareRequest, comparison, comparisonSummary, handOff, handOffRequest } from './schemas';
+import { ownTermsInput, refinancing } from './refinance/schemas';
+import {
+  borrowerProfile,
+  compareRequest,
+  comparison,
+  comparisonSummary,
+  handOff,
+  handOffRequest,
+} from './schemas';
 
 export const compareRoutes = {
   'POST /compare': {
@@ -14,6 +22,11 @@ export const compareRoutes = {
     access: 'member',
     query: pageQuery,
     reply: pageOf(comparisonSummary),
+  },
+  'GET /compare/profile': {
+    summary: 'The income, job and housing that the member last gave',
+    access: 'member',
+    reply: borrowerProfile,
   },
   'GET /compare/:id': {
     summary: 'A saved comparison with every offer, lowest rate first',
@@ -34,5 +47,18 @@ export const compareRoutes = {
     params: idParams,
     body: handOffRequest,
     reply: handOff,
+  },
+  'GET /refinance/:id': {
+    summary: 'What moving a loan would cost, and the rates to measure it against',
+    access: 'member',
+    params: idParams,
+    reply: refinancing,
+  },
+  'PUT /refinance/:id': {
+    summary: "Keep what the member knows of a loan's fee and term, and an offer that they have",
+    access: 'member',
+    params: idParams,
+    body: ownTermsInput,
+    reply: refinancing,
   },
 } satisfies RouteTable;

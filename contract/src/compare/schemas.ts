@@ -18,6 +18,20 @@ const purpose = z.enum(PURPOSES, 'purpose_missing');
 const employment = z.enum(EMPLOYMENTS, 'employment_missing');
 const housing = z.enum(HOUSINGS, 'housing_missing');
 
+export const typedIncome = typedAmount({
+  min: 0,
+  max: MAX_INCOME,
+  outOfRange: 'income_range',
+}).refine((income) => income === 0 || income >= MIN_INCOME, 'income_range');
+
+/** What the member last told a comparison or a goal, so that it is asked once. */
+export const borrowerProfile = z.object({
+  income: won.nullable(),
+  employment: employment.nullable(),
+  housing: housing.nullable(),
+});
+export type BorrowerProfile = z.output<typeof borrowerProfile>;
+
 export const compareRequest = z.object({
   purpose,
   amount: typedAmount({
@@ -25,13 +39,12 @@ export const compareRequest = z.object({
     max: MAX_LOAN_AMOUNT,
     outOfRange: 'loan_amount_range',
   }),
-  income: typedAmount({ min: 0, max: MAX_INCOME, outOfRange: 'income_range' }).refine(
-    (income) => income === 0 || income >= MIN_INCOME,
-    'income_range',
-  ),
+  income: typedIncome,
   employment,
   housing,
   termMonths: z.literal(LOAN_TERMS).default(DEFAULT_LOAN_TERM),
+  /** The loan that the new one would replace. */
+  loanId: id.optional(),
 });
 export type CompareRequest = z.output<typeof compareRequest>;
 
@@ -81,6 +94,7 @@ export const comparison = z.object({
   employment,
   housing,
   termMonths: z.literal(LOAN_TERMS),
+  loanId: id.optional(),
   /** One for each lender that approved. */
   offers: z.array(offer),
   lenders: z.object({ asked: z.int(), offered: z.int(), declined: z.int(), silent: z.int() }),

@@ -5,6 +5,7 @@ import { freshness } from '../freshness/schemas';
 import { loan } from '../loans/schemas';
 import { user } from '../members/schemas';
 import { notice } from '../notices/schemas';
+import { nextStep } from '../plan/schemas';
 import { id, instant, won } from '../route';
 
 export const assetTotals = z.object({
@@ -46,6 +47,8 @@ export const home = offering.extend({
   overdueLoans: z.array(overdueLoan),
   /** Null while no account and no loan is known. */
   assets: assetTotals.nullable(),
+  /** The plan's first step. */
+  nextStep: nextStep.nullable(),
   openRaise: openRaise.nullable(),
   /** The newest. `GET /notices` has them all. */
   notices: z.array(notice),

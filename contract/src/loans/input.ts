@@ -4,26 +4,14 @@ import { typedAmount } from '../input/amount';
 import { orBlank } from '../input/blank';
 import { typedDay } from '../input/day';
 import { typedLabel } from '../input/label';
-import { cleanText } from '../input/text';
+import { typedRate } from '../input/rate';
 import { id } from '../route';
 import { MAX_LOAN_NAME } from './errors';
 import { loanKind, repaymentMethod } from './schemas';
 
 const MAX_WON = 100_000_000_000;
-const MAX_RATE = 100;
 /** Unpaid interest can lift a balance past its principal: by this much in a year at the legal cap. */
 const MAX_GROWTH = 1.2;
-
-/** Percent a year, from `5.4`, `5,4`, `연 5.4%` or `5.4프로`. */
-const typedRate = z.union([z.number(), z.string().max(30)]).transform((input, context) => {
-  const match = /^(?:연 ?)?(\d+(?:\.\d*|,\d{1,2})?|\.\d+) ?(?:%|퍼센트|프로)?$/.exec(
-    cleanText(String(input)),
-  );
-  const rate = Number(match?.[1]?.replace(',', '.'));
-  if (rate <= MAX_RATE) return rate;
-  context.addIssue({ code: 'custom', message: 'loan_rate_invalid' });
-  return z.NEVER;
-});
 
 const fields = z.object({
   name: typedLabel(MAX_LOAN_NAME, 'loan_name_length'),

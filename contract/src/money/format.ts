@@ -61,6 +61,13 @@ export function formatWonSummary(won: number, language: Language): string {
   return signOf(won) + spoken(Math.abs(won));
 }
 
+/** For an estimate: `63만 원`, `₩630,000`. It rounds towards zero, and so never overstates. */
+export function formatWonRoughly(won: number, language: Language): string {
+  const size = Math.abs(won);
+  const step = size >= 100_000 ? 10_000 : size >= 10_000 ? 1000 : 1;
+  return formatWonSummary(Math.trunc(won / step) * step, language);
+}
+
 /** An amount in its currency's main unit: `$100.00`, `¥1,200`, `CHF 12.50`, `4,500원`. */
 export function formatMoney(amount: number, currency: string, language: Language): string {
   if (currency === 'KRW') return formatWon(amount, language);

@@ -20,6 +20,13 @@ export const SCORE_BANDS = [
 ] as const;
 export type ScoreBand = (typeof SCORE_BANDS)[number];
 
+/** The mean of what banks disclosed for their credit loans, by band. */
+export interface BankRates {
+  byBand: Partial<Record<ScoreBand, number>>;
+  /** The latest month of disclosure among them. */
+  asOf: string;
+}
+
 export function scoreBandOf(score: number): ScoreBand {
   return SCORE_BANDS.find((band) => score >= Number.parseInt(band)) ?? '0-300';
 }

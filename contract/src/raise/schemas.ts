@@ -125,7 +125,7 @@ export const itemStanding = z.object({
 });
 export type ItemStanding = z.output<typeof itemStanding>;
 
-export const planStep = z.discriminatedUnion('kind', [
+export const outlineStep = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('clear_arrears'),
     institutionName: z.string(),
@@ -148,7 +148,7 @@ export const planStep = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('next_grade'), grade: z.int(), points: z.int() }),
   z.object({ kind: z.literal('keep_going') }),
 ]);
-export type PlanStep = z.output<typeof planStep>;
+export type OutlineStep = z.output<typeof outlineStep>;
 
 export const renewal = z.object({
   items: z.array(raiseItem),
@@ -174,7 +174,8 @@ export const raiseOverview = z.object({
   hasHistory: z.boolean(),
   /** Null while automatic renewal is off. */
   renewal: renewal.nullable(),
-  plan: z.array(planStep),
+  /** In outline, from the bureau's file. `GET /plan` has the whole. */
+  plan: z.array(outlineStep),
   hasLoan: z.boolean(),
 });
 export type RaiseOverview = z.output<typeof raiseOverview>;

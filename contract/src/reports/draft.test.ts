@@ -1,25 +1,39 @@
 import { expect, test } from 'vitest';
-import { planOf } from '../raise/plan';
+import { factsOfFile } from '../plan/facts';
 import { shiftMonth } from '../time/seoul';
 import { draftReport } from './draft';
 import { reportContentInput } from './schemas';
 
 const loan = {
   institutionName: '케이뱅크',
+  name: '신용대출',
+  startDate: null,
+  nextDueDate: null,
   kind: 'credit',
   rate: 5,
   outstanding: 4_000_000,
   daysPastDue: 0,
 };
-const card = { kind: 'credit', limit: 5_000_000, used: 500_000 };
+const card = {
+  institutionName: '삼성카드',
+  name: '생활 카드',
+  kind: 'credit',
+  limit: 5_000_000,
+  used: 500_000,
+};
 
 function draft(changes, language = 'en') {
-  const facts = { latest: { score: 760 }, history: [], loans: [], cards: [], ...changes };
-  const plan = planOf(
-    { ...facts, bureau: 'KCB', score: facts.latest?.score ?? null, sendable: [] },
-    { cardUsePercent: 50, highCostRate: 15 },
-  );
-  return draftReport(facts, plan, language);
+  const latest = { bureau: 'KCB', score: 760 };
+  const file = { latest, unscored: null, history: [], loans: [], cards: [], ...changes };
+  const policy = { cardUsePercent: 50, highCostRate: 15 };
+  const given = {
+    now: new Date('2027-01-06'),
+    policy,
+    records: [],
+    renewal: null,
+    bankRates: null,
+  };
+  return draftReport(factsOfFile(file, given), language);
 }
 
 const effects = ({ factors }) => factors.map(({ effect, name }) => `${effect} ${name}`);
@@ -40,7 +54,7 @@ test('a member who pays on time and uses little of a card hears what is going we
   });
 });
 
-test('each step of the raising plan becomes a tip, and its cause a factor', () => {
+test('each step of the plan becomes a tip, and its cause a factor', () => {
   const report = draft({
     loans: [{ ...loan, daysPastDue: 3, rate: 17 }],
     cards: [{ ...card, used: 4_000_000 }],
@@ -56,8 +70,8 @@ test('each step of the raising plan becomes a tip, and its cause a factor', () =
     '- Score trend',
   ]);
   expect(report.factors[0].text).toBe('One loan is overdue. Nothing weighs more on a score.');
-  expect(report.tips).toHaveLength(4);
-  expect(report.tips[0]).toMatch(/^Clear your arrears first\./);
+  expect(report.tips).toHaveLength(3);
+  expect(report.tips[0]).toMatch(/^Clear the arrears on K ?bank 신용대출\./i);
 });
 
 test('having no credit is not praised as paying on time', () => {

@@ -1,9 +1,14 @@
+import { nextGrade } from '../credit/grade';
 import type { Language } from '../language';
-import { formatWon } from '../money/format';
-import { wordPlanStep } from '../raise/plan-words';
-import type { PlanStep } from '../raise/schemas';
-import { findingsOf, type CreditFacts, type Finding } from './findings';
+import { formatWon, formatWonRoughly } from '../money/format';
+import type { PlanFacts } from '../plan/facts';
+import { outlineOf } from '../plan/outline';
+import { briefOf, proposalsOf, rank } from '../plan/plan';
+import { counted } from '../plan/say';
+import { findingsOf, type Finding } from './findings';
 import type { ReportContent, ReportFactor } from './schemas';
+
+const MAX_STEP_TIPS = 5;
 
 type Words = Record<Language, [name: string, text: string]>;
 
@@ -85,17 +90,31 @@ function factorOf(finding: Finding, language: Language): ReportFactor {
   return { name, effect: helps(finding) ? '+' : '-', text };
 }
 
-/** The first draft of a report, for an agent to edit or approve. */
-export function draftReport(
-  facts: CreditFacts,
-  plan: PlanStep[],
-  language: Language,
-): ReportContent {
+function stepTips(facts: PlanFacts, language: Language): string[] {
+  return rank(proposalsOf(facts), facts, () => null)
+    .slice(0, MAX_STEP_TIPS)
+    .map(briefOf)
+    .map(({ words, wonPerYear }) => {
+      const { title, text } = words[language];
+      const won = wonPerYear && formatWonRoughly(wonPerYear, language);
+      const saved = { ko: ` 1년에 약 ${won}을 아껴요.`, en: ` It saves about ${won} a year.` };
+      return `${title}. ${text}${won ? saved[language] : ''}`;
+    });
+}
+
+function lastTip({ score }: PlanFacts): Record<Language, string> {
+  const next = score && nextGrade(score.score, score.bureau);
   return {
-    factors: findingsOf(facts, plan).map((finding) => factorOf(finding, language)),
-    tips: plan
-      .map((step) => wordPlanStep(step, language))
-      .map(({ title, text }) => `${title}. ${text}`),
+    ko: `${next ? `${next.grade}등급까지 ${next.points}점 남았어요. ` : ''}대출과 카드 대금을 제때 갚은 기록이 쌓일수록 점수가 올라요.`,
+    en: `${next ? `${counted(next.points, 'point')} to grade ${next.grade}. ` : ''}Each loan and card bill that you pay on time builds your score.`,
+  };
+}
+
+/** The first draft of a report, for an agent to edit or approve. Give it `factsOfFile`. */
+export function draftReport(facts: PlanFacts, language: Language): ReportContent {
+  return {
+    factors: findingsOf(facts, outlineOf(facts)).map((finding) => factorOf(finding, language)),
+    tips: [...stepTips(facts, language), lastTip(facts)[language]],
     agentNote: null,
   };
 }

@@ -1,16 +1,9 @@
-import type { HeldCard } from '../cards/held-card';
-import type { CreditDetail } from '../credit/schemas';
-import type { BureauLoan } from '../loans/schemas';
-import type { PlanStep } from '../raise/schemas';
+import type { PlanFacts } from '../plan/facts';
+import type { OutlineStep } from '../raise/schemas';
 
-export interface CreditFacts extends Pick<CreditDetail, 'latest' | 'history'> {
-  cards: HeldCard[];
-  loans: BureauLoan[];
-}
-
-/** What a report says about the member's credit. What weighs on it comes from the raising plan. */
+/** What a report says about the member's credit. What weighs on it comes from the plan. */
 export type Finding =
-  | Extract<PlanStep, { kind: 'clear_arrears' | 'lower_card_use' | 'repay_high_cost' }>
+  | Extract<OutlineStep, { kind: 'clear_arrears' | 'lower_card_use' | 'repay_high_cost' }>
   | { kind: 'no_score' }
   | { kind: 'no_arrears' }
   | { kind: 'modest_card_use' }
@@ -20,24 +13,24 @@ export type Finding =
 /** This month and the twelve before it. */
 const TREND_MONTHS = 13;
 
-function trendOf({ history }: CreditFacts): Finding | null {
+function trendOf({ history }: PlanFacts): Finding | null {
   const [first, last] = [history.slice(-TREND_MONTHS).at(0), history.at(-1)];
   if (!first || !last || first.score === last.score) return null;
   return { kind: 'trend', points: last.score - first.score, since: first.month };
 }
 
-function paymentsOf({ loans, cards }: CreditFacts): Finding {
+function paymentsOf({ loans, cards }: PlanFacts): Finding {
   const usesCredit = loans.length > 0 || cards.some((card) => card.kind === 'credit');
   return { kind: usesCredit ? 'no_arrears' : 'no_credit_in_use' };
 }
 
 /** Weightiest first, and never empty. */
-export function findingsOf(facts: CreditFacts, plan: PlanStep[]): Finding[] {
+export function findingsOf(facts: PlanFacts, plan: OutlineStep[]): Finding[] {
   const arrears = plan.find((step) => step.kind === 'clear_arrears');
   const cardUse = plan.find((step) => step.kind === 'lower_card_use');
   const hasCardLimit = facts.cards.some((card) => card.limit && card.used !== null);
   const findings: (Finding | null | undefined)[] = [
-    arrears ?? (facts.latest ? paymentsOf(facts) : { kind: 'no_score' }),
+    arrears ?? (facts.score ? paymentsOf(facts) : { kind: 'no_score' }),
     cardUse ?? (hasCardLimit ? { kind: 'modest_card_use' } : null),
     plan.find((step) => step.kind === 'repay_high_cost'),
     trendOf(facts),

@@ -50,6 +50,16 @@ export function lastDayOfMonth(month: string): string {
   return addDays(`${shiftMonth(month, 1)}-01`, -1);
 }
 
+/** Whole months, and the days left over as a share of the next. Never below 0. */
+export function monthsUntil(from: string, to: string): number {
+  if (to <= from) return 0;
+  const count = (day: string): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  const spanned = count(to) - count(from);
+  const whole = addMonths(from, spanned) > to ? spanned - 1 : spanned;
+  const [start, end] = [addMonths(from, whole), addMonths(from, whole + 1)];
+  return whole + daysBetween(start, to) / daysBetween(start, end);
+}
+
 /** The same day of another month, or that month's last day when it is shorter. */
 export function addMonths(day: string, months: number): string {
   const month = shiftMonth(day.slice(0, 7), months);

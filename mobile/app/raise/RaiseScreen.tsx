@@ -10,7 +10,6 @@ import { chooseText } from '@/components/raise/choose-words';
 import { Disclosure } from '@/components/raise/Disclosure';
 import { ItemCard } from '@/components/raise/ItemCard';
 import { LapseNote } from '@/components/raise/LapseNote';
-import { PlanCard } from '@/components/raise/PlanCard';
 import { RaiseIntro } from '@/components/raise/RaiseIntro';
 import { RenewalCard } from '@/components/raise/RenewalCard';
 import { UnsentNote } from '@/components/raise/UnsentNote';
@@ -100,7 +99,6 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
               />
             ))}
             <RenewalCard overview={shown} />
-            <PlanCard plan={shown.plan.filter(({ kind }) => kind !== 'send_items')} />
             <ApprovalSheet
               visible={sending.approving !== undefined}
               title={text.sheetTitle}

@@ -6,7 +6,6 @@ import { useText } from '@/hooks/useText';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
 import { LapseNote } from './LapseNote';
 import { OutcomeCards } from './OutcomeCards';
-import { PlanCard } from './PlanCard';
 import { RenewalCard } from './RenewalCard';
 import { RequestRecord } from './RequestRecord';
 import { rateCutText } from './result-words';
@@ -29,7 +28,6 @@ export function RequestResult({ request }: { request: RaiseRequest }): ReactElem
       <ResultCard request={request} />
       <OutcomeCards progress={request.progress} />
       {overview && <RenewalCard overview={overview} />}
-      {overview && <PlanCard plan={overview.plan} />}
       {overview?.hasLoan && overview.situation !== 'overdue' && request.status === 'applied' && (
         <MenuCard
           icon="trending-down"

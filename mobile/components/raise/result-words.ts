@@ -122,5 +122,3 @@ export const rateCutText = defineText({
     description: 'A better score or income gives you the right to ask',
   },
 });
-
-export const planText = defineText({ ko: { title: '다음에 할 일' }, en: { title: 'What next' } });

@@ -1,8 +1,8 @@
-import { daysBetween, shiftMonth } from '@csf/contract/time/seoul';
+import { daysBetween } from '@csf/contract/time/seoul';
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { randomFrom } from '../core/random';
 import { monthsBetween } from '../life/age';
-import { cardUse } from '../life/cards';
+import { reportedUse } from '../life/cards';
 import type { Arrear, Life, LifeLoan } from '../life/life';
 import { isUnpaidOn, loanOn } from '../life/loans';
 import type { Person } from '../people/person';
@@ -48,9 +48,8 @@ function severityOf(arrear: Arrear, day: string): number {
 /** Last month's statements against the limits. */
 function cardUseShare(life: Life, day: string): number {
   const cards = life.cards.filter((card) => card.openedOn <= day);
-  const billedMonth = shiftMonth(day.slice(0, 7), -1);
   const limit = cards.reduce((sum, card) => sum + card.limit, 0);
-  const used = cards.reduce((sum, card) => sum + cardUse(card, billedMonth), 0);
+  const used = cards.reduce((sum, card) => sum + reportedUse(card, day), 0);
   return limit === 0 ? 0 : used / limit;
 }
 

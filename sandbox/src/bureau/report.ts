@@ -1,7 +1,7 @@
 import { seoulInstant, shiftMonth } from '@csf/contract/time/seoul';
 import { bonusesOf } from '../bureau-raising/bonuses';
 import { today, type World } from '../core/world';
-import { cardUse } from '../life/cards';
+import { reportedUse } from '../life/cards';
 import { institutionName } from '../life/institutions';
 import type { Life } from '../life/life';
 import { loanOn } from '../life/loans';
@@ -39,7 +39,7 @@ function cardsOn(life: Life, day: string): object[] {
       institution: institutionName(card.institutionId),
       product: card.name,
       limit: card.limit,
-      used: cardUse(card, shiftMonth(day.slice(0, 7), -1)),
+      used: reportedUse(card, day),
       opened_on: card.openedOn,
     }));
 }

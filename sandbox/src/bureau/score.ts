@@ -39,6 +39,8 @@ function bounded(score: number): number {
 /** A straight line, month by month, between the corrections that the chosen scores need. */
 function fitter(world: World, person: Person, bureau: BureauName): (day: string) => number {
   const { score, pastScores = [], frozen, niceLead = 0 } = person.choices;
+  // What the person has done since must move the score, and not be fitted away.
+  const asChosen = { ...person, life: person.chosenLife };
   const lead = bureau === 'NICE' ? niceLead : 0;
   const chosen = pastScores.map((past) => ({
     day: lastDayOfMonth(shiftMonth(person.since.slice(0, 7), -past.monthsAgo)),
@@ -49,7 +51,7 @@ function fitter(world: World, person: Person, bureau: BureauName): (day: string)
   const anchors = chosen
     .map((entry) => ({
       month: monthNumber(entry.day),
-      points: entry.score + lead - total(Object.values(factorsOn(person, entry.day, bureau))),
+      points: entry.score + lead - total(Object.values(factorsOn(asChosen, entry.day, bureau))),
     }))
     .sort((one, other) => one.month - other.month);
 

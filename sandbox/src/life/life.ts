@@ -52,6 +52,8 @@ export interface LifeLoan {
   /** What a bullet loan or an overdraft owes until it matures. Otherwise the principal. */
   drawn: number;
   arrears: Arrear[];
+  /** Principal repaid early, oldest first. */
+  prepayments?: { day: string; amount: number }[];
 }
 
 export interface LifeCard {
@@ -63,6 +65,8 @@ export interface LifeCard {
   openedOn: string;
   /** A usual month's purchases. `cardUse` gives each month's own figure. */
   usualUse: number;
+  /** What its holder keeps the billed figure at from a day on, by paying early. Oldest first. */
+  heldAt?: { day: string; used: number }[];
 }
 
 /** What every outside party agrees on. Days are Seoul's, and money is whole won. */

@@ -36,12 +36,20 @@ export function scheduleOf(loan: LifeLoan): Instalment[] {
   if (known) return known;
   const schedule: Instalment[] = [];
   let balance = loan.drawn;
+  const early = [...(loan.prepayments ?? [])];
   for (let number = 1; number <= loan.months; number += 1) {
+    const dueDate = addMonths(loan.startDate, number);
+    for (; early[0] && early[0].day < dueDate; early.shift()) {
+      const principal = Math.min(balance, early[0].amount);
+      balance -= principal;
+      schedule.push({ dueDate: early[0].day, principal, interest: 0, balance });
+    }
+    if (loan.prepayments && balance === 0) break;
     const interest = Math.round((balance * loan.rate) / 1200);
     const principal =
       number === loan.months ? balance : Math.min(balance, principalDue(loan, interest));
     balance -= principal;
-    schedule.push({ dueDate: addMonths(loan.startDate, number), principal, interest, balance });
+    schedule.push({ dueDate, principal, interest, balance });
   }
   schedules.set(loan, schedule);
   return schedule;

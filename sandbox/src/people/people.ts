@@ -5,6 +5,7 @@ import { randomFrom } from '../core/random';
 import { Refusal } from '../core/refusal';
 import { defineTable, type Storage } from '../core/store';
 import { today } from '../core/world';
+import { lifeAfter } from '../life/deeds';
 import { generateLife } from '../life/generate';
 import type { Life } from '../life/life';
 import type { FictionalPerson, Holder, Person, PersonChoices, PersonRecord } from './person';
@@ -23,7 +24,7 @@ export interface People {
   /** Made-up details with a number that nobody has yet. Nothing is stored. */
   sample(): Holder & { phone: string };
 }
-type Changeable = 'choices' | 'traits' | 'scoreShifts';
+type Changeable = 'choices' | 'traits' | 'scoreShifts' | 'deeds';
 
 const SURNAMES = [...'김이박최정강조윤장임한오서신권'];
 const GIVEN_NAMES = '서준 하윤 도현 지우 민재 수빈 예린 현우 다은 시우 채원 태윤'.split(' ');
@@ -56,11 +57,16 @@ export function createPeople(
   const fictionalPhoneByCi = new Map(fictional.map(({ phone }) => [ciOf(phone), phone]));
 
   function withLife(record: PersonRecord): Person {
+    let chosen: Life | undefined;
     let life: Life | undefined;
     return {
       ...record,
+      get chosenLife() {
+        chosen ??= generateLife(record, today({ clock }));
+        return chosen;
+      },
       get life() {
-        life ??= generateLife(record, today({ clock }));
+        life ??= lifeAfter(this.chosenLife, record.deeds ?? []);
         return life;
       },
     };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { lifeChoices, type LifeChoices } from '../life/choices';
+import type { DatedDeed } from '../life/deeds';
 import type { Life } from '../life/life';
 
 export const phoneNumber = z
@@ -51,10 +52,14 @@ export interface PersonRecord extends Holder {
   traits: Record<string, unknown>;
   /** Movements of the score that a control made, at both bureaus unless one is named. */
   scoreShifts: { day: string; points: number; bureau?: 'KCB' | 'NICE' }[];
+  /** What a control had the person do, oldest first. */
+  deeds?: DatedDeed[];
 }
 
 export interface Person extends PersonRecord {
   readonly life: Life;
+  /** Before any of their deeds. */
+  readonly chosenLife: Life;
 }
 
 /** The schema must accept `{}`, which is what a person without this entry has. */

@@ -41,6 +41,7 @@ export const OWN_RAISE: RecordedRaiseForm = {
   date: '2026-01-05',
   points: 12,
 };
+export const GOAL = { kind: 'jeonse_loan', date: '2029-03-01', deposit: '2억 3,456만' } as const;
 export const PLATE = '123가4567';
 export const QUESTION = '점수가 왜 내려갔는지 궁금해요';
 export const ANSWER = '카드 사용액이 늘어서 그래요';
@@ -108,6 +109,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   await member.call('PUT /auth/cert/sign-in', { body: { enabled: true } });
 
   const comparison = await member.call('POST /compare', { body: LOAN_REQUEST });
+  await member.call('PUT /plan/goal', { body: GOAL });
   const valuation = await member.call('POST /valuations', { body: { plate: PLATE } });
   const loan = firstId((await member.call('GET /loans')).items);
   await member.call('POST /rate-cut', { body: { loanId: loan, changes: ['promotion'] } });

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { paging } from '../../platform/db/paging';
 import type { Account } from '../../platform/members/member';
-import { comparisons, type Outline, type StoredOffer } from './tables';
+import { type Borrower, borrowers, comparisons, type Outline, type StoredOffer } from './tables';
 
 const BEST_OFFER_COUNT = 3;
 
@@ -100,4 +100,17 @@ export async function removeComparison(
     .where(owned(member, id))
     .returning({ id: comparisons.id });
   return row;
+}
+
+export async function loadBorrower(db: Db, member: Account): Promise<Borrower | null> {
+  const [row] = await db.select().from(borrowers).where(eq(borrowers.memberId, member.id));
+  return row ? member.vault.open(row.sealed, borrowers, member.id) : null;
+}
+
+export async function saveBorrower(tx: Db, member: Account, borrower: Borrower): Promise<void> {
+  const sealed = member.vault.seal(borrower, borrowers, member.id);
+  await tx
+    .insert(borrowers)
+    .values({ memberId: member.id, sealed })
+    .onConflictDoUpdate({ target: borrowers.memberId, set: { sealed } });
 }

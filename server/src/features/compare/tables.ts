@@ -1,5 +1,7 @@
-import type { Comparison, Offer } from '@csf/contract/compare/schemas';
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import type { Quote } from '@csf/contract/compare/refinance/position';
+import type { OwnTerms } from '@csf/contract/compare/refinance/schemas';
+import type { BorrowerProfile, Comparison, Offer } from '@csf/contract/compare/schemas';
+import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { instant, sealed } from '../../platform/db/columns';
 import { owner } from '../../platform/tables';
 
@@ -17,4 +19,16 @@ export const comparisons = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index('comparisons_member').on(table.memberId, table.createdAt, table.id)],
+);
+
+/** What a member has told us in order to borrow, and what lenders last offered for each loan. */
+export interface Borrower {
+  profile: BorrowerProfile;
+  loans: Record<string, { terms?: OwnTerms; quote?: Quote }>;
+}
+
+export const borrowers = pgTable(
+  'borrowers',
+  { memberId: owner(), sealed: sealed<Borrower>().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId] })],
 );

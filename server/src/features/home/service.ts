@@ -9,6 +9,7 @@ import { offeringOf } from '../config/service';
 import { standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { noticesOf } from '../notices/service';
+import { nextStepOf } from '../plan/service';
 import { openRaiseOf } from '../raise/service';
 
 // The app's first script is too small to hold the directory.
@@ -25,6 +26,7 @@ export async function homeOf(call: ReadCall): Promise<Home> {
     credit: standingOf(summaries),
     overdueLoans: debtsOf(summaries).loans.filter(isOverdue).map(withEnglishName),
     assets: totalsOf(summaries),
+    nextStep: await nextStepOf(call.context, summaries),
     openRaise: openRaiseOf(summaries),
     ...noticesOf(summaries),
   };

@@ -1,5 +1,5 @@
 import { ageOn } from '@csf/contract/input/birth-date';
-import { scoreBandOf } from '@csf/contract/products/rules';
+import { type BankRates, scoreBandOf } from '@csf/contract/products/rules';
 import type { ProductPage, ProductQuery } from '@csf/contract/products/schemas';
 import { MINUTE_MS, seoulDay } from '@csf/contract/time/seoul';
 import { type Context, type Resource } from '../../platform/context';
@@ -8,21 +8,38 @@ import type { ReadCall } from '../../platform/http/call';
 import { creditFileOf } from '../credit/service';
 import { matchProduct } from './matching';
 import { searchProducts } from './search';
-import { stockedKinds } from './store';
+import { loadBankRates, stockedKinds } from './store';
 
-const lastLook: Resource<{ isStocked: boolean; keptUntil: number }> = {
-  open: () => ({ isStocked: false, keptUntil: 0 }),
+interface Look {
+  isStocked: boolean;
+  bankRates: BankRates | null;
+  keptUntil: number;
+}
+
+const lastLook: Resource<Look> = {
+  open: () => ({ isStocked: false, bankRates: null, keptUntil: 0 }),
 };
 
 /** Home asks on every visit, so the answer is kept for a minute. */
-export async function hasProducts(context: Context): Promise<boolean> {
+async function lookAtCatalogue(context: Context): Promise<Look> {
   const kept = context.use(lastLook);
   const now = context.clock.now().getTime();
   if (now >= kept.keptUntil) {
-    kept.isStocked = (await stockedKinds(context.db)).length > 0;
+    const kinds = await stockedKinds(context.db);
+    kept.isStocked = kinds.length > 0;
+    kept.bankRates = kinds.includes('loan') ? await loadBankRates(context.db) : null;
     kept.keptUntil = now + MINUTE_MS;
   }
-  return kept.isStocked;
+  return kept;
+}
+
+export async function hasProducts(context: Context): Promise<boolean> {
+  return (await lookAtCatalogue(context)).isStocked;
+}
+
+/** Null while the catalogue holds no bank's credit loan. Call it outside a transaction. */
+export async function bankRatesOf(context: Context): Promise<BankRates | null> {
+  return (await lookAtCatalogue(context)).bankRates;
 }
 
 async function latestBand(call: ReadCall): Promise<ProductPage['matchedTo']> {

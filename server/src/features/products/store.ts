@@ -1,4 +1,5 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { type BankRates, SCORE_BANDS } from '@csf/contract/products/rules';
 import type { ProductKind } from '@csf/contract/products/schemas';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -98,4 +99,29 @@ export async function removeDemoProducts(tx: Db, kind: ProductKind): Promise<voi
 export async function stockedKinds(db: Db): Promise<ProductKind[]> {
   const rows = await db.selectDistinct({ kind: products.kind }).from(products);
   return rows.map((row) => row.kind);
+}
+
+export async function loadBankRates(db: Db): Promise<BankRates | null> {
+  const rows = await db
+    .select({ rates: products.rates, asOf: sql<string>`${products.listing} ->> 'asOf'` })
+    .from(products)
+    .where(
+      and(
+        eq(products.kind, 'loan'),
+        eq(products.institutionKind, 'bank'),
+        sql`${products.listing} -> 'figures' ->> 'loanKind' = 'credit'`,
+      ),
+    );
+  const asOf = rows
+    .map((row) => row.asOf)
+    .sort()
+    .at(-1);
+  if (!asOf) return null;
+  const byBand: BankRates['byBand'] = {};
+  for (const band of SCORE_BANDS) {
+    const disclosed = rows.flatMap(({ rates }) => rates[band] ?? []);
+    const total = disclosed.reduce((sum, rate) => sum + rate, 0);
+    if (disclosed.length > 0) byBand[band] = Math.round((total * 100) / disclosed.length) / 100;
+  }
+  return { byBand, asOf };
 }

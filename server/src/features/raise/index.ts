@@ -3,7 +3,6 @@ import { raiseExports } from './export';
 import { deleteRecorded, listRecorded, saveRecorded } from './recorded/entries';
 import { finishJob } from './requests/finish';
 import { lateDecisionJob } from './submissions/late-decision';
-import { raiseOverview } from './overview';
 import { raiseProceedings } from './proceedings';
 import { placeFirstRecords } from './bonuses/file';
 import { startRenewal, stopRenewal, stopWithoutConsent } from './bonuses/renewal';
@@ -17,7 +16,6 @@ import { upkeepSweep } from './bonuses/upkeep';
 
 export const raiseFeature = defineFeature({
   routes: {
-    'GET /raise/overview': (call) => raiseOverview(call),
     'POST /raise': (call, { body }) => startRaise(call, body),
     'GET /raise': ({ context, member }, { query }) => listRequests(context, member, query),
     'GET /raise/:id': (call, { params }) => followRaise(call, params.id),
@@ -28,7 +26,6 @@ export const raiseFeature = defineFeature({
     'PUT /raise/recorded/:id': (call, { params, body }) => saveRecorded(call, body, params.id),
     'DELETE /raise/recorded/:id': (call, { params }) => deleteRecorded(call, params.id),
   },
-  preloadSummaries: ['GET /raise/overview'],
   summaries: [raiseSummary],
   jobs: [submissionJob, finishJob, lateDecisionJob, snapshotJob],
   proceedings: raiseProceedings,

@@ -1,17 +1,14 @@
 import type { BureauName } from '@csf/contract/credit/schemas';
 import { isOverdue } from '@csf/contract/loans/overdue';
 import type { Loan } from '@csf/contract/loans/schemas';
-import { planOf } from '@csf/contract/raise/plan';
-import type { BureauStanding, PlanStep, RaiseOverview } from '@csf/contract/raise/schemas';
-import { helpfulItems, pointsInForce } from '@csf/contract/raise/standing';
+import type { BureauStanding, RaiseOverview } from '@csf/contract/raise/schemas';
+import { pointsInForce } from '@csf/contract/raise/standing';
 import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
-import type { Account } from '../../platform/members/member';
-import { loadSummaries, type Summaries } from '../../platform/summaries';
+import type { Summaries } from '../../platform/summaries';
 import { bureausOf } from '../../providers/bureau';
 import { type CreditFile, creditFileOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
-import { planPolicyOf } from './settings';
 import { raiseStandingsOf, renewalOf } from './standings';
 import { raisingOf } from './summary';
 
@@ -37,35 +34,22 @@ function bureauStandingOf(
   };
 }
 
-function overviewFrom(context: Context, summaries: Summaries): RaiseOverview {
+function overviewFrom(context: Context, summaries: Summaries): Omit<RaiseOverview, 'plan'> {
   const credit = creditFileOf(summaries);
   const { loans } = debtsOf(summaries);
   const [bureau, ...others] = bureausOf(context);
   const main = bureauStandingOf(context, summaries, bureau);
   const bureaus = [main, ...others.map((other) => bureauStandingOf(context, summaries, other))];
-  const facts = {
-    bureau: credit.latest?.bureau ?? bureau,
-    score: credit.latest?.score ?? null,
-    loans: credit.loans,
-    cards: credit.cards,
-    sendable: credit.loans.some(isOverdue) ? [] : helpfulItems(main.items),
-  };
   return {
     ...main,
     bureaus,
     situation: situationOf(credit, loans),
     hasHistory: bureaus.some(({ items }) => items.some(({ state }) => state !== 'never_sent')),
     renewal: renewalOf(context, summaries),
-    plan: planOf(facts, planPolicyOf(context)),
     hasLoan: loans.length > 0,
   };
 }
 
-export async function raiseOverview(call: ReadCall): Promise<RaiseOverview> {
+export async function raiseOverview(call: ReadCall): Promise<Omit<RaiseOverview, 'plan'>> {
   return overviewFrom(call.context, await call.summaries());
-}
-
-/** What the member should do next, from their last score check. Call it outside a transaction. */
-export async function planFor(context: Context, member: Account): Promise<PlanStep[]> {
-  return overviewFrom(context, await loadSummaries(context, context.db, member)).plan;
 }

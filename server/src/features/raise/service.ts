@@ -1,3 +1,3 @@
-export { planFor } from './overview';
+export { raiseOverview } from './overview';
 export { openRaiseOf } from './summary';
-export { raiseStandingsOf, renewalOf } from './standings';
+export { raiseStandingsOf, recordedRaisesOf, renewalOf } from './standings';

@@ -1,4 +1,3 @@
-import type { PlanPolicy } from '@csf/contract/raise/plan';
 import type { RetryPolicy } from '@csf/contract/raise/retry';
 import { DAY_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
@@ -19,8 +18,6 @@ export const raiseSettings = defineSettings({
       'needs a month and day, as in 05-01',
     )
     .default('05-01'),
-  PLAN_CARD_USE_PERCENT: wholeNumber(30),
-  PLAN_HIGH_COST_RATE: z.coerce.number().positive().default(11),
 });
 
 export function isPastDecisionLimit(context: Context, awaitedSince: string | null): boolean {
@@ -36,13 +33,5 @@ export function retryPolicyOf(context: Context): RetryPolicy {
     minMonths: settings.RAISE_MIN_MONTHS,
     incomeProofDay: settings.RAISE_INCOME_PROOF_DAY,
     cooldownDays: settings.RAISE_COOLDOWN_DAYS,
-  };
-}
-
-export function planPolicyOf(context: Context): PlanPolicy {
-  const settings = context.read(raiseSettings);
-  return {
-    cardUsePercent: settings.PLAN_CARD_USE_PERCENT,
-    highCostRate: settings.PLAN_HIGH_COST_RATE,
   };
 }

@@ -1,6 +1,8 @@
 import type { BureauName } from '@csf/contract/credit/schemas';
 import { isOverdue } from '@csf/contract/loans/overdue';
 import { RAISE_ITEMS } from '@csf/contract/raise/items';
+import { standingsOfRecorded } from '@csf/contract/raise/recorded';
+import type { RecordedRaise } from '@csf/contract/raise/recorded-schemas';
 import type { ItemStanding, Renewal } from '@csf/contract/raise/schemas';
 import { type LastCheck, standingOf } from '@csf/contract/raise/standing';
 import { seoulDay } from '@csf/contract/time/seoul';
@@ -47,4 +49,9 @@ export function raiseStandingsOf(
 export function renewalOf({ clock }: Context, summaries: Summaries): Renewal | null {
   const { renewal } = raisingOf(summaries);
   return renewal && new Date(renewal.approvedUntil) > clock.now() ? renewal : null;
+}
+
+/** The raises that the member made at a bureau by themselves, newest first. */
+export function recordedRaisesOf({ clock }: Context, summaries: Summaries): RecordedRaise[] {
+  return standingsOfRecorded(raisingOf(summaries).recorded, seoulDay(clock.now()));
 }

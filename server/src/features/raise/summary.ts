@@ -12,7 +12,7 @@ import { loadFile, saveFile } from './bonuses/file';
 import { itemsUnderWay, type RaiseFile, shownIdOf, type StoredRequest } from './model';
 import { findOpenRequests, saveRequest } from './requests/repository';
 
-export interface Raising extends Pick<RaiseFile, 'bureaus'> {
+export interface Raising extends Pick<RaiseFile, 'bureaus' | 'recorded'> {
   open: { requestId: string; bureau: BureauName; underWay: RaiseItem[] }[];
   renewal: Renewal | null;
   /** At the main bureau. */
@@ -41,6 +41,7 @@ function toOpenRaise(request: StoredRequest | undefined): OpenRaise | null {
 export function raisingFrom(context: Context, file: RaiseFile, open: StoredRequest[]): Raising {
   return {
     bureaus: file.bureaus,
+    recorded: file.recorded,
     open: open.map((request) => ({
       requestId: shownIdOf(request),
       bureau: request.bureau,
@@ -53,13 +54,21 @@ export function raisingFrom(context: Context, file: RaiseFile, open: StoredReque
 
 export const raiseSummary = defineSummary<Raising>({
   name: 'raise',
-  version: 2,
+  version: 3,
   build: async (context, db, member) =>
     raisingFrom(context, await loadFile(db, member), await findOpenRequests(db, member)),
 });
 
 export function raisingOf(summaries: Summaries): Raising {
-  return summaries.get(raiseSummary) ?? { bureaus: {}, open: [], renewal: null, openRaise: null };
+  return (
+    summaries.get(raiseSummary) ?? {
+      bureaus: {},
+      recorded: [],
+      open: [],
+      renewal: null,
+      openRaise: null,
+    }
+  );
 }
 
 export function openRaiseOf(summaries: Summaries): OpenRaise | null {

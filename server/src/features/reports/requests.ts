@@ -9,7 +9,7 @@ import { requireAccess } from '../../platform/members/access';
 import { withMember } from '../../platform/members/member';
 import { loadSummaries } from '../../platform/summaries';
 import { checkScore, creditFileOf } from '../credit/service';
-import { planFor } from '../raise/service';
+import { bureauFactsOf } from '../plan/service';
 import { findDraft, hasOpenReport, insertReport, listDrafts } from './repository';
 
 /** The member sees nothing of a draft until an agent publishes it. */
@@ -36,9 +36,10 @@ export async function requestReport(call: MemberCall<Report>): Promise<Report> {
         }),
       ),
   });
-  const file = creditFileOf(await loadSummaries(context, context.db, call.member));
+  const summaries = await loadSummaries(context, context.db, call.member);
+  const file = creditFileOf(summaries);
   const draft: ReportDraft = {
-    ...draftReport(file, await planFor(context, call.member), language),
+    ...draftReport(await bureauFactsOf(context, summaries), language),
     id: newId(),
     userId: call.member.id,
     status: 'requested',

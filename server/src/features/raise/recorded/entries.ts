@@ -13,8 +13,9 @@ import type { MemberCall, ReadCall } from '../../../platform/http/call';
 import type { Account } from '../../../platform/members/member';
 import { forgetScores, recordScore } from '../../credit/service';
 import { removeNotices } from '../../notices/service';
-import { loadFile, saveFile } from '../bonuses/file';
+import { loadFile } from '../bonuses/file';
 import type { KeptRaise, RaiseFile } from '../model';
+import { keepFile } from '../summary';
 import { remind } from './reminders';
 
 function standingsIn({ clock }: Context, { recorded }: RaiseFile): RecordedRaise[] {
@@ -46,7 +47,7 @@ async function replace(
   }
   await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
   await remind(context, tx, member, file.recorded);
-  await saveFile(tx, member, file);
+  await keepFile(context, tx, member, file);
 }
 
 export async function listRecorded({

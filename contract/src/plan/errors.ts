@@ -1,0 +1,24 @@
+import type { ErrorTable } from '../error';
+
+export const planErrors = {
+  goal_date_range: {
+    status: 400,
+    ko: '목표 날짜는 내일부터 5년 안으로 정해 주세요.',
+    en: 'Choose a date from tomorrow to five years from now.',
+  },
+  goal_score_missing: {
+    status: 400,
+    ko: '목표 점수를 입력해 주세요.',
+    en: 'Enter the score to reach.',
+  },
+  repayment_too_large: {
+    status: 400,
+    ko: '남은 대출금보다 많이 갚을 수는 없어요.',
+    en: 'That is more than is left on the loan.',
+  },
+  card_use_over_limit: {
+    status: 400,
+    ko: '카드 한도를 모두 합친 것보다 많아요.',
+    en: 'That is more than your card limits together.',
+  },
+} satisfies ErrorTable;

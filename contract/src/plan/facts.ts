@@ -1,0 +1,122 @@
+import type { HeldCard } from '../cards/held-card';
+import { type LoanTerms, positionOf, type Quote } from '../compare/refinance/position';
+import type { OwnTerms, Position } from '../compare/refinance/schemas';
+import type { BureauName, MonthlyScore } from '../credit/schemas';
+import type { BureauLoan, Loan } from '../loans/schemas';
+import type { BankRates } from '../products/rules';
+import type { RaiseItem } from '../raise/items';
+import type { ItemStanding } from '../raise/schemas';
+import { seoulDay } from '../time/seoul';
+import type { ChosenGoal } from './schemas';
+
+export interface PlanPolicy {
+  /** Card use above this share of the limits is worth lowering. */
+  cardUsePercent: number;
+  /** A loan at this rate or more is dear. So is any card loan. */
+  highCostRate: number;
+}
+
+export interface Debt extends BureauLoan, LoanTerms, Pick<Loan, 'monthlyPayment'> {
+  /** Null while its rate is unknown. */
+  position: Position | null;
+  /** The main bureau's entry for it. Without one, that bureau can estimate nothing. */
+  filed: BureauLoan | null;
+  /** The rate of an offer that the member typed. */
+  offerRate: number | null;
+  quote: Quote | null;
+}
+
+export type RecordStanding = Omit<ItemStanding, 'lastOutcome'>;
+
+/** All that a step's rule may go by. */
+export interface PlanFacts {
+  now: Date;
+  today: string;
+  policy: PlanPolicy;
+  goal: ChosenGoal | null;
+  score: { bureau: BureauName; score: number; asOf: string } | null;
+  /** True once the member has a score, or has heard from a bureau that they have none. */
+  hasLooked: boolean;
+  history: readonly MonthlyScore[];
+  loans: readonly Debt[];
+  cards: readonly HeldCard[];
+  /** The main bureau's own list. */
+  filedCards: readonly HeldCard[];
+  records: readonly RecordStanding[];
+  /** What automatic renewal keeps in force, and until when. */
+  renewal: { items: RaiseItem[]; until: string } | null;
+  bankRates: BankRates | null;
+  /** The steps that were ticked off lately. */
+  doneIds: readonly string[];
+}
+
+type Likeness = (loan: Loan, filed: BureauLoan) => boolean;
+
+const sameLender: Likeness = (loan, filed) => loan.institutionName === filed.institutionName;
+/** The list of debts has paired them already, but keeps only one of their ids. */
+const LIKENESSES: Likeness[] = [
+  (loan, filed) => loan.id === filed.id,
+  (loan, filed) => loan.startDate === filed.startDate && loan.principal === filed.principal,
+  (loan, filed) => sameLender(loan, filed) && loan.startDate === filed.startDate,
+  (loan, filed) => sameLender(loan, filed) && loan.principal === filed.principal,
+];
+
+function filedAs(loan: Loan, filed: readonly BureauLoan[]): BureauLoan | null {
+  if (!loan.freshness.sources.includes('bureau')) return null;
+  return LIKENESSES.flatMap((isAlike) => filed.filter((each) => isAlike(loan, each)))[0] ?? null;
+}
+
+export function debtOf(
+  loan: Loan,
+  filed: readonly BureauLoan[],
+  { terms = {}, quote }: { terms?: OwnTerms; quote?: Quote },
+  today: string,
+): Debt {
+  return {
+    ...loan,
+    rate: loan.rate ?? terms.rate ?? null,
+    position: positionOf(loan, terms, today),
+    filed: filedAs(loan, filed),
+    offerRate: terms.offerRate ?? null,
+    quote: quote ?? null,
+  };
+}
+
+export interface BureauFacts {
+  latest: { bureau: BureauName; score: number; fetchedAt: string } | null;
+  unscored: object | null;
+  history: readonly MonthlyScore[];
+  loans: readonly BureauLoan[];
+  cards: readonly HeldCard[];
+}
+
+/** A bureau's file, and nothing that the member linked, imported or typed. */
+export function factsOfFile(
+  file: BureauFacts,
+  { now, ...given }: Pick<PlanFacts, 'now' | 'policy' | 'records' | 'renewal' | 'bankRates'>,
+): PlanFacts {
+  const today = seoulDay(now);
+  const { latest } = file;
+  return {
+    ...given,
+    now,
+    today,
+    goal: null,
+    score: latest && { bureau: latest.bureau, score: latest.score, asOf: latest.fetchedAt },
+    hasLooked: latest !== null || file.unscored !== null,
+    history: file.history,
+    loans: file.loans.map((filed) => {
+      const loan = { ...filed, maturityDate: null, method: null, monthlyPayment: null };
+      return {
+        ...loan,
+        position: positionOf(loan, {}, today),
+        filed,
+        offerRate: null,
+        quote: null,
+      };
+    }),
+    cards: file.cards,
+    filedCards: file.cards,
+    doneIds: [],
+  };
+}

@@ -1,0 +1,50 @@
+import { shortRate } from '../compare/refinance/working';
+import { findInstitutionByName } from '../institutions/directory';
+import type { Language } from '../language';
+import { formatWonRoughly, formatWonSummary } from '../money/format';
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** Figures and names as one language says them. */
+export interface Say {
+  language: Language;
+  either(korean: string, english: string): string;
+  won(amount: number): string;
+  roughly(amount: number): string;
+  rate(percent: number): string;
+  day(day: string): string;
+  lender(name: string): string;
+  /** A loan or a card, by its institution and its own name. */
+  name(held: { institutionName: string; name: string }): string;
+}
+
+function sayIn(language: Language): Say {
+  const either = (korean: string, english: string): string =>
+    language === 'ko' ? korean : english;
+  const lender = (name: string): string =>
+    either(name, findInstitutionByName(name)?.nameEn ?? name);
+  return {
+    language,
+    either,
+    lender,
+    won: (amount) => formatWonSummary(amount, language),
+    roughly: (amount) => formatWonRoughly(amount, language),
+    rate: shortRate,
+    day(day) {
+      const [year, month = 1, date] = day.split('-').map(Number);
+      return either(`${year}년 ${month}월 ${date}일`, `${date} ${MONTHS[month - 1]} ${year}`);
+    },
+    name: ({ institutionName, name }) =>
+      name.includes(institutionName) ? name : `${lender(institutionName)} ${name}`.trim(),
+  };
+}
+
+export const SAY: Record<Language, Say> = { ko: sayIn('ko'), en: sayIn('en') };
+
+export function inBoth<Words>(word: (say: Say) => Words): Record<Language, Words> {
+  return { ko: word(SAY.ko), en: word(SAY.en) };
+}
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

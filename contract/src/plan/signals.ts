@@ -1,0 +1,52 @@
+// What weighs on a score. Steps, goals and reports all read it from here.
+import type { HeldCard } from '../cards/held-card';
+import { isOverdue } from '../loans/overdue';
+import type { Debt, PlanFacts, PlanPolicy } from './facts';
+
+export interface CardUse {
+  used: number;
+  limit: number;
+  usedPercent: number;
+  /** The most that keeps within the policy's share. */
+  target: number;
+  isHigh: boolean;
+}
+
+/** The longest overdue first. */
+export function overdueLoans({ loans }: PlanFacts): Debt[] {
+  return loans.filter(isOverdue).sort((first, second) => second.daysPastDue - first.daysPastDue);
+}
+
+export function isDear(loan: Pick<Debt, 'kind' | 'rate'>, { highCostRate }: PlanPolicy): boolean {
+  return loan.kind === 'card_loan' || (loan.rate ?? 0) >= highCostRate;
+}
+
+/** The loans that still owe something. */
+export function dearestFirst({ loans, policy }: PlanFacts): Debt[] {
+  const costOf = (loan: Debt): number => loan.rate ?? policy.highCostRate;
+  return loans
+    .filter(({ outstanding }) => outstanding > 0)
+    .sort((first, second) => costOf(second) - costOf(first));
+}
+
+/** Over the cards whose limit and use are both known. Null where there is none. */
+export function cardUseOf(
+  cards: readonly HeldCard[],
+  { cardUsePercent }: PlanPolicy,
+): CardUse | null {
+  const known = cards.filter(({ limit, used }) => limit !== null && used !== null);
+  const limit = known.reduce((total, card) => total + (card.limit ?? 0), 0);
+  const used = known.reduce((total, card) => total + (card.used ?? 0), 0);
+  if (limit === 0) return null;
+  const usedPercent = Math.round((used * 100) / limit);
+  const target = Math.floor((limit * cardUsePercent) / 100);
+  return { used, limit, usedPercent, target, isHigh: usedPercent > cardUsePercent };
+}
+
+/** At today's balances. Null while a loan's rate is unknown. */
+export function interestPerYear({ loans }: PlanFacts): number | null {
+  if (loans.some(({ rate, outstanding }) => rate === null && outstanding > 0)) return null;
+  return Math.round(
+    loans.reduce((sum, loan) => sum + (loan.outstanding * (loan.rate ?? 0)) / 100, 0),
+  );
+}

@@ -1,0 +1,104 @@
+import { averageFor } from '../../compare/refinance/position';
+import { interestOver, wonPerPoint } from '../../compare/refinance/saving';
+import type { Position } from '../../compare/refinance/schemas';
+import { ANSWER_BUSINESS_DAYS, diagnose } from '../../rate-cut/diagnose';
+import { startingScore } from '../../rate-cut/starting-score';
+import type { Debt, PlanFacts } from '../facts';
+import { beforeNextPayment, type Draft, loanNow, type StepRule } from '../rule';
+import { inBoth } from '../say';
+import { dearestFirst } from '../signals';
+
+/** A smaller rise is a month's ordinary movement. */
+const WORTHWHILE_RISE = 20;
+
+function savedBy(position: Position, cut: number): number {
+  const at = (rate: number): number => interestOver(position, position.outstanding, rate);
+  return at(position.rate) - at(Math.max(0, position.rate - cut));
+}
+
+/** How much less banks charge at the new score than at the old. They disclose it for credit loans. */
+function disclosedCut(loan: Debt, { bankRates }: PlanFacts, from: number, to: number): number {
+  const [before, after] = [averageFor(bankRates, from), averageFor(bankRates, to)];
+  const isPricedAlike = loan.kind === 'credit' || loan.kind === 'overdraft';
+  return isPricedAlike && before && after ? before.rate - after.rate : 0;
+}
+
+function propose(loan: Debt, facts: PlanFacts): Draft | null {
+  const { position } = loan;
+  const currentScore = facts.score?.score ?? null;
+  const startScore =
+    loan.startDate === null ? null : startingScore(loan.startDate, facts.history, []);
+  if (startScore === null || currentScore === null) return null;
+  const rise = currentScore - startScore;
+  const { cautions } = diagnose({
+    loan,
+    startScore,
+    currentScore,
+    changes: [],
+    incomeRisePercent: null,
+  });
+  if (rise < WORTHWHILE_RISE || cautions.length > 0 || position?.rate === 0) return null;
+  // The lender has just answered.
+  if (facts.doneIds.includes(`ask_rate_cut:${loan.id}`)) return null;
+  const cut = disclosedCut(loan, facts, startScore, currentScore);
+  const wonPerYear = position && cut > 0 ? savedBy(position, cut) : null;
+  return {
+    loan,
+    amount: loan.outstanding,
+    wonPerYear,
+    rateBasis: wonPerYear === null ? null : 'average',
+    by: beforeNextPayment(facts, loan),
+    direction: 'steady',
+    opens: 'rate_cut',
+    ko: (say) => ({
+      title: `${say.name(loan)} 금리 인하 요구하기`,
+      text: `대출받을 때보다 점수가 ${rise}점 올랐어요.${position ? ` 남은 ${say.won(loan.outstanding)}에서 금리 1%p는 1년에 ${say.roughly(wonPerPoint(position))}이에요.` : ''}`,
+      why: `점수는 그대로예요. 금융사가 ${ANSWER_BUSINESS_DAYS}영업일 안에 답하고, 거절돼도 금리는 오르지 않아요.`,
+      button: '인하 가능성 보기',
+    }),
+    en: (say) => ({
+      title: `Ask for a lower rate on ${say.name(loan)}`,
+      text: `Your score is ${rise} points higher than when you borrowed.${position ? ` On the ${say.won(loan.outstanding)} left, a point of rate is ${say.roughly(wonPerPoint(position))} a year.` : ''}`,
+      why: `Your score stays as it is. The lender answers within ${ANSWER_BUSINESS_DAYS} business days, and a refusal cannot raise the rate.`,
+      button: 'Check my chances',
+    }),
+    working: (say) =>
+      wonPerYear === null
+        ? []
+        : [
+            {
+              label: say.either('대출받을 때와 지금 점수', 'Score then and now'),
+              value: `${startScore} → ${currentScore}`,
+            },
+            {
+              label: say.either(
+                '두 점수대의 은행 공시 평균 차이',
+                "Gap in the banks' averages for those scores",
+              ),
+              value: `${say.rate(cut)}p`,
+            },
+            {
+              label: say.either('그만큼 내리면 1년에', 'A year, if cut by as much'),
+              value: say.won(wonPerYear),
+            },
+          ],
+  };
+}
+
+export const askRateCut: StepRule = {
+  kind: 'ask_rate_cut',
+  inArrears: 'blocked',
+  propose: (facts) => dearestFirst(facts).flatMap((loan) => propose(loan, facts) ?? []),
+  outcome(shown, facts) {
+    const old = shown.loan?.position;
+    const rate = loanNow(shown, facts)?.rate ?? Infinity;
+    if (!old || rate >= old.rate) return null;
+    const words = inBoth((say) =>
+      say.either(
+        `금리가 ${say.rate(old.rate)}에서 ${say.rate(rate)}로 내렸어요.`,
+        `The rate went from ${say.rate(old.rate)} to ${say.rate(rate)}.`,
+      ),
+    );
+    return { words, wonPerYear: savedBy(old, old.rate - rate) };
+  },
+};

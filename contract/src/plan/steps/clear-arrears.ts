@@ -1,0 +1,54 @@
+import { isOverdue, payableDueDate } from '../../loans/overdue';
+import { addBusinessDays } from '../../time/business-days';
+import { addDays, monthsUntil } from '../../time/seoul';
+import type { Debt } from '../facts';
+import { type Draft, isPaidOff, loanNow, type StepRule } from '../rule';
+import { counted } from '../say';
+import { overdueLoans } from '../signals';
+
+/** Lenders share an arrear from its fifth business day. */
+const LAST_SAFE_BUSINESS_DAY = 4;
+
+function draftFor(loan: Debt, today: string): Draft {
+  const missed = loan.nextDueDate ?? addDays(today, -loan.daysPastDue);
+  const lastSafeDay = addBusinessDays(payableDueDate(missed) ?? missed, LAST_SAFE_BUSINESS_DAY);
+  const isShared = lastSafeDay < today;
+  const instalments = Math.floor(monthsUntil(missed, today)) + 1;
+  const amount = loan.monthlyPayment ? loan.monthlyPayment * instalments : null;
+  return {
+    loan,
+    amount,
+    by: isShared ? today : lastSafeDay,
+    direction: isShared ? 'up' : 'steady',
+    opens: 'loans',
+    change:
+      loan.filed && isOverdue(loan.filed) ? { kind: 'clear_arrears', loan: loan.filed } : null,
+    ko: (say) => ({
+      title: `${say.name(loan)} 연체부터 갚아요`,
+      text: `${loan.daysPastDue}일 밀렸어요. ${amount ? `밀린 돈은 약 ${say.won(amount)}이고 연체 이자가 더 붙어요.` : '밀린 금액은 금융사에서 확인해 주세요.'}`,
+      why: isShared
+        ? '연체는 길어질수록 점수에 더 크게, 더 오래 남아요.'
+        : '5영업일째부터 다른 금융사에 알려져요. 그 전에 갚으면 점수를 지킬 수 있어요.',
+      button: '연체 내용 보기',
+    }),
+    en: (say) => ({
+      title: `Clear the arrears on ${say.name(loan)}`,
+      text: `It is ${counted(loan.daysPastDue, 'day')} overdue. ${amount ? `About ${say.won(amount)} is owed, plus late interest.` : 'Ask the lender for the amount owed.'}`,
+      why: isShared
+        ? 'The longer arrears last, the more they cost your score, and for longer.'
+        : 'Other lenders are told from the fifth business day. Paying before then protects your score.',
+      button: 'See what is overdue',
+    }),
+  };
+}
+
+export const clearArrears: StepRule = {
+  kind: 'clear_arrears',
+  inArrears: 'first',
+  propose: (facts) => overdueLoans(facts).map((loan) => draftFor(loan, facts.today)),
+  outcome(shown, facts) {
+    const loan = loanNow(shown, facts);
+    const isCleared = loan ? !isOverdue(loan) : isPaidOff(shown, facts);
+    return isCleared ? { words: { ko: '연체가 풀렸어요.', en: 'It is no longer overdue.' } } : null;
+  },
+};

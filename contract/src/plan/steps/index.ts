@@ -1,0 +1,15 @@
+import type { StepRule } from '../rule';
+import { askRateCut } from './ask-rate-cut';
+import { clearArrears } from './clear-arrears';
+import { cutCardUse } from './cut-card-use';
+import { refinance } from './refinance';
+import { sendRecords } from './send-records';
+
+/** Steps that neither points nor won tell apart keep this order. */
+export const STEP_RULES: readonly StepRule[] = [
+  clearArrears,
+  refinance,
+  cutCardUse,
+  sendRecords,
+  askRateCut,
+];

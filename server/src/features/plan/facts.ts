@@ -1,0 +1,80 @@
+import { cardsAtBureaus, mergeCards } from '@csf/contract/cards/merge';
+import { RAISE_NEEDS } from '@csf/contract/config/offering';
+import { ageOn } from '@csf/contract/input/birth-date';
+import { withComingDueDate } from '@csf/contract/loans/own-word';
+import { debtOf, factsOfFile, type PlanFacts } from '@csf/contract/plan/facts';
+import type { GoalFacts } from '@csf/contract/plan/goals/standing';
+import { standingsOfOwn } from '@csf/contract/plan/own-records';
+import { isLately } from '@csf/contract/plan/progress';
+import { seoulDay } from '@csf/contract/time/seoul';
+import type { Context } from '../../platform/context';
+import type { Account } from '../../platform/members/member';
+import { isOffered } from '../../platform/offered';
+import type { Summaries } from '../../platform/summaries';
+import { totalsOf } from '../accounts/service';
+import { borrowerOf } from '../compare/service';
+import { creditFileOf, creditFilesOf, standingOf } from '../credit/service';
+import { debtsOf } from '../debts/service';
+import { assetsOf } from '../ledger/service';
+import { bankRatesOf } from '../products/service';
+import { raiseStandingsOf, recordedRaisesOf, renewalOf } from '../raise/service';
+import { policyOf } from './settings';
+import { planningOf } from './summary';
+
+/** From the main bureau's file alone, which is all that an agent may see. */
+export async function bureauFactsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
+  const renewal = renewalOf(context, summaries);
+  return factsOfFile(creditFileOf(summaries), {
+    now: context.clock.now(),
+    policy: policyOf(context),
+    records: isOffered(context, RAISE_NEEDS) ? raiseStandingsOf(context, summaries) : [],
+    renewal: renewal && { items: renewal.items, until: seoulDay(renewal.approvedUntil) },
+    bankRates: await bankRatesOf(context),
+  });
+}
+
+/** From every source. It reads summaries alone, so that Home can afford it. */
+export async function factsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
+  const filed = await bureauFactsOf(context, summaries);
+  const { today } = filed;
+  const { latest, history } = standingOf(summaries);
+  const { goal, done } = planningOf(summaries);
+  const own = borrowerOf(summaries).loans;
+  return {
+    ...filed,
+    goal,
+    score: latest && { bureau: latest.bureau, score: latest.score, asOf: latest.fetchedAt },
+    hasLooked: filed.hasLooked || latest !== null,
+    history: filed.score ? filed.history : history,
+    loans: debtsOf(summaries).loans.map((loan) =>
+      debtOf(
+        withComingDueDate(loan, today),
+        creditFileOf(summaries).loans,
+        own[loan.id] ?? {},
+        today,
+      ),
+    ),
+    cards: mergeCards(cardsAtBureaus(creditFilesOf(summaries)), assetsOf(summaries)?.cards ?? []),
+    records: isOffered(context, RAISE_NEEDS)
+      ? filed.records
+      : standingsOfOwn(recordedRaisesOf(context, summaries), latest?.bureau ?? null, today),
+    doneIds: done.filter(({ doneOn }) => isLately(doneOn, today)).map(({ id }) => id),
+  };
+}
+
+export function goalFactsOf(
+  facts: PlanFacts,
+  summaries: Summaries,
+  { identity }: Account,
+): GoalFacts {
+  const totals = totalsOf(summaries);
+  const scored = standingOf(summaries).bureaus.flatMap(({ latest }) => latest ?? []);
+  return {
+    ...facts,
+    scores: Object.fromEntries(scored.map(({ bureau, score }) => [bureau, score])),
+    age: identity && ageOn(identity.birthDate, facts.today),
+    profile: borrowerOf(summaries).profile,
+    netWorth: totals?.accountCount ? totals.netWorth : null,
+    areDebtsKnown: debtsOf(summaries).freshness.asOf !== null,
+  };
+}

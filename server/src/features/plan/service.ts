@@ -1,0 +1,2 @@
+export { bureauFactsOf } from './facts';
+export { nextStepOf } from './read';
