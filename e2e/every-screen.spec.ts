@@ -38,6 +38,7 @@ const MENU = {
   '/compare': { ko: '대출 비교', en: 'Loan compare' },
   '/loans': { ko: '대출 관리', en: 'Loan manager' },
   '/rate-cut': { ko: '금리인하 진단', en: 'Rate-cut diagnosis' },
+  '/upcoming': { ko: '나갈 돈', en: 'Upcoming' },
   '/import': { ko: '파일 가져오기', en: 'Import files' },
   '/spending': { ko: '카드·소비', en: 'Cards & spending' },
   '/recommend': { ko: '카드 추천', en: 'Card recommendation' },

@@ -57,7 +57,7 @@ export interface Address {
 
 /** True for a download's reply. Every other is JSON. */
 export function isFile({ headers }: { headers: { get(name: string): string | null } }): boolean {
-  return headers.get('content-type') === 'application/zip';
+  return /^(application\/zip|text\/calendar)/.test(headers.get('content-type') ?? '');
 }
 
 /** The method and the URL (from the server's root) of one call. */

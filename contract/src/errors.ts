@@ -18,6 +18,7 @@ import { productsErrors } from './products/errors';
 import { raiseErrors } from './raise/errors';
 import { rateCutErrors } from './rate-cut/errors';
 import { reportsErrors } from './reports/errors';
+import { upcomingErrors } from './upcoming/errors';
 import { valuationsErrors } from './valuations/errors';
 
 const errors = {
@@ -39,6 +40,7 @@ const errors = {
   ...raiseErrors,
   ...rateCutErrors,
   ...reportsErrors,
+  ...upcomingErrors,
   ...valuationsErrors,
 };
 

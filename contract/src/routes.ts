@@ -21,6 +21,7 @@ import { raiseRoutes } from './raise/routes';
 import { rateCutRoutes } from './rate-cut/routes';
 import { recommendRoutes } from './recommend/routes';
 import { reportsRoutes } from './reports/routes';
+import { upcomingRoutes } from './upcoming/routes';
 import { valuationsRoutes } from './valuations/routes';
 
 export const routes = {
@@ -47,6 +48,7 @@ export const routes = {
   ...rateCutRoutes,
   ...recommendRoutes,
   ...reportsRoutes,
+  ...upcomingRoutes,
   ...valuationsRoutes,
 };
 

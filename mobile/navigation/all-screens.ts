@@ -19,6 +19,7 @@ import { rateCutScreens } from '@/app/rate-cut/screens';
 import { recommendScreens } from '@/app/recommend/screens';
 import { reportsScreens } from '@/app/reports/screens';
 import { settingsScreens } from '@/app/settings/screens';
+import { upcomingScreens } from '@/app/upcoming/screens';
 import { valuationsScreens } from '@/app/valuations/screens';
 import type { AllScreens } from './types';
 
@@ -36,6 +37,7 @@ export const allScreens: AllScreens = {
   ...inquiriesScreens,
   ...linksScreens,
   ...loansScreens,
+  ...upcomingScreens,
   ...moreScreens,
   ...notFoundScreens,
   ...noticesScreens,

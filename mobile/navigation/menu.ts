@@ -8,6 +8,7 @@ export const MENU_ICONS = {
   Compare: { icon: 'git-compare', tone: 'primary' },
   Loans: { icon: 'cash', tone: 'primary' },
   RateCut: { icon: 'cut', tone: 'primary' },
+  Upcoming: { icon: 'calendar', tone: 'secondary' },
   Import: { icon: 'document-attach', tone: 'secondary' },
   Spending: { icon: 'card', tone: 'secondary' },
   Recommend: { icon: 'sparkles', tone: 'secondary' },

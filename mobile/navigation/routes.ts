@@ -19,6 +19,7 @@ import { rateCutPlaces, type RateCutParams } from './features/rate-cut';
 import { recommendPlaces, type RecommendParams } from './features/recommend';
 import { reportsPlaces, type ReportsParams } from './features/reports';
 import { settingsPlaces, type SettingsParams } from './features/settings';
+import { upcomingPlaces, type UpcomingParams } from './features/upcoming';
 import { valuationsPlaces, type ValuationsParams } from './features/valuations';
 import { welcomePlaces, type WelcomeParams } from './features/welcome';
 import type { Place, PlaceNeed, Places } from './place';
@@ -39,6 +40,7 @@ export type FeatureParams = AuthParams &
   InquiriesParams &
   LinksParams &
   LoansParams &
+  UpcomingParams &
   NoticesParams &
   ProductsParams &
   RaiseParams &
@@ -73,6 +75,7 @@ export const places: Places<FeatureParams> = {
   ...inquiriesPlaces,
   ...linksPlaces,
   ...loansPlaces,
+  ...upcomingPlaces,
   ...noticesPlaces,
   ...productsPlaces,
   ...raisePlaces,

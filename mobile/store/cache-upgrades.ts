@@ -119,6 +119,7 @@ export const FROM_VERSION_1: Partial<Record<string, Upgrade>> = {
     overdueLoans: loans(old.overdueLoans, dates),
     assets: totals(old.assets, dates),
     nextStep: null,
+    shortfalls: [],
     noticeCount: old.notices.length,
   }),
   credit: (old: CreditStanding & { loans: Loan[]; cards: HeldCard[] }, dates) => ({

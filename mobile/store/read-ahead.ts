@@ -5,6 +5,7 @@ import { cardsApi } from '@/services/api/cards';
 import { creditApi } from '@/services/api/credit';
 import { homeApi } from '@/services/api/home';
 import { loansApi } from '@/services/api/loans';
+import { upcomingApi } from '@/services/api/upcoming';
 import type { AppDispatch, AppStore } from './store';
 
 /** Lets Home draw first, and makes one reading of a burst of changes. */
@@ -19,6 +20,7 @@ function readScreens(dispatch: AppDispatch, forceRefetch: boolean): void {
   void dispatch(creditApi.endpoints.snapshots.initiate(undefined, options));
   void dispatch(accountsApi.endpoints.holdings.initiate(undefined, options));
   void dispatch(loansApi.endpoints.loans.initiate(undefined, options));
+  void dispatch(upcomingApi.endpoints.upcoming.initiate(undefined, options));
   void dispatch(cardsApi.endpoints.cards.initiate({ query: {} }, options)).then(({ data }) => {
     const opening = { query: { month: data && openingMonth(data) } };
     if (opening.query.month) void dispatch(cardsApi.endpoints.cards.initiate(opening, options));
@@ -26,7 +28,7 @@ function readScreens(dispatch: AppDispatch, forceRefetch: boolean): void {
   });
 }
 
-/** Keeps Credit, Assets, Loans and Spending on the device, opened or not, and as new as Home. */
+/** Keeps Credit, Assets, Loans, Upcoming and Spending on the device, opened or not, and as new as Home. */
 export function readAhead({ dispatch, getState, subscribe }: AppStore): void {
   let repliedAt = selectHome(getState()).fulfilledTimeStamp;
   let readFor: Home | undefined;

@@ -129,6 +129,7 @@ export function aHome(changes: Partial<Home> = {}): Home {
     demoData: false,
     credit: anOverview(),
     overdueLoans: [],
+    shortfalls: [],
     assets: null,
     nextStep: null,
     openRaise: null,

@@ -25,6 +25,7 @@ import { rateCutFeature } from './features/rate-cut';
 import { recommendFeature } from './features/recommend';
 import { reportsFeature } from './features/reports';
 import { textsFeature } from './features/texts';
+import { upcomingFeature } from './features/upcoming';
 import { valuationsFeature } from './features/valuations';
 
 export const FEATURES: readonly Feature[] = [
@@ -55,5 +56,6 @@ export const FEATURES: readonly Feature[] = [
   recommendFeature,
   reportsFeature,
   textsFeature,
+  upcomingFeature,
   valuationsFeature,
 ];

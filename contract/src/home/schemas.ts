@@ -7,6 +7,7 @@ import { user } from '../members/schemas';
 import { notice } from '../notices/schemas';
 import { nextStep } from '../plan/schemas';
 import { id, instant, won } from '../route';
+import { lateness, shortfallAlert } from '../upcoming/schemas';
 
 export const assetTotals = z.object({
   deposit: won,
@@ -37,7 +38,10 @@ export const openRaise = z.object({
 });
 export type OpenRaise = z.output<typeof openRaise>;
 
-export const overdueLoan = loan.extend({ institutionNameEn: z.string().optional() });
+export const overdueLoan = loan.extend({
+  institutionNameEn: z.string().optional(),
+  lateness: lateness.optional(),
+});
 export type OverdueLoan = z.output<typeof overdueLoan>;
 
 export const home = offering.extend({
@@ -45,6 +49,7 @@ export const home = offering.extend({
   demoData: z.boolean(),
   credit: creditOverview,
   overdueLoans: z.array(overdueLoan),
+  shortfalls: z.array(shortfallAlert),
   /** Null while no account and no loan is known. */
   assets: assetTotals.nullable(),
   /** The plan's first step. */

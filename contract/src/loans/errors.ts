@@ -32,7 +32,7 @@ export const loansErrors = {
   },
   loan_due_after_maturity: {
     status: 400,
-    ko: '다음 납입일이 만기일보다 뒤예요.',
+    ko: '다음 납부일이 만기일보다 뒤예요.',
     en: 'The next due date is after the loan ends.',
   },
   loan_lender_unknown: {

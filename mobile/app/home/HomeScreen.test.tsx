@@ -105,15 +105,15 @@ test('a refused session leads to Welcome', async () => {
   expect(currentRoute()?.name).toBe('Welcome');
 });
 
-test('an overdue loan raises an alert that leads to the loans', async () => {
+test('an overdue loan raises an alert that leads to what to do', async () => {
   const home = aHome({ overdueLoans: [aLoan({ daysPastDue: 3, overdueIsEstimate: true })] });
   const { currentRoute } = await renderScreen('Home', {
     client: new FakeClient().reply('GET /home', home),
     language: 'ko',
   });
   expect(await screen.findByText('카카오뱅크 신용대출 3일 연체 (추정)')).toBeOnTheScreen();
-  await press('대출 확인하기');
-  expect(currentRoute()?.name).toBe('Loans');
+  await press('해결 방법 보기');
+  expect(currentRoute()?.name).toBe('Late');
 });
 
 test.each<[Notice['kind'], RegExp, string, object | undefined, number]>([

@@ -10,6 +10,7 @@ import { NoticesCard } from '@/components/home/NoticesCard';
 import { OverdueAlert } from '@/components/home/OverdueAlert';
 import { ScoreCard } from '@/components/home/ScoreCard';
 import { ShortcutsCard } from '@/components/home/ShortcutsCard';
+import { ShortfallAlert } from '@/components/home/ShortfallAlert';
 import { homeText } from '@/components/home/words';
 import { ImportInvitation } from '@/components/imports/ImportInvitation';
 import { RaiseProgressCard } from '@/components/raise/RaiseProgressCard';
@@ -48,6 +49,9 @@ export function HomeScreen(): ReactElement {
             ))}
             {home.overdueLoans.map((loan) => (
               <OverdueAlert key={loan.id} loan={loan} />
+            ))}
+            {home.shortfalls.map((alert) => (
+              <ShortfallAlert key={alert.account.id} {...alert} />
             ))}
             <ImportInvitation home={home} />
             <ScoreCard home={home} check={check} />

@@ -15,7 +15,10 @@ const GROUPS: { name: keyof typeof moreText.ko.groups; entries: MenuEntry[] }[] 
   { name: 'staff', entries: ['AgentConsole'] },
   { name: 'credit', entries: ['Raise', 'Reports'] },
   { name: 'loans', entries: ['Compare', 'Loans', 'RateCut'] },
-  { name: 'money', entries: ['Import', 'Spending', 'Recommend', 'Products', 'Valuation'] },
+  {
+    name: 'money',
+    entries: ['Upcoming', 'Import', 'Spending', 'Recommend', 'Products', 'Valuation'],
+  },
   { name: 'help', entries: ['Inquiries', 'Settings'] },
 ];
 

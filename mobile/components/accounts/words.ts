@@ -51,7 +51,7 @@ export const accountText = defineText({
     limit: '한도',
     principal: '빌린 금액',
     rate: '금리',
-    nextDue: '다음 상환일',
+    nextDue: '다음 납부일',
     opened: '가입일',
     matures: '만기일',
     history: {

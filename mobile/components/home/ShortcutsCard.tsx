@@ -11,7 +11,15 @@ import { useText } from '@/hooks/useText';
 import { MENU_ICONS } from '@/navigation/menu';
 import { homeText } from './words';
 
-const SHORTCUTS = ['Compare', 'Loans', 'RateCut', 'Spending', 'Recommend', 'Valuation'] as const;
+const SHORTCUTS = [
+  'Upcoming',
+  'Loans',
+  'Spending',
+  'Compare',
+  'RateCut',
+  'Recommend',
+  'Valuation',
+] as const;
 
 export function ShortcutsCard(): ReactElement {
   const text = useText(homeText);

@@ -8,8 +8,6 @@ export const homeText = defineText({
     firstScore: '납부 내역 제출하기',
     overdue: (name: string, days: number, isEstimate: boolean) =>
       `${name} ${days}일 연체${isEstimate ? ' (추정)' : ''}`,
-    overdueNote: '연체가 길어지면 점수가 크게 떨어질 수 있어요.',
-    openLoans: '대출 확인하기',
     notMe: '제가 한 게 아니에요',
     wasMe: '제가 했어요',
     notices: '알림',
@@ -36,6 +34,7 @@ export const homeText = defineText({
     endsOn: (day: string, isEstimate: boolean) => `만료일 ${day}${isEstimate ? ' (추정)' : ''}`,
     shortcuts: '바로가기',
     shortcut: {
+      Upcoming: '나갈 돈',
       Compare: '대출 비교',
       Loans: '대출 관리',
       RateCut: '금리인하',
@@ -51,8 +50,6 @@ export const homeText = defineText({
     firstScore: 'Send my payment records',
     overdue: (name, days, isEstimate) =>
       `${name} is ${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,
-    overdueNote: 'The longer it stays unpaid, the more your score can fall.',
-    openLoans: 'See the loan',
     notMe: 'This was not me',
     wasMe: 'That was me',
     notices: 'Notices',
@@ -79,6 +76,7 @@ export const homeText = defineText({
     endsOn: (day, isEstimate) => `End date: ${day}${isEstimate ? ' (estimate)' : ''}`,
     shortcuts: 'Shortcuts',
     shortcut: {
+      Upcoming: 'Upcoming',
       Compare: 'Compare loans',
       Loans: 'My loans',
       RateCut: 'Rate cut',

@@ -8,7 +8,7 @@ export const consentText = defineText({
     purpose: '자산을 한곳에 모아 보여 드리고, 대출과 소비를 분석하는 데만 써요.',
     collected: {
       accounts: '계좌의 잔액, 금리, 만기',
-      loans: '대출의 남은 금액과 상환일',
+      loans: '대출과 카드 대금의 남은 금액, 납부일',
       history: '최근 1년의 거래와 카드 내역',
     },
     readOnly: '조회만 해요. 돈을 옮길 수 없고, 은행 비밀번호도 받지 않아요.',
@@ -44,7 +44,7 @@ export const consentText = defineText({
     purpose: 'Used only to show your money in one place, and to analyse your loans and spending.',
     collected: {
       accounts: 'Balances, rates and maturities',
-      loans: 'What each loan owes, and when',
+      loans: 'What each loan and card bill owes, and when',
       history: 'A year of transactions and card use',
     },
     readOnly: 'Read-only. We cannot move money, and never see a bank password.',

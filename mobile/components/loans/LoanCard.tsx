@@ -107,13 +107,22 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
             onPress={() => navigate('Account', { id: accountId })}
           />
         )}
-        <Button
-          variant="secondary"
-          compact
-          label={text.rateCut}
-          aria-label={`${text.rateCut}, ${name}`}
-          onPress={() => navigate('RateCut', { loanId: loan.id })}
-        />
+        {isLate ? (
+          <Button
+            compact
+            label={text.seeLate}
+            aria-label={`${text.seeLate}, ${name}`}
+            onPress={() => navigate('Late', { id: loan.id })}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            compact
+            label={text.rateCut}
+            aria-label={`${text.rateCut}, ${name}`}
+            onPress={() => navigate('RateCut', { loanId: loan.id })}
+          />
+        )}
       </Inline>
     </Card>
   );

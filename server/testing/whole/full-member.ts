@@ -115,6 +115,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   await member.call('POST /rate-cut', { body: { loanId: loan, changes: ['promotion'] } });
   const typedLoan = await member.call('POST /loans', { body: TYPED_LOAN });
   const typedAccount = await member.call('POST /accounts', { body: TYPED_ACCOUNT });
+  await member.call('PUT /upcoming/texts', { body: { enabled: true } });
   const typedCard = await member.call('POST /cards', { body: TYPED_CARD });
   const score = await member.call('POST /credit/scores', { body: TYPED_SCORE });
   const card = firstId(link.cards);

@@ -101,6 +101,10 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'GET /loans': {},
     'POST /loans': { body: TYPED_LOAN },
     'PUT /loans/:id': { ...of(ids.typedLoan), body: TYPED_LOAN },
+    'GET /upcoming': {},
+    'PATCH /upcoming/items/:id': { ...of(ids.typedLoan), body: { dayOfMonth: '25일' } },
+    'PUT /upcoming/texts': { body: { enabled: true } },
+    'GET /upcoming/calendar': {},
     'POST /rate-cut': {
       body: { loanId: ids.loan, changes: ['promotion'], incomeRisePercent: '12%' },
     },

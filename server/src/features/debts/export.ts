@@ -36,7 +36,7 @@ export const debtsExports = [
       { ko: '월 상환액', en: 'Monthly payment', cell: (loan) => loan.monthlyPayment },
       { ko: '대출일', en: 'Started', holds: 'day', cell: (loan) => loan.startDate },
       { ko: '만기일', en: 'Matures', holds: 'day', cell: (loan) => loan.maturityDate },
-      { ko: '납입일', en: 'Due', holds: 'day', cell: (loan) => loan.nextDueDate },
+      { ko: '납부일', en: 'Due', holds: 'day', cell: (loan) => loan.nextDueDate },
       { ko: '연체 일수', en: 'Days overdue', cell: (loan) => loan.daysPastDue },
       { ko: '출처', en: 'Sources', cell: sourcesOf },
       { ko: '기준 시각', en: 'As of', holds: 'instant', cell: (loan) => loan.freshness.asOf },

@@ -9,7 +9,7 @@ import { deleteReport, loadReports, saveReport } from './repository';
 import { debtsSummary } from './summary';
 
 export { loadReports as loadLoanReports } from './repository';
-export { debtsOf } from './summary';
+export { debtsOf, debtsSummary } from './summary';
 
 export async function findLoan(
   context: Context,

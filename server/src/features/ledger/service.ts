@@ -25,4 +25,4 @@ export {
   isDebitCardOf,
   spendersIn,
 } from './days/spending';
-export { type Assets, assetsOf } from './summary';
+export { type Assets, assetsOf, assetsSummary } from './summary';

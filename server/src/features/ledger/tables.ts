@@ -59,8 +59,6 @@ export interface HoldingRecord extends Pick<
   hidesText?: boolean;
   /** Its link goes on without it, until the member signs in to this business again. */
   needsSignIn?: boolean;
-  /** Its balances do not chain, so some rows of the days that it covers are missing. */
-  hasMissingRows?: boolean;
   collection?: Collection;
 }
 

@@ -11,6 +11,10 @@ export const TEXTS = {
   new_card: { text: '내 이름으로 새 카드가 등록됐어요. 내가 만든 카드인지 앱에서 확인해 주세요.' },
   new_arrear: { text: '신용 정보에 바로 확인할 변동이 생겼어요. 앱을 열어 확인해 주세요.' },
   bonus_lapsing: { text: '신용점수 가점이 곧 끝나요. 앱에서 연장할 수 있는지 확인해 보세요.' },
+  shortfall_ahead: { text: '다가오는 납부일에 잔액이 부족할 수 있어요. 앱에서 확인해 주세요.' },
+  shortfall_near: {
+    text: '납부일이 바로 앞인데 잔액이 부족할 수 있어요. 오늘 앱에서 확인해 주세요.',
+  },
 } satisfies Record<string, Wording>;
 
 export type TextTopic = keyof typeof TEXTS;

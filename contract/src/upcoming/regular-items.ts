@@ -1,0 +1,54 @@
+import type { Period } from '../ledger/entries';
+import { median } from './figures';
+import type { Expected, Knowledge } from './held';
+import { daysApart, occurrences } from './monthly';
+import type { Payee } from './payees';
+import type { ItemLabel } from './schemas';
+
+/** A payment this near to its day is that month's, made early or late. */
+const SAME_PAYMENT_DAYS = 10;
+
+function labelOf({ idOf }: Knowledge, { key, name }: Payee): ItemLabel {
+  return { id: idOf(`regular ${key}`), kind: 'recurring', name, institutionId: null };
+}
+
+/** A new price holds once it has been paid twice. Pay is taken low, so that a bonus promises nothing. */
+function usualAmount({ payments, isIncoming }: Payee): number {
+  const amounts = payments.slice(0, 3).map(({ amount }) => amount);
+  return isIncoming && amounts.length < 3 ? Math.min(...amounts) : median(amounts);
+}
+
+/** The regular payments and pay that no bill or loan accounts for, with the member's corrections. */
+export function regularItems(
+  known: Knowledge,
+  explained: readonly Payee[],
+  period: Period,
+): { expected: Expected[]; dismissed: ItemLabel[] } {
+  const expected: Expected[] = [];
+  const dismissed: ItemLabel[] = [];
+  for (const payee of known.habits.payees) {
+    const { monthly, accountId, isIncoming, payments } = payee;
+    if (!monthly || explained.includes(payee)) continue;
+    const label = labelOf(known, payee);
+    const { amount, dayOfMonth, isDismissed } = known.corrections[label.id] ?? {};
+    if (isDismissed) {
+      dismissed.push(label);
+      continue;
+    }
+    const rule = { ...monthly, day: dayOfMonth ?? monthly.day };
+    for (const { date } of occurrences(rule, period)) {
+      if (payments.some(({ day }) => daysApart(day, date) <= SAME_PAYMENT_DAYS)) continue;
+      expected.push({
+        ...label,
+        date,
+        amount: amount ?? usualAmount(payee),
+        basis: amount ? 'typed' : 'history',
+        accountId,
+        isIncoming,
+        isOwnTransfer: payee.role === 'own_transfer',
+        dayOfMonth: rule.day,
+      });
+    }
+  }
+  return { expected, dismissed };
+}

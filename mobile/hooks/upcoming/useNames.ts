@@ -1,0 +1,28 @@
+import { findInstitution } from '@csf/contract/institutions/directory';
+import type { AccountLabel, ItemLabel } from '@csf/contract/upcoming/schemas';
+import { useLanguage } from '@/hooks/useText';
+import { accountName } from '@/utils/account-name';
+import { institutionNameIn } from '@/utils/institution';
+
+interface Names {
+  ofInstitution: (id: string) => string;
+  ofAccount: (account: AccountLabel) => string;
+  ofItem: (item: Omit<ItemLabel, 'id'>) => string;
+}
+
+export function useNames(): Names {
+  const language = useLanguage();
+
+  /** A product's name may hold the institution's already. */
+  function at(institutionId: string | null, name: string): string {
+    const institution = findInstitution(institutionId ?? '');
+    if (!institution) return name;
+    return `${institutionNameIn(language, institution)} ${name.replace(institution.name, '').trim()}`.trim();
+  }
+
+  return {
+    ofInstitution: (id) => at(id, ''),
+    ofAccount: (account) => at(account.institutionId, accountName(account)),
+    ofItem: ({ institutionId, name }) => at(institutionId, name),
+  };
+}

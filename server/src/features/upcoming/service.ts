@@ -1,0 +1,1 @@
+export { idleCashIn, shortfallsOf } from './summary';

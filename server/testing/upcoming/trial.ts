@@ -1,0 +1,156 @@
+import { findInstitution } from '@csf/contract/institutions/directory';
+import { addDays, DAY_MS, seoulDay } from '@csf/contract/time/seoul';
+import { total } from '@csf/contract/upcoming/figures';
+import { DAYS_AHEAD } from '@csf/contract/upcoming/limits';
+import type { Upcoming, UpcomingItem } from '@csf/contract/upcoming/schemas';
+import type { Life } from '@csf/sandbox/life/life';
+import type { LedgerView } from '@csf/sandbox/mydata/control/ledger-view';
+import type { Harness } from '../harness';
+import { Customer } from '../links';
+
+const WARNING_DAYS = 3;
+const INSTALMENT_TOLERANCE = 0.02;
+const AUTO_DEBIT = '자동이체';
+/** The sandbox lets no debit fail: someone sends money in just before it would. */
+const RESCUE = '가족 송금';
+
+type Row = LedgerView['accounts'][number]['entries'][number] & { day: string };
+
+export interface Tally {
+  /** Each bill and instalment that was shown, once for every amount that it was shown with. */
+  shown: number;
+  /** Those that did not leave as shown, and those that left without having been shown. */
+  wrong: string[];
+  shortfalls: number;
+  unwarned: string[];
+  warnings: number;
+  falseWarnings: string[];
+}
+
+interface Subject {
+  bank: Customer;
+  /** What Upcoming said on each day. */
+  looks: Map<string, Upcoming>;
+}
+
+async function linkedSubject(harness: Harness, index: number): Promise<Subject> {
+  const loans = [{ kind: 'credit' }, { kind: 'card_loan' }] as const;
+  const choices = { seed: `upcoming ${index}`, life: index % 10 === 1 ? { loans } : {} };
+  const member = await harness.newMember({ choices });
+  const { life } = await harness.control<{ life: Life }>(`GET /people/${member.person.phone}`);
+  await member.call('POST /credit/refresh');
+  const creditors = [...life.loans, ...life.cards].map(({ institutionId }) => institutionId);
+  for (const id of new Set([life.mainBankId, ...creditors]))
+    await new Customer(harness, member, id).link();
+  await harness.runJobs();
+  return { bank: new Customer(harness, member, life.mainBankId), looks: new Map() };
+}
+
+function isBillOrLoan({ kind }: UpcomingItem): boolean {
+  return kind !== 'recurring';
+}
+
+function debitsFor({ date, institutionId }: UpcomingItem, rows: Row[]): Row[] {
+  const creditor = findInstitution(institutionId ?? '')?.name ?? '?';
+  return rows.filter(
+    (row) => row.day === date && row.channel === AUTO_DEBIT && row.memo.startsWith(creditor),
+  );
+}
+
+function leftAsShown(item: UpcomingItem, rows: Row[]): boolean {
+  const paid = debitsFor(item, rows).map(({ amount }) => 0 - amount);
+  if (item.kind === 'loan')
+    return paid.some((won) => Math.abs((item.amount ?? 0) / won - 1) <= INSTALMENT_TOLERANCE);
+  return item.isEstimate ? paid.length > 0 : [...paid, total(paid)].includes(item.amount ?? 0);
+}
+
+function checkItems(
+  tally: Tally,
+  { looks }: Subject,
+  rows: Row[],
+  first: string,
+  last: string,
+): void {
+  const items = [...looks.values()].flatMap((look) => look.items.filter(isBillOrLoan));
+  const distinct = new Map(
+    items.map((item) => [`${item.name} ${item.date} ${item.amount} ${item.basis}`, item]),
+  );
+  for (const [text, item] of distinct) {
+    if (item.date > last) continue;
+    tally.shown += 1;
+    if (!leftAsShown(item, rows))
+      tally.wrong.push(`shown: ${text}, left: ${debitsFor(item, rows).map((row) => row.amount)}`);
+  }
+  const foreseen = looks
+    .get(first)
+    ?.items.filter(isBillOrLoan)
+    .flatMap((item) => debitsFor(item, rows));
+  for (const row of rows) {
+    const isOwed = row.channel === AUTO_DEBIT && !['관리비', '월세'].includes(row.memo);
+    if (isOwed && row.day > first && !foreseen?.includes(row))
+      tally.wrong.push(`not shown: ${row.memo} ${row.day}`);
+  }
+}
+
+/** The balance at the end of a day, had nobody come to the rescue after an instant. */
+function unaided(rows: Row[], after: string, day: string): number {
+  const upTo = rows.filter((row) => row.day <= day);
+  const rescues = upTo.filter(({ memo, at }) => memo === RESCUE && at > after);
+  return (upTo.at(-1)?.balance ?? 0) - total(rescues.map(({ amount }) => amount));
+}
+
+function checkWarnings(tally: Tally, { looks }: Subject, rows: Row[], last: string): void {
+  for (const [day, { shortfalls, accounts }] of looks) {
+    const date = addDays(day, WARNING_DAYS);
+    if (date > last) continue;
+    const warning = shortfalls.find((each) => each.date === date);
+    const isDebited = rows.some((row) => row.day === date && row.channel === AUTO_DEBIT);
+    const eve = rows.findLast((row) => row.day < date)?.at ?? '';
+    if (isDebited && unaided(rows, eve, date) < 0) {
+      tally.shortfalls += 1;
+      if (!warning) tally.unwarned.push(`${date}: short by ${-unaided(rows, eve, date)}`);
+    }
+    if (!warning) continue;
+    tally.warnings += 1;
+    const readAt = accounts.find(({ id }) => id === warning.accountId)?.freshness.asOf ?? '';
+    const left = unaided(rows, readAt, date);
+    if (left >= 0) tally.falseWarnings.push(`${date}: warned of ${warning.amount}, left ${left}`);
+  }
+}
+
+/**
+ * Links seeded people and runs the clock on, with the weekly background sync alone. Then it holds
+ * what Upcoming said each day against what their main accounts did.
+ */
+export async function runTrial(harness: Harness, seeds: number[], tally?: Tally): Promise<Tally> {
+  const subjects: Subject[] = [];
+  for (const seed of seeds) subjects.push(await linkedSubject(harness, seed));
+  const first = seoulDay(harness.context.clock.now());
+  const last = addDays(first, DAYS_AHEAD);
+  for (let day = first; day <= last; day = addDays(day, 1)) {
+    await harness.runSweeps();
+    await harness.runJobs();
+    for (const { bank, looks } of subjects) looks.set(day, await bank.member.call('GET /upcoming'));
+    // A little over a day, so that each weekly sync has fallen due by the seventh.
+    harness.advance(DAY_MS + 5 * 60_000);
+  }
+
+  const sums = tally ?? {
+    shown: 0,
+    wrong: [],
+    shortfalls: 0,
+    unwarned: [],
+    warnings: 0,
+    falseWarnings: [],
+  };
+  for (const subject of subjects) {
+    const [main] = (await subject.bank.ledger()).accounts;
+    const rows = (main?.entries ?? [])
+      .map((row) => ({ ...row, day: seoulDay(row.at) }))
+      .filter(({ day }) => day <= last);
+    checkItems(sums, subject, rows, first, last);
+    checkWarnings(sums, subject, rows, last);
+    await subject.bank.member.call('DELETE /me');
+  }
+  return sums;
+}
