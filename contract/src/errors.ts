@@ -19,6 +19,7 @@ import { raiseErrors } from './raise/errors';
 import { rateCutErrors } from './rate-cut/errors';
 import { reportsErrors } from './reports/errors';
 import { upcomingErrors } from './upcoming/errors';
+import { transactionsErrors } from './transactions/errors';
 import { valuationsErrors } from './valuations/errors';
 
 const errors = {
@@ -41,6 +42,7 @@ const errors = {
   ...rateCutErrors,
   ...reportsErrors,
   ...upcomingErrors,
+  ...transactionsErrors,
   ...valuationsErrors,
 };
 

@@ -22,6 +22,7 @@ import { rateCutRoutes } from './rate-cut/routes';
 import { recommendRoutes } from './recommend/routes';
 import { reportsRoutes } from './reports/routes';
 import { upcomingRoutes } from './upcoming/routes';
+import { transactionsRoutes } from './transactions/routes';
 import { valuationsRoutes } from './valuations/routes';
 
 export const routes = {
@@ -49,6 +50,7 @@ export const routes = {
   ...recommendRoutes,
   ...reportsRoutes,
   ...upcomingRoutes,
+  ...transactionsRoutes,
   ...valuationsRoutes,
 };
 

@@ -26,6 +26,7 @@ import { recommendFeature } from './features/recommend';
 import { reportsFeature } from './features/reports';
 import { textsFeature } from './features/texts';
 import { upcomingFeature } from './features/upcoming';
+import { transactionsFeature } from './features/transactions';
 import { valuationsFeature } from './features/valuations';
 
 export const FEATURES: readonly Feature[] = [
@@ -57,5 +58,6 @@ export const FEATURES: readonly Feature[] = [
   reportsFeature,
   textsFeature,
   upcomingFeature,
+  transactionsFeature,
   valuationsFeature,
 ];

@@ -114,6 +114,8 @@ export const accountTransaction = z.object({
   /** What the member wrote beside it at its source. */
   note: z.string().nullable(),
   channel: z.string().nullable(),
+  /** For `GET /transactions/:id`. */
+  transactionId: z.string().optional(),
 });
 export type AccountTransaction = z.output<typeof accountTransaction>;
 

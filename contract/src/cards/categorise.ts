@@ -92,6 +92,11 @@ function matchChain(name: string): Category | undefined {
   return matchPremises(name) ?? matchBrand(name);
 }
 
+/** One merchant, however a source spaces it or writes its legal form. */
+export function merchantKey(merchant: string): string {
+  return fold(merchant).replace(LEGAL_FORM, '').replace(/[^\p{L}\p{N}]/gu, '');
+}
+
 /**
  * MyData sends no category, so it comes from the merchant's name. A file's own trade is coarser
  * than a known chain, which it may call only 전자상거래, and surer than a word in a shop's name.

@@ -67,6 +67,8 @@ export const cardTransaction = z.object({
   /** Null without the member's consent to merchant names. */
   merchant: z.string().nullable(),
   category,
+  /** For `GET /transactions/:id`. */
+  transactionId: z.string().optional(),
 });
 export type CardTransaction = z.output<typeof cardTransaction>;
 

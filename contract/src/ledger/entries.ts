@@ -55,3 +55,8 @@ export interface Entry {
   /** Of a refund: it is counted in its purchase's `refunded`, and so not on its own day. */
   isSettled?: true | undefined;
 }
+
+/** `HH:mm:ss` for sorting, with zeros for what the source left out. */
+export function clockOf({ time = '' }: Entry): string {
+  return time + '00:00:00'.slice(time.length);
+}

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Entry } from './entries';
 import { mergeDay, type Telling } from './merge-day';
-import { notOnCards, wonSpent } from './purchases';
+import { wonSpent } from './purchases';
 import { settleRefunds } from './refunds';
 
 const row = (amount: number, time?: string, more: Partial<Entry> = {}): Entry => ({
@@ -143,23 +143,6 @@ describe('settleRefunds', () => {
         expect(spentOn(entries, '2027')).toBe(spent(entries));
       }),
       { seed: 10 },
-    );
-  });
-});
-
-describe('notOnCards', () => {
-  it("leaves out of an account the purchases that its bank's debit card shows", () => {
-    const account = [
-      bought(-4_500, '08:12:05'),
-      bought(-4_500, '08:12:05'),
-      row(-620_000, '07:00:00'),
-    ];
-    expect(spent(notOnCards(account, [bought(-4_500, '08:11:58')], []))).toBe(4_500);
-  });
-
-  it('keeps a purchase that another card only matches in amount', () => {
-    expect(notOnCards([bought(-4_500, '08:12:05')], [], [bought(-4_500, '13:00:00')])).toHaveLength(
-      1,
     );
   });
 });

@@ -18,6 +18,16 @@ export function sameMinute(entry: Entry): string | undefined {
   return entry.time && `${sameMoney(entry)} ${entry.time.slice(0, 5)}`;
 }
 
+/** Gives 0 the first time that it sees a key, 1 the second time, and so on. */
+export function twinCounter(): (key: string) => number {
+  const seen = new Map<string, number>();
+  return (key) => {
+    const twin = seen.get(key) ?? 0;
+    seen.set(key, twin + 1);
+    return twin;
+  };
+}
+
 function takeFrom(waiting: Entry[], offered: Entry, { allows }: RowTest): Entry | undefined {
   const lastTry = Math.max(0, waiting.length - MAX_TRIES);
   for (let index = waiting.length - 1; index >= lastTry; index -= 1) {

@@ -1,6 +1,6 @@
 import { seoulInstant } from '../time/seoul';
 import { type Entry, type Money, WON } from './entries';
-import { pairRows, type RowTest, sameMinute, sameMoney } from './pair-rows';
+import { twinCounter } from './pair-rows';
 
 /** A purchase after every cancellation, refund and correction of it. */
 export interface Purchase {
@@ -49,43 +49,30 @@ function foreignOf(entry: Entry): Money | null {
   return entry.currency === WON ? null : { currency: entry.currency, amount: netOf(entry) };
 }
 
-/** The purchases among one card's or account's rows. */
-export function purchasesOf(entries: readonly Entry[]): Purchase[] {
-  const twins = new Map<string, number>();
-  return entries.filter(isSpending).map((entry) => {
-    const { day, time, reference = '', currency } = entry;
-    const foreign = foreignOf(entry);
-    const key = `${day}T${time ?? ''}.${reference}.${foreign?.currency ?? WON}`;
-    const twin = twins.get(key) ?? 0;
-    twins.set(key, twin + 1);
-    return {
-      key: `${key}.${twin}`,
-      postedAt: seoulInstant(day, time).toISOString(),
-      hasTime: time !== undefined,
-      amount: wonSpent(entry),
-      originalAmount: currency === WON ? 0 - (entry.firstAmount ?? entry.amount) : 0,
-      status: statusOf(entry),
-      merchant: entry.memo ?? null,
-      trade: entry.trade ?? null,
-      instalments: entry.instalments ?? null,
-      foreign,
-    };
-  });
+export function purchaseOf(entry: Entry, twin = 0): Purchase {
+  const { day, time, currency } = entry;
+  return {
+    key: `${purchaseKey(entry)}.${twin}`,
+    postedAt: seoulInstant(day, time).toISOString(),
+    hasTime: time !== undefined,
+    amount: wonSpent(entry),
+    originalAmount: currency === WON ? 0 - (entry.firstAmount ?? entry.amount) : 0,
+    status: statusOf(entry),
+    merchant: entry.memo ?? null,
+    trade: entry.trade ?? null,
+    instalments: entry.instalments ?? null,
+    foreign: foreignOf(entry),
+  };
 }
 
-const AT_THE_TILL: RowTest[] = [{ keyOf: sameMinute }];
-const AT_ITS_OWN_BANK: RowTest[] = [...AT_THE_TILL, { keyOf: sameMoney }];
+/** What twins share: rows of one card that only their order tells apart. */
+export function purchaseKey(entry: Entry): string {
+  const { day, time = '', reference = '' } = entry;
+  return `${day}T${time}.${reference}.${foreignOf(entry)?.currency ?? WON}`;
+}
 
-/**
- * A debit purchase shows on the card and on the account that paid, and the card's row counts. The
- * same amount in the same minute is enough on any card, and on the bank's own, the same day.
- */
-export function notOnCards(
-  accountDay: readonly Entry[],
-  ownDebitCardsDay: readonly Entry[],
-  otherCardsDay: readonly Entry[],
-): Entry[] {
-  const spent = accountDay.filter(isSpending);
-  const { unpaired } = pairRows(ownDebitCardsDay, spent, AT_ITS_OWN_BANK);
-  return pairRows(otherCardsDay, unpaired, AT_THE_TILL).unpaired;
+/** The purchases among one card's or account's rows. */
+export function purchasesOf(entries: readonly Entry[]): Purchase[] {
+  const twinOf = twinCounter();
+  return entries.filter(isSpending).map((entry) => purchaseOf(entry, twinOf(purchaseKey(entry))));
 }

@@ -1,4 +1,5 @@
 import { convertQwertyToHangul, disassemble, getChoseong } from 'es-hangul';
+import { fold } from '../input/fold';
 import type { Institution, InstitutionKind } from '../institutions/schemas';
 
 const KIND_ORDER: readonly InstitutionKind[] = ['bank', 'savings_bank', 'card', 'lender'];
@@ -18,15 +19,6 @@ const NICKNAMES: Partial<Record<string, readonly string[]>> = {
 
 const ONLY_INITIALS = /^[ㄱ-ㅎ]+$/;
 const NO_MATCH = Number.POSITIVE_INFINITY;
-
-/** NFKC would turn a lone ㅋ into a joining letter, so Hangul is only composed. */
-function fold(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\uFF01-\uFF5E]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .toLowerCase();
-}
 
 function placeIn(name: string, query: string): number {
   if (name === query) return 0;

@@ -61,6 +61,7 @@ type Kind =
   | 'recordedRaise'
   | 'report'
   | 'score'
+  | 'transaction'
   | 'typedAccount'
   | 'typedCard'
   | 'typedLoan'
@@ -143,6 +144,12 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
     () => member.call('GET /credit/snapshots'),
     ({ items }) => items.length > 1,
   );
+  const imported = await importSample(member, 'kbank.xlsx');
+  const { items } = await member.call('GET /transactions');
+  const transaction = firstId(items.filter(({ category }) => category));
+  const edit = { params: { id: transaction }, body: { category: 'travel' } } as const;
+  await member.call('PUT /transactions/:id/category', edit);
+  await member.call('GET /transactions/net-worth');
   return {
     member,
     ids: {
@@ -150,7 +157,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       approval: approvalId,
       card,
       comparison: comparison.id,
-      import: String((await importSample(member, 'kbank.xlsx')).id),
+      import: String(imported.id),
       inquiry: inquiry.id,
       link: link.id,
       loan,
@@ -160,6 +167,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       recordedRaise: recordedRaise.id,
       report: report.id,
       score: score.id,
+      transaction,
       typedAccount: typedAccount.id,
       typedCard: typedCard.id,
       typedLoan: typedLoan.id,

@@ -7,7 +7,6 @@ import type { LinkStatus } from '@csf/contract/links/schemas';
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import {
   type Book,
-  type CardSpending,
   feedStatus,
   freshnessOf,
   type Ledger,
@@ -56,9 +55,9 @@ function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
 }
 
 /** Whether every card's purchases are known for all of these days that have come. */
-export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date): Coverage {
+export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date, books = spendersIn(ledger)): Coverage {
   const today = seoulDay(now);
-  const coverages = spendersIn(ledger).map((card): Coverage => {
+  const coverages = books.map((card): Coverage => {
     const isLinkActive = linkStatusOf(ledger, card, now) === 'active';
     const status = linkedHolding(card)?.history.status;
     if (isLinkActive && (status === 'waiting' || status === 'fetching')) return 'fetching';
@@ -74,6 +73,6 @@ export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date): Cov
 }
 
 /** Known days do not make a whole sum while a purchase abroad has no won amount. */
-export function coverageOfSum(ofDays: Coverage, spending: readonly CardSpending[]): Coverage {
-  return ofDays === 'complete' && spending.some(({ awaitsWon }) => awaitsWon) ? 'partial' : ofDays;
+export function coverageOfSum(ofDays: Coverage, months: readonly { awaitsWon: boolean }[]): Coverage {
+  return ofDays === 'complete' && months.some(({ awaitsWon }) => awaitsWon) ? 'partial' : ofDays;
 }

@@ -1,2 +1,1 @@
 export { coverageOf, coverageOfSum, coveredDays, purchasesFreshness } from './coverage';
-export { categorised } from './spending';

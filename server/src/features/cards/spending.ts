@@ -1,13 +1,11 @@
-import { categoryOf } from '@csf/contract/cards/categorise';
 import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import {
-  type CategoryAmount,
   targetProgress,
-  totalOf,
   totalsByCategory,
 } from '@csf/contract/cards/spending';
 import type { InputOf } from '@csf/contract/client';
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { isDebitCardOf } from '@csf/contract/ledger/lines';
 import type { Page } from '@csf/contract/route';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import { pageSize } from '../../platform/db/paging';
@@ -15,17 +13,15 @@ import { found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import {
   type Book,
-  type CardSpending,
-  cardSpending,
   cardTransactionPage,
   firstCardDay,
-  isDebitCardOf,
   isLive,
   type Ledger,
   linkedHolding,
   loadLedger,
   loadTargets,
   periodOfMonths,
+  readMonth,
   removeTarget,
   saveTarget,
   spendersIn,
@@ -38,21 +34,13 @@ import {
   purchasesFreshness,
 } from './coverage';
 
-export function categorised(spending: readonly CardSpending[]): CategoryAmount[] {
-  return spending.map(({ merchant, trade, amount }) => ({
-    category: categoryOf(merchant, trade),
-    amount,
-  }));
-}
-
 function toCard(
   ledger: Ledger,
   card: Book,
-  { spending, monthlyTarget }: { spending: CardSpending[]; monthlyTarget: number | null },
+  { spent = 0, monthlyTarget }: { spent: number | undefined; monthlyTarget: number | null },
   now: Date,
 ): Card {
   const { id, institutionId, facts } = card;
-  const spent = totalOf(spending.filter(({ cardId }) => cardId === id));
   return {
     id,
     linkId: linkedHolding(card)?.sourceId ?? null,
@@ -85,26 +73,25 @@ export async function monthOfCards(
   const currentMonth = seoulMonth(now);
   const month = askedMonth ?? currentMonth;
   const ledger = await loadLedger(db, member);
-  const [spending, targets, firstDay] = await Promise.all([
-    cardSpending(db, member, ledger, { fromMonth: month, toMonth: month }),
+  const [figures, targets, firstDay] = await Promise.all([
+    readMonth(db, member, ledger, 'figures', month),
     loadTargets(db, member),
     firstCardDay(db, ledger),
   ]);
   const spenders = spendersIn(ledger);
-  const used = new Set(spending.map(({ cardId }) => cardId));
   return {
     items: spenders
-      .filter((card) => used.has(card.id) || isInUse(card, spenders))
+      .filter((card) => card.id in figures.spentOn || isInUse(card, spenders))
       .map((card) =>
-        toCard(ledger, card, { spending, monthlyTarget: targets.get(card.id) ?? null }, now),
+        toCard(ledger, card, { spent: figures.spentOn[card.id], monthlyTarget: targets.get(card.id) ?? null }, now),
       ),
     nextCursor: null,
     month,
     firstMonth: firstDay?.slice(0, 7) ?? currentMonth,
     currentMonth,
-    spent: totalOf(spending),
-    categories: totalsByCategory(categorised(spending)),
-    coverage: coverageOfSum(coverageOf(ledger, periodOfMonths(month, month), now), spending),
+    spent: figures.spent,
+    categories: totalsByCategory(figures.categories),
+    coverage: coverageOfSum(coverageOf(ledger, periodOfMonths(month, month), now), [figures]),
   };
 }
 
@@ -124,12 +111,8 @@ export function setTarget(
     const card = found([findCard(ledger, cardId)].find(isLive));
     if (monthlyTarget === null) await removeTarget(tx, member, cardId);
     else await saveTarget(tx, member, cardId, monthlyTarget);
-    const spending = await cardSpending(tx, member, ledger, {
-      fromMonth: month,
-      toMonth: month,
-      cardId,
-    });
-    return toCard(ledger, card, { spending, monthlyTarget }, now);
+    const { spentOn } = await readMonth(tx, member, ledger, 'figures', month);
+    return toCard(ledger, card, { spent: spentOn[cardId], monthlyTarget }, now);
   });
 }
 
@@ -141,17 +124,5 @@ export async function listTransactions(
   const ledger = await loadLedger(context.db, member);
   if (cardId) findCard(ledger, cardId);
   const size = pageSize(context, query);
-  const page = await cardTransactionPage(context.db, member, ledger, {
-    month,
-    cardId,
-    cursor,
-    size,
-  });
-  return {
-    ...page,
-    items: page.items.map((purchase) => ({
-      ...purchase,
-      category: categoryOf(purchase.merchant, purchase.trade),
-    })),
-  };
+  return cardTransactionPage(context.db, member, ledger, { month, cardId, cursor, size });
 }

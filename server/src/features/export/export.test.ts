@@ -16,6 +16,7 @@ const WITHHELD = {
   holdings: "An institution's keys and last replies. Their figures are exported from the ledger",
   idempotent_replies: 'Copies of replies, kept for a day',
   link_grants: 'Tokens',
+  month_digests: 'Derived from what is exported',
   raise_records: 'Held only until the bureau has them',
   sessions: 'Tokens',
   summaries: 'Derived from what is exported',
@@ -138,8 +139,8 @@ test('a debit purchase that its card lists too is marked, and counts as spending
     rows.map((row) => [row['Also listed under its card'] !== '', row['Counted as spending']]),
   ).toEqual([
     [false, '4500'],
-    [false, '9000'],
     [true, ''],
+    [false, '9000'],
   ]);
 });
 

@@ -1,8 +1,9 @@
 import type { Account, AccountState } from '@csf/contract/accounts/schemas';
+import { type Category, CATEGORY_NAMES } from '@csf/contract/cards/categories';
 import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
 import type { CardFacts } from '@csf/contract/ledger/holdings';
-import { isSpending, wonSpent } from '@csf/contract/ledger/purchases';
+import { wonSpent } from '@csf/contract/ledger/purchases';
 import {
   type Column,
   defineExport,
@@ -12,11 +13,15 @@ import {
 import { asAccount, freshnessOf } from './accounts/present';
 import { loadPairings } from './accounts/repository';
 import { loadTargets } from './accounts/targets-repository';
-import { loadLedger } from './books';
-import { everyEntry } from './days/merged';
-import { alsoOnCards } from './days/on-cards';
+import { type Book, loadLedger } from './books';
+import { loadEdits } from './categories/repository';
+import { type BookLine, everyDayOfLines } from './days/lines';
+import { ALL_TIME } from './days/merged';
+import { daysOf, periodOfMonths } from './days/places';
+import { storedMonths } from './days/repository';
 import {
   cardTargets,
+  categoryEdits,
   historyDays,
   ledgerAccounts,
   ledgerHoldings,
@@ -128,9 +133,16 @@ interface Transaction extends Entry {
   accountName: string;
   institutionId: string | null;
   /** An account's row for a debit purchase that its card lists too. */
-  isAlsoOnCard: true | undefined;
+  isAlsoOnCard?: true;
   /** The won that it adds to its month's spending. */
-  spent: number | undefined;
+  spent?: number | undefined;
+  category?: Category | undefined;
+}
+
+function rowsOf({ book, entry, category, paidFrom }: BookLine): Transaction[] {
+  const on = ({ id, facts, institutionId }: Book): Pick<Transaction, 'accountId' | 'accountName' | 'institutionId'> => ({ accountId: id, accountName: facts.name, institutionId });
+  const row = { ...on(book), ...entry, spent: category && wonSpent(entry), category };
+  return paidFrom ? [row, { ...on(paidFrom.book), ...paidFrom.entry, isAlsoOnCard: true }] : [row];
 }
 
 const transactions = defineExport<Transaction>({
@@ -138,19 +150,10 @@ const transactions = defineExport<Transaction>({
   tables: [historyDays],
   async *rows({ context, member }) {
     const ledger = await loadLedger(context.db, member);
-    for (const book of ledger.books) {
-      const { id: accountId, institutionId, facts } = book;
-      for await (const entries of everyEntry(context.db, member, book)) {
-        const onCards = await alsoOnCards(context.db, member, ledger, book, entries);
-        yield entries.map((entry) => ({
-          accountId,
-          accountName: facts.name,
-          institutionId,
-          ...entry,
-          isAlsoOnCard: onCards.has(entry) || undefined,
-          spent: isSpending(entry) && !onCards.has(entry) ? wonSpent(entry) : undefined,
-        }));
-      }
+    for (const month of await storedMonths(context.db, member.id, ALL_TIME)) {
+      const days = daysOf(periodOfMonths(month, month));
+      for await (const { lines } of everyDayOfLines(context.db, member, ledger, { days }))
+        yield lines.flatMap(rowsOf);
     }
   },
   columns: [
@@ -174,6 +177,7 @@ const transactions = defineExport<Transaction>({
     { ko: '메모', en: 'Note', cell: (row) => row.note },
     { ko: '카드 내역과 중복', en: 'Also listed under its card', cell: (row) => row.isAlsoOnCard },
     { ko: '소비로 센 금액', en: 'Counted as spending', cell: (row) => row.spent },
+    { ko: '카테고리', en: 'Category', cell: (row) => row.category && CATEGORY_NAMES[row.category] },
     { ko: '계좌·카드 식별자', en: 'Account or card id', cell: (row) => row.accountId },
   ],
 });
@@ -197,4 +201,10 @@ const pairings = defineExport({
   },
 });
 
-export const ledgerExports = [accounts, cards, targets, transactions, pairings];
+const edits = defineExport({
+  name: 'categoryEdits',
+  tables: [categoryEdits],
+  rows: ({ context, member }) => loadEdits(context.db, member),
+});
+
+export const ledgerExports = [accounts, cards, targets, transactions, edits, pairings];

@@ -9,20 +9,16 @@ export { addSource, type FiledHolding, putSource, removeSources } from './source
 // For the member's edits.
 export { answerPairing, openQuestions, setExcluded, takeApart } from './accounts/edits';
 export { loadTargets, removeTarget, saveTarget } from './accounts/targets-repository';
+export { editCategory } from './categories/edit';
 
 // For readers.
 export { asAccount, asListedCard, feedStatus, freshnessOf, historyOf } from './accounts/present';
 export { type Book, isLive, type Ledger, linkedHolding, loadLedger } from './books';
-export { accountTransactionPage } from './days/account-page';
-export { type BookDay, everyDay, everyEntry } from './days/merged';
+export { type BookDay, everyDay } from './days/merged';
+export { accountTransactionPage, presentEntry } from './days/account-page';
+export { type BookLine, findLine } from './days/lines';
 export { periodOfMonths } from './days/places';
-export {
-  type CardSpending,
-  cardSpending,
-  type CardTransaction,
-  cardTransactionPage,
-  firstCardDay,
-  isDebitCardOf,
-  spendersIn,
-} from './days/spending';
+export { searchLines } from './days/search';
+export { cardTransactionPage, firstCardDay, spendersIn } from './days/spending';
+export { readMonth, readMonths } from './months/digests';
 export { type Assets, assetsOf, assetsSummary } from './summary';

@@ -3,6 +3,7 @@ import type { Billing, Collection } from '@csf/contract/ledger/bills';
 import type { KeyPair, Pairing } from '@csf/contract/ledger/grouping';
 import type { LedgerSourceKind, SourcedHolding } from '@csf/contract/ledger/holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
+import type { CategoryEdit } from '@csf/contract/transactions/category-edits';
 import {
   boolean,
   date,
@@ -100,6 +101,29 @@ export const ledgerPairings = pgTable('ledger_pairings', {
   memberId: owner().primaryKey(),
   sealed: sealed<PairingRecord>().notNull(),
 });
+
+export const categoryEdits = pgTable('category_edits', {
+  memberId: owner().primaryKey(),
+  sealed: sealed<CategoryEdit[]>().notNull(),
+});
+
+/** Derived from a month's days; see `months/digests.ts`. Its parts are null while it is being built. */
+export const monthDigests = pgTable(
+  'month_digests',
+  {
+    memberId: owner(),
+    month: text().notNull(),
+    /** Names the reader that is building it. */
+    claim: uuid().notNull(),
+    /** A keyed hash of what it rests on besides the days. */
+    basis: text(),
+    figures: bytes(),
+    balances: bytes(),
+    payees: bytes(),
+    words: bytes(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.month] })],
+);
 
 // The next two have no foreign key to the tables above, which a member of format 1 has yet to fill.
 

@@ -1,5 +1,4 @@
 import type { Coverage } from '@csf/contract/cards/schemas';
-import { totalOf } from '@csf/contract/cards/spending';
 import { combineFreshness } from '@csf/contract/freshness/combine';
 import { coversMonth } from '@csf/contract/ledger/periods';
 import { averageByCategory, monthsToAverage, topCards } from '@csf/contract/recommend/benefit';
@@ -8,19 +7,18 @@ import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
 import {
-  categorised,
   coverageOf,
   coverageOfSum,
   coveredDays,
   purchasesFreshness,
 } from '../cards/service';
 import {
-  cardSpending,
   firstCardDay,
   isLive,
   type Ledger,
   loadLedger,
   periodOfMonths,
+  readMonths,
   spendersIn,
 } from '../ledger/service';
 
@@ -69,20 +67,17 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   // An average over half-fetched months would be too low.
   if (basis.coverage === 'fetching') return nothingYet('fetching', basis);
 
-  const monthly = months.map((month) =>
-    cardSpending(context.db, member, ledger, { fromMonth: month, toMonth: month }),
-  );
-  const spending = (await Promise.all(monthly)).flat();
-  const spent = totalOf(spending);
-  const unnamed = totalOf(spending.filter(({ merchant }) => merchant === null));
+  const figures = await readMonths(context.db, member, ledger, 'figures', months);
+  const spent = figures.reduce((sum, month) => sum + month.spent, 0);
+  const unnamed = figures.reduce((sum, month) => sum + month.unnamed, 0);
   if (spent <= 0) return nothingYet('no_spending', basis);
   if (unnamed === spent) return nothingYet('no_merchant_names', basis);
 
-  const monthlySpend = averageByCategory(categorised(spending), months.length);
+  const monthlySpend = averageByCategory(figures.flatMap(({ categories }) => categories), months.length);
   const best = topCards(await fetchCardCatalogue(context, call.signal), monthlySpend);
   return {
     ...basis,
-    coverage: coverageOfSum(basis.coverage, spending),
+    coverage: coverageOfSum(basis.coverage, figures),
     status: 'ready',
     items: best.map(({ baseRate, categoryRates, ...card }) => card),
     nextCursor: null,

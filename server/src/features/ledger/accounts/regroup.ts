@@ -1,11 +1,13 @@
 import { candidatesAmong, groupHoldings, type Pairing } from '@csf/contract/ledger/grouping';
 import { SOURCE_RANK } from '@csf/contract/ledger/holdings';
 import { bestFirst } from '@csf/contract/ledger/merge-holdings';
+import { afterAccountsLeft } from '@csf/contract/transactions/category-edits';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import type { Account } from '../../../platform/members/member';
 import { refreshSummary } from '../../../platform/summaries';
+import { loadEdits, saveEdits } from '../categories/repository';
 import { compareCandidates, countRepeats } from '../days/overlap';
 import { type AccountRow, loadSources, type StoredHolding } from '../sources/repository';
 import { assetsSummary } from '../summary';
@@ -64,6 +66,11 @@ function bestRank(group: StoredHolding[]): number {
   return Math.min(...group.map(({ source }) => SOURCE_RANK[source]));
 }
 
+async function carryEdits(tx: Db, member: Account, goneIds: string[], successors: Map<string, string>): Promise<void> {
+  const edits = goneIds.length > 0 ? await loadEdits(tx, member) : [];
+  if (edits.length > 0) await saveEdits(tx, member, afterAccountsLeft(edits, goneIds, successors));
+}
+
 async function findGroups(
   tx: Db,
   member: Account,
@@ -101,6 +108,7 @@ export async function regroup(
   const taken = new Set<string>();
   const changed: AccountRow[] = [];
   const moves: { holdingId: string; accountId: string }[] = [];
+  const successors = new Map<string, string>();
   const placements = new Map<string, Placement>();
 
   for (const group of await findGroups(tx, member, holdings, answers)) {
@@ -117,6 +125,7 @@ export async function regroup(
       repeatedRows: repeats.inAll,
     });
     moves.push(...moved.map((holding) => ({ holdingId: holding.id, accountId: id })));
+    for (const account of former) successors.set(account.id, id);
     await carryTarget(tx, member, id, former);
     let repeated = repeats.inAll - repeats.before;
     for (const holding of group.filter(isNewcomer)) {
@@ -132,7 +141,7 @@ export async function regroup(
 
   await saveAccounts(tx, member, changed);
   await placeHoldings(tx, moves);
-  await deleteOtherAccounts(tx, member, [...taken]);
+  await carryEdits(tx, member, await deleteOtherAccounts(tx, member, [...taken]), successors);
   await refreshSummary(context, tx, member, assetsSummary);
   return placements;
 }

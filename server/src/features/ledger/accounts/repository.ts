@@ -38,13 +38,14 @@ export async function deleteOtherAccounts(
   tx: Db,
   member: Account,
   keptIds: string[],
-): Promise<void> {
+): Promise<string[]> {
   const gone = await tx
     .delete(ledgerAccounts)
     .where(and(eq(ledgerAccounts.memberId, member.id), notInArray(ledgerAccounts.id, keptIds)))
     .returning({ id: ledgerAccounts.id });
   const goneIds = gone.map(({ id }) => id);
   if (gone.length > 0) await tx.delete(cardTargets).where(inArray(cardTargets.cardId, goneIds));
+  return goneIds;
 }
 
 export async function saveExcluded(tx: Db, ids: string[], excluded: boolean): Promise<void> {

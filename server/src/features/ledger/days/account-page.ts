@@ -1,5 +1,6 @@
 import type { AccountTransaction } from '@csf/contract/accounts/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
+import { lineIds } from '@csf/contract/ledger/lines';
 import type { Page } from '@csf/contract/route';
 import { seoulInstant } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
@@ -15,9 +16,8 @@ export interface AccountQuery {
   size: number;
 }
 
-function toTransaction(accountId: string, entry: Entry, number: number): AccountTransaction {
+export function presentEntry(accountId: string, entry: Entry): Omit<AccountTransaction, 'id'> {
   return {
-    id: `${entry.day}_${number}`,
     accountId,
     postedAt: seoulInstant(entry.day, entry.time).toISOString(),
     hasTime: entry.time !== undefined,
@@ -59,7 +59,13 @@ export async function accountTransactionPage(
     const end = unreadOf(day, entries.length);
     const start = Math.max(0, end - (size - items.length));
     const shown = entries.toReversed().slice(start, end);
-    items.push(...shown.map((entry, index) => toTransaction(id, entry, start + index)).reverse());
+    const lineIdsOldestFirst = lineIds(id, entries).reverse();
+    const rows = shown.map((entry, index) => ({
+      ...presentEntry(id, entry),
+      id: `${day}_${start + index}`,
+      transactionId: lineIdsOldestFirst[start + index],
+    }));
+    items.push(...rows.reverse());
     available += end;
   }
   return { items, nextCursor: available > size ? (items.at(-1)?.id ?? null) : null };

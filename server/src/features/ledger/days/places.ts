@@ -1,5 +1,6 @@
 import type { Period } from '@csf/contract/ledger/entries';
-import { lastDayOfMonth } from '@csf/contract/time/seoul';
+import type { Page } from '@csf/contract/route';
+import { addDays, daysBetween, lastDayOfMonth } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import { AppError } from '../../../platform/errors';
 import { ALL_TIME } from './merged';
@@ -22,4 +23,31 @@ export function periodOfMonths(fromMonth: string, toMonth: string): Period {
   const from = fromMonth < '1900' ? ALL_TIME.from : `${fromMonth}-01`;
   if (toMonth < '1900') return { from, to: ALL_TIME.from };
   return { from, to: toMonth === '9999-12' ? ALL_TIME.to : lastDayOfMonth(toMonth) };
+}
+
+/** Newest first. For a period of a month or so. */
+export function daysOf({ from, to }: Period): string[] {
+  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, back) => addDays(to, -back));
+}
+
+/**
+ * Fills a page from days that come newest first, each with its items oldest first. Only the items
+ * on the page are made.
+ */
+export async function pageOfDays<Row, Item>(
+  days: AsyncIterable<[day: string, rows: Row[]]>,
+  { after, size }: { after: ReturnType<typeof readPlace>; size: number },
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const items: Item[] = [];
+  let place = '';
+  for await (const [day, rows] of days) {
+    const unread = day === after?.day ? rows.slice(0, after.number) : rows;
+    for (const [number, row] of [...unread.entries()].reverse()) {
+      if (items.length === size) return { items, nextCursor: place };
+      items.push(toItem(row));
+      place = `${day}_${number}`;
+    }
+  }
+  return { items, nextCursor: null };
 }

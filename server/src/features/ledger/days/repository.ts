@@ -2,6 +2,7 @@ import type { Period } from '@csf/contract/ledger/entries';
 import { and, between, desc, eq, inArray, max, min, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
+import { dropDigestsOf } from '../months/repository';
 import { historyDays } from '../tables';
 
 export type DayRow = typeof historyDays.$inferSelect;
@@ -55,12 +56,23 @@ export function indexDays(
     .orderBy(desc(historyDays.day));
 }
 
+/** Asked of each holding apart, which costs one step of the index however long its history. */
 export async function firstStoredDay(db: Db, holdingIds: string[]): Promise<string | null> {
+  const ofHolding = db.select({ day: min(historyDays.day) }).from(historyDays).where(sql`${historyDays.holdingId} = holding.id`);
   const [first] = await db
-    .select({ day: min(historyDays.day) })
-    .from(historyDays)
-    .where(inArray(historyDays.holdingId, holdingIds));
+    .select({ day: sql<string | null>`min(${ofHolding})::text` })
+    .from(sql`unnest(${`{${holdingIds.join()}}`}::uuid[]) as holding (id)`);
   return first?.day ?? null;
+}
+
+/** The months in which the member has any row, newest first. */
+export async function storedMonths(db: Db, memberId: string, { from, to }: Period): Promise<string[]> {
+  const days = await db
+    .selectDistinct({ day: historyDays.day })
+    .from(historyDays)
+    .where(and(eq(historyDays.memberId, memberId), between(historyDays.day, from, to)))
+    .orderBy(desc(historyDays.day));
+  return [...new Set(days.map(({ day }) => day.slice(0, 7)))];
 }
 
 export async function firstDayAwaitingWon(db: Db, holdingId: string): Promise<string | null> {
@@ -73,13 +85,16 @@ export async function firstDayAwaitingWon(db: Db, holdingId: string): Promise<st
 
 export async function deleteDays(tx: Db, holdingId: string, days: string[]): Promise<void> {
   if (days.length === 0) return;
-  await tx
+  const gone = await tx
     .delete(historyDays)
-    .where(and(eq(historyDays.holdingId, holdingId), inArray(historyDays.day, days)));
+    .where(and(eq(historyDays.holdingId, holdingId), inArray(historyDays.day, days)))
+    .returning({ memberId: historyDays.memberId, day: historyDays.day });
+  await dropDigestsOf(tx, gone);
 }
 
 export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
   if (days.length === 0) return;
+  await dropDigestsOf(tx, days);
   await tx
     .insert(historyDays)
     .values(days)

@@ -2,6 +2,7 @@ import type { Holding, LedgerSourceKind, SourcedHolding } from '@csf/contract/le
 import { and, eq, getTableColumns, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
+import { dropEveryDigest } from '../months/repository';
 import {
   historyDays,
   type HoldingRecord,
@@ -153,7 +154,9 @@ export async function deleteHoldings(
     )
     .returning({ id: ledgerHoldings.id });
   const goneIds = gone.map(({ id }) => id);
-  if (gone.length > 0) await tx.delete(historyDays).where(inArray(historyDays.holdingId, goneIds));
+  if (gone.length === 0) return;
+  await tx.delete(historyDays).where(inArray(historyDays.holdingId, goneIds));
+  await dropEveryDigest(tx, member.id);
 }
 
 export async function deleteSource(tx: Db, member: Account, sourceId: string): Promise<void> {
