@@ -27,7 +27,7 @@ export interface CountedLine extends Line<Held & { excluded: boolean }> {
 }
 
 /** What the row adds to the month's money out. An excluded account gives only its purchases. */
-export function wonOut({ role, book, entry }: CountedLine): number {
+function wonOut({ role, book, entry }: CountedLine): number {
   if (role === 'purchase') return wonSpent(entry);
   return role === 'payment' && !book.excluded && entry.currency === WON ? -entry.amount : 0;
 }

@@ -119,7 +119,6 @@ export const monthDigests = pgTable(
     basis: text(),
     figures: bytes(),
     balances: bytes(),
-    payees: bytes(),
     words: bytes(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.month] })],

@@ -1,4 +1,4 @@
-import { joinPeriods } from '@csf/contract/ledger/merge-holdings';
+import { joinPeriods } from '@csf/contract/ledger/periods';
 import { seoulDay, seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
 import { TREND_MONTHS, trendOf, worthByMonth } from '@csf/contract/transactions/net-worth';
 import type { NetWorthTrend } from '@csf/contract/transactions/schemas';

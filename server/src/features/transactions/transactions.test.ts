@@ -155,7 +155,7 @@ describe('with a link', () => {
     const claim = await claimMonth(db, member.id, '2027-02');
     await dropEveryDigest(db, member.id);
     const stale = new Uint8Array(1);
-    await saveDigest(db, { memberId: member.id, claim, basis: '', figures: stale, balances: stale, payees: stale, words: stale });
+    await saveDigest(db, { memberId: member.id, claim, basis: '', figures: stale, balances: stale,  words: stale });
     expect(await loadParts(db, member.id, 'figures', ['2027-02'])).toEqual([]);
   });
 });

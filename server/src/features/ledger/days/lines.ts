@@ -1,21 +1,14 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Category } from '@csf/contract/cards/categories';
-import { groupBy } from '@csf/contract/group-by';
 import { isRealDay } from '@csf/contract/input/day';
 import { type HeldDay, type Line, linesOf } from '@csf/contract/ledger/lines';
 import { ownNames } from '@csf/contract/ledger/own-moves';
-import { daysBetween } from '@csf/contract/time/seoul';
 import { categoriser, type CategoryEdit } from '@csf/contract/transactions/category-edits';
 import type { Db } from '../../../platform/db/database';
 import { AppError, found } from '../../../platform/errors';
 import type { Account } from '../../../platform/members/member';
 import type { Book, Ledger } from '../books';
 import { loadEdits } from '../categories/repository';
-import { mergeStored } from './merged';
-import { loadDays } from './repository';
-
-/** Opened between two turns of the event loop, so that a long read holds up nobody else. */
-const ROWS_A_QUERY = 1_000;
+import { everyDay } from './merged';
 
 export interface BookLine extends Line<Book> {
   /** Of a purchase. */
@@ -32,48 +25,30 @@ export interface DayOfLines {
 
 interface Wanted {
   /** Newest first. */
-  days: readonly string[];
+  days: string[];
   books?: readonly Book[];
   /** About how many rows the reader will stop after. */
   rows?: number;
   edits?: CategoryEdit[];
 }
 
-function rowsADay(books: readonly Book[]): number {
-  return books
-    .flatMap(({ holdings }) => holdings)
-    .reduce((sum, { covered, history }) => sum + history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1), 0);
-}
-
-/** The transactions of each of these days that has any. A day is opened only when it is reached. */
+/** The transactions of each of these days that has any. */
 export async function* everyDayOfLines(
   db: Db,
   member: Account,
   ledger: Ledger,
-  { days, books = ledger.books, rows = ROWS_A_QUERY, edits }: Wanted,
+  { days, books = ledger.books, rows, edits }: Wanted,
 ): AsyncGenerator<DayOfLines> {
   if (days.length === 0 || books.length === 0) return;
-  const bookOf = new Map(books.flatMap((book) => book.holdings.map(({ id }) => [id, book])));
   const names = ownNames(member.identity?.name ?? null, ledger.books);
   const cardIds = ledger.books.flatMap(({ id, facts }) => (facts.type === 'card' ? id : []));
   const categorise = categoriser(edits ?? (await loadEdits(db, member)), new Set(cardIds));
-  const perDay = Math.max(rowsADay(books), 0.1);
 
-  for (let start = 0, wanted = rows; start < days.length; wanted = ROWS_A_QUERY) {
-    if (start > 0) await nextTurn();
-    const chunk = days.slice(start, (start += Math.ceil(wanted / perDay)));
-    const stored = await loadDays(db, [...bookOf.keys()], chunk);
-    for (const [day, ofDay] of groupBy(stored, (row) => row.day)) {
-      const byBook = groupBy(ofDay, ({ holdingId }) => bookOf.get(holdingId)?.id ?? '');
-      const told = books.flatMap((book) => {
-        const own = byBook.get(book.id);
-        return own ? { book, entries: mergeStored(member, book.holdings, own) } : [];
-      });
-      const plain = linesOf(told, ledger.books, names);
-      const categories = categorise(plain);
-      const lines = plain.map((line) => ({ category: undefined, edit: undefined, ...line, ...categories.get(line) }));
-      yield { day, lines, told };
-    }
+  for await (const told of everyDay(db, member, books, days, rows)) {
+    const plain = linesOf(told, ledger.books, names);
+    const categories = categorise(plain);
+    const lines = plain.map((line) => ({ category: undefined, edit: undefined, ...line, ...categories.get(line) }));
+    if (lines[0]) yield { day: lines[0].entry.day, lines, told };
   }
 }
 

@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@csf/contract/group-by';
 import { type CardEvent, entriesOfEvents } from '@csf/contract/ledger/card-events';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import { mergeDay } from '@csf/contract/ledger/merge-day';
+import { daysBetween } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import type { Book } from '../books';
@@ -9,7 +11,8 @@ import type { StoredHolding } from '../sources/repository';
 import { countDays, type DayRow, loadDays, openDay } from './repository';
 
 export const ALL_TIME: Period = { from: '1900-01-01', to: '9999-12-31' };
-const DAYS_A_QUERY = 31;
+/** Opened between two turns of the event loop, so that a long read holds up nobody else. */
+const ROWS_A_QUERY = 1_000;
 
 export function idsOf(holdings: readonly StoredHolding[]): string[] {
   return holdings.map(({ id }) => id);
@@ -60,43 +63,42 @@ export async function mergedDays(
   return new Map([...stored].map(([day, rows]) => [day, mergeStored(member, holdings, rows)]));
 }
 
-/** Every row of an account or a card, newest first, a few weeks at a time. */
-export async function* everyEntry(
-  db: Db,
-  member: Account,
-  { holdings }: Book,
-  period = ALL_TIME,
-): AsyncGenerator<Entry[]> {
-  const days = (await countDays(db, idsOf(holdings), period)).map(({ day }) => day);
-  for (let start = 0; start < days.length; start += DAYS_A_QUERY) {
-    const merged = await mergedDays(db, member, holdings, days.slice(start, start + DAYS_A_QUERY));
-    yield [...merged.values()].flat();
-  }
-}
-
 export interface BookDay extends Pick<Book, 'facts'> {
   book: Book;
   entries: Entry[];
 }
 
-/** Each day's rows of these accounts and cards side by side, newest day first. */
+function rowsADay(books: readonly Book[]): number {
+  return books
+    .flatMap(({ holdings }) => holdings)
+    .reduce((sum, { covered, history }) => sum + history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1), 0);
+}
+
+/**
+ * Each day's rows of these accounts and cards side by side, newest day first. A day is opened only
+ * when it is reached, and the first query asks for about `firstRows` rows.
+ */
 export async function* everyDay(
   db: Db,
   member: Account,
   books: readonly Book[],
-  period: Period,
+  wanted: string[] | Period,
+  firstRows = ROWS_A_QUERY,
 ): AsyncGenerator<BookDay[]> {
   const bookOf = new Map(books.flatMap((book) => book.holdings.map(({ id }) => [id, book])));
   const ids = [...bookOf.keys()];
-  const days = (await countDays(db, ids, period)).map(({ day }) => day);
-  for (let start = 0; start < days.length; start += DAYS_A_QUERY) {
-    const stored = await loadDays(db, ids, days.slice(start, start + DAYS_A_QUERY));
+  const days = Array.isArray(wanted) ? wanted : (await countDays(db, ids, wanted)).map(({ day }) => day);
+  const perDay = Math.max(rowsADay(books), 1);
+  for (let start = 0; start < days.length; ) {
+    if (start > 0) await nextTurn();
+    const end = start + Math.ceil((start === 0 ? firstRows : ROWS_A_QUERY) / perDay);
+    const stored = await loadDays(db, ids, days.slice(start, end));
+    start = end;
     for (const rows of groupBy(stored, ({ day }) => day).values()) {
       const byBook = groupBy(rows, ({ holdingId }) => bookOf.get(holdingId)?.id ?? '');
-      yield [...byBook.values()].flatMap((own) => {
-        const book = bookOf.get(own[0]?.holdingId ?? '');
-        if (!book) return [];
-        return { book, facts: book.facts, entries: mergeStored(member, book.holdings, own) };
+      yield books.flatMap((book) => {
+        const own = byBook.get(book.id);
+        return own ? { book, facts: book.facts, entries: mergeStored(member, book.holdings, own) } : [];
       });
     }
   }

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import * as merchantTable from '@csf/contract/cards/merchant-table';
 import type { Entry } from '@csf/contract/ledger/entries';
 import { touchesMonth } from '@csf/contract/ledger/periods';
-import { figuresOf, type MonthFigures, wonOut } from '@csf/contract/transactions/month-figures';
+import { figuresOf, type MonthFigures } from '@csf/contract/transactions/month-figures';
 import { type MonthBalance, monthBalanceOf } from '@csf/contract/transactions/net-worth';
 import { type MonthWords, wordsOf } from '@csf/contract/transactions/search';
 import { UnreadableValue } from '../../../platform/crypto/vault';
@@ -24,19 +24,7 @@ interface Digest {
   figures: MonthFigures;
   /** By account id. */
   balances: Record<string, MonthBalance | undefined>;
-  /** The won that went to each payee. */
-  payees: [payee: string, won: number][];
   words: MonthWords;
-}
-
-function paidByPayee(lines: readonly BookLine[]): Digest['payees'] {
-  const paid = new Map<string, number>();
-  for (const line of lines) {
-    const won = wonOut(line);
-    const { memo = '' } = line.entry;
-    if (won !== 0) paid.set(memo, (paid.get(memo) ?? 0) + won);
-  }
-  return [...paid];
 }
 
 async function buildDigest(db: Db, member: Account, ledger: Ledger, month: string): Promise<Digest> {
@@ -53,7 +41,6 @@ async function buildDigest(db: Db, member: Account, ledger: Ledger, month: strin
   return {
     figures: figuresOf(lines, ledger.books),
     balances: Object.fromEntries([...rowsOf].map(([id, rows]) => [id, monthBalanceOf(rows.flat())])),
-    payees: paidByPayee(lines),
     words: wordsOf(lines),
   };
 }
@@ -97,7 +84,6 @@ async function rebuild(db: Db, member: Account, ledger: Ledger, month: string, b
     basis,
     figures: seal('figures'),
     balances: seal('balances'),
-    payees: seal('payees'),
     words: seal('words'),
   });
   return digest;

@@ -4,7 +4,7 @@ import { newId } from '../../../platform/db/ids';
 import { members } from '../../../platform/tables';
 import { monthDigests } from '../tables';
 
-export type PartName = 'figures' | 'balances' | 'payees' | 'words';
+export type PartName = 'figures' | 'balances' | 'words';
 
 /** Call it in the transaction that changes these days, with the member locked. */
 export async function dropDigestsOf(tx: Db, days: readonly { memberId: string; day: string }[]): Promise<void> {
