@@ -94,7 +94,9 @@ function matchChain(name: string): Category | undefined {
 
 /** One merchant, however a source spaces it or writes its legal form. */
 export function merchantKey(merchant: string): string {
-  return fold(merchant).replace(LEGAL_FORM, '').replace(/[^\p{L}\p{N}]/gu, '');
+  return fold(merchant)
+    .replace(LEGAL_FORM, '')
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /**

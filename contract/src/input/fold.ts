@@ -9,4 +9,3 @@ export function fold(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '')
     .toLowerCase();
 }
-

@@ -7,7 +7,14 @@ import { pairRows, type RowTest, sameMinute, sameMoney, twinCounter } from './pa
  * How a row counts. A `payment` is any other money that left, or came back from a debit purchase
  * that no card shows. A `refund` has already been taken off its purchase.
  */
-export const ROLES = ['purchase', 'payment', 'income', 'refund', 'own_transfer', 'card_bill'] as const;
+export const ROLES = [
+  'purchase',
+  'payment',
+  'income',
+  'refund',
+  'own_transfer',
+  'card_bill',
+] as const;
 export type Role = (typeof ROLES)[number];
 
 /** An account or a card. */
@@ -57,14 +64,24 @@ const AT_ITS_OWN_BANK: RowTest[] = [...AT_THE_TILL, { keyOf: sameMoney }];
  */
 function pairWithCards(account: HeldDay<Held>, cards: readonly HeldDay<Held>[]): Map<Entry, Entry> {
   const rowsOn = (isOwn: boolean): Entry[] =>
-    cards.flatMap(({ book, entries }) => (isDebitCardOf(account.book, book) === isOwn ? entries : []));
+    cards.flatMap(({ book, entries }) =>
+      isDebitCardOf(account.book, book) === isOwn ? entries : [],
+    );
   const own = rowsOn(true);
-  const { partners, unpaired } = pairRows(own, account.entries.filter(isDebitPurchase), AT_ITS_OWN_BANK);
+  const { partners, unpaired } = pairRows(
+    own,
+    account.entries.filter(isDebitPurchase),
+    AT_ITS_OWN_BANK,
+  );
   const unmarked = account.entries.filter((entry) => !entry.purpose && !isDebitPurchase(entry));
   return new Map([
     ...partners,
     ...(unpaired.length > 0 ? pairRows(rowsOn(false), unpaired, AT_THE_TILL).partners : []),
-    ...pairRows(own.filter((entry) => !partners.has(entry)), unmarked, AT_THE_TILL).partners,
+    ...pairRows(
+      own.filter((entry) => !partners.has(entry)),
+      unmarked,
+      AT_THE_TILL,
+    ).partners,
   ]);
 }
 
@@ -87,7 +104,10 @@ export function linesOf<Book extends Held>(
 ): Line<Book>[] {
   const cards = day.filter(({ book }) => book.facts.type === 'card');
   const accounts = day.filter(({ book }) => book.facts.type === 'account');
-  const moves = ownMovesOn(accounts.map(({ book, entries }) => ({ facts: book.facts, entries })), ownNames);
+  const moves = ownMovesOn(
+    accounts.map(({ book, entries }) => ({ facts: book.facts, entries })),
+    ownNames,
+  );
   const lines = new Map<Entry, Line<Book>>();
   for (const { book, entries } of day) {
     const ids = lineIds(book.id, entries);

@@ -11,9 +11,19 @@ export function anAccount(id: string, institutionId = 'kakaobank'): Held & { exc
   return { id, institutionId, covered: COVERED, excluded: false, facts: { ...facts, ...held } };
 }
 
-export function aCard(id: string, kind: 'credit' | 'debit', institutionId = 'kakaobank'): Held & { excluded: boolean } {
+export function aCard(
+  id: string,
+  kind: 'credit' | 'debit',
+  institutionId = 'kakaobank',
+): Held & { excluded: boolean } {
   const unknown = { maskedNumber: '', openedOn: null, limit: null, used: null };
-  return { id, institutionId, covered: COVERED, excluded: false, facts: { type: 'card', kind, name: id, ...unknown } };
+  return {
+    id,
+    institutionId,
+    covered: COVERED,
+    excluded: false,
+    facts: { type: 'card', kind, name: id, ...unknown },
+  };
 }
 
 export function row(amount: number, time?: string, more: Partial<Entry> = {}): Entry {

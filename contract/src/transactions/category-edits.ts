@@ -34,31 +34,55 @@ function keyOf(merchant: string | null | undefined): string {
 }
 
 /** How many things speak for this being the edited purchase. 0 when it cannot be. */
-function fitOf(edit: Omit<CategoryEdit, 'twin'>, { book, entry }: Line, isOnKnownCard: boolean): number {
+function fitOf(
+  edit: Omit<CategoryEdit, 'twin'>,
+  { book, entry }: Line,
+  isOnKnownCard: boolean,
+): number {
   const isSameBook = book.id === edit.accountId;
   const isSameAmount = [entry.amount, entry.firstAmount].includes(edit.amount);
   // An issuer may restate a purchase, or fix its won amount later, under one approval number.
-  const isSameApproval = book.facts.type === 'card' && entry.reference === edit.reference && entry.amount * edit.amount > 0;
+  const isSameApproval =
+    book.facts.type === 'card' &&
+    entry.reference === edit.reference &&
+    entry.amount * edit.amount > 0;
   if ((isOnKnownCard && !isSameBook) || !(isSameAmount || isSameApproval)) return 0;
-  const isSameMinute = entry.time !== undefined && entry.time.slice(0, 5) === edit.time?.slice(0, 5);
+  const isSameMinute =
+    entry.time !== undefined && entry.time.slice(0, 5) === edit.time?.slice(0, 5);
   const isSameMerchant = edit.merchant !== null && keyOf(entry.memo) === keyOf(edit.merchant);
   const lacksTime = !entry.time || !edit.time;
   const isPlausible = isSameApproval || isSameMinute || isSameMerchant || (isSameBook && lacksTime);
-  const signs = [isSameBook, isSameAmount, isSameApproval, isSameMinute, entry.time === edit.time, isSameMerchant];
+  const signs = [
+    isSameBook,
+    isSameAmount,
+    isSameApproval,
+    isSameMinute,
+    entry.time === edit.time,
+    isSameMerchant,
+  ];
   return isPlausible ? signs.filter(Boolean).length : 0;
 }
 
 /** Oldest first. */
-function bestFits(edit: Omit<CategoryEdit, 'twin'>, day: readonly Line[], isOnKnownCard: boolean): Line[] {
+function bestFits(
+  edit: Omit<CategoryEdit, 'twin'>,
+  day: readonly Line[],
+  isOnKnownCard: boolean,
+): Line[] {
   const fits = day.map((line) => (line.role === 'purchase' ? fitOf(edit, line, isOnKnownCard) : 0));
   const best = fits.reduce((most, fit) => Math.max(most, fit), 1);
   return day.filter((_, index) => fits[index] === best).reverse();
 }
 
 /** An edit on a card stays with it while it is known. One on an account may pass to its card. */
-export function categoriser(edits: readonly CategoryEdit[], cardIds: ReadonlySet<string>): Categoriser {
+export function categoriser(
+  edits: readonly CategoryEdit[],
+  cardIds: ReadonlySet<string>,
+): Categoriser {
   const byDay = groupBy(edits, ({ day }) => day);
-  const rules = new Map(edits.filter(({ scope }) => scope === 'merchant').map((edit) => [keyOf(edit.merchant), edit]));
+  const rules = new Map(
+    edits.filter(({ scope }) => scope === 'merchant').map((edit) => [keyOf(edit.merchant), edit]),
+  );
   const byName = new Map<string, Categorised>();
   function byMerchant({ entry: { memo, trade } }: Line): Categorised {
     const name = `${trade}\n${memo}`;
@@ -92,7 +116,9 @@ export function withEdit(
   if (category === null) return edits.filter((edit) => edit !== present);
   const { book, entry } = line;
   const isReplaced = (edit: CategoryEdit): boolean =>
-    scope === 'merchant' ? edit === present || keyOf(edit.merchant) === keyOf(entry.memo) : edit === present && edit.scope === 'once';
+    scope === 'merchant'
+      ? edit === present || keyOf(edit.merchant) === keyOf(entry.memo)
+      : edit === present && edit.scope === 'once';
   const described = {
     category,
     scope,

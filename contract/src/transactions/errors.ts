@@ -18,7 +18,9 @@ export const transactionsErrors = {
   },
   category_edit_limit: {
     status: 409,
-    ko: ({ limit }) => `카테고리는 ${limit}건까지 바꿀 수 있어요. 가맹점 단위로 바꾸면 건수가 줄어요.`,
-    en: ({ limit }) => `You can keep ${limit} category changes. One for a whole merchant replaces its single ones.`,
+    ko: ({ limit }) =>
+      `카테고리는 ${limit}건까지 바꿀 수 있어요. 가맹점 단위로 바꾸면 건수가 줄어요.`,
+    en: ({ limit }) =>
+      `You can keep ${limit} category changes. One for a whole merchant replaces its single ones.`,
   },
 } satisfies ErrorTable;

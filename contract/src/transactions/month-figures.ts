@@ -42,7 +42,14 @@ export function figuresOf(lines: readonly CountedLine[], books: readonly Held[])
   const issuers = books
     .filter(({ facts, covered }) => facts.kind === 'credit' && covered.length > 0)
     .map(({ institutionId }) => institutionId);
-  const sums = { spent: 0, unnamed: 0, awaitsWon: false, income: 0, payments: 0, unknownCardBills: 0 };
+  const sums = {
+    spent: 0,
+    unnamed: 0,
+    awaitsWon: false,
+    income: 0,
+    payments: 0,
+    unknownCardBills: 0,
+  };
   const spentOn: MonthFigures['spentOn'] = {};
   const categories = new Map<Category, number>();
   for (const line of lines) {
@@ -60,5 +67,9 @@ export function figuresOf(lines: readonly CountedLine[], books: readonly Held[])
     if (role === 'income' && !book.excluded && entry.currency === WON) sums.income += entry.amount;
     if (paysUnknownCard(line, issuers)) sums.unknownCardBills -= entry.amount;
   }
-  return { ...sums, spentOn, categories: [...categories].map(([category, amount]) => ({ category, amount })) };
+  return {
+    ...sums,
+    spentOn,
+    categories: [...categories].map(([category, amount]) => ({ category, amount })),
+  };
 }

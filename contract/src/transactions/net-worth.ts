@@ -21,7 +21,11 @@ export function monthBalanceOf(entries: readonly Entry[]): MonthBalance | undefi
   const balance = rows[index]?.balance;
   if (balance === undefined) return [null, null, sumOf(rows)];
   const oldest = rows.findLastIndex((row) => row.balance !== undefined);
-  return [(rows[oldest]?.balance ?? 0) - sumOf(rows.slice(oldest)), balance + sumOf(rows.slice(0, index)), sumOf(rows)];
+  return [
+    (rows[oldest]?.balance ?? 0) - sumOf(rows.slice(oldest)),
+    balance + sumOf(rows.slice(0, index)),
+    sumOf(rows),
+  ];
 }
 
 export interface AccountHistory {
@@ -35,10 +39,15 @@ export interface AccountHistory {
   balances: readonly (MonthBalance | undefined)[];
 }
 
-function worthAtEndOf(index: number, months: readonly string[], account: AccountHistory): number | null {
+function worthAtEndOf(
+  index: number,
+  months: readonly string[],
+  account: AccountHistory,
+): number | null {
   const { facts, asOf, balances } = account;
   const end = lastDayOfMonth(months[index] ?? '');
-  const present = facts.balance === null ? null : facts.kind === 'loan' ? 0 - facts.balance : facts.balance;
+  const present =
+    facts.balance === null ? null : facts.kind === 'loan' ? 0 - facts.balance : facts.balance;
   if (facts.openedOn && facts.openedOn > end) return 0;
   if (account.isClosed && asOf && asOf <= end) return 0;
   if (index === months.length - 1) return asOf?.slice(0, 7) === months[index] ? present : null;
@@ -58,7 +67,10 @@ function worthAtEndOf(index: number, months: readonly string[], account: Account
 }
 
 /** What an account added to net worth at each month's end, and in the last month, now. */
-export function worthByMonth(months: readonly string[], account: AccountHistory): (number | null)[] {
+export function worthByMonth(
+  months: readonly string[],
+  account: AccountHistory,
+): (number | null)[] {
   return months.map((_, index) => worthAtEndOf(index, months, account));
 }
 
@@ -71,7 +83,9 @@ export function trendOf<Account extends { worth: (number | null)[] }>(
   length: number,
 ): { sums: (number | null)[]; counted: Account[] } {
   let best = { from: 0, to: -1, counted: new Array<Account>(), shown: 0 };
-  const sizes = new Map(accounts.map((each) => [each, Math.max(...each.worth.map((worth) => Math.abs(worth ?? 0)))]));
+  const sizes = new Map(
+    accounts.map((each) => [each, Math.max(...each.worth.map((worth) => Math.abs(worth ?? 0)))]),
+  );
   for (let from = 0; from < length; from += 1) {
     let counted = accounts.filter(({ worth }) => worth[from] !== null);
     for (let to = from + 1; to < length; to += 1) {
@@ -82,7 +96,9 @@ export function trendOf<Account extends { worth: (number | null)[] }>(
   }
   const { from, to, counted } = best;
   const sums = Array.from({ length }, (_, index) =>
-    index < from || index > to ? null : counted.reduce((sum, { worth }) => sum + (worth[index] ?? 0), 0),
+    index < from || index > to
+      ? null
+      : counted.reduce((sum, { worth }) => sum + (worth[index] ?? 0), 0),
   );
   return { sums, counted };
 }

@@ -22,7 +22,12 @@ export const transactionsRoutes = {
     access: 'member',
     reply: netWorthTrend,
   },
-  'GET /transactions/:id': { summary: 'One transaction', access: 'member', params, reply: transaction },
+  'GET /transactions/:id': {
+    summary: 'One transaction',
+    access: 'member',
+    params,
+    reply: transaction,
+  },
   'PUT /transactions/:id/category': {
     summary: "Change a purchase's category, once or for its merchant",
     access: 'member',

@@ -9,26 +9,51 @@ const lineOf = (entry) => linesOf([{ book, entries: [entry] }], [book], new Set(
 const line = lineOf(bought(-30_000, '09:00:00', { memo: '(주)스타벅스 Gangnam R점' }));
 
 test.each([
-  '', '스타 벅스', '스타벅스'.normalize('NFD'), 'GANGNAMr', 'ｇａｎｇｎａｍ', 'ㅅㅌㅂㅅ', '스타ㅂㅅ', 'gangnam 스타벅스',
-  '30000', '-30,000원', '3만 원', '2027. 3. 2.', '스타벅스 3만원', '스타벅스 270302',
+  '',
+  '스타 벅스',
+  '스타벅스'.normalize('NFD'),
+  'GANGNAMr',
+  'ｇａｎｇｎａｍ',
+  'ㅅㅌㅂㅅ',
+  '스타ㅂㅅ',
+  'gangnam 스타벅스',
+  '30000',
+  '-30,000원',
+  '3만 원',
+  '2027. 3. 2.',
+  '스타벅스 3만원',
+  '스타벅스 270302',
 ])('"%s" finds the purchase', (q) => {
   expect(matches(readSearch({ q }), line)).toBe(true);
 });
 
-test.each(['이마트', 'ㅅㅌㅂㅋ', '3000', '스타벅스 4500', '2027-03-03', '.*', '%', '('])('"%s" does not', (q) => {
-  expect(matches(readSearch({ q }), line)).toBe(false);
-});
+test.each(['이마트', 'ㅅㅌㅂㅋ', '3000', '스타벅스 4500', '2027-03-03', '.*', '%', '('])(
+  '"%s" does not',
+  (q) => {
+    expect(matches(readSearch({ q }), line)).toBe(false);
+  },
+);
 
 test('a range of amounts includes its ends', () => {
-  const ranges = [{ minAmount: 30_000, maxAmount: 30_000 }, { minAmount: 30_001 }, { maxAmount: 29_999 }];
+  const ranges = [
+    { minAmount: 30_000, maxAmount: 30_000 },
+    { minAmount: 30_001 },
+    { maxAmount: 29_999 },
+  ];
   expect(ranges.map((range) => matches(readSearch(range), line))).toEqual([true, false, false]);
 });
 
 test("a month's words never hide a day that holds a match", () => {
   const entry = fc
-    .tuple(fc.constantFrom('01', '02', '31'), fc.constantFrom(-100, -4_500, 4_500), fc.constantFrom('김밥 천국', 'GS25', undefined))
+    .tuple(
+      fc.constantFrom('01', '02', '31'),
+      fc.constantFrom(-100, -4_500, 4_500),
+      fc.constantFrom('김밥 천국', 'GS25', undefined),
+    )
     .map(([date, amount, memo]) => bought(amount, undefined, { day: `2027-03-${date}`, memo }));
-  const q = fc.array(fc.constantFrom('ㄱㅂ', '천국', 'gs', '25', '4500', '20270331', '없음'), { maxLength: 2 });
+  const q = fc.array(fc.constantFrom('ㄱㅂ', '천국', 'gs', '25', '4500', '20270331', '없음'), {
+    maxLength: 2,
+  });
   const days = ['2027-03-31', '2027-03-02', '2027-03-01'];
   fc.assert(
     fc.property(fc.array(entry), q, fc.constantFrom(0, 200), (entries, words, minAmount) => {

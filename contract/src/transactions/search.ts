@@ -35,7 +35,9 @@ const EVERY_DAY = -1;
 /** A lone consonant stands for any syllable that starts with it. Folded text has no sign to escape. */
 function patternOf(folded: string): RegExp {
   const syllables = (letter: string): string =>
-    canBeChoseong(letter) ? `[${letter}${combineCharacter(letter, 'ㅏ')}-${combineCharacter(letter, 'ㅣ', 'ㅎ')}]` : letter;
+    canBeChoseong(letter)
+      ? `[${letter}${combineCharacter(letter, 'ㅏ')}-${combineCharacter(letter, 'ㅣ', 'ㅎ')}]`
+      : letter;
   return new RegExp(folded.replace(/[ㄱ-ㅎ]/g, syllables));
 }
 
@@ -59,7 +61,13 @@ export function readSearch({ q = '', minAmount = 0, maxAmount = Infinity }: Sear
 }
 
 function textsOf({ entry, paidFrom }: Line): string[] {
-  const texts = [entry.memo, entry.note, entry.counterparty?.name, paidFrom?.entry.memo, paidFrom?.entry.note];
+  const texts = [
+    entry.memo,
+    entry.note,
+    entry.counterparty?.name,
+    paidFrom?.entry.memo,
+    paidFrom?.entry.note,
+  ];
   return texts.filter((text) => text !== undefined);
 }
 
@@ -70,7 +78,9 @@ function amountsOf({ entry }: Line): number[] {
 export function matches({ readings, isInRange }: Search, line: Line): boolean {
   const [texts, amounts] = [textsOf(line).map(fold), amountsOf(line)];
   const fits = ({ text, amount, day }: Term): boolean =>
-    day === line.entry.day || amounts.some((each) => each === amount) || texts.some((each) => text?.test(each));
+    day === line.entry.day ||
+    amounts.some((each) => each === amount) ||
+    texts.some((each) => text?.test(each));
   return amounts.some(isInRange) && readings.some((terms) => terms.every(fits));
 }
 
@@ -94,7 +104,11 @@ function daysWith<Value>(held: [Value, number][], test: (value: Value) => boolea
 }
 
 /** Of these days of one month, those that may hold a match. No other needs to be opened. */
-export function daysWorthOpening({ readings, isInRange }: Search, words: MonthWords, days: readonly string[]): string[] {
+export function daysWorthOpening(
+  { readings, isInRange }: Search,
+  words: MonthWords,
+  days: readonly string[],
+): string[] {
   const daysOf = ({ text, amount, day }: Term): number =>
     (text ? daysWith(words.texts, (each) => text.test(each)) : 0) |
     daysWith(words.amounts, (each) => each === amount) |

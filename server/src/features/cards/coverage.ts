@@ -55,7 +55,12 @@ function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
 }
 
 /** Whether every card's purchases are known for all of these days that have come. */
-export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date, books = spendersIn(ledger)): Coverage {
+export function coverageOf(
+  ledger: Ledger,
+  { from, to }: Period,
+  now: Date,
+  books = spendersIn(ledger),
+): Coverage {
   const today = seoulDay(now);
   const coverages = books.map((card): Coverage => {
     const isLinkActive = linkStatusOf(ledger, card, now) === 'active';
@@ -73,6 +78,9 @@ export function coverageOf(ledger: Ledger, { from, to }: Period, now: Date, book
 }
 
 /** Known days do not make a whole sum while a purchase abroad has no won amount. */
-export function coverageOfSum(ofDays: Coverage, months: readonly { awaitsWon: boolean }[]): Coverage {
+export function coverageOfSum(
+  ofDays: Coverage,
+  months: readonly { awaitsWon: boolean }[],
+): Coverage {
   return ofDays === 'complete' && months.some(({ awaitsWon }) => awaitsWon) ? 'partial' : ofDays;
 }

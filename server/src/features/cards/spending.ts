@@ -1,8 +1,5 @@
 import type { Card, CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
-import {
-  targetProgress,
-  totalsByCategory,
-} from '@csf/contract/cards/spending';
+import { targetProgress, totalsByCategory } from '@csf/contract/cards/spending';
 import type { InputOf } from '@csf/contract/client';
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { isDebitCardOf } from '@csf/contract/ledger/lines';
@@ -83,7 +80,12 @@ export async function monthOfCards(
     items: spenders
       .filter((card) => card.id in figures.spentOn || isInUse(card, spenders))
       .map((card) =>
-        toCard(ledger, card, { spent: figures.spentOn[card.id], monthlyTarget: targets.get(card.id) ?? null }, now),
+        toCard(
+          ledger,
+          card,
+          { spent: figures.spentOn[card.id], monthlyTarget: targets.get(card.id) ?? null },
+          now,
+        ),
       ),
     nextCursor: null,
     month,

@@ -140,7 +140,15 @@ interface Transaction extends Entry {
 }
 
 function rowsOf({ book, entry, category, paidFrom }: BookLine): Transaction[] {
-  const on = ({ id, facts, institutionId }: Book): Pick<Transaction, 'accountId' | 'accountName' | 'institutionId'> => ({ accountId: id, accountName: facts.name, institutionId });
+  const on = ({
+    id,
+    facts,
+    institutionId,
+  }: Book): Pick<Transaction, 'accountId' | 'accountName' | 'institutionId'> => ({
+    accountId: id,
+    accountName: facts.name,
+    institutionId,
+  });
   const row = { ...on(book), ...entry, spent: category && wonSpent(entry), category };
   return paidFrom ? [row, { ...on(paidFrom.book), ...paidFrom.entry, isAlsoOnCard: true }] : [row];
 }

@@ -6,12 +6,7 @@ import type { Recommendation } from '@csf/contract/recommend/schemas';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
-import {
-  coverageOf,
-  coverageOfSum,
-  coveredDays,
-  purchasesFreshness,
-} from '../cards/service';
+import { coverageOf, coverageOfSum, coveredDays, purchasesFreshness } from '../cards/service';
 import {
   firstCardDay,
   isLive,
@@ -73,7 +68,10 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   if (spent <= 0) return nothingYet('no_spending', basis);
   if (unnamed === spent) return nothingYet('no_merchant_names', basis);
 
-  const monthlySpend = averageByCategory(figures.flatMap(({ categories }) => categories), months.length);
+  const monthlySpend = averageByCategory(
+    figures.flatMap(({ categories }) => categories),
+    months.length,
+  );
   const best = topCards(await fetchCardCatalogue(context, call.signal), monthlySpend);
   return {
     ...basis,

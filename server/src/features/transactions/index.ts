@@ -9,7 +9,8 @@ export const transactionsFeature = defineFeature({
     'GET /transactions/month': (call, { query }) => monthFlows(call, query.month),
     'GET /transactions/net-worth': (call) => netWorthTrend(call),
     'GET /transactions/:id': (call, { params }) => getTransaction(call, params.id),
-    'PUT /transactions/:id/category': (call, { params, body }) => changeCategory(call, params.id, body),
+    'PUT /transactions/:id/category': (call, { params, body }) =>
+      changeCategory(call, params.id, body),
   },
   preloadSummaries: ['GET /transactions/net-worth'],
 });

@@ -4,7 +4,14 @@ import { seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
 import type { MonthFlow, MonthFlows } from '@csf/contract/transactions/schemas';
 import type { ReadCall } from '../../platform/http/call';
 import { coverageOf, coverageOfSum, coveredDays, purchasesFreshness } from '../cards/service';
-import { type Book, isLive, type Ledger, loadLedger, periodOfMonths, readMonths } from '../ledger/service';
+import {
+  type Book,
+  isLive,
+  type Ledger,
+  loadLedger,
+  periodOfMonths,
+  readMonths,
+} from '../ledger/service';
 
 /** Those whose rows make a month's sums. One that is only a balance has no rows to miss. */
 function booksWithRows({ books }: Ledger): Book[] {
@@ -42,6 +49,8 @@ export async function monthFlows(call: ReadCall, asked: string | undefined): Pro
   return {
     current: flowOf(0),
     previous: flowOf(1),
-    freshness: combineFreshness(books.filter(isLive).map((book) => purchasesFreshness(ledger, book, now))),
+    freshness: combineFreshness(
+      books.filter(isLive).map((book) => purchasesFreshness(ledger, book, now)),
+    ),
   };
 }

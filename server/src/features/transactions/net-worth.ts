@@ -9,7 +9,9 @@ import { isLive, loadLedger, readMonths } from '../ledger/service';
 export async function netWorthTrend(call: ReadCall): Promise<NetWorthTrend> {
   const { context, member } = call;
   const thisMonth = seoulMonth(context.clock.now());
-  const months = Array.from({ length: TREND_MONTHS }, (_, index) => shiftMonth(thisMonth, index + 1 - TREND_MONTHS));
+  const months = Array.from({ length: TREND_MONTHS }, (_, index) =>
+    shiftMonth(thisMonth, index + 1 - TREND_MONTHS),
+  );
   const ledger = await loadLedger(context.db, member);
   const balances = await readMonths(context.db, member, ledger, 'balances', months);
 
@@ -29,15 +31,21 @@ export async function netWorthTrend(call: ReadCall): Promise<NetWorthTrend> {
 
   // As in the totals, what is owed is the debts' to say.
   const countedIds = new Set(counted.map(({ book }) => book.id));
-  const isSettled = (id: string | null): boolean => ledger.books.some((book) => book.id === id && (book.excluded || countedIds.has(id)));
+  const isSettled = (id: string | null): boolean =>
+    ledger.books.some((book) => book.id === id && (book.excluded || countedIds.has(id)));
   const assets = accounts
-    .filter(({ book, facts }) => !countedIds.has(book.id) && isLive(book) && facts.kind !== 'loan' && facts.balance !== 0)
+    .filter(
+      ({ book, facts }) =>
+        !countedIds.has(book.id) && isLive(book) && facts.kind !== 'loan' && facts.balance !== 0,
+    )
     .map(({ book, facts }) => ({ id: book.id, name: facts.name, amount: facts.balance }));
   const debts = debtsOf(await call.summaries())
     .loans.filter(({ accountId, outstanding }) => outstanding > 0 && !isSettled(accountId))
     .map(({ id, name, outstanding }) => ({ id, name, amount: -outstanding }));
   return {
     months: months.map((month, index) => ({ month, netWorth: sums[index] ?? null })),
-    leftOut: [...assets, ...debts].sort((first, second) => Math.abs(second.amount ?? 0) - Math.abs(first.amount ?? 0)),
+    leftOut: [...assets, ...debts].sort(
+      (first, second) => Math.abs(second.amount ?? 0) - Math.abs(first.amount ?? 0),
+    ),
   };
 }

@@ -5,10 +5,24 @@ import type { CategoryChange, Transaction } from '@csf/contract/transactions/sch
 import { pageSize } from '../../platform/db/paging';
 import { AppError } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { type Book, type BookLine, editCategory, findLine, loadLedger, presentEntry, searchLines } from '../ledger/service';
+import {
+  type Book,
+  type BookLine,
+  editCategory,
+  findLine,
+  loadLedger,
+  presentEntry,
+  searchLines,
+} from '../ledger/service';
 
 function toHeld({ id, institutionId, facts }: Book): Transaction['account'] {
-  return { id, type: facts.type, name: facts.name, maskedNumber: facts.maskedNumber, institutionId };
+  return {
+    id,
+    type: facts.type,
+    name: facts.name,
+    maskedNumber: facts.maskedNumber,
+    institutionId,
+  };
 }
 
 function toTransaction({ id, book, entry, role, category, edit, paidFrom }: BookLine): Transaction {
@@ -28,7 +42,10 @@ function toTransaction({ id, book, entry, role, category, edit, paidFrom }: Book
   };
 }
 
-export async function searchTransactions(call: ReadCall, query: InputOf<'GET /transactions'>['query']): Promise<Page<Transaction>> {
+export async function searchTransactions(
+  call: ReadCall,
+  query: InputOf<'GET /transactions'>['query'],
+): Promise<Page<Transaction>> {
   const { from, to, minAmount = 0, maxAmount = Infinity } = query;
   if (from && to && from > to) throw new AppError('range_reversed', { field: 'to' });
   if (minAmount > maxAmount) throw new AppError('range_reversed', { field: 'maxAmount' });
@@ -38,11 +55,18 @@ export async function searchTransactions(call: ReadCall, query: InputOf<'GET /tr
   return { ...page, items: page.items.map(toTransaction) };
 }
 
-export async function getTransaction({ context: { db }, member }: ReadCall, id: string): Promise<Transaction> {
+export async function getTransaction(
+  { context: { db }, member }: ReadCall,
+  id: string,
+): Promise<Transaction> {
   return toTransaction((await findLine(db, member, await loadLedger(db, member), id)).line);
 }
 
-export function changeCategory(call: MemberCall<Transaction>, id: string, change: CategoryChange): Promise<Transaction> {
+export function changeCategory(
+  call: MemberCall<Transaction>,
+  id: string,
+  change: CategoryChange,
+): Promise<Transaction> {
   return call.commit(async (tx, member) => {
     const ledger = await loadLedger(tx, member);
     await editCategory(tx, member, ledger, id, change);

@@ -66,7 +66,12 @@ function bestRank(group: StoredHolding[]): number {
   return Math.min(...group.map(({ source }) => SOURCE_RANK[source]));
 }
 
-async function carryEdits(tx: Db, member: Account, goneIds: string[], successors: Map<string, string>): Promise<void> {
+async function carryEdits(
+  tx: Db,
+  member: Account,
+  goneIds: string[],
+  successors: Map<string, string>,
+): Promise<void> {
   const edits = goneIds.length > 0 ? await loadEdits(tx, member) : [];
   if (edits.length > 0) await saveEdits(tx, member, afterAccountsLeft(edits, goneIds, successors));
 }

@@ -47,7 +47,12 @@ export async function* everyDayOfLines(
   for await (const told of everyDay(db, member, books, days, rows)) {
     const plain = linesOf(told, ledger.books, names);
     const categories = categorise(plain);
-    const lines = plain.map((line) => ({ category: undefined, edit: undefined, ...line, ...categories.get(line) }));
+    const lines = plain.map((line) => ({
+      category: undefined,
+      edit: undefined,
+      ...line,
+      ...categories.get(line),
+    }));
     if (lines[0]) yield { day: lines[0].entry.day, lines, told };
   }
 }
@@ -63,7 +68,10 @@ export async function findLine(
   const [, day = ''] = id.split('_');
   if (/^\d{4}-\d\d-\d\d$/.test(day) && isRealDay(day)) {
     for await (const { lines } of everyDayOfLines(db, member, ledger, { days: [day], edits }))
-      return { line: found(lines.find((line) => line.id === id || line.paidFrom?.id === id)), day: lines };
+      return {
+        line: found(lines.find((line) => line.id === id || line.paidFrom?.id === id)),
+        day: lines,
+      };
   }
   throw new AppError('not_found');
 }

@@ -71,7 +71,11 @@ export interface BookDay extends Pick<Book, 'facts'> {
 function rowsADay(books: readonly Book[]): number {
   return books
     .flatMap(({ holdings }) => holdings)
-    .reduce((sum, { covered, history }) => sum + history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1), 0);
+    .reduce(
+      (sum, { covered, history }) =>
+        sum + history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1),
+      0,
+    );
 }
 
 /**
@@ -87,9 +91,11 @@ export async function* everyDay(
 ): AsyncGenerator<BookDay[]> {
   const bookOf = new Map(books.flatMap((book) => book.holdings.map(({ id }) => [id, book])));
   const ids = [...bookOf.keys()];
-  const days = Array.isArray(wanted) ? wanted : (await countDays(db, ids, wanted)).map(({ day }) => day);
+  const days = Array.isArray(wanted)
+    ? wanted
+    : (await countDays(db, ids, wanted)).map(({ day }) => day);
   const perDay = Math.max(rowsADay(books), 1);
-  for (let start = 0; start < days.length; ) {
+  for (let start = 0; start < days.length;) {
     if (start > 0) await nextTurn();
     const end = start + Math.ceil((start === 0 ? firstRows : ROWS_A_QUERY) / perDay);
     const stored = await loadDays(db, ids, days.slice(start, end));
@@ -98,7 +104,9 @@ export async function* everyDay(
       const byBook = groupBy(rows, ({ holdingId }) => bookOf.get(holdingId)?.id ?? '');
       yield books.flatMap((book) => {
         const own = byBook.get(book.id);
-        return own ? { book, facts: book.facts, entries: mergeStored(member, book.holdings, own) } : [];
+        return own
+          ? { book, facts: book.facts, entries: mergeStored(member, book.holdings, own) }
+          : [];
       });
     }
   }

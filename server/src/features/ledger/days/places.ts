@@ -27,7 +27,9 @@ export function periodOfMonths(fromMonth: string, toMonth: string): Period {
 
 /** Newest first. For a period of a month or so. */
 export function daysOf({ from, to }: Period): string[] {
-  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, back) => addDays(to, -back));
+  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, back) =>
+    addDays(to, -back),
+  );
 }
 
 /**

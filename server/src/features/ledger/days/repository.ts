@@ -58,7 +58,10 @@ export function indexDays(
 
 /** Asked of each holding apart, which costs one step of the index however long its history. */
 export async function firstStoredDay(db: Db, holdingIds: string[]): Promise<string | null> {
-  const ofHolding = db.select({ day: min(historyDays.day) }).from(historyDays).where(sql`${historyDays.holdingId} = holding.id`);
+  const ofHolding = db
+    .select({ day: min(historyDays.day) })
+    .from(historyDays)
+    .where(sql`${historyDays.holdingId} = holding.id`);
   const [first] = await db
     .select({ day: sql<string | null>`min(${ofHolding})::text` })
     .from(sql`unnest(${`{${holdingIds.join()}}`}::uuid[]) as holding (id)`);
@@ -66,7 +69,11 @@ export async function firstStoredDay(db: Db, holdingIds: string[]): Promise<stri
 }
 
 /** The months in which the member has any row, newest first. */
-export async function storedMonths(db: Db, memberId: string, { from, to }: Period): Promise<string[]> {
+export async function storedMonths(
+  db: Db,
+  memberId: string,
+  { from, to }: Period,
+): Promise<string[]> {
   const days = await db
     .selectDistinct({ day: historyDays.day })
     .from(historyDays)

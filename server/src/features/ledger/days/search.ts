@@ -12,14 +12,22 @@ import { storedMonths } from './repository';
 
 /** Lines come newest first within each account, and the sort keeps that order among equal times. */
 function oldestFirst(lines: BookLine[]): BookLine[] {
-  return lines.toReversed().sort((first, second) => clockOf(first.entry).localeCompare(clockOf(second.entry)));
+  return lines
+    .toReversed()
+    .sort((first, second) => clockOf(first.entry).localeCompare(clockOf(second.entry)));
 }
 
 /** Newest first. Each month's digest says which of its days can match, and only those are opened. */
 export function searchLines(
   { context: { db }, member, signal }: ReadCall,
   ledger: Ledger,
-  { from = ALL_TIME.from, to = ALL_TIME.to, cursor, size, ...input }: SearchFilter & { cursor?: string | undefined; size: number },
+  {
+    from = ALL_TIME.from,
+    to = ALL_TIME.to,
+    cursor,
+    size,
+    ...input
+  }: SearchFilter & { cursor?: string | undefined; size: number },
 ): Promise<Page<BookLine>> {
   const after = readPlace(cursor);
   const last = after && after.day < to ? after.day : to;
@@ -28,7 +36,9 @@ export function searchLines(
     for (const month of await storedMonths(db, member.id, { from, to: last })) {
       signal.throwIfAborted();
       const words = await readMonth(db, member, ledger, 'words', month);
-      const inRange = daysOf(periodOfMonths(month, month)).filter((day) => from <= day && day <= last);
+      const inRange = daysOf(periodOfMonths(month, month)).filter(
+        (day) => from <= day && day <= last,
+      );
       const wanted = { days: daysWorthOpening(search, words, inRange), rows: 2 * size };
       for await (const { day, lines } of everyDayOfLines(db, member, ledger, wanted))
         yield [day, oldestFirst(lines.filter((line) => matches(search, line)))];

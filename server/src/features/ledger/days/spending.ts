@@ -43,7 +43,10 @@ function purchasesOldestFirst(lines: BookLine[], only: string | undefined): Twin
     .sort((first, second) => (first.order < second.order ? -1 : 1));
 }
 
-function toCardTransaction({ line: { id, book, entry, category = 'other' }, twin }: Twin): CardTransaction {
+function toCardTransaction({
+  line: { id, book, entry, category = 'other' },
+  twin,
+}: Twin): CardTransaction {
   const { key, ...purchase } = purchaseOf(entry, twin);
   return { ...purchase, id: `${book.id}.${key}`, cardId: book.id, category, transactionId: id };
 }
@@ -53,7 +56,12 @@ export function cardTransactionPage(
   db: Db,
   member: Account,
   ledger: Ledger,
-  { month, cardId, cursor, size }: { month: string; cardId?: string | undefined; cursor?: string | undefined; size: number },
+  {
+    month,
+    cardId,
+    cursor,
+    size,
+  }: { month: string; cardId?: string | undefined; cursor?: string | undefined; size: number },
 ): Promise<Page<CardTransaction>> {
   const after = readPlace(cursor);
   const last = after?.day ?? ALL_TIME.to;
@@ -68,5 +76,8 @@ export function cardTransactionPage(
 
 /** The earliest day with a row on any card. */
 export function firstCardDay(db: Db, ledger: Ledger): Promise<string | null> {
-  return firstStoredDay(db, spendersIn(ledger).flatMap(({ holdings }) => idsOf(holdings)));
+  return firstStoredDay(
+    db,
+    spendersIn(ledger).flatMap(({ holdings }) => idsOf(holdings)),
+  );
 }

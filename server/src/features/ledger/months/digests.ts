@@ -27,20 +27,28 @@ interface Digest {
   words: MonthWords;
 }
 
-async function buildDigest(db: Db, member: Account, ledger: Ledger, month: string): Promise<Digest> {
+async function buildDigest(
+  db: Db,
+  member: Account,
+  ledger: Ledger,
+  month: string,
+): Promise<Digest> {
   const days: BookLine[][] = [];
   const rowsOf = new Map<string, Entry[][]>();
   const wanted = { days: daysOf(periodOfMonths(month, month)) };
   for await (const { lines, told } of everyDayOfLines(db, member, ledger, wanted)) {
     days.push(lines);
     for (const { book, entries } of told) {
-      if (book.facts.type === 'account') rowsOf.set(book.id, [...(rowsOf.get(book.id) ?? []), entries]);
+      if (book.facts.type === 'account')
+        rowsOf.set(book.id, [...(rowsOf.get(book.id) ?? []), entries]);
     }
   }
   const lines = days.flat();
   return {
     figures: figuresOf(lines, ledger.books),
-    balances: Object.fromEntries([...rowsOf].map(([id, rows]) => [id, monthBalanceOf(rows.flat())])),
+    balances: Object.fromEntries(
+      [...rowsOf].map(([id, rows]) => [id, monthBalanceOf(rows.flat())]),
+    ),
     words: wordsOf(lines),
   };
 }
@@ -56,14 +64,21 @@ function basisFor(member: Account, { books }: Ledger): (month: string) => string
   // Only these decide whether a refund has been taken off its purchase already.
   const reaches = books
     .filter(({ facts, holdings }) => facts.kind === 'debit' || holdings.length > 1)
-    .flatMap(({ holdings }) => holdings.flatMap(({ covered }) => (covered ? [covered.from, covered.to] : [])));
+    .flatMap(({ holdings }) =>
+      holdings.flatMap(({ covered }) => (covered ? [covered.from, covered.to] : [])),
+    );
   return (month) => {
     const within = reaches.map((day) => (day.startsWith(month) ? day : day < month));
     return hash('sha256', common + within.join(), 'base64');
   };
 }
 
-function openPart<Part extends PartName>(member: Account, part: Part, month: string, sealed: Uint8Array): Digest[Part] | undefined {
+function openPart<Part extends PartName>(
+  member: Account,
+  part: Part,
+  month: string,
+  sealed: Uint8Array,
+): Digest[Part] | undefined {
   try {
     return member.vault.open<Digest[Part]>(sealed, monthDigests, `${month}:${part}`);
   } catch (error) {
@@ -72,12 +87,20 @@ function openPart<Part extends PartName>(member: Account, part: Part, month: str
   }
 }
 
-async function rebuild(db: Db, member: Account, ledger: Ledger, month: string, basis: string): Promise<Digest> {
+async function rebuild(
+  db: Db,
+  member: Account,
+  ledger: Ledger,
+  month: string,
+  basis: string,
+): Promise<Digest> {
   // Any month can be asked for, and most hold nothing.
-  if (!ledger.books.some(({ covered }) => touchesMonth(covered, month))) return buildDigest(db, member, ledger, month);
+  if (!ledger.books.some(({ covered }) => touchesMonth(covered, month)))
+    return buildDigest(db, member, ledger, month);
   const claim = await claimMonth(db, member.id, month);
   const digest = await buildDigest(db, member, ledger, month);
-  const seal = (part: PartName): Uint8Array => member.vault.seal(digest[part], monthDigests, `${month}:${part}`);
+  const seal = (part: PartName): Uint8Array =>
+    member.vault.seal(digest[part], monthDigests, `${month}:${part}`);
   await saveDigest(db, {
     memberId: member.id,
     claim,
@@ -109,7 +132,13 @@ export async function readMonths<Part extends PartName>(
   return parts;
 }
 
-export async function readMonth<Part extends PartName>(db: Db, member: Account, ledger: Ledger, part: Part, month: string): Promise<Digest[Part]> {
+export async function readMonth<Part extends PartName>(
+  db: Db,
+  member: Account,
+  ledger: Ledger,
+  part: Part,
+  month: string,
+): Promise<Digest[Part]> {
   const [contents] = await readMonths(db, member, ledger, part, [month]);
   return found(contents);
 }

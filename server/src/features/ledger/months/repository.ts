@@ -7,11 +7,16 @@ import { monthDigests } from '../tables';
 export type PartName = 'figures' | 'balances' | 'words';
 
 /** Call it in the transaction that changes these days, with the member locked. */
-export async function dropDigestsOf(tx: Db, days: readonly { memberId: string; day: string }[]): Promise<void> {
+export async function dropDigestsOf(
+  tx: Db,
+  days: readonly { memberId: string; day: string }[],
+): Promise<void> {
   const [first] = days;
   if (!first) return;
   const months = [...new Set(days.map(({ day }) => day.slice(0, 7)))];
-  await tx.delete(monthDigests).where(and(eq(monthDigests.memberId, first.memberId), inArray(monthDigests.month, months)));
+  await tx
+    .delete(monthDigests)
+    .where(and(eq(monthDigests.memberId, first.memberId), inArray(monthDigests.month, months)));
 }
 
 export async function dropEveryDigest(tx: Db, memberId: string): Promise<void> {
@@ -37,7 +42,11 @@ export function loadParts(
 export async function claimMonth(db: Db, memberId: string, month: string): Promise<string> {
   const claim = newId();
   await db.transaction(async (tx) => {
-    const [locked] = await tx.select({ id: members.id }).from(members).where(eq(members.id, memberId)).for('no key update');
+    const [locked] = await tx
+      .select({ id: members.id })
+      .from(members)
+      .where(eq(members.id, memberId))
+      .for('no key update');
     if (!locked) return;
     await tx
       .insert(monthDigests)
@@ -49,7 +58,14 @@ export async function claimMonth(db: Db, memberId: string, month: string): Promi
 
 export async function saveDigest(
   db: Db,
-  { memberId, claim, ...contents }: { memberId: string; claim: string; basis: string } & Record<PartName, Uint8Array>,
+  {
+    memberId,
+    claim,
+    ...contents
+  }: { memberId: string; claim: string; basis: string } & Record<PartName, Uint8Array>,
 ): Promise<void> {
-  await db.update(monthDigests).set(contents).where(and(eq(monthDigests.memberId, memberId), eq(monthDigests.claim, claim)));
+  await db
+    .update(monthDigests)
+    .set(contents)
+    .where(and(eq(monthDigests.memberId, memberId), eq(monthDigests.claim, claim)));
 }
