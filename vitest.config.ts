@@ -22,15 +22,18 @@ const mocking = files.filter((file) =>
 );
 const sharing = files.filter((file) => !mocking.includes(file));
 
+const patience = {
+  testTimeout: 120_000,
+  hookTimeout: 180_000,
+  expect: { poll: { timeout: 60_000 } },
+};
+
 export default defineConfig({
   test: {
     projects: [
-      { extends: true, test: { name: 'shared', include: sharing, isolate: false } },
-      { extends: true, test: { name: 'isolated', include: mocking } },
+      { test: { ...patience, name: 'shared', include: sharing, isolate: false } },
+      { test: { ...patience, name: 'isolated', include: mocking } },
     ],
     maxWorkers: Math.min(MAX_WORKERS, availableParallelism()),
-    testTimeout: 120_000,
-    hookTimeout: 180_000,
-    expect: { poll: { timeout: 60_000 } },
   },
 });
