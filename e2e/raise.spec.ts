@@ -61,6 +61,7 @@ test('an overdue member is warned first, and the rejection says what to do', asy
   await openAs(member, '/raise');
   await expect(shown(page, 'A bonus is unlikely while you are overdue')).toBeVisible();
   await look(page, 'overdue');
+  await page.getByRole('checkbox', { name: /Telecom bills/ }).click();
   await send(page, demo, member);
 
   await expect(heading(page, 'Not counted this time')).toBeVisible();

@@ -92,6 +92,13 @@ describe('choosing', () => {
     expect(screen.getByText(words)).toBeTruthy();
   });
 
+  it('selects nothing for a member in arrears, who can still choose', async () => {
+    await open(fake(anOverview({ situation: 'overdue' })));
+    expect(ticks()).toEqual([false, false, false, false]);
+    await press(/Telecom bills/, 'checkbox');
+    expect(screen.getByRole('button', { name: 'Send 1 record' })).toBeEnabled();
+  });
+
   it("takes a link's items, and ignores unknown ones", async () => {
     await open(fake(), { items: 'telecom,rent,pension' });
     expect(ticks()).toEqual([false, true, true, false]);

@@ -34,7 +34,7 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
   const query = useRaiseOverviewQuery();
   const overview = shownData(query);
   const bureaus = overview?.bureaus ?? [];
-  const { selected, earlier, choose, toggle } = useRaiseChoice(bureaus, route.params);
+  const { selected, earlier, choose, toggle } = useRaiseChoice(overview, route.params);
   const sending = useRaiseSending((id) => navigation.replace('RaiseRequest', { id }));
   const openId = overview?.openRequestId ?? null;
   useFollowedRaise(bureaus.find(({ openRequestId }) => openRequestId)?.openRequestId ?? null);

@@ -1,6 +1,6 @@
 import { helpfulAnywhere } from '@csf/contract/raise/by-bureau';
 import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
-import type { BureauStanding, RaiseRequest } from '@csf/contract/raise/schemas';
+import type { RaiseOverview, RaiseRequest } from '@csf/contract/raise/schemas';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import type { RaiseParams } from '@/navigation/features/raise';
@@ -14,16 +14,19 @@ export interface RaiseChoice {
   toggle: (item: RaiseItem) => void;
 }
 
-/** Whatever can help starts selected, unless a link names items or a request to renew. */
+/**
+ * Whatever can help starts selected, unless a link names items or a request to renew. In arrears
+ * nothing is likely to, so the member picks for themselves.
+ */
 export function useRaiseChoice(
-  bureaus: BureauStanding[],
+  overview: RaiseOverview | undefined,
   params: RaiseParams['Raise'],
 ): RaiseChoice {
   const [chosen, setChosen] = useState<RaiseItem[]>();
   const earlier = useRaiseRequestQuery(
     params?.renew ? { params: { id: params.renew } } : skipToken,
   );
-  const helpful = helpfulAnywhere(bureaus);
+  const helpful = overview?.situation === 'overdue' ? [] : helpfulAnywhere(overview?.bureaus ?? []);
   const named = inItemOrder(params?.items?.split(',') ?? []);
   const earned = earlier.currentData?.bureaus
     .flatMap(({ progress }) => progress)
