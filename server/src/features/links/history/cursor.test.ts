@@ -19,6 +19,17 @@ it('reads the last 31 days again, but never more than a year back', () => {
   expect(passFor(read, '2029-01-01').passFrom).toBe('2028-01-02');
 });
 
+it.each([
+  ['2028-03-10', '2026-03-11'],
+  ['2028-06-10', '2027-06-11'],
+])('on %s, claims no day that was out of reach, and so covers from %s', (today, coveredFrom) => {
+  const pass = passFor(
+    { ...UNREAD, coveredFrom: '2026-03-11', coveredThrough: '2027-03-10' },
+    today,
+  );
+  expect(advance(pass, pass.passFrom)).toMatchObject({ coveredFrom, coveredThrough: today });
+});
+
 it('covers every day of a pass exactly once, whatever the windows and stops', () => {
   const stops = fc.infiniteStream(
     fc.record({ maxDays: fc.integer({ min: 1, max: 366 }), unread: fc.nat(40) }),

@@ -41,27 +41,37 @@ export function advance(pass: Pass, wholeFrom: string): Cursor {
   return { coveredFrom, coveredThrough, passFrom, passTo, remainingTo };
 }
 
+/** A year's limit can leave days before a pass unread. What is covered then starts anew with it. */
+function withinReach(pass: Pass, oldest: string): Pass {
+  if (pass.passFrom >= oldest) return pass;
+  const isUnbroken = pass.coveredThrough !== null && addDays(pass.coveredThrough, 1) >= oldest;
+  return {
+    ...pass,
+    passFrom: oldest,
+    ...(!isUnbroken && { coveredFrom: oldest, coveredThrough: null }),
+  };
+}
+
 /**
  * The unfinished pass, or a new one up to today. Neither reaches back more than a year. A sync with
  * one call of 31 days counts its overlap from today, so that it can finish.
  */
 export function passFor(cursor: Cursor, today: string, hasOneCall = false): Pass {
   const oldest = oldestAllowed(today);
-  if (isMidPass(cursor) && cursor.remainingTo >= oldest) {
-    return { ...cursor, passFrom: latter(cursor.passFrom, oldest) };
-  }
+  if (isMidPass(cursor) && cursor.remainingTo >= oldest) return withinReach(cursor, oldest);
   const known = cursor.passTo ?? cursor.coveredThrough;
   const overlapFrom = (last: string): string =>
     earlier(last, addDays(hasOneCall ? today : last, 1 - OVERLAP_DAYS));
-  const from = known ? latter(overlapFrom(earlier(known, today)), oldest) : oldest;
-  const coveredFrom = earlier(cursor.coveredFrom ?? from, from);
-  return {
-    coveredFrom,
+  const from = known ? overlapFrom(earlier(known, today)) : oldest;
+  const reached = latter(from, oldest);
+  const pass = {
+    coveredFrom: earlier(cursor.coveredFrom ?? reached, reached),
     coveredThrough: cursor.coveredThrough,
     passFrom: from,
     passTo: today,
     remainingTo: today,
   };
+  return withinReach(pass, oldest);
 }
 
 /** Goes on from the start of a pass to an older day. Undefined when there is none to read. */
