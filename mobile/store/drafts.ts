@@ -1,9 +1,10 @@
 import type { InquiryInput } from '@csf/contract/inquiries/schemas';
 import type { ReportContent } from '@csf/contract/reports/schemas';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { askBeforeUnload } from '@/services/device/unload';
 import type { Vault } from '@/services/storage/types';
 import { memberChanged } from './session';
-import type { AppThunk } from './store';
+import type { AppStore, AppThunk } from './store';
 
 const NAME = 'inquiry-draft';
 
@@ -33,6 +34,17 @@ export const draftsSlice = createSlice({
 });
 
 export const { inquiryDrafted, textSetAside } = draftsSlice.actions;
+
+/** Text that is set aside ends with the page, so the browser asks first, on whichever screen. */
+export function guardSetAside({ getState, subscribe }: AppStore): void {
+  let release: (() => void) | undefined;
+  subscribe(() => {
+    const hasText = Object.values(getState().drafts.setAside).some(Boolean);
+    if (hasText === Boolean(release)) return;
+    release?.();
+    release = hasText ? askBeforeUnload() : undefined;
+  });
+}
 
 /** It names its member, because it outlives a sign-out that they did not choose. */
 interface StoredDraft {

@@ -12,7 +12,7 @@ import type { Tokens, TokenStore } from '@/services/storage/types';
 import { vault } from '@/services/storage/vault';
 import { loadCache, pickReplies, saveCache, withReplies, type Cache } from './cache';
 import { connectionChanged, initialDevice, selectLanguage, type Preferences } from './device';
-import { inquiryDrafted, loadInquiryDraft } from './drafts';
+import { guardSetAside, inquiryDrafted, loadInquiryDraft } from './drafts';
 import { readAhead } from './read-ahead';
 import { selectStage } from './session';
 import { createStore, type AppStore } from './store';
@@ -109,6 +109,7 @@ export async function openStore(): Promise<AppStore> {
   followDevice(store);
   saveChanges(store);
   readAhead(store);
+  guardSetAside(store);
   if (selectStage(store.getState()) === 'member') {
     store.dispatch(homeApi.util.prefetch('home', undefined, { force: true }));
   }

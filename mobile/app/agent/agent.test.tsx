@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pickReplies } from '@/store/cache';
+import * as unload from '@/services/device/unload';
+import { guardSetAside, textSetAside } from '@/store/drafts';
 import { FakeClient } from '@/testing/fake-client';
 import { aUser, NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
@@ -125,6 +127,20 @@ test('text set aside after a conflict is there when the agent comes back', async
 
   await renderScreen('AgentReport', { client, store, params: { id: 'report-1' } });
   expect(await screen.findByText('Mine')).toBeOnTheScreen();
+});
+
+test('closing the page is asked about only while text is set aside', async () => {
+  const { store } = await openEditor();
+  const release = jest.fn();
+  const ask = jest.spyOn(unload, 'askBeforeUnload').mockReturnValue(release);
+  guardSetAside(store);
+  store.dispatch(
+    textSetAside({ id: 'other', content: { factors: [], tips: [], agentNote: 'Mine' } }),
+  );
+  expect([ask.mock.calls.length, release.mock.calls.length]).toEqual([1, 0]);
+  store.dispatch(textSetAside({ id: 'other' }));
+  expect([ask.mock.calls.length, release.mock.calls.length]).toEqual([1, 1]);
+  ask.mockRestore();
 });
 
 test('a reply names the replies that were read, and its retry is the same request', async () => {
