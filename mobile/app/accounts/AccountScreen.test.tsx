@@ -43,6 +43,12 @@ test("a file's overdraft shows no limit, and its holes are named", async () => {
   expect(screen.queryByText(/limit/i)).toBeNull();
 });
 
+test('a loan that rounds to 100.0% repaid has what is left beside it', async () => {
+  const debt = { principal: 30_000_000, outstanding: 10_000, nextDueDate: null };
+  await open(anAccount({ kind: 'loan', product: 'other', debt }));
+  expect(await screen.findByText(/100\.0%.* · ₩10,000 left/)).toBeOnTheScreen();
+});
+
 test('an account that was joined can be taken apart', async () => {
   const { client } = await open(anAccount({ isJoined: true }));
   client.reply('DELETE /accounts/:id/pairing', { ok: true });
