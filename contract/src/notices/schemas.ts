@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { scoreMove } from '../credit/schemas';
+import { bureauName, scoreMove } from '../credit/schemas';
 import { RAISE_ITEMS } from '../raise/items';
 import { day, id, instant, won } from '../route';
 
@@ -11,6 +11,7 @@ export const noticeKind = z.enum([
   'raise_not_sent',
   'renewal_not_started',
   'link_failed',
+  'link_nothing_held',
   'link_expiring',
   'link_expired',
   'inquiry_answered',
@@ -35,6 +36,10 @@ export const notice = z.object({
   institutionId: z.string().optional(),
   institutionName: z.string().optional(),
   institutionNameEn: z.string().optional(),
+  /** The institutions of one approval at which the member holds nothing. */
+  institutionIds: z.array(z.string()).optional(),
+  /** Where a bonus lapses. */
+  bureaus: z.array(bureauName).optional(),
   /** The records that were approved and not sent. */
   items: z.array(z.enum(RAISE_ITEMS)).optional(),
   /** How each bureau's score has moved since the member last read of it. */

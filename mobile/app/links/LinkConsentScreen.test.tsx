@@ -90,6 +90,7 @@ test('each institution has its own outcome, and a retry needs no second approval
   await screen.findByText('1 institution linked');
   expect(screen.getByLabelText('K bank')).toHaveTextContent(/under maintenance/);
   expect(screen.getByLabelText('Toss Bank')).toHaveTextContent(/You hold no account/);
+  expect(client.requests('PUT /notices/read')).toEqual([{ body: { targetId: APPROVAL_ID } }]);
 
   delete refusals['k-bank'];
   await press('Try again');

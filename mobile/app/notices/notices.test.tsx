@@ -25,6 +25,16 @@ test('the notices that Home has no room for are reached from it, page by page', 
   expect(await screen.findByText('Your credit report is ready')).toBeOnTheScreen();
 });
 
+test('a notice names its bank or its bureaus', async () => {
+  const notices: Notice[] = [
+    { ...aNotice('1', 'link_expired'), institutionName: '케이뱅크', institutionNameEn: 'K bank' },
+    { ...aNotice('2', 'bonus_lapsed'), date: '2027-01-05', bureaus: ['NICE'] },
+  ];
+  await renderScreen('Home', { client: new FakeClient().reply('GET /home', aHome({ notices })) });
+  expect(await screen.findByText(/^K bank: The link has expired/)).toBeOnTheScreen();
+  expect(screen.getByText('NICE · End date: Jan 5, 2027')).toBeOnTheScreen();
+});
+
 test('a reply that arrives while its thread is open is marked read', async () => {
   const client = new FakeClient().reply('GET /inquiries/:id', aThread());
   await renderScreen('Inquiry', { client, params: { id: 'inquiry-1' } });

@@ -25,6 +25,7 @@ interface Kind {
     | 'Inquiry'
     | 'Report'
     | 'Credit'
+    | 'Assets'
     | 'Loans'
     | 'NotMe';
   /** News is done with once it is opened. A reminder stays until it is acted on or dismissed. */
@@ -39,6 +40,7 @@ const KINDS: Record<NoticeKind, Kind> = {
   raise_not_sent: { icon: 'paper-plane', screen: 'Raise' },
   renewal_not_started: { icon: 'repeat', screen: 'Raise' },
   link_failed: { icon: 'unlink', screen: 'LinkConsent' },
+  link_nothing_held: { icon: 'unlink', screen: 'Assets', isNews: true },
   link_expiring: { icon: 'link', screen: 'Link' },
   link_expired: { icon: 'unlink', screen: 'Link' },
   inquiry_answered: { icon: 'chatbubbles', screen: 'Inquiry', isNews: true },
@@ -73,7 +75,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   function open(): void {
     if (screen === 'Raise') navigation.navigate(screen, raiseParamsOf(notice));
     else if (screen === 'LinkConsent') navigation.navigate(screen, { institutions: institutionId });
-    else if (screen === 'Credit') navigation.navigate('Tabs', { screen });
+    else if (screen === 'Credit' || screen === 'Assets') navigation.navigate('Tabs', { screen });
     else if (screen === 'Loans') navigation.navigate(screen);
     else if (screen === 'NotMe') navigation.navigate(screen, { notice: id });
     else navigation.navigate(screen, { id: targetId });
@@ -87,7 +89,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
           icon={icon}
           tone={isNews ? 'primary' : 'warning'}
           title={title}
-          subtitle={details ?? when}
+          subtitle={details ?? (notice.bureaus ? `${notice.bureaus.join(', ')} · ${when}` : when)}
           trailing={false}
           onPress={open}
         />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useOutcomes } from '@/hooks/approvals/useOutcomes';
+import { useMarkRead } from '@/hooks/useMarkRead';
 import { useCreateLinkMutation } from '@/services/api/links';
 import { toFailure, type Failure } from '@/services/http/failure';
 import { useBankSignIn } from './useBankSignIn';
@@ -37,6 +38,9 @@ export function useLinking(): Linking {
   const [createLink] = useCreateLinkMutation();
   const followOutcomes = useOutcomes();
   const signInAtBank = useBankSignIn();
+  const [followedId, setFollowedId] = useState('');
+  const empty = Object.values(outcomes).filter((each) => each?.status === 'nothing_held');
+  useMarkRead(followedId, followedId !== '' && empty.length);
 
   function set(institutionIds: string[], outcome: Outcome): void {
     const changed = Object.fromEntries(institutionIds.map((id) => [id, outcome]));
@@ -58,6 +62,7 @@ export function useLinking(): Linking {
   return {
     outcomes,
     follow(institutionIds, approvalId) {
+      setFollowedId(approvalId);
       set(institutionIds, { status: 'linking' });
       return followOutcomes(
         approvalId,

@@ -171,6 +171,21 @@ it('each bank is linked by itself, and a failed one is named until a retry works
   expect(await noticesOf(member)).toEqual([]);
 });
 
+it('one notice names the institutions at which nothing is held, until it is read', async () => {
+  const { member } = await newCustomer(harness, HOLDINGS);
+  const institutionIds = ['k-bank', 'toss-bank'];
+  for (const id of institutionIds)
+    await new Customer(harness, member, id).bank('PUT /holdings', {});
+  const targetId = await approveUnseen(member, { purpose: 'link', institutionIds, proceed: true });
+  await harness.runJobs();
+  expect(await noticesOf(member)).toMatchObject([
+    { kind: 'link_nothing_held', institutionName: '케이뱅크, 토스뱅크' },
+  ]);
+
+  await member.call('PUT /notices/read', { body: { targetId } });
+  expect(await noticesOf(member)).toEqual([]);
+});
+
 it('a link waits for the turn that a dead worker held, and is then made', async () => {
   const { member } = await newCustomer(harness, HOLDINGS);
   const { context } = harness;

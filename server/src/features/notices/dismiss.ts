@@ -4,7 +4,12 @@ import type { MemberCall } from '../../platform/http/call';
 import { removeNotices } from './service';
 
 /** Reading their subject is all that these ask for. A reminder stays until it is acted on. */
-const NEWS: NoticeKind[] = ['raise_finished', 'inquiry_answered', 'report_published'];
+const NEWS: NoticeKind[] = [
+  'raise_finished',
+  'link_nothing_held',
+  'inquiry_answered',
+  'report_published',
+];
 
 export function dismissNotice(call: MemberCall<{ ok: true }>, id: string): Promise<{ ok: true }> {
   return call.commit(async (tx, member) => {

@@ -21,8 +21,12 @@ export async function addNotice(
   { date, ...notice }: NewNotice,
 ): Promise<void> {
   const createdAt = context.clock.now().toISOString();
-  const about = notice.institutionId ? findInstitution(notice.institutionId) : undefined;
-  const names = about && { institutionName: about.name, institutionNameEn: about.nameEn };
+  const ids = notice.institutionIds ?? (notice.institutionId ? [notice.institutionId] : []);
+  const about = ids.flatMap((id) => findInstitution(id) ?? []);
+  const names = about.length > 0 && {
+    institutionName: about.map(({ name }) => name).join(', '),
+    institutionNameEn: about.map(({ nameEn }) => nameEn).join(', '),
+  };
   await saveNotice(tx, member, { ...notice, ...names, id: newId(), date: date ?? null, createdAt });
   await refreshSummary(context, tx, member, noticesSummary);
 }

@@ -10,7 +10,7 @@ import { type Account, withMember } from '../../../platform/members/member';
 import { isOffered } from '../../../platform/offered';
 import { loadSummaries } from '../../../platform/summaries';
 import { creditFileOf } from '../../credit/service';
-import { addNotice } from '../../notices/service';
+import { addNotice, findNotice } from '../../notices/service';
 import { queueText } from '../../texts/service';
 import { remind } from '../recorded/reminders';
 import { retireBonus } from './bonuses';
@@ -83,16 +83,29 @@ async function renew({ context, tx, member, file, today }: Upkeep): Promise<Stor
   ];
 }
 
+/** A request has one notice, so a second bureau joins the first, under the earlier of their days. */
+async function tellOfBonus(
+  { context, tx, member }: Upkeep,
+  kind: 'bonus_lapsing' | 'bonus_lapsed',
+  bureau: BureauName,
+  { requestId, countedUntil }: HeldBonus,
+): Promise<void> {
+  const found = await findNotice(tx, member, requestId);
+  const unread = found?.kind === kind ? found : undefined;
+  await addNotice(context, tx, member, {
+    kind,
+    targetId: requestId,
+    date: unread?.date && unread.date < countedUntil ? unread.date : countedUntil,
+    bureaus: [...new Set([...(unread?.bureaus ?? []), bureau])],
+  });
+}
+
 async function lapse(upkeep: Upkeep, bureau: BureauName): Promise<void> {
   const { context, tx, member, file, today } = upkeep;
   const lapsed = dueBonuses(upkeep, bureau).filter(([, { countedUntil }]) => countedUntil < today);
-  for (const [item, { requestId, countedUntil }] of lapsed) {
+  for (const [item, bonus] of lapsed) {
     await retireBonus(context, tx, member, file, { bureau, item }, 'lapsed');
-    await addNotice(context, tx, member, {
-      kind: 'bonus_lapsed',
-      targetId: requestId,
-      date: countedUntil,
-    });
+    await tellOfBonus(upkeep, 'bonus_lapsed', bureau, bonus);
   }
   if (lapsed.length > 0) await oweSnapshot(context, tx, member, file, bureau, { cause: 'lapse' });
 }
@@ -106,11 +119,7 @@ async function warn(upkeep: Upkeep, bureau: BureauName, open: StoredRequest[]): 
     const hasFailed = lastTry !== undefined && seoulDay(lastTry) >= bonus.renewableFrom;
     if (bonus.isNoticed || (renewing.includes(item) && !hasFailed)) continue;
     bonus.isNoticed = true;
-    await addNotice(context, tx, member, {
-      kind: 'bonus_lapsing',
-      targetId: bonus.requestId,
-      date: bonus.countedUntil,
-    });
+    await tellOfBonus(upkeep, 'bonus_lapsing', bureau, bonus);
     await queueText(context, tx, member, 'bonus_lapsing');
   }
 }

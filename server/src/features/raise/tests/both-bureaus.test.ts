@@ -93,7 +93,17 @@ it("the main bureau's outage hides nothing of the other's, and each bonus keeps 
     [15, 0],
     [775, 800],
   ]);
-  expect(await noticeKinds()).toContain('bonus_lapsed');
+  expect((await member.call('GET /notices')).items).toContainEqual(
+    expect.objectContaining({ kind: 'bonus_lapsed', bureaus: ['NICE'] }),
+  );
+});
+
+it('bonuses that lapse together give one notice, which names both bureaus', async () => {
+  await raise(harness, member);
+  await moveTo(harness, RENEWABLE_FROM);
+  expect((await member.call('GET /notices')).items).toMatchObject([
+    { kind: 'bonus_lapsing', date: COUNTED_UNTIL, bureaus: ['KCB', 'NICE'] },
+  ]);
 });
 
 it('an approval that names one bureau sends nothing to the other', async () => {
