@@ -47,6 +47,7 @@ test('deleting asks first, and then leaves nobody signed in', async () => {
   await press('Erase everything');
   expect(store.getState().session.user).toBeNull();
   expect(currentRoute()?.name).toBe('Welcome');
+  expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
 });
 
 test('a deletion that fails says so and signs nobody out', async () => {
