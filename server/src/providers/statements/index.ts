@@ -7,8 +7,12 @@ import { offLoop } from '../../platform/threads/pool';
 import type { PagedStatement, StatementTask } from './statement.thread';
 import type { Statement, StatementFile } from './types';
 
+/** By the wall clock and with the thread's start, so it leaves room for a busy machine. */
+const TIME_LIMIT_MS = 30_000;
+
 const readOffLoop = offLoop<StatementTask, PagedStatement>(
   new URL('statement.thread.ts', import.meta.url),
+  TIME_LIMIT_MS,
 );
 
 /** Reads a member's file off the event loop, or refuses it with the cause. */
