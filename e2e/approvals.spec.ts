@@ -32,10 +32,10 @@ test('a member opts in, and then signs in with their certificate file', async ({
   await expect(page.getByText('Allow file access?')).toBeVisible();
   await expectAccessible(page);
   await choose(page, 'Allow and choose a file', 'signCert.der', certificate);
-  await expect(page.getByText(/choose Export/)).toBeVisible();
-  await screenshot(page, 'certificate-export-steps');
+  await expect(page.getByText(/are both needed/)).toBeVisible();
+  await screenshot(page, 'certificate-half');
 
-  await choose(page, /Choose another file/, 'old.pfx', expired);
+  await choose(page, /Now choose signPri.key/, 'old.pfx', expired);
   await signIn(expired.password);
   await expect(page.getByText(/This certificate has expired/)).toBeVisible();
 

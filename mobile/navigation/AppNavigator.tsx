@@ -29,6 +29,8 @@ const AUDIENCES: Record<Stage, Audience[]> = {
 
 const linking: LinkingOptions<StackParams> = {
   prefixes: ['creditscorefinance://'],
+  // A certificate app hands back by this address, and the screen that waits for it must stay.
+  filter: (url) => !url.includes('://approval/return'),
   config: {
     screens: {
       Tabs: { path: '', screens: tabPaths },

@@ -18,6 +18,7 @@ export function anApproval(changes: Partial<Approval> = {}): Approval {
     expiresAt: '2027-01-06T03:05:00.000Z',
     secondsLeft: 300,
     appUrl: null,
+    appLinks: null,
     outcomes: [],
     ...changes,
   };

@@ -49,18 +49,23 @@ export const approvalsErrors = {
   },
   certificate_wrong_kind: {
     status: 400,
-    ko: '인증서 파일이 아니에요. .pfx나 .p12 파일을 선택해 주세요.',
-    en: 'That is not a certificate file. Choose a .pfx or .p12 file.',
+    ko: '인증서 파일이 아니에요. signCert.der와 signPri.key, 또는 .pfx나 .p12 파일을 선택해 주세요.',
+    en: 'That is not a certificate file. Choose signCert.der with signPri.key, or a .pfx or .p12 file.',
   },
   certificate_needs_export: {
     status: 400,
-    ko: 'signCert.der와 signPri.key는 인증서의 반쪽이라 그대로 쓸 수 없어요.\n1. PC에서 인증서를 발급한 은행의 인증센터를 열어요.\n2. 인증서 관리에서 내보내기를 선택해요.\n3. 저장한 .pfx 파일을 휴대폰으로 옮겨 선택해요.',
-    en: "signCert.der and signPri.key are each half of a certificate.\n1. On a PC, open the issuing bank's certificate centre.\n2. Under certificate management, choose Export.\n3. Move the saved .pfx file to this phone and choose it.",
+    ko: 'signCert.der와 signPri.key가 둘 다 있어야 해요. NPKI 폴더 안에 함께 들어 있어요.',
+    en: 'signCert.der and signPri.key are both needed. They lie side by side in the NPKI folder.',
+  },
+  certificate_key_mismatch: {
+    status: 400,
+    ko: '서로 짝이 아닌 파일이에요. 같은 폴더의 signCert.der와 signPri.key를 선택해 주세요.',
+    en: 'These two files do not belong together. Choose signCert.der and signPri.key from the same folder.',
   },
   certificate_damaged: {
     status: 400,
-    ko: '인증서 파일이 손상됐거나 개인 키가 없어요. .pfx 파일을 다시 내보내 주세요.',
-    en: 'The certificate file is damaged or has no private key. Export the .pfx file again.',
+    ko: '인증서 파일이 손상됐거나 개인 키가 없어요. 파일을 다시 복사하거나 내보내 주세요.',
+    en: 'The certificate file is damaged or has no private key. Copy or export it again.',
   },
   certificate_unsupported: {
     status: 400,

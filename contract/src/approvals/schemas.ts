@@ -3,7 +3,7 @@ import { session } from '../auth/schemas';
 import { institutionId, linkTerms } from '../links/terms';
 import { raiseItems } from '../raise/schemas';
 import { id, instant } from '../route';
-import { APPROVAL_METHODS, MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES } from './limits';
+import { APPROVAL_METHODS, MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES, MAX_KEY_FILE_BYTES } from './limits';
 
 /** True has the server spend the approval once it is given, and report a failure by a notice. */
 const proceed = z.boolean().optional();
@@ -45,6 +45,10 @@ export const approvalOutcome = z.object({
 });
 export type ApprovalOutcome = z.output<typeof approvalOutcome>;
 
+/** Each opens the certificate app on that kind of phone. */
+export const appLinks = z.object({ ios: z.string().nullable(), android: z.string().nullable() });
+export type AppLinks = z.output<typeof appLinks>;
+
 export const approval = z.object({
   id,
   status: approvalStatus,
@@ -54,19 +58,22 @@ export const approval = z.object({
   expiresAt: instant,
   /** Until `expiresAt`, so that a countdown need not trust the phone's clock. */
   secondsLeft: z.int(),
-  /** Opens the certificate app at this request, where the authority gives such a link. */
+  /** While pending, the authority's web page for this request, where it gives one. */
   appUrl: z.string().nullable(),
+  appLinks: appLinks.nullable().default(null),
   /** Empty without `proceed`, and until the member approves. */
   outcomes: z.array(approvalOutcome).default([]),
 });
 export type Approval = z.output<typeof approval>;
 
 export const certificateUpload = z.object({
-  /** The `.pfx` or `.p12` file, in base64. */
+  /** The `.pfx`, the `.p12` or `signCert.der`, in base64. */
   file: z
     .string()
     .min(1, 'certificate_missing')
     .max(Math.ceil(MAX_CERTIFICATE_BYTES / 3) * 4, 'certificate_too_large'),
+  /** `signPri.key` in base64, when `file` is `signCert.der`. */
+  keyFile: z.string().max(Math.ceil(MAX_KEY_FILE_BYTES / 3) * 4, 'certificate_too_large').optional(),
   password: z.string().min(1, 'certificate_password_empty').max(256),
 });
 export type CertificateUpload = z.output<typeof certificateUpload>;

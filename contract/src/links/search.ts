@@ -1,5 +1,6 @@
 import { convertQwertyToHangul, disassemble, getChoseong } from 'es-hangul';
 import { fold } from '../input/fold';
+import { OTHER_NAMES } from '../institutions/other-names';
 import type { Institution, InstitutionKind } from '../institutions/schemas';
 
 const KIND_ORDER: readonly InstitutionKind[] = ['bank', 'savings_bank', 'card', 'lender'];
@@ -10,9 +11,8 @@ const NICKNAMES: Partial<Record<string, readonly string[]>> = {
   'k-bank': ['케뱅', 'K뱅크'],
   'toss-bank': ['토뱅', '토스은행'],
   'industrial-bank-of-korea': ['IBK'],
-  'im-bank': ['대구은행', '아이엠뱅크'],
+  'im-bank': ['아이엠뱅크'],
   'korea-development-bank': ['KDB'],
-  'mg-community-credit-cooperatives': ['MG새마을금고'],
   'citibank-korea': ['시티은행'],
   'bc-card': ['비씨카드'],
 };
@@ -33,7 +33,8 @@ function rankName(name: string, query: string): number {
 }
 
 function rank(institution: Institution, query: string): number {
-  const names = [institution.name, institution.nameEn ?? '', ...(NICKNAMES[institution.id] ?? [])];
+  const { id, name: official, nameEn = '' } = institution;
+  const names = [official, nameEn, ...(NICKNAMES[id] ?? []), ...(OTHER_NAMES[id] ?? [])];
   return Math.min(...names.map((name) => rankName(fold(name), query)));
 }
 

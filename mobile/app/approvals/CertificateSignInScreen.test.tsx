@@ -4,7 +4,7 @@ import { aUser } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 
 jest.mock('@/services/device/certificate-picker', () => ({
-  pickCertificate: async () => ({ name: 'mine.pfx', base64: 'MIIK' }),
+  pickCertificateFiles: async () => [{ name: 'mine.pfx', part: 'archive', base64: 'MIIK' }],
 }));
 
 async function signInWith(client: FakeClient) {

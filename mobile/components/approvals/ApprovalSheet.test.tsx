@@ -64,6 +64,16 @@ describe('in the certificate app', () => {
     expect(client.requests('GET /approvals/:id')).toHaveLength(polls);
   });
 
+  test("the authority's link opens its app, or else its web page", async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no app')).mockResolvedValue(true);
+    const { client } = await open();
+    const appLinks = { ios: 'cert://ios', android: 'cert://android' };
+    client.reply('POST /approvals', anApproval({ appLinks, appUrl: 'https://ca.example/1' }));
+    await press('Approve in certificate app');
+    await press('Open certificate app');
+    expect(openURL.mock.calls).toEqual([[expect.stringMatching(/^cert:/)], ['https://ca.example/1']]);
+  });
+
   test.each([
     ['declined', 'The request was declined'],
     ['expired', 'The request has expired'],
@@ -171,8 +181,8 @@ describe('with a certificate file', () => {
   });
 
   test.each([
-    ['signCert.der', 1500, /choose Export/],
-    ['signPri.key', 1300, /choose Export/],
+    ['signCert.der', 1500, /are both needed/],
+    ['signPri.key', 1300, /are both needed/],
     ['holiday.mp4', 90_000_000, /too large for a certificate/],
   ])('%s is explained before any password, and never sent', async (name, size, advice) => {
     const { client } = await open({ storage: 'granted' });
@@ -184,6 +194,21 @@ describe('with a certificate file', () => {
     await press('Sign and continue');
     expect(screen.getByText(advice)).toBeOnTheScreen();
     expect(client.requests('POST /auth/cert')).toEqual([]);
+  });
+
+  test('signCert.der and signPri.key may be picked one after the other', async () => {
+    const { client } = await open({ storage: 'granted' });
+    client.reply('POST /auth/cert', anApproval({ status: 'approved', method: 'file' }));
+    await press('Use a certificate file');
+    willPick('signPri.key');
+    await press(/Choose certificate file/);
+    willPick('signCert.der');
+    await press(/Now choose signCert.der/);
+    expect(screen.getByText('signCert.der, signPri.key')).toBeOnTheScreen();
+    fireEvent.changeText(screen.getByLabelText('Certificate password'), 'right');
+    await press('Sign and continue');
+    await screen.findByText('Approved');
+    expect(client.requests('POST /auth/cert')[0]?.body).toMatchObject({ file: 'MIIK', keyFile: 'MIIK' });
   });
 
   test('denying file access hides it, and leaves the certificate app', async () => {

@@ -92,7 +92,7 @@ function OpenSheet(props: ApprovalSheetProps): ReactElement {
         body: <Waiting approval={inApp} />,
         footer: (
           <>
-            <OpenAppButton appUrl={inApp.asked?.appUrl} />
+            <OpenAppButton approval={inApp} />
             {anotherWay}
           </>
         ),

@@ -26,9 +26,11 @@ export function CertificateFields({ certificate }: CertificateProps): ReactEleme
   const language = useLanguage();
   const theme = useTheme();
   const openDemoPhone = useDemoPhone();
-  const { form, chosen, pick, submit } = certificate;
+  const { form, chosen, lacking, problem, pick, submit } = certificate;
   const { errors } = useFormState({ control: form.control });
-  const fileError = chosen?.problem ?? errors.file?.message;
+  const fileError = lacking ? undefined : (problem ?? errors.file?.message);
+  const names = chosen.map(({ name }) => name).join(', ');
+  const nextStep = lacking ? text.chooseHalf[lacking] : text.chooseAnother;
   const demoLink = openDemoPhone && (
     <Button
       variant="text"
@@ -54,11 +56,17 @@ export function CertificateFields({ certificate }: CertificateProps): ReactEleme
           onPress={pick}
         >
           <RowContent
-            icon={chosen ? 'document-lock' : 'add'}
-            title={chosen?.name ?? text.chooseFile}
-            subtitle={chosen ? text.chooseAnother : text.fileKinds}
+            icon={names && !lacking ? 'document-lock' : 'add'}
+            title={names || text.chooseFile}
+            subtitle={names ? nextStep : text.fileKinds}
           />
         </Touchable>
+        {lacking && (
+          <Banner
+            tone={errors.file ? 'danger' : 'secondary'}
+            message={wordError('certificate_needs_export', language)}
+          />
+        )}
         {fileError !== undefined && (
           <Banner
             tone="danger"

@@ -6,6 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Inline, Stack } from '@/components/base/Layout';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/base/Toast';
 import type { AppApproval } from '@/hooks/approvals/useAppApproval';
 import { useDemoPhone } from '@/hooks/useDemoPhone';
 import { useText } from '@/hooks/useText';
@@ -50,14 +51,17 @@ export function Waiting({ approval }: { approval: AppApproval }): ReactElement {
 }
 
 /** Nothing where the authority gives no link: its app then notifies the member itself. */
-export function OpenAppButton({ appUrl }: { appUrl?: string | null }): ReactElement | null {
+export function OpenAppButton({ approval }: { approval: AppApproval }): ReactElement | null {
   const text = useText(approvalText);
   const openDemoPhone = useDemoPhone();
-  if (appUrl) {
-    return (
-      <Button icon="open-outline" label={text.openApp} onPress={() => Linking.openURL(appUrl)} />
-    );
+  if (openDemoPhone) {
+    return <Button icon="open-outline" label={text.openDemoPhone} onPress={openDemoPhone} />;
   }
-  if (!openDemoPhone) return null;
-  return <Button icon="open-outline" label={text.openDemoPhone} onPress={openDemoPhone} />;
+  const [first, second] = approval.asked?.addresses ?? [];
+  if (!first) return null;
+  const open = (): Promise<unknown> =>
+    Linking.openURL(first)
+      .catch(() => Linking.openURL(second ?? first))
+      .catch(() => showToast(text.appDidNotOpen, 'neutral'));
+  return <Button icon="open-outline" label={text.openApp} onPress={open} />;
 }

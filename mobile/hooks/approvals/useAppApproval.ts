@@ -1,6 +1,7 @@
-import type { ApprovalRequestInput, ApprovalStatus } from '@csf/contract/approvals/schemas';
+import type { Approval, ApprovalRequestInput, ApprovalStatus } from '@csf/contract/approvals/schemas';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import {
   useApprovalQuery,
   useAskApprovalMutation,
@@ -13,7 +14,8 @@ const POLL_MS = 1000;
 
 interface Asked {
   id: string;
-  appUrl: string | null;
+  /** What opens the certificate app on this device, best first. */
+  addresses: string[];
   endsAt: number;
 }
 
@@ -29,6 +31,12 @@ export interface AppApproval {
   isOutOfTouch: boolean;
   ask: () => Promise<void>;
   cancel: () => void;
+}
+
+function addressesOf({ appLinks, appUrl }: Approval): string[] {
+  const { OS } = Platform;
+  const ofApp = OS === 'ios' || OS === 'android' ? appLinks?.[OS] : null;
+  return [ofApp, appUrl].flatMap((address) => address ?? []);
 }
 
 /** Sends a request to the member's certificate app, and watches for the answer. */
@@ -58,7 +66,7 @@ export function useAppApproval(request: ApprovalRequestInput): AppApproval {
     async ask() {
       const { data } = await send({ body: request });
       if (!data) return;
-      setAsked({ id: data.id, appUrl: data.appUrl, endsAt: serverNow() + data.secondsLeft * 1000 });
+      setAsked({ id: data.id, addresses: addressesOf(data), endsAt: serverNow() + data.secondsLeft * 1000 });
     },
     cancel() {
       if (asked && known === 'pending') void withdraw({ params: { id: asked.id } });

@@ -1,39 +1,62 @@
 import { certificateUpload, type CertificateUpload } from '@csf/contract/approvals/schemas';
+import type { ErrorCode } from '@csf/contract/errors';
 import { useState } from 'react';
 import { approvalText } from '@/components/approvals/words';
-import { pickCertificate } from '@/services/device/certificate-picker';
+import { pickCertificateFiles, type PickedFile } from '@/services/device/certificate-picker';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 
 export interface CertificateForm {
   form: SchemaForm<CertificateUpload, CertificateUpload>;
-  /** The file, and why it cannot be used where that shows without a password. */
-  chosen: { name: string; problem?: string } | undefined;
+  chosen: PickedFile[];
+  /** The half of a pair that is still to be chosen. */
+  lacking: 'certificate' | 'key' | undefined;
+  /** Why the files cannot be used, where that shows without a password. */
+  problem: ErrorCode | undefined;
   pick: () => Promise<void>;
   submit: () => Promise<void>;
 }
 
-/** The file and its password live in this form alone, and go when it does. */
+function lackingOf([only, other]: PickedFile[]): CertificateForm['lacking'] {
+  if (!only?.base64 || other || only.part === 'archive') return undefined;
+  return only.part === 'key' ? 'certificate' : 'key';
+}
+
+/** A pair may be picked at once or one after the other. Else the new pick replaces the old. */
+function combine(held: PickedFile[], picked: PickedFile[]): PickedFile[] {
+  const first = (files: PickedFile[], part: PickedFile['part']): PickedFile[] =>
+    files.filter((file) => file.part === part).slice(0, 1);
+  const isArchive = picked.every(({ part }) => part === 'archive');
+  if (isArchive) return picked.slice(0, 1);
+  const files = lackingOf(held) ? [...picked, ...held] : picked;
+  return [...first(files, 'certificate'), ...first(files, 'key')];
+}
+
+/** The files and their password live in this form alone, and go when it does. */
 export function useCertificateForm(
   send: (upload: CertificateUpload) => Promise<unknown>,
 ): CertificateForm {
   const text = useText(approvalText);
-  const [chosen, setChosen] = useState<CertificateForm['chosen']>();
+  const [chosen, setChosen] = useState<PickedFile[]>([]);
   const fieldOfError = { certificate_sign_in_off: 'file' } as const;
   const form = useSchemaForm(certificateUpload, { file: '', password: '' }, { fieldOfError });
 
   async function pick(): Promise<void> {
     try {
-      const picked = await pickCertificate();
-      if (!picked) return;
-      setChosen({ name: picked.name, problem: 'problem' in picked ? picked.problem : undefined });
-      form.setValue('file', 'base64' in picked ? picked.base64 : '');
+      const picked = await pickCertificateFiles();
+      if (picked.length === 0) return;
+      const files = combine(chosen, picked);
+      const isReady = !lackingOf(files) && files.every(({ base64 }) => base64 !== null);
+      setChosen(files);
+      form.setValue('file', (isReady && files[0]?.base64) || '');
+      form.setValue('keyFile', files[1]?.base64 ?? undefined);
       form.clearErrors();
-      if ('base64' in picked) form.setFocus('password');
+      if (isReady) form.setFocus('password');
     } catch {
       form.setError('file', { message: text.unreadable });
     }
   }
 
-  return { form, chosen, pick, submit: form.submit(send) };
+  const problem = chosen.some(({ base64 }) => base64 === null) ? 'certificate_too_large' : undefined;
+  return { form, chosen, lacking: lackingOf(chosen), problem, pick, submit: form.submit(send) };
 }

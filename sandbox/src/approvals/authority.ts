@@ -31,7 +31,7 @@ export function issueCertificate(world: World, issue: Issue): forge.pki.Certific
   certificate.publicKey = publicKeyOf(issue.key);
   certificate.validity.notBefore = new Date(now + (Math.min(0, issue.daysLeft) - 30) * DAY_MS);
   certificate.validity.notAfter = new Date(now + issue.daysLeft * DAY_MS);
-  certificate.setIssuer([{ shortName: 'CN', value: 'Sandbox Test CA' }]);
+  certificate.setIssuer([{ shortName: 'CN', value: '샌드박스 시험 인증기관' }]);
   certificate.setSubject([{ shortName: 'CN', value: `${issue.holder.name}()0000000000` }]);
   certificate.setExtensions([{ name: 'keyUsage', digitalSignature: true, nonRepudiation: true }]);
   certificate.sign(keyOf(world, 'authority'), forge.md.sha256.create());

@@ -1,4 +1,4 @@
-import { createHash, verify, X509Certificate } from 'node:crypto';
+import { hash, verify, X509Certificate } from 'node:crypto';
 import forge from 'node-forge';
 import type { World } from '../core/world';
 import type { Person } from '../people/person';
@@ -22,16 +22,36 @@ function bytesOf(node: forge.asn1.Asn1): Buffer {
   return Buffer.from(bytes, 'binary');
 }
 
-/** Reads SignedData (RFC 5652) with its content, one certificate and no signed attributes. */
-function openSigned(signed: string): { content: string; certificate: X509Certificate } | undefined {
+const MESSAGE_DIGEST = forge.asn1.oidToDer('1.2.840.113549.1.9.4').getBytes();
+
+function childrenOf({ value }: forge.asn1.Asn1): forge.asn1.Asn1[] {
+  return typeof value === 'string' ? [] : value;
+}
+
+/** The content itself, or signed attributes that hold its digest. */
+function signedBytes(signer: forge.asn1.Asn1, content: Buffer): Buffer | undefined {
+  const attributes = descend(signer, 3);
+  const { Class, Type } = forge.asn1;
+  if (attributes.tagClass !== Class.CONTEXT_SPECIFIC) return content;
+  const digest = childrenOf(attributes).find((each) => descend(each, 0).value === MESSAGE_DIGEST);
+  const holds = digest && bytesOf(descend(digest, 1, 0)).equals(hash('sha256', content, 'buffer'));
+  return holds ? bytesOf({ ...attributes, tagClass: Class.UNIVERSAL, type: Type.SET }) : undefined;
+}
+
+/** Reads SignedData (RFC 5652) with its content and one certificate, which its signer must name. */
+function openSigned(signed: string): { content: Buffer; certificate: X509Certificate } | undefined {
   try {
     const root = forge.asn1.fromDer(Buffer.from(signed, 'base64url').toString('binary'));
     const signedData = descend(root, 1, 0);
     const content = bytesOf(descend(signedData, 2, 1, 0));
-    const certificate = new X509Certificate(bytesOf(descend(signedData, 3, 0)));
-    const signature = bytesOf(descend(signedData, -1, 0, -1));
-    const holds = verify('sha256', content, certificate.publicKey, signature);
-    return holds ? { content: content.toString(), certificate } : undefined;
+    const [carried, signer] = [descend(signedData, 3, 0), descend(signedData, -1, 0)];
+    const certificate = new X509Certificate(bytesOf(carried));
+    const covered = signedBytes(signer, content);
+    const holds =
+      bytesOf(descend(signer, 1, 0)).equals(bytesOf(descend(carried, 0, 3))) &&
+      covered &&
+      verify('sha256', covered, certificate.publicKey, bytesOf(descend(signer, -1)));
+    return holds ? { content, certificate } : undefined;
   } catch {
     return undefined;
   }
@@ -41,7 +61,20 @@ export function checkSignature(world: World, signed: string): SignatureCheck {
   const opened = openSigned(signed);
   if (!opened) return { valid: false, reason: 'bad_signature' };
   const check = checkCertificate(world, opened.certificate);
-  return check.valid ? { ...check, content: opened.content } : check;
+  return check.valid ? { ...check, content: opened.content.toString() } : check;
+}
+
+/** The nonce in a signed UCPID request, if the certificate that signed `consent` signed it too. */
+export function ucpidNonceOf(request: string, consent: string): Buffer | undefined {
+  const [asking, consenting] = [openSigned(request), openSigned(consent)];
+  if (!asking || asking.certificate.fingerprint256 !== consenting?.certificate.fingerprint256) {
+    return undefined;
+  }
+  try {
+    return bytesOf(descend(forge.asn1.fromDer(asking.content.toString('binary')), 1));
+  } catch {
+    return undefined;
+  }
 }
 
 /**
@@ -57,6 +90,5 @@ export function verifySignedConsent(
   const person = check.valid ? world.people.byCi(check.ci) : undefined;
   if (!check.valid || !person) return undefined;
   if (document === undefined) return { person, document: check.content };
-  const hash = createHash('sha256').update(document).digest('hex');
-  return check.content === document || check.content === hash ? { person, document } : undefined;
+  return [document, hash('sha256', document)].includes(check.content) ? { person, document } : undefined;
 }

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import { INSTITUTIONS } from '@csf/contract/institutions/directory';
+import { portalListedId } from '@csf/contract/institutions/portal-listed';
+import { LEGAL_NAMES } from './legal-names';
 
 export const INDUSTRIES = ['bank', 'card', 'capital'] as const;
 export type Industry = (typeof INDUSTRIES)[number];
@@ -11,6 +13,8 @@ export interface Quirks {
   /** Most rows in one page, whatever the limit asked for. */
   pageSize: number;
   authorizeStyle: 'web' | 'app' | 'none';
+  /** Refuses to return a member to an app's scheme: the callback must be on a server. */
+  serverCallbackOnly: boolean;
   honoursSearchTimestamp: boolean;
   /** Transactions carry a day without a time, and no number. */
   datesOnly: boolean;
@@ -38,6 +42,7 @@ export interface Organisation {
 const ORDINARY: Quirks = {
   pageSize: 500,
   authorizeStyle: 'web',
+  serverCallbackOnly: false,
   honoursSearchTimestamp: true,
   datesOnly: false,
   changes: 'beside',
@@ -55,12 +60,23 @@ const PARTICULARS: Record<string, Partial<Quirks>> = {
   'woori-bank': { emptyFirstPage: true },
   'hana-bank': { overdrawnBalance: 'zero' },
   'nh-nonghyup-bank': { narrowWindows: true },
+  'busan-bank': { serverCallbackOnly: true },
   'hyundai-card': { changes: 'replace' },
 };
 
 const SECTOR_LETTER: Record<Industry, string> = { bank: 'B', card: 'C', capital: 'L' };
 
 export const RELAY_ORG_CODE = 'ZR00000000';
+const RELAYED_BANK_IDS = ['busan-bank', 'kyongnam-bank', 'kwangju-bank', 'jeonbuk-bank', 'jeju-bank'];
+
+const NEWCOMER_NAME = '가상새봄저축은행';
+/** A fictional savings bank that the portal lists and the app's own directory lacks. */
+export const NEWCOMER: Institution = {
+  id: portalListedId('bank', NEWCOMER_NAME),
+  name: NEWCOMER_NAME,
+  kind: 'savings_bank',
+  internetOnly: false,
+};
 
 /** Plainly fake: `Z`, the sector, four characters hashed from the id, and branch `0000`. */
 export function orgCodeOf(institutionId: string, industry: Industry): string {
@@ -77,19 +93,19 @@ function industriesOf({ kind, sector, internetOnly }: Institution): Industry[] {
 }
 
 function organisationOf(institution: Institution, industry: Industry): Organisation {
-  const viaRelay = institution.kind === 'savings_bank' || institution.kind === 'lender';
-  const relayQuirks: Partial<Quirks> = viaRelay ? { pageSize: 20, authorizeStyle: 'none' } : {};
+  const isSmall = institution.kind === 'savings_bank' || institution.kind === 'lender';
+  const relayQuirks: Partial<Quirks> = isSmall ? { pageSize: 20, authorizeStyle: 'none' } : {};
   return {
     code: orgCodeOf(institution.id, industry),
     institutionId: institution.id,
-    name: institution.name,
+    name: LEGAL_NAMES[institution.id] ?? institution.name,
     industry,
-    viaRelay,
+    viaRelay: isSmall || RELAYED_BANK_IDS.includes(institution.id),
     quirks: { ...ORDINARY, ...relayQuirks, ...PARTICULARS[institution.id] },
   };
 }
 
-export const ORGANISATIONS: readonly Organisation[] = INSTITUTIONS.flatMap((institution) =>
+export const ORGANISATIONS: readonly Organisation[] = [...INSTITUTIONS, NEWCOMER].flatMap((institution) =>
   industriesOf(institution).map((industry) => organisationOf(institution, industry)),
 );
 

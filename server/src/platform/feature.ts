@@ -33,6 +33,12 @@ export type WithContext = (
 /** The hooks run inside the transaction that causes them, with the member locked. */
 export interface Feature {
   routes?: { [Key in RouteKey]?: Handler<Key> };
+  /** Pages to which a provider sends a member's browser. Each redirects to the address that it returns. */
+  callbacks?: {
+    path: string;
+    provider: ProviderName;
+    handOn(context: Context, query: unknown): string;
+  }[];
   /** Routes whose `call.summaries()` arrive with the session, in the same round trip. */
   preloadSummaries?: RouteKey[];
   summaries?: SummaryPart<unknown>[];

@@ -3,6 +3,9 @@ import type { TestMember, TestSystem } from '../client';
 
 export interface TestCertificate {
   file: string;
+  /** The same certificate as two files. */
+  signCert: string;
+  signPri: string;
   password: string;
   serialNumber: string;
 }

@@ -80,6 +80,9 @@ function authorize(network: Network, request: FastifyRequest, reply: FastifyRepl
   if (!isRegisteredCallback(visit.redirectUri)) return refuseHere('invalid_redirection');
 
   const organisation = addressedOrganisation(query);
+  if (organisation.quirks.serverCallbackOnly && !/^https?:/.test(visit.redirectUri)) {
+    return refuseHere('invalid_redirection');
+  }
   const given = parameters.safeParse({ ...query, ci: request.headers['x-user-ci'] });
   if (!given.success) return refuseByCallback('invalid_request', firstProblem(given.error));
   if (!network.transactionIds.accept(request)) {

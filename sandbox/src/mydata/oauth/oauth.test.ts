@@ -30,15 +30,17 @@ const refresh = (rotate, token = kakao.tokens.refresh_token) =>
 const consentsCode = async () => (await kakao.call('GET /consents')).rsp_code;
 
 describe('the portal', () => {
-  test("lists a bank's card business under a code of its own", async () => {
-    const { access_token } = await kakao.form('/v2/mgmts/oauth/2.0/token', {
+  test("lists a bank's card business under a code of its own, and no address for a relayed one", async () => {
+    const { access_token } = await kakao.form('/mgmts/oauth/2.0/token', {
       grant_type: 'client_credentials',
       scope: 'manage',
     });
     const reply = await fetch(`${sandbox.url}/mydata/v2/mgmts/orgs?search_timestamp=0`, {
       headers: { authorization: `Bearer ${access_token}`, 'x-api-tran-id': transactionId() },
     });
-    const rows = (await reply.json()).org_list.filter((row) => row.org_name === '카카오뱅크');
+    const listed = (await reply.json()).org_list;
+    expect(listed.filter((row) => row.org_type === '02' && row.domain)).toEqual([]);
+    const rows = listed.filter((row) => row.org_name === '주식회사 카카오뱅크');
     expect(rows.map((row) => [row.industry, row.org_code.slice(0, 2), row.domain])).toEqual([
       ['bank', 'ZB', `${sandbox.url}/mydata`],
       ['card', 'ZC', `${sandbox.url}/mydata`],
@@ -48,6 +50,12 @@ describe('the portal', () => {
   test('gives no two organisations one code', () => {
     expect(new Set(ORGANISATIONS.map(({ code }) => code)).size).toBe(ORGANISATIONS.length);
   });
+});
+
+test('a signature is refused under another tx_id than its authority was given', async () => {
+  const tx_id = `MD_ZM00000000_${kakao.orgCode}_0000000000_ZA00000000_20270310120000_000000000002`;
+  await kakao.consent({}, { tx_id });
+  expect(kakao.tokens).toEqual({ error: 'invalid_request', error_description: 'tx_id' });
 });
 
 describe("the bank's sign-in page", () => {

@@ -44,7 +44,7 @@ const signedDocument = z.object({
     .optional(),
 });
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

@@ -1,15 +1,14 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { verifySignedConsent } from '../../approvals/verify';
 import { misbehaveAtOAuth } from '../control/misbehaviour';
 import type { Network } from '../network';
-import { OPERATOR } from '../operator';
 import type { Organisation } from '../organisations';
 import { grants, signIns, type Grant } from '../tables';
 import { OAuthRefusal } from '../wire/refusal';
 import { booleanField, encode, SUCCESS, type Fields } from '../wire/scalars';
 import { addressedOrganisation, authenticateClient, readOAuth } from './client';
 import { accessFields, dropGrant, findGrant, openGrant, refreshFields, renewGrant } from './grants';
+import { readSignedRequest } from './signed-consent';
 import { readSignedTerms } from './terms';
 
 interface TokenCall {
@@ -19,33 +18,6 @@ interface TokenCall {
 }
 
 const byCode = z.object({ code: z.string().max(128), redirect_uri: z.string().max(100) });
-
-const bySignature = z
-  .object({
-    tx_id: z.string().regex(/^MD(_[A-Z0-9]{10}){4}_\d{14}_\d{12}$/),
-    ca_code: z.string().length(10),
-    username: z.string().max(100),
-    password: z.string().min(1),
-    password_len: z.string(),
-    request_type: z.literal('1'),
-  })
-  .and(
-    z.discriminatedUnion('auth_type', [
-      z.object({
-        auth_type: z.literal('0'),
-        consent_type: z.literal('0'),
-        signed_person_info_req: z.string().min(1),
-        consent_nonce: z.string().min(1),
-      }),
-      z.object({
-        auth_type: z.literal('1'),
-        consent_type: z.literal('1'),
-        consent: z.string().min(1),
-        consent_len: z.string().regex(/^\d+$/),
-        cert_tx_id: z.string().min(1),
-      }),
-    ]),
-  );
 
 const byRefreshToken = z.object({ refresh_token: z.string().max(1500) });
 const rotation = z.object({ is_refresh_token_reissue: booleanField });
@@ -78,23 +50,12 @@ async function issueForCode({ network, organisation, request }: TokenCall): Prom
 }
 
 async function issueForSignature({ network, organisation, request }: TokenCall): Promise<Fields> {
-  const form = readOAuth(bySignature, request.body);
-  if (!form.tx_id.startsWith(`MD_${OPERATOR.orgCode}_${organisation.code}_`)) {
-    throw new OAuthRefusal('invalid_request', 'tx_id');
-  }
-  if (form.password_len !== String(form.password.length)) {
-    throw new OAuthRefusal('invalid_request', 'password_len');
-  }
-  const document = form.auth_type === '1' ? form.consent : undefined;
-  const signed = verifySignedConsent(network.world, form.password, document);
-  if (!signed) throw new OAuthRefusal('invalid_grant', 'the signature does not verify');
-  if (signed.person.ci !== form.username) {
-    throw new OAuthRefusal('unauthorized_user', 'the consent was signed by someone else');
-  }
-  const terms = readSignedTerms(signed.document, organisation, network.today());
-  await misbehaveAtOAuth(network, request, organisation, form.username);
-  const grant = openGrant(network, organisation, form.username, terms);
-  return { tx_id: form.tx_id, ...issuedFields(grant, network.now()) };
+  if (request.url.includes('/v2/')) throw new OAuthRefusal('unsupported_grant_type', 'grant_type');
+  const { txId, ci, document } = readSignedRequest(network.world, organisation, request.body);
+  const terms = readSignedTerms(document, organisation, network.today());
+  await misbehaveAtOAuth(network, request, organisation, ci);
+  const grant = openGrant(network, organisation, ci, terms);
+  return { tx_id: txId, ...issuedFields(grant, network.now()) };
 }
 
 async function refresh({ network, organisation, request }: TokenCall): Promise<Fields> {

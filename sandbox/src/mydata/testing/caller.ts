@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { addMonths } from '@csf/contract/time/seoul';
-import { signForTest } from '../../approvals/signing';
+import { answerRequests, findRequest, openRequest } from '../../approvals/requests';
 import { today } from '../../core/world';
 import type { Person } from '../../people/person';
 import type { TestSandbox } from '../../testing';
 import { OPERATOR } from '../operator';
-import { orgCodeOf, type Industry } from '../organisations';
+import { findOrganisation, orgCodeOf, RELAY_ORG_CODE, type Industry } from '../organisations';
 import { wireDay } from '../wire/scalars';
 
 type Text = Record<string, string>;
@@ -53,10 +53,19 @@ export class Caller {
       is_consent_merchant_name_regno: 'true',
       ...terms,
     });
-    const password = signForTest(this.sandbox.world, this.person, consent);
-    this.tokens = await this.form('/v2/oauth/2.0/token', {
+    const relay = findOrganisation(this.orgCode)?.viaRelay ? RELAY_ORG_CODE : '0000000000';
+    const txId = `MD_${OPERATOR.orgCode}_${this.orgCode}_${relay}_ZA00000000_20270310120000_000000000001`;
+    const { world } = this.sandbox;
+    const { certTxId } = openRequest(world, this.person, {
+      signTxId: transactionId(),
+      title: '전송 요구',
+      consents: [{ txId, title: '전송 요구', content: consent }],
+    });
+    answerRequests(world, this.person, 'approved', certTxId);
+    const password = findRequest(world, certTxId)?.consents[0]?.signature ?? '';
+    this.tokens = await this.form('/oauth/2.0/token', {
       grant_type: 'password',
-      tx_id: `MD_${OPERATOR.orgCode}_${this.orgCode}_0000000000_ZA00000000_20270310120000_000000000001`,
+      tx_id: txId,
       ca_code: 'ZA00000000',
       username: this.person.ci,
       password,
@@ -66,7 +75,7 @@ export class Caller {
       consent_type: '1',
       consent,
       consent_len: String(consent.length),
-      cert_tx_id: '1',
+      cert_tx_id: certTxId,
       ...fields,
     });
     return this;

@@ -11,14 +11,17 @@ export class TransactionIds {
   private day = '';
   private readonly seen = new Set<string>();
 
-  constructor(private readonly now: () => number) {}
+  constructor(
+    private readonly now: () => number,
+    private readonly format = FORMAT,
+  ) {}
 
   accept(request: FastifyRequest): boolean {
     const today = seoulDay(new Date(this.now()));
     if (today !== this.day) this.seen.clear();
     this.day = today;
     const id = request.headers[TRANSACTION_HEADER];
-    if (typeof id !== 'string' || !FORMAT.test(id) || this.seen.has(id)) return false;
+    if (typeof id !== 'string' || !this.format.test(id) || this.seen.has(id)) return false;
     this.seen.add(id);
     return true;
   }

@@ -26,7 +26,10 @@ export async function refreshApproval(
   const known = await readApproval(context.db, member, approvalId);
   const isTooOld = later(known.createdAt, USABLE_MS) <= context.clock.now();
   if (known.status !== 'pending' || known.signing.method !== 'app' || isTooOld) return known;
-  const { status, signatures } = await fetchSignatures(context, known.signing, signal);
+  const isOver = later(known.createdAt, WAIT_MS) <= context.clock.now();
+  const { status: answer, signatures } = await fetchSignatures(context, known.signing, signal);
+  // An authority need not say that the time has run out.
+  const status = answer === 'pending' && isOver ? 'expired' : answer;
   if (status === 'pending') return known;
 
   const saved = await withMember(context, member.id, async (tx) => {

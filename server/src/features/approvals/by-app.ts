@@ -1,15 +1,31 @@
 import type { Approval, ApprovalRequest } from '@csf/contract/approvals/schemas';
 import { later } from '../../platform/clock';
+import type { Context } from '../../platform/context';
 import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { identityOf } from '../../platform/members/member';
+import { providerAddress } from '../../platform/provider-settings';
+import { authoritySettings } from '../../providers/identity/authority-token';
 import { requestSignatures, withdrawRequest } from '../../providers/identity/certificate-app';
+import { authorityCodeAt } from '../../providers/mydata/directory';
+import { refusalOf } from '../../providers/mydata/refusals';
+import { newConsentId, NO_ORG } from '../../providers/mydata/transaction-ids';
 import { refreshApproval, WATCH_SECONDS, watchJob } from './answer';
 import { draftsFor, REQUEST_TITLES, requireConsentFor } from './drafts';
 import { countPending, readApproval, saveApproval, type StoredApproval } from './repository';
 import { approvalSettings } from './settings';
 import { toApproval, WAIT_MS } from './status';
+
+/** Only a bank needs to know which authority signed. */
+async function authorityCode(context: Context, { purpose }: ApprovalRequest): Promise<string> {
+  const given = context.read(authoritySettings).IDENTITY_CA_CODE;
+  if (given !== undefined || purpose !== 'link') return given ?? NO_ORG;
+  const { baseUrl } = providerAddress(context, 'identity');
+  return authorityCodeAt(context, baseUrl).catch((error: unknown) => {
+    throw refusalOf(context, error);
+  });
+}
 
 export async function askForApproval(
   call: MemberCall<Approval>,
@@ -23,9 +39,15 @@ export async function askForApproval(
     throw new AppError('approval_limit', { limit });
   }
 
-  const drafts = await draftsFor(call, request, createdAt);
+  const addressed = await draftsFor(call, request, createdAt);
+  const signing = {
+    ourCode: context.read(authoritySettings).MYDATA_ORG_CODE,
+    caCode: await authorityCode(context, request),
+    at: createdAt,
+  };
+  const drafts = addressed.map(({ org, ...draft }) => ({ ...draft, txId: newConsentId(signing, org) }));
   const title = REQUEST_TITLES[request.purpose][call.language];
-  const asked = { ci: identityOf(member).ci, title, consents: drafts };
+  const asked = { ci: identityOf(member).ci, title, signing, consents: drafts };
   const approval: StoredApproval = {
     id: newId(),
     status: 'pending',

@@ -20,11 +20,13 @@ import {
 import { requireAccess } from '../../platform/members/access';
 import { authenticate } from '../../platform/members/bearer';
 import { type Account, lockAccount } from '../../platform/members/member';
+import { operatorSettings } from '../../platform/settings';
 import { draftsFor, requireConsentFor } from './drafts';
+import { consentWithNonce, personInfoRequest } from './files/joint-messages';
 import { proceedIfApproved } from './proceed';
 import { saveApproval, type StoredApproval } from './repository';
 import { signInByFile } from './sign-in';
-import { signerOfUpload } from './signer';
+import { newNonce, signerOfUpload } from './signer';
 import { toApproval } from './status';
 
 /** The route is public for signing in, so approving checks what `POST /approvals` would. */
@@ -50,18 +52,27 @@ async function approveByFile(
   const replayed = await earlierApproval(context.db, idempotency);
   if (replayed) return replayed;
 
-  const { ci, sign, proof } = await signerOfUpload(call, { memberId: account.id }, upload);
+  const { ci, caCode, sign } = await signerOfUpload(call, account.id, upload);
   if (ci !== account.identity?.ci) throw new AppError('certificate_not_yours', { field: 'file' });
 
   const createdAt = context.clock.now();
   const drafts = await draftsFor(call, request, createdAt);
+  const [nonce, consentNonce] = [newNonce(), newNonce()];
+  const { hostname } = new URL(context.read(operatorSettings).PUBLIC_URL);
+  const signature = await sign(personInfoRequest(nonce, hostname));
+  const consents = await Promise.all(
+    drafts.map(async ({ org, ...draft }) => ({
+      ...draft,
+      signature: await sign(org ? consentWithNonce(draft.document, consentNonce) : draft.document),
+    })),
+  );
   const approval: StoredApproval = {
     id: newId(),
     status: 'approved',
     createdAt,
     request,
-    signing: { method: 'file', ...proof },
-    consents: drafts.map((draft) => ({ ...draft, signature: sign(draft.document) })),
+    signing: { method: 'file', caCode, nonce, signature, consentNonce },
+    consents,
     spentTargets: [],
     endings: {},
   };
@@ -82,9 +93,10 @@ async function approveByFile(
 
 export function presentCertificate(
   call: PublicCall,
-  { file, password, ...request }: CertificateInput,
+  { file, keyFile, password, ...request }: CertificateInput,
 ): Promise<Approval | Session> {
+  const upload = { file, keyFile, password };
   return request.purpose === 'sign_in'
-    ? signInByFile(call, { file, password })
-    : approveByFile(call, request, { file, password });
+    ? signInByFile(call, upload)
+    : approveByFile(call, request, upload);
 }

@@ -11,6 +11,7 @@ import type { Account } from '../../platform/members/member';
 import { requireOffered } from '../../platform/offered';
 import { bureausOf } from '../../providers/bureau';
 import { consentDocuments } from '../../providers/mydata/consent-document';
+import type { Org } from '../../providers/mydata/types';
 import { recordsDocument } from './records-document';
 import type { ConsentDraft } from './tables';
 
@@ -35,12 +36,15 @@ function institutionTitle(id: string, language: Language): string {
   return (language === 'en' ? institution?.nameEn : undefined) ?? institution?.name ?? id;
 }
 
+/** With the provider that a link's consent is for. */
+type AddressedDraft = ConsentDraft & { org?: Org };
+
 /** The documents that this request asks the member to sign. */
 export async function draftsFor(
   { context, language }: { context: Context; language: Language },
   request: ApprovalRequest,
   askedAt: Date,
-): Promise<ConsentDraft[]> {
+): Promise<AddressedDraft[]> {
   requireOffered(context, request.purpose === 'link' ? ['mydata'] : RAISE_NEEDS);
   if (request.purpose !== 'link') {
     const bureaus = bureausOf(context);
@@ -55,11 +59,11 @@ export async function draftsFor(
     ];
   }
   const terms = request.consent ?? DEFAULT_LINK_TERMS;
-  const drafts: ConsentDraft[] = [];
+  const drafts: AddressedDraft[] = [];
   for (const id of targetsOf(request)) {
     const title = institutionTitle(id, language);
-    for (const { business, text } of await consentDocuments(context, id, terms)) {
-      drafts.push({ target: id, business, title, document: text });
+    for (const { org, text } of await consentDocuments(context, id, terms)) {
+      drafts.push({ target: id, business: org.industry, title, document: text, org });
     }
   }
   return drafts;

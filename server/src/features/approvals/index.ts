@@ -26,6 +26,8 @@ export const approvalsFeature = defineFeature({
   demoSettings: () => ({
     IDENTITY_CLIENT_ID: 'sandboxClient',
     IDENTITY_CLIENT_SECRET: 'sandboxSecret',
+    IDENTITY_CA_CODE: 'ZA00000000',
+    IDENTITY_DECLINED_CODES: '40390',
   }),
   sweeps: [
     {

@@ -9,7 +9,7 @@ import { signerOfUpload } from './signer';
 
 /** A person with no account and a member who has not opted in get the same answer. */
 export async function signInByFile(call: PublicCall, upload: CertificateUpload): Promise<Session> {
-  const { ci } = await signerOfUpload(call, { address: call.callerAddress }, upload);
+  const { ci } = await signerOfUpload(call, call.callerAddress, upload);
   return call.transaction(async (tx) => {
     const account = await lockAccountByCi(call.context, tx, ci);
     if (!account || !(await hasOptedIn(tx, account))) throw new AppError('certificate_sign_in_off');

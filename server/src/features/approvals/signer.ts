@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import type { CertificateUpload } from '@csf/contract/approvals/schemas';
-import type { Context } from '../../platform/context';
-import { AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
+import { offLoop } from '../../platform/threads/pool';
 import { identifySigner } from '../../providers/identity/signature-check';
-import { MAX_ROUNDS, openCertificateFile, type Signer } from './certificate-file';
-import type { SignerProof } from './tables';
-import { type Opener, withinBudget } from './time-budget';
+import type { Credential } from './files/open';
+import { refusal } from './files/refusals';
+import { type Signer, signerOf } from './files/signed-data';
 
 const REFUSALS = {
   bad_signature: 'certificate_damaged',
@@ -15,31 +14,27 @@ const REFUSALS = {
   revoked: 'certificate_revoked',
 } as const;
 
-function openUpload(
-  context: Context,
-  opener: Opener,
-  { file, password }: CertificateUpload,
-): Signer {
-  const opened = withinBudget(context, opener, () =>
-    openCertificateFile(Buffer.from(file, 'base64'), password),
-  );
-  if (opened.ok) return opened.sign;
-  throw new AppError(opened.problem, {
-    field: opened.problem === 'certificate_wrong_password' ? 'password' : 'file',
-    ...(opened.problem === 'certificate_too_costly' && { limit: MAX_ROUNDS }),
-  });
+const openOffLoop = offLoop<CertificateUpload, Credential>(
+  new URL('files/certificate.thread.ts', import.meta.url),
+);
+
+export function newNonce(): string {
+  return randomBytes(16).toString('base64url');
 }
 
-/** Opens the file, and has the authority say whose it is. Neither key nor password is stored. */
+/**
+ * Opens the files, and has the authority say whose they are. Neither key nor password is stored.
+ * The uploads of one sender, a member or a signed-out address, are opened one at a time.
+ */
 export async function signerOfUpload(
-  call: PublicCall,
-  opener: Opener,
+  { context, signal }: PublicCall,
+  sender: string,
   upload: CertificateUpload,
-): Promise<{ ci: string; sign: Signer; proof: SignerProof }> {
-  const sign = openUpload(call.context, opener, upload);
-  const nonce = randomBytes(16).toString('base64url');
-  const signed = { nonce, signature: sign(nonce) };
-  const check = await identifySigner(call.context, signed, call.signal);
-  if (!check.valid) throw new AppError(REFUSALS[check.reason], { field: 'file' });
-  return { ci: check.ci, sign, proof: { ...signed, caCode: check.caCode } };
+): Promise<{ ci: string; caCode: string; sign: Signer }> {
+  const credential = await openOffLoop(context, upload, { memberId: sender, signal });
+  const sign = signerOf(credential, context.clock.now());
+  const nonce = newNonce();
+  const check = await identifySigner(context, { nonce, signature: await sign(nonce) }, signal);
+  if (!check.valid) throw refusal(REFUSALS[check.reason]);
+  return { ci: check.ci, caCode: check.caCode, sign };
 }

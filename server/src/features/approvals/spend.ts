@@ -21,6 +21,8 @@ interface SignedConsent {
   document: string;
   /** CMS SignedData in base64url: over the document's SHA-256 by an app, or over it by a file. */
   signature: string;
+  /** What a certificate app's authority knows it by. */
+  txId: string | null;
 }
 
 export interface SignedLinkConsent {
@@ -28,8 +30,9 @@ export interface SignedLinkConsent {
   caCode: string;
   /** An app's only. */
   certTxId: string | null;
-  /** A file's only: `consentNonce`, signed. */
+  /** A file's only. */
   signedPersonInfo: string | null;
+  ucpidNonce: string | null;
   consentNonce: string | null;
   /** One for each of the institution's businesses. */
   consents: SignedConsent[];
@@ -62,8 +65,8 @@ function usableConsents(
   if (status !== 'approved') throw new AppError(`approval_${status}`);
   const consents = approval.consents
     .filter((consent) => consent.target === target)
-    .flatMap(({ business, document, signature }) =>
-      signature === null ? [] : { business, document, signature },
+    .flatMap(({ business, document, signature, txId = null }) =>
+      signature === null ? [] : { business, document, signature, txId },
     );
   if (consents.length === 0) throw new AppError('approval_mismatch');
   return consents;
@@ -133,7 +136,8 @@ export async function readLinkApproval(
     caCode: signing.caCode,
     certTxId: signing.method === 'app' ? signing.certTxId : null,
     signedPersonInfo: signing.method === 'file' ? signing.signature : null,
-    consentNonce: signing.method === 'file' ? signing.nonce : null,
+    ucpidNonce: signing.method === 'file' ? signing.nonce : null,
+    consentNonce: signing.method === 'file' ? signing.consentNonce : null,
     consents: usableConsents(context, approval, 'link', institutionId),
   };
 }

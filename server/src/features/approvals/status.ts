@@ -54,6 +54,7 @@ export function toApproval(approval: StoredApproval, now: Date, language: Langua
     expiresAt: expiresAt.toISOString(),
     secondsLeft: isLive ? Math.ceil((expiresAt.getTime() - now.getTime()) / 1000) : 0,
     appUrl: signing.method === 'app' && status === 'pending' ? signing.appUrl : null,
+    appLinks: signing.method === 'app' && status === 'pending' ? signing.appLinks : null,
     outcomes: outcomesOf(approval, language),
   };
 }

@@ -20,10 +20,13 @@ export interface ConsentDraft {
   document: string;
 }
 
-/** A nonce signed with a certificate file, by which an institution identifies the signer. */
+/** A UCPID request signed with a certificate file, by which an institution identifies the signer. */
 export interface SignerProof {
+  /** The one inside that request. */
   nonce: string;
   signature: string;
+  /** The one that is signed with each consent. */
+  consentNonce: string;
   caCode: string;
 }
 
@@ -33,10 +36,26 @@ export interface ApprovalContents {
   request: ApprovalRequest;
   signing: ({ method: 'app' } & SignRequest) | ({ method: 'file' } & SignerProof);
   /** Those not spent yet. A signature is null until the member approves. */
-  consents: (ConsentDraft & { signature: string | null })[];
+  consents: (ConsentDraft & { signature: string | null; txId?: string })[];
   spentTargets: string[];
   /** By target, what came of going ahead with it. */
   endings: Partial<Record<string, Ending>>;
+}
+
+interface FirstContents extends Omit<ApprovalContents, 'endings' | 'signing'> {
+  signing:
+    | ({ method: 'app'; consentCount: number } & Omit<SignRequest, 'appLinks' | 'txIds'>)
+    | ({ method: 'file' } & Omit<SignerProof, 'consentNonce'>);
+}
+
+function fromFirst({ signing, ...first }: FirstContents): ApprovalContents {
+  if (signing.method === 'file') {
+    return { ...first, signing: { ...signing, consentNonce: signing.nonce }, endings: {} };
+  }
+  const { consentCount: length, ...request } = signing;
+  const txIds = Array.from({ length }, (_, index) => `${request.signTxId}_${index}`);
+  const appLinks = { ios: null, android: null };
+  return { ...first, signing: { ...request, txIds, appLinks }, endings: {} };
 }
 
 export const approvals = withUpgrades(
@@ -54,7 +73,7 @@ export const approvals = withUpgrades(
       index('approvals_age').on(table.createdAt),
     ],
   ),
-  [(first: Omit<ApprovalContents, 'endings'>): ApprovalContents => ({ ...first, endings: {} })],
+  [fromFirst],
 );
 
 /** It holds the signature's hash only: the signature itself could get a token from a bank. */

@@ -3,6 +3,7 @@ import { defineFeature } from '../../platform/feature';
 import { mydataSettings } from '../../providers/mydata/settings';
 import { openBankPage } from './connect/bank-page';
 import { linkProceeding } from './connect/approved-link';
+import { CALLBACK_PATH, handOn } from './connect/callback';
 import { createLink } from './connect/create-link';
 import { expireLinks } from './life/expiry';
 import { retryRevocations, revokeJob } from './life/revocation';
@@ -28,6 +29,7 @@ export const linksFeature = defineFeature({
     'POST /links/:id/sync': (call, { params }) => syncNow(call, params.id),
     'DELETE /links/:id': (call, { params }) => unlink(call, params.id),
   },
+  callbacks: [{ path: CALLBACK_PATH, provider: 'mydata', handOn }],
   proceedings: { link: linkProceeding },
   jobs: [syncJob, revokeJob],
   sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
@@ -37,6 +39,7 @@ export const linksFeature = defineFeature({
     MYDATA_ORG_CODE: 'ZM00000000',
     MYDATA_CLIENT_ID: 'sandboxClient',
     MYDATA_CLIENT_SECRET: 'sandboxSecret',
+    MYDATA_SERVER_CALLBACK: 'true',
     // The demo's clock leaps years to show a consent ending, which is not a member staying away.
     LINK_DELETE_AFTER_DAYS_AWAY: '3650',
   }),

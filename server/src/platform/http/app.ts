@@ -3,6 +3,7 @@ import { API_PREFIX } from '@csf/contract/client';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { Context, Resource } from '../context';
+import { hasProvider } from '../provider-settings';
 import { addApiRoutes } from './api-routes';
 import { sendError } from './error-reply';
 import { describeApi } from './openapi';
@@ -43,6 +44,15 @@ function addProbes(app: FastifyInstance, context: Context): void {
   }
 }
 
+function addCallbacks(app: FastifyInstance, context: Context): void {
+  for (const callback of context.features.flatMap((feature) => feature.callbacks ?? [])) {
+    if (!hasProvider(context, callback.provider)) continue;
+    app.get(callback.path, (request, reply) =>
+      reply.header('cache-control', 'no-store').redirect(callback.handOn(context, request.query)),
+    );
+  }
+}
+
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const { settings, metrics, log } = context;
   const app = Fastify({
@@ -72,6 +82,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   acceptEmptyJson(app);
   addProbes(app, context);
   addApiRoutes(app, context);
+  addCallbacks(app, context);
   await addWebApp(app);
   return app;
 }

@@ -1,15 +1,39 @@
 import { z } from 'zod';
 import type { Context, Resource } from '../../platform/context';
-import { askProvider, ProviderError, type ProviderRequest } from '../../platform/provider-client';
+import {
+  askProvider,
+  type ProviderReply,
+  type ProviderRequest,
+  sendToProvider,
+} from '../../platform/provider-client';
 import { defineSettings } from '../../platform/settings-group';
+import { newCallId, NO_ORG } from '../mydata/transaction-ids';
+
+const orgCode = z.string().regex(/^[A-Za-z0-9]{10}$/, 'needs the 10-character org code');
 
 export const authoritySettings = defineSettings({
   IDENTITY_CLIENT_ID: z.string(),
   IDENTITY_CLIENT_SECRET: z.string(),
+  /** The authority's org code. Unset, a link takes it from the portal. */
+  IDENTITY_CA_CODE: orgCode.optional(),
+  /** What the certificate app opens once the member has answered. */
+  IDENTITY_RETURN_URL: z.url().max(1000).default('creditscorefinance://approval/return'),
+  /** The `rsp_code`s by which this authority says that the member declined. The standard names none. */
+  IDENTITY_DECLINED_CODES: z
+    .string()
+    .regex(/^\s*\w{5}(\s*,\s*\w{5})*\s*$/, 'needs 5-character codes, with commas between')
+    .transform((list) => list.split(',').map((code) => code.trim()))
+    .default([]),
+  /** Ours. An operator without a MyData licence has none. */
+  MYDATA_ORG_CODE: orgCode.default(NO_ORG),
 });
 
 const tokenReply = z.object({ access_token: z.string().min(1) });
 const cache: Resource<{ token?: string }> = { open: () => ({}) };
+
+function callHeader(context: Context): Record<string, string> {
+  return { 'x-api-tran-id': newCallId(context.read(authoritySettings).MYDATA_ORG_CODE) };
+}
 
 async function newToken(context: Context, signal: AbortSignal | undefined): Promise<string> {
   const settings = context.read(authoritySettings);
@@ -19,27 +43,22 @@ async function newToken(context: Context, signal: AbortSignal | undefined): Prom
     client_id: settings.IDENTITY_CLIENT_ID,
     client_secret: settings.IDENTITY_CLIENT_SECRET,
   };
-  const call = { path: '/oauth/2.0/token', form, signal };
+  const call = { path: '/oauth/2.0/token', headers: callHeader(context), form, signal };
   const { access_token: token } = await askProvider(context, 'identity', call, tokenReply);
   context.use(cache).token = token;
   return token;
 }
 
-/** A call to the certificate authority. Its token is kept until the authority refuses it. */
-export async function askAuthority<Value>(
+/** One exchange with the certificate authority. Its token is kept until the authority refuses it. */
+export async function sendToAuthority(
   context: Context,
   call: ProviderRequest,
-  schema: z.ZodType<Value>,
-): Promise<Value> {
-  function askWith(token: string): Promise<Value> {
-    const headers = { authorization: `Bearer ${token}` };
-    return askProvider(context, 'identity', { ...call, headers }, schema);
+): Promise<ProviderReply> {
+  function sendWith(token: string): Promise<ProviderReply> {
+    const headers = { ...callHeader(context), authorization: `Bearer ${token}` };
+    return sendToProvider(context, 'identity', { ...call, headers });
   }
 
-  try {
-    return await askWith(context.use(cache).token ?? (await newToken(context, call.signal)));
-  } catch (error) {
-    if (!(error instanceof ProviderError && error.status === 401)) throw error;
-    return askWith(await newToken(context, call.signal));
-  }
+  const reply = await sendWith(context.use(cache).token ?? (await newToken(context, call.signal)));
+  return reply.status === 401 ? sendWith(await newToken(context, call.signal)) : reply;
 }

@@ -1,9 +1,15 @@
-import { hash, randomBytes } from 'node:crypto';
-import { approvalStatus, type ApprovalStatus } from '@csf/contract/approvals/schemas';
+import { hash } from 'node:crypto';
+import {
+  type AppLinks,
+  approvalStatus,
+  type ApprovalStatus,
+} from '@csf/contract/approvals/schemas';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
-import { ProviderError } from '../../platform/provider-client';
-import { askAuthority } from './authority-token';
+import { ProviderError, type ProviderRequest, readReply } from '../../platform/provider-client';
+import { appAddress, optional, responseCode, webAddress } from '../mydata/scalars';
+import { newSignRequestId, type Signing } from '../mydata/transaction-ids';
+import { authoritySettings, sendToAuthority } from './authority-token';
 
 /** A request that waits in a member's certificate app. */
 export interface SignRequest {
@@ -11,7 +17,9 @@ export interface SignRequest {
   certTxId: string;
   caCode: string;
   appUrl: string | null;
-  consentCount: number;
+  appLinks: AppLinks;
+  /** One for each consent, in the order of asking. */
+  txIds: string[];
 }
 
 export interface SignResult {
@@ -20,52 +28,71 @@ export interface SignResult {
   signatures: string[];
 }
 
-const success = z.object({ rsp_code: z.literal('00000') });
+const SUCCESS = '00000';
+/** Statuses that tell of our credentials or the authority's state, and nothing of the member. */
+const isFault = (status: number): boolean => status === 401 || status === 429 || status >= 500;
+
+const success = z.object({ rsp_code: responseCode.pipe(z.literal(SUCCESS)) });
+// The certificate app also notifies the member itself, so a link that we may not open is dropped.
 const requestReply = success.extend({
   cert_tx_id: z.string().min(1).max(40),
-  ca_code: z.string().max(10),
-  sign_web_url: z.url({ protocol: /^https$/ }).optional(),
+  sign_ios_app_scheme_url: appAddress.nullable().catch(null),
+  sign_aos_app_scheme_url: appAddress.nullable().catch(null),
+  sign_web_url: webAddress.nullable().catch(null),
 });
-const resultReply = success.extend({
-  status: approvalStatus,
-  signed_consent_list: z
-    .array(z.object({ tx_id: z.string(), signed_consent: z.string().min(1).max(20_000) }))
-    .default([]),
+const resultReply = z.object({
+  rsp_code: responseCode,
+  /** Not in the standard. A gateway that knows how the request stands may say so. */
+  status: approvalStatus.optional().catch(undefined),
+  signed_consent_list: optional(
+    z.array(z.object({ tx_id: z.string(), signed_consent: z.string().min(1).max(20_000) })),
+  ),
 });
+
+async function ask<Value>(
+  context: Context,
+  call: ProviderRequest,
+  schema: z.ZodType<Value>,
+): Promise<Value> {
+  const reply = await sendToAuthority(context, call);
+  if (reply.status >= 300) throw new ProviderError('identity', 'refused', reply.status);
+  return readReply('identity', reply, schema);
+}
 
 /** The authority is sent each document's title and hash, never its text. */
 export async function requestSignatures(
   context: Context,
-  asked: { ci: string; title: string; consents: { title: string; document: string }[] },
+  asked: {
+    ci: string;
+    title: string;
+    signing: Signing;
+    consents: { txId: string; title: string; document: string }[];
+  },
   signal: AbortSignal,
 ): Promise<SignRequest> {
-  const signTxId = randomBytes(16).toString('hex');
+  const signTxId = newSignRequestId(asked.signing);
   const json = {
     sign_tx_id: signTxId,
     user_ci: asked.ci,
     request_title: asked.title,
     device_code: 'MO',
     device_browser: 'NA',
+    return_app_scheme_url: context.read(authoritySettings).IDENTITY_RETURN_URL,
     consent_type: '1',
-    consent_cnt: asked.consents.length,
-    consent_list: asked.consents.map(({ title, document }, index) => {
+    consent_cnt: String(asked.consents.length),
+    consent_list: asked.consents.map(({ txId, title, document }) => {
       const consent = hash('sha256', document);
-      return {
-        tx_id: `${signTxId}_${index}`,
-        consent_title: title,
-        consent,
-        consent_len: consent.length,
-      };
+      return { tx_id: txId, consent_title: title, consent, consent_len: String(consent.length) };
     }),
   };
-  const call = { path: '/v1/ca/sign_request', json, signal };
-  const reply = await askAuthority(context, call, requestReply);
+  const reply = await ask(context, { path: '/v1/ca/sign_request', json, signal }, requestReply);
   return {
     signTxId,
     certTxId: reply.cert_tx_id,
-    caCode: reply.ca_code,
-    appUrl: reply.sign_web_url ?? null,
-    consentCount: asked.consents.length,
+    caCode: asked.signing.caCode,
+    appUrl: reply.sign_web_url,
+    appLinks: { ios: reply.sign_ios_app_scheme_url, android: reply.sign_aos_app_scheme_url },
+    txIds: asked.consents.map(({ txId }) => txId),
   };
 }
 
@@ -73,20 +100,28 @@ function idsOf(request: SignRequest): object {
   return { cert_tx_id: request.certTxId, sign_tx_id: request.signTxId };
 }
 
+/** The standard has a reply for signatures alone, so any other answer means "not yet". */
 export async function fetchSignatures(
   context: Context,
   request: SignRequest,
   signal: AbortSignal | undefined,
 ): Promise<SignResult> {
   const call = { path: '/v1/ca/sign_result', json: idsOf(request), signal };
-  const { status, signed_consent_list: signed } = await askAuthority(context, call, resultReply);
-  if (status !== 'approved') return { status, signatures: [] };
-  const signatures = Array.from({ length: request.consentCount }, (_, index) => {
-    const entry = signed.find((each) => each.tx_id === `${request.signTxId}_${index}`);
-    if (!entry) throw new ProviderError('identity', 'malformed');
-    return entry.signed_consent;
-  });
-  return { status, signatures };
+  const reply = await sendToAuthority(context, call);
+  if (isFault(reply.status)) throw new ProviderError('identity', 'refused', reply.status);
+  const result = readReply('identity', reply, resultReply);
+  const signed = result.signed_consent_list ?? [];
+  if (result.rsp_code === SUCCESS && signed.length > 0) {
+    const signatures = request.txIds.map((txId) => {
+      const entry = signed.find((each) => each.tx_id === txId);
+      if (!entry) throw new ProviderError('identity', 'malformed');
+      return entry.signed_consent;
+    });
+    return { status: 'approved', signatures };
+  }
+  if (result.status === 'approved') throw new ProviderError('identity', 'malformed');
+  const isDeclined = context.read(authoritySettings).IDENTITY_DECLINED_CODES.includes(result.rsp_code);
+  return { status: isDeclined ? 'declined' : (result.status ?? 'pending'), signatures: [] };
 }
 
 export async function withdrawRequest(
@@ -94,9 +129,5 @@ export async function withdrawRequest(
   request: SignRequest,
   signal: AbortSignal,
 ): Promise<void> {
-  await askAuthority(
-    context,
-    { path: '/v1/ca/sign_cancel', json: idsOf(request), signal },
-    success,
-  );
+  await ask(context, { path: '/v1/ca/sign_cancel', json: idsOf(request), signal }, success);
 }

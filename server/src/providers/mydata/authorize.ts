@@ -3,15 +3,12 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { faultOfOAuthError, MyDataError } from './faults';
 import { readOAuthReply } from './oauth-reply';
+import { appAddress, webAddress } from './scalars';
 import { mydataSettings } from './settings';
 import { send } from './transport';
 import type { Org } from './types';
 
 type Destination = Pick<BankPage, 'url' | 'app'>;
-
-const webAddress = z.url({ protocol: /^https?$/ });
-/** The app opens this address, so it must not be one that runs a script or reads a file. */
-const appAddress = z.url({ protocol: /^(?!(javascript|data|vbscript|file|blob)$)/ });
 
 const appStyle = z
   .object({

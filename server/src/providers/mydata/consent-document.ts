@@ -59,10 +59,10 @@ export async function consentDocuments(
   context: Context,
   institutionId: string,
   terms: LinkTerms,
-): Promise<{ business: Industry; text: string }[]> {
+): Promise<{ org: Org; text: string }[]> {
   const orgs = await linkableOrgs(context, institutionId);
   return orgs.map((org) => ({
-    business: org.industry,
+    org,
     text: JSON.stringify(documentFor(context, org, terms)),
   }));
 }

@@ -1,64 +1,21 @@
-import { findInstitutionByName } from '@csf/contract/institutions/directory';
+import { nameKey } from '@csf/contract/institutions/directory';
+import { readPortalListed } from '@csf/contract/institutions/portal-listed';
+import type { Institution } from '@csf/contract/institutions/schemas';
 import { industry } from '@csf/contract/links/schemas';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import type { Context, Resource } from '../../platform/context';
-import { isPrivateChannel } from '../../platform/provider-settings';
+import { type Directory, readDirectory } from './directory-rows';
+import { MyDataError } from './faults';
 import { readOAuthReply } from './oauth-reply';
-import { optional, text } from './scalars';
+import { text } from './scalars';
 import { mydataSettings } from './settings';
 import { jsonOf, parseBody, send } from './transport';
 import type { Org } from './types';
 
 const FRESH_MS = 60 * MINUTE_MS;
-const DELETED = 'D';
-const INTEGRATED_ONLY = '01';
 
-function minutesOf(hhmm: string): number {
-  return Number(hhmm.slice(0, 2)) * 60 + Number(hhmm.slice(2));
-}
-
-const offPeak = z
-  .object({ np_time: z.string().regex(/^\d{4}:\d{4}$/) })
-  .transform(({ np_time: range }) => ({
-    from: minutesOf(range.slice(0, 4)),
-    to: minutesOf(range.slice(5)),
-  }));
-
-const orgRow = z.object({
-  op_type: optional(text),
-  org_code: z.string().length(10),
-  org_name: text,
-  domain: text
-    .transform((domain) =>
-      (domain.includes('://') ? domain : `https://${domain}`).replace(/\/+$/, ''),
-    )
-    .refine(isPrivateChannel),
-  relay_org_code: optional(text),
-  industry,
-  auth_type: optional(text),
-  np_time_list: optional(z.array(offPeak)),
-});
-
-/** The portal also lists industries that we do not read, and institutions that we do not know. */
-function toOrgs(listed: unknown): Org[] {
-  const row = orgRow.safeParse(listed).data;
-  const institution = row && findInstitutionByName(row.org_name);
-  if (!row || !institution || row.op_type === DELETED) return [];
-  return [
-    {
-      code: row.org_code,
-      institutionId: institution.id,
-      industry: row.industry,
-      baseUrl: row.domain,
-      relayCode: row.relay_org_code,
-      hasSignInPage: row.auth_type !== INTEGRATED_ONLY,
-      offPeak: row.np_time_list ?? [],
-    },
-  ];
-}
-
-async function fetchDirectory(context: Context): Promise<Org[]> {
+async function fetchDirectory(context: Context): Promise<Directory> {
   const settings = context.read(mydataSettings);
   const form = {
     grant_type: 'client_credentials',
@@ -68,7 +25,7 @@ async function fetchDirectory(context: Context): Promise<Org[]> {
   };
   // One limit for both calls, since a member may be waiting.
   const signal = AbortSignal.timeout(settings.MYDATA_CALL_TIMEOUT_MS);
-  const granted = await send(context, { path: '/v2/mgmts/oauth/2.0/token', form, signal });
+  const granted = await send(context, { path: settings.MYDATA_PORTAL_TOKEN_PATH, form, signal });
   const token = readOAuthReply(granted, z.object({ access_token: text })).access_token;
   const reply = await send(context, {
     path: '/v2/mgmts/orgs',
@@ -81,44 +38,69 @@ async function fetchDirectory(context: Context): Promise<Org[]> {
     jsonOf(reply),
     reply.status,
   );
-  return listed.org_list.flatMap(toOrgs);
+  return readDirectory(listed.org_list);
 }
 
 interface Cache {
-  orgs?: Org[];
+  directory?: Directory;
   freshUntil: number;
-  loading?: Promise<Org[]> | undefined;
+  loading?: Promise<Directory> | undefined;
 }
 
 const cache: Resource<Cache> = { open: () => ({ freshUntil: 0 }) };
 
-async function reload(context: Context, known: Cache): Promise<Org[]> {
+async function reload(context: Context, known: Cache): Promise<Directory> {
   try {
-    known.orgs = await fetchDirectory(context);
+    known.directory = await fetchDirectory(context);
     known.freshUntil = context.clock.now().getTime() + FRESH_MS;
-    return known.orgs;
+    return known.directory;
   } catch (error) {
     // The portal being down is no reason to stop calling banks whose addresses we know.
-    if (!known.orgs) throw error;
+    if (!known.directory) throw error;
     context.log.warn({ error }, 'MyData directory not refreshed');
     known.freshUntil = context.clock.now().getTime() + MINUTE_MS;
-    return known.orgs;
+    return known.directory;
   } finally {
     known.loading = undefined;
   }
 }
 
-/** The businesses of an institution, its bank before its cards. Empty if the portal lacks it. */
-export async function orgsOf(context: Context, institutionId: string): Promise<Org[]> {
+async function directoryOf(context: Context): Promise<Directory> {
   const known = context.use(cache);
   const isStale = context.clock.now().getTime() >= known.freshUntil;
-  if (isStale) known.loading ??= reload(context, known);
+  if (known.directory && !isStale) return known.directory;
+  known.loading ??= reload(context, known);
   // Only the first load is waited for.
-  const orgs = known.orgs ?? (await known.loading) ?? [];
-  return industry.options.flatMap(
-    (each) =>
-      orgs.find((org) => org.institutionId === institutionId && org.industry === each) ?? [],
-  );
+  return known.directory ?? known.loading;
+}
+
+/** The businesses of an institution, its bank before its cards. Empty if the portal lacks it. */
+export async function orgsOf(context: Context, institutionId: string): Promise<Org[]> {
+  // By name, so that a link made under the portal's name outlives our learning that name.
+  const portalName = readPortalListed(institutionId)?.name;
+  const own = (await directoryOf(context)).providers
+    .filter(
+      ({ name, org }) =>
+        org.institutionId === institutionId ||
+        (portalName !== undefined && nameKey(name) === nameKey(portalName)),
+    )
+    .map(({ org }) => ({ ...org, institutionId }));
+  return industry.options.flatMap((each) => own.find((org) => org.industry === each) ?? []);
+}
+
+/** Those that the portal lists and our own directory lacks. */
+export async function portalOnlyInstitutions(context: Context): Promise<Institution[]> {
+  const { providers } = await directoryOf(context);
+  const ids = new Set(providers.map(({ org }) => org.institutionId));
+  return [...ids].flatMap((id) => readPortalListed(id) ?? []);
+}
+
+/** The org code of the certificate authority that the portal lists at this address's host. */
+export async function authorityCodeAt(context: Context, url: string): Promise<string> {
+  const { authorities } = await directoryOf(context);
+  const listed = authorities.find(({ baseUrl }) => new URL(baseUrl).host === new URL(url).host);
+  if (!listed) throw new MyDataError('operator_fault', 'IDENTITY_CA_CODE_needed');
+  return listed.code;
 }
 
 export function forgetDirectory(context: Context): void {

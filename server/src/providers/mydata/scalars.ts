@@ -21,6 +21,10 @@ export const flag = z.union([z.boolean(), z.stringbool({ truthy: ['true'], falsy
 export const count = text.pipe(z.string().regex(/^\d{1,10}$/)).transform(Number);
 export const currency = optional(z.string().regex(/^[A-Z]{3}$/));
 
+export const webAddress = z.url({ protocol: /^https?$/ });
+/** The app opens this address, so it must not be one that runs a script or reads a file. */
+export const appAddress = z.url({ protocol: /^(?!(javascript|data|vbscript|file|blob)$)/ });
+
 /** Kept as text until its currency is known. */
 export const decimal = text.pipe(z.string().regex(DECIMAL));
 export const rate = decimal.transform(Number);

@@ -3,6 +3,11 @@ import { z } from 'zod';
 import { defineSettings, wholeNumber } from '../../platform/settings-group';
 
 const file = z.string().refine(existsSync, 'needs the path of a file that exists').optional();
+const path = z.string().startsWith('/', 'needs a path that starts with /');
+const addresses = z
+  .string()
+  .transform((list) => list.split(',').map((each) => each.trim()))
+  .pipe(z.array(z.url().max(100)).max(100));
 
 /** What the portal issues to a licensed operator. `MYDATA_URL` is the portal's address. */
 export const mydataSettings = defineSettings({
@@ -13,6 +18,14 @@ export const mydataSettings = defineSettings({
   MYDATA_PORTAL_CLIENT_ID: z.string().optional(),
   MYDATA_PORTAL_CLIENT_SECRET: z.string().optional(),
   MYDATA_APP_SCHEME: z.string().max(100).default('creditscorefinance://link/return'),
+  /** True once `PUBLIC_URL/link/callback` is registered with the portal. */
+  MYDATA_SERVER_CALLBACK: z.stringbool().default(false),
+  /** Where that callback may hand on to, besides the web app and `MYDATA_APP_SCHEME`. */
+  MYDATA_RETURN_URLS: addresses.default([]),
+  /** The public sources disagree on these three. */
+  MYDATA_PORTAL_TOKEN_PATH: path.default('/mgmts/oauth/2.0/token'),
+  MYDATA_SIGNED_TOKEN_PATH: path.default('/oauth/2.0/token'),
+  MYDATA_SEND_UCPID_NONCE: z.stringbool().default(true),
   /** PEM files for mutual TLS. A leased line or a VPN needs none. */
   MYDATA_TLS_CERT_FILE: file,
   MYDATA_TLS_KEY_FILE: file,

@@ -1,17 +1,17 @@
-import { randomInt } from 'node:crypto';
-import { seoulDay, seoulTime } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { ProviderReply } from '../../platform/provider-client';
 import { faultOfResponseCode, MyDataError } from './faults';
 import { readOAuthReply } from './oauth-reply';
-import { count, optional, responseCode, toWireDay } from './scalars';
+import { count, optional, responseCode } from './scalars';
 import { mydataSettings } from './settings';
+import { newConsentId } from './transaction-ids';
 import { send } from './transport';
 import type { Org, Tokens } from './types';
 
-const NO_RELAY = '0000000000';
+const TOKEN_PATH = '/v2/oauth/2.0/token';
+const REVOKE_PATH = '/v2/oauth/2.0/revoke';
 const REVOKED_OR_ALREADY_DEAD = ['00000', '99999'];
 const REVOKE_TYPES = { withdrawn: '01', away: '02' } as const;
 
@@ -24,8 +24,11 @@ export interface SignedConsent {
   caCode: string;
   /** A certificate app's. */
   certTxId: string | null;
-  /** A joint certificate's. */
+  /** What the certificate app's authority knows this consent by. */
+  txId: string | null;
+  /** A joint certificate's: the signed request to identify its holder, and the two nonces. */
   signedPersonInfo: string | null;
+  ucpidNonce: string | null;
   consentNonce: string | null;
 }
 
@@ -46,7 +49,7 @@ const issued = refreshed.extend({ refresh_token: token, refresh_token_expires_in
 function post(
   context: Context,
   org: Org,
-  resource: 'token' | 'revoke',
+  path: string,
   fields: Record<string, string>,
   signal?: AbortSignal,
 ): Promise<ProviderReply> {
@@ -57,19 +60,11 @@ function post(
     client_secret: MYDATA_CLIENT_SECRET,
     ...fields,
   };
-  return send(context, { path: `${org.baseUrl}/v2/oauth/2.0/${resource}`, form, signal });
+  return send(context, { path: org.baseUrl + path, form, signal });
 }
 
 function inSeconds(context: Context, seconds: number): string {
   return later(context.clock.now(), seconds * 1000).toISOString();
-}
-
-function signatureTransactionId(context: Context, org: Org, caCode: string): string {
-  const now = context.clock.now();
-  const time = toWireDay(seoulDay(now)) + seoulTime(now).replaceAll(':', '');
-  const serial = String(randomInt(1e12)).padStart(12, '0');
-  const ours = context.read(mydataSettings).MYDATA_ORG_CODE;
-  return ['MD', ours, org.code, org.relayCode ?? NO_RELAY, caCode, time, serial].join('_');
 }
 
 function signatureFields(
@@ -78,9 +73,11 @@ function signatureFields(
   ci: string,
   consent: SignedConsent,
 ): Record<string, string> {
+  const settings = context.read(mydataSettings);
+  const signing = { ourCode: settings.MYDATA_ORG_CODE, caCode: consent.caCode, at: context.clock.now() };
   const common = {
     grant_type: 'password',
-    tx_id: signatureTransactionId(context, org, consent.caCode),
+    tx_id: consent.txId ?? newConsentId(signing, org),
     ca_code: consent.caCode,
     username: ci,
     password: consent.signature,
@@ -106,6 +103,7 @@ function signatureFields(
     signed_person_info_req: personInfo,
     signed_person_info_req_len: String(personInfo.length),
     consent_nonce: consent.consentNonce ?? '',
+    ...(settings.MYDATA_SEND_UCPID_NONCE && { ucpid_nonce: consent.ucpidNonce ?? '' }),
   };
 }
 
@@ -120,7 +118,8 @@ export async function issueTokens(
     proof.kind === 'code'
       ? { grant_type: 'authorization_code', code: proof.code, redirect_uri: proof.redirectUri }
       : signatureFields(context, org, proof.ci, proof.consent);
-  const reply = readOAuthReply(await post(context, org, 'token', fields, signal), issued);
+  const path = proof.kind === 'code' ? TOKEN_PATH : context.read(mydataSettings).MYDATA_SIGNED_TOKEN_PATH;
+  const reply = readOAuthReply(await post(context, org, path, fields, signal), issued);
   return {
     accessToken: reply.access_token,
     accessExpiresAt: inSeconds(context, reply.expires_in),
@@ -141,7 +140,7 @@ export async function refreshTokens(
     refresh_token: held.refreshToken,
     is_refresh_token_reissue: String(rotate),
   };
-  const reply = readOAuthReply(await post(context, org, 'token', fields), refreshed);
+  const reply = readOAuthReply(await post(context, org, TOKEN_PATH, fields), refreshed);
   const refreshLife = reply.refresh_token_expires_in;
   return {
     accessToken: reply.access_token,
@@ -160,7 +159,7 @@ export async function revokeTokens(
   cause: RevocationCause,
 ): Promise<void> {
   const fields = { token: held.accessToken, revoke_type: REVOKE_TYPES[cause] };
-  const reply = await post(context, org, 'revoke', fields);
+  const reply = await post(context, org, REVOKE_PATH, fields);
   const { rsp_code: code } = readOAuthReply(reply, z.object({ rsp_code: responseCode }));
   if (!REVOKED_OR_ALREADY_DEAD.includes(code))
     throw new MyDataError(faultOfResponseCode(code), code);

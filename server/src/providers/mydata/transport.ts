@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { ConnectionOptions } from 'node:tls';
 import type { z } from 'zod';
@@ -12,6 +11,7 @@ import {
 } from '../../platform/provider-client';
 import { faultOfStatus, MyDataError } from './faults';
 import { mydataSettings } from './settings';
+import { newCallId } from './transaction-ids';
 
 function tlsOptions(context: Context): ConnectionOptions {
   const settings = context.read(mydataSettings);
@@ -27,14 +27,6 @@ function tlsOptions(context: Context): ConnectionOptions {
 
 const pool = providerPool(tlsOptions);
 
-/** Our org code, `M` for an operator, and 14 characters that do not repeat within a day. */
-function newTransactionId(context: Context): string {
-  const serial = BigInt(`0x${randomBytes(9).toString('hex')}`)
-    .toString(36)
-    .toUpperCase();
-  return `${context.read(mydataSettings).MYDATA_ORG_CODE}M${serial.padStart(14, '0')}`;
-}
-
 /** One exchange with the portal or a provider, whatever its status. */
 export async function send(context: Context, request: ProviderRequest): Promise<ProviderReply> {
   const limit = new AbortController();
@@ -45,7 +37,7 @@ export async function send(context: Context, request: ProviderRequest): Promise<
   try {
     return await sendToProvider(context, 'mydata', {
       ...request,
-      headers: { ...request.headers, 'x-api-tran-id': newTransactionId(context) },
+      headers: { ...request.headers, 'x-api-tran-id': newCallId(context.read(mydataSettings).MYDATA_ORG_CODE) },
       signal: request.signal ? AbortSignal.any([request.signal, limit.signal]) : limit.signal,
       dispatcher: context.use(pool),
     });

@@ -7,6 +7,7 @@ import { identityOf } from '../../../platform/members/member';
 import { findSignInPage } from '../../../providers/mydata/authorize';
 import { linkableOrgs } from '../../../providers/mydata/consent-document';
 import { refusalOf } from '../../../providers/mydata/refusals';
+import { callbackOf, returnSlotFor } from './callback';
 import { issueState } from './state';
 
 const SIGN_IN_MS = 20 * MINUTE_MS;
@@ -23,12 +24,13 @@ export async function openBankPage(
 
   const { redirectUri } = request;
   const expiresAt = later(context.clock.now(), SIGN_IN_MS);
-  const state = issueState(member, { orgCode: org.code, redirectUri }, expiresAt);
+  const slot = returnSlotFor(context, redirectUri);
+  const state = issueState(member, { orgCode: org.code, redirectUri }, slot, expiresAt);
   try {
     const page = await findSignInPage(
       context,
       org,
-      { ci: identityOf(member).ci, redirectUri, state },
+      { ci: identityOf(member).ci, redirectUri: callbackOf(context, state, redirectUri), state },
       signal,
     );
     return { ...page, state, expiresAt: expiresAt.toISOString() };

@@ -6,6 +6,7 @@ import { identityOf } from '../../../platform/members/member';
 import type { Errand } from '../../../platform/proceeding';
 import type { Org } from '../../../providers/mydata/types';
 import { readLinkApproval, spendLinkApproval } from '../../approvals/service';
+import { callbackOf } from './callback';
 import type { Attempt } from './connection';
 import { isStateValid } from './state';
 
@@ -26,8 +27,9 @@ function fromCredentials(
     isStateValid(member, { orgCode: each.code, redirectUri }, state, now),
   );
   if (!org) throw new AppError('link_sign_in_invalid');
+  const callback = callbackOf(context, state, redirectUri);
   return {
-    attempts: [{ id: newId(), org, proof: { kind: 'code', code, redirectUri } }],
+    attempts: [{ id: newId(), org, proof: { kind: 'code', code, redirectUri: callback } }],
     // The bank itself accepts a code only once.
     spend: () => Promise.resolve(),
   };

@@ -1,8 +1,11 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import forge from 'node-forge';
 import { describe, expect, test } from 'vitest';
-import { openCertificateFile } from './certificate-file';
+import { at, readDer, writeDer } from './der';
+import { openCertificate } from './open';
+import { signerOf } from './signed-data';
 
 const PASSWORD = 'correct horse!';
 const toBytes = (node) => Buffer.from(forge.asn1.toDer(node).getBytes(), 'binary');
@@ -20,31 +23,47 @@ function identity(modulusLength = 2048) {
 const { pair, key, certificate } = identity();
 const archive = (options = {}, certificates = [certificate], ownKey = key) =>
   toBytes(forge.pkcs12.toPkcs12Asn1(ownKey, certificates, PASSWORD, options));
-const problem = (bytes, password = PASSWORD) => openCertificateFile(bytes, password).problem;
+const open = (file, password = PASSWORD, keyFile?) =>
+  openCertificate({ file: file.toString('base64'), keyFile: keyFile?.toString('base64'), password });
+function problem(...upload) {
+  try {
+    return void open(...upload);
+  } catch (error) {
+    return error.code;
+  }
+}
+const rawOf = (credential) => new X509Certificate(credential.certificate).raw;
+const ownCertificate = toBytes(forge.pki.certificateToAsn1(certificate));
 
-test.each(['3des', 'aes256'])('a file encrypted with %s signs', (algorithm) => {
-  const signed = openCertificateFile(archive({ algorithm }), PASSWORD).sign('동의합니다');
-  expect(Buffer.from(signed, 'base64url').includes('동의합니다')).toBe(true);
+// One fictional, self-signed certificate with a Hangul issuer. OpenSSL encrypted its key each way.
+const made = (name) => readFileSync(new URL(`../../../../testing/approvals/npki/${name}`, import.meta.url));
+const signCert = made('signCert.der');
+
+test.each(['3des', 'aes256'])('an archive encrypted with %s opens', (algorithm) => {
+  expect(rawOf(open(archive({ algorithm })))).toEqual(ownCertificate);
+});
+
+test.each(['aes.pfx', 'rc2.pfx'])("OpenSSL's %s opens with a Hangul password", (name) => {
+  expect(rawOf(open(made(name), '비밀1234'))).toEqual(signCert);
+  expect(problem(made(name), '비밀1235')).toBe('certificate_wrong_password');
+});
+
+test.each(['pbes2.key', 'fixed-iv.key', 'derived-iv.key'])('signCert.der opens with %s', (name) => {
+  expect(rawOf(open(signCert, 'test1234!', made(name)))).toEqual(signCert);
+  expect(rawOf(open(made(name), 'test1234!', signCert))).toEqual(signCert);
+  expect(problem(signCert, 'test1234?', made(name))).toBe('certificate_wrong_password');
 });
 
 test("the key's own certificate is found behind an authority's", () => {
-  const { sign } = openCertificateFile(
-    archive({}, [identity().certificate, certificate]),
-    PASSWORD,
-  );
-  const own = toBytes(forge.pki.certificateToAsn1(certificate));
-  expect(Buffer.from(sign('text'), 'base64url').includes(own)).toBe(true);
+  expect(rawOf(open(archive({}, [identity().certificate, certificate])))).toEqual(ownCertificate);
 });
 
-test('a Hangul password opens a file whose cipher took it as UTF-8', () => {
-  const options = { algorithm: 'aes256', useMac: false };
-  const tree = forge.pkcs12.toPkcs12Asn1(
-    key,
-    certificate,
-    forge.util.encodeUtf8('비밀1234'),
-    options,
-  );
-  expect(openCertificateFile(toBytes(tree), '비밀1234').ok).toBe(true);
+test("a signature names a Hangul issuer by the certificate's own bytes", async () => {
+  const sign = signerOf(open(made('aes.pfx'), '비밀1234'), new Date('2027-03-10'));
+  const signed = readDer(Buffer.from(await sign('동의합니다'), 'base64url'));
+  const named = writeDer(at(signed, 1, 0, 4, 0, 1, 0));
+  expect(named.includes('가상인증원')).toBe(true);
+  expect(signCert.includes(named)).toBe(true);
 });
 
 test("a file as costly as Java's opens, and one with many such parts is refused", () => {
@@ -65,12 +84,12 @@ describe('each bad file gets its own answer', () => {
     expect(problem(archive(), 'Correct horse!')).toBe('certificate_wrong_password');
   });
 
-  test('signCert.der and signPri.key', () => {
+  test("half of a pair, another certificate's key, and a key that is not under SEED", () => {
+    expect(problem(signCert)).toBe('certificate_needs_export');
+    expect(problem(made('pbes2.key'))).toBe('certificate_needs_export');
+    expect(problem(ownCertificate, 'test1234!', made('pbes2.key'))).toBe('certificate_key_mismatch');
     const encrypted = { type: 'pkcs8', format: 'der', cipher: 'aes-128-cbc', passphrase: PASSWORD };
-    expect(problem(toBytes(forge.pki.certificateToAsn1(certificate)))).toBe(
-      'certificate_needs_export',
-    );
-    expect(problem(pair.privateKey.export(encrypted))).toBe('certificate_needs_export');
+    expect(problem(ownCertificate, PASSWORD, pair.privateKey.export(encrypted))).toBe('certificate_unsupported');
   });
 
   test.each(['', '%PDF-1.7 통장 사본', '0'])('a file that reads "%s"', (text) => {
@@ -103,7 +122,7 @@ describe('each bad file gets its own answer', () => {
   });
 });
 
-test('no damage to a file makes the reader throw', () => {
+test('any damage to a file is answered in our own words', () => {
   const whole = archive({ useMac: false, count: 1 });
   const edits = fc.array(fc.tuple(fc.nat(whole.length - 1), fc.nat(255)), {
     minLength: 1,
@@ -112,8 +131,7 @@ test('no damage to a file makes the reader throw', () => {
   const answers = fc.property(edits, (changes) => {
     const bytes = Buffer.from(whole);
     for (const [index, value] of changes) bytes[index] = value;
-    const opened = openCertificateFile(bytes, PASSWORD);
-    expect(opened.ok ? opened.sign('text') : opened.problem).toMatch(/^MII|^certificate_/);
+    expect(problem(bytes) ?? 'opened').toMatch(/^opened$|^certificate_/);
   });
   fc.assert(answers, { seed: 1, numRuns: 100 });
 });
