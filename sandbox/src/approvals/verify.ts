@@ -64,6 +64,11 @@ export function checkSignature(world: World, signed: string): SignatureCheck {
   return check.valid ? { ...check, content: opened.content.toString() } : check;
 }
 
+/** Whether the signer's certificate dates from the first release, whose authority had this name. */
+export function isFromFirstRelease(signed: string): boolean {
+  return openSigned(signed)?.certificate.issuer === 'CN=Sandbox Test CA';
+}
+
 /** The nonce in a signed UCPID request, if the certificate that signed `consent` signed it too. */
 export function ucpidNonceOf(request: string, consent: string): Buffer | undefined {
   const [asking, consenting] = [openSigned(request), openSigned(consent)];

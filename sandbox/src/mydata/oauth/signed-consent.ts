@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CA_CODE } from '../../approvals/authority';
 import { findRequest } from '../../approvals/requests';
-import { ucpidNonceOf, verifySignedConsent } from '../../approvals/verify';
+import { isFromFirstRelease, ucpidNonceOf, verifySignedConsent } from '../../approvals/verify';
 import type { World } from '../../core/world';
 import { OPERATOR } from '../operator';
 import { RELAY_ORG_CODE, type Organisation } from '../organisations';
@@ -48,6 +48,8 @@ function requireThat(holds: boolean | undefined, field: string): void {
 
 /** A joint certificate signs the consent with one nonce, and a UCPID request with another. */
 function unwrapJoint(form: Form<typeof byJointCertificate>, signed: string): string {
+  // A consent signed before banks insisted on this layout is still good.
+  if (!signed.startsWith('{"consent"') && isFromFirstRelease(form.password)) return signed;
   const { signed_person_info_req: request } = form;
   const { consent, consentNonce } = readOAuth(consentInfo, parseJson(signed));
   requireThat(consentNonce === form.consent_nonce, 'consent_nonce');

@@ -149,10 +149,11 @@ describe.each([
   test("a link's is spent once for each institution, its card business included", async () => {
     const member = await harness.newMember();
     const id = await approveThat(harness, member, LINK);
-    const { consents } = await readLink(member, id, 'kakaobank');
+    const { consents, consentNonce } = await readLink(member, id, 'kakaobank');
     expect(consents.map(({ business }) => business)).toEqual(['bank', 'card']);
     for (const { signature, document } of consents) {
-      const signed = verifySignedConsent(harness.sandbox.world, signature, document);
+      const content = consentNonce ? JSON.stringify({ consent: JSON.parse(document), consentNonce }) : document;
+      const signed = verifySignedConsent(harness.sandbox.world, signature, content);
       expect(signed?.person.phone).toBe(member.person.phone);
     }
     await spendLink(member, id, 'kakaobank');

@@ -19,7 +19,7 @@ interface SignedConsent {
   /** Null for a raise or a renewal. */
   business: Industry | null;
   document: string;
-  /** CMS SignedData in base64url: over the document's SHA-256 by an app, or over it by a file. */
+  /** CMS SignedData in base64url: over the document's SHA-256 by an app, or over its text by a file. */
   signature: string;
   /** What a certificate app's authority knows it by. */
   txId: string | null;

@@ -23,7 +23,7 @@ it.each(['busan-bank', 'sbi-savings-bank', 'korea-development-bank'])(
 );
 
 it('an institution that only the portal lists is found, links, syncs and is named', async () => {
-  const customer = await newCustomer(harness, { ...HOLDINGS, loans: [{}] }, NEWCOMER.id);
+  const customer = await newCustomer(harness, { ...HOLDINGS, loans: [{ principal: 900, outstanding: 500 }] }, NEWCOMER.id);
   const { member } = customer;
   expect((await member.call('GET /institutions', { query: { q: '새봄' } })).items).toEqual([NEWCOMER]);
   await customer.link();
