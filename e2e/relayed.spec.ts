@@ -11,22 +11,35 @@ async function pick(page: Page, label: RegExp, name: string, base64: string): Pr
   await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
-test("a relayed bank's page returns through the server's callback", async ({ page, context, demo, openAs }) => {
+test("a relayed bank's page returns through the server's callback", async ({
+  page,
+  context,
+  demo,
+  openAs,
+}) => {
   const member = await demo.newMember();
   await atBank(demo, member, 'busan-bank')('PUT /holdings', { accounts: [{ opening: 340_000 }] });
   await openAs(member, '/link');
   await page.getByRole('checkbox', { name: /Busan Bank/ }).click();
   await page.getByRole('button', { name: /^Link 1/ }).click();
-  const callback = context.waitForEvent('request', (request) => request.url().includes('/link/callback'));
+  const callback = context.waitForEvent('request', (request) =>
+    request.url().includes('/link/callback'),
+  );
   await signInAtBank(page);
   await callback;
-  await expect.poll(async () => (await member.call('GET /links')).items).toMatchObject([{ institutionId: 'busan-bank' }]);
+  await expect
+    .poll(async () => (await member.call('GET /links')).items)
+    .toMatchObject([{ institutionId: 'busan-bank' }]);
 });
 
 test.describe('in Korean', () => {
   test.use({ language: 'ko' });
 
-  test('two relayed savings banks, one known only to the portal, link with signCert.der and signPri.key', async ({ page, demo, openAs }) => {
+  test('two relayed savings banks, one known only to the portal, link with signCert.der and signPri.key', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
     const member = await demo.newMember();
     const { signCert, signPri, password } = await issueCertificate(demo, member.person.phone);
     for (const id of ['sbi-savings-bank', NEWCOMER.id]) {

@@ -3,7 +3,12 @@ import { session } from '../auth/schemas';
 import { institutionId, linkTerms } from '../links/terms';
 import { raiseItems } from '../raise/schemas';
 import { id, instant } from '../route';
-import { APPROVAL_METHODS, MAX_APPROVED_INSTITUTIONS, MAX_CERTIFICATE_BYTES, MAX_KEY_FILE_BYTES } from './limits';
+import {
+  APPROVAL_METHODS,
+  MAX_APPROVED_INSTITUTIONS,
+  MAX_CERTIFICATE_BYTES,
+  MAX_KEY_FILE_BYTES,
+} from './limits';
 
 /** True has the server spend the approval once it is given, and report a failure by a notice. */
 const proceed = z.boolean().optional();
@@ -73,7 +78,10 @@ export const certificateUpload = z.object({
     .min(1, 'certificate_missing')
     .max(Math.ceil(MAX_CERTIFICATE_BYTES / 3) * 4, 'certificate_too_large'),
   /** `signPri.key` in base64, when `file` is `signCert.der`. */
-  keyFile: z.string().max(Math.ceil(MAX_KEY_FILE_BYTES / 3) * 4, 'certificate_too_large').optional(),
+  keyFile: z
+    .string()
+    .max(Math.ceil(MAX_KEY_FILE_BYTES / 3) * 4, 'certificate_too_large')
+    .optional(),
   password: z.string().min(1, 'certificate_password_empty').max(256),
 });
 export type CertificateUpload = z.output<typeof certificateUpload>;

@@ -27,7 +27,9 @@ test('no name leads to another institution than its own', () => {
 });
 
 test("an id from the portal's longest name is valid, and gives the name back", () => {
-  const id = institutionId.parse(portalListedId('capital', 'Example Finance Co., Ltd.'.padEnd(60, 'x')));
+  const id = institutionId.parse(
+    portalListedId('capital', 'Example Finance Co., Ltd.'.padEnd(60, 'x')),
+  );
   expect(findInstitution(id)).toMatchObject({ kind: 'lender', sector: 'capital' });
   expect(findInstitution(id)?.name).toMatch(/^Example Finance Co\. Ltd\.x+$/);
 });

@@ -11,7 +11,9 @@ export const INSTITUTIONS: readonly Institution[] = institution.array().parse(ro
 
 /** A to Z as the register of companies spells them: SBI저축은행 is 에스비아이저축은행 there. */
 const LETTERS =
-  '에이 비 씨 디 이 에프 지 에이치 아이 제이 케이 엘 엠 엔 오 피 큐 알 에스 티 유 브이 더블유 엑스 와이 제트'.split(' ');
+  '에이 비 씨 디 이 에프 지 에이치 아이 제이 케이 엘 엠 엔 오 피 큐 알 에스 티 유 브이 더블유 엑스 와이 제트'.split(
+    ' ',
+  );
 
 /** The same for every spelling of a name: spaces, letter case, legal form and Latin letters. */
 export function nameKey(name: string): string {

@@ -12,7 +12,10 @@ const KINDS: Partial<Record<string, Pick<Institution, 'kind' | 'sector'>>> = {
 
 /** Ids are joined with commas in the app's addresses, and are 80 characters at most. */
 export function portalListedId(industry: string, name: string): string {
-  return `portal:${industry}:${name.replace(/[,\s]+/g, ' ').trim().slice(0, 65)}`;
+  return `portal:${industry}:${name
+    .replace(/[,\s]+/g, ' ')
+    .trim()
+    .slice(0, 65)}`;
 }
 
 export function readPortalListed(id: string): Institution | undefined {

@@ -65,13 +65,19 @@ describe('in the certificate app', () => {
   });
 
   test("the authority's link opens its app, or else its web page", async () => {
-    const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no app')).mockResolvedValue(true);
+    const openURL = jest
+      .spyOn(Linking, 'openURL')
+      .mockRejectedValueOnce(new Error('no app'))
+      .mockResolvedValue(true);
     const { client } = await open();
     const appLinks = { ios: 'cert://ios', android: 'cert://android' };
     client.reply('POST /approvals', anApproval({ appLinks, appUrl: 'https://ca.example/1' }));
     await press('Approve in certificate app');
     await press('Open certificate app');
-    expect(openURL.mock.calls).toEqual([[expect.stringMatching(/^cert:/)], ['https://ca.example/1']]);
+    expect(openURL.mock.calls).toEqual([
+      [expect.stringMatching(/^cert:/)],
+      ['https://ca.example/1'],
+    ]);
   });
 
   test.each([
@@ -208,7 +214,10 @@ describe('with a certificate file', () => {
     fireEvent.changeText(screen.getByLabelText('Certificate password'), 'right');
     await press('Sign and continue');
     await screen.findByText('Approved');
-    expect(client.requests('POST /auth/cert')[0]?.body).toMatchObject({ file: 'MIIK', keyFile: 'MIIK' });
+    expect(client.requests('POST /auth/cert')[0]?.body).toMatchObject({
+      file: 'MIIK',
+      keyFile: 'MIIK',
+    });
   });
 
   test('denying file access hides it, and leaves the certificate app', async () => {

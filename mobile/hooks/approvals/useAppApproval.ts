@@ -1,4 +1,8 @@
-import type { Approval, ApprovalRequestInput, ApprovalStatus } from '@csf/contract/approvals/schemas';
+import type {
+  Approval,
+  ApprovalRequestInput,
+  ApprovalStatus,
+} from '@csf/contract/approvals/schemas';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -66,7 +70,11 @@ export function useAppApproval(request: ApprovalRequestInput): AppApproval {
     async ask() {
       const { data } = await send({ body: request });
       if (!data) return;
-      setAsked({ id: data.id, addresses: addressesOf(data), endsAt: serverNow() + data.secondsLeft * 1000 });
+      setAsked({
+        id: data.id,
+        addresses: addressesOf(data),
+        endsAt: serverNow() + data.secondsLeft * 1000,
+      });
     },
     cancel() {
       if (asked && known === 'pending') void withdraw({ params: { id: asked.id } });

@@ -57,6 +57,8 @@ export function useCertificateForm(
     }
   }
 
-  const problem = chosen.some(({ base64 }) => base64 === null) ? 'certificate_too_large' : undefined;
+  const problem = chosen.some(({ base64 }) => base64 === null)
+    ? 'certificate_too_large'
+    : undefined;
   return { form, chosen, lacking: lackingOf(chosen), problem, pick, submit: form.submit(send) };
 }

@@ -27,7 +27,8 @@ async function read(asset: DocumentPickerAsset): Promise<PickedFile> {
 
 /** Empty when the member backs out. Any file may be picked, since Android knows no type for these. */
 export async function pickCertificateFiles(): Promise<PickedFile[]> {
-  const assets = (await getDocumentAsync({ copyToCacheDirectory: true, multiple: true })).assets ?? [];
+  const assets =
+    (await getDocumentAsync({ copyToCacheDirectory: true, multiple: true })).assets ?? [];
   const forSigning = assets.filter(({ name }) => !NOT_FOR_SIGNING.test(name));
   try {
     return await Promise.all((forSigning.length > 0 ? forSigning : assets).map(read));

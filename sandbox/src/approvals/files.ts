@@ -37,7 +37,9 @@ export function issueFile(
   });
   const archive = forge.pkcs12.toPkcs12Asn1(key, certificate, password, { algorithm: '3des' });
   const bytes = Buffer.from(forge.asn1.toDer(archive).getBytes(), 'binary');
-  const signCert = forge.util.encode64(forge.asn1.toDer(forge.pki.certificateToAsn1(certificate)).getBytes());
+  const signCert = forge.util.encode64(
+    forge.asn1.toDer(forge.pki.certificateToAsn1(certificate)).getBytes(),
+  );
   const signPri = keyFileOf(pem, password).toString('base64');
   return { bytes, signCert, signPri, password, serialNumber: certificate.serialNumber };
 }

@@ -128,7 +128,8 @@ function mountStandardCalls(app: FastifyInstance, world: World): void {
   app.post('/v1/ca/sign_result', (request) => {
     const found = namedRequest(request);
     const status = statusOf(world, found);
-    if (status === 'declined' || status === 'expired') throw new Refusal(403, UNSIGNED[status], status);
+    if (status === 'declined' || status === 'expired')
+      throw new Refusal(403, UNSIGNED[status], status);
     const signed = found.consents.flatMap(({ txId, signature }) =>
       signature
         ? { tx_id: txId, signed_consent: signature, signed_consent_len: String(signature.length) }

@@ -95,5 +95,7 @@ export function verifySignedConsent(
   const person = check.valid ? world.people.byCi(check.ci) : undefined;
   if (!check.valid || !person) return undefined;
   if (document === undefined) return { person, document: check.content };
-  return [document, hash('sha256', document)].includes(check.content) ? { person, document } : undefined;
+  return [document, hash('sha256', document)].includes(check.content)
+    ? { person, document }
+    : undefined;
 }

@@ -67,7 +67,13 @@ const PARTICULARS: Record<string, Partial<Quirks>> = {
 const SECTOR_LETTER: Record<Industry, string> = { bank: 'B', card: 'C', capital: 'L' };
 
 export const RELAY_ORG_CODE = 'ZR00000000';
-const RELAYED_BANK_IDS = ['busan-bank', 'kyongnam-bank', 'kwangju-bank', 'jeonbuk-bank', 'jeju-bank'];
+const RELAYED_BANK_IDS = [
+  'busan-bank',
+  'kyongnam-bank',
+  'kwangju-bank',
+  'jeonbuk-bank',
+  'jeju-bank',
+];
 
 const NEWCOMER_NAME = '가상새봄저축은행';
 /** A fictional savings bank that the portal lists and the app's own directory lacks. */
@@ -105,8 +111,9 @@ function organisationOf(institution: Institution, industry: Industry): Organisat
   };
 }
 
-export const ORGANISATIONS: readonly Organisation[] = [...INSTITUTIONS, NEWCOMER].flatMap((institution) =>
-  industriesOf(institution).map((industry) => organisationOf(institution, industry)),
+export const ORGANISATIONS: readonly Organisation[] = [...INSTITUTIONS, NEWCOMER].flatMap(
+  (institution) =>
+    industriesOf(institution).map((industry) => organisationOf(institution, industry)),
 );
 
 const byCode = new Map(ORGANISATIONS.map((organisation) => [organisation.code, organisation]));

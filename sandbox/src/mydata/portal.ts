@@ -62,7 +62,13 @@ export function servePortal(app: FastifyInstance, network: Network): void {
     const rows = [
       ...ORGANISATIONS.map((organisation) => directoryRow(organisation, domain)),
       { op_type: 'I', org_code: RELAY_ORG_CODE, org_type: '04', org_name: '가상중계기관', domain },
-      { op_type: 'I', org_code: CA_CODE, org_type: '06', org_name: '가상인증기관', domain: `${origin}/identity` },
+      {
+        op_type: 'I',
+        org_code: CA_CODE,
+        org_type: '06',
+        org_name: '가상인증기관',
+        domain: `${origin}/identity`,
+      },
     ];
     const content = { org_cnt: rows.length, org_list: rows };
     return encode({ ...SUCCESS, ...stamped(content, query.search_timestamp) });

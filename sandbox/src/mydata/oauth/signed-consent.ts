@@ -53,7 +53,10 @@ function unwrapJoint(form: Form<typeof byJointCertificate>, signed: string): str
   const { signed_person_info_req: request } = form;
   const { consent, consentNonce } = readOAuth(consentInfo, parseJson(signed));
   requireThat(consentNonce === form.consent_nonce, 'consent_nonce');
-  requireThat(form.signed_person_info_req_len === String(request.length), 'signed_person_info_req_len');
+  requireThat(
+    form.signed_person_info_req_len === String(request.length),
+    'signed_person_info_req_len',
+  );
   const given = Buffer.from(form.ucpid_nonce, 'base64url');
   requireThat(ucpidNonceOf(request, form.password)?.equals(given), 'ucpid_nonce');
   return JSON.stringify(consent);

@@ -152,7 +152,9 @@ describe.each([
     const { consents, consentNonce } = await readLink(member, id, 'kakaobank');
     expect(consents.map(({ business }) => business)).toEqual(['bank', 'card']);
     for (const { signature, document } of consents) {
-      const content = consentNonce ? JSON.stringify({ consent: JSON.parse(document), consentNonce }) : document;
+      const content = consentNonce
+        ? JSON.stringify({ consent: JSON.parse(document), consentNonce })
+        : document;
       const signed = verifySignedConsent(harness.sandbox.world, signature, content);
       expect(signed?.person.phone).toBe(member.person.phone);
     }

@@ -45,7 +45,10 @@ export async function askForApproval(
     caCode: await authorityCode(context, request),
     at: createdAt,
   };
-  const drafts = addressed.map(({ org, ...draft }) => ({ ...draft, txId: newConsentId(signing, org) }));
+  const drafts = addressed.map(({ org, ...draft }) => ({
+    ...draft,
+    txId: newConsentId(signing, org),
+  }));
   const title = REQUEST_TITLES[request.purpose][call.language];
   const asked = { ci: identityOf(member).ci, title, signing, consents: drafts };
   const approval: StoredApproval = {

@@ -144,7 +144,9 @@ test('60 signed-out uploads leave a real sign-in from the same address its turn'
   const { member, certificate } = await memberWithFile();
   await setSignIn(member, true);
   const guess = { ...certificate, password: 'guess' };
-  const flood = Promise.all(Array.from({ length: 60 }, () => outcome(harness.stranger, SIGN_IN, guess)));
+  const flood = Promise.all(
+    Array.from({ length: 60 }, () => outcome(harness.stranger, SIGN_IN, guess)),
+  );
   expect((await member.send('GET /home')).status).toBe(200);
   expect(await flood).toEqual(Array(60).fill([400, 'certificate_wrong_password']));
   expect((await present(harness.stranger, SIGN_IN, certificate)).body.user.id).toBe(member.id);

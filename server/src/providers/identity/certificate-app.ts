@@ -120,7 +120,9 @@ export async function fetchSignatures(
     return { status: 'approved', signatures };
   }
   if (result.status === 'approved') throw new ProviderError('identity', 'malformed');
-  const isDeclined = context.read(authoritySettings).IDENTITY_DECLINED_CODES.includes(result.rsp_code);
+  const isDeclined = context
+    .read(authoritySettings)
+    .IDENTITY_DECLINED_CODES.includes(result.rsp_code);
   return { status: isDeclined ? 'declined' : (result.status ?? 'pending'), signatures: [] };
 }
 

@@ -29,7 +29,9 @@ const offPeak = z
   }));
 
 const address = text
-  .transform((domain) => (domain.includes('://') ? domain : `https://${domain}`).replace(/\/+$/, ''))
+  .transform((domain) =>
+    (domain.includes('://') ? domain : `https://${domain}`).replace(/\/+$/, ''),
+  )
   .refine((url) => isPrivateChannel(url) && URL.canParse(url));
 
 const orgRow = z.object({

@@ -12,7 +12,12 @@ import { newConsentId } from './transaction-ids';
 // invented values. The sandbox takes no part.
 
 const OK = { rsp_code: '00000', rsp_msg: '성공' };
-const token = (scope) => ({ token_type: 'Bearer', access_token: 'a.b.c', expires_in: '31536000', scope });
+const token = (scope) => ({
+  token_type: 'Bearer',
+  access_token: 'a.b.c',
+  expires_in: '31536000',
+  scope,
+});
 const row = (org_code, org_type, org_name, rest) => ({
   op_type: 'I',
   org_code,
@@ -22,7 +27,13 @@ const row = (org_code, org_type, org_name, rest) => ({
   address: '서울특별시 중구',
   ...rest,
 });
-const provider = (industry) => ({ industry, is_rcv_org: 'false', auth_type: '03', np_time_cnt: '1', np_time_list: [{ np_time: '0200:0800' }] });
+const provider = (industry) => ({
+  industry,
+  is_rcv_org: 'false',
+  auth_type: '03',
+  np_time_cnt: '1',
+  np_time_list: [{ np_time: '0200:0800' }],
+});
 const own = (code, name, industry = 'bank') =>
   row(code, '01', name, {
     ...provider(industry),
@@ -67,7 +78,12 @@ beforeAll(async () => {
     row('OURCA00000', '06', '가상인증', { domain: url }),
   ];
   answer('/mgmts/oauth/2.0/token', token('manage'));
-  answer('/v2/mgmts/orgs', { ...OK, search_timestamp: '20270310120000', org_cnt: String(rows.length), org_list: rows });
+  answer('/v2/mgmts/orgs', {
+    ...OK,
+    search_timestamp: '20270310120000',
+    org_cnt: String(rows.length),
+    org_list: rows,
+  });
   answer('/oauth/2.0/token', token('ca'));
   const settings = { MYDATA_URL: url, IDENTITY_URL: url, IDENTITY_DECLINED_CODES: '40077, 40078' };
   harness = await startHarness({ settings });
@@ -83,7 +99,9 @@ describe('the portal', () => {
 
   test("a relayed institution has its relay's address, and one with its own API has no relay", async () => {
     expect(await found('busan-bank')).toEqual([['BANK040000', `${url}/relay`, 'RELAY00000']]);
-    expect(await found('kb-kookmin-bank')).toEqual([['BANK010000', 'https://bank010000.example', undefined]]);
+    expect(await found('kb-kookmin-bank')).toEqual([
+      ['BANK010000', 'https://bank010000.example', undefined],
+    ]);
     expect(await found('jeju-bank')).toEqual([]);
   });
 
@@ -101,13 +119,19 @@ describe('the portal', () => {
 
   test("the certificate authority's code is that of the row at its address", async () => {
     expect(await authorityCodeAt(harness.context, url)).toBe('OURCA00000');
-    await expect(authorityCodeAt(harness.context, 'https://unlisted.example')).rejects.toThrow('IDENTITY_CA_CODE');
+    await expect(authorityCodeAt(harness.context, 'https://unlisted.example')).rejects.toThrow(
+      'IDENTITY_CA_CODE',
+    );
   });
 });
 
 describe('the certificate authority', () => {
   const { signal } = new AbortController();
-  const signing = { ourCode: 'ZM00000000', caCode: 'OURCA00000', at: new Date('2027-03-10T03:00:00Z') };
+  const signing = {
+    ourCode: 'ZM00000000',
+    caCode: 'OURCA00000',
+    at: new Date('2027-03-10T03:00:00Z'),
+  };
   const LINKS = {
     sign_ios_app_scheme_url: 'examplecert://sign?id=1',
     sign_aos_app_scheme_url: 'intent://sign?id=1#Intent;scheme=examplecert;end',
@@ -137,7 +161,9 @@ describe('the certificate authority', () => {
       consent_cnt: '1',
       consent_list: [
         {
-          tx_id: expect.stringMatching(/^MD_ZM00000000_BANK040000_RELAY00000_OURCA00000_20270310120000_\d{12}$/),
+          tx_id: expect.stringMatching(
+            /^MD_ZM00000000_BANK040000_RELAY00000_OURCA00000_20270310120000_\d{12}$/,
+          ),
           consent_len: '64',
         },
       ],
@@ -149,7 +175,10 @@ describe('the certificate authority', () => {
   });
 
   test('a link that is missing or would run a script is dropped', async () => {
-    const { request } = await ask({ sign_web_url: 'javascript:void(0)', sign_ios_app_scheme_url: 'data:,' });
+    const { request } = await ask({
+      sign_web_url: 'javascript:void(0)',
+      sign_ios_app_scheme_url: 'data:,',
+    });
     expect(request).toMatchObject({ appUrl: null, appLinks: { ios: null, android: null } });
   });
 
@@ -158,7 +187,11 @@ describe('the certificate authority', () => {
     [404, { rsp_code: '40402', rsp_msg: '결과 없음' }, 'pending'],
     [400, { rsp_code: '40078', rsp_msg: '거절' }, 'declined'],
     [500, { rsp_code: '50001', rsp_msg: '시스템 장애' }, 'refused'],
-    [200, { ...OK, signed_consent_list: [{ tx_id: 'another', signed_consent: 'MIIB' }] }, 'malformed'],
+    [
+      200,
+      { ...OK, signed_consent_list: [{ tx_id: 'another', signed_consent: 'MIIB' }] },
+      'malformed',
+    ],
   ])('a result of %i %j is %s', async (status, body, expected) => {
     const { request } = await ask();
     answer('/v1/ca/sign_result', body, status);
@@ -174,11 +207,24 @@ describe('the certificate authority', () => {
     const result = await fetchSignatures(harness.context, request, signal);
     expect(result).toEqual({ status: 'approved', signatures: ['MIIB'] });
 
-    const issued = { tx_id: txId, ...token('bank.list'), refresh_token: 'd.e.f', refresh_token_expires_in: '31536000' };
+    const issued = {
+      tx_id: txId,
+      ...token('bank.list'),
+      refresh_token: 'd.e.f',
+      refresh_token_expires_in: '31536000',
+    };
     answer('/relay/oauth/2.0/token', issued);
     const consent = { ...request, txId, method: 'app', document: '{}', signature: 'MIIB' };
     await issueTokens(harness.context, org, { kind: 'signature', ci: 'Q0k=', consent }, signal);
-    const sent = Object.fromEntries(new URLSearchParams(received.get('/relay/oauth/2.0/token').body));
-    expect(sent).toMatchObject({ tx_id: txId, org_code: 'BANK040000', ca_code: 'OURCA00000', cert_tx_id: 'cert-1', password: 'MIIB' });
+    const sent = Object.fromEntries(
+      new URLSearchParams(received.get('/relay/oauth/2.0/token').body),
+    );
+    expect(sent).toMatchObject({
+      tx_id: txId,
+      org_code: 'BANK040000',
+      ca_code: 'OURCA00000',
+      cert_tx_id: 'cert-1',
+      password: 'MIIB',
+    });
   });
 });

@@ -74,7 +74,11 @@ function signatureFields(
   consent: SignedConsent,
 ): Record<string, string> {
   const settings = context.read(mydataSettings);
-  const signing = { ourCode: settings.MYDATA_ORG_CODE, caCode: consent.caCode, at: context.clock.now() };
+  const signing = {
+    ourCode: settings.MYDATA_ORG_CODE,
+    caCode: consent.caCode,
+    at: context.clock.now(),
+  };
   const common = {
     grant_type: 'password',
     tx_id: consent.txId ?? newConsentId(signing, org),
@@ -118,7 +122,8 @@ export async function issueTokens(
     proof.kind === 'code'
       ? { grant_type: 'authorization_code', code: proof.code, redirect_uri: proof.redirectUri }
       : signatureFields(context, org, proof.ci, proof.consent);
-  const path = proof.kind === 'code' ? TOKEN_PATH : context.read(mydataSettings).MYDATA_SIGNED_TOKEN_PATH;
+  const path =
+    proof.kind === 'code' ? TOKEN_PATH : context.read(mydataSettings).MYDATA_SIGNED_TOKEN_PATH;
   const reply = readOAuthReply(await post(context, org, path, fields, signal), issued);
   return {
     accessToken: reply.access_token,

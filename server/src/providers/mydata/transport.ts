@@ -37,7 +37,10 @@ export async function send(context: Context, request: ProviderRequest): Promise<
   try {
     return await sendToProvider(context, 'mydata', {
       ...request,
-      headers: { ...request.headers, 'x-api-tran-id': newCallId(context.read(mydataSettings).MYDATA_ORG_CODE) },
+      headers: {
+        ...request.headers,
+        'x-api-tran-id': newCallId(context.read(mydataSettings).MYDATA_ORG_CODE),
+      },
       signal: request.signal ? AbortSignal.any([request.signal, limit.signal]) : limit.signal,
       dispatcher: context.use(pool),
     });

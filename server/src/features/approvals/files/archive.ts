@@ -1,6 +1,16 @@
 import { createHmac, createPrivateKey, type KeyObject, X509Certificate } from 'node:crypto';
 import forge from 'node-forge';
-import { at, bytesOf, childrenOf, type Node, numberOf, oidOf, readDer, sequence, writeDer } from './der';
+import {
+  at,
+  bytesOf,
+  childrenOf,
+  type Node,
+  numberOf,
+  oidOf,
+  readDer,
+  sequence,
+  writeDer,
+} from './der';
 import { orRefuse, refusal, requireAffordable } from './refusals';
 import { PBES2 } from './seed-key';
 
@@ -62,8 +72,17 @@ function requirePassword(checksum: Node, contents: Buffer, password: string): vo
   const digest = forge.md[name].create();
   const salt = forge.util.createBuffer(bytesOf(at(checksum, 1)).toString('binary'));
   const rounds = checksumRounds(checksum);
-  const key = forge.pkcs12.generateKey(password, salt, CHECKSUM_KEY, rounds, digest.digestLength, digest);
-  const expected = createHmac(name, Buffer.from(key.getBytes(), 'binary')).update(contents).digest();
+  const key = forge.pkcs12.generateKey(
+    password,
+    salt,
+    CHECKSUM_KEY,
+    rounds,
+    digest.digestLength,
+    digest,
+  );
+  const expected = createHmac(name, Buffer.from(key.getBytes(), 'binary'))
+    .update(contents)
+    .digest();
   if (!expected.equals(bytesOf(at(checksum, 0, 1)))) throw refusal('certificate_wrong_password');
 }
 
@@ -76,7 +95,10 @@ export function openArchive(
   const contents = bytesOf(at(file, 1, 1, 0));
   const checksum = childrenOf(file)[2];
   const parts = encryptedParts(contents);
-  requireAffordable([checksum ? checksumRounds(checksum) : 0, ...parts.map(({ rounds }) => rounds)]);
+  requireAffordable([
+    checksum ? checksumRounds(checksum) : 0,
+    ...parts.map(({ rounds }) => rounds),
+  ]);
   if (checksum) requirePassword(checksum, contents, password);
 
   // PBES2 takes a password as UTF-8 and PKCS#12's own scheme as UTF-16, and forge converts neither.

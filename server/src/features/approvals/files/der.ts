@@ -26,7 +26,9 @@ export function at(node: Node, ...path: number[]): Node {
 
 /** Some writers cut a long string into chunks. */
 export function bytesOf({ value }: Node): Buffer {
-  return typeof value === 'string' ? Buffer.from(value, 'binary') : Buffer.concat(value.map(bytesOf));
+  return typeof value === 'string'
+    ? Buffer.from(value, 'binary')
+    : Buffer.concat(value.map(bytesOf));
 }
 
 export function oidOf(node: Node): string {

@@ -24,7 +24,11 @@ const { pair, key, certificate } = identity();
 const archive = (options = {}, certificates = [certificate], ownKey = key) =>
   toBytes(forge.pkcs12.toPkcs12Asn1(ownKey, certificates, PASSWORD, options));
 const open = (file, password = PASSWORD, keyFile?) =>
-  openCertificate({ file: file.toString('base64'), keyFile: keyFile?.toString('base64'), password });
+  openCertificate({
+    file: file.toString('base64'),
+    keyFile: keyFile?.toString('base64'),
+    password,
+  });
 function problem(...upload) {
   try {
     return void open(...upload);
@@ -36,7 +40,8 @@ const rawOf = (credential) => new X509Certificate(credential.certificate).raw;
 const ownCertificate = toBytes(forge.pki.certificateToAsn1(certificate));
 
 // One fictional, self-signed certificate with a Hangul issuer. OpenSSL encrypted its key each way.
-const made = (name) => readFileSync(new URL(`../../../../testing/approvals/npki/${name}`, import.meta.url));
+const made = (name) =>
+  readFileSync(new URL(`../../../../testing/approvals/npki/${name}`, import.meta.url));
 const signCert = made('signCert.der');
 
 test.each(['3des', 'aes256'])('an archive encrypted with %s opens', (algorithm) => {
@@ -87,9 +92,13 @@ describe('each bad file gets its own answer', () => {
   test("half of a pair, another certificate's key, and a key that is not under SEED", () => {
     expect(problem(signCert)).toBe('certificate_needs_export');
     expect(problem(made('pbes2.key'))).toBe('certificate_needs_export');
-    expect(problem(ownCertificate, 'test1234!', made('pbes2.key'))).toBe('certificate_key_mismatch');
+    expect(problem(ownCertificate, 'test1234!', made('pbes2.key'))).toBe(
+      'certificate_key_mismatch',
+    );
     const encrypted = { type: 'pkcs8', format: 'der', cipher: 'aes-128-cbc', passphrase: PASSWORD };
-    expect(problem(ownCertificate, PASSWORD, pair.privateKey.export(encrypted))).toBe('certificate_unsupported');
+    expect(problem(ownCertificate, PASSWORD, pair.privateKey.export(encrypted))).toBe(
+      'certificate_unsupported',
+    );
   });
 
   test.each(['', '%PDF-1.7 통장 사본', '0'])('a file that reads "%s"', (text) => {

@@ -21,7 +21,11 @@ export interface Credential {
   certificate: string;
 }
 
-function credentialOf(key: KeyObject, offered: X509Certificate[], ifNoneFits: ErrorCode): Credential {
+function credentialOf(
+  key: KeyObject,
+  offered: X509Certificate[],
+  ifNoneFits: ErrorCode,
+): Credential {
   const pem = key.export({ type: 'pkcs8', format: 'pem' }).toString();
   const bits = key.asymmetricKeyDetails?.modulusLength ?? 0;
   if (key.asymmetricKeyType !== 'rsa' || bits < MIN_KEY_BITS || pem.length > MAX_KEY_PEM_LENGTH) {

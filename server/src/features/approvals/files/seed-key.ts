@@ -41,7 +41,8 @@ function byPbes2(parameters: Node, password: string): Secret {
 function secretOf(algorithm: Node, password: string): Secret {
   const scheme = oidOf(at(algorithm, 0));
   if (scheme === PBES2) return byPbes2(at(algorithm, 1), password);
-  if (scheme !== SEED_CBC && scheme !== SEED_CBC_WITH_SHA1) throw refusal('certificate_unsupported');
+  if (scheme !== SEED_CBC && scheme !== SEED_CBC_WITH_SHA1)
+    throw refusal('certificate_unsupported');
   const [salt, rounds] = saltAndRounds(at(algorithm, 1));
   let derived: Buffer = Buffer.concat([Buffer.from(password), salt]);
   for (let round = 0; round < rounds; round += 1) derived = sha1(derived);

@@ -16,17 +16,18 @@ export interface SignInPurpose {
   redirectUri: string;
 }
 
-function stateFor(
-  member: Account,
-  { orgCode, redirectUri }: SignInPurpose,
-  head: string,
-): string {
+function stateFor(member: Account, { orgCode, redirectUri }: SignInPurpose, head: string): string {
   const seal = member.vault.hash('bank-page', `${head}:${orgCode}:${redirectUri}`);
   return head + seal.toString('hex').slice(0, SEAL_LENGTH);
 }
 
 /** Signed with the member's own key and stored nowhere, so a cancelled sign-in leaves nothing. */
-export function issueState(member: Account, purpose: SignInPurpose, returnSlot: number, expiresAt: Date): string {
+export function issueState(
+  member: Account,
+  purpose: SignInPurpose,
+  returnSlot: number,
+  expiresAt: Date,
+): string {
   const seconds = Math.floor(expiresAt.getTime() / 1000);
   const slot = returnSlot.toString(36).padStart(SLOT_LENGTH, '0');
   return stateFor(member, purpose, slot + seconds.toString(36).padStart(EXPIRY_LENGTH, '0'));
