@@ -39,9 +39,9 @@ function forbid(files, patterns, ignores = []) {
   };
 }
 
-function otherFeatures(names, doors) {
+function otherFeatures(names, doors, levelsUp = 1) {
   return {
-    regex: `^(\\.\\./)+(features/)?(${names.join('|')})($|/(?!(${doors})$))`,
+    regex: `^(\\.\\./){${levelsUp},}(features/)?(${names.join('|')})($|/(?!(${doors})$))`,
     message: 'Reach another feature through its service.ts.',
   };
 }
@@ -53,6 +53,12 @@ function featureLines() {
     const folder = `server/src/features/${name}`;
     return [
       forbid(`${folder}/**/*.ts`, [noMobile, noSandbox, otherFeatures(others, 'service')], TESTS),
+      // From a subfolder, one level up is the same feature, whose folders may have any name.
+      forbid(
+        `${folder}/*/**/*.ts`,
+        [noMobile, noSandbox, otherFeatures(others, 'service', 2)],
+        TESTS,
+      ),
       forbid(`${folder}/**/*tables.ts`, [noMobile, noSandbox, otherFeatures(others, 'tables')]),
     ];
   });
