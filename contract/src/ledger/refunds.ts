@@ -1,7 +1,25 @@
-import { daysBetween } from '../time/seoul';
-import type { Entry } from './entries';
+import { addDays, daysBetween } from '../time/seoul';
+import type { Entry, Period } from './entries';
 
 const LONGEST_WAIT_DAYS = 120;
+
+/** What settling across sources changes in one row, which the other fields find again. */
+export interface RefundMark extends Pick<Entry, 'day' | 'time' | 'amount' | 'memo' | 'refunded'> {
+  change: Pick<Entry, 'refunded' | 'isSettled'>;
+}
+
+function isCharge({ purpose, isVoid, isSettled }: Entry): boolean {
+  return purpose === 'purchase' && !isVoid && !isSettled;
+}
+
+export function isOpenRefund(entry: Entry): boolean {
+  return isCharge(entry) && entry.amount > 0;
+}
+
+/** The days on which a refund's purchase may lie. */
+export function purchaseWindow(refundDay: string): Period {
+  return { from: addDays(refundDay, -LONGEST_WAIT_DAYS), to: refundDay };
+}
 
 function leftOf({ amount, refunded = 0 }: Entry): number {
   return 0 - amount - refunded;
@@ -18,8 +36,7 @@ function keysOf({ reference, memo, currency, amount }: Entry): string[] {
  * it lowers that day's spending. Both rows stay. A refund of an unseen purchase lowers its own day.
  */
 export function settleRefunds(entries: readonly Entry[]): Entry[] {
-  const isCharge = ({ purpose, isVoid }: Entry): boolean => purpose === 'purchase' && !isVoid;
-  if (!entries.some((entry) => isCharge(entry) && entry.amount > 0)) return [...entries];
+  if (!entries.some(isOpenRefund)) return [...entries];
   const settled = entries.map((entry) => ({ ...entry }));
   // Within a day purchases go first, since an issuer may date a refund as it did its purchase.
   const inTurn = settled
@@ -58,4 +75,28 @@ export function settleRefunds(entries: readonly Entry[]): Entry[] {
     entry.isSettled = true;
   }
   return settled;
+}
+
+/** What `settleRefunds` would still change among an account's merged rows. */
+export function marksFor(entries: readonly Entry[]): RefundMark[] {
+  const settled = settleRefunds(entries);
+  return entries.flatMap(({ day, time, amount, memo, refunded, isSettled }, index) => {
+    const after = settled[index];
+    if (!after || (after.refunded === refunded && after.isSettled === isSettled)) return [];
+    const change = after.isSettled ? { isSettled: after.isSettled } : { refunded: after.refunded };
+    return { day, time, amount, memo, refunded, change };
+  });
+}
+
+/** Each mark changes one row, so that of twins only one is refunded. */
+export function withMarks(entries: Entry[], marks: readonly RefundMark[]): Entry[] {
+  const unused = new Set(marks.filter(({ day }) => day === entries[0]?.day));
+  if (unused.size === 0) return entries;
+  return entries.map((entry) => {
+    const mark = [...unused].find(
+      ({ time, amount, memo, refunded }) =>
+        time === entry.time && amount === entry.amount && memo === entry.memo && refunded === entry.refunded,
+    );
+    return mark && isCharge(entry) && unused.delete(mark) ? { ...entry, ...mark.change } : entry;
+  });
 }

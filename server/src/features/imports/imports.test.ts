@@ -200,3 +200,43 @@ test("Banksalad's overdraft ends when its bank's later file shows the account in
   await owner.call('DELETE /imports/:id', { params: { id } });
   expect(await owed()).toBe(900);
 });
+
+test("a refund in the next file lowers its purchase's month, in either order and until undone", async () => {
+  const fileOf = (period, ...rows) => ({
+    fileName: 'kakaobank.xlsx',
+    file: base64(
+      workbookOf({
+        '카카오뱅크 거래내역': cellsOf(
+          `|조회기간|${period}`,
+          '|계좌번호|****-**-***7788',
+          '|거래일시|구분|거래금액|거래 후 잔액|거래구분|내용|메모',
+          ...rows,
+        ),
+      }),
+    ),
+  });
+  const december = fileOf(
+    '2026.12.01 - 2026.12.31',
+    '|2026.12.28 12:00:00|출금|-20,000|80,000|체크카드|달빛상회|',
+    '|2026.12.28 12:00:00|출금|-20,000|60,000|체크카드|달빛상회|',
+  );
+  const january = fileOf(
+    '2027.01.01 - 2027.01.31',
+    '|2027.01.02 09:00:00|입금|20,000|80,000|체크카드|달빛상회|',
+  );
+  for (const files of [
+    [december, january],
+    [january, december],
+  ]) {
+    const owner = await harness.newMember();
+    const spent = async (month) => (await owner.call('GET /cards', { query: { month } })).spent;
+    const ids = new Map();
+    for (const body of files) {
+      ids.set(body, (await owner.call('POST /imports', { body })).id);
+      await spent('2026-12');
+    }
+    expect([await spent('2026-12'), await spent('2027-01')]).toEqual([20_000, 0]);
+    await owner.call('DELETE /imports/:id', { params: { id: ids.get(january) } });
+    expect(await spent('2026-12')).toBe(40_000);
+  }
+});

@@ -25,8 +25,7 @@ export function booksOf(holdings: readonly StoredHolding[]): Book[] {
   return [...groupBy(holdings, ({ account }) => account?.id ?? '').values()].flatMap((group) => {
     const [first, ...others] = group;
     if (!first?.account) return [];
-    const { id, excluded, repeatedRows } = first.account;
-    return { id, excluded, repeatedRows, holdings: group, ...mergeHoldings([first, ...others]) };
+    return { ...first.account, holdings: group, ...mergeHoldings([first, ...others]) };
   });
 }
 

@@ -2,6 +2,7 @@ import type { AccountState, HistoryProgress } from '@csf/contract/accounts/schem
 import type { Billing, Collection } from '@csf/contract/ledger/bills';
 import type { KeyPair, Pairing } from '@csf/contract/ledger/grouping';
 import type { LedgerSourceKind, SourcedHolding } from '@csf/contract/ledger/holdings';
+import type { RefundMark } from '@csf/contract/ledger/refunds';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import type { CategoryEdit } from '@csf/contract/transactions/category-edits';
 import {
@@ -46,6 +47,8 @@ export const ledgerAccounts = pgTable(
     excluded: boolean().notNull().default(false),
     /** Rows that a second source tells again. */
     repeatedRows: integer().notNull().default(0),
+    /** The refunds that one source shows of another's purchases. Null while there are none. */
+    sealed: sealed<RefundMark[]>(),
   },
   (table) => [index('ledger_accounts_member').on(table.memberId)],
 );
@@ -56,6 +59,8 @@ export interface HoldingRecord extends Pick<
 > {
   /** Its days hold an issuer's events, and not finished rows. */
   hasEvents?: boolean;
+  /** The days on which a file shows a refund without its purchase. */
+  openRefundDays?: string[];
   /** The member's consent leaves out memos or merchants, though an earlier one stored them. */
   hidesText?: boolean;
   /** Its link goes on without it, until the member signs in to this business again. */

@@ -8,6 +8,7 @@ import { newId } from '../../../platform/db/ids';
 import type { Account } from '../../../platform/members/member';
 import { refreshSummary } from '../../../platform/summaries';
 import { loadEdits, saveEdits } from '../categories/repository';
+import { findLateRefunds } from '../days/late-refunds';
 import { compareCandidates, countRepeats } from '../days/overlap';
 import { type AccountRow, loadSources, type StoredHolding } from '../sources/repository';
 import { assetsSummary } from '../summary';
@@ -128,6 +129,7 @@ export async function regroup(
       id,
       excluded: former.some((each) => each.excluded),
       repeatedRows: repeats.inAll,
+      lateRefunds: await findLateRefunds(tx, member, group),
     });
     moves.push(...moved.map((holding) => ({ holdingId: holding.id, accountId: id })));
     for (const account of former) successors.set(account.id, id);

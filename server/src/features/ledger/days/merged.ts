@@ -3,6 +3,7 @@ import { groupBy } from '@csf/contract/group-by';
 import { type CardEvent, entriesOfEvents } from '@csf/contract/ledger/card-events';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import { mergeDay } from '@csf/contract/ledger/merge-day';
+import { withMarks } from '@csf/contract/ledger/refunds';
 import { daysBetween } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
@@ -41,7 +42,7 @@ export function mergeStored(
     const holding = holdings.find(({ id }) => id === row.holdingId);
     return holding ? { source: holding.source, entries: open(member, holding, row) } : [];
   });
-  const merged = mergeDay(tellings);
+  const merged = withMarks(mergeDay(tellings), holdings[0]?.account?.lateRefunds ?? []);
   // The issuer has taken a refund off its purchase, so a file's row for it must not count again.
   const isNetted =
     holdings.length > 1 && holdings.some((each) => netsRefundsOn(each, rows[0]?.day ?? ''));

@@ -1,4 +1,5 @@
 import type { Holding, LedgerSourceKind, SourcedHolding } from '@csf/contract/ledger/holdings';
+import type { RefundMark } from '@csf/contract/ledger/refunds';
 import { and, eq, getTableColumns, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
@@ -18,7 +19,10 @@ export interface Source extends SourceRecord {
 }
 
 export type NewHolding = Holding & Partial<HoldingRecord>;
-export type AccountRow = Omit<typeof ledgerAccounts.$inferSelect, 'memberId'>;
+
+export interface AccountRow extends Omit<typeof ledgerAccounts.$inferSelect, 'memberId' | 'sealed'> {
+  lateRefunds: RefundMark[];
+}
 
 export interface StoredHolding extends SourcedHolding, HoldingRecord {
   account: AccountRow | null;
@@ -60,6 +64,12 @@ function openHolding(member: Account, row: HoldingRow): Omit<StoredHolding, 'sou
   };
 }
 
+function openAccount(member: Account, row: typeof ledgerAccounts.$inferSelect): AccountRow {
+  const { id, excluded, repeatedRows, sealed } = row;
+  const lateRefunds = sealed ? member.vault.open(sealed, ledgerAccounts, id) : [];
+  return { id, excluded, repeatedRows, lateRefunds };
+}
+
 /** In one query, so that it is of one moment. Oldest source first, each in its own order. */
 export async function loadSources(
   db: Db,
@@ -78,7 +88,7 @@ export async function loadSources(
     const { id, kind, sealed } = source;
     if (!sources.has(id))
       sources.set(id, { id, kind, ...member.vault.open(sealed, ledgerSources, id) });
-    if (holding) holdings.push({ ...openHolding(member, holding), source: kind, account });
+    if (holding) holdings.push({ ...openHolding(member, holding), source: kind, account: account && openAccount(member, account) });
   }
   return { sources, holdings };
 }

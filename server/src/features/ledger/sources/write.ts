@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy } from '@csf/contract/group-by';
 import { type Entry, type Period, WON } from '@csf/contract/ledger/entries';
 import type { Holding } from '@csf/contract/ledger/holdings';
-import { settleRefunds } from '@csf/contract/ledger/refunds';
+import { isOpenRefund, settleRefunds } from '@csf/contract/ledger/refunds';
 import { seoulInstant } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -56,7 +56,7 @@ async function storeEntries(
 ): Promise<void> {
   let batch: DayRow[] = [];
   let rowCount = 0;
-  for (const [day, rows] of groupBy(settleRefunds(entries), (entry) => entry.day)) {
+  for (const [day, rows] of groupBy(entries, (entry) => entry.day)) {
     batch.push(sealDay(member, holdingId, day, rows));
     rowCount += rows.length;
     if (rowCount < ROWS_A_BATCH) continue;
@@ -84,7 +84,8 @@ export async function addSource(
   const holdings: NewHolding[] = [];
   for (const { key, entries, institutionId, last4, facts, covered, holes } of filed) {
     const holdingId = newId();
-    await storeEntries(tx, member, holdingId, entries);
+    const settled = settleRefunds(entries);
+    await storeEntries(tx, member, holdingId, settled);
     const [newest] = entries;
     const lastRowAt = newest && seoulInstant(newest.day, newest.time).toISOString();
     holdings.push({
@@ -101,6 +102,7 @@ export async function addSource(
       history: { status: 'complete', percent: 100, transactionCount: entries.length },
       opening: openingOf(entries.at(-1)),
       hasPurchases: entries.some(({ purpose }) => purpose === 'purchase'),
+      openRefundDays: [...new Set(settled.filter(isOpenRefund).map(({ day }) => day))],
       holes,
     });
   }
