@@ -95,7 +95,10 @@ export function withMarks(entries: Entry[], marks: readonly RefundMark[]): Entry
   return entries.map((entry) => {
     const mark = [...unused].find(
       ({ time, amount, memo, refunded }) =>
-        time === entry.time && amount === entry.amount && memo === entry.memo && refunded === entry.refunded,
+        time === entry.time &&
+        amount === entry.amount &&
+        memo === entry.memo &&
+        refunded === entry.refunded,
     );
     return mark && isCharge(entry) && unused.delete(mark) ? { ...entry, ...mark.change } : entry;
   });

@@ -14,10 +14,21 @@ export async function saveAccounts(tx: Db, member: Account, rows: AccountRow[]):
   if (rows.length === 0) return;
   await tx
     .insert(ledgerAccounts)
-    .values(rows.map(({ lateRefunds, ...row }) => ({ ...row, memberId: member.id, sealed: lateRefunds.length > 0 ? member.vault.seal(lateRefunds, ledgerAccounts, row.id) : null })))
+    .values(
+      rows.map(({ lateRefunds, ...row }) => ({
+        ...row,
+        memberId: member.id,
+        sealed:
+          lateRefunds.length > 0 ? member.vault.seal(lateRefunds, ledgerAccounts, row.id) : null,
+      })),
+    )
     .onConflictDoUpdate({
       target: ledgerAccounts.id,
-      set: { excluded: sql`excluded.excluded`, repeatedRows: sql`excluded.repeated_rows`, sealed: sql`excluded.sealed` },
+      set: {
+        excluded: sql`excluded.excluded`,
+        repeatedRows: sql`excluded.repeated_rows`,
+        sealed: sql`excluded.sealed`,
+      },
     });
 }
 

@@ -55,11 +55,13 @@ async function buildDigest(
 
 /** Everything but the days and the edits that decides how a month reads, such as the grouping. */
 function basisFor(member: Account, { books }: Ledger): (month: string) => string {
-  const grouping = books.map(({ id, institutionId, excluded, facts, holdings, covered, lateRefunds }) => {
-    const kind = facts.type === 'card' ? facts.kind : facts.product;
-    const told = holdings.map((each) => `${each.id}${each.hidesText ? '*' : ''}`);
-    return `${id} ${institutionId} ${excluded} ${kind} ${covered.length > 0} ${told.join()} ${facts.name} ${JSON.stringify(lateRefunds)}`;
-  });
+  const grouping = books.map(
+    ({ id, institutionId, excluded, facts, holdings, covered, lateRefunds }) => {
+      const kind = facts.type === 'card' ? facts.kind : facts.product;
+      const told = holdings.map((each) => `${each.id}${each.hidesText ? '*' : ''}`);
+      return `${id} ${institutionId} ${excluded} ${kind} ${covered.length > 0} ${told.join()} ${facts.name} ${JSON.stringify(lateRefunds)}`;
+    },
+  );
   const common = member.vault.hash('digest', [RULES, ...grouping].join('\n')).toString('base64');
   // Only these decide whether a refund has been taken off its purchase already.
   const reaches = books

@@ -20,7 +20,10 @@ export interface Source extends SourceRecord {
 
 export type NewHolding = Holding & Partial<HoldingRecord>;
 
-export interface AccountRow extends Omit<typeof ledgerAccounts.$inferSelect, 'memberId' | 'sealed'> {
+export interface AccountRow extends Omit<
+  typeof ledgerAccounts.$inferSelect,
+  'memberId' | 'sealed'
+> {
   lateRefunds: RefundMark[];
 }
 
@@ -88,7 +91,12 @@ export async function loadSources(
     const { id, kind, sealed } = source;
     if (!sources.has(id))
       sources.set(id, { id, kind, ...member.vault.open(sealed, ledgerSources, id) });
-    if (holding) holdings.push({ ...openHolding(member, holding), source: kind, account: account && openAccount(member, account) });
+    if (holding)
+      holdings.push({
+        ...openHolding(member, holding),
+        source: kind,
+        account: account && openAccount(member, account),
+      });
   }
   return { sources, holdings };
 }
