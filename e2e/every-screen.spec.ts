@@ -29,6 +29,8 @@ const WORDS = {
   recordScore: { ko: '점수 기록하기', en: 'Record a score' },
   notMe: { ko: '모르는 대출이나 카드가 있나요?', en: 'See a loan or card that is not yours?' },
   addLoan: { ko: '대출 추가', en: 'Add a loan' },
+  search: { ko: '거래 검색', en: 'Search' },
+  trends: { ko: '수입·지출 흐름', en: 'Trends' },
   console: { ko: '상담원 콘솔', en: 'Agent console' },
 };
 
@@ -128,6 +130,14 @@ for (const { name: device, ...options } of DEVICES) {
       await button(page, words.back).click();
       await tab(words.assets);
       await inspect('/assets');
+      for (const [path, way] of [
+        ['/transactions', words.search],
+        ['/trends', words.trends],
+      ]) {
+        await entry(way);
+        await inspect(path);
+        await button(page, words.back).click();
+      }
       for (const [path, way] of [
         ['/assets/entry', words.typeAccount],
         ['/cards/entry', words.typeCard],

@@ -20,6 +20,7 @@ import { recommendScreens } from '@/app/recommend/screens';
 import { reportsScreens } from '@/app/reports/screens';
 import { settingsScreens } from '@/app/settings/screens';
 import { upcomingScreens } from '@/app/upcoming/screens';
+import { transactionsScreens } from '@/app/transactions/screens';
 import { valuationsScreens } from '@/app/valuations/screens';
 import type { AllScreens } from './types';
 
@@ -47,5 +48,6 @@ export const allScreens: AllScreens = {
   ...recommendScreens,
   ...reportsScreens,
   ...settingsScreens,
+  ...transactionsScreens,
   ...valuationsScreens,
 };

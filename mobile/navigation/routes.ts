@@ -20,6 +20,7 @@ import { recommendPlaces, type RecommendParams } from './features/recommend';
 import { reportsPlaces, type ReportsParams } from './features/reports';
 import { settingsPlaces, type SettingsParams } from './features/settings';
 import { upcomingPlaces, type UpcomingParams } from './features/upcoming';
+import { transactionsPlaces, type TransactionsParams } from './features/transactions';
 import { valuationsPlaces, type ValuationsParams } from './features/valuations';
 import { welcomePlaces, type WelcomeParams } from './features/welcome';
 import type { Place, PlaceNeed, Places } from './place';
@@ -34,6 +35,7 @@ export type FeatureParams = AuthParams &
   AgentParams &
   ApprovalsParams &
   CardsParams &
+  TransactionsParams &
   CompareParams &
   CreditParams &
   ImportsParams &
@@ -83,6 +85,7 @@ export const places: Places<FeatureParams> = {
   ...recommendPlaces,
   ...reportsPlaces,
   ...settingsPlaces,
+  ...transactionsPlaces,
   ...valuationsPlaces,
 };
 

@@ -12,7 +12,8 @@ export const transactionsRoutes = {
     reply: pageOf(transaction),
   },
   'GET /transactions/month': {
-    summary: 'Money in, money out and regular costs of a month and the one before',
+    summary:
+      'Money in, money out and regular costs of a month, the latest known unless given, and the one before',
     access: 'member',
     query: z.object({ month: month.optional() }),
     reply: monthFlows,

@@ -3,6 +3,7 @@ import { accountTransaction } from '../accounts/schemas';
 import { cardTransaction, category, coverage } from '../cards/schemas';
 import { freshness } from '../freshness/schemas';
 import { typedAmount } from '../input/amount';
+import { orBlank } from '../input/blank';
 import { typedDay } from '../input/day';
 import { ROLES } from '../ledger/lines';
 import { id, month, won } from '../route';
@@ -22,6 +23,37 @@ export const searchFilter = z.object({
   maxAmount: bound.optional(),
 });
 export type SearchFilter = z.output<typeof searchFilter>;
+
+/** The field of a range that ends before it starts. */
+export function reversedEnd({
+  from,
+  to,
+  minAmount = 0,
+  maxAmount = Infinity,
+}: SearchFilter): 'to' | 'maxAmount' | undefined {
+  if (from && to && from > to) return 'to';
+  return minAmount > maxAmount ? 'maxAmount' : undefined;
+}
+
+/** The same bounds as a form holds them, where a blank is none. */
+export const searchRange = z
+  .object({
+    from: orBlank(typedDay),
+    to: orBlank(typedDay),
+    minAmount: orBlank(bound),
+    maxAmount: orBlank(bound),
+  })
+  .transform(({ from, to, minAmount, maxAmount }, context) => {
+    const range = {
+      from: from ?? undefined,
+      to: to ?? undefined,
+      minAmount: minAmount ?? undefined,
+      maxAmount: maxAmount ?? undefined,
+    };
+    const field = reversedEnd(range);
+    if (field) context.addIssue({ code: 'custom', path: [field], message: 'range_reversed' });
+    return range;
+  });
 
 const held = z.object({
   id,
@@ -64,7 +96,7 @@ export const monthFlow = z.object({
   moneyIn: won.nullable(),
   /** Card purchases on the day that they were made, and all else that left an account. */
   moneyOut: won.nullable(),
-  /** The part of `moneyOut` that went to regular payments. */
+  /** The part of `moneyOut` that went to the payments that are regular now. */
   regular: won.nullable(),
   /** Bills of cards whose purchases are not known, which `moneyOut` therefore lacks. */
   unknownCardBills: won,
@@ -73,7 +105,14 @@ export const monthFlow = z.object({
 });
 export type MonthFlow = z.output<typeof monthFlow>;
 
-export const monthFlows = z.object({ current: monthFlow, previous: monthFlow, freshness });
+export const monthFlows = z.object({
+  current: monthFlow,
+  previous: monthFlow,
+  /** The months worth asking for run from `firstMonth` to `currentMonth`. */
+  firstMonth: month,
+  currentMonth: month,
+  freshness,
+});
 export type MonthFlows = z.output<typeof monthFlows>;
 
 export const netWorthTrend = z.object({

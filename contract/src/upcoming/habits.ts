@@ -9,7 +9,8 @@ import { byTheDay, NAMES_A_LOAN, type Payee, type Payment, regularAmong } from '
 
 const DAYS_A_MONTH = 365 / 12;
 const SHORTEST_HISTORY_DAYS = 28;
-const PAYMENTS_KEPT = 8;
+/** A year, this month, and one to spare. */
+export const PAYMENTS_KEPT = 14;
 
 export interface Repayment extends Payment {
   interest: number | null;

@@ -1,5 +1,6 @@
 import type { Period } from '../ledger/entries';
-import { median } from './figures';
+import { median, total } from './figures';
+import { PAYMENTS_KEPT } from './habits';
 import type { Expected, Knowledge } from './held';
 import { daysApart, occurrences } from './monthly';
 import type { Payee } from './payees';
@@ -51,4 +52,20 @@ export function regularItems(
     }
   }
   return { expected, dismissed };
+}
+
+/** What a month paid to those that are regular now. Null for one older than the payments kept. */
+export function regularPaidIn(known: Knowledge, month: string): number | null {
+  const payees = known.habits.payees.filter(
+    (payee) =>
+      !payee.isIncoming &&
+      (payee.role === 'other' || payee.role === 'purchase') &&
+      !known.corrections[labelOf(known, payee).id]?.isDismissed &&
+      !known.held.some(({ id, excluded }) => excluded && id === payee.accountId),
+  );
+  if (payees.some(({ payments }) => (payments[PAYMENTS_KEPT - 1]?.day ?? '') >= month)) return null;
+  const paid = payees
+    .flatMap(({ payments }) => payments)
+    .filter(({ day }) => day.startsWith(month));
+  return total(paid.map(({ amount }) => amount));
 }

@@ -13,6 +13,8 @@ import { Inline, Stack } from '@/components/base/Layout';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
 import { InstitutionCard } from '@/components/links/InstitutionCard';
+import { SearchButton } from '@/components/transactions/SearchButton';
+import { trendsText } from '@/components/transactions/words';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
 import { useFailureToast } from '@/hooks/useFailureToast';
@@ -23,6 +25,7 @@ import { accountsApi, useHoldingsQuery } from '@/services/api/accounts';
 
 export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElement {
   const text = useText(assetsText);
+  const trends = useText(trendsText).title;
   const toastFailure = useFailureToast();
   const { has } = useOffering();
   const [isAdding, setAdding] = useState(false);
@@ -44,10 +47,11 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
           onPress={refreshAll}
         />
       )}
+      {Boolean(holdings?.totals) && <SearchButton />}
       <IconButton icon="add" label={text.add} needsNetwork onPress={() => setAdding(true)} />
     </>
   );
-  const shortcut = (name: 'Spending' | 'Loans', label: string): ReactElement => (
+  const shortcut = (name: 'Spending' | 'Loans' | 'Trends', label: string): ReactElement => (
     <Stack style={{ flexGrow: 1 }}>
       <Button variant="secondary" compact label={label} onPress={() => navigation.navigate(name)} />
     </Stack>
@@ -85,6 +89,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
                 <Inline wrap>
                   {shortcut('Spending', text.spending)}
                   {shortcut('Loans', text.loans)}
+                  {totals.accountCount > 0 && shortcut('Trends', trends)}
                 </Inline>
               </Card>
               {question && (

@@ -7,6 +7,7 @@ import { MonthOverview } from '@/components/cards/MonthOverview';
 import { NoCards } from '@/components/cards/NoCards';
 import { TransactionsHeader } from '@/components/cards/TransactionsHeader';
 import { cardsText } from '@/components/cards/words';
+import { SearchButton } from '@/components/transactions/SearchButton';
 import { useSpending } from '@/hooks/cards/useSpending';
 import { useText } from '@/hooks/useText';
 
@@ -17,6 +18,7 @@ export function SpendingScreen(): ReactElement {
   return (
     <Page
       title={text.title}
+      right={<SearchButton />}
       below={stepper && <MonthStepper {...stepper} onChange={chooseMonth} />}
       query={cards}
       onRefresh={refresh}

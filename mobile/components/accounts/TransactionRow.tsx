@@ -1,6 +1,7 @@
 import type { AccountTransaction } from '@csf/contract/accounts/schemas';
 import { formatMoney } from '@csf/contract/money/format';
 import { seoulDay, weekday } from '@csf/contract/time/seoul';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { RoundIcon } from '@/components/base/Icon';
@@ -36,6 +37,8 @@ export const TransactionRow = memo(function TransactionRow(
     props.transaction;
   const text = useText(accountText);
   const language = useLanguage();
+  const { navigate } = useNavigation();
+  const id = props.transaction.transactionId;
   const money = (value: number): string => formatMoney(value, currency, language);
   const isIncoming = amount > 0;
   const details = [
@@ -61,6 +64,8 @@ export const TransactionRow = memo(function TransactionRow(
         subtitle={details.join(' · ') || undefined}
         value={(isIncoming ? '+' : '') + money(amount)}
         valueColor={isIncoming ? 'primary' : 'text'}
+        onPress={id ? () => navigate('Transaction', { id }) : undefined}
+        trailing={false}
         valueNote={balance === null ? undefined : money(balance)}
       >
         {note && (

@@ -20,9 +20,11 @@ interface LineChartProps {
   summary: string;
   height?: number;
   formatValue?: (value: number) => string;
+  /** The room for the values at the left. */
+  axisWidth?: number;
 }
 
-const MARGIN = { top: 22, right: 16, bottom: 24, left: 38 };
+const MARGIN = { top: 22, right: 16, bottom: 24 };
 const LABEL_WIDTH = 44;
 const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
 
@@ -31,12 +33,13 @@ export function LineChart({
   summary,
   height = 180,
   formatValue = String,
+  axisWidth = 38,
 }: LineChartProps): ReactElement {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(0);
   const grid = gridValues(points.map((point) => point.value));
   const [low, high] = [Math.min(...grid), Math.max(...grid)];
-  const [left, right, floor] = [MARGIN.left + 6, width - MARGIN.right, height - MARGIN.bottom];
+  const [left, right, floor] = [axisWidth + 6, width - MARGIN.right, height - MARGIN.bottom];
   const step = (right - left) / Math.max(1, points.length - 1);
   const yOf = (value: number): number =>
     floor - ((value - low) / (high - low)) * (floor - MARGIN.top);
@@ -66,14 +69,14 @@ export function LineChart({
           {grid.map((value) => (
             <G key={value}>
               <Line
-                x1={MARGIN.left}
+                x1={axisWidth}
                 x2={width}
                 y1={yOf(value)}
                 y2={yOf(value)}
                 stroke={colors.line}
                 strokeDasharray="4 6"
               />
-              <SvgText x={MARGIN.left - 8} y={yOf(value) + 4} textAnchor="end" {...font}>
+              <SvgText x={axisWidth - 8} y={yOf(value) + 4} textAnchor="end" {...font}>
                 {formatValue(value)}
               </SvgText>
             </G>

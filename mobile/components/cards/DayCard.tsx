@@ -1,5 +1,6 @@
 import type { CardTransaction } from '@csf/contract/cards/schemas';
 import { formatMoney } from '@csf/contract/money/format';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
@@ -9,16 +10,18 @@ import { useFormat } from '@/hooks/useFormat';
 import type { DayOfSpending } from '@/hooks/cards/useSpending';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatTime } from '@/utils/dates';
-import { CATEGORY_LOOKS, categoryText } from './categories';
+import { CATEGORY_LOOKS, useCategoryName } from './categories';
 import { cardsText } from './words';
 
 // Rows keep their identity between replies, so a further page draws only its own.
 const PurchaseRow = memo(function PurchaseRow(purchase: CardTransaction): ReactElement {
   const { merchant, category, postedAt, amount, originalAmount, status, foreign } = purchase;
   const text = useText(cardsText);
-  const names = useText(categoryText);
+  const nameOf = useCategoryName();
   const format = useFormat();
   const language = useLanguage();
+  const { navigate } = useNavigation();
+  const id = purchase.transactionId;
   const abroad = foreign ? formatMoney(foreign.amount, foreign.currency, language) : undefined;
   const lacksWon = abroad !== undefined && originalAmount === 0;
   const before =
@@ -27,11 +30,13 @@ const PurchaseRow = memo(function PurchaseRow(purchase: CardTransaction): ReactE
     <Row
       {...CATEGORY_LOOKS[category]}
       title={merchant ?? text.unnamed}
-      subtitle={[purchase.hasTime && formatTime(postedAt), names[category]]
+      subtitle={[purchase.hasTime && formatTime(postedAt), nameOf(category)]
         .filter(Boolean)
         .join(' · ')}
       value={lacksWon ? abroad : format.won(amount)}
       valueColor={status === 'cancelled' ? 'subtle' : 'text'}
+      onPress={id ? () => navigate('Transaction', { id }) : undefined}
+      trailing={false}
       valueNote={lacksWon ? text.notInWon : abroad}
     >
       {status !== 'approved' && <Badge label={text.statuses[status] + before} />}

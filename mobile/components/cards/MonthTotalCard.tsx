@@ -12,7 +12,7 @@ import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
-import { CATEGORY_LOOKS, categoryText } from './categories';
+import { CATEGORY_LOOKS, useCategoryName } from './categories';
 import { Total } from './Total';
 import { cardsText } from './words';
 
@@ -30,7 +30,7 @@ export function MonthTotalCard({
   children,
 }: MonthTotalCardProps): ReactElement {
   const text = useText(cardsText);
-  const names = useText(categoryText);
+  const nameOf = useCategoryName();
   const format = useFormat();
   const { space } = useTheme();
   const { navigate } = useNavigation();
@@ -41,7 +41,7 @@ export function MonthTotalCard({
     formatPercent((100 * amount) / totalOf(categories), 0);
   const leading = categories
     .slice(0, TOP_CATEGORIES)
-    .map(({ category, amount }) => `${names[category]} ${shareOf(amount)}`);
+    .map(({ category, amount }) => `${nameOf(category)} ${shareOf(amount)}`);
   return (
     <Card gap="sm">
       <Total label={text.spentIn(format.monthName(month))} won={spent}>
@@ -52,7 +52,7 @@ export function MonthTotalCard({
             <Row
               key={category}
               {...CATEGORY_LOOKS[category]}
-              title={names[category]}
+              title={nameOf(category)}
               subtitle={shareOf(amount)}
               value={format.won(amount)}
             />

@@ -6,7 +6,7 @@ import { Card } from '@/components/base/Card';
 import { Divider, Inline, Stack } from '@/components/base/Layout';
 import { Fact } from '@/components/base/Row';
 import { Heading, Text } from '@/components/base/Text';
-import { categoryText } from '@/components/cards/categories';
+import { useCategoryName } from '@/components/cards/categories';
 import { cardsText } from '@/components/cards/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useInstitutionName } from '@/hooks/useInstitutionName';
@@ -17,7 +17,7 @@ const TOP_LINES = 3;
 
 function Working({ name, working }: Recommended): ReactElement {
   const text = useText(recommendText);
-  const names = useText(categoryText);
+  const nameOf = useCategoryName();
   const format = useFormat();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? working : working.slice(0, TOP_LINES);
@@ -27,7 +27,7 @@ function Working({ name, working }: Recommended): ReactElement {
       {shown.map(({ category, monthlySpend, rate, benefit }) => (
         <Fact
           key={category}
-          label={`${names[category]} ${format.won(monthlySpend)} × ${rate}%`}
+          label={`${nameOf(category)} ${format.won(monthlySpend)} × ${rate}%`}
           value={format.won(benefit)}
         />
       ))}

@@ -1,7 +1,11 @@
 import type { InputOf } from '@csf/contract/client';
 import { purchaseOf } from '@csf/contract/ledger/purchases';
 import type { Page } from '@csf/contract/route';
-import type { CategoryChange, Transaction } from '@csf/contract/transactions/schemas';
+import {
+  type CategoryChange,
+  reversedEnd,
+  type Transaction,
+} from '@csf/contract/transactions/schemas';
 import { pageSize } from '../../platform/db/paging';
 import { AppError } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
@@ -46,9 +50,8 @@ export async function searchTransactions(
   call: ReadCall,
   query: InputOf<'GET /transactions'>['query'],
 ): Promise<Page<Transaction>> {
-  const { from, to, minAmount = 0, maxAmount = Infinity } = query;
-  if (from && to && from > to) throw new AppError('range_reversed', { field: 'to' });
-  if (minAmount > maxAmount) throw new AppError('range_reversed', { field: 'maxAmount' });
+  const field = reversedEnd(query);
+  if (field) throw new AppError('range_reversed', { field });
   const size = pageSize(call.context, query);
   const ledger = await loadLedger(call.context.db, call.member);
   const page = await searchLines(call, ledger, { ...query, size });

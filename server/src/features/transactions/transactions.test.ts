@@ -235,6 +235,14 @@ describe('with files', () => {
     expect(await totalsOf(member)).toEqual([10_396_544, 2_984_190 + 1_861_300, 0]);
   });
 
+  test('regular costs are the rent and the phone', async () => {
+    const member = await withFiles('tossbank.xlsx', 'kakaobank-plain.xlsx', 'kakaobank-later.xlsx');
+    expect(await flowsOf(member)).toMatchObject({
+      current: { month: '2026-12', regular: 674_890 },
+      previous: { regular: 674_890 },
+    });
+  });
+
   test('undoing a file takes its rows from search and its month from the sums', async () => {
     const member = await withFiles('kakaobank-plain.xlsx');
     const { id } = await importSample(member, 'kakaobank-later.xlsx');

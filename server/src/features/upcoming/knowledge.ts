@@ -62,9 +62,10 @@ export async function loadKnowledge(
   context: Context,
   db: Db,
   member: Account,
+  loaded?: Ledger,
 ): Promise<Knowledge & Choices> {
   const now = context.clock.now();
-  const ledger = await loadLedger(db, member);
+  const ledger = loaded ?? (await loadLedger(db, member));
   const held = ledger.books.map((book) => asHeld(ledger, book, now));
   return {
     held,

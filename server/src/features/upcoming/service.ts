@@ -1,1 +1,2 @@
 export { idleCashIn, shortfallsOf } from './summary';
+export { loadKnowledge } from './knowledge';

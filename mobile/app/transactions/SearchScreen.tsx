@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Page } from '@/components/base/Page';
+import { EmptyState, QueryState } from '@/components/base/States';
+import { ImportButton } from '@/components/imports/ImportButton';
+import { FoundDay } from '@/components/transactions/FoundDay';
+import { SearchCard } from '@/components/transactions/SearchCard';
+import { searchText } from '@/components/transactions/words';
+import { useSearch } from '@/hooks/transactions/useSearch';
+import { useText } from '@/hooks/useText';
+
+export function SearchScreen(): ReactElement {
+  const text = useText(searchText);
+  const { query, days, isNarrowed, ...inputs } = useSearch();
+  const nothing = isNarrowed ? (
+    <EmptyState icon="search" title={text.noMatch} message={text.noMatchNote} />
+  ) : (
+    <EmptyState icon="receipt" title={text.noRows} message={text.noRowsNote}>
+      <ImportButton />
+    </EmptyState>
+  );
+  return (
+    <Page
+      title={text.title}
+      query={query}
+      list={{
+        items: days,
+        keyOf: ({ day }) => day,
+        renderItem: (day) => <FoundDay {...day} />,
+        paging: query,
+      }}
+    >
+      <SearchCard {...inputs} />
+      <QueryState query={query}>{() => days.length === 0 && nothing}</QueryState>
+    </Page>
+  );
+}

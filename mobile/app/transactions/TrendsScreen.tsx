@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { MonthStepper } from '@/components/base/MonthStepper';
+import { Page } from '@/components/base/Page';
+import { QueryState } from '@/components/base/States';
+import { MonthFlowsCard } from '@/components/transactions/MonthFlowsCard';
+import { NetWorthCard } from '@/components/transactions/NetWorthCard';
+import { trendsText } from '@/components/transactions/words';
+import { useRefetchWhileFetching } from '@/hooks/useRefetchWhileFetching';
+import { useText } from '@/hooks/useText';
+import { useMonthFlowsQuery, useNetWorthTrendQuery } from '@/services/api/transactions';
+
+export function TrendsScreen(): ReactElement {
+  const [month, setMonth] = useState<string>();
+  const flows = useMonthFlowsQuery({ query: { month } });
+  const trend = useNetWorthTrendQuery();
+  const reread = (): Promise<unknown> => Promise.all([flows.refetch(), trend.refetch()]);
+  useRefetchWhileFetching({ ...flows, currentData: flows.currentData?.current }, reread);
+  // `data` outlives a change of month, which keeps the stepper in place while the next one loads.
+  const stepper = flows.data && (
+    <MonthStepper
+      month={month ?? flows.data.current.month}
+      min={flows.data.firstMonth}
+      max={flows.data.currentMonth}
+      onChange={setMonth}
+    />
+  );
+  return (
+    <Page title={useText(trendsText).title} below={stepper} query={flows} onRefresh={reread}>
+      <QueryState query={flows}>{(reply) => <MonthFlowsCard {...reply} />}</QueryState>
+      <QueryState query={trend}>{(reply) => <NetWorthCard {...reply} />}</QueryState>
+    </Page>
+  );
+}
