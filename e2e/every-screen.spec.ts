@@ -31,10 +31,13 @@ const WORDS = {
   addLoan: { ko: '대출 추가', en: 'Add a loan' },
   search: { ko: '거래 검색', en: 'Search' },
   trends: { ko: '수입·지출 흐름', en: 'Trends' },
+  setGoal: { ko: '목표 정하기', en: 'Set a goal' },
+  whatIf: { ko: '만약에 계산기', en: 'What if' },
   console: { ko: '상담원 콘솔', en: 'Agent console' },
 };
 
 const MENU = {
+  '/plan': { ko: '내 신용 플랜', en: 'My credit plan' },
   '/raise': { ko: '신용점수 올리기', en: 'Credit-raising' },
   '/reports': { ko: '신용 리포트', en: 'Reports' },
   '/compare': { ko: '대출 비교', en: 'Loan compare' },
@@ -154,6 +157,14 @@ for (const { name: device, ...options } of DEVICES) {
       for (const [path, name] of Object.entries(MENU)) {
         await entry(name[language]);
         await inspect(path);
+        if (path === '/plan') {
+          await entry(words.setGoal);
+          await inspect('/plan/goal');
+          await button(page, words.back).click();
+          await entry(words.whatIf);
+          await inspect('/what-if');
+          await button(page, words.back).click();
+        }
         if (path === '/loans') {
           await button(page, words.addLoan).click();
           await inspect('/loans/entry');
@@ -162,6 +173,9 @@ for (const { name: device, ...options } of DEVICES) {
         await button(page, words.back).click();
       }
 
+      const refinancing = `/refinance/${(await member.call('GET /loans')).items[0].id}`;
+      await page.goto(refinancing);
+      await inspect(refinancing);
       await page.goto('/notices');
       await inspect('/notices');
 

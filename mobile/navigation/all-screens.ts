@@ -13,6 +13,7 @@ import { loansScreens } from '@/app/loans/screens';
 import { moreScreens } from '@/app/more/screens';
 import { notFoundScreens } from '@/app/not-found/screens';
 import { noticesScreens } from '@/app/notices/screens';
+import { planScreens } from '@/app/plan/screens';
 import { productsScreens } from '@/app/products/screens';
 import { raiseScreens } from '@/app/raise/screens';
 import { rateCutScreens } from '@/app/rate-cut/screens';
@@ -42,6 +43,7 @@ export const allScreens: AllScreens = {
   ...moreScreens,
   ...notFoundScreens,
   ...noticesScreens,
+  ...planScreens,
   ...productsScreens,
   ...raiseScreens,
   ...rateCutScreens,

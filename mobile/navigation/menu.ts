@@ -3,6 +3,7 @@ import type { Tone } from '@/theme';
 
 /** How each destination looks, on Home and under More alike. */
 export const MENU_ICONS = {
+  Plan: { icon: 'flag', tone: 'success' },
   Raise: { icon: 'trending-up', tone: 'success' },
   Reports: { icon: 'document-text', tone: 'success' },
   Compare: { icon: 'git-compare', tone: 'primary' },

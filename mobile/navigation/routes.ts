@@ -13,6 +13,7 @@ import { linksPlaces, type LinksParams } from './features/links';
 import { loansPlaces, type LoansParams } from './features/loans';
 import { notFoundPlaces, type NotFoundParams } from './features/not-found';
 import { noticesPlaces, type NoticesParams } from './features/notices';
+import { planPlaces, type PlanParams } from './features/plan';
 import { productsPlaces, type ProductsParams } from './features/products';
 import { raisePlaces, type RaiseParams } from './features/raise';
 import { rateCutPlaces, type RateCutParams } from './features/rate-cut';
@@ -44,6 +45,7 @@ export type FeatureParams = AuthParams &
   LoansParams &
   UpcomingParams &
   NoticesParams &
+  PlanParams &
   ProductsParams &
   RaiseParams &
   RateCutParams &
@@ -79,6 +81,7 @@ export const places: Places<FeatureParams> = {
   ...loansPlaces,
   ...upcomingPlaces,
   ...noticesPlaces,
+  ...planPlaces,
   ...productsPlaces,
   ...raisePlaces,
   ...rateCutPlaces,

@@ -5,6 +5,7 @@ import { cardsApi } from '@/services/api/cards';
 import { creditApi } from '@/services/api/credit';
 import { homeApi } from '@/services/api/home';
 import { loansApi } from '@/services/api/loans';
+import { planApi } from '@/services/api/plan';
 import { upcomingApi } from '@/services/api/upcoming';
 import type { AppDispatch, AppStore } from './store';
 
@@ -16,6 +17,7 @@ const selectHome = homeApi.endpoints.home.select();
 /** Each with the arguments that its screen opens with. Unless forced, only what is missing is read. */
 function readScreens(dispatch: AppDispatch, forceRefetch: boolean): void {
   const options = { subscribe: false, forceRefetch };
+  void dispatch(planApi.endpoints.plan.initiate(undefined, options));
   void dispatch(creditApi.endpoints.credit.initiate(undefined, options));
   void dispatch(creditApi.endpoints.snapshots.initiate(undefined, options));
   void dispatch(accountsApi.endpoints.holdings.initiate(undefined, options));
@@ -28,7 +30,7 @@ function readScreens(dispatch: AppDispatch, forceRefetch: boolean): void {
   });
 }
 
-/** Keeps Credit, Assets, Loans, Upcoming and Spending on the device, opened or not, and as new as Home. */
+/** Keeps the main screens on the device, opened or not, and as new as Home. */
 export function readAhead({ dispatch, getState, subscribe }: AppStore): void {
   let repliedAt = selectHome(getState()).fulfilledTimeStamp;
   let readFor: Home | undefined;

@@ -5,16 +5,19 @@ import { QueryState } from '@/components/base/States';
 import { DayCard } from '@/components/cards/DayCard';
 import { MonthOverview } from '@/components/cards/MonthOverview';
 import { NoCards } from '@/components/cards/NoCards';
+import { TargetSheet } from '@/components/cards/TargetSheet';
 import { TransactionsHeader } from '@/components/cards/TransactionsHeader';
 import { cardsText } from '@/components/cards/words';
 import { SearchButton } from '@/components/transactions/SearchButton';
 import { useSpending } from '@/hooks/cards/useSpending';
 import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
 
-export function SpendingScreen(): ReactElement {
+export function SpendingScreen({ route, navigation }: ScreenProps<'Spending'>): ReactElement {
   const text = useText(cardsText);
   const spending = useSpending();
   const { cards, transactions, days, stepper, cardId, chooseCard, chooseMonth, refresh } = spending;
+  const suggestedFor = cards.currentData?.items.find(({ id }) => id === route.params?.card);
   return (
     <Page
       title={text.title}
@@ -54,6 +57,7 @@ export function SpendingScreen(): ReactElement {
           )
         }
       </QueryState>
+      {suggestedFor && <TargetSheet card={suggestedFor} suggested={Number(route.params?.target) || undefined} onClose={() => navigation.setParams({ card: undefined, target: undefined })} />}
     </Page>
   );
 }

@@ -3,13 +3,17 @@ import { Button, IconButton } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { ConfirmSheet } from '@/components/base/Sheet';
 import { QueryState, shownData } from '@/components/base/States';
-import { Heading } from '@/components/base/Text';
 import { showToast } from '@/components/base/Toast';
+import { BestPick } from '@/components/compare/BestPick';
 import { ComparisonOverview } from '@/components/compare/ComparisonOverview';
+import { CurrentLoanCard } from '@/components/compare/CurrentLoanCard';
 import { DeclineHelp } from '@/components/compare/DeclineHelp';
 import { OfferCard } from '@/components/compare/OfferCard';
 import { OfferSheet } from '@/components/compare/OfferSheet';
+import { OffersHeading } from '@/components/compare/OffersHeading';
 import { compareText } from '@/components/compare/words';
+import { useRefinancing } from '@/hooks/compare/useRefinancing';
+import { useShownOffers } from '@/hooks/compare/useShownOffers';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -25,6 +29,9 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
   const [openOfferId, setOpenOfferId] = useState<string>();
   const [isDeleting, setDeleting] = useState(false);
   const comparison = shownData(query);
+  const refinancing = useRefinancing(comparison?.loanId);
+  const position = refinancing?.position ?? null;
+  const offers = useShownOffers(comparison?.offers ?? [], position);
   const openOffer = comparison?.offers.find((offer) => offer.id === openOfferId);
 
   function compareAgain(): void {
@@ -58,11 +65,12 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
         )
       }
       list={{
-        items: comparison?.offers ?? [],
+        items: offers.listed,
         keyOf: (offer) => offer.id,
         renderItem: (offer) => (
           <OfferCard
             offer={offer}
+            position={position}
             askedAmount={comparison?.amount ?? 0}
             onOpen={() => setOpenOfferId(offer.id)}
             onCompareAgain={compareAgain}
@@ -73,11 +81,13 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       <QueryState query={query}>
         {(shown) => (
           <>
+            {position && shown.offers.length > 0 && <BestPick position={position} offers={offers} onOpen={setOpenOfferId} />}
+            {refinancing && <CurrentLoanCard refinancing={refinancing} />}
             <ComparisonOverview comparison={shown} />
-            {shown.offers.length > 0 ? (
-              <Heading>{text.byRate}</Heading>
-            ) : (
+            {shown.offers.length === 0 ? (
               <DeclineHelp declines={shown.declines} />
+            ) : (
+              <OffersHeading offers={offers} isBySaving={position !== null} />
             )}
           </>
         )}
@@ -85,6 +95,7 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       {openOffer && (
         <OfferSheet
           offer={openOffer}
+          position={position}
           onClose={() => setOpenOfferId(undefined)}
           onCompareAgain={compareAgain}
         />

@@ -11,6 +11,7 @@ import { ownScoreText } from '@/components/credit/own-score-words';
 import { OwnScoresCard } from '@/components/credit/OwnScoresCard';
 import { WatchCard } from '@/components/credit/WatchCard';
 import { creditText } from '@/components/credit/words';
+import { planText } from '@/components/plan/words';
 import { RaiseEntryCard } from '@/components/raise/RaiseEntryCard';
 import { useOffering } from '@/hooks/useOffering';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
@@ -26,6 +27,7 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
   const query = useCreditQuery();
   const check = useScoreCheck(query.currentData);
   useRefetchOnReturn(query.refetch);
+  const plan = useText(planText);
   const { record } = useText(ownScoreText);
   const bureaus = query.currentData?.bureaus ?? [];
   useFreshScores(query, bureaus);
@@ -42,7 +44,8 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
           <>
             <BureauCards detail={detail} check={check}>
               <RaiseEntryCard />
-              <WatchCard watch={detail.watch} />
+              <MenuCard icon="flag" tone="success" title={plan.title} description={plan.entry} onPress={() => navigation.navigate('Plan')} />
+            <WatchCard watch={detail.watch} />
             </BureauCards>
             {detail.ownScores.length > 0 && <OwnScoresCard scores={detail.ownScores} />}
             <HeldLoansCard loans={detail.loans} isChecked={isChecked} />

@@ -13,6 +13,7 @@ import { ShortcutsCard } from '@/components/home/ShortcutsCard';
 import { ShortfallAlert } from '@/components/home/ShortfallAlert';
 import { homeText } from '@/components/home/words';
 import { ImportInvitation } from '@/components/imports/ImportInvitation';
+import { NextStepCard } from '@/components/plan/NextStepCard';
 import { RaiseProgressCard } from '@/components/raise/RaiseProgressCard';
 import { useHome } from '@/hooks/home/useHome';
 import { useFreshScores } from '@/hooks/credit/useFreshScores';
@@ -55,6 +56,7 @@ export function HomeScreen(): ReactElement {
             ))}
             <ImportInvitation home={home} />
             <ScoreCard home={home} check={check} />
+            {home.nextStep && <NextStepCard step={home.nextStep} />}
             {home.openRaise && <RaiseProgressCard openRaise={home.openRaise} />}
             {news.length > 0 && <NoticesCard notices={news} noticeCount={home.noticeCount} />}
             <AssetTotalsCard assets={home.assets} />

@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 const GROUPS: { name: keyof typeof moreText.ko.groups; entries: MenuEntry[] }[] = [
   { name: 'staff', entries: ['AgentConsole'] },
-  { name: 'credit', entries: ['Raise', 'Reports'] },
+  { name: 'credit', entries: ['Plan', 'Raise', 'Reports'] },
   { name: 'loans', entries: ['Compare', 'Loans', 'RateCut'] },
   {
     name: 'money',

@@ -8,6 +8,7 @@ import { Page } from '@/components/base/Page';
 import { QueryState, shownData } from '@/components/base/States';
 import { chooseText } from '@/components/raise/choose-words';
 import { Disclosure } from '@/components/raise/Disclosure';
+import { PlanEntry } from '@/components/plan/NextStepCard';
 import { ItemCard } from '@/components/raise/ItemCard';
 import { LapseNote } from '@/components/raise/LapseNote';
 import { RaiseIntro } from '@/components/raise/RaiseIntro';
@@ -99,6 +100,7 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
               />
             ))}
             <RenewalCard overview={shown} />
+            <PlanEntry besides="send_records" />
             <ApprovalSheet
               visible={sending.approving !== undefined}
               title={text.sheetTitle}

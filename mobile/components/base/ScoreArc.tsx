@@ -29,18 +29,35 @@ function arcTo(share: number, start = 0): string {
   return `M${from.x} ${from.y}A${RADIUS} ${RADIUS} 0 ${Number(isLong)} 1 ${to.x} ${to.y}`;
 }
 
+/** The way to the range is faint, and the range itself solid. */
+function RangePaths({ score, low, high }: Record<'score' | 'low' | 'high', number>): ReactElement {
+  const { fill, tint } = useTheme().tones[low + high < 2 * score ? 'danger' : 'success'];
+  const between = (from: number, to: number): string => arcTo(to / MAX_SCORE, from / MAX_SCORE);
+  const way = between(Math.min(score, low), Math.max(score, high));
+  const stroke = { fill: 'none', strokeWidth: STROKE };
+  return (
+    <>
+      <Path d={way} stroke={tint} {...stroke} />
+      <Path d={way} stroke={fill} strokeOpacity={0.3} {...stroke} />
+      <Path d={between(low, high)} stroke={fill} strokeLinecap="round" {...stroke} />
+    </>
+  );
+}
+
 interface ScoreArcProps {
   /** Null draws an empty dial. */
   score: number | null;
   /** An earlier, lower score. The stretch gained since is drawn in green. */
   before?: number | null;
+  /** Scores that it may move to: green above the present one, and red below. */
+  range?: { low: number; high: number };
   /** Draws it small, with this word in place of the scale. */
   small?: string;
   /** Under the dial. */
   children?: ReactNode;
 }
 
-export function ScoreArc({ score, before, small, children }: ScoreArcProps): ReactElement {
+export function ScoreArc({ score, before, range, small, children }: ScoreArcProps): ReactElement {
   const { colors, tones } = useTheme();
   const words = useText(text);
   const share = (score ?? 0) / MAX_SCORE;
@@ -61,6 +78,7 @@ export function ScoreArc({ score, before, small, children }: ScoreArcProps): Rea
           {gainedFrom < share && (
             <Path d={arcTo(share, gainedFrom)} stroke={tones.success.fill} {...stroke} />
           )}
+          {range && score !== null && <RangePaths score={score} {...range} />}
           {score !== null && <Circle cx={tip.x} cy={tip.y} r={4} fill={colors.onButton} />}
         </Svg>
         <View style={[StyleSheet.absoluteFill, styles.face, small ? styles.smallFace : null]}>

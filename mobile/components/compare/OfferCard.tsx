@@ -1,3 +1,5 @@
+import { savingOf } from '@csf/contract/compare/refinance/saving';
+import type { Position } from '@csf/contract/compare/refinance/schemas';
 import type { Offer } from '@csf/contract/compare/schemas';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
@@ -9,11 +11,14 @@ import { Touchable } from '@/components/base/Touchable';
 import { useOfferExpired } from '@/hooks/compare/useOfferExpiry';
 import { useText } from '@/hooks/useText';
 import { OfferRow } from './OfferRow';
+import { SavingLine } from './SavingLine';
 import { compareText } from './words';
 
 interface OfferCardProps {
   offer: Offer;
   askedAmount: number;
+  /** The loan that it would replace. */
+  position: Position | null;
   onOpen: () => void;
   onCompareAgain: () => void;
 }
@@ -21,6 +26,7 @@ interface OfferCardProps {
 export function OfferCard({
   offer,
   askedAmount,
+  position,
   onOpen,
   onCompareAgain,
 }: OfferCardProps): ReactElement {
@@ -43,7 +49,8 @@ export function OfferCard({
   return (
     <Touchable style={[cardStyle(theme), { gap: theme.space.sm }]} onPress={onOpen}>
       <OfferRow offer={offer} />
-      {offer.limit < askedAmount && <Badge label={text.belowAmount} tone="warning" />}
+      {position && <SavingLine position={position} saving={savingOf(position, offer.rate, offer.principal)} />}
+      {!position && offer.limit < askedAmount && <Badge label={text.belowAmount} tone="warning" />}
     </Touchable>
   );
 }

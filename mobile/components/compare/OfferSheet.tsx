@@ -1,3 +1,5 @@
+import { savingOf } from '@csf/contract/compare/refinance/saving';
+import type { Position } from '@csf/contract/compare/refinance/schemas';
 import type { Offer } from '@csf/contract/compare/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
@@ -13,15 +15,18 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { useHandOffMutation } from '@/services/api/compare';
 import { institutionNameIn } from '@/utils/institution';
 import { offeredBy } from '@/utils/offered-by';
+import { SavingWorking } from './SavingLine';
 import { compareText } from './words';
 
 interface OfferSheetProps {
   offer: Offer;
+  /** The loan that it would replace. */
+  position: Position | null;
   onClose: () => void;
   onCompareAgain: () => void;
 }
 
-export function OfferSheet({ offer, onClose, onCompareAgain }: OfferSheetProps): ReactElement {
+export function OfferSheet({ offer, position, onClose, onCompareAgain }: OfferSheetProps): ReactElement {
   const text = useText(compareText);
   const format = useFormat();
   const institutionName = institutionNameIn(useLanguage(), offeredBy(offer));
@@ -54,6 +59,10 @@ export function OfferSheet({ offer, onClose, onCompareAgain }: OfferSheetProps):
         value={isExpired ? text.expired : format.dateTime(offer.expiresAt)}
       />
       <Divider />
+      {position && (<>
+<SavingWorking position={position} saving={savingOf(position, offer.rate, offer.principal)} />
+<Divider />
+</>)}
       <Fact label={text.principal} value={format.wonSummary(offer.principal)} />
       <Fact
         label={text.repayment}

@@ -16,6 +16,7 @@ import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoanDetails } from '@/hooks/useLoanDetails';
 import { useText } from '@/hooks/useText';
+import { RefinanceButton } from './RefinanceButton';
 import { loansText } from './words';
 
 function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
@@ -123,6 +124,7 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
             onPress={() => navigate('RateCut', { loanId: loan.id })}
           />
         )}
+        <RefinanceButton loan={loan} />
       </Inline>
     </Card>
   );

@@ -12,6 +12,7 @@ export const moreText = defineText({
       app: '앱',
     },
     entries: {
+      Plan: { title: '내 신용 플랜', description: '목표와 할 일, 예상 점수와 아낄 돈' },
       Raise: { title: '신용점수 올리기', description: '납부 내역을 제출하고 가점을 받아요' },
       Reports: { title: '신용 리포트', description: '상담원의 1:1 분석과 관리 방법' },
       Compare: { title: '대출 비교', description: '확정 금리와 한도를 한 번에' },
@@ -39,6 +40,7 @@ export const moreText = defineText({
       app: 'App',
     },
     entries: {
+      Plan: { title: 'My credit plan', description: 'Steps with points, won and dates' },
       Raise: { title: 'Credit-raising', description: 'Earn points for bills you paid' },
       Reports: { title: 'Reports', description: 'An agent’s analysis and tips' },
       Compare: { title: 'Loan compare', description: 'Confirmed rates and limits' },

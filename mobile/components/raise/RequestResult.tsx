@@ -2,6 +2,7 @@ import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuCard } from '@/components/base/MenuCard';
+import { PlanEntry } from '@/components/plan/NextStepCard';
 import { useText } from '@/hooks/useText';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
 import { LapseNote } from './LapseNote';
@@ -28,6 +29,7 @@ export function RequestResult({ request }: { request: RaiseRequest }): ReactElem
       <ResultCard request={request} />
       <OutcomeCards progress={request.progress} />
       {overview && <RenewalCard overview={overview} />}
+      {overview && <PlanEntry />}
       {overview?.hasLoan && overview.situation !== 'overdue' && request.status === 'applied' && (
         <MenuCard
           icon="trending-down"

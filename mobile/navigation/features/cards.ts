@@ -1,7 +1,8 @@
 import type { Places } from '../place';
 
 export type CardsParams = {
-  Spending: undefined;
+  /** With these, it opens on that card's target, filled in. */
+  Spending: { card?: string; target?: string } | undefined;
   CardForm: { id?: string } | undefined;
 };
 

@@ -9,12 +9,16 @@ export const compareApi = api
       comparison: routeQuery(build, 'GET /compare/:id', {
         providesTags: (_comparison, _error, { params }) => [{ type: 'Comparison', id: params.id }],
       }),
+      borrowerProfile: routeQuery(build, 'GET /compare/profile', { providesTags: ['Comparisons'] }),
+      refinancing: routeQuery(build, 'GET /refinance/:id', { providesTags: ['Home', 'Credit', 'Assets'] }),
+      keepTerms: routeMutation(build, 'PUT /refinance/:id', { invalidatesTags: ['Home'] }),
       compareLoans: routeMutation(build, 'POST /compare', {
-        invalidatesTags: (comparison) => (comparison ? ['Comparisons'] : []),
+        invalidatesTags: (comparison) => (comparison ? ['Comparisons', 'Home'] : []),
       }),
       deleteComparison: routeMutation(build, 'DELETE /compare/:id', {
         invalidatesTags: (_done, _error, { params }) => [
           'Comparisons',
+          'Home',
           { type: 'Comparison', id: params.id },
         ],
       }),
@@ -28,6 +32,9 @@ export const compareApi = api
 export const {
   useComparisonsInfiniteQuery,
   useComparisonQuery,
+  useBorrowerProfileQuery,
+  useRefinancingQuery,
+  useKeepTermsMutation,
   useCompareLoansMutation,
   useDeleteComparisonMutation,
   useHandOffMutation,

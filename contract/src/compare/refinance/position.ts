@@ -98,8 +98,9 @@ export function averageFor(rates: BankRates | null, score: number | null): Refin
 export function quotedOffers(offers: Quote['offers'], amount: number): Quote['offers'] {
   const kept: Quote['offers'] = [];
   for (const { institutionName, institutionKind, rate, limit, expiresAt } of offers) {
-    if (Math.min(limit, amount) <= (kept.at(-1)?.limit ?? 0)) continue;
-    kept.push({ institutionName, institutionKind, rate, limit, expiresAt });
+    const lent = Math.min(limit, amount);
+    if (lent <= (kept.at(-1)?.limit ?? 0)) continue;
+    kept.push({ institutionName, institutionKind, rate, limit: lent, expiresAt });
   }
   return kept;
 }

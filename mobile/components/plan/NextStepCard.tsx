@@ -1,0 +1,42 @@
+import type { NextStep } from '@csf/contract/plan/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/base/Card';
+import { Icon } from '@/components/base/Icon';
+import { Inline, Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
+import { useStartStep } from '@/hooks/plan/useStartStep';
+import { useLanguage, useText } from '@/hooks/useText';
+import { firstOf, usePlanQuery } from '@/services/api/plan';
+import { stepText } from './step-words';
+import { Worth } from './Worth';
+
+/** A tap on the step starts it. */
+export function NextStepCard({ step }: { step: NextStep }): ReactElement {
+  const text = useText(stepText);
+  const { navigate } = useNavigation();
+  const start = useStartStep();
+  const { title } = step.words[useLanguage()];
+  const action = { label: text.seePlan(step.stepCount), onPress: () => navigate('Plan') };
+  return (
+    <Card title={text.next} action={action} gap="sm">
+      <Touchable onPress={() => start(step)}>
+        <Inline gap="xs">
+          <Stack gap="xs" grow>
+            <Text variant="label">{title}</Text>
+            <Worth {...step} />
+          </Stack>
+          <Icon name="chevron-forward" size={18} tone="neutral" />
+        </Inline>
+      </Touchable>
+    </Card>
+  );
+}
+
+/** The plan's first step, or its first that is not of the kind `besides`. */
+export function PlanEntry({ besides }: { besides?: string }): ReactElement | null {
+  const { steps = [] } = usePlanQuery().currentData ?? {};
+  const step = firstOf(steps.filter(({ kind }) => kind !== besides));
+  return step && <NextStepCard step={{ ...step, stepCount: steps.length }} />;
+}
