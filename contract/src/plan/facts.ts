@@ -1,5 +1,5 @@
 import type { HeldCard } from '../cards/held-card';
-import { type LoanTerms, positionOf, type Quote } from '../compare/refinance/position';
+import { type LoanTerms, positionOf, type Quote, typedOfferRate } from '../compare/refinance/position';
 import type { OwnTerms, Position } from '../compare/refinance/schemas';
 import type { BureauName, MonthlyScore } from '../credit/schemas';
 import type { BureauLoan, Loan } from '../loans/schemas';
@@ -77,7 +77,7 @@ export function debtOf(
     rate: loan.rate ?? terms.rate ?? null,
     position: positionOf(loan, terms, today),
     filed: filedAs(loan, filed),
-    offerRate: terms.offerRate ?? null,
+    offerRate: typedOfferRate(terms, today),
     quote: quote ?? null,
   };
 }

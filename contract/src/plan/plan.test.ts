@@ -125,6 +125,8 @@ describe('refinancing', () => {
       rateBasis: 'typed',
       wonPerYear: 480_000,
     });
+    expect(stepWith({ terms: { offerRate: 8, offerTypedOn: '2026-12-06' } }).rateBasis).toBe('average');
+    expect(stepWith({ terms: { offerRate: 12 } }).direction).toBe('steady');
     expect(stepWith(quoteAt(5))).toMatchObject({
       rateBasis: 'offer',
       wonPerYear: 660_000,

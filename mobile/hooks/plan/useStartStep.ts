@@ -11,6 +11,7 @@ export function useStartStep(): (step: Startable) => void {
   return ({ opens, loanId, card, amount, items }) => {
     const ways: Record<Step['opens'], () => void> = {
       loans: () => navigate('Loans'),
+      late: () => navigate('Late', { id: loanId ?? '' }),
       refinance: () => openRefinancing(loanId ?? ''),
       card_target: () => navigate('Spending', { card: card?.id, target: String(card?.target) }),
       card_what_if: () => navigate('WhatIf', { cardUse: String(amount) }),

@@ -3,7 +3,7 @@ import type { InstitutionKind } from '../../institutions/schemas';
 import { isOverdue } from '../../loans/overdue';
 import type { Loan, LoanKind } from '../../loans/schemas';
 import { type BankRates, scoreBandOf } from '../../products/rules';
-import { addMonths, monthsUntil } from '../../time/seoul';
+import { addMonths, daysBetween, monthsUntil } from '../../time/seoul';
 import { MIN_LOAN_AMOUNT } from '../rules';
 import type { OwnTerms, Position, Refinancing } from './schemas';
 
@@ -33,6 +33,7 @@ const AVERAGE_FEE = { bank: { before: 0.83, since: 0.11 }, other: { before: 1.64
 const FREE_KINDS: readonly LoanKind[] = ['card_loan', 'overdraft'];
 const UNSECURED_KINDS: readonly LoanKind[] = ['credit', 'overdraft', 'card_loan', 'other'];
 const WAIT_MONTHS = 6;
+const TYPED_OFFER_DAYS = 30;
 
 /** No source gives a loan's fee. Where the lender or the date is unknown, this is the dearer case. */
 function assumedFeeRate({ institutionId, kind, startDate }: LoanTerms): number {
@@ -67,6 +68,11 @@ export function positionOf(loan: LoanTerms, own: OwnTerms, today: string): Posit
     isFeeAssumed: (own.feeRate ?? null) === null,
     feeShare: feeShare(loan.startDate, endsOn, today),
   };
+}
+
+/** No lender holds a rate for long, so a typed one is forgotten. */
+export function typedOfferRate({ offerRate = null, offerTypedOn }: OwnTerms, today: string): number | null {
+  return daysBetween(offerTypedOn ?? today, today) <= TYPED_OFFER_DAYS ? offerRate : null;
 }
 
 export function obstacleTo(

@@ -32,6 +32,7 @@ export const ownTerms = z
     method: repaymentMethod.nullable(),
     feeRate: z.number().nullable(),
     offerRate: z.number().nullable(),
+    offerTypedOn: day,
   })
   .partial();
 export type OwnTerms = z.output<typeof ownTerms>;

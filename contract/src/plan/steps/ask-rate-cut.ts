@@ -23,11 +23,16 @@ function disclosedCut(loan: Debt, { bankRates }: PlanFacts, from: number, to: nu
   return isPricedAlike && before && after ? before.rate - after.rate : 0;
 }
 
+function scoreWhenTaken({ startDate }: Debt, { history }: PlanFacts): number | null {
+  if (startDate === null) return null;
+  // Home runs this for every loan, and only the last two months can decide it.
+  return startingScore(startDate, history.filter(({ month }) => month <= startDate).slice(-2), []);
+}
+
 function propose(loan: Debt, facts: PlanFacts): Draft | null {
   const { position } = loan;
   const currentScore = facts.score?.score ?? null;
-  const startScore =
-    loan.startDate === null ? null : startingScore(loan.startDate, facts.history, []);
+  const startScore = scoreWhenTaken(loan, facts);
   if (startScore === null || currentScore === null) return null;
   const rise = currentScore - startScore;
   const { cautions } = diagnose({

@@ -20,7 +20,7 @@ function draftFor(loan: Debt, today: string): Draft {
     amount,
     by: isShared ? today : lastSafeDay,
     direction: isShared ? 'up' : 'steady',
-    opens: 'loans',
+    opens: 'late',
     change:
       loan.filed && isOverdue(loan.filed) ? { kind: 'clear_arrears', loan: loan.filed } : null,
     ko: (say) => ({

@@ -49,12 +49,12 @@ function wasRefused({ quote }: Debt, position: Position, today: string): boolean
   return rankBySaving(position, quote.offers).every(({ saving }) => saving.wonPerYear <= 0);
 }
 
-function wordsFor(loan: Debt, isDearLoan: boolean, say: Say, text: string): StepWords {
+function wordsFor(loan: Debt, helpsScore: boolean, say: Say, text: string): StepWords {
   const name = say.name(loan);
   return {
     title: say.either(`${name} 갈아타기`, `Refinance ${name}`),
     text,
-    why: isDearLoan
+    why: helpsScore
       ? say.either(
           '금리가 높은 대출이나 카드론이 줄면 점수에 도움이 돼요.',
           'Fewer high-rate loans and card loans help a score.',
@@ -68,15 +68,17 @@ function wordsFor(loan: Debt, isDearLoan: boolean, say: Say, text: string): Step
 }
 
 function draftOf(loan: Debt, facts: PlanFacts, text: (say: Say) => string, target?: Target): Draft {
-  const isDearLoan = isDear(loan, facts.policy);
+  const kind = target?.lender === 'card' ? 'card_loan' : 'credit';
+  const staysDear = isDear({ kind, rate: target?.saving.newRate ?? null }, facts.policy);
+  const helpsScore = isDear(loan, facts.policy) && !staysDear;
   const amount = target?.saving.amount ?? loan.outstanding;
-  const words = (say: Say): StepWords => wordsFor(loan, isDearLoan, say, text(say));
+  const words = (say: Say): StepWords => wordsFor(loan, helpsScore, say, text(say));
   const { filed } = loan;
   return {
     loan,
     amount,
     by: beforeNextPayment(facts, loan),
-    direction: isDearLoan ? 'up' : 'steady',
+    direction: helpsScore ? 'up' : 'steady',
     opens: 'refinance',
     change: filed && {
       kind: 'move_loan',
@@ -145,7 +147,7 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
   if (!position) return isDearLoan ? askingRate(loan, facts) : null;
   const [best] = offersFor(loan, position, facts);
   if (best && best.saving.wonPerYear > 0) return priced(loan, position, facts, best);
-  if (best || wasRefused(loan, position, facts.today)) return null;
+  if (wasRefused(loan, position, facts.today)) return null;
 
   const average = averageFor(facts.bankRates, facts.score?.score ?? null);
   if (!isDearLoan && position.rate - (average?.rate ?? Infinity) < GAP_TO_AVERAGE) return null;

@@ -3,6 +3,7 @@ import {
   mayWaitUntil,
   obstacleTo,
   positionOf,
+  typedOfferRate,
 } from '@csf/contract/compare/refinance/position';
 import type { OwnTermsInput, Refinancing } from '@csf/contract/compare/refinance/schemas';
 import { isExpired } from '@csf/contract/compare/rules';
@@ -36,7 +37,7 @@ function refinancingOf(
   const isStanding = quote?.offers.some((offer) => !isExpired(offer, clock.now()));
   return {
     loan,
-    ownTerms: terms,
+    ownTerms: { ...terms, offerRate: typedOfferRate(terms, today) },
     position,
     obstacle: obstacleTo(loan, debtsOf(summaries).loans),
     mayWaitUntil: position && mayWaitUntil(loan, position.feeRate, today),
@@ -62,9 +63,10 @@ export async function keepOwnTerms(
   const summaries = await call.summaries();
   const loan = requireLoan(summaries, id);
   const bankRates = await bankRatesOf(context);
+  const dated = input.offerRate === undefined ? {} : { offerTypedOn: seoulDay(context.clock.now()) };
   return call.commit(async (tx, member) => {
     const borrower = await changeBorrower(context, tx, member, ({ loans }) => {
-      loans[id] = { ...loans[id], terms: { ...loans[id]?.terms, ...input } };
+      loans[id] = { ...loans[id], terms: { ...loans[id]?.terms, ...input, ...dated } };
     });
     return refinancingOf(context, summaries, loan, borrower, bankRates);
   });

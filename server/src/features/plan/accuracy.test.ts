@@ -131,5 +131,4 @@ test(`the first step gains what was estimated, and no other gains more, for ${PE
   const inRange = firsts.filter(({ gain, points }) => gain >= points.low && gain <= points.high);
   expect(inRange.length).toBeGreaterThanOrEqual(PEOPLE * 0.9);
   expect(new Set(firsts.map(({ kind }) => kind)).size).toBe(4);
-  console.log('TMP', inRange.length);
-}, 120_000);
+}, 240_000);

@@ -22,9 +22,9 @@ import { policyOf } from './settings';
 import { planningOf } from './summary';
 
 /** From the main bureau's file alone, which is all that an agent may see. */
-export async function bureauFactsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
+export async function bureauFactsOf(context: Context, summaries: Summaries, file = creditFileOf(summaries)): Promise<PlanFacts> {
   const renewal = renewalOf(context, summaries);
-  return factsOfFile(creditFileOf(summaries), {
+  return factsOfFile(file, {
     now: context.clock.now(),
     policy: policyOf(context),
     records: isOffered(context, RAISE_NEEDS) ? raiseStandingsOf(context, summaries) : [],
@@ -35,7 +35,8 @@ export async function bureauFactsOf(context: Context, summaries: Summaries): Pro
 
 /** From every source. It reads summaries alone, so that Home can afford it. */
 export async function factsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
-  const filed = await bureauFactsOf(context, summaries);
+  const file = creditFileOf(summaries);
+  const filed = await bureauFactsOf(context, summaries, { ...file, loans: [] });
   const { today } = filed;
   const { latest, history } = standingOf(summaries);
   const { goal, done } = planningOf(summaries);
@@ -49,7 +50,7 @@ export async function factsOf(context: Context, summaries: Summaries): Promise<P
     loans: debtsOf(summaries).loans.map((loan) =>
       debtOf(
         withComingDueDate(loan, today),
-        creditFileOf(summaries).loans,
+        file.loans,
         own[loan.id] ?? {},
         today,
       ),
