@@ -1,5 +1,6 @@
 import { addMonths, seoulDay } from '@csf/contract/time/seoul';
 import { button, field } from './core/steps';
+import { linkAlready } from './links/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 const LOANS = [
@@ -75,13 +76,25 @@ test('a first-card goal shows the distance, and each published condition with it
   await button(page, 'Save').click();
 
   await expect(shown(page, '11 points to the KCB floor')).toBeVisible();
-  await expect(shown(page, 'Yours is 610 · as of April 2025')).toHaveCount(2);
+  await expect(shown(page, 'Yours is 610')).toHaveCount(2);
+  await expect(shown(page, 'As published for Apr 2025')).toHaveCount(4);
   await expect(shown(page, 'Not met')).toHaveCount(2);
   await expect(shown(page, /^About ₩2 million after loan payments/)).toBeVisible();
   await expect(shown(page, /^Meeting them all is no approval/)).toBeVisible();
   await look(page, 'plan-first-card');
   await button(page, /^Send records/).click();
   await expect(page).toHaveURL(/\/raise\?items=health_insurance/);
+});
+
+test("a linked card's step opens its target, filled in", async ({ page, demo, openAs }) => {
+  const cards = [{ institutionId: 'samsung-card', limit: 4_000_000, usualUse: 3_000_000 }];
+  const member = await checkedMember(demo, { ...LIFE, loans: [], cards });
+  await linkAlready(demo, member, ['samsung-card']);
+  await openAs(member);
+  await button(page, /^Bring card use under ₩1\.2 million/).click();
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveValue('1,200,000');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test.describe('in Korean', () => {
@@ -108,7 +121,7 @@ test.describe('in Korean', () => {
     await look(page, 'plan-what-if-ko');
     await field(page, '만약에').selectOption({ label: '연체하면' });
     await button(page, '계산하기').click();
-    await expect(shown(page, /^예상 -\d+~-\d+점$/)).toBeVisible();
+    await expect(shown(page, /^예상 \d+~\d+점 하락$/)).toBeVisible();
     await look(page, 'plan-what-if-late-ko');
 
     const { id, institutionName, principal, startDate } = (await member.call('GET /loans')).items.find(({ rate }) => rate === 16);
@@ -126,5 +139,13 @@ test.describe('in Korean', () => {
     await outcome.scrollIntoViewIfNeeded();
     await expect(shown(page, '73점 남았어요')).toBeVisible();
     await look(page, 'plan-done-ko');
+
+    await button(page, '목표 바꾸기').click();
+    await page.getByRole('checkbox', { name: /전세대출/ }).click();
+    await field(page, '전세 보증금(원, 선택)').fill('1억 8천');
+    await button(page, '저장').click();
+    await shown(page, '공개된 조건').scrollIntoViewIfNeeded();
+    await expect(shown(page, '내 소득만 4,800만 원')).toBeVisible();
+    await look(page, 'plan-jeonse-ko');
   });
 });

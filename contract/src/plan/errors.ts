@@ -16,6 +16,11 @@ export const planErrors = {
     ko: '남은 대출금보다 많이 갚을 수는 없어요.',
     en: 'That is more than is left on the loan.',
   },
+  card_use_unknown: {
+    status: 400,
+    ko: '한도와 사용액을 아는 신용카드가 없어요. 자산에서 카드를 추가해 주세요.',
+    en: 'We know the limit and use of no credit card. Add one under Assets.',
+  },
   card_use_over_limit: {
     status: 400,
     ko: '카드 한도를 모두 합친 것보다 많아요.',

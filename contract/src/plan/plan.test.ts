@@ -172,6 +172,11 @@ it("times records to be in force on the goal's date", () => {
   expect(timed('2027-01-10').by).toBe(TODAY);
 });
 
+it('asks for no rate cut on a loan that was taken at the present score', () => {
+  const history = [{ month: '2026-12', score: 660 }, { month: '2027-01', score: 720 }];
+  expect(kindsOf({ history, loans: [loan({ kind: 'credit', rate: 6, startDate: TODAY })] })).toEqual([]);
+});
+
 describe('a step ticks itself off', () => {
   const rose = { history: [{ month: '2025-12', score: 660 }] };
   const bankLoan = (rate) => loan({ kind: 'credit', rate });

@@ -7,7 +7,7 @@ import type { Debt, PlanFacts } from './facts';
 import type { WhatIfInput } from './input';
 import { inBoth, type Say } from './say';
 import type { WhatIfResult } from './schemas';
-import { cardUseOf, isDear } from './signals';
+import { type CardUse, isDear } from './signals';
 
 /** Five business days take at least this long. */
 const SHARED_AFTER_DAYS = 7;
@@ -93,8 +93,7 @@ export function tryBorrowing({ lender, amount, rate, termMonths }: Asked<'new_lo
   };
 }
 
-export function tryCardUse(amount: number, { cards, filedCards, policy }: PlanFacts): Trial {
-  const used = cardUseOf(cards, policy)?.used ?? amount;
+export function tryCardUse(amount: number, { used }: CardUse, { filedCards }: PlanFacts): Trial {
   return {
     change: filedCards.length > 0 ? { kind: 'card_use', amount } : null,
     direction: amount === used ? 'steady' : amount < used ? 'up' : 'down',
@@ -115,7 +114,7 @@ function lateness(days: number): Trial['why'] {
   }
   if (days < LONG_ARREAR_DAYS) {
     return {
-      ko: '10만 원 이상을 5영업일 넘게 밀리면 금융사끼리 공유되고, 갚은 뒤에도 최대 3년 동안 점수에 남아요.',
+      ko: '10만 원 이상을 5영업일 이상 밀리면 금융사끼리 공유되고, 갚은 뒤에도 최대 3년 동안 점수에 남아요.',
       en: 'From ₩100,000 and five business days, lenders share it, and it can count for three years after you pay.',
     };
   }

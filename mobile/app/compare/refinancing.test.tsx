@@ -60,7 +60,7 @@ it('labels the average as no offer, and refuses an illegal rate beside its field
   const client = aClient();
   await renderScreen('Refinance', { client, params: { loanId: 'loan-1' } });
   await screen.findByText('13% → 7%, saves ₩540,000 a year');
-  expect(screen.getByText(/701-800 in December 2026\. It is not an offer/)).toBeOnTheScreen();
+  expect(screen.getByText(/701-800 in Dec 2026\. It is not an offer/)).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('New rate (% a year)'), '24');
   await press('Work it out');
   expect(screen.getByText(/The legal maximum is 20%/)).toBeOnTheScreen();

@@ -31,12 +31,13 @@ function DoneRow({ step }: { step: DoneStep }): ReactElement {
       icon="checkmark"
       tone="success"
       title={step.title[language]}
-      subtitle={`${step.outcome[language]} ${text.doneOn(format.shortDay(step.doneOn))}`}
+      subtitle={step.outcome[language]}
     >
       {lines.map(({ label, estimated, actual }) => {
         const value = estimated ? text.versus(estimated, actual) : actual;
         return value !== null && <Fact key={label} label={label} value={value} />;
       })}
+      <Text variant="caption" color="subtle">{text.doneOn(format.day(step.doneOn))}</Text>
     </Row>
   );
 }

@@ -62,8 +62,11 @@ export function ConditionsCard({ conditions }: { conditions: Condition[] }): Rea
               <Text variant="small" weight="600">
                 {rule[language]}
               </Text>
-              <Text variant="caption" color="muted">
-                {`${yours[language]} · ${text.asOf(asOf.includes('-') ? format.month(asOf) : text.year(asOf))}`}
+              <Text variant="caption" color="subtle">
+                {text.asOf(asOf.includes('-') ? format.month(asOf) : text.year(asOf))}
+              </Text>
+              <Text variant="small" color="muted">
+                {yours[language]}
               </Text>
             </Stack>
             <Badge {...LOOKS[status]} label={text.statuses[status]} />

@@ -1,3 +1,4 @@
+import { goalInput } from '@csf/contract/plan/input';
 import { type Goal, goalKind, type GoalKind } from '@csf/contract/plan/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -30,7 +31,9 @@ export function GoalForm({ goal, income }: { goal: Goal | null; income: number |
   function choose(chosen: GoalKind): void {
     setValue('kind', chosen, { shouldDirty: true });
     // A mistake in a field that is no longer shown could not be mended.
-    for (const name of ['score', 'deposit', 'income'] as const) resetField(name);
+    for (const name of ['score', 'deposit', 'income'] as const) {
+      if (!goalInput.shape[name].safeParse(form.getValues(name)).success) resetField(name);
+    }
   }
 
   return (

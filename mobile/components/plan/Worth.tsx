@@ -19,15 +19,14 @@ export function signed(points: number): string {
   return points > 0 ? `+${points}` : String(points);
 }
 
-/** `+48~66`, and a loss from its smaller end. */
+/** `+48~66` */
 export function rangeOf({ low, high }: Points, to: string): string {
   if (low === high) return signed(low);
-  if (high <= 0) return `${high}${to}${low}`;
-  return low < 0 ? `${low}${to}+${high}` : `${signed(low)}${to}${low === 0 ? '+' : ''}${high}`;
+  return low < 0 ? `${low}${to}${signed(high)}` : `${signed(low)}${to}${low === 0 ? '+' : ''}${high}`;
 }
 
 /** The bureau's estimate outranks our own sense of the direction. */
-export function directionOf(points: Points): Direction {
+function directionOf(points: Points): Direction {
   const middle = points.low + points.high;
   if (middle === 0) return 'steady';
   return middle > 0 ? 'up' : 'down';
@@ -49,10 +48,16 @@ export function Worth({ points, direction, wonPerYear, from, by }: WorthProps): 
   const text = useText(stepText);
   const won = formatWonRoughly(Math.abs(wonPerYear ?? 0), useLanguage());
   const way = points ? directionOf(points) : direction;
-  const moves = points && (points.low !== 0 || points.high !== 0);
+
+  function wordPoints(): string | null {
+    if (!points || (points.low === 0 && points.high === 0)) return null;
+    if (points.high > 0) return text.points(rangeOf(points, text.to));
+    return text.falls([...new Set([points.high, points.low])].map(Math.abs).join(text.to));
+  }
+
   return (
     <Inline wrap gap="xs">
-      {way && <Badge {...LOOKS[way]} label={moves ? text.points(rangeOf(points, text.to)) : text.directions[way]} />}
+      {way && <Badge {...LOOKS[way]} label={wordPoints() ?? text.directions[way]} />}
       {wonPerYear !== null && wonPerYear > 0 && <Badge tone="success" label={text.saves(won)} />}
       {wonPerYear !== null && wonPerYear < 0 && <Badge tone="warning" label={text.costs(won)} />}
       {by !== undefined && <DateBadge from={from} by={by} />}

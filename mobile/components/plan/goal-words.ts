@@ -43,7 +43,7 @@ export const goalText = defineText({
     conditions: 'Published conditions',
     statuses: { met: 'Met', missed: 'Not met', unknown: 'To check', reference: 'For reference' },
     year: (year) => year,
-    asOf: (when) => `as of ${when}`,
+    asOf: (when) => `As published for ${when}`,
     noPromise: 'Meeting them all is no approval: the lender decides. They may have changed since these dates.',
     kinds: {
       score: { title: 'A higher score', description: 'Reach the score that you want' },

@@ -88,12 +88,12 @@ it.each([
 it('nets the fee and the duty off a year of interest, in lines that add up', () => {
   const loan = position({ outstanding: 130_000_000, rate: 6 }, { feeRate: 0.12 });
   const saving = savingOf(loan, 5.5);
-  expect(saving.wonPerYear).toBe((650_000 - 595_833) * 12 - 130_000 - 75_000);
+  expect(saving.wonPerYear).toBe(650_000 - 130_000 - 75_000);
   expect(
     workingOf(loan, saving, 'en')
       .slice(2)
       .map(({ value }) => value),
-  ).toEqual(['₩7,800,000', '-₩7,149,996', '-₩130,000', '-₩75,000', '₩445,004']);
+  ).toEqual(['₩7,800,000', '-₩7,150,000', '-₩130,000', '-₩75,000', '₩445,000']);
 });
 
 it('prefers an offer for the whole loan to a cheaper one for a little of it', () => {

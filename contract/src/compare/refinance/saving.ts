@@ -42,13 +42,11 @@ export function isScheduleKnown({ monthsLeft, method }: Schedule): boolean {
 
 /** With no known schedule, the balance is held as it is today. */
 export function interestOver(loan: Schedule, amount: number, rate: number, months = YEAR): number {
-  const repayment = (isScheduleKnown(loan) && loan.method) || 'bullet';
-  return repaymentSchedule({
-    principal: amount,
-    rate,
-    termMonths: loan.monthsLeft ?? YEAR,
-    repayment,
-  })
+  const { monthsLeft: termMonths, method: repayment } = loan;
+  if (termMonths === null || repayment === null) {
+    return Math.round((amount * rate * Math.min(months, termMonths ?? YEAR)) / 1200);
+  }
+  return repaymentSchedule({ principal: amount, rate, termMonths, repayment })
     .slice(0, months)
     .reduce((sum, { interest }) => sum + interest, 0);
 }
@@ -81,10 +79,10 @@ export function repaymentSavingOf(loan: Position, amount: number): Saving {
   return compared(loan, Math.min(loan.outstanding, amount), 0, 0);
 }
 
-/** A year's interest on one percentage point of rate. */
+/** A year's interest on one percentage point of rate, to the hundred won. */
 export function wonPerPoint(loan: Position): number {
   const at = (rate: number): number => interestOver(loan, loan.outstanding, rate);
-  return at(loan.rate + 1) - at(loan.rate);
+  return Math.round((at(loan.rate + 1) - at(loan.rate)) / 100) * 100;
 }
 
 /** The highest rate, in hundredths, at which moving pays within a year. Null if none does. */

@@ -2,7 +2,6 @@ import { averageFor } from '../../compare/refinance/position';
 import { interestOver, wonPerPoint } from '../../compare/refinance/saving';
 import type { Position } from '../../compare/refinance/schemas';
 import { ANSWER_BUSINESS_DAYS, diagnose } from '../../rate-cut/diagnose';
-import { startingScore } from '../../rate-cut/starting-score';
 import type { Debt, PlanFacts } from '../facts';
 import { beforeNextPayment, type Draft, loanNow, type StepRule } from '../rule';
 import { inBoth } from '../say';
@@ -23,10 +22,12 @@ function disclosedCut(loan: Debt, { bankRates }: PlanFacts, from: number, to: nu
   return isPricedAlike && before && after ? before.rate - after.rate : 0;
 }
 
+/** The lender saw a score between two month ends. The higher of them never overstates the rise. */
 function scoreWhenTaken({ startDate }: Debt, { history }: PlanFacts): number | null {
-  if (startDate === null) return null;
-  // Home runs this for every loan, and only the last two months can decide it.
-  return startingScore(startDate, history.filter(({ month }) => month <= startDate).slice(-2), []);
+  const upToStart = history.filter(({ month }) => startDate !== null && month <= startDate);
+  const isMonthKnown = upToStart.at(-1)?.month === startDate?.slice(0, 7);
+  const around = upToStart.slice(isMonthKnown ? -2 : -1).map(({ score }) => score);
+  return around.length > 0 ? Math.max(...around) : null;
 }
 
 function propose(loan: Debt, facts: PlanFacts): Draft | null {

@@ -96,7 +96,7 @@ describe('a member with 720 points, a 16% card loan and a 13% savings-bank loan'
   it('tries a what-if without an inquiry', async () => {
     const tryIt = (body) => member.call('POST /plan/what-if', { body });
     const repaid = await tryIt({ kind: 'repay_loan', loanId, amount: '620만' });
-    expect(repaid).toMatchObject({ score: { score: 720 }, direction: 'up', wonPerYear: 992_004 });
+    expect(repaid).toMatchObject({ score: { score: 720 }, direction: 'up', wonPerYear: 992_000 });
     expect(repaid.points.low).toBeGreaterThan(50);
     expect((await tryIt({ kind: 'miss_payment', days: 30 })).points.high).toBeLessThan(-50);
     const borrowed = await tryIt({
@@ -127,7 +127,7 @@ describe('a member with 720 points, a 16% card loan and a 13% savings-bank loan'
         kind: 'refinance',
         estimate: { points: step.points },
         pointsGained: 57,
-        wonPerYear: 620_004,
+        wonPerYear: 620_000,
       },
     ]);
   });

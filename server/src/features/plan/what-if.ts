@@ -28,11 +28,12 @@ function trialOf(input: WhatIfInput, facts: PlanFacts): Trial {
       return tryMoving(loanOf(input.loanId), input.rate, facts);
     case 'new_loan':
       return tryBorrowing(input);
-    case 'card_use':
-      if (input.amount > (cardUseOf(facts.cards, facts.policy)?.limit ?? Infinity)) {
-        throw new AppError('card_use_over_limit', { field: 'amount' });
-      }
-      return tryCardUse(input.amount, facts);
+    case 'card_use': {
+      const use = cardUseOf(facts.cards, facts.policy);
+      if (!use) throw new AppError('card_use_unknown', { field: 'amount' });
+      if (input.amount > use.limit) throw new AppError('card_use_over_limit', { field: 'amount' });
+      return tryCardUse(input.amount, use, facts);
+    }
     case 'miss_payment':
       return tryMissing(input.days);
   }
