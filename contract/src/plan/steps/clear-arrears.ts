@@ -1,24 +1,21 @@
-import { isOverdue, payableDueDate } from '../../loans/overdue';
-import { addBusinessDays } from '../../time/business-days';
+import { isOverdue } from '../../loans/overdue';
 import { addDays, monthsUntil } from '../../time/seoul';
+import { latenessOf } from '../../upcoming/lateness';
 import type { Debt } from '../facts';
 import { type Draft, isPaidOff, loanNow, type StepRule } from '../rule';
 import { counted } from '../say';
 import { overdueLoans } from '../signals';
 
-/** Lenders share an arrear from its fifth business day. */
-const LAST_SAFE_BUSINESS_DAY = 4;
-
 function draftFor(loan: Debt, today: string): Draft {
   const missed = loan.nextDueDate ?? addDays(today, -loan.daysPastDue);
-  const lastSafeDay = addBusinessDays(payableDueDate(missed) ?? missed, LAST_SAFE_BUSINESS_DAY);
-  const isShared = lastSafeDay < today;
+  const { stage, payBy } = latenessOf(missed, today);
+  const isShared = stage !== 'early' && stage !== 'last_day';
   const instalments = Math.floor(monthsUntil(missed, today)) + 1;
   const amount = loan.monthlyPayment ? loan.monthlyPayment * instalments : null;
   return {
     loan,
     amount,
-    by: isShared ? today : lastSafeDay,
+    by: (!isShared && payBy) || today,
     direction: isShared ? 'up' : 'steady',
     opens: 'late',
     change:
