@@ -65,8 +65,9 @@ export function loanNow({ loan }: ShownStep, { loans }: PlanFacts): Debt | undef
   return loans.find(({ id }) => id === loan?.id);
 }
 
-/** A loan that no bureau listed may only have been unlinked or deleted. */
+/** Only the bureau that listed a loan can say so by silence. Others are unlinked or deleted. */
 export function isPaidOff(shown: ShownStep, facts: PlanFacts): boolean {
   const loan = loanNow(shown, facts);
-  return loan ? loan.outstanding === 0 : shown.loan?.isFiled === true;
+  if (loan) return loan.outstanding === 0;
+  return shown.loan?.isFiled === true && facts.score?.bureau === shown.score?.bureau;
 }
