@@ -4,15 +4,36 @@ import { linkAlready } from './links/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 const LOANS = [
-  { kind: 'card_loan', institutionId: 'shinhan-card', principal: 7_000_000, outstanding: 6_200_000, rate: 16, monthsAgo: 12 },
-  { institutionId: 'ok-savings-bank', principal: 10_000_000, outstanding: 8_000_000, rate: 13, monthsAgo: 18 },
+  {
+    kind: 'card_loan',
+    institutionId: 'shinhan-card',
+    principal: 7_000_000,
+    outstanding: 6_200_000,
+    rate: 16,
+    monthsAgo: 12,
+  },
+  {
+    institutionId: 'ok-savings-bank',
+    principal: 10_000_000,
+    outstanding: 8_000_000,
+    rate: 13,
+    monthsAgo: 18,
+  },
 ];
-const LIFE = { score: 720, annualIncome: 48_000_000, creditMonths: 80, loans: LOANS, cards: [{ limit: 4_000_000, usualUse: 2_400_000 }] };
+const LIFE = {
+  score: 720,
+  annualIncome: 48_000_000,
+  creditMonths: 80,
+  loans: LOANS,
+  cards: [{ limit: 4_000_000, usualUse: 2_400_000 }],
+};
 const LENDERS = { all: { mode: 'answer', delayMs: 0 }, each: { kakaobank: { rate: 5.82 } } };
 const PROFILE = { income: 48_000_000, employment: 'employee', housing: 'jeonse' } as const;
 
 async function checkedMember(demo, life = LIFE) {
-  const member = await demo.newMember({ choices: { birthDate: '1998-05-01', life, traits: { lenders: LENDERS } } });
+  const member = await demo.newMember({
+    choices: { birthDate: '1998-05-01', life, traits: { lenders: LENDERS } },
+  });
   await member.call('POST /credit/refresh');
   return member;
 }
@@ -24,7 +45,11 @@ async function look(page, name) {
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
-test('from Home to a refinancing hand-off, with nothing typed twice', async ({ page, demo, openAs }) => {
+test('from Home to a refinancing hand-off, with nothing typed twice', async ({
+  page,
+  demo,
+  openAs,
+}) => {
   const member = await checkedMember(demo);
   await openAs(member);
   const step = button(page, /^Refinance Shinhan Card/);
@@ -65,8 +90,18 @@ test('from Home to a refinancing hand-off, with nothing typed twice', async ({ p
   await expect((await opening).getByRole('main')).toContainText(/카카오뱅크[^]*5\.82%/);
 });
 
-test('a first-card goal shows the distance, and each published condition with its date', async ({ page, demo, openAs }) => {
-  const member = await checkedMember(demo, { ...LIFE, score: 610, creditMonths: 10, loans: [], cards: [] });
+test('a first-card goal shows the distance, and each published condition with its date', async ({
+  page,
+  demo,
+  openAs,
+}) => {
+  const member = await checkedMember(demo, {
+    ...LIFE,
+    score: 610,
+    creditMonths: 10,
+    loans: [],
+    cards: [],
+  });
   await openAs(member, '/plan');
   await button(page, /^Set a goal/).click();
   await page.getByRole('checkbox', { name: /A first credit card/ }).click();
@@ -100,9 +135,15 @@ test("a linked card's step opens its target, filled in", async ({ page, demo, op
 test.describe('in Korean', () => {
   test.use({ language: 'ko' });
 
-  test('a what-if, and a step that ticks itself off beside its estimate', async ({ page, demo, openAs }) => {
+  test('a what-if, and a step that ticks itself off beside its estimate', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
     const member = await checkedMember(demo);
-    await member.call('PUT /plan/goal', { body: { kind: 'score', score: 850, date: addMonths(seoulDay(new Date()), 5) } });
+    await member.call('PUT /plan/goal', {
+      body: { kind: 'score', score: 850, date: addMonths(seoulDay(new Date()), 5) },
+    });
     await openAs(member);
     await expect(button(page, /^신한카드 장기카드대출 갈아타기/)).toContainText(/예상 \+\d+~\d+점/);
     await look(page, 'plan-home-ko');
@@ -124,8 +165,12 @@ test.describe('in Korean', () => {
     await expect(shown(page, /^예상 \d+~\d+점 하락$/)).toBeVisible();
     await look(page, 'plan-what-if-late-ko');
 
-    const { id, institutionName, principal, startDate } = (await member.call('GET /loans')).items.find(({ rate }) => rate === 16);
-    const comparison = await member.call('POST /compare', { body: { purpose: 'refinance', amount: 6_200_000, loanId: id, ...PROFILE } });
+    const { id, institutionName, principal, startDate } = (
+      await member.call('GET /loans')
+    ).items.find(({ rate }) => rate === 16);
+    const comparison = await member.call('POST /compare', {
+      body: { purpose: 'refinance', amount: 6_200_000, loanId: id, ...PROFILE },
+    });
     await page.goto(`/compare/${comparison.id}`);
     await expect(shown(page, '16% → 5.82%, 1년에 63만 원 아껴요')).toBeVisible();
     await look(page, 'plan-offers-ko');

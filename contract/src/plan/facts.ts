@@ -1,5 +1,10 @@
 import type { HeldCard } from '../cards/held-card';
-import { type LoanTerms, positionOf, type Quote, typedOfferRate } from '../compare/refinance/position';
+import {
+  type LoanTerms,
+  positionOf,
+  type Quote,
+  typedOfferRate,
+} from '../compare/refinance/position';
 import type { OwnTerms, Position } from '../compare/refinance/schemas';
 import type { BureauName, MonthlyScore } from '../credit/schemas';
 import type { BureauLoan, Loan } from '../loans/schemas';

@@ -125,7 +125,9 @@ describe('refinancing', () => {
       rateBasis: 'typed',
       wonPerYear: 480_000,
     });
-    expect(stepWith({ terms: { offerRate: 8, offerTypedOn: '2026-12-06' } }).rateBasis).toBe('average');
+    expect(stepWith({ terms: { offerRate: 8, offerTypedOn: '2026-12-06' } }).rateBasis).toBe(
+      'average',
+    );
     expect(stepWith({ terms: { offerRate: 12 } }).direction).toBe('steady');
     expect(stepWith(quoteAt(5))).toMatchObject({
       rateBasis: 'offer',
@@ -173,8 +175,13 @@ it("times records to be in force on the goal's date", () => {
 });
 
 it('asks for no rate cut on a loan that was taken at the present score', () => {
-  const history = [{ month: '2026-12', score: 660 }, { month: '2027-01', score: 720 }];
-  expect(kindsOf({ history, loans: [loan({ kind: 'credit', rate: 6, startDate: TODAY })] })).toEqual([]);
+  const history = [
+    { month: '2026-12', score: 660 },
+    { month: '2027-01', score: 720 },
+  ];
+  expect(
+    kindsOf({ history, loans: [loan({ kind: 'credit', rate: 6, startDate: TODAY })] }),
+  ).toEqual([]);
 });
 
 describe('a step ticks itself off', () => {

@@ -57,7 +57,13 @@ export function SpendingScreen({ route, navigation }: ScreenProps<'Spending'>): 
           )
         }
       </QueryState>
-      {suggestedFor && <TargetSheet card={suggestedFor} suggested={Number(route.params?.target) || undefined} onClose={() => navigation.setParams({ card: undefined, target: undefined })} />}
+      {suggestedFor && (
+        <TargetSheet
+          card={suggestedFor}
+          suggested={Number(route.params?.target) || undefined}
+          onClose={() => navigation.setParams({ card: undefined, target: undefined })}
+        />
+      )}
     </Page>
   );
 }

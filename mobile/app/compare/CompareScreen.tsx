@@ -45,12 +45,23 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
     />
   );
   return (
-    <Page title={refinancing ? words.title : text.title} query={query} footer={footer} scrollKey={route.params?.again}>
+    <Page
+      title={refinancing ? words.title : text.title}
+      query={query}
+      footer={footer}
+      scrollKey={route.params?.again}
+    >
       {/* Offline, the saved offers are all that is of use, so they come first. */}
       {!isOnline && saved}
       {refinancing && <CurrentLoanCard refinancing={refinancing} />}
       {comparisonId && (
-        <Banner message={words.lastOffers} action={{ label: words.seeOffers, onPress: () => navigation.navigate('Comparison', { id: comparisonId }) }} />
+        <Banner
+          message={words.lastOffers}
+          action={{
+            label: words.seeOffers,
+            onPress: () => navigation.navigate('Comparison', { id: comparisonId }),
+          }}
+        />
       )}
       <Banner
         tone="success"
@@ -60,7 +71,11 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
       />
       <CompareFields control={form.control} />
       {refinancing && (
-        <Button variant="text" label={words.ownOffer} onPress={() => navigation.navigate('Refinance', { loanId: refinancing.loan.id })} />
+        <Button
+          variant="text"
+          label={words.ownOffer}
+          onPress={() => navigation.navigate('Refinance', { loanId: refinancing.loan.id })}
+        />
       )}
       {isOnline && saved}
       <LeaveGuard when={form.hasUnsavedText} />

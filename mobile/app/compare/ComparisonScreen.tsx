@@ -81,7 +81,9 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       <QueryState query={query}>
         {(shown) => (
           <>
-            {position && shown.offers.length > 0 && <BestPick position={position} offers={offers} onOpen={setOpenOfferId} />}
+            {position && shown.offers.length > 0 && (
+              <BestPick position={position} offers={offers} onOpen={setOpenOfferId} />
+            )}
             {refinancing && <CurrentLoanCard refinancing={refinancing} />}
             <ComparisonOverview comparison={shown} />
             {shown.offers.length === 0 ? (

@@ -17,7 +17,9 @@ export function RefinanceScreen({ route }: ScreenProps<'Refinance'>): ReactEleme
         {(refinancing) => (
           <>
             <CurrentLoanCard refinancing={refinancing} />
-            {refinancing.position && <RefinanceCalculator refinancing={refinancing} position={refinancing.position} />}
+            {refinancing.position && (
+              <RefinanceCalculator refinancing={refinancing} position={refinancing.position} />
+            )}
           </>
         )}
       </QueryState>

@@ -8,7 +8,15 @@ const profile = { income: 48_000_000, employment: 'employee', housing: 'jeonse' 
 const refinancing = {
   loan: aLoan({ outstanding: 10_000_000, rate: 13 }),
   ownTerms: {},
-  position: { outstanding: 10_000_000, rate: 13, monthsLeft: 20, method: null, feeRate: 1.2, isFeeAssumed: true, feeShare: 0.5 },
+  position: {
+    outstanding: 10_000_000,
+    rate: 13,
+    monthsLeft: 20,
+    method: null,
+    feeRate: 1.2,
+    isFeeAssumed: true,
+    feeShare: 0.5,
+  },
   obstacle: null,
   mayWaitUntil: null,
   average: { rate: 7, band: '701-800', asOf: '2026-12' },
@@ -34,7 +42,15 @@ it('compares for a loan with nothing typed', async () => {
   await screen.findByText(/^We assumed 1\.2%/);
   await press('Compare offers');
   expect(client.requests('POST /compare')).toEqual([
-    { body: { purpose: 'refinance', amount: 10_000_000, termMonths: 24, loanId: 'loan-1', ...profile } },
+    {
+      body: {
+        purpose: 'refinance',
+        amount: 10_000_000,
+        termMonths: 24,
+        loanId: 'loan-1',
+        ...profile,
+      },
+    },
   ]);
 });
 

@@ -44,8 +44,14 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
           <>
             <BureauCards detail={detail} check={check}>
               <RaiseEntryCard />
-              <MenuCard icon="flag" tone="success" title={plan.title} description={plan.entry} onPress={() => navigation.navigate('Plan')} />
-            <WatchCard watch={detail.watch} />
+              <MenuCard
+                icon="flag"
+                tone="success"
+                title={plan.title}
+                description={plan.entry}
+                onPress={() => navigation.navigate('Plan')}
+              />
+              <WatchCard watch={detail.watch} />
             </BureauCards>
             {detail.ownScores.length > 0 && <OwnScoresCard scores={detail.ownScores} />}
             <HeldLoansCard loans={detail.loans} isChecked={isChecked} />

@@ -22,7 +22,9 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
         {(plan) => (
           <>
             <GoalCard goal={plan.goal} />
-            {plan.goal && plan.goal.conditions.length > 0 && <ConditionsCard conditions={plan.goal.conditions} />}
+            {plan.goal && plan.goal.conditions.length > 0 && (
+              <ConditionsCard conditions={plan.goal.conditions} />
+            )}
             <StepList plan={plan} onRetry={query.refetch} />
             {plan.score && !plan.areDebtsKnown && (
               <MenuCard

@@ -19,5 +19,11 @@ export function WhatIfScreen({ route }: ScreenProps<'WhatIf'>): ReactElement {
     );
   }
   const loans = credit.loans.filter(({ outstanding }) => outstanding > 0);
-  return <WhatIfPage loans={loans} score={credit.latest?.score ?? null} cardUse={route.params?.cardUse} />;
+  return (
+    <WhatIfPage
+      loans={loans}
+      score={credit.latest?.score ?? null}
+      cardUse={route.params?.cardUse}
+    />
+  );
 }

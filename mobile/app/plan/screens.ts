@@ -3,4 +3,8 @@ import { GoalScreen } from './GoalScreen';
 import { PlanScreen } from './PlanScreen';
 import { WhatIfScreen } from './WhatIfScreen';
 
-export const planScreens = { Plan: PlanScreen, Goal: GoalScreen, WhatIf: WhatIfScreen } satisfies Screens;
+export const planScreens = {
+  Plan: PlanScreen,
+  Goal: GoalScreen,
+  WhatIf: WhatIfScreen,
+} satisfies Screens;

@@ -8,9 +8,20 @@ import { useText } from '@/hooks/useText';
 import { cardName } from '@/utils/card-name';
 import { cardsText } from './words';
 
-export function TargetSheet({ card, suggested, onClose }: { card: Card; suggested?: number; onClose: () => void }): ReactElement {
+export function TargetSheet({
+  card,
+  suggested,
+  onClose,
+}: {
+  card: Card;
+  suggested?: number;
+  onClose: () => void;
+}): ReactElement {
   const text = useText(cardsText);
-  const { control, isSaving, save, remove } = useTargetForm({ ...card, monthlyTarget: suggested ?? card.monthlyTarget }, onClose);
+  const { control, isSaving, save, remove } = useTargetForm(
+    { ...card, monthlyTarget: suggested ?? card.monthlyTarget },
+    onClose,
+  );
   const footer = (
     <>
       <Button label={text.save} needsNetwork loading={isSaving} onPress={save} />

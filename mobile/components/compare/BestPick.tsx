@@ -17,7 +17,11 @@ interface BestPickProps {
   onOpen: (offerId: string) => void;
 }
 
-export function BestPick({ position, offers: { best, savesAny }, onOpen }: BestPickProps): ReactElement | null {
+export function BestPick({
+  position,
+  offers: { best, savesAny },
+  onOpen,
+}: BestPickProps): ReactElement | null {
   const text = useText(refinanceText);
   const ring = { boxShadow: `0 0 0 2px ${useTheme().tones.primary.fill}` };
   if (!savesAny) return <Banner title={text.noneCheaper} message={text.noneCheaperHelp} />;

@@ -14,10 +14,18 @@ import { useText } from '@/hooks/useText';
 import { refinanceText } from './refinance-words';
 import { TermsSheet } from './TermsSheet';
 
-function Assumptions({ position, isOverdraft }: { position: Position; isOverdraft: boolean }): ReactElement {
+function Assumptions({
+  position,
+  isOverdraft,
+}: {
+  position: Position;
+  isOverdraft: boolean;
+}): ReactElement {
   const text = useText(refinanceText);
   const format = useFormat();
-  const charged = (position.isFeeAssumed ? text.feeAssumed : text.feeOwn)(shortRate(position.feeRate));
+  const charged = (position.isFeeAssumed ? text.feeAssumed : text.feeOwn)(
+    shortRate(position.feeRate),
+  );
   const notes = [position.feeShare === 0 ? text.feeOver : charged];
   if (!isScheduleKnown(position) && !isOverdraft) notes.push(text.held);
   return (

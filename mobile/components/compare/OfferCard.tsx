@@ -49,7 +49,9 @@ export function OfferCard({
   return (
     <Touchable style={[cardStyle(theme), { gap: theme.space.sm }]} onPress={onOpen}>
       <OfferRow offer={offer} />
-      {position && <SavingLine position={position} saving={savingOf(position, offer.rate, offer.principal)} />}
+      {position && (
+        <SavingLine position={position} saving={savingOf(position, offer.rate, offer.principal)} />
+      )}
       {!position && offer.limit < askedAmount && <Badge label={text.belowAmount} tone="warning" />}
     </Touchable>
   );

@@ -26,7 +26,12 @@ interface OfferSheetProps {
   onCompareAgain: () => void;
 }
 
-export function OfferSheet({ offer, position, onClose, onCompareAgain }: OfferSheetProps): ReactElement {
+export function OfferSheet({
+  offer,
+  position,
+  onClose,
+  onCompareAgain,
+}: OfferSheetProps): ReactElement {
   const text = useText(compareText);
   const format = useFormat();
   const institutionName = institutionNameIn(useLanguage(), offeredBy(offer));
@@ -59,10 +64,15 @@ export function OfferSheet({ offer, position, onClose, onCompareAgain }: OfferSh
         value={isExpired ? text.expired : format.dateTime(offer.expiresAt)}
       />
       <Divider />
-      {position && (<>
-<SavingWorking position={position} saving={savingOf(position, offer.rate, offer.principal)} />
-<Divider />
-</>)}
+      {position && (
+        <>
+          <SavingWorking
+            position={position}
+            saving={savingOf(position, offer.rate, offer.principal)}
+          />
+          <Divider />
+        </>
+      )}
       <Fact label={text.principal} value={format.wonSummary(offer.principal)} />
       <Fact
         label={text.repayment}

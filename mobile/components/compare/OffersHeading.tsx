@@ -8,7 +8,13 @@ import { refinanceText } from './refinance-words';
 import { compareText } from './words';
 
 /** Says how the offers are ordered, and unfolds those that would save nothing. */
-export function OffersHeading({ offers, isBySaving }: { offers: ShownOffers; isBySaving: boolean }): ReactElement {
+export function OffersHeading({
+  offers,
+  isBySaving,
+}: {
+  offers: ShownOffers;
+  isBySaving: boolean;
+}): ReactElement {
   const { byRate } = useText(compareText);
   const text = useText(refinanceText);
   const { listed, dearerCount, isDearerShown, toggleDearer } = offers;

@@ -31,8 +31,16 @@ function OwnOfferCard({ refinancing, position }: CalculatorProps): ReactElement 
         inputMode="decimal"
         onSubmitEditing={save}
       />
-      <Button variant="secondary" label={text.calculate} needsNetwork loading={form.isSubmitting} onPress={save} />
-      {offerRate !== null && <SavingWorking position={position} saving={savingOf(position, offerRate)} />}
+      <Button
+        variant="secondary"
+        label={text.calculate}
+        needsNetwork
+        loading={form.isSubmitting}
+        onPress={save}
+      />
+      {offerRate !== null && (
+        <SavingWorking position={position} saving={savingOf(position, offerRate)} />
+      )}
     </Card>
   );
 }

@@ -13,21 +13,41 @@ import { compareText } from './words';
 const SOURCED = ['rate', 'maturityDate', 'method'] as const;
 
 /** The fee, and whatever else of the loan no source gives. */
-export function TermsSheet({ refinancing, onClose }: { refinancing: Refinancing; onClose: () => void }): ReactElement {
+export function TermsSheet({
+  refinancing,
+  onClose,
+}: {
+  refinancing: Refinancing;
+  onClose: () => void;
+}): ReactElement {
   const text = useText(refinanceText);
   const { repayments } = useText(compareText);
   const { loan } = refinancing;
-  const lacking = SOURCED.filter((field) => loan[field] === null && (field === 'rate' || loan.kind !== 'overdraft'));
+  const lacking = SOURCED.filter(
+    (field) => loan[field] === null && (field === 'rate' || loan.kind !== 'overdraft'),
+  );
   const { form, save } = useTermsForm(refinancing, ['feeRate', ...lacking], onClose);
   const { control } = form;
   const methods = repaymentMethod.options.map((value) => ({ value, label: repayments[value] }));
-  const footer = <Button label={text.save} needsNetwork loading={form.isSubmitting} onPress={save} />;
+  const footer = (
+    <Button label={text.save} needsNetwork loading={form.isSubmitting} onPress={save} />
+  );
 
   return (
     <Sheet visible title={text.termsTitle} onClose={onClose} footer={footer}>
-      {lacking.includes('rate') && <TextField control={control} name="rate" label={text.rate} inputMode="decimal" />}
-      <TextField control={control} name="feeRate" label={text.feeRate} hint={text.feeHint} inputMode="decimal" />
-      {lacking.includes('maturityDate') && <DayField control={control} name="maturityDate" label={text.maturity} />}
+      {lacking.includes('rate') && (
+        <TextField control={control} name="rate" label={text.rate} inputMode="decimal" />
+      )}
+      <TextField
+        control={control}
+        name="feeRate"
+        label={text.feeRate}
+        hint={text.feeHint}
+        inputMode="decimal"
+      />
+      {lacking.includes('maturityDate') && (
+        <DayField control={control} name="maturityDate" label={text.maturity} />
+      )}
       {lacking.includes('method') && (
         <PickerField
           control={control}

@@ -13,10 +13,12 @@ export const refinanceText = defineText({
     change: '조건 고치기',
     needsRate: '지금 금리를 알아야 아낄 돈을 계산할 수 있어요.',
     addRate: '금리 입력하기',
-    mayWait: (day: string) => `수수료가 없는 대출은 6개월이 되는 ${day}까지 온라인으로 갈아타지 못할 수 있어요.`,
+    mayWait: (day: string) =>
+      `수수료가 없는 대출은 6개월이 되는 ${day}까지 온라인으로 갈아타지 못할 수 있어요.`,
     obstacles: {
       arrears: '연체 중에는 갈아탈 수 없어요. 연체부터 갚아 주세요.',
-      loan_kind: '담보대출이나 정책대출은 신용대출로 갈아타는 대상이 아니에요. 같은 종류의 대출 금리로 계산해 보세요.',
+      loan_kind:
+        '담보대출이나 정책대출은 신용대출로 갈아타는 대상이 아니에요. 같은 종류의 대출 금리로 계산해 보세요.',
       too_small: '남은 돈이 50만 원보다 적어요. 갈아타기보다 갚는 편이 나아요.',
     },
     termsTitle: '내 대출 조건',
@@ -42,7 +44,8 @@ export const refinanceText = defineText({
     seeOffers: '받은 조건 보기',
     ownOffer: '다른 곳에서 받은 금리로 계산하기',
     average: '은행 평균 금리로 옮기면',
-    averageNote: (band: string, month: string) => `${band}점 구간의 ${month} 은행 공시 평균이고, 확정 조건은 아니에요.`,
+    averageNote: (band: string, month: string) =>
+      `${band}점 구간의 ${month} 은행 공시 평균이고, 확정 조건은 아니에요.`,
     breakEven: '얼마면 이득일까요',
     paysAt: '이 금리 이하면 이득',
     neverPays: '수수료가 커서 첫해에는 어떤 금리로도 이득이 없어요.',
@@ -64,10 +67,12 @@ export const refinanceText = defineText({
     change: 'Change the terms',
     needsRate: 'We need its rate to work out what you would save.',
     addRate: 'Enter the rate',
-    mayWait: (day) => `A loan with no fee may not be movable online until ${day}, when it is six months old.`,
+    mayWait: (day) =>
+      `A loan with no fee may not be movable online until ${day}, when it is six months old.`,
     obstacles: {
       arrears: 'Lenders refinance nothing during arrears. Clear them first.',
-      loan_kind: 'A credit loan does not replace a secured or policy loan. Try the rate of a loan of the same kind.',
+      loan_kind:
+        'A credit loan does not replace a secured or policy loan. Try the rate of a loan of the same kind.',
       too_small: 'Under ₩500,000 is left. Repaying it beats moving it.',
     },
     termsTitle: "Your loan's terms",
@@ -87,13 +92,15 @@ export const refinanceText = defineText({
     others: 'Greatest saving first',
     noneCheaper: 'No offer beats your loan',
     noneCheaperHelp: 'Counting the fees, you are better off keeping it.',
-    showDearer: (count) => (count === 1 ? 'Show 1 offer that saves nothing' : `Show ${count} offers that save nothing`),
+    showDearer: (count) =>
+      count === 1 ? 'Show 1 offer that saves nothing' : `Show ${count} offers that save nothing`,
     hideDearer: 'Hide the offers that save nothing',
     lastOffers: 'You still have open offers for this loan.',
     seeOffers: 'See them',
     ownOffer: 'Try a rate from elsewhere',
     average: "At the banks' average",
-    averageNote: (band, month) => `The banks' disclosed average for scores of ${band} in ${month}. It is not an offer.`,
+    averageNote: (band, month) =>
+      `The banks' disclosed average for scores of ${band} in ${month}. It is not an offer.`,
     breakEven: 'When moving pays',
     paysAt: 'At this rate or less',
     neverPays: 'With this fee, no rate pays in the first year.',

@@ -16,14 +16,19 @@ function DoneRow({ step }: { step: DoneStep }): ReactElement {
   const language = useLanguage();
   const format = useFormat();
   const { estimate, pointsGained, wonPerYear } = step;
-  const won = (amount: number | null): string | null => (amount === null ? null : formatWonRoughly(amount, language));
+  const won = (amount: number | null): string | null =>
+    amount === null ? null : formatWonRoughly(amount, language);
   const lines = [
     {
       label: text.score,
       estimated: estimate.points && text.pointCount(rangeOf(estimate.points, to)),
       actual: pointsGained === null ? null : text.pointCount(signed(pointsGained)),
     },
-    { label: text.saved, estimated: wonPerYear === null ? null : won(estimate.wonPerYear), actual: won(wonPerYear) },
+    {
+      label: text.saved,
+      estimated: wonPerYear === null ? null : won(estimate.wonPerYear),
+      actual: won(wonPerYear),
+    },
   ];
 
   return (
@@ -37,7 +42,9 @@ function DoneRow({ step }: { step: DoneStep }): ReactElement {
         const value = estimated ? text.versus(estimated, actual) : actual;
         return value !== null && <Fact key={label} label={label} value={value} />;
       })}
-      <Text variant="caption" color="subtle">{text.doneOn(format.day(step.doneOn))}</Text>
+      <Text variant="caption" color="subtle">
+        {text.doneOn(format.day(step.doneOn))}
+      </Text>
     </Row>
   );
 }

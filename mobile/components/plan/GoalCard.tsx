@@ -25,18 +25,34 @@ export function GoalCard({ goal }: { goal: Goal | null }): ReactElement {
   const { navigate } = useNavigation();
   const onPress = (): void => navigate('Goal');
   if (!goal) {
-    return <MenuCard icon="flag" tone="secondary" title={text.invite} description={text.inviteNote} onPress={onPress} />;
+    return (
+      <MenuCard
+        icon="flag"
+        tone="secondary"
+        title={text.invite}
+        description={text.inviteNote}
+        onPress={onPress}
+      />
+    );
   }
 
   const { isReached, progress, daysLeft } = goal;
   const day = format.day(goal.date);
   return (
-    <Card title={goal.title[language]} action={{ label: text.change, 'aria-label': text.changeLabel, onPress }} gap="sm">
+    <Card
+      title={goal.title[language]}
+      action={{ label: text.change, 'aria-label': text.changeLabel, onPress }}
+      gap="sm"
+    >
       <Text variant="label" color={isReached ? 'success' : 'primary'}>
         {goal.distance[language]}
       </Text>
       {progress !== null && (
-        <ProgressBar label={goal.title[language]} value={isReached ? 1 : progress} tone={isReached ? 'success' : 'primary'} />
+        <ProgressBar
+          label={goal.title[language]}
+          value={isReached ? 1 : progress}
+          tone={isReached ? 'success' : 'primary'}
+        />
       )}
       {isReached ? (
         <Badge tone="success" icon="checkmark" label={text.reached} />

@@ -21,7 +21,13 @@ const ICONS: Record<GoalKind, IconName> = {
 };
 const SPANS = [3, 6, 12, 24];
 
-export function GoalForm({ goal, income }: { goal: Goal | null; income: number | null }): ReactElement {
+export function GoalForm({
+  goal,
+  income,
+}: {
+  goal: Goal | null;
+  income: number | null;
+}): ReactElement {
   const text = useText(goalText);
   const { form, ...entry } = useGoalForm(goal, income);
   const { control, setValue, resetField } = form;
@@ -48,15 +54,22 @@ export function GoalForm({ goal, income }: { goal: Goal | null; income: number |
         />
       ))}
       <Card gap="lg">
-        {kind === 'score' && <TextField control={control} name="score" label={text.score} inputMode="numeric" />}
-        {kind === 'jeonse_loan' && <AmountField control={control} name="deposit" label={text.deposit} />}
+        {kind === 'score' && (
+          <TextField control={control} name="score" label={text.score} inputMode="numeric" />
+        )}
+        {kind === 'jeonse_loan' && (
+          <AmountField control={control} name="deposit" label={text.deposit} />
+        )}
         {(kind === 'jeonse_loan' || kind === 'first_card') && (
           <AmountField control={control} name="income" label={text.income} />
         )}
         <Field label={text.when}>
           <SegmentedControl
             label={text.when}
-            options={SPANS.map((months) => ({ value: monthsAhead(months), label: text.months(months) }))}
+            options={SPANS.map((months) => ({
+              value: monthsAhead(months),
+              label: text.months(months),
+            }))}
             value={date}
             onChange={(day) => setValue('date', day, { shouldDirty: true, shouldValidate: true })}
           />

@@ -18,12 +18,22 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
   const hasTotal = steps.length > 1 && (together.points ?? together.wonPerYear) !== null;
 
   if (steps.length === 0 && !score) {
-    const action = { label: text.startAction, onPress: () => navigate('Tabs', { screen: 'Credit' }) };
-    return <EmptyState icon="speedometer" title={text.startTitle} message={text.start} action={action} />;
+    const action = {
+      label: text.startAction,
+      onPress: () => navigate('Tabs', { screen: 'Credit' }),
+    };
+    return (
+      <EmptyState icon="speedometer" title={text.startTitle} message={text.start} action={action} />
+    );
   }
   if (steps.length === 0) {
     return (
-      <EmptyState icon="checkmark-circle" tone="success" title={text.clearTitle} message={text.clear}>
+      <EmptyState
+        icon="checkmark-circle"
+        tone="success"
+        title={text.clearTitle}
+        message={text.clear}
+      >
         <AsOf freshness={plan.freshness} centred />
       </EmptyState>
     );
@@ -33,12 +43,18 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
       <Card title={hasTotal ? text.together(steps.length) : text.steps} gap="sm">
         {hasTotal && <Worth {...together} />}
         <Text variant="caption" color="muted">
-          {score && steps.some(({ points }) => points) ? text.pointsNote(score.bureau) : text.noPointsNote}
+          {score && steps.some(({ points }) => points)
+            ? text.pointsNote(score.bureau)
+            : text.noPointsNote}
         </Text>
         <AsOf freshness={plan.freshness} />
       </Card>
       {estimates === 'failed' && (
-        <Banner tone="warning" message={text.failed} action={{ label: text.retry, needsNetwork: true, onPress: onRetry }} />
+        <Banner
+          tone="warning"
+          message={text.failed}
+          action={{ label: text.retry, needsNetwork: true, onPress: onRetry }}
+        />
       )}
       {steps.map((step, index) => (
         <StepCard key={step.id} step={step} number={index + 1} />

@@ -30,7 +30,11 @@ function Choice<Value extends string | number>(props: {
   );
 }
 
-export function WhatIfFields({ form, choose, loans }: Pick<WhatIfForm, 'form' | 'choose'> & { loans: Loan[] }): ReactElement {
+export function WhatIfFields({
+  form,
+  choose,
+  loans,
+}: Pick<WhatIfForm, 'form' | 'choose'> & { loans: Loan[] }): ReactElement {
   const text = useText(whatIfText);
   const format = useFormat();
   const nameOf = useInstitutionName();

@@ -15,12 +15,20 @@ import { whatIfText } from './what-if-words';
 import { WhatIfFields } from './WhatIfFields';
 import { Worth } from './Worth';
 
-function ResultCard({ score, result }: { score: number | null; result?: WhatIfResult }): ReactElement {
+function ResultCard({
+  score,
+  result,
+}: {
+  score: number | null;
+  result?: WhatIfResult;
+}): ReactElement {
   const text = useText(whatIfText);
   const language = useLanguage();
   const from = result?.score?.score ?? score;
   const reach = (points: number): number => Math.min(MAX_SCORE, Math.max(1, (from ?? 0) + points));
-  const range = result?.points ? { low: reach(result.points.low), high: reach(result.points.high) } : undefined;
+  const range = result?.points
+    ? { low: reach(result.points.low), high: reach(result.points.high) }
+    : undefined;
   const lacking = result?.estimates === 'failed' ? text.failed : text.none;
 
   return (
@@ -48,7 +56,15 @@ function ResultCard({ score, result }: { score: number | null; result?: WhatIfRe
   );
 }
 
-export function WhatIfPage({ loans, score, cardUse }: { loans: Loan[]; score: number | null; cardUse?: string }): ReactElement {
+export function WhatIfPage({
+  loans,
+  score,
+  cardUse,
+}: {
+  loans: Loan[];
+  score: number | null;
+  cardUse?: string;
+}): ReactElement {
   const text = useText(whatIfText);
   const { form, choose, run, result, runCount } = useWhatIfForm(loans, cardUse);
   const footer = <Button label={text.run} needsNetwork loading={form.isSubmitting} onPress={run} />;

@@ -22,7 +22,9 @@ export function signed(points: number): string {
 /** `+48~66` */
 export function rangeOf({ low, high }: Points, to: string): string {
   if (low === high) return signed(low);
-  return low < 0 ? `${low}${to}${signed(high)}` : `${signed(low)}${to}${low === 0 ? '+' : ''}${high}`;
+  return low < 0
+    ? `${low}${to}${signed(high)}`
+    : `${signed(low)}${to}${low === 0 ? '+' : ''}${high}`;
 }
 
 /** The bureau's estimate outranks our own sense of the direction. */
@@ -32,15 +34,21 @@ function directionOf(points: Points): Direction {
   return middle > 0 ? 'up' : 'down';
 }
 
-type WorthProps = Pick<Step, 'points' | 'wonPerYear'> & Partial<Pick<Step, 'direction' | 'from' | 'by'>>;
+type WorthProps = Pick<Step, 'points' | 'wonPerYear'> &
+  Partial<Pick<Step, 'direction' | 'from' | 'by'>>;
 
 function DateBadge({ from, by }: { from?: string | null; by: string }): ReactElement {
   const text = useText(stepText);
   const format = useFormat();
   const today = seoulDay(new Date(serverNow()));
-  const dayOf = (day: string): string => (day.slice(0, 4) === today.slice(0, 4) ? format.shortDay(day) : format.day(day));
+  const dayOf = (day: string): string =>
+    day.slice(0, 4) === today.slice(0, 4) ? format.shortDay(day) : format.day(day);
   if (by === today) return <Badge tone="warning" label={text.today} />;
-  return <Badge label={from && from > today ? text.between(dayOf(from), dayOf(by)) : text.by(dayOf(by))} />;
+  return (
+    <Badge
+      label={from && from > today ? text.between(dayOf(from), dayOf(by)) : text.by(dayOf(by))}
+    />
+  );
 }
 
 /** Points or a direction, won a year, and a date. */

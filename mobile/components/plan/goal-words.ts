@@ -14,7 +14,8 @@ export const goalText = defineText({
     statuses: { met: '충족', missed: '미달', unknown: '확인 필요', reference: '참고' },
     year: (year: string) => `${year}년`,
     asOf: (when: string) => `${when} 기준`,
-    noPromise: '조건을 모두 갖춰도 승인은 금융사가 심사해서 정해요. 기준은 그 뒤에 바뀌었을 수 있어요.',
+    noPromise:
+      '조건을 모두 갖춰도 승인은 금융사가 심사해서 정해요. 기준은 그 뒤에 바뀌었을 수 있어요.',
     kinds: {
       score: { title: '점수 올리기', description: '원하는 점수까지 가요' },
       first_card: { title: '첫 신용카드', description: '발급 기준과 비교해요' },
@@ -37,14 +38,16 @@ export const goalText = defineText({
     inviteNote: 'See how far it is, and its conditions',
     change: 'Change',
     changeLabel: 'Change the goal',
-    until: (day, days) => `By ${day} · ${days === 0 ? 'today' : days === 1 ? '1 day left' : `${days} days left`}`,
+    until: (day, days) =>
+      `By ${day} · ${days === 0 ? 'today' : days === 1 ? '1 day left' : `${days} days left`}`,
     passed: (day) => `Its date, ${day}, has passed. Choose a new one.`,
     reached: 'Reached',
     conditions: 'Published conditions',
     statuses: { met: 'Met', missed: 'Not met', unknown: 'To check', reference: 'For reference' },
     year: (year) => year,
     asOf: (when) => `As published for ${when}`,
-    noPromise: 'Meeting them all is no approval: the lender decides. They may have changed since these dates.',
+    noPromise:
+      'Meeting them all is no approval: the lender decides. They may have changed since these dates.',
     kinds: {
       score: { title: 'A higher score', description: 'Reach the score that you want' },
       first_card: { title: 'A first credit card', description: 'Measure up to the issuing rules' },
@@ -62,4 +65,3 @@ export const goalText = defineText({
     dropMessage: 'The plan works without one.',
   },
 });
-

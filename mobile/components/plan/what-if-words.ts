@@ -24,7 +24,8 @@ export const whatIfText = defineText({
     late: '밀리는 기간',
     days: (days: number) => `${days}일`,
     run: '계산하기',
-    becomes: (low: number, high: number) => (low === high ? `${low}점 예상` : `${low}~${high}점 예상`),
+    becomes: (low: number, high: number) =>
+      low === high ? `${low}점 예상` : `${low}~${high}점 예상`,
     estimateOf: (bureau: string) => `${bureau}의 추정이고, 실제와 다를 수 있어요.`,
     none: '신용평가사의 추정이 없어 방향만 알려 드려요.',
     failed: '신용평가사가 응답하지 않아 방향만 알려 드려요.',

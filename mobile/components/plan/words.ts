@@ -6,13 +6,21 @@ export const planText = defineText({
     entry: '목표와 할 일을 점수, 금액, 날짜로 봐요',
     steps: '할 일',
     together: (count: number) => `${count}가지를 모두 하면`,
-    heldByArrears: '연체 중에는 갈아타기, 내역 제출, 금리 인하 요구가 어려워요. 갚고 나면 다시 보여 드려요.',
-    failed: '신용평가사가 응답하지 않아 예상 점수를 받지 못했어요. 방향과 금액은 그대로 볼 수 있어요.',
+    heldByArrears:
+      '연체 중에는 갈아타기, 내역 제출, 금리 인하 요구가 어려워요. 갚고 나면 다시 보여 드려요.',
+    failed:
+      '신용평가사가 응답하지 않아 예상 점수를 받지 못했어요. 방향과 금액은 그대로 볼 수 있어요.',
     retry: '다시 받기',
-    pointsNote: (bureau: string) => `예상 점수는 ${bureau}의 추정이고, 실제와 다를 수 있어요. 금액은 수수료와 인지세를 빼고 계산했어요.`,
-    noPointsNote: '점수 산식은 공개되지 않아, 신용평가사의 추정이 없으면 방향만 알려 드려요. 금액은 수수료와 인지세를 빼고 계산했어요.',
+    pointsNote: (bureau: string) =>
+      `예상 점수는 ${bureau}의 추정이고, 실제와 다를 수 있어요. 금액은 수수료와 인지세를 빼고 계산했어요.`,
+    noPointsNote:
+      '점수 산식은 공개되지 않아, 신용평가사의 추정이 없으면 방향만 알려 드려요. 금액은 수수료와 인지세를 빼고 계산했어요.',
     step: (number: number) => `${number}단계`,
-    bases: { offer: '확정 조건 기준', typed: '직접 입력한 금리 기준', average: '은행 공시 평균 기준 (확정 조건 아님)' },
+    bases: {
+      offer: '확정 조건 기준',
+      typed: '직접 입력한 금리 기준',
+      average: '은행 공시 평균 기준 (확정 조건 아님)',
+    },
     working: '계산 근거',
     startTitle: '점수부터 확인해요',
     start: '신용점수와 대출을 알면 무엇부터 할지 알려 드려요.',
@@ -27,7 +35,8 @@ export const planText = defineText({
     doneOn: (day: string) => `${day} 확인`,
     score: '점수',
     saved: '1년 절약',
-    versus: (estimate: string, actual: string | null) => `예상 ${estimate} → 실제 ${actual ?? '확인 전'}`,
+    versus: (estimate: string, actual: string | null) =>
+      `예상 ${estimate} → 실제 ${actual ?? '확인 전'}`,
     pointCount: (points: string) => `${points}점`,
     doneNote: '실제 점수는 그사이의 다른 변화까지 합친 값이에요.',
   },
@@ -36,13 +45,21 @@ export const planText = defineText({
     entry: 'A goal and steps, in points, won and dates',
     steps: 'Steps',
     together: (count) => `All ${count} together`,
-    heldByArrears: 'Arrears block refinancing, sending records and rate cuts. Those steps return once you have paid.',
-    failed: 'The bureau did not answer, so points are missing. The directions and the won still hold.',
+    heldByArrears:
+      'Arrears block refinancing, sending records and rate cuts. Those steps return once you have paid.',
+    failed:
+      'The bureau did not answer, so points are missing. The directions and the won still hold.',
     retry: 'Ask again',
-    pointsNote: (bureau) => `Points are ${bureau}'s estimate, and the result may differ. Savings are net of fees and stamp duty.`,
-    noPointsNote: "No scoring formula is public, so without a bureau's estimate we show the direction only. Savings are net of fees and stamp duty.",
+    pointsNote: (bureau) =>
+      `Points are ${bureau}'s estimate, and the result may differ. Savings are net of fees and stamp duty.`,
+    noPointsNote:
+      "No scoring formula is public, so without a bureau's estimate we show the direction only. Savings are net of fees and stamp duty.",
     step: (number) => `Step ${number}`,
-    bases: { offer: 'On a confirmed offer', typed: 'On the rate that you typed', average: "On the banks' disclosed average, which is not an offer" },
+    bases: {
+      offer: 'On a confirmed offer',
+      typed: 'On the rate that you typed',
+      average: "On the banks' disclosed average, which is not an offer",
+    },
     working: 'See the working',
     startTitle: 'Start with your score',
     start: 'Once we know your score and loans, we can say what to do first.',
@@ -57,9 +74,9 @@ export const planText = defineText({
     doneOn: (day) => `Seen on ${day}`,
     score: 'Points',
     saved: 'Saved a year',
-    versus: (estimate, actual) => `Est. ${estimate} → ${actual ? `actual ${actual}` : 'not checked yet'}`,
+    versus: (estimate, actual) =>
+      `Est. ${estimate} → ${actual ? `actual ${actual}` : 'not checked yet'}`,
     pointCount: (points) => points,
     doneNote: 'Actual points include whatever else moved your score meanwhile.',
   },
 });
-

@@ -7,7 +7,12 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import type { z } from 'zod';
-import { compareApi, useBorrowerProfileQuery, useCompareLoansMutation, useComparisonQuery } from '@/services/api/compare';
+import {
+  compareApi,
+  useBorrowerProfileQuery,
+  useCompareLoansMutation,
+  useComparisonQuery,
+} from '@/services/api/compare';
 import { useAppDispatch } from '@/store/hooks';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 
@@ -18,8 +23,10 @@ function useKeptAnswers({ getValues, resetField }: CompareForm): void {
   const profile = useBorrowerProfileQuery().currentData;
   useEffect(() => {
     const { income = null, employment, housing } = profile ?? {};
-    if (income !== null && getValues('income') === '') resetField('income', { defaultValue: formatNumber(income) });
-    if (employment && !getValues('employment')) resetField('employment', { defaultValue: employment });
+    if (income !== null && getValues('income') === '')
+      resetField('income', { defaultValue: formatNumber(income) });
+    if (employment && !getValues('employment'))
+      resetField('employment', { defaultValue: employment });
     if (housing && !getValues('housing')) resetField('housing', { defaultValue: housing });
   }, [profile, getValues, resetField]);
 }
@@ -36,7 +43,10 @@ function useLoanAnswers({ resetField }: CompareForm, refinancing?: Refinancing):
 }
 
 /** `againId` names a saved comparison whose answers refill the form, once. */
-export function useCompareForm(againId?: string, refinancing?: Refinancing): { form: CompareForm; submit: () => void } {
+export function useCompareForm(
+  againId?: string,
+  refinancing?: Refinancing,
+): { form: CompareForm; submit: () => void } {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [compareLoans] = useCompareLoansMutation();

@@ -5,5 +5,6 @@ import { useOffering } from '@/hooks/useOffering';
 export function useOpenRefinancing(): (loanId: string) => void {
   const { navigate } = useNavigation();
   const { canOpen } = useOffering();
-  return (loanId) => (canOpen('Compare') ? navigate('Compare', { loanId }) : navigate('Refinance', { loanId }));
+  return (loanId) =>
+    canOpen('Compare') ? navigate('Compare', { loanId }) : navigate('Refinance', { loanId });
 }

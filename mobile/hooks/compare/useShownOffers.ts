@@ -23,10 +23,19 @@ function asLent(whole: Offer): { rate: number; limit: number; whole: Offer } {
 export function useShownOffers(offers: Offer[], position: Position | null): ShownOffers {
   const [isDearerShown, setDearerShown] = useState(false);
   const open = useOpenOffers(offers);
-  const ranked = useMemo(() => (position ? rankBySaving(position, offers.map(asLent)) : []).map(({ offer, saving }) => ({ offer: offer.whole, saving })), [position, offers]);
+  const ranked = useMemo(
+    () =>
+      (position ? rankBySaving(position, offers.map(asLent)) : []).map(({ offer, saving }) => ({
+        offer: offer.whole,
+        saving,
+      })),
+    [position, offers],
+  );
   const cheaper = ranked.filter(({ saving }) => saving.wonPerYear > 0);
   const best = cheaper.find(({ offer }) => open.includes(offer));
-  const listed = (isDearerShown ? ranked : cheaper).flatMap((each) => (each === best ? [] : each.offer));
+  const listed = (isDearerShown ? ranked : cheaper).flatMap((each) =>
+    each === best ? [] : each.offer,
+  );
   return {
     best,
     listed: position ? listed : offers,

@@ -1,4 +1,8 @@
-import { type OwnTermsInput, ownTermsInput, type Refinancing } from '@csf/contract/compare/refinance/schemas';
+import {
+  type OwnTermsInput,
+  ownTermsInput,
+  type Refinancing,
+} from '@csf/contract/compare/refinance/schemas';
 import type { z } from 'zod';
 import { type SchemaForm, useSchemaForm } from '@/hooks/useSchemaForm';
 import { useKeepTermsMutation } from '@/services/api/compare';

@@ -15,7 +15,10 @@ export function monthsAhead(months: number): string {
   return addMonths(seoulDay(new Date(serverNow())), months);
 }
 
-export function useGoalForm(goal: Goal | null, income: number | null): Entry & { form: GoalSchemaForm } {
+export function useGoalForm(
+  goal: Goal | null,
+  income: number | null,
+): Entry & { form: GoalSchemaForm } {
   const toastFailure = useFailureToast();
   const [setGoal, setting] = useSetGoalMutation();
   const [dropGoal, dropping] = useDropGoalMutation();

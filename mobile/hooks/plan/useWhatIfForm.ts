@@ -32,7 +32,8 @@ export function useWhatIfForm(loans: Loan[], cardUse?: string): WhatIfForm {
   const [whatIf] = useWhatIfMutation();
   const [last, setLast] = useState<{ asked: string; result: WhatIfResult; count: number }>();
   const dearest = [...loans].sort((first, second) => (second.rate ?? 0) - (first.rate ?? 0))[0];
-  const owedOn = (id?: string): string => formatNumber(loans.find((loan) => loan.id === id)?.outstanding ?? 0);
+  const owedOn = (id?: string): string =>
+    formatNumber(loans.find((loan) => loan.id === id)?.outstanding ?? 0);
   const opening: Pick<Values, 'kind' | 'amount'> = dearest
     ? { kind: 'repay_loan', amount: owedOn(dearest.id) }
     : { kind: 'new_loan', amount: '' };
@@ -44,7 +45,9 @@ export function useWhatIfForm(loans: Loan[], cardUse?: string): WhatIfForm {
     termMonths: DEFAULT_LOAN_TERM,
     days: 10,
   });
-  const { kind, loanId, amount, rate, lender, termMonths, days } = useWatch({ control: form.control });
+  const { kind, loanId, amount, rate, lender, termMonths, days } = useWatch({
+    control: form.control,
+  });
   const asked = JSON.stringify([kind, loanId, amount, rate, lender, termMonths, days]);
 
   const run = form.submit(async (body) => {
@@ -59,5 +62,11 @@ export function useWhatIfForm(loans: Loan[], cardUse?: string): WhatIfForm {
     form.reset({ ...values, amount: values.kind === 'repay_loan' ? owedOn(values.loanId) : '' });
   }
 
-  return { form, choose, run, result: last?.asked === asked ? last.result : undefined, runCount: last?.count ?? 0 };
+  return {
+    form,
+    choose,
+    run,
+    result: last?.asked === asked ? last.result : undefined,
+    runCount: last?.count ?? 0,
+  };
 }

@@ -10,7 +10,9 @@ export const compareApi = api
         providesTags: (_comparison, _error, { params }) => [{ type: 'Comparison', id: params.id }],
       }),
       borrowerProfile: routeQuery(build, 'GET /compare/profile', { providesTags: ['Comparisons'] }),
-      refinancing: routeQuery(build, 'GET /refinance/:id', { providesTags: ['Home', 'Credit', 'Assets'] }),
+      refinancing: routeQuery(build, 'GET /refinance/:id', {
+        providesTags: ['Home', 'Credit', 'Assets'],
+      }),
       keepTerms: routeMutation(build, 'PUT /refinance/:id', { invalidatesTags: ['Home'] }),
       compareLoans: routeMutation(build, 'POST /compare', {
         invalidatesTags: (comparison) => (comparison ? ['Comparisons', 'Home'] : []),

@@ -71,7 +71,10 @@ export function positionOf(loan: LoanTerms, own: OwnTerms, today: string): Posit
 }
 
 /** No lender holds a rate for long, so a typed one is forgotten. */
-export function typedOfferRate({ offerRate = null, offerTypedOn }: OwnTerms, today: string): number | null {
+export function typedOfferRate(
+  { offerRate = null, offerTypedOn }: OwnTerms,
+  today: string,
+): number | null {
   return daysBetween(offerTypedOn ?? today, today) <= TYPED_OFFER_DAYS ? offerRate : null;
 }
 

@@ -98,6 +98,17 @@ function byDsr(facts: GoalFacts): Condition {
   });
 }
 
+/** Being older closes only the young people's loan. */
+function byYouth(facts: GoalFacts): Condition {
+  const young = byAge(
+    termOf('young', '청년 버팀목: 만 19~34세', '청년 버팀목: aged 19 to 34'),
+    facts.age,
+    19,
+    34,
+  );
+  return young.status === 'met' ? young : { ...young, status: 'reference' };
+}
+
 function beside({ scores: { KCB } }: GoalFacts): Condition {
   const { score, asOf } = BORROWERS_AVERAGE;
   return {
@@ -115,22 +126,18 @@ function beside({ scores: { KCB } }: GoalFacts): Condition {
 }
 
 export function jeonseLoan(goal: ChosenGoal, facts: GoalFacts): Standing {
-  const judgedOnes = [
+  const conditions = [
     byHome(facts),
     byIncome(facts),
     byAssets(facts),
     byDeposit(goal),
+    byYouth(facts),
     byDsr(facts),
+    beside(facts),
   ];
   const count = (status: Condition['status']): number =>
-    judgedOnes.filter((each) => each.status === status).length;
+    conditions.filter((each) => each.status === status).length;
   const [met, missed, open] = [count('met'), count('missed'), count('unknown')];
-  const young = byAge(
-    termOf('young', '청년 버팀목: 만 19~34세', '청년 버팀목: aged 19 to 34'),
-    facts.age,
-    19,
-    34,
-  );
   const isReached = facts.loans.some(
     ({ kind, startDate }) => kind === 'jeonse' && (startDate ?? '') >= goal.setOn,
   );
@@ -143,13 +150,8 @@ export function jeonseLoan(goal: ChosenGoal, facts: GoalFacts): Standing {
           en: `${counted(met, 'condition')} met, ${missed} missed, ${open} to check`,
         },
     pointsToGo: null,
-    progress: met / judgedOnes.length,
+    progress: met / (met + missed + open),
     isReached,
-    // Being older closes only the young people's loan.
-    conditions: [
-      ...judgedOnes,
-      young.status === 'met' ? young : { ...young, status: 'reference' },
-      beside(facts),
-    ],
+    conditions,
   };
 }

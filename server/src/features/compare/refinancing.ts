@@ -63,7 +63,8 @@ export async function keepOwnTerms(
   const summaries = await call.summaries();
   const loan = requireLoan(summaries, id);
   const bankRates = await bankRatesOf(context);
-  const dated = input.offerRate === undefined ? {} : { offerTypedOn: seoulDay(context.clock.now()) };
+  const dated =
+    input.offerRate === undefined ? {} : { offerTypedOn: seoulDay(context.clock.now()) };
   return call.commit(async (tx, member) => {
     const borrower = await changeBorrower(context, tx, member, ({ loans }) => {
       loans[id] = { ...loans[id], terms: { ...loans[id]?.terms, ...input, ...dated } };

@@ -22,7 +22,11 @@ import { policyOf } from './settings';
 import { planningOf } from './summary';
 
 /** From the main bureau's file alone, which is all that an agent may see. */
-export async function bureauFactsOf(context: Context, summaries: Summaries, file = creditFileOf(summaries)): Promise<PlanFacts> {
+export async function bureauFactsOf(
+  context: Context,
+  summaries: Summaries,
+  file = creditFileOf(summaries),
+): Promise<PlanFacts> {
   const renewal = renewalOf(context, summaries);
   return factsOfFile(file, {
     now: context.clock.now(),
@@ -48,12 +52,7 @@ export async function factsOf(context: Context, summaries: Summaries): Promise<P
     hasLooked: filed.hasLooked || latest !== null,
     history: filed.score ? filed.history : history,
     loans: debtsOf(summaries).loans.map((loan) =>
-      debtOf(
-        withComingDueDate(loan, today),
-        file.loans,
-        own[loan.id] ?? {},
-        today,
-      ),
+      debtOf(withComingDueDate(loan, today), file.loans, own[loan.id] ?? {}, today),
     ),
     cards: mergeCards(cardsAtBureaus(creditFilesOf(summaries)), assetsOf(summaries)?.cards ?? []),
     records: isOffered(context, RAISE_NEEDS)
