@@ -154,6 +154,22 @@ test('the main screens are read after Home, and again only when it has changed',
   expect(await readsAfterHome()).toBe(2);
 });
 
+test('what a deletion dropped is read again, though Home is not open', async () => {
+  const client = new FakeClient()
+    .reply('GET /home', aHome())
+    .reply('GET /loans', aLoanList([]))
+    .reply('DELETE /loans/:id', { ok: true });
+  const { store } = await signedIn(client);
+  readAhead(store);
+  await store.dispatch(homeApi.endpoints.home.initiate(undefined, { subscribe: false }));
+  await jest.advanceTimersByTimeAsync(1000);
+  await store.dispatch(loansApi.endpoints.deleteLoan.initiate({ params: { id: 'loan-1' } }));
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(Object.keys(pickReplies(store.getState().api))).toEqual(
+    expect.arrayContaining(['home(undefined)', 'loans(undefined)']),
+  );
+});
+
 test.each([
   ['is back after a forced sign-out', endSession, 'member-1', { body: 'Half written' }],
   ['is not shown to the next member', endSession, 'member-2', null],

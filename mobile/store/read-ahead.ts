@@ -7,6 +7,7 @@ import { homeApi } from '@/services/api/home';
 import { loansApi } from '@/services/api/loans';
 import { planApi } from '@/services/api/plan';
 import { upcomingApi } from '@/services/api/upcoming';
+import { selectStage } from './session';
 import type { AppDispatch, AppStore } from './store';
 
 /** Lets Home draw first, and makes one reading of a burst of changes. */
@@ -40,6 +41,9 @@ export function readAhead({ dispatch, getState, subscribe }: AppStore): void {
     const { data } = selectHome(getState());
     // RTK Query keeps the same object for a reply that has not changed.
     if (data) readScreens(dispatch, data !== readFor);
+    // A deletion drops Home with the rest, and no screen asks for it again unless Home is open.
+    else if (selectStage(getState()) === 'member')
+      dispatch(homeApi.util.prefetch('home', undefined, {}));
     readFor = data;
   }
 
