@@ -12,6 +12,7 @@ import type { BankRates } from '../products/rules';
 import type { RaiseItem } from '../raise/items';
 import type { ItemStanding } from '../raise/schemas';
 import { seoulDay } from '../time/seoul';
+import type { IdleCash } from '../upcoming/idle-cash';
 import type { ChosenGoal } from './schemas';
 
 export interface PlanPolicy {
@@ -51,6 +52,7 @@ export interface PlanFacts {
   /** What automatic renewal keeps in force, and until when. */
   renewal: { items: RaiseItem[]; until: string } | null;
   bankRates: BankRates | null;
+  idleCash: IdleCash | null;
   /** The steps that were ticked off lately. */
   doneIds: readonly string[];
 }
@@ -122,6 +124,7 @@ export function factsOfFile(
     }),
     cards: file.cards,
     filedCards: file.cards,
+    idleCash: null,
     doneIds: [],
   };
 }

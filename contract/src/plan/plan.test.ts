@@ -254,3 +254,25 @@ describe('a goal', () => {
     expect([at(60_000_000).income, at(80_000_000).income]).toEqual(['unknown', 'missed']);
   });
 });
+
+describe('idle cash', () => {
+  const idleCash = {
+    amount: 1_250_000,
+    held: 9_000_000,
+    due: 1_750_000,
+    reserve: 6_000_000,
+    rate: 2,
+  };
+  const repayments = (changes) => stepsOf(changes).filter(({ kind }) => kind === 'repay_from_cash');
+
+  it('repays the dearest debt, and saves its interest less what the cash earned', () => {
+    const loans = [loan({ id: 'cheap', kind: 'credit', rate: 5 }), loan()];
+    expect(repayments({ loans, idleCash })).toMatchObject([
+      { loanId: 'card', amount: 1_200_000, wonPerYear: 168_000 },
+    ]);
+  });
+
+  it('stays where it earns more than the debt costs', () => {
+    expect(repayments({ loans: [loan({ kind: 'student', rate: 1.7 })], idleCash })).toEqual([]);
+  });
+});

@@ -11,9 +11,9 @@ export const upcomingErrors = {
     ko: '출금 계좌는 내 입출금 계좌 중에서 골라 주세요.',
     en: 'Choose one of your current accounts to pay it.',
   },
-  only_regular_dismissed: {
+  correction_not_allowed: {
     status: 400,
-    ko: '카드 대금과 대출은 목록에서 뺄 수 없어요.',
-    en: 'A card bill or a loan cannot be dismissed.',
+    ko: '이 항목에서는 바꿀 수 없는 내용이에요.',
+    en: 'That cannot be changed for this kind of item.',
   },
 } satisfies ErrorTable;

@@ -27,9 +27,14 @@ export function regularItems(
 ): { expected: Expected[]; dismissed: ItemLabel[] } {
   const expected: Expected[] = [];
   const dismissed: ItemLabel[] = [];
+  // A club's dues and dinners are not the member's own.
+  const notOwn = known.held.filter(
+    ({ facts, excluded }) => excluded || (facts.type === 'account' && facts.product === 'group'),
+  );
   for (const payee of known.habits.payees) {
     const { monthly, accountId, isIncoming, payments } = payee;
-    if (!monthly || explained.includes(payee)) continue;
+    if (!monthly || explained.includes(payee) || notOwn.some(({ id }) => id === accountId))
+      continue;
     const label = labelOf(known, payee);
     const { amount, dayOfMonth, isDismissed } = known.corrections[label.id] ?? {};
     if (isDismissed) {

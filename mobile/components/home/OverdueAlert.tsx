@@ -10,5 +10,5 @@ export function OverdueAlert({ loan }: { loan: OverdueLoan }): ReactElement {
   // A product's name may hold the lender's already.
   const name = `${lender} ${loan.name.replace(loan.institutionName, '').trim()}`.trim();
   const title = text.overdue(name, loan.daysPastDue, loan.overdueIsEstimate);
-  return <LateBanner title={title} lateness={loan.lateness} loanId={loan.id} />;
+  return <LateBanner title={title} lateness={loan.lateness} loan={loan} />;
 }

@@ -25,7 +25,7 @@ export function ShortcutsCard(): ReactElement {
   const text = useText(homeText);
   const navigation = useNavigation();
   const { canOpen } = useOffering();
-  const width = useIsCramped() ? '50%' : '33.3%';
+  const width = useIsCramped() ? '50%' : '25%';
   return (
     <Card title={text.shortcuts} gap="xs">
       <Inline wrap gap="none" align="flex-start">

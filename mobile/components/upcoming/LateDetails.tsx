@@ -68,7 +68,12 @@ export function LateDetails({
     basis === 'interest_only' ? text.atLeast : basis === 'typed' ? text.owed : text.about;
   return (
     <>
-      <LateBanner title={text.isLate(names.ofItem({ ...loan, kind: 'loan' }))} lateness={late} />
+      <LateBanner
+        title={text.isLate(names.ofItem({ ...loan, kind: 'loan' }))}
+        loan={loan}
+        lateness={late}
+        isOpen
+      />
       <Card gap="sm">
         {amount === null ? (
           age

@@ -70,7 +70,8 @@ function NothingDue(): ReactElement {
     ? { label: text.openAssets, onPress: () => navigate('Tabs', { screen: 'Assets' }) }
     : { label: text.importFiles, onPress: () => navigate('Import') };
   return (
-    <EmptyState icon="calendar" title={text.none} message={text.noneHelp} action={action}>
+    <EmptyState icon="calendar" title={text.none} message={text.noneHelp}>
+      <Button {...action} />
       <Button variant="text" label={text.addLoan} onPress={() => navigate('LoanForm')} />
     </EmptyState>
   );

@@ -45,7 +45,7 @@ export function Warnings({ late, shortfalls, accounts, withoutBills }: Upcoming)
           key={loan.id}
           title={isLate(names.ofItem({ ...loan, kind: 'loan' }))}
           lateness={lateness}
-          loanId={loan.id}
+          loan={loan}
         />
       ))}
       {[...groupBy(shortfalls, ({ accountId }) => accountId)].map(([id, [first, ...later]]) => {

@@ -8,7 +8,7 @@ const KO_STAGES: Stages = {
     `지금 내는 게 가장 좋아요. 늦어도 ${payBy}까지 내면 다른 금융회사에 알려지지 않아요.`,
   last_day: () => '오늘 꼭 내세요. 다음 영업일부터는 다른 금융회사에 연체가 알려질 수 있어요.',
   shared: (businessDays, payBy) =>
-    `${businessDays}영업일이 지나 다른 금융회사에 알려졌을 수 있어요. 기록이 더 나빠지기 전에 ${payBy}까지 내세요.`,
+    `${businessDays}영업일이 지나 다른 금융회사에 알려졌을 수 있어요. 지금 내 주세요. ${payBy}을 넘기면 기록이 더 나빠져요.`,
   month: (_, payBy) =>
     `30일이 넘었어요. ${payBy}까지 내지 못하면 장기 연체가 돼요. 갚기 어렵다면 채무조정을 받을 수 있어요.`,
   long: () => '90일이 넘어 장기 연체예요. 채무조정으로 이자와 원금을 줄일 수 있는지 상담해 보세요.',
@@ -19,7 +19,7 @@ const EN_STAGES: Stages = {
     `Pay now if you can. Pay by ${payBy} at the latest, and other lenders are not told.`,
   last_day: () => 'Pay today. From the next business day, other lenders may be told.',
   shared: (businessDays, payBy) =>
-    `After ${businessDays} business days, other lenders may have been told. Pay by ${payBy}, before the record gets worse.`,
+    `After ${businessDays} business days, other lenders may have been told. Pay now: after ${payBy} the record gets worse.`,
   month: (_, payBy) =>
     `It is over 30 days late, and after ${payBy} it counts as long-term. If you cannot pay, your debt can be adjusted.`,
   long: () =>
@@ -36,6 +36,7 @@ export const alertText = defineText({
     noCover: '미리 채워 주세요.',
     seeUpcoming: '나갈 돈 보기',
     stages: KO_STAGES,
+    ifUnpaid: '아직 내지 않았다면: ',
     seeLate: '해결 방법 보기',
   },
   en: {
@@ -46,6 +47,7 @@ export const alertText = defineText({
     noCover: 'Add money before then.',
     seeUpcoming: 'See what is due',
     stages: EN_STAGES,
+    ifUnpaid: 'If it is still unpaid: ',
     seeLate: 'See what to do',
   },
 });

@@ -1,13 +1,14 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { addDays, DAY_MS, seoulDay } from '@csf/contract/time/seoul';
 import { total } from '@csf/contract/upcoming/figures';
+import { type Forecast, forecast } from '@csf/contract/upcoming/forecast';
 import { DAYS_AHEAD } from '@csf/contract/upcoming/limits';
-import type { Upcoming, UpcomingItem } from '@csf/contract/upcoming/schemas';
-import type { Life } from '@csf/sandbox/life/life';
+import type { UpcomingItem } from '@csf/contract/upcoming/schemas';
 import type { LedgerView } from '@csf/sandbox/mydata/control/ledger-view';
 import type { Harness } from '../harness';
-import { Customer } from '../links';
+import { Subject } from './subject';
 
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const WARNING_DAYS = 3;
 const INSTALMENT_TOLERANCE = 0.02;
 const AUTO_DEBIT = '자동이체';
@@ -27,23 +28,15 @@ export interface Tally {
   falseWarnings: string[];
 }
 
-interface Subject {
-  bank: Customer;
-  /** What Upcoming said on each day. */
-  looks: Map<string, Upcoming>;
-}
+/** What Upcoming said on each day. */
+type Looks = Map<string, Forecast>;
 
-async function linkedSubject(harness: Harness, index: number): Promise<Subject> {
-  const loans = [{ kind: 'credit' }, { kind: 'card_loan' }] as const;
-  const choices = { seed: `upcoming ${index}`, life: index % 10 === 1 ? { loans } : {} };
-  const member = await harness.newMember({ choices });
-  const { life } = await harness.control<{ life: Life }>(`GET /people/${member.person.phone}`);
-  await member.call('POST /credit/refresh');
-  const creditors = [...life.loans, ...life.cards].map(({ institutionId }) => institutionId);
-  for (const id of new Set([life.mainBankId, ...creditors]))
-    await new Customer(harness, member, id).link();
-  await harness.runJobs();
-  return { bank: new Customer(harness, member, life.mainBankId), looks: new Map() };
+async function linkedSubject(harness: Harness, seed: number): Promise<Subject> {
+  const life = seed % 10 === 1 ? { loans: [{ kind: 'credit' }, { kind: 'card_loan' }] } : {};
+  const { phone } = await harness.newPerson({ seed: `upcoming ${seed}`, life });
+  const subject = new Subject(harness, harness.sandbox.world.people.require(phone));
+  await subject.link();
+  return subject;
 }
 
 function isBillOrLoan({ kind }: UpcomingItem): boolean {
@@ -64,13 +57,7 @@ function leftAsShown(item: UpcomingItem, rows: Row[]): boolean {
   return item.isEstimate ? paid.length > 0 : [...paid, total(paid)].includes(item.amount ?? 0);
 }
 
-function checkItems(
-  tally: Tally,
-  { looks }: Subject,
-  rows: Row[],
-  first: string,
-  last: string,
-): void {
+function checkItems(tally: Tally, looks: Looks, rows: Row[], first: string, last: string): void {
   const items = [...looks.values()].flatMap((look) => look.items.filter(isBillOrLoan));
   const distinct = new Map(
     items.map((item) => [`${item.name} ${item.date} ${item.amount} ${item.basis}`, item]),
@@ -99,41 +86,48 @@ function unaided(rows: Row[], after: string, day: string): number {
   return (upTo.at(-1)?.balance ?? 0) - total(rescues.map(({ amount }) => amount));
 }
 
-function checkWarnings(tally: Tally, { looks }: Subject, rows: Row[], last: string): void {
-  for (const [day, { shortfalls, accounts }] of looks) {
+function checkWarnings(tally: Tally, looks: Looks, rows: Row[], last: string): void {
+  for (const [day, { shortfalls, projections }] of looks) {
     const date = addDays(day, WARNING_DAYS);
     if (date > last) continue;
     const warning = shortfalls.find((each) => each.date === date);
-    const isDebited = rows.some((row) => row.day === date && row.channel === AUTO_DEBIT);
+    const debits = rows.filter((row) => row.day === date && row.channel === AUTO_DEBIT);
     const eve = rows.findLast((row) => row.day < date)?.at ?? '';
-    if (isDebited && unaided(rows, eve, date) < 0) {
+    if (debits.length > 0 && unaided(rows, eve, date) < 0) {
       tally.shortfalls += 1;
-      if (!warning) tally.unwarned.push(`${date}: short by ${-unaided(rows, eve, date)}`);
+      if (!warning)
+        tally.unwarned.push(
+          `${date}: short by ${-unaided(rows, eve, date)} for ${debits.map(({ memo }) => memo)}`,
+        );
     }
     if (!warning) continue;
     tally.warnings += 1;
-    const readAt = accounts.find(({ id }) => id === warning.accountId)?.freshness.asOf ?? '';
+    const readAt =
+      projections.find(({ account }) => account.id === warning.accountId)?.account.freshness.asOf ??
+      '';
     const left = unaided(rows, readAt, date);
     if (left >= 0) tally.falseWarnings.push(`${date}: warned of ${warning.amount}, left ${left}`);
   }
 }
 
 /**
- * Links seeded people and runs the clock on, with the weekly background sync alone. Then it holds
- * what Upcoming said each day against what their main accounts did.
+ * Runs the clock on for seeded people, with no more than the weekly sync. Then it holds what
+ * Upcoming said each day against what their main accounts did.
  */
 export async function runTrial(harness: Harness, seeds: number[], tally?: Tally): Promise<Tally> {
-  const subjects: Subject[] = [];
-  for (const seed of seeds) subjects.push(await linkedSubject(harness, seed));
+  const subjects = new Map<Subject, Looks>();
+  for (const seed of seeds) subjects.set(await linkedSubject(harness, seed), new Map());
   const first = seoulDay(harness.context.clock.now());
   const last = addDays(first, DAYS_AHEAD);
-  for (let day = first; day <= last; day = addDays(day, 1)) {
-    await harness.runSweeps();
-    await harness.runJobs();
-    for (const { bank, looks } of subjects) looks.set(day, await bank.member.call('GET /upcoming'));
-    // A little over a day, so that each weekly sync has fallen due by the seventh.
-    harness.advance(DAY_MS + 5 * 60_000);
+  for (let synced = first; synced < last; synced = addDays(synced, WEEK.length)) {
+    for (const [subject, looks] of subjects) {
+      const known = await subject.sync();
+      for (const day of WEEK.map((days) => addDays(synced, days)))
+        looks.set(day, forecast(known, day));
+    }
+    harness.advance(WEEK.length * DAY_MS);
   }
+  harness.advance(DAY_MS);
 
   const sums = tally ?? {
     shown: 0,
@@ -143,14 +137,12 @@ export async function runTrial(harness: Harness, seeds: number[], tally?: Tally)
     warnings: 0,
     falseWarnings: [],
   };
-  for (const subject of subjects) {
-    const [main] = (await subject.bank.ledger()).accounts;
-    const rows = (main?.entries ?? [])
+  for (const [subject, looks] of subjects) {
+    const rows = (await subject.mainAccountRows())
       .map((row) => ({ ...row, day: seoulDay(row.at) }))
       .filter(({ day }) => day <= last);
-    checkItems(sums, subject, rows, first, last);
-    checkWarnings(sums, subject, rows, last);
-    await subject.bank.member.call('DELETE /me');
+    checkItems(sums, looks, rows, first, last);
+    checkWarnings(sums, looks, rows, last);
   }
   return sums;
 }

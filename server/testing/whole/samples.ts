@@ -107,7 +107,7 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'POST /loans': { body: TYPED_LOAN },
     'PUT /loans/:id': { ...of(ids.typedLoan), body: TYPED_LOAN },
     'GET /upcoming': {},
-    'PATCH /upcoming/items/:id': { ...of(ids.typedLoan), body: { dayOfMonth: '25일' } },
+    'PATCH /upcoming/items/:id': { ...of(ids.typedLoan), body: { accountId: ids.account } },
     'PUT /upcoming/texts': { body: { enabled: true } },
     'GET /upcoming/calendar': {},
     'POST /rate-cut': {

@@ -3,11 +3,13 @@ import { askRateCut } from './ask-rate-cut';
 import { clearArrears } from './clear-arrears';
 import { cutCardUse } from './cut-card-use';
 import { refinance } from './refinance';
+import { repayFromCash } from './repay-from-cash';
 import { sendRecords } from './send-records';
 
 /** Steps that neither points nor won tell apart keep this order. */
 export const STEP_RULES: readonly StepRule[] = [
   clearArrears,
+  repayFromCash,
   refinance,
   cutCardUse,
   sendRecords,

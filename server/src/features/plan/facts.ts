@@ -18,6 +18,7 @@ import { debtsOf } from '../debts/service';
 import { assetsOf } from '../ledger/service';
 import { bankRatesOf } from '../products/service';
 import { raiseStandingsOf, recordedRaisesOf, renewalOf } from '../raise/service';
+import { idleCashIn } from '../upcoming/service';
 import { policyOf } from './settings';
 import { planningOf } from './summary';
 
@@ -58,6 +59,7 @@ export async function factsOf(context: Context, summaries: Summaries): Promise<P
     records: isOffered(context, RAISE_NEEDS)
       ? filed.records
       : standingsOfOwn(recordedRaisesOf(context, summaries), latest?.bureau ?? null, today),
+    idleCash: idleCashIn(summaries, filed.now) ?? null,
     doneIds: done.filter(({ doneOn }) => isLately(doneOn, today)).map(({ id }) => id),
   };
 }

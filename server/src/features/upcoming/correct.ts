@@ -2,6 +2,7 @@ import { seoulDay } from '@csf/contract/time/seoul';
 import { forecast } from '@csf/contract/upcoming/forecast';
 import { firstPayer } from '@csf/contract/upcoming/held';
 import type { Correction } from '@csf/contract/upcoming/input';
+import type { UpcomingItem } from '@csf/contract/upcoming/schemas';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall } from '../../platform/http/call';
 import { refreshSummary } from '../../platform/summaries';
@@ -11,6 +12,13 @@ import { upcomingSummary } from './summary';
 
 /** Far enough to reach an item that was paid early this month. */
 const DAYS_SEARCHED = 70;
+
+/** What only its source can change. */
+const FIXED: Record<UpcomingItem['kind'], (keyof Correction)[]> = {
+  card_bill: ['amount', 'isDismissed'],
+  loan: ['amount', 'dayOfMonth', 'isDismissed'],
+  recurring: ['accountId'],
+};
 
 export function correctItem(
   call: MemberCall<{ ok: true }>,
@@ -28,8 +36,8 @@ export function correctItem(
     const { kind } = found(
       [...items, ...income, ...undated, ...dismissed].find((each) => each.id === id),
     );
-    if (changes.isDismissed && kind !== 'recurring')
-      throw new AppError('only_regular_dismissed', { field: 'isDismissed' });
+    const field = FIXED[kind].find((name) => changes[name]);
+    if (field) throw new AppError('correction_not_allowed', { field });
     if (changes.accountId && !firstPayer(known, [changes.accountId]))
       throw new AppError('paying_account_invalid', { field: 'accountId' });
 

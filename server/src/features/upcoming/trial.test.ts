@@ -8,7 +8,7 @@ beforeAll(async () => {
 });
 afterAll(() => harness.close());
 
-test('over 35 days, every bill and instalment leaves as shown', { timeout: 180_000 }, async () => {
+test('over 35 days, every bill and instalment leaves as shown', async () => {
   const { shown, wrong, shortfalls, unwarned, falseWarnings } = await runTrial(harness, [0, 1]);
   expect({ wrong, unwarned, falseWarnings }).toEqual({
     wrong: [],

@@ -20,7 +20,7 @@ import { loanReportOf } from './loans';
 import { moveTargets } from './targets';
 import { asTold, type ToldAsset } from './told-asset';
 
-function factsOf({ institutionId, listing, figures }: Asset): AccountFacts | CardFacts {
+export function factsOf({ institutionId, listing, figures }: Asset): AccountFacts | CardFacts {
   if (listing.type !== 'card') {
     const { loan: _, ...facts } = describeAccount(institutionId, listing, figures);
     return facts;

@@ -11,7 +11,11 @@ function mayBeLoan({ listing, state }: Asset): boolean {
   return listing.type !== 'deposit' || listing.overdraft;
 }
 
-function asLoan(asset: Asset, link: StoredLink, now: Date): ReportedLoan[] {
+export function asLoan(
+  asset: Asset,
+  link: Pick<StoredLink, 'createdAt'>,
+  now: Date,
+): ReportedLoan[] {
   const { id, institutionId, listing, figures, state, syncedAt } = asset;
   if (listing.type === 'card' || state === 'not_consented') return [];
   const { loan, debt } = describeAccount(institutionId, listing, figures);
