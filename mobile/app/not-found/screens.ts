@@ -1,4 +1,4 @@
 import type { Screens } from '@/navigation/types';
-import { NotFoundScreen } from './NotFoundScreen';
+import { NotFound } from '@/navigation/NotFound';
 
-export const notFoundScreens = { NotFound: NotFoundScreen } satisfies Screens;
+export const notFoundScreens = { NotFound } satisfies Screens;

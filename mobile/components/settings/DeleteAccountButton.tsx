@@ -14,7 +14,7 @@ export function DeleteAccountButton(): ReactElement {
   const { signOutBecause } = useSession();
   const [isAsking, setAsking] = useState(false);
   const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
-  const leave = () => signOutBecause('account_deleted');
+  const leave = (): Promise<void> => signOutBecause('account_deleted');
 
   return (
     <>

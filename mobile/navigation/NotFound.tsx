@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/base/Page';
 import { EmptyState } from '@/components/base/States';
 import { useText } from '@/hooks/useText';
-import { useGoToStart } from '@/navigation/useGoToStart';
+import { useGoToStart } from './useGoToStart';
 import { defineText } from '@/utils/text';
 
 const text = defineText({
@@ -20,7 +20,7 @@ const text = defineText({
   },
 });
 
-export function NotFoundScreen(): ReactElement {
+export function NotFound(): ReactElement {
   const words = useText(text);
   const goToStart = useGoToStart();
   return (
