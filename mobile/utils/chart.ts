@@ -12,7 +12,7 @@ export function gridValues(values: readonly number[]): number[] {
   const rough = Math.max(5, (most - least) / MOST_GAPS);
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = magnitude * ([1, 2, 5].find((multiple) => multiple * magnitude >= rough) ?? 10);
-  const high = Math.max(step, Math.ceil(most / step) * step);
+  const high = Math.ceil(most / step) * step || step;
   const low = Math.min(high - step, Math.floor(least / step) * step);
   return Array.from({ length: (high - low) / step + 1 }, (_, index) => low + index * step);
 }

@@ -10,7 +10,7 @@ import type { FoundOnDay } from '@/hooks/transactions/useSearch';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatTime } from '@/utils/dates';
-import { amountWords, looksOf } from './looks';
+import { amountWords, kindOf, looksOf } from './looks';
 import { transactionText } from './words';
 
 const FoundRow = memo(function FoundRow({ row }: { row: Transaction }): ReactElement {
@@ -22,7 +22,7 @@ const FoundRow = memo(function FoundRow({ row }: { row: Transaction }): ReactEle
   return (
     <Row
       {...looksOf(row)}
-      title={row.memo ?? roles[row.role]}
+      title={row.memo ?? roles[kindOf(row)]}
       subtitle={[row.hasTime && formatTime(row.postedAt), row.account.name]
         .filter(Boolean)
         .join(' · ')}

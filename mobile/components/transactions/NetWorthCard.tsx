@@ -35,7 +35,7 @@ export function NetWorthCard({ months, leftOut }: NetWorthTrend): ReactElement {
   );
   function axisLabel(won: number): string {
     const [size, unit] = text.units.find(([least]) => Math.abs(won) >= least) ?? [1, ''];
-    return `${Number((won / size).toFixed(2))}${unit}`;
+    return `${Number((won / size).toPrecision(5))}${unit}`;
   }
   return (
     <Card title={leftOut.length > 0 ? text.partOfNetWorth : text.netWorth} gap="sm">

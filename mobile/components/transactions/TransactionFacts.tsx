@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatTime } from '@/utils/dates';
-import { amountWords, heldWords, looksOf } from './looks';
+import { amountWords, heldWords, kindOf, looksOf } from './looks';
 import { transactionText } from './words';
 
 export function TransactionFacts({ row }: { row: Transaction }): ReactElement {
@@ -22,6 +22,7 @@ export function TransactionFacts({ row }: { row: Transaction }): ReactElement {
   const language = useLanguage();
   const isCramped = useIsCramped();
   const { account, purchase, paidFrom, role, balance, interest, postedAt } = row;
+  const kind = kindOf(row);
   const { icon, tone } = looksOf(row);
   const money = (amount: number): string =>
     formatMoney(amount, paidFrom ? 'KRW' : row.currency, language);
@@ -29,7 +30,7 @@ export function TransactionFacts({ row }: { row: Transaction }): ReactElement {
   const isPartlyBack = status === 'partly_refunded';
   const facts: [label: string, value: string | null | false | undefined][] = [
     [text.when, `${format.day(postedAt)}${row.hasTime ? ` ${formatTime(postedAt)}` : ''}`],
-    [text.kind, text.roles[role]],
+    [text.kind, text.roles[kind]],
     [text[account.type], heldWords(account)],
     [text.paidFrom, paidFrom && heldWords(paidFrom)],
     [text.counterparty, row.counterparty],
@@ -51,7 +52,7 @@ export function TransactionFacts({ row }: { row: Transaction }): ReactElement {
       <Stack gap="xs" align="center">
         <RoundIcon name={icon} tone={tone} />
         <Heading align="center" aria-level={2}>
-          {row.memo ?? text.roles[role]}
+          {row.memo ?? text.roles[kind]}
         </Heading>
         <Text
           variant={isCramped ? 'heading' : 'figure'}
@@ -69,9 +70,9 @@ export function TransactionFacts({ row }: { row: Transaction }): ReactElement {
       {facts.map(([label, value]) =>
         value ? <Fact key={label} label={label} value={value} /> : null,
       )}
-      {(role === 'refund' || role === 'own_transfer' || role === 'card_bill') && (
+      {kind !== 'purchase' && kind !== 'payment' && kind !== 'income' && (
         <Text variant="small" color="muted">
-          {text.uncounted[role]}
+          {text.uncounted[kind]}
         </Text>
       )}
     </Card>

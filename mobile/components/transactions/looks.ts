@@ -14,6 +14,14 @@ export function looksOf({ category, role, amount }: Transaction): { icon: IconNa
     : { icon: 'arrow-up', tone: 'neutral' };
 }
 
+/** A loan's own rows are told by what they did to it. */
+export function kindOf({
+  type,
+  role,
+}: Transaction): Transaction['role'] | 'drawdown' | 'repayment' {
+  return type === 'drawdown' || type === 'repayment' ? type : role;
+}
+
 export function amountWords({ amount, currency }: Transaction, language: Language): string {
   return (amount > 0 ? '+' : '') + formatMoney(amount, currency, language);
 }
