@@ -6,6 +6,7 @@ const scores = fc.array(fc.integer({ min: 0, max: 1000 }), { minLength: 2, maxLe
 test('grid lines are round', () => {
   expect(gridValues([771, 824])).toEqual([760, 780, 800, 820, 840]);
   expect(gridValues([1000, 1000])).toEqual([995, 1000]);
+  expect(gridValues([-24, -18])).toEqual([-25, -20, -15]);
 });
 
 test('the grid encloses every score and stays on the scale', () => {
