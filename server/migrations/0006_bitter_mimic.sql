@@ -1,1 +1,0 @@
-ALTER TABLE "history_days" ADD COLUMN "awaits_won" boolean DEFAULT false NOT NULL;

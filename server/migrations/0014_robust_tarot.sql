@@ -1,1 +1,0 @@
-ALTER TABLE "ledger_accounts" ADD COLUMN "sealed" "bytea";
