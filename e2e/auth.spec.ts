@@ -165,6 +165,8 @@ test('a forgotten password is reset by phone', async ({ page, demo }) => {
   await field(page, 'Password').fill('a brand new passphrase');
   await expectAccessible(page);
   await field(page, 'Password').press('Enter');
+  await expect(field(page, 'Code')).toBeVisible();
+  await enterCode(page, await demo.lastCode(member.person.phone));
   await expect(button(page, 'Check my score')).toBeVisible();
 });
 
@@ -182,7 +184,9 @@ test('signing out offline wipes the device, and the next member sees nothing of 
   await context.setOffline(true);
   await signOut(page);
   expect((await readBrowserStorage(page)).vaultEntries).toBe(0);
+  const serverIsTold = page.waitForResponse('**/auth/sign-out');
   await context.setOffline(false);
+  expect((await serverIsTold).ok()).toBe(true);
 
   await page.evaluate(() => {
     const watch = () => {

@@ -1,4 +1,4 @@
-import { TEST_PASSWORD, TestMember } from '@csf/server/testing/client';
+import { signInFully, TEST_PASSWORD, TestMember } from '@csf/server/testing/client';
 import { button, field } from './core/steps';
 import { linkAlready } from './links/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
@@ -116,8 +116,8 @@ for (const { name: device, ...options } of DEVICES) {
       await button(page, words.link).click();
       await inspect('/link');
 
-      const session = await demo.stranger.call('POST /auth/sign-in', { body: credentials });
-      const member = new TestMember(demo.url, session, person);
+      const session = await signInFully(demo.url, credentials, () => demo.lastCode(person.phone));
+      const member = new TestMember(demo, session, person);
       await member.call('PUT /consents', { body: { mydata: true } });
       await member.call('POST /credit/refresh');
       await linkAlready(demo, member, ['kakaobank']);
@@ -176,8 +176,10 @@ for (const { name: device, ...options } of DEVICES) {
       const refinancing = `/refinance/${(await member.call('GET /loans')).items[0].id}`;
       await page.goto(refinancing);
       await inspect(refinancing);
-      await page.goto('/notices');
-      await inspect('/notices');
+      for (const path of ['/notices', '/settings/devices', '/settings/email', '/settings/number', '/consent-history']) {
+        await page.goto(path);
+        await inspect(path);
+      }
 
       const agentPage = await openElsewhere(await demo.agent());
       await tab(words.more, agentPage);

@@ -3,7 +3,7 @@ import { approveInApp, button, heading, look, newMember, send, shown } from './r
 import { expect, test } from './support';
 
 test.describe('with the clock moved', () => {
-  test.use({ ownDemo: { SESSION_IDLE_DAYS: '365' } });
+  test.use({ ownDemo: { SESSION_IDLE_DAYS: '365', SESSION_MAX_DAYS: '730' } });
 
   test('a lapse notice opens a prefilled request, and the history explains what did lapse', async ({
     page,

@@ -26,11 +26,12 @@ async function save(page: Page, name: string): Promise<void> {
 async function firstFictionalPerson(demo: DemoSystem): Promise<TestMember> {
   const [person] = (await demo.stranger.call('GET /config')).demo?.people ?? [];
   if (!person) throw new Error('The demo offers no fictional person.');
-  const credentials = { email: person.email, password: person.password };
+  const { email, password, deviceToken } = person;
+  const credentials = { email, password, deviceToken };
   const session = await demo.stranger.call('POST /auth/sign-in', { body: credentials });
   const { birthDate, phone } = session.user;
   const details = { name: person.name, birthDate: birthDate ?? '', phone: phone ?? '' };
-  return Object.assign(new TestMember(demo.url, session, details), { credentials });
+  return Object.assign(new TestMember(demo, session, details), { credentials });
 }
 
 async function takeAll(page: Page, demo: DemoSystem, language: Language): Promise<void> {

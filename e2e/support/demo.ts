@@ -1,4 +1,4 @@
-import { TestClient, TestSystem } from '@csf/server/testing/client';
+import { signInFully, TestClient, TestSystem } from '@csf/server/testing/client';
 import { startDemo, type Demo } from '../../scripts/demo-process';
 
 export interface Fault {
@@ -18,10 +18,9 @@ export class DemoSystem extends TestSystem {
   }
 
   static async start(env?: NodeJS.ProcessEnv): Promise<DemoSystem> {
-    // Every journey's members come from the one loopback address.
-    return new DemoSystem(
-      await startDemo({ env: { ADDRESS_REQUESTS_PER_MINUTE: '1000000', ...env } }),
-    );
+    // Every journey's members come from the one loopback address, and share one agent.
+    const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
+    return new DemoSystem(await startDemo({ env: { ...roomy, ...env } }));
   }
 
   override control<Reply = unknown>(route: string, body?: unknown): Promise<Reply> {
@@ -50,9 +49,12 @@ export class DemoSystem extends TestSystem {
 
   /** The fictional agent, by the sign-in that `demo` prints. */
   async agent(): Promise<TestClient> {
-    const [, email, password] = /Agent sign-in +(\S+) \/ (\S+)/.exec(this.process.output()) ?? [];
-    if (!email || !password) throw new Error("The demo printed no agent's sign-in.");
-    const session = await this.stranger.call('POST /auth/sign-in', { body: { email, password } });
-    return new TestClient(this.url, session, { email, password });
+    const printed = /Agent sign-in +(\S+) \/ (\S+), .* (\d+)/.exec(this.process.output());
+    const [, email, password, phone] = printed ?? [];
+    if (!email || !password || !phone) throw new Error("The demo printed no agent's sign-in.");
+    const readCode = (): Promise<string> => this.lastCode(phone);
+    const session = await signInFully(this.url, { email, password }, readCode);
+    const credentials = { email, password, deviceToken: session.deviceToken };
+    return new TestClient(this.url, session, credentials, readCode);
   }
 }

@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { KeyboardRoot } from '@/components/base/keyboard';
 import { ToastHost } from '@/components/base/Toast';
+import { AppLock } from '@/components/lock/AppLock';
 import type { AppStore } from '@/store/store';
 import { darkTheme, lightTheme } from '@/theme';
 
@@ -20,7 +21,7 @@ export function AppProviders({ store, children }: AppProvidersProps): ReactEleme
     <Provider store={store}>
       <ThemeProvider theme={theme}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardRoot>{children}</KeyboardRoot>
+          <KeyboardRoot><AppLock>{children}</AppLock></KeyboardRoot>
           <ToastHost />
           <StatusBar style="auto" />
         </SafeAreaProvider>

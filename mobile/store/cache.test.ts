@@ -5,6 +5,7 @@ import { homeApi } from '@/services/api/home';
 import { loansApi } from '@/services/api/loans';
 import { inTurn } from '@/services/storage/in-turn';
 import { createMemoryVault } from '@/services/storage/memory';
+import { createMemoryDeviceStore } from '@/testing/device-store';
 import { FakeClient } from '@/testing/fake-client';
 import { aConfig, aHome, aLoan, aLoanList, aScore, aUser } from '@/testing/fixtures';
 import { loadCache, pickReplies, saveCache, withReplies } from './cache';
@@ -16,7 +17,7 @@ import { createMemoryTokenStore } from '@/testing/token-store';
 
 async function signedIn(client: FakeClient) {
   const [vault, tokens] = [createMemoryVault(), createMemoryTokenStore()];
-  const store = createStore({ client, tokens, vault, onMemberChange: () => undefined }, {});
+  const store = createStore({ client, tokens, vault, deviceStore: createMemoryDeviceStore(), onMemberChange: () => undefined }, {});
   await store.dispatch(
     startSession({ user: aUser(), accessToken: 'access', refreshToken: 'refresh' }),
   );
@@ -181,7 +182,7 @@ test.each([
   await store.dispatch(leave());
   expect(await loadCache(vault)).toBeNull();
 
-  const restarted = createStore({ client, tokens, vault, onMemberChange: () => undefined }, {});
+  const restarted = createStore({ client, tokens, vault, deviceStore: createMemoryDeviceStore(), onMemberChange: () => undefined }, {});
   await restarted.dispatch(
     startSession({ user: aUser({ id }), accessToken: 'a', refreshToken: 'r' }),
   );

@@ -7,14 +7,17 @@ import { declareLanguage, readDeviceLanguage } from '@/services/device/language'
 import { announceMemberChange } from '@/services/device/tabs';
 import { baseUrl } from '@/services/http/base-url';
 import { createHttpClient } from '@/services/http/client';
+import { deviceStore } from '@/services/storage/device-store';
 import { tokenStore as tokens } from '@/services/storage/tokens';
 import type { Tokens, TokenStore } from '@/services/storage/types';
 import { vault } from '@/services/storage/vault';
 import { loadCache, pickReplies, saveCache, withReplies, type Cache } from './cache';
 import { connectionChanged, initialDevice, selectLanguage, type Preferences } from './device';
 import { guardSetAside, inquiryDrafted, loadInquiryDraft } from './drafts';
+import { loadLockSettings, type LockSettings } from './lock';
 import { readAhead } from './read-ahead';
 import { selectStage } from './session';
+import { sendOwedSignOuts } from './session-thunks';
 import { createStore, type AppStore } from './store';
 
 const PREFERENCES = 'preferences';
@@ -28,9 +31,9 @@ async function loadPreferences(): Promise<Partial<Preferences> | null> {
   return JSON.parse((await AsyncStorage.getItem(PREFERENCES)) ?? 'null');
 }
 
-async function loadMember(): Promise<(Cache & { held: Tokens }) | null> {
-  const [held, cache] = await Promise.all([tokens.read(), loadCache(vault)]);
-  return cache && held?.memberId === cache.user.id ? { ...cache, held } : null;
+async function loadMember(): Promise<(Cache & { held: Tokens; lock: LockSettings | null }) | null> {
+  const [held, cache, lock] = await Promise.all([tokens.read(), loadCache(vault), loadLockSettings(vault)]);
+  return cache && held?.memberId === cache.user.id ? { ...cache, held, lock } : null;
 }
 
 /** Answers the first read from memory, so that Home's request leaves before the first draw. */
@@ -74,10 +77,13 @@ function followDevice({ dispatch, getState }: AppStore): void {
     if (isOnline === getState().device.isOnline) return;
     dispatch(connectionChanged(isOnline));
     dispatch(isOnline ? onOnline() : onOffline());
+    if (isOnline) void dispatch(sendOwedSignOuts());
   });
   AppState.addEventListener('change', (state) => {
     dispatch(state === 'active' ? onFocus() : onFocusLost());
+    if (state === 'active') void dispatch(sendOwedSignOuts());
   });
+  void dispatch(sendOwedSignOuts());
 }
 
 /** The store of the running app, holding what this device remembers. */
@@ -93,9 +99,10 @@ export async function openStore(): Promise<AppStore> {
     language: () => selectLanguage(store.getState()),
   });
   const store: AppStore = createStore(
-    { client, tokens, vault, onMemberChange: announceMemberChange },
+    { client, tokens, vault, deviceStore, onMemberChange: announceMemberChange },
     {
       session: { user: cache?.user ?? null },
+      lock: { settings: cache?.lock ?? null, isLocked: Boolean(cache?.lock) },
       device: {
         isOnline: true,
         systemLanguage: readDeviceLanguage(),

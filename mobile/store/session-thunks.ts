@@ -1,5 +1,6 @@
 import type { Session } from '@csf/contract/auth/schemas';
 import { api } from '@/services/api/api';
+import type { DeviceStore } from '@/services/storage/types';
 import { saveCache } from './cache';
 import { inquiryDrafted, keepInquiryDraft, loadInquiryDraft, saveInquiryDraft } from './drafts';
 import { memberChanged } from './session';
@@ -9,8 +10,11 @@ export function startSession({
   user,
   accessToken,
   refreshToken,
+  deviceToken,
 }: Session): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokens, vault, onMemberChange }) => {
+  return async (dispatch, _getState, { tokens, vault, deviceStore, onMemberChange }) => {
+    // Without storage the next sign-in asks for a code again, and nothing else is lost.
+    if (deviceToken) await deviceStore.write('device-token', deviceToken).catch(() => undefined);
     const draft = await loadInquiryDraft(vault);
     await vault.create();
     await tokens.write({ memberId: user.id, accessToken, refreshToken });
@@ -40,12 +44,43 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
+export function readDeviceToken(): AppThunk<Promise<string | undefined>> {
+  return async (_dispatch, _getState, { deviceStore }) =>
+    (await deviceStore.read('device-token').catch(() => null)) ?? undefined;
+}
+
+async function readOwed(deviceStore: DeviceStore): Promise<string[]> {
+  const text = await deviceStore.read('owed-sign-outs').catch(() => null);
+  return text ? text.split(' ') : [];
+}
+
+function writeOwed(deviceStore: DeviceStore, accessTokens: string[]): Promise<void> {
+  return deviceStore.write('owed-sign-outs', accessTokens.join(' ')).catch(() => undefined);
+}
+
+function tellServer(accessToken: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { client, deviceStore }) => {
+    const reply = await client.call('POST /auth/sign-out', { body: { accessToken } }).catch(() => null);
+    if (!reply) return;
+    const owed = await readOwed(deviceStore);
+    await writeOwed(deviceStore, owed.filter((token) => token !== accessToken));
+  };
+}
+
+/** Tells the server of the sign-outs that it could not be told of at the time. */
+export function sendOwedSignOuts(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { deviceStore }) => {
+    for (const accessToken of await readOwed(deviceStore)) await dispatch(tellServer(accessToken));
+  };
+}
+
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { client, tokens }) => {
-    const body = { refreshToken: (await tokens.read())?.refreshToken };
+  return async (dispatch, _getState, { tokens, deviceStore }) => {
+    // Within 15 minutes this token opens nothing, yet it still names its session.
+    const accessToken = (await tokens.read())?.accessToken;
+    if (accessToken) await writeOwed(deviceStore, [...(await readOwed(deviceStore)), accessToken]);
     dispatch(inquiryDrafted(null));
     await dispatch(endSession());
-    // Offline the server never hears of it, and the forgotten tokens lapse by themselves.
-    await client.call('POST /auth/sign-out', { body }).catch(() => undefined);
+    if (accessToken) await dispatch(tellServer(accessToken));
   };
 }

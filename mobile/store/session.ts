@@ -1,12 +1,12 @@
 import type { SessionEnd } from '@csf/contract/auth/session-end';
 import { missingRequiredConsent } from '@csf/contract/consents/rules';
 import type { User } from '@csf/contract/members/schemas';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { homeApi } from '@/services/api/home';
 import { membersApi } from '@/services/api/members';
 
 /** Why the member is out, when they did not simply choose to be. */
-export type SignOutReason = SessionEnd | 'idle' | 'unverified' | 'has_account';
+export type SignOutReason = SessionEnd | 'idle' | 'unverified' | 'has_account' | 'wrong_pins';
 
 export interface SignOutNote {
   reason: SignOutReason;
@@ -39,13 +39,12 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    const { me, confirmCode, saveConsents } = membersApi.endpoints;
+    const { me, confirmCode, changeEmail, confirmNumber, saveConsents } = membersApi.endpoints;
     builder
       .addMatcher(homeApi.endpoints.home.matchFulfilled, (state, { payload }) =>
         follow(state, payload.user),
       )
-      .addMatcher(me.matchFulfilled, (state, { payload }) => follow(state, payload))
-      .addMatcher(confirmCode.matchFulfilled, (state, { payload }) => follow(state, payload))
+      .addMatcher(isAnyOf(me.matchFulfilled, confirmCode.matchFulfilled, changeEmail.matchFulfilled, confirmNumber.matchFulfilled), (state, { payload }) => follow(state, payload))
       .addMatcher(saveConsents.matchFulfilled, (state, { payload }) => {
         if (state.user) state.user.consents = payload;
       });

@@ -10,10 +10,11 @@ import {
 import { api } from '@/services/api/api';
 import { withIdempotencyKeys } from '@/services/http/idempotency';
 import { withTimeLimit } from '@/services/http/time-limit';
-import type { TokenStore, Vault } from '@/services/storage/types';
+import type { DeviceStore, TokenStore, Vault } from '@/services/storage/types';
 import { deviceSlice, selectLanguage } from './device';
 import { draftsSlice } from './drafts';
 import { keepLastReplies } from './last-replies';
+import { lockSlice } from './lock';
 import { reactions } from './reactions';
 import { sessionSlice } from './session';
 
@@ -22,10 +23,11 @@ export interface Services {
   client: ApiClient;
   tokens: TokenStore;
   vault: Vault;
+  deviceStore: DeviceStore;
   onMemberChange: () => void;
 }
 
-const reducer = combineSlices(api, deviceSlice, draftsSlice, sessionSlice);
+const reducer = combineSlices(api, deviceSlice, draftsSlice, lockSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -10,6 +10,7 @@ import type { Params, ScreenName } from '@/navigation/types';
 import { createMemoryVault } from '@/services/storage/memory';
 import { connectionChanged, initialDevice, type Preferences } from '@/store/device';
 import { createStore, type AppStore } from '@/store/store';
+import { createMemoryDeviceStore } from './device-store';
 import { FakeClient } from './fake-client';
 import { aUser } from './fixtures';
 import { createMemoryTokenStore } from './token-store';
@@ -50,7 +51,7 @@ async function renderInApp(element: ReactElement, options: Options): Promise<Ren
   const store =
     options.store ??
     createStore(
-      { client, tokens, vault: createMemoryVault(), onMemberChange: () => undefined },
+      { client, tokens, vault: createMemoryVault(), deviceStore: createMemoryDeviceStore(), onMemberChange: () => undefined },
       { session: { user }, device: { isOnline: true, systemLanguage: language, preferences } },
     );
   render(<AppProviders store={store}>{element}</AppProviders>);

@@ -17,6 +17,27 @@ export const TEST_SETUP_CODE = 'test-setup-code';
 
 type Headers = Record<string, string>;
 
+export interface Credentials {
+  email: string;
+  password: string;
+  deviceToken?: string;
+}
+
+/** Reads the last code that was texted to the account's number. */
+type ReadCode = () => Promise<string>;
+
+/** Signs in, and answers the challenge that a new device or an agent gets. */
+export async function signInFully(url: string, body: Credentials, readCode?: ReadCode): Promise<Session> {
+  try {
+    return await callApi(url, 'POST /auth/sign-in', { body });
+  } catch (error) {
+    const challenge = error instanceof ApiRefusal && error.body.challenge;
+    if (typeof challenge !== 'string' || !readCode) throw error;
+    const answer = { challenge, code: await readCode() };
+    return callApi(url, 'POST /auth/sign-in/confirm', { body: answer });
+  }
+}
+
 export interface RawReply {
   status: number;
   headers: Response['headers'];
@@ -36,7 +57,8 @@ export class TestClient {
   constructor(
     public url: string,
     public session?: Session,
-    readonly credentials?: { email: string; password: string },
+    readonly credentials?: Credentials,
+    readonly readCode?: ReadCode,
   ) {}
 
   /** The reply, or a thrown `ApiRefusal` with `status`, `code` and `body`. */
@@ -80,8 +102,20 @@ export class TestClient {
 
   #signingIn: Promise<void> | undefined;
 
-  #signInAgain(body: { email: string; password: string }): Promise<void> {
-    this.#signingIn ??= callApi(this.url, 'POST /auth/sign-in', { body })
+  /** A first-release session has no device token, and a new device would leave a notice. */
+  async #renew(credentials: Credentials): Promise<Session> {
+    if (this.session && !credentials.deviceToken) {
+      const body = { refreshToken: this.session.refreshToken };
+      const refreshed = await callApi(this.url, 'POST /auth/refresh', { body }).catch(() => null);
+      if (refreshed) return refreshed;
+    }
+    const session = await signInFully(this.url, credentials, this.readCode);
+    credentials.deviceToken = session.deviceToken;
+    return session;
+  }
+
+  #signInAgain(credentials: Credentials): Promise<void> {
+    this.#signingIn ??= this.#renew(credentials)
       .then(
         (session) => void (this.session = session),
         () => undefined,
@@ -95,11 +129,13 @@ export class TestMember extends TestClient {
   readonly id: string;
 
   constructor(
-    url: string,
+    system: TestSystem,
     override session: Session,
     readonly person: Person,
   ) {
-    super(url, session, { email: session.user.email, password: TEST_PASSWORD });
+    const { user, deviceToken } = session;
+    const credentials = { email: user.email, password: TEST_PASSWORD, deviceToken };
+    super(system.url, session, credentials, () => system.lastCode(person.phone));
     this.id = session.user.id;
   }
 }
@@ -154,7 +190,8 @@ export class TestSystem {
   async newAccount(): Promise<TestClient & { session: Session }> {
     const body = { email: `${randomUUID()}@members.example`, password: TEST_PASSWORD };
     const session = await callApi(this.url, 'POST /auth/sign-up', { body });
-    return Object.assign(new TestClient(this.url, session, body), { session });
+    const credentials = { ...body, deviceToken: session.deviceToken };
+    return Object.assign(new TestClient(this.url, session, credentials), { session });
   }
 
   /** The one member of a server with no providers. Any earlier one is deleted first. */
@@ -184,6 +221,6 @@ export class TestSystem {
       who,
       consents,
     );
-    return new TestMember(this.url, enrolled, who);
+    return new TestMember(this, enrolled, who);
   }
 }

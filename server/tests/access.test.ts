@@ -17,6 +17,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/reset/confirm',
   'POST /auth/reset/start',
   'POST /auth/sign-in',
+  'POST /auth/sign-in/confirm',
   'POST /auth/sign-out',
   'POST /auth/sign-up',
 ];

@@ -3,7 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { linkAssets, linkRevocations } from '../src/features/links/tables';
 import { members, summaries } from '../src/platform/tables';
-import { TestClient } from '../testing/client';
+import { signInFully, TestClient } from '../testing/client';
 import { Customer } from '../testing/links';
 import { letBureauDecide, moveTo } from '../testing/raise/helpers';
 import { differences } from '../testing/released/differences';
@@ -117,9 +117,11 @@ describe('when members come back first', () => {
   });
 
   test('a refresh token, a password and a texted code all still work', async () => {
-    const { session, credentials } = restored.member('unscored');
+    const { session, credentials, readCode } = restored.member('unscored');
     const refreshed = await harness.stranger.call('POST /auth/refresh', { body: session });
-    const signedIn = await harness.stranger.call('POST /auth/sign-in', { body: credentials });
+    const { items } = await new TestClient(harness.url, refreshed).call('GET /devices');
+    expect(items[0]).toMatchObject({ isCurrent: true, isSignedIn: true });
+    const signedIn = await signInFully(harness.url, credentials, readCode);
     expect([refreshed.user.id, signedIn.user.id]).toEqual([session.user.id, session.user.id]);
 
     const waiting = restored.member('unverified');

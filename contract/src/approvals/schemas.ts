@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { session } from '../auth/schemas';
+import { deviceToken, session } from '../auth/schemas';
 import { institutionId, linkTerms } from '../links/terms';
 import { raiseItems } from '../raise/schemas';
 import { id, instant } from '../route';
@@ -87,7 +87,7 @@ export const certificateUpload = z.object({
 export type CertificateUpload = z.output<typeof certificateUpload>;
 
 export const certificateInput = z.discriminatedUnion('purpose', [
-  z.object({ purpose: z.literal('sign_in'), ...certificateUpload.shape }),
+  z.object({ purpose: z.literal('sign_in'), deviceToken, ...certificateUpload.shape }),
   raiseRequest.extend(certificateUpload.shape),
   renewalRequest.extend(certificateUpload.shape),
   linkRequest.extend(certificateUpload.shape),

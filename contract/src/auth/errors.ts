@@ -3,8 +3,38 @@ import type { ErrorTable } from '../error';
 export const authErrors = {
   email_taken: {
     status: 409,
-    ko: '이미 가입한 이메일이에요. 로그인해 주세요.',
-    en: 'This email already has an account. Sign in instead.',
+    ko: '다른 사람의 계정에서 쓰는 이메일이에요. 다른 이메일을 써 주세요.',
+    en: 'Another person’s account has this email. Use a different one.',
+  },
+  email_attempts_limit: {
+    status: 429,
+    ko: '이메일을 너무 여러 번 바꿨어요. 내일 다시 시도해 주세요.',
+    en: 'Too many emails tried. Try again tomorrow.',
+  },
+  second_factor_required: {
+    status: 401,
+    ko: '문자로 보낸 인증번호를 입력해 주세요.',
+    en: 'Enter the code that we have texted you.',
+  },
+  number_lost: {
+    status: 409,
+    ko: '가입한 휴대폰 번호가 지금은 본인 명의가 아니에요. 지금 쓰는 번호로 비밀번호를 재설정해 주세요.',
+    en: 'The account’s number is no longer in your name. Reset the password with the number that you use now.',
+  },
+  number_unchanged: {
+    status: 400,
+    ko: '지금 등록된 번호예요.',
+    en: 'That is your current number.',
+  },
+  reset_needs_approval: {
+    status: 409,
+    ko: '금융 정보가 있는 계정이라 인증서 승인도 필요해요. 인증서 앱에서 5분 안에 승인해 주세요.',
+    en: 'This account holds financial records, so approve the reset in your certificate app too, within 5 minutes.',
+  },
+  reset_not_approved: {
+    status: 403,
+    ko: '인증서 앱에서 승인되지 않았어요. 인증번호를 다시 받아 주세요.',
+    en: 'The reset was not approved in the certificate app. Ask for a new code.',
   },
   setup_code_wrong: {
     status: 403,

@@ -6,9 +6,9 @@ const inBothLanguages = z.object({ ko: z.string(), en: z.string() });
 
 /** What the sandbox offers a visitor. Only `demo` has it. */
 export const demoGuide = z.object({
-  /** Fictional people with an account. Entering as one is an ordinary sign-in. */
+  /** Fictional people with an account. Entering as one is an ordinary sign-in from a known device. */
   people: z.array(
-    z.object({ name: z.string(), story: inBothLanguages, email: z.string(), password: z.string() }),
+    z.object({ name: z.string(), story: inBothLanguages, email: z.string(), password: z.string(), deviceToken: z.string() }),
   ),
   /** Details that the sandbox has not seen yet, for trying identity verification. */
   sample: z.object({ name: z.string(), birthDate: z.string(), phone: z.string() }),

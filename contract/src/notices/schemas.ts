@@ -20,6 +20,10 @@ export const noticeKind = z.enum([
   'new_loan',
   'new_card',
   'new_arrear',
+  'new_device',
+  'password_reset',
+  'number_changed',
+  'email_changed',
 ]);
 export type NoticeKind = z.output<typeof noticeKind>;
 

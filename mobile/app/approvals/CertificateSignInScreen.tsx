@@ -19,7 +19,8 @@ export function CertificateSignInScreen(): ReactElement {
   const session = useSession();
   const [present] = usePresentCertificateMutation();
   const certificate = useCertificateForm(async (upload) => {
-    const reply = await present({ body: { purpose: 'sign_in', ...upload } }).unwrap();
+    const deviceToken = await session.deviceToken();
+    const reply = await present({ body: { purpose: 'sign_in', deviceToken, ...upload } }).unwrap();
     if ('accessToken' in reply) await session.start(reply);
   });
 

@@ -1,5 +1,6 @@
 import { signInInput } from '@csf/contract/auth/schemas';
 import type { ReactElement } from 'react';
+import { CodeSheet } from '@/components/auth/CodeSheet';
 import { EmailField } from '@/components/auth/EmailField';
 import { accountText } from '@/components/auth/words';
 import { Button } from '@/components/base/Button';
@@ -8,17 +9,15 @@ import { Page } from '@/components/base/Page';
 import { PasswordField } from '@/components/form/TextField';
 import { CertificateEntry } from '@/components/welcome/CertificateEntry';
 import { SignedOutBanner } from '@/components/welcome/SignedOutBanner';
+import { useSignIn } from '@/hooks/auth/useSignIn';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
-import { useSignInMutation } from '@/services/api/auth';
 import { hasCode } from '@/services/http/failure';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const text = useText(accountText);
-  const session = useSession();
-  const [signIn, { error }] = useSignInMutation();
+  const { begin, error, waiting } = useSignIn();
   const form = useSchemaForm(
     signInInput,
     { email: '', password: '' },
@@ -27,10 +26,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         wrong_credentials: 'password',
         password_locked: 'password',
         account_expired: 'email',
+        number_lost: 'password',
+        verification_locked: 'password',
+        sms_limit: 'password',
       },
     },
   );
-  const submit = form.submit((body) => signIn({ body }).unwrap().then(session.start));
+  const submit = form.submit(begin);
+
+  function resetInstead(): void {
+    waiting?.onClose();
+    navigation.navigate('ResetPassword');
+  }
 
   return (
     <Page
@@ -61,9 +68,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         variant="text"
         compact
         label={text.forgot}
-        onPress={() => navigation.navigate('ResetPassword')}
+        onPress={resetInstead}
       />
       <CertificateEntry />
+      {waiting && (
+        <CodeSheet
+          title={text.secondStep}
+          message={text.secondStepNote}
+          otherWay={{ label: text.numberChanged, onPress: resetInstead }}
+          {...waiting}
+        />
+      )}
     </Page>
   );
 }

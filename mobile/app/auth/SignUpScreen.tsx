@@ -8,11 +8,10 @@ import { Text } from '@/components/base/Text';
 import { DocumentLink } from '@/components/consents/DocumentLink';
 import { useNewAccountForm } from '@/hooks/auth/useNewAccountForm';
 import { useText } from '@/hooks/useText';
-import type { ScreenProps } from '@/navigation/types';
 
-export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
+export function SignUpScreen(): ReactElement {
   const text = useText(accountText);
-  const { form, submit, isTaken } = useNewAccountForm();
+  const { form, submit } = useNewAccountForm();
 
   return (
     <Page
@@ -27,13 +26,6 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       }
     >
       <NewAccountCard form={form} submit={submit} />
-      {isTaken && (
-        <Button
-          variant="secondary"
-          label={text.signIn}
-          onPress={() => navigation.replace('SignIn')}
-        />
-      )}
       <Text variant="small" color="muted" align="center">
         {text.signUpSteps}
       </Text>

@@ -41,6 +41,22 @@ async function sendDetails(changes = {}) {
   await press('Send code');
 }
 
+test('an email that turns out to be taken is asked for again, with the same code', async () => {
+  const client = server()
+    .reply('GET /auth/verify', { pending: sent, lockedUntil: null })
+    .refuse('POST /auth/verify/confirm', 'email_taken', { field: 'email' });
+  await renderScreen('Verify', { client, user: aUser({ verifiedAt: null }) });
+  await screen.findByLabelText('Code');
+  type({ Code: '123456' });
+  await press('Confirm');
+  expect(screen.getByText(/Another person’s account has this email/)).toBeOnTheScreen();
+  type({ Email: 'own@example.com' });
+  await press('Confirm');
+  expect(client.requests('POST /auth/verify/confirm').at(-1)).toEqual({
+    body: { code: '123456', email: 'own@example.com' },
+  });
+});
+
 test('with the phone permission denied, the number is typed and a code completes the step', async () => {
   const { client, currentRoute } = await renderScreen('Verify', {
     client: server(),

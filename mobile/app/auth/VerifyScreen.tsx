@@ -1,10 +1,10 @@
-import { smsCode } from '@csf/contract/auth/schemas';
-import type { ReactElement } from 'react';
+import { email, smsCode } from '@csf/contract/auth/schemas';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { CODE_INPUT } from '@/components/auth/CodeCard';
 import { IdentityPage } from '@/components/auth/IdentityPage';
 import { SettingsButton } from '@/components/auth/SettingsButton';
-import { verifyText } from '@/components/auth/words';
+import { accountText, verifyText } from '@/components/auth/words';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
@@ -19,10 +19,11 @@ import { useConfigQuery } from '@/services/api/config';
 import { useConfirmCodeMutation, useMeQuery } from '@/services/api/members';
 import { hasCode } from '@/services/http/failure';
 
-const codeSchema = z.object({ code: smsCode });
+const codeSchema = z.object({ code: smsCode, email });
 
 export function VerifyScreen(): ReactElement {
   const text = useText(verifyText);
+  const emailLabel = useText(accountText).email;
   const session = useSession();
   const sample = useConfigQuery().data?.demo?.sample;
   const verification = useVerificationQuery();
@@ -31,16 +32,22 @@ export function VerifyScreen(): ReactElement {
   const [sendCode] = useSendCodeMutation();
   const [confirmCode, { error }] = useConfirmCodeMutation();
 
+  const [asksEmail, setAsksEmail] = useState(false);
+  if (!asksEmail && hasCode(error, 'email_taken')) setAsksEmail(true);
+
   const form = useSchemaForm(
     codeSchema,
-    { code: '' },
+    { code: '', email: session.user?.email ?? '' },
     { fieldOfError: { code_wrong: 'code', code_expired: 'code', person_has_account: 'code' } },
   );
   const check = useIdentityCheck(async (body) => {
-    form.reset();
+    form.resetField('code');
     return sendCode({ body }).unwrap();
   }, verification.data);
-  const confirm = form.submit((body) => check.minding(confirmCode({ body }).unwrap()));
+  const confirm = form.submit((values) => {
+    const body = asksEmail ? values : { code: values.code };
+    return check.minding(confirmCode({ body }).unwrap());
+  });
 
   if (verification.isLoading) {
     return (
@@ -69,6 +76,7 @@ export function VerifyScreen(): ReactElement {
       check={check}
       confirm={{ label: text.confirm, loading: form.isSubmitting, onPress: confirm }}
       codeFields={
+        <>
         <TextField
           control={form.control}
           name="code"
@@ -76,6 +84,10 @@ export function VerifyScreen(): ReactElement {
           onSubmitEditing={confirm}
           {...CODE_INPUT}
         />
+        {asksEmail && (
+          <TextField control={form.control} name="email" label={emailLabel} inputMode="email" autoComplete="email" onSubmitEditing={confirm} />
+        )}
+        </>
       }
     >
       {sample && (

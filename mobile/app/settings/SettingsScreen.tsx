@@ -1,14 +1,17 @@
+import { formatPhone } from '@csf/contract/input/phone';
 import type { ReactElement } from 'react';
 import { CertificateSignInSetting } from '@/components/approvals/CertificateSignInSetting';
 import { Card } from '@/components/base/Card';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
+import { historyText } from '@/components/consents/words';
+import { LockSetting } from '@/components/lock/LockSetting';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { ExportRow } from '@/components/settings/ExportRow';
 import { LanguageCard } from '@/components/settings/LanguageCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
-import { settingsText } from '@/components/settings/words';
+import { devicesText, settingsText } from '@/components/settings/words';
 import { useOffering } from '@/hooks/useOffering';
 import { useSession } from '@/hooks/useSession';
 import { useText } from '@/hooks/useText';
@@ -17,7 +20,10 @@ import type { ScreenProps } from '@/navigation/types';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const text = useText(settingsText);
   const { canOpen } = useOffering();
-  const isVerified = Boolean(useSession().user?.verifiedAt);
+  const devices = useText(devicesText);
+  const history = useText(historyText);
+  const { user } = useSession();
+  const isVerified = Boolean(user?.verifiedAt);
   return (
     <Page title={text.title}>
       <AccountCard />
@@ -43,6 +49,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           subtitle={text.passwordAbout}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        {isVerified && <Row title={text.email} onPress={() => navigation.navigate('ChangeEmail')} />}
+        {user?.phone && canOpen('ChangeNumber') && (
+          <Row title={text.number} subtitle={formatPhone(user.phone)} onPress={() => navigation.navigate('ChangeNumber')} />
+        )}
+        <Row title={devices.title} subtitle={devices.about} onPress={() => navigation.navigate('Devices')} />
+        <LockSetting />
         {canOpen('CertificateSignIn') && <CertificateSignInSetting />}
       </Card>
       <LanguageCard />
@@ -62,6 +74,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               onPress={() => navigation.navigate('Document', { name: 'privacy' })}
             />
           </>
+        )}
+        {isVerified && canOpen('ConsentHistory') && (
+          <Row icon="time" tone="neutral" title={history.title} onPress={() => navigation.navigate('ConsentHistory')} />
         )}
         {isVerified && <ExportRow />}
         <SignOutRow />

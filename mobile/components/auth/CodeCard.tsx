@@ -3,7 +3,7 @@ import { formatPhone } from '@csf/contract/input/phone';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Banner } from '@/components/base/Banner';
-import { Button } from '@/components/base/Button';
+import { Button, type ButtonProps } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Inline } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
@@ -23,6 +23,62 @@ export const CODE_INPUT: TextInputProps = {
   autoFocus: true,
 };
 
+interface CodeTimesProps {
+  sent: Pick<SentCode, 'expiresAt' | 'resendAt'>;
+  /** It says whether a new code went out. */
+  onResend: () => Promise<boolean>;
+  otherWay?: ButtonProps;
+}
+
+/** How long the code lasts, and the way to get another. */
+export function CodeTimes({ sent, onResend, otherWay }: CodeTimesProps): ReactElement {
+  const text = useText(verifyText);
+  const toastFailure = useFailureToast();
+  const secondsToExpiry = useCountdown(sent.expiresAt);
+  const secondsToResend = useCountdown(sent.resendAt);
+  const [isResending, setResending] = useState(false);
+
+  async function resend(): Promise<void> {
+    setResending(true);
+    await onResend().then((isSent) => isSent && showToast(text.resent), toastFailure);
+    setResending(false);
+  }
+
+  return (
+    <>
+      <Text role="timer" variant="small" weight="600" color={secondsToExpiry > 0 ? 'primary' : 'danger'}>
+        {secondsToExpiry > 0 ? text.expiresIn(formatCountdown(secondsToExpiry)) : text.expired}
+      </Text>
+      <Inline wrap justify="space-between">
+        <Button
+          compact
+          variant="secondary"
+          label={secondsToResend > 0 ? text.resendIn(secondsToResend) : text.resend}
+          disabled={secondsToResend > 0}
+          loading={isResending}
+          needsNetwork
+          onPress={resend}
+        />
+        {otherWay && <Button compact variant="text" {...otherWay} />}
+      </Inline>
+    </>
+  );
+}
+
+export function DemoMessageBanner({ phone }: { phone?: string }): ReactElement | null {
+  const text = useText(verifyText);
+  const onPress = useDemoPhone(phone);
+  if (!onPress) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="chatbubble"
+      message={text.demoMessageNote}
+      action={{ label: text.openDemoMessage, icon: 'open-outline', onPress }}
+    />
+  );
+}
+
 interface CodeCardProps {
   sent: SentCode;
   check: IdentityCheck;
@@ -32,56 +88,15 @@ interface CodeCardProps {
 
 export function CodeCard({ sent, check, children }: CodeCardProps): ReactElement {
   const text = useText(verifyText);
-  const toastFailure = useFailureToast();
-  const openDemoPhone = useDemoPhone(sent.phone);
-  const secondsToExpiry = useCountdown(sent.expiresAt);
-  const secondsToResend = useCountdown(sent.resendAt);
-  const [isResending, setResending] = useState(false);
-
-  async function resend(): Promise<void> {
-    setResending(true);
-    await check.resend().then((isSent) => isSent && showToast(text.resent), toastFailure);
-    setResending(false);
-  }
-
+  const edit = { label: text.editDetails, onPress: check.editDetails };
   return (
     <>
       <Card title={text.codeHeading}>
         <Text color="muted">{text.sentTo(formatPhone(sent.phone))}</Text>
         {children}
-        <Text
-          role="timer"
-          variant="small"
-          weight="600"
-          color={secondsToExpiry > 0 ? 'primary' : 'danger'}
-        >
-          {secondsToExpiry > 0 ? text.expiresIn(formatCountdown(secondsToExpiry)) : text.expired}
-        </Text>
-        <Inline wrap justify="space-between">
-          <Button
-            compact
-            variant="secondary"
-            label={secondsToResend > 0 ? text.resendIn(secondsToResend) : text.resend}
-            disabled={secondsToResend > 0}
-            loading={isResending}
-            needsNetwork
-            onPress={resend}
-          />
-          <Button compact variant="text" label={text.editDetails} onPress={check.editDetails} />
-        </Inline>
+        <CodeTimes sent={sent} onResend={check.resend} otherWay={edit} />
       </Card>
-      {openDemoPhone && (
-        <Banner
-          tone="warning"
-          icon="chatbubble"
-          message={text.demoMessageNote}
-          action={{
-            label: text.openDemoMessage,
-            icon: 'open-outline',
-            onPress: openDemoPhone,
-          }}
-        />
-      )}
+      <DemoMessageBanner phone={sent.phone} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useText } from '@/hooks/useText';
 import { EmailField } from './EmailField';
 import { accountText } from './words';
 
-export function NewAccountCard({ form, submit }: Omit<NewAccountForm, 'isTaken'>): ReactElement {
+export function NewAccountCard({ form, submit }: NewAccountForm): ReactElement {
   const text = useText(accountText);
   return (
     <Card gap="lg" title={text.signUpHeading}>

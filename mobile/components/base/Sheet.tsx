@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useText } from '@/hooks/useText';
+import { useAppSelector } from '@/store/hooks';
 import { Button, IconButton } from './Button';
 import { KeyboardAvoider } from './keyboard';
 import { Inline, Stack } from './Layout';
@@ -37,7 +38,9 @@ export function Sheet({
   const { colors, space, columnWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const text = useText(baseText);
-  if (!visible) return null;
+  // A modal would be drawn over the lock.
+  const isLocked = useAppSelector((state) => state.lock.isLocked);
+  if (!visible || isLocked) return null;
   return (
     <Modal
       transparent

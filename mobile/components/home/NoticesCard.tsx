@@ -27,6 +27,8 @@ interface Kind {
     | 'Credit'
     | 'Assets'
     | 'Loans'
+    | 'Devices'
+    | 'Settings'
     | 'NotMe';
   /** News is done with once it is opened. A reminder stays until it is acted on or dismissed. */
   isNews?: boolean;
@@ -48,6 +50,10 @@ const KINDS: Record<NoticeKind, Kind> = {
   score_moved: { icon: 'pulse', screen: 'Credit', isNews: true },
   new_loan: { icon: 'warning', screen: 'NotMe' },
   new_card: { icon: 'warning', screen: 'NotMe' },
+  new_device: { icon: 'phone-portrait', screen: 'Devices', isNews: true },
+  password_reset: { icon: 'key', screen: 'Devices', isNews: true },
+  number_changed: { icon: 'call', screen: 'Settings', isNews: true },
+  email_changed: { icon: 'mail', screen: 'Settings', isNews: true },
   new_arrear: { icon: 'alert-circle', screen: 'Loans', isNews: true },
 };
 
@@ -76,7 +82,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
     if (screen === 'Raise') navigation.navigate(screen, raiseParamsOf(notice));
     else if (screen === 'LinkConsent') navigation.navigate(screen, { institutions: institutionId });
     else if (screen === 'Credit' || screen === 'Assets') navigation.navigate('Tabs', { screen });
-    else if (screen === 'Loans') navigation.navigate(screen);
+    else if (screen === 'Loans' || screen === 'Devices' || screen === 'Settings') navigation.navigate(screen);
     else if (screen === 'NotMe') navigation.navigate(screen, { notice: id });
     else navigation.navigate(screen, { id: targetId });
     if (isNews) void dismiss({ params: { id } });

@@ -11,6 +11,8 @@ export const settingsText = defineText({
     signIn: '로그인',
     password: '비밀번호 변경',
     passwordAbout: '다른 기기에서는 로그아웃돼요',
+    email: '이메일 변경',
+    number: '휴대폰 번호 변경',
     language: '언어',
     deviceLanguage: '기기 설정',
     terms: '이용약관',
@@ -30,6 +32,8 @@ export const settingsText = defineText({
     signIn: 'Signing in',
     password: 'Change password',
     passwordAbout: 'Signs out your other devices',
+    email: 'Change email',
+    number: 'Change number',
     language: 'Language',
     deviceLanguage: 'Device',
     terms: 'Terms of service',
@@ -89,6 +93,58 @@ export const passwordText = defineText({
     others: 'Changing it signs you out everywhere but on this device.',
     save: 'Save new password',
     saved: 'Password changed.',
+  },
+});
+
+export const contactText = defineText({
+  ko: {
+    email: '새 이메일',
+    emailHint: '다음부터 이 이메일로 로그인해요.',
+    saveEmail: '변경하기',
+    emailSaved: '이메일을 바꿨어요.',
+    number: '새 휴대폰 번호',
+    numberHint: '본인 명의 번호만 쓸 수 있어요.',
+    numberSaved: '휴대폰 번호를 바꿨어요.',
+  },
+  en: {
+    email: 'New email',
+    emailHint: 'You sign in with it from now on.',
+    saveEmail: 'Save new email',
+    emailSaved: 'Email changed.',
+    number: 'New mobile number',
+    numberHint: 'The line must be in your own name.',
+    numberSaved: 'Mobile number changed.',
+  },
+});
+
+export const devicesText = defineText({
+  ko: {
+    title: '기기 관리',
+    about: '로그인한 기기를 보거나 해제해요',
+    advice: '모르는 기기가 있다면 해제하고 비밀번호를 바꿔 주세요.',
+    unnamed: '이름 없는 기기',
+    lastUsed: (when: string) => `마지막 사용 ${when}`,
+    current: '이 기기',
+    signedOut: '로그아웃됨',
+    end: '해제',
+    endNamed: (name: string) => `${name} 해제`,
+    endTitle: '이 기기를 해제할까요?',
+    endMessage: (name: string) => `${name}에서 바로 로그아웃돼요. 다시 로그인하면 새 기기로 봐요.`,
+    confirm: '해제하기',
+  },
+  en: {
+    title: 'Devices',
+    about: 'See where you are signed in',
+    advice: 'If you do not know a device, remove it and change your password.',
+    unnamed: 'Unnamed device',
+    lastUsed: (when) => `Last used ${when}`,
+    current: 'This device',
+    signedOut: 'Signed out',
+    end: 'Remove',
+    endNamed: (name) => `Remove ${name}`,
+    endTitle: 'Remove this device?',
+    endMessage: (name) => `${name} is signed out at once, and counts as new if it signs in again.`,
+    confirm: 'Remove device',
   },
 });
 

@@ -62,6 +62,9 @@ export const signedOutText = defineText({
       password_changed: '비밀번호가 바뀌었어요. 직접 바꾸지 않았다면 바로 재설정해 주세요.',
       account_deleted: '계정과 모든 기록을 지웠어요. 그동안 고마웠어요.',
       token_reused: '이 기기의 로그인 정보가 다른 곳에서도 쓰여서 안전을 위해 끊었어요.',
+      device_ended: '다른 기기에서 이 기기를 로그아웃했어요.',
+      too_old: '로그인한 지 오래되어 안전을 위해 다시 로그인해야 해요.',
+      wrong_pins: '잠금 비밀번호를 5번 틀렸어요. 다시 로그인한 뒤 앱 잠금을 새로 켜 주세요.',
       idle: '한동안 쓰지 않아 로그인이 만료됐어요.',
       unverified: '하루 안에 본인 인증을 하지 않은 계정은 지워져요. 다시 가입해 주세요.',
       has_account:
@@ -77,6 +80,9 @@ export const signedOutText = defineText({
       password_changed: 'The password was changed. If that was not you, reset it now.',
       account_deleted: 'Every record is erased. Thank you for having been here.',
       token_reused: 'This device’s session was also used elsewhere, so we ended it to be safe.',
+      device_ended: 'This device was signed out from another one.',
+      too_old: 'It is long since you signed in, so we ask again to be safe.',
+      wrong_pins: 'Five wrong PINs. Sign in, and turn the app lock on afresh.',
       idle: 'The session lapsed after a long time without use.',
       unverified: 'An account that is not verified within a day is removed. Please sign up again.',
       has_account:

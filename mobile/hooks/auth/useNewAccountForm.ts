@@ -8,25 +8,20 @@ import { hasCode } from '@/services/http/failure';
 export interface NewAccountForm {
   form: SchemaForm<z.input<typeof signUpInput>, z.output<typeof signUpInput>>;
   submit: () => Promise<void>;
-  isTaken: boolean;
 }
 
 export function useNewAccountForm(setupCode?: string): NewAccountForm {
   const session = useSession();
-  const [signUp, signingUp] = useSignUpMutation();
-  const [signIn, signingIn] = useSignInMutation();
-  const form = useSchemaForm(
-    signUpInput,
-    { email: '', password: '' },
-    { fieldOfError: { email_taken: 'email', password_common: 'password' } },
-  );
+  const [signUp] = useSignUpMutation();
+  const [signIn] = useSignInMutation();
+  const form = useSchemaForm(signUpInput, { email: '', password: '' }, { fieldOfError: { password_common: 'password' } });
   const submit = form.submit(async ({ email, password }) => {
     const { data: made, error } = await signUp({ body: { email, password, setupCode } });
     // The account that is in the way may be this very one, made by a try whose reply was lost.
-    const mayBeOurs = hasCode(error, 'email_taken', 'already_set_up');
+    const mayBeOurs = hasCode(error, 'already_set_up');
     const entered = mayBeOurs ? (await signIn({ body: { email, password } })).data : made;
     if (!entered) throw error;
     await session.start(entered);
   });
-  return { form, submit, isTaken: hasCode(signingUp.error, 'email_taken') && signingIn.isError };
+  return { form, submit };
 }

@@ -5,6 +5,7 @@ const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     signUp: routeMutation(build, 'POST /auth/sign-up'),
     signIn: routeMutation(build, 'POST /auth/sign-in'),
+    confirmSignIn: routeMutation(build, 'POST /auth/sign-in/confirm'),
     verification: routeQuery(build, 'GET /auth/verify', { providesTags: ['Transient'] }),
     sendCode: routeMutation(build, 'POST /auth/verify/start'),
     sendResetCode: routeMutation(build, 'POST /auth/reset/start'),
@@ -15,6 +16,7 @@ const authApi = api.injectEndpoints({
 export const {
   useSignUpMutation,
   useSignInMutation,
+  useConfirmSignInMutation,
   useVerificationQuery,
   useSendCodeMutation,
   useSendResetCodeMutation,

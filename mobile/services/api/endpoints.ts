@@ -60,8 +60,8 @@ export function routeQuery<Key extends RouteKey, Tag extends string>(
   return build.query<ReplyOf<Key>, ArgOf<Key>>({ ...options, query: (arg) => callOf(route, arg) });
 }
 
-/** Neither a notice nor an approval shows in a stored reply other than Home's. */
-const ERASING = /^(DELETE (?!\/notices|\/approvals)|PUT \/consents)/;
+/** No notice, approval or device shows among a stored reply's figures. */
+const ERASING = /^(DELETE (?!\/notices|\/approvals|\/devices)|PUT \/consents)/;
 
 /** A write. Its trigger takes the route's `{ params, body }`. */
 export function routeMutation<Key extends RouteKey, Tag extends string>(

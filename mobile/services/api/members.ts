@@ -6,6 +6,9 @@ export const membersApi = api.injectEndpoints({
   endpoints: (build) => ({
     me: routeQuery(build, 'GET /me'),
     confirmCode: routeMutation(build, 'POST /auth/verify/confirm'),
+    changeEmail: routeMutation(build, 'POST /auth/email', { invalidatesTags: ['Home'] }),
+    sendNumberCode: routeMutation(build, 'POST /auth/number/start'),
+    confirmNumber: routeMutation(build, 'POST /auth/number/confirm', { invalidatesTags: ['Home'] }),
     saveConsents: routeMutation(build, 'PUT /consents', {
       invalidatesTags: (consents) => (consents ? ['Me', 'Assets'] : []),
     }),
@@ -16,6 +19,9 @@ export const membersApi = api.injectEndpoints({
 export const {
   useMeQuery,
   useConfirmCodeMutation,
+  useChangeEmailMutation,
+  useSendNumberCodeMutation,
+  useConfirmNumberMutation,
   useSaveConsentsMutation,
   useConsentHistoryInfiniteQuery,
 } = membersApi;

@@ -17,3 +17,9 @@ export interface TokenStore {
   read(): Promise<Tokens | null>;
   write(tokens: Tokens | null): Promise<void>;
 }
+
+/** What outlives a sign-out. Nothing in it names a person. */
+export interface DeviceStore {
+  read(name: 'device-token' | 'owed-sign-outs'): Promise<string | null>;
+  write(name: 'device-token' | 'owed-sign-outs', text: string): Promise<void>;
+}

@@ -60,6 +60,8 @@ export interface Feature {
   /** Moves a member's rows out of the first release's tables, once. Their summaries are then rebuilt. */
   upgradeFromFormat1?(context: Context, tx: Db, member: Account): Promise<void>;
   onConsentWithdrawn?(context: Context, tx: Db, member: Account, type: ConsentType): Promise<void>;
+  /** True while it keeps records that a texted code alone must not open. */
+  holdsRecordsOf?(db: Db, member: Account): Promise<boolean>;
   onPasswordReset?(context: Context, tx: Db, member: Account): Promise<void>;
   /** Runs just before the member's rows, key and jobs go. */
   onMemberDeleted?(context: Context, tx: Db, member: Account): Promise<void>;

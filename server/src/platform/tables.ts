@@ -25,6 +25,7 @@ export const members = pgTable(
   {
     id: uuid().primaryKey(),
     wrappedKey: bytes().notNull(),
+    /** Until the account is verified, it stands for the email and the password together. */
     emailHash: bytes().notNull().unique('members_email'),
     ciHash: bytes().unique('members_ci'),
     phoneHash: bytes(),
@@ -52,6 +53,20 @@ export function owner() {
     .references(() => members.id, { onDelete: 'cascade' });
 }
 
+/** Where a member has signed in. Its token stands in for the texted code there. */
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey(),
+    memberId: owner(),
+    tokenHash: bytes().notNull().unique('devices_token'),
+    sealed: sealed<{ name: string | null }>().notNull(),
+    lastUsedAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('devices_member').on(table.memberId)],
+);
+
 export const sessions = pgTable(
   'sessions',
   {
@@ -59,10 +74,14 @@ export const sessions = pgTable(
     memberId: owner(),
     /** The pair whose refresh token was used last. It and its successors still refresh. */
     lastUsedPairId: uuid(),
+    /** Null only in a first-release session, until its member is upgraded. */
+    deviceId: uuid().references(() => devices.id, { onDelete: 'cascade' }),
+    startedAt: instant().notNull().defaultNow(),
     expiresAt: instant().notNull(),
   },
   (table) => [
     index('sessions_member').on(table.memberId),
+    index('sessions_device').on(table.deviceId),
     index('sessions_expiry').on(table.expiresAt),
   ],
 );

@@ -60,7 +60,7 @@ export async function restoreReleased(): Promise<Restored> {
     harness,
     member(name) {
       const { session, person } = RELEASED.members[name];
-      return new TestMember(harness.url, session, person);
+      return new TestMember(harness, session, person);
     },
     close: () => shutdown.run(),
   };

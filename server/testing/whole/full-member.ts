@@ -60,6 +60,7 @@ type Kind =
   | 'raise'
   | 'recordedRaise'
   | 'report'
+  | 'device'
   | 'score'
   | 'transaction'
   | 'typedAccount'
@@ -157,6 +158,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
       approval: approvalId,
       card,
       comparison: comparison.id,
+      device: firstId((await member.call('GET /devices')).items),
       import: String(imported.id),
       inquiry: inquiry.id,
       link: link.id,

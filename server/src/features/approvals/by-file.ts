@@ -97,6 +97,6 @@ export function presentCertificate(
 ): Promise<Approval | Session> {
   const upload = { file, keyFile, password };
   return request.purpose === 'sign_in'
-    ? signInByFile(call, upload)
+    ? signInByFile(call, upload, request.deviceToken)
     : approveByFile(call, request, upload);
 }

@@ -8,12 +8,12 @@ import { hasOptedIn, optIn, optOut } from './repository';
 import { signerOfUpload } from './signer';
 
 /** A person with no account and a member who has not opted in get the same answer. */
-export async function signInByFile(call: PublicCall, upload: CertificateUpload): Promise<Session> {
+export async function signInByFile(call: PublicCall, upload: CertificateUpload, deviceToken: string | undefined): Promise<Session> {
   const { ci } = await signerOfUpload(call, call.callerAddress, upload);
   return call.transaction(async (tx) => {
     const account = await lockAccountByCi(call.context, tx, ci);
     if (!account || !(await hasOptedIn(tx, account))) throw new AppError('certificate_sign_in_off');
-    return startSession(call.context, tx, account);
+    return startSession(call, tx, account, deviceToken);
   });
 }
 

@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { accepted, AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
-import type { Identity } from '../../platform/members/member';
+import { type Account, identityOf } from '../../platform/members/member';
 import { operatorSettings } from '../../platform/settings';
 import { ProviderError } from '../../platform/provider-client';
 import { sendCode } from '../../providers/identity';
@@ -20,18 +20,17 @@ import {
   lockRefusal,
   MAX_WRONG_CODES,
 } from './lock';
-import { challenges } from './tables';
+import { challenges, type ChallengeSecret } from './tables';
 
 const CODE_LIFE_MS = 3 * MINUTE_MS;
+const APPROVAL_LIFE_MS = 5 * MINUTE_MS;
 const RESEND_AFTER_MS = 30_000;
 
-export interface Challenge {
-  identity: Identity;
-  code: string;
+export interface Challenge extends ChallengeSecret {
   sentAt: Date;
 }
 
-/** An account's verification, or a password reset. */
+/** An account's verification, sign-in or new number, or a password reset. */
 export type ChallengeOwner =
   { memberId: string; resetId?: undefined } | { resetId: string; memberId?: undefined };
 
@@ -54,7 +53,12 @@ export function toSentCode({ identity, sentAt }: Challenge): SentCode {
 }
 
 export function isLive({ clock }: Context, challenge: Challenge): boolean {
-  return later(challenge.sentAt, CODE_LIFE_MS) > clock.now();
+  return later(challenge.sentAt, challenge.signing ? APPROVAL_LIFE_MS : CODE_LIFE_MS) > clock.now();
+}
+
+function mismatch(context: Context): AppError {
+  const contact = context.read(operatorSettings).OPERATOR_CONTACT;
+  return new AppError('subscriber_mismatch', { contact });
 }
 
 /** Texts a code if the details are the subscriber's. It stores nothing but the counts. */
@@ -87,11 +91,17 @@ export async function textCode(
   );
   if (!answer.matched) {
     await releaseText();
-    throw new AppError('subscriber_mismatch', {
-      contact: context.read(operatorSettings).OPERATOR_CONTACT,
-    });
+    throw mismatch(context);
   }
   return { identity: { name, birthDate, phone, ci: answer.ci }, code, sentAt: context.clock.now() };
+}
+
+/** Texts a code to a line of the member's own. A namesake with the same birthday is someone else. */
+export async function textOwnCode(call: PublicCall, account: Account, phone: string): Promise<Challenge> {
+  const { name, birthDate, ci } = identityOf(account);
+  const challenge = await textCode(call, { name, birthDate, phone }, account.id);
+  if (challenge.identity.ci !== ci) throw mismatch(call.context);
+  return challenge;
 }
 
 export async function storeChallenge(
@@ -128,17 +138,18 @@ export async function judgeCode(
   tx: Db,
   owner: ChallengeOwner,
   code: string,
-): Promise<Identity | AppError> {
+  signInProof?: string,
+): Promise<Challenge | AppError> {
   const challenge = await findChallenge(context, tx, owner);
   const guessers = [owner.memberId, challenge?.identity.phone];
   const before = await countWrongCodes(context, tx, guessers, 0);
   if (before.count >= MAX_WRONG_CODES) return lockRefusal(context, before.expiresAt);
-  if (!challenge || !isLive(context, challenge))
+  if (!challenge || !isLive(context, challenge) || challenge.signIn?.proof !== signInProof)
     return new AppError('code_expired', { field: 'code' });
 
   if (timingSafeEqual(Buffer.from(code), Buffer.from(challenge.code))) {
     await forgiveWrongCodes(context, tx, guessers);
-    return challenge.identity;
+    return challenge;
   }
   const { count, expiresAt } = await countWrongCodes(context, tx, guessers, 1);
   return count >= MAX_WRONG_CODES
@@ -151,5 +162,5 @@ export async function spendCode(tx: Db, owner: ChallengeOwner): Promise<void> {
 }
 
 export async function dropExpiredChallenges({ db, clock }: Context): Promise<void> {
-  await db.delete(challenges).where(lte(challenges.sentAt, later(clock.now(), -CODE_LIFE_MS)));
+  await db.delete(challenges).where(lte(challenges.sentAt, later(clock.now(), -APPROVAL_LIFE_MS)));
 }

@@ -5,6 +5,8 @@ import commonPasswords from '@zxcvbn-ts/language-common/src/passwords.json';
 import type { Context, Resource } from '../../platform/context';
 import { addToCount, clearCount } from '../../platform/counters';
 import { AppError } from '../../platform/errors';
+import type { Account } from '../../platform/members/member';
+import { type Credentials, findCredentials, findSignUp, passwordHashOf, wasAbandoned } from '../members/service';
 import { lockDetails } from './lock';
 
 // OWASP's first recommended setting; the library's default algorithm is Argon2id.
@@ -15,16 +17,17 @@ const MAX_GUESSES = 10;
 const common: Resource<Set<string>> = { open: () => new Set(commonPasswords) };
 const decoyHash: Resource<Promise<string>> = { open: () => hash('no account', COST) };
 
-export function hashNewPassword(
-  context: Context,
-  password: string,
-  field: string,
-): Promise<string> {
+/** Salted by the email, so that one hashing finds a sign-up among any number for that address. */
+export function hashPassword({ keys }: Context, email: string, password: string): Promise<string> {
+  const salt = keys.service.hash('password-salt', email).subarray(0, 16);
+  return hash(normalizePassword(password), { ...COST, salt });
+}
+
+export function refuseCommonPassword(context: Context, password: string, field: string): void {
   const isOneCharacter = new Set(password).size === 1;
   if (isOneCharacter || context.use(common).has(password.toLowerCase())) {
     throw new AppError('password_common', { field });
   }
-  return hash(password, COST);
 }
 
 export function forgiveGuesses(context: Context, email: string): Promise<void> {
@@ -35,23 +38,51 @@ export async function isSamePassword(password: string, passwordHash?: string): P
   return passwordHash !== undefined && verify(passwordHash, password);
 }
 
+/** Counted before the check, so that guesses sent together cannot all slip under the limit. */
+async function countGuess(context: Context, subject: string): Promise<void> {
+  const guesses = await addToCount(context, context.db, GUESSES, subject);
+  if (guesses.count > MAX_GUESSES)
+    throw new AppError('password_locked', lockDetails(context, guesses.expiresAt));
+}
+
 /** An unknown email takes as long and locks as soon as a known one, so neither gives it away. */
-export async function isRightPassword(
+export async function checkCredentials(
   context: Context,
   email: string,
   password: string,
-  passwordHash: string | undefined,
-): Promise<boolean> {
-  // Counted before the check, so that guesses sent together cannot all slip under the limit.
-  const guesses = await addToCount(context, context.db, GUESSES, email);
-  if (guesses.count > MAX_GUESSES)
-    throw new AppError('password_locked', lockDetails(context, guesses.expiresAt));
+): Promise<Credentials> {
+  const { db } = context;
+  await countGuess(context, email);
+  const holder = await findCredentials(context, db, email);
+  const heldHash = holder?.passwordHash ?? (await context.use(decoyHash));
+  if ((await verify(heldHash, normalizePassword(password))) && holder) {
+    await forgiveGuesses(context, email);
+    return holder;
+  }
 
-  const matches = await verify(
-    passwordHash ?? (await context.use(decoyHash)),
-    normalizePassword(password),
-  );
-  if (!matches || passwordHash === undefined) return false;
-  await forgiveGuesses(context, email);
-  return true;
+  const passwordHash = await hashPassword(context, email, password);
+  const signUp = await findSignUp(context, db, passwordHash);
+  if (!signUp) {
+    const isGone = await wasAbandoned(context, db, passwordHash);
+    throw new AppError(isGone ? 'account_expired' : 'wrong_credentials');
+  }
+  // Anyone can sign up with an email, so this forgives no guess at its holder's password.
+  await addToCount(context, db, GUESSES, email, -1);
+  return signUp;
+}
+
+/** For a change that a session alone must not make. It gives the hash that the password matched. */
+export async function requirePassword(
+  context: Context,
+  account: Account,
+  password: string,
+  field: string,
+): Promise<string> {
+  const subject = account.verifiedAt ? account.email : account.id;
+  await countGuess(context, subject);
+  const passwordHash = await passwordHashOf(context.db, account);
+  if (!passwordHash || !(await verify(passwordHash, normalizePassword(password))))
+    throw new AppError('wrong_password', { field });
+  await forgiveGuesses(context, subject);
+  return passwordHash;
 }

@@ -8,27 +8,31 @@ import { AppError, OperatorError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
 import { type Account, withMember } from '../../platform/members/member';
 import { leaveReceipts, readReceipt } from '../../platform/receipts';
-import {
-  findCredentials,
-  firstAccountId,
-  lockAccountByCi,
-  setPasswordHash,
-} from '../members/service';
-import { judgeCode, spendCode, storeChallenge, textCode, toSentCode } from './challenges';
-import { forgiveGuesses, hashNewPassword, isSamePassword } from './passwords';
+import { fetchSignatures, requestSignatures } from '../../providers/identity/certificate-app';
+import { firstAccountId, lockAccountByCi, passwordHashOf, setPasswordHash } from '../members/service';
+import { announce } from './announce';
+import { type Challenge, judgeCode, spendCode, storeChallenge, textCode, toSentCode } from './challenges';
+import { moveToLine } from './contact';
+import { findDevice, forgetDevices } from './devices/repository';
+import { forgiveGuesses, hashPassword, isSamePassword, refuseCommonPassword } from './passwords';
 import { endSessions } from './sessions';
 
 /** Answers the very same request again, when its reply was lost. */
 const RESET_DONE = { name: 'password-reset', keptMs: 10 * MINUTE_MS };
 
+const APPROVAL_TITLE = { ko: '비밀번호 재설정', en: 'Password reset' };
+
+/** Every device is signed out, and all but the one that asked are forgotten. */
 async function replacePassword(
   context: Context,
   tx: Db,
   account: Account,
-  passwordHash: string,
+  password: string,
+  deviceToken?: string,
 ): Promise<void> {
-  await setPasswordHash(tx, account, passwordHash);
+  await setPasswordHash(context, tx, account, await hashPassword(context, account.email, password));
   await endSessions(context, tx, account, 'password_changed');
+  await forgetDevices(tx, account, await findDevice(tx, account, deviceToken));
   for (const feature of context.features) await feature.onPasswordReset?.(context, tx, account);
 }
 
@@ -43,27 +47,69 @@ export async function startReset(
 }
 
 /** The account is found by the CI just proved. An email proves nothing, as none is verified. */
+async function prove(
+  context: Context,
+  tx: Db,
+  resetId: string,
+  code: string,
+): Promise<{ challenge: Challenge; account: Account } | AppError> {
+  const challenge = await judgeCode(context, tx, { resetId }, code);
+  if (challenge instanceof AppError) return challenge;
+  const account = await lockAccountByCi(context, tx, challenge.identity.ci);
+  return account ? { challenge, account } : new AppError('person_has_no_account');
+}
+
+/** An agent's account opens other members' records. */
+async function needsApproval({ db, features }: Context, account: Account): Promise<boolean> {
+  for (const feature of features) if (await feature.holdsRecordsOf?.(db, account)) return true;
+  return account.isAgent;
+}
+
+/** Asks the person's certificate app once, and refuses until they have approved there. */
+async function requireApproval(call: PublicCall, resetId: string, challenge: Challenge): Promise<void> {
+  const { context, signal } = call;
+  let { signing } = challenge;
+  if (signing) {
+    const { status } = await fetchSignatures(context, signing, signal);
+    if (status === 'approved') return;
+    if (status !== 'pending') throw new AppError('reset_not_approved');
+  } else {
+    const title = APPROVAL_TITLE[call.language];
+    const consents = [{ title, document: `${title} ${resetId}` }];
+    signing = await requestSignatures(context, { ci: challenge.identity.ci, title, consents }, signal);
+    const waiting = { ...challenge, signing, sentAt: context.clock.now() };
+    await call.transaction((tx) => storeChallenge(context, tx, { resetId }, waiting));
+  }
+  throw new AppError('reset_needs_approval', { appUrl: signing.appUrl ?? undefined });
+}
+
 export async function confirmReset(
   call: PublicCall,
-  { resetId, code, password }: InputOf<'POST /auth/reset/confirm'>['body'],
+  { resetId, code, password, deviceToken }: InputOf<'POST /auth/reset/confirm'>['body'],
 ): Promise<{ email: string }> {
   const { context } = call;
-  const passwordHash = await hashNewPassword(context, password, 'password');
+  refuseCommonPassword(context, password, 'password');
   const request = [resetId, code, password].join(' ');
   const earlier = await readReceipt(context, context.db, RESET_DONE, request);
   if (earlier) return { email: earlier };
 
+  const first = await call.transaction((tx) => prove(context, tx, resetId, code));
+  if (first instanceof AppError) throw first;
+  if (await needsApproval(context, first.account))
+    await requireApproval(call, resetId, first.challenge);
+
   const outcome = await call.transaction(async (tx) => {
-    const identity = await judgeCode(context, tx, { resetId }, code);
-    if (identity instanceof AppError) return identity;
-    const account = await lockAccountByCi(context, tx, identity.ci);
-    if (!account) return new AppError('person_has_no_account');
-    const current = await findCredentials(context, tx, account.email);
-    if (await isSamePassword(password, current?.passwordHash))
+    // Again, since no lock is held while the authority is asked.
+    const proved = await prove(context, tx, resetId, code);
+    if (proved instanceof AppError) return proved;
+    if (await isSamePassword(password, await passwordHashOf(tx, proved.account)))
       return new AppError('password_unchanged', { field: 'password' });
 
     await spendCode(tx, { resetId });
-    await replacePassword(context, tx, account, passwordHash);
+    // Whoever has lost the account's number needs the next sign-in's code on this one.
+    const account = await moveToLine(context, tx, proved.account, proved.challenge.identity);
+    await replacePassword(context, tx, account, password, deviceToken);
+    await announce(context, tx, account, 'password_reset');
     await leaveReceipts(context, tx, RESET_DONE, [request], account.email);
     return account;
   });
@@ -77,12 +123,11 @@ export async function resetOwnerPassword(
   context: Context,
 ): Promise<{ email: string; password: string }> {
   const password = Array.from({ length: 4 }, () => randomBytes(2).toString('hex')).join('-');
-  const passwordHash = await hashNewPassword(context, password, 'password');
   const id = await firstAccountId(context.db);
   const email =
     id &&
     (await withMember(context, id, async (tx, member) => {
-      await replacePassword(context, tx, member, passwordHash);
+      await replacePassword(context, tx, member, password);
       return member.email;
     }));
   if (!email)

@@ -1,19 +1,23 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@csf/contract/auth/schemas';
 import type { SessionEnd } from '@csf/contract/auth/session-end';
+import type { InputOf } from '@csf/contract/client';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
-import { and, eq, inArray, lte, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
-import type { PublicCall } from '../../platform/http/call';
+import type { PublicCall, SignedInCall } from '../../platform/http/call';
 import { hashToken } from '../../platform/members/bearer';
 import { type Account, lockAccount, toUser } from '../../platform/members/member';
 import { leaveReceipts, readReceipt } from '../../platform/receipts';
 import { sessions, tokenPairs } from '../../platform/tables';
 import { markSeen } from '../members/service';
+import { announce } from './announce';
+import { deviceNameOf } from './devices/name';
+import { addDevice, findDevice, forgetDevice, forgetSurplusDevices, markUsed } from './devices/repository';
 import { authSettings } from './settings';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
@@ -23,6 +27,10 @@ function idleExpiry(context: Context): Date {
   return later(context.clock.now(), context.read(authSettings).SESSION_IDLE_DAYS * DAY_MS);
 }
 
+function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 async function issuePair(
   context: Context,
   tx: Db,
@@ -30,8 +38,8 @@ async function issuePair(
   sessionId: string,
   parentId?: string,
 ): Promise<Session> {
-  const accessToken = randomBytes(32).toString('base64url');
-  const refreshToken = randomBytes(32).toString('base64url');
+  const accessToken = newToken();
+  const refreshToken = newToken();
   await tx.insert(tokenPairs).values({
     id: newId(),
     memberId: account.id,
@@ -45,10 +53,37 @@ async function issuePair(
   return { accessToken, refreshToken, user: toUser(account) };
 }
 
-export async function startSession(context: Context, tx: Db, account: Account): Promise<Session> {
+async function enterDevice(
+  { context, userAgent }: PublicCall,
+  tx: Db,
+  account: Account,
+  givenToken: string | undefined,
+): Promise<{ deviceId: string; deviceToken: string }> {
+  const knownId = await findDevice(tx, account, givenToken);
+  if (knownId && givenToken) {
+    await markUsed(context, tx, knownId);
+    return { deviceId: knownId, deviceToken: givenToken };
+  }
+  const deviceToken = newToken();
+  const deviceId = await addDevice(context, tx, account, deviceToken, deviceNameOf(userAgent));
+  await forgetSurplusDevices(tx, account);
+  await announce(context, tx, account, 'new_device');
+  return { deviceId, deviceToken };
+}
+
+/** For a caller who has given every factor that the account needs. Call it with the account locked. */
+export async function startSession(
+  call: PublicCall,
+  tx: Db,
+  account: Account,
+  givenDeviceToken?: string,
+): Promise<Session> {
+  const { context } = call;
+  const { deviceId, deviceToken } = await enterDevice(call, tx, account, givenDeviceToken);
   const id = newId();
-  await tx.insert(sessions).values({ id, memberId: account.id, expiresAt: idleExpiry(context) });
-  return issuePair(context, tx, account, id);
+  const times = { startedAt: context.clock.now(), expiresAt: idleExpiry(context) };
+  await tx.insert(sessions).values({ id, memberId: account.id, deviceId, ...times });
+  return { ...(await issuePair(context, tx, account, id)), deviceToken };
 }
 
 /** Each device learns the reason when it next offers its refresh token. */
@@ -99,6 +134,12 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
       await tx.delete(sessions).where(thisSession);
       return undefined;
     }
+    const maxMs = context.read(authSettings).SESSION_MAX_DAYS * DAY_MS;
+    if (later(session.startedAt, maxMs) <= context.clock.now()) {
+      await endWithReason(context, tx, thisSession, 'too_old');
+      return undefined;
+    }
+    if (session.deviceId) await markUsed(context, tx, session.deviceId);
     await tx
       .update(sessions)
       .set({ lastUsedPairId: pair.id, expiresAt: idleExpiry(context) })
@@ -110,17 +151,20 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
   throw new AppError('unauthenticated', { reason });
 }
 
-/** An expired access token still names its session, so signing out never needs a refresh first. */
+/**
+ * An expired access token still names its session, so signing out never needs a refresh first. One
+ * in the body stands for the bearer's, who may be the device's next member.
+ */
 export async function signOut(
   { context, bearerToken = '' }: PublicCall,
-  refreshToken = '',
+  { refreshToken = '', accessToken = bearerToken }: InputOf<'POST /auth/sign-out'>['body'],
 ): Promise<{ ok: true }> {
   const named = context.db
     .select({ id: tokenPairs.sessionId })
     .from(tokenPairs)
     .where(
       or(
-        eq(tokenPairs.accessHash, hashToken(bearerToken)),
+        eq(tokenPairs.accessHash, hashToken(accessToken)),
         eq(tokenPairs.refreshHash, hashToken(refreshToken)),
       ),
     );
@@ -140,6 +184,28 @@ export function endSessions(
     exceptId ? ne(sessions.id, exceptId) : undefined,
   );
   return endWithReason(context, tx, which, reason);
+}
+
+export function endDevice(call: SignedInCall<{ ok: true }>, id: string): Promise<{ ok: true }> {
+  return call.commit(async (tx, member) => {
+    const onIt = and(eq(sessions.memberId, member.id), eq(sessions.deviceId, id));
+    await endWithReason(call.context, tx, onIt, 'device_ended');
+    if (!(await forgetDevice(tx, member, id))) throw new AppError('not_found');
+    return { ok: true };
+  });
+}
+
+/** Gives each first-release session a device, so that it is listed and can be ended. */
+export async function adoptSessions(context: Context, tx: Db, account: Account): Promise<void> {
+  const earlier = await tx
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.memberId, account.id), isNull(sessions.deviceId)));
+  for (const { id } of earlier) {
+    const deviceId = await addDevice(context, tx, account, newToken(), null);
+    const startedAt = context.clock.now();
+    await tx.update(sessions).set({ deviceId, startedAt }).where(eq(sessions.id, id));
+  }
 }
 
 export async function dropExpiredSessions(context: Context): Promise<void> {

@@ -7,7 +7,7 @@ import type { PublicCall } from '../../platform/http/call';
 import { hashToken } from '../../platform/members/bearer';
 import { hasProvider } from '../../platform/provider-settings';
 import { createOwner, firstAccountId } from '../members/service';
-import { hashNewPassword } from './passwords';
+import { hashPassword, refuseCommonPassword } from './passwords';
 import { startSession } from './sessions';
 
 /** Where nobody can be verified there is one account, made by whoever holds the set-up code. */
@@ -26,8 +26,9 @@ export async function setUp(
   const { context } = call;
   if (!(await needsSetup(context))) throw new AppError('already_set_up');
   if (!isSetupCode(context, setupCode)) throw new AppError('setup_code_wrong');
-  const passwordHash = await hashNewPassword(context, password, 'password');
+  refuseCommonPassword(context, password, 'password');
+  const passwordHash = await hashPassword(context, email, password);
   return call.transaction(async (tx) =>
-    startSession(context, tx, await createOwner(context, tx, email, passwordHash)),
+    startSession(call, tx, await createOwner(context, tx, email, passwordHash)),
   );
 }

@@ -2,6 +2,16 @@ import { pgTable, uuid } from 'drizzle-orm/pg-core';
 import { instant, sealed } from '../../platform/db/columns';
 import type { Identity } from '../../platform/members/member';
 import { members } from '../../platform/tables';
+import type { SignRequest } from '../../providers/identity/certificate-app';
+
+export interface ChallengeSecret {
+  identity: Identity;
+  code: string;
+  /** Set when the code is a sign-in's second factor, and then it serves nothing else. */
+  signIn?: { proof: string; deviceToken?: string };
+  /** Set once a reset's code has been proved, and the certificate app asked. */
+  signing?: SignRequest;
+}
 
 /** A code that was texted. A password reset's belongs to no account, so the service key seals them. */
 export const challenges = pgTable('challenges', {
@@ -9,6 +19,6 @@ export const challenges = pgTable('challenges', {
   memberId: uuid()
     .unique('challenges_member')
     .references(() => members.id, { onDelete: 'cascade' }),
-  sealed: sealed<{ identity: Identity; code: string }>().notNull(),
+  sealed: sealed<ChallengeSecret>().notNull(),
   sentAt: instant().notNull(),
 });

@@ -1,4 +1,5 @@
 import type { IdentityInput, SentCode, VerificationState } from '@csf/contract/auth/schemas';
+import type { InputOf } from '@csf/contract/client';
 import type { User } from '@csf/contract/members/schemas';
 import { AppError } from '../../platform/errors';
 import type { SignedInCall } from '../../platform/http/call';
@@ -13,6 +14,7 @@ import {
   textCode,
   toSentCode,
 } from './challenges';
+import { takeEmail } from './contact';
 import { lockedUntil } from './lock';
 
 export async function verificationStateOf({
@@ -39,19 +41,23 @@ export async function startVerification(
   });
 }
 
-export async function confirmVerification(call: SignedInCall<User>, code: string): Promise<User> {
+export async function confirmVerification(call: SignedInCall<User>, { code, email: otherEmail }: InputOf<'POST /auth/verify/confirm'>['body']): Promise<User> {
   const { context } = call;
   const outcome = await call.transaction(async (tx) => {
     const account = await lockAccount(context, tx, call.member.id);
     if (!account) throw new AppError('unauthenticated');
     // A repeat after a lost reply.
     if (isVerified(account)) return account;
-    const identity = await judgeCode(context, tx, { memberId: account.id }, code);
-    if (identity instanceof AppError) return identity;
+    const answered = await judgeCode(context, tx, { memberId: account.id }, code);
+    if (answered instanceof AppError) return answered;
+    const { identity } = answered;
     // Returned, so that the right code's forgiveness holds for the reset that may come next.
     if (await hasAccount(context, tx, identity.ci)) return new AppError('person_has_account');
+    const email = otherEmail ?? account.email;
+    const refusal = await takeEmail(context, tx, account, email, identity.ci);
+    if (refusal) return refusal;
     await spendCode(tx, { memberId: account.id });
-    return recordIdentity(context, tx, account, identity);
+    return recordIdentity(context, tx, { ...account, email }, identity);
   });
   if (outcome instanceof AppError) throw outcome;
   return toUser(outcome);

@@ -1,7 +1,7 @@
 import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { importFiles, undoImport } from './import-files';
-import { listImports } from './repository';
+import { hasImports, listImports } from './repository';
 import { importSettings } from './settings';
 import { imports } from './tables';
 
@@ -11,6 +11,7 @@ export const importsFeature = defineFeature({
     'GET /imports': ({ context, member }, { query }) => listImports(context, member, query),
     'DELETE /imports/:id': (call, { params }) => undoImport(call, params.id),
   },
+  holdsRecordsOf: hasImports,
   settings: [importSettings],
   exports: [
     {

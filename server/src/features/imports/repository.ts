@@ -56,3 +56,7 @@ export async function removeImport(
     .returning({ id: imports.id });
   return row;
 }
+
+export async function hasImports(db: Db, member: Account): Promise<boolean> {
+  return (await db.$count(imports, eq(imports.memberId, member.id))) > 0;
+}

@@ -5,12 +5,14 @@ import { openBankPage } from './connect/bank-page';
 import { linkProceeding } from './connect/approved-link';
 import { CALLBACK_PATH, handOn } from './connect/callback';
 import { createLink } from './connect/create-link';
+import { warnAbsentMembers } from './life/absence-warning';
 import { expireLinks } from './life/expiry';
 import { retryRevocations, revokeJob } from './life/revocation';
 import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
 import { listInstitutions, listLinks } from './lists';
 import { readLinkDetail } from './present';
 import { publishFormat1Links } from './publish/link';
+import { hasLinks } from './repository';
 import { linkSettings } from './settings';
 import { syncJob } from './sync/job';
 import { queueSyncs, syncNow } from './sync/start';
@@ -32,7 +34,7 @@ export const linksFeature = defineFeature({
   callbacks: [{ path: CALLBACK_PATH, provider: 'mydata', handOn }],
   proceedings: { link: linkProceeding },
   jobs: [syncJob, revokeJob],
-  sweeps: [unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
+  sweeps: [warnAbsentMembers, unlinkAbsentMembers, expireLinks, startDueSyncs, retryRevocations],
   settings: [linkSettings],
   settingsWith: { mydata: [mydataSettings] },
   demoSettings: () => ({
@@ -47,6 +49,7 @@ export const linksFeature = defineFeature({
     if (type === 'mydata') await unlinkAll(context, tx, member);
   },
   upgradeFromFormat1: publishFormat1Links,
+  holdsRecordsOf: hasLinks,
   onMemberDeleted: unlinkAll,
   exports: [
     {

@@ -47,6 +47,10 @@ export async function loadLink(
   return row && openLink(member, row);
 }
 
+export async function hasLinks(db: Db, member: Account): Promise<boolean> {
+  return (await db.$count(links, eq(links.memberId, member.id))) > 0;
+}
+
 export async function updateLink(tx: Db, id: string, changes: LinkChanges): Promise<void> {
   await tx.update(links).set(changes).where(eq(links.id, id));
 }

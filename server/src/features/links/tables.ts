@@ -53,6 +53,8 @@ export const links = pgTable(
     /** Null once the link has expired. */
     expiresAt: instant(),
     nextNoticeAt: instant(),
+    /** When the member was last warned that staying away would remove it. */
+    absenceWarnedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -1,11 +1,11 @@
 import type { Consents } from '@csf/contract/consents/schemas';
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { and, eq, isNull, lte, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne, not, type SQL, sql } from 'drizzle-orm';
 import { later } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { type Db, violatesUnique } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
-import { AppError } from '../../platform/errors';
+import { AppError, found } from '../../platform/errors';
 import { CURRENT_FORMAT } from '../../platform/members/format';
 import {
   type Account,
@@ -26,7 +26,15 @@ const NO_CONSENTS: Consents = {
 
 const ABANDONED = { name: 'abandoned-account', keptMs: 90 * DAY_MS };
 
-/** An account never verified expires in a day, so nobody can hold another person's email. */
+/**
+ * An unverified account holds no email: it is found by its password's hash, which is salted by the
+ * email. So signing up neither tells whether an address is taken nor takes it from anyone.
+ */
+function signUpKey({ keys }: Context, passwordHash: string): Buffer {
+  return keys.service.hash('sign-up', passwordHash);
+}
+
+/** An account never verified expires in a day. */
 function isAbandoned({ clock }: Context): SQL {
   return sql`(${isNull(members.verifiedAt)} and ${lte(members.createdAt, later(clock.now(), -DAY_MS))})`;
 }
@@ -48,9 +56,9 @@ export async function dropAbandonedAccounts(context: Context): Promise<void> {
   });
 }
 
-/** Whether the email's last account expired unverified, swept away yet or not. */
-export async function wasAbandoned(context: Context, db: Db, email: string): Promise<boolean> {
-  const emailHash = context.keys.service.hash('email', email);
+/** Whether that sign-up expired unverified, swept away yet or not. */
+export async function wasAbandoned(context: Context, db: Db, passwordHash: string): Promise<boolean> {
+  const emailHash = signUpKey(context, passwordHash);
   const unswept = await db.$count(
     members,
     and(eq(members.emailHash, emailHash), isAbandoned(context)),
@@ -58,6 +66,7 @@ export async function wasAbandoned(context: Context, db: Db, email: string): Pro
   return unswept > 0 || !!(await readReceipt(context, db, ABANDONED, emailHash.toString('hex')));
 }
 
+/** A sign-up that is repeated, as after a lost reply, replaces the earlier one. */
 export async function createAccount(
   context: Context,
   tx: Db,
@@ -66,12 +75,13 @@ export async function createAccount(
 ): Promise<Account> {
   const { keys, clock } = context;
   const id = newId();
-  const emailHash = keys.service.hash('email', email);
+  const emailHash = signUpKey(context, passwordHash);
   const wrappedKey = await keys.createMemberKey(tx, id);
   const sealed = keys.vaultOf(id, wrappedKey).seal({ email, identity: null }, members, id);
   const now = clock.now();
 
-  await tx.delete(members).where(and(eq(members.emailHash, emailHash), isAbandoned(context)));
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${emailHash.toString('hex')}))`);
+  await tx.delete(members).where(eq(members.emailHash, emailHash));
   await dropReceipt(context, tx, ABANDONED, emailHash.toString('hex'));
   const [row] = await tx
     .insert(members)
@@ -86,10 +96,8 @@ export async function createAccount(
       lastSeenAt: now,
       createdAt: now,
     })
-    .onConflictDoNothing({ target: members.emailHash })
     .returning();
-  if (!row) throw new AppError('email_taken', { field: 'email' });
-  return openAccount(context, row);
+  return openAccount(context, found(row));
 }
 
 export async function firstAccountId(db: Db): Promise<string | undefined> {
@@ -107,6 +115,7 @@ export async function createOwner(
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('credit-score-finance set-up'))`);
   if (await firstAccountId(tx)) throw new AppError('already_set_up');
   const account = await createAccount(context, tx, email, passwordHash);
+  await claimEmail(context, tx, account, email);
   const admission = {
     verifiedAt: context.clock.now(),
     consents: { ...NO_CONSENTS, required_terms: true, credit_query: true },
@@ -115,21 +124,34 @@ export async function createOwner(
   return { ...account, ...admission };
 }
 
-export async function findCredentials(
-  context: Context,
-  db: Db,
-  email: string,
-): Promise<{ id: string; passwordHash: string } | undefined> {
+export interface Credentials {
+  id: string;
+  passwordHash: string;
+}
+
+async function selectCredentials(db: Db, which: SQL | undefined): Promise<Credentials | undefined> {
   const [row] = await db
     .select({ id: members.id, passwordHash: members.passwordHash })
     .from(members)
-    .where(
-      and(
-        eq(members.emailHash, context.keys.service.hash('email', email)),
-        not(isAbandoned(context)),
-      ),
-    );
+    .where(which);
   return row;
+}
+
+function liveWith(context: Context, emailHash: Buffer): SQL | undefined {
+  return and(eq(members.emailHash, emailHash), not(isAbandoned(context)));
+}
+
+/** Of the account that holds the email. */
+export function findCredentials(context: Context, db: Db, email: string): Promise<Credentials | undefined> {
+  return selectCredentials(db, liveWith(context, context.keys.service.hash('email', email)));
+}
+
+export function findSignUp(context: Context, db: Db, passwordHash: string): Promise<Credentials | undefined> {
+  return selectCredentials(db, liveWith(context, signUpKey(context, passwordHash)));
+}
+
+export async function passwordHashOf(db: Db, { id }: Account): Promise<string | undefined> {
+  return (await selectCredentials(db, eq(members.id, id)))?.passwordHash;
 }
 
 export async function hasAccount({ keys }: Context, db: Db, ci: string): Promise<boolean> {
@@ -154,6 +176,30 @@ async function update(
   await tx.update(members).set(changes).where(eq(members.id, id));
 }
 
+/** Makes the email the account's alone. It is false, and changes nothing, if a member has it. */
+export async function claimEmail(
+  context: Context,
+  tx: Db,
+  account: Account,
+  email: string,
+): Promise<boolean> {
+  const emailHash = context.keys.service.hash('email', email);
+  const sealed = account.vault.seal({ email, identity: account.identity }, members, account.id);
+  try {
+    await tx.transaction(async (step) => {
+      // The first release let an unverified account hold an email.
+      await step
+        .delete(members)
+        .where(and(eq(members.emailHash, emailHash), isNull(members.verifiedAt), ne(members.id, account.id)));
+      await update(step, account, { emailHash, sealed });
+    });
+    return true;
+  } catch (error) {
+    if (violatesUnique(error, 'members_email')) return false;
+    throw error;
+  }
+}
+
 /** One account a person: a second is refused, never merged. */
 export async function recordIdentity(
   context: Context,
@@ -162,14 +208,14 @@ export async function recordIdentity(
   identity: Identity,
 ): Promise<Member> {
   const { service } = context.keys;
-  const verifiedAt = context.clock.now();
+  const verifiedAt = account.verifiedAt ?? context.clock.now();
   const phoneHash = service.hash('phone', identity.phone);
   // Carriers reissue numbers, so a number stands for whoever proved it last. The earlier holder
   // loses any staff flag with it, since `agent revoke` could no longer find them.
   await tx
     .update(members)
     .set({ phoneHash: null, isAgent: false })
-    .where(eq(members.phoneHash, phoneHash));
+    .where(and(eq(members.phoneHash, phoneHash), ne(members.id, account.id)));
   await update(tx, account, {
     verifiedAt,
     phoneHash,
@@ -181,8 +227,11 @@ export async function recordIdentity(
   return { ...account, identity, verifiedAt };
 }
 
-export function setPasswordHash(tx: Db, account: Account, passwordHash: string): Promise<void> {
-  return update(tx, account, { passwordHash });
+export async function setPasswordHash(context: Context, tx: Db, account: Account, passwordHash: string): Promise<void> {
+  if (account.verifiedAt) return update(tx, account, { passwordHash });
+  const emailHash = signUpKey(context, passwordHash);
+  await tx.delete(members).where(and(eq(members.emailHash, emailHash), ne(members.id, account.id)));
+  await update(tx, account, { passwordHash, emailHash });
 }
 
 export function setConsents(tx: Db, account: Account, consents: Consents): Promise<void> {

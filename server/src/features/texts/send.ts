@@ -35,6 +35,7 @@ export const sendJob = defineJob<{ memberId: string; textId: string; topicId: st
       if (seconds > 0) return { againInSeconds: Math.min(seconds, LONGEST_WAIT_SECONDS) };
     }
     const text = `[${context.read(operatorSettings).OPERATOR_NAME}] ${wording.text}`;
-    await sendText(context, { id: textId, phone: identityOf(member).phone, text }, signal);
+    const phone = identityOf(member)[wording.toFormerNumber ? 'formerPhone' : 'phone'];
+    if (phone) await sendText(context, { id: textId, phone, text }, signal);
   },
 });

@@ -3,6 +3,7 @@ export interface Wording {
   text: string;
   /** Goes at any hour, every time, and whatever the member's consents. */
   isAboutSignIn?: true;
+  toFormerNumber?: true;
 }
 
 export const TEXTS = {
@@ -14,6 +15,30 @@ export const TEXTS = {
   shortfall_ahead: { text: '다가오는 납부일에 잔액이 부족할 수 있어요. 앱에서 확인해 주세요.' },
   shortfall_near: {
     text: '납부일이 바로 앞인데 잔액이 부족할 수 있어요. 오늘 앱에서 확인해 주세요.',
+  },
+  links_ending: {
+    text: '오랫동안 접속하지 않아 연결한 금융기관의 정보가 한 달 안에 지워져요. 계속 쓰려면 앱에 로그인해 주세요.',
+  },
+  new_device: {
+    text: '새 기기에서 로그인했어요. 본인이 아니라면 앱에서 바로 비밀번호를 바꿔 주세요.',
+    isAboutSignIn: true,
+  },
+  password_reset: {
+    text: '비밀번호가 재설정됐어요. 본인이 아니라면 앱에서 바로 다시 재설정해 주세요.',
+    isAboutSignIn: true,
+  },
+  email_changed: {
+    text: '로그인 이메일이 바뀌었어요. 본인이 아니라면 앱에서 바로 비밀번호를 재설정해 주세요.',
+    isAboutSignIn: true,
+  },
+  number_changed: {
+    text: '계정의 휴대폰 번호가 이 번호로 바뀌었어요.',
+    isAboutSignIn: true,
+  },
+  number_left: {
+    text: '계정의 휴대폰 번호가 다른 번호로 바뀌었어요. 본인이 아니라면 앱에서 바로 비밀번호를 재설정해 주세요.',
+    isAboutSignIn: true,
+    toFormerNumber: true,
   },
 } satisfies Record<string, Wording>;
 

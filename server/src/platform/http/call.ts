@@ -9,6 +9,7 @@ export interface PublicCall {
   language: Language;
   /** The caller's network address, as the trusted proxies report it. */
   callerAddress: string;
+  userAgent: string | undefined;
   /** The `Idempotency-Key` of a POST, or of a DELETE by id. `commit` honours it by itself. */
   idempotencyKey: string | undefined;
   bearerToken: string | undefined;

@@ -45,6 +45,10 @@ export class RequestCall implements PublicCall {
     return this.request.method === 'DELETE' ? idOf(this.request.params) : undefined;
   }
 
+  get userAgent(): string | undefined {
+    return this.request.headers['user-agent'];
+  }
+
   get callerAddress(): string {
     return this.request.ip;
   }

@@ -12,6 +12,8 @@ export interface Identity {
   name: string;
   birthDate: string;
   phone: string;
+  /** The number before the last change, which is told of that change. */
+  formerPhone?: string;
   /** The connecting information (CI): what institutions know a person by. It never changes. */
   ci: string;
 }

@@ -1,0 +1,88 @@
+import type { SentCode } from '@csf/contract/auth/schemas';
+import type { InputOf } from '@csf/contract/client';
+import type { User } from '@csf/contract/members/schemas';
+import { DAY_MS } from '@csf/contract/time/seoul';
+import type { Context } from '../../platform/context';
+import { addToCount } from '../../platform/counters';
+import type { Db } from '../../platform/db/database';
+import { AppError, found } from '../../platform/errors';
+import type { MemberCall } from '../../platform/http/call';
+import { type Account, type Identity, identityOf, lockAccount, toUser } from '../../platform/members/member';
+import { claimEmail, recordIdentity } from '../members/service';
+import { announce } from './announce';
+import { judgeCode, spendCode, storeChallenge, textOwnCode, toSentCode } from './challenges';
+import { requirePassword } from './passwords';
+
+// A refusal tells that an email has an account, so even a known person gets few tries.
+const EMAIL_TRIES = { name: 'email-tries', windowMs: DAY_MS };
+const MAX_EMAIL_TRIES = 5;
+
+/** A refusal is returned and not thrown, because the try must stay counted. */
+export async function takeEmail(
+  context: Context,
+  tx: Db,
+  account: Account,
+  email: string,
+  person: string,
+): Promise<AppError | undefined> {
+  const { count, expiresAt } = await addToCount(context, tx, EMAIL_TRIES, person);
+  if (count > MAX_EMAIL_TRIES)
+    return new AppError('email_attempts_limit', { field: 'email', retryAt: expiresAt.toISOString() });
+  const isClaimed = await claimEmail(context, tx, account, email);
+  return isClaimed ? undefined : new AppError('email_taken', { field: 'email' });
+}
+
+export async function changeEmail(
+  call: MemberCall<User>,
+  { email, password }: InputOf<'POST /auth/email'>['body'],
+): Promise<User> {
+  const { context } = call;
+  await requirePassword(context, call.member, password, 'password');
+  const outcome = await call.transaction(async (tx) => {
+    const account = found(await lockAccount(context, tx, call.member.id));
+    if (account.email === email) return account;
+    const person = account.identity?.ci ?? account.id;
+    const refusal = await takeEmail(context, tx, account, email, person);
+    if (refusal) return refusal;
+    await announce(context, tx, account, 'email_changed');
+    return { ...account, email };
+  });
+  if (outcome instanceof AppError) throw outcome;
+  return toUser(outcome);
+}
+
+/** Moves the account to a line that its person has just proved, unless it is there already. */
+export async function moveToLine(context: Context, tx: Db, account: Account, line: Identity): Promise<Account> {
+  const formerPhone = identityOf(account).phone;
+  if (line.phone === formerPhone) return account;
+  const moved = await recordIdentity(context, tx, account, { ...line, formerPhone });
+  await announce(context, tx, moved, 'number_changed');
+  return moved;
+}
+
+export async function startNumberChange(
+  call: MemberCall<SentCode>,
+  { phone, password }: InputOf<'POST /auth/number/start'>['body'],
+): Promise<SentCode> {
+  const { context, member } = call;
+  await requirePassword(context, member, password, 'password');
+  if (phone === identityOf(member).phone) throw new AppError('number_unchanged', { field: 'phone' });
+  const challenge = await textOwnCode(call, member, phone);
+  return call.commit(async (tx) => {
+    await storeChallenge(context, tx, { memberId: member.id }, challenge);
+    return toSentCode(challenge);
+  });
+}
+
+export async function confirmNumberChange(call: MemberCall<User>, code: string): Promise<User> {
+  const { context } = call;
+  const outcome = await call.transaction(async (tx) => {
+    const account = found(await lockAccount(context, tx, call.member.id));
+    const answered = await judgeCode(context, tx, { memberId: account.id }, code);
+    if (answered instanceof AppError) return answered;
+    await spendCode(tx, { memberId: account.id });
+    return moveToLine(context, tx, account, answered.identity);
+  });
+  if (outcome instanceof AppError) throw outcome;
+  return toUser(outcome);
+}

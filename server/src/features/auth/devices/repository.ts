@@ -1,0 +1,98 @@
+import type { Device } from '@csf/contract/auth/schemas';
+import { and, desc, eq, gt, inArray, ne } from 'drizzle-orm';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { hashToken } from '../../../platform/members/bearer';
+import type { Account } from '../../../platform/members/member';
+import { devices, sessions } from '../../../platform/tables';
+
+const MAX_DEVICES = 20;
+
+/** The device's id, if this account gave out the token. */
+export async function findDevice(db: Db, account: Account, token: string | undefined): Promise<string | undefined> {
+  if (!token) return undefined;
+  const [row] = await db
+    .select({ id: devices.id })
+    .from(devices)
+    .where(and(eq(devices.memberId, account.id), eq(devices.tokenHash, hashToken(token))));
+  return row?.id;
+}
+
+export async function addDevice(
+  { clock }: Context,
+  tx: Db,
+  account: Account,
+  token: string,
+  name: string | null,
+): Promise<string> {
+  const id = newId();
+  await tx.insert(devices).values({
+    id,
+    memberId: account.id,
+    tokenHash: hashToken(token),
+    sealed: account.vault.seal({ name }, devices, id),
+    lastUsedAt: clock.now(),
+    createdAt: clock.now(),
+  });
+  return id;
+}
+
+/** Keeps the list short, by forgetting the least recently used. */
+export async function forgetSurplusDevices(tx: Db, account: Account): Promise<void> {
+  const surplus = tx
+    .select({ id: devices.id })
+    .from(devices)
+    .where(eq(devices.memberId, account.id))
+    .orderBy(desc(devices.lastUsedAt), desc(devices.id))
+    .offset(MAX_DEVICES);
+  await tx.delete(devices).where(inArray(devices.id, surplus));
+}
+
+export async function markUsed({ clock }: Context, tx: Db, id: string): Promise<void> {
+  await tx.update(devices).set({ lastUsedAt: clock.now() }).where(eq(devices.id, id));
+}
+
+export async function deviceOfSession(db: Db, sessionId: string): Promise<string | undefined> {
+  const [row] = await db.select({ id: sessions.deviceId }).from(sessions).where(eq(sessions.id, sessionId));
+  return row?.id ?? undefined;
+}
+
+export async function listDevices(
+  { db, clock }: Context,
+  account: Account,
+  sessionId: string,
+): Promise<Device[]> {
+  const live = await db
+    .select({ id: sessions.id, deviceId: sessions.deviceId })
+    .from(sessions)
+    .where(and(eq(sessions.memberId, account.id), gt(sessions.expiresAt, clock.now())));
+  const rows = await db
+    .select()
+    .from(devices)
+    .where(eq(devices.memberId, account.id))
+    .orderBy(desc(devices.lastUsedAt), desc(devices.id));
+  return rows.map(({ id, sealed, lastUsedAt, createdAt }) => ({
+    id,
+    name: account.vault.open(sealed, devices, id).name,
+    isCurrent: live.some((session) => session.deviceId === id && session.id === sessionId),
+    isSignedIn: live.some((session) => session.deviceId === id),
+    lastUsedAt: lastUsedAt.toISOString(),
+    createdAt: createdAt.toISOString(),
+  }));
+}
+
+/** It says whether the account had the device. */
+export async function forgetDevice(tx: Db, account: Account, id: string): Promise<boolean> {
+  const forgotten = await tx
+    .delete(devices)
+    .where(and(eq(devices.memberId, account.id), eq(devices.id, id)))
+    .returning({ id: devices.id });
+  return forgotten.length > 0;
+}
+
+export async function forgetDevices(tx: Db, account: Account, exceptId?: string): Promise<void> {
+  await tx
+    .delete(devices)
+    .where(and(eq(devices.memberId, account.id), exceptId ? ne(devices.id, exceptId) : undefined));
+}

@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import type { Session } from '@csf/contract/auth/schemas';
+import type { InputOf } from '@csf/contract/client';
+import { id } from '@csf/contract/route';
+import { AppError } from '../../platform/errors';
+import type { PublicCall } from '../../platform/http/call';
+import { hashToken } from '../../platform/members/bearer';
+import { type Account, identityOf, lockAccount } from '../../platform/members/member';
+import { hasProvider } from '../../platform/provider-settings';
+import { passwordHashOf } from '../members/service';
+import { judgeCode, spendCode, storeChallenge, textOwnCode, toSentCode } from './challenges';
+import { findDevice } from './devices/repository';
+import { checkCredentials } from './passwords';
+import { startSession } from './sessions';
+
+/** Ties a challenge to the password that earned it, so that a change of password voids it. */
+function proofOf(challenge: string, passwordHash = ''): string {
+  return hashToken(`${challenge} ${passwordHash}`).toString('hex');
+}
+
+/** Texts the code, and gives the refusal that asks for it. It replaces any code that was waiting. */
+async function challengeFor(
+  call: PublicCall,
+  account: Account,
+  passwordHash: string,
+  deviceToken: string | undefined,
+): Promise<AppError> {
+  const { phone } = identityOf(account);
+  const sent = await textOwnCode(call, account, phone).catch((error: unknown) => {
+    const isLost = error instanceof AppError && error.code === 'subscriber_mismatch';
+    throw isLost ? new AppError('number_lost') : error;
+  });
+  const challenge = `${account.id}.${randomBytes(24).toString('base64url')}`;
+  const signIn = { proof: proofOf(challenge, passwordHash), deviceToken };
+  await call.transaction((tx) =>
+    storeChallenge(call.context, tx, { memberId: account.id }, { ...sent, signIn }),
+  );
+  const { expiresAt, resendAt } = toSentCode(sent);
+  return new AppError('second_factor_required', { challenge, expiresAt, resendAt });
+}
+
+export async function signIn(
+  call: PublicCall,
+  { email, password, deviceToken }: InputOf<'POST /auth/sign-in'>['body'],
+): Promise<Session> {
+  const { context } = call;
+  const checked = await checkCredentials(context, email, password);
+  const { account, session } = await call.transaction(async (tx) => {
+    const account = await lockAccount(context, tx, checked.id);
+    // A reset that landed during the check must not be outlived by a session from the old password.
+    if (!account || (await passwordHashOf(tx, account)) !== checked.passwordHash)
+      throw new AppError('wrong_credentials');
+    const hasNumber = account.identity !== null && hasProvider(context, 'identity');
+    const needsCode =
+      hasNumber && (account.isAgent || !(await findDevice(tx, account, deviceToken)));
+    return { account, session: !needsCode && (await startSession(call, tx, account, deviceToken)) };
+  });
+  if (session) return session;
+  throw await challengeFor(call, account, checked.passwordHash, deviceToken);
+}
+
+export async function confirmSignIn(
+  call: PublicCall,
+  { challenge, code }: InputOf<'POST /auth/sign-in/confirm'>['body'],
+): Promise<Session> {
+  const { context } = call;
+  const memberId = id.safeParse(challenge.split('.')[0]).data;
+  const outcome = await call.transaction(async (tx) => {
+    const account = memberId && (await lockAccount(context, tx, memberId));
+    if (!account) return new AppError('code_expired', { field: 'code' });
+    const proof = proofOf(challenge, await passwordHashOf(tx, account));
+    const answered = await judgeCode(context, tx, { memberId: account.id }, code, proof);
+    if (answered instanceof AppError) return answered;
+    await spendCode(tx, { memberId: account.id });
+    return startSession(call, tx, account, answered.signIn?.deviceToken);
+  });
+  if (outcome instanceof AppError) throw outcome;
+  return outcome;
+}
