@@ -4,15 +4,60 @@ import { askForCode, button, field } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 const WORDS = {
-  ko: { email: '이메일', password: '비밀번호', signIn: '로그인', code: '인증번호', confirm: '확인', notice: /^새 기기에서 로그인했어요/, current: '이 기기', remove: '이름 없는 기기 해제', confirmRemoval: '해제하기', lock: '앱 잠금', enterPin: '잠금 비밀번호를 입력해 주세요', history: '동의 내역', given: '동의', changeEmail: '이메일 변경', newEmail: '새 이메일', currentPassword: '현재 비밀번호', saveEmail: '변경하기', changeNumber: /^휴대폰 번호 변경/, newNumber: '새 휴대폰 번호', sendCode: '인증번호 받기' },
-  en: { email: 'Email', password: 'Password', signIn: 'Sign in', code: 'Code', confirm: 'Confirm', notice: /^A new device signed in/, current: 'This device', remove: 'Remove Unnamed device', confirmRemoval: 'Remove device', lock: 'App lock', enterPin: 'Enter your PIN', history: 'Consent history', given: 'Given', changeEmail: 'Change email', newEmail: 'New email', currentPassword: 'Current password', saveEmail: 'Save new email', changeNumber: /^Change number/, newNumber: 'New mobile number', sendCode: 'Send code' },
+  ko: {
+    email: '이메일',
+    password: '비밀번호',
+    signIn: '로그인',
+    code: '인증번호',
+    confirm: '확인',
+    notice: /^새 기기에서 로그인했어요/,
+    current: '이 기기',
+    remove: '이름 없는 기기 해제',
+    confirmRemoval: '해제하기',
+    lock: '앱 잠금',
+    enterPin: '잠금 비밀번호를 입력해 주세요',
+    history: '동의 내역',
+    given: '동의',
+    changeEmail: '이메일 변경',
+    newEmail: '새 이메일',
+    currentPassword: '현재 비밀번호',
+    saveEmail: '변경하기',
+    changeNumber: /^휴대폰 번호 변경/,
+    newNumber: '새 휴대폰 번호',
+    sendCode: '인증번호 받기',
+  },
+  en: {
+    email: 'Email',
+    password: 'Password',
+    signIn: 'Sign in',
+    code: 'Code',
+    confirm: 'Confirm',
+    notice: /^A new device signed in/,
+    current: 'This device',
+    remove: 'Remove Unnamed device',
+    confirmRemoval: 'Remove device',
+    lock: 'App lock',
+    enterPin: 'Enter your PIN',
+    history: 'Consent history',
+    given: 'Given',
+    changeEmail: 'Change email',
+    newEmail: 'New email',
+    currentPassword: 'Current password',
+    saveEmail: 'Save new email',
+    changeNumber: /^Change number/,
+    newNumber: 'New mobile number',
+    sendCode: 'Send code',
+  },
 };
 
 for (const language of ['ko', 'en']) {
   test.describe(language, () => {
     test.use({ language });
 
-    test('a new device gives a code, ends the old one, and secures the account', async ({ page, demo }) => {
+    test('a new device gives a code, ends the old one, and secures the account', async ({
+      page,
+      demo,
+    }) => {
       const words = WORDS[language];
       const tap = (name) => page.getByRole('button', { name, exact: true }).click();
       async function inspect(name) {
@@ -74,7 +119,10 @@ for (const language of ['ko', 'en']) {
   });
 }
 
-test('resetting the password of an account with a file needs the certificate app', async ({ page, demo }) => {
+test('resetting the password of an account with a file needs the certificate app', async ({
+  page,
+  demo,
+}) => {
   const member = await demo.newMember();
   await importSample(member, 'kb-business.csv');
   await page.goto('/reset-password');

@@ -176,7 +176,13 @@ for (const { name: device, ...options } of DEVICES) {
       const refinancing = `/refinance/${(await member.call('GET /loans')).items[0].id}`;
       await page.goto(refinancing);
       await inspect(refinancing);
-      for (const path of ['/notices', '/settings/devices', '/settings/email', '/settings/number', '/consent-history']) {
+      for (const path of [
+        '/notices',
+        '/settings/devices',
+        '/settings/email',
+        '/settings/number',
+        '/consent-history',
+      ]) {
         await page.goto(path);
         await inspect(path);
       }

@@ -3,7 +3,13 @@ import type { TestClient } from '@csf/server/testing/client';
 import { expect, type Page } from '@playwright/test';
 
 const WORDS = {
-  ko: { email: '이메일', password: '비밀번호', signIn: '로그인', code: '인증번호', confirm: '확인' },
+  ko: {
+    email: '이메일',
+    password: '비밀번호',
+    signIn: '로그인',
+    code: '인증번호',
+    confirm: '확인',
+  },
   en: { email: 'Email', password: 'Password', signIn: 'Sign in', code: 'Code', confirm: 'Confirm' },
 };
 

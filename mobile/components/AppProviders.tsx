@@ -21,7 +21,9 @@ export function AppProviders({ store, children }: AppProvidersProps): ReactEleme
     <Provider store={store}>
       <ThemeProvider theme={theme}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardRoot><AppLock>{children}</AppLock></KeyboardRoot>
+          <KeyboardRoot>
+            <AppLock>{children}</AppLock>
+          </KeyboardRoot>
           <ToastHost />
           <StatusBar style="auto" />
         </SafeAreaProvider>

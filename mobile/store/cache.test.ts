@@ -17,7 +17,16 @@ import { createMemoryTokenStore } from '@/testing/token-store';
 
 async function signedIn(client: FakeClient) {
   const [vault, tokens] = [createMemoryVault(), createMemoryTokenStore()];
-  const store = createStore({ client, tokens, vault, deviceStore: createMemoryDeviceStore(), onMemberChange: () => undefined }, {});
+  const store = createStore(
+    {
+      client,
+      tokens,
+      vault,
+      deviceStore: createMemoryDeviceStore(),
+      onMemberChange: () => undefined,
+    },
+    {},
+  );
   await store.dispatch(
     startSession({ user: aUser(), accessToken: 'access', refreshToken: 'refresh' }),
   );
@@ -182,7 +191,16 @@ test.each([
   await store.dispatch(leave());
   expect(await loadCache(vault)).toBeNull();
 
-  const restarted = createStore({ client, tokens, vault, deviceStore: createMemoryDeviceStore(), onMemberChange: () => undefined }, {});
+  const restarted = createStore(
+    {
+      client,
+      tokens,
+      vault,
+      deviceStore: createMemoryDeviceStore(),
+      onMemberChange: () => undefined,
+    },
+    {},
+  );
   await restarted.dispatch(
     startSession({ user: aUser({ id }), accessToken: 'a', refreshToken: 'r' }),
   );

@@ -1,4 +1,11 @@
-import { loadLockSettings, lockChanged, lockSettingsChanged, MAX_WRONG_PINS, saveLockSettings, type LockSettings } from './lock';
+import {
+  loadLockSettings,
+  lockChanged,
+  lockSettingsChanged,
+  MAX_WRONG_PINS,
+  saveLockSettings,
+  type LockSettings,
+} from './lock';
 import { signOutExplained } from './session';
 import { signOut } from './session-thunks';
 import type { AppThunk } from './store';

@@ -32,7 +32,11 @@ async function loadPreferences(): Promise<Partial<Preferences> | null> {
 }
 
 async function loadMember(): Promise<(Cache & { held: Tokens; lock: LockSettings | null }) | null> {
-  const [held, cache, lock] = await Promise.all([tokens.read(), loadCache(vault), loadLockSettings(vault)]);
+  const [held, cache, lock] = await Promise.all([
+    tokens.read(),
+    loadCache(vault),
+    loadLockSettings(vault),
+  ]);
   return cache && held?.memberId === cache.user.id ? { ...cache, held, lock } : null;
 }
 

@@ -60,10 +60,15 @@ function writeOwed(deviceStore: DeviceStore, accessTokens: string[]): Promise<vo
 
 function tellServer(accessToken: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { client, deviceStore }) => {
-    const reply = await client.call('POST /auth/sign-out', { body: { accessToken } }).catch(() => null);
+    const reply = await client
+      .call('POST /auth/sign-out', { body: { accessToken } })
+      .catch(() => null);
     if (!reply) return;
     const owed = await readOwed(deviceStore);
-    await writeOwed(deviceStore, owed.filter((token) => token !== accessToken));
+    await writeOwed(
+      deviceStore,
+      owed.filter((token) => token !== accessToken),
+    );
   };
 }
 

@@ -44,7 +44,15 @@ export const sessionSlice = createSlice({
       .addMatcher(homeApi.endpoints.home.matchFulfilled, (state, { payload }) =>
         follow(state, payload.user),
       )
-      .addMatcher(isAnyOf(me.matchFulfilled, confirmCode.matchFulfilled, changeEmail.matchFulfilled, confirmNumber.matchFulfilled), (state, { payload }) => follow(state, payload))
+      .addMatcher(
+        isAnyOf(
+          me.matchFulfilled,
+          confirmCode.matchFulfilled,
+          changeEmail.matchFulfilled,
+          confirmNumber.matchFulfilled,
+        ),
+        (state, { payload }) => follow(state, payload),
+      )
       .addMatcher(saveConsents.matchFulfilled, (state, { payload }) => {
         if (state.user) state.user.consents = payload;
       });

@@ -51,7 +51,13 @@ async function renderInApp(element: ReactElement, options: Options): Promise<Ren
   const store =
     options.store ??
     createStore(
-      { client, tokens, vault: createMemoryVault(), deviceStore: createMemoryDeviceStore(), onMemberChange: () => undefined },
+      {
+        client,
+        tokens,
+        vault: createMemoryVault(),
+        deviceStore: createMemoryDeviceStore(),
+        onMemberChange: () => undefined,
+      },
       { session: { user }, device: { isOnline: true, systemLanguage: language, preferences } },
     );
   render(<AppProviders store={store}>{element}</AppProviders>);

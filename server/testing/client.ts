@@ -27,7 +27,11 @@ export interface Credentials {
 type ReadCode = () => Promise<string>;
 
 /** Signs in, and answers the challenge that a new device or an agent gets. */
-export async function signInFully(url: string, body: Credentials, readCode?: ReadCode): Promise<Session> {
+export async function signInFully(
+  url: string,
+  body: Credentials,
+  readCode?: ReadCode,
+): Promise<Session> {
   try {
     return await callApi(url, 'POST /auth/sign-in', { body });
   } catch (error) {

@@ -8,7 +8,13 @@ const inBothLanguages = z.object({ ko: z.string(), en: z.string() });
 export const demoGuide = z.object({
   /** Fictional people with an account. Entering as one is an ordinary sign-in from a known device. */
   people: z.array(
-    z.object({ name: z.string(), story: inBothLanguages, email: z.string(), password: z.string(), deviceToken: z.string() }),
+    z.object({
+      name: z.string(),
+      story: inBothLanguages,
+      email: z.string(),
+      password: z.string(),
+      deviceToken: z.string(),
+    }),
   ),
   /** Details that the sandbox has not seen yet, for trying identity verification. */
   sample: z.object({ name: z.string(), birthDate: z.string(), phone: z.string() }),

@@ -92,7 +92,14 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
     return (
       <Page
         title={text.reset}
-        footer={<Button label={text.approved} needsNetwork loading={form.isSubmitting} onPress={confirm} />}
+        footer={
+          <Button
+            label={text.approved}
+            needsNetwork
+            loading={form.isSubmitting}
+            onPress={confirm}
+          />
+        }
       >
         <ResetApproval refusal={awaited} />
         <DemoMessageBanner phone={check.sent?.phone} />

@@ -64,12 +64,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           onPress={() => navigation.replace('SignUp')}
         />
       )}
-      <Button
-        variant="text"
-        compact
-        label={text.forgot}
-        onPress={resetInstead}
-      />
+      <Button variant="text" compact label={text.forgot} onPress={resetInstead} />
       <CertificateEntry />
       {waiting && (
         <CodeSheet

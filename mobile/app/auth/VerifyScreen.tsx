@@ -77,16 +77,23 @@ export function VerifyScreen(): ReactElement {
       confirm={{ label: text.confirm, loading: form.isSubmitting, onPress: confirm }}
       codeFields={
         <>
-        <TextField
-          control={form.control}
-          name="code"
-          label={text.code}
-          onSubmitEditing={confirm}
-          {...CODE_INPUT}
-        />
-        {asksEmail && (
-          <TextField control={form.control} name="email" label={emailLabel} inputMode="email" autoComplete="email" onSubmitEditing={confirm} />
-        )}
+          <TextField
+            control={form.control}
+            name="code"
+            label={text.code}
+            onSubmitEditing={confirm}
+            {...CODE_INPUT}
+          />
+          {asksEmail && (
+            <TextField
+              control={form.control}
+              name="email"
+              label={emailLabel}
+              inputMode="email"
+              autoComplete="email"
+              onSubmitEditing={confirm}
+            />
+          )}
         </>
       }
     >

@@ -29,7 +29,12 @@ export function ConsentHistoryScreen(): ReactElement {
             <Row
               title={consents[type].name}
               subtitle={format.dateTime(at)}
-              trailing={<Badge label={granted ? text.granted : text.withdrawn} tone={granted ? 'success' : 'neutral'} />}
+              trailing={
+                <Badge
+                  label={granted ? text.granted : text.withdrawn}
+                  tone={granted ? 'success' : 'neutral'}
+                />
+              }
             />
           </Card>
         ),

@@ -23,10 +23,28 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
     navigation.popTo('Settings');
   });
   return (
-    <Page title={title} footer={<Button label={text.saveEmail} needsNetwork loading={form.isSubmitting} onPress={save} />}>
+    <Page
+      title={title}
+      footer={
+        <Button label={text.saveEmail} needsNetwork loading={form.isSubmitting} onPress={save} />
+      }
+    >
       <Card gap="lg">
-        <TextField control={form.control} name="email" label={text.email} hint={text.emailHint} inputMode="email" autoComplete="email" onSubmitEditing={() => form.setFocus('password')} />
-        <PasswordField control={form.control} name="password" label={passwordLabel} onSubmitEditing={save} />
+        <TextField
+          control={form.control}
+          name="email"
+          label={text.email}
+          hint={text.emailHint}
+          inputMode="email"
+          autoComplete="email"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={passwordLabel}
+          onSubmitEditing={save}
+        />
       </Card>
     </Page>
   );

@@ -22,7 +22,11 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
   const [sendCode] = useSendNumberCodeMutation();
   const [confirmNumber] = useConfirmNumberMutation();
   const [sent, setSent] = useState<SentCode>();
-  const form = useSchemaForm(numberChangeInput, { phone: '', password: '' }, { fieldOfError: { subscriber_mismatch: 'phone', sms_limit: 'phone' } });
+  const form = useSchemaForm(
+    numberChangeInput,
+    { phone: '', password: '' },
+    { fieldOfError: { subscriber_mismatch: 'phone', sms_limit: 'phone' } },
+  );
   const ask = (): Promise<void> => sendCode({ body: form.getValues() }).unwrap().then(setSent);
   const send = form.submit(ask);
 
@@ -34,13 +38,38 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
   }
 
   return (
-    <Page title={title} footer={<Button label={verify.sendCode} needsNetwork loading={form.isSubmitting} onPress={send} />}>
+    <Page
+      title={title}
+      footer={
+        <Button label={verify.sendCode} needsNetwork loading={form.isSubmitting} onPress={send} />
+      }
+    >
       <Card gap="lg">
-        <TextField control={form.control} name="phone" label={text.number} hint={text.numberHint} inputMode="tel" autoComplete="tel" onSubmitEditing={() => form.setFocus('password')} />
-        <PasswordField control={form.control} name="password" label={passwordLabel} onSubmitEditing={send} />
+        <TextField
+          control={form.control}
+          name="phone"
+          label={text.number}
+          hint={text.numberHint}
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={passwordLabel}
+          onSubmitEditing={send}
+        />
       </Card>
       {sent && (
-        <CodeSheet title={title} message={verify.sentTo(formatPhone(sent.phone))} sent={sent} onConfirm={confirm} onResend={ask} onClose={() => setSent(undefined)} />
+        <CodeSheet
+          title={title}
+          message={verify.sentTo(formatPhone(sent.phone))}
+          sent={sent}
+          onConfirm={confirm}
+          onResend={ask}
+          onClose={() => setSent(undefined)}
+        />
       )}
     </Page>
   );

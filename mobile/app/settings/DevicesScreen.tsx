@@ -24,7 +24,10 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>): ReactElem
           </Card>
         )}
       </QueryState>
-      <Banner message={text.advice} action={{ label, onPress: () => navigation.navigate('ChangePassword') }} />
+      <Banner
+        message={text.advice}
+        action={{ label, onPress: () => navigation.navigate('ChangePassword') }}
+      />
     </Page>
   );
 }

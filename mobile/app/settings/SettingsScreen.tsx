@@ -49,11 +49,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           subtitle={text.passwordAbout}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        {isVerified && <Row title={text.email} onPress={() => navigation.navigate('ChangeEmail')} />}
-        {user?.phone && canOpen('ChangeNumber') && (
-          <Row title={text.number} subtitle={formatPhone(user.phone)} onPress={() => navigation.navigate('ChangeNumber')} />
+        {isVerified && (
+          <Row title={text.email} onPress={() => navigation.navigate('ChangeEmail')} />
         )}
-        <Row title={devices.title} subtitle={devices.about} onPress={() => navigation.navigate('Devices')} />
+        {user?.phone && canOpen('ChangeNumber') && (
+          <Row
+            title={text.number}
+            subtitle={formatPhone(user.phone)}
+            onPress={() => navigation.navigate('ChangeNumber')}
+          />
+        )}
+        <Row
+          title={devices.title}
+          subtitle={devices.about}
+          onPress={() => navigation.navigate('Devices')}
+        />
         <LockSetting />
         {canOpen('CertificateSignIn') && <CertificateSignInSetting />}
       </Card>
@@ -76,7 +86,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           </>
         )}
         {isVerified && canOpen('ConsentHistory') && (
-          <Row icon="time" tone="neutral" title={history.title} onPress={() => navigation.navigate('ConsentHistory')} />
+          <Row
+            icon="time"
+            tone="neutral"
+            title={history.title}
+            onPress={() => navigation.navigate('ConsentHistory')}
+          />
         )}
         {isVerified && <ExportRow />}
         <SignOutRow />

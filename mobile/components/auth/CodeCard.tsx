@@ -46,7 +46,12 @@ export function CodeTimes({ sent, onResend, otherWay }: CodeTimesProps): ReactEl
 
   return (
     <>
-      <Text role="timer" variant="small" weight="600" color={secondsToExpiry > 0 ? 'primary' : 'danger'}>
+      <Text
+        role="timer"
+        variant="small"
+        weight="600"
+        color={secondsToExpiry > 0 ? 'primary' : 'danger'}
+      >
         {secondsToExpiry > 0 ? text.expiresIn(formatCountdown(secondsToExpiry)) : text.expired}
       </Text>
       <Inline wrap justify="space-between">

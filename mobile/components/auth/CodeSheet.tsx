@@ -26,7 +26,11 @@ interface CodeSheetProps {
 export function CodeSheet(props: CodeSheetProps): ReactElement {
   const { title, message, sent, onConfirm, onResend, onClose, otherWay } = props;
   const text = useText(verifyText);
-  const form = useSchemaForm(codeSchema, { code: '' }, { fieldOfError: { verification_locked: 'code' } });
+  const form = useSchemaForm(
+    codeSchema,
+    { code: '' },
+    { fieldOfError: { verification_locked: 'code' } },
+  );
   const confirm = form.submit(({ code }) => onConfirm(code));
 
   async function resend(): Promise<boolean> {
@@ -40,10 +44,18 @@ export function CodeSheet(props: CodeSheetProps): ReactElement {
       visible
       title={title}
       onClose={onClose}
-      footer={<Button label={text.confirm} needsNetwork loading={form.isSubmitting} onPress={confirm} />}
+      footer={
+        <Button label={text.confirm} needsNetwork loading={form.isSubmitting} onPress={confirm} />
+      }
     >
       <Text color="muted">{message}</Text>
-      <TextField control={form.control} name="code" label={text.code} onSubmitEditing={confirm} {...CODE_INPUT} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={text.code}
+        onSubmitEditing={confirm}
+        {...CODE_INPUT}
+      />
       <CodeTimes sent={sent} onResend={resend} otherWay={otherWay} />
       <DemoMessageBanner phone={sent.phone} />
     </Sheet>

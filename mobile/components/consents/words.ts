@@ -116,5 +116,10 @@ export const consentsText = defineText({
 
 export const historyText = defineText({
   ko: { title: '동의 내역', granted: '동의', withdrawn: '철회', none: '아직 동의한 내용이 없어요' },
-  en: { title: 'Consent history', granted: 'Given', withdrawn: 'Withdrawn', none: 'You have given no consent yet' },
+  en: {
+    title: 'Consent history',
+    granted: 'Given',
+    withdrawn: 'Withdrawn',
+    none: 'You have given no consent yet',
+  },
 });

@@ -23,7 +23,8 @@ export function LockScreen({ settings }: { settings: LockSettings }): ReactEleme
   const { signOut } = useSession();
 
   async function askBiometrics(): Promise<void> {
-    if (usesBiometrics && (await checkBiometrics(text.biometrics, text.usePin))) await dispatch(unlock());
+    if (usesBiometrics && (await checkBiometrics(text.biometrics, text.usePin)))
+      await dispatch(unlock());
   }
   const onShown = useEffectEvent(askBiometrics);
   useEffect(() => void onShown(), []);
@@ -49,7 +50,14 @@ export function LockScreen({ settings }: { settings: LockSettings }): ReactEleme
             onEntered={(pin) => void dispatch(tryPin(pin))}
           />
         </Card>
-        {usesBiometrics && <Button variant="secondary" icon="finger-print" label={text.biometrics} onPress={askBiometrics} />}
+        {usesBiometrics && (
+          <Button
+            variant="secondary"
+            icon="finger-print"
+            label={text.biometrics}
+            onPress={askBiometrics}
+          />
+        )}
         <Button variant="text" label={text.forgot} onPress={signOut} />
       </ScrollView>
     </View>

@@ -36,12 +36,29 @@ export function LockSetting(): ReactElement {
 
   return (
     <>
-      <Toggle label={text.setting} description={text.settingAbout} value={isOn} onChange={(turnsOn) => (turnsOn ? setChoosing({}) : save(null))} />
+      <Toggle
+        label={text.setting}
+        description={text.settingAbout}
+        value={isOn}
+        onChange={(turnsOn) => (turnsOn ? setChoosing({}) : save(null))}
+      />
       {settings && canUseBiometrics && (
-        <Toggle label={text.biometrics} value={settings.usesBiometrics} onChange={(usesBiometrics) => save({ ...settings, usesBiometrics })} />
+        <Toggle
+          label={text.biometrics}
+          value={settings.usesBiometrics}
+          onChange={(usesBiometrics) => save({ ...settings, usesBiometrics })}
+        />
       )}
-      <Sheet visible={choosing !== undefined} title={text.setting} onClose={() => setChoosing(undefined)}>
-        <PinPad prompt={choosing?.first ? text.repeat : text.choose} problem={choosing?.problem} onEntered={enter} />
+      <Sheet
+        visible={choosing !== undefined}
+        title={text.setting}
+        onClose={() => setChoosing(undefined)}
+      >
+        <PinPad
+          prompt={choosing?.first ? text.repeat : text.choose}
+          problem={choosing?.problem}
+          onEntered={enter}
+        />
       </Sheet>
     </>
   );

@@ -38,7 +38,9 @@ export function PinPad({ prompt, problem, onEntered }: PinPadProps): ReactElemen
 
   const keyOf = (digit: string): ReactElement => (
     <Touchable key={digit} style={KEY} onPress={() => add(digit)}>
-      <Text variant="figure" weight="500">{digit}</Text>
+      <Text variant="figure" weight="500">
+        {digit}
+      </Text>
     </Touchable>
   );
   return (

@@ -17,7 +17,9 @@ async function enter(pin: string): Promise<void> {
 
 async function stayAway(ms: number): Promise<void> {
   const tell = (state: AppStateStatus) =>
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+    act(() =>
+      jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
+    );
   tell('background');
   jest.setSystemTime(Date.now() + ms);
   tell('active');
@@ -67,7 +69,10 @@ test('five wrong PINs sign the member out', async () => {
 test('biometrics unlock it, and a failed scan leaves the PIN', async () => {
   await turnOn();
   await press('Unlock by fingerprint or face', 'switch');
-  jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: false, error: 'user_cancel' }).mockResolvedValueOnce({ success: true });
+  jest
+    .mocked(authenticateAsync)
+    .mockResolvedValueOnce({ success: false, error: 'user_cancel' })
+    .mockResolvedValueOnce({ success: true });
   await stayAway(60_000);
   expect(isLocked()).toBe(true);
   await press('Unlock by fingerprint or face');

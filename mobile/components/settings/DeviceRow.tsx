@@ -20,7 +20,9 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
   const name = device.name ?? text.unnamed;
 
   async function end(): Promise<void> {
-    await endDevice({ params: { id: device.id } }).unwrap().catch(toastFailure);
+    await endDevice({ params: { id: device.id } })
+      .unwrap()
+      .catch(toastFailure);
     setAsking(false);
   }
 
@@ -33,7 +35,14 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
           device.isCurrent ? (
             <Badge label={text.current} tone="primary" />
           ) : (
-            <Button compact variant="secondary" label={text.end} aria-label={text.endNamed(name)} needsNetwork onPress={() => setAsking(true)} />
+            <Button
+              compact
+              variant="secondary"
+              label={text.end}
+              aria-label={text.endNamed(name)}
+              needsNetwork
+              onPress={() => setAsking(true)}
+            />
           )
         }
       >

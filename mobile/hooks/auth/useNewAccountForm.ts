@@ -14,7 +14,11 @@ export function useNewAccountForm(setupCode?: string): NewAccountForm {
   const session = useSession();
   const [signUp] = useSignUpMutation();
   const [signIn] = useSignInMutation();
-  const form = useSchemaForm(signUpInput, { email: '', password: '' }, { fieldOfError: { password_common: 'password' } });
+  const form = useSchemaForm(
+    signUpInput,
+    { email: '', password: '' },
+    { fieldOfError: { password_common: 'password' } },
+  );
   const submit = form.submit(async ({ email, password }) => {
     const { data: made, error } = await signUp({ body: { email, password, setupCode } });
     // The account that is in the way may be this very one, made by a try whose reply was lost.

@@ -29,13 +29,18 @@ export function useSignIn(): SignIn {
   const [waiting, setWaiting] = useState<SignIn['waiting']>();
 
   async function begin(credentials: Credentials): Promise<void> {
-    const reply = await signIn({ body: { ...credentials, deviceToken: await session.deviceToken() } });
+    const reply = await signIn({
+      body: { ...credentials, deviceToken: await session.deviceToken() },
+    });
     if (reply.data) return session.start(reply.data);
     const sent = challenged.safeParse(reply.error).data;
     if (!sent) throw reply.error;
     setWaiting({
       sent,
-      onConfirm: (code) => confirm({ body: { challenge: sent.challenge, code } }).unwrap().then(session.start),
+      onConfirm: (code) =>
+        confirm({ body: { challenge: sent.challenge, code } })
+          .unwrap()
+          .then(session.start),
       onResend: () => begin(credentials),
       onClose: () => setWaiting(undefined),
     });

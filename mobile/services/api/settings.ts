@@ -10,4 +10,9 @@ export const settingsApi = api.enhanceEndpoints({ addTagTypes: ['Devices'] }).in
   }),
 });
 
-export const { useChangePasswordMutation, useDevicesQuery, useEndDeviceMutation, useDeleteAccountMutation } = settingsApi;
+export const {
+  useChangePasswordMutation,
+  useDevicesQuery,
+  useEndDeviceMutation,
+  useDeleteAccountMutation,
+} = settingsApi;

@@ -7,7 +7,7 @@ import { fullMember } from './full-member';
 import { samplesFor } from './samples';
 
 const PARTS = ['params', 'query', 'body'] as const;
-const ENDS_THE_SESSION = /^(DELETE \/me|POST \/auth\/(sign-out|password)|PUT \/consents)$/;
+const ENDS_THE_SESSION = /^(DELETE \/me|POST \/auth\/(sign-out|password|email)|PUT \/consents)$/;
 
 const oddText = fc.oneof(
   fc.constantFrom(

@@ -8,7 +8,11 @@ import { hasOptedIn, optIn, optOut } from './repository';
 import { signerOfUpload } from './signer';
 
 /** A person with no account and a member who has not opted in get the same answer. */
-export async function signInByFile(call: PublicCall, upload: CertificateUpload, deviceToken: string | undefined): Promise<Session> {
+export async function signInByFile(
+  call: PublicCall,
+  upload: CertificateUpload,
+  deviceToken: string | undefined,
+): Promise<Session> {
   const { ci } = await signerOfUpload(call, call.callerAddress, upload);
   return call.transaction(async (tx) => {
     const account = await lockAccountByCi(call.context, tx, ci);

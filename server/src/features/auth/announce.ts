@@ -7,7 +7,12 @@ import { queueText } from '../texts/service';
 type Change = 'new_device' | 'password_reset' | 'number_changed' | 'email_changed';
 
 /** Tells the member of a change in who can sign in, in case it was not theirs. */
-export async function announce(context: Context, tx: Db, account: Account, kind: Change): Promise<void> {
+export async function announce(
+  context: Context,
+  tx: Db,
+  account: Account,
+  kind: Change,
+): Promise<void> {
   if (!account.identity) return;
   const targetId = account.vault.stableId('sign-in-notice', kind);
   await addNotice(context, tx, account, { kind, targetId });

@@ -97,7 +97,11 @@ export async function textCode(
 }
 
 /** Texts a code to a line of the member's own. A namesake with the same birthday is someone else. */
-export async function textOwnCode(call: PublicCall, account: Account, phone: string): Promise<Challenge> {
+export async function textOwnCode(
+  call: PublicCall,
+  account: Account,
+  phone: string,
+): Promise<Challenge> {
   const { name, birthDate, ci } = identityOf(account);
   const challenge = await textCode(call, { name, birthDate, phone }, account.id);
   if (challenge.identity.ci !== ci) throw mismatch(call.context);

@@ -7,7 +7,13 @@ import { addToCount } from '../../platform/counters';
 import type { Db } from '../../platform/db/database';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall } from '../../platform/http/call';
-import { type Account, type Identity, identityOf, lockAccount, toUser } from '../../platform/members/member';
+import {
+  type Account,
+  type Identity,
+  identityOf,
+  lockAccount,
+  toUser,
+} from '../../platform/members/member';
 import { claimEmail, recordIdentity } from '../members/service';
 import { announce } from './announce';
 import { judgeCode, spendCode, storeChallenge, textOwnCode, toSentCode } from './challenges';
@@ -27,7 +33,10 @@ export async function takeEmail(
 ): Promise<AppError | undefined> {
   const { count, expiresAt } = await addToCount(context, tx, EMAIL_TRIES, person);
   if (count > MAX_EMAIL_TRIES)
-    return new AppError('email_attempts_limit', { field: 'email', retryAt: expiresAt.toISOString() });
+    return new AppError('email_attempts_limit', {
+      field: 'email',
+      retryAt: expiresAt.toISOString(),
+    });
   const isClaimed = await claimEmail(context, tx, account, email);
   return isClaimed ? undefined : new AppError('email_taken', { field: 'email' });
 }
@@ -52,7 +61,12 @@ export async function changeEmail(
 }
 
 /** Moves the account to a line that its person has just proved, unless it is there already. */
-export async function moveToLine(context: Context, tx: Db, account: Account, line: Identity): Promise<Account> {
+export async function moveToLine(
+  context: Context,
+  tx: Db,
+  account: Account,
+  line: Identity,
+): Promise<Account> {
   const formerPhone = identityOf(account).phone;
   if (line.phone === formerPhone) return account;
   const moved = await recordIdentity(context, tx, account, { ...line, formerPhone });
@@ -66,7 +80,8 @@ export async function startNumberChange(
 ): Promise<SentCode> {
   const { context, member } = call;
   await requirePassword(context, member, password, 'password');
-  if (phone === identityOf(member).phone) throw new AppError('number_unchanged', { field: 'phone' });
+  if (phone === identityOf(member).phone)
+    throw new AppError('number_unchanged', { field: 'phone' });
   const challenge = await textOwnCode(call, member, phone);
   return call.commit(async (tx) => {
     await storeChallenge(context, tx, { memberId: member.id }, challenge);

@@ -5,7 +5,14 @@ import { changeEmail, confirmNumberChange, startNumberChange } from './contact';
 import { changePassword, signUp } from './credentials';
 import { listDevices } from './devices/repository';
 import { confirmReset, startReset } from './reset';
-import { adoptSessions, dropExpiredSessions, endDevice, endSessions, refreshSession, signOut } from './sessions';
+import {
+  adoptSessions,
+  dropExpiredSessions,
+  endDevice,
+  endSessions,
+  refreshSession,
+  signOut,
+} from './sessions';
 import { authSettings } from './settings';
 import { confirmSignIn, signIn } from './sign-in';
 import { confirmVerification, startVerification, verificationStateOf } from './verification';

@@ -6,7 +6,13 @@ import type { Context, Resource } from '../../platform/context';
 import { addToCount, clearCount } from '../../platform/counters';
 import { AppError } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
-import { type Credentials, findCredentials, findSignUp, passwordHashOf, wasAbandoned } from '../members/service';
+import {
+  type Credentials,
+  findCredentials,
+  findSignUp,
+  passwordHashOf,
+  wasAbandoned,
+} from '../members/service';
 import { lockDetails } from './lock';
 
 // OWASP's first recommended setting; the library's default algorithm is Argon2id.

@@ -8,10 +8,28 @@ import { AppError, OperatorError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
 import { type Account, withMember } from '../../platform/members/member';
 import { leaveReceipts, readReceipt } from '../../platform/receipts';
-import { fetchSignatures, requestSignatures } from '../../providers/identity/certificate-app';
-import { firstAccountId, lockAccountByCi, passwordHashOf, setPasswordHash } from '../members/service';
+import { authoritySettings } from '../../providers/identity/authority-token';
+import {
+  fetchSignatures,
+  requestSignatures,
+  type SignRequest,
+} from '../../providers/identity/certificate-app';
+import { newConsentId, NO_ORG } from '../../providers/mydata/transaction-ids';
+import {
+  firstAccountId,
+  lockAccountByCi,
+  passwordHashOf,
+  setPasswordHash,
+} from '../members/service';
 import { announce } from './announce';
-import { type Challenge, judgeCode, spendCode, storeChallenge, textCode, toSentCode } from './challenges';
+import {
+  type Challenge,
+  judgeCode,
+  spendCode,
+  storeChallenge,
+  textCode,
+  toSentCode,
+} from './challenges';
 import { moveToLine } from './contact';
 import { findDevice, forgetDevices } from './devices/repository';
 import { forgiveGuesses, hashPassword, isSamePassword, refuseCommonPassword } from './passwords';
@@ -65,8 +83,25 @@ async function needsApproval({ db, features }: Context, account: Account): Promi
   return account.isAgent;
 }
 
+function askCertificateApp(
+  { context, language, signal }: PublicCall,
+  resetId: string,
+  ci: string,
+): Promise<SignRequest> {
+  const { MYDATA_ORG_CODE: ourCode, IDENTITY_CA_CODE: caCode = NO_ORG } =
+    context.read(authoritySettings);
+  const signing = { ourCode, caCode, at: context.clock.now() };
+  const title = APPROVAL_TITLE[language];
+  const consents = [{ txId: newConsentId(signing), title, document: `${title} ${resetId}` }];
+  return requestSignatures(context, { ci, title, signing, consents }, signal);
+}
+
 /** Asks the person's certificate app once, and refuses until they have approved there. */
-async function requireApproval(call: PublicCall, resetId: string, challenge: Challenge): Promise<void> {
+async function requireApproval(
+  call: PublicCall,
+  resetId: string,
+  challenge: Challenge,
+): Promise<void> {
   const { context, signal } = call;
   let { signing } = challenge;
   if (signing) {
@@ -74,13 +109,15 @@ async function requireApproval(call: PublicCall, resetId: string, challenge: Cha
     if (status === 'approved') return;
     if (status !== 'pending') throw new AppError('reset_not_approved');
   } else {
-    const title = APPROVAL_TITLE[call.language];
-    const consents = [{ title, document: `${title} ${resetId}` }];
-    signing = await requestSignatures(context, { ci: challenge.identity.ci, title, consents }, signal);
+    signing = await askCertificateApp(call, resetId, challenge.identity.ci);
     const waiting = { ...challenge, signing, sentAt: context.clock.now() };
     await call.transaction((tx) => storeChallenge(context, tx, { resetId }, waiting));
   }
-  throw new AppError('reset_needs_approval', { appUrl: signing.appUrl ?? undefined });
+  throw new AppError('reset_needs_approval', {
+    appUrl: signing.appUrl ?? undefined,
+    ios: signing.appLinks.ios ?? undefined,
+    android: signing.appLinks.android ?? undefined,
+  });
 }
 
 export async function confirmReset(

@@ -54,8 +54,12 @@ describe('a new device', () => {
 
     const [own, others] = [await challenge(member), await challenge(other)];
     const spliced = others.challenge.replace(other.id, member.id);
-    expect((await post('sign-in/confirm', { ...own, challenge: spliced })).body.code).toBe('code_expired');
-    expect((await post('sign-in/confirm', { ...own, code: others.code })).body.code).toBe('code_wrong');
+    expect((await post('sign-in/confirm', { ...own, challenge: spliced })).body.code).toBe(
+      'code_expired',
+    );
+    expect((await post('sign-in/confirm', { ...own, code: others.code })).body.code).toBe(
+      'code_wrong',
+    );
     const asNewNumber = await member.send('POST /auth/number/confirm', { body: own });
     expect(asNewNumber.body.code).toBe('code_expired');
     expect((await post('sign-in/confirm', own)).body.user.id).toBe(member.id);
@@ -79,7 +83,9 @@ describe('a new device', () => {
     await member.call('POST /auth/password', { body });
     expect((await post('sign-in/confirm', waiting)).body.code).toBe('code_expired');
     const renewed = { ...member.credentials, password: NEW_PASSWORD };
-    expect((await post('sign-in', { ...renewed, deviceToken })).body.code).toBe('second_factor_required');
+    expect((await post('sign-in', { ...renewed, deviceToken })).body.code).toBe(
+      'second_factor_required',
+    );
   });
 
   test('an agent needs the code on a known device too', async () => {
@@ -144,7 +150,9 @@ describe('signing up with a taken email', () => {
     await signUpAs(account);
     await account.call('POST /auth/verify/start', { body: person });
     const body = { code: await harness.lastCode(person.phone) };
-    expect((await account.call('POST /auth/verify/confirm', { body })).id).toBe(account.session.user.id);
+    expect((await account.call('POST /auth/verify/confirm', { body })).id).toBe(
+      account.session.user.id,
+    );
   });
 
   test("buys no more guesses at the holder's password", async () => {
@@ -203,13 +211,15 @@ describe('changing how one is reached', () => {
     expect((await post('sign-in', renamed)).body.user.id).toBe(member.id);
 
     const refusals = [];
-    for (let tries = 0; tries < 4; tries += 1) refusals.push((await change(other.credentials.email)).code);
+    for (let tries = 0; tries < 4; tries += 1)
+      refusals.push((await change(other.credentials.email)).code);
     expect(refusals).toEqual([...Array(3).fill('email_taken'), 'email_attempts_limit']);
   });
 
   test("a number must be the member's own, and both lines are told", async () => {
     const member = await harness.newMember();
-    const start = (phone) => member.send('POST /auth/number/start', { body: { phone, password: TEST_PASSWORD } });
+    const start = (phone) =>
+      member.send('POST /auth/number/start', { body: { phone, password: TEST_PASSWORD } });
     expect((await start((await harness.newPerson()).phone)).body.code).toBe('subscriber_mismatch');
 
     const { phone } = await harness.control(`POST /people/${member.person.phone}/lines`);
@@ -233,5 +243,7 @@ test('a member is texted once, 30 days before staying away removes their links',
     await harness.runSweeps();
     return (await texts(member)).filter((text) => text.includes('오랫동안')).length;
   };
-  expect([await warningsAfter(334), await warningsAfter(1), await warningsAfter(7)]).toEqual([0, 1, 1]);
+  expect([await warningsAfter(334), await warningsAfter(1), await warningsAfter(7)]).toEqual([
+    0, 1, 1,
+  ]);
 });

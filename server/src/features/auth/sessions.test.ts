@@ -222,7 +222,9 @@ describe('passwords', () => {
     expect(reply.body).toEqual({ email: member.credentials.email });
     expect(await statusOf(member.session)).toBe(401);
     const renewed = { ...member.credentials, password: newPassword };
-    expect((await signInFully(harness.url, renewed, () => harness.lastCode(phone))).user.phone).toBe(phone);
+    expect(
+      (await signInFully(harness.url, renewed, () => harness.lastCode(phone))).user.phone,
+    ).toBe(phone);
     const another = { ...confirmation, password: 'a third long passphrase' };
     expect((await post('reset/confirm', another)).body.code).toBe('code_expired');
   });

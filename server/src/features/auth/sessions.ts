@@ -17,7 +17,13 @@ import { sessions, tokenPairs } from '../../platform/tables';
 import { markSeen } from '../members/service';
 import { announce } from './announce';
 import { deviceNameOf } from './devices/name';
-import { addDevice, findDevice, forgetDevice, forgetSurplusDevices, markUsed } from './devices/repository';
+import {
+  addDevice,
+  findDevice,
+  forgetDevice,
+  forgetSurplusDevices,
+  markUsed,
+} from './devices/repository';
 import { authSettings } from './settings';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;

@@ -41,7 +41,10 @@ export async function startVerification(
   });
 }
 
-export async function confirmVerification(call: SignedInCall<User>, { code, email: otherEmail }: InputOf<'POST /auth/verify/confirm'>['body']): Promise<User> {
+export async function confirmVerification(
+  call: SignedInCall<User>,
+  { code, email: otherEmail }: InputOf<'POST /auth/verify/confirm'>['body'],
+): Promise<User> {
   const { context } = call;
   const outcome = await call.transaction(async (tx) => {
     const account = await lockAccount(context, tx, call.member.id);

@@ -57,7 +57,11 @@ export async function dropAbandonedAccounts(context: Context): Promise<void> {
 }
 
 /** Whether that sign-up expired unverified, swept away yet or not. */
-export async function wasAbandoned(context: Context, db: Db, passwordHash: string): Promise<boolean> {
+export async function wasAbandoned(
+  context: Context,
+  db: Db,
+  passwordHash: string,
+): Promise<boolean> {
   const emailHash = signUpKey(context, passwordHash);
   const unswept = await db.$count(
     members,
@@ -142,11 +146,19 @@ function liveWith(context: Context, emailHash: Buffer): SQL | undefined {
 }
 
 /** Of the account that holds the email. */
-export function findCredentials(context: Context, db: Db, email: string): Promise<Credentials | undefined> {
+export function findCredentials(
+  context: Context,
+  db: Db,
+  email: string,
+): Promise<Credentials | undefined> {
   return selectCredentials(db, liveWith(context, context.keys.service.hash('email', email)));
 }
 
-export function findSignUp(context: Context, db: Db, passwordHash: string): Promise<Credentials | undefined> {
+export function findSignUp(
+  context: Context,
+  db: Db,
+  passwordHash: string,
+): Promise<Credentials | undefined> {
   return selectCredentials(db, liveWith(context, signUpKey(context, passwordHash)));
 }
 
@@ -190,7 +202,13 @@ export async function claimEmail(
       // The first release let an unverified account hold an email.
       await step
         .delete(members)
-        .where(and(eq(members.emailHash, emailHash), isNull(members.verifiedAt), ne(members.id, account.id)));
+        .where(
+          and(
+            eq(members.emailHash, emailHash),
+            isNull(members.verifiedAt),
+            ne(members.id, account.id),
+          ),
+        );
       await update(step, account, { emailHash, sealed });
     });
     return true;
@@ -227,7 +245,12 @@ export async function recordIdentity(
   return { ...account, identity, verifiedAt };
 }
 
-export async function setPasswordHash(context: Context, tx: Db, account: Account, passwordHash: string): Promise<void> {
+export async function setPasswordHash(
+  context: Context,
+  tx: Db,
+  account: Account,
+  passwordHash: string,
+): Promise<void> {
   if (account.verifiedAt) return update(tx, account, { passwordHash });
   const emailHash = signUpKey(context, passwordHash);
   await tx.delete(members).where(and(eq(members.emailHash, emailHash), ne(members.id, account.id)));

@@ -10,7 +10,11 @@ import { devices, sessions } from '../../../platform/tables';
 const MAX_DEVICES = 20;
 
 /** The device's id, if this account gave out the token. */
-export async function findDevice(db: Db, account: Account, token: string | undefined): Promise<string | undefined> {
+export async function findDevice(
+  db: Db,
+  account: Account,
+  token: string | undefined,
+): Promise<string | undefined> {
   if (!token) return undefined;
   const [row] = await db
     .select({ id: devices.id })
@@ -54,7 +58,10 @@ export async function markUsed({ clock }: Context, tx: Db, id: string): Promise<
 }
 
 export async function deviceOfSession(db: Db, sessionId: string): Promise<string | undefined> {
-  const [row] = await db.select({ id: sessions.deviceId }).from(sessions).where(eq(sessions.id, sessionId));
+  const [row] = await db
+    .select({ id: sessions.deviceId })
+    .from(sessions)
+    .where(eq(sessions.id, sessionId));
   return row?.id ?? undefined;
 }
 
