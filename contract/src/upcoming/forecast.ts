@@ -20,7 +20,7 @@ export interface Forecast extends Omit<Upcoming, 'wantsTexts' | 'accounts'> {
   projections: Projection[];
 }
 
-function asItem({ isIncoming: _, isPaid: __, ...item }: Expected): UpcomingItem {
+function asItem({ isIncoming: _, isPaid: __, isUnsure: ___, ...item }: Expected): UpcomingItem {
   const isCertain = item.basis === 'issuer' || item.basis === 'typed';
   return { ...item, isEstimate: !isCertain };
 }

@@ -52,6 +52,8 @@ export interface Knowledge {
 /** A payment or pay that is expected in the period. */
 export interface Expected extends Omit<UpcomingItem, 'isEstimate'> {
   isIncoming?: boolean;
+  /** Money that someone sends when it is needed, which is not relied on for that day's payments. */
+  isUnsure?: boolean;
   /** Its lender shows it paid, but the account's balance may be from before that. */
   isPaid?: boolean;
 }

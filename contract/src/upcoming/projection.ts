@@ -24,7 +24,7 @@ function signedBalance({ kind, balance }: AccountFacts): number | null {
   return balance !== null && kind === 'loan' ? 0 - balance : balance;
 }
 
-/** What comes in on a day is counted before what leaves, as banks try a debit again that evening. */
+/** Pay is counted before what leaves on its day, as banks try a debit again that evening. */
 function project(
   known: Knowledge,
   held: Held,
@@ -52,7 +52,8 @@ function project(
   for (const [date, ofDay] of groupBy(toCome, (item) => item.date)) {
     moved += total(ofDay.map(({ amount, isIncoming }) => (amount ?? 0) * (isIncoming ? 1 : -1)));
     const payments = ofDay.filter(({ isIncoming }) => !isIncoming);
-    const left = balance + moved - dailySpending * daysBetween(balanceDay, date);
+    const unsure = total(ofDay.map(({ amount, isUnsure }) => (isUnsure && amount) || 0));
+    const left = balance + moved - unsure - dailySpending * daysBetween(balanceDay, date);
     if (payments.length > 0 && left < lowest.balance) lowest = { date, balance: left };
     const amount = 0 - (left + creditLine + covered);
     // A transfer to the member's own savings that fails does no harm.

@@ -8,6 +8,7 @@ import type { ItemLabel } from './schemas';
 
 /** A payment this near to its day is that month's, made early or late. */
 const SAME_PAYMENT_DAYS = 10;
+const NAMES_PAY = /급여|월급|연금/;
 
 function labelOf({ idOf }: Knowledge, { key, name }: Payee): ItemLabel {
   return { id: idOf(`regular ${key}`), kind: 'recurring', name, institutionId: null };
@@ -17,6 +18,11 @@ function labelOf({ idOf }: Knowledge, { key, name }: Payee): ItemLabel {
 function usualAmount({ payments, isIncoming }: Payee): number {
   const amounts = payments.slice(0, 3).map(({ amount }) => amount);
   return isIncoming && amounts.length < 3 ? Math.min(...amounts) : median(amounts);
+}
+
+function isDependable({ name, payments }: Payee): boolean {
+  const amounts = new Set(payments.map(({ amount }) => amount));
+  return NAMES_PAY.test(name) || (payments.length >= 3 && amounts.size === 1);
 }
 
 /** The regular payments and pay that no bill or loan accounts for, with the member's corrections. */
@@ -51,6 +57,7 @@ export function regularItems(
         basis: amount ? 'typed' : 'history',
         accountId,
         isIncoming,
+        isUnsure: isIncoming && !amount && !isDependable(payee),
         isOwnTransfer: payee.role === 'own_transfer',
         dayOfMonth: rule.day,
       });

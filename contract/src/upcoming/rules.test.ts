@@ -183,6 +183,16 @@ describe('from a bank file alone', () => {
     ]);
   });
 
+  it("pay covers its own day's rent, but money sent by hand is not relied on", () => {
+    const shortfallsWith = (memo) => {
+      const sent = monthly('12', 0, memo).map(([day], index) => [day, 500_000 + index, memo]);
+      const rows = [...sent, ...monthly('12', -400_000, '월세')];
+      return forecast(knowing([account('통장', 0)], [], rows), TODAY, 20).shortfalls;
+    };
+    expect(shortfallsWith('급여')).toEqual([]);
+    expect(shortfallsWith('엄마')).toMatchObject([{ date: '2027-03-12', amount: 400_000 }]);
+  });
+
   it('what fell due since the balance was read comes off it, for a week at most', () => {
     const rows = [...monthly('08', -400_000, '월세'), ...monthly('12', -200_000, '보험')];
     const shortfallsAfter = (daysOld) =>
