@@ -141,6 +141,13 @@ describe('refinancing', () => {
     expect(kindsOf({ loans: [loan({}, quoteAt(17))] })).toEqual([]);
   });
 
+  it("leaves alone a loan in its last month, and a new one, which may be a stranger's", () => {
+    expect(kindsOf({ loans: [loan({ maturityDate: '2027-01-20' })] })).toEqual([]);
+    const justTaken = { startDate: '2027-01-04' };
+    expect(kindsOf({ loans: [loan(justTaken)] })).toEqual([]);
+    expect(kindsOf({ loans: [loan(justTaken, quoteAt(5))] })).toEqual(['refinance']);
+  });
+
   it('gives the break-even rate with no average, and asks for an unknown rate', () => {
     const [unpriced] = stepsOf({ loans: [loan({}, { terms: { feeRate: 1.5 } })], bankRates: null });
     expect(unpriced.wonPerYear).toBeNull();

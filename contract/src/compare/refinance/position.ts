@@ -28,8 +28,12 @@ export interface Quote {
 /** The law allows a prepayment fee only in a loan's first three years. */
 const FEE_MONTHS = 36;
 const FEES_LOWERED_ON = '2025-01-13';
-/** Published averages for variable-rate credit loans, before and since that day. */
-const AVERAGE_FEE = { bank: { before: 0.83, since: 0.11 }, other: { before: 1.64, since: 1.33 } };
+/** Published averages before and since that day: variable-rate credit loans, fixed-rate mortgages. */
+const AVERAGE_FEE = {
+  credit: { bank: { before: 0.83, since: 0.11 }, other: { before: 1.64, since: 1.33 } },
+  housing: { bank: { before: 1.43, since: 0.56 }, other: { before: 1.64, since: 1.24 } },
+};
+const HOUSING_KINDS: readonly LoanKind[] = ['mortgage', 'jeonse'];
 const FREE_KINDS: readonly LoanKind[] = ['card_loan', 'overdraft'];
 const UNSECURED_KINDS: readonly LoanKind[] = ['credit', 'overdraft', 'card_loan', 'other'];
 const WAIT_MONTHS = 6;
@@ -40,7 +44,8 @@ function assumedFeeRate({ institutionId, kind, startDate }: LoanTerms): number {
   const lender = institutionId ? findInstitution(institutionId) : undefined;
   const isFreeAtLender = lender?.id === 'kakaobank' || (lender?.internetOnly && kind === 'credit');
   if (FREE_KINDS.includes(kind) || isFreeAtLender) return 0;
-  const average = AVERAGE_FEE[lender?.kind === 'bank' ? 'bank' : 'other'];
+  const averages = AVERAGE_FEE[HOUSING_KINDS.includes(kind) ? 'housing' : 'credit'];
+  const average = averages[lender?.kind === 'bank' ? 'bank' : 'other'];
   return startDate && startDate >= FEES_LOWERED_ON ? average.since : average.before;
 }
 
@@ -59,10 +64,12 @@ export function positionOf(loan: LoanTerms, own: OwnTerms, today: string): Posit
   const maturity = loan.maturityDate ?? own.maturityDate ?? null;
   // An overdraft is renewed at its maturity, and a date that has passed was extended.
   const endsOn = loan.kind !== 'overdraft' && maturity && maturity > today ? maturity : null;
+  const left = endsOn ? Math.min(600, monthsUntil(today, endsOn)) : 0;
   return {
     outstanding: loan.outstanding,
     rate,
-    monthsLeft: endsOn ? Math.min(600, Math.ceil(monthsUntil(today, endsOn))) : null,
+    monthsLeft: endsOn ? Math.ceil(left) : null,
+    monthRun: Math.ceil(left) - left,
     method: loan.method ?? own.method ?? null,
     feeRate: own.feeRate ?? assumedFeeRate(loan),
     isFeeAssumed: (own.feeRate ?? null) === null,

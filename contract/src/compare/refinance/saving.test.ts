@@ -51,6 +51,8 @@ describe('the prepayment fee', () => {
     [{ institutionId: 'shinhan-bank' }, 0.11],
     [{ institutionId: 'shinhan-bank', startDate: '2025-01-12' }, 0.83],
     [{ institutionId: 'ok-savings-bank' }, 1.33],
+    [{ institutionId: 'shinhan-bank', kind: 'mortgage' }, 0.56],
+    [{ institutionId: 'k-bank', kind: 'mortgage', startDate: '2025-01-12' }, 1.43],
     [{ institutionId: 'kakaobank' }, 0],
     [{ kind: 'card_loan' }, 0],
     [{ startDate: null }, 1.64],
@@ -84,6 +86,13 @@ it.each([
     expect(repaymentSavingOf(loan, outstanding).wonInAll).toBe(interest);
   },
 );
+
+it.each([null, 'bullet'])('counts only the days left of a loan near its end (%s)', (method) => {
+  const savedUntil = (maturityDate) =>
+    savingOf(position({ outstanding: 31_000_000, rate: 18, method, maturityDate }, { feeRate: 0 }), 6)
+      .wonPerYear;
+  expect(['2027-01-09', '2027-02-06', '2028-01-09'].map(savedUntil)).toEqual([30_000, 310_000, 3_720_000]);
+});
 
 it('nets the fee and the duty off a year of interest, in lines that add up', () => {
   const loan = position({ outstanding: 130_000_000, rate: 6 }, { feeRate: 0.12 });

@@ -26,7 +26,7 @@ export interface Saving {
   wonInAll: number | null;
 }
 
-export type Schedule = Pick<Position, 'monthsLeft' | 'method'>;
+export type Schedule = Pick<Position, 'monthsLeft' | 'monthRun' | 'method'>;
 
 export function stampDuty(newLoan: number): number {
   return STAMP_DUTY.find(({ upTo }) => newLoan <= upTo)?.won ?? TOP_STAMP_DUTY;
@@ -43,12 +43,15 @@ export function isScheduleKnown({ monthsLeft, method }: Schedule): boolean {
 /** With no known schedule, the balance is held as it is today. */
 export function interestOver(loan: Schedule, amount: number, rate: number, months = YEAR): number {
   const { monthsLeft: termMonths, method: repayment } = loan;
+  const run = termMonths !== null && termMonths <= months ? (loan.monthRun ?? 0) : 0;
+  const flat = (count: number): number => Math.round((amount * rate * count) / 1200);
   if (termMonths === null || repayment === null) {
-    return Math.round((amount * rate * Math.min(months, termMonths ?? YEAR)) / 1200);
+    return flat(Math.min(months, termMonths ?? YEAR) - run);
   }
-  return repaymentSchedule({ principal: amount, rate, termMonths, repayment })
+  const scheduled = repaymentSchedule({ principal: amount, rate, termMonths, repayment })
     .slice(0, months)
     .reduce((sum, { interest }) => sum + interest, 0);
+  return scheduled - flat(run);
 }
 
 function compared(loan: Position, amount: number, newRate: number, duty: number): Saving {

@@ -42,6 +42,8 @@ export const position = z.object({
   outstanding: won,
   rate: z.number(),
   monthsLeft: z.int().nullable(),
+  /** The share of the first of those months that has run, whose interest is owed in any case. */
+  monthRun: z.number().optional(),
   method: repaymentMethod.nullable(),
   feeRate: z.number(),
   isFeeAssumed: z.boolean(),

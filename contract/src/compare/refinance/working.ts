@@ -20,7 +20,8 @@ const WORDS = {
     method: '계산 기준',
     scheduled: (months: number) => `남은 ${months}개월, 지금 상환 방식`,
     held: '지금 잔액을 그대로 둘 때',
-    interest: (months: number, rate: string) => `${months}개월 이자 (${rate})`,
+    interest: (endsSoon: boolean, rate: string) =>
+ `${endsSoon ? '만기까지' : '12개월'} 이자 (${rate})`,
     fee: (rate: string, share: string, isAssumed: boolean) =>
       `중도상환수수료 (${isAssumed ? '가정 ' : ''}${rate} × 남은 기간 ${share})`,
     noFee: (isAssumed: boolean) => `중도상환수수료${isAssumed ? ' (없다고 가정)' : ''}`,
@@ -33,7 +34,8 @@ const WORDS = {
     method: 'Worked out on',
     scheduled: (months: number) => `${months} months left, repaid as now`,
     held: "Today's balance, held",
-    interest: (months: number, rate: string) => `${months} months' interest at ${rate}`,
+    interest: (endsSoon: boolean, rate: string) =>
+ `${endsSoon ? 'Interest until it ends' : "12 months' interest"} at ${rate}`,
     fee: (rate: string, share: string, isAssumed: boolean) =>
       `Prepayment fee (${isAssumed ? 'assumed ' : ''}${rate} × ${share} of its period)`,
     noFee: (isAssumed: boolean) => `Prepayment fee${isAssumed ? ' (assumed none)' : ''}`,
@@ -49,7 +51,7 @@ export function workingOf(loan: Position, saving: Saving, language: Language): W
     label,
     value: formatWon(won, language),
   });
-  const months = Math.min(12, loan.monthsLeft ?? 12);
+  const endsSoon = loan.monthsLeft !== null && loan.monthsLeft <= 12;
   const feeLabel =
     saving.fee > 0
       ? words.fee(shortRate(loan.feeRate), formatPercent(loan.feeShare * 100, 0), loan.isFeeAssumed)
@@ -61,9 +63,9 @@ export function workingOf(loan: Position, saving: Saving, language: Language): W
       label: words.method,
       value: isScheduleKnown(loan) ? words.scheduled(loan.monthsLeft ?? 0) : words.held,
     },
-    line(words.interest(months, shortRate(loan.rate)), saving.interestNow),
+    line(words.interest(endsSoon, shortRate(loan.rate)), saving.interestNow),
     ...(isNewLoan
-      ? [line(words.interest(months, shortRate(saving.newRate)), -saving.interestAfter)]
+      ? [line(words.interest(endsSoon, shortRate(saving.newRate)), -saving.interestAfter)]
       : []),
     line(feeLabel, -saving.fee),
     ...(isNewLoan ? [line(words.duty, -saving.stampDuty)] : []),

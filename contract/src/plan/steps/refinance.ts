@@ -21,6 +21,8 @@ import { dearestFirst, isDear } from '../signals';
 const GAP_TO_AVERAGE = 1;
 /** How long the lenders' "nothing cheaper" outweighs an average. */
 const REFUSAL_DAYS = 30;
+/** A loan this new was priced on today's file, or is not the member's at all. */
+const NEW_LOAN_DAYS = 30;
 
 interface Target {
   basis: NonNullable<Step['rateBasis']>;
@@ -143,11 +145,12 @@ function askingRate(loan: Debt, facts: PlanFacts): Draft {
 function propose(loan: Debt, facts: PlanFacts): Draft | null {
   const { position } = loan;
   const isDearLoan = isDear(loan, facts.policy);
-  if (obstacleTo(loan, facts.loans)) return null;
-  if (!position) return isDearLoan ? askingRate(loan, facts) : null;
+  const isNew = loan.startDate !== null && daysBetween(loan.startDate, facts.today) < NEW_LOAN_DAYS;
+  if (obstacleTo(loan, facts.loans) || position?.monthsLeft === 1) return null;
+  if (!position) return isDearLoan && !isNew ? askingRate(loan, facts) : null;
   const [best] = offersFor(loan, position, facts);
   if (best && best.saving.wonPerYear > 0) return priced(loan, position, facts, best);
-  if (wasRefused(loan, position, facts.today)) return null;
+  if (isNew || wasRefused(loan, position, facts.today)) return null;
 
   const average = averageFor(facts.bankRates, facts.score?.score ?? null);
   if (!isDearLoan && position.rate - (average?.rate ?? Infinity) < GAP_TO_AVERAGE) return null;
