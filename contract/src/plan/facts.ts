@@ -13,6 +13,7 @@ import type { RaiseItem } from '../raise/items';
 import type { ItemStanding } from '../raise/schemas';
 import { seoulDay } from '../time/seoul';
 import type { IdleCash } from '../upcoming/idle-cash';
+import type { Unpaid } from '../upcoming/unpaid';
 import type { ChosenGoal } from './schemas';
 
 export interface PlanPolicy {
@@ -53,6 +54,7 @@ export interface PlanFacts {
   renewal: { items: RaiseItem[]; until: string } | null;
   bankRates: BankRates | null;
   idleCash: IdleCash | null;
+  unpaid?: Unpaid;
   /** The steps that were ticked off lately. */
   doneIds: readonly string[];
 }

@@ -90,6 +90,17 @@ describe('the order', () => {
     ]);
   });
 
+  it('gives arrears the instalments that have fallen due, as the late-payment screen does', () => {
+    const late = loan({ id: 'late', daysPastDue: 40, nextDueDate: '2026-11-27' });
+    const stepBy = (basis) => {
+      const dates = ['2026-11-27', '2026-12-28', '2027-01-27'];
+      const unpaid = { late: dates.map((date) => ({ date, amount: 200_000, basis })) };
+      return stepsOf({ loans: [late], unpaid })[0];
+    };
+    expect(stepBy('terms').amount).toBe(400_000);
+    expect(stepBy('interest_only').words.en.text).toContain('At least ₩400,000 is owed');
+  });
+
   it('drops records that the bureau says would gain nothing', () => {
     expect(kindsOf({ records: UNSENT }, { send_records: { low: 0, high: 0 } })).toEqual([]);
   });

@@ -1,17 +1,18 @@
 import { isOverdue } from '../../loans/overdue';
-import { addDays, monthsUntil } from '../../time/seoul';
+import { addDays } from '../../time/seoul';
 import { latenessOf } from '../../upcoming/lateness';
-import type { Debt } from '../facts';
+import type { Debt, PlanFacts } from '../facts';
 import { type Draft, isPaidOff, loanNow, type StepRule } from '../rule';
 import { counted } from '../say';
 import { overdueLoans } from '../signals';
 
-function draftFor(loan: Debt, today: string): Draft {
+function draftFor(loan: Debt, { today, unpaid }: PlanFacts): Draft {
   const missed = loan.nextDueDate ?? addDays(today, -loan.daysPastDue);
   const { stage, payBy } = latenessOf(missed, today);
   const isShared = stage !== 'early' && stage !== 'last_day';
-  const instalments = Math.floor(monthsUntil(missed, today)) + 1;
-  const amount = loan.monthlyPayment ? loan.monthlyPayment * instalments : null;
+  const due = unpaid?.[loan.id]?.filter(({ date }) => date <= today) ?? [];
+  const amount = due.reduce((sum, each) => sum + (each.amount ?? 0), 0) || null;
+  const isLeast = due[0]?.basis === 'interest_only';
   return {
     loan,
     amount,
@@ -22,7 +23,7 @@ function draftFor(loan: Debt, today: string): Draft {
       loan.filed && isOverdue(loan.filed) ? { kind: 'clear_arrears', loan: loan.filed } : null,
     ko: (say) => ({
       title: `${say.name(loan)} 연체부터 갚아요`,
-      text: `${loan.daysPastDue}일 밀렸어요. ${amount ? `밀린 돈은 약 ${say.won(amount)}이고 연체 이자가 더 붙어요.` : '밀린 금액은 금융사에서 확인해 주세요.'}`,
+      text: `${loan.daysPastDue}일 밀렸어요. ${amount ? `밀린 돈은 ${isLeast ? '적어도' : '약'} ${say.won(amount)}이고 연체 이자가 더 붙어요.` : '밀린 금액은 금융사에서 확인해 주세요.'}`,
       why: isShared
         ? '연체는 길어질수록 점수에 더 크게, 더 오래 남아요.'
         : '5영업일째부터 다른 금융사에 알려져요. 그 전에 갚으면 점수를 지킬 수 있어요.',
@@ -30,7 +31,7 @@ function draftFor(loan: Debt, today: string): Draft {
     }),
     en: (say) => ({
       title: `Clear the arrears on ${say.name(loan)}`,
-      text: `It is ${counted(loan.daysPastDue, 'day')} overdue. ${amount ? `About ${say.won(amount)} is owed, plus late interest.` : 'Ask the lender for the amount owed.'}`,
+      text: `It is ${counted(loan.daysPastDue, 'day')} overdue. ${amount ? `${isLeast ? 'At least' : 'About'} ${say.won(amount)} is owed, plus late interest.` : 'Ask the lender for the amount owed.'}`,
       why: isShared
         ? 'The longer arrears last, the more they cost your score, and for longer.'
         : 'Other lenders are told from the fifth business day. Paying before then protects your score.',
@@ -42,7 +43,7 @@ function draftFor(loan: Debt, today: string): Draft {
 export const clearArrears: StepRule = {
   kind: 'clear_arrears',
   inArrears: 'first',
-  propose: (facts) => overdueLoans(facts).map((loan) => draftFor(loan, facts.today)),
+  propose: (facts) => overdueLoans(facts).map((loan) => draftFor(loan, facts)),
   outcome(shown, facts) {
     const loan = loanNow(shown, facts);
     const isCleared = loan ? !isOverdue(loan) : isPaidOff(shown, facts);

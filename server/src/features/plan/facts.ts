@@ -18,7 +18,7 @@ import { debtsOf } from '../debts/service';
 import { assetsOf } from '../ledger/service';
 import { bankRatesOf } from '../products/service';
 import { raiseStandingsOf, recordedRaisesOf, renewalOf } from '../raise/service';
-import { idleCashIn } from '../upcoming/service';
+import { idleCashIn, unpaidIn } from '../upcoming/service';
 import { policyOf } from './settings';
 import { planningOf } from './summary';
 
@@ -60,6 +60,7 @@ export async function factsOf(context: Context, summaries: Summaries): Promise<P
       ? filed.records
       : standingsOfOwn(recordedRaisesOf(context, summaries), latest?.bureau ?? null, today),
     idleCash: idleCashIn(summaries, filed.now) ?? null,
+    unpaid: unpaidIn(summaries),
     doneIds: done.filter(({ doneOn }) => isLately(doneOn, today)).map(({ id }) => id),
   };
 }

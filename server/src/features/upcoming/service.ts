@@ -1,2 +1,2 @@
-export { idleCashIn, shortfallsOf } from './summary';
+export { idleCashIn, shortfallsOf, unpaidIn } from './summary';
 export { loadKnowledge } from './knowledge';

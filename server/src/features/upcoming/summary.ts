@@ -1,5 +1,6 @@
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import { forecast } from '@csf/contract/upcoming/forecast';
+import { type Unpaid, unpaidOf } from '@csf/contract/upcoming/unpaid';
 import { type IdleCash, idleCashOf } from '@csf/contract/upcoming/idle-cash';
 import { BALANCE_DAYS_CURRENT, DAYS_AHEAD } from '@csf/contract/upcoming/limits';
 import type { Projection } from '@csf/contract/upcoming/projection';
@@ -18,6 +19,7 @@ interface DatedAlert extends ShortfallAlert {
 interface Outlook {
   alerts: DatedAlert[];
   idleCash: IdleCash | null;
+  unpaid: Unpaid;
 }
 
 function labelOf({ account: { id, name, institutionId, maskedNumber } }: Projection): AccountLabel {
@@ -46,7 +48,9 @@ export const upcomingSummary = defineSummary<Outlook>({
       ];
     });
     const idleCash = idleCashOf(known, ahead);
-    return alerts.length > 0 || idleCash ? { alerts, idleCash } : null;
+    const unpaid = unpaidOf(known, ahead.from);
+    const hasNews = alerts.length > 0 || idleCash || ahead.late.length > 0;
+    return hasNews ? { alerts, idleCash, unpaid } : null;
   },
 });
 
@@ -68,4 +72,8 @@ export function shortfallsOf(summaries: Summaries, now: Date): ShortfallAlert[] 
 export function idleCashIn(summaries: Summaries, now: Date): IdleCash | undefined {
   const idleCash = summaries.get(upcomingSummary)?.idleCash;
   return idleCash && idleCash.balanceDay >= oldestCurrentDay(now) ? idleCash : undefined;
+}
+
+export function unpaidIn(summaries: Summaries): Unpaid {
+  return summaries.get(upcomingSummary)?.unpaid ?? {};
 }
