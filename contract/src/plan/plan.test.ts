@@ -101,6 +101,12 @@ describe('the order', () => {
     expect(stepBy('interest_only').words.en.text).toContain('At least ₩400,000 is owed');
   });
 
+  it('never says that a move helps a score which the bureau expects to fall', () => {
+    const [step] = stepsOf({ loans: [loan()] }, { move_loan: { low: -19, high: -5 } });
+    expect(step.direction).toBe('down');
+    expect(step.words.en.why).toMatch(/may lower your score/);
+  });
+
   it('drops records that the bureau says would gain nothing', () => {
     expect(kindsOf({ records: UNSENT }, { send_records: { low: 0, high: 0 } })).toEqual([]);
   });

@@ -2,7 +2,7 @@ import { isOverdue } from '../loans/overdue';
 import type { Scenario } from './change';
 import type { PlanFacts } from './facts';
 import type { Draft, StepRule } from './rule';
-import { inBoth, SAY } from './say';
+import { inBoth } from './say';
 import type { Plan, Points, Step } from './schemas';
 import { STEP_RULES } from './steps';
 
@@ -91,7 +91,14 @@ export function togetherOf(proposals: readonly Proposal[], pointsOf: PointsOf): 
   };
 }
 
+const COSTS_POINTS = {
+  ko: '이자는 줄지만 점수는 내려갈 수 있어요. 대출이나 카드 심사를 앞두고 있다면 그 뒤에 해요.',
+  en: 'It saves interest but may lower your score. If you are about to apply for credit, do it afterwards.',
+};
+
 export function briefOf({ id, rule, draft, points }: Ranked): Omit<Step, 'working'> {
+  // The bureau's estimate outranks a rule's own sense of the direction.
+  const falls = points !== null && points.low + points.high < 0 && draft.wonPerYear;
   return {
     id,
     kind: rule.kind,
@@ -100,13 +107,16 @@ export function briefOf({ id, rule, draft, points }: Ranked): Omit<Step, 'workin
     items: draft.items ?? [],
     amount: draft.amount ?? null,
     points,
-    direction: draft.direction,
+    direction: falls ? 'down' : draft.direction,
     wonPerYear: draft.wonPerYear ?? null,
     rateBasis: draft.rateBasis ?? null,
     from: draft.from ?? null,
     by: draft.by,
     opens: draft.opens,
-    words: { ko: draft.ko(SAY.ko), en: draft.en(SAY.en) },
+    words: inBoth((say) => ({
+      ...draft[say.language](say),
+      ...(falls ? { why: COSTS_POINTS[say.language] } : {}),
+    })),
   };
 }
 

@@ -76,6 +76,7 @@ test('with the main bureau down, the check fails and the other score is still ke
       { latest: { score: 871 }, delay: null },
     ],
   });
+  expect((await member.call('GET /plan')).score).toEqual({ bureau: 'NICE', score: 871 });
 });
 
 test('while the main bureau hangs, the other score can already be read', async () => {

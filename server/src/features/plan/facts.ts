@@ -1,5 +1,6 @@
 import { cardsAtBureaus, mergeCards } from '@csf/contract/cards/merge';
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
+import type { CreditStanding } from '@csf/contract/credit/schemas';
 import { ageOn } from '@csf/contract/input/birth-date';
 import { withComingDueDate } from '@csf/contract/loans/own-word';
 import { debtOf, factsOfFile, type PlanFacts } from '@csf/contract/plan/facts';
@@ -38,12 +39,18 @@ export async function bureauFactsOf(
   });
 }
 
+/** The main bureau's, or the other's while the main one has given no score. */
+export function leadingStandingOf(summaries: Summaries): CreditStanding {
+  const main = standingOf(summaries);
+  return main.latest ? main : (main.bureaus.find(({ latest }) => latest) ?? main);
+}
+
 /** From every source. It reads summaries alone, so that Home can afford it. */
 export async function factsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
   const file = creditFileOf(summaries);
   const filed = await bureauFactsOf(context, summaries, { ...file, loans: [] });
   const { today } = filed;
-  const { latest, history } = standingOf(summaries);
+  const { latest, history } = leadingStandingOf(summaries);
   const { goal, done } = planningOf(summaries);
   const own = borrowerOf(summaries).loans;
   return {

@@ -161,6 +161,9 @@ it('puts arrears first, and hides what they block', async () => {
   const plan = await member.call('GET /plan');
   expect(kindsIn(plan)).toEqual(['clear_arrears', 'cut_card_use']);
   expect(plan).toMatchObject({ isHeldByArrears: true, steps: [{ by: '2027-03-10' }, {}] });
+  const { late } = await member.call('GET /upcoming');
+  expect(plan.steps[0].amount).toBeGreaterThan(0);
+  expect(plan.steps[0].amount).toBe(late[0].amount);
 });
 
 const UNPRICED = {

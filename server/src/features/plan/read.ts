@@ -18,11 +18,10 @@ import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
 import { withMember } from '../../platform/members/member';
 import type { Summaries } from '../../platform/summaries';
-import { standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { raiseOverview } from '../raise/service';
 import { canEstimate, completeEstimates, keptEstimates, pointsIn, unasked } from './estimates';
-import { bureauFactsOf, factsOf, goalFactsOf } from './facts';
+import { bureauFactsOf, factsOf, goalFactsOf, leadingStandingOf } from './facts';
 import { loadPlan } from './repository';
 import { changePlan } from './summary';
 import type { KeptPlan } from './tables';
@@ -59,7 +58,7 @@ export async function readPlan(call: ReadCall): Promise<Plan> {
     done,
   });
 
-  const { latest } = standingOf(summaries);
+  const { latest } = leadingStandingOf(summaries);
   const goalFacts = goalFactsOf(facts, summaries, member);
   return {
     goal: facts.goal && goalOf(facts.goal, goalFacts),
