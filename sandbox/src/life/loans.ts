@@ -66,9 +66,13 @@ export function loanOn(loan: LifeLoan, day: string): LoanStanding {
   }
   const schedule = scheduleOf(loan);
   const arrear = loan.arrears.find((entry) => isUnpaidOn(entry, day));
-  const lastOpen = businessDayOnOrBefore(day);
+  // An early repayment counts on its own day, closed or not, with all that was due before it.
+  const paidUntil = (loan.prepayments ?? []).reduce(
+    (latest, early) => (early.day > latest && early.day <= day ? early.day : latest),
+    businessDayOnOrBefore(day),
+  );
   const paid = schedule.filter(({ dueDate }) =>
-    arrear ? dueDate < arrear.from : dueDate <= lastOpen,
+    arrear ? dueDate < arrear.from : dueDate <= paidUntil,
   );
   const nextDueDate = arrear?.from ?? schedule[paid.length]?.dueDate ?? null;
   return {
