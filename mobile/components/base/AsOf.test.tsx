@@ -36,3 +36,9 @@ test('a total offers to renew the part that is old', async () => {
   expect(screen.getByText('Part of this is 40 days old')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check again' })).toBeEnabled();
 });
+
+test('a failed score check is mended by checking again, and not by a file', async () => {
+  const gaps = [{ kind: 'failed' as const, linkId: null, institutionId: null }];
+  await renderComponent(<AsOf freshness={{ ...from('bureau', '2027-01-05'), gaps }} />);
+  expect(screen.getByRole('button', { name: 'Check again' })).toBeEnabled();
+});

@@ -74,6 +74,8 @@ function useMending({ freshness, renew }: AsOfProps): {
     const gaps = freshness.gaps.filter((gap) => gap.kind === kind);
     const id = gaps[0]?.linkId;
     if (kind === 'fetching') return;
+    const isCheck = kind === 'failed' && !id && freshness.sources.includes('bureau');
+    if (isCheck) return ofAge('bureau');
     if (!id) return ofAge(freshness.sources.some((source) => source !== 'link') ? 'file' : 'link');
     if (kind !== 'expired' || !canOpen('LinkConsent')) {
       return { label: text.openLink, onPress: () => navigate('Link', { id }) };
