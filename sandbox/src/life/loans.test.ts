@@ -62,3 +62,21 @@ test('an arrear stops the payments until it is paid', () => {
   });
   expect(loanOn(loan, '2026-05-10')).toMatchObject({ outstanding: 7_000_000, daysPastDue: 0 });
 });
+
+test.each([
+  ['Wednesday', '2027-01-06'],
+  ['Saturday', '2027-01-09'],
+  ['holiday', '2027-03-01'],
+])('a loan that is repaid early on a %s is closed that day', (_, day) => {
+  const repaid = {
+    drawn: 6_000_000,
+    rate: 16,
+    startDate: '2026-01-09',
+    months: 36,
+    method: 'equal_payment',
+    arrears: [],
+    prepayments: [{ day, amount: 6_000_000 }],
+  };
+  expect(loanOn(repaid, '2027-01-05').open).toBe(true);
+  expect(loanOn(repaid, day)).toMatchObject({ open: false, outstanding: 0 });
+});
