@@ -68,15 +68,8 @@ test.each([
   ['Saturday', '2027-01-09'],
   ['holiday', '2027-03-01'],
 ])('a loan that is repaid early on a %s is closed that day', (_, day) => {
-  const repaid = {
-    drawn: 6_000_000,
-    rate: 16,
-    startDate: '2026-01-09',
-    months: 36,
-    method: 'equal_payment',
-    arrears: [],
-    prepayments: [{ day, amount: 6_000_000 }],
-  };
+  const prepayments = [{ day, amount: 10_000_000 }];
+  const repaid = loanWith({ startDate: '2026-01-09', months: 36, prepayments });
   expect(loanOn(repaid, '2027-01-05').open).toBe(true);
   expect(loanOn(repaid, day)).toMatchObject({ open: false, outstanding: 0 });
 });

@@ -89,9 +89,13 @@ it.each([
 
 it.each([null, 'bullet'])('counts only the days left of a loan near its end (%s)', (method) => {
   const savedUntil = (maturityDate) =>
-    savingOf(position({ outstanding: 31_000_000, rate: 18, method, maturityDate }, { feeRate: 0 }), 6)
-      .wonPerYear;
-  expect(['2027-01-09', '2027-02-06', '2028-01-09'].map(savedUntil)).toEqual([30_000, 310_000, 3_720_000]);
+    savingOf(
+      position({ outstanding: 31_000_000, rate: 18, method, maturityDate }, { feeRate: 0 }),
+      6,
+    ).wonPerYear;
+  expect(['2027-01-09', '2027-02-06', '2028-01-09'].map(savedUntil)).toEqual([
+    30_000, 310_000, 3_720_000,
+  ]);
 });
 
 it('nets the fee and the duty off a year of interest, in lines that add up', () => {

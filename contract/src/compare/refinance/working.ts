@@ -21,7 +21,7 @@ const WORDS = {
     scheduled: (months: number) => `남은 ${months}개월, 지금 상환 방식`,
     held: '지금 잔액을 그대로 둘 때',
     interest: (endsSoon: boolean, rate: string) =>
- `${endsSoon ? '만기까지' : '12개월'} 이자 (${rate})`,
+      `${endsSoon ? '만기까지' : '12개월'} 이자 (${rate})`,
     fee: (rate: string, share: string, isAssumed: boolean) =>
       `중도상환수수료 (${isAssumed ? '가정 ' : ''}${rate} × 남은 기간 ${share})`,
     noFee: (isAssumed: boolean) => `중도상환수수료${isAssumed ? ' (없다고 가정)' : ''}`,
@@ -35,7 +35,7 @@ const WORDS = {
     scheduled: (months: number) => `${months} months left, repaid as now`,
     held: "Today's balance, held",
     interest: (endsSoon: boolean, rate: string) =>
- `${endsSoon ? 'Interest until it ends' : "12 months' interest"} at ${rate}`,
+      `${endsSoon ? 'Interest until it ends' : "12 months' interest"} at ${rate}`,
     fee: (rate: string, share: string, isAssumed: boolean) =>
       `Prepayment fee (${isAssumed ? 'assumed ' : ''}${rate} × ${share} of its period)`,
     noFee: (isAssumed: boolean) => `Prepayment fee${isAssumed ? ' (assumed none)' : ''}`,

@@ -42,7 +42,8 @@ export async function bureauFactsOf(
 /** The main bureau's, or the other's while the main one has given no score. */
 export function leadingStandingOf(summaries: Summaries): CreditStanding {
   const main = standingOf(summaries);
-  return main.latest ? main : (main.bureaus.find(({ latest }) => latest) ?? main);
+  const other = main.latest ? undefined : main.bureaus.find(({ latest }) => latest);
+  return other ? { ...other, history: creditFileOf(summaries, other.bureau).history } : main;
 }
 
 /** From every source. It reads summaries alone, so that Home can afford it. */
