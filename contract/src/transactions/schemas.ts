@@ -120,5 +120,7 @@ export const netWorthTrend = z.object({
   months: z.array(z.object({ month, netWorth: won.nullable() })),
   /** What today's net worth holds and the trend does not. A debt's amount is negative. */
   leftOut: z.array(z.object({ id, name: z.string(), amount: won.nullable() })),
+  /** Of the open accounts that the trend sums. */
+  freshness,
 });
 export type NetWorthTrend = z.output<typeof netWorthTrend>;

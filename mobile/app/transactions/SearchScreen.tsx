@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState } from '@/components/base/States';
 import { ImportButton } from '@/components/imports/ImportButton';
@@ -7,10 +8,13 @@ import { SearchCard } from '@/components/transactions/SearchCard';
 import { searchText } from '@/components/transactions/words';
 import { useSearch } from '@/hooks/transactions/useSearch';
 import { useText } from '@/hooks/useText';
+import { useMonthFlowsQuery } from '@/services/api/transactions';
 
 export function SearchScreen(): ReactElement {
   const text = useText(searchText);
   const { query, days, isNarrowed, ...inputs } = useSearch();
+  // A month's sums rest on the histories that are searched.
+  const freshness = useMonthFlowsQuery({ query: {} }).data?.freshness;
   const nothing = isNarrowed ? (
     <EmptyState icon="search" title={text.noMatch} message={text.noMatchNote} />
   ) : (
@@ -29,7 +33,7 @@ export function SearchScreen(): ReactElement {
         paging: query,
       }}
     >
-      <SearchCard {...inputs} />
+      <SearchCard {...inputs}>{freshness?.asOf && <AsOf freshness={freshness} />}</SearchCard>
       <QueryState query={query}>{() => days.length === 0 && nothing}</QueryState>
     </Page>
   );

@@ -1,4 +1,4 @@
-import type { MonthFlow, Transaction } from '@csf/contract/transactions/schemas';
+import type { MonthFlow, MonthFlows, Transaction } from '@csf/contract/transactions/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
 import { advance, renderScreen } from '@/testing/render';
@@ -35,12 +35,24 @@ const PURCHASE: Transaction = {
   ...{ paidFrom: null, reference: null, counterparty: null },
 };
 
+  const FLOW: MonthFlow = {
+    month: '2026-12',
+    moneyIn: 5,
+    moneyOut: 3,
+    regular: 1,
+    unknownCardBills: 0,
+    coverage: 'partial',
+    isOver: true,
+  };
+const FLOWS: MonthFlows = { current: FLOW, previous: FLOW, firstMonth: '2026-12', currentMonth: '2027-01', freshness: { sources: ['file'], asOf: '2020-12-31T03:00:00.000Z', gaps: [] } };
+
 const server = () =>
   new FakeClient()
     .handle('GET /transactions', ({ query }) => ({
       items: query?.q === '없음' ? [] : [PURCHASE],
       nextCursor: null,
     }))
+    .reply('GET /transactions/month', FLOWS)
     .reply('GET /transactions/:id', PURCHASE)
     .reply('PUT /transactions/:id/category', PURCHASE);
 
@@ -51,6 +63,7 @@ test('a search waits for a pause in the typing, and a range is checked before it
   type({ 'Text, amount or date': '없음' });
   await advance(300);
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+  expect(screen.getByText(/as of .*2020/i)).toBeOnTheScreen();
 
   await press('Dates and amounts');
   type({ From: '27.1.2', 'Least amount': '5만', 'Greatest amount': '3만' });
@@ -81,31 +94,17 @@ test('a transaction shows its instalments, and a refused change of category keep
 });
 
 test('a month that is unknown or partial says so, and the trend names what it leaves out', async () => {
-  const current: MonthFlow = {
-    month: '2026-12',
-    moneyIn: 5,
-    moneyOut: 3,
-    regular: 1,
-    unknownCardBills: 0,
-    coverage: 'partial',
-    isOver: true,
-  };
-  const previous = { ...current, month: '2026-11', moneyIn: null, moneyOut: null, regular: null };
+  const previous = { ...FLOW, month: '2026-11', moneyIn: null, moneyOut: null, regular: null };
   const months = [null, 100, 130].map((netWorth, index) => ({
     month: `2026-${10 + index}`,
     netWorth,
   }));
   const client = new FakeClient()
-    .reply('GET /transactions/month', {
-      current,
-      previous,
-      firstMonth: '2026-12',
-      currentMonth: '2027-01',
-      freshness: { sources: [], asOf: null, gaps: [] },
-    })
+    .reply('GET /transactions/month', { ...FLOWS, previous })
     .reply('GET /transactions/net-worth', {
       months,
       leftOut: [{ id: ID, name: '전세 보증금', amount: 9 }],
+      freshness: { ...FLOWS.freshness, asOf: '2021-03-31T03:00:00.000Z' },
     });
   await renderScreen('Trends', { client });
   expect(await screen.findAllByText('Nov Unknown')).toHaveLength(3);
@@ -115,5 +114,6 @@ test('a month that is unknown or partial says so, and the trend names what it le
   expect(
     screen.getByRole('img', { name: '+₩30 from the end of Nov 2026 to now' }),
   ).toBeOnTheScreen();
+  expect(screen.getByText(/as of .*2021/i)).toBeOnTheScreen();
   expect(screen.getByText('전세 보증금')).toBeOnTheScreen();
 });

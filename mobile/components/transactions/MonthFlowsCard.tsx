@@ -49,7 +49,7 @@ export function MonthFlowsCard({ current, previous, freshness }: MonthFlows): Re
           ? text.flowsNote
           : `${text.running(format.monthName(current.month))} ${text.flowsNote}`}
       </Text>
-      <AsOf freshness={freshness} brief="gaps" />
+      <AsOf freshness={freshness} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { NetWorthTrend } from '@csf/contract/transactions/schemas';
 import { useState, type ReactElement } from 'react';
+import { AsOf } from '@/components/base/AsOf';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Divider } from '@/components/base/Layout';
@@ -10,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { trendsText } from './words';
 
-export function NetWorthCard({ months, leftOut }: NetWorthTrend): ReactElement {
+export function NetWorthCard({ months, leftOut, freshness }: NetWorthTrend): ReactElement {
   const text = useText(trendsText);
   const format = useFormat();
   const [showsMonths, setShowsMonths] = useState(false);
@@ -40,6 +41,7 @@ export function NetWorthCard({ months, leftOut }: NetWorthTrend): ReactElement {
   return (
     <Card title={leftOut.length > 0 ? text.partOfNetWorth : text.netWorth} gap="sm">
       <Text variant="small">{summary}</Text>
+      <AsOf freshness={freshness} brief="all" />
       <LineChart
         points={known.map(({ month, netWorth }) => ({
           label: format.monthName(month),

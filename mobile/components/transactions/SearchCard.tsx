@@ -1,5 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@csf/contract/transactions/schemas';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
@@ -17,6 +17,7 @@ interface SearchCardProps {
   type: (text: string) => void;
   range: Range;
   setRange: (range: Range) => void;
+  children: ReactNode;
 }
 
 function between<Bound>(ends: (Bound | undefined)[], word: (bound: Bound) => string): string[] {
@@ -24,7 +25,7 @@ function between<Bound>(ends: (Bound | undefined)[], word: (bound: Bound) => str
   return words.some(Boolean) ? [words.join(' ~ ').trim()] : [];
 }
 
-export function SearchCard({ typed, type, range, setRange }: SearchCardProps): ReactElement {
+export function SearchCard({ typed, type, range, setRange, children }: SearchCardProps): ReactElement {
   const text = useText(searchText);
   const format = useFormat();
   const { space } = useTheme();
@@ -46,6 +47,7 @@ export function SearchCard({ typed, type, range, setRange }: SearchCardProps): R
         autoCorrect={false}
         autoFocus
       />
+      {children}
       {bounds.length > 0 && <Text variant="small">{bounds.join('\n')}</Text>}
       <Inline wrap justify="space-between" style={{ margin: -space.xs, marginBottom: -space.md }}>
         <Button

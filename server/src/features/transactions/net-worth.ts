@@ -1,14 +1,16 @@
+import { combineFreshness } from '@csf/contract/freshness/combine';
 import { joinPeriods } from '@csf/contract/ledger/periods';
 import { seoulDay, seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
 import { TREND_MONTHS, trendOf, worthByMonth } from '@csf/contract/transactions/net-worth';
 import type { NetWorthTrend } from '@csf/contract/transactions/schemas';
 import type { ReadCall } from '../../platform/http/call';
 import { debtsOf } from '../debts/service';
-import { isLive, loadLedger, readMonths } from '../ledger/service';
+import { freshnessOf, isLive, loadLedger, readMonths } from '../ledger/service';
 
 export async function netWorthTrend(call: ReadCall): Promise<NetWorthTrend> {
   const { context, member } = call;
-  const thisMonth = seoulMonth(context.clock.now());
+  const now = context.clock.now();
+  const thisMonth = seoulMonth(now);
   const months = Array.from({ length: TREND_MONTHS }, (_, index) =>
     shiftMonth(thisMonth, index + 1 - TREND_MONTHS),
   );
@@ -46,6 +48,9 @@ export async function netWorthTrend(call: ReadCall): Promise<NetWorthTrend> {
     months: months.map((month, index) => ({ month, netWorth: sums[index] ?? null })),
     leftOut: [...assets, ...debts].sort(
       (first, second) => Math.abs(second.amount ?? 0) - Math.abs(first.amount ?? 0),
+    ),
+    freshness: combineFreshness(
+      counted.flatMap(({ book }) => (isLive(book) ? freshnessOf(ledger, book, now) : [])),
     ),
   };
 }

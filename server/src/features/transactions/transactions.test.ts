@@ -135,11 +135,12 @@ describe('with a link', () => {
     await member.call('POST /accounts', {
       body: { name: '보증금', kind: 'property', balance: 50_000_000 },
     });
-    const { months, leftOut } = await member.call('GET /transactions/net-worth');
+    const { months, leftOut, freshness } = await member.call('GET /transactions/net-worth');
     expect(months.slice(-4).map(({ netWorth }) => netWorth)).toEqual([
       1_000_000, 4_000_000, 3_145_500, 3_145_500,
     ]);
     expect(leftOut).toMatchObject([{ name: '보증금', amount: 50_000_000 }]);
+    expect(freshness).toMatchObject({ sources: ['link'], asOf: expect.any(String) });
   });
 
   test('a category feeds Spending and Recommend, and outlives a sync and a reconnect', async () => {
