@@ -98,7 +98,7 @@ export function tryCardUse(amount: number, { used }: CardUse, { filedCards }: Pl
     change: filedCards.length > 0 ? { kind: 'card_use', amount } : null,
     direction: amount === used ? 'steady' : amount < used ? 'up' : 'down',
     why: {
-      ko: '한도에 가깝게 쓸수록 점수에 불리해요. 결제일에 다 갚으면 이자는 없어요.',
+      ko: '한도에 가깝게 쓸수록 점수에 불리해요. 납부일에 다 갚으면 이자는 없어요.',
       en: 'Use close to your limits weighs on a score. Paid in full, it costs no interest.',
     },
     ...NO_WON,

@@ -1,14 +1,17 @@
 import type { Period } from '../ledger/entries';
+import { touchesMonth } from '../ledger/periods';
 import { median, total } from './figures';
 import { PAYMENTS_KEPT } from './habits';
-import type { Expected, Knowledge } from './held';
+import { canPay, type Expected, type Knowledge, knownDaysOf } from './held';
 import { daysApart, occurrences } from './monthly';
-import type { Payee } from './payees';
+import type { Payee, Payment } from './payees';
 import type { ItemLabel } from './schemas';
 
 /** A payment this near to its day is that month's, made early or late. */
 const SAME_PAYMENT_DAYS = 10;
 const NAMES_PAY = /급여|월급|연금/;
+/** How far one month's instalment may be from another's. */
+const MAX_DRIFT = 0.25;
 
 function labelOf({ idOf }: Knowledge, { key, name }: Payee): ItemLabel {
   return { id: idOf(`regular ${key}`), kind: 'recurring', name, institutionId: null };
@@ -66,8 +69,32 @@ export function regularItems(
   return { expected, dismissed };
 }
 
+/** Habits come from recent rows alone, so they lack all or part of an older month's. */
+function habitsReach({ held }: Knowledge, month: string): boolean {
+  const read = held.filter(canPay).flatMap((each) => {
+    const days = knownDaysOf(each);
+    return days ? { ...days, isCut: days.from !== each.covered?.from } : [];
+  });
+  return (
+    touchesMonth(read, month) && !read.some(({ from, isCut }) => isCut && from > `${month}-01`)
+  );
+}
+
+/** A lender is a payee however it is paid, but repaying early is no regular cost. */
+function repeated({ payments, monthly }: Payee): Payment[] {
+  if (monthly) return payments;
+  return payments.filter(({ day, amount }) =>
+    payments.some(
+      (other) =>
+        daysApart(other.day, day) > SAME_PAYMENT_DAYS &&
+        Math.abs(other.amount / amount - 1) <= MAX_DRIFT,
+    ),
+  );
+}
+
 /** What a month paid to those that are regular now. Null for one older than the payments kept. */
 export function regularPaidIn(known: Knowledge, month: string): number | null {
+  if (!habitsReach(known, month)) return null;
   const payees = known.habits.payees.filter(
     (payee) =>
       !payee.isIncoming &&
@@ -76,8 +103,6 @@ export function regularPaidIn(known: Knowledge, month: string): number | null {
       !known.held.some(({ id, excluded }) => excluded && id === payee.accountId),
   );
   if (payees.some(({ payments }) => (payments[PAYMENTS_KEPT - 1]?.day ?? '') >= month)) return null;
-  const paid = payees
-    .flatMap(({ payments }) => payments)
-    .filter(({ day }) => day.startsWith(month));
+  const paid = payees.flatMap(repeated).filter(({ day }) => day.startsWith(month));
   return total(paid.map(({ amount }) => amount));
 }

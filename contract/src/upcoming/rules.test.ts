@@ -7,6 +7,7 @@ import { idleCashOf } from './idle-cash';
 import { instalmentsOf } from './instalments';
 import { latenessOf } from './lateness';
 import { fitMonthlyDay } from './monthly';
+import { regularPaidIn } from './regular-items';
 import { reminderFor } from './reminders';
 
 const TODAY = '2027-03-10';
@@ -252,5 +253,26 @@ describe('idle cash', () => {
 
   it('is none while spending is unknown', () => {
     expect(idleIn([{ ...account('통장', 50_000_000), covered: undefined }])).toBeNull();
+  });
+});
+
+describe("a month's regular costs", () => {
+  const held = [account('생활비 통장', 1_000_000)];
+
+  it('are unknown, and not 0, before the days that habits are read from', () => {
+    const older = ['2026-10-02', '2026-11-02'].map((day) => [day, -600_000, '월세']);
+    const rows = [...older, ...monthly('02', -600_000, '월세'), ['2027-03-02', -600_000, '월세']];
+    const known = knowing(held, [], rows);
+    const months = ['2026-10', '2026-11', '2026-12'];
+    expect(months.map((month) => regularPaidIn(known, month))).toEqual([null, null, 600_000]);
+  });
+
+  it('leave out a loan repaid early', () => {
+    const early = [
+      ['2027-02-03', -5_000_000, '대출 중도상환'],
+      ['2027-02-04', -2_000_000, '대출 상환'],
+    ];
+    const known = knowing(held, [], [...monthly('15', -300_000, '대출 상환'), ...early]);
+    expect(regularPaidIn(known, '2027-02')).toBe(300_000);
   });
 });

@@ -35,16 +35,22 @@ const PURCHASE: Transaction = {
   ...{ paidFrom: null, reference: null, counterparty: null },
 };
 
-  const FLOW: MonthFlow = {
-    month: '2026-12',
-    moneyIn: 5,
-    moneyOut: 3,
-    regular: 1,
-    unknownCardBills: 0,
-    coverage: 'partial',
-    isOver: true,
-  };
-const FLOWS: MonthFlows = { current: FLOW, previous: FLOW, firstMonth: '2026-12', currentMonth: '2027-01', freshness: { sources: ['file'], asOf: '2020-12-31T03:00:00.000Z', gaps: [] } };
+const FLOW: MonthFlow = {
+  month: '2026-12',
+  moneyIn: 5,
+  moneyOut: 3,
+  regular: 1,
+  unknownCardBills: 0,
+  coverage: 'partial',
+  isOver: true,
+};
+const FLOWS: MonthFlows = {
+  current: FLOW,
+  previous: FLOW,
+  firstMonth: '2026-12',
+  currentMonth: '2027-01',
+  freshness: { sources: ['file'], asOf: '2020-12-31T03:00:00.000Z', gaps: [] },
+};
 
 const server = () =>
   new FakeClient()

@@ -25,7 +25,13 @@ function between<Bound>(ends: (Bound | undefined)[], word: (bound: Bound) => str
   return words.some(Boolean) ? [words.join(' ~ ').trim()] : [];
 }
 
-export function SearchCard({ typed, type, range, setRange, children }: SearchCardProps): ReactElement {
+export function SearchCard({
+  typed,
+  type,
+  range,
+  setRange,
+  children,
+}: SearchCardProps): ReactElement {
   const text = useText(searchText);
   const format = useFormat();
   const { space } = useTheme();
