@@ -51,6 +51,16 @@ test("a linked account's refund is no income, and counts once whether or not its
   );
 });
 
+test('a debit purchase that was partly cancelled counts once, at what is left', () => {
+  const rows = [
+    account,
+    row(1_000, '10:00:00', { channel: '체크카드' }),
+    row(-8_500, '09:00:00', { channel: '체크카드' }),
+  ];
+  const corrected = bought(-7_500, '09:00:00', { firstAmount: -8_500 });
+  expect(read(rows, [debit, corrected])).toMatchObject({ spent: 7_500, payments: 0, income: 0 });
+});
+
 test('transfers and bills are in no sum, but the bill of an unknown card is told', () => {
   const paying = [
     account,

@@ -54,8 +54,20 @@ export function lineIds(bookId: string, entries: readonly Entry[]): string[] {
   return ids.reverse();
 }
 
-const AT_THE_TILL: RowTest[] = [{ keyOf: sameMinute }];
-const AT_ITS_OWN_BANK: RowTest[] = [...AT_THE_TILL, { keyOf: sameMoney }];
+/** A card shows a partly cancelled purchase at what is left, and its account at what first left it. */
+function asFirstCharged(entry: Entry): Entry {
+  return entry.firstAmount === undefined ? entry : { ...entry, amount: entry.firstAmount };
+}
+
+const AT_THE_TILL: RowTest[] = [
+  { keyOf: sameMinute },
+  { keyOf: (entry) => sameMinute(asFirstCharged(entry)) },
+];
+const AT_ITS_OWN_BANK: RowTest[] = [
+  ...AT_THE_TILL,
+  { keyOf: sameMoney },
+  { keyOf: (entry) => sameMoney(asFirstCharged(entry)) },
+];
 
 /**
  * A debit purchase shows on the card and on the account that paid. The same amount in the same
