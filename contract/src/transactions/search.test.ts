@@ -21,13 +21,15 @@ test.each([
   '-30,000원',
   '3만 원',
   '2027. 3. 2.',
+  '3월 2일',
+  '스타벅스 3/2',
   '스타벅스 3만원',
   '스타벅스 270302',
 ])('"%s" finds the purchase', (q) => {
   expect(matches(readSearch({ q }), line)).toBe(true);
 });
 
-test.each(['이마트', 'ㅅㅌㅂㅋ', '3000', '스타벅스 4500', '2027-03-03', '.*', '%', '('])(
+test.each(['이마트', 'ㅅㅌㅂㅋ', '3000', '스타벅스 4500', '2027-03-03', '3/12', '.*', '%', '('])(
   '"%s" does not',
   (q) => {
     expect(matches(readSearch({ q }), line)).toBe(false);
@@ -51,7 +53,7 @@ test("a month's words never hide a day that holds a match", () => {
       fc.constantFrom('김밥 천국', 'GS25', undefined),
     )
     .map(([date, amount, memo]) => bought(amount, undefined, { day: `2027-03-${date}`, memo }));
-  const q = fc.array(fc.constantFrom('ㄱㅂ', '천국', 'gs', '25', '4500', '20270331', '없음'), {
+  const q = fc.array(fc.constantFrom('ㄱㅂ', '천국', 'gs', '25', '4500', '20270331', '3/2', '없음'), {
     maxLength: 2,
   });
   const days = ['2027-03-31', '2027-03-02', '2027-03-01'];

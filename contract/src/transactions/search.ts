@@ -2,6 +2,7 @@ import { canBeChoseong, combineCharacter } from 'es-hangul';
 import { readDay } from '../input/day';
 import { fold } from '../input/fold';
 import { readAmount } from '../input/read-amount';
+import { cleanText } from '../input/text';
 import type { Line } from '../ledger/lines';
 import { wonSpent } from '../ledger/purchases';
 
@@ -9,6 +10,7 @@ import { wonSpent } from '../ledger/purchases';
 interface Term {
   text: RegExp | undefined;
   amount: number | undefined;
+  /** How its days end: a whole day, or `-MM-DD` for one typed without a year. */
   day: string | undefined;
 }
 
@@ -41,13 +43,18 @@ function patternOf(folded: string): RegExp {
   return new RegExp(folded.replace(/[ㄱ-ㅎ]/g, syllables));
 }
 
+function dayOfAnyYear(typed: string): string | undefined {
+  const [, month, date] = /^(\d{1,2}) ?[-./월] ?(\d{1,2}) ?[.일]?$/.exec(cleanText(typed)) ?? [];
+  return month && date && `-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
+}
+
 function termOf(typed: string): Term {
   const [folded, day] = [fold(typed), readDay(typed)];
   const amount = readAmount(typed.replace(/^[-+−] ?/, ''));
   return {
     text: folded ? patternOf(folded) : undefined,
     amount: amount.ok ? amount.value : undefined,
-    day: day.ok ? day.value : undefined,
+    day: day.ok ? day.value : dayOfAnyYear(typed),
   };
 }
 
@@ -78,7 +85,7 @@ function amountsOf({ entry }: Line): number[] {
 export function matches({ readings, isInRange }: Search, line: Line): boolean {
   const [texts, amounts] = [textsOf(line).map(fold), amountsOf(line)];
   const fits = ({ text, amount, day }: Term): boolean =>
-    day === line.entry.day ||
+    (day !== undefined && line.entry.day.endsWith(day)) ||
     amounts.some((each) => each === amount) ||
     texts.some((each) => text?.test(each));
   return amounts.some(isInRange) && readings.some((terms) => terms.every(fits));
@@ -109,10 +116,11 @@ export function daysWorthOpening(
   words: MonthWords,
   days: readonly string[],
 ): string[] {
+  const dated = days.map((day): [string, number] => [day, bitOf(day)]);
   const daysOf = ({ text, amount, day }: Term): number =>
     (text ? daysWith(words.texts, (each) => text.test(each)) : 0) |
     daysWith(words.amounts, (each) => each === amount) |
-    (day && days.includes(day) ? bitOf(day) : 0);
+    (day ? daysWith(dated, (each) => each.endsWith(day)) : 0);
   const fitting = readings
     .map((terms) => terms.reduce((all, term) => all && all & daysOf(term), EVERY_DAY))
     .reduce((any, each) => any | each);
