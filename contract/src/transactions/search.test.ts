@@ -53,9 +53,12 @@ test("a month's words never hide a day that holds a match", () => {
       fc.constantFrom('김밥 천국', 'GS25', undefined),
     )
     .map(([date, amount, memo]) => bought(amount, undefined, { day: `2027-03-${date}`, memo }));
-  const q = fc.array(fc.constantFrom('ㄱㅂ', '천국', 'gs', '25', '4500', '20270331', '3/2', '없음'), {
-    maxLength: 2,
-  });
+  const q = fc.array(
+    fc.constantFrom('ㄱㅂ', '천국', 'gs', '25', '4500', '20270331', '3/2', '없음'),
+    {
+      maxLength: 2,
+    },
+  );
   const days = ['2027-03-31', '2027-03-02', '2027-03-01'];
   fc.assert(
     fc.property(fc.array(entry), q, fc.constantFrom(0, 200), (entries, words, minAmount) => {

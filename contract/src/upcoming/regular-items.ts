@@ -13,6 +13,14 @@ const NAMES_PAY = /급여|월급|연금/;
 /** How far one month's instalment may be from another's. */
 const MAX_DRIFT = 0.25;
 
+/** A club's dues and dinners are not the member's own. */
+function isOwn({ held }: Knowledge, accountId: string): boolean {
+  return !held.some(
+    ({ id, facts, excluded }) =>
+      id === accountId && (excluded || (facts.type === 'account' && facts.product === 'group')),
+  );
+}
+
 function labelOf({ idOf }: Knowledge, { key, name }: Payee): ItemLabel {
   return { id: idOf(`regular ${key}`), kind: 'recurring', name, institutionId: null };
 }
@@ -36,14 +44,9 @@ export function regularItems(
 ): { expected: Expected[]; dismissed: ItemLabel[] } {
   const expected: Expected[] = [];
   const dismissed: ItemLabel[] = [];
-  // A club's dues and dinners are not the member's own.
-  const notOwn = known.held.filter(
-    ({ facts, excluded }) => excluded || (facts.type === 'account' && facts.product === 'group'),
-  );
   for (const payee of known.habits.payees) {
     const { monthly, accountId, isIncoming, payments } = payee;
-    if (!monthly || explained.includes(payee) || notOwn.some(({ id }) => id === accountId))
-      continue;
+    if (!monthly || explained.includes(payee) || !isOwn(known, accountId)) continue;
     const label = labelOf(known, payee);
     const { amount, dayOfMonth, isDismissed } = known.corrections[label.id] ?? {};
     if (isDismissed) {
@@ -100,7 +103,7 @@ export function regularPaidIn(known: Knowledge, month: string): number | null {
       !payee.isIncoming &&
       (payee.role === 'other' || payee.role === 'purchase') &&
       !known.corrections[labelOf(known, payee).id]?.isDismissed &&
-      !known.held.some(({ id, excluded }) => excluded && id === payee.accountId),
+      isOwn(known, payee.accountId),
   );
   if (payees.some(({ payments }) => (payments[PAYMENTS_KEPT - 1]?.day ?? '') >= month)) return null;
   const paid = payees.flatMap(repeated).filter(({ day }) => day.startsWith(month));

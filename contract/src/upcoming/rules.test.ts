@@ -267,6 +267,11 @@ describe("a month's regular costs", () => {
     expect(months.map((month) => regularPaidIn(known, month))).toEqual([null, null, 600_000]);
   });
 
+  it("leave out a club's dinners", () => {
+    const club = [account('모임통장', 1_000_000, { product: 'group' })];
+    expect(regularPaidIn(knowing(club, [], monthly('15', -69_000, '고깃집')), '2027-02')).toBe(0);
+  });
+
   it('leave out a loan repaid early', () => {
     const early = [
       ['2027-02-03', -5_000_000, '대출 중도상환'],
