@@ -2,7 +2,7 @@ import { expect, expectAccessible, screenshot, test } from './support';
 
 test('the language and a permission outlast a reload', async ({ page, demo, openAs }) => {
   await openAs(await demo.newMember(), '/settings');
-  await expect(page.getByRole('switch')).toBeEnabled();
+  await expect(page.getByRole('switch', { name: 'Certificate sign-in' })).toBeEnabled();
   await expectAccessible(page);
   await screenshot(page, 'settings-en');
   await page.getByRole('radio', { name: '한국어' }).click();
