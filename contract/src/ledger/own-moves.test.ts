@@ -31,6 +31,13 @@ describe("a row that only moves the member's own money", () => {
     expect(movesOf([...rows, row(-4, '박가상')])).toEqual([OWN, OWN, OWN, undefined]);
   });
 
+  it('opens or closes a time deposit, whose interest is still income', () => {
+    const entries = [row(8_000_000, '신규'), row(240_000, '만기 이자'), row(-8_240_000, '해지')];
+    const facts: AccountFacts = { ...account('정기예금'), product: 'time_deposit' };
+    const moves = ownMovesOn([{ facts, entries }], new Set());
+    expect(entries.map((entry) => moves.get(entry))).toEqual([OWN, undefined, OWN]);
+  });
+
   it('leaves one account and reaches another in the same minute, once', () => {
     const arrival = row(5_000, '용돈', { time: '10:00' });
     expect(movesOf([row(-5_000, '이체'), row(-5_000, '이체')], [arrival])).toEqual([

@@ -38,6 +38,19 @@ function byItsOwnWords(entry: Entry, names: ReadonlySet<string>): OwnMove | unde
   return names.has(counterparty?.name ?? memo) ? 'own_transfer' : undefined;
 }
 
+const SAVINGS: AccountFacts['product'][] = [
+  'time_deposit',
+  'instalment_savings',
+  'weekly_savings',
+  'housing_subscription',
+];
+
+/** Only the member pays into or out of their savings, also from an account that the ledger lacks. */
+function movesSavings({ product }: AccountFacts, { type, memo, channel = '' }: Entry): boolean {
+  if (!SAVINGS.includes(product)) return false;
+  return memo === undefined ? type === 'opening' : !/이자|세금|소득세/.test(memo + channel);
+}
+
 function minuteOf({ time }: Entry): string | undefined {
   return time?.slice(0, 5);
 }
@@ -80,7 +93,8 @@ export function ownMovesOn(
     if (account.facts.type === 'card') continue;
     for (const entry of account.entries) {
       const isLoans = entry.type === 'drawdown' || entry.type === 'repayment';
-      const move = isLoans ? 'own_transfer' : byItsOwnWords(entry, names);
+      const isOwn = isLoans || movesSavings(account.facts, entry);
+      const move = isOwn ? 'own_transfer' : byItsOwnWords(entry, names);
       if (move) moves.set(entry, move);
       if (entry.type === 'repayment' || move === 'card_bill' || isDebitPurchase(entry)) continue;
       accountOf.set(entry, account);

@@ -16,7 +16,7 @@ import { monthDigests } from '../tables';
 import { claimMonth, loadParts, type PartName, saveDigest } from './repository';
 
 /** Raise it whenever a part's shape, or a rule behind it, changes. */
-const VERSION = 2;
+const VERSION = 3;
 const RULES = hash('sha256', JSON.stringify([VERSION, merchantTable]));
 
 /** What readers need of a month, so that none has to open its days. Each part is sealed apart. */
