@@ -42,7 +42,7 @@ export async function openContext({
     ...parts,
     settings,
     db: connection.db,
-    keys: await openKeyring(connection.db, settings),
+    keys: await openKeyring(connection.db, settings, parts.log),
     jobs: await openJobQueue(connection, settings.JOB_LEASE_SECONDS),
     metrics: createMetrics(),
     read: <Values>(group: SettingsGroup<Values>) =>

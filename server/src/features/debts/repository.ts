@@ -6,7 +6,9 @@ import { loanReports } from './tables';
 
 export async function loadReports(db: Db, member: Account): Promise<KeptReport[]> {
   const rows = await db.select().from(loanReports).where(eq(loanReports.memberId, member.id));
-  return rows.map(({ sealed, sourceId }) => member.vault.open(sealed, loanReports, sourceId));
+  return rows.flatMap(
+    ({ sealed, sourceId }) => member.vault.openIfIntact(sealed, loanReports, sourceId) ?? [],
+  );
 }
 
 export async function saveReport(tx: Db, member: Account, report: KeptReport): Promise<void> {

@@ -1,5 +1,8 @@
+import { INSTITUTIONS } from '@csf/contract/institutions/directory';
+import { seoulDay } from '@csf/contract/time/seoul';
 import { and, asc, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { UnreadableValue } from '../../platform/crypto/vault';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
 import { type GrantRecord, linkGrants, type LinkRecord, links } from './tables';
@@ -13,8 +16,17 @@ export interface Grant extends GrantRecord {
   isRefused: boolean;
 }
 
+/** A damaged link reads as one whose consent has ended, which the member can renew or remove. */
 export function openLink(member: Account, row: LinkRow): StoredLink {
-  return { ...row, ...member.vault.open(row.sealed, links, row.id) };
+  const record = member.vault.openIfIntact(row.sealed, links, row.id);
+  if (record) return { ...row, ...record };
+  const known = INSTITUTIONS.find(({ id }) =>
+    institutionHashOf(member, id).equals(row.institutionHash),
+  );
+  if (!known) throw new UnreadableValue('links', row.id, undefined);
+  const endsOn = seoulDay(row.lastSyncAt);
+  const consent = { endsOn, backgroundSync: false, memos: false, merchantNames: false };
+  return { ...row, status: 'expired', institutionId: known.id, consent, pendingIndustries: [] };
 }
 
 export function isSyncing({ syncPhase }: LinkRow): boolean {
@@ -47,6 +59,12 @@ export async function loadLink(
   return row && openLink(member, row);
 }
 
+/** Nothing is decrypted. */
+export async function linkIdsOf(db: Db, member: Account): Promise<string[]> {
+  const rows = await db.select({ id: links.id }).from(links).where(eq(links.memberId, member.id));
+  return rows.map(({ id }) => id);
+}
+
 export async function hasLinks(db: Db, member: Account): Promise<boolean> {
   return (await db.$count(links, eq(links.memberId, member.id))) > 0;
 }
@@ -66,6 +84,16 @@ export async function loadGrants(db: Db, member: Account, linkId: string): Promi
     isRefused,
     ...member.vault.open(sealed, linkGrants, id),
   }));
+}
+
+/** A damaged grant's tokens are lost, so nobody can use or revoke them. */
+export async function loadIntactGrants(
+  db: Db,
+  member: Account,
+  linkId: string,
+): Promise<GrantRecord[]> {
+  const rows = await db.select().from(linkGrants).where(eq(linkGrants.linkId, linkId));
+  return rows.flatMap(({ id, sealed }) => member.vault.openIfIntact(sealed, linkGrants, id) ?? []);
 }
 
 export function tokenHashOf(

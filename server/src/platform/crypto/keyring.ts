@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import { OperatorError } from '../errors';
+import type { Log } from '../log';
 import type { CoreSettings } from '../settings';
 import { serviceKeys } from '../tables';
 import { masterKeyId, MasterKeys, wrapperOf } from './master-keys';
@@ -19,7 +20,7 @@ export interface Keyring {
   forget(memberId: string): void;
 }
 
-export async function openKeyring(db: Db, settings: CoreSettings): Promise<Keyring> {
+export async function openKeyring(db: Db, settings: CoreSettings, log: Log): Promise<Keyring> {
   const masters = new MasterKeys(settings);
   const firstKey = masters.wrap(randomBytes(32), SERVICE_KEY, masterKeyId(settings.MASTER_KEY));
   await db
@@ -40,7 +41,9 @@ export async function openKeyring(db: Db, settings: CoreSettings): Promise<Keyri
     vaultOf(memberId, wrappedKey) {
       const known = vaults.get(memberId);
       if (known) return known;
-      const vault = new Vault(masters.unwrap(wrappedKey, memberId));
+      const vault = new Vault(masters.unwrap(wrappedKey, memberId), (error) =>
+        log.error({ memberId, error }, 'passing over a damaged row'),
+      );
       vaults.set(memberId, vault);
       return vault;
     },

@@ -40,7 +40,10 @@ export class Vault {
   readonly #key: Uint8Array;
   #hashKey: Buffer | undefined;
 
-  constructor(key: Uint8Array) {
+  constructor(
+    key: Uint8Array,
+    private readonly onDamage?: (error: UnreadableValue) => void,
+  ) {
     this.#key = key;
   }
 
@@ -54,6 +57,30 @@ export class Vault {
     const table = tableNameOf(place);
     try {
       return readVersioned(decrypt(this.#key, sealed, `${table}:${rowId}`).toString(), place);
+    } catch (cause) {
+      throw new UnreadableValue(table, rowId, cause);
+    }
+  }
+
+  /**
+   * For a row whose loss must not block the member's others. Damage is reported and gives undefined.
+   * A later release's value is intact and still throws, so that nothing writes over it.
+   */
+  openIfIntact<Contents>(
+    sealed: Sealed<Contents>,
+    place: Place,
+    rowId: string,
+  ): Contents | undefined {
+    const table = tableNameOf(place);
+    let plain: Buffer;
+    try {
+      plain = decrypt(this.#key, sealed, `${table}:${rowId}`);
+    } catch (cause) {
+      this.onDamage?.(new UnreadableValue(table, rowId, cause));
+      return undefined;
+    }
+    try {
+      return readVersioned(plain.toString(), place);
     } catch (cause) {
       throw new UnreadableValue(table, rowId, cause);
     }

@@ -7,7 +7,9 @@ import { type BureauFile, emptyFile } from './file';
 
 export async function loadFiles(db: Db, member: Account): Promise<BureauFile[]> {
   const rows = await db.select().from(creditFiles).where(eq(creditFiles.memberId, member.id));
-  return rows.map(({ sealed, bureau }) => member.vault.open(sealed, creditFiles, bureau));
+  return rows.flatMap(
+    ({ sealed, bureau }) => member.vault.openIfIntact(sealed, creditFiles, bureau) ?? [],
+  );
 }
 
 export async function loadFile(db: Db, member: Account, bureau: BureauName): Promise<BureauFile> {
@@ -15,7 +17,7 @@ export async function loadFile(db: Db, member: Account, bureau: BureauName): Pro
     .select()
     .from(creditFiles)
     .where(and(eq(creditFiles.memberId, member.id), eq(creditFiles.bureau, bureau)));
-  return row ? member.vault.open(row.sealed, creditFiles, bureau) : emptyFile(bureau);
+  return (row && member.vault.openIfIntact(row.sealed, creditFiles, bureau)) ?? emptyFile(bureau);
 }
 
 export async function saveFile(tx: Db, member: Account, file: BureauFile): Promise<void> {

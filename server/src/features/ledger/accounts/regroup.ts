@@ -109,7 +109,7 @@ export async function regroup(
   member: Account,
   { sourceId, answers = [] }: Change,
 ): Promise<Map<string, Placement>> {
-  const { holdings } = await loadSources(tx, member);
+  const { holdings, damagedAccountIds } = await loadSources(tx, member);
   const isNewcomer = (holding: StoredHolding): boolean => holding.sourceId === sourceId;
   const taken = new Set<string>();
   const changed: AccountRow[] = [];
@@ -148,7 +148,8 @@ export async function regroup(
 
   await saveAccounts(tx, member, changed);
   await placeHoldings(tx, moves);
-  await carryEdits(tx, member, await deleteOtherAccounts(tx, member, [...taken]), successors);
+  const goneIds = await deleteOtherAccounts(tx, member, [...taken, ...damagedAccountIds]);
+  await carryEdits(tx, member, goneIds, successors);
   await refreshSummary(context, tx, member, assetsSummary);
   return placements;
 }

@@ -68,9 +68,12 @@ export async function loadPairings(db: Db, member: Account): Promise<PairingReco
     .select()
     .from(ledgerPairings)
     .where(eq(ledgerPairings.memberId, member.id));
-  return row
-    ? member.vault.open(row.sealed, ledgerPairings, member.id)
-    : { answers: [], questions: [] };
+  return (
+    (row && member.vault.openIfIntact(row.sealed, ledgerPairings, member.id)) ?? {
+      answers: [],
+      questions: [],
+    }
+  );
 }
 
 export async function savePairings(tx: Db, member: Account, record: PairingRecord): Promise<void> {

@@ -7,10 +7,10 @@ import { cardTargets } from '../tables';
 export async function loadTargets(db: Db, member: Account): Promise<Map<string, number>> {
   const rows = await db.select().from(cardTargets).where(eq(cardTargets.memberId, member.id));
   return new Map(
-    rows.map(({ cardId, sealed }) => [
-      cardId,
-      member.vault.open(sealed, cardTargets, cardId).monthlyTarget,
-    ]),
+    rows.flatMap(({ cardId, sealed }) => {
+      const target = member.vault.openIfIntact(sealed, cardTargets, cardId);
+      return target ? [[cardId, target.monthlyTarget]] : [];
+    }),
   );
 }
 

@@ -6,7 +6,7 @@ import { categoryEdits } from '../tables';
 
 export async function loadEdits(db: Db, member: Account): Promise<CategoryEdit[]> {
   const [row] = await db.select().from(categoryEdits).where(eq(categoryEdits.memberId, member.id));
-  return row ? member.vault.open(row.sealed, categoryEdits, member.id) : [];
+  return (row && member.vault.openIfIntact(row.sealed, categoryEdits, member.id)) ?? [];
 }
 
 export async function saveEdits(tx: Db, member: Account, edits: CategoryEdit[]): Promise<void> {

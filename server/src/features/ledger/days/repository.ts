@@ -8,7 +8,7 @@ import { historyDays } from '../tables';
 export type DayRow = typeof historyDays.$inferSelect;
 
 export function openDay<Row>(member: Account, { holdingId, day, sealed }: DayRow): Row[] {
-  return member.vault.open<Row[]>(sealed, historyDays, `${holdingId}:${day}`);
+  return member.vault.openIfIntact<Row[]>(sealed, historyDays, `${holdingId}:${day}`) ?? [];
 }
 
 export function sealDay<Row>(member: Account, holdingId: string, day: string, rows: Row[]): DayRow {

@@ -50,8 +50,13 @@ function historyColumns({
   };
 }
 
-function openHolding(member: Account, row: HoldingRow): Omit<StoredHolding, 'source' | 'account'> {
+function openHolding(
+  member: Account,
+  row: HoldingRow,
+): Omit<StoredHolding, 'source' | 'account'> | undefined {
   const { id, sourceId, state, coveredFrom: from, coveredTo: to } = row;
+  const record = member.vault.openIfIntact(row.sealed, ledgerHoldings, id);
+  if (!record) return undefined;
   return {
     id,
     sourceId,
@@ -63,21 +68,36 @@ function openHolding(member: Account, row: HoldingRow): Omit<StoredHolding, 'sou
       percent: row.historyPercent,
       transactionCount: row.rowCount,
     },
-    ...member.vault.open(row.sealed, ledgerHoldings, id),
+    ...record,
   };
 }
 
 function openAccount(member: Account, row: typeof ledgerAccounts.$inferSelect): AccountRow {
   const { id, excluded, repeatedRows, sealed } = row;
-  const lateRefunds = sealed ? member.vault.open(sealed, ledgerAccounts, id) : [];
+  const lateRefunds = (sealed && member.vault.openIfIntact(sealed, ledgerAccounts, id)) ?? [];
   return { id, excluded, repeatedRows, lateRefunds };
 }
 
-/** In one query, so that it is of one moment. Oldest source first, each in its own order. */
+function openSource(
+  member: Account,
+  { id, kind, sealed }: typeof ledgerSources.$inferSelect,
+): Source {
+  const record = member.vault.openIfIntact(sealed, ledgerSources, id);
+  return { id, kind, ...(record ?? { institutionId: null, feed: null }) };
+}
+
+/**
+ * In one query, so that it is of one moment. Oldest source first, each in its own order. A damaged
+ * holding is left out, and its link reads as failed until a sync has written it again.
+ */
 export async function loadSources(
   db: Db,
   member: Account,
-): Promise<{ sources: Map<string, Source>; holdings: StoredHolding[] }> {
+): Promise<{
+  sources: Map<string, Source>;
+  holdings: StoredHolding[];
+  damagedAccountIds: string[];
+}> {
   const rows = await db
     .select({ source: ledgerSources, holding: ledgerHoldings, account: ledgerAccounts })
     .from(ledgerSources)
@@ -87,18 +107,24 @@ export async function loadSources(
     .orderBy(ledgerSources.id, ledgerHoldings.position, ledgerHoldings.id);
   const sources = new Map<string, Source>();
   const holdings: StoredHolding[] = [];
-  for (const { source, holding, account } of rows) {
-    const { id, kind, sealed } = source;
-    if (!sources.has(id))
-      sources.set(id, { id, kind, ...member.vault.open(sealed, ledgerSources, id) });
-    if (holding)
+  const damagedAccountIds: string[] = [];
+  for (const { source: sourceRow, holding, account } of rows) {
+    const source = sources.get(sourceRow.id) ?? openSource(member, sourceRow);
+    sources.set(source.id, source);
+    if (!holding) continue;
+    const opened = openHolding(member, holding);
+    if (opened) {
       holdings.push({
-        ...openHolding(member, holding),
-        source: kind,
+        ...opened,
+        source: source.kind,
         account: account && openAccount(member, account),
       });
+      continue;
+    }
+    if (account) damagedAccountIds.push(account.id);
+    if (source.feed?.status === 'active') source.feed.status = 'failed';
   }
-  return { sources, holdings };
+  return { sources, holdings, damagedAccountIds };
 }
 
 export async function saveSource(

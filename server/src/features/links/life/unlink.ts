@@ -11,7 +11,7 @@ import type { Account } from '../../../platform/members/member';
 import { members } from '../../../platform/tables';
 import type { RevocationCause } from '../../../providers/mydata/tokens';
 import { removeNotices } from '../../notices/service';
-import { loadGrants, loadLink, loadLinks } from '../repository';
+import { linkIdsOf, loadIntactGrants } from '../repository';
 import { linkSettings } from '../settings';
 import { unpublishLink } from '../publish/link';
 import { links } from '../tables';
@@ -26,7 +26,7 @@ async function removeLink(
   linkId: string,
   cause: RevocationCause,
 ): Promise<void> {
-  for (const { org, tokens } of await loadGrants(tx, member, linkId)) {
+  for (const { org, tokens } of await loadIntactGrants(tx, member, linkId)) {
     await revokeSoon(context, tx, { org, tokens, cause });
   }
   await tx.delete(links).where(eq(links.id, linkId));
@@ -37,14 +37,14 @@ async function removeLink(
 
 export function unlink(call: MemberCall<{ ok: true }>, linkId: string): Promise<{ ok: true }> {
   return call.commit(async (tx, member) => {
-    found(await loadLink(tx, member, linkId));
+    found((await linkIdsOf(tx, member)).find((id) => id === linkId.toLowerCase()));
     await removeLink(call.context, tx, member, linkId, 'withdrawn');
     return { ok: true };
   });
 }
 
 export async function unlinkAll(context: Context, tx: Db, member: Account): Promise<void> {
-  for (const { id } of await loadLinks(tx, member))
+  for (const id of await linkIdsOf(tx, member))
     await removeLink(context, tx, member, id, 'withdrawn');
 }
 
