@@ -28,11 +28,12 @@ async function requireKeyEverywhere(db: Db, nextId: string): Promise<void> {
   }
 }
 
-/** Rewraps one batch and gives the last id that it saw. */
+/** Rewraps one batch and gives the last id that it saw. A key that does not open joins `damaged`. */
 async function rewrapAfter(
   { db, keys }: Context,
   afterId: string | undefined,
   nextId: string,
+  damaged: string[],
 ): Promise<string | undefined> {
   const rows = await db
     .select({ id: members.id, wrappedKey: members.wrappedKey })
@@ -46,10 +47,16 @@ async function rewrapAfter(
     .orderBy(asc(members.id))
     .limit(BATCH);
   if (rows.length === 0) return undefined;
-  const rewrapped = rows.map(({ id, wrappedKey }) => {
-    const key = keys.masters.wrap(keys.masters.unwrap(wrappedKey, id), id, nextId);
-    return sql`(${id}::uuid, ${key}::bytea)`;
+  const rewrapped = rows.flatMap(({ id, wrappedKey }) => {
+    try {
+      const key = keys.masters.wrap(keys.masters.unwrap(wrappedKey, id), id, nextId);
+      return sql`(${id}::uuid, ${key}::bytea)`;
+    } catch {
+      damaged.push(id);
+      return [];
+    }
   });
+  if (rewrapped.length === 0) return rows.at(-1)?.id;
   await db.execute(sql`
     update ${members} set wrapped_key = next.key
     from (values ${sql.join(rewrapped, sql`, `)}) as next (id, key)
@@ -81,7 +88,17 @@ export async function rotateKeys(context: Context): Promise<void> {
       .where(serviceRow);
   });
 
-  let lastId = await rewrapAfter(context, undefined, nextId);
-  while (lastId) lastId = await rewrapAfter(context, lastId, nextId);
+  const damaged: string[] = [];
+  let lastId = await rewrapAfter(context, undefined, nextId, damaged);
+  while (lastId) lastId = await rewrapAfter(context, lastId, nextId, damaged);
   await db.update(serviceKeys).set({ retiringMasterId: null }).where(serviceRow);
+  if (damaged.length > 0) {
+    throw new OperatorError(
+      [
+        'The wrapped_key of these rows of members is damaged:',
+        ...damaged.map((id) => `  ${id}`),
+        'Every other key is rewrapped. Restore these from a backup, and run this again with both keys.',
+      ].join('\n'),
+    );
+  }
 }
