@@ -20,6 +20,8 @@ export interface RouteSpec {
   upload?: { maxBytes: number; tooLarge: ErrorCode };
   /** Its reply is `fileReply`: the bytes of a file, and not JSON. */
   download?: { type: string; name: string };
+  /** A public route that names a session by a token. Its handler counts the request. */
+  limitsItself?: boolean;
   /** Its reply tells of the present, so an `Idempotency-Key` repeats it for 30 seconds, not a day. */
   perishable?: boolean;
   params?: z.ZodObject;

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { metricsSettings } from '../src/cli/metrics-server';
 import { checkServiceSettings, serviceSettingsWith } from '../src/cli/service-settings';
 import { identityRequired, onlyProviders } from '../src/platform/provider-settings';
-import { databaseSettings } from '../src/platform/settings';
+import { databaseSettings, proxyDeclared } from '../src/platform/settings';
 import { testEnvironment } from '../testing/environment';
 
 const working = testEnvironment('http://127.0.0.1:3001', 'https://app.example');
@@ -48,6 +48,14 @@ test("a provider's own settings are required only with it", () => {
   expect(() => checkServiceSettings({ ...working, IDENTITY_URL: ' ' }, [identityRequired])).toThrow(
     'IDENTITY_URL is missing',
   );
+});
+
+test('an HTTPS address requires the number of proxies', () => {
+  const check = (more) => () => checkServiceSettings({ ...working, ...more }, [proxyDeclared]);
+  expect(check({ TRUSTED_PROXIES: ' ' })).toThrow('needs TRUSTED_PROXIES');
+  expect(check({ TRUSTED_PROXIES: '1' })).not.toThrow();
+  expect(check({ TRUSTED_PROXIES: '0' })).not.toThrow();
+  expect(check({ PUBLIC_URL: 'http://127.0.0.1:3000' })).not.toThrow();
 });
 
 test('the manual names every setting', () => {

@@ -44,12 +44,14 @@ export const authRoutes = {
     summary:
       'Exchange a refresh token for a new pair; a 401 may give the `reason` that the session ended',
     access: 'public',
+    limitsItself: true,
     body: z.object({ refreshToken: token }),
     reply: session,
   },
   'POST /auth/sign-out': {
     summary: 'End the session that a token belongs to, even an expired one',
     access: 'public',
+    limitsItself: true,
     body: z.object({ refreshToken: token.optional(), accessToken: token.optional() }),
     reply: done,
   },

@@ -5,7 +5,8 @@ import { buildApp } from '../platform/http/app';
 import { startWorker } from '../platform/jobs/worker';
 import { ProviderError, sendToProvider } from '../platform/provider-client';
 import { identityRequired, providersOf } from '../platform/provider-settings';
-import { databaseSettings } from '../platform/settings';
+import { databaseSettings, proxyDeclared } from '../platform/settings';
+import type { SettingsGroup } from '../platform/settings-group';
 import { metricsSettings, serveMetrics } from './metrics-server';
 import { openOnPostgres } from './operator-context';
 import { checkServiceSettings } from './service-settings';
@@ -43,9 +44,10 @@ async function refuseSandboxes(context: Context): Promise<void> {
 
 async function runService(
   limits: PoolConfig,
+  ownSettings: SettingsGroup[],
   start: (context: Context) => Promise<() => Promise<unknown>>,
 ): Promise<void> {
-  checkServiceSettings(process.env, [databaseSettings, metricsSettings, identityRequired]);
+  checkServiceSettings(process.env, [databaseSettings, metricsSettings, identityRequired, ...ownSettings]);
   const shutdown = new Shutdown();
   const context = await openOnPostgres(shutdown, limits);
   await refuseSandboxes(context);
@@ -56,7 +58,7 @@ async function runService(
 }
 
 export function serve({ port, host }: { port: number; host: string }): Promise<void> {
-  return runService(API_LIMITS, async (context) => {
+  return runService(API_LIMITS, [proxyDeclared], async (context) => {
     const app = await buildApp(context);
     context.log.info({ address: await app.listen({ port, host }) }, 'serving');
     return () => app.close();
@@ -64,7 +66,7 @@ export function serve({ port, host }: { port: number; host: string }): Promise<v
 }
 
 export function work(): Promise<void> {
-  return runService(WORKER_LIMITS, async (context) => {
+  return runService(WORKER_LIMITS, [], async (context) => {
     context.log.info('working');
     return startWorker(context).stop;
   });

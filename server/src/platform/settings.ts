@@ -46,3 +46,11 @@ export const operatorSettings = defineSettings({
   OPERATOR_NAME: z.string(),
   OPERATOR_CONTACT: z.string(),
 });
+
+/** The server speaks plain HTTP, so an HTTPS address means a proxy, which would pass for every caller. */
+export const proxyDeclared = defineSettings({
+  PUBLIC_URL: z.string().optional(),
+  TRUSTED_PROXIES: z.string().optional(),
+}).refine(({ PUBLIC_URL = '', TRUSTED_PROXIES }) => TRUSTED_PROXIES || !/^https:/i.test(PUBLIC_URL), {
+  error: 'an https:// PUBLIC_URL needs TRUSTED_PROXIES, the number of proxies in front',
+});

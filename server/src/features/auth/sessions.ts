@@ -10,6 +10,7 @@ import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import { AppError } from '../../platform/errors';
 import type { PublicCall, SignedInCall } from '../../platform/http/call';
+import { countAtAddress, countRequest } from '../../platform/http/rate-limit';
 import { hashToken } from '../../platform/members/bearer';
 import { type Account, lockAccount, toUser } from '../../platform/members/member';
 import { leaveReceipts, readReceipt } from '../../platform/receipts';
@@ -123,6 +124,8 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
       .select()
       .from(tokenPairs)
       .where(eq(tokenPairs.refreshHash, refreshHash));
+    if (pair) countRequest(context, pair.sessionId, context.settings.MEMBER_REQUESTS_PER_MINUTE);
+    else countAtAddress(context, call.callerAddress, 'refresh');
     const account = pair && (await lockAccount(context, tx, pair.memberId));
     if (!pair || !account) return undefined;
     const thisSession = eq(sessions.id, pair.sessionId);
@@ -162,7 +165,7 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
  * in the body stands for the bearer's, who may be the device's next member.
  */
 export async function signOut(
-  { context, bearerToken = '' }: PublicCall,
+  { context, callerAddress, bearerToken = '' }: PublicCall,
   { refreshToken = '', accessToken = bearerToken }: InputOf<'POST /auth/sign-out'>['body'],
 ): Promise<{ ok: true }> {
   const named = context.db
@@ -174,7 +177,8 @@ export async function signOut(
         eq(tokenPairs.refreshHash, hashToken(refreshToken)),
       ),
     );
-  await context.db.delete(sessions).where(inArray(sessions.id, named));
+  const ended = await context.db.delete(sessions).where(inArray(sessions.id, named)).returning({ id: sessions.id });
+  if (ended.length === 0) countAtAddress(context, callerAddress, 'sign-out');
   return { ok: true };
 }
 

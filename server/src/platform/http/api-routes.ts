@@ -6,13 +6,14 @@ import type { Context } from '../context';
 import { requireAccess } from '../members/access';
 import { authenticate, type Bearer } from '../members/bearer';
 import { requireOffered } from '../offered';
-import { countRequest } from './rate-limit';
+import { countAtAddress, countRequest } from './rate-limit';
 import { BearerCall, RequestCall } from './request-call';
 import { bearerTokenOf } from './request-headers';
 import { acceptUploads, admitUpload, bodyLimitOf } from './upload';
 import { validate } from './validate';
 
 interface Route {
+  key: string;
   spec: RouteSpec;
   handler(call: RequestCall, input: unknown): unknown;
   preloadSummaries: boolean;
@@ -51,7 +52,7 @@ async function answer(
 ): Promise<unknown> {
   const { spec } = route;
   if (spec.access === 'public') {
-    countRequest(context, request.ip, context.settings.ADDRESS_REQUESTS_PER_MINUTE);
+    if (!spec.limitsItself) countAtAddress(context, request.ip, route.key);
     requireOffered(context, spec.needs);
     return run(route, new RequestCall(context, request, reply), inputOf(spec, request));
   }
@@ -96,7 +97,7 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
       if (!spec) throw new Error(`The contract has no route ${key}`);
       const preloadSummaries = feature.preloadSummaries?.some((each) => each === key) ?? false;
       // `Feature` has checked each handler against its own key; a loop over all keys cannot.
-      const route = { spec, handler, preloadSummaries } as Route;
+      const route = { key, spec, handler, preloadSummaries } as Route;
       addRoute(app, context, route, {
         method,
         url: API_PREFIX + path,

@@ -44,3 +44,8 @@ export function countRequest(context: Context, subject: string, limit: number): 
     );
   }
 }
+
+/** Many members can share an address, so one route's traffic never uses up another's. */
+export function countAtAddress(context: Context, address: string, route: string): void {
+  countRequest(context, `${address} ${route}`, context.settings.ADDRESS_REQUESTS_PER_MINUTE);
+}
