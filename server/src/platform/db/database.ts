@@ -47,6 +47,11 @@ export function tookTooLong(error: unknown): boolean {
   return ['55P03', '57014'].includes(String(driverError(error).code));
 }
 
+/** Unlike other outages, this one does not pass by itself. */
+export function isDiskFull(error: unknown): boolean {
+  return ['53100', 'ENOSPC', 'EDQUOT'].includes(String(driverError(error).code));
+}
+
 /** True when the database is down, restarting or too busy, as against refusing the statement. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

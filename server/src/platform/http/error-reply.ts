@@ -2,7 +2,7 @@ import type { ErrorReply } from '@csf/contract/client';
 import { statusOfError, wordError } from '@csf/contract/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { isOutage, tookTooLong } from '../db/database';
+import { isDiskFull, isOutage, tookTooLong } from '../db/database';
 import { AppError } from '../errors';
 import { ProviderError } from '../provider-client';
 import { languageOf } from './request-headers';
@@ -29,7 +29,7 @@ export function sendError(
   const { code, details } = refusalFor(request, error);
   const status = statusOfError(code);
   if (status >= 500) {
-    const level = code === 'internal' ? 'error' : 'warn';
+    const level = code === 'internal' || isDiskFull(error) ? 'error' : 'warn';
     context.log[level](
       { requestId: request.id, route: request.routeOptions.url, error },
       'request failed',

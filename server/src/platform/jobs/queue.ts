@@ -46,7 +46,7 @@ function through(tx: Db): PgBoss.Db {
 export class JobQueue extends EventEmitter<{ enqueued: [] }> {
   constructor(
     private readonly boss: PgBoss,
-    private readonly db: Db,
+    private readonly connection: Connection,
     readonly leaseSeconds: number,
   ) {
     super();
@@ -73,12 +73,16 @@ export class JobQueue extends EventEmitter<{ enqueued: [] }> {
   }
 
   async claim(lane: Lane, batchSize: number, ignoreStartAfter = false): Promise<ClaimedJob[]> {
+    let fetching: Promise<{ rows: unknown[] }> | undefined;
     const jobs = await this.boss.fetch<Envelope>(lane, {
+      db: { executeSql: (text, values) => (fetching = this.connection.executeSql(text, values)) },
       batchSize,
       ignoreStartAfter,
       includeMetadata: true,
       priority: false,
     });
+    // pg-boss swallows the statement's error, which would pass for an empty queue.
+    await fetching;
     return jobs.map(({ id, data, retryCount }) => ({ ...data, id, lane, failures: retryCount }));
   }
 
@@ -91,7 +95,7 @@ export class JobQueue extends EventEmitter<{ enqueued: [] }> {
   }
 
   async repeat({ lane, id }: ClaimedJob, delaySeconds: number): Promise<void> {
-    await this.db.execute(sql`
+    await this.connection.db.execute(sql`
       update pgboss.job
       set state = 'created', started_on = null, retry_count = 0,
           start_after = now() + make_interval(secs => ${delaySeconds})
@@ -100,14 +104,14 @@ export class JobQueue extends EventEmitter<{ enqueued: [] }> {
 
   async renewLeases(jobs: ClaimedJob[]): Promise<void> {
     if (jobs.length === 0) return;
-    await this.db.execute(sql`
+    await this.connection.db.execute(sql`
       update pgboss.job set started_on = now()
       where name in ${LANES} and state = 'active' and id in ${jobs.map((job) => job.id)}`);
   }
 
   /** Puts back the jobs of workers that have not been heard from for this long. */
   async reclaim(silentSeconds: number): Promise<void> {
-    await this.db.execute(sql`
+    await this.connection.db.execute(sql`
       update pgboss.job set state = 'retry'
       where state = 'active' and started_on <= now() - make_interval(secs => ${silentSeconds})`);
   }
@@ -127,7 +131,7 @@ export async function openJobQueue(
 ): Promise<JobQueue> {
   const queue = new JobQueue(
     await createBoss(connection, false).start(),
-    connection.db,
+    connection,
     leaseSeconds,
   );
   // No other process can be running a job on an embedded database.

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { isDiskFull } from '../db/database';
 import { isOffered, requireOffered } from '../offered';
 import type { Job, JobData } from './job';
 import type { ClaimedJob } from './queue';
@@ -50,7 +51,7 @@ export async function runJob(
 ): Promise<void> {
   const finish = context.metrics.jobs.startTimer({ job: claimed.job });
   const outcome = await attempt(context, claimed, signal).catch(async (error: unknown) => {
-    context.log.warn({ job: claimed.job, error }, 'job failed');
+    context.log[isDiskFull(error) ? 'error' : 'warn']({ job: claimed.job, error }, 'job failed');
     await context.jobs.retry(claimed).catch(() => undefined);
     return 'retry';
   });

@@ -9,6 +9,7 @@ const POLL_MS = 250;
 const CHECK_POLL_MS = 1000;
 // Long enough for the transaction that enqueued a job to have committed, as a rule.
 const WAKE_MS = 10;
+const ALERT_EVERY_MS = 60_000;
 const SWEEP_CHECK_MS = 30_000;
 /** A quick job that has run this long is waiting on a provider, and makes room for another. */
 const WAITING_AFTER_MS = 500;
@@ -29,11 +30,18 @@ function loop(context: Context, pauseMs: number, step: () => Promise<void>): Loo
   let running: Promise<void> | undefined;
   let isWoken = false;
   let isStopped = false;
+  let alertedAt = -Infinity;
+
+  function alert(error: unknown): void {
+    if (performance.now() - alertedAt < ALERT_EVERY_MS) return;
+    alertedAt = performance.now();
+    context.log.error({ error }, 'worker step failed');
+  }
 
   function turn(): void {
     isWoken = false;
     running = step()
-      .catch((error: unknown) => context.log.warn({ error }, 'worker step failed'))
+      .catch(alert)
       .then(() => {
         running = undefined;
         if (!isStopped) timer = setTimeout(turn, isWoken ? WAKE_MS : pauseMs);
