@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { requireAccess } from '../members/access';
 import { authenticate, type Bearer } from '../members/bearer';
 import { requireOffered } from '../offered';
+import { whileDatabaseAnswers } from './database-watch';
 import { countAtAddress, countRequest } from './rate-limit';
 import { BearerCall, RequestCall } from './request-call';
 import { bearerTokenOf } from './request-headers';
@@ -81,7 +82,7 @@ function addRoute(
       bodyLimit: bodyLimitOf(upload),
       // Before the body is read, so that no stranger can make the server hold one this large.
       async onRequest(request, reply) {
-        const bearer = await admit(context, route, request);
+        const bearer = await whileDatabaseAnswers(context, admit(context, route, request));
         admitUpload(context, upload, bearer.account.id, reply);
         admittedEarly.set(request, bearer);
       },
@@ -104,7 +105,9 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
         async handler(request, reply) {
           // The app corrects its countdowns by this date.
           reply.headers({ 'cache-control': 'no-store', date: context.clock.now().toUTCString() });
-          const answered = await answer(context, route, request, reply);
+          const answering = answer(context, route, request, reply);
+          // An upload has a longer deadline, and may itself keep an embedded database busy.
+          const answered = await (spec.upload ? answering : whileDatabaseAnswers(context, answering));
           const { download } = spec;
           if (download) {
             reply.type(download.type);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { API_PREFIX } from '@csf/contract/client';
-import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { Context, Resource } from '../context';
 import { hasProvider } from '../provider-settings';
 import { addApiRoutes } from './api-routes';
+import { probeDatabase } from './database-watch';
 import { sendError } from './error-reply';
 import { describeApi } from './openapi';
 import { securityHeaders } from './security-headers';
@@ -38,7 +38,7 @@ function addProbes(app: FastifyInstance, context: Context): void {
     app.get(`${prefix}/openapi.json`, () => context.use(apiDescription));
     app.get(`${prefix}/health`, () => ({ status: 'ok' }));
     app.get(`${prefix}/ready`, async () => {
-      await context.db.execute(sql`select 1`);
+      await probeDatabase(context);
       return { status: 'ready' };
     });
   }

@@ -73,7 +73,7 @@ export class RequestCall implements PublicCall {
     return this.context.db.transaction(async (tx) => {
       const result = await work(tx);
       // The app's 15 seconds can end first, as they include a token refresh and the network.
-      const hasCallerLeft = this.reply.raw.destroyed;
+      const hasCallerLeft = this.reply.raw.destroyed || this.reply.sent;
       if (this.#remainingMs <= 0 || hasCallerLeft) throw new AppError('timeout');
       return result;
     });

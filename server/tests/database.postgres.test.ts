@@ -1,0 +1,42 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { startPostgres } from '../../scripts/postgres';
+import { runSql } from '../testing/database';
+import { startHarness } from '../testing/harness';
+
+let postgres;
+beforeAll(async () => {
+  postgres = await startPostgres();
+});
+afterAll(() => postgres.stop());
+
+function signal(pids, name) {
+  for (const pid of pids) process.kill(pid, name);
+}
+
+test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed', async () => {
+  const settings = { REQUEST_DEADLINE_MS: '4000' };
+  const harness = await startHarness({ databaseUrl: postgres.url, settings });
+  onTestFinished(() => harness.close());
+  const member = await harness.newMember();
+  const ready = async () => (await fetch(`${harness.url}/ready`)).status;
+  // Each request below then finds an open connection, on which no timeout of the pool applies.
+  await Promise.all(Array.from({ length: 6 }, () => harness.connection.executeSql('select pg_sleep(0.05)')));
+  const rows = await runSql(
+    postgres.url,
+    `select split_part(pg_read_file('postmaster.pid'), E'\\n', 1)::int as pid
+     union all select pid from pg_stat_activity where starts_with(datname, 'test_') and backend_type = 'client backend'`,
+  );
+  const pids = rows.map(({ pid }) => pid);
+
+  signal(pids, 'SIGSTOP');
+  const statuses = await Promise.all([
+    ready(),
+    member.send('GET /home').then(({ status }) => status),
+    member.send('PUT /consents', { body: { marketing: true } }).then(({ status }) => status),
+  ]).finally(() => signal(pids, 'SIGCONT'));
+
+  expect(statuses).toEqual([503, 503, 503]);
+  expect(await ready()).toBe(200);
+  await member.call('PUT /consents', { body: {} });
+  expect((await member.call('GET /me')).consents.marketing).toBe(false);
+});
