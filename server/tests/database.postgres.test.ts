@@ -1,5 +1,12 @@
+import { execSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { startPostgres } from '../../scripts/postgres';
+import { findPrograms, startPostgres } from '../../scripts/postgres';
+import { grantRowAccess, migrate } from '../src/platform/db/migrate';
+import { connectPostgres } from '../src/platform/db/postgres';
+import { createLog } from '../src/platform/log';
 import { runSql } from '../testing/database';
 import { startHarness } from '../testing/harness';
 
@@ -39,4 +46,28 @@ test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed
   expect(await ready()).toBe(200);
   await member.call('PUT /consents', { body: {} });
   expect((await member.call('GET /me')).consents.marketing).toBe(false);
+});
+
+test("the manual's commands back up and restore", async () => {
+  const manual = readFileSync(new URL('../../docs/operating.md', import.meta.url), 'utf8');
+  const cwd = mkdtempSync(join(tmpdir(), 'csf-backup-'));
+  onTestFinished(() => rmSync(cwd, { recursive: true }));
+  const env = { PATH: findPrograms(), PGPORT: new URL(postgres.url).port };
+  const runFromManual = (program) =>
+    execSync(manual.split('\n').find((line) => line.startsWith(`${program} `)), { cwd, env });
+  const as = (username) => Object.assign(new URL(postgres.url), { username, pathname: 'csf' }).href;
+
+  await runSql(postgres.url, 'create role csf_owner login; create role csf_app login');
+  await runSql(postgres.url, 'create database csf owner csf_owner');
+  const owner = connectPostgres({ connectionString: as('csf_owner') }, createLog('silent'));
+  await migrate(owner);
+  await grantRowAccess(owner.db, 'csf_app');
+  await owner.close();
+  await runSql(as('csf_app'), "insert into counters (key_hash, count, expires_at) values ('k', 7, now())");
+
+  runFromManual('pg_dump');
+  await runSql(postgres.url, 'drop database csf with (force)');
+  await runSql(postgres.url, 'create database csf owner csf_owner');
+  runFromManual('psql');
+  expect(await runSql(as('csf_app'), 'select count from counters')).toEqual([{ count: 7 }]);
 });
