@@ -27,7 +27,9 @@ test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed
   const member = await harness.newMember();
   const ready = async () => (await fetch(`${harness.url}/ready`)).status;
   // Each request below then finds an open connection, on which no timeout of the pool applies.
-  await Promise.all(Array.from({ length: 6 }, () => harness.connection.executeSql('select pg_sleep(0.05)')));
+  await Promise.all(
+    Array.from({ length: 6 }, () => harness.connection.executeSql('select pg_sleep(0.05)')),
+  );
   const rows = await runSql(
     postgres.url,
     `select split_part(pg_read_file('postmaster.pid'), E'\\n', 1)::int as pid
@@ -54,7 +56,10 @@ test("the manual's commands back up and restore", async () => {
   onTestFinished(() => rmSync(cwd, { recursive: true }));
   const env = { PATH: findPrograms(), PGPORT: new URL(postgres.url).port };
   const runFromManual = (program) =>
-    execSync(manual.split('\n').find((line) => line.startsWith(`${program} `)), { cwd, env });
+    execSync(
+      manual.split('\n').find((line) => line.startsWith(`${program} `)),
+      { cwd, env },
+    );
   const as = (username) => Object.assign(new URL(postgres.url), { username, pathname: 'csf' }).href;
 
   await runSql(postgres.url, 'create role csf_owner login; create role csf_app login');
@@ -63,7 +68,10 @@ test("the manual's commands back up and restore", async () => {
   await migrate(owner);
   await grantRowAccess(owner.db, 'csf_app');
   await owner.close();
-  await runSql(as('csf_app'), "insert into counters (key_hash, count, expires_at) values ('k', 7, now())");
+  await runSql(
+    as('csf_app'),
+    "insert into counters (key_hash, count, expires_at) values ('k', 7, now())",
+  );
 
   runFromManual('pg_dump');
   await runSql(postgres.url, 'drop database csf with (force)');

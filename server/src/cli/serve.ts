@@ -47,7 +47,12 @@ async function runService(
   ownSettings: SettingsGroup[],
   start: (context: Context) => Promise<() => Promise<unknown>>,
 ): Promise<void> {
-  checkServiceSettings(process.env, [databaseSettings, metricsSettings, identityRequired, ...ownSettings]);
+  checkServiceSettings(process.env, [
+    databaseSettings,
+    metricsSettings,
+    identityRequired,
+    ...ownSettings,
+  ]);
   const shutdown = new Shutdown();
   const context = await openOnPostgres(shutdown, limits);
   await refuseSandboxes(context);

@@ -3,7 +3,10 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../testing/harness';
 import { startWorker } from './jobs/worker';
 
-const job = { name: 'test.write', run: ({ db }) => db.execute(sql`update members set is_agent = true`) };
+const job = {
+  name: 'test.write',
+  run: ({ db }) => db.execute(sql`update members set is_agent = true`),
+};
 
 let harness;
 beforeAll(async () => {

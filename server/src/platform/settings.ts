@@ -51,6 +51,9 @@ export const operatorSettings = defineSettings({
 export const proxyDeclared = defineSettings({
   PUBLIC_URL: z.string().optional(),
   TRUSTED_PROXIES: z.string().optional(),
-}).refine(({ PUBLIC_URL = '', TRUSTED_PROXIES }) => TRUSTED_PROXIES || !/^https:/i.test(PUBLIC_URL), {
-  error: 'an https:// PUBLIC_URL needs TRUSTED_PROXIES, the number of proxies in front',
-});
+}).refine(
+  ({ PUBLIC_URL = '', TRUSTED_PROXIES }) => TRUSTED_PROXIES || !/^https:/i.test(PUBLIC_URL),
+  {
+    error: 'an https:// PUBLIC_URL needs TRUSTED_PROXIES, the number of proxies in front',
+  },
+);

@@ -177,7 +177,10 @@ export async function signOut(
         eq(tokenPairs.refreshHash, hashToken(refreshToken)),
       ),
     );
-  const ended = await context.db.delete(sessions).where(inArray(sessions.id, named)).returning({ id: sessions.id });
+  const ended = await context.db
+    .delete(sessions)
+    .where(inArray(sessions.id, named))
+    .returning({ id: sessions.id });
   if (ended.length === 0) countAtAddress(context, callerAddress, 'sign-out');
   return { ok: true };
 }

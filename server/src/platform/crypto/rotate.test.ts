@@ -17,7 +17,8 @@ test('a damaged key is named, the rest move, and it follows once restored', asyn
     (await context.db.select().from(members))
       .filter(({ wrappedKey }) => wrapperOf(wrappedKey) === masterKeyId(NEXT))
       .map((row) => row.id);
-  const store = (wrappedKey) => context.db.update(members).set({ wrappedKey }).where(eq(members.id, id));
+  const store = (wrappedKey) =>
+    context.db.update(members).set({ wrappedKey }).where(eq(members.id, id));
   const [{ wrappedKey }] = await context.db.select().from(members).where(eq(members.id, id));
   await store(wrappedKey.map((byte, index) => (index === 20 ? byte ^ 1 : byte)));
 

@@ -107,7 +107,9 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
           reply.headers({ 'cache-control': 'no-store', date: context.clock.now().toUTCString() });
           const answering = answer(context, route, request, reply);
           // An upload has a longer deadline, and may itself keep an embedded database busy.
-          const answered = await (spec.upload ? answering : whileDatabaseAnswers(context, answering));
+          const answered = await (spec.upload
+            ? answering
+            : whileDatabaseAnswers(context, answering));
           const { download } = spec;
           if (download) {
             reply.type(download.type);

@@ -17,7 +17,10 @@ export function probeDatabase({ db }: Context): Promise<unknown> {
 }
 
 /** Work that nears the request's deadline is given up if the database does not answer, and only then. */
-export function whileDatabaseAnswers<Result>(context: Context, work: Promise<Result>): Promise<Result> {
+export function whileDatabaseAnswers<Result>(
+  context: Context,
+  work: Promise<Result>,
+): Promise<Result> {
   const deadlineMs = context.settings.REQUEST_DEADLINE_MS;
   const patienceMs = Math.max(deadlineMs - PROBE_MS - MARGIN_MS, deadlineMs / 2);
   return new Promise((resolve, reject) => {

@@ -33,7 +33,8 @@ test("an address that is at its limits still serves members' sessions", async ()
 
 test('a refresh is limited by its session', async () => {
   const [busy, other] = [await harness.newAccount(), await harness.newAccount()];
-  const refresh = (count, { session: { refreshToken } }) => statuses(count, 'POST /auth/refresh', { refreshToken });
+  const refresh = (count, { session: { refreshToken } }) =>
+    statuses(count, 'POST /auth/refresh', { refreshToken });
   expect(await refresh(6, busy)).toEqual([200, 200, 200, 200, 200, 429]);
   expect(await refresh(1, other)).toEqual([200]);
 });

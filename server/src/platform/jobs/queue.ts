@@ -129,11 +129,7 @@ export async function openJobQueue(
   connection: Connection,
   leaseSeconds: number,
 ): Promise<JobQueue> {
-  const queue = new JobQueue(
-    await createBoss(connection, false).start(),
-    connection,
-    leaseSeconds,
-  );
+  const queue = new JobQueue(await createBoss(connection, false).start(), connection, leaseSeconds);
   // No other process can be running a job on an embedded database.
   if (connection.isEmbedded) await queue.reclaim(0);
   return queue;
