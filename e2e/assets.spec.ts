@@ -31,7 +31,7 @@ test('a typed deposit and card stand beside the files, and can be changed and de
   await screenshot(page, 'card-form');
   await button(page, 'Save').click();
   await page.getByRole('tab', { name: 'Credit' }).click();
-  await expect(button(page, /^Everyday/)).toContainText(/Typed by you.*₩1,200,000/);
+  await expect(button(page, /^Everyday/)).toContainText(/₩1,200,000.*Typed by you/);
 
   await importSample(owner, 'kakaobank.xlsx');
   await page.goto('/assets');

@@ -108,6 +108,8 @@ test.describe('with a demo that restarts', () => {
     const other = await context.newPage();
     await other.goto('/');
     await expect(button(other, 'Check my score')).toBeVisible();
+    // An open tab reads ahead, and would begin a refresh that the next page then cuts short.
+    await Promise.all([page, other].map((tab) => tab.goto('about:blank')));
     let refreshes = 0;
     context.on(
       'request',
