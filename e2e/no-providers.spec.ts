@@ -9,7 +9,7 @@ const WORDS = {
     loading: '불러오는 중',
     trouble:
       /여기서는 제공하지 않아요|이 주소에는 화면이 없어요|불러오지 못했어요|열 수 없어요|데모/,
-    notPressed: /^(뒤로|로그아웃|한국어|English|기기 설정)|credit\.co\.kr/,
+    notPressed: /^(뒤로|로그아웃|한국어|English|기기 설정)|\.(co|or)\.kr|(112|1332)\D*$/,
     back: '뒤로',
     notOffered: '여기서는 제공하지 않아요',
     start: '처음으로',
@@ -25,7 +25,7 @@ const WORDS = {
   en: {
     loading: 'Loading',
     trouble: /not offered here|no screen at this address|did not load|cannot be opened|Demo/i,
-    notPressed: /^(Back|Sign out|한국어|English|Device)|credit\.co\.kr/,
+    notPressed: /^(Back|Sign out|한국어|English|Device)|\.(co|or)\.kr|(112|1332)\D*$/,
     back: 'Back',
     notOffered: 'This is not offered here',
     start: 'Go to the start',
