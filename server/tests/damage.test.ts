@@ -69,7 +69,7 @@ test('a new check and a sync mend what they wrote', async () => {
   const before = await member.call('GET /home');
   for (const table of ['credit_files', 'loan_reports', 'ledger_holdings', 'summaries'])
     await flip(member, table);
-  expect((await member.call('GET /home')).assets).toMatchObject({ staleLinkCount: 1 });
+  expect((await member.call('GET /home')).assets).toMatchObject({ staleLinkCount: 1, loanCoverage: 'partial', freshness: { gaps: [{ kind: 'unread' }] } });
 
   harness.advance(10 * 60_000);
   await member.call('POST /credit/refresh');
@@ -82,6 +82,7 @@ test('a new check and a sync mend what they wrote', async () => {
     deposit: 1_500,
     loan: before.assets.loan,
     staleLinkCount: 0,
+    freshness: { gaps: [] },
   });
   await member.call('GET /accounts');
   expect(logsOf(member)).toHaveLength(logged);

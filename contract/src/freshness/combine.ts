@@ -8,6 +8,9 @@ export interface SourceDate {
   asOf: string;
 }
 
+/** Of a stored record that can no longer be opened. */
+export const LOST: Gap = { kind: 'unread', linkId: null, institutionId: null };
+
 function keyOf({ kind, linkId, institutionId }: Gap): string {
   return `${kind} ${linkId} ${institutionId}`;
 }

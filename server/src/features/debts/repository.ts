@@ -1,13 +1,19 @@
 import type { KeptReport } from '@csf/contract/debts/report';
+import { LOST } from '@csf/contract/freshness/combine';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
 import { loanReports } from './tables';
 
+/** It closes no loan, and leaves the total marked as short. */
+function damaged(sourceId: string): KeptReport {
+  return { sourceId, kind: 'file', loans: [], wholeListAt: null, gaps: [LOST] };
+}
+
 export async function loadReports(db: Db, member: Account): Promise<KeptReport[]> {
   const rows = await db.select().from(loanReports).where(eq(loanReports.memberId, member.id));
-  return rows.flatMap(
-    ({ sealed, sourceId }) => member.vault.openIfIntact(sealed, loanReports, sourceId) ?? [],
+  return rows.map(
+    ({ sealed, sourceId }) => member.vault.openIfIntact(sealed, loanReports, sourceId) ?? damaged(sourceId),
   );
 }
 

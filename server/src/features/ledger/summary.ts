@@ -1,6 +1,6 @@
 import type { AccountKind } from '@csf/contract/accounts/schemas';
 import type { ListedCard } from '@csf/contract/cards/held-card';
-import { combineFreshness } from '@csf/contract/freshness/combine';
+import { combineFreshness, LOST } from '@csf/contract/freshness/combine';
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import { defineSummary, type Summaries } from '../../platform/summaries';
 import { asAccount, asListedCard, feedStatus, freshnessOf } from './accounts/present';
@@ -25,6 +25,9 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
   const signIns = ledger.books
     .filter(({ newest }) => newest.needsSignIn)
     .map((book) => ({ sources: [], asOf: null, gaps: freshnessOf(ledger, book, now).gaps }));
+  const lost = [...ledger.sources.values()]
+    .filter(({ isDamaged }) => isDamaged)
+    .map(() => ({ sources: [], asOf: null, gaps: [LOST] }));
   const links = [...ledger.sources.values()].filter(({ feed }) => feed);
   const syncTimes = links.flatMap(({ feed }) => feed?.lastSyncAt ?? []);
   return {
@@ -35,7 +38,7 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
     linkCount: links.length,
     staleLinkCount: links.filter((link) => feedStatus(link, now) !== 'active').length,
     lastSyncAt: syncTimes.sort()[0] ?? null,
-    freshness: combineFreshness([...counted.map(({ freshness }) => freshness), ...signIns]),
+    freshness: combineFreshness([...counted.map(({ freshness }) => freshness), ...signIns, ...lost]),
   };
 }
 

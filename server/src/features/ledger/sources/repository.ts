@@ -16,6 +16,8 @@ import {
 export interface Source extends SourceRecord {
   id: string;
   kind: LedgerSourceKind;
+  /** One of its holdings cannot be opened. */
+  isDamaged?: true;
 }
 
 export type NewHolding = Holding & Partial<HoldingRecord>;
@@ -121,6 +123,7 @@ export async function loadSources(
       });
       continue;
     }
+    source.isDamaged = true;
     if (account) damagedAccountIds.push(account.id);
     if (source.feed?.status === 'active') source.feed.status = 'failed';
   }
