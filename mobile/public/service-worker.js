@@ -3,8 +3,8 @@
 const CACHE = 'app-files';
 const PAGE = '/';
 const PAGE_WAIT_MS = 3000;
-/** These have a hash in their name, so a stored copy is never out of date. */
-const HASHED = /^\/(_expo|assets)\//;
+/** These have a hash in their name, so a stored copy is never out of date. A screen has no dot. */
+const HASHED = /^\/(_expo|assets)\/.*\./;
 const SERVER_PATHS = /^\/(api\/|health|metrics|openapi\.json)/;
 
 async function hashedFile(path) {
