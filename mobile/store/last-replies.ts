@@ -9,7 +9,10 @@ import type { AppDispatch, RootState } from './store';
  * RTK Query drops an outdated reply that no screen is showing. Offline it is all that there is, and
  * a screen asks again as it opens, so it stays, unless it may hold something erased since.
  */
-export const keepLastReplies: Middleware<object, RootState, AppDispatch> = ({ dispatch, getState }) => {
+export const keepLastReplies: Middleware<object, RootState, AppDispatch> = ({
+  dispatch,
+  getState,
+}) => {
   let erasedAt = 0;
   return (next) => (action) => {
     if (recordsErased.match(action)) erasedAt = Date.now();

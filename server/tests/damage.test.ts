@@ -69,7 +69,11 @@ test('a new check and a sync mend what they wrote', async () => {
   const before = await member.call('GET /home');
   for (const table of ['credit_files', 'loan_reports', 'ledger_holdings', 'summaries'])
     await flip(member, table);
-  expect((await member.call('GET /home')).assets).toMatchObject({ staleLinkCount: 1, loanCoverage: 'partial', freshness: { gaps: [{ kind: 'unread' }] } });
+  expect((await member.call('GET /home')).assets).toMatchObject({
+    staleLinkCount: 1,
+    loanCoverage: 'partial',
+    freshness: { gaps: [{ kind: 'unread' }] },
+  });
 
   harness.advance(10 * 60_000);
   await member.call('POST /credit/refresh');

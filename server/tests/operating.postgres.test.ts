@@ -108,7 +108,7 @@ test.each([
     { MASTER_KEY: OTHER_KEY },
     'The master key is not the one that sealed this database.',
   ],
-  ['a missing address', { BUREAU_URL: '' }, 'Check these settings:\n  BUREAU_URL is missing'],
+  ['a missing address', { IDENTITY_URL: '' }, 'Check these settings:\n  IDENTITY_URL is missing'],
   [
     'a sandbox outside staging',
     { STAGING: '' },

@@ -13,7 +13,8 @@ function damaged(sourceId: string): KeptReport {
 export async function loadReports(db: Db, member: Account): Promise<KeptReport[]> {
   const rows = await db.select().from(loanReports).where(eq(loanReports.memberId, member.id));
   return rows.map(
-    ({ sealed, sourceId }) => member.vault.openIfIntact(sealed, loanReports, sourceId) ?? damaged(sourceId),
+    ({ sealed, sourceId }) =>
+      member.vault.openIfIntact(sealed, loanReports, sourceId) ?? damaged(sourceId),
   );
 }
 

@@ -38,7 +38,11 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
     linkCount: links.length,
     staleLinkCount: links.filter((link) => feedStatus(link, now) !== 'active').length,
     lastSyncAt: syncTimes.sort()[0] ?? null,
-    freshness: combineFreshness([...counted.map(({ freshness }) => freshness), ...signIns, ...lost]),
+    freshness: combineFreshness([
+      ...counted.map(({ freshness }) => freshness),
+      ...signIns,
+      ...lost,
+    ]),
   };
 }
 
