@@ -266,3 +266,10 @@ describe('with files', () => {
     expect((await purchases()).map(({ category }) => category)).toEqual(before.map(() => 'travel'));
   });
 });
+
+test("a long history's digests are built before anyone reads them", async () => {
+  const { member } = await linked({ accounts: [{ bulk: 10_000 }] });
+  expect(await loadParts(harness.context.db, member.id, 'words', ['2027-02'])).toMatchObject([
+    { month: '2027-02', sealed: expect.any(Uint8Array) },
+  ]);
+});

@@ -10,6 +10,7 @@ import { newId } from '../../../platform/db/ids';
 import type { Account } from '../../../platform/members/member';
 import { type Placement, regroup } from '../accounts/regroup';
 import { type DayRow, saveDays, sealDay } from '../days/repository';
+import { prepareMonthsSoon } from '../months/prepare';
 import {
   deleteHoldings,
   deleteSource,
@@ -45,6 +46,7 @@ export async function putSource(
   await saveSource(tx, member, source);
   await deleteHoldings(tx, member, source.id, ids);
   await saveHoldings(tx, member, source.id, holdings);
+  await prepareMonthsSoon(context, tx, member, holdings);
   return regroup(context, tx, member, { sourceId: source.id });
 }
 

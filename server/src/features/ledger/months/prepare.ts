@@ -1,0 +1,41 @@
+import type { Holding } from '@csf/contract/ledger/holdings';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { defineJob } from '../../../platform/jobs/job';
+import { type Account, loadMember } from '../../../platform/members/member';
+import { loadLedger } from '../books';
+import { ALL_TIME } from '../days/merged';
+import { storedMonths } from '../days/repository';
+import { readMonths } from './digests';
+
+/** With fewer, the first reader builds the digests before anyone notices. */
+const MANY_ROWS = 10_000;
+/** Lets the screens that follow a sync or an import go first. */
+const WAIT_SECONDS = 3;
+
+export const prepareMonthsJob = defineJob<{ memberId: string }>({
+  name: 'ledger.prepare-months',
+  lane: 'bulk',
+  async run(context, { memberId }) {
+    const { db } = context;
+    const member = await loadMember(context, db, memberId);
+    if (!member) return;
+    const months = await storedMonths(db, memberId, ALL_TIME);
+    await readMonths(db, member, await loadLedger(db, member), 'figures', months);
+  },
+});
+
+/** Has a long history's digests built once it is whole, so that no search waits for them. */
+export async function prepareMonthsSoon(
+  { jobs }: Context,
+  tx: Db,
+  member: Account,
+  holdings: readonly Holding[],
+): Promise<void> {
+  const rows = holdings.reduce((sum, { history }) => sum + history.transactionCount, 0);
+  const isArriving = holdings.some(({ history }) =>
+    ['waiting', 'fetching'].includes(history.status),
+  );
+  if (rows < MANY_ROWS || isArriving) return;
+  await jobs.enqueue(tx, prepareMonthsJob, { memberId: member.id }, { delaySeconds: WAIT_SECONDS });
+}
