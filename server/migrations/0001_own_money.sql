@@ -115,6 +115,16 @@ CREATE TABLE "upcoming_habits" (
 	"sealed" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"token_hash" "bytea" NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"key_hash" "bytea" PRIMARY KEY NOT NULL,
 	"sealed" "bytea" NOT NULL,
@@ -128,8 +138,11 @@ ALTER TABLE "history_days" DROP CONSTRAINT "history_days_holding_id_holdings_id_
 DROP INDEX "raise_requests_one_open";--> statement-breakpoint
 ALTER TABLE "snapshots" ADD COLUMN "bureau" text;--> statement-breakpoint
 ALTER TABLE "history_days" ADD COLUMN "awaits_won" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "links" ADD COLUMN "absence_warned_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "raise_requests" ADD COLUMN "lead_id" uuid;--> statement-breakpoint
 ALTER TABLE "members" ADD COLUMN "format" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "device_id" uuid;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "started_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "summaries" ADD COLUMN "version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "borrowers" ADD CONSTRAINT "borrowers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_files" ADD CONSTRAINT "credit_files_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -149,6 +162,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_member_id_members_id_fk" FOREIGN K
 ALTER TABLE "plans" ADD CONSTRAINT "plans_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upcoming_choices" ADD CONSTRAINT "upcoming_choices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upcoming_habits" ADD CONSTRAINT "upcoming_habits_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "own_scores_member" ON "own_scores" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "watches_due" ON "watches" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "imports_member" ON "imports" USING btree ("member_id","created_at","id");--> statement-breakpoint
@@ -160,6 +174,9 @@ CREATE INDEX "ledger_sources_member" ON "ledger_sources" USING btree ("member_id
 CREATE INDEX "notices_member" ON "notices" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_target" ON "notices" USING btree ("member_id","target_id");--> statement-breakpoint
 CREATE INDEX "upcoming_choices_due" ON "upcoming_choices" USING btree ("wants_texts","checked_on");--> statement-breakpoint
+CREATE INDEX "devices_member" ON "devices" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "receipts_expiry" ON "receipts" USING btree ("expires_at");--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "raise_requests_lead" ON "raise_requests" USING btree ("lead_id") WHERE "raise_requests"."lead_id" is not null;--> statement-breakpoint
-CREATE INDEX "raise_requests_open" ON "raise_requests" USING btree ("member_id") WHERE "raise_requests"."finished_at" is null;
+CREATE INDEX "raise_requests_open" ON "raise_requests" USING btree ("member_id") WHERE "raise_requests"."finished_at" is null;--> statement-breakpoint
+CREATE INDEX "sessions_device" ON "sessions" USING btree ("device_id");
