@@ -31,6 +31,16 @@ describe("a row that only moves the member's own money", () => {
     expect(movesOf([...rows, row(-4, '박가상')])).toEqual([OWN, OWN, OWN, undefined]);
   });
 
+  it('goes to their own investments, whose dividends are still income', () => {
+    const rows = [
+      row(-1_800_000, '증권계좌 이체'),
+      row(-300_000, 'IRP'),
+      row(9_000, 'CMA 이자'),
+      row(-5, 'ISAAC'),
+    ];
+    expect(movesOf(rows)).toEqual([OWN, OWN, undefined, undefined]);
+  });
+
   it('opens or closes a time deposit, whose interest is still income', () => {
     const entries = [row(8_000_000, '신규'), row(240_000, '만기 이자'), row(-8_240_000, '해지')];
     const facts: AccountFacts = { ...account('정기예금'), product: 'time_deposit' };

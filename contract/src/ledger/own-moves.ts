@@ -29,13 +29,18 @@ export function isDebitPurchase({ purpose, channel = '', memo = '' }: Entry): bo
   return /체크|직불/.test(channel) && !memo.includes('캐시백');
 }
 
+/** Accounts that a person pays into only for themselves, and that no link or file shows. */
+const OWN_INVESTMENTS = /^(증권계좌|연금저축|(ISA|IRP|CMA)\b)(?!.*(이자|배당))/;
+
 function byItsOwnWords(entry: Entry, names: ReadonlySet<string>): OwnMove | undefined {
   const { purpose, amount, memo = '', channel = '', counterparty } = entry;
   if (purpose === 'own_transfer' || purpose === 'card_bill') return purpose;
   if (isDebitPurchase(entry)) return undefined;
   if (amount < 0 && (issuerNamedBy(memo) || `${channel} ${memo}`.includes('카드대금')))
     return 'card_bill';
-  return names.has(counterparty?.name ?? memo) ? 'own_transfer' : undefined;
+  return names.has(counterparty?.name ?? memo) || OWN_INVESTMENTS.test(memo)
+    ? 'own_transfer'
+    : undefined;
 }
 
 const SAVINGS: AccountFacts['product'][] = [
