@@ -1,11 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { PROVIDERS } from '@csf/contract/config/offering';
 import { expect, test } from 'vitest';
-import { metricsSettings } from '../src/cli/metrics-server';
-import { checkServiceSettings, serviceSettingsWith } from '../src/cli/service-settings';
+import { checkServiceSettings } from '../src/cli/service-settings';
 import { identityRequired, onlyProviders } from '../src/platform/provider-settings';
-import { databaseSettings, proxyDeclared } from '../src/platform/settings';
+import { proxyDeclared } from '../src/platform/settings';
 import { testEnvironment } from '../testing/environment';
+import { settingsPage } from '../testing/settings-page';
 
 const working = testEnvironment('http://127.0.0.1:3001', 'https://app.example');
 
@@ -58,12 +56,7 @@ test('an HTTPS address requires the number of proxies', () => {
   expect(check({ PUBLIC_URL: 'http://127.0.0.1:3000' })).not.toThrow();
 });
 
-test('the manual names every setting', () => {
-  const folder = new URL('../../docs/', import.meta.url);
-  const pages = readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.md'));
-  const manual = pages.map((name) => readFileSync(new URL(name, folder), 'utf8')).join();
-  const names = [...serviceSettingsWith(PROVIDERS), databaseSettings, metricsSettings].flatMap(
-    (group) => Object.keys(group.shape),
-  );
-  expect(names.filter((name) => !manual.includes(`\`${name}`))).toEqual([]);
+// After changing a setting: npm run test:node -- server/tests/settings --update
+test("the manual's table of settings is their schema's", async () => {
+  await expect(await settingsPage()).toMatchFileSnapshot('../../docs/settings.md');
 });

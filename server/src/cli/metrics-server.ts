@@ -6,8 +6,8 @@ import { LANES } from '../platform/jobs/job';
 import { defineSettings } from '../platform/settings-group';
 
 export const metricsSettings = defineSettings({
-  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
-  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional().describe('Serves `/metrics`'),
+  METRICS_HOST: z.string().default('127.0.0.1').describe('Its address'),
 });
 
 /** Prometheus scrapes a port of its own, so the public one gives nothing away. */

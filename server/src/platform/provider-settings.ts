@@ -16,11 +16,20 @@ const address = z
 const urlName = (provider: ProviderName): string => `${provider.toUpperCase()}_URL`;
 const keyName = (provider: ProviderName): string => `${provider.toUpperCase()}_API_KEY`;
 
+const GIVES: Record<ProviderName, string> = {
+  identity: 'Verification, texts and certificates. `serve` and `worker` require it',
+  bureau: 'Score checks',
+  records: 'With a bureau, raising',
+  mydata: 'Linking: the portal',
+  lenders: 'Loan comparison and card recommendations',
+  valuation: 'Home and car values',
+};
+
 export const providerSettings = defineSettings(
   Object.fromEntries(
     PROVIDERS.flatMap((provider): [string, z.ZodType<string | undefined>][] => [
-      [urlName(provider), address.optional()],
-      [keyName(provider), z.string().optional()],
+      [urlName(provider), address.optional().describe(GIVES[provider])],
+      [keyName(provider), z.string().optional().describe('Sent as `x-api-key`')],
     ]),
   ),
 );

@@ -8,43 +8,66 @@ const masterKey = z
   .transform((text) => Buffer.from(text, text.length === 64 ? 'hex' : 'base64'));
 
 export const coreSettings = defineSettings({
-  MASTER_KEY: masterKey,
-  NEXT_MASTER_KEY: masterKey.optional(),
-  BUREAU: z.string().toUpperCase().pipe(bureauName).default('KCB'),
-  /** Asks the other bureau as well. `BUREAU` is then the main one. */
-  BOTH_BUREAUS: z.stringbool().default(false),
-  /** Lets sandboxes stand in for providers, and labels every screen as demo data. */
-  STAGING: z.stringbool().default(false),
-  /** False where nobody answers inquiries or writes reports. */
-  SUPPORT_AGENTS: z.stringbool().default(true),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  /** How many reverse proxies stand in front, so that the caller's address can be trusted. */
-  TRUSTED_PROXIES: wholeNumber(0, 0),
-  REQUEST_DEADLINE_MS: wholeNumber(13_000),
-  /** For a route that takes files, whose sending counts too. */
-  UPLOAD_DEADLINE_MS: wholeNumber(300_000),
-  BODY_LIMIT_KB: wholeNumber(64),
-  PROVIDER_REPLY_LIMIT_KB: wholeNumber(5 * 1024),
-  PAGE_LIMIT: wholeNumber(100),
-  MEMBER_REQUESTS_PER_MINUTE: wholeNumber(600),
-  ADDRESS_REQUESTS_PER_MINUTE: wholeNumber(600),
-  JOB_CONCURRENCY: wholeNumber(8),
-  CHECK_CONCURRENCY: wholeNumber(2),
-  JOB_LEASE_SECONDS: wholeNumber(20),
+  MASTER_KEY: masterKey.describe(
+    '`openssl rand -base64 32`. Keep it outside the database and its backups',
+  ),
+  NEXT_MASTER_KEY: masterKey.optional().describe('Only during a rotation'),
+  BUREAU: z
+    .string()
+    .toUpperCase()
+    .pipe(bureauName)
+    .default('KCB')
+    .describe('Or `NICE`: the main bureau'),
+  BOTH_BUREAUS: z
+    .stringbool()
+    .default(false)
+    .describe('Asks the other bureau too, at the same address'),
+  STAGING: z
+    .stringbool()
+    .default(false)
+    .describe('Allows sandboxes as providers, and labels every screen as demo data'),
+  SUPPORT_AGENTS: z.stringbool().default(true).describe('`false` hides inquiries and reports'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info')
+    .describe('JSON lines on standard output'),
+  TRUSTED_PROXIES: wholeNumber(0, 0).describe(
+    'Proxies in front. Required with an HTTPS `PUBLIC_URL`',
+  ),
+  REQUEST_DEADLINE_MS: wholeNumber(13_000).describe("Keep it under the app's 15 seconds"),
+  UPLOAD_DEADLINE_MS: wholeNumber(300_000).describe('For an import, its sending included'),
+  BODY_LIMIT_KB: wholeNumber(64).describe("A request's size, imports aside"),
+  PROVIDER_REPLY_LIMIT_KB: wholeNumber(5 * 1024).describe("A provider's reply"),
+  PAGE_LIMIT: wholeNumber(100).describe('Items in a page'),
+  MEMBER_REQUESTS_PER_MINUTE: wholeNumber(600).describe(
+    'Each further process can let a few dozen more through',
+  ),
+  ADDRESS_REQUESTS_PER_MINUTE: wholeNumber(600).describe(
+    'For each signed-out route. A refresh counts against its session',
+  ),
+  JOB_CONCURRENCY: wholeNumber(8).describe("Jobs at once in each of a worker's lanes"),
+  CHECK_CONCURRENCY: wholeNumber(2).describe(
+    'Background checks at once, for each worker and bureau',
+  ),
+  JOB_LEASE_SECONDS: wholeNumber(20).describe("Until a dead worker's jobs return"),
 });
 export type CoreSettings = z.output<typeof coreSettings>;
 
 export const databaseSettings = defineSettings({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'needs a postgres:// URL' }),
-  DATABASE_POOL_SIZE: wholeNumber(10, 2),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'needs a postgres:// URL' })
+    .describe("As the application's role"),
+  DATABASE_POOL_SIZE: wholeNumber(10, 2).describe('Connections for each process'),
 });
 
 /** What every process that answers members or runs their jobs needs. */
 export const operatorSettings = defineSettings({
-  /** Where members reach this server, without a trailing slash. */
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  OPERATOR_NAME: z.string(),
-  OPERATOR_CONTACT: z.string(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .describe('Where members reach the server'),
+  OPERATOR_NAME: z.string().describe('Shown in consents'),
+  OPERATOR_CONTACT: z.string().describe('Shown when verification cannot succeed'),
 });
 
 /** The server speaks plain HTTP, so an HTTPS address means a proxy, which would pass for every caller. */

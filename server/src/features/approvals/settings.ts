@@ -1,5 +1,5 @@
 import { defineSettings, wholeNumber } from '../../platform/settings-group';
 
 export const approvalSettings = defineSettings({
-  PENDING_APPROVALS_PER_MEMBER: wholeNumber(10),
+  PENDING_APPROVALS_PER_MEMBER: wholeNumber(10).describe('Unanswered at once'),
 });

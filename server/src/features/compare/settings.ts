@@ -1,7 +1,8 @@
 import { defineSettings, wholeNumber } from '../../platform/settings-group';
 
 export const compareSettings = defineSettings({
-  /** How long lenders have to answer. Keep it well under `REQUEST_DEADLINE_MS`. */
-  LENDER_WAIT_MS: wholeNumber(6000),
-  SAVED_COMPARISONS_LIMIT: wholeNumber(500),
+  LENDER_WAIT_MS: wholeNumber(6000).describe(
+    "For lenders' offers. Keep it well under the request deadline",
+  ),
+  SAVED_COMPARISONS_LIMIT: wholeNumber(500).describe('For each member'),
 });

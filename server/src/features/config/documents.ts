@@ -13,7 +13,8 @@ export const documentSettings = defineSettings({
     .refine(
       (folder) => REQUIRED_FILES.every((file) => existsSync(join(folder, file))),
       `needs a folder that holds ${REQUIRED_FILES.join(' and ')}`,
-    ),
+    )
+    .describe('Holds `terms.ko.txt`, `privacy.ko.txt` and, optionally, their `.en.txt`'),
 });
 
 /** The Korean text is the binding one, and stands in where the operator has no translation. */

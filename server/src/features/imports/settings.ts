@@ -1,3 +1,5 @@
 import { defineSettings, wholeNumber } from '../../platform/settings-group';
 
-export const importSettings = defineSettings({ IMPORTS_LIMIT: wholeNumber(500) });
+export const importSettings = defineSettings({
+  IMPORTS_LIMIT: wholeNumber(500).describe('For each member'),
+});

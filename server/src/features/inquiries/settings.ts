@@ -9,6 +9,7 @@ export const inquirySettings = defineSettings({
     .regex(new RegExp(`^${TIME}-${TIME}$`), { error: 'write it like 09:00-18:00', abort: true })
     .transform((hours) => ({ opensAt: hours.slice(0, 5), closesAt: hours.slice(6) }))
     .refine(({ opensAt, closesAt }) => opensAt < closesAt, 'opening must come before closing')
-    .prefault('09:00-18:00'),
-  OPEN_INQUIRIES_PER_MEMBER: wholeNumber(50),
+    .prefault('09:00-18:00')
+    .describe('On business days, in Seoul time'),
+  OPEN_INQUIRIES_PER_MEMBER: wholeNumber(50).describe('Unanswered at once'),
 });

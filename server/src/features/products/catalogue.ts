@@ -8,7 +8,9 @@ import { readDisclosure } from '../../providers/finlife/read-disclosure';
 import { generateDemoCatalogue } from './demo-catalogue';
 import { removeDemoProducts, stockedKinds, storeProducts } from './store';
 
-export const catalogueSettings = defineSettings({ CATALOGUE_FILE_LIMIT_MB: wholeNumber(20) });
+export const catalogueSettings = defineSettings({
+  CATALOGUE_FILE_LIMIT_MB: wholeNumber(20).describe('One disclosure file'),
+});
 
 const KIND_NAMES = { deposit: 'deposits', savings: 'savings plans', loan: 'credit loans' };
 

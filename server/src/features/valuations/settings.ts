@@ -1,3 +1,5 @@
 import { defineSettings, wholeNumber } from '../../platform/settings-group';
 
-export const valuationSettings = defineSettings({ SAVED_VALUATIONS_LIMIT: wholeNumber(500) });
+export const valuationSettings = defineSettings({
+  SAVED_VALUATIONS_LIMIT: wholeNumber(500).describe('For each member'),
+});

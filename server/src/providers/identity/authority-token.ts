@@ -12,19 +12,23 @@ import { newCallId, NO_ORG } from '../mydata/transaction-ids';
 const orgCode = z.string().regex(/^[A-Za-z0-9]{10}$/, 'needs the 10-character org code');
 
 export const authoritySettings = defineSettings({
-  IDENTITY_CLIENT_ID: z.string(),
-  IDENTITY_CLIENT_SECRET: z.string(),
-  /** The authority's org code. Unset, a link takes it from the portal. */
-  IDENTITY_CA_CODE: orgCode.optional(),
-  /** What the certificate app opens once the member has answered. */
-  IDENTITY_RETURN_URL: z.url().max(1000).default('creditscorefinance://approval/return'),
-  /** The `rsp_code`s by which this authority says that the member declined. The standard names none. */
+  IDENTITY_CLIENT_ID: z.string().describe('At the certificate authority'),
+  IDENTITY_CLIENT_SECRET: z.string().describe('Its secret'),
+  IDENTITY_CA_CODE: orgCode
+    .optional()
+    .describe("The authority's org code, unless the portal lists it at `IDENTITY_URL`'s host"),
+  IDENTITY_RETURN_URL: z
+    .url()
+    .max(1000)
+    .default('creditscorefinance://approval/return')
+    .describe('What the certificate app opens afterwards'),
   IDENTITY_DECLINED_CODES: z
     .string()
     .regex(/^\s*\w{5}(\s*,\s*\w{5})*\s*$/, 'needs 5-character codes, with commas between')
     .transform((list) => list.split(',').map((code) => code.trim()))
-    .default([]),
-  /** Ours. An operator without a MyData licence has none. */
+    .default([])
+    .describe("The authority's `rsp_code`s for a declined request, comma-separated"),
+  /** An operator without a MyData licence has none. */
   MYDATA_ORG_CODE: orgCode.default(NO_ORG),
 });
 

@@ -5,8 +5,10 @@ import { askProvider, ProviderError } from '../../platform/provider-client';
 import { defineSettings } from '../../platform/settings-group';
 
 export const addressSearchSettings = defineSettings({
-  /** The road-name address service's own key, where `VALUATION_URL` does not add it. */
-  ADDRESS_SEARCH_KEY: z.string().optional(),
+  ADDRESS_SEARCH_KEY: z
+    .string()
+    .optional()
+    .describe("The address service's key, unless `VALUATION_URL` adds it"),
 });
 
 /** The service gives no result beyond this one. */
