@@ -51,7 +51,7 @@ async function takeAll(page: Page, demo: DemoSystem, language: Language): Promis
   await save(page, 'link');
   await member.call('PUT /consents', { body: { mydata: true } });
   await linkAlready(demo, member, ['kakaobank', 'k-bank', 'toss-bank']);
-  for (const name of ['assets', 'spending', 'credit']) {
+  for (const name of ['assets', 'spending', 'credit', 'plan']) {
     await page.goto(`/${name}`);
     await save(page, name);
   }
@@ -60,6 +60,11 @@ async function takeAll(page: Page, demo: DemoSystem, language: Language): Promis
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.reload();
   await save(page, 'home-dark');
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/assets');
+  await save(page, 'desk');
 }
 
 await runScript(async ([wanted]) => {
