@@ -1,20 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 import type { QueryResult } from '@/components/base/States';
-import { useOnline } from './useOnline';
+import { isFailure, isRefusal } from '@/services/http/failure';
+import { useAppDispatch } from '@/store/hooks';
+import { poll, type Pace } from '@/store/polling';
 
-const INTERVAL_MS = 10_000;
-
-/** Asks again now and then, for as long as something may arrive while the screen is watched. */
-export function usePolling({ refetch }: QueryResult, isWaiting: boolean): void {
-  const isFocused = useIsFocused();
-  const isOnline = useOnline();
+/** Reads a query again while it waits for something and its screen is in front. A refusal ends it. */
+export function usePolling(
+  { error, refetch }: Pick<QueryResult, 'error' | 'refetch'>,
+  pace: Pace,
+  isWaiting: boolean | undefined,
+): void {
+  const dispatch = useAppDispatch();
+  const isPolling = useIsFocused() && isWaiting && !(isFailure(error) && isRefusal(error));
+  const readAgain = useEffectEvent(async () => {
+    await refetch();
+    return false;
+  });
   useEffect(() => {
-    if (!isWaiting || !isFocused || !isOnline) return undefined;
-    const timer = setInterval(() => {
-      if (AppState.currentState !== 'background') refetch();
-    }, INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isWaiting, isFocused, isOnline, refetch]);
+    if (!isPolling) return undefined;
+    const polling = new AbortController();
+    void dispatch(poll(pace, () => readAgain(), polling.signal));
+    return () => polling.abort();
+  }, [dispatch, pace, isPolling]);
 }

@@ -1,4 +1,4 @@
-import { PROVIDERS, type Offering } from '@csf/contract/config/offering';
+import { offers, PROVIDERS, type Offering } from '@csf/contract/config/offering';
 import type { Language } from '@csf/contract/language';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -47,6 +47,11 @@ export const deviceSlice = createSlice({
 });
 
 export const { connectionChanged, preferencesChanged } = deviceSlice.actions;
+
+/** A server without `identity` runs on this computer, where it needs no network. */
+export function selectIsOnline({ device }: { device: DeviceState }): boolean {
+  return device.isOnline || !offers(device.preferences.offering, 'identity');
+}
 
 export function selectLanguage({ device }: { device: DeviceState }): Language {
   const { language } = device.preferences;

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { api, cacheRestored } from '@/services/api/api';
-import { homeApi } from '@/services/api/home';
 import { watchConnection } from '@/services/device/connection';
 import { declareLanguage, readDeviceLanguage } from '@/services/device/language';
 import { announceMemberChange } from '@/services/device/tabs';
@@ -14,9 +13,8 @@ import { vault } from '@/services/storage/vault';
 import { loadCache, pickReplies, saveCache, withReplies, type Cache } from './cache';
 import { connectionChanged, initialDevice, selectLanguage, type Preferences } from './device';
 import { guardSetAside, inquiryDrafted, loadInquiryDraft } from './drafts';
+import { keepCurrent } from './keep-current';
 import { loadLockSettings, type LockSettings } from './lock';
-import { readAhead } from './read-ahead';
-import { selectStage } from './session';
 import { sendOwedSignOuts } from './session-thunks';
 import { createStore, type AppStore } from './store';
 
@@ -119,10 +117,7 @@ export async function openStore(): Promise<AppStore> {
   declareLanguage(selectLanguage(store.getState()));
   followDevice(store);
   saveChanges(store);
-  readAhead(store);
   guardSetAside(store);
-  if (selectStage(store.getState()) === 'member') {
-    store.dispatch(homeApi.util.prefetch('home', undefined, { force: true }));
-  }
+  keepCurrent(store);
   return store;
 }

@@ -14,6 +14,7 @@ import type { DeviceStore, TokenStore, Vault } from '@/services/storage/types';
 import { deviceSlice, selectLanguage } from './device';
 import { draftsSlice } from './drafts';
 import { keepLastReplies } from './last-replies';
+import { linkRefreshSlice } from './link-refresh';
 import { lockSlice } from './lock';
 import { reactions } from './reactions';
 import { sessionSlice } from './session';
@@ -27,7 +28,14 @@ export interface Services {
   onMemberChange: () => void;
 }
 
-const reducer = combineSlices(api, deviceSlice, draftsSlice, lockSlice, sessionSlice);
+const reducer = combineSlices(
+  api,
+  deviceSlice,
+  draftsSlice,
+  linkRefreshSlice,
+  lockSlice,
+  sessionSlice,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -11,14 +11,10 @@ import { MonthStepper } from '@/components/base/MonthStepper';
 import { Page } from '@/components/base/Page';
 import { QueryState, shownData } from '@/components/base/States';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
+import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
-import {
-  accountsApi,
-  useAccountHistoryInfiniteQuery,
-  useAccountQuery,
-} from '@/services/api/accounts';
+import { useAccountHistoryInfiniteQuery, useAccountQuery } from '@/services/api/accounts';
 import { itemsOf } from '@/services/api/endpoints';
 import { useSyncLinkMutation } from '@/services/api/links';
 
@@ -42,10 +38,9 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
   const [chosenMonth, setMonth] = useState<string>();
   const [sync] = useSyncLinkMutation();
 
-  const known = accountsApi.endpoints.account.useQueryState({ params });
-  const isFilling = known.currentData && isFetchingHistory(known.currentData) && !known.isError;
-  const query = useAccountQuery({ params }, useSyncPolling(isFilling));
+  const query = useAccountQuery({ params });
   const account = shownData(query);
+  usePolling(query, 'sync', account && isFetchingHistory(account));
   const lastMonth = account && lastMonthOf(account);
   const month = lastMonth && (chosenMonth ?? lastMonth);
   const history = useAccountHistoryInfiniteQuery({ params, query: { month } }, { skip: !month });

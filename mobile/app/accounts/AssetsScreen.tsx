@@ -16,12 +16,12 @@ import { InstitutionCard } from '@/components/links/InstitutionCard';
 import { SearchButton } from '@/components/transactions/SearchButton';
 import { trendsText } from '@/components/transactions/words';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
-import { useSyncPolling } from '@/hooks/accounts/useSyncPolling';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useOffering } from '@/hooks/useOffering';
+import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
-import { accountsApi, useHoldingsQuery } from '@/services/api/accounts';
+import { useHoldingsQuery } from '@/services/api/accounts';
 
 export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElement {
   const text = useText(assetsText);
@@ -29,10 +29,11 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
   const toastFailure = useFailureToast();
   const { has } = useOffering();
   const [isAdding, setAdding] = useState(false);
-  const known = accountsApi.endpoints.holdings.useQueryState().currentData;
-  const query = useHoldingsQuery(undefined, useSyncPolling(known?.links.some((it) => it.syncing)));
+  const query = useHoldingsQuery();
   const holdings = query.currentData;
-  const { refresh, isRefreshing } = useLinkRefresh(holdings?.totals);
+  const isSyncing = holdings?.links.some(({ syncing }) => syncing);
+  usePolling(query, 'sync', isSyncing);
+  const { refresh, isRefreshing } = useLinkRefresh(holdings?.totals?.lastSyncAt);
 
   const canRefresh = has('mydata') && Boolean(holdings?.links.length);
   const refreshAll = (): Promise<unknown> => refresh().catch(toastFailure);

@@ -19,7 +19,7 @@ export function InquiryScreen({ route, navigation }: ScreenProps<'Inquiry'>): Re
   const query = useInquiryQuery({ params: { id: route.params.id } });
   const status = shownData(query)?.status;
   // An answered inquiry can still get further replies.
-  usePolling(query, status === 'open' || status === 'answered');
+  usePolling(query, 'person', status === 'open' || status === 'answered');
   useMarkRead(route.params.id, shownData(query)?.replies.length);
   return (
     <Page title={text.threadTitle} query={query}>

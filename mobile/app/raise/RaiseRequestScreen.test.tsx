@@ -1,6 +1,6 @@
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { POLL_MS } from '@/hooks/raise/useFollowedRaise';
+import { PACES } from '@/store/polling';
 import { FakeClient } from '@/testing/fake-client';
 import {
   aCountedItem,
@@ -38,12 +38,12 @@ describe('following a request', () => {
     expect(screen.getByText('Collecting your records')).toBeTruthy();
     expect(screen.getByText(/usually takes a minute, but can take days/)).toBeTruthy();
 
-    await advance(POLL_MS);
+    await advance(PACES.raise.pauseMs);
     expect(screen.getAllByText('Under review · 36 months found')).toHaveLength(2);
 
-    await advance(POLL_MS);
+    await advance(PACES.raise.pauseMs);
     expect(screen.getByText('You gained 10 points')).toBeTruthy();
-    await advance(10 * POLL_MS);
+    await advance(10 * PACES.raise.pauseMs);
     expect(client.requests('GET /raise/:id')).toHaveLength(3);
   });
 
@@ -58,7 +58,7 @@ describe('following a request', () => {
   it('keeps its last state offline, and stops asking', async () => {
     const { client, goOffline } = await show(anOpenRaise([anItem('pension')]));
     goOffline();
-    await advance(10 * POLL_MS);
+    await advance(10 * PACES.raise.pauseMs);
 
     expect(screen.getByText('Collecting your records')).toBeTruthy();
     expect(client.requests('GET /raise/:id')).toHaveLength(1);

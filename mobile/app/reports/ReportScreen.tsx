@@ -13,7 +13,7 @@ import { useReportQuery } from '@/services/api/reports';
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const text = useText(reportText);
   const query = useReportQuery({ params: { id: route.params.id } });
-  usePolling(query, query.currentData?.publishedAt === null);
+  usePolling(query, 'person', query.currentData?.publishedAt === null);
   useMarkRead(route.params.id, query.currentData?.status === 'published');
   return (
     <Page title={text.detailTitle} query={query}>

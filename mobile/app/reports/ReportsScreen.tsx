@@ -17,7 +17,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
   const query = useReportsInfiniteQuery();
   const items = itemsOf(shownData(query));
   const hasOpen = items.some((report) => report.status !== 'published');
-  usePolling(query, hasOpen);
+  usePolling(query, 'person', hasOpen);
   useRefetchOnReturn(query.refetch);
   return (
     <Page

@@ -5,7 +5,7 @@ import { QueryState } from '@/components/base/States';
 import { MonthFlowsCard } from '@/components/transactions/MonthFlowsCard';
 import { NetWorthCard } from '@/components/transactions/NetWorthCard';
 import { trendsText } from '@/components/transactions/words';
-import { useRefetchWhileFetching } from '@/hooks/useRefetchWhileFetching';
+import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import { useMonthFlowsQuery, useNetWorthTrendQuery } from '@/services/api/transactions';
 
@@ -14,7 +14,8 @@ export function TrendsScreen(): ReactElement {
   const flows = useMonthFlowsQuery({ query: { month } });
   const trend = useNetWorthTrendQuery();
   const reread = (): Promise<unknown> => Promise.all([flows.refetch(), trend.refetch()]);
-  useRefetchWhileFetching({ ...flows, currentData: flows.currentData?.current }, reread);
+  const isFilling = flows.currentData?.current.coverage === 'fetching';
+  usePolling({ ...flows, refetch: reread }, 'history', isFilling);
   // `data` outlives a change of month, which keeps the stepper in place while the next one loads.
   const stepper = flows.data && (
     <MonthStepper

@@ -13,7 +13,7 @@ export function AssetTotalsCard({ assets }: { assets: AssetTotals | null }): Rea
   const text = useText(totalsText);
   const navigation = useNavigation();
   const toastFailure = useFailureToast();
-  const { refresh, isRefreshing } = useLinkRefresh(assets);
+  const { refresh, isRefreshing } = useLinkRefresh();
   const seeAll = {
     label: text.seeAll,
     onPress: () => navigation.navigate('Tabs', { screen: 'Assets' }),

@@ -42,7 +42,7 @@ function QueueList<Item extends { id: string }>({
   const { radius, tones } = useTheme();
   const ring = { borderRadius: radius.md, boxShadow: `0 0 0 2px ${tones.primary.fill}` };
   const items = itemsOf(shownData(query));
-  usePolling(query, view === 'waiting');
+  usePolling(query, 'person', view === 'waiting');
   return (
     <>
       <QueryState query={query}>

@@ -13,8 +13,8 @@ import {
 } from '@/services/api/approvals';
 import { serverNow } from '@/services/clock';
 import { useCountdown } from '@/hooks/useCountdown';
-
-const POLL_MS = 1000;
+import { useOnline } from '@/hooks/useOnline';
+import { usePolling } from '@/hooks/usePolling';
 
 interface Asked {
   id: string;
@@ -31,7 +31,7 @@ export interface AppApproval {
   isAsking: boolean;
   /** Why the request could not be sent. */
   error: unknown;
-  /** True while the answer cannot be fetched. Polling goes on. */
+  /** True while the answer cannot be fetched. It is asked for again. */
   isOutOfTouch: boolean;
   ask: () => Promise<void>;
   cancel: () => void;
@@ -48,15 +48,14 @@ export function useAppApproval(request: ApprovalRequestInput): AppApproval {
   const [asked, setAsked] = useState<Asked>();
   const [send, sending] = useAskApprovalMutation();
   const [withdraw] = useCancelApprovalMutation();
-  const address = asked ? { params: { id: asked.id } } : skipToken;
-  const answer = useApprovalQuery(address);
+  const answer = useApprovalQuery(asked ? { params: { id: asked.id } } : skipToken);
   // One that the server went ahead with was approved, however long ago that is.
   const known = answer.currentData?.outcomes.length
     ? 'approved'
     : (answer.currentData?.status ?? 'pending');
-  useApprovalQuery(known === 'pending' ? address : skipToken, { pollingInterval: POLL_MS });
+  usePolling(answer, 'approval', asked && known === 'pending');
   const secondsLeft = useCountdown(known === 'pending' ? asked?.endsAt : undefined);
-  const isOutOfTouch = answer.error !== undefined;
+  const isOutOfTouch = !useOnline() || answer.error !== undefined;
   // At zero the server has the last word, since the member may have approved just in time.
   const status = known === 'pending' && secondsLeft === 0 && isOutOfTouch ? 'unknown' : known;
 

@@ -6,11 +6,7 @@ import { api } from '@/services/api/api';
 import { APPROVAL_CHANGES, approvalsApi } from '@/services/api/approvals';
 import { localFailure, type Failure } from '@/services/http/failure';
 import { useAppDispatch } from '@/store/hooks';
-
-const FIRST_WAIT_MS = 100;
-const LONGEST_WAIT_MS = 500;
-/** The server ends each piece of work sooner than this. */
-const PATIENCE_MS = 15_000;
+import { poll } from '@/store/polling';
 
 /** `id` is that of the link or the raise request that was made. */
 export type Ending = { id: string | null } | { failure: Failure };
@@ -42,23 +38,22 @@ export function useOutcomes(): Follow {
 
   return async (approvalId, onEnded, targets = [RECORDS_TARGET]) => {
     const awaited = new Set(targets);
-    let lastNewsAt = Date.now();
-    for (let waitMs = FIRST_WAIT_MS; ; waitMs = Math.min(LONGEST_WAIT_MS, waitMs * 1.5)) {
+    async function hearsNews(): Promise<boolean> {
       const ended = (await read(approvalId)).filter(
         ({ target, status }) => status !== 'working' && awaited.has(target),
       );
-      if (ended.length > 0) {
-        lastNewsAt = Date.now();
-        dispatch(api.util.invalidateTags([...APPROVAL_CHANGES]));
-      }
+      if (ended.length > 0) dispatch(api.util.invalidateTags([...APPROVAL_CHANGES]));
       for (const outcome of ended) {
         awaited.delete(outcome.target);
         onEnded(endingOf(outcome), outcome.target);
       }
-      if (awaited.size === 0) return;
-      if (Date.now() - lastNewsAt + waitMs >= PATIENCE_MS) break;
-      await new Promise((resume) => setTimeout(resume, waitMs));
+      return ended.length > 0;
     }
+
+    await hearsNews();
+    let isHeard = true;
+    while (isHeard && awaited.size > 0) isHeard = await dispatch(poll('approvedWork', hearsNews));
+    if (isHeard) return;
     dispatch(api.util.invalidateTags([...APPROVAL_CHANGES]));
     for (const target of awaited) onEnded({ failure: localFailure('timeout', language) }, target);
   };

@@ -8,7 +8,7 @@ import { useCardsQuery, useCardTransactionsInfiniteQuery } from '@/services/api/
 import { itemsOf } from '@/services/api/endpoints';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useFailureToast } from '@/hooks/useFailureToast';
-import { useRefetchWhileFetching } from '@/hooks/useRefetchWhileFetching';
+import { usePolling } from '@/hooks/usePolling';
 
 export interface DayOfSpending {
   day: string;
@@ -58,14 +58,14 @@ export function useSpending(): Spending {
   const cardId = cards.data?.items.find(({ id }) => id === chosenId)?.id;
   const transactions = useCardTransactionsInfiniteQuery({ query: { month, cardId } });
   const lastSyncAt = present ? lastSyncOf(present) : null;
-  const issuers = useLinkRefresh({ lastSyncAt });
+  const issuers = useLinkRefresh(lastSyncAt);
 
   async function reread(): Promise<void> {
     // In this order, so the rows are never older than totals that say the history is complete.
     await cards.refetch();
     await transactions.refetch();
   }
-  useRefetchWhileFetching(cards, reread);
+  usePolling({ ...cards, refetch: reread }, 'history', cards.currentData?.coverage === 'fetching');
 
   const hasHistory =
     present && (present.items.length > 0 || present.firstMonth < present.currentMonth);

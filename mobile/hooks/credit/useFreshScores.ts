@@ -6,13 +6,13 @@ import { useEffect, useEffectEvent } from 'react';
 import type { QueryResult } from '@/components/base/States';
 import { useOffering } from '@/hooks/useOffering';
 import { useOnline } from '@/hooks/useOnline';
+import { usePolling } from '@/hooks/usePolling';
 import { useCheckScoreMutation } from '@/services/api/credit';
 import { serverNow } from '@/services/clock';
 import { SHARED_CHECK } from './useScoreCheck';
 
 /** After a check that left a score old, the app waits this long before it tries by itself. */
 const RETRY_AFTER_MS = 30 * MINUTE_MS;
-const POLL_MS = 2500;
 
 /**
  * Checks again, unasked, a score that the server has just given as over a day old. While a bureau
@@ -35,11 +35,5 @@ export function useFreshScores(query: QueryResult, bureaus: readonly BureauScore
   }, [isSettled, query.fulfilledTimeStamp]);
 
   const isLate = bureaus.some(({ delay }) => delay?.kind === 'fetching');
-  const isWaiting = isSettled && (isLate || (isLoading && bureaus.length > 1));
-  const readAgain = useEffectEvent(query.refetch);
-  useEffect(() => {
-    if (!isWaiting) return undefined;
-    const timer = setTimeout(() => readAgain(), POLL_MS);
-    return () => clearTimeout(timer);
-  }, [isWaiting, query.fulfilledTimeStamp]);
+  usePolling(query, 'bureau', isLate || (isLoading && bureaus.length > 1));
 }

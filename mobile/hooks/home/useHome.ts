@@ -1,24 +1,16 @@
 import type { Home } from '@csf/contract/home/schemas';
-import { useIsFocused } from '@react-navigation/native';
 import type { QueryResult } from '@/components/base/States';
-import { homeApi, useHomeQuery } from '@/services/api/home';
-import { useOnline } from '@/hooks/useOnline';
+import { usePolling } from '@/hooks/usePolling';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { useHomeQuery } from '@/services/api/home';
 
-const POLL_MS = 1500;
 const START_SECONDS = 10;
 
 /** Home's one request, repeated while a raise is under way and the member is looking. */
 export function useHome(): QueryResult<Home> {
-  const isFocused = useIsFocused();
-  const isOnline = useOnline();
-  const isRaising = Boolean(homeApi.endpoints.home.useQueryState().data?.openRaise);
-  const query = useHomeQuery(undefined, {
-    pollingInterval: isRaising && isFocused && isOnline ? POLL_MS : 0,
-    skipPollingIfUnfocused: true,
-    // The store sends this request as it opens, before anything is drawn.
-    refetchOnMountOrArgChange: START_SECONDS,
-  });
+  // The store sends this request as it opens, before anything is drawn.
+  const query = useHomeQuery(undefined, { refetchOnMountOrArgChange: START_SECONDS });
+  usePolling(query, 'raiseOnHome', Boolean(query.currentData?.openRaise));
   useRefetchOnReturn(query.refetch);
   return query;
 }

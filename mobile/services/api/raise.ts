@@ -35,6 +35,3 @@ export const {
   useCorrectRaiseMutation,
   useDeleteRaiseMutation,
 } = raiseApi;
-
-/** Reads a request from the cache, without asking for it. */
-export const useRaiseRequestState = raiseApi.endpoints.raiseRequest.useQueryState;
