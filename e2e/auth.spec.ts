@@ -3,7 +3,7 @@ import { filesHolding, readBrowserStorage } from './core/storage';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 test.describe('with a demo that restarts', () => {
-  test.use({ ownDemo: true });
+  test.use({ ownDemo: true, firstStart: true });
 
   test('a newcomer reaches a score that outlives a restart and leaves nothing readable', async ({
     page,

@@ -39,7 +39,7 @@ async function enter(page, words, { email, password }, action) {
 
 for (const [language, words] of Object.entries(WORDS)) {
   test.describe(language, () => {
-    test.use({ language });
+    test.use({ language, firstStart: language === 'ko' });
 
     test('the printed link makes the account, and a command resets its password', async ({
       page,
@@ -138,22 +138,28 @@ test('a kill loses nothing, and a backup made while it runs is restored', async 
   );
 });
 
-test('it is private: one host name, one owner, and no demo in its folder', async ({ personal }) => {
-  const { port } = new URL(personal.url);
-  for (const [host, status] of Object.entries({ localhost: 200, 'other.example': 403 })) {
-    for (const path of ['/', '/api/v1/config']) {
-      const reply = await request(personal.url + path, { headers: { host: `${host}:${port}` } });
-      await reply.body.dump();
-      expect(reply.statusCode, host + path).toBe(status);
+test.describe('on its first start', () => {
+  test.use({ firstStart: true });
+
+  test('it is private: one host name, one owner, and no demo in its folder', async ({
+    personal,
+  }) => {
+    const { port } = new URL(personal.url);
+    for (const [host, status] of Object.entries({ localhost: 200, 'other.example': 403 })) {
+      for (const path of ['/', '/api/v1/config']) {
+        const reply = await request(personal.url + path, { headers: { host: `${host}:${port}` } });
+        await reply.body.dump();
+        expect(reply.statusCode, host + path).toBe(status);
+      }
     }
-  }
 
-  const folder = personal.dataFolder;
-  const readable = ['', ...readdirSync(folder, { recursive: true })].filter(
-    (name) => statSync(join(folder, name), { throwIfNoEntry: false })?.mode & 0o077,
-  );
-  expect(readable).toEqual([]);
+    const folder = personal.dataFolder;
+    const readable = ['', ...readdirSync(folder, { recursive: true })].filter(
+      (name) => statSync(join(folder, name), { throwIfNoEntry: false })?.mode & 0o077,
+    );
+    expect(readable).toEqual([]);
 
-  const demo = spawnSync(process.execPath, [CLI, 'demo', '--port', port, '--data', folder]);
-  expect(String(demo.stderr)).toContain("holds a person's own data");
+    const demo = spawnSync(process.execPath, [CLI, 'demo', '--port', port, '--data', folder]);
+    expect(String(demo.stderr)).toContain("holds a person's own data");
+  });
 });

@@ -35,10 +35,12 @@ export interface PersonalProcess {
 export async function startPersonal({
   cli = CLI,
   env,
+  prepare,
 }: DemoOptions = {}): Promise<PersonalProcess> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const dataFolder = await mkdtemp(join(tmpdir(), 'csf-personal-'));
+  await prepare?.(dataFolder);
   const command = [cli, 'personal', '--port', String(port), '--data', dataFolder];
   const settings = { DATABASE_URL: '', ...env };
 

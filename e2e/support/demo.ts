@@ -1,5 +1,5 @@
 import { signInFully, TestClient, TestSystem } from '@csf/server/testing/client';
-import { startDemo, type Demo } from '../../scripts/demo-process';
+import { startDemo, type Demo, type DemoOptions } from '../../scripts/demo-process';
 
 export interface Fault {
   mode: 'ok' | 'down' | 'slow' | 'flaky';
@@ -17,10 +17,13 @@ export class DemoSystem extends TestSystem {
     super(process.url, process.sandboxUrl);
   }
 
-  static async start(env?: NodeJS.ProcessEnv): Promise<DemoSystem> {
+  static async start(
+    env?: NodeJS.ProcessEnv,
+    prepare?: DemoOptions['prepare'],
+  ): Promise<DemoSystem> {
     // Every journey's members come from the one loopback address, and share one agent.
     const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
-    return new DemoSystem(await startDemo({ env: { ...roomy, ...env } }));
+    return new DemoSystem(await startDemo({ env: { ...roomy, ...env }, prepare }));
   }
 
   override control<Reply = unknown>(route: string, body?: unknown): Promise<Reply> {

@@ -1,5 +1,6 @@
 import type { Language } from '@csf/contract/language';
 import type { TestClient } from '@csf/server/testing/client';
+import { fillStore } from '@csf/server/testing/migrated';
 import {
   test as base,
   expect,
@@ -25,6 +26,8 @@ interface Options {
    * An object holds settings for it.
    */
   ownDemo: boolean | NodeJS.ProcessEnv;
+  /** Starts the test's own server on an empty folder, and not on a copy of a migrated database. */
+  firstStart: boolean;
 }
 
 interface Fixtures {
@@ -44,22 +47,24 @@ interface WorkerFixtures {
 export const test = base.extend<Options & Fixtures, WorkerFixtures>({
   language: ['en', { option: true }],
   ownDemo: [false, { option: true }],
+  firstStart: [false, { option: true }],
   locale: ({ language }, use) => use(LOCALES[language]),
   baseURL: ({ demo }, use) => use(demo.url),
 
   sharedDemo: [
     async ({}, use) => {
       let started: DemoSystem | undefined;
-      await use(async () => (started ??= await DemoSystem.start()));
+      await use(async () => (started ??= await DemoSystem.start({}, fillStore)));
       await started?.process.stop();
     },
     { scope: 'worker' },
   ],
 
   demo: [
-    async ({ ownDemo, sharedDemo }, use, testInfo) => {
+    async ({ ownDemo, firstStart, sharedDemo }, use, testInfo) => {
       const settings = typeof ownDemo === 'object' ? ownDemo : {};
-      const demo = await (ownDemo ? DemoSystem.start(settings) : sharedDemo());
+      const prepare = firstStart ? undefined : fillStore;
+      const demo = await (ownDemo ? DemoSystem.start(settings, prepare) : sharedDemo());
       await use(demo);
       if (testInfo.status !== testInfo.expectedStatus) {
         await testInfo.attach('demo output', { body: demo.process.output().slice(-4000) });

@@ -1,4 +1,6 @@
 import { TEST_PASSWORD, TestClient } from '@csf/server/testing/client';
+import { storeIn } from '@csf/server/cli/personal/folder';
+import { fillStore } from '@csf/server/testing/migrated';
 import { type PersonalProcess, startPersonal } from '../../scripts/personal-process';
 import { test as base } from './index';
 
@@ -10,7 +12,7 @@ const START_LIMIT_MS = 240_000;
 interface Fixtures {
   /** Environment variables for it. */
   personalSettings: NodeJS.ProcessEnv;
-  /** The built `personal`, on an empty folder of this test's own. */
+  /** The built `personal`, with no account yet, on a folder of this test's own. */
   personal: PersonalProcess;
   /** Its one account, set up through the API. `openAs(owner, path)` signs the page in. */
   owner: TestClient;
@@ -22,8 +24,11 @@ export const test = base.extend<Fixtures>({
   baseURL: ({ personal }, use) => use(personal.url),
 
   personal: [
-    async ({ personalSettings }, use, testInfo) => {
-      const personal = await startPersonal({ env: personalSettings });
+    async ({ personalSettings, firstStart }, use, testInfo) => {
+      const personal = await startPersonal({
+        env: personalSettings,
+        prepare: firstStart ? undefined : (folder) => fillStore(storeIn(folder)),
+      });
       await use(personal);
       if (testInfo.status !== testInfo.expectedStatus) {
         await testInfo.attach('personal output', { body: personal.output().slice(-4000) });

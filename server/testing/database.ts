@@ -1,17 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { MIGRATIONS_FOLDER } from '../src/platform/assets';
 import type { Connection } from '../src/platform/db/database';
 import { connectEmbedded } from '../src/platform/db/embedded';
 import { migrate } from '../src/platform/db/migrate';
 import { connectPostgres } from '../src/platform/db/postgres';
 import { createLog } from '../src/platform/log';
-
-const CACHE_FOLDER = fileURLToPath(new URL('../../.cache/databases', import.meta.url));
+import { migratedImage } from './migrated';
 
 /** With this set, the server's tests run on PostgreSQL instead of PGlite. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
@@ -48,26 +42,6 @@ export async function createScratchDatabase(
     url,
     drop: async () => void (await runSql(serverUrl, `drop database ${name} with (force)`)),
   };
-}
-
-/** Making a database takes PGlite seconds, so a migrated one is kept for each set of migrations. */
-async function migratedImage(): Promise<Blob> {
-  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
-  const file = join(
-    CACHE_FOLDER,
-    `${createHash('sha256').update(JSON.stringify(migrations)).digest('hex')}.tar`,
-  );
-  if (!existsSync(file)) {
-    const connection = await connectEmbedded({});
-    await migrate(connection);
-    const image = await connection.client.dumpDataDir('none');
-    await connection.close();
-    const unfinished = `${file}.${randomBytes(4).toString('hex')}`;
-    mkdirSync(CACHE_FOLDER, { recursive: true });
-    writeFileSync(unfinished, await image.bytes());
-    renameSync(unfinished, file);
-  }
-  return new Blob([readFileSync(file)]);
 }
 
 function connectScratch(scratch: ScratchDatabase): Connection {

@@ -9,6 +9,7 @@ import type { Environment } from '../src/platform/settings-group';
 import { TestSystem } from './client';
 import { createScratchDatabase, TEST_DATABASE_URL } from './database';
 import { testEnvironment } from './environment';
+import { fillStore } from './migrated';
 
 const MAIN = fileURLToPath(new URL('killable-main.ts', import.meta.url));
 
@@ -35,6 +36,7 @@ export async function startKillableServer({
   const sandbox = await startTestSandbox({ startAt: undefined });
   const scratch = databaseUrl ? await createScratchDatabase(databaseUrl) : undefined;
   const folder = await mkdtemp(join(tmpdir(), 'csf-killable-'));
+  if (!scratch) await fillStore(folder);
   const port = String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const environment = {
