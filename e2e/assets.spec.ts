@@ -12,7 +12,7 @@ test('a typed deposit and card stand beside the files, and can be changed and de
   await button(page, /^Add$/).click();
   await expect(button(page, /^Link an institution/)).toHaveCount(0);
   await expectAccessible(page);
-  await button(page, /^Type an account/).click();
+  await button(page, /^Enter an account/).click();
   await field(page, 'Name').fill('Jeonse deposit');
   await page.getByLabel('Kind').selectOption('property');
   await field(page, 'Amount').fill('1억 5천');
@@ -22,7 +22,7 @@ test('a typed deposit and card stand beside the files, and can be changed and de
   await expect(netWorth(page)).toHaveText('₩150 million');
 
   await button(page, /^Add$/).click();
-  await button(page, /^Type a credit card/).click();
+  await button(page, /^Enter a credit card/).click();
   await page.getByLabel('Issuer').selectOption('shinhan-card');
   await field(page, 'Card name').fill('Everyday');
   await field(page, 'Limit').fill('500만');
@@ -31,7 +31,7 @@ test('a typed deposit and card stand beside the files, and can be changed and de
   await screenshot(page, 'card-form');
   await button(page, 'Save').click();
   await page.getByRole('tab', { name: 'Credit' }).click();
-  await expect(button(page, /^Everyday/)).toContainText(/₩1,200,000.*Typed by you/);
+  await expect(button(page, /^Everyday/)).toContainText(/₩1,200,000.*Entered by you/);
 
   await importSample(owner, 'kakaobank.xlsx');
   await page.goto('/assets');

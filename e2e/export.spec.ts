@@ -24,6 +24,6 @@ test('a member downloads their data from Settings, in the language of the app', 
 
   expect(download.suggestedFilename()).toMatch(/^credit-score-finance-[\d-]+\.zip$/);
   const files = await unzip(readFileSync(await download.path()));
-  expect(files['transactions.csv']).toMatch(/^\uFEFF날짜,시각,금융기관,/);
+  expect(files['transactions.csv']).toMatch(/^\uFEFF날짜,시각,금융사,/);
   expect(JSON.parse(files['data.json']).transactions).toHaveLength(rows);
 });

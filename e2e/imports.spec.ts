@@ -6,7 +6,7 @@ import { expect, expectAccessible, screenshot, test } from './support/personal';
 const WORDS = {
   start: { ko: '내 파일로 시작하기', en: 'Start with my files' },
   kakaobank: { ko: /^카카오뱅크/, en: /^KakaoBank/ },
-  pick: { ko: '파일 고르기', en: 'Choose files' },
+  pick: { ko: '파일 선택', en: 'Choose files' },
   password: { ko: '파일 비밀번호', en: 'File password' },
   open: { ko: '파일 열기', en: 'Open the file' },
   wrong: { ko: '비밀번호가 맞지 않아요', en: 'That password is wrong' },

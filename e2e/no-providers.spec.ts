@@ -8,19 +8,19 @@ const WORDS = {
   ko: {
     loading: '불러오는 중',
     trouble:
-      /여기서는 제공하지 않아요|이 주소에는 화면이 없어요|불러오지 못했어요|열 수 없어요|데모/,
+      /여기서는 쓸 수 없는 기능이에요|페이지를 찾을 수 없어요|불러오지 못했어요|열 수 없어요|데모/,
     notPressed: /^(뒤로|로그아웃|한국어|English|기기 설정)|\.(co|or)\.kr|(112|1332)\D*$/,
     back: '뒤로',
-    notOffered: '여기서는 제공하지 않아요',
+    notOffered: '여기서는 쓸 수 없는 기능이에요',
     start: '처음으로',
     record: '제출 결과 기록하기',
     pension: '국민연금',
     date: '반영된 날',
     points: '오른 점수',
-    score: '반영 뒤 신용점수',
+    score: '반영 후 신용점수',
     save: '저장하기',
-    notice: /^가점이 곧 끝나요/,
-    warning: 'NICE 가점이 곧 끝나요',
+    notice: /^가점이 곧 만료돼요/,
+    warning: 'NICE 가점이 곧 만료돼요',
   },
   en: {
     loading: 'Loading',
@@ -35,8 +35,8 @@ const WORDS = {
     points: 'Points gained',
     score: 'Score afterwards',
     save: 'Save',
-    notice: /^Your bonus points lapse soon/,
-    warning: 'Your NICE bonus lapses soon',
+    notice: /^Your bonus points expire soon/,
+    warning: 'Your NICE bonus expires soon',
   },
 };
 

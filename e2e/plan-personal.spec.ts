@@ -29,13 +29,13 @@ test('with no provider, a typed score and loans give a plan in directions and wo
 
   await button(page, 'Look at refinancing, Refinance 카드론').click();
   await field(page, 'New rate (% a year)').fill('5.82%');
-  await button(page, 'Work it out').click();
+  await button(page, 'Calculate').click();
   await expect(page.getByText('16% → 5.82%, saves ₩630,000 a year')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'plan-personal-offer');
 
   await button(page, 'Back').click();
-  await expect(page.getByText('16% → 5.82%. That is the rate you typed.')).toBeVisible();
+  await expect(page.getByText('16% → 5.82%. That is the rate you entered.')).toBeVisible();
   await button(page, /^Send records/).click();
   await expect(page).toHaveURL(/\/raise/);
 });

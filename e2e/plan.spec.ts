@@ -115,7 +115,7 @@ test('a first-card goal shows the distance, and each published condition with it
   await expect(shown(page, 'As published for Apr 2025')).toHaveCount(4);
   await expect(shown(page, 'Not met')).toHaveCount(2);
   await expect(shown(page, /^About ₩2 million after loan payments/)).toBeVisible();
-  await expect(shown(page, /^Meeting them all is no approval/)).toBeVisible();
+  await expect(shown(page, /^Meeting them all does not guarantee approval/)).toBeVisible();
   await look(page, 'plan-first-card');
   await button(page, /^Send records/).click();
   await expect(page).toHaveURL(/\/raise\?items=health_insurance/);
@@ -155,12 +155,12 @@ test.describe('in Korean', () => {
     await look(page, 'plan-working-ko');
     await button(page, '닫기').click();
 
-    await button(page, /^만약에 계산기/).click();
+    await button(page, /^점수 시뮬레이션/).click();
     await button(page, '계산하기').click();
     await expect(shown(page, /^7\d\d~\d+점 예상$/)).toBeVisible();
     await expect(shown(page, '1년에 99만 원 절약')).toBeVisible();
     await look(page, 'plan-what-if-ko');
-    await field(page, '만약에').selectOption({ label: '연체하면' });
+    await field(page, '상황').selectOption({ label: '연체하면' });
     await button(page, '계산하기').click();
     await expect(shown(page, /^예상 \d+~\d+점 하락$/)).toBeVisible();
     await look(page, 'plan-what-if-late-ko');
@@ -185,10 +185,10 @@ test.describe('in Korean', () => {
     await expect(shown(page, '73점 남았어요')).toBeVisible();
     await look(page, 'plan-done-ko');
 
-    await button(page, '목표 바꾸기').click();
+    await button(page, '목표 변경').click();
     await page.getByRole('checkbox', { name: /전세대출/ }).click();
     await field(page, '전세 보증금(원, 선택)').fill('1억 8천');
-    await button(page, '저장').click();
+    await button(page, '저장하기').click();
     await shown(page, '공개된 조건').scrollIntoViewIfNeeded();
     await expect(shown(page, '내 소득만 4,800만 원')).toBeVisible();
     await look(page, 'plan-jeonse-ko');

@@ -18,7 +18,7 @@ test.describe('with the clock moved', () => {
 
     await demo.advanceClock(175 * DAY_MS);
     await page.goto('/');
-    await button(page, /^Your bonus points lapse soon/).click();
+    await button(page, /^Your bonus points expire soon/).click();
     await expect(button(page, 'Send 2 records')).toBeVisible();
     await look(page, 'renew');
     await page.getByRole('checkbox', { name: /Telecom bills/ }).click();

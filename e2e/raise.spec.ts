@@ -185,8 +185,8 @@ test.describe('in Korean', () => {
     await screenshot(page, 'raise-progress-ko');
 
     await expect(heading(page, '7점 올랐어요')).toBeVisible();
-    await expect(shown(page, '고른 내역 4개 중 2개가 반영됐어요.')).toBeVisible();
-    await expect(shown(page, /부터 다시 보내면 도움이 될 수 있어요/)).toHaveCount(1);
+    await expect(shown(page, '선택한 내역 4개 중 2개가 반영됐어요.')).toBeVisible();
+    await expect(shown(page, /부터 다시 제출하면 도움이 될 수 있어요/)).toHaveCount(1);
     await look(page, 'partial-ko');
     await shown(page, /납부확인서를 받아/).scrollIntoViewIfNeeded();
     await screenshot(page, 'raise-partial-items-ko');

@@ -31,7 +31,7 @@ test.describe('in Korean', () => {
     await openAs(member, '/rate-cut');
     await page.getByRole('checkbox', { name: '소득이 늘었어요' }).click();
     for (const [rise, result] of Object.entries({ '9.9%': '가능성 있음', '10%': '가능성 높음' })) {
-      await page.getByLabel('소득이 오른 비율 (%)').fill(rise);
+      await page.getByLabel('소득 증가율 (%)').fill(rise);
       await page.getByRole('button', { name: '진단하기', exact: true }).click();
       await expect(page.getByRole('heading', { name: result })).toBeVisible();
       await page.getByRole('button', { name: '다시 진단하기' }).click();

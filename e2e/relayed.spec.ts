@@ -54,10 +54,10 @@ test.describe('in Korean', () => {
     await button(page, '2곳 연결하기').click();
     await agree(page);
     await button(page, '인증서 파일로 인증하기').click();
-    await pick(page, /허용하고 파일 고르기/, 'signCert.der', signCert);
+    await pick(page, /허용하고 파일 선택/, 'signCert.der', signCert);
     await expect(shown(page, /둘 다 있어야 해요/)).toBeVisible();
     await look(page, 'relayed-ko-2-half');
-    await pick(page, /signPri.key도 골라 주세요/, 'signPri.key', signPri);
+    await pick(page, /signPri.key도 선택해 주세요/, 'signPri.key', signPri);
     await page.getByLabel('인증서 비밀번호', { exact: true }).fill(password);
     await screenshot(page, 'relayed-ko-3-pair');
     await button(page, '서명하고 계속하기').click();

@@ -58,7 +58,7 @@ test('a member requests a report, an agent edits and publishes it, and the membe
   await desk.getByRole('button', { name: '발행', exact: true }).click();
   await desk.getByRole('button', { name: '발행하기' }).click();
   await expect(page.getByText(NOTE)).toBeVisible();
-  await expect(page.getByText(/케이뱅크 신용대출 연체부터 갚아요. 3일 밀렸어요/)).toBeVisible();
+  await expect(page.getByText(/케이뱅크 신용대출 연체 해결하기. 3일 밀렸어요/)).toBeVisible();
   await page.getByText(ADDRESS).scrollIntoViewIfNeeded();
   const tip = await page.getByText(ADDRESS).boundingBox();
   expect(tip && tip.x + tip.width).toBeLessThan(page.viewportSize()?.width ?? 0);

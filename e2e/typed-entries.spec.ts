@@ -36,7 +36,7 @@ test('with no provider, a typed score and a typed loan are kept, used, changed a
   await expect(page.getByText('60.0%')).toBeVisible();
   await expect(
     page
-      .getByText(/^Typed by you · as of/)
+      .getByText(/^Entered by you · as of/)
       .filter({ visible: true })
       .last(),
   ).toBeVisible();
@@ -54,5 +54,5 @@ test('with no provider, a typed score and a typed loan are kept, used, changed a
   await button(page, /^Edit/).click();
   await button(page, 'Delete this loan').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('We know of no loan yet', { exact: true })).toBeVisible();
+  await expect(page.getByText('No loans added yet', { exact: true })).toBeVisible();
 });

@@ -29,9 +29,9 @@ const WORDS = {
   ko: {
     short: /에 32만 원 부족해요/,
     open: '나갈 돈 보기',
-    moved: '채웠어요, 다시 확인하기',
+    moved: '입금했다면 다시 확인하기',
     amount: '금액',
-    save: '저장',
+    save: '저장하기',
     rent: '650,000원',
   },
   en: {
@@ -142,7 +142,7 @@ test.describe('a late loan', () => {
     const shown = (text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
     await openAs(member, '/');
-    await expect(page.getByRole('alert')).toContainText('다른 금융회사에 알려지지 않아요');
+    await expect(page.getByRole('alert')).toContainText('다른 금융사에 알려지지 않아요');
     await screenshot(page, 'late-home');
     await page.getByRole('button', { name: '해결 방법 보기' }).click();
     await expect(shown('1영업일 (1일)')).toBeVisible();
@@ -153,7 +153,7 @@ test.describe('a late loan', () => {
 
     await goTo(addBusinessDays(due, 4));
     await page.reload();
-    await expect(shown(/오늘 꼭 내세요/)).toBeVisible();
+    await expect(shown(/오늘 꼭 내 주세요/)).toBeVisible();
     await expect(shown('신속채무조정')).toBeVisible();
     await screenshot(page, 'late-day-4');
 

@@ -28,7 +28,7 @@ test.describe('in Korean', () => {
     const address = page.getByLabel('주소', { exact: true });
     await address.fill('공덕 한빛아파트');
     await address.press('Enter');
-    await expect(page.getByText('조회할 집을 골라 주세요')).toBeVisible();
+    await expect(page.getByText('조회할 집을 선택해 주세요')).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'valuation-search-ko');
 

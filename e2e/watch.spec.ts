@@ -14,7 +14,7 @@ test.describe('over days', () => {
     const member = await demo.newMember({ choices: { life: { loans: [] } } });
     await member.call('POST /credit/refresh');
     await openAs(member, '/credit');
-    const watch = page.getByRole('switch', { name: '매일 변동 확인' });
+    const watch = page.getByRole('switch', { name: '신용 변동 알림' });
     await watch.click();
     await expect(watch).toBeChecked();
     await screenshot(page, 'watch-on');
@@ -31,21 +31,21 @@ test.describe('over days', () => {
       .toEqual([expect.stringContaining('새 대출')]);
 
     await page.goto('/');
-    await expect(page.getByText('내 이름으로 새 대출이 등록됐어요')).toBeInViewport();
+    await expect(page.getByText('내 명의로 새 대출이 등록됐어요')).toBeInViewport();
     await expect(page.getByText(/^케이뱅크 .* 2,000만 원/)).toBeVisible();
     await expect(page.getByText(/^NICE \d+점$/)).toBeInViewport();
     await expect(button(page, /^신용점수가 바뀌었어요.*KCB \d+ → \d+/)).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'watch-found');
 
-    await button(page, '제가 한 게 아니에요').click();
+    await button(page, '내가 한 게 아니에요').click();
     await expect(button(page, /^금융감독원.*1332/)).toBeVisible();
     await expect(page.getByText('여신거래 안심차단')).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'not-me');
     await button(page, '조치를 마쳤어요').click();
     await expect(page).toHaveURL('/');
-    await expect(page.getByText('내 이름으로 새 대출이 등록됐어요')).toHaveCount(0);
+    await expect(page.getByText('내 명의로 새 대출이 등록됐어요')).toHaveCount(0);
   });
 });
 

@@ -37,6 +37,6 @@ export async function approveInApp(
 }
 
 export async function send(page: Page, demo: DemoSystem, member: TestMember): Promise<void> {
-  await button(page, /^(Send \d record|내역 \d개 보내기)/).click();
+  await button(page, /^(Send \d record|내역 \d개 제출하기)/).click();
   await approveInApp(page, demo, member);
 }

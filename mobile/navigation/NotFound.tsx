@@ -8,7 +8,7 @@ import { defineText } from '@/utils/text';
 const text = defineText({
   ko: {
     title: '없는 페이지',
-    heading: '이 주소에는 화면이 없어요',
+    heading: '페이지를 찾을 수 없어요',
     message: '주소가 바뀌었거나 잘못 입력된 것 같아요.',
     start: '처음으로',
   },

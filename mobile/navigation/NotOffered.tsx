@@ -7,9 +7,9 @@ import { useGoToStart } from './useGoToStart';
 
 const notOfferedText = defineText({
   ko: {
-    title: '쓸 수 없는 기능',
-    heading: '여기서는 제공하지 않아요',
-    message: '이 기능에 필요한 외부 기관이나 자료가 준비되어 있지 않아요.',
+    title: '지원하지 않는 기능',
+    heading: '여기서는 쓸 수 없는 기능이에요',
+    message: '이 기능에 필요한 외부 기관이나 자료가 아직 준비되지 않았어요.',
     start: '처음으로',
   },
   en: {

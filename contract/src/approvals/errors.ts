@@ -29,7 +29,7 @@ export const approvalsErrors = {
   },
   approval_limit: {
     status: 429,
-    ko: ({ limit }) => `답을 기다리는 인증 요청이 ${limit}개예요. 먼저 승인하거나 취소해 주세요.`,
+    ko: ({ limit }) => `대기 중인 인증 요청이 ${limit}개예요. 먼저 승인하거나 취소해 주세요.`,
     en: ({ limit }) => `${limit} approvals are waiting for an answer. Approve or cancel one first.`,
   },
   certificate_missing: {
@@ -55,7 +55,7 @@ export const approvalsErrors = {
   certificate_needs_export: {
     status: 400,
     ko: 'signCert.der와 signPri.key가 둘 다 있어야 해요. NPKI 폴더 안에 함께 들어 있어요.',
-    en: 'signCert.der and signPri.key are both needed. They lie side by side in the NPKI folder.',
+    en: 'signCert.der and signPri.key are both needed. They are together in the NPKI folder.',
   },
   certificate_key_mismatch: {
     status: 400,
@@ -86,7 +86,7 @@ export const approvalsErrors = {
   },
   certificate_expired: {
     status: 400,
-    ko: '유효 기간이 아닌 인증서예요. 발급한 기관에서 갱신한 뒤 다시 내보내 주세요.',
+    ko: '만료됐거나 아직 유효하지 않은 인증서예요. 발급한 기관에서 갱신한 뒤 다시 내보내 주세요.',
     en: 'This certificate has expired or is not valid yet. Renew it with its issuer, and export it again.',
   },
   certificate_revoked: {

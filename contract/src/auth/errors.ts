@@ -3,7 +3,7 @@ import type { ErrorTable } from '../error';
 export const authErrors = {
   email_taken: {
     status: 409,
-    ko: '다른 사람의 계정에서 쓰는 이메일이에요. 다른 이메일을 써 주세요.',
+    ko: '다른 계정에서 쓰고 있는 이메일이에요. 다른 이메일을 입력해 주세요.',
     en: 'Another person’s account has this email. Use a different one.',
   },
   email_attempts_limit: {
@@ -48,17 +48,17 @@ export const authErrors = {
   },
   password_common: {
     status: 400,
-    ko: '너무 흔한 비밀번호예요. 다른 비밀번호를 써 주세요.',
+    ko: '너무 흔한 비밀번호예요. 다른 비밀번호를 입력해 주세요.',
     en: 'That password is too common. Choose another.',
   },
   password_unchanged: {
     status: 400,
-    ko: '지금 쓰는 비밀번호와 같아요. 바꾸려면 다른 비밀번호를 써 주세요.',
+    ko: '지금 쓰는 비밀번호와 같아요. 다른 비밀번호를 입력해 주세요.',
     en: 'That is your current password. To change it, choose another.',
   },
   account_expired: {
     status: 401,
-    ko: '하루 안에 본인 인증을 하지 않아 이 계정은 지워졌어요. 같은 이메일로 다시 가입해 주세요.',
+    ko: '하루 안에 본인 인증을 하지 않아 이 계정은 삭제됐어요. 같은 이메일로 다시 가입해 주세요.',
     en: 'This account was removed, as it was not verified within a day. Sign up again with the same email.',
   },
   wrong_credentials: {
@@ -107,8 +107,8 @@ export const authErrors = {
   },
   code_expired: {
     status: 400,
-    ko: '유효한 인증번호가 없어요. 인증번호를 다시 받아 주세요.',
-    en: 'No code is valid any more. Ask for a new one.',
+    ko: '인증번호가 만료됐어요. 인증번호를 다시 받아 주세요.',
+    en: 'The code has expired. Ask for a new one.',
   },
   verification_locked: {
     status: 429,

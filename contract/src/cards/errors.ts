@@ -8,7 +8,7 @@ export const cardsErrors = {
   },
   card_use_too_large: {
     status: 400,
-    ko: '쓴 금액이 한도보다 훨씬 커요. 두 금액을 확인해 주세요.',
+    ko: '사용 금액이 한도보다 훨씬 커요. 두 금액을 확인해 주세요.',
     en: 'That is far more than the limit. Check both amounts.',
   },
 } satisfies ErrorTable;

@@ -45,10 +45,10 @@ export const inputErrors = {
     ko: '날짜를 2027-01-06처럼 입력해 주세요.',
     en: 'Write a real date, like 2027-01-06.',
   },
-  day_future: { status: 400, ko: '오늘보다 뒤의 날짜예요.', en: 'That date is in the future.' },
+  day_future: { status: 400, ko: '미래 날짜는 입력할 수 없어요.', en: 'That date is in the future.' },
   score_invalid: {
     status: 400,
-    ko: '신용점수는 1에서 1,000 사이의 숫자예요.',
+    ko: '신용점수는 1부터 1,000까지의 숫자로 입력해 주세요.',
     en: 'A score is a whole number from 1 to 1,000.',
   },
   birth_date_empty: { status: 400, ko: '생년월일을 입력해 주세요.', en: 'Enter your birth date.' },
@@ -59,7 +59,7 @@ export const inputErrors = {
   },
   birth_date_future: {
     status: 400,
-    ko: '생년월일이 오늘보다 뒤예요.',
+    ko: '생년월일은 미래 날짜일 수 없어요.',
     en: 'That birth date is in the future.',
   },
   resident_number_refused: {

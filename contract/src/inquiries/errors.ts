@@ -9,7 +9,7 @@ export const inquiriesErrors = {
   },
   inquiry_category_unknown: {
     status: 400,
-    ko: '문의 유형을 골라 주세요.',
+    ko: '문의 유형을 선택해 주세요.',
     en: 'Choose one of the listed categories.',
   },
   inquiry_closed: {
@@ -19,7 +19,7 @@ export const inquiriesErrors = {
   },
   inquiry_changed: {
     status: 409,
-    ko: '그사이 답변이 하나 나갔어요. 읽어 보고, 그래도 필요하면 다시 보내 주세요.',
+    ko: '그사이 다른 답변이 등록됐어요. 확인한 뒤 필요하면 다시 보내 주세요.',
     en: 'A reply went out meanwhile. Read it, and send yours again if it is still needed.',
   },
   inquiries_waiting: {

@@ -4,7 +4,7 @@ export const moneyErrors = {
   amount_empty: { status: 400, ko: '금액을 입력해 주세요.', en: 'Enter an amount.' },
   amount_invalid: {
     status: 400,
-    ko: '금액을 읽을 수 없어요. 5,000,000이나 500만원처럼 입력해 주세요.',
+    ko: '금액을 5,000,000이나 500만 원처럼 입력해 주세요.',
     en: 'That is not an amount. Write it like 5,000,000 or 5 million.',
   },
   amount_negative: {

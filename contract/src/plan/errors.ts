@@ -18,12 +18,12 @@ export const planErrors = {
   },
   card_use_unknown: {
     status: 400,
-    ko: '한도와 사용액을 아는 신용카드가 없어요. 자산에서 카드를 추가해 주세요.',
+    ko: '한도와 사용 금액이 등록된 신용카드가 없어요. 자산에서 카드를 추가해 주세요.',
     en: 'We know the limit and use of no credit card. Add one under Assets.',
   },
   card_use_over_limit: {
     status: 400,
-    ko: '카드 한도를 모두 합친 것보다 많아요.',
+    ko: '전체 카드 한도보다 많아요.',
     en: 'That is more than your card limits together.',
   },
 } satisfies ErrorTable;

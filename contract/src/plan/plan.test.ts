@@ -169,7 +169,7 @@ describe('refinancing', () => {
     const [unpriced] = stepsOf({ loans: [loan({}, { terms: { feeRate: 1.5 } })], bankRates: null });
     expect(unpriced.wonPerYear).toBeNull();
     expect(unpriced.words.ko.text).toBe(
-      '600만 원, 16%. 14.99% 이하로 옮기면 이득이고, 금리 1%p마다 1년에 6만 원씩 아껴요.',
+      '600만 원, 16%. 14.99% 이하로 갈아타면 이득이고, 금리 1%p마다 1년에 6만 원씩 아껴요.',
     );
     expect(stepsOf({ loans: [loan({ rate: null })] })[0].words.en.text).toMatch(/Tell us its rate/);
   });

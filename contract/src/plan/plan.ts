@@ -92,7 +92,7 @@ export function togetherOf(proposals: readonly Proposal[], pointsOf: PointsOf): 
 }
 
 const COSTS_POINTS = {
-  ko: '이자는 줄지만 점수는 내려갈 수 있어요. 대출이나 카드 심사를 앞두고 있다면 그 뒤에 해요.',
+  ko: '이자는 줄지만 점수는 내려갈 수 있어요. 대출이나 카드 심사를 앞두고 있다면 심사가 끝난 뒤에 하는 게 좋아요.',
   en: 'It saves interest but may lower your score. If you are about to apply for credit, do it afterwards.',
 };
 

@@ -31,7 +31,7 @@ export function tryRepaying({ position, filed, outstanding }: Debt, amount: numb
       amount: amount < outstanding ? Math.min(amount, filed.outstanding) : filed.outstanding,
     },
     direction: 'up',
-    why: { ko: '빚이 줄면 점수에 도움이 돼요.', en: 'Less debt helps a score.' },
+    why: { ko: '대출이 줄면 점수에 도움이 돼요.', en: 'Less debt helps a score.' },
     ...(saving
       ? {
           wonPerYear: saving.wonPerYear,
@@ -55,7 +55,7 @@ export function tryMoving(loan: Debt, rate: number, { policy }: PlanFacts): Tria
     },
     direction: shift === 0 ? 'steady' : shift > 0 ? 'up' : 'down',
     why: {
-      ko: '빚의 크기가 같아도 금리가 높은 대출과 카드론은 점수에 더 불리해요.',
+      ko: '금액이 같아도 금리가 높은 대출과 카드론은 점수에 더 불리해요.',
       en: 'For the same debt, high-rate loans and card loans weigh more on a score.',
     },
     ...(saving
@@ -74,7 +74,7 @@ export function tryBorrowing({ lender, amount, rate, termMonths }: Asked<'new_lo
   const working = (say: Say): WorkingLine[] =>
     [
       {
-        label: say.either('매달 갚을 돈 (원리금균등)', 'Each month, in equal payments'),
+        label: say.either('월 상환액 (원리금균등)', 'Each month, in equal payments'),
         won: cost.monthlyPayment,
       },
       { label: say.either('첫해 이자', 'Interest in the first year'), won: interest },
@@ -85,7 +85,7 @@ export function tryBorrowing({ lender, amount, rate, termMonths }: Asked<'new_lo
     change: { kind: 'new_loan', amount, lender, rate },
     direction: 'down',
     why: {
-      ko: '빚이 늘면 점수가 내려가고, 금리가 높을수록 더 내려가요.',
+      ko: '대출이 늘면 점수가 내려가고, 금리가 높을수록 더 내려가요.',
       en: 'More debt lowers a score, and more so at a high rate.',
     },
     wonPerYear: 0 - interest - duty,
@@ -120,7 +120,7 @@ function lateness(days: number): Trial['why'] {
   }
   return {
     ko: '3개월을 넘기면 장기 연체로 등록되고, 갚은 뒤에도 최대 5년 동안 점수에 남아요.',
-    en: 'At three months it is registered as a long arrear, and can count for five years after you pay.',
+    en: 'At three months it is registered as long-term arrears, and can count for five years after you pay.',
   };
 }
 

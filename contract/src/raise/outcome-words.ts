@@ -14,31 +14,31 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '반영됐어요',
       reason: '신용평가사가 이 내역을 점수에 반영했어요.',
-      action: '가점이 끝나기 전에 알려 드릴게요.',
+      action: '가점이 만료되기 전에 알려 드릴게요.',
     },
     en: {
       label: 'Counted',
       reason: 'The bureau counted this record in your score.',
-      action: 'We will tell you before the bonus lapses.',
+      action: 'We will tell you before the bonus expires.',
     },
   },
   renewed: {
     ko: {
       label: '연장됐어요',
       reason: '받고 있던 가점이 그대로 이어져요.',
-      action: '가점이 끝나기 전에 다시 알려 드릴게요.',
+      action: '가점이 만료되기 전에 다시 알려 드릴게요.',
     },
     en: {
       label: 'Renewed',
       reason: 'The bonus that you had carries on.',
-      action: 'We will tell you again before it lapses.',
+      action: 'We will tell you again before it expires.',
     },
   },
   already_counted: {
     ko: {
       label: '이미 반영 중',
-      reason: '이 내역은 이미 점수에 들어 있어요. 다른 앱에서 보낸 것도 한 번만 인정돼요.',
-      action: '가점이 끝날 무렵에 다시 보내면 연장돼요.',
+      reason: '이 내역은 이미 점수에 반영돼 있어요. 다른 앱에서 제출한 내역도 한 번만 인정돼요.',
+      action: '가점이 만료될 무렵에 다시 제출하면 연장돼요.',
     },
     en: {
       label: 'Already counted',
@@ -49,7 +49,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   at_top: {
     ko: {
       label: '이미 최고 수준',
-      reason: '점수가 이미 최고 수준이라 더할 가점이 없어요.',
+      reason: '점수가 이미 최고 수준이라 더 받을 가점이 없어요.',
       action: '지금처럼 관리하면 돼요. 점수가 내려가면 그때 도움이 될 수 있어요.',
     },
     en: {
@@ -60,21 +60,21 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   },
   no_effect: {
     ko: {
-      label: '점수 변화 없음',
+      label: '점수 변동 없음',
       reason: '내역은 접수됐지만, 신용 이력이 이미 충분해서 점수가 달라지지 않았어요.',
-      action: '납부 기록이 더 쌓이면 결과가 달라질 수 있어요.',
+      action: '납부 내역이 더 쌓이면 결과가 달라질 수 있어요.',
     },
     en: {
       label: 'No change',
-      reason: 'The record was accepted, but your credit history already says as much.',
+      reason: 'The record was accepted, but your credit history is already long enough that it changed nothing.',
       action: 'A longer record may make a difference later.',
     },
   },
   dependant: {
     ko: {
       label: '피부양자',
-      reason: '가족의 피부양자로 등록돼 있어서 본인 이름으로 낸 보험료가 없어요.',
-      action: '취업이나 세대 분리로 보험료를 직접 내게 되면 보낼 수 있어요.',
+      reason: '가족의 피부양자로 등록돼 있어서 본인 명의로 낸 보험료가 없어요.',
+      action: '취업이나 세대 분리로 보험료를 직접 내게 되면 제출할 수 있어요.',
     },
     en: {
       label: 'A dependant',
@@ -85,8 +85,8 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   not_enrolled: {
     ko: {
       label: '납부 내역 없음',
-      reason: '가입하지 않았거나 납부를 쉬고 있어서 보낼 내역이 없어요.',
-      action: '본인 이름으로 가입하거나 납부를 다시 시작하면 보낼 수 있어요.',
+      reason: '가입하지 않았거나 납부를 쉬고 있어서 제출할 내역이 없어요.',
+      action: '본인 명의로 가입하거나 납부를 다시 시작하면 제출할 수 있어요.',
     },
     en: {
       label: 'No payments',
@@ -98,7 +98,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '다른 사람 명의',
       reason: '휴대폰 요금이 가족이나 회사 명의로 청구되고 있어요.',
-      action: '통신사에서 본인 명의로 바꾸면 그때부터 납부 기록이 쌓여요.',
+      action: '통신사에서 본인 명의로 바꾸면 그때부터 납부 내역이 쌓여요.',
     },
     en: {
       label: 'In another name',
@@ -108,9 +108,9 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   },
   budget_carrier: {
     ko: {
-      label: '알뜰폰이라 못 가져왔어요',
+      label: '알뜰폰 미지원',
       reason: '알뜰폰 요금은 자동으로 가져올 수 없어요.',
-      action: '통신사에서 납부확인서를 받아 신용평가사에 직접 내면 심사받을 수 있어요.',
+      action: '통신사에서 납부확인서를 받아 신용평가사에 직접 제출하면 심사받을 수 있어요.',
     },
     en: {
       label: 'Budget carrier',
@@ -122,7 +122,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '신고된 소득 없음',
       reason: '국세청에 신고된 소득이 없어요.',
-      action: '지난해 소득이 있었다면 새 소득금액증명이 나온 뒤에 보내 주세요.',
+      action: '지난해 소득이 있었다면 새 소득금액증명이 나온 뒤에 제출해 주세요.',
     },
     en: {
       label: 'No income filed',
@@ -144,7 +144,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   },
   late_payment: {
     ko: {
-      label: '늦게 낸 달 있음',
+      label: '납부 지연 있음',
       reason: '최근에 기한을 넘겨 낸 달이 있어요.',
       action: '자동이체로 기한을 지켜 주세요. 회사가 내지 않은 보험료라면 회사에 확인해 보세요.',
     },
@@ -158,7 +158,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '대출 연체로 제외',
       reason: '연체가 있는 동안에는 신용평가사가 가점을 주지 않아요.',
-      action: '밀린 금액을 먼저 갚고, 점수를 새로 조회한 뒤 다시 보내 주세요.',
+      action: '밀린 금액을 먼저 갚고, 점수를 다시 조회한 뒤에 제출해 주세요.',
     },
     en: {
       label: 'A loan is overdue',
@@ -170,7 +170,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '평가 대상 아님',
       reason: '신용점수를 매기는 연령대에 해당하지 않아요.',
-      action: '점수 조회에서 평가 대상이 된 것을 확인한 뒤에 보내 주세요.',
+      action: '점수를 조회해 평가 대상인지 확인한 뒤에 제출해 주세요.',
     },
     en: {
       label: 'Not scored at your age',
@@ -181,8 +181,8 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   approval_refused: {
     ko: {
       label: '인증 거절됨',
-      reason: '기관이 인증을 받아 주지 않았어요. 유효 기간이 지났을 수 있어요.',
-      action: '새로 인증하면 바로 다시 보낼 수 있어요.',
+      reason: '기관에서 인증을 거절했어요. 유효 기간이 지났을 수 있어요.',
+      action: '새로 인증하면 바로 다시 제출할 수 있어요.',
     },
     en: {
       label: 'Approval not accepted',
@@ -194,7 +194,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '기관 응답 없음',
       reason: '여러 번 시도했지만 기관에서 내역을 받지 못했어요.',
-      action: '신용평가사에 보낸 것은 없어요. 언제든 다시 보낼 수 있어요.',
+      action: '신용평가사에 제출된 내역은 없어요. 언제든 다시 제출할 수 있어요.',
     },
     en: {
       label: 'No answer from the source',
@@ -205,9 +205,9 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
   bureau_unavailable: {
     ko: {
       label: '신용평가사 응답 없음',
-      reason: '여러 번 시도했지만 신용평가사의 답을 받지 못했어요.',
+      reason: '여러 번 시도했지만 신용평가사의 응답을 받지 못했어요.',
       action:
-        '이미 접수됐을 수도 있어서, 뒤늦게 결과가 나오면 홈에서 알려 드려요. 다시 보내도 두 번 반영되지 않아요.',
+        '이미 접수됐을 수도 있어서, 뒤늦게 결과가 나오면 홈에서 알려 드려요. 다시 제출해도 두 번 반영되지 않아요.',
     },
     en: {
       label: 'No answer from the bureau',
@@ -220,7 +220,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     ko: {
       label: '중단됨',
       reason: '동의를 철회하거나 자동 연장을 꺼서 진행을 멈췄어요.',
-      action: '이미 신용평가사에 전달된 내역은 반영될 수 있어요. 원할 때 다시 보낼 수 있어요.',
+      action: '이미 신용평가사에 전달된 내역은 반영될 수 있어요. 원할 때 다시 제출할 수 있어요.',
     },
     en: {
       label: 'Stopped',

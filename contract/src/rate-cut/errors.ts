@@ -3,7 +3,7 @@ import type { ErrorTable } from '../error';
 export const rateCutErrors = {
   income_rise_invalid: {
     status: 400,
-    ko: '소득이 오른 비율을 0부터 1,000 사이 숫자로 입력해 주세요. 예: 12.5',
+    ko: '소득 증가율을 0부터 1,000 사이 숫자로 입력해 주세요. 예: 12.5',
     en: 'Enter the rise in income as a percentage from 0 to 1,000, such as 12.5.',
   },
 } satisfies ErrorTable;

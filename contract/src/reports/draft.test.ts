@@ -49,7 +49,7 @@ test('a member who pays on time and uses little of a card hears what is going we
       { name: 'Card use', effect: '+', text: 'You stay well within your card limits.' },
       { name: 'Score trend', effect: '+', text: 'Your score is up 60 points since February 2026.' },
     ],
-    tips: ['8 points to grade 4. Each loan and card bill that you pay on time builds your score.'],
+    tips: ['Each loan and card bill that you pay on time builds your score.'],
     agentNote: null,
   });
 });

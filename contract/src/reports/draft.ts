@@ -1,10 +1,8 @@
-import { nextGrade } from '../credit/grade';
 import type { Language } from '../language';
 import { formatWon, formatWonRoughly } from '../money/format';
 import type { PlanFacts } from '../plan/facts';
 import { outlineOf } from '../plan/outline';
 import { briefOf, proposalsOf, rank } from '../plan/plan';
-import { counted } from '../plan/say';
 import { findingsOf, type Finding } from './findings';
 import type { ReportContent, ReportFactor } from './schemas';
 
@@ -102,19 +100,16 @@ function stepTips(facts: PlanFacts, language: Language): string[] {
     });
 }
 
-function lastTip({ score }: PlanFacts): Record<Language, string> {
-  const next = score && nextGrade(score.score, score.bureau);
-  return {
-    ko: `${next ? `${next.grade}등급까지 ${next.points}점 남았어요. ` : ''}대출과 카드 대금을 제때 갚은 기록이 쌓일수록 점수가 올라요.`,
-    en: `${next ? `${counted(next.points, 'point')} to grade ${next.grade}. ` : ''}Each loan and card bill that you pay on time builds your score.`,
-  };
-}
+const LAST_TIP: Record<Language, string> = {
+  ko: '대출과 카드 대금을 제때 갚은 기록이 쌓일수록 점수가 올라요.',
+  en: 'Each loan and card bill that you pay on time builds your score.',
+};
 
 /** The first draft of a report, for an agent to edit or approve. Give it `factsOfFile`. */
 export function draftReport(facts: PlanFacts, language: Language): ReportContent {
   return {
     factors: findingsOf(facts, outlineOf(facts)).map((finding) => factorOf(finding, language)),
-    tips: [...stepTips(facts, language), lastTip(facts)[language]],
+    tips: [...stepTips(facts, language), LAST_TIP[language]],
     agentNote: null,
   };
 }

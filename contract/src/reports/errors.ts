@@ -14,7 +14,7 @@ export const reportsErrors = {
   },
   report_published: {
     status: 409,
-    ko: '이미 발행된 리포트는 고칠 수 없어요.',
+    ko: '이미 발행된 리포트는 수정할 수 없어요.',
     en: 'This report is already published and cannot be changed.',
   },
   report_is_own: {
@@ -24,17 +24,17 @@ export const reportsErrors = {
   },
   report_consent_withdrawn: {
     status: 403,
-    ko: '회원이 신용조회 동의를 철회해서 이 리포트를 열 수 없어요.',
+    ko: '회원이 개인신용정보 조회 동의를 철회해서 이 리포트를 열 수 없어요.',
     en: 'The member has withdrawn their credit consent, so this report cannot be opened.',
   },
   report_needs_factor: {
     status: 400,
-    ko: '요인을 하나 이상 적어 주세요.',
+    ko: '요인을 하나 이상 입력해 주세요.',
     en: 'A report needs at least one factor.',
   },
   report_needs_tip: {
     status: 400,
-    ko: '관리 팁을 하나 이상 적어 주세요.',
+    ko: '관리 팁을 하나 이상 입력해 주세요.',
     en: 'A report needs at least one tip.',
   },
   report_name_too_long: {

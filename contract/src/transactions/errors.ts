@@ -3,7 +3,7 @@ import type { ErrorTable } from '../error';
 export const transactionsErrors = {
   range_reversed: {
     status: 400,
-    ko: '끝 값이 시작 값보다 앞서요. 두 값을 확인해 주세요.',
+    ko: '범위의 시작과 끝이 바뀌었어요. 다시 확인해 주세요.',
     en: 'The range ends before it starts. Check both ends.',
   },
   not_a_purchase: {

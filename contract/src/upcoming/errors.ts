@@ -8,7 +8,7 @@ export const upcomingErrors = {
   },
   paying_account_invalid: {
     status: 400,
-    ko: '출금 계좌는 내 입출금 계좌 중에서 골라 주세요.',
+    ko: '출금 계좌는 내 입출금 계좌 중에서 선택해 주세요.',
     en: 'Choose one of your current accounts to pay it.',
   },
   correction_not_allowed: {

@@ -49,17 +49,17 @@ export const valuationsErrors = {
   },
   address_query_long: {
     status: 400,
-    ko: '검색어가 너무 길어요. 도로명과 건물 번호만 40자 안으로 입력해 주세요.',
+    ko: '검색어가 너무 길어요. 도로명과 건물 번호만 40자 이내로 입력해 주세요.',
     en: 'That is too long. Enter just the road and building number, in 40 characters or fewer.',
   },
   address_query_broad: {
     status: 400,
-    ko: '검색 범위가 너무 넓어요. 도로명이나 건물 이름을 더해 주세요.',
+    ko: '검색 범위가 너무 넓어요. 도로명이나 건물 이름을 함께 입력해 주세요.',
     en: 'That matches too much. Add a road or building name.',
   },
   address_unknown: {
     status: 400,
-    ko: '주소를 검색한 뒤 결과에서 골라 주세요.',
+    ko: '주소를 검색한 뒤 결과에서 선택해 주세요.',
     en: 'Search for the address, and pick it from the results.',
   },
   property_unpriced: {
@@ -74,7 +74,7 @@ export const valuationsErrors = {
   },
   valuation_limit: {
     status: 409,
-    ko: ({ limit }) => `시세는 ${limit}개까지 보관해요. 지난 시세를 지우고 다시 시도해 주세요.`,
+    ko: ({ limit }) => `시세는 ${limit}개까지 보관해요. 지난 시세를 삭제하고 다시 시도해 주세요.`,
     en: ({ limit }) => `You can keep ${limit} valuations. Delete an old one and try again.`,
   },
 } satisfies ErrorTable;

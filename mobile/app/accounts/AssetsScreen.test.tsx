@@ -108,7 +108,7 @@ test('files, typed assets and debts with no account stand under their institutio
   );
   expect(bank.getByRole('button', { name: /비상금대출/ })).toHaveTextContent(/Bureau · as of/);
   expect(screen.getByLabelText('Other assets and loans')).toHaveTextContent(
-    /전세 보증금.*Typed by you/,
+    /전세 보증금.*Entered by you/,
   );
 });
 

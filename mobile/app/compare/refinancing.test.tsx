@@ -78,7 +78,7 @@ it('labels the average as no offer, and refuses an illegal rate beside its field
   await screen.findByText('13% → 7%, saves ₩540,000 a year');
   expect(screen.getByText(/701-800 in Dec 2026\. It is not an offer/)).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('New rate (% a year)'), '24');
-  await press('Work it out');
+  await press('Calculate');
   expect(screen.getByText(/The legal maximum is 20%/)).toBeOnTheScreen();
   expect(client.requests('PUT /refinance/:id')).toEqual([]);
 });

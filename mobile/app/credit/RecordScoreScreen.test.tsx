@@ -30,7 +30,7 @@ async function showCredit(own: OwnScore) {
 
 test("a typed score is shown as the member's own word, and claims nothing of a bureau", async () => {
   await showCredit(TYPED);
-  expect(await screen.findByText('KCB · Jan 5, 2027 · typed by you')).toBeOnTheScreen();
+  expect(await screen.findByText('KCB · Jan 5, 2027 · entered by you')).toBeOnTheScreen();
   expect(screen.getByText('+12 since your last record')).toBeOnTheScreen();
   expect(
     screen.queryByText(/no impact|last check|All checks|Nothing has moved|You have no/),
@@ -55,7 +55,7 @@ test('a score is sent as it was typed, cleaned, and the form closes', async () =
 
 test('a typed score opens filled in, and can be changed', async () => {
   const { client } = await showCredit(TYPED);
-  await press(/Typed by you/);
+  await press(/Entered by you/);
   type({ Score: '748' });
   await press('Save');
   expect(client.requests('PUT /credit/scores/:id')).toMatchObject([

@@ -60,7 +60,7 @@ test('a check is given up at 15 seconds, and its retry carries the same key', as
   await renderScreen('Home', { client });
   await press('Check my score');
   await advance(14_800);
-  expect(button('Asking the bureau')).toBeDisabled();
+  expect(button('Checking your score')).toBeDisabled();
   await advance(200);
   expect(screen.getByText('That took too long. Please try again.')).toBeOnTheScreen();
 
@@ -118,8 +118,8 @@ test('an overdue loan raises an alert that leads to what to do', async () => {
 
 test.each<[Notice['kind'], RegExp, string, object | undefined, number]>([
   ['raise_finished', /^Your credit-raising result/, 'RaiseRequest', { id: 'target' }, 1],
-  ['bonus_lapsing', /^Your bonus points lapse soon/, 'Raise', { renew: 'target' }, 0],
-  ['bonus_lapsed', /^Your bonus points have lapsed/, 'Raise', { renew: 'target' }, 0],
+  ['bonus_lapsing', /^Your bonus points expire soon/, 'Raise', { renew: 'target' }, 0],
+  ['bonus_lapsed', /^Your bonus points have expired/, 'Raise', { renew: 'target' }, 0],
   ['renewal_ended', /^Automatic renewal/, 'Raise', undefined, 0],
   ['link_expiring', /^The link expires soon/, 'Link', { id: 'target' }, 0],
   ['link_expired', /^The link has expired/, 'Link', { id: 'target' }, 0],

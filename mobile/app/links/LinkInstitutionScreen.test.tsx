@@ -6,7 +6,7 @@ const choice = (name: string | RegExp) => screen.findByRole('checkbox', { name }
 
 test.each(['카카오', '카뱅', 'ㅋㅋㅇ', 'kakao'])('%s finds KakaoBank first', async (typed) => {
   await renderScreen('LinkInstitution', { client: withLinks([]), language: 'ko' });
-  fireEvent.changeText(screen.getByLabelText('금융사 찾기'), typed);
+  fireEvent.changeText(screen.getByLabelText('금융사 검색'), typed);
   await screen.findByText(/곳을 찾았어요/);
   expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/카카오뱅크/);
 });

@@ -26,7 +26,7 @@ function showLoans(loans: Loan[]) {
 
 test('with no bureau, an empty list leads to the form, and the saved loan is then listed', async () => {
   const { client } = await showLoans([]);
-  await press('Type one in');
+  await press('Add manually');
   type(FIELDS);
   client.reply('GET /loans', aLoanList([TYPED], false));
   await press('Save');
@@ -35,7 +35,7 @@ test('with no bureau, an empty list leads to the form, and the saved loan is the
       body: { principal: 15_000_000, outstanding: 9_260_400, rate: null, startDate: '2025-03-10' },
     },
   ]);
-  expect(screen.getAllByText('Typed by you · as of Jan 6, 2027')).toHaveLength(2);
+  expect(screen.getAllByText('Entered by you · as of Jan 6, 2027')).toHaveLength(2);
 });
 
 test('a refusal is shown, and what was typed stays', async () => {

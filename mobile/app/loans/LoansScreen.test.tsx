@@ -72,7 +72,7 @@ test('a typed balance that has grown old leads to its own form', async () => {
   const freshness = { sources: ['typed' as const], asOf: '2026-07-01T03:00:00.000Z', gaps: [] };
   const { currentRoute } = await show([aLoan(), aLoan({ id: 'old', source: 'typed', freshness })]);
   fireEvent.press(await screen.findByRole('button', { name: 'Update the amount' }));
-  await screen.findByText('Change a loan');
+  await screen.findByText('Edit loan');
   expect(currentRoute()).toMatchObject({ name: 'LoanForm', params: { id: 'old' } });
 });
 

@@ -56,13 +56,13 @@ test('without a records provider it leads to each bureau, and records the result
 
 test('a bonus about to lapse is warned of, until it is recorded as submitted again', async () => {
   const { client } = await open(LAPSING);
-  expect(screen.getByText('Your KCB bonus lapses soon')).toBeOnTheScreen();
+  expect(screen.getByText('Your KCB bonus expires soon')).toBeOnTheScreen();
   await press('Record the new submission');
   await press('Save');
   expect(client.requests('POST /raise/recorded')).toMatchObject([
     { body: { bureau: 'KCB', items: ['pension', 'telecom'], date: '2027-01-06', points: null } },
   ]);
-  expect(screen.queryByText('Your KCB bonus lapses soon')).toBeNull();
+  expect(screen.queryByText('Your KCB bonus expires soon')).toBeNull();
   expect(screen.getByText('Submitted again since')).toBeOnTheScreen();
 });
 
@@ -71,7 +71,7 @@ test('a record can be corrected, and deleted', async () => {
   await press(/KCB · \+9 points/);
   type({ 'Date counted': '20260615' });
   await press('Save');
-  expect(screen.getByText('Your KCB bonus has probably lapsed')).toBeOnTheScreen();
+  expect(screen.getByText('Your KCB bonus has probably expired')).toBeOnTheScreen();
 
   await press(/KCB · \+9 points/);
   await press('Delete this record');

@@ -105,7 +105,7 @@ describe('the result', () => {
     );
 
     expect(screen.getByText('이번에는 점수가 그대로예요')).toBeTruthy();
-    expect(screen.getAllByText('점수가 이미 최고 수준이라 더할 가점이 없어요.')).toHaveLength(1);
+    expect(screen.getAllByText('점수가 이미 최고 수준이라 더 받을 가점이 없어요.')).toHaveLength(1);
   });
 
   it('calls a renewal points kept', async () => {

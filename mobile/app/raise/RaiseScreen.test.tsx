@@ -114,7 +114,7 @@ describe('choosing', () => {
   it('says that the bonus has lapsed, when its notice leads here', async () => {
     const lapsed = anEndedRaise([aCountedItem('pension', { bonus: 'lapsed' })]);
     await open(fake().reply('GET /raise/:id', lapsed), { renew: 'raise-1' });
-    expect(screen.getByText(/National pension: the bonus lapsed after Jul 5, 2027/)).toBeTruthy();
+    expect(screen.getByText(/National pension: the bonus expired after Jul 5, 2027/)).toBeTruthy();
   });
 
   it('stops saying that a request is in progress once it has ended', async () => {

@@ -72,10 +72,10 @@ test('a search waits for a pause in the typing, and a range is checked before it
   expect(screen.getByText(/as of .*2020/i)).toBeOnTheScreen();
 
   await press('Dates and amounts');
-  type({ From: '27.1.2', 'Least amount': '5만', 'Greatest amount': '3만' });
+  type({ From: '27.1.2', 'Minimum amount': '5만', 'Maximum amount': '3만' });
   await press('Apply');
   expect(screen.getByText(/ends before it starts/)).toBeOnTheScreen();
-  type({ 'Greatest amount': '' });
+  type({ 'Maximum amount': '' });
   await press('Apply');
   expect(client.requests('GET /transactions').map(({ query }) => query)).toEqual([
     {},

@@ -5,7 +5,7 @@ import { defineText } from '@/utils/text';
 export const accountText = defineText({
   ko: {
     title: '계좌',
-    edit: '고치기',
+    edit: '수정',
     kinds: {
       deposit: '입출금·예금',
       savings: '적금',
@@ -15,11 +15,11 @@ export const accountText = defineText({
       loan: '대출',
     },
     products: {
-      checking: '입출금 계좌',
+      checking: '입출금통장',
       parking: '파킹통장',
       coin_box: '잔돈 모으기',
-      group: '모임 계좌',
-      foreign_currency: '외화 계좌',
+      group: '모임통장',
+      foreign_currency: '외화통장',
       overdraft: '마이너스통장',
       time_deposit: '정기예금',
       instalment_savings: '적금',
@@ -29,10 +29,10 @@ export const accountText = defineText({
     },
     states: { failed: '업데이트 실패', closed: '해지됨', not_consented: '동의 안 함' },
     stateHelp: {
-      closed: '해지된 계좌예요. 내역은 남아 있고, 합계에는 들어가지 않아요.',
-      not_consented: '동의에 포함하지 않은 계좌예요. 보려면 연결 관리에서 동의 내용을 바꿔 주세요.',
+      closed: '해지된 계좌예요. 내역은 볼 수 있지만 합계에서는 빠져요.',
+      not_consented: '연결에 동의하지 않은 계좌예요. 연결 관리에서 동의 내용을 변경하면 볼 수 있어요.',
     },
-    unlisted: '새 파일에 없음',
+    unlisted: '최근 파일에 없음',
     unlistedHelp: '최근 뱅크샐러드 파일에는 없어요. 해지했거나 팔았다면 합계에서 빼 주세요.',
     excluded: '합계 제외',
     exclude: '합계에서 빼기',
@@ -40,8 +40,8 @@ export const accountText = defineText({
     excludeGroupHelp: '함께 쓰는 돈이라면 내 자산에서 빼 두세요',
     balance: '잔액',
     noBalance: '잔액 정보 없음',
-    owed: '남은 대출',
-    drawn: '쓰고 있는 금액',
+    owed: '남은 금액',
+    drawn: '사용 금액',
     outsideTotal: '외화는 원화 합계에 넣지 않아요.',
     paidOf: (paid: number, total: number, weekly: boolean) =>
       weekly ? `${total}주 중 ${paid}주 성공` : `${total}회 중 ${paid}회 납입`,
@@ -55,7 +55,7 @@ export const accountText = defineText({
     opened: '가입일',
     matures: '만기일',
     history: {
-      waiting: (_progress: HistoryProgress) => '내역 기다리는 중',
+      waiting: (_progress: HistoryProgress) => '내역 대기 중',
       fetching: ({ percent }: HistoryProgress) => `내역 가져오는 중 ${percent}%`,
       complete: ({ transactionCount }: HistoryProgress) =>
         `내역 ${formatNumber(transactionCount)}건`,
@@ -78,7 +78,7 @@ export const accountText = defineText({
     notCovered: (month: string) => `${month} 내역은 가져오지 않았어요`,
     covered: (stretches: string) => `가져온 기간: ${stretches}`,
     holes: (stretches: string) =>
-      `${stretches} 내역에 빠진 거래가 있어요. 조건 없이 전체 내역을 받아 다시 가져와 주세요.`,
+      `${stretches} 내역에 빠진 거래가 있어요. 전체 거래 내역을 내려받아 다시 가져와 주세요.`,
     addFile: '파일 가져오기',
     joined: '여러 곳에서 가져온 내용을 한 계좌로 합쳤어요.',
     takeApart: '같은 계좌가 아니에요',
@@ -164,7 +164,7 @@ export const accountText = defineText({
     holes: (stretches) =>
       `Some transactions are missing from ${stretches}. Export those days with no filter and import them.`,
     addFile: 'Import files',
-    joined: 'We joined what several sources say into this one account.',
+    joined: 'This account combines data from several sources.',
     takeApart: 'These are not one account',
     stretch: (from, to) => `${from} to ${to}`,
     seeMonth: (month) => `See ${month}`,

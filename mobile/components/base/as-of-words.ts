@@ -23,20 +23,20 @@ export const asOfText = defineText({
     old(days: number, isPart: boolean) {
       const [count, unit] = spanOf(days);
       const age = `${count}${{ day: '일', month: '개월', year: '년' }[unit]} 전 정보`;
-      return isPart ? `${age}가 섞여 있어요` : `${age}예요`;
+      return isPart ? `일부는 ${age}예요` : `${age}예요`;
     },
-    oldHelp: '그 뒤로 달라진 것은 빠져 있어요.',
+    oldHelp: '이후에 달라진 내용은 반영되지 않았어요.',
     renew: {
       link: '새로고침',
       file: '새 파일 가져오기',
       app: '새 파일 가져오기',
-      typed: '지금 금액으로 고치기',
+      typed: '금액 수정하기',
       bureau: '다시 조회하기',
     },
     gaps: {
       expired: '연결이 만료됐어요',
       needs_sign_in: '금융사 로그인이 필요해요',
-      unread: '읽지 못한 금액이 있어요',
+      unread: '가져오지 못한 금액이 있어요',
       failed: '업데이트하지 못했어요',
       fetching: '내역을 가져오고 있어요',
       missing_rows: '빠진 내역이 있어요',
@@ -50,7 +50,7 @@ export const asOfText = defineText({
       link: 'Linked',
       file: 'File',
       app: 'Banksalad',
-      typed: 'Typed by you',
+      typed: 'Entered by you',
       bureau: 'Bureau',
     },
     asOf: (when) => `as of ${when}`,
@@ -60,7 +60,7 @@ export const asOfText = defineText({
       const [count, unit] = spanOf(days);
       return `${isPart ? 'Part of this is ' : ''}${count} ${unit}${count === 1 ? '' : 's'} old`;
     },
-    oldHelp: 'Whatever has changed since is missing.',
+    oldHelp: 'Later changes are not included.',
     renew: {
       link: 'Refresh now',
       file: 'Import a newer file',

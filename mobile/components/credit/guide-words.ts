@@ -23,7 +23,7 @@ export const freeScoreText = defineText({
     ],
     sites: '신용평가사 사이트',
     notes: { NICE: '1~4월, 5~8월, 9~12월에 한 번씩 무료', KCB: '4개월에 한 번 무료' },
-    apps: '토스, 카카오페이, 뱅크샐러드에서 본 점수를 적어도 돼요. NICE와 KCB는 점수가 서로 다르니 어느 쪽인지 함께 봐 두세요.',
+    apps: '토스, 카카오페이, 뱅크샐러드에서 본 점수를 입력해도 돼요. NICE와 KCB는 점수가 다르니 어느 곳의 점수인지 확인해 주세요.',
     record: '내 점수 기록하기',
   },
   en: {
@@ -31,7 +31,7 @@ export const freeScoreText = defineText({
     heading: 'The bureaus show it to you directly',
     why: 'Asking a bureau yourself is free, and has no impact on your credit.',
     steps: [
-      'Sign in to a site below, and prove who you are.',
+      'Sign in to a site below, and verify your identity.',
       'Open its free check, “전 국민 무료신용조회”.',
       'Come back, and record the score with its date.',
     ],

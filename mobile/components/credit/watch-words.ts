@@ -2,14 +2,14 @@ import { defineText } from '@/utils/text';
 
 export const watchText = defineText({
   ko: {
-    label: '매일 변동 확인',
+    label: '신용 변동 알림',
     off: '앱을 열지 않아도 하루에 한 번 조회하고, 점수가 바뀌거나 새 대출·카드·연체가 생기면 문자로 알려 드려요.',
     on: (when: string) => `변동이 있으면 문자로 알려 드려요. 다음 조회는 ${when}쯤이에요.`,
     unknown: '모르는 대출이나 카드가 있나요?',
   },
   en: {
     label: 'Daily watch',
-    off: 'We check once a day while the app is closed, and text you if your score moves or a loan, card or arrear appears.',
+    off: 'We check once a day while the app is closed, and text you if your score moves or a new loan, card or late payment appears.',
     on: (when) => `We text you when something changes. The next check is around ${when}.`,
     unknown: 'See a loan or card that is not yours?',
   },
@@ -17,27 +17,27 @@ export const watchText = defineText({
 
 export const notMeText = defineText({
   ko: {
-    title: '명의 도용 대처',
-    first: '먼저 이렇게 하세요',
+    title: '명의도용 대처',
+    first: '먼저 이렇게 해 주세요',
     steps: [
-      '그 금융회사의 대표 번호로 전화해 내가 한 거래가 아니라고 알리고, 지급 정지를 요청하세요. 문자에 적힌 번호로는 걸지 마세요.',
-      '경찰에 신고하세요.',
-      '아래 서비스로 내 이름으로 대출과 계좌가 더 생기지 않게 막으세요.',
+      '해당 금융사 대표번호로 전화해 내가 한 거래가 아니라고 알리고, 지급 정지를 요청해 주세요. 문자에 적힌 번호로는 걸지 마세요.',
+      '경찰에 신고해 주세요.',
+      '내 명의로 대출이나 계좌가 더 생기지 않게 아래 서비스를 신청해 주세요.',
     ],
     call: '신고와 상담',
-    block: '더 생기지 않게 막기',
-    look: '내 이름으로 된 것 모두 보기',
+    block: '추가 피해 막기',
+    look: '내 명의 한 번에 조회하기',
     done: '조치를 마쳤어요',
     services: {
-      police: ['경찰', '명의 도용과 금융 사기 신고'],
+      police: ['경찰', '명의도용과 금융 사기 신고'],
       regulator: ['금융감독원', '금융 피해 상담'],
       loans: [
         '여신거래 안심차단',
-        '새 대출과 카드를 막아요. 내가 신청하는 것도 막혀요. 거래하는 은행의 앱이나 영업점에서 신청하고, 영업점에서 풀 수 있어요.',
+        '새 대출과 카드를 막아요. 내가 신청하는 것도 막혀요. 거래하는 은행의 앱이나 영업점에서 신청하고, 영업점에서 해제할 수 있어요.',
       ],
       accounts: ['비대면 계좌개설·오픈뱅킹 안심차단', '어카운트인포나 은행 앱에서 신청해요.'],
-      exposed: ['개인정보 노출 등록', '금융회사들이 본인 확인을 더 엄격하게 해요.'],
-      phones: ['엠세이퍼', '내 이름으로 된 휴대폰을 보고, 새 개통을 막아요.'],
+      exposed: ['개인정보 노출 등록', '금융사가 본인 확인을 더 엄격하게 해요.'],
+      phones: ['엠세이퍼', '내 명의 휴대폰을 조회하고 신규 개통을 막아요.'],
       debts: ['크레딧포유', '모든 대출과 연체를 무료로 볼 수 있어요.'],
     },
   },
@@ -50,7 +50,7 @@ export const notMeText = defineText({
       'Use the services below to stop more loans and accounts in your name.',
     ],
     call: 'Report it',
-    block: 'Stop any more',
+    block: 'Prevent further fraud',
     look: 'See everything in your name',
     done: 'I have dealt with it',
     services: {

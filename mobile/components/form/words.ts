@@ -2,7 +2,7 @@ import { defineText } from '@/utils/text';
 
 export const formText = defineText({
   ko: {
-    save: '저장',
+    save: '저장하기',
     delete: '삭제',
     dayHint: '20250310처럼 입력해 주세요',
     gone: '찾을 수 없어요',
@@ -11,10 +11,10 @@ export const formText = defineText({
     hidePassword: '비밀번호 숨기기',
     choose: '선택해 주세요',
     tooLong: (limit: string) => `${limit}자까지 쓸 수 있어요.`,
-    leaveTitle: '작성을 그만둘까요?',
+    leaveTitle: '입력을 그만둘까요?',
     leaveMessage: '지금 나가면 입력한 내용이 사라져요.',
     leave: '나가기',
-    stay: '계속 작성하기',
+    stay: '계속 입력하기',
   },
   en: {
     save: 'Save',

@@ -2,8 +2,8 @@ import { defineText } from '@/utils/text';
 
 export const guideText = defineText({
   ko: {
-    heading: '어디에서 받은 파일인가요?',
-    intro: '고르면 받는 방법을 알려 드려요. 파일이 이미 있으면 바로 넣어도 돼요.',
+    heading: '어디서 받은 파일인가요?',
+    intro: '파일 받는 방법을 알려 드릴게요. 이미 있다면 바로 선택해 주세요.',
     drop: '이 화면에 끌어다 놓아도 돼요.',
     privacy: '파일과 비밀번호는 읽는 데만 쓰고 보관하지 않아요.',
     mayDiffer: '메뉴 이름과 위치는 앱 버전에 따라 다를 수 있어요.',
@@ -11,33 +11,33 @@ export const guideText = defineText({
     sources: {
       kakaobank: {
         title: '카카오뱅크',
-        description: '거래내역 엑셀 파일',
+        description: '거래 내역 엑셀 파일',
         steps: [
           '카카오뱅크 앱에서 계좌를 열고 ‘관리’를 눌러요.',
           '‘거래내역 다운로드’에서 기간과 이메일을 입력해요.',
           '메일로 온 엑셀 파일을 이 기기에 저장해요.',
         ],
-        tip: '비밀번호는 보통 생년월일 6자리예요. 1년씩 나눠 받은 파일도 함께 고르면 이어 붙여요.',
+        tip: '비밀번호는 보통 생년월일 6자리예요. 1년씩 나눠 받은 파일도 함께 선택하면 하나로 합쳐 드려요.',
       },
       'toss-bank': {
         title: '토스뱅크',
-        description: '거래내역 엑셀 파일',
+        description: '거래 내역 엑셀 파일',
         steps: [
           '토스뱅크의 ‘고객센터’에서 ‘증명서 발급’을 눌러요.',
-          '‘거래내역’에서 계좌와 기간을 고르고, 엑셀 파일을 이메일로 받아요.',
+          '‘거래내역’에서 계좌와 기간을 선택하고, 엑셀 파일을 이메일로 받아요.',
           '메일로 온 파일을 이 기기에 저장해요.',
         ],
-        tip: '비밀번호는 보통 생년월일 6자리예요. 파일 이름이 같아도 계좌는 따로 알아봐요.',
+        tip: '비밀번호는 보통 생년월일 6자리예요. 파일 이름이 같아도 계좌별로 구분해요.',
       },
       'k-bank': {
         title: '케이뱅크',
-        description: '거래내역 엑셀 파일',
+        description: '거래 내역 엑셀 파일',
         steps: [
-          '케이뱅크 앱이나 홈페이지에서 계좌의 거래내역을 열어요.',
-          '기간을 고르고 엑셀 파일로 받아요. 메뉴가 안 보이면 ‘거래내역’을 검색해 보세요.',
+          '케이뱅크 앱이나 홈페이지에서 계좌의 거래 내역을 열어요.',
+          '기간을 선택하고 엑셀 파일로 받아요. 메뉴가 안 보이면 ‘거래내역’을 검색해 보세요.',
           '받은 파일을 이 기기에 저장해요.',
         ],
-        tip: 'PDF로 받는 체크카드 내역서는 읽을 수 없어요. 계좌의 거래내역을 받아 주세요.',
+        tip: 'PDF로 받는 체크카드 내역서는 읽을 수 없어요. 계좌의 거래 내역을 받아 주세요.',
       },
       banksalad: {
         title: '뱅크샐러드',
@@ -54,10 +54,10 @@ export const guideText = defineText({
         description: '국민, 신한, 농협, 삼성카드 등',
         steps: [
           'PC에서 은행이나 카드사 홈페이지에 로그인해요.',
-          '은행은 ‘거래내역조회’, 카드사는 ‘이용내역’에서 기간을 골라요.',
+          '은행은 ‘거래내역조회’, 카드사는 ‘이용내역’에서 기간을 선택해요.',
           '엑셀 파일로 저장해요.',
         ],
-        tip: '국민, 신한, 우리, 하나, 농협, 기업은행과 신한, 삼성, 현대, 국민, 롯데카드를 읽어요. PDF와 카드 명세서는 읽을 수 없어요.',
+        tip: '국민, 신한, 우리, 하나, 농협, 기업은행과 신한, 삼성, 현대, 국민, 롯데카드 파일을 지원해요. PDF와 카드 명세서는 읽을 수 없어요.',
       },
     },
   },
@@ -74,18 +74,18 @@ export const guideText = defineText({
         description: 'Transactions as an Excel file',
         steps: [
           'In the KakaoBank app, open the account and tap 관리 (Manage).',
-          'Under 거래내역 다운로드 (Download transactions), enter a period and your e-mail.',
-          'Save the Excel file from the e-mail to this device.',
+          'Under 거래내역 다운로드 (Download transactions), enter a period and your email.',
+          'Save the Excel file from the email to this device.',
         ],
-        tip: 'The password is usually your birth date as YYMMDD. Files of a year each join up.',
+        tip: 'The password is usually your birth date as YYMMDD. Choose several yearly files together, and we merge them.',
       },
       'toss-bank': {
         title: 'Toss Bank',
         description: 'Transactions as an Excel file',
         steps: [
           'In Toss Bank, open 고객센터 (Help) and then 증명서 발급 (Certificates).',
-          'Under 거래내역 (Transactions), pick the account and period, and have it e-mailed as Excel.',
-          'Save the file from the e-mail to this device.',
+          'Under 거래내역 (Transactions), pick the account and period, and have it emailed as Excel.',
+          'Save the file from the email to this device.',
         ],
         tip: 'The password is usually your birth date as YYMMDD. Accounts are told apart even when their files share a name.',
       },
@@ -104,8 +104,8 @@ export const guideText = defineText({
         description: 'Score, loans and assets in one file',
         steps: [
           'In the Banksalad app, open 가계부 (Ledger) and tap the gear.',
-          'Under 파일로 받기 (Get as a file), set a period, your e-mail and a password.',
-          'Save the zip from the e-mail to this device. There is no need to unpack it.',
+          'Under 파일로 받기 (Get as a file), set a period, your email and a password.',
+          'Save the zip from the email to this device. There is no need to unpack it.',
         ],
         tip: 'Transactions that a bank’s file also holds count once.',
       },

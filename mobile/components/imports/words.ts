@@ -9,13 +9,13 @@ export const importText = defineText({
   ko: {
     title: '파일 가져오기',
     banksalad: '뱅크샐러드',
-    pick: '파일 고르기',
-    pickMore: '파일 더 고르기',
-    dropHere: '여기에 놓으면 바로 읽어요',
+    pick: '파일 선택',
+    pickMore: '파일 추가',
+    dropHere: '여기에 파일을 놓아 주세요',
 
     reading: '파일을 읽고 있어요',
     readCount: (done: number, all: number) => `${all}개 중 ${done}개 읽었어요`,
-    comparing: '겹치는 거래를 찾고 있어요',
+    comparing: '중복 거래를 확인하고 있어요',
     large: '큰 파일은 몇 분 걸릴 수 있어요.',
     offline: '인터넷에 연결되면 이어서 읽을게요',
     needsAttention: (files: number) => `파일 ${files}개를 확인해 주세요`,
@@ -23,7 +23,7 @@ export const importText = defineText({
     notCompared: '파일을 함께 확인하지 못했어요',
     found: (rows: number) => `새 거래 ${formatNumber(rows)}건을 찾았어요`,
     nothingNew: '새 거래는 없어요',
-    known: (rows: number) => `이미 있거나 겹치는 ${formatNumber(rows)}건은 한 번만 반영해요.`,
+    known: (rows: number) => `중복된 ${formatNumber(rows)}건은 한 번만 반영해요.`,
     saving: '저장하고 있어요',
     notSavedYet: '아직 저장하지 않았어요.',
     save: (files: number): string => (files === 1 ? '저장하기' : `파일 ${files}개 저장하기`),
@@ -45,10 +45,10 @@ export const importText = defineText({
 
     waiting: '읽는 중',
     remove: (name: string) => `${name} 빼기`,
-    unreadable: '기기에서 파일을 열지 못했어요. 다시 골라 주세요.',
+    unreadable: '기기에서 파일을 열지 못했어요. 다시 선택해 주세요.',
     questions: {
       password: { status: '비밀번호가 필요해요', action: '비밀번호 입력' },
-      institution: { status: '어느 금융사인지 알려 주세요', action: '금융사 고르기' },
+      institution: { status: '어느 금융사인지 알려 주세요', action: '금융사 선택' },
     },
     password: '파일 비밀번호',
     passwordHint: '은행 파일은 보통 생년월일 6자리, 뱅크샐러드는 직접 정한 번호예요.',
@@ -57,7 +57,7 @@ export const importText = defineText({
     open: '파일 열기',
     unnamed: (name: string) => `파일에 금융사 이름이 없어요: ${name}`,
     search: '금융사 검색',
-    noMatch: '그 이름의 금융사가 없어요.',
+    noMatch: '찾는 금융사가 없어요.',
 
     rows: '거래',
     rowCount: (rows: number) => `${formatNumber(rows)}건`,
@@ -75,7 +75,7 @@ export const importText = defineText({
     holdings: '계좌와 카드',
     newAccount: '새 계좌',
     newCard: '새 카드',
-    alreadyHeld: '이미 있어요',
+    alreadyHeld: '등록됨',
     noBalance: '잔액 정보 없음',
     latest: '최근 거래',
     noMemo: '내용 없음',
@@ -83,17 +83,17 @@ export const importText = defineText({
     fewerDetails: '접기',
     findingsTitle: '빠진 거래가 있는 것 같아요',
     findingsHelp:
-      '파일에 있는 거래는 그대로 가져와요. 전체 거래로 다시 받아 넣으면 빈 곳이 채워져요.',
-    gap: (period: string, amount: string) => `${period}: 잔액이 거래와 ${amount} 달라요.`,
+      '파일에 있는 거래는 그대로 가져와요. 전체 거래로 다시 내려받아 가져오면 빠진 거래가 채워져요.',
+    gap: (period: string, amount: string) => `${period}: 잔액과 거래 내역이 ${amount} 차이 나요.`,
     countDiffers: (stated: number, found: number) =>
       `파일에는 ${formatNumber(stated)}건이라고 적혀 있는데 ${formatNumber(found)}건이 들어 있어요.`,
     totalDiffers: (stated: string, found: string) =>
       `파일에 적힌 합계는 ${stated}인데 거래를 더하면 ${found}이에요.`,
-    moreFindings: (more: number) => `그 밖에 ${more}곳이 더 있어요.`,
+    moreFindings: (more: number) => `이 외에 ${more}곳이 더 있어요.`,
 
     saved: (rows: number) =>
       rows > 0 ? `거래 ${formatNumber(rows)}건을 가져왔어요` : '파일을 가져왔어요',
-    savedHelp: '다음에는 기간이 겹치는 파일을 넣어도 새 거래만 더해요.',
+    savedHelp: '다음에는 기간이 겹치는 파일을 가져와도 새 거래만 추가돼요.',
     toHome: '홈에서 보기',
     importMore: '파일 더 가져오기',
 
@@ -103,7 +103,7 @@ export const importText = defineText({
     undoNamed: (name: string) => `${name} 되돌리기`,
     undoTitle: '가져오기를 되돌릴까요?',
     undoMessage:
-      '이 파일에서만 알게 된 거래, 계좌, 대출, 점수가 사라져요. 다른 파일이나 연결에도 있는 내용은 그대로 남아요.',
+      '이 파일에만 있던 거래, 계좌, 대출, 점수가 삭제돼요. 다른 파일이나 연결에도 있는 내용은 그대로 남아요.',
     confirmUndo: '되돌리기',
     undone: '가져오기를 되돌렸어요',
   },
@@ -176,7 +176,7 @@ export const importText = defineText({
     holdings: 'Accounts and cards',
     newAccount: 'New account',
     newCard: 'New card',
-    alreadyHeld: 'Already known',
+    alreadyHeld: 'Already added',
     noBalance: 'No balance given',
     latest: 'Latest transactions',
     noMemo: 'No description',
@@ -202,7 +202,7 @@ export const importText = defineText({
     undoNamed: (name) => `Undo ${name}`,
     undoTitle: 'Undo this import?',
     undoMessage:
-      'The transactions, accounts, loans and score known only from this file go. Whatever another file or a link also holds stays.',
+      'Transactions, accounts, loans and scores found only in this file are deleted. Anything also in another file or a link stays.',
     confirmUndo: 'Undo the import',
     undone: 'The import was undone',
   },

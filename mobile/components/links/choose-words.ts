@@ -3,10 +3,10 @@ import { defineText } from '@/utils/text';
 export const chooseText = defineText({
   ko: {
     title: '자산 연결',
-    search: '금융사 찾기',
+    search: '금융사 검색',
     searchExample: '카카오, 카뱅, ㅋㅋㅇ',
     clear: '검색어 지우기',
-    internetOnly: '인터넷전문은행',
+    internetOnly: '인터넷은행',
     chooseAll: '모두 선택',
     kindsLabel: '금융사 종류',
     kinds: { bank: '은행', card: '카드', savings_bank: '저축은행', lender: '캐피탈' },
@@ -19,7 +19,7 @@ export const chooseText = defineText({
     found: (count: number) => `${count}곳을 찾았어요`,
     noMatch: '찾는 금융사가 없어요',
     noMatchHelp: '이름의 앞부분이나 초성만 입력해 보세요.',
-    chooseSome: '금융사를 골라 주세요',
+    chooseSome: '금융사를 선택해 주세요',
     next: (count: number) => `${count}곳 연결하기`,
   },
   en: {

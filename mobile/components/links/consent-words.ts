@@ -4,7 +4,7 @@ export const consentText = defineText({
   ko: {
     title: '연결 동의',
     heading: (first: string, others: number) =>
-      others > 0 ? `${first} 외 ${others}곳에서 가져올게요` : `${first}에서 가져올게요`,
+      others > 0 ? `${first} 외 ${others}곳을 연결할게요` : `${first} 정보를 가져올게요`,
     purpose: '자산을 한곳에 모아 보여 드리고, 대출과 소비를 분석하는 데만 써요.',
     collected: {
       accounts: '계좌의 잔액, 금리, 만기',
@@ -14,7 +14,7 @@ export const consentText = defineText({
     readOnly: '조회만 해요. 돈을 옮길 수 없고, 은행 비밀번호도 받지 않아요.',
     period: '동의 기간',
     years: (count: number) => `${count}년`,
-    until: (day: string) => `${day}까지예요. 연결을 끊으면 가져온 정보를 바로 지워요.`,
+    until: (day: string) => `${day}까지예요. 연결을 해제하면 가져온 정보를 바로 삭제해요.`,
     backgroundSync: '매주 자동 업데이트',
     backgroundSyncHelp: '끄면 앱을 열 때만 가져와요',
     memos: '거래 메모',
@@ -22,7 +22,7 @@ export const consentText = defineText({
     merchantNames: '가맹점 이름',
     merchantNamesHelp: '소비 분류와 카드 추천에 써요',
     mydata: '마이데이터 이용 동의가 필요해요',
-    mydataHelp: '금융사의 내 정보를 받아 오려면 동의해 주세요. 설정에서 언제든 철회할 수 있어요.',
+    mydataHelp: '금융사에서 내 정보를 가져오려면 동의해 주세요. 설정에서 언제든 철회할 수 있어요.',
     agreeToMydata: '마이데이터 이용에 동의하기',
     agree: '동의하고 인증하기',
     ways: (count: number) =>
@@ -32,10 +32,10 @@ export const consentText = defineText({
     way: '인증 방법',
     wayNames: { certificate: '인증서', bankPage: '금융사 로그인' },
     bankPageHelp:
-      '동의 기간과 보낼 정보는 금융사 화면에서 골라요. 카드는 한 번 더 로그인해야 해요.',
+      '동의 기간과 보낼 정보는 금융사 화면에서 선택해요. 카드는 한 번 더 로그인해야 해요.',
     withBankPage: '금융사에 로그인해서 연결',
-    nothingChosen: '연결할 금융사를 먼저 골라 주세요',
-    choose: '금융사 고르기',
+    nothingChosen: '연결할 금융사를 먼저 선택해 주세요',
+    choose: '금융사 선택',
   },
   en: {
     title: 'Consent',

@@ -3,7 +3,7 @@ import { defineText } from '@/utils/text';
 
 export const productsText = defineText({
   ko: {
-    title: '금융 상품',
+    title: '금융상품',
     kind: '상품 종류',
     kinds: { deposit: '예금', savings: '적금', loan: '대출' },
     search: '금융사나 상품 이름',
@@ -33,7 +33,7 @@ export const productsText = defineText({
     savingOrder: '기본 금리 높은 순',
     loanOrder: '금리 낮은 순',
     matched: (score: number, band: string) =>
-      `내 점수 ${score}점이 속한 ${band.replace('-', '~')}점 구간의 평균 금리예요. '전체 평균'은 이 구간의 공시가 없는 상품이에요. 내 확정 금리는 대출 비교에서 확인하세요.`,
+      `내 점수 ${score}점이 속한 ${band.replace('-', '~')}점 구간의 평균 금리예요. '전체 평균'은 이 구간의 공시가 없는 상품이에요. 내 확정 금리는 대출 비교에서 확인해 보세요.`,
     noBandRates: (score: number, band: string) =>
       `내 점수 ${score}점이 속한 ${band.replace('-', '~')}점 구간은 공시된 금리가 없어 전체 평균을 보여 드려요. 내 금리는 이보다 높거나 대출이 안 될 수도 있어요.`,
     unmatched:
@@ -51,13 +51,13 @@ export const productsText = defineText({
     asOf: (month: string) => `${month} 기준`,
     demo: '데모 데이터',
     eligibilities: { conditional: '가입 조건 확인', outside_age: '나이 제한', ended: '판매 종료' },
-    loanKinds: { credit: '일반 신용대출', overdraft: '마이너스 통장', card_loan: '카드론' },
+    loanKinds: { credit: '일반 신용대출', overdraft: '마이너스통장', card_loan: '카드론' },
     loanKind: '대출 종류',
     bureaus: '기준 신용평가사',
     bestRate: '우대 포함 최고 금리',
     method: '이자 계산',
     methods: { simple: '단리', compound: '월 복리' },
-    paidIn: '계산한 금액',
+    paidIn: '계산 기준 금액',
     beforeTax: '세전 이자',
     afterTaxLabel: '세후 이자(세금 15.4%)',
     maxAmount: '가입 한도',
@@ -66,7 +66,7 @@ export const productsText = defineText({
     bonusConditions: '우대 조건',
     notes: '유의 사항',
     source: (month: string) =>
-      `금융감독원 금융상품한눈에의 ${month} 공시예요. 가입 전에 금융사에서 다시 확인하세요.`,
+      `금융감독원 금융상품한눈에의 ${month} 공시예요. 가입 전에 금융사에서 다시 확인해 주세요.`,
     demoSource: '데모용으로 만든 상품이에요. 실제 상품이나 금리가 아니에요.',
   },
   en: {

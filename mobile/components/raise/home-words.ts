@@ -3,7 +3,7 @@ import { defineText } from '@/utils/text';
 /** Apart from the rest, since Home is in the first script. */
 export const progressText = defineText({
   ko: {
-    title: '신용점수를 올리는 중이에요',
+    title: '점수 올리기를 진행하고 있어요',
     count: (done: number, all: number) => `${all}개 중 ${done}개 끝났어요`,
   },
   en: {

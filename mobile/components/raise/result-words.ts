@@ -16,7 +16,7 @@ export const headlineText = defineText({
     kept: ({ kept }: Points) => `가점 ${kept}점을 지켰어요`,
     no_gain: () => '이번에는 점수가 그대로예요',
     rejected: () => '이번에는 반영되지 않았어요',
-    failed: () => '끝까지 보내지 못했어요',
+    failed: () => '제출을 마치지 못했어요',
     unconfirmed: () => '결과를 확인하지 못했어요',
   },
   en: {
@@ -41,9 +41,9 @@ export const tabText = defineText({
       open: '진행 중',
       first_score: '첫 점수',
       kept: '가점 연장',
-      no_gain: '변화 없음',
+      no_gain: '변동 없음',
       rejected: '미반영',
-      failed: '못 보냄',
+      failed: '제출 실패',
       unconfirmed: '결과 미확인',
     },
   },
@@ -66,18 +66,18 @@ export const resultText = defineText({
     notes: {
       no_gain: '흔히 있는 결과이고, 점수에 불이익은 없어요. 이유는 아래에 있어요.',
       rejected: '점수에 불이익은 없어요. 이유와 할 수 있는 일을 아래에 정리했어요.',
-      failed: '점수에 불이익은 없어요. 다시 보낼 수 있어요.',
+      failed: '점수에 불이익은 없어요. 다시 제출할 수 있어요.',
       unconfirmed: '신용평가사에 도착한 내역은 반영됐을 수도 있어요. 점수에 불이익은 없어요.',
     },
     firstScore:
-      '보낸 내역으로 매긴 점수예요. 다른 신용 이력이 없으면 가점이 끝날 때 함께 없어질 수 있어요.',
-    partial: (counted: number, all: number) => `고른 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
+      '제출한 내역으로 매긴 점수예요. 다른 신용 이력이 없으면 가점이 만료될 때 함께 없어질 수 있어요.',
+    partial: (counted: number, all: number) => `선택한 내역 ${all}개 중 ${counted}개가 반영됐어요.`,
     move: (before: number, after: number) => `${before}점 → ${after}점`,
     standing: (score: number, grade: number) => `${score}점 · ${grade}등급`,
     grade: (grade: number) => `${grade}등급`,
     newGrade: (before: number, after: number) => `${before}등급 → ${after}등급`,
     other: (points: number) =>
-      `이와 별개로, 신청 전 마지막 조회보다 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
+      `이와 별개로, 신청 전 마지막 조회 이후 다른 이유로 ${Math.abs(points)}점 ${points > 0 ? '올랐어요' : '내려갔어요'}.`,
   },
   en: {
     notes: {
@@ -101,14 +101,14 @@ export const resultText = defineText({
 
 export const outcomeText = defineText({
   ko: {
-    retryOn: (day: string) => `${day}부터 다시 보내면 도움이 될 수 있어요`,
-    replaced: '그 뒤의 신청으로 연장됐어요',
-    lapsed: (day: string) => `${day}에 끝났어요`,
+    retryOn: (day: string) => `${day}부터 다시 제출하면 도움이 될 수 있어요`,
+    replaced: '이후 신청으로 연장됐어요',
+    lapsed: (day: string) => `${day}에 만료됐어요`,
   },
   en: {
     retryOn: (day) => `Trying again can help from ${day}`,
     replaced: 'Extended by a later request',
-    lapsed: (day) => `Lapsed after ${day}`,
+    lapsed: (day) => `Expired after ${day}`,
   },
 });
 

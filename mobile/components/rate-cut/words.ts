@@ -2,20 +2,20 @@ import { defineText } from '@/utils/text';
 
 export const rateCutText = defineText({
   ko: {
-    title: '금리인하 진단',
+    title: '금리 인하 진단',
     loan: '진단할 대출',
     takenOn: (day: string) => `${day}에 받은 대출이에요`,
     question: '대출을 받은 뒤 달라진 점이 있나요?',
-    questionHelp: '해당하는 것을 모두 골라 주세요. 점수 변화는 조회 기록으로도 확인해요.',
+    questionHelp: '해당하는 것을 모두 선택해 주세요. 점수 변화는 조회 기록으로도 확인해요.',
     changes: {
       income_up: '소득이 늘었어요',
       score_up: '신용점수가 올랐어요',
       promotion: '승진했어요',
       new_job: '취업하거나 이직했어요',
-      debt_down: '빚이 줄었어요',
+      debt_down: '부채가 줄었어요',
       assets_up: '재산이 늘었어요',
     },
-    incomeRise: '소득이 오른 비율 (%)',
+    incomeRise: '소득 증가율 (%)',
     incomeRiseHint: '예: 4,000만 원 → 4,400만 원이면 10%',
     run: '진단하기',
     again: '다시 진단하기',
@@ -23,8 +23,8 @@ export const rateCutText = defineText({
     rightTitle: '금리인하요구권이란?',
     right: [
       '취업, 승진, 재산 증가, 신용점수 상승처럼 형편이 나아지면 금리를 낮춰 달라고 요구할 수 있어요. 은행법 제30조의2 등이 보장하는 권리예요.',
-      '금융회사는 요구를 받은 날부터 10영업일 안에 결과와 이유를 알려 줘야 해요.',
-      '횟수와 시기에 제한이 없고, 거절되어도 금리가 오르지 않아요.',
+      '금융사는 요구를 받은 날부터 10영업일 안에 결과와 이유를 알려 줘야 해요.',
+      '횟수와 시기에 제한이 없고, 거절돼도 금리가 오르지 않아요.',
     ],
   },
   en: {

@@ -3,11 +3,11 @@ import { defineText } from '@/utils/text';
 export const reportText = defineText({
   ko: {
     title: '신용 리포트',
-    detailTitle: '나의 리포트',
+    detailTitle: '내 리포트',
     request: '리포트 신청',
     requested: '리포트를 신청했어요.',
     emptyTitle: '내 신용을 상담원이 분석해 드려요',
-    emptyMessage: '점수를 올리고 내리는 요인과 나에게 맞는 관리 팁을 무료로 받아 보세요.',
+    emptyMessage: '점수에 영향을 주는 요인과 나에게 맞는 관리 팁을 무료로 받아 보세요.',
     shared:
       '상담원은 신용평가사에 등록된 점수·대출·카드 정보로 분석해요. 연결한 계좌나 거래 내역은 볼 수 없어요.',
     oneAtATime: '준비 중인 리포트를 받은 뒤에 다시 신청할 수 있어요.',

@@ -19,7 +19,7 @@ export const settingsText = defineText({
     privacy: '개인정보 처리방침',
     signOut: '로그아웃',
     signOutTitle: '로그아웃할까요?',
-    signOutMessage: '이 기기에 저장된 내 정보가 지워져요. 다시 로그인하면 그대로 볼 수 있어요.',
+    signOutMessage: '이 기기에 저장된 내 정보가 삭제돼요. 다시 로그인하면 그대로 볼 수 있어요.',
     deleteAccount: '회원 탈퇴',
   },
   en: {
@@ -52,12 +52,12 @@ export const permissionText = defineText({
     states: { granted: '허용됨', denied: '허용 안 함', undecided: '필요할 때 물어봐요' },
     phone: {
       name: '전화',
-      unlocks: '본인 인증 때 이 휴대폰의 번호를 채워 줘요. 번호를 알려 주는 안드로이드에서만 돼요.',
+      unlocks: '본인 인증을 할 때 휴대폰 번호를 자동으로 입력해요. 번호를 제공하는 안드로이드 기기에서만 쓸 수 있어요.',
       without: '허용하지 않으면 번호를 직접 입력해요.',
     },
     storage: {
       name: '저장공간',
-      unlocks: '인증서 파일을 골라 로그인하거나 승인할 수 있어요.',
+      unlocks: '인증서 파일로 로그인하거나 승인할 수 있어요.',
       without: '허용하지 않으면 인증서 파일 메뉴가 숨겨지고, 다른 방법은 그대로 쓸 수 있어요.',
     },
   },
@@ -67,7 +67,7 @@ export const permissionText = defineText({
     phone: {
       name: 'Phone',
       unlocks: "Fills in this phone's number when you verify. Only Android gives the number.",
-      without: 'Without it, you type the number.',
+      without: 'Without it, you enter the number.',
     },
     storage: {
       name: 'Storage',
@@ -81,8 +81,8 @@ export const passwordText = defineText({
   ko: {
     current: '현재 비밀번호',
     next: '새 비밀번호',
-    hint: '8자 이상으로, 흔하지 않게 정해 주세요.',
-    others: '비밀번호를 바꾸면 이 기기를 뺀 모든 곳에서 로그아웃돼요.',
+    hint: '8자 이상 입력해 주세요. 흔한 비밀번호는 쓸 수 없어요.',
+    others: '비밀번호를 바꾸면 다른 기기에서는 모두 로그아웃돼요.',
     save: '변경하기',
     saved: '비밀번호를 바꿨어요.',
   },
@@ -129,7 +129,7 @@ export const devicesText = defineText({
     end: '해제',
     endNamed: (name: string) => `${name} 해제`,
     endTitle: '이 기기를 해제할까요?',
-    endMessage: (name: string) => `${name}에서 바로 로그아웃돼요. 다시 로그인하면 새 기기로 봐요.`,
+    endMessage: (name: string) => `${name}에서 바로 로그아웃돼요. 다시 로그인하면 새 기기로 인식해요.`,
     confirm: '해제하기',
   },
   en: {
@@ -151,16 +151,16 @@ export const devicesText = defineText({
 export const deletionText = defineText({
   ko: {
     heading: '탈퇴하면 이렇게 돼요',
-    records: '모든 기록이 바로 지워져요',
-    recordsAbout: '점수 기록과 자산을 비롯해 어느 것도 되살릴 수 없어요.',
-    links: '연결한 기관의 접근 권한을 철회해요',
-    linksAbout: '보통 몇 분 안에 끝나고, 기관이 응답하지 않으면 30일까지 다시 시도해요.',
-    work: '진행 중인 일이 멈춰요',
-    workAbout: '점수 올리기와 자동 갱신이 끝나고, 모든 기기에서 로그아웃돼요.',
+    records: '모든 기록이 바로 삭제돼요',
+    recordsAbout: '점수 기록과 자산을 포함해 어떤 정보도 복구할 수 없어요.',
+    links: '모든 금융사 연결이 해제돼요',
+    linksAbout: '보통 몇 분 안에 끝나고, 금융사가 응답하지 않으면 30일까지 다시 시도해요.',
+    work: '진행 중인 신청이 중단돼요',
+    workAbout: '점수 올리기와 자동 연장이 중단되고, 모든 기기에서 로그아웃돼요.',
     unaffected: '탈퇴한다고 신용점수가 내려가지는 않아요. 언제든 새로 가입할 수 있어요.',
     confirmTitle: '정말 탈퇴할까요?',
-    confirmMessage: '지운 기록은 되돌릴 수 없어요.',
-    confirm: '모두 지우고 탈퇴하기',
+    confirmMessage: '삭제한 기록은 복구할 수 없어요.',
+    confirm: '모두 삭제하고 탈퇴하기',
   },
   en: {
     heading: 'What deleting does',
@@ -170,7 +170,7 @@ export const deletionText = defineText({
     linksAbout: 'This usually takes minutes. If a bank is down, we keep trying for up to 30 days.',
     work: 'Work in progress stops',
     workAbout: 'Credit-raising and its renewal end, and every device is signed out.',
-    unaffected: 'Leaving does not lower your credit score, and you can sign up afresh at any time.',
+    unaffected: 'Leaving does not lower your credit score, and you can sign up again at any time.',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This cannot be undone.',
     confirm: 'Erase everything',
@@ -182,8 +182,8 @@ export const exportText = defineText({
     title: '내 데이터 내려받기',
     about: '전체 기록과 엑셀용 표를 받아요',
     preparing: '파일을 만들고 있어요',
-    saved: '파일을 내려받았어요. 암호가 없으니 안전한 곳에 보관하세요.',
-    unwritable: '파일을 저장하지 못했어요. 남은 공간을 확인하거나 다른 폴더를 골라 주세요.',
+    saved: '파일을 내려받았어요. 암호가 없으니 안전한 곳에 보관해 주세요.',
+    unwritable: '파일을 저장하지 못했어요. 남은 공간을 확인하거나 다른 폴더를 선택해 주세요.',
   },
   en: {
     title: 'Download my data',

@@ -2,7 +2,7 @@ import { defineText } from '@/utils/text';
 
 export const valuationText = defineText({
   ko: {
-    title: '시세 조회',
+    title: '차·집 시세',
     subject: '조회할 자산',
     kinds: { vehicle: '자동차', property: '부동산' },
     plate: '차량 번호',
@@ -14,7 +14,7 @@ export const valuationText = defineText({
     addressExample: '예: 마포대로 137',
     addressHint: '도로명, 지번이나 아파트 이름으로 찾아요.',
     search: '주소 검색',
-    pick: '조회할 집을 골라 주세요',
+    pick: '조회할 집을 선택해 주세요',
     noAddress: '찾는 주소가 없어요. 도로명과 건물 번호로 다시 검색해 보세요.',
     saved: '조회한 시세',
     emptyTitle: '아직 조회한 시세가 없어요',
@@ -24,8 +24,8 @@ export const valuationText = defineText({
     estimateNote: '예상 시세예요. 실제 거래가는 상태와 조건에 따라 달라요.',
     valued: (estimate: string) => `예상 시세는 ${estimate}이에요.`,
     delete: (query: string) => `${query} 삭제`,
-    deleteTitle: '이 시세를 지울까요?',
-    deleteMessage: (query: string) => `${query} 조회 기록이 바로 지워져요.`,
+    deleteTitle: '이 시세를 삭제할까요?',
+    deleteMessage: (query: string) => `${query} 조회 기록이 바로 삭제돼요.`,
     confirmDelete: '삭제하기',
   },
   en: {
@@ -52,7 +52,7 @@ export const valuationText = defineText({
     valued: (estimate) => `The estimate is ${estimate}.`,
     delete: (query) => `Delete ${query}`,
     deleteTitle: 'Delete this valuation?',
-    deleteMessage: (query) => `The valuation of ${query} goes at once.`,
+    deleteMessage: (query) => `The valuation of ${query} is deleted at once.`,
     confirmDelete: 'Delete',
   },
 });

@@ -7,9 +7,9 @@ import { fileKind, TEST_PASSWORD, type FileKind } from './files';
 import { requestsOf, statusOf, type SignRequest } from './requests';
 
 const OUTCOMES = {
-  approved: { ko: '승인했어요. 앱으로 돌아가세요.', en: 'Approved. Go back to the app.' },
+  approved: { ko: '승인했어요. 앱으로 돌아가 주세요.', en: 'Approved. Go back to the app.' },
   declined: { ko: '거절했거나 취소됐어요.', en: 'Declined or cancelled.' },
-  expired: { ko: '시간이 지났어요.', en: 'The time ran out.' },
+  expired: { ko: '인증 시간이 지났어요.', en: 'The time ran out.' },
 };
 
 const FILE_NAMES: Record<FileKind, { ko: string; en: string }> = {
@@ -32,7 +32,7 @@ function requestCard(world: World, request: SignRequest, view: PhoneView): Html 
   return html`<form class="card urgent" method="post" action="${view.link('/phone/answers')}">
     <h3>${request.title}</h3>
     ${[...titles].map((title) => html`<p>${title}</p>`)}
-    <p class="soft">${view.say(`${until}까지 답해 주세요`, `Answer by ${until}, Seoul time`)}</p>
+    <p class="soft">${view.say(`${until}까지 승인해 주세요`, `Answer by ${until}, Seoul time`)}</p>
     <input type="hidden" name="request" value="${request.certTxId}" />
     <div class="row">
       <button class="quiet" name="answer" value="declined">${view.say('거절', 'Decline')}</button>

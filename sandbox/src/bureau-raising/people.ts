@@ -18,7 +18,7 @@ export const RAISING_PEOPLE = {
     birthDate: '2002-08-21',
     phone: '01000000102',
     story: {
-      ko: '부모님의 피부양자이고 요금도 가족이 내서, 보낼 내역이 없는 대학생',
+      ko: '부모님의 피부양자이고 요금도 가족이 내서, 제출할 내역이 없는 대학생',
       en: "A student on his parents' insurance and phone bill, with nothing to send",
     },
     life: { job: 'student', creditMonths: 20, loans: [{ kind: 'student' }], cards: [] },
@@ -40,7 +40,7 @@ export const RAISING_PEOPLE = {
     birthDate: '1985-06-30',
     phone: '01000000104',
     story: {
-      ko: '두 달 전에 다른 앱에서 모든 내역을 보낸 직장인',
+      ko: '두 달 전에 다른 앱에서 모든 내역을 제출한 직장인',
       en: 'Sent every record through another app two months ago',
     },
     life: { job: 'employee', monthsInJob: 72 },

@@ -76,7 +76,7 @@ export function page(view: PhoneView, body: Html): Html {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <link rel="icon" href="data:," />
-        <title>${view.say('샌드박스 휴대폰', 'Sandbox phone')}</title>
+        <title>${view.say('데모 휴대폰', 'Sandbox phone')}</title>
         ${STYLE}
       </head>
       <body>
@@ -93,9 +93,9 @@ export function page(view: PhoneView, body: Html): Html {
 }
 
 export function secretPage(view: PhoneView, isWrong: boolean): Html {
-  const label = view.say('데모가 출력한 비밀 값', 'The secret that the demo printed');
+  const label = view.say('터미널에 나온 비밀 값', 'The secret that the demo printed');
   const problem = view.say('비밀 값이 맞지 않아요.', 'That is not the secret.');
-  const body = html`<h1>${view.say('샌드박스 휴대폰', 'Sandbox phone')}</h1>
+  const body = html`<h1>${view.say('데모 휴대폰', 'Sandbox phone')}</h1>
     <form class="card" action="/phone">
       ${keptFields(view, 'secret')}
       <label for="secret">${label}</label>

@@ -11,7 +11,7 @@ const pageQuery = z.object({ phone: z.string().default('') });
 
 function heading(view: PhoneView, phone: string | undefined, person: Person | undefined): Html {
   if (phone === undefined) {
-    return html`<h1>${view.say('샌드박스 휴대폰', 'Sandbox phone')}</h1>
+    return html`<h1>${view.say('데모 휴대폰', 'Sandbox phone')}</h1>
       <p class="soft">
         ${view.say('인증번호 문자와 인증 요청이 여기로 와요.', 'Text messages and approval requests arrive here.')}
       </p>`;
@@ -22,7 +22,7 @@ function heading(view: PhoneView, phone: string | undefined, person: Person | un
         ${view.say('아직 아무도 쓰지 않는 번호예요. 앱에서 인증번호를 요청하면 여기에 보여요.', 'Nobody uses this number yet. Ask for a code in the app, and it shows here.')}
       </p>`;
   }
-  return html`<h1>${view.say(`${person.name} 님의 휴대폰`, `${person.name}’s phone`)}</h1>
+  return html`<h1>${view.say(`${person.name}님의 휴대폰`, `${person.name}’s phone`)}</h1>
     <p class="soft">${dashed(phone)} · ${person.birthDate}</p>`;
 }
 

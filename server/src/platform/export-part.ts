@@ -52,7 +52,7 @@ export async function* inFull<Row>(
 }
 
 export const SOURCE_WORDS: Record<SourceKind, Words> = {
-  link: { ko: '기관 연결', en: 'Link' },
+  link: { ko: '금융사 연결', en: 'Link' },
   file: { ko: '금융사 파일', en: 'Statement file' },
   app: { ko: '다른 앱의 파일', en: "Another app's file" },
   typed: { ko: '직접 입력', en: 'Typed' },

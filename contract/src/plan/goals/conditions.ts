@@ -6,11 +6,11 @@ import type { GoalFacts } from './standing';
 type Published = Pick<Condition, 'name' | 'rule' | 'asOf'>;
 
 export const NO_INCOME: Sentence = {
-  ko: '목표에 연 소득을 적으면 계산해요',
+  ko: '목표에 연 소득을 입력하면 계산해 드려요',
   en: 'Add your income to the goal to see',
 };
 const NO_TERMS: Sentence = {
-  ko: '대출의 금리나 상환 조건을 아직 몰라요',
+  ko: '대출 금리나 상환 조건 정보가 아직 없어요',
   en: "Your loans' rates or terms are not known yet",
 };
 

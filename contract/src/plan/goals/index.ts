@@ -8,8 +8,8 @@ import { type GoalFacts, shareOfWay, type Standing } from './standing';
 
 function scoreDistance(pointsToGo: number | null): Sentence {
   if (pointsToGo === null)
-    return { ko: '점수가 있어야 거리를 알 수 있어요', en: 'We need your score to measure this' };
-  if (pointsToGo === 0) return { ko: '목표 점수에 닿았어요', en: 'You have reached it' };
+    return { ko: '점수를 확인하면 얼마나 남았는지 알려 드려요', en: 'We need your score to measure this' };
+  if (pointsToGo === 0) return { ko: '목표 점수를 달성했어요', en: 'You have reached it' };
   return { ko: `${pointsToGo}점 남았어요`, en: `${counted(pointsToGo, 'point')} to go` };
 }
 
@@ -31,7 +31,7 @@ function lessInterest({ start }: ChosenGoal, facts: GoalFacts): Standing {
   const distance = inBoth((say) => {
     if (interest === null) {
       return say.either(
-        '대출과 금리를 모두 알아야 계산할 수 있어요',
+        '모든 대출과 금리 정보가 있어야 계산할 수 있어요',
         'We need every loan and its rate to measure this',
       );
     }

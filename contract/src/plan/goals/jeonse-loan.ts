@@ -20,7 +20,7 @@ function byHome({ profile, loans }: GoalFacts): Condition {
   const term = termOf(
     'no_home',
     '버팀목: 가구원 모두 집이 없는 세대주',
-    '버팀목: head of a household that owns no home',
+    'Beotimmok: head of a household that owns no home',
   );
   return profile.housing === 'owned' || loans.some(({ kind }) => kind === 'mortgage')
     ? judged(term, false, (say) =>
@@ -36,7 +36,7 @@ function byIncome({ profile: { income } }: GoalFacts): Condition {
   const term = termOf(
     'income',
     '버팀목: 부부 합산 소득 5,000만 원 이하 (두 자녀 6,000만, 신혼 7,500만)',
-    "버팀목: a couple's income up to ₩50 million (60 with two children, 75 for newlyweds)",
+    "Beotimmok: a couple's income up to ₩50 million (60 with two children, 75 for newlyweds)",
   );
   if (income === null) return unknown(term, NO_INCOME);
   const yours = inBoth((say) =>
@@ -50,13 +50,13 @@ function byAssets({ netWorth }: GoalFacts): Condition {
   const term = termOf(
     'net_assets',
     '버팀목: 순자산 3억 4,500만 원 이하',
-    '버팀목: net assets up to ₩345 million',
+    'Beotimmok: net assets up to ₩345 million',
   );
   if (netWorth === null)
-    return unknown(term, { ko: '자산을 추가하면 계산해요', en: 'Add your accounts to see' });
+    return unknown(term, { ko: '자산을 추가하면 계산해 드려요', en: 'Add your accounts to see' });
   return judged(term, netWorth <= NET_ASSET_CAP, (say) =>
     say.either(
-      `앱에 있는 자산으로는 ${say.roughly(netWorth)}`,
+      `등록한 자산 기준 ${say.roughly(netWorth)}`,
       `${say.roughly(netWorth)}, of what is in the app`,
     ),
   );
@@ -66,11 +66,11 @@ function byDeposit({ deposit }: ChosenGoal): Condition {
   const term = termOf(
     'deposit',
     '버팀목: 보증금 수도권·청년 3억 원, 그 밖에는 2억 원 이하',
-    '버팀목: a deposit up to ₩300 million in the capital area or for the young, otherwise ₩200 million',
+    'Beotimmok: a deposit up to ₩300 million in the capital area or for the young, otherwise ₩200 million',
   );
   if (deposit === null)
     return unknown(term, {
-      ko: '목표에 보증금을 적어 주세요',
+      ko: '목표에 보증금을 입력해 주세요',
       en: 'Add the deposit to the goal to see',
     });
   const yours = inBoth((say) =>
@@ -85,7 +85,7 @@ function byDsr(facts: GoalFacts): Condition {
   const term = termOf(
     'dsr',
     '은행: DSR 40% 이하 (전세대출은 일부만 포함)',
-    'Banks: DSR up to 40% (a 전세 loan counts only in part)',
+    'Banks: DSR up to 40% (a jeonse loan counts only in part)',
   );
   return byBurden(term, facts, (income, service) => {
     if (income === 0)
@@ -101,7 +101,7 @@ function byDsr(facts: GoalFacts): Condition {
 /** Being older closes only the young people's loan. */
 function byYouth(facts: GoalFacts): Condition {
   const young = byAge(
-    termOf('young', '청년 버팀목: 만 19~34세', '청년 버팀목: aged 19 to 34'),
+    termOf('young', '청년 버팀목: 만 19~34세', 'Youth Beotimmok: aged 19 to 34'),
     facts.age,
     19,
     34,
@@ -117,7 +117,7 @@ function beside({ scores: { KCB } }: GoalFacts): Condition {
     asOf,
     rule: {
       ko: `은행 전세대출을 받은 사람의 평균은 KCB ${score}점 (최저 기준은 아니에요)`,
-      en: `Banks' 전세 borrowers averaged KCB ${score}, which is not a floor`,
+      en: `Banks' jeonse borrowers averaged KCB ${score}, which is not a floor`,
     },
     yours: KCB
       ? { ko: `지금 ${KCB}점`, en: `Yours is ${KCB}` }
@@ -142,11 +142,11 @@ export function jeonseLoan(goal: ChosenGoal, facts: GoalFacts): Standing {
     ({ kind, startDate }) => kind === 'jeonse' && (startDate ?? '') >= goal.setOn,
   );
   return {
-    title: { ko: '전세대출 받기', en: 'A 전세 loan' },
+    title: { ko: '전세대출 받기', en: 'A jeonse loan' },
     distance: isReached
-      ? { ko: '전세대출을 받았어요', en: 'You have your 전세 loan' }
+      ? { ko: '전세대출을 받았어요', en: 'You have your jeonse loan' }
       : {
-          ko: `조건 ${met}개 충족, ${missed}개 미달, ${open}개 확인 필요`,
+          ko: `조건 ${met}개 충족, ${missed}개 미충족, ${open}개 확인 필요`,
           en: `${counted(met, 'condition')} met, ${missed} missed, ${open} to check`,
         },
     pointsToGo: null,

@@ -58,7 +58,7 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
     opens: 'rate_cut',
     ko: (say) => ({
       title: `${say.name(loan)} 금리 인하 요구하기`,
-      text: `대출받을 때보다 점수가 ${rise}점 올랐어요.${position ? ` 남은 ${say.won(loan.outstanding)}에서 금리 1%p는 1년에 ${say.roughly(wonPerPoint(position))}이에요.` : ''}`,
+      text: `대출받을 때보다 점수가 ${rise}점 올랐어요.${position ? ` 남은 ${say.won(loan.outstanding)}의 금리를 1%p 낮추면 1년에 ${say.roughly(wonPerPoint(position))}을 아껴요.` : ''}`,
       why: `점수는 그대로예요. 금융사가 ${ANSWER_BUSINESS_DAYS}영업일 안에 답하고, 거절돼도 금리는 오르지 않아요.`,
       button: '인하 가능성 보기',
     }),

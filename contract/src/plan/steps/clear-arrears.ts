@@ -22,8 +22,8 @@ function draftFor(loan: Debt, { today, unpaid }: PlanFacts): Draft {
     change:
       loan.filed && isOverdue(loan.filed) ? { kind: 'clear_arrears', loan: loan.filed } : null,
     ko: (say) => ({
-      title: `${say.name(loan)} 연체부터 갚아요`,
-      text: `${loan.daysPastDue}일 밀렸어요. ${amount ? `밀린 돈은 ${isLeast ? '적어도' : '약'} ${say.won(amount)}이고 연체 이자가 더 붙어요.` : '밀린 금액은 금융사에서 확인해 주세요.'}`,
+      title: `${say.name(loan)} 연체 해결하기`,
+      text: `${loan.daysPastDue}일 밀렸어요. ${amount ? `밀린 금액은 ${isLeast ? '적어도' : '약'} ${say.won(amount)}이고 연체 이자가 더 붙어요.` : '밀린 금액은 금융사에서 확인해 주세요.'}`,
       why: isShared
         ? '연체는 길어질수록 점수에 더 크게, 더 오래 남아요.'
         : '5영업일째부터 다른 금융사에 알려져요. 그 전에 갚으면 점수를 지킬 수 있어요.',
@@ -47,6 +47,6 @@ export const clearArrears: StepRule = {
   outcome(shown, facts) {
     const loan = loanNow(shown, facts);
     const isCleared = loan ? !isOverdue(loan) : isPaidOff(shown, facts);
-    return isCleared ? { words: { ko: '연체가 풀렸어요.', en: 'It is no longer overdue.' } } : null;
+    return isCleared ? { words: { ko: '연체가 해소됐어요.', en: 'It is no longer overdue.' } } : null;
   },
 };

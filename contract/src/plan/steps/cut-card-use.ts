@@ -35,10 +35,10 @@ export const cutCardUse: StepRule = {
         opens: isFollowed ? 'card_target' : 'card_what_if',
         change: filed?.isHigh ? { kind: 'card_use', amount: filed.target } : null,
         ko: (say) => ({
-          title: `카드 사용을 ${say.won(use.target)} 아래로 줄여요`,
+          title: `카드 사용을 ${say.won(use.target)} 아래로 줄이기`,
           text: `지금 한도의 ${use.usedPercent}%를 쓰고 있어요. ${say.name(fullest)}부터 ${say.won(excess)}을 미리 갚거나 덜 쓰면 돼요.`,
-          why: '한도에 여유가 많을수록 빚 부담이 적다고 평가돼요.',
-          button: isFollowed ? '사용 목표 정하기' : '줄였을 때 점수 보기',
+          why: '한도에 여유가 많을수록 상환 부담이 적다고 평가돼요.',
+          button: isFollowed ? '사용 목표 설정' : '줄였을 때 점수 보기',
         }),
         en: (say) => ({
           title: `Bring card use under ${say.won(use.target)}`,
@@ -48,7 +48,7 @@ export const cutCardUse: StepRule = {
         }),
         working: (say) => [
           { label: say.either('카드 한도 합계', 'All card limits'), value: say.won(use.limit) },
-          { label: say.either('사용액', 'In use'), value: say.won(use.used) },
+          { label: say.either('사용 금액', 'In use'), value: say.won(use.used) },
           {
             label: say.either(
               `한도의 ${policy.cardUsePercent}%`,

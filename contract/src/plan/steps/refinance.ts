@@ -98,7 +98,7 @@ function sourceOf({ basis, offer }: Target, say: Say): string {
   const lender = say.lender(offer?.institutionName ?? '');
   return {
     offer: say.either(`${lender}의 확정 조건이에요.`, `That is a confirmed offer from ${lender}.`),
-    typed: say.either('직접 입력한 금리예요.', 'That is the rate you typed.'),
+    typed: say.either('직접 입력한 금리예요.', 'That is the rate you entered.'),
     average: say.either(
       '내 점수대의 은행 공시 평균이고, 확정 조건은 아니에요.',
       "That is the banks' disclosed average for your score, and not an offer.",
@@ -127,7 +127,7 @@ function unpriced(loan: Debt, position: Position, facts: PlanFacts): Draft {
       say.roughly(wonPerPoint(position)),
     ];
     return say.either(
-      `${owed}, ${rate}. ${limit} 이하로 옮기면 이득이고, 금리 1%p마다 1년에 ${each}씩 아껴요.`,
+      `${owed}, ${rate}. ${limit} 이하로 갈아타면 이득이고, 금리 1%p마다 1년에 ${each}씩 아껴요.`,
       `${owed} at ${rate}. Moving pays at ${limit} or less, and each point of rate saves ${each} a year.`,
     );
   });
@@ -136,7 +136,7 @@ function unpriced(loan: Debt, position: Position, facts: PlanFacts): Draft {
 function askingRate(loan: Debt, facts: PlanFacts): Draft {
   return draftOf(loan, facts, (say) =>
     say.either(
-      `${say.won(loan.outstanding)} 남았어요. 지금 금리를 알려 주면 아낄 돈을 계산해요.`,
+      `${say.won(loan.outstanding)} 남았어요. 지금 금리를 입력하면 얼마나 아낄 수 있는지 계산해 드려요.`,
       `${say.won(loan.outstanding)} is left. Tell us its rate to see what you would save.`,
     ),
   );

@@ -34,10 +34,10 @@ function sending(facts: PlanFacts): Draft[] {
       opens: 'raise',
       change: { kind: 'send_records', items },
       ko: (say) => ({
-        title: '납부 내역을 보내요',
-        text: `${nameItems(items, 'ko')} 내역을 보낼 수 있어요. 가점은 6개월 동안 유지돼요.${from ? ` ${say.day(from)}부터 보내야 목표일에도 남아 있어요.` : ''}`,
-        why: '꾸준히 낸 기록은 가점이 돼요. 보낸다고 점수가 내려가지는 않아요.',
-        button: '내역 보내기',
+        title: '납부 내역 제출하기',
+        text: `${nameItems(items, 'ko')} 내역을 제출할 수 있어요. 가점은 6개월 동안 유지돼요.${from ? ` ${say.day(from)}부터 제출해야 목표일까지 유지돼요.` : ''}`,
+        why: '꾸준히 납부한 내역은 가점이 돼요. 제출한다고 점수가 내려가지는 않아요.',
+        button: '내역 제출하기',
       }),
       en: (say) => ({
         title: 'Send your payment records',
@@ -74,13 +74,13 @@ function renewing(facts: PlanFacts): Draft[] {
       direction: 'steady',
       opens: 'raise',
       ko: (say) => ({
-        title: '가점이 끝나기 전에 다시 보내요',
-        text: `${nameItems(items, 'ko')} 가점이 ${say.day(by)}에 끝나요.`,
-        why: `다시 보내면 지금 받는 가점${held > 0 ? ` ${held}점` : ''}을 지킬 수 있어요.`,
-        button: '내역 다시 보내기',
+        title: '가점 만료 전에 다시 제출하기',
+        text: `${nameItems(items, 'ko')} 가점이 ${say.day(by)}에 만료돼요.`,
+        why: `다시 제출하면 지금 받는 가점${held > 0 ? ` ${held}점` : ''}을 지킬 수 있어요.`,
+        button: '내역 다시 제출하기',
       }),
       en: (say) => ({
-        title: 'Renew your records before they lapse',
+        title: 'Renew your records before they expire',
         text: `The bonus for ${nameItems(items, 'en')} ends on ${say.day(by)}.`,
         why: `Sending them again keeps ${held > 0 ? `the ${counted(held, 'point')}` : 'the bonus'} that you have.`,
         button: 'Renew records',

@@ -21,7 +21,7 @@ export function targetsOf(request: ApprovalRequest): string[] {
 
 export const REQUEST_TITLES: Record<ApprovalPurpose, Record<Language, string>> = {
   raise: { ko: '신용점수 올리기: 납부 내역 제출', en: 'Raise your score: send payment records' },
-  renewal: { ko: '신용점수 올리기: 1년간 자동 갱신', en: 'Raise your score: renew for a year' },
+  renewal: { ko: '신용점수 올리기: 1년간 자동 연장', en: 'Raise your score: renew for a year' },
   link: { ko: '자산 연결: 개인신용정보 전송 요구', en: 'Link accounts: send my financial data' },
 };
 

@@ -21,7 +21,7 @@ export const debtsExports = [
     rows: async (call) => debtsOf(await call.summaries()).loans,
     columns: [
       {
-        ko: '금융기관',
+        ko: '금융사',
         en: 'Lender',
         cell: (loan) => institutionWords(loan.institutionId) ?? loan.institutionName,
       },

@@ -110,7 +110,7 @@ test('the CSV suits Korean Excel, where text stays text and amounts stay numbers
 
   const files = await exportOf(customer.member, 'ko');
   const [header, ...lines] = files['transactions.csv'].split('\r\n');
-  expect(header).toMatch(/^\uFEFF날짜,시각,금융기관,계좌·카드,구분,내용,금액,통화,거래 후 잔액,/);
+  expect(header).toMatch(/^\uFEFF날짜,시각,금융사,계좌·카드,구분,내용,금액,통화,거래 후 잔액,/);
   expect(lines.map((line) => line.split(',,')[0])).toEqual([
     '2027-03-04,09:00:00,카카오뱅크,입출금통장,출금,"커피, ""큰 것""",-300,KRW,28200',
     '2027-03-03,09:00:00,카카오뱅크,입출금통장,입금,"\t00123",20000,KRW,28500',

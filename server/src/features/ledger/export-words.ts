@@ -16,7 +16,7 @@ export const KIND_WORDS: Record<AccountKind | CardFacts['kind'], Words> = {
 
 export const STATE_WORDS: Record<AccountState, Words> = {
   active: { ko: '정상', en: 'Open' },
-  failed: { ko: '불러오기 실패', en: 'Last read failed' },
+  failed: { ko: '업데이트 실패', en: 'Last read failed' },
   closed: { ko: '해지', en: 'Closed' },
   not_consented: { ko: '동의 안 함', en: 'Not consented' },
 };

@@ -41,7 +41,7 @@ interface Held {
 }
 
 const NAMING: Column<Held>[] = [
-  { ko: '금융기관', en: 'Institution', cell: (row) => institutionWords(row.institutionId) },
+  { ko: '금융사', en: 'Institution', cell: (row) => institutionWords(row.institutionId) },
   { ko: '이름', en: 'Name', cell: (row) => row.name },
   { ko: '번호', en: 'Number', cell: (row) => row.maskedNumber },
   { ko: '종류', en: 'Kind', cell: (row) => KIND_WORDS[row.kind] },
@@ -110,7 +110,7 @@ const cards = defineExport<Held & CardFacts & { monthlyTarget: number | null }>(
   columns: [
     ...NAMING,
     { ko: '한도', en: 'Limit', cell: (row) => row.limit },
-    { ko: '사용액', en: 'Used', cell: (row) => row.used },
+    { ko: '사용 금액', en: 'Used', cell: (row) => row.used },
     { ko: '월 목표', en: 'Monthly target', cell: (row) => row.monthlyTarget },
     { ko: '발급일', en: 'Issued', holds: 'day', cell: (row) => row.openedOn },
     ...STANDING,
@@ -167,7 +167,7 @@ const transactions = defineExport<Transaction>({
   columns: [
     { ko: '날짜', en: 'Date', holds: 'day', cell: (row) => row.day },
     { ko: '시각', en: 'Time', holds: 'time', cell: (row) => row.time },
-    { ko: '금융기관', en: 'Institution', cell: (row) => institutionWords(row.institutionId) },
+    { ko: '금융사', en: 'Institution', cell: (row) => institutionWords(row.institutionId) },
     { ko: '계좌·카드', en: 'Account or card', cell: (row) => row.accountName },
     { ko: '구분', en: 'Type', cell: typeWords },
     { ko: '내용', en: 'Description', cell: (row) => row.memo },
@@ -180,11 +180,11 @@ const transactions = defineExport<Transaction>({
     { ko: '현지 금액', en: 'Foreign amount', cell: (row) => row.foreign?.amount },
     { ko: '현지 통화', en: 'Foreign currency', cell: (row) => row.foreign?.currency },
     { ko: '거래 방식', en: 'Channel', cell: (row) => row.channel },
-    { ko: '상대', en: 'Counterparty', cell: (row) => row.counterparty?.name },
+    { ko: '거래 상대', en: 'Counterparty', cell: (row) => row.counterparty?.name },
     { ko: '거래·승인 번호', en: 'Reference', cell: (row) => row.reference },
     { ko: '메모', en: 'Note', cell: (row) => row.note },
     { ko: '카드 내역과 중복', en: 'Also listed under its card', cell: (row) => row.isAlsoOnCard },
-    { ko: '소비로 센 금액', en: 'Counted as spending', cell: (row) => row.spent },
+    { ko: '소비 반영 금액', en: 'Counted as spending', cell: (row) => row.spent },
     { ko: '카테고리', en: 'Category', cell: (row) => row.category && CATEGORY_NAMES[row.category] },
     { ko: '계좌·카드 식별자', en: 'Account or card id', cell: (row) => row.accountId },
   ],

@@ -51,7 +51,7 @@ test("a request carries a draft from the member's own credit, in their language"
     basis: { score: 684, grade: 6 },
   });
   expect(draft.factors[0]).toMatchObject({ name: '연체', effect: '-' });
-  expect(draft.tips[0]).toContain('케이뱅크 신용대출 연체부터 갚아요. 3일 밀렸어요');
+  expect(draft.tips[0]).toContain('케이뱅크 신용대출 연체 해결하기. 3일 밀렸어요');
 });
 
 test('a loan and a card that only a linked bank knows of leave no trace in the draft', async () => {

@@ -59,7 +59,7 @@ describe('without automatic renewal', () => {
       Array(3).fill({ state: 'renewable', canHelp: true }),
     );
     await harness.runJobs();
-    expect(await textsTo(harness, member)).toEqual([expect.stringContaining('가점이 곧 끝나요')]);
+    expect(await textsTo(harness, member)).toEqual([expect.stringContaining('가점이 곧 만료돼요')]);
 
     await member.call('DELETE /notices/:id', { params: { id: String(notice?.id) } });
     await moveTo(harness, COUNTED_UNTIL);
