@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { importLines } from './scripts/import-lines.js';
+import { wordingLine } from './scripts/wording-line.js';
 
 export default defineConfig(
   globalIgnores(['**/{dist,.data,.expo,.cache,test-results}/', 'mobile/{android,ios}/']),
@@ -41,4 +42,5 @@ export default defineConfig(
     },
   },
   importLines,
+  wordingLine,
 );

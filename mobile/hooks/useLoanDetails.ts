@@ -1,19 +1,14 @@
 import type { Loan } from '@csf/contract/loans/schemas';
-import { defineText } from '@/utils/text';
+import { baseText } from '@/components/base/words';
 import { useFormat } from './useFormat';
 import { useInstitutionName } from './useInstitutionName';
 import { useText } from './useText';
-
-const words = defineText({
-  ko: { since: (day: string) => `${day} 시작` },
-  en: { since: (day) => `since ${day}` },
-});
 
 /** The lender and the start, by which two loans of one name are told apart. */
 export function useLoanDetails(): (
   loan: Pick<Loan, 'institutionName' | 'startDate'>,
 ) => string | undefined {
-  const text = useText(words);
+  const text = useText(baseText);
   const format = useFormat();
   const nameOf = useInstitutionName();
   return ({ institutionName, startDate }) =>

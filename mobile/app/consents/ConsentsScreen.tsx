@@ -14,6 +14,7 @@ import { ConsentCard } from '@/components/consents/ConsentCard';
 import { consentsText } from '@/components/consents/words';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Checkbox } from '@/components/form/Toggle';
+import { formText } from '@/components/form/words';
 import { useConsentsForm } from '@/hooks/consents/useConsentsForm';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
@@ -21,6 +22,7 @@ import { useText } from '@/hooks/useText';
 /** The gate before Home, and later the place where a member changes their mind. */
 export function ConsentsScreen(): ReactElement {
   const text = useText(consentsText);
+  const formWords = useText(formText);
   const toastFailure = useFailureToast();
   const { consents, isGate, hasChanges, withdrawn, isSaving, change, save } = useConsentsForm();
   const [isAsking, setAsking] = useState(false);
@@ -37,7 +39,7 @@ export function ConsentsScreen(): ReactElement {
 
   const footer = (
     <Button
-      label={isGate ? text.proceed : text.save}
+      label={isGate ? text.proceed : formWords.save}
       disabled={isGate ? !hasRequired : !hasChanges}
       loading={isSaving}
       needsNetwork

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Page } from '@/components/base/Page';
 import { EmptyState } from '@/components/base/States';
 import { showToast } from '@/components/base/Toast';
+import { baseText } from '@/components/base/words';
 import { LateReturn } from '@/components/links/LateReturn';
 import { outcomeText } from '@/components/links/outcome-words';
 import { useText } from '@/hooks/useText';
@@ -15,6 +16,7 @@ type Props = ScreenProps<'LinkReturn'>;
 /** To the screen that began the sign-in: from a pop-up by a message, on a phone by stepping aside. */
 function HandOver({ navigation }: Pick<Props, 'navigation'>): ReactElement {
   const text = useText(outcomeText);
+  const base = useText(baseText);
   const goToStart = useGoToStart();
   const [isHandedOver] = useState(() => maybeCompleteAuthSession().type === 'success');
   const isOnTop = navigation.canGoBack();
@@ -33,7 +35,7 @@ function HandOver({ navigation }: Pick<Props, 'navigation'>): ReactElement {
           tone="warning"
           title={text.returnLost}
           message={text.returnLostHelp}
-          action={{ label: text.start, onPress: goToStart }}
+          action={{ label: base.toStart, onPress: goToStart }}
         />
       )}
     </Page>

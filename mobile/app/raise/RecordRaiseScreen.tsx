@@ -4,6 +4,7 @@ import { Page } from '@/components/base/Page';
 import { ConfirmSheet } from '@/components/base/Sheet';
 import { EmptyState, QueryState } from '@/components/base/States';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { formText } from '@/components/form/words';
 import { recordFormText } from '@/components/raise/direct-words';
 import { RecordedRaiseFields } from '@/components/raise/RecordedRaiseFields';
 import { raiseText } from '@/components/raise/words';
@@ -16,6 +17,7 @@ type Navigation = Pick<ScreenProps<'RecordRaise'>, 'navigation'>;
 
 function FormPage({ navigation, ...start }: RecordedRaiseStart & Navigation): ReactElement {
   const text = useText(recordFormText);
+  const formWords = useText(formText);
   const { form, save, remove, isRemoving, isDone } = useRecordedRaiseForm(start);
   const [isConfirming, setConfirming] = useState(false);
   useEffect(() => {
@@ -30,7 +32,7 @@ function FormPage({ navigation, ...start }: RecordedRaiseStart & Navigation): Re
           <IconButton icon="trash" label={text.delete} onPress={() => setConfirming(true)} />
         )
       }
-      footer={<Button label={text.save} needsNetwork loading={form.isSubmitting} onPress={save} />}
+      footer={<Button label={formWords.save} needsNetwork loading={form.isSubmitting} onPress={save} />}
     >
       <RecordedRaiseFields control={form.control} />
       <ConfirmSheet

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { accountText } from '@/components/auth/words';
 import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
@@ -11,6 +12,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const text = useText(passwordText);
+  const account = useText(accountText);
   const title = useText(settingsText).password;
   const { form, save } = usePasswordChangeForm(() => navigation.popTo('Settings'));
   return (
@@ -29,7 +31,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           control={form.control}
           name="newPassword"
           label={text.next}
-          hint={text.hint}
+          hint={account.passwordRule}
           isNew
           onSubmitEditing={save}
         />

@@ -5,7 +5,7 @@ import { Card } from '@/components/base/Card';
 import { MenuCard } from '@/components/base/MenuCard';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
-import { historyText } from '@/components/consents/words';
+import { consentsText, historyText } from '@/components/consents/words';
 import { LockSetting } from '@/components/lock/LockSetting';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { ExportRow } from '@/components/settings/ExportRow';
@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const text = useText(settingsText);
+  const consents = useText(consentsText);
   const { canOpen } = useOffering();
   const devices = useText(devicesText);
   const history = useText(historyText);
@@ -74,13 +75,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             <Row
               icon="document-text"
               tone="neutral"
-              title={text.terms}
+              title={consents.documents.terms}
               onPress={() => navigation.navigate('Document', { name: 'terms' })}
             />
             <Row
               icon="lock-closed"
               tone="neutral"
-              title={text.privacy}
+              title={consents.documents.privacy}
               onPress={() => navigation.navigate('Document', { name: 'privacy' })}
             />
           </>

@@ -4,14 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { useText } from '@/hooks/useText';
-import { defineText } from '@/utils/text';
 import { Stack } from './Layout';
 import { Text } from './Text';
-
-const text = defineText({
-  ko: { score: (score: number) => `신용점수 ${score}점`, scale: '1000점 만점' },
-  en: { score: (score) => `Credit score ${score}`, scale: 'out of 1000' },
-});
+import { baseText } from './words';
 
 const [WIDTH, HEIGHT, RADIUS, STROKE] = [224, 152, 100, 14];
 const SMALL = 0.58;
@@ -59,7 +54,7 @@ interface ScoreArcProps {
 
 export function ScoreArc({ score, before, range, small, children }: ScoreArcProps): ReactElement {
   const { colors, tones } = useTheme();
-  const words = useText(text);
+  const words = useText(baseText);
   const share = (score ?? 0) / MAX_SCORE;
   const gainedFrom = (before ?? MAX_SCORE) / MAX_SCORE;
   const size = small ? SMALL : 1;
@@ -90,7 +85,7 @@ export function ScoreArc({ score, before, range, small, children }: ScoreArcProp
             {score ?? '?'}
           </Text>
           <Text allowFontScaling={false} color="subtle" style={styles.scale}>
-            {small ?? words.scale}
+            {small ?? words.scoreScale}
           </Text>
         </View>
       </View>

@@ -21,6 +21,11 @@ export const baseText = defineText({
     cannotOpen: '이 기기에서 열 수 없어요.',
     previousMonth: '이전 달',
     nextMonth: '다음 달',
+    toStart: '처음으로',
+    score: (score: number) => `신용점수 ${score}점`,
+    scoreScale: '1000점 만점',
+    since: (day: string) => `${day} 시작`,
+    cardKinds: { credit: '신용카드', debit: '체크카드' },
   },
   en: {
     back: 'Back',
@@ -42,5 +47,10 @@ export const baseText = defineText({
     cannotOpen: 'This device cannot open that.',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
+    toStart: 'Go to the start',
+    score: (score) => `Credit score ${score}`,
+    scoreScale: 'out of 1000',
+    since: (day) => `since ${day}`,
+    cardKinds: { credit: 'Credit card', debit: 'Debit card' },
   },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
 import { AmountField } from '@/components/form/TextField';
+import { formText } from '@/components/form/words';
 import { useTargetForm } from '@/hooks/cards/useTargetForm';
 import { useText } from '@/hooks/useText';
 import { cardName } from '@/utils/card-name';
@@ -18,13 +19,14 @@ export function TargetSheet({
   onClose: () => void;
 }): ReactElement {
   const text = useText(cardsText);
+  const formWords = useText(formText);
   const { control, isSaving, save, remove } = useTargetForm(
     { ...card, monthlyTarget: suggested ?? card.monthlyTarget },
     onClose,
   );
   const footer = (
     <>
-      <Button label={text.save} needsNetwork loading={isSaving} onPress={save} />
+      <Button label={formWords.save} needsNetwork loading={isSaving} onPress={save} />
       {card.monthlyTarget !== null && (
         <Button
           variant="text"

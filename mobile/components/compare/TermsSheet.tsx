@@ -5,6 +5,7 @@ import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
 import { PickerField } from '@/components/form/PickerField';
 import { DayField, TextField } from '@/components/form/TextField';
+import { formText } from '@/components/form/words';
 import { useTermsForm } from '@/hooks/compare/useTermsForm';
 import { useText } from '@/hooks/useText';
 import { refinanceText } from './refinance-words';
@@ -21,6 +22,7 @@ export function TermsSheet({
   onClose: () => void;
 }): ReactElement {
   const text = useText(refinanceText);
+  const formWords = useText(formText);
   const { repayments } = useText(compareText);
   const { loan } = refinancing;
   const lacking = SOURCED.filter(
@@ -30,7 +32,7 @@ export function TermsSheet({
   const { control } = form;
   const methods = repaymentMethod.options.map((value) => ({ value, label: repayments[value] }));
   const footer = (
-    <Button label={text.save} needsNetwork loading={form.isSubmitting} onPress={save} />
+    <Button label={formWords.save} needsNetwork loading={form.isSubmitting} onPress={save} />
   );
 
   return (

@@ -12,7 +12,6 @@ export const consentsText = defineText({
     retention: '보관 기간',
     refusal: '동의하지 않으면',
     proceed: '계속하기',
-    save: '저장하기',
     saved: '동의 내용을 저장했어요.',
     unsaved: {
       leaveTitle: '저장하지 않고 나갈까요?',
@@ -67,7 +66,6 @@ export const consentsText = defineText({
     retention: 'Kept',
     refusal: 'If you decline',
     proceed: 'Continue',
-    save: 'Save',
     saved: 'Your consents are saved.',
     unsaved: {
       leaveTitle: 'Leave without saving?',

@@ -9,6 +9,7 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
+import { baseText } from '@/components/base/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useLoanDetails } from '@/hooks/useLoanDetails';
@@ -62,6 +63,7 @@ interface HeldCardsProps extends Pick<CreditDetail, 'cards'> {
 
 export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElement {
   const text = useText(creditText);
+  const base = useText(baseText);
   const format = useFormat();
   const nameOf = useInstitutionName();
   const navigation = useNavigation();
@@ -79,7 +81,7 @@ export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElemen
           title={card.name}
           subtitle={[
             nameOf(card.institutionName),
-            text.cardKinds[card.kind],
+            base.cardKinds[card.kind],
             cardEnding(card.maskedNumber),
           ]
             .filter(Boolean)

@@ -1,6 +1,7 @@
 import type { Credentials, LinkDetail } from '@csf/contract/links/schemas';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { EmptyState } from '@/components/base/States';
+import { baseText } from '@/components/base/words';
 import { useLanguage, useText } from '@/hooks/useText';
 import { useCreateLinkMutation } from '@/services/api/links';
 import { toFailure } from '@/services/http/failure';
@@ -18,6 +19,7 @@ interface LateReturnProps {
 export function LateReturn(props: LateReturnProps): ReactElement {
   const { institutionId, credentials, onLinked, onRetry } = props;
   const text = useText(outcomeText);
+  const base = useText(baseText);
   const language = useLanguage();
   const [createLink, { error }] = useCreateLinkMutation();
 
@@ -35,7 +37,7 @@ export function LateReturn(props: LateReturnProps): ReactElement {
       tone="warning"
       title={text.status.failed}
       message={toFailure(error, language).message}
-      action={{ label: text.retry, onPress: onRetry }}
+      action={{ label: base.retry, onPress: onRetry }}
     />
   );
 }

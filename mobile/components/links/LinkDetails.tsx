@@ -7,6 +7,7 @@ import { AsOf } from '@/components/base/AsOf';
 import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
 import { Fact, Row } from '@/components/base/Row';
+import { baseText } from '@/components/base/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { consentText } from './consent-words';
@@ -19,6 +20,7 @@ import { unreadNames } from './unread';
 
 export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
   const text = useText(linkText);
+  const base = useText(baseText);
   const termNames = useText(consentText);
   const format = useFormat();
   const navigation = useNavigation();
@@ -53,7 +55,7 @@ export function LinkDetails({ link }: { link: LinkDetail }): ReactElement {
               icon="card"
               tone="secondary"
               title={card.name}
-              subtitle={`${text.cardKinds[card.kind]} · ${card.maskedNumber}`}
+              subtitle={`${base.cardKinds[card.kind]} · ${card.maskedNumber}`}
               onPress={() => navigation.navigate('Spending')}
             >
               <AccountMarks item={card} />

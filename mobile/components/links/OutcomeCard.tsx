@@ -8,6 +8,7 @@ import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Divider } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
+import { baseText } from '@/components/base/words';
 import type { Outcome } from '@/hooks/links/useLinking';
 import { useLiveLink } from '@/hooks/links/useLiveLink';
 import { useLanguage, useText } from '@/hooks/useText';
@@ -61,6 +62,7 @@ interface OutcomeCardProps {
 function Failed(props: OutcomeCardProps & { outcome: { status: 'failed' } }): ReactElement {
   const { failure, approvalId } = props.outcome;
   const text = useText(outcomeText);
+  const base = useText(baseText);
   // A refused approval will be refused again, so the member is asked for a new one.
   const retryApproved = (id: string): void =>
     isRefusal(failure) ? props.onUseCertificate() : props.onRetry(id);
@@ -72,7 +74,7 @@ function Failed(props: OutcomeCardProps & { outcome: { status: 'failed' } }): Re
           variant="secondary"
           compact
           needsNetwork
-          label={text.retry}
+          label={base.retry}
           onPress={() => (approvalId ? retryApproved(approvalId) : props.onSignIn())}
         />
       )}

@@ -22,7 +22,6 @@ export const outcomeText = defineText({
     held: (accounts: number, cards: number) =>
       [accounts && `계좌 ${accounts}개`, cards && `카드 ${cards}장`].filter(Boolean).join(' · '),
     signIn: '로그인',
-    retry: '다시 시도',
     useCertificate: '인증서로 연결',
     done: '내 자산 보기',
     cancelled: '연결을 취소했어요. 저장된 정보는 없어요.',
@@ -36,7 +35,6 @@ export const outcomeText = defineText({
     returning: '앱으로 돌아가고 있어요',
     returnLost: '로그인을 이어 가지 못했어요',
     returnLostHelp: '연결하던 화면이 닫혔어요. 저장된 정보는 없으니 다시 시작해 주세요.',
-    start: '처음으로',
   },
   en: {
     title: 'Link accounts',
@@ -64,7 +62,6 @@ export const outcomeText = defineText({
         .filter(Boolean)
         .join(' · '),
     signIn: 'Sign in',
-    retry: 'Try again',
     useCertificate: 'Use a certificate',
     done: 'See my assets',
     cancelled: 'Linking was cancelled. Nothing was saved.',
@@ -79,6 +76,5 @@ export const outcomeText = defineText({
     returnLost: 'The sign-in could not continue',
     returnLostHelp:
       'The screen that began it has closed. Nothing was saved, so please start again.',
-    start: 'Go to the start',
   },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
 import { Text } from '@/components/base/Text';
+import { compareText } from '@/components/compare/words';
 import { EntryPage } from '@/components/form/EntryPage';
 import { PickerField } from '@/components/form/PickerField';
 import { AmountField, DayField, TextField } from '@/components/form/TextField';
@@ -69,8 +70,9 @@ function TermsCard({ control }: Fields): ReactElement {
 
 function RepaymentCard({ control }: Fields): ReactElement {
   const text = useText(loanFormText);
+  const compare = useText(compareText);
   const unknown = { value: '', label: text.unknown };
-  const methods = repaymentMethod.options.map((value) => ({ value, label: text.methods[value] }));
+  const methods = repaymentMethod.options.map((value) => ({ value, label: compare.repayments[value] }));
   const accounts = (useHoldingsQuery().currentData?.accounts ?? [])
     .filter(({ kind, product }) => kind === 'deposit' || product === 'overdraft')
     .map(({ id, name, maskedNumber }) => ({ value: id, label: `${name} ${maskedNumber}` }));

@@ -6,6 +6,7 @@ import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
 import { EmptyState } from '@/components/base/States';
 import { Text } from '@/components/base/Text';
+import { baseText } from '@/components/base/words';
 import { useText } from '@/hooks/useText';
 import { StepCard } from './StepCard';
 import { planText } from './words';
@@ -13,6 +14,7 @@ import { Worth } from './Worth';
 
 export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void }): ReactElement {
   const text = useText(planText);
+  const base = useText(baseText);
   const { navigate } = useNavigation();
   const { steps, score, together, estimates } = plan;
   const hasTotal = steps.length > 1 && (together.points ?? together.wonPerYear) !== null;
@@ -53,7 +55,7 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
         <Banner
           tone="warning"
           message={text.failed}
-          action={{ label: text.retry, needsNetwork: true, onPress: onRetry }}
+          action={{ label: base.retry, needsNetwork: true, onPress: onRetry }}
         />
       )}
       {steps.map((step, index) => (

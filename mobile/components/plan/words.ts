@@ -10,7 +10,6 @@ export const planText = defineText({
       '연체 중에는 갈아타기, 내역 제출, 금리 인하 요구가 어려워요. 갚고 나면 다시 보여 드려요.',
     failed:
       '신용평가사가 응답하지 않아 예상 점수를 받지 못했어요. 나머지 내용은 그대로 볼 수 있어요.',
-    retry: '다시 시도',
     pointsNote: (bureau: string) =>
       `예상 점수는 ${bureau}의 추정치라 실제와 다를 수 있어요. 금액은 수수료와 인지세를 빼고 계산했어요.`,
     noPointsNote:
@@ -49,7 +48,6 @@ export const planText = defineText({
       'Arrears block refinancing, sending records and rate cuts. Those steps return once you have paid.',
     failed:
       'The bureau did not answer, so points are missing. The rest of the plan still holds.',
-    retry: 'Ask again',
     pointsNote: (bureau) =>
       `Points are ${bureau}'s estimate, and the result may differ. Savings are net of fees and stamp duty.`,
     noPointsNote:

@@ -9,6 +9,7 @@ import { RowContent } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { Monogram } from '@/components/base/Monogram';
+import { baseText } from '@/components/base/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { institutionNameIn } from '@/utils/institution';
@@ -30,6 +31,7 @@ function rateNote(product: Product, text: typeof productsText.ko): string | unde
 
 export function ProductCard({ product, askedAmount, onOpen }: ProductCardProps): ReactElement {
   const text = useText(productsText);
+  const base = useText(baseText);
   const format = useFormat();
   const theme = useTheme();
   const institutionName = institutionNameIn(useLanguage(), offeredBy(product));
@@ -53,7 +55,7 @@ export function ProductCard({ product, askedAmount, onOpen }: ProductCardProps):
         </Text>
         <Text variant="caption" color="subtle">
           {text.asOf(format.month(product.asOf))}
-          {product.demo && ` · ${text.demo}`}
+          {product.demo && ` · ${base.demoData}`}
         </Text>
       </Inline>
       {(eligibility !== 'open' || isCapped) && (

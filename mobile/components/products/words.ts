@@ -49,7 +49,6 @@ export const productsText = defineText({
     afterTax: (interest: string) => `세후 이자 ${interest}`,
     capped: (amount: string) => `한도 ${amount} 기준`,
     asOf: (month: string) => `${month} 기준`,
-    demo: '데모 데이터',
     eligibilities: { conditional: '가입 조건 확인', outside_age: '나이 제한', ended: '판매 종료' },
     loanKinds: { credit: '일반 신용대출', overdraft: '마이너스통장', card_loan: '카드론' },
     loanKind: '대출 종류',
@@ -115,7 +114,6 @@ export const productsText = defineText({
     afterTax: (interest) => `Earns ${interest} after tax`,
     capped: (amount) => `On its limit of ${amount}`,
     asOf: (month) => `As of ${month}`,
-    demo: 'Demo data',
     eligibilities: {
       conditional: 'Conditions apply',
       outside_age: 'For other ages',

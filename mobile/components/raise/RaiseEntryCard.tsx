@@ -10,7 +10,9 @@ import { useRaiseOverviewQuery, useRecordedRaisesQuery } from '@/services/api/ra
 import { entryText } from './choose-words';
 import { raiseText } from './words';
 
-function describe(overview: RaiseOverview | undefined, text: typeof entryText.ko): string {
+type Words = typeof entryText.ko & Pick<typeof raiseText.ko, 'inForce'>;
+
+function describe(overview: RaiseOverview | undefined, text: Words): string {
   if (overview?.bureaus.some(({ openRequestId }) => openRequestId)) return text.open;
   if (overview?.situation === 'overdue') return text.overdue;
   if (!overview?.hasHistory) return text.invite;
@@ -22,8 +24,8 @@ function describe(overview: RaiseOverview | undefined, text: typeof entryText.ko
 }
 
 export function RaiseEntryCard(): ReactElement {
-  const { title } = useText(raiseText);
-  const text = useText(entryText);
+  const { title, inForce } = useText(raiseText);
+  const text = { ...useText(entryText), inForce };
   const navigation = useNavigation();
   const { has } = useOffering();
   const overview = useRaiseOverviewQuery().currentData;

@@ -6,17 +6,18 @@ import { Heading, Text } from '@/components/base/Text';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useLanguage, useText } from '@/hooks/useText';
 import { introText } from './choose-words';
-import { nameBureaus, onceOrEach } from './words';
+import { nameBureaus, onceOrEach, raiseText } from './words';
 
 export function RaiseIntro({ overview }: { overview: RaiseOverview }): ReactElement {
   const text = useText(introText);
+  const raise = useText(raiseText);
   const check = useScoreCheck(undefined);
   const { situation, bureaus } = overview;
   const language = useLanguage();
   const inForce = onceOrEach(
     bureaus.map(({ bureau, pointsInForce }) => [
       bureau,
-      pointsInForce > 0 ? text.inForce(pointsInForce) : null,
+      pointsInForce > 0 ? raise.inForce(pointsInForce) : null,
     ]),
   );
   return (

@@ -1,5 +1,4 @@
 import { defineText } from '@/utils/text';
-import { englishPoints } from './words';
 
 export const entryText = defineText({
   ko: {
@@ -8,7 +7,6 @@ export const entryText = defineText({
     overdue: '밀린 금액을 먼저 갚아야 가점을 받을 수 있어요',
     renewable: '곧 만료되는 가점을 연장할 수 있어요',
     sendable: (count: number) => `지금 제출할 수 있는 내역이 ${count}개 있어요`,
-    inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
     nothing: '다음에 할 일을 확인해 보세요',
   },
   en: {
@@ -18,7 +16,6 @@ export const entryText = defineText({
     renewable: 'A bonus is about to expire. Renew it now',
     sendable: (count) =>
       count === 1 ? '1 record is ready to send' : `${count} records are ready to send`,
-    inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
     nothing: 'See what to do next',
   },
 });
@@ -47,7 +44,6 @@ export const chooseText = defineText({
 export const introText = defineText({
   ko: {
     heading: '납부 내역으로 점수를 올려요',
-    inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
     terms: (bureau: string) =>
       `몇 점이 오를지는 ${bureau}가 정해요. 점수가 그대로일 수는 있어도 내려가지는 않아요.`,
     overdueTitle: '연체 중에는 가점을 받기 어려워요',
@@ -59,7 +55,6 @@ export const introText = defineText({
   },
   en: {
     heading: 'Make your on-time payments count',
-    inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
     terms: (bureau) =>
       `The points are up to ${bureau}. Your score may stay the same, but sending never lowers it.`,
     overdueTitle: 'A bonus is unlikely while you are overdue',

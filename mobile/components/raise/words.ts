@@ -13,6 +13,7 @@ export const raiseText = defineText({
     plus: (points: number) => `+${points}점`,
     countedUntil: (day: string) => `${day}까지 반영`,
     automatic: '자동 연장',
+    inForce: (points: number) => `가점 ${points}점이 반영되고 있어요`,
   },
   en: {
     title: 'Raise my score',
@@ -20,6 +21,7 @@ export const raiseText = defineText({
     plus: (points) => `+${englishPoints(points)}`,
     countedUntil: (day) => `Counted until ${day}`,
     automatic: 'Automatic renewal',
+    inForce: (points) => `A bonus of ${englishPoints(points)} is in force`,
   },
 });
 

@@ -4,16 +4,15 @@ import { SegmentedControl, type Option } from '@/components/base/SegmentedContro
 import { useLanguageChoice } from '@/hooks/useLanguageChoice';
 import { useText } from '@/hooks/useText';
 import type { LanguageChoice } from '@/store/device';
-import { settingsText } from './words';
+import { LANGUAGE_NAMES, settingsText } from './words';
 
 export function LanguageCard(): ReactElement {
   const text = useText(settingsText);
   const [choice, choose] = useLanguageChoice();
-  // Each language is named in itself, so that it can be found from the other.
   const options: Option<LanguageChoice>[] = [
     { value: 'system', label: text.deviceLanguage },
-    { value: 'ko', label: '한국어' },
-    { value: 'en', label: 'English' },
+    { value: 'ko', label: LANGUAGE_NAMES.ko },
+    { value: 'en', label: LANGUAGE_NAMES.en },
   ];
   return (
     <Card title={text.language}>

@@ -1,5 +1,8 @@
 import { defineText } from '@/utils/text';
 
+/** Each language is named in itself, so that it can be found from the other. */
+export const LANGUAGE_NAMES = { ko: '한국어', en: 'English' };
+
 export const settingsText = defineText({
   ko: {
     title: '설정',
@@ -15,8 +18,6 @@ export const settingsText = defineText({
     number: '휴대폰 번호 변경',
     language: '언어',
     deviceLanguage: '기기 설정',
-    terms: '이용약관',
-    privacy: '개인정보 처리방침',
     signOut: '로그아웃',
     signOutTitle: '로그아웃할까요?',
     signOutMessage: '이 기기에 저장된 내 정보가 삭제돼요. 다시 로그인하면 그대로 볼 수 있어요.',
@@ -36,8 +37,6 @@ export const settingsText = defineText({
     number: 'Change number',
     language: 'Language',
     deviceLanguage: 'Device',
-    terms: 'Terms of service',
-    privacy: 'Privacy policy',
     signOut: 'Sign out',
     signOutTitle: 'Sign out of this device?',
     signOutMessage:
@@ -81,7 +80,6 @@ export const passwordText = defineText({
   ko: {
     current: '현재 비밀번호',
     next: '새 비밀번호',
-    hint: '8자 이상 입력해 주세요. 흔한 비밀번호는 쓸 수 없어요.',
     others: '비밀번호를 바꾸면 다른 기기에서는 모두 로그아웃돼요.',
     save: '변경하기',
     saved: '비밀번호를 바꿨어요.',
@@ -89,7 +87,6 @@ export const passwordText = defineText({
   en: {
     current: 'Current password',
     next: 'New password',
-    hint: 'At least 8 characters, and not a common one.',
     others: 'Changing it signs you out everywhere but on this device.',
     save: 'Save new password',
     saved: 'Password changed.',

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/base/Sheet';
 import { showToast } from '@/components/base/Toast';
 import { CATEGORY_LOOKS, useCategoryName } from '@/components/cards/categories';
 import { Checkbox } from '@/components/form/Toggle';
+import { formText } from '@/components/form/words';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
 import { useChangeCategoryMutation } from '@/services/api/transactions';
@@ -26,6 +27,7 @@ function CategorySheet({
   onClose,
 }: CategoryProps & { onClose: () => void }): ReactElement {
   const text = useText(transactionText);
+  const formWords = useText(formText);
   const toastFailure = useFailureToast();
   const [chosen, choose] = useState(category);
   const [isForMerchant, setForMerchant] = useState(categoryScope === 'merchant');
@@ -43,7 +45,7 @@ function CategorySheet({
         <Checkbox label={text.forMerchant(memo)} value={isForMerchant} onChange={setForMerchant} />
       ) : null}
       <Button
-        label={text.save}
+        label={formWords.save}
         needsNetwork
         loading={isLoading}
         onPress={() => send({ category: chosen, scope: isForMerchant ? 'merchant' : 'once' })}

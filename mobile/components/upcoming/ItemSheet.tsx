@@ -6,6 +6,7 @@ import { Sheet } from '@/components/base/Sheet';
 import { Text } from '@/components/base/Text';
 import { PickerField } from '@/components/form/PickerField';
 import { AmountField, TextField } from '@/components/form/TextField';
+import { formText } from '@/components/form/words';
 import { type Correctable, useCorrectionForm } from '@/hooks/upcoming/useCorrectionForm';
 import { useNames } from '@/hooks/upcoming/useNames';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,6 +21,7 @@ interface ItemSheetProps {
 
 export function ItemSheet({ item, accounts, onClose }: ItemSheetProps): ReactElement {
   const text = useText(upcomingText);
+  const formWords = useText(formText);
   const format = useFormat();
   const names = useNames();
   const { control, isSaving, save, dismiss } = useCorrectionForm(item, onClose);
@@ -29,7 +31,7 @@ export function ItemSheet({ item, accounts, onClose }: ItemSheetProps): ReactEle
   const options = accounts.map((each) => ({ value: each.id, label: names.ofAccount(each) }));
   const footer = (
     <>
-      <Button label={text.save} needsNetwork loading={isSaving} onPress={save} />
+      <Button label={formWords.save} needsNetwork loading={isSaving} onPress={save} />
       {isRegular && (
         <Button
           variant="text"

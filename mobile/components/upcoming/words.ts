@@ -57,7 +57,6 @@ export const upcomingText = defineText({
     dayOfMonth: '매달 납부일',
     payingAccount: '출금 계좌',
     noAccounts: '출금 계좌를 자산에 추가하면 잔액이 부족할지 알려 드려요.',
-    save: '저장하기',
     dismiss: '목록에서 빼기',
     basis: {
       issuer: '카드사가 알려 준 확정 금액이에요.',
@@ -124,7 +123,6 @@ export const upcomingText = defineText({
     dayOfMonth: 'Day of the month',
     payingAccount: 'Paying account',
     noAccounts: 'Add the paying account to Assets, and we will tell you if it runs short.',
-    save: 'Save',
     dismiss: 'Dismiss it',
     basis: {
       issuer: 'The issuer has confirmed this amount.',

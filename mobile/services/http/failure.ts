@@ -1,7 +1,7 @@
 import type { ErrorDetails } from '@csf/contract/error';
 import type { ErrorCode } from '@csf/contract/errors';
 import type { Language } from '@csf/contract/language';
-import { defineText } from '@/utils/text';
+import { failureText } from './words';
 
 /** Why a call failed: the server's error reply, or ours (status 0) when none came. */
 export interface Failure extends ErrorDetails {
@@ -20,21 +20,8 @@ export class ApiError extends Error {
   }
 }
 
-const text = defineText({
-  ko: {
-    network: '서버에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
-    timeout: '응답이 늦어지고 있어요. 다시 시도해 주세요.',
-    internal: '문제가 생겼어요. 다시 시도해 주세요.',
-  },
-  en: {
-    network: 'We could not reach the server. Check your connection and try again.',
-    timeout: 'That took too long. Please try again.',
-    internal: 'Something went wrong. Please try again.',
-  },
-});
-
-export function localFailure(code: keyof typeof text.ko, language: Language): Failure {
-  return { status: 0, code, message: text[language][code] };
+export function localFailure(code: keyof typeof failureText.ko, language: Language): Failure {
+  return { status: 0, code, message: failureText[language][code] };
 }
 
 export function isFailure(error: unknown): error is Failure {
