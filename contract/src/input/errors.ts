@@ -45,7 +45,11 @@ export const inputErrors = {
     ko: '날짜를 2027-01-06처럼 입력해 주세요.',
     en: 'Write a real date, like 2027-01-06.',
   },
-  day_future: { status: 400, ko: '미래 날짜는 입력할 수 없어요.', en: 'That date is in the future.' },
+  day_future: {
+    status: 400,
+    ko: '미래 날짜는 입력할 수 없어요.',
+    en: 'That date is in the future.',
+  },
   score_invalid: {
     status: 400,
     ko: '신용점수는 1부터 1,000까지의 숫자로 입력해 주세요.',

@@ -9,7 +9,11 @@ export const loansErrors = {
     ko: `대출 이름을 ${MAX_LOAN_NAME}자 이내로 입력해 주세요.`,
     en: `Give the loan a name of up to ${MAX_LOAN_NAME} characters.`,
   },
-  loan_kind_unknown: { status: 400, ko: '대출 종류를 선택해 주세요.', en: 'Choose a kind of loan.' },
+  loan_kind_unknown: {
+    status: 400,
+    ko: '대출 종류를 선택해 주세요.',
+    en: 'Choose a kind of loan.',
+  },
   loan_rate_invalid: {
     status: 400,
     ko: '연 금리를 0부터 100 사이 숫자로 입력해 주세요. 예: 5.4',

@@ -66,7 +66,8 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     },
     en: {
       label: 'No change',
-      reason: 'The record was accepted, but your credit history is already long enough that it changed nothing.',
+      reason:
+        'The record was accepted, but your credit history is already long enough that it changed nothing.',
       action: 'A longer record may make a difference later.',
     },
   },

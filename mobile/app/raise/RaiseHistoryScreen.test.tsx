@@ -22,7 +22,7 @@ it('totals the points in force, and says why a lapse lowered the score', async (
   expect(await screen.findByText('+2 points')).toBeTruthy();
   expect(screen.getByText('Jan 6, 2027 · KCB · Automatic renewal')).toBeTruthy();
   expect(
-    screen.getByText(/lapsed after Dec 20, 2026, which took 10 points off your score/),
+    screen.getByText(/expired after Dec 20, 2026, which took 10 points off your score/),
   ).toBeTruthy();
 });
 

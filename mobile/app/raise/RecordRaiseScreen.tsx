@@ -32,7 +32,9 @@ function FormPage({ navigation, ...start }: RecordedRaiseStart & Navigation): Re
           <IconButton icon="trash" label={text.delete} onPress={() => setConfirming(true)} />
         )
       }
-      footer={<Button label={formWords.save} needsNetwork loading={form.isSubmitting} onPress={save} />}
+      footer={
+        <Button label={formWords.save} needsNetwork loading={form.isSubmitting} onPress={save} />
+      }
     >
       <RecordedRaiseFields control={form.control} />
       <ConfirmSheet

@@ -30,7 +30,8 @@ export const accountText = defineText({
     states: { failed: '업데이트 실패', closed: '해지됨', not_consented: '동의 안 함' },
     stateHelp: {
       closed: '해지된 계좌예요. 내역은 볼 수 있지만 합계에서는 빠져요.',
-      not_consented: '연결에 동의하지 않은 계좌예요. 연결 관리에서 동의 내용을 변경하면 볼 수 있어요.',
+      not_consented:
+        '연결에 동의하지 않은 계좌예요. 연결 관리에서 동의 내용을 변경하면 볼 수 있어요.',
     },
     unlisted: '최근 파일에 없음',
     unlistedHelp: '최근 뱅크샐러드 파일에는 없어요. 해지했거나 팔았다면 합계에서 빼 주세요.',

@@ -118,7 +118,8 @@ export const verifyText = defineText({
     lockedNote:
       'To keep you safe, verification stops for 10 minutes. You can try again after that.',
     hasAccount: 'You already have an account',
-    hasAccountNote: 'Each person can have one account. The one you just made is deleted within a day.',
+    hasAccountNote:
+      'Each person can have one account. The one you just made is deleted within a day.',
     signInToIt: 'Sign in to it',
     otherAccount: 'Use another account',
     settings: 'Settings',

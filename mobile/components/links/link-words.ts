@@ -14,7 +14,8 @@ export const linkText = defineText({
     expired: '동의가 만료돼 업데이트가 멈췄어요',
     expiredHelp: '다시 연결하면 계좌와 내역, 설정이 그대로 이어져요.',
     reconnect: '다시 연결',
-    expiring: (days: number) => (days > 0 ? `동의가 ${days}일 뒤에 만료돼요` : '동의가 오늘 만료돼요'),
+    expiring: (days: number) =>
+      days > 0 ? `동의가 ${days}일 뒤에 만료돼요` : '동의가 오늘 만료돼요',
     expiringHelp: '미리 연장하면 끊김 없이 업데이트돼요.',
     renew: '동의 연장',
     failures: {

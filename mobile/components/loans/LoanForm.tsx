@@ -72,7 +72,10 @@ function RepaymentCard({ control }: Fields): ReactElement {
   const text = useText(loanFormText);
   const compare = useText(compareText);
   const unknown = { value: '', label: text.unknown };
-  const methods = repaymentMethod.options.map((value) => ({ value, label: compare.repayments[value] }));
+  const methods = repaymentMethod.options.map((value) => ({
+    value,
+    label: compare.repayments[value],
+  }));
   const accounts = (useHoldingsQuery().currentData?.accounts ?? [])
     .filter(({ kind, product }) => kind === 'deposit' || product === 'overdraft')
     .map(({ id, name, maskedNumber }) => ({ value: id, label: `${name} ${maskedNumber}` }));

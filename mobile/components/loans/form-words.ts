@@ -49,7 +49,8 @@ export const loanFormText = defineText({
         label: '다 갚았어요',
         question: '다 갚은 대출인가요?',
         confirm: '네, 다 갚았어요',
-        message: '대출 목록과 순자산에서 빠져요. 이후에 가져온 최신 파일에 있으면 다시 보여 드려요.',
+        message:
+          '대출 목록과 순자산에서 빠져요. 이후에 가져온 최신 파일에 있으면 다시 보여 드려요.',
       },
       withdraw: {
         label: '직접 입력한 내용 삭제',

@@ -31,8 +31,7 @@ export const loansText = defineText({
     rateCut: '금리 인하 진단',
     history: '거래 내역',
     unchecked: '아직 대출을 조회하지 않았어요',
-    uncheckedHelp:
-      '신용점수를 조회하면 내 명의의 대출을 함께 찾아 드려요. 점수에는 영향이 없어요.',
+    uncheckedHelp: '신용점수를 조회하면 내 명의의 대출을 함께 찾아 드려요. 점수에는 영향이 없어요.',
     mayBeMore: '빠진 대출이 있을 수 있어요. 신용점수를 조회하면 나머지도 찾아 드려요.',
     check: '내 점수 조회하기',
     none: '갚고 있는 대출이 없어요',

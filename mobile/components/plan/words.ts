@@ -46,8 +46,7 @@ export const planText = defineText({
     together: (count) => `All ${count} together`,
     heldByArrears:
       'Arrears block refinancing, sending records and rate cuts. Those steps return once you have paid.',
-    failed:
-      'The bureau did not answer, so points are missing. The rest of the plan still holds.',
+    failed: 'The bureau did not answer, so points are missing. The rest of the plan still holds.',
     pointsNote: (bureau) =>
       `Points are ${bureau}'s estimate, and the result may differ. Savings are net of fees and stamp duty.`,
     noPointsNote:

@@ -22,7 +22,8 @@ export const entryText = defineText({
 
 export const chooseText = defineText({
   ko: {
-    send: (count: number) => (count === 0 ? '제출할 내역을 선택해 주세요' : `내역 ${count}개 제출하기`),
+    send: (count: number) =>
+      count === 0 ? '제출할 내역을 선택해 주세요' : `내역 ${count}개 제출하기`,
     follow: '진행 중인 신청 보기',
     unsent: (items: string) => `${items} 내역은 제출하지 못했어요`,
     waitForOther:

@@ -51,7 +51,8 @@ export const permissionText = defineText({
     states: { granted: '허용됨', denied: '허용 안 함', undecided: '필요할 때 물어봐요' },
     phone: {
       name: '전화',
-      unlocks: '본인 인증을 할 때 휴대폰 번호를 자동으로 입력해요. 번호를 제공하는 안드로이드 기기에서만 쓸 수 있어요.',
+      unlocks:
+        '본인 인증을 할 때 휴대폰 번호를 자동으로 입력해요. 번호를 제공하는 안드로이드 기기에서만 쓸 수 있어요.',
       without: '허용하지 않으면 번호를 직접 입력해요.',
     },
     storage: {
@@ -126,7 +127,8 @@ export const devicesText = defineText({
     end: '해제',
     endNamed: (name: string) => `${name} 해제`,
     endTitle: '이 기기를 해제할까요?',
-    endMessage: (name: string) => `${name}에서 바로 로그아웃돼요. 다시 로그인하면 새 기기로 인식해요.`,
+    endMessage: (name: string) =>
+      `${name}에서 바로 로그아웃돼요. 다시 로그인하면 새 기기로 인식해요.`,
     confirm: '해제하기',
   },
   en: {

@@ -11,7 +11,10 @@ export const welcomeText = defineText({
     },
     link: { title: '흩어진 계좌를 한곳에', subtitle: '인터넷은행부터 저축은행까지 연결해요' },
     record: { title: '내 점수를 꾸준히 기록', subtitle: '무료로 확인하는 방법도 알려 드려요' },
-    guide: { title: '납부 내역으로 점수 올리기', subtitle: '신용평가사에 직접 제출하는 방법을 알려 드려요' },
+    guide: {
+      title: '납부 내역으로 점수 올리기',
+      subtitle: '신용평가사에 직접 제출하는 방법을 알려 드려요',
+    },
     files: { title: '흩어진 계좌를 한곳에', subtitle: '은행에서 받은 거래 내역 파일로 모아요' },
     setUp: '처음 설정하기',
     signUp: '가입하기',

@@ -8,7 +8,10 @@ import { type GoalFacts, shareOfWay, type Standing } from './standing';
 
 function scoreDistance(pointsToGo: number | null): Sentence {
   if (pointsToGo === null)
-    return { ko: '점수를 확인하면 얼마나 남았는지 알려 드려요', en: 'We need your score to measure this' };
+    return {
+      ko: '점수를 확인하면 얼마나 남았는지 알려 드려요',
+      en: 'We need your score to measure this',
+    };
   if (pointsToGo === 0) return { ko: '목표 점수를 달성했어요', en: 'You have reached it' };
   return { ko: `${pointsToGo}점 남았어요`, en: `${counted(pointsToGo, 'point')} to go` };
 }

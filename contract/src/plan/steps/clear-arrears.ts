@@ -47,6 +47,8 @@ export const clearArrears: StepRule = {
   outcome(shown, facts) {
     const loan = loanNow(shown, facts);
     const isCleared = loan ? !isOverdue(loan) : isPaidOff(shown, facts);
-    return isCleared ? { words: { ko: '연체가 해소됐어요.', en: 'It is no longer overdue.' } } : null;
+    return isCleared
+      ? { words: { ko: '연체가 해소됐어요.', en: 'It is no longer overdue.' } }
+      : null;
   },
 };
