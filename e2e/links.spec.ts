@@ -245,7 +245,7 @@ test.describe('in Korean', () => {
     await approveInApp(page, demo, member);
     await expect(heading(page, '3곳을 연결했어요')).toBeVisible();
     await screenshot(page, 'links-ko-3-outcomes');
-    await expect(shown(page, /내역 (기다리는|가져오는) 중/)).toHaveCount(0, { timeout: 60_000 });
+    await expect(shown(page, /내역 (대기|가져오는) 중/)).toHaveCount(0, { timeout: 60_000 });
     await button(page, '내 자산 보기').click();
 
     await expect(button(page, /^비상금대출.*1,200,000원/)).toHaveCount(1);

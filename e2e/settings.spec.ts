@@ -48,7 +48,7 @@ test('after deleting the account, the same person signs up afresh', async ({
   await member.call('POST /credit/refresh');
   await openAs(member, '/settings');
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await expect(page.getByText('What deleting does')).toBeVisible();
+  await expect(page.getByText('What happens when you delete it')).toBeVisible();
   await screenshot(page, 'delete-account');
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expectAccessible(page);

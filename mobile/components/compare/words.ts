@@ -180,7 +180,8 @@ export const compareText = defineText({
       other: 'Another reason',
     },
     counsellingTitle: 'Free public debt counselling',
-    counselling: 'Lending at more than 20% a year is illegal. Even in a hurry, call here first.',
+    counselling:
+      'Lending at more than 20% a year is illegal. Even if it is urgent, call here first.',
     inclusiveFinance: 'Korea Inclusive Finance Agency',
     inclusiveFinanceHelp: 'Government-backed loans',
     creditRecovery: 'Credit Counseling & Recovery Service',

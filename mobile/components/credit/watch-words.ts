@@ -3,7 +3,7 @@ import { defineText } from '@/utils/text';
 export const watchText = defineText({
   ko: {
     label: '신용 변동 알림',
-    off: '앱을 열지 않아도 하루에 한 번 조회하고, 점수가 바뀌거나 새 대출·카드·연체가 생기면 문자로 알려 드려요.',
+    off: '앱을 열지 않아도 매일 한 번 조회해요. 점수가 바뀌거나 새 대출·카드·연체가 생기면 문자로 알려 드려요.',
     on: (when: string) => `변동이 있으면 문자로 알려 드려요. 다음 조회는 ${when}쯤이에요.`,
     unknown: '모르는 대출이나 카드가 있나요?',
   },

@@ -13,7 +13,7 @@ export const creditText = defineText({
     oneMonth: '다음 달부터 변화를 그래프로 보여 드려요.',
     causes: {
       check: '직접 조회',
-      watch: '신용 변동 알림',
+      watch: '매일 자동 조회',
       raise: '점수 올리기 반영',
       lapse: '가점 만료',
       renewal: '자동 연장 조회',
@@ -80,7 +80,7 @@ export const creditText = defineText({
     limit: (amount) => `Limit ${amount}`,
     report: 'One-to-one credit report',
     reportNote: 'An agent gives you tips that fit your record',
-    benefits: 'What a higher score does',
+    benefits: 'Benefits of a higher score',
     newLoans: 'Lower rates, higher limits',
     newLoansNote: 'A new loan can come on better terms',
     refinance: 'Refinancing',

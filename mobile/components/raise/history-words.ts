@@ -4,7 +4,7 @@ import { englishPoints } from './words';
 export const historyText = defineText({
   ko: {
     inForce: '지금 반영 중인 가점',
-    none: '없어요',
+    none: '없음',
     empty: '아직 제출한 내역이 없어요',
     emptyHelp: '납부 내역을 제출하면 여기서 결과를 볼 수 있어요.',
   },

@@ -36,7 +36,7 @@ export const resultText = defineText({
     },
     next: '이렇게 해 보세요',
     howToAsk: (lender: string, day: string, answerBy: string) => [
-      `${lender} 앱이나 영업점에서 금리인하요구권을 신청해요.`,
+      `${lender} 앱이나 영업점에서 금리 인하를 신청해요.`,
       '소득이나 직장이 달라졌다면 재직증명서, 근로소득 원천징수영수증 같은 서류를 함께 내요.',
       `${day}에 접수되면 ${answerBy}까지 결과를 받아요. 서류 보완 기간은 포함되지 않아요.`,
     ],

@@ -41,7 +41,7 @@ export const recommendText = defineText({
     cap: 'Monthly cap',
     noCap: 'None',
     capped: 'The benefits add up to more than the cap, so you would get the cap.',
-    showWorking: 'Show all the working',
+    showWorking: 'See the working',
     hideWorking: 'Show less',
     disclaimer:
       'These are estimates, before annual fees and minimum-spend conditions. The issuer decides on each application.',

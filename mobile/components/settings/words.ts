@@ -39,8 +39,7 @@ export const settingsText = defineText({
     deviceLanguage: 'Device',
     signOut: 'Sign out',
     signOutTitle: 'Sign out of this device?',
-    signOutMessage:
-      'What this device has stored about you is erased. It all returns when you sign in.',
+    signOutMessage: 'Your data is removed from this device. It comes back when you sign in.',
     deleteAccount: 'Delete account',
   },
 });
@@ -162,7 +161,7 @@ export const deletionText = defineText({
     confirm: '모두 삭제하고 탈퇴하기',
   },
   en: {
-    heading: 'What deleting does',
+    heading: 'What happens when you delete it',
     records: 'Every record is erased at once',
     recordsAbout: 'Score history, assets and all the rest cannot be brought back.',
     links: 'Our access to your banks is revoked',

@@ -36,7 +36,7 @@ export const alertText = defineText({
     noCover: '미리 입금해 주세요.',
     seeUpcoming: '나갈 돈 보기',
     stages: KO_STAGES,
-    ifUnpaid: '아직 내지 않았다면: ',
+    ifUnpaid: '아직 내지 않았다면 확인해 주세요. ',
     seeLate: '해결 방법 보기',
   },
   en: {

@@ -33,7 +33,7 @@ function propose(facts: PlanFacts): Draft[] {
       },
       ko: (say) => ({
         title: `여윳돈으로 ${say.name(loan)} 갚기`,
-        text: `곧 나갈 돈과 석 달 치 생활비를 남겨도 입출금통장에서 ${say.won(amount)}을 갚을 수 있어요.`,
+        text: `곧 나갈 돈과 석 달 치 생활비를 남겨도 입출금 계좌에서 ${say.won(amount)}을 갚을 수 있어요.`,
         why: '금리가 가장 높은 대출부터 줄이면 이자를 아끼고 점수에도 도움이 돼요.',
         button: '대출 보기',
       }),
@@ -53,7 +53,7 @@ function propose(facts: PlanFacts): Draft[] {
           value: say.won(won),
         });
         const spare = [
-          line('입출금통장 잔액', 'In current accounts', cash.held),
+          line('입출금 계좌 잔액', 'In current accounts', cash.held),
           line('곧 나갈 돈', 'Due soon', -cash.due),
           line('석 달 치 생활비', "Three months' spending", -cash.reserve),
         ];
