@@ -1,14 +1,17 @@
 import { execSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { findPrograms, startPostgres } from '../../scripts/postgres';
 import { grantRowAccess, migrate } from '../src/platform/db/migrate';
 import { connectPostgres } from '../src/platform/db/postgres';
 import { createLog } from '../src/platform/log';
 import { runSql } from '../testing/database';
 import { startHarness } from '../testing/harness';
+import { sampleUpload } from '../testing/imports';
 
 let postgres;
 beforeAll(async () => {
@@ -18,6 +21,19 @@ afterAll(() => postgres.stop());
 
 function signal(pids, name) {
   for (const pid of pids) process.kill(pid, name);
+}
+
+/** Sends an upload's headers and waits for its admission. What it gives sends the body. */
+async function admittedUpload({ url, context }, { session }) {
+  const headers = { authorization: `Bearer ${session.accessToken}`, 'content-type': 'application/json' };
+  const opening = vi.spyOn(context.keys, 'vaultOf');
+  const upload = request(`${url}/api/v1/imports`, { method: 'POST', headers });
+  upload.flushHeaders();
+  await vi.waitFor(() => expect(opening).toHaveBeenCalled(), 30_000);
+  return async () => {
+    const [reply] = await once(upload.end(JSON.stringify(sampleUpload('kbank.xlsx'))), 'response');
+    return reply.resume().statusCode;
+  };
 }
 
 test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed', async () => {
@@ -37,17 +53,21 @@ test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed
   );
   const pids = rows.map(({ pid }) => pid);
 
+  const finishUpload = await admittedUpload(harness, member);
+
   signal(pids, 'SIGSTOP');
   const statuses = await Promise.all([
     ready(),
+    finishUpload(),
     member.send('GET /home').then(({ status }) => status),
     member.send('PUT /consents', { body: { marketing: true } }).then(({ status }) => status),
   ]).finally(() => signal(pids, 'SIGCONT'));
 
-  expect(statuses).toEqual([503, 503, 503]);
+  expect(statuses).toEqual([503, 503, 503, 503]);
   expect(await ready()).toBe(200);
   await member.call('PUT /consents', { body: {} });
   expect((await member.call('GET /me')).consents.marketing).toBe(false);
+  expect((await member.call('GET /imports')).items).toEqual([]);
 });
 
 test("the manual's commands back up and restore", async () => {

@@ -171,13 +171,21 @@ test('service resumes by itself after PostgreSQL crashes', async () => {
     expect(await until(() => on(api, full.member).call('GET /credit'))).toEqual(before);
 });
 
-test('keys rotate while serving, once every process holds the next key', async () => {
+test('keys rotate while serving, once every process holds the next key, and past a damaged one', async () => {
   const next = { NEXT_MASTER_KEY: OTHER_KEY };
   expect(await cluster.run(['keys', 'rotate'], next)).toMatchObject({
     exitCode: 1,
     output: expect.stringContaining('lacks NEXT_MASTER_KEY'),
   });
   await Promise.all([...apis, ...workers].map((service) => service.restart('SIGTERM', next)));
+
+  const damaged = await cluster.through(apis[0]).newMember();
+  const flipKey = () =>
+    runSql(
+      cluster.databaseUrl('csf_app'),
+      `update members set wrapped_key = set_byte(wrapped_key, 20, get_byte(wrapped_key, 20) # 1) where id = '${damaged.id}'`,
+    );
+  await flipKey();
 
   const before = await full.member.call('GET /credit');
   const newcomers = [];
@@ -187,11 +195,21 @@ test('keys rotate while serving, once every process holds the next key', async (
     newcomers.push(await cluster.through(apis[newcomers.length % 2]).newMember());
     expect(await full.member.call('GET /credit')).toEqual(before);
   }
-  expect(rotation.exitCode).toBe(0);
+  expect(rotation).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(new RegExp(`^The wrapped_key .*\n  ${damaged.id}\nEvery other key .*$`)),
+  });
+  const unmoved = await runSql(
+    cluster.databaseUrl('csf_app'),
+    'select id from members, service_keys where substr(members.wrapped_key, 1, 4) <> substr(service_keys.wrapped_key, 1, 4)',
+  );
+  expect(unmoved).toEqual([{ id: damaged.id }]);
+  await flipKey();
+  expect((await cluster.run(['keys', 'rotate'], next)).exitCode).toBe(0);
 
   await apis[0].restart('SIGTERM', { MASTER_KEY: OTHER_KEY });
   expect(await full.member.call('GET /credit')).toEqual(before);
-  for (const newcomer of newcomers) {
+  for (const newcomer of [damaged, ...newcomers]) {
     expect((await on(apis[0], newcomer).call('GET /me')).phone).toBe(newcomer.person.phone);
   }
   expect((await cluster.run(['serve'])).output).toBe(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assetTotals } from '../home/schemas';
 import { loan } from '../loans/schemas';
+import { rowGaps } from '../freshness/schemas';
 import { done, id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
 import { accountInput } from './input';
 import { account, accountTransaction, pairingAnswer, pairingQuestion } from './schemas';
@@ -66,6 +67,6 @@ export const accountsRoutes = {
     access: 'member',
     params: idParams,
     query: pageQuery.extend({ month: month.optional() }),
-    reply: pageOf(accountTransaction),
+    reply: pageOf(accountTransaction).extend(rowGaps),
   },
 } satisfies RouteTable;

@@ -90,6 +90,11 @@ export const authErrors = {
     ko: '이미 본인 인증을 마친 계정이에요.',
     en: 'This account is already verified.',
   },
+  profile_damaged: {
+    status: 409,
+    ko: '저장된 회원 정보를 읽지 못했어요. 운영자에게 복구를 요청해 주세요.',
+    en: 'Your saved profile could not be read. Ask the operator to restore it.',
+  },
   person_has_account: {
     status: 409,
     ko: '이미 가입한 계정이 있어요. 그 계정으로 로그인하거나 비밀번호를 재설정해 주세요.',

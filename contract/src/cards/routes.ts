@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { rowGaps } from '../freshness/schemas';
 import { done, id, idParams, month, pageOf, pageQuery, type RouteTable } from '../route';
 import { listedCard } from './held-card';
 import { cardInput } from './input';
@@ -41,6 +42,6 @@ export const cardsRoutes = {
     summary: "A month's purchases, newest first, of one card if given",
     access: 'member',
     query: pageQuery.extend({ month: month.optional(), cardId: id.optional() }),
-    reply: pageOf(cardTransaction),
+    reply: pageOf(cardTransaction).extend(rowGaps),
   },
 } satisfies RouteTable;

@@ -23,6 +23,10 @@ export function datesOf({ sources, asOf, asOfBySource }: Freshness): SourceDate[
   });
 }
 
+export function withGaps(freshness: Freshness, gaps: readonly Gap[]): Freshness {
+  return { ...freshness, gaps: [...freshness.gaps, ...gaps] };
+}
+
 /** A total is as old as its oldest part, and has the gaps of them all. */
 export function combineFreshness(parts: readonly Freshness[]): Freshness {
   const gaps = parts.flatMap((part) => part.gaps);

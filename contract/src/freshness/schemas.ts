@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant } from '../route';
+import { id, instant, type Page } from '../route';
 
 /** Who said so. `file` is a bank's or an issuer's own statement, and `app` another app's export. */
 export const sourceKind = z.enum(['link', 'file', 'app', 'typed', 'bureau']);
@@ -27,3 +27,7 @@ export const freshness = z.object({
   gaps: z.array(gap),
 });
 export type Freshness = z.output<typeof freshness>;
+
+/** On a page of transactions, and only where some that belong there cannot be read. */
+export const rowGaps = { gaps: z.array(gap).optional() };
+export type PageOfRows<Row> = Page<Row> & { gaps?: Gap[] | undefined };

@@ -13,6 +13,14 @@ export function joinPeriods(periods: readonly Period[]): Period[] {
   return joined;
 }
 
+export function withoutDays({ from, to }: Period, days: readonly string[]): Period[] {
+  const cuts = days.filter((day) => from <= day && day <= to).sort();
+  const ends = [...cuts.map((day) => addDays(day, -1)), to];
+  return [from, ...cuts.map((day) => addDays(day, 1))]
+    .map((start, index) => ({ from: start, to: ends[index] ?? to }))
+    .filter((stretch) => stretch.from <= stretch.to);
+}
+
 export function touchesMonth(periods: readonly Period[], month: string): boolean {
   return periods.some(({ from, to }) => from.slice(0, 7) <= month && month <= to.slice(0, 7));
 }

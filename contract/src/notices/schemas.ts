@@ -24,6 +24,7 @@ export const noticeKind = z.enum([
   'password_reset',
   'number_changed',
   'email_changed',
+  'record_damaged',
 ]);
 export type NoticeKind = z.output<typeof noticeKind>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { rowGaps } from '../freshness/schemas';
 import { month, pageOf, pageQuery, type RouteTable } from '../route';
 import { categoryChange, monthFlows, netWorthTrend, searchFilter, transaction } from './schemas';
 
@@ -9,7 +10,7 @@ export const transactionsRoutes = {
     summary: 'Search every account and card, newest first',
     access: 'member',
     query: pageQuery.extend(searchFilter.shape),
-    reply: pageOf(transaction),
+    reply: pageOf(transaction).extend(rowGaps),
   },
   'GET /transactions/month': {
     summary:

@@ -1,4 +1,5 @@
 import type { AccountTransaction } from '@csf/contract/accounts/schemas';
+import { withGaps } from '@csf/contract/freshness/combine';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AccountSummary } from '@/components/accounts/AccountSummary';
@@ -15,7 +16,7 @@ import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
 import { useAccountHistoryInfiniteQuery, useAccountQuery } from '@/services/api/accounts';
-import { itemsOf } from '@/services/api/endpoints';
+import { gapsOf, itemsOf } from '@/services/api/endpoints';
 import { useSyncLinkMutation } from '@/services/api/links';
 
 function dayOf(transaction: AccountTransaction | undefined): string | undefined {
@@ -86,7 +87,7 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
       <QueryState query={query}>
         {(shown) => (
           <>
-            <AccountSummary account={shown} renew={{ link: refresh, typed: edit }} />
+            <AccountSummary account={{ ...shown, freshness: withGaps(shown.freshness, gapsOf(history.currentData)) }} renew={{ link: refresh, typed: edit }} />
             {month && (
               <QueryState query={history}>
                 {() =>

@@ -1,3 +1,4 @@
+import { withGaps } from '@csf/contract/freshness/combine';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
 import { Page } from '@/components/base/Page';
@@ -12,7 +13,7 @@ import { useMonthFlowsQuery } from '@/services/api/transactions';
 
 export function SearchScreen(): ReactElement {
   const text = useText(searchText);
-  const { query, days, isNarrowed, ...inputs } = useSearch();
+  const { query, days, isNarrowed, gaps, ...inputs } = useSearch();
   // A month's sums rest on the histories that are searched.
   const freshness = useMonthFlowsQuery({ query: {} }).data?.freshness;
   const nothing = isNarrowed ? (
@@ -33,7 +34,7 @@ export function SearchScreen(): ReactElement {
         paging: query,
       }}
     >
-      <SearchCard {...inputs}>{freshness?.asOf && <AsOf freshness={freshness} />}</SearchCard>
+      <SearchCard {...inputs}>{freshness?.asOf && <AsOf freshness={withGaps(freshness, gaps)} />}</SearchCard>
       <QueryState query={query}>{() => days.length === 0 && nothing}</QueryState>
     </Page>
   );

@@ -54,6 +54,7 @@ const KINDS: Record<NoticeKind, Kind> = {
   password_reset: { icon: 'key', screen: 'Devices', isNews: true },
   number_changed: { icon: 'call', screen: 'Settings', isNews: true },
   email_changed: { icon: 'mail', screen: 'Settings', isNews: true },
+  record_damaged: { icon: 'warning', screen: 'Assets' },
   new_arrear: { icon: 'alert-circle', screen: 'Loans', isNews: true },
 };
 

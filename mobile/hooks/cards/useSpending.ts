@@ -1,11 +1,11 @@
 import { openingMonth } from '@csf/contract/cards/known';
 import type { CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Paging } from '@/components/base/Page';
 import type { QueryResult } from '@/components/base/States';
 import { useCardsQuery, useCardTransactionsInfiniteQuery } from '@/services/api/cards';
-import { itemsOf } from '@/services/api/endpoints';
+import { gapsOf, itemsOf } from '@/services/api/endpoints';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { usePolling } from '@/hooks/usePolling';
@@ -57,6 +57,12 @@ export function useSpending(): Spending {
   const cards = useCardsQuery({ query: { month } });
   const cardId = cards.data?.items.find(({ id }) => id === chosenId)?.id;
   const transactions = useCardTransactionsInfiniteQuery({ query: { month, cardId } });
+  // Reading the rows can find a lost day, which totals made earlier do not know of.
+  const isContradicted = gapsOf(transactions.currentData).length > 0 && cards.currentData?.coverage === 'complete';
+  const { refetch } = cards;
+  useEffect(() => {
+    if (isContradicted) void refetch();
+  }, [isContradicted, refetch]);
   const lastSyncAt = present ? lastSyncOf(present) : null;
   const issuers = useLinkRefresh(lastSyncAt);
 

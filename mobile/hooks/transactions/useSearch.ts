@@ -1,10 +1,11 @@
+import type { Gap } from '@csf/contract/freshness/schemas';
 import { groupBy } from '@csf/contract/group-by';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { SearchFilter, Transaction } from '@csf/contract/transactions/schemas';
 import { useEffect, useState } from 'react';
 import type { Paging } from '@/components/base/Page';
 import type { QueryResult } from '@/components/base/States';
-import { itemsOf } from '@/services/api/endpoints';
+import { gapsOf, itemsOf } from '@/services/api/endpoints';
 import { useTransactionSearchInfiniteQuery } from '@/services/api/transactions';
 
 const TYPING_PAUSE_MS = 250;
@@ -24,6 +25,7 @@ interface Search {
   isNarrowed: boolean;
   query: QueryResult & Paging;
   days: FoundOnDay[];
+  gaps: Gap[];
 }
 
 export function hasBounds(range: Range): boolean {
@@ -41,5 +43,5 @@ export function useSearch(): Search {
   const query = useTransactionSearchInfiniteQuery({ query: { q: q || undefined, ...range } });
   const byDay = groupBy(itemsOf(query.currentData), ({ postedAt }) => seoulDay(postedAt));
   const days = [...byDay].map(([day, rows]) => ({ day, rows }));
-  return { typed, type, range, setRange, isNarrowed: q !== '' || hasBounds(range), query, days };
+  return { typed, type, range, setRange, isNarrowed: q !== '' || hasBounds(range), query, days, gaps: gapsOf(query.currentData) };
 }

@@ -1,4 +1,5 @@
 import type { ApiClient, CallOptions, ReplyOf, RequestOf } from '@csf/contract/client';
+import type { Gap, PageOfRows } from '@csf/contract/freshness/schemas';
 import type { Page } from '@csf/contract/route';
 import type { RouteKey } from '@csf/contract/routes';
 import type {
@@ -90,6 +91,11 @@ export function routePages<Key extends PagedRoute, Tag extends string>(
     },
     query: ({ queryArg, pageParam }) => callOf(route, queryArg, pageParam),
   });
+}
+
+/** What the rows fetched so far lack. */
+export function gapsOf(data: { pages: PageOfRows<unknown>[] } | undefined): Gap[] {
+  return data?.pages.flatMap(({ gaps = [] }) => gaps) ?? [];
 }
 
 /** Every row fetched so far by a `routePages` hook. */

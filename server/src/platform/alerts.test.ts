@@ -40,4 +40,9 @@ test('a full disk alerts, from a request and from a job', async () => {
   expect((await member.send('PUT /consents', { body: { marketing: true } })).status).toBe(503);
   await harness.stepJobs();
   expect(alertsOf('53100')).toEqual(expect.arrayContaining(['request failed', 'job failed']));
+
+  const ready = async () => (await fetch(`${harness.url}/ready`)).json();
+  expect(await ready()).toEqual({ status: 'disk_full' });
+  harness.advance(5 * 60_000);
+  expect(await ready()).toEqual({ status: 'ready' });
 });

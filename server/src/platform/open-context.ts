@@ -1,6 +1,7 @@
 import type { Clock } from './clock';
 import type { Context, Resource } from './context';
 import { openKeyring } from './crypto/keyring';
+import { reportDamage } from './members/damage';
 import type { Connection } from './db/database';
 import type { Feature } from './feature';
 import { openJobQueue } from './jobs/queue';
@@ -42,7 +43,8 @@ export async function openContext({
     ...parts,
     settings,
     db: connection.db,
-    keys: await openKeyring(connection.db, settings, parts.log),
+    isEmbedded: connection.isEmbedded,
+    keys: await openKeyring(connection.db, settings, (memberId, error) => reportDamage(context, memberId, error)),
     jobs: await openJobQueue(connection, settings.JOB_LEASE_SECONDS),
     metrics: createMetrics(),
     read: <Values>(group: SettingsGroup<Values>) =>

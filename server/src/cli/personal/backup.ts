@@ -13,7 +13,6 @@ import { openKeyring } from '../../platform/crypto/keyring';
 import { connectEmbedded } from '../../platform/db/embedded';
 import { migrate } from '../../platform/db/migrate';
 import { OperatorError } from '../../platform/errors';
-import { createLog } from '../../platform/log';
 import { coreSettings } from '../../platform/settings';
 import { readSettings } from '../../platform/settings-group';
 import { createWhole, makeFolder } from '../folder/disk';
@@ -77,7 +76,6 @@ async function unpack({ masterKey, database }: Backup, store: string): Promise<v
     await openKeyring(
       connection.db,
       readSettings(coreSettings, { MASTER_KEY: masterKey }),
-      createLog('silent'),
     );
   } finally {
     await connection.close();

@@ -30,7 +30,8 @@ export async function findApproval(
     .where(and(eq(approvals.id, id), eq(approvals.memberId, member.id)));
   if (!row) return undefined;
   const { status, createdAt, sealed } = row;
-  return { id, status, createdAt, ...member.vault.open(sealed, approvals, id) };
+  const contents = member.vault.openIfIntact(sealed, approvals, id);
+  return contents && { id, status, createdAt, ...contents };
 }
 
 /** In a transaction, call it with the member locked. Someone else's approval is not found. */
@@ -102,8 +103,8 @@ export async function loadSignedConsents(
     .from(signedConsents)
     .where(eq(signedConsents.memberId, member.id))
     .orderBy(signedConsents.id);
-  return rows.map(({ id, sealed, spentAt }) => {
-    const { target, document, method } = member.vault.open(sealed, signedConsents, id);
-    return { target, document, method, spentAt };
+  return rows.flatMap(({ id, sealed, spentAt }) => {
+    const kept = member.vault.openIfIntact(sealed, signedConsents, id);
+    return kept ? { target: kept.target, document: kept.document, method: kept.method, spentAt } : [];
   });
 }

@@ -50,7 +50,8 @@ export async function signIn(
     // A reset that landed during the check must not be outlived by a session from the old password.
     if (!account || (await passwordHashOf(tx, account)) !== checked.passwordHash)
       throw new AppError('wrong_credentials');
-    const hasNumber = account.identity !== null && hasProvider(context, 'identity');
+    // A damaged profile hides the number, and must not let the password in alone.
+    const hasNumber = (account.identity !== null || account.isProfileDamaged) && hasProvider(context, 'identity');
     const needsCode =
       hasNumber && (account.isAgent || !(await findDevice(tx, account, deviceToken)));
     return { account, session: !needsCode && (await startSession(call, tx, account, deviceToken)) };

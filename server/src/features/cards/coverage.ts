@@ -2,7 +2,7 @@ import type { Coverage } from '@csf/contract/cards/schemas';
 import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { Period } from '@csf/contract/ledger/entries';
 import { mergeHoldings } from '@csf/contract/ledger/merge-holdings';
-import { joinPeriods } from '@csf/contract/ledger/periods';
+import { joinPeriods, withoutDays } from '@csf/contract/ledger/periods';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import {
@@ -11,7 +11,9 @@ import {
   freshnessOf,
   type Ledger,
   linkedHolding,
+  lostSourceGaps,
   spendersIn,
+  wholeDaysOf,
 } from '../ledger/service';
 
 export function linkStatusOf({ sources }: Ledger, card: Book, now: Date): LinkStatus | null {
@@ -44,9 +46,9 @@ function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
     card.holdings.flatMap((holding) => {
       const { source, state, asOf, covered, history } = holding;
       if (holding.holes || history.status !== 'complete') return [];
-      if (source !== 'link') return covered ?? [];
+      if (source !== 'link') return wholeDaysOf(holding);
       const goesOn = reachesToday(holding, isLinkActive);
-      const read = covered ? [{ ...covered, to: goesOn ? today : addDays(covered.to, -1) }] : [];
+      const read = covered ? withoutDays({ ...covered, to: goesOn ? today : addDays(covered.to, -1) }, holding.lostDays) : [];
       // An issuer tells nothing of a closed card, so its last days of use stay unread.
       const closed = state === 'closed' && asOf ? [addDays(seoulDay(asOf), 1)] : [];
       return [...read, ...closed.map((from) => ({ from, to: from > today ? from : today }))];
@@ -74,7 +76,8 @@ export function coverageOf(
     return isWhole ? 'complete' : 'partial';
   });
   if (coverages.includes('fetching')) return 'fetching';
-  return coverages.includes('partial') ? 'partial' : 'complete';
+  const isShort = coverages.includes('partial') || lostSourceGaps(ledger).length > 0;
+  return isShort ? 'partial' : 'complete';
 }
 
 /** Known days do not make a whole sum while a purchase abroad has no won amount. */

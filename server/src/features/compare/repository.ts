@@ -27,19 +27,21 @@ function owned(member: Account, id: string): SQL | undefined {
   return and(eq(comparisons.memberId, member.id), eq(comparisons.id, id));
 }
 
-function openWithBestOffers({ vault }: Account, { id, sealed, createdAt }: Row): SavedComparison {
-  const { bestOffers, ...outline } = vault.open(sealed, comparisons, id);
+function openWithBestOffers({ vault }: Account, { id, sealed, createdAt }: Row): SavedComparison | undefined {
+  const contents = vault.openIfIntact(sealed, comparisons, id);
+  if (!contents) return undefined;
+  const { bestOffers, ...outline } = contents;
   return { id, outline, offers: bestOffers, createdAt };
 }
 
-function openOffers({ vault }: Account, row: Row): StoredOffer[] {
-  return vault.open(row.sealedOffers, comparisons.sealedOffers, offersBinding(row.id));
+function openOffers({ vault }: Account, row: Row): StoredOffer[] | undefined {
+  return vault.openIfIntact(row.sealedOffers, comparisons.sealedOffers, offersBinding(row.id));
 }
 
-function openForList(member: Account, row: Row, now: Date): SavedComparison {
+function openForList(member: Account, row: Row, now: Date): SavedComparison | undefined {
   const saved = openWithBestOffers(member, row);
-  if (!saved.offers.some((offer) => isExpired(offer, now))) return saved;
-  const live = openOffers(member, row).filter((offer) => !isExpired(offer, now));
+  if (!saved?.offers.some((offer) => isExpired(offer, now))) return saved;
+  const live = openOffers(member, row)?.filter((offer) => !isExpired(offer, now)) ?? [];
   return live.length > 0 ? { ...saved, offers: live.slice(0, BEST_OFFER_COUNT) } : saved;
 }
 
@@ -68,7 +70,8 @@ export async function findComparison(
   id: string,
 ): Promise<SavedComparison | undefined> {
   const [row] = await db.select().from(comparisons).where(owned(member, id));
-  return row && { ...openWithBestOffers(member, row), offers: openOffers(member, row) };
+  const saved = row && openWithBestOffers(member, row);
+  return saved && { ...saved, offers: openOffers(member, row) ?? saved.offers };
 }
 
 export async function pageOfComparisons(
@@ -104,7 +107,7 @@ export async function removeComparison(
 
 export async function loadBorrower(db: Db, member: Account): Promise<Borrower | null> {
   const [row] = await db.select().from(borrowers).where(eq(borrowers.memberId, member.id));
-  return row ? member.vault.open(row.sealed, borrowers, member.id) : null;
+  return (row && member.vault.openIfIntact(row.sealed, borrowers, member.id)) ?? null;
 }
 
 export async function saveBorrower(tx: Db, member: Account, borrower: Borrower): Promise<void> {

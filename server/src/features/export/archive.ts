@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
+import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import type { Resource } from '../../platform/context';
 import { AppError } from '../../platform/errors';
 import type { ExportPart } from '../../platform/export-part';
@@ -8,6 +8,10 @@ import { csvOf } from './csv';
 
 type Part = ExportPart<unknown>;
 
+const UNREADABLE = {
+  ko: '아래 기록은 손상되어 읽지 못했고, 내보낸 파일에서 빠졌어요.',
+  en: 'These records are damaged, and are missing from this export.',
+};
 const ROWS_A_TURN = 200;
 const exporting: Resource<Set<string>> = { open: () => new Set() };
 
@@ -49,6 +53,9 @@ function bytesOf(text: AsyncIterator<string>): ReadableStream<Uint8Array> {
 
 /** Only the packed bytes are held. None is sent early, so a failure is an error and not half a file. */
 async function pack(call: ReadCall): Promise<Uint8Array> {
+  const unreadable = new Set<string>();
+  const vault = call.member.vault.heardBy(({ table, rowId }) => unreadable.add(`${table} ${rowId}`));
+  call.member = { ...call.member, vault };
   const parts = call.context.features.flatMap((feature) => feature.exports ?? []);
   const zip = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, zip64: false });
   for (const part of parts) {
@@ -59,6 +66,10 @@ async function pack(call: ReadCall): Promise<Uint8Array> {
     );
   }
   await zip.add('data.json', bytesOf(jsonOf(call, parts)));
+  if (unreadable.size > 0) {
+    const lines = [UNREADABLE[call.language], ...unreadable, ''];
+    await zip.add('unreadable.txt', new TextReader(lines.join('\n')));
+  }
   return zip.close();
 }
 

@@ -37,11 +37,10 @@ export async function listImports(
   return page.toPage(
     rows,
     (row) => row.createdAt,
-    ({ id, sealed, createdAt }) => ({
-      ...member.vault.open(sealed, imports, id),
-      id,
-      createdAt: createdAt.toISOString(),
-    }),
+    ({ id, sealed, createdAt }) => {
+      const figures = member.vault.openIfIntact(sealed, imports, id);
+      return figures && { ...figures, id, createdAt: createdAt.toISOString() };
+    },
   );
 }
 

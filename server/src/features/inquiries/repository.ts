@@ -17,11 +17,14 @@ import type { Account } from '../../platform/members/member';
 import { members } from '../../platform/tables';
 import { inquiries, inquiryReplies } from './tables';
 
+/** In place of a damaged text, so that the rest of its thread can be read and answered. */
+const LOST_TEXT = { body: '(\uFFFD)' };
+
 function toInquiry(vault: Vault, row: typeof inquiries.$inferSelect): Inquiry {
   return {
     id: row.id,
     userId: row.memberId,
-    ...vault.open(row.sealed, inquiries, row.id),
+    ...(vault.openIfIntact(row.sealed, inquiries, row.id) ?? { category: 'other', ...LOST_TEXT }),
     status: row.status,
     createdAt: row.createdAt.toISOString(),
   };
@@ -32,7 +35,7 @@ function toReply(vault: Vault, row: typeof inquiryReplies.$inferSelect): Inquiry
     id: row.id,
     inquiryId: row.inquiryId,
     agentId: row.agentId,
-    ...vault.open(row.sealed, inquiryReplies, row.id),
+    ...(vault.openIfIntact(row.sealed, inquiryReplies, row.id) ?? LOST_TEXT),
     at: row.at.toISOString(),
   };
 }

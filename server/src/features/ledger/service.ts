@@ -1,7 +1,7 @@
 // For sources.
 export type { Placement } from './accounts/regroup';
 export { cardDays, chainsFrom, type DayChanges, ledgerDays, saveChanges } from './days/changes';
-export { firstDayAwaitingWon } from './days/repository';
+export { firstDayAwaitingWon, holdingsWithLostDays } from './days/repository';
 export { type NewHolding, saveProgress, type Source } from './sources/repository';
 export { removeTyped, saveTyped } from './sources/typed';
 export { addSource, type FiledHolding, putSource, removeSources } from './sources/write';
@@ -20,5 +20,6 @@ export { type BookLine, findLine } from './days/lines';
 export { periodOfMonths } from './days/places';
 export { searchLines } from './days/search';
 export { cardTransactionPage, firstCardDay, spendersIn } from './days/spending';
+export { lostSourceGaps, wholeDaysOf } from './lost';
 export { readMonth, readMonths } from './months/digests';
 export { type Assets, assetsOf, assetsSummary } from './summary';

@@ -1,10 +1,11 @@
 import type { AccountKind } from '@csf/contract/accounts/schemas';
 import type { ListedCard } from '@csf/contract/cards/held-card';
-import { combineFreshness, LOST } from '@csf/contract/freshness/combine';
+import { combineFreshness } from '@csf/contract/freshness/combine';
 import type { AssetTotals } from '@csf/contract/home/schemas';
 import { defineSummary, type Summaries } from '../../platform/summaries';
 import { asAccount, asListedCard, feedStatus, freshnessOf } from './accounts/present';
 import { isLive, type Ledger, loadLedger } from './books';
+import { lostSourceGaps } from './lost';
 
 export interface Assets {
   /** What is held. What is owed is the debts' to say, and its accounts are not counted here. */
@@ -25,9 +26,6 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
   const signIns = ledger.books
     .filter(({ newest }) => newest.needsSignIn)
     .map((book) => ({ sources: [], asOf: null, gaps: freshnessOf(ledger, book, now).gaps }));
-  const lost = [...ledger.sources.values()]
-    .filter(({ isDamaged }) => isDamaged)
-    .map(() => ({ sources: [], asOf: null, gaps: [LOST] }));
   const links = [...ledger.sources.values()].filter(({ feed }) => feed);
   const syncTimes = links.flatMap(({ feed }) => feed?.lastSyncAt ?? []);
   return {
@@ -41,7 +39,7 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
     freshness: combineFreshness([
       ...counted.map(({ freshness }) => freshness),
       ...signIns,
-      ...lost,
+      { sources: [], asOf: null, gaps: lostSourceGaps(ledger) },
     ]),
   };
 }

@@ -5,6 +5,7 @@ import type { LedgerSourceKind, SourcedHolding } from '@csf/contract/ledger/hold
 import type { RefundMark } from '@csf/contract/ledger/refunds';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import type { CategoryEdit } from '@csf/contract/transactions/category-edits';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -144,11 +145,14 @@ export const historyDays = pgTable(
     rowCount: integer().notNull(),
     /** A link's purchase abroad has no won amount yet, so syncs come back to this day. */
     awaitsWon: boolean().notNull().default(false),
+    /** A reader found it damaged. Writing the day again clears this. */
+    isLost: boolean().notNull().default(false),
     sealed: bytes().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.holdingId, table.day] }),
     index('history_days_member').on(table.memberId),
+    index('history_days_lost').on(table.holdingId).where(sql`${table.isLost}`),
   ],
 );
 

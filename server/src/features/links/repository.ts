@@ -2,7 +2,6 @@ import { INSTITUTIONS } from '@csf/contract/institutions/directory';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { and, asc, eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
-import { UnreadableValue } from '../../platform/crypto/vault';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
 import { type GrantRecord, linkGrants, type LinkRecord, links } from './tables';
@@ -16,17 +15,23 @@ export interface Grant extends GrantRecord {
   isRefused: boolean;
 }
 
-/** A damaged link reads as one whose consent has ended, which the member can renew or remove. */
-export function openLink(member: Account, row: LinkRow): StoredLink {
-  const record = member.vault.openIfIntact(row.sealed, links, row.id);
-  if (record) return { ...row, ...record };
-  const known = INSTITUTIONS.find(({ id }) =>
+/** One known only from the portal is not in the directory, but its grants name it. */
+async function institutionIdOf(db: Db, member: Account, row: LinkRow): Promise<string | undefined> {
+  const granted = (await loadGrants(db, member, row.id)).map(({ org }) => org.institutionId);
+  return [...granted, ...INSTITUTIONS.map(({ id }) => id)].find((id) =>
     institutionHashOf(member, id).equals(row.institutionHash),
   );
-  if (!known) throw new UnreadableValue('links', row.id, undefined);
+}
+
+/** A damaged link reads as one whose consent has ended, which the member can renew or remove. */
+export async function openLink(db: Db, member: Account, row: LinkRow): Promise<StoredLink | undefined> {
+  const record = member.vault.openIfIntact(row.sealed, links, row.id);
+  if (record) return { ...row, ...record };
+  const institutionId = await institutionIdOf(db, member, row);
+  if (!institutionId) return undefined;
   const endsOn = seoulDay(row.lastSyncAt);
   const consent = { endsOn, backgroundSync: false, memos: false, merchantNames: false };
-  return { ...row, status: 'expired', institutionId: known.id, consent, pendingIndustries: [] };
+  return { ...row, status: 'expired', institutionId, consent, pendingIndustries: [] };
 }
 
 export function isSyncing({ syncPhase }: LinkRow): boolean {
@@ -44,7 +49,12 @@ export async function loadLinks(db: Db, member: Account): Promise<StoredLink[]> 
     .from(links)
     .where(eq(links.memberId, member.id))
     .orderBy(asc(links.createdAt), asc(links.id));
-  return rows.map((row) => openLink(member, row));
+  const opened: StoredLink[] = [];
+  for (const row of rows) {
+    const link = await openLink(db, member, row);
+    if (link) opened.push(link);
+  }
+  return opened;
 }
 
 export async function loadLink(
@@ -56,7 +66,7 @@ export async function loadLink(
     .select()
     .from(links)
     .where(and(eq(links.memberId, member.id), eq(links.id, id)));
-  return row && openLink(member, row);
+  return row && openLink(db, member, row);
 }
 
 /** Nothing is decrypted. */
@@ -73,27 +83,22 @@ export async function updateLink(tx: Db, id: string, changes: LinkChanges): Prom
   await tx.update(links).set(changes).where(eq(links.id, id));
 }
 
+/** A damaged grant is left out: its tokens are lost, so nobody can use or revoke them. */
 export async function loadGrants(db: Db, member: Account, linkId: string): Promise<Grant[]> {
   const rows = await db
     .select()
     .from(linkGrants)
     .where(eq(linkGrants.linkId, linkId))
     .orderBy(linkGrants.id);
-  return rows.map(({ id, isRefused, sealed }) => ({
-    id,
-    isRefused,
-    ...member.vault.open(sealed, linkGrants, id),
-  }));
+  return rows.flatMap(({ id, isRefused, sealed }) => {
+    const record = member.vault.openIfIntact(sealed, linkGrants, id);
+    return record ? { id, isRefused, ...record } : [];
+  });
 }
 
-/** A damaged grant's tokens are lost, so nobody can use or revoke them. */
-export async function loadIntactGrants(
-  db: Db,
-  member: Account,
-  linkId: string,
-): Promise<GrantRecord[]> {
+export async function damagedGrantIds(db: Db, member: Account, linkId: string): Promise<string[]> {
   const rows = await db.select().from(linkGrants).where(eq(linkGrants.linkId, linkId));
-  return rows.flatMap(({ id, sealed }) => member.vault.openIfIntact(sealed, linkGrants, id) ?? []);
+  return rows.flatMap(({ id, sealed }) => (member.vault.openIfIntact(sealed, linkGrants, id) ? [] : id));
 }
 
 export function tokenHashOf(

@@ -13,6 +13,7 @@ import {
   lockAccount,
   type Member,
   openAccount,
+  requireProfile,
 } from '../../platform/members/member';
 import { dropReceipt, leaveReceipts, readReceipt } from '../../platform/receipts';
 import { members } from '../../platform/tables';
@@ -195,6 +196,7 @@ export async function claimEmail(
   account: Account,
   email: string,
 ): Promise<boolean> {
+  requireProfile(account);
   const emailHash = context.keys.service.hash('email', email);
   const sealed = account.vault.seal({ email, identity: account.identity }, members, account.id);
   try {
@@ -225,6 +227,7 @@ export async function recordIdentity(
   account: Account,
   identity: Identity,
 ): Promise<Member> {
+  requireProfile(account);
   const { service } = context.keys;
   const verifiedAt = account.verifiedAt ?? context.clock.now();
   const phoneHash = service.hash('phone', identity.phone);
@@ -251,6 +254,7 @@ export async function setPasswordHash(
   account: Account,
   passwordHash: string,
 ): Promise<void> {
+  requireProfile(account);
   if (account.verifiedAt) return update(tx, account, { passwordHash });
   const emailHash = signUpKey(context, passwordHash);
   await tx.delete(members).where(and(eq(members.emailHash, emailHash), ne(members.id, account.id)));

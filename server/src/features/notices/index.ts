@@ -4,6 +4,7 @@ import { defineFeature } from '../../platform/feature';
 import { takeFormat1Summary } from '../../platform/members/format';
 import { dismissNotice, markRead } from './dismiss';
 import { listNotices, saveNotice } from './repository';
+import { addNotice } from './service';
 import { noticesSummary } from './summary';
 import { notices } from './tables';
 
@@ -18,6 +19,11 @@ export const noticesFeature = defineFeature({
     const kept = await takeFormat1Summary<Notice[]>(tx, member, 'notices');
     for (const notice of kept ?? []) await saveNotice(tx, member, notice);
   },
+  onDamageFound: (context, tx, member) =>
+    addNotice(context, tx, member, {
+      kind: 'record_damaged',
+      targetId: member.vault.stableId('record_damaged', 'any'),
+    }),
   exports: [
     {
       name: 'notices',

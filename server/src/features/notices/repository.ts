@@ -10,13 +10,9 @@ import { notices } from './tables';
 function toNotice(
   member: Account,
   { id, targetId, sealed, createdAt }: typeof notices.$inferSelect,
-): Notice {
-  return {
-    id,
-    targetId,
-    ...member.vault.open(sealed, notices, id),
-    createdAt: createdAt.toISOString(),
-  };
+): Notice | undefined {
+  const contents = member.vault.openIfIntact(sealed, notices, id);
+  return contents && { id, targetId, ...contents, createdAt: createdAt.toISOString() };
 }
 
 /** Replaces any earlier notice about the same thing. */
@@ -56,7 +52,7 @@ export async function loadNotices(db: Db, member: Account, limit?: number): Prom
     .where(eq(notices.memberId, member.id))
     .orderBy(desc(notices.createdAt), desc(notices.id));
   const rows = await (limit ? query.limit(limit) : query);
-  return rows.map((row) => toNotice(member, row));
+  return rows.flatMap((row) => toNotice(member, row) ?? []);
 }
 
 export async function countNotices(db: Db, member: Account): Promise<number> {

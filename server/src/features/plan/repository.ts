@@ -5,8 +5,8 @@ import { type KeptPlan, plans } from './tables';
 
 export async function loadPlan(db: Db, member: Account): Promise<KeptPlan> {
   const [row] = await db.select().from(plans).where(eq(plans.memberId, member.id));
-  if (!row) return { goal: null, estimates: null, shown: [], done: [] };
-  return member.vault.open(row.sealed, plans, member.id);
+  const kept = row && member.vault.openIfIntact(row.sealed, plans, member.id);
+  return kept ?? { goal: null, estimates: null, shown: [], done: [] };
 }
 
 export async function savePlan(tx: Db, member: Account, plan: KeptPlan): Promise<void> {

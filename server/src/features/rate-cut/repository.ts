@@ -35,11 +35,9 @@ export async function listDiagnoses(
   return page.toPage(
     rows,
     (row) => row.createdAt,
-    ({ id, sealed, createdAt }) => ({
-      id,
-      userId: member.id,
-      ...member.vault.open(sealed, diagnoses, id),
-      createdAt: createdAt.toISOString(),
-    }),
+    ({ id, sealed, createdAt }) => {
+      const contents = member.vault.openIfIntact(sealed, diagnoses, id);
+      return contents && { id, userId: member.id, ...contents, createdAt: createdAt.toISOString() };
+    },
   );
 }

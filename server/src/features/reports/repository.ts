@@ -21,12 +21,9 @@ function toRequest({ id, memberId, status, createdAt, publishedAt }: Row): Repor
   };
 }
 
-function toDraft(member: Account, row: Row): ReportDraft {
-  return {
-    ...toRequest(row),
-    ...member.vault.open(row.sealed, reports, row.id),
-    revision: row.revision,
-  };
+function toDraft(member: Account, row: Row): ReportDraft | undefined {
+  const contents = member.vault.openIfIntact(row.sealed, reports, row.id);
+  return contents && { ...toRequest(row), ...contents, revision: row.revision };
 }
 
 function toRow(member: Account, draft: ReportDraft): Row {
@@ -85,7 +82,7 @@ async function listWhere<Item>(
   context: Context,
   db: Db,
   query: PageQuery,
-  list: { where: SQL | undefined; oldestFirst?: boolean; toItem: (row: Row) => Item },
+  list: { where: SQL | undefined; oldestFirst?: boolean; toItem: (row: Row) => Item | undefined },
 ): Promise<Page<Item>> {
   const { where, oldestFirst, toItem } = list;
   const page = paging(context, query, { time: reports.createdAt, id: reports.id, oldestFirst });

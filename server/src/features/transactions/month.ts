@@ -10,6 +10,7 @@ import {
   isLive,
   type Ledger,
   loadLedger,
+  lostSourceGaps,
   periodOfMonths,
   readMonths,
 } from '../ledger/service';
@@ -64,8 +65,9 @@ export async function monthFlows(call: ReadCall, asked: string | undefined): Pro
       books.flatMap(({ covered }) => covered[0]?.from.slice(0, 7) ?? []).sort()[0] ??
       seoulMonth(now),
     currentMonth: seoulMonth(now),
-    freshness: combineFreshness(
-      books.filter(isLive).map((book) => purchasesFreshness(ledger, book, now)),
-    ),
+    freshness: combineFreshness([
+      ...books.filter(isLive).map((book) => purchasesFreshness(ledger, book, now)),
+      { sources: [], asOf: null, gaps: lostSourceGaps(ledger) },
+    ]),
   };
 }

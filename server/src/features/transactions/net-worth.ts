@@ -5,7 +5,7 @@ import { TREND_MONTHS, trendOf, worthByMonth } from '@csf/contract/transactions/
 import type { NetWorthTrend } from '@csf/contract/transactions/schemas';
 import type { ReadCall } from '../../platform/http/call';
 import { debtsOf } from '../debts/service';
-import { freshnessOf, isLive, loadLedger, readMonths } from '../ledger/service';
+import { freshnessOf, isLive, loadLedger, readMonths, wholeDaysOf } from '../ledger/service';
 
 export async function netWorthTrend(call: ReadCall): Promise<NetWorthTrend> {
   const { context, member } = call;
@@ -24,7 +24,7 @@ export async function netWorthTrend(call: ReadCall): Promise<NetWorthTrend> {
       facts,
       asOf: newest.asOf && seoulDay(newest.asOf),
       isClosed: state === 'closed',
-      covered: joinPeriods(holdings.flatMap((each) => (each.holes ? [] : (each.covered ?? [])))),
+      covered: joinPeriods(holdings.flatMap(wholeDaysOf)),
       balances: balances.map((month) => month[id]),
     });
     return { book, facts, worth };

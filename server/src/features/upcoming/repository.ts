@@ -1,5 +1,4 @@
 import { and, eq, isNull, lt, or } from 'drizzle-orm';
-import { UnreadableValue } from '../../platform/crypto/vault';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
 import { type ChoicesRecord, type HabitsRecord, upcomingChoices, upcomingHabits } from './tables';
@@ -14,9 +13,9 @@ export async function loadChoices(db: Db, member: Account): Promise<Choices> {
     .select()
     .from(upcomingChoices)
     .where(eq(upcomingChoices.memberId, member.id));
-  if (!row) return { wantsTexts: false, checkedOn: null, corrections: {}, texted: [] };
-  const { wantsTexts, checkedOn, sealed } = row;
-  return { wantsTexts, checkedOn, ...member.vault.open(sealed, upcomingChoices, member.id) };
+  const { wantsTexts = false, checkedOn = null } = row ?? {};
+  const record = row && member.vault.openIfIntact(row.sealed, upcomingChoices, member.id);
+  return { wantsTexts, checkedOn, ...(record ?? { corrections: {}, texted: [] }) };
 }
 
 export async function saveChoices(
@@ -52,12 +51,7 @@ export async function loadHabits(db: Db, member: Account): Promise<HabitsRecord 
     .select()
     .from(upcomingHabits)
     .where(eq(upcomingHabits.memberId, member.id));
-  try {
-    return row && member.vault.open(row.sealed, upcomingHabits, member.id);
-  } catch (error) {
-    if (error instanceof UnreadableValue) return undefined;
-    throw error;
-  }
+  return row && member.vault.openIfIntact(row.sealed, upcomingHabits, member.id);
 }
 
 export async function saveHabits(db: Db, member: Account, record: HabitsRecord): Promise<void> {

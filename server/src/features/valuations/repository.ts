@@ -11,9 +11,9 @@ import { valuations } from './tables';
 function toValuation(
   member: Account,
   { id, sealed, createdAt }: typeof valuations.$inferSelect,
-): Valuation {
-  const appraisal = member.vault.open(sealed, valuations, id);
-  return { id, userId: member.id, ...appraisal, createdAt: createdAt.toISOString() };
+): Valuation | undefined {
+  const appraisal = member.vault.openIfIntact(sealed, valuations, id);
+  return appraisal && { id, userId: member.id, ...appraisal, createdAt: createdAt.toISOString() };
 }
 
 export async function insertValuation(
@@ -24,9 +24,8 @@ export async function insertValuation(
 ): Promise<Valuation> {
   const id = newId();
   const sealed = member.vault.seal(appraisal, valuations, id);
-  const row = { id, memberId: member.id, sealed, createdAt };
-  await tx.insert(valuations).values(row);
-  return toValuation(member, row);
+  await tx.insert(valuations).values({ id, memberId: member.id, sealed, createdAt });
+  return { id, userId: member.id, ...appraisal, createdAt: createdAt.toISOString() };
 }
 
 export function countValuations(db: Db, member: Account): Promise<number> {

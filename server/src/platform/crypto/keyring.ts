@@ -2,11 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/database';
 import { OperatorError } from '../errors';
-import type { Log } from '../log';
 import type { CoreSettings } from '../settings';
 import { serviceKeys } from '../tables';
 import { masterKeyId, MasterKeys, wrapperOf } from './master-keys';
-import { Vault } from './vault';
+import { UnreadableValue, Vault } from './vault';
 
 export const SERVICE_KEY = 'service';
 
@@ -20,7 +19,7 @@ export interface Keyring {
   forget(memberId: string): void;
 }
 
-export async function openKeyring(db: Db, settings: CoreSettings, log: Log): Promise<Keyring> {
+export async function openKeyring(db: Db, settings: CoreSettings, onDamage?: (memberId: string, error: UnreadableValue) => void): Promise<Keyring> {
   const masters = new MasterKeys(settings);
   const firstKey = masters.wrap(randomBytes(32), SERVICE_KEY, masterKeyId(settings.MASTER_KEY));
   await db
@@ -35,15 +34,21 @@ export async function openKeyring(db: Db, settings: CoreSettings, log: Log): Pro
   }
   const vaults = new LRUCache<string, Vault>({ max: 10_000, ttl: 60_000 });
 
+  function memberKey(memberId: string, wrappedKey: Uint8Array): Buffer {
+    try {
+      return masters.unwrap(wrappedKey, memberId);
+    } catch (cause) {
+      throw new UnreadableValue('members.wrapped_key', memberId, cause);
+    }
+  }
+
   return {
     masters,
     service: new Vault(masters.unwrap(stored?.wrappedKey ?? firstKey, SERVICE_KEY)),
     vaultOf(memberId, wrappedKey) {
       const known = vaults.get(memberId);
       if (known) return known;
-      const vault = new Vault(masters.unwrap(wrappedKey, memberId), (error) =>
-        log.error({ memberId, error }, 'passing over a damaged row'),
-      );
+      const vault = new Vault(memberKey(memberId, wrappedKey), (error) => onDamage?.(memberId, error));
       vaults.set(memberId, vault);
       return vault;
     },

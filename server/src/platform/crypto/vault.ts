@@ -86,6 +86,14 @@ export class Vault {
     }
   }
 
+  /** The same vault, with one more listener for the damage that it passes over. */
+  heardBy(listener: (error: UnreadableValue) => void): Vault {
+    return new Vault(this.#key, (error) => {
+      this.onDamage?.(error);
+      listener(error);
+    });
+  }
+
   /** A keyed hash, for finding a row by a value that must not be stored in clear. */
   hash(purpose: string, text: string): Buffer {
     this.#hashKey ??= Buffer.from(hkdfSync('sha256', this.#key, '', 'lookup', 32));

@@ -21,7 +21,8 @@ export interface Paging {
   toPage<Row extends { id: string }, Item>(
     rows: Row[],
     timeOf: (row: Row) => Date,
-    toItem: (row: Row) => Item,
+    /** Undefined leaves out a row that is damaged. */
+    toItem: (row: Row) => Item | undefined,
   ): Page<Item>;
 }
 
@@ -50,7 +51,7 @@ export function paging(context: Context, query: PageQuery, order: PageOrder): Pa
     toPage(rows, timeOf, toItem) {
       const last = rows.length > size ? rows[size - 1] : undefined;
       return {
-        items: rows.slice(0, size).map(toItem),
+        items: rows.slice(0, size).map(toItem).filter((item) => item !== undefined),
         nextCursor: last ? `${timeOf(last).toISOString()}_${last.id}` : null,
       };
     },

@@ -106,8 +106,8 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
           // The app corrects its countdowns by this date.
           reply.headers({ 'cache-control': 'no-store', date: context.clock.now().toUTCString() });
           const answering = answer(context, route, request, reply);
-          // An upload has a longer deadline, and may itself keep an embedded database busy.
-          const answered = await (spec.upload
+          // An embedded database cannot freeze apart from us, and the upload itself may keep it busy.
+          const answered = await (spec.upload && context.isEmbedded
             ? answering
             : whileDatabaseAnswers(context, answering));
           const { download } = spec;

@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { Context, Resource } from '../context';
 import { hasProvider } from '../provider-settings';
 import { addApiRoutes } from './api-routes';
-import { probeDatabase } from './database-watch';
+import { readiness } from './database-watch';
 import { sendError } from './error-reply';
 import { describeApi } from './openapi';
 import { securityHeaders } from './security-headers';
@@ -37,10 +37,7 @@ function addProbes(app: FastifyInstance, context: Context): void {
   for (const prefix of ['', API_PREFIX]) {
     app.get(`${prefix}/openapi.json`, () => context.use(apiDescription));
     app.get(`${prefix}/health`, () => ({ status: 'ok' }));
-    app.get(`${prefix}/ready`, async () => {
-      await probeDatabase(context);
-      return { status: 'ready' };
-    });
+    app.get(`${prefix}/ready`, () => readiness(context));
   }
 }
 

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { isDiskFull, isOutage, tookTooLong } from '../db/database';
 import { AppError } from '../errors';
 import { ProviderError } from '../provider-client';
+import { noteDiskFull } from './database-watch';
 import { languageOf } from './request-headers';
 
 function refusalFor(request: FastifyRequest, error: unknown): AppError {
@@ -28,6 +29,7 @@ export function sendError(
 ): void {
   const { code, details } = refusalFor(request, error);
   const status = statusOfError(code);
+  if (isDiskFull(error)) noteDiskFull(context);
   if (status >= 500) {
     const level = code === 'internal' || isDiskFull(error) ? 'error' : 'warn';
     context.log[level](

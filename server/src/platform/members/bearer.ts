@@ -1,9 +1,7 @@
 import { hash } from 'node:crypto';
-import type { RouteSpec } from '@csf/contract/route';
 import DataLoader from 'dataloader';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Context, Resource } from '../context';
-import { UnreadableValue } from '../crypto/vault';
 import { AppError } from '../errors';
 import { packedSummariesOf, type Summaries, unpackSummaries } from '../summaries';
 import { members, tokenPairs } from '../tables';
@@ -13,7 +11,6 @@ import {
   accountColumns,
   type AccountRow,
   currentAccount,
-  openAccount,
 } from './member';
 
 const MAX_BATCH = 32;
@@ -69,17 +66,12 @@ const withSummaries = bearerQuery('bearer_with_summaries', packedSummariesOf(mem
 export async function authenticate(
   context: Context,
   token: string | undefined,
-  { preloadSummaries, spec }: { preloadSummaries?: boolean; spec?: RouteSpec } = {},
+  { preloadSummaries }: { preloadSummaries?: boolean } = {},
 ): Promise<Bearer> {
   if (!token) throw new AppError('unauthenticated');
   const row = await context.use(preloadSummaries ? withSummaries : alone).load(token);
   if (!row || row.expiresAt <= context.clock.now()) throw new AppError('unauthenticated');
-  const account = await currentAccount(context, context.db, row).catch((error: unknown) => {
-    // A damaged row stops the upgrade, and must not stop the member from leaving.
-    if (error instanceof UnreadableValue && spec?.access === 'signed_in')
-      return openAccount(context, row);
-    throw error;
-  });
+  const account = await currentAccount(context, context.db, row);
   if (!account) throw new AppError('unauthenticated');
   const isPreloaded = preloadSummaries && row.format === CURRENT_FORMAT;
   const summaries = isPreloaded ? await unpackSummaries(context, account, row.packed) : undefined;

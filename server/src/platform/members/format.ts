@@ -1,6 +1,5 @@
 import { and, eq, like, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { UnreadableValue } from '../crypto/vault';
 import type { Db } from '../db/database';
 import { allSummaryParts, refreshSummary } from '../summaries';
 import { members, summaries } from '../tables';
@@ -26,32 +25,14 @@ export async function takeFormat1Summary<Contents>(
   name: string,
 ): Promise<Contents | undefined> {
   const [row] = await tx.delete(summaries).where(setAsideRows(member, name)).returning();
-  return row && member.vault.open<Contents>(row.sealed, summaries, name);
-}
-
-async function setSummariesAside({ log }: Context, tx: Db, member: Account): Promise<void> {
-  const rows = await tx
-    .update(summaries)
-    .set({ part: sql`${SET_ASIDE} || ${summaries.part}` })
-    .where(eq(summaries.memberId, member.id))
-    .returning();
-  for (const { part, sealed } of rows) {
-    const name = part.slice(SET_ASIDE.length);
-    try {
-      member.vault.open(sealed, summaries, name);
-    } catch (error) {
-      if (!(error instanceof UnreadableValue)) throw error;
-      log.warn({ memberId: member.id, error }, 'dropping an unreadable summary');
-      await tx.delete(summaries).where(setAsideRows(member, name));
-    }
-  }
+  return row && member.vault.openIfIntact<Contents>(row.sealed, summaries, name);
 }
 
 /** Call it with the member locked. */
 export async function upgradeMember(context: Context, tx: Db, member: Account): Promise<void> {
   // First, so that a hook which loads the member does not start the upgrade again.
   await tx.update(members).set({ format: CURRENT_FORMAT }).where(eq(members.id, member.id));
-  await setSummariesAside(context, tx, member);
+  await tx.update(summaries).set({ part: sql`${SET_ASIDE} || ${summaries.part}` }).where(eq(summaries.memberId, member.id));
   for (const feature of context.features) await feature.upgradeFromFormat1?.(context, tx, member);
   await tx.delete(summaries).where(setAsideRows(member, '%'));
   for (const part of allSummaryParts(context)) await refreshSummary(context, tx, member, part);

@@ -27,6 +27,8 @@ export interface Profile {
 export interface Account extends Profile {
   id: string;
   vault: Vault;
+  /** Its email and identity are then blank. The member can still read, export and leave. */
+  isProfileDamaged: boolean;
   consents: Consents;
   isAgent: boolean;
   verifiedAt: Date | null;
@@ -56,8 +58,15 @@ export type AccountRow = Pick<typeof members.$inferSelect, keyof typeof accountC
 export function openAccount({ keys }: Context, row: AccountRow): Account {
   const { id, consents, isAgent, verifiedAt, lastSeenAt, createdAt } = row;
   const vault = keys.vaultOf(id, row.wrappedKey);
-  const { email, identity } = vault.open(row.sealed, members, id);
-  return { id, vault, email, identity, consents, isAgent, verifiedAt, lastSeenAt, createdAt };
+  const profile = vault.openIfIntact(row.sealed, members, id);
+  const { email = '', identity = null } = profile ?? {};
+  const isProfileDamaged = !profile;
+  return { id, vault, email, identity, isProfileDamaged, consents, isAgent, verifiedAt, lastSeenAt, createdAt };
+}
+
+/** For whatever would act on a damaged profile's blanks, or write them down. */
+export function requireProfile({ isProfileDamaged }: Account): void {
+  if (isProfileDamaged) throw new AppError('profile_damaged');
 }
 
 export function isVerified(account: Account): account is Member {
@@ -65,9 +74,10 @@ export function isVerified(account: Account): account is Member {
 }
 
 /** For work that names the member to an institution. */
-export function identityOf({ identity }: Account): Identity {
-  if (!identity) throw new AppError('verification_required');
-  return identity;
+export function identityOf(account: Account): Identity {
+  requireProfile(account);
+  if (!account.identity) throw new AppError('verification_required');
+  return account.identity;
 }
 
 export function toUser({

@@ -81,7 +81,7 @@ export async function listDevices(
     .orderBy(desc(devices.lastUsedAt), desc(devices.id));
   return rows.map(({ id, sealed, lastUsedAt, createdAt }) => ({
     id,
-    name: account.vault.open(sealed, devices, id).name,
+    name: account.vault.openIfIntact(sealed, devices, id)?.name ?? null,
     isCurrent: live.some((session) => session.deviceId === id && session.id === sessionId),
     isSignedIn: live.some((session) => session.deviceId === id),
     lastUsedAt: lastUsedAt.toISOString(),

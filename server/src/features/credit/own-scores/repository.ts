@@ -9,7 +9,10 @@ import { ownScores } from '../tables';
 export async function loadOwnScores(db: Db, member: Account): Promise<OwnScore[]> {
   const rows = await db.select().from(ownScores).where(eq(ownScores.memberId, member.id));
   return rows
-    .map(({ id, sealed }) => ({ id, ...member.vault.open(sealed, ownScores, id) }))
+    .flatMap(({ id, sealed }) => {
+      const contents = member.vault.openIfIntact(sealed, ownScores, id);
+      return contents ? { id, ...contents } : [];
+    })
     .sort(newestScoreFirst);
 }
 

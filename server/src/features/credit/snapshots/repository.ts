@@ -10,13 +10,9 @@ import { snapshots } from '../tables';
 function toSnapshot(
   member: Account,
   { id, sealed, fetchedAt }: typeof snapshots.$inferSelect,
-): Snapshot {
-  return {
-    id,
-    userId: member.id,
-    ...member.vault.open(sealed, snapshots, id),
-    fetchedAt: fetchedAt.toISOString(),
-  };
+): Snapshot | undefined {
+  const contents = member.vault.openIfIntact(sealed, snapshots, id);
+  return contents && { id, userId: member.id, ...contents, fetchedAt: fetchedAt.toISOString() };
 }
 
 function isOf(member: Account, bureau: BureauName): SQL | undefined {
@@ -26,7 +22,7 @@ function isOf(member: Account, bureau: BureauName): SQL | undefined {
 /** Format 1 named a snapshot's bureau only inside its seal. */
 export async function labelSnapshots(tx: Db, member: Account): Promise<void> {
   const rows = await tx.select().from(snapshots).where(eq(snapshots.memberId, member.id));
-  const opened = rows.map((row) => toSnapshot(member, row));
+  const opened = rows.flatMap((row) => toSnapshot(member, row) ?? []);
   for (const bureau of new Set(opened.map((each) => each.bureau))) {
     const ids = opened.filter((each) => each.bureau === bureau).map(({ id }) => id);
     await tx.update(snapshots).set({ bureau }).where(inArray(snapshots.id, ids));

@@ -1,11 +1,12 @@
 import type { AccountTransaction } from '@csf/contract/accounts/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
 import { lineIds } from '@csf/contract/ledger/lines';
-import type { Page } from '@csf/contract/route';
+import type { PageOfRows } from '@csf/contract/freshness/schemas';
 import { seoulInstant } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import type { Book } from '../books';
+import { withLostDays } from '../lost';
 import { ALL_TIME, idsOf, mergedDays } from './merged';
 import { periodOfMonths, readPlace } from './places';
 import { countDays } from './repository';
@@ -36,21 +37,23 @@ export function presentEntry(accountId: string, entry: Entry): Omit<AccountTrans
 export async function accountTransactionPage(
   db: Db,
   member: Account,
-  { id, holdings }: Book,
+  book: Book,
   { month, cursor, size }: AccountQuery,
-): Promise<Page<AccountTransaction>> {
+): Promise<PageOfRows<AccountTransaction>> {
+  const { id, holdings } = book;
   const after = readPlace(cursor);
   const { from, to } = month ? periodOfMonths(month, month) : ALL_TIME;
   const period = { from, to: after && after.day < to ? after.day : to };
   const unreadOf = (day: string, count: number): number =>
     day === after?.day ? Math.min(after.number, count) : count;
 
+  const lost = holdings.flatMap(({ lostDays }) => lostDays);
   const needed: string[] = [];
   let atLeast = 0;
-  for (const { day, rowCount } of await countDays(db, idsOf(holdings), period, size + 2)) {
+  for (const { day, rowCount } of await countDays(db, idsOf(holdings), period, size + 2 + lost.length)) {
     if (atLeast > size) break;
     needed.push(day);
-    atLeast += unreadOf(day, rowCount);
+    if (!lost.includes(day)) atLeast += unreadOf(day, rowCount);
   }
 
   const items: AccountTransaction[] = [];
@@ -68,5 +71,9 @@ export async function accountTransactionPage(
     items.push(...rows.reverse());
     available += end;
   }
-  return { items, nextCursor: available > size ? (items.at(-1)?.id ?? null) : null };
+  // A day found damaged just now has left the page short.
+  if (holdings.flatMap(({ lostDays }) => lostDays).length > lost.length)
+    return accountTransactionPage(db, member, book, { month, cursor, size });
+  const nextCursor = available > size ? (items.at(-1)?.id ?? null) : null;
+  return withLostDays({ items, nextCursor }, [book], { from, to });
 }

@@ -17,6 +17,7 @@ import {
   type DayRow,
   deleteDays,
   loadDays,
+  markLostDays,
   openDay,
   saveDays,
   sealDay,
@@ -81,6 +82,7 @@ export async function cardDays(
     ...(otherDays.length > 0 ? await loadDays(tx, [holdingId], otherDays) : []),
   ];
   const before = new Map(stored.map((row) => [row.day, openDay<CardEvent>(member, row)]));
+  await markLostDays(tx, stored);
   const wasAskedFor = (event: CardEvent): boolean =>
     isAbroad(event) === stream.isAbroad &&
     isWithin(whole, event.day) &&
@@ -90,12 +92,15 @@ export async function cardDays(
   for (const day of new Set([...fetched.keys(), ...before.keys()])) {
     const known = before.get(day) ?? [];
     if (!fetched.has(day) && !known.some(wasAskedFor)) continue;
+    const lost = stored.find((row) => row.isLost && row.day === day);
+    // A cancellation alone would pass for the whole of a lost day.
+    if (lost && !isWithin(whole, day)) continue;
     const events = mergeEvents(known, fetched.get(day) ?? [], wasAskedFor);
     changes.days.push({
       ...sealDay(member, holdingId, day, events),
       awaitsWon: events.some(isAbroad) && entriesOfEvents(events).some(awaitsWon),
     });
-    changes.added += events.length - known.length;
+    changes.added += events.length - (lost?.rowCount ?? known.length);
   }
   return changes;
 }

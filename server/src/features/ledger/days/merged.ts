@@ -9,7 +9,7 @@ import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import type { Book } from '../books';
 import type { StoredHolding } from '../sources/repository';
-import { countDays, type DayRow, loadDays, openDay } from './repository';
+import { countDays, type DayRow, loadDays, markLostDays, openDay } from './repository';
 
 export const ALL_TIME: Period = { from: '1900-01-01', to: '9999-12-31' };
 /** Opened between two turns of the event loop, so that a long read holds up nobody else. */
@@ -19,11 +19,12 @@ export function idsOf(holdings: readonly StoredHolding[]): string[] {
   return holdings.map(({ id }) => id);
 }
 
-/** The rows that one holding gives for one day. */
+/** The rows that one holding gives for one day. A damaged day joins its `lostDays`. */
 export function entriesOf(member: Account, holding: StoredHolding, row: DayRow): Entry[] {
   const entries = holding.hasEvents
     ? entriesOfEvents(openDay<CardEvent>(member, row))
     : openDay<Entry>(member, row);
+  if (row.isLost && !holding.lostDays.includes(row.day)) holding.lostDays.push(row.day);
   return holding.hidesText ? entries.map(({ memo: _, ...entry }) => entry) : entries;
 }
 
@@ -60,8 +61,11 @@ export async function mergedDays(
   holdings: readonly StoredHolding[],
   days: string[] | Period,
 ): Promise<Map<string, Entry[]>> {
-  const stored = groupBy(await loadDays(db, idsOf(holdings), days), ({ day }) => day);
-  return new Map([...stored].map(([day, rows]) => [day, mergeStored(member, holdings, rows)]));
+  const stored = await loadDays(db, idsOf(holdings), days);
+  const byDay = [...groupBy(stored, ({ day }) => day)];
+  const merged = new Map(byDay.map(([day, rows]) => [day, mergeStored(member, holdings, rows)]));
+  await markLostDays(db, stored);
+  return merged;
 }
 
 export interface BookDay extends Pick<Book, 'facts'> {
@@ -103,12 +107,14 @@ export async function* everyDay(
     start = end;
     for (const rows of groupBy(stored, ({ day }) => day).values()) {
       const byBook = groupBy(rows, ({ holdingId }) => bookOf.get(holdingId)?.id ?? '');
-      yield books.flatMap((book) => {
+      const told = books.flatMap((book) => {
         const own = byBook.get(book.id);
         return own
           ? { book, facts: book.facts, entries: mergeStored(member, book.holdings, own) }
           : [];
       });
+      await markLostDays(db, rows);
+      yield told;
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { Period } from '@csf/contract/ledger/entries';
-import { and, between, desc, eq, inArray, max, min, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, inArray, max, min, not, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { dropDigestsOf } from '../months/repository';
@@ -7,13 +7,32 @@ import { historyDays } from '../tables';
 
 export type DayRow = typeof historyDays.$inferSelect;
 
-export function openDay<Row>(member: Account, { holdingId, day, sealed }: DayRow): Row[] {
-  return member.vault.openIfIntact<Row[]>(sealed, historyDays, `${holdingId}:${day}`) ?? [];
+/** A damaged day gives no rows, and is flagged for `markLostDays`. */
+export function openDay<Row>(member: Account, row: DayRow): Row[] {
+  const rows = member.vault.openIfIntact<Row[]>(row.sealed, historyDays, `${row.holdingId}:${row.day}`);
+  row.isLost = !rows;
+  return rows ?? [];
+}
+
+/** Lets readers that do not open these days know of their loss. One written anew since is left alone. */
+export async function markLostDays(db: Db, opened: readonly DayRow[]): Promise<void> {
+  for (const { holdingId, day, sealed } of opened.filter(({ isLost }) => isLost)) {
+    const isSame = and(eq(historyDays.holdingId, holdingId), eq(historyDays.day, day), eq(historyDays.sealed, sealed));
+    await db.update(historyDays).set({ isLost: true }).where(and(isSame, not(historyDays.isLost)));
+  }
+}
+
+export async function holdingsWithLostDays(db: Db, holdingIds: string[], since: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ id: historyDays.holdingId })
+    .from(historyDays)
+    .where(and(inArray(historyDays.holdingId, holdingIds), historyDays.isLost, gte(historyDays.day, since)));
+  return rows.map(({ id }) => id);
 }
 
 export function sealDay<Row>(member: Account, holdingId: string, day: string, rows: Row[]): DayRow {
   const sealed = member.vault.seal(rows, historyDays, `${holdingId}:${day}`);
-  return { holdingId, day, memberId: member.id, rowCount: rows.length, awaitsWon: false, sealed };
+  return { holdingId, day, memberId: member.id, rowCount: rows.length, awaitsWon: false, isLost: false, sealed };
 }
 
 /** Newest first. */
@@ -110,6 +129,7 @@ export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
       set: {
         rowCount: sql`excluded.row_count`,
         awaitsWon: sql`excluded.awaits_won`,
+        isLost: false,
         sealed: sql`excluded.sealed`,
       },
     });

@@ -1,9 +1,10 @@
 import { clockOf } from '@csf/contract/ledger/entries';
-import type { Page } from '@csf/contract/route';
+import type { PageOfRows } from '@csf/contract/freshness/schemas';
 import type { SearchFilter } from '@csf/contract/transactions/schemas';
 import { daysWorthOpening, matches, readSearch } from '@csf/contract/transactions/search';
 import type { ReadCall } from '../../../platform/http/call';
 import type { Ledger } from '../books';
+import { withLostDays } from '../lost';
 import { readMonth } from '../months/digests';
 import { type BookLine, everyDayOfLines } from './lines';
 import { ALL_TIME } from './merged';
@@ -18,7 +19,7 @@ function oldestFirst(lines: BookLine[]): BookLine[] {
 }
 
 /** Newest first. Each month's digest says which of its days can match, and only those are opened. */
-export function searchLines(
+export async function searchLines(
   { context: { db }, member, signal }: ReadCall,
   ledger: Ledger,
   {
@@ -28,7 +29,7 @@ export function searchLines(
     size,
     ...input
   }: SearchFilter & { cursor?: string | undefined; size: number },
-): Promise<Page<BookLine>> {
+): Promise<PageOfRows<BookLine>> {
   const after = readPlace(cursor);
   const last = after && after.day < to ? after.day : to;
   const search = readSearch(input);
@@ -44,5 +45,6 @@ export function searchLines(
         yield [day, oldestFirst(lines.filter((line) => matches(search, line)))];
     }
   }
-  return pageOfDays(found(), { after, size }, (line) => line);
+  const page = await pageOfDays(found(), { after, size }, (line) => line);
+  return withLostDays(page, ledger.books, { from, to });
 }

@@ -2,10 +2,11 @@ import type { CardTransaction } from '@csf/contract/cards/schemas';
 import { clockOf } from '@csf/contract/ledger/entries';
 import { twinCounter } from '@csf/contract/ledger/pair-rows';
 import { purchaseKey, purchaseOf } from '@csf/contract/ledger/purchases';
-import type { Page } from '@csf/contract/route';
+import type { PageOfRows } from '@csf/contract/freshness/schemas';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import type { Book, Ledger } from '../books';
+import { withLostDays } from '../lost';
 import { type BookLine, everyDayOfLines } from './lines';
 import { ALL_TIME, idsOf } from './merged';
 import { daysOf, pageOfDays, periodOfMonths, readPlace } from './places';
@@ -52,7 +53,7 @@ function toCardTransaction({
 }
 
 /** One page of a month's purchases, newest first. Days are opened only until it is full. */
-export function cardTransactionPage(
+export async function cardTransactionPage(
   db: Db,
   member: Account,
   ledger: Ledger,
@@ -62,7 +63,7 @@ export function cardTransactionPage(
     cursor,
     size,
   }: { month: string; cardId?: string | undefined; cursor?: string | undefined; size: number },
-): Promise<Page<CardTransaction>> {
+): Promise<PageOfRows<CardTransaction>> {
   const after = readPlace(cursor);
   const last = after?.day ?? ALL_TIME.to;
   const days = daysOf(periodOfMonths(month, month)).filter((day) => day <= last);
@@ -71,7 +72,8 @@ export function cardTransactionPage(
     for await (const { day, lines } of everyDayOfLines(db, member, ledger, wanted))
       yield [day, purchasesOldestFirst(lines, cardId)];
   }
-  return pageOfDays(purchases(), { after, size }, toCardTransaction);
+  const page = await pageOfDays(purchases(), { after, size }, toCardTransaction);
+  return withLostDays(page, wanted.books, periodOfMonths(month, month));
 }
 
 /** The earliest day with a row on any card. */

@@ -5,7 +5,6 @@ import { touchesMonth } from '@csf/contract/ledger/periods';
 import { figuresOf, type MonthFigures } from '@csf/contract/transactions/month-figures';
 import { type MonthBalance, monthBalanceOf } from '@csf/contract/transactions/net-worth';
 import { type MonthWords, wordsOf } from '@csf/contract/transactions/search';
-import { UnreadableValue } from '../../../platform/crypto/vault';
 import type { Db } from '../../../platform/db/database';
 import { found } from '../../../platform/errors';
 import type { Account } from '../../../platform/members/member';
@@ -75,20 +74,6 @@ function basisFor(member: Account, { books }: Ledger): (month: string) => string
   };
 }
 
-function openPart<Part extends PartName>(
-  member: Account,
-  part: Part,
-  month: string,
-  sealed: Uint8Array,
-): Digest[Part] | undefined {
-  try {
-    return member.vault.open<Digest[Part]>(sealed, monthDigests, `${month}:${part}`);
-  } catch (error) {
-    if (error instanceof UnreadableValue) return undefined;
-    throw error;
-  }
-}
-
 async function rebuild(
   db: Db,
   member: Account,
@@ -128,7 +113,7 @@ export async function readMonths<Part extends PartName>(
   for (const month of months) {
     const basis = basisOf(month);
     const sealed = stored.find((row) => row.month === month && row.basis === basis)?.sealed;
-    const kept = sealed ? openPart(member, part, month, sealed) : undefined;
+    const kept = sealed && member.vault.openIfIntact<Digest[Part]>(sealed, monthDigests, `${month}:${part}`);
     parts.push(kept ?? (await rebuild(db, member, ledger, month, basis))[part]);
   }
   return parts;

@@ -16,8 +16,8 @@ import {
 export interface Source extends SourceRecord {
   id: string;
   kind: LedgerSourceKind;
-  /** One of its holdings cannot be opened. */
-  isDamaged?: true;
+  /** Something that it told cannot be opened. */
+  isDamaged?: true | undefined;
 }
 
 export type NewHolding = Holding & Partial<HoldingRecord>;
@@ -31,6 +31,8 @@ export interface AccountRow extends Omit<
 
 export interface StoredHolding extends SourcedHolding, HoldingRecord {
   account: AccountRow | null;
+  /** Those of its days that have been found damaged. */
+  lostDays: string[];
 }
 
 type HoldingRow = typeof ledgerHoldings.$inferSelect;
@@ -55,7 +57,7 @@ function historyColumns({
 function openHolding(
   member: Account,
   row: HoldingRow,
-): Omit<StoredHolding, 'source' | 'account'> | undefined {
+): Omit<StoredHolding, 'source' | 'account' | 'lostDays'> | undefined {
   const { id, sourceId, state, coveredFrom: from, coveredTo: to } = row;
   const record = member.vault.openIfIntact(row.sealed, ledgerHoldings, id);
   if (!record) return undefined;
@@ -85,8 +87,12 @@ function openSource(
   { id, kind, sealed }: typeof ledgerSources.$inferSelect,
 ): Source {
   const record = member.vault.openIfIntact(sealed, ledgerSources, id);
-  return { id, kind, ...(record ?? { institutionId: null, feed: null }) };
+  // Only a link's record holds anything.
+  const blank = { institutionId: null, feed: null, ...(kind === 'link' && { isDamaged: true as const }) };
+  return { id, kind, ...(record ?? blank) };
 }
+
+const lostDays = sql<string[]>`array(select lost.day::text from ${historyDays} lost where lost.holding_id = ${ledgerHoldings.id} and lost.is_lost)`;
 
 /**
  * In one query, so that it is of one moment. Oldest source first, each in its own order. A damaged
@@ -101,7 +107,7 @@ export async function loadSources(
   damagedAccountIds: string[];
 }> {
   const rows = await db
-    .select({ source: ledgerSources, holding: ledgerHoldings, account: ledgerAccounts })
+    .select({ source: ledgerSources, holding: ledgerHoldings, account: ledgerAccounts, lost: lostDays })
     .from(ledgerSources)
     .leftJoin(ledgerHoldings, eq(ledgerHoldings.sourceId, ledgerSources.id))
     .leftJoin(ledgerAccounts, eq(ledgerAccounts.id, ledgerHoldings.accountId))
@@ -110,7 +116,7 @@ export async function loadSources(
   const sources = new Map<string, Source>();
   const holdings: StoredHolding[] = [];
   const damagedAccountIds: string[] = [];
-  for (const { source: sourceRow, holding, account } of rows) {
+  for (const { source: sourceRow, holding, account, lost } of rows) {
     const source = sources.get(sourceRow.id) ?? openSource(member, sourceRow);
     sources.set(source.id, source);
     if (!holding) continue;
@@ -119,6 +125,7 @@ export async function loadSources(
       holdings.push({
         ...opened,
         source: source.kind,
+        lostDays: lost,
         account: account && openAccount(member, account),
       });
       continue;

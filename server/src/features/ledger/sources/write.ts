@@ -41,10 +41,11 @@ export async function putSource(
   member: Account,
   source: Source,
   holdings: readonly NewHolding[],
+  untouchedIds: string[] = [],
 ): Promise<Map<string, Placement>> {
   const ids = holdings.map(({ id }) => id);
   await saveSource(tx, member, source);
-  await deleteHoldings(tx, member, source.id, ids);
+  await deleteHoldings(tx, member, source.id, [...ids, ...untouchedIds]);
   await saveHoldings(tx, member, source.id, holdings);
   await prepareMonthsSoon(context, tx, member, holdings);
   return regroup(context, tx, member, { sourceId: source.id });

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, notInArray, sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { type AssetRecord, linkAssets } from '../tables';
@@ -25,10 +25,19 @@ export async function loadAssets(
       ),
     )
     .orderBy(linkAssets.linkId, linkAssets.position, linkAssets.id);
-  return rows.map(({ sealed, memberId: _, ...row }) => ({
-    ...row,
-    ...member.vault.open(sealed, linkAssets, row.id),
-  }));
+  return rows.flatMap(({ sealed, memberId: _, ...row }) => {
+    const record = member.vault.openIfIntact(sealed, linkAssets, row.id);
+    return record ? { ...row, ...record } : [];
+  });
+}
+
+/** Those of the link that `loadAssets` left out. The next survey that lists one writes it again. */
+export function damagedAssets(db: Db, linkId: string, intact: Asset[]): Promise<Pick<Asset, 'id' | 'state'>[]> {
+  const intactIds = intact.map(({ id }) => id);
+  return db
+    .select({ id: linkAssets.id, state: linkAssets.state })
+    .from(linkAssets)
+    .where(and(eq(linkAssets.linkId, linkId), notInArray(linkAssets.id, intactIds)));
 }
 
 export async function saveAssets(tx: Db, member: Account, changed: Asset[]): Promise<void> {

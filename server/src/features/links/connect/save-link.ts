@@ -11,6 +11,7 @@ import { endsSoon } from '../life/expiry';
 import { dropRevocation, revokeSoon } from '../life/revocation';
 import { readAgain, termsOf } from '../life/terms';
 import {
+  damagedGrantIds,
   deleteGrant,
   type Grant,
   institutionHashOf,
@@ -58,6 +59,7 @@ async function retireGrants(
   renewed: Industry[],
   industries: Industry[],
 ): Promise<Grant[]> {
+  for (const id of await damagedGrantIds(tx, member, linkId)) await deleteGrant(tx, id);
   const standing: Grant[] = [];
   for (const grant of await loadGrants(tx, member, linkId)) {
     const { org, tokens } = grant;

@@ -29,7 +29,7 @@ export function isMidPass(cursor: Cursor): cursor is Pass {
   return cursor.remainingTo !== null;
 }
 
-function oldestAllowed(today: string): string {
+export function oldestAllowed(today: string): string {
   return addDays(addMonths(today, -12), 1);
 }
 

@@ -1,10 +1,12 @@
 import { addDays, daysBetween, seoulDay } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
+import type { Account } from '../../../platform/members/member';
 import type { StreamName } from '../../../providers/mydata/types';
-import { chainsFrom, firstDayAwaitingWon } from '../../ledger/service';
+import { chainsFrom, firstDayAwaitingWon, holdingsWithLostDays } from '../../ledger/service';
 import type { Asset } from '../assets/repository';
 import type { Run } from '../sync/run';
-import { type Cursor, type Pass, reachBack } from './cursor';
+import { oldestAllowed, type Cursor, type Pass, reachBack } from './cursor';
+import { loadCursors, rewindCursors } from './repository';
 
 async function doubtfulFrom(
   { member, reason }: Run,
@@ -42,4 +44,11 @@ export async function lookBack(
   if (!reachBack(pass, pass.coveredFrom, today)) return undefined;
   const from = await doubtfulFrom(run, tx, asset, stream, pass);
   return from === null ? undefined : reachBack(pass, from, today);
+}
+
+/** A damaged day is mended by reading its holding's year again, each of its streams included. */
+export async function rewindForLostDays(tx: Db, member: Account, linkId: string, today: string): Promise<void> {
+  const held = (await loadCursors(tx, member, linkId)).map(({ holdingId }) => holdingId);
+  const damaged = await holdingsWithLostDays(tx, held, oldestAllowed(today));
+  if (damaged.length > 0) await rewindCursors(tx, damaged);
 }

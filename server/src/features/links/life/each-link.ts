@@ -33,7 +33,8 @@ export async function forEachLink(
     for (const { id, memberId } of batch) {
       await withMember(context, memberId, async (tx, member) => {
         const [row] = await select(tx, and(condition, eq(links.id, id)));
-        if (row) await work(tx, member, openLink(member, row));
+        const link = row && (await openLink(tx, member, row));
+        if (link) await work(tx, member, link);
       }).catch((error: unknown) => context.log.error({ linkId: id, error }, 'link not swept'));
     }
     const last = batch.at(BATCH_SIZE - 1);

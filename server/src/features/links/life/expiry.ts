@@ -29,7 +29,8 @@ export async function expireLink(
   member: Account,
   link: StoredLink,
 ): Promise<void> {
-  if (link.status === 'expired') return;
+  // A damaged link only reads as expired, until this has stored it so.
+  if (link.status === 'expired' && !link.expiresAt) return;
   await updateLink(tx, link.id, {
     status: 'expired',
     failure: null,

@@ -11,7 +11,7 @@ import type { Account } from '../../../platform/members/member';
 import { members } from '../../../platform/tables';
 import type { RevocationCause } from '../../../providers/mydata/tokens';
 import { removeNotices } from '../../notices/service';
-import { linkIdsOf, loadIntactGrants } from '../repository';
+import { linkIdsOf, loadGrants } from '../repository';
 import { linkSettings } from '../settings';
 import { unpublishLink } from '../publish/link';
 import { links } from '../tables';
@@ -26,7 +26,7 @@ async function removeLink(
   linkId: string,
   cause: RevocationCause,
 ): Promise<void> {
-  for (const { org, tokens } of await loadIntactGrants(tx, member, linkId)) {
+  for (const { org, tokens } of await loadGrants(tx, member, linkId)) {
     await revokeSoon(context, tx, { org, tokens, cause });
   }
   await tx.delete(links).where(eq(links.id, linkId));

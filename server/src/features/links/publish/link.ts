@@ -1,3 +1,4 @@
+import { LOST } from '@csf/contract/freshness/combine';
 import type { AccountFacts, CardFacts } from '@csf/contract/ledger/holdings';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -11,7 +12,7 @@ import {
   type Source,
 } from '../../ledger/service';
 import { describeAccount, maskNumber } from '../assets/describe';
-import { type Asset, loadAssets } from '../assets/repository';
+import { type Asset, damagedAssets, isLive, loadAssets } from '../assets/repository';
 import { coveredBy, progressOf } from '../history/progress';
 import { loadCursors, type StoredCursor } from '../history/repository';
 import { isSyncing, loadGrants, loadLink, loadLinks, type StoredLink } from '../repository';
@@ -75,16 +76,16 @@ export async function publishLink(
   const cursors = await loadCursors(tx, member, linkId);
   const holdings = assets.map((asset) => asHolding(link, asset, cursors));
   const issuer = (await loadGrants(tx, member, linkId)).find(({ org }) => org.industry === 'card');
-  const source = { ...asSource(link), billing: billingOf(issuer?.lists.dues) };
-  const placed = await putSource(context, tx, member, source, holdings);
+  // A damaged asset keeps its history and edits, and its absence closes no loan.
+  const damaged = await damagedAssets(tx, linkId, assets);
+  const isDamaged = damaged.some(isLive) || undefined;
+  const source = { ...asSource(link), billing: billingOf(issuer?.lists.dues), isDamaged };
+  const placed = await putSource(context, tx, member, source, holdings, damaged.map(({ id }) => id));
   const accountIds = (assetId: string): string => placed.get(assetId)?.accountId ?? assetId;
   await moveTargets(tx, member, holdings, accountIds);
-  await reportLoans(
-    context,
-    tx,
-    member,
-    loanReportOf(link, assets, accountIds, context.clock.now()),
-  );
+  const report = loanReportOf(link, assets, accountIds, context.clock.now());
+  const short = isDamaged && { wholeListAt: null, gaps: [...report.gaps, LOST] };
+  await reportLoans(context, tx, member, { ...report, ...short });
 }
 
 export async function unpublishLink(

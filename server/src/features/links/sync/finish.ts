@@ -3,7 +3,7 @@ import type { Db } from '../../../platform/db/database';
 import { loadCursors } from '../history/repository';
 import { isLive, loadAssets } from '../assets/repository';
 import { expireLink } from '../life/expiry';
-import { type LinkChanges, loadGrants, type StoredLink, updateLink } from '../repository';
+import { damagedGrantIds, type LinkChanges, loadGrants, type StoredLink, updateLink } from '../repository';
 import { publishLink } from '../publish/link';
 import type { Run } from './run';
 import { planNextSync } from './schedule';
@@ -35,7 +35,8 @@ export async function finishSync(
   verdict: Verdict,
 ): Promise<void> {
   const { context, member } = party;
-  if (verdict === 'expired') return expireLink(context, tx, member, link);
+  if (verdict === 'expired' || (await damagedGrantIds(tx, member, link.id)).length > 0)
+    return expireLink(context, tx, member, link);
 
   const trouble = verdict ?? ((await hasFailedAsset(party, tx, link.id)) ? 'bad_reply' : undefined);
   const failureCount = trouble ? link.failureCount + 1 : 0;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { Link, LinkDetail } from '@csf/contract/links/schemas';
 import type { Page } from '@csf/contract/route';
+import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
@@ -8,10 +9,11 @@ import { found } from '../../../platform/errors';
 import type { ReadCall } from '../../../platform/http/call';
 import { type Account, withMember } from '../../../platform/members/member';
 import type { CallReason } from '../../../providers/mydata/types';
+import { rewindForLostDays } from '../history/look-back';
 import { expireLink } from '../life/expiry';
 import { listLinks } from '../lists';
 import { readLinkDetail, statusOf } from '../present';
-import { loadLink, loadLinks, type StoredLink, updateLink } from '../repository';
+import { damagedGrantIds, loadLink, loadLinks, type StoredLink, updateLink } from '../repository';
 import { syncJob, type SyncTicket } from './job';
 import { syncBalances } from './phases';
 import { type Run, RunSuperseded } from './run';
@@ -24,11 +26,15 @@ export async function beginSync(
   link: StoredLink,
   reason: CallReason,
 ): Promise<SyncTicket | undefined> {
-  if (statusOf(link, context.clock.now()) === 'expired') {
+  const now = context.clock.now();
+  const hasLostTokens = (await damagedGrantIds(tx, member, link.id)).length > 0;
+  if (hasLostTokens || statusOf(link, now) === 'expired') {
     await expireLink(context, tx, member, link);
     return undefined;
   }
   if (link.syncPhase) return undefined;
+  // A weekly sync has one call, which is too few for a year.
+  if (reason !== 'scheduled') await rewindForLostDays(tx, member, link.id, seoulDay(now));
   const syncId = newId();
   await updateLink(tx, link.id, {
     syncId,

@@ -12,8 +12,8 @@ const SWEEP_BATCH = 200;
 
 export async function loadFile(db: Db, member: Account): Promise<RaiseFile> {
   const [row] = await db.select().from(raiseFiles).where(eq(raiseFiles.memberId, member.id));
-  if (row) return member.vault.open(row.sealed, raiseFiles, member.id);
-  return { bureaus: {}, renewal: null, recorded: [], tendedOn: null };
+  const file = row && member.vault.openIfIntact(row.sealed, raiseFiles, member.id);
+  return file ?? { bureaus: {}, renewal: null, recorded: [], tendedOn: null };
 }
 
 /** When each item can next be sent: those with a bonus, and those that renewal is to bring back. */

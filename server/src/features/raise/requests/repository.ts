@@ -12,8 +12,9 @@ import { raiseRecords, raiseRequests } from '../tables';
 function openRow(
   member: Account,
   { sealed, ...row }: typeof raiseRequests.$inferSelect,
-): StoredRequest {
-  return { ...row, ...member.vault.open(sealed, raiseRequests, row.id) };
+): StoredRequest | undefined {
+  const contents = member.vault.openIfIntact(sealed, raiseRequests, row.id);
+  return contents && { ...row, ...contents };
 }
 
 async function findAll(db: Db, member: Account, condition?: SQL): Promise<StoredRequest[]> {
@@ -22,7 +23,7 @@ async function findAll(db: Db, member: Account, condition?: SQL): Promise<Stored
     .from(raiseRequests)
     .where(and(eq(raiseRequests.memberId, member.id), condition))
     .orderBy(desc(raiseRequests.createdAt));
-  return rows.map((row) => openRow(member, row));
+  return rows.flatMap((row) => openRow(member, row) ?? []);
 }
 
 export async function findRequest(
@@ -83,11 +84,10 @@ export async function listRequests(
   return page.toPage(
     rows,
     (row) => row.createdAt,
-    (row) =>
-      toRaiseRequest(
-        openRow(member, row),
-        others.filter(({ leadId }) => leadId === row.id),
-      ),
+    (row) => {
+      const lead = openRow(member, row);
+      return lead && toRaiseRequest(lead, others.filter(({ leadId }) => leadId === row.id));
+    },
   );
 }
 
