@@ -60,20 +60,22 @@ test('a new check and a sync mend what they wrote', async () => {
   expect(tablesNamed(harness, member)).toHaveLength(logged);
 });
 
-
-test.each(['links', 'link_grants'])('damage in %s expires the link, and reconnecting mends it', async (table) => {
-  const customer = await linked();
-  const { member } = customer;
-  await flip(harness, member, table);
-  expect((await customer.sync()).status).toBe('expired');
-  expect((await member.call('GET /home')).assets).toMatchObject({
-    deposit: 1_500,
-    freshness: { gaps: [{ kind: 'expired' }] },
-  });
-  await customer.link();
-  await syncAgain(customer);
-  expect((await customer.detail()).status).toBe('active');
-});
+test.each(['links', 'link_grants'])(
+  'damage in %s expires the link, and reconnecting mends it',
+  async (table) => {
+    const customer = await linked();
+    const { member } = customer;
+    await flip(harness, member, table);
+    expect((await customer.sync()).status).toBe('expired');
+    expect((await member.call('GET /home')).assets).toMatchObject({
+      deposit: 1_500,
+      freshness: { gaps: [{ kind: 'expired' }] },
+    });
+    await customer.link();
+    await syncAgain(customer);
+    expect((await customer.detail()).status).toBe('active');
+  },
+);
 
 test('a damaged link to an institution that only the portal lists is still named', async () => {
   const customer = await linked(HELD, NEWCOMER.id);
@@ -84,14 +86,16 @@ test('a damaged link to an institution that only the portal lists is still named
   expect(await customer.liveTokens()).toBe(0);
 });
 
-test("a damaged asset keeps its history through a failed sync, and a good one mends it", async () => {
+test('a damaged asset keeps its history through a failed sync, and a good one mends it', async () => {
   const customer = await linked();
   const totals = async () => (await customer.member.call('GET /home')).assets;
   await flip(harness, customer.member, 'holdings');
   await harness.control('PUT /faults/mydata', { mode: 'down' });
   await syncAgain(customer).finally(() => harness.control('PUT /faults/mydata', { mode: 'ok' }));
   expect(await transactionsHeld(customer.member)).toHaveLength(1);
-  expect((await totals()).freshness.gaps).toContainEqual(expect.objectContaining({ kind: 'unread' }));
+  expect((await totals()).freshness.gaps).toContainEqual(
+    expect.objectContaining({ kind: 'unread' }),
+  );
 
   await syncAgain(customer);
   expect(await totals()).toMatchObject({ deposit: 1_500, freshness: { gaps: [] } });
@@ -106,7 +110,10 @@ test('history, search and spending say that a day is lost, until a sync has read
   const read = async (month) => {
     const query = { month };
     const pages = [
-      await member.call('GET /accounts/:id/transactions', { params: { id: accounts[0].id }, query }),
+      await member.call('GET /accounts/:id/transactions', {
+        params: { id: accounts[0].id },
+        query,
+      }),
       await member.call('GET /transactions', { query: { from: `${month}-01`, to: `${month}-28` } }),
       await member.call('GET /cards/transactions', { query }),
     ];
@@ -138,7 +145,8 @@ test("a file's lost day ends no page early, and importing again fills it", async
   const member = await harness.newMember();
   const { accounts } = await importSample(member, 'kbank.xlsx');
   const params = { id: accounts[0].id };
-  const firstPage = () => member.call('GET /accounts/:id/transactions', { params, query: { limit: 1 } });
+  const firstPage = () =>
+    member.call('GET /accounts/:id/transactions', { params, query: { limit: 1 } });
   const before = await transactionsHeld(member);
   await flip(harness, member, 'history_days', sql`day = ${before[0].id.slice(0, 10)}`);
   expect(await firstPage()).toMatchObject({
@@ -164,12 +172,22 @@ test('a lost record is told by a notice', async () => {
   expect(notices).toMatchObject([{ kind: 'record_damaged' }]);
 });
 
+test('a damaged request for a report gives way to a new one', async () => {
+  const member = await harness.newMember();
+  await member.call('POST /reports');
+  await flip(harness, member, 'reports');
+  const { id } = await member.call('POST /reports');
+  expect((await member.call('GET /reports')).items).toMatchObject([{ id }]);
+});
+
 test('a damaged profile lets no new device in, and is not written over', async () => {
   const member = await harness.newMember();
   const { email } = member.credentials;
   await flip(harness, member, 'members');
   const body = { email, password: TEST_PASSWORD };
-  expect((await harness.stranger.send('POST /auth/sign-in', { body })).body.code).toBe('profile_damaged');
+  expect((await harness.stranger.send('POST /auth/sign-in', { body })).body.code).toBe(
+    'profile_damaged',
+  );
   const change = { body: { ...body, email: `new.${email}` } };
   expect((await member.send('POST /auth/email', change)).status).not.toBe(200);
   await harness.stranger.call('POST /auth/sign-in', { body: member.credentials });

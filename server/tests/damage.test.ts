@@ -10,7 +10,14 @@ import { samplesFor } from '../testing/whole/samples';
 import { declaredTables } from '../testing/whole/tables';
 
 /** Only a write or a sync opens these, or else a full member has nothing sealed there. */
-const NEVER_READ = ['ledger_accounts', 'challenges', 'holdings', 'idempotent_replies', 'link_grants', 'raise_records'];
+const NEVER_READ = [
+  'ledger_accounts',
+  'challenges',
+  'holdings',
+  'idempotent_replies',
+  'link_grants',
+  'raise_records',
+];
 const COLUMNS = await sealedColumns();
 const WITHDRAWN = { required_terms: false, credit_query: false, mydata: false };
 
@@ -18,7 +25,9 @@ const WITHDRAWN = { required_terms: false, credit_query: false, mydata: false };
 async function keepCopy({ connection }) {
   const tables = [...(await declaredTables()).keys()];
   const each = (statement) => tables.map(statement).join(';');
-  await connection.executeSql(`create schema kept; ${each((name) => `create table kept.${name} as table ${name}`)}`);
+  await connection.executeSql(
+    `create schema kept; ${each((name) => `create table kept.${name} as table ${name}`)}`,
+  );
   return () =>
     connection.executeSql(`
       set local session_replication_role = replica;
@@ -78,7 +87,9 @@ describe("a full member's", () => {
     await flip(harness, member, 'valuations');
     const files = await unzip(await member.call('GET /export'));
     expect(JSON.parse(files['data.json']).valuations).toEqual([]);
-    expect(files['unreadable.txt']).toMatch(/^These records are damaged.*\nvaluations [\w-]{36}\n$/);
+    expect(files['unreadable.txt']).toMatch(
+      /^These records are damaged.*\nvaluations [\w-]{36}\n$/,
+    );
   });
 });
 

@@ -25,7 +25,10 @@ function signal(pids, name) {
 
 /** Sends an upload's headers and waits for its admission. What it gives sends the body. */
 async function admittedUpload({ url, context }, { session }) {
-  const headers = { authorization: `Bearer ${session.accessToken}`, 'content-type': 'application/json' };
+  const headers = {
+    authorization: `Bearer ${session.accessToken}`,
+    'content-type': 'application/json',
+  };
   const opening = vi.spyOn(context.keys, 'vaultOf');
   const upload = request(`${url}/api/v1/imports`, { method: 'POST', headers });
   upload.flushHeaders();

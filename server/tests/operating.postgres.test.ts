@@ -197,7 +197,9 @@ test('keys rotate while serving, once every process holds the next key, and past
   }
   expect(rotation).toEqual({
     exitCode: 1,
-    output: expect.stringMatching(new RegExp(`^The wrapped_key .*\n  ${damaged.id}\nEvery other key .*$`)),
+    output: expect.stringMatching(
+      new RegExp(`^The wrapped_key .*\n  ${damaged.id}\nEvery other key .*$`),
+    ),
   });
   const unmoved = await runSql(
     cluster.databaseUrl('csf_app'),

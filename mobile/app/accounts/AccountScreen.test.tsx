@@ -43,6 +43,16 @@ test("a file's overdraft shows no limit, and its holes are named", async () => {
   expect(screen.queryByText(/limit/i)).toBeNull();
 });
 
+test('a history that lacks a lost day says so', async () => {
+  const account = anAccount();
+  const gaps = [{ kind: 'missing_rows' as const, linkId: account.linkId, institutionId: null }];
+  const client = new FakeClient()
+    .reply('GET /accounts/:id', account)
+    .reply(HISTORY, { items: [aTransaction()], nextCursor: null, gaps });
+  await renderScreen('Account', { client, params: { id: account.id } });
+  expect(await screen.findByText('Some transactions are missing')).toBeOnTheScreen();
+});
+
 test('a loan that rounds to 100.0% repaid has what is left beside it', async () => {
   const debt = { principal: 30_000_000, outstanding: 10_000, nextDueDate: null };
   await open(anAccount({ kind: 'loan', product: 'other', debt }));

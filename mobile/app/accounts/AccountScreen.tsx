@@ -87,7 +87,13 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
       <QueryState query={query}>
         {(shown) => (
           <>
-            <AccountSummary account={{ ...shown, freshness: withGaps(shown.freshness, gapsOf(history.currentData)) }} renew={{ link: refresh, typed: edit }} />
+            <AccountSummary
+              account={{
+                ...shown,
+                freshness: withGaps(shown.freshness, gapsOf(history.currentData)),
+              }}
+              renew={{ link: refresh, typed: edit }}
+            />
             {month && (
               <QueryState query={history}>
                 {() =>

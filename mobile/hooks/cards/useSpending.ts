@@ -58,7 +58,8 @@ export function useSpending(): Spending {
   const cardId = cards.data?.items.find(({ id }) => id === chosenId)?.id;
   const transactions = useCardTransactionsInfiniteQuery({ query: { month, cardId } });
   // Reading the rows can find a lost day, which totals made earlier do not know of.
-  const isContradicted = gapsOf(transactions.currentData).length > 0 && cards.currentData?.coverage === 'complete';
+  const isContradicted =
+    gapsOf(transactions.currentData).length > 0 && cards.currentData?.coverage === 'complete';
   const { refetch } = cards;
   useEffect(() => {
     if (isContradicted) void refetch();

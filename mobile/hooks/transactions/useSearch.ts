@@ -43,5 +43,14 @@ export function useSearch(): Search {
   const query = useTransactionSearchInfiniteQuery({ query: { q: q || undefined, ...range } });
   const byDay = groupBy(itemsOf(query.currentData), ({ postedAt }) => seoulDay(postedAt));
   const days = [...byDay].map(([day, rows]) => ({ day, rows }));
-  return { typed, type, range, setRange, isNarrowed: q !== '' || hasBounds(range), query, days, gaps: gapsOf(query.currentData) };
+  return {
+    typed,
+    type,
+    range,
+    setRange,
+    isNarrowed: q !== '' || hasBounds(range),
+    query,
+    days,
+    gaps: gapsOf(query.currentData),
+  };
 }

@@ -44,7 +44,9 @@ export async function openContext({
     settings,
     db: connection.db,
     isEmbedded: connection.isEmbedded,
-    keys: await openKeyring(connection.db, settings, (memberId, error) => reportDamage(context, memberId, error)),
+    keys: await openKeyring(connection.db, settings, (memberId, error) =>
+      reportDamage(context, memberId, error),
+    ),
     jobs: await openJobQueue(connection, settings.JOB_LEASE_SECONDS),
     metrics: createMetrics(),
     read: <Values>(group: SettingsGroup<Values>) =>

@@ -10,7 +10,9 @@ export async function sealedColumns(): Promise<string[]> {
   return [...(await declaredTables())].flatMap(([name, table]) => {
     const columns = Object.keys(getTableColumns(table));
     if (name !== 'members' && !columns.includes('memberId')) return [];
-    return columns.filter((each) => SEALED.test(each)).map((each) => `${name}.${toSnakeCase(each)}`);
+    return columns
+      .filter((each) => SEALED.test(each))
+      .map((each) => `${name}.${toSnakeCase(each)}`);
   });
 }
 

@@ -73,10 +73,7 @@ async function unpack({ masterKey, database }: Backup, store: string): Promise<v
   const connection = await connectEmbedded({ dataDir: databaseIn(store), loadDataDir: database });
   try {
     await migrate(connection);
-    await openKeyring(
-      connection.db,
-      readSettings(coreSettings, { MASTER_KEY: masterKey }),
-    );
+    await openKeyring(connection.db, readSettings(coreSettings, { MASTER_KEY: masterKey }));
   } finally {
     await connection.close();
   }

@@ -105,6 +105,8 @@ export async function loadSignedConsents(
     .orderBy(signedConsents.id);
   return rows.flatMap(({ id, sealed, spentAt }) => {
     const kept = member.vault.openIfIntact(sealed, signedConsents, id);
-    return kept ? { target: kept.target, document: kept.document, method: kept.method, spentAt } : [];
+    return kept
+      ? { target: kept.target, document: kept.document, method: kept.method, spentAt }
+      : [];
   });
 }

@@ -51,7 +51,8 @@ export async function signIn(
     if (!account || (await passwordHashOf(tx, account)) !== checked.passwordHash)
       throw new AppError('wrong_credentials');
     // A damaged profile hides the number, and must not let the password in alone.
-    const hasNumber = (account.identity !== null || account.isProfileDamaged) && hasProvider(context, 'identity');
+    const hasNumber =
+      (account.identity !== null || account.isProfileDamaged) && hasProvider(context, 'identity');
     const needsCode =
       hasNumber && (account.isAgent || !(await findDevice(tx, account, deviceToken)));
     return { account, session: !needsCode && (await startSession(call, tx, account, deviceToken)) };

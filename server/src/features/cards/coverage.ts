@@ -48,7 +48,12 @@ function knownDays(card: Book, isLinkActive: boolean, today: string): Period[] {
       if (holding.holes || history.status !== 'complete') return [];
       if (source !== 'link') return wholeDaysOf(holding);
       const goesOn = reachesToday(holding, isLinkActive);
-      const read = covered ? withoutDays({ ...covered, to: goesOn ? today : addDays(covered.to, -1) }, holding.lostDays) : [];
+      const read = covered
+        ? withoutDays(
+            { ...covered, to: goesOn ? today : addDays(covered.to, -1) },
+            holding.lostDays,
+          )
+        : [];
       // An issuer tells nothing of a closed card, so its last days of use stay unread.
       const closed = state === 'closed' && asOf ? [addDays(seoulDay(asOf), 1)] : [];
       return [...read, ...closed.map((from) => ({ from, to: from > today ? from : today }))];

@@ -27,7 +27,10 @@ function owned(member: Account, id: string): SQL | undefined {
   return and(eq(comparisons.memberId, member.id), eq(comparisons.id, id));
 }
 
-function openWithBestOffers({ vault }: Account, { id, sealed, createdAt }: Row): SavedComparison | undefined {
+function openWithBestOffers(
+  { vault }: Account,
+  { id, sealed, createdAt }: Row,
+): SavedComparison | undefined {
   const contents = vault.openIfIntact(sealed, comparisons, id);
   if (!contents) return undefined;
   const { bestOffers, ...outline } = contents;

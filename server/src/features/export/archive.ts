@@ -54,7 +54,9 @@ function bytesOf(text: AsyncIterator<string>): ReadableStream<Uint8Array> {
 /** Only the packed bytes are held. None is sent early, so a failure is an error and not half a file. */
 async function pack(call: ReadCall): Promise<Uint8Array> {
   const unreadable = new Set<string>();
-  const vault = call.member.vault.heardBy(({ table, rowId }) => unreadable.add(`${table} ${rowId}`));
+  const vault = call.member.vault.heardBy(({ table, rowId }) =>
+    unreadable.add(`${table} ${rowId}`),
+  );
   call.member = { ...call.member, vault };
   const parts = call.context.features.flatMap((feature) => feature.exports ?? []);
   const zip = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, zip64: false });

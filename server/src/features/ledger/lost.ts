@@ -17,13 +17,23 @@ export function lostSourceGaps({ sources }: Ledger): Gap[] {
 }
 
 /** Call it after the page was read, which may have found the damage. Another source can fill a day. */
-export function withLostDays<Row>(page: Page<Row>, books: readonly Book[], { from, to }: Period): PageOfRows<Row> {
+export function withLostDays<Row>(
+  page: Page<Row>,
+  books: readonly Book[],
+  { from, to }: Period,
+): PageOfRows<Row> {
   const gaps = books.flatMap(({ holdings, institutionId }) => {
     const isMissed = (day: string): boolean =>
-      from <= day && day <= to && !holdings.flatMap(wholeDaysOf).some((whole) => whole.from <= day && day <= whole.to);
+      from <= day &&
+      day <= to &&
+      !holdings.flatMap(wholeDaysOf).some((whole) => whole.from <= day && day <= whole.to);
     return holdings
       .filter(({ lostDays }) => lostDays.some(isMissed))
-      .map(({ source, sourceId }): Gap => ({ kind: 'missing_rows', linkId: source === 'link' ? sourceId : null, institutionId }));
+      .map(({ source, sourceId }): Gap => ({
+        kind: 'missing_rows',
+        linkId: source === 'link' ? sourceId : null,
+        institutionId,
+      }));
   });
   return gaps.length > 0 ? { ...page, gaps } : page;
 }

@@ -152,7 +152,9 @@ export const historyDays = pgTable(
   (table) => [
     primaryKey({ columns: [table.holdingId, table.day] }),
     index('history_days_member').on(table.memberId),
-    index('history_days_lost').on(table.holdingId).where(sql`${table.isLost}`),
+    index('history_days_lost')
+      .on(table.holdingId)
+      .where(sql`${table.isLost}`),
   ],
 );
 

@@ -24,7 +24,11 @@ async function institutionIdOf(db: Db, member: Account, row: LinkRow): Promise<s
 }
 
 /** A damaged link reads as one whose consent has ended, which the member can renew or remove. */
-export async function openLink(db: Db, member: Account, row: LinkRow): Promise<StoredLink | undefined> {
+export async function openLink(
+  db: Db,
+  member: Account,
+  row: LinkRow,
+): Promise<StoredLink | undefined> {
   const record = member.vault.openIfIntact(row.sealed, links, row.id);
   if (record) return { ...row, ...record };
   const institutionId = await institutionIdOf(db, member, row);
@@ -98,7 +102,9 @@ export async function loadGrants(db: Db, member: Account, linkId: string): Promi
 
 export async function damagedGrantIds(db: Db, member: Account, linkId: string): Promise<string[]> {
   const rows = await db.select().from(linkGrants).where(eq(linkGrants.linkId, linkId));
-  return rows.flatMap(({ id, sealed }) => (member.vault.openIfIntact(sealed, linkGrants, id) ? [] : id));
+  return rows.flatMap(({ id, sealed }) =>
+    member.vault.openIfIntact(sealed, linkGrants, id) ? [] : id,
+  );
 }
 
 export function tokenHashOf(

@@ -39,19 +39,21 @@ function toRow(member: Account, draft: ReportDraft): Row {
   };
 }
 
-/** False when the member already has an open request. */
+function isOpenFor(member: Account): SQL | undefined {
+  return and(eq(reports.memberId, member.id), ne(reports.status, 'published'));
+}
+
+/** With the member locked. False when a request is open; a damaged one, which nobody can finish, gives way. */
 export async function insertReport(tx: Db, member: Account, draft: ReportDraft): Promise<boolean> {
-  const inserted = await tx
-    .insert(reports)
-    .values(toRow(member, draft))
-    .onConflictDoNothing()
-    .returning({ id: reports.id });
-  return inserted.length > 0;
+  if (await hasOpenReport(tx, member)) return false;
+  await tx.delete(reports).where(isOpenFor(member));
+  await tx.insert(reports).values(toRow(member, draft));
+  return true;
 }
 
 export async function hasOpenReport(db: Db, member: Account): Promise<boolean> {
-  const isOpen = and(eq(reports.memberId, member.id), ne(reports.status, 'published'));
-  return (await db.$count(reports, isOpen)) > 0;
+  const rows = await db.select().from(reports).where(isOpenFor(member));
+  return rows.some((row) => toDraft(member, row));
 }
 
 export async function updateReport(tx: Db, member: Account, draft: ReportDraft): Promise<void> {

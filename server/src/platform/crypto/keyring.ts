@@ -19,7 +19,11 @@ export interface Keyring {
   forget(memberId: string): void;
 }
 
-export async function openKeyring(db: Db, settings: CoreSettings, onDamage?: (memberId: string, error: UnreadableValue) => void): Promise<Keyring> {
+export async function openKeyring(
+  db: Db,
+  settings: CoreSettings,
+  onDamage?: (memberId: string, error: UnreadableValue) => void,
+): Promise<Keyring> {
   const masters = new MasterKeys(settings);
   const firstKey = masters.wrap(randomBytes(32), SERVICE_KEY, masterKeyId(settings.MASTER_KEY));
   await db
@@ -48,7 +52,9 @@ export async function openKeyring(db: Db, settings: CoreSettings, onDamage?: (me
     vaultOf(memberId, wrappedKey) {
       const known = vaults.get(memberId);
       if (known) return known;
-      const vault = new Vault(memberKey(memberId, wrappedKey), (error) => onDamage?.(memberId, error));
+      const vault = new Vault(memberKey(memberId, wrappedKey), (error) =>
+        onDamage?.(memberId, error),
+      );
       vaults.set(memberId, vault);
       return vault;
     },

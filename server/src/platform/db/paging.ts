@@ -51,7 +51,10 @@ export function paging(context: Context, query: PageQuery, order: PageOrder): Pa
     toPage(rows, timeOf, toItem) {
       const last = rows.length > size ? rows[size - 1] : undefined;
       return {
-        items: rows.slice(0, size).map(toItem).filter((item) => item !== undefined),
+        items: rows
+          .slice(0, size)
+          .map(toItem)
+          .filter((item) => item !== undefined),
         nextCursor: last ? `${timeOf(last).toISOString()}_${last.id}` : null,
       };
     },

@@ -6,12 +6,7 @@ import { AppError } from '../errors';
 import { packedSummariesOf, type Summaries, unpackSummaries } from '../summaries';
 import { members, tokenPairs } from '../tables';
 import { CURRENT_FORMAT } from './format';
-import {
-  type Account,
-  accountColumns,
-  type AccountRow,
-  currentAccount,
-} from './member';
+import { type Account, accountColumns, type AccountRow, currentAccount } from './member';
 
 const MAX_BATCH = 32;
 

@@ -32,7 +32,10 @@ export async function takeFormat1Summary<Contents>(
 export async function upgradeMember(context: Context, tx: Db, member: Account): Promise<void> {
   // First, so that a hook which loads the member does not start the upgrade again.
   await tx.update(members).set({ format: CURRENT_FORMAT }).where(eq(members.id, member.id));
-  await tx.update(summaries).set({ part: sql`${SET_ASIDE} || ${summaries.part}` }).where(eq(summaries.memberId, member.id));
+  await tx
+    .update(summaries)
+    .set({ part: sql`${SET_ASIDE} || ${summaries.part}` })
+    .where(eq(summaries.memberId, member.id));
   for (const feature of context.features) await feature.upgradeFromFormat1?.(context, tx, member);
   await tx.delete(summaries).where(setAsideRows(member, '%'));
   for (const part of allSummaryParts(context)) await refreshSummary(context, tx, member, part);

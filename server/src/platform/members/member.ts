@@ -61,7 +61,18 @@ export function openAccount({ keys }: Context, row: AccountRow): Account {
   const profile = vault.openIfIntact(row.sealed, members, id);
   const { email = '', identity = null } = profile ?? {};
   const isProfileDamaged = !profile;
-  return { id, vault, email, identity, isProfileDamaged, consents, isAgent, verifiedAt, lastSeenAt, createdAt };
+  return {
+    id,
+    vault,
+    email,
+    identity,
+    isProfileDamaged,
+    consents,
+    isAgent,
+    verifiedAt,
+    lastSeenAt,
+    createdAt,
+  };
 }
 
 /** For whatever would act on a damaged profile's blanks, or write them down. */

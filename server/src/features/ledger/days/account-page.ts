@@ -50,7 +50,12 @@ export async function accountTransactionPage(
   const lost = holdings.flatMap(({ lostDays }) => lostDays);
   const needed: string[] = [];
   let atLeast = 0;
-  for (const { day, rowCount } of await countDays(db, idsOf(holdings), period, size + 2 + lost.length)) {
+  for (const { day, rowCount } of await countDays(
+    db,
+    idsOf(holdings),
+    period,
+    size + 2 + lost.length,
+  )) {
     if (atLeast > size) break;
     needed.push(day);
     if (!lost.includes(day)) atLeast += unreadOf(day, rowCount);

@@ -9,7 +9,11 @@ export type DayRow = typeof historyDays.$inferSelect;
 
 /** A damaged day gives no rows, and is flagged for `markLostDays`. */
 export function openDay<Row>(member: Account, row: DayRow): Row[] {
-  const rows = member.vault.openIfIntact<Row[]>(row.sealed, historyDays, `${row.holdingId}:${row.day}`);
+  const rows = member.vault.openIfIntact<Row[]>(
+    row.sealed,
+    historyDays,
+    `${row.holdingId}:${row.day}`,
+  );
   row.isLost = !rows;
   return rows ?? [];
 }
@@ -17,22 +21,47 @@ export function openDay<Row>(member: Account, row: DayRow): Row[] {
 /** Lets readers that do not open these days know of their loss. One written anew since is left alone. */
 export async function markLostDays(db: Db, opened: readonly DayRow[]): Promise<void> {
   for (const { holdingId, day, sealed } of opened.filter(({ isLost }) => isLost)) {
-    const isSame = and(eq(historyDays.holdingId, holdingId), eq(historyDays.day, day), eq(historyDays.sealed, sealed));
-    await db.update(historyDays).set({ isLost: true }).where(and(isSame, not(historyDays.isLost)));
+    const isSame = and(
+      eq(historyDays.holdingId, holdingId),
+      eq(historyDays.day, day),
+      eq(historyDays.sealed, sealed),
+    );
+    await db
+      .update(historyDays)
+      .set({ isLost: true })
+      .where(and(isSame, not(historyDays.isLost)));
   }
 }
 
-export async function holdingsWithLostDays(db: Db, holdingIds: string[], since: string): Promise<string[]> {
+export async function holdingsWithLostDays(
+  db: Db,
+  holdingIds: string[],
+  since: string,
+): Promise<string[]> {
   const rows = await db
     .selectDistinct({ id: historyDays.holdingId })
     .from(historyDays)
-    .where(and(inArray(historyDays.holdingId, holdingIds), historyDays.isLost, gte(historyDays.day, since)));
+    .where(
+      and(
+        inArray(historyDays.holdingId, holdingIds),
+        historyDays.isLost,
+        gte(historyDays.day, since),
+      ),
+    );
   return rows.map(({ id }) => id);
 }
 
 export function sealDay<Row>(member: Account, holdingId: string, day: string, rows: Row[]): DayRow {
   const sealed = member.vault.seal(rows, historyDays, `${holdingId}:${day}`);
-  return { holdingId, day, memberId: member.id, rowCount: rows.length, awaitsWon: false, isLost: false, sealed };
+  return {
+    holdingId,
+    day,
+    memberId: member.id,
+    rowCount: rows.length,
+    awaitsWon: false,
+    isLost: false,
+    sealed,
+  };
 }
 
 /** Newest first. */

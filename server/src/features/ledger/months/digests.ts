@@ -113,7 +113,8 @@ export async function readMonths<Part extends PartName>(
   for (const month of months) {
     const basis = basisOf(month);
     const sealed = stored.find((row) => row.month === month && row.basis === basis)?.sealed;
-    const kept = sealed && member.vault.openIfIntact<Digest[Part]>(sealed, monthDigests, `${month}:${part}`);
+    const kept =
+      sealed && member.vault.openIfIntact<Digest[Part]>(sealed, monthDigests, `${month}:${part}`);
     parts.push(kept ?? (await rebuild(db, member, ledger, month, basis))[part]);
   }
   return parts;

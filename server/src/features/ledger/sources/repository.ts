@@ -88,11 +88,17 @@ function openSource(
 ): Source {
   const record = member.vault.openIfIntact(sealed, ledgerSources, id);
   // Only a link's record holds anything.
-  const blank = { institutionId: null, feed: null, ...(kind === 'link' && { isDamaged: true as const }) };
+  const blank = {
+    institutionId: null,
+    feed: null,
+    ...(kind === 'link' && { isDamaged: true as const }),
+  };
   return { id, kind, ...(record ?? blank) };
 }
 
-const lostDays = sql<string[]>`array(select lost.day::text from ${historyDays} lost where lost.holding_id = ${ledgerHoldings.id} and lost.is_lost)`;
+const lostDays = sql<
+  string[]
+>`array(select lost.day::text from ${historyDays} lost where lost.holding_id = ${ledgerHoldings.id} and lost.is_lost)`;
 
 /**
  * In one query, so that it is of one moment. Oldest source first, each in its own order. A damaged
@@ -107,7 +113,12 @@ export async function loadSources(
   damagedAccountIds: string[];
 }> {
   const rows = await db
-    .select({ source: ledgerSources, holding: ledgerHoldings, account: ledgerAccounts, lost: lostDays })
+    .select({
+      source: ledgerSources,
+      holding: ledgerHoldings,
+      account: ledgerAccounts,
+      lost: lostDays,
+    })
     .from(ledgerSources)
     .leftJoin(ledgerHoldings, eq(ledgerHoldings.sourceId, ledgerSources.id))
     .leftJoin(ledgerAccounts, eq(ledgerAccounts.id, ledgerHoldings.accountId))

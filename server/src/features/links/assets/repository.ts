@@ -32,7 +32,11 @@ export async function loadAssets(
 }
 
 /** Those of the link that `loadAssets` left out. The next survey that lists one writes it again. */
-export function damagedAssets(db: Db, linkId: string, intact: Asset[]): Promise<Pick<Asset, 'id' | 'state'>[]> {
+export function damagedAssets(
+  db: Db,
+  linkId: string,
+  intact: Asset[],
+): Promise<Pick<Asset, 'id' | 'state'>[]> {
   const intactIds = intact.map(({ id }) => id);
   return db
     .select({ id: linkAssets.id, state: linkAssets.state })

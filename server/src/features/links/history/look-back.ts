@@ -47,7 +47,12 @@ export async function lookBack(
 }
 
 /** A damaged day is mended by reading its holding's year again, each of its streams included. */
-export async function rewindForLostDays(tx: Db, member: Account, linkId: string, today: string): Promise<void> {
+export async function rewindForLostDays(
+  tx: Db,
+  member: Account,
+  linkId: string,
+  today: string,
+): Promise<void> {
   const held = (await loadCursors(tx, member, linkId)).map(({ holdingId }) => holdingId);
   const damaged = await holdingsWithLostDays(tx, held, oldestAllowed(today));
   if (damaged.length > 0) await rewindCursors(tx, damaged);

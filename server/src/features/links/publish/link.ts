@@ -80,7 +80,14 @@ export async function publishLink(
   const damaged = await damagedAssets(tx, linkId, assets);
   const isDamaged = damaged.some(isLive) || undefined;
   const source = { ...asSource(link), billing: billingOf(issuer?.lists.dues), isDamaged };
-  const placed = await putSource(context, tx, member, source, holdings, damaged.map(({ id }) => id));
+  const placed = await putSource(
+    context,
+    tx,
+    member,
+    source,
+    holdings,
+    damaged.map(({ id }) => id),
+  );
   const accountIds = (assetId: string): string => placed.get(assetId)?.accountId ?? assetId;
   await moveTargets(tx, member, holdings, accountIds);
   const report = loanReportOf(link, assets, accountIds, context.clock.now());

@@ -3,7 +3,13 @@ import type { Db } from '../../../platform/db/database';
 import { loadCursors } from '../history/repository';
 import { isLive, loadAssets } from '../assets/repository';
 import { expireLink } from '../life/expiry';
-import { damagedGrantIds, type LinkChanges, loadGrants, type StoredLink, updateLink } from '../repository';
+import {
+  damagedGrantIds,
+  type LinkChanges,
+  loadGrants,
+  type StoredLink,
+  updateLink,
+} from '../repository';
 import { publishLink } from '../publish/link';
 import type { Run } from './run';
 import { planNextSync } from './schedule';

@@ -86,7 +86,13 @@ export async function listRequests(
     (row) => row.createdAt,
     (row) => {
       const lead = openRow(member, row);
-      return lead && toRaiseRequest(lead, others.filter(({ leadId }) => leadId === row.id));
+      return (
+        lead &&
+        toRaiseRequest(
+          lead,
+          others.filter(({ leadId }) => leadId === row.id),
+        )
+      );
     },
   );
 }

@@ -1,0 +1,2 @@
+ALTER TABLE "history_days" ADD COLUMN "is_lost" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "history_days_lost" ON "history_days" USING btree ("holding_id") WHERE "history_days"."is_lost";
