@@ -7,7 +7,6 @@ import { Customer } from '../testing/links';
 import { letBureauDecide, moveTo } from '../testing/raise/helpers';
 import { differences } from '../testing/released/differences';
 import { RELEASED, restoreReleased } from '../testing/released/restore';
-import { dumpTables } from '../testing/whole/dump';
 import { declaredTables } from '../testing/whole/tables';
 
 /** What a reply may say differently today, and why. */
