@@ -3,15 +3,17 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { type ProviderName, PROVIDERS } from '@csf/contract/config/offering';
 import { startTestSandbox, type TestSandbox } from '@csf/sandbox/testing';
+import { sql } from 'drizzle-orm';
 import { FEATURES } from '../src/all-features';
 import { checkServiceSettings } from '../src/cli/service-settings';
 import { Shutdown } from '../src/cli/shutdown';
 import { setStaffFlag } from '../src/features/members/service';
 import type { Context } from '../src/platform/context';
-import type { Connection } from '../src/platform/db/database';
+import { type Connection, rowsOf } from '../src/platform/db/database';
 import type { Feature } from '../src/platform/feature';
 import { buildApp } from '../src/platform/http/app';
-import { LANES } from '../src/platform/jobs/job';
+import { type Lane, LANES } from '../src/platform/jobs/job';
+import type { ClaimedJob } from '../src/platform/jobs/queue';
 import { runJob } from '../src/platform/jobs/run-job';
 import { runSweeps } from '../src/platform/jobs/sweeps';
 import { startWorker } from '../src/platform/jobs/worker';
@@ -61,11 +63,25 @@ export class Harness extends TestSystem {
 
   /** Runs each waiting job once, whatever its delay, and says how many there were. */
   async stepJobs(): Promise<number> {
-    const { context } = this;
-    const claimed = await Promise.all(LANES.map((lane) => context.jobs.claim(lane, 1000, true)));
+    const claimed = await Promise.all(LANES.map((lane) => this.claimAll(lane)));
     const { signal } = new AbortController();
-    for (const job of claimed.flat()) await runJob(context, job, signal);
+    for (const job of claimed.flat()) {
+      // A move to another party's share is no wait, so the job goes on in this step.
+      let outcome = await runJob(this.context, job, signal);
+      while (outcome === 'moved') {
+        const [moved] = await rowsOf<{ tag: string }>(
+          this.context.db,
+          sql`update pgboss.job set state = 'active', started_on = now()
+              where id = ${job.id} returning singleton_key as tag`,
+        );
+        outcome = await runJob(this.context, { ...job, ...moved, failures: 0 }, signal);
+      }
+    }
     return claimed.flat().length;
+  }
+
+  claimAll(lane: Lane): Promise<ClaimedJob[]> {
+    return this.context.jobs.claim(lane, 1000, { evenIfNotDue: true });
   }
 
   /** Steps until no job is left, or for `rounds`: a job that polls may need the clock moved. */

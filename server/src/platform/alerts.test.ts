@@ -24,7 +24,7 @@ const alertsOf = (code) =>
 test('a job table that cannot be read alerts', async () => {
   const { context, connection } = harness;
   await connection.executeSql('alter table pgboss.job rename to elsewhere');
-  await expect(context.jobs.claim('quick', 1)).rejects.toMatchObject({ code: '42P01' });
+  await expect(context.jobs.claim('quick', 1)).rejects.toMatchObject({ cause: { code: '42P01' } });
   await startWorker(context).stop();
   await connection.executeSql('alter table pgboss.elsewhere rename to job');
   expect(alertsOf('42P01')).toContain('worker step failed');

@@ -37,6 +37,9 @@ export async function openContext({
   ...parts
 }: ContextParts): Promise<OpenContext> {
   const settings = readSettings(coreSettings, environment);
+  const keys = await openKeyring(connection.db, settings, (memberId, error) =>
+    reportDamage(context, memberId, error),
+  );
   const shared = new Map<object, unknown>();
   const closers: (() => Promise<void> | void)[] = [];
   const context: OpenContext = {
@@ -44,10 +47,8 @@ export async function openContext({
     settings,
     db: connection.db,
     isEmbedded: connection.isEmbedded,
-    keys: await openKeyring(connection.db, settings, (memberId, error) =>
-      reportDamage(context, memberId, error),
-    ),
-    jobs: await openJobQueue(connection, settings.JOB_LEASE_SECONDS),
+    keys,
+    jobs: await openJobQueue(connection, keys, settings.JOB_LEASE_SECONDS),
     metrics: createMetrics(),
     read: <Values>(group: SettingsGroup<Values>) =>
       remember(shared, group, () => readSettings(group, environment)),

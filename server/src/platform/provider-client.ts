@@ -3,6 +3,7 @@ import type { ConnectionOptions } from 'node:tls';
 import type { ProviderName } from '@csf/contract/config/offering';
 import { Agent, type Dispatcher, errors, request } from 'undici';
 import { z } from 'zod';
+import { isRefusedAtOnce, type Party, watchCall } from './breakers';
 import type { Context, Resource } from './context';
 import { AppError } from './errors';
 import { hasProvider, providerAddress } from './provider-settings';
@@ -30,6 +31,8 @@ export interface ProviderRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** A path under the provider's address, which is sent its API key; or a whole URL, which is not. */
   path: string;
+  /** Who answers, where several do behind one provider. */
+  party?: Party;
   query?: Record<string, string | undefined>;
   headers?: Record<string, string>;
   json?: unknown;
@@ -60,6 +63,7 @@ export function providerPool(
 }
 
 const sharedPool = providerPool();
+const OUT_OF_ORDER = [500, 502, 503, 504];
 
 function encodeBody({ json, form }: ProviderRequest): { type: string; body: string } | undefined {
   if (form)
@@ -99,12 +103,15 @@ export async function sendToProvider(
   call: ProviderRequest,
 ): Promise<ProviderReply> {
   if (!hasProvider(context, provider)) throw new ProviderError(provider, 'unreachable');
+  const party = call.party ?? provider;
+  if (isRefusedAtOnce(context, party)) throw new ProviderError(provider, 'unreachable');
   const { url, ...options } = prepare(context, provider, call);
   // A plain timer, because Node 20 can collect an AbortSignal.timeout that is only held by `any`.
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), context.settings.REQUEST_DEADLINE_MS);
   const signal = call.signal ? AbortSignal.any([call.signal, limit.signal]) : limit.signal;
   const finish = context.metrics.providers.startTimer({ provider });
+  const tellBreaker = watchCall(context, party);
   try {
     const dispatcher = call.dispatcher ?? context.use(sharedPool);
     const { statusCode, headers, body } = await request(url, { ...options, signal, dispatcher });
@@ -112,10 +119,12 @@ export async function sendToProvider(
     if (headers['x-sandbox'] && !context.settings.STAGING)
       throw new ProviderError(provider, 'sandbox');
     finish({ outcome: String(statusCode) });
+    tellBreaker(OUT_OF_ORDER.includes(statusCode) ? 'failed' : 'answered');
     return { status: statusCode, headers, text };
   } catch (error) {
     const fault = faultOf(error, signal);
     finish({ outcome: fault });
+    tellBreaker(fault === 'too_large' ? 'answered' : 'failed');
     throw new ProviderError(provider, fault);
   } finally {
     clearTimeout(timer);

@@ -51,6 +51,7 @@ export async function refreshApproval(
 /** Asks after the answer to an approval with `proceed`, so that the app need not be open for it. */
 export const watchJob = defineJob<ApprovalAddress>({
   name: 'approvals.watch',
+  party: 'identity',
   needs: ['identity'],
   async run(context, address, { signal }) {
     const member = await loadMember(context, context.db, address.memberId);

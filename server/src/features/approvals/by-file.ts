@@ -23,10 +23,11 @@ import { type Account, lockAccount } from '../../platform/members/member';
 import { operatorSettings } from '../../platform/settings';
 import { draftsFor, requireConsentFor } from './drafts';
 import { consentWithNonce, personInfoRequest } from './files/joint-messages';
+import { openForMember } from './files/queue';
 import { proceedIfApproved } from './proceed';
 import { saveApproval, type StoredApproval } from './repository';
 import { signInByFile } from './sign-in';
-import { newNonce, signerOfUpload } from './signer';
+import { identify, newNonce } from './signer';
 import { toApproval } from './status';
 
 /** The route is public for signing in, so approving checks what `POST /approvals` would. */
@@ -52,7 +53,7 @@ async function approveByFile(
   const replayed = await earlierApproval(context.db, idempotency);
   if (replayed) return replayed;
 
-  const { ci, caCode, sign } = await signerOfUpload(call, account.id, upload);
+  const { ci, caCode, sign } = await identify(call, await openForMember(call, account.id, upload));
   if (ci !== account.identity?.ci) throw new AppError('certificate_not_yours', { field: 'file' });
 
   const createdAt = context.clock.now();

@@ -70,7 +70,7 @@ describe('a raise', () => {
     const id = await approveUnseen(member, RAISE);
     await Promise.all([outcomesOf(member, id), outcomesOf(member, id)]);
     const { signal } = new AbortController();
-    const jobs = await harness.context.jobs.claim('quick', 10, true);
+    const jobs = await harness.claimAll('quick');
     await Promise.all([...jobs, ...jobs].map((job) => runJob(harness.context, job, signal)));
 
     expect(await requestsOf(member)).toHaveLength(1);

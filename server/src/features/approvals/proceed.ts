@@ -1,6 +1,5 @@
 import { approvalsRoutes } from '@csf/contract/approvals/routes';
 import type { ApprovalPurpose } from '@csf/contract/approvals/schemas';
-import pLimit from 'p-limit';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { AppError, found } from '../../platform/errors';
@@ -14,7 +13,6 @@ import { findApproval, readApproval, saveApproval, type StoredApproval } from '.
 import { isSettled } from './status';
 import type { Ending } from './tables';
 
-const TARGETS_AT_ONCE = 8;
 const WAIT_OUT_SECONDS = 2;
 
 export type ApprovalAddress = { memberId: string; approvalId: string };
@@ -108,26 +106,32 @@ async function carryOut(
   return 'ended';
 }
 
-export const proceedJob = defineJob<ApprovalAddress>({
+/** A target goes by its place in the request, since the queue must not name a member's bank. */
+type TargetAddress = ApprovalAddress & { place: number };
+
+async function findUnsettled(
+  context: Context,
+  { memberId, approvalId, place }: TargetAddress,
+): Promise<{ member: Member; approval: StoredApproval; target: string } | undefined> {
+  const member = await loadMember(context, context.db, memberId);
+  const approval = member && (await findApproval(context.db, member, approvalId));
+  const target = approval && targetsOf(approval.request)[place];
+  return member && approval && target && !isSettled(approval, target) ? { member, approval, target } : undefined;
+}
+
+/** Each target has a job of its own, so that a bank that hangs holds back no other. */
+export const proceedJob = defineJob<TargetAddress>({
   name: 'approvals.proceed',
-  async run(context, { memberId, approvalId }, { signal }) {
-    const member = await loadMember(context, context.db, memberId);
-    const approval = member && (await findApproval(context.db, member, approvalId));
-    if (!member || !approval) return;
-    const limit = pLimit(TARGETS_AT_ONCE);
-    // A retry must not start while any target is still at work.
-    const results = await Promise.allSettled(
-      unsettledTargets(approval).map((target) =>
-        limit(carryOut, context, member, approval, target, signal),
-      ),
-    );
-    const states = results.map((result) => {
-      if (result.status === 'rejected') throw result.reason;
-      return result.value;
-    });
-    if (states.includes('waiting')) return { againInSeconds: WAIT_OUT_SECONDS };
+  async run(context, address, { signal }) {
+    const open = await findUnsettled(context, address);
+    if (!open) return;
+    const state = await carryOut(context, open.member, open.approval, open.target, signal);
+    if (state === 'waiting') return { againInSeconds: WAIT_OUT_SECONDS };
   },
-  giveUp: (context, address) => failUnsettled(context, address, new AppError('internal')),
+  async giveUp(context, address) {
+    const open = await findUnsettled(context, address);
+    if (open) await failUnsettled(context, address, new AppError('internal'), open.target);
+  },
 });
 
 /** Call it in the one transaction that stores the member's answer. */
@@ -138,5 +142,9 @@ export async function proceedIfApproved(
   { id, status, request }: StoredApproval,
 ): Promise<void> {
   if (status !== 'approved' || !request.proceed) return;
-  await context.jobs.enqueue(tx, proceedJob, { memberId: member.id, approvalId: id });
+  for (const [place, target] of targetsOf(request).entries()) {
+    const address = { memberId: member.id, approvalId: id, place };
+    const party = request.purpose === 'link' ? (`mydata:${target}` as const) : undefined;
+    await context.jobs.enqueue(tx, proceedJob, address, { party });
+  }
 }

@@ -4,8 +4,9 @@ import { AppError } from '../../platform/errors';
 import type { MemberCall, PublicCall, ReadCall } from '../../platform/http/call';
 import { startSession } from '../auth/service';
 import { lockAccountByCi } from '../members/service';
+import { openForStranger } from './files/queue';
 import { hasOptedIn, optIn, optOut } from './repository';
-import { signerOfUpload } from './signer';
+import { identify } from './signer';
 
 /** A person with no account and a member who has not opted in get the same answer. */
 export async function signInByFile(
@@ -13,7 +14,7 @@ export async function signInByFile(
   upload: CertificateUpload,
   deviceToken: string | undefined,
 ): Promise<Session> {
-  const { ci } = await signerOfUpload(call, call.callerAddress, upload);
+  const { ci } = await identify(call, await openForStranger(call, upload));
   return call.transaction(async (tx) => {
     const account = await lockAccountByCi(call.context, tx, ci);
     if (!account || !(await hasOptedIn(tx, account))) throw new AppError('certificate_sign_in_off');

@@ -1,7 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { CertificateUpload } from '@csf/contract/approvals/schemas';
 import type { PublicCall } from '../../platform/http/call';
-import { offLoop } from '../../platform/threads/pool';
 import { identifySigner } from '../../providers/identity/signature-check';
 import type { Credential } from './files/open';
 import { refusal } from './files/refusals';
@@ -14,24 +12,15 @@ const REFUSALS = {
   revoked: 'certificate_revoked',
 } as const;
 
-const openOffLoop = offLoop<CertificateUpload, Credential>(
-  new URL('files/certificate.thread.ts', import.meta.url),
-);
-
 export function newNonce(): string {
   return randomBytes(16).toString('base64url');
 }
 
-/**
- * Opens the files, and has the authority say whose they are. Neither key nor password is stored.
- * The uploads of one sender, a member or a signed-out address, are opened one at a time.
- */
-export async function signerOfUpload(
+/** Has the authority say whose an opened certificate is. Neither key nor password is stored. */
+export async function identify(
   { context, signal }: PublicCall,
-  sender: string,
-  upload: CertificateUpload,
+  credential: Credential,
 ): Promise<{ ci: string; caCode: string; sign: Signer }> {
-  const credential = await openOffLoop(context, upload, { memberId: sender, signal });
   const sign = signerOf(credential, context.clock.now());
   const nonce = newNonce();
   const check = await identifySigner(context, { nonce, signature: await sign(nonce) }, signal);

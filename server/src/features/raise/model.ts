@@ -5,6 +5,7 @@ import type { RecordedRaiseFacts } from '@csf/contract/raise/recorded-schemas';
 import type { ItemProgress, ScoreMove } from '@csf/contract/raise/schemas';
 import type { ScoredDecision } from '@csf/contract/raise/score-move';
 import type { Attempt, Bonus } from '@csf/contract/raise/standing';
+import type { Lane } from '../../platform/jobs/job';
 import type { RecordsApproval } from '../approvals/service';
 
 /** One item of a request, on its way to the bureau and back. */
@@ -103,4 +104,9 @@ export function recordsAt(file: Pick<RaiseFile, 'bureaus'>, bureau: BureauName):
 
 export function bureausOn(file: RaiseFile): BureauName[] {
   return bureauName.options.filter((bureau) => bureau in file.bureaus);
+}
+
+/** Nobody waits for a renewal. */
+export function laneOf({ automatic }: StoredRequest): Lane {
+  return automatic ? 'background' : 'quick';
 }

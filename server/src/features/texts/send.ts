@@ -21,6 +21,7 @@ function wordingOf(member: Account, topicId: string): Wording | undefined {
 export const sendJob = defineJob<{ memberId: string; textId: string; topicId: string }>({
   name: 'texts.send',
   lane: 'bulk',
+  party: 'identity',
   needs: ['identity'],
   attempts: 12,
   retrySeconds: 10,

@@ -27,7 +27,7 @@ export function chooseTexts(
 
 export const remindJob = defineJob<{ memberId: string }>({
   name: 'upcoming.remind',
-  lane: 'bulk',
+  lane: 'background',
   needs: ['identity'],
   async run(context, { memberId }) {
     await withMember(context, memberId, async (tx, member) => {

@@ -23,13 +23,17 @@ import { bearerTokenOf, languageOf } from './request-headers';
 import { digestOfUpload } from './upload';
 
 export class RequestCall implements PublicCall {
+  readonly context: Context;
   #signal: AbortSignal | undefined;
 
   constructor(
-    readonly context: Context,
+    context: Context,
     protected readonly request: FastifyRequest,
     private readonly reply: FastifyReply,
-  ) {}
+    callerId = request.ip,
+  ) {
+    this.context = { ...context, caller: { kind: 'request', id: callerId } };
+  }
 
   get language(): Language {
     return languageOf(this.request);
@@ -93,7 +97,7 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
     bearer: Bearer,
     private readonly spec: RouteSpec,
   ) {
-    super(context, request, reply);
+    super(context, request, reply, bearer.account.id);
     this.member = bearer.account;
     this.sessionId = bearer.sessionId;
     this.#summaries = bearer.summaries;

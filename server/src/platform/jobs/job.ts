@@ -1,12 +1,17 @@
 import type { Need } from '@csf/contract/config/offering';
+import type { Party } from '../breakers';
 import type { Context } from '../context';
 
-/** Long work has a lane of its own, so that it never holds up short work. */
-export const MEMBER_LANES = ['quick', 'bulk'] as const;
-/** Checks that nobody waits for: a narrow lane for each bureau. */
-export const CHECK_LANES = ['KCB', 'NICE'] as const;
-export const LANES = [...MEMBER_LANES, ...CHECK_LANES] as const;
+/** Short and long work that a member waits for, and work that nobody does. None holds up another. */
+export const LANES = ['quick', 'bulk', 'background'] as const;
 export type Lane = (typeof LANES)[number];
+
+/** Where a job waits. Each party has a share of every lane, and jobs that call none have one too. */
+export interface Share {
+  /** `quick` unless set. */
+  lane?: Lane;
+  party?: Party;
+}
 
 /** Ids only: the queue is not sealed. A job with a `memberId` is deleted with that member. */
 export type JobData = Record<string, string | number | boolean | null | undefined>;
@@ -16,20 +21,24 @@ export interface Attempt {
   number: number;
   /** Aborted at shutdown, after which the job runs again without losing an attempt. */
   signal: AbortSignal;
+  /** Whether this run uses that party's share. */
+  isInShareOf(party: Party): boolean;
 }
 
+/** Run again with a clean slate: after a delay, or at once in the share of the next party to call. */
+export type Sequel = { againInSeconds: number } | { moveTo: Party };
+
 /** A job runs at least once, so it must be safe to repeat. */
-export interface Job<Data extends JobData> {
+export interface Job<Data extends JobData> extends Share {
   name: string;
-  lane?: Lane;
   /** Once any of these has been removed, a job that was left waiting gives up without running. */
   needs?: readonly Need[];
   /** How many failures in a row lead to `giveUp`. 8 unless set. */
   attempts?: number;
   /** The first wait after a failure; it doubles each time, with jitter. 2 unless set. */
   retrySeconds?: number;
-  /** Throwing retries with back-off. Returning a delay runs it again with a clean slate. */
-  run(context: Context, data: Data, attempt: Attempt): Promise<{ againInSeconds: number } | void>;
+  /** Throwing retries with back-off. */
+  run(context: Context, data: Data, attempt: Attempt): Promise<Sequel | void>;
   /** Leaves a clear final state after the last failure. */
   giveUp?(context: Context, data: Data, error: unknown): Promise<void>;
 }

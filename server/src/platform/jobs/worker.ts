@@ -1,19 +1,17 @@
 import { setMaxListeners } from 'node:events';
+import { openBreakers } from '../breakers';
 import type { Context } from '../context';
-import { CHECK_LANES, type Lane, MEMBER_LANES } from './job';
+import type { Lane } from './job';
 import type { ClaimedJob } from './queue';
 import { runJob } from './run-job';
 import { runDueSweeps } from './sweeps';
 
 const POLL_MS = 250;
-const CHECK_POLL_MS = 1000;
+const BACKGROUND_POLL_MS = 1000;
 // Long enough for the transaction that enqueued a job to have committed, as a rule.
 const WAKE_MS = 10;
 const ALERT_EVERY_MS = 60_000;
 const SWEEP_CHECK_MS = 30_000;
-/** A quick job that has run this long is waiting on a provider, and makes room for another. */
-const WAITING_AFTER_MS = 500;
-const WAITING_PER_SLOT = 8;
 
 export interface Worker {
   stop(): Promise<void>;
@@ -65,52 +63,55 @@ function loop(context: Context, pauseMs: number, step: () => Promise<void>): Loo
   };
 }
 
+/** How many more jobs may start, by the tag of each party that has less than its whole share. */
+function roomLeft(context: Context, share: number, running: ClaimedJob[]): Record<string, number> {
+  const room: Record<string, number> = {};
+  for (const { tag } of running) room[tag] = (room[tag] ?? share) - 1;
+  for (const { party, isTrialDue } of openBreakers(context)) {
+    const tag = context.jobs.tagOf(party);
+    room[tag] = Math.min(room[tag] ?? share, isTrialDue ? 1 : 0);
+  }
+  return room;
+}
+
 export function startWorker(context: Context): Worker {
   const { jobs, settings } = context;
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
-  const running = new Map<ClaimedJob, { run: Promise<void>; since: number }>();
+  const running = new Map<ClaimedJob, Promise<void>>();
 
-  function freeSlots(lane: Lane, width: number): number {
-    const inLane = [...running].filter(([job]) => job.lane === lane);
-    const waiting = inLane.filter(
-      ([, { since }]) => lane === 'quick' && performance.now() - since > WAITING_AFTER_MS,
-    );
-    return width - inLane.length + Math.min(waiting.length, width * WAITING_PER_SLOT);
-  }
-
-  /** Keeps up to `width` jobs running in each of these lanes. */
-  function keepFilled(lanes: readonly Lane[], width: number, pauseMs: number): Loop {
+  /** Keeps each party's share of a lane filled. The rest of its jobs stay in the queue, untried. */
+  function keepFilled(lane: Lane, share: number, pauseMs: number): Loop {
     const filling = loop(context, pauseMs, async () => {
-      for (const lane of lanes) {
-        const free = freeSlots(lane, width);
-        if (free <= 0) continue;
-        for (const job of await jobs.claim(lane, free)) {
-          const run = runJob(context, job, shutdown.signal).then(() => {
-            running.delete(job);
-            filling.wake();
-          });
-          running.set(job, { run, since: performance.now() });
-        }
+      const inLane = [...running.keys()].filter((job) => job.lane === lane);
+      for (const job of await jobs.claim(lane, share, { room: roomLeft(context, share, inLane) })) {
+        const run = runJob(context, job, shutdown.signal).then(() => {
+          running.delete(job);
+          filling.wake();
+        });
+        running.set(job, run);
       }
     });
     return filling;
   }
 
-  const claiming = keepFilled(MEMBER_LANES, settings.JOB_CONCURRENCY, POLL_MS);
-  const checking = keepFilled(CHECK_LANES, settings.CHECK_CONCURRENCY, CHECK_POLL_MS);
+  const lanes: Record<Lane, Loop> = {
+    quick: keepFilled('quick', settings.JOB_CONCURRENCY, POLL_MS),
+    bulk: keepFilled('bulk', settings.JOB_CONCURRENCY, POLL_MS),
+    background: keepFilled('background', settings.BACKGROUND_CONCURRENCY, BACKGROUND_POLL_MS),
+  };
   const leasing = loop(context, (jobs.leaseSeconds * 1000) / 4, async () => {
     await jobs.renewLeases([...running.keys()]);
     await jobs.reclaim(jobs.leaseSeconds);
   });
   const sweeping = loop(context, SWEEP_CHECK_MS, () => runDueSweeps(context));
-  jobs.on('enqueued', claiming.wake);
+  jobs.on('enqueued', (lane) => lanes[lane].wake());
 
   return {
     async stop() {
       shutdown.abort();
-      await Promise.all([claiming.stop(), checking.stop(), sweeping.stop()]);
-      await Promise.all([...running.values()].map(({ run }) => run));
+      await Promise.all([...Object.values(lanes), sweeping].map((each) => each.stop()));
+      await Promise.all(running.values());
       await leasing.stop();
     },
   };

@@ -1,11 +1,12 @@
 import type { Consents } from '@csf/contract/consents/schemas';
 import type { User } from '@csf/contract/members/schemas';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Context, Resource } from '../context';
 import type { Vault } from '../crypto/vault';
 import type { Db } from '../db/database';
 import { AppError } from '../errors';
 import { members } from '../tables';
+import { Turns } from '../turns';
 import { CURRENT_FORMAT, upgradeMember } from './format';
 
 export interface Identity {
@@ -151,6 +152,9 @@ export async function lockAccount(
   return account;
 }
 
+/** A member's many jobs wait for the lock here, where they hold none of the pool's connections. */
+const lockTurns: Resource<Turns> = { open: () => new Turns() };
+
 /**
  * A job's or a sweep's transaction on one member's rows, with the member locked and read afresh.
  * It does nothing for a deleted member. Call no provider inside it.
@@ -160,8 +164,8 @@ export function withMember<Result>(
   memberId: string,
   work: (tx: Db, member: Member) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return context.db.transaction(async (tx) => {
+  return context.use(lockTurns).take(memberId, () => context.db.transaction(async (tx) => {
     const account = await lockAccount(context, tx, memberId);
     return account && isVerified(account) ? work(tx, account) : undefined;
-  });
+  }));
 }

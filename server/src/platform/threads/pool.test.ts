@@ -6,7 +6,7 @@ const run = offLoop(SOURCE, 100_000);
 
 let opened;
 const context = { use: (resource) => (opened ??= { resource, pool: resource.open() }).pool };
-const as = (memberId, signal = new AbortController().signal) => ({ memberId, signal });
+const as = (sender, signal = new AbortController().signal) => ({ sender, signal });
 afterAll(() => opened.resource.close(opened.pool));
 
 test('a refusal keeps its code and details, and a bug stays a bug', async () => {

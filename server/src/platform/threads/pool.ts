@@ -5,6 +5,7 @@ import { Piscina } from 'piscina';
 import { isBundled } from '../assets';
 import type { Context, Resource } from '../context';
 import { AppError } from '../errors';
+import { Turns } from '../turns';
 import type { Outcome } from './handler';
 
 /** At least two, so that one member's file never holds the only thread. */
@@ -14,14 +15,15 @@ const HEAP_LIMIT_MB = 512;
 const IDLE_MS = 60_000;
 
 export interface ThreadCall {
-  memberId: string;
+  /** One sender's tasks run one at a time, and each goes to the back of everyone's queue. */
+  sender: string;
   signal: AbortSignal;
 }
 
 interface Pool {
   threads: Piscina;
   freeThread: LimitFunction;
-  turns: Map<string, { turn: LimitFunction; waiting: number }>;
+  turns: Turns;
 }
 
 const pool: Resource<Pool> = {
@@ -35,27 +37,10 @@ const pool: Resource<Pool> = {
       resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB, maxYoungGenerationSizeMb: 16 },
     }),
     freeThread: pLimit(THREADS),
-    turns: new Map(),
+    turns: new Turns(),
   }),
   close: ({ threads }) => threads.destroy(),
 };
-
-/** A member's tasks run one at a time, and each goes to the back of everyone's queue. */
-async function inTurn<Result>(
-  { freeThread, turns }: Pool,
-  memberId: string,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const member = turns.get(memberId) ?? { turn: pLimit(1), waiting: 0 };
-  turns.set(memberId, member);
-  member.waiting += 1;
-  try {
-    return await member.turn(() => freeThread(work));
-  } finally {
-    member.waiting -= 1;
-    if (member.waiting === 0) turns.delete(memberId);
-  }
-}
 
 function start<Output>(
   threads: Piscina,
@@ -83,19 +68,21 @@ export function offLoop<Input, Output>(
   source: URL,
   timeLimitMs = TIME_LIMIT_MS,
 ): (context: Pick<Context, 'use'>, input: Input, call: ThreadCall) => Promise<Output> {
-  return async (context, input, { memberId, signal }) => {
-    const opened = context.use(pool);
-    const outcome = await inTurn(opened, memberId, async (): Promise<Outcome<Output>> => {
+  async function run(threads: Piscina, input: Input, signal: AbortSignal): Promise<Outcome<Output>> {
+    signal.throwIfAborted();
+    const tooLong = AbortSignal.timeout(timeLimitMs);
+    try {
+      return await start(threads, source, input, AbortSignal.any([signal, tooLong]));
+    } catch (error) {
       signal.throwIfAborted();
-      const tooLong = AbortSignal.timeout(timeLimitMs);
-      try {
-        return await start(opened.threads, source, input, AbortSignal.any([signal, tooLong]));
-      } catch (error) {
-        signal.throwIfAborted();
-        if (tooLong.aborted || isOutOfMemory(error)) throw new AppError('file_too_demanding');
-        throw error;
-      }
-    });
+      if (tooLong.aborted || isOutOfMemory(error)) throw new AppError('file_too_demanding');
+      throw error;
+    }
+  }
+
+  return async (context, input, { sender, signal }) => {
+    const { threads, freeThread, turns } = context.use(pool);
+    const outcome = await turns.take(sender, () => freeThread(run, threads, input, signal));
     if ('refusal' in outcome) throw new AppError(outcome.refusal, outcome.details);
     return outcome.output;
   };

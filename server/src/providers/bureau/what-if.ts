@@ -24,7 +24,8 @@ export async function askWhatIf(
   signal?: AbortSignal,
 ): Promise<(Points | null)[] | null> {
   const json = { ci, bureau, scenarios: scenarios.map((each) => ({ changes: each.map(toWire) })) };
-  const reply = await sendToProvider(context, 'bureau', { path: '/v1/what-ifs', json, signal });
+  const call = { path: '/v1/what-ifs', party: `bureau:${bureau}`, json, signal } as const;
+  const reply = await sendToProvider(context, 'bureau', call);
   if (NOT_OFFERED.includes(reply.status)) return null;
   if (reply.status !== 200) throw new ProviderError('bureau', 'refused', reply.status);
   const answer = readReply('bureau', reply, whatIfReply);

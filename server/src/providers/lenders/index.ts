@@ -76,7 +76,8 @@ export async function askLender(
     term_months: termMonths,
   };
   const path = `/v1/lenders/${lenderId}/quotes`;
-  const reply = await askProvider(context, 'lenders', { path, json, signal }, quoteReply);
+  const party = `lenders:${lenderId}` as const;
+  const reply = await askProvider(context, 'lenders', { path, party, json, signal }, quoteReply);
   if (reply.decision === 'declined') return { approved: false, reason: reply.reason };
   const { term_months, expires_at, ...offer } = reply.offer;
   const expiresAt = new Date(expires_at).toISOString();
@@ -92,8 +93,9 @@ export async function openHandOff(
 ): Promise<string | null> {
   const json = { offer_reference: reference };
   const path = `/v1/lenders/${lenderId}/hand-offs`;
+  const party = `lenders:${lenderId}` as const;
   try {
-    const { url } = await askProvider(context, 'lenders', { path, json, signal }, handOffReply);
+    const { url } = await askProvider(context, 'lenders', { path, party, json, signal }, handOffReply);
     // A demo that is shared with a phone is reached over the local network, without TLS.
     if (isPrivateChannel(url) || context.settings.STAGING) return url;
     throw new ProviderError('lenders', 'malformed');

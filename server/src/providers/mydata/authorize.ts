@@ -45,6 +45,7 @@ export async function findSignInPage(
   const settings = context.read(mydataSettings);
   const reply = await send(context, {
     path: `${org.baseUrl}/v2/oauth/2.0/authorize`,
+    party: `mydata:${org.institutionId}`,
     headers: { 'x-user-ci': request.ci },
     query: {
       org_code: org.code,

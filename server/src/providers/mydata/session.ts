@@ -140,6 +140,7 @@ export class TokenSession implements Session {
     const fields = { org_code: org.code, ...call.fields };
     const reply = await send(this.context, {
       path: `${org.baseUrl}/v2/${org.industry}/${call.path}`,
+      party: `mydata:${org.institutionId}`,
       headers: { authorization: `Bearer ${tokens.accessToken}`, 'x-api-type': reason },
       ...(call.method === 'GET' ? { query: fields } : { json: fields }),
       signal,

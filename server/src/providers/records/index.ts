@@ -29,6 +29,7 @@ export async function collectRecord(
 ): Promise<Collected> {
   const reply = await sendToProvider(context, 'records', {
     path: '/v1/collections',
+    party: `records:${item}`,
     json: { ci, kind: item, months: RECORD_MONTHS, signed_consent: evidence },
     signal,
   });

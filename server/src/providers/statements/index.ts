@@ -23,7 +23,7 @@ export async function readStatement(
 ): Promise<Statement> {
   if (file.bytes.length > STATEMENT_LIMITS.fileBytes) throw new AppError('file_too_large');
   const task = { file, now: context.clock.now() };
-  const { statement, pages } = await readOffLoop(context, task, { memberId, signal });
+  const { statement, pages } = await readOffLoop(context, task, { sender: memberId, signal });
   const decoder = new TextDecoder();
   for (const { holding, json } of pages) {
     const entries: Entry[] = JSON.parse(decoder.decode(json));

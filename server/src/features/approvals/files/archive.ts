@@ -11,8 +11,16 @@ import {
   sequence,
   writeDer,
 } from './der';
-import { orRefuse, refusal, requireAffordable } from './refusals';
+import { MAX_ROUNDS, orRefuse, refusal, requireAffordable } from './refusals';
 import { PBES2 } from './seed-key';
+
+declare module 'node-forge' {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- forge's types lack this setting
+  namespace pki {
+    const pbe: { maxIterations: number };
+  }
+}
+forge.pki.pbe.maxIterations = MAX_ROUNDS;
 
 const ENCRYPTED_DATA = '1.2.840.113549.1.7.6';
 const SHROUDED_KEY = '1.2.840.113549.1.12.10.1.2';
@@ -50,7 +58,7 @@ function encryptionOf(algorithm: Node): Encryption {
   return { isPbes2, rounds };
 }
 
-/** The encrypted parts that show without the password. Any inside them meet the thread's time limit. */
+/** The encrypted parts that show without the password. Any inside them meet forge's own limit. */
 function encryptedParts(contents: Buffer): Encryption[] {
   return childrenOf(readDer(contents)).flatMap((safe) => {
     if (oidOf(at(safe, 0)) === ENCRYPTED_DATA) return encryptionOf(at(safe, 1, 0, 1, 1));
@@ -86,19 +94,32 @@ function requirePassword(checksum: Node, contents: Buffer, password: string): vo
   if (!expected.equals(bytesOf(at(checksum, 0, 1)))) throw refusal('certificate_wrong_password');
 }
 
+interface Outline {
+  file: Node;
+  contents: Buffer;
+  checksum: Node | undefined;
+  parts: Encryption[];
+  /** What the checksum and each part ask for. */
+  rounds: number[];
+}
+
+/** Reads what shows without stretching the password, and refuses a file that asks for too much. */
+export function outlineOf(bytes: Buffer): Outline {
+  const file = readDer(bytes);
+  const contents = bytesOf(at(file, 1, 1, 0));
+  const checksum = childrenOf(file)[2];
+  const parts = encryptedParts(contents);
+  const rounds = [checksum ? checksumRounds(checksum) : 0, ...parts.map((part) => part.rounds)];
+  requireAffordable(rounds);
+  return { file, contents, checksum, parts, rounds };
+}
+
 /** Opens a `.pfx` or `.p12`. It may hold its authorities' certificates too. */
 export function openArchive(
   bytes: Buffer,
   password: string,
 ): { key: KeyObject; certificates: X509Certificate[] } {
-  const file = readDer(bytes);
-  const contents = bytesOf(at(file, 1, 1, 0));
-  const checksum = childrenOf(file)[2];
-  const parts = encryptedParts(contents);
-  requireAffordable([
-    checksum ? checksumRounds(checksum) : 0,
-    ...parts.map(({ rounds }) => rounds),
-  ]);
+  const { file, contents, checksum, parts } = outlineOf(bytes);
   if (checksum) requirePassword(checksum, contents, password);
 
   // PBES2 takes a password as UTF-8 and PKCS#12's own scheme as UTF-16, and forge converts neither.

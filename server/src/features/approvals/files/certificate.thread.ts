@@ -1,4 +1,7 @@
+import type { CertificateUpload } from '@csf/contract/approvals/schemas';
 import { threadHandler } from '../../../platform/threads/handler';
-import { openCertificate } from './open';
+import { isCostly, openCertificate } from './open';
 
-export default threadHandler(openCertificate);
+export default threadHandler((task: { weigh: CertificateUpload } | { open: CertificateUpload }) =>
+  'weigh' in task ? isCostly(task.weigh) : openCertificate(task.open),
+);

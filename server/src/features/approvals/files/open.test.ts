@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import forge from 'node-forge';
 import { describe, expect, test } from 'vitest';
 import { at, readDer, writeDer } from './der';
-import { openCertificate } from './open';
+import { isCostly, openCertificate } from './open';
 import { signerOf } from './signed-data';
 
 const PASSWORD = 'correct horse!';
@@ -82,6 +82,12 @@ test("a file as costly as Java's opens, and one with many such parts is refused"
   };
   expect(problem(withKeys(3))).toBeUndefined();
   expect(problem(withKeys(4))).toBe('certificate_too_costly');
+});
+
+test("an ordinary export is told from a costly one without its password", () => {
+  const weigh = (file) => isCostly({ file: file.toString('base64'), password: 'guess' });
+  const files = [made('aes.pfx'), made('rc2.pfx'), signCert, archive({ count: 10_000 })];
+  expect(files.map(weigh)).toEqual([false, false, false, true]);
 });
 
 describe('each bad file gets its own answer', () => {

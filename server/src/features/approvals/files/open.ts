@@ -1,10 +1,12 @@
 import { type KeyObject, sign, verify, X509Certificate } from 'node:crypto';
 import type { CertificateUpload } from '@csf/contract/approvals/schemas';
 import type { ErrorCode } from '@csf/contract/errors';
-import { openArchive } from './archive';
+import { openArchive, outlineOf } from './archive';
 import { orRefuse, refusal } from './refusals';
 import { openSeedKey } from './seed-key';
 
+/** A checksum, certificates and a key, as Windows and OpenSSL export them. */
+const ORDINARY_ROUNDS = 3 * 2048;
 const MIN_KEY_BITS = 2048;
 /** A 4,096-bit key takes about 3,300 characters. Signing with a far larger one takes seconds. */
 const MAX_KEY_PEM_LENGTH = 3500;
@@ -41,17 +43,21 @@ function credentialOf(
   return { key: pem, certificate: own.toString() };
 }
 
-function openFiles({ file, keyFile = '', password }: CertificateUpload): Credential {
-  const files = [file, keyFile].map((each) => Buffer.from(each, 'base64'));
-  const starting = (start: RegExp): Buffer | undefined =>
-    files.find((bytes) => start.test(bytes.toString('hex', 0, 16)));
+function fileStarting(start: RegExp, { file, keyFile = '' }: CertificateUpload): Buffer | undefined {
+  return [file, keyFile]
+    .map((each) => Buffer.from(each, 'base64'))
+    .find((bytes) => start.test(bytes.toString('hex', 0, 16)));
+}
 
-  const archive = starting(PKCS12_START);
+function openFiles(upload: CertificateUpload): Credential {
+  const { password } = upload;
+  const archive = fileStarting(PKCS12_START, upload);
   if (archive) {
     const { key, certificates } = openArchive(archive, password);
     return credentialOf(key, certificates, 'certificate_damaged');
   }
-  const [certificate, key] = [starting(CERTIFICATE_START), starting(ENCRYPTED_KEY_START)];
+  const certificate = fileStarting(CERTIFICATE_START, upload);
+  const key = fileStarting(ENCRYPTED_KEY_START, upload);
   if (!certificate && !key) throw refusal('certificate_wrong_kind');
   if (!certificate || !key) throw refusal('certificate_needs_export');
   const offered = [new X509Certificate(certificate)];
@@ -61,4 +67,11 @@ function openFiles({ file, keyFile = '', password }: CertificateUpload): Credent
 /** Judges files by their bytes, never by their names. It says nothing of whose the certificate is. */
 export function openCertificate(upload: CertificateUpload): Credential {
   return orRefuse('certificate_damaged', () => openFiles(upload));
+}
+
+/** Whether it asks for more stretching than an ordinary export. A `signPri.key` is always quick. */
+export function isCostly(upload: CertificateUpload): boolean {
+  const archive = fileStarting(PKCS12_START, upload);
+  const rounds = archive ? orRefuse('certificate_damaged', () => outlineOf(archive).rounds) : [];
+  return rounds.reduce((sum, each) => sum + each, 0) > ORDINARY_ROUNDS;
 }

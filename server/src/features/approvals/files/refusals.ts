@@ -2,7 +2,7 @@ import type { ErrorCode } from '@csf/contract/errors';
 import { AppError } from '../../../platform/errors';
 
 /** Windows and OpenSSL export with about 2,000 rounds, and Java with 10,000. */
-const MAX_ROUNDS = 10_000;
+export const MAX_ROUNDS = 10_000;
 /** Enough for Java's checksum, certificates and key. */
 const MAX_ROUNDS_IN_ALL = 3 * MAX_ROUNDS;
 

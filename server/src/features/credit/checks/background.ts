@@ -31,11 +31,10 @@ async function isWanted(
     : delay?.askedAt === check.askedAt;
 }
 
-/** Each bureau has a lane, so that one that hangs holds up nothing but its own checks. */
 function checkJob(bureau: BureauName): Job<Check> {
   return defineJob<Check>({
     name: `credit.check.${bureau}`,
-    lane: bureau,
+    party: `bureau:${bureau}`,
     needs: ['bureau'],
     attempts: 10,
     retrySeconds: 30,
@@ -65,5 +64,6 @@ export function queueChecks(
   bureau: BureauName,
   checks: Check[],
 ): Promise<void> {
-  return context.jobs.enqueue(tx, CHECK_JOBS[bureau], checks);
+  const lane = checks.every(({ isWatch }) => isWatch) ? 'background' : 'quick';
+  return context.jobs.enqueue(tx, CHECK_JOBS[bureau], checks, { lane });
 }

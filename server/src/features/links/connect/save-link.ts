@@ -23,7 +23,7 @@ import {
 import { linkSettings } from '../settings';
 import { publishLink } from '../publish/link';
 import { standingAfter } from '../sync/finish';
-import { syncJob } from '../sync/job';
+import { shareOf, syncJob } from '../sync/job';
 import { consentEnd } from '../sync/run';
 import { verdictOfAssets } from '../sync/verdict';
 import { links } from '../tables';
@@ -158,6 +158,6 @@ export async function saveLink(
   }
   for (const { survey } of connections) await applySurvey(tx, member, id, survey, now);
   await publishLink(context, tx, member, id);
-  await context.jobs.enqueue(tx, syncJob, { memberId: member.id, linkId: id, syncId });
+  await context.jobs.enqueue(tx, syncJob, { memberId: member.id, linkId: id, syncId }, shareOf({ institutionId }));
   return id;
 }

@@ -49,12 +49,15 @@ async function revoke(context: Context, id: string, record: RevocationRecord): P
 export const revokeJob = defineJob<{ revocationId: string }>({
   name: 'links.revoke',
   needs: ['mydata'],
-  lane: 'bulk',
-  async run(context, { revocationId: id }) {
+  lane: 'background',
+  async run(context, { revocationId: id }, { isInShareOf }) {
     const [row] = await context.db.select().from(linkRevocations).where(eq(linkRevocations.id, id));
     if (!row) return;
+    const record = context.keys.service.open(row.sealed, linkRevocations, id);
+    const party = `mydata:${record.org.institutionId}` as const;
+    if (!isInShareOf(party)) return { moveTo: party };
     try {
-      await revoke(context, id, context.keys.service.open(row.sealed, linkRevocations, id));
+      await revoke(context, id, record);
       await dropRevocation(context.db, id);
     } catch (error) {
       // The row stays, and the sweep tries it again.

@@ -1,7 +1,7 @@
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
-import { defineJob } from '../../../platform/jobs/job';
+import { defineJob, type Share } from '../../../platform/jobs/job';
 import { type Member, withMember } from '../../../platform/members/member';
 import { loadLink, type StoredLink, updateLink } from '../repository';
 import { finishSync } from './finish';
@@ -10,6 +10,11 @@ import { RunSuperseded } from './run';
 
 // A type, since only a type alias fits the queue's record of plain values.
 export type SyncTicket = { memberId: string; linkId: string; syncId: string };
+
+/** Each institution has its own share of the workers. */
+export function shareOf({ institutionId }: Pick<StoredLink, 'institutionId'>): Share {
+  return { party: `mydata:${institutionId}` };
+}
 
 /** Does nothing once the ticket's sync has ended, or its link has gone. */
 function withRunningSync<Result>(

@@ -14,7 +14,7 @@ import { expireLink } from '../life/expiry';
 import { listLinks } from '../lists';
 import { readLinkDetail, statusOf } from '../present';
 import { damagedGrantIds, loadLink, loadLinks, type StoredLink, updateLink } from '../repository';
-import { syncJob, type SyncTicket } from './job';
+import { shareOf, syncJob, type SyncTicket } from './job';
 import { syncBalances } from './phases';
 import { type Run, RunSuperseded } from './run';
 
@@ -51,7 +51,7 @@ export async function queueSyncs(call: ReadCall): Promise<Page<Link>> {
   await withMember(context, call.member.id, async (tx, member) => {
     for (const link of await loadLinks(tx, member)) {
       const ticket = await beginSync(context, tx, member, link, 'user-refresh');
-      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket);
+      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket, shareOf(link));
     }
   });
   return listLinks(call, { limit: context.settings.PAGE_LIMIT });
@@ -75,15 +75,16 @@ async function refreshInRequest(
 /** Refreshes the balances while the member waits, and leaves the history to a job. */
 export async function syncNow(call: ReadCall, linkId: string): Promise<LinkDetail> {
   const { context, member } = call;
-  const ticket = await withMember(context, member.id, async (tx) => {
+  const started = await withMember(context, member.id, async (tx) => {
     const link = found(await loadLink(tx, member, linkId));
     const begun = await beginSync(context, tx, member, link, 'user-refresh');
     // Should the request run out of time or its process die, a job finishes what it began.
     const delaySeconds = Math.ceil((2 * context.settings.REQUEST_DEADLINE_MS) / 1000);
-    if (begun) await context.jobs.enqueue(tx, syncJob, begun, { delaySeconds });
-    return begun;
+    if (!begun) return undefined;
+    await context.jobs.enqueue(tx, syncJob, begun, { ...shareOf(link), delaySeconds });
+    return { ticket: begun, share: shareOf(link) };
   });
-  if (ticket && (await refreshInRequest(call, ticket)))
-    await context.jobs.enqueue(context.db, syncJob, ticket);
+  if (started && (await refreshInRequest(call, started.ticket)))
+    await context.jobs.enqueue(context.db, syncJob, started.ticket, started.share);
   return readLinkDetail(context.db, member, linkId, context.clock.now());
 }

@@ -8,7 +8,7 @@ import { forEachLink } from '../life/each-link';
 import { loadGrants, updateLink } from '../repository';
 import { linkSettings } from '../settings';
 import { links } from '../tables';
-import { syncJob } from './job';
+import { shareOf, syncJob } from './job';
 import { nextOffPeak } from './schedule';
 import { beginSync } from './start';
 
@@ -36,7 +36,7 @@ export const startDueSyncs: Sweep = {
         return updateLink(tx, link.id, { nextSyncAt: opensAt });
       }
       const ticket = await beginSync(context, tx, member, link, link.syncReason);
-      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket);
+      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket, { ...shareOf(link), lane: 'background' });
     });
   },
 };

@@ -89,7 +89,7 @@ async function killWorker(afterCommits: number) {
       if (commitsLeft < 0) throw new Error('killed');
       return result;
     });
-  for (const job of await context.jobs.claim('bulk', 100, true)) {
+  for (const job of await context.jobs.claim('bulk', 100, { evenIfNotDue: true })) {
     await runJob({ ...context, db: dying }, job, new AbortController().signal);
   }
 }

@@ -18,7 +18,7 @@ import { type BureauReport, softInquiry } from '../../../providers/bureau';
 import { latestSnapshot, recordDecidedScore, recordReport } from '../../credit/service';
 import { addNotice } from '../../notices/service';
 import { loadFile, saveFile } from '../bonuses/file';
-import { shownIdOf, type StoredRequest } from '../model';
+import { laneOf, shownIdOf, type StoredRequest } from '../model';
 import { findRequest } from './repository';
 import { keepRequest } from '../summary';
 import { mayInquire, oweSnapshot } from './snapshot';
@@ -160,5 +160,6 @@ export async function saveProgress(
 ): Promise<void> {
   await keepRequest(context, tx, member, { ...request, status: 'processing' });
   if (statusesOf(request).some(isItemOpen)) return;
-  await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id });
+  await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id }, {
+lane: laneOf(request), party: needsSnapshot(context, member, request) ? `bureau:${request.bureau}` : undefined });
 }

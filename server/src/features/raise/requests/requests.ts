@@ -20,12 +20,11 @@ import { latestSnapshot } from '../../credit/service';
 import { removeNotices } from '../../notices/service';
 import { saveProgress } from './finish';
 import { endUndecided } from '../submissions/late-decision';
-import { itemsUnderWay, shownIdOf, type StoredRequest, type Submission } from '../model';
+import { itemsUnderWay, laneOf, shownIdOf, type StoredRequest, type Submission } from '../model';
 import { toRaiseRequest } from './present';
 import { findOpenRequests, findShownAs, saveRequest } from './repository';
 import { keepRequest, openAtMainBureau } from '../summary';
-import { submissionJob } from '../submissions/submission-job';
-import { ticketFor } from '../submissions/turn';
+import { queueSubmissions } from '../submissions/submission-job';
 
 function newSubmission(item: RaiseItem): Submission {
   return {
@@ -75,8 +74,7 @@ export async function openRequest(
     };
     opened.push(request);
     await keepRequest(context, tx, member, request);
-    const tickets = request.submissions.map((submission) => ticketFor(request, submission));
-    await context.jobs.enqueue(tx, submissionJob, tickets);
+    await queueSubmissions(context, tx, request, request.submissions, laneOf(request));
   }
   if (opened.length > 0)
     await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
@@ -134,8 +132,7 @@ async function wake(context: Context, tx: Db, member: Account, id: string): Prom
       submission.watchedAt = context.clock.now().toISOString();
     }
     await saveRequest(tx, member, request);
-    const tickets = resting.map((submission) => ticketFor(request, submission));
-    await context.jobs.enqueue(tx, submissionJob, tickets);
+    await queueSubmissions(context, tx, request, resting, 'quick');
   }
 }
 

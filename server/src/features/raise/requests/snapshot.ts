@@ -21,6 +21,7 @@ export function mayInquire(context: Context, member: Account, bureau: BureauName
 /** The debt is on the file, so a job that runs twice still takes one snapshot. */
 export const snapshotJob = defineJob<{ memberId: string; bureau?: BureauName }>({
   name: 'raise.snapshot',
+  lane: 'background',
   needs: ['bureau'],
   attempts: 14,
   async run(context, { memberId, bureau = context.settings.BUREAU }, { signal }) {
@@ -53,5 +54,5 @@ export async function oweSnapshot(
 ): Promise<void> {
   if (!mayInquire(context, member, bureau)) return;
   recordsAt(file, bureau).owedSnapshot = owed;
-  await context.jobs.enqueue(tx, snapshotJob, { memberId: member.id, bureau });
+  await context.jobs.enqueue(tx, snapshotJob, { memberId: member.id, bureau }, { party: `bureau:${bureau}` });
 }

@@ -43,6 +43,7 @@ async function askAfter(
 /** The bureau may count a record that we gave up on. If it does, the result is put right. */
 export const lateDecisionJob = defineJob<SubmissionAddress>({
   name: 'raise.late-decision',
+  lane: 'background',
   async run(context, address, { signal }) {
     const asker = await loadMember(context, context.db, address.memberId);
     const asked = asker && (await findUnconfirmed(context.db, asker, address));
@@ -76,5 +77,5 @@ export async function endUndecided(
   await endSubmission(context, tx, member, { request, submission }, outcome);
   if (!isUnconfirmed(submission.progress)) return;
   const address = { memberId: member.id, requestId: request.id, submissionId: submission.id };
-  await context.jobs.enqueue(tx, lateDecisionJob, address, { delaySeconds: SETTLE_SECONDS });
+  await context.jobs.enqueue(tx, lateDecisionJob, address, { party: `bureau:${request.bureau}`, delaySeconds: SETTLE_SECONDS });
 }

@@ -1,14 +1,22 @@
 import { isItemOpen } from '@csf/contract/raise/outcomes';
+import type { Party } from '../../../platform/breakers';
 import type { Context } from '../../../platform/context';
-import { defineJob } from '../../../platform/jobs/job';
+import type { Db } from '../../../platform/db/database';
+import { defineJob, type Lane } from '../../../platform/jobs/job';
 import { loadMember } from '../../../platform/members/member';
 import { ProviderError } from '../../../platform/provider-client';
+import type { StoredRequest, Submission } from '../model';
 import { giveUp, STEPS, waitOutOutage } from './steps';
-import { loadTurn, type Ticket, type Turn } from './turn';
+import { loadTurn, type Ticket, ticketFor, type Turn } from './turn';
 
 async function currentTurn(context: Context, ticket: Ticket): Promise<Turn | undefined> {
   const member = await loadMember(context, context.db, ticket.memberId);
   return member && loadTurn(context.db, member, ticket);
+}
+
+/** Whom the next step calls. */
+function partyOf({ bureau }: StoredRequest, { progress }: Submission): Party {
+  return progress.status === 'collecting' ? `records:${progress.item}` : `bureau:${bureau}`;
 }
 
 async function takeStep(context: Context, turn: Turn, signal: AbortSignal): Promise<number> {
@@ -29,12 +37,14 @@ async function takeStep(context: Context, turn: Turn, signal: AbortSignal): Prom
 export const submissionJob = defineJob<Ticket>({
   name: 'raise.submission',
   attempts: 12,
-  async run(context, ticket, { signal }) {
+  async run(context, ticket, { signal, isInShareOf }) {
     for (
       let turn = await currentTurn(context, ticket);
       turn;
       turn = await currentTurn(context, ticket)
     ) {
+      const party = partyOf(turn.request, turn.submission);
+      if (!isInShareOf(party)) return { moveTo: party };
       const againInSeconds = await takeStep(context, turn, signal);
       if (againInSeconds > 0) return { againInSeconds };
     }
@@ -44,3 +54,16 @@ export const submissionJob = defineJob<Ticket>({
     if (turn) await giveUp(context, turn);
   },
 });
+
+export async function queueSubmissions(
+  context: Context,
+  tx: Db,
+  request: StoredRequest,
+  submissions: Submission[],
+  lane: Lane,
+): Promise<void> {
+  for (const submission of submissions) {
+    const share = { lane, party: partyOf(request, submission) };
+    await context.jobs.enqueue(tx, submissionJob, ticketFor(request, submission), share);
+  }
+}
