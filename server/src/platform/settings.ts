@@ -45,7 +45,9 @@ export const coreSettings = defineSettings({
   ADDRESS_REQUESTS_PER_MINUTE: wholeNumber(600).describe(
     'For each signed-out route. A refresh counts against its session',
   ),
-  JOB_CONCURRENCY: wholeNumber(8).describe("Short jobs at once for each worker and party, and as many long ones"),
+  JOB_CONCURRENCY: wholeNumber(8).describe(
+    'Short jobs at once for each worker and party, and as many long ones',
+  ),
   BACKGROUND_CONCURRENCY: wholeNumber(2).describe(
     'The same for jobs that nobody waits for: renewals, weekly syncs, the watch',
   ),

@@ -116,7 +116,9 @@ async function findUnsettled(
   const member = await loadMember(context, context.db, memberId);
   const approval = member && (await findApproval(context.db, member, approvalId));
   const target = approval && targetsOf(approval.request)[place];
-  return member && approval && target && !isSettled(approval, target) ? { member, approval, target } : undefined;
+  return member && approval && target && !isSettled(approval, target)
+    ? { member, approval, target }
+    : undefined;
 }
 
 /** Each target has a job of its own, so that a bank that hangs holds back no other. */

@@ -71,7 +71,11 @@ export class JobQueue extends EventEmitter<{ enqueued: [Lane] }> {
     tx: Db,
     job: Job<Data>,
     data: NoInfer<Data> | NoInfer<Data>[],
-    { delaySeconds = 0, lane = job.lane ?? 'quick', party = job.party }: Share & { delaySeconds?: number } = {},
+    {
+      delaySeconds = 0,
+      lane = job.lane ?? 'quick',
+      party = job.party,
+    }: Share & { delaySeconds?: number } = {},
   ): Promise<void> {
     const rows = (Array.isArray(data) ? data : [data]).map((each) => ({
       name: lane,
@@ -95,7 +99,10 @@ export class JobQueue extends EventEmitter<{ enqueued: [Lane] }> {
   claim(
     lane: Lane,
     share: number,
-    { room = {}, evenIfNotDue = false }: { room?: Record<string, number>; evenIfNotDue?: boolean } = {},
+    {
+      room = {},
+      evenIfNotDue = false,
+    }: { room?: Record<string, number>; evenIfNotDue?: boolean } = {},
   ): Promise<ClaimedJob[]> {
     const waiting = sql`pgboss.job where name = ${lane} and state < 'active'`;
     return rowsOf<ClaimedJob>(
@@ -170,7 +177,12 @@ export async function openJobQueue(
   keys: Keyring,
   leaseSeconds: number,
 ): Promise<JobQueue> {
-  const queue = new JobQueue(await createBoss(connection, false).start(), connection, keys, leaseSeconds);
+  const queue = new JobQueue(
+    await createBoss(connection, false).start(),
+    connection,
+    keys,
+    leaseSeconds,
+  );
   // No other process can be running a job on an embedded database.
   if (connection.isEmbedded) await queue.reclaim(0);
   return queue;

@@ -30,13 +30,19 @@ afterEach(async () => {
 afterAll(() => harness.close());
 
 const enqueue = (ids, share) =>
-  context.jobs.enqueue(context.db, job, ids.map((id) => ({ id })), share);
+  context.jobs.enqueue(
+    context.db,
+    job,
+    ids.map((id) => ({ id })),
+    share,
+  );
 const started = () => job.run.mock.calls.map(([, { id }]) => id);
 const hang = (_context, _data, { signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', reject));
 const until = (read) => expect.poll(read, { timeout: 20_000 });
 const as = (id, kind = 'request') => ({ ...context, caller: { kind, id } });
-const ask = (caller) => sendToProvider(caller, 'records', { path: '/v1/collections', json: {}, party: STALLED });
+const ask = (caller) =>
+  sendToProvider(caller, 'records', { path: '/v1/collections', json: {}, party: STALLED });
 
 function stall(callers) {
   const ends = callers.map((id) => watchCall(as(id), STALLED));

@@ -164,8 +164,10 @@ export function withMember<Result>(
   memberId: string,
   work: (tx: Db, member: Member) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return context.use(lockTurns).take(memberId, () => context.db.transaction(async (tx) => {
-    const account = await lockAccount(context, tx, memberId);
-    return account && isVerified(account) ? work(tx, account) : undefined;
-  }));
+  return context.use(lockTurns).take(memberId, () =>
+    context.db.transaction(async (tx) => {
+      const account = await lockAccount(context, tx, memberId);
+      return account && isVerified(account) ? work(tx, account) : undefined;
+    }),
+  );
 }

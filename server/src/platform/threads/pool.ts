@@ -68,7 +68,11 @@ export function offLoop<Input, Output>(
   source: URL,
   timeLimitMs = TIME_LIMIT_MS,
 ): (context: Pick<Context, 'use'>, input: Input, call: ThreadCall) => Promise<Output> {
-  async function run(threads: Piscina, input: Input, signal: AbortSignal): Promise<Outcome<Output>> {
+  async function run(
+    threads: Piscina,
+    input: Input,
+    signal: AbortSignal,
+  ): Promise<Outcome<Output>> {
     signal.throwIfAborted();
     const tooLong = AbortSignal.timeout(timeLimitMs);
     try {

@@ -61,7 +61,13 @@ export async function submitRecord(
   { id, ...json }: { id: string; ci: string; bureau: BureauName; document: string },
   signal: AbortSignal,
 ): Promise<Decision | null> {
-  const call = { method: 'PUT', path: `/v1/submissions/${id}`, party: `bureau:${json.bureau}`, json, signal } as const;
+  const call = {
+    method: 'PUT',
+    path: `/v1/submissions/${id}`,
+    party: `bureau:${json.bureau}`,
+    json,
+    signal,
+  } as const;
   return toDecision(await askProvider(context, 'bureau', call, submission));
 }
 
@@ -71,6 +77,11 @@ export async function readDecision(
   { id, bureau }: { id: string; bureau: BureauName },
   signal: AbortSignal,
 ): Promise<Decision | null> {
-  const call = { path: `/v1/submissions/${id}`, party: `bureau:${bureau}`, query: { bureau }, signal } as const;
+  const call = {
+    path: `/v1/submissions/${id}`,
+    party: `bureau:${bureau}`,
+    query: { bureau },
+    signal,
+  } as const;
   return toDecision(await askProvider(context, 'bureau', call, submission));
 }

@@ -51,7 +51,12 @@ export async function softInquiry(
   signal?: AbortSignal,
   bureau = context.settings.BUREAU,
 ): Promise<BureauReport> {
-  const call = { path: '/v1/soft-inquiries', party: `bureau:${bureau}`, json: { ci, bureau }, signal } as const;
+  const call = {
+    path: '/v1/soft-inquiries',
+    party: `bureau:${bureau}`,
+    json: { ci, bureau },
+    signal,
+  } as const;
   const reply = await askProvider(context, 'bureau', call, inquiryReply);
   // Another bureau's score would be graded by the wrong table.
   if (reply.bureau !== bureau) throw new ProviderError('bureau', 'malformed');

@@ -95,7 +95,12 @@ export async function openHandOff(
   const path = `/v1/lenders/${lenderId}/hand-offs`;
   const party = `lenders:${lenderId}` as const;
   try {
-    const { url } = await askProvider(context, 'lenders', { path, party, json, signal }, handOffReply);
+    const { url } = await askProvider(
+      context,
+      'lenders',
+      { path, party, json, signal },
+      handOffReply,
+    );
     // A demo that is shared with a phone is reached over the local network, without TLS.
     if (isPrivateChannel(url) || context.settings.STAGING) return url;
     throw new ProviderError('lenders', 'malformed');

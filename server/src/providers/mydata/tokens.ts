@@ -60,7 +60,12 @@ function post(
     client_secret: MYDATA_CLIENT_SECRET,
     ...fields,
   };
-  return send(context, { path: org.baseUrl + path, party: `mydata:${org.institutionId}`, form, signal });
+  return send(context, {
+    path: org.baseUrl + path,
+    party: `mydata:${org.institutionId}`,
+    form,
+    signal,
+  });
 }
 
 function inSeconds(context: Context, seconds: number): string {

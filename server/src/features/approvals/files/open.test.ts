@@ -84,7 +84,7 @@ test("a file as costly as Java's opens, and one with many such parts is refused"
   expect(problem(withKeys(4))).toBe('certificate_too_costly');
 });
 
-test("an ordinary export is told from a costly one without its password", () => {
+test('an ordinary export is told from a costly one without its password', () => {
   const weigh = (file) => isCostly({ file: file.toString('base64'), password: 'guess' });
   const files = [made('aes.pfx'), made('rc2.pfx'), signCert, archive({ count: 10_000 })];
   expect(files.map(weigh)).toEqual([false, false, false, true]);

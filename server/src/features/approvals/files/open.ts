@@ -43,7 +43,10 @@ function credentialOf(
   return { key: pem, certificate: own.toString() };
 }
 
-function fileStarting(start: RegExp, { file, keyFile = '' }: CertificateUpload): Buffer | undefined {
+function fileStarting(
+  start: RegExp,
+  { file, keyFile = '' }: CertificateUpload,
+): Buffer | undefined {
   return [file, keyFile]
     .map((each) => Buffer.from(each, 'base64'))
     .find((bytes) => start.test(bytes.toString('hex', 0, 16)));

@@ -3,8 +3,10 @@ import { openForStranger } from './queue';
 
 const opening = vi.hoisted(() => []);
 vi.mock('../../../platform/threads/pool', () => ({
-  offLoop: () => async (_context, { weigh, open }, { sender }) =>
-    weigh ? weigh === 'costly' : new Promise((end) => opening.push({ open, sender, end })),
+  offLoop:
+    () =>
+    async (_context, { weigh, open }, { sender }) =>
+      weigh ? weigh === 'costly' : new Promise((end) => opening.push({ open, sender, end })),
 }));
 
 const express = { taken: 0 };

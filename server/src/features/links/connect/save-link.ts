@@ -158,6 +158,11 @@ export async function saveLink(
   }
   for (const { survey } of connections) await applySurvey(tx, member, id, survey, now);
   await publishLink(context, tx, member, id);
-  await context.jobs.enqueue(tx, syncJob, { memberId: member.id, linkId: id, syncId }, shareOf({ institutionId }));
+  await context.jobs.enqueue(
+    tx,
+    syncJob,
+    { memberId: member.id, linkId: id, syncId },
+    shareOf({ institutionId }),
+  );
   return id;
 }

@@ -36,7 +36,8 @@ export const startDueSyncs: Sweep = {
         return updateLink(tx, link.id, { nextSyncAt: opensAt });
       }
       const ticket = await beginSync(context, tx, member, link, link.syncReason);
-      if (ticket) await context.jobs.enqueue(tx, syncJob, ticket, { ...shareOf(link), lane: 'background' });
+      if (ticket)
+        await context.jobs.enqueue(tx, syncJob, ticket, { ...shareOf(link), lane: 'background' });
     });
   },
 };

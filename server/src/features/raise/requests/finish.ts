@@ -160,6 +160,13 @@ export async function saveProgress(
 ): Promise<void> {
   await keepRequest(context, tx, member, { ...request, status: 'processing' });
   if (statusesOf(request).some(isItemOpen)) return;
-  await context.jobs.enqueue(tx, finishJob, { memberId: member.id, requestId: request.id }, {
-lane: laneOf(request), party: needsSnapshot(context, member, request) ? `bureau:${request.bureau}` : undefined });
+  await context.jobs.enqueue(
+    tx,
+    finishJob,
+    { memberId: member.id, requestId: request.id },
+    {
+      lane: laneOf(request),
+      party: needsSnapshot(context, member, request) ? `bureau:${request.bureau}` : undefined,
+    },
+  );
 }

@@ -54,5 +54,10 @@ export async function oweSnapshot(
 ): Promise<void> {
   if (!mayInquire(context, member, bureau)) return;
   recordsAt(file, bureau).owedSnapshot = owed;
-  await context.jobs.enqueue(tx, snapshotJob, { memberId: member.id, bureau }, { party: `bureau:${bureau}` });
+  await context.jobs.enqueue(
+    tx,
+    snapshotJob,
+    { memberId: member.id, bureau },
+    { party: `bureau:${bureau}` },
+  );
 }

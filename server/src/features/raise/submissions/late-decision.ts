@@ -77,5 +77,8 @@ export async function endUndecided(
   await endSubmission(context, tx, member, { request, submission }, outcome);
   if (!isUnconfirmed(submission.progress)) return;
   const address = { memberId: member.id, requestId: request.id, submissionId: submission.id };
-  await context.jobs.enqueue(tx, lateDecisionJob, address, { party: `bureau:${request.bureau}`, delaySeconds: SETTLE_SECONDS });
+  await context.jobs.enqueue(tx, lateDecisionJob, address, {
+    party: `bureau:${request.bureau}`,
+    delaySeconds: SETTLE_SECONDS,
+  });
 }
