@@ -5,13 +5,20 @@ export interface Fields {
   [name: string]: string | number | boolean | undefined | Fields[];
 }
 
-function asText(_name: string, value: unknown): unknown {
-  return typeof value === 'number' || typeof value === 'boolean' ? String(value) : value;
+/** A copy, since a replacer makes `JSON.stringify` several times slower. */
+function asText(fields: Fields): Fields {
+  const texts = { ...fields };
+  for (const name in texts) {
+    const value = texts[name];
+    if (Array.isArray(value)) texts[name] = value.map(asText);
+    else if (typeof value === 'number' || typeof value === 'boolean') texts[name] = String(value);
+  }
+  return texts;
 }
 
 /** The standard's JSON: every scalar is a string, and a field without a value is left out. */
 export function encode(fields: Fields): string {
-  return JSON.stringify(fields, asText);
+  return JSON.stringify(asText(fields));
 }
 
 export const JSON_TYPE = 'application/json; charset=UTF-8';
@@ -33,7 +40,7 @@ export function wireTime(at: number): string {
 }
 
 export function wireMoney(amount: number): string {
-  return amount.toFixed(3);
+  return Number.isInteger(amount) ? `${amount}.000` : amount.toFixed(3);
 }
 
 /** `YYYYMMDD` on the wire, read as `YYYY-MM-DD`. */

@@ -5,7 +5,7 @@ export const linkSettings = defineSettings({
   TRANSACTIONS_PER_LINK: wholeNumber(200_000).describe(
     'Past it, history stops and balances still update',
   ),
-  HISTORY_BATCH_ROWS: wholeNumber(1_200).describe(
+  HISTORY_BATCH_ROWS: wholeNumber(4_000).describe(
     'Rows in one commit, unless a second passes first',
   ),
   LINK_PAUSE_AFTER_DAYS_AWAY: wholeNumber(183).describe("Background syncs stop, by MyData's rules"),

@@ -66,8 +66,9 @@ function ledgerPage(movements: Partial<Record<string, Movement>>): z.ZodType<Ent
   );
 }
 
-export const depositPage = ledgerPage(DEPOSIT_MOVEMENTS);
-export const loanPage = ledgerPage(LOAN_MOVEMENTS);
+// A history has up to 200,000 rows, so its schemas are compiled.
+export const depositPage = z.compile(ledgerPage(DEPOSIT_MOVEMENTS));
+export const loanPage = z.compile(ledgerPage(LOAN_MOVEMENTS));
 
 /** Every other status, such as a capture without approval, is money spent. */
 const CARD_CHANGES: Partial<Record<string, CardEvent['type']>> = {
@@ -110,9 +111,9 @@ function toCardEvent(row: z.output<typeof approvalRow>): CardEvent {
   };
 }
 
-export const approvalPage: z.ZodType<CardEvent[]> = z
+export const approvalPage: z.ZodType<CardEvent[]> = z.compile(z
   .object({ approved_list: listOf(approvalRow) })
-  .transform((reply) => reply.approved_list.map(toCardEvent));
+  .transform((reply) => reply.approved_list.map(toCardEvent)));
 
 export const overseasPage: z.ZodType<CardEvent[]> = approvalPage.transform((events) =>
   events.map((event): CardEvent => ({ ...event, isAbroad: true })),

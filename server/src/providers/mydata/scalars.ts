@@ -32,8 +32,7 @@ export const rate = decimal.transform(Number);
 /** Won are rounded from the digits, so no binary fraction is ever involved. */
 export function amountOf(digits: string, currencyCode = WON): number {
   if (currencyCode !== WON) return Number(digits);
-  const [whole = '', fraction = ''] = digits.replace('-', '').split('.');
-  const won = Number(whole) + (fraction >= '5' ? 1 : 0);
+  const won = Math.abs(Number.parseInt(digits, 10)) + (/\.[5-9]/.test(digits) ? 1 : 0);
   return digits.startsWith('-') ? 0 - won : won;
 }
 
