@@ -1,28 +1,20 @@
 import type { Bill, InstalmentPlan } from '@csf/contract/ledger/bills';
-import { WON } from '@csf/contract/ledger/entries';
 import { z } from 'zod';
 import {
-  amountOf,
   count,
   date,
   dayOfMonth,
-  decimal,
   flag,
   listOf,
   moment,
   month,
-  openDate,
   optional,
-  rate,
   text,
+  won,
 } from './scalars';
-import type { CardLoanListing, IssuedBill, Listing, NextPayments } from './types';
+import type { IssuedBill, NextPayments } from './types';
 
 const INSTALMENT_PURCHASE = '02';
-const REVOLVING_NAME = '리볼빙';
-const CASH_ADVANCE_NAME = '현금서비스';
-
-const won = decimal.transform((digits) => amountOf(digits));
 
 const billRow = z
   .object({
@@ -92,59 +84,3 @@ const paymentRow = z
 export const nextPayments = z
   .object({ is_revolving: flag, pay_list: listOf(paymentRow) })
   .transform((reply): NextPayments => ({ isRevolving: reply.is_revolving, due: reply.pay_list }));
-
-function cardDebt(
-  key: string,
-  name: string,
-  terms: Pick<CardLoanListing['terms'], 'openedOn' | 'maturesOn' | 'rate'>,
-  balance: Omit<CardLoanListing['balance'], 'currency'>,
-): CardLoanListing {
-  const listed = { type: 'card_loan', key, name, number: '', consented: true } as const;
-  return {
-    ...listed,
-    terms: { ...terms, isCreditLine: false },
-    balance: { ...balance, currency: WON },
-  };
-}
-
-/** An agreement that carries nothing over is no debt. The standard gives it no rate. */
-export const revolvingList = z
-  .object({ revolving_list: listOf(z.object({ req_date: date, remained_amt: won })) })
-  .transform(({ revolving_list: rows }): Listing[] =>
-    rows
-      .map(({ req_date: openedOn, remained_amt: outstanding }, index) =>
-        cardDebt(
-          `revolving:${openedOn}:${index}`,
-          REVOLVING_NAME,
-          { openedOn, maturesOn: null, rate: null },
-          { principal: outstanding, outstanding, nextDueDate: null },
-        ),
-      )
-      .filter(({ balance }) => balance.outstanding > 0),
-  );
-
-const cashAdvanceRow = z.object({
-  loan_dtime: moment,
-  loan_amt: won,
-  balance_amt: won,
-  pay_due_date: openDate,
-  int_rate: rate,
-});
-
-export const cashAdvanceList = z
-  .object({ short_term_list: listOf(cashAdvanceRow) })
-  .transform(({ short_term_list: rows }): Listing[] => {
-    const twins = new Map<string, number>();
-    return rows
-      .map(({ loan_dtime: taken, loan_amt: principal, pay_due_date: due, ...row }) => {
-        const key = ['cash_advance', taken.day, taken.time, principal].join(':');
-        twins.set(key, (twins.get(key) ?? 0) + 1);
-        return cardDebt(
-          `${key}:${twins.get(key)}`,
-          CASH_ADVANCE_NAME,
-          { openedOn: taken.day, maturesOn: due, rate: row.int_rate },
-          { principal, outstanding: row.balance_amt, nextDueDate: due },
-        );
-      })
-      .filter(({ balance }) => balance.outstanding > 0);
-  });

@@ -1,6 +1,7 @@
 import type { InstalmentPlan } from '@csf/contract/ledger/bills';
 import { shiftMonth } from '@csf/contract/time/seoul';
 import * as replies from './bill-replies';
+import { cashAdvanceList, revolvingList } from './card-debt-replies';
 import { hasFault } from './faults';
 import { pagesOf } from './paging';
 import { toWireDay } from './scalars';
@@ -91,7 +92,7 @@ export async function readDues(
 ): Promise<Dues> {
   const billed = await readBills(session, today.slice(0, 7), previous);
   const cashAdvances = await ifOffered(
-    readStamped(session, get('loans/short-term'), replies.cashAdvanceList, previous?.cashAdvances),
+    readStamped(session, get('loans/short-term'), cashAdvanceList, previous?.cashAdvances),
   );
   if (!billed.isConsented) return { ...billed, cashAdvances };
   const payments = await ifOffered(
@@ -99,7 +100,7 @@ export async function readDues(
   );
   const revolving = payments?.value.isRevolving
     ? await ifOffered(
-        readStamped(session, get('payments/revolving'), replies.revolvingList, previous?.revolving),
+        readStamped(session, get('payments/revolving'), revolvingList, previous?.revolving),
       )
     : undefined;
   return { ...billed, cashAdvances, payments, revolving };

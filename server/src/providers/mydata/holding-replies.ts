@@ -10,7 +10,6 @@ import {
   decimal,
   flag,
   listOf,
-  moment,
   month,
   openDate,
   optional,
@@ -19,7 +18,6 @@ import {
 } from './scalars';
 import type {
   CardListing,
-  CardLoanListing,
   DepositBalance,
   DepositListing,
   DepositTerms,
@@ -58,17 +56,21 @@ const METHODS: Partial<Record<string, RepaymentMethod>> = {
   '05': 'equal_payment',
 };
 
+export function methodOf(code = ''): RepaymentMethod | null {
+  return METHODS[code] ?? null;
+}
+
 const OPERATING_LEASE = '3710';
 const CREDIT_LINE = '08';
 const CREDIT_CARD = '01';
 
-const name = text.pipe(z.string().min(1).max(300));
+export const productName = text.pipe(z.string().min(1).max(300));
 
 const accountRow = z.object({
   account_num: text.pipe(z.string().min(1).max(20)),
   seqno: optional(text),
   is_consent: flag,
-  prod_name: name,
+  prod_name: productName,
   account_type: text,
   is_foreign_deposit: optional(flag),
   is_minus: optional(flag),
@@ -103,7 +105,7 @@ const cardRow = z
     card_id: text.pipe(z.string().regex(/^[\w-]{1,64}$/)),
     card_num: text,
     is_consent: flag,
-    card_name: name,
+    card_name: productName,
     card_type: text,
   })
   .transform((row): CardListing => ({
@@ -118,45 +120,6 @@ const cardRow = z
 export const cardList = z
   .object({ card_list: listOf(cardRow) })
   .transform((reply): Listing[] => reply.card_list);
-
-const cardLoanRow = z
-  .object({
-    loan_dtime: moment,
-    loan_cnt: optional(text),
-    loan_num: optional(text),
-    loan_name: name,
-    loan_amt: decimal,
-    int_rate: rate,
-    exp_date: openDate,
-    balance_amt: decimal,
-    repay_method: optional(text),
-  })
-  .transform((row): CardLoanListing => ({
-    type: 'card_loan',
-    key: ['card_loan', row.loan_dtime.day, row.loan_dtime.time, row.loan_cnt, row.loan_num].join(
-      ':',
-    ),
-    name: row.loan_name,
-    number: row.loan_num ?? '',
-    consented: true,
-    terms: {
-      openedOn: row.loan_dtime.day,
-      maturesOn: row.exp_date,
-      rate: row.int_rate,
-      isCreditLine: false,
-      method: METHODS[row.repay_method ?? ''] ?? null,
-    },
-    balance: {
-      currency: WON,
-      principal: amountOf(row.loan_amt),
-      outstanding: amountOf(row.balance_amt),
-      nextDueDate: null,
-    },
-  }));
-
-export const cardLoanList = z
-  .object({ long_term_list: listOf(cardLoanRow) })
-  .transform((reply): Listing[] => reply.long_term_list);
 
 export const cardTerms = z
   .object({ issue_date: openDate, account_num: optional(text) })
@@ -203,7 +166,7 @@ export const loanTerms = z
     maturesOn: reply.exp_date,
     rate: reply.last_offered_rate,
     isCreditLine: reply.repay_method === CREDIT_LINE,
-    method: METHODS[reply.repay_method] ?? null,
+    method: methodOf(reply.repay_method),
     dueDay: reply.repay_date ?? null,
     interestOnlyUntil: reply.unredeemed_end ?? null,
     paidFrom: reply.repay_account_num ?? null,

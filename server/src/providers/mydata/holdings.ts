@@ -1,6 +1,7 @@
 import type { LinkConsent } from '@csf/contract/links/schemas';
 import { z } from 'zod';
 import type { Dues } from './bills';
+import { cardLoanList } from './card-debt-replies';
 import { hasFault, MyDataError } from './faults';
 import * as replies from './holding-replies';
 import { pagesOf } from './paging';
@@ -66,7 +67,7 @@ export function markStale(lists: Lists): Lists {
 async function readCardLoans(session: Session, previous: Lists): Promise<Lists['cardLoans']> {
   const call: DataCall = { method: 'GET', path: 'loans/long-term' };
   try {
-    return await readStamped(session, call, replies.cardLoanList, previous.cardLoans);
+    return await readStamped(session, call, cardLoanList, previous.cardLoans);
   } catch (error) {
     // An issuer of debit cards alone offers no loans, and a consent may leave them out.
     if (hasFault(error, 'not_consented', 'api_missing', 'asset_closed')) return undefined;

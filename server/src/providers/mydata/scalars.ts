@@ -36,6 +36,8 @@ export function amountOf(digits: string, currencyCode = WON): number {
   return digits.startsWith('-') ? 0 - won : won;
 }
 
+export const won = decimal.transform((digits) => amountOf(digits));
+
 export function toWireDay(day: string): string {
   return day.replaceAll('-', '');
 }
