@@ -42,7 +42,7 @@ export function isSyncing({ syncPhase }: LinkRow): boolean {
   return syncPhase !== null;
 }
 
-export function institutionHashOf(member: Account, institutionId: string): Buffer {
+function institutionHashOf(member: Account, institutionId: string): Buffer {
   return member.vault.hash('institution', institutionId);
 }
 
@@ -81,6 +81,24 @@ export async function linkIdsOf(db: Db, member: Account): Promise<string[]> {
 
 export async function hasLinks(db: Db, member: Account): Promise<boolean> {
   return (await db.$count(links, eq(links.memberId, member.id))) > 0;
+}
+
+/** A link that exists keeps what it was made with. */
+export async function upsertLink(
+  tx: Db,
+  member: Account,
+  { institutionId, ...made }: Pick<StoredLink, 'id' | 'institutionId' | 'createdAt'>,
+  state: Omit<typeof links.$inferInsert, 'id' | 'memberId' | 'institutionHash' | 'createdAt'>,
+): Promise<void> {
+  const institutionHash = institutionHashOf(member, institutionId);
+  await tx
+    .insert(links)
+    .values({ ...made, memberId: member.id, institutionHash, ...state })
+    .onConflictDoUpdate({ target: links.id, set: state });
+}
+
+export async function deleteLink(tx: Db, id: string): Promise<void> {
+  await tx.delete(links).where(eq(links.id, id));
 }
 
 export async function updateLink(tx: Db, id: string, changes: LinkChanges): Promise<void> {

@@ -8,17 +8,18 @@ import { removeNotices } from '../../notices/service';
 import { applySurvey } from '../assets/apply-survey';
 import { type Asset, isLive, loadAssets, saveAssets } from '../assets/repository';
 import { endsSoon } from '../life/expiry';
-import { dropRevocation, revokeSoon } from '../life/revocation';
+import { dropRevocation } from '../life/repository';
+import { revokeSoon } from '../life/revocation';
 import { readAgain, termsOf } from '../life/terms';
 import {
   damagedGrantIds,
   deleteGrant,
   type Grant,
-  institutionHashOf,
   loadGrants,
   loadLinks,
   saveGrant,
   type StoredLink,
+  upsertLink,
 } from '../repository';
 import { linkSettings } from '../settings';
 import { publishLink } from '../publish/link';
@@ -26,7 +27,6 @@ import { standingAfter } from '../sync/finish';
 import { shareOf, syncJob } from '../sync/job';
 import { consentEnd } from '../sync/run';
 import { verdictOfAssets } from '../sync/verdict';
-import { links } from '../tables';
 import type { Connection } from './connection';
 
 export interface Connected {
@@ -136,16 +136,7 @@ export async function saveLink(
     lastSyncAt: now,
     nextSyncAt: null,
   } as const;
-  const identity = {
-    id,
-    memberId: member.id,
-    institutionHash: institutionHashOf(member, institutionId),
-    createdAt: now,
-  };
-  await tx
-    .insert(links)
-    .values({ ...identity, ...state })
-    .onConflictDoUpdate({ target: links.id, set: state });
+  await upsertLink(tx, member, { id, institutionId, createdAt: now }, state);
 
   if (existing) {
     await readAgain(tx, member, id, renewed);

@@ -1,13 +1,11 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { and, gt, isNull, lt, lte, or } from 'drizzle-orm';
 import { later } from '../../../platform/clock';
 import type { Sweep } from '../../../platform/jobs/job';
-import { members } from '../../../platform/tables';
 import { queueText } from '../../texts/service';
 import { updateLink } from '../repository';
 import { linkSettings } from '../settings';
-import { links } from '../tables';
 import { forEachLink } from './each-link';
+import { linksWhere } from './repository';
 
 const WARNING_DAYS = 30;
 
@@ -19,10 +17,9 @@ export const warnAbsentMembers: Sweep = {
   async run(context) {
     const now = context.clock.now();
     const tooLate = later(now, -context.read(linkSettings).LINK_DELETE_AFTER_DAYS_AWAY * DAY_MS);
-    const isDue = and(
-      gt(members.lastSeenAt, tooLate),
-      lte(members.lastSeenAt, later(tooLate, WARNING_DAYS * DAY_MS)),
-      or(isNull(links.absenceWarnedAt), lt(links.absenceWarnedAt, members.lastSeenAt)),
+    const isDue = linksWhere.unwarnedAndLastSeenBetween(
+      tooLate,
+      later(tooLate, WARNING_DAYS * DAY_MS),
     );
     await forEachLink(context, isDue, async (tx, member, link) => {
       await updateLink(tx, link.id, { absenceWarnedAt: now });

@@ -1,6 +1,5 @@
 import type { LinkConsent } from '@csf/contract/links/schemas';
 import { addDays, seoulDay, seoulInstant } from '@csf/contract/time/seoul';
-import { lte } from 'drizzle-orm';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import type { Sweep } from '../../../platform/jobs/job';
@@ -8,8 +7,8 @@ import type { Account } from '../../../platform/members/member';
 import { addNotice } from '../../notices/service';
 import { type StoredLink, updateLink } from '../repository';
 import { publishLink } from '../publish/link';
-import { links } from '../tables';
 import { forEachLink } from './each-link';
+import { linksWhere } from './repository';
 
 const NOTICE_DAYS_BEFORE = [30, 7];
 
@@ -57,10 +56,10 @@ export const expireLinks: Sweep = {
   everyMinutes: 1,
   async run(context) {
     const now = context.clock.now();
-    await forEachLink(context, lte(links.expiresAt, now), (tx, member, link) =>
+    await forEachLink(context, linksWhere.endedBy(now), (tx, member, link) =>
       expireLink(context, tx, member, link),
     );
-    await forEachLink(context, lte(links.nextNoticeAt, now), async (tx, member, link) => {
+    await forEachLink(context, linksWhere.noticeDueBy(now), async (tx, member, link) => {
       await addNotice(context, tx, member, {
         kind: 'link_expiring',
         targetId: link.id,

@@ -1,5 +1,4 @@
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
-import { eq, lte } from 'drizzle-orm';
 import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -9,7 +8,14 @@ import { currentOrg } from '../../../providers/mydata/current-org';
 import { hasFault, MyDataError } from '../../../providers/mydata/faults';
 import { reportFault } from '../../../providers/mydata/refusals';
 import { refreshTokens, revokeTokens } from '../../../providers/mydata/tokens';
-import { linkRevocations, type RevocationRecord } from '../tables';
+import type { RevocationRecord } from '../tables';
+import {
+  dropRevocation,
+  dropRevocationsMadeBy,
+  loadRevocation,
+  saveRevocation,
+  takeDueRevocations,
+} from './repository';
 
 const RETRY_MS = 10 * MINUTE_MS;
 const GIVE_UP_MS = 30 * DAY_MS;
@@ -22,15 +28,7 @@ export async function holdForRevocation(
   record: RevocationRecord,
 ): Promise<void> {
   const now = context.clock.now();
-  const sealed = context.keys.service.seal(record, linkRevocations, id);
-  await db
-    .insert(linkRevocations)
-    .values({ id, sealed, dueAt: later(now, RETRY_MS), createdAt: now })
-    .onConflictDoUpdate({ target: linkRevocations.id, set: { sealed } });
-}
-
-export async function dropRevocation(db: Db, id: string): Promise<void> {
-  await db.delete(linkRevocations).where(eq(linkRevocations.id, id));
+  await saveRevocation(context, db, { id, dueAt: later(now, RETRY_MS), createdAt: now }, record);
 }
 
 /** Refreshes first: a lapsed access token would be answered "not valid" and leave its refresh token alive. */
@@ -51,9 +49,8 @@ export const revokeJob = defineJob<{ revocationId: string }>({
   needs: ['mydata'],
   lane: 'background',
   async run(context, { revocationId: id }, { isInShareOf }) {
-    const [row] = await context.db.select().from(linkRevocations).where(eq(linkRevocations.id, id));
-    if (!row) return;
-    const record = context.keys.service.open(row.sealed, linkRevocations, id);
+    const record = await loadRevocation(context, id);
+    if (!record) return;
     const party = `mydata:${record.org.institutionId}` as const;
     if (!isInShareOf(party)) return { moveTo: party };
     try {
@@ -83,19 +80,11 @@ export const retryRevocations: Sweep = {
   everyMinutes: 1,
   async run(context) {
     const now = context.clock.now();
-    const abandoned = await context.db
-      .delete(linkRevocations)
-      .where(lte(linkRevocations.createdAt, later(now, -GIVE_UP_MS)))
-      .returning({ id: linkRevocations.id });
-    if (abandoned.length > 0)
-      context.log.error({ count: abandoned.length }, 'revocations never confirmed');
+    const count = await dropRevocationsMadeBy(context.db, later(now, -GIVE_UP_MS));
+    if (count > 0) context.log.error({ count }, 'revocations never confirmed');
 
     await context.db.transaction(async (tx) => {
-      const due = await tx
-        .update(linkRevocations)
-        .set({ dueAt: later(now, RETRY_MS) })
-        .where(lte(linkRevocations.dueAt, now))
-        .returning({ revocationId: linkRevocations.id });
+      const due = await takeDueRevocations(tx, now, later(now, RETRY_MS));
       if (due.length > 0) await context.jobs.enqueue(tx, revokeJob, due);
     });
   },

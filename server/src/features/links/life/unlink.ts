@@ -1,5 +1,4 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { eq, lte } from 'drizzle-orm';
 import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -8,14 +7,13 @@ import type { MemberCall } from '../../../platform/http/call';
 import { forgetReplies } from '../../../platform/http/idempotency';
 import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
-import { members } from '../../../platform/tables';
 import type { RevocationCause } from '../../../providers/mydata/tokens';
 import { removeNotices } from '../../notices/service';
-import { linkIdsOf, loadGrants } from '../repository';
+import { deleteLink, linkIdsOf, loadGrants } from '../repository';
 import { linkSettings } from '../settings';
 import { unpublishLink } from '../publish/link';
-import { links } from '../tables';
 import { forEachLink } from './each-link';
+import { linksWhere } from './repository';
 import { revokeSoon } from './revocation';
 
 /** A sync that is running finds its link gone at its next write, and stops. */
@@ -29,7 +27,7 @@ async function removeLink(
   for (const { org, tokens } of await loadGrants(tx, member, linkId)) {
     await revokeSoon(context, tx, { org, tokens, cause });
   }
-  await tx.delete(links).where(eq(links.id, linkId));
+  await deleteLink(tx, linkId);
   await removeNotices(context, tx, member, ({ targetId }) => targetId === linkId);
   await unpublishLink(context, tx, member, linkId);
   await forgetReplies(tx, member, linkId);
@@ -53,7 +51,7 @@ export const unlinkAbsentMembers: Sweep = {
   everyMinutes: 6 * 60,
   async run(context) {
     const days = context.read(linkSettings).LINK_DELETE_AFTER_DAYS_AWAY;
-    const isAbsent = lte(members.lastSeenAt, later(context.clock.now(), -days * DAY_MS));
+    const isAbsent = linksWhere.awaySince(later(context.clock.now(), -days * DAY_MS));
     await forEachLink(context, isAbsent, (tx, member, link) =>
       removeLink(context, tx, member, link.id, 'away'),
     );

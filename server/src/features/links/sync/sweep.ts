@@ -1,20 +1,13 @@
-import { REQUIRED_CONSENTS } from '@csf/contract/consents/rules';
 import { DAY_MS } from '@csf/contract/time/seoul';
-import { and, gt, lte, sql } from 'drizzle-orm';
 import { later } from '../../../platform/clock';
 import type { Sweep } from '../../../platform/jobs/job';
-import { members } from '../../../platform/tables';
 import { forEachLink } from '../life/each-link';
+import { linksWhere } from '../life/repository';
 import { loadGrants, updateLink } from '../repository';
 import { linkSettings } from '../settings';
-import { links } from '../tables';
 import { shareOf, syncJob } from './job';
 import { nextOffPeak } from './schedule';
 import { beginSync } from './start';
-
-const CONSENTING = REQUIRED_CONSENTS.map(
-  (type) => sql`(${members.consents} ->> ${type}::text)::boolean`,
-);
 
 /**
  * Starts the weekly syncs and the retries that are due. They wait while a member is long away, or
@@ -27,7 +20,7 @@ export const startDueSyncs: Sweep = {
   async run(context) {
     const now = context.clock.now();
     const awaySince = later(now, -context.read(linkSettings).LINK_PAUSE_AFTER_DAYS_AWAY * DAY_MS);
-    const isDue = and(lte(links.nextSyncAt, now), gt(members.lastSeenAt, awaySince), ...CONSENTING);
+    const isDue = linksWhere.syncDueBy(now, awaySince);
 
     await forEachLink(context, isDue, async (tx, member, link) => {
       const orgs = (await loadGrants(tx, member, link.id)).map(({ org }) => org);
