@@ -64,7 +64,13 @@ function sizeOf({ amount, currency }: Entry): string {
   return `${Math.abs(amount)} ${currency}`;
 }
 
+const EXCHANGE: RowTest = {
+  keyOf: (row) => (row.memo?.includes('환전') ? minuteOf(row) : undefined),
+  allows: (sent, got) => (sent.currency === WON) !== (got.currency === WON),
+};
+
 function transferTests(accountOf: ReadonlyMap<Entry, AccountDay>): RowTest[] {
+  if (new Set(accountOf.values()).size < 2) return [EXCHANGE];
   const isApart = (sent: Entry, got: Entry): boolean => accountOf.get(sent) !== accountOf.get(got);
   return [
     { keyOf: (row) => row.time && `${sizeOf(row)} ${minuteOf(row)}`, allows: isApart },
@@ -74,10 +80,7 @@ function transferTests(accountOf: ReadonlyMap<Entry, AccountDay>): RowTest[] {
       allows: (sent, got) =>
         isApart(sent, got) && !(sent.time && got.time) && sent.memo === got.memo,
     },
-    {
-      keyOf: (row) => (row.memo?.includes('환전') ? minuteOf(row) : undefined),
-      allows: (sent, got) => (sent.currency === WON) !== (got.currency === WON),
-    },
+    EXCHANGE,
   ];
 }
 

@@ -6,12 +6,12 @@ import { type Account, loadMember } from '../../../platform/members/member';
 import { loadLedger } from '../books';
 import { ALL_TIME } from '../days/merged';
 import { storedMonths } from '../days/repository';
-import { readMonths } from './digests';
+import { readMonth } from './digests';
 
 /** With fewer, the first reader builds the digests before anyone notices. */
 const MANY_ROWS = 10_000;
 /** Lets the screens that follow a sync or an import go first. */
-const WAIT_SECONDS = 3;
+const WAIT_SECONDS = 1;
 
 export const prepareMonthsJob = defineJob<{ memberId: string }>({
   name: 'ledger.prepare-months',
@@ -20,8 +20,10 @@ export const prepareMonthsJob = defineJob<{ memberId: string }>({
     const { db } = context;
     const member = await loadMember(context, db, memberId);
     if (!member) return;
-    const months = await storedMonths(db, memberId, ALL_TIME);
-    await readMonths(db, member, await loadLedger(db, member), 'figures', months);
+    const ledger = await loadLedger(db, member);
+    // A search starts from the newest month, so that between them the two build each only once.
+    for (const month of (await storedMonths(db, memberId, ALL_TIME)).reverse())
+      await readMonth(db, member, ledger, 'figures', month);
   },
 });
 
