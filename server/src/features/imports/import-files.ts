@@ -5,11 +5,12 @@ import type { Db } from '../../platform/db/database';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall } from '../../platform/http/call';
 import type { Member } from '../../platform/members/member';
+import { withStaging } from '../ledger/service';
 import { latestRowsOf } from './outcome';
-import { readFiles, type ReadFile } from './read-files';
+import { readFiles } from './read-files';
 import { countImports, removeImport } from './repository';
 import { importSettings } from './settings';
-import { forgetFile, storeFile } from './store-file';
+import { forgetFile, type ReadyFile, storeFile } from './store-file';
 
 async function requireRoom(context: Context, db: Db, member: Member, files: number): Promise<void> {
   const limit = context.read(importSettings).IMPORTS_LIMIT;
@@ -23,7 +24,7 @@ function replyOf([first, ...others]: ImportOutcome[]): ImportReply {
 }
 
 /** Stores the files and takes them back, so that a preview cannot differ from the import. */
-async function preview(call: MemberCall<ImportReply>, files: ReadFile[]): Promise<ImportReply> {
+async function preview(call: MemberCall<ImportReply>, files: ReadyFile[]): Promise<ImportReply> {
   const outcomes: ImportOutcome[] = [];
   try {
     await call.commit(async (tx, member) => {
@@ -39,6 +40,15 @@ async function preview(call: MemberCall<ImportReply>, files: ReadFile[]): Promis
   return replyOf(outcomes);
 }
 
+function store(call: MemberCall<ImportReply>, files: ReadyFile[]): Promise<ImportReply> {
+  return call.commit(async (tx, member) => {
+    await requireRoom(call.context, tx, member, files.length);
+    const outcomes: ImportOutcome[] = [];
+    for (const file of files) outcomes.push(await storeFile(call.context, tx, member, file));
+    return replyOf(outcomes);
+  });
+}
+
 export async function importFiles(
   call: MemberCall<ImportReply>,
   request: ImportRequest,
@@ -46,12 +56,10 @@ export async function importFiles(
   const { context } = call;
   await requireRoom(context, context.db, call.member, 1 + (request.others?.length ?? 0));
   const files = await readFiles(call, request);
-  if (request.preview) return preview(call, files);
-  return call.commit(async (tx, member) => {
-    await requireRoom(context, tx, member, files.length);
-    const outcomes: ImportOutcome[] = [];
-    for (const file of files) outcomes.push(await storeFile(context, tx, member, file));
-    return replyOf(outcomes);
+  return withStaging(context, call.member, async (stage) => {
+    const ready: ReadyFile[] = [];
+    for (const file of files) ready.push({ ...file, staged: await stage(file.statement) });
+    return request.preview ? preview(call, ready) : store(call, ready);
   });
 }
 

@@ -2,10 +2,14 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { STATEMENT_LIMITS } from '@csf/contract/imports/limits';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
 import { importSample, sampleUpload, transactionsHeld } from '../../../testing/imports';
 import { cellsOf, workbookOf } from '../../../testing/statements/write';
+import { loadMember } from '../../platform/members/member';
+import { withStaging } from '../ledger/service';
+import { historyDays } from '../ledger/tables';
 
 let harness, member, kbank, kakaobank;
 beforeAll(async () => {
@@ -115,6 +119,42 @@ test('a retry with the same key imports once, and the key fits no other file', a
   expect(other.body.code).toBe('idempotency_key_reused');
   expect(harness.logs.join()).not.toContain(`"${kakaobank.password}"`);
   expect(harness.logs.join()).not.toContain(kakaobank.file.slice(0, 40));
+});
+
+const daysStored = (memberId) =>
+  harness.context.db.$count(historyDays, eq(historyDays.memberId, memberId));
+
+test('neither a preview nor an import that fails at its commit leaves a row behind', async () => {
+  const owner = await harness.newMember();
+  const { id } = owner;
+  await owner.call('POST /imports', { body: { ...kbank, preview: true } });
+  expect(await daysStored(id)).toBe(0);
+
+  const body = { ...kbank, others: [kbank] };
+  const replies = await Promise.all([1, 2].map(() => owner.send('POST /imports', { body })));
+  const stored = replies.find((reply) => reply.status < 300).body;
+  expect(replies.filter((reply) => reply.body.code === 'import_limit')).toHaveLength(1);
+  for (const each of [stored, ...stored.others])
+    await owner.call('DELETE /imports/:id', { params: { id: each.id } });
+  expect(await daysStored(id)).toBe(0);
+});
+
+test('rows whose import never ends are shown nowhere, and a job deletes those alone', async () => {
+  const owner = await harness.newMember();
+  const { id } = owner;
+  await importSample(owner, 'kbank.xlsx');
+  const before = await daysStored(id);
+  const { context } = harness;
+  const entry = { day: '2026-10-01', type: 'deposit', currency: 'KRW', amount: 1, memo: '미완료' };
+
+  await withStaging(context, await loadMember(context, context.db, id), async (stage) => {
+    await stage({ kind: 'file', asOf: '2026-10-02', holdings: [{ entries: [entry] }] });
+    expect(await daysStored(id)).toBe(before + 1);
+    expect((await owner.call('GET /transactions', { query: { q: '미완료' } })).items).toEqual([]);
+    await harness.runJobs();
+    expect(await daysStored(id)).toBe(before);
+  });
+  expect(await transactionsHeld(owner)).toHaveLength(21);
 });
 
 test('undoing one of two imports of a file keeps its rows, and makes room for another', async () => {

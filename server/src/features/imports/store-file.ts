@@ -2,16 +2,19 @@ import type { ImportOutcome } from '@csf/contract/imports/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
-import { newId } from '../../platform/db/ids';
 import type { Member } from '../../platform/members/member';
 import type { Statement } from '../../providers/statements/types';
 import { forgetScores, recordScore } from '../credit/service';
 import { forgetLoans, reportLoans } from '../debts/service';
-import { addSource, removeSources } from '../ledger/service';
+import { addSource, removeSources, type StagedFile } from '../ledger/service';
 import { contentsOf, figuresOf } from './outcome';
 import { reportOverdrafts } from './overdrafts';
 import type { ReadFile } from './read-files';
 import { insertImport } from './repository';
+
+export interface ReadyFile extends ReadFile {
+  staged: StagedFile;
+}
 
 async function storeCredit(
   context: Context,
@@ -43,12 +46,11 @@ export async function storeFile(
   context: Context,
   tx: Db,
   member: Member,
-  file: ReadFile,
+  file: ReadyFile,
 ): Promise<ImportOutcome> {
-  const { statement } = file;
-  const { kind, asOf, holdings } = statement;
-  const id = newId();
-  const placements = await addSource(context, tx, member, { id, kind, asOf }, holdings);
+  const { statement, staged } = file;
+  const { id } = staged;
+  const placements = await addSource(context, tx, member, staged);
   await storeCredit(context, tx, member, id, statement);
   await reportOverdrafts(context, tx, member);
   const figures = figuresOf(file, placements);

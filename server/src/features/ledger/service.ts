@@ -4,7 +4,8 @@ export { cardDays, chainsFrom, type DayChanges, ledgerDays, saveChanges } from '
 export { firstDayAwaitingWon, holdingsWithLostDays } from './days/repository';
 export { type NewHolding, saveProgress, type Source } from './sources/repository';
 export { removeTyped, saveTyped } from './sources/typed';
-export { addSource, type FiledHolding, putSource, removeSources } from './sources/write';
+export { addSource, type StagedFile, withStaging } from './sources/files';
+export { putSource, removeSources } from './sources/write';
 
 // For the member's edits.
 export { answerPairing, openQuestions, setExcluded, takeApart } from './accounts/edits';
@@ -14,7 +15,7 @@ export { editCategory } from './categories/edit';
 // For readers.
 export { asAccount, asListedCard, feedStatus, freshnessOf, historyOf } from './accounts/present';
 export { type Book, isLive, type Ledger, linkedHolding, loadLedger } from './books';
-export { type BookDay, everyDay } from './days/merged';
+export { everyDay } from './days/merged';
 export { accountTransactionPage, presentEntry } from './days/account-page';
 export { type BookLine, findLine } from './days/lines';
 export { periodOfMonths } from './days/places';

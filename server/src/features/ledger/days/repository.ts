@@ -3,7 +3,7 @@ import { and, between, desc, eq, gte, inArray, max, min, not, sql } from 'drizzl
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import { dropDigestsOf } from '../months/repository';
-import { historyDays } from '../tables';
+import { historyDays, ledgerHoldings } from '../tables';
 
 export type DayRow = typeof historyDays.$inferSelect;
 
@@ -147,9 +147,24 @@ export async function deleteDays(tx: Db, holdingId: string, days: string[]): Pro
   await dropDigestsOf(tx, gone);
 }
 
+/** Deletes the days of those of these holdings that the ledger does not have. */
+export async function deleteUnheldDays(tx: Db, holdingIds: string[]): Promise<void> {
+  const held = await tx
+    .select({ id: ledgerHoldings.id })
+    .from(ledgerHoldings)
+    .where(inArray(ledgerHoldings.id, holdingIds));
+  const unheld = holdingIds.filter((id) => !held.some((holding) => holding.id === id));
+  await tx.delete(historyDays).where(inArray(historyDays.holdingId, unheld));
+}
+
 export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
   if (days.length === 0) return;
   await dropDigestsOf(tx, days);
+  await writeDays(tx, days);
+}
+
+/** Leaves the digests alone, so it is only for a holding that the ledger does not have yet. */
+export async function writeDays(tx: Db, days: DayRow[]): Promise<void> {
   await tx
     .insert(historyDays)
     .values(days)

@@ -2,9 +2,9 @@ import { DAY_MS, MINUTE_MS, seoulDay, seoulMonth } from '@csf/contract/time/seou
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
-import { newId } from '../../../platform/db/ids';
-import { withMember } from '../../../platform/members/member';
-import { addSource } from '../../ledger/service';
+import { found } from '../../../platform/errors';
+import { loadMember, withMember } from '../../../platform/members/member';
+import { addSource, withStaging } from '../../ledger/service';
 
 let harness: Harness;
 beforeAll(async () => {
@@ -140,28 +140,35 @@ it('still takes a negative approval off when a file tells of the card too', asyn
   const { userId, cards } = await customer.detail();
   const { name = '', maskedNumber = '' } = cards[0] ?? {};
   const day = seoulDay(ago(0));
-  await withMember(harness.context, userId, (tx, member) =>
-    addSource(harness.context, tx, member, { id: newId(), kind: 'file', asOf: ago(0) }, [
-      {
-        key: null,
-        institutionId: customer.institutionId,
-        last4: maskedNumber.slice(-4),
-        facts: {
-          type: 'card',
-          kind: 'debit',
-          name,
-          maskedNumber,
-          openedOn: null,
-          limit: null,
-          used: null,
+  const { context } = harness;
+  const member = found(await loadMember(context, context.db, userId));
+  await withStaging(context, member, async (stage) => {
+    const file = await stage({
+      kind: 'file',
+      asOf: ago(0),
+      holdings: [
+        {
+          key: null,
+          institutionId: customer.institutionId,
+          last4: maskedNumber.slice(-4),
+          facts: {
+            type: 'card',
+            kind: 'debit',
+            name,
+            maskedNumber,
+            openedOn: null,
+            limit: null,
+            used: null,
+          },
+          covered: { from: day, to: day },
+          entries: [
+            { day, type: 'withdrawal', purpose: 'purchase', currency: 'KRW', amount: -50_000 },
+          ],
         },
-        covered: { from: day, to: day },
-        entries: [
-          { day, type: 'withdrawal', purpose: 'purchase', currency: 'KRW', amount: -50_000 },
-        ],
-      },
-    ]),
-  );
+      ],
+    });
+    await withMember(context, userId, (tx) => addSource(context, tx, member, file));
+  });
   expect(await monthOf(customer)).toMatchObject({ spent: 30_000, items: [{ name }] });
 });
 
