@@ -47,20 +47,26 @@ function isWithin(period: Period | null, day: string): boolean {
   return period !== null && period.from <= day && day <= period.to;
 }
 
-/** An account's day is replaced whole. Entries are kept newest first, as they came. */
+/** Of days that are whole. Entries are kept newest first, as they came. */
+export function sealEntries(member: Account, holdingId: string, entries: Entry[]): DayRow[] {
+  return [...groupBy(entries, (entry) => entry.day)].map(([day, rows]) =>
+    sealDay(member, holdingId, day, withoutRepeats(rows)),
+  );
+}
+
+/** An account's day is replaced whole. */
 export async function ledgerDays(
   tx: Db,
   member: Account,
-  { holdingId, rows, whole }: Told<Entry>,
+  { holdingId, rows, whole }: Told<DayRow>,
 ): Promise<DayChanges> {
-  const fetched = groupBy(rows, (entry) => entry.day);
-  const ends = [...fetched.keys(), ...(whole ? [whole.from, whole.to] : [])].sort();
+  const fetched = new Set(rows.map(({ day }) => day));
+  const ends = [...fetched, ...(whole ? [whole.from, whole.to] : [])].sort();
   const [from, to] = [ends[0], ends.at(-1)];
   const stored = from && to ? await countDays(tx, [holdingId], { from, to }) : [];
   const replaced = stored.filter(({ day }) => fetched.has(day) || isWithin(whole, day));
-  const days = [...new Set([...fetched.keys(), ...replaced.map(({ day }) => day)])].map((day) =>
-    sealDay(member, holdingId, day, withoutRepeats(fetched.get(day) ?? [])),
-  );
+  const withdrawn = replaced.filter(({ day }) => !fetched.has(day));
+  const days = [...rows, ...withdrawn.map(({ day }) => sealDay(member, holdingId, day, []))];
   return { holdingId, days, added: total(days) - total(replaced) };
 }
 

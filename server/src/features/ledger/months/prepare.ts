@@ -13,6 +13,10 @@ const MANY_ROWS = 10_000;
 /** Lets the screens that follow a sync or an import go first. */
 const WAIT_SECONDS = 1;
 
+function isArriving(holdings: readonly Holding[]): boolean {
+  return holdings.some(({ history }) => ['waiting', 'fetching'].includes(history.status));
+}
+
 export const prepareMonthsJob = defineJob<{ memberId: string }>({
   name: 'ledger.prepare-months',
   lane: 'bulk',
@@ -21,9 +25,12 @@ export const prepareMonthsJob = defineJob<{ memberId: string }>({
     const member = await loadMember(context, db, memberId);
     if (!member) return;
     const ledger = await loadLedger(db, member);
+    // Rows that are still to come would undo the work.
+    if (isArriving(ledger.holdings)) return { againInSeconds: WAIT_SECONDS };
     // A search starts from the newest month, so that between them the two build each only once.
     for (const month of (await storedMonths(db, memberId, ALL_TIME)).reverse())
       await readMonth(db, member, ledger, 'figures', month);
+    return undefined;
   },
 });
 
@@ -35,9 +42,6 @@ export async function prepareMonthsSoon(
   holdings: readonly Holding[],
 ): Promise<void> {
   const rows = holdings.reduce((sum, { history }) => sum + history.transactionCount, 0);
-  const isArriving = holdings.some(({ history }) =>
-    ['waiting', 'fetching'].includes(history.status),
-  );
-  if (rows < MANY_ROWS || isArriving) return;
+  if (rows < MANY_ROWS || isArriving(holdings)) return;
   await jobs.enqueue(tx, prepareMonthsJob, { memberId: member.id }, { delaySeconds: WAIT_SECONDS });
 }

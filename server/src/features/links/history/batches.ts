@@ -1,21 +1,28 @@
 import type { WholeDays } from '../../../providers/mydata/history';
+import { readAhead } from './read-ahead';
 
 /** So that progress still shows, and little is lost to a crash, when a bank is slow. */
 const MAX_GATHERING_MS = 1000;
 
-/** Gathers pages into batches, since a transaction costs far more than the rows in it. */
-export async function* inBatches<Row>(
-  pages: AsyncIterable<WholeDays<Row>>,
+/**
+ * Gathers pages into batches, since a transaction costs far more than the rows in it. Each page is
+ * prepared while the next is on its way.
+ */
+export async function* inBatches<Row, Ready>(
+  pages: AsyncGenerator<WholeDays<Row>>,
   minRows: number,
-): AsyncGenerator<WholeDays<Row>> {
-  let batch: WholeDays<Row> | undefined;
+  prepare: (rows: Row[]) => Ready[],
+): AsyncGenerator<WholeDays<Ready>> {
+  let batch: WholeDays<Ready> | undefined;
+  let rowCount = 0;
   let startedAt = performance.now();
   try {
-    for await (const { rows, wholeFrom } of pages) {
-      batch = { rows: [...(batch?.rows ?? []), ...rows], wholeFrom };
-      if (batch.rows.length < minRows && performance.now() - startedAt < MAX_GATHERING_MS) continue;
+    for await (const { rows, wholeFrom } of readAhead(pages)) {
+      batch = { rows: [...(batch?.rows ?? []), ...prepare(rows)], wholeFrom };
+      rowCount += rows.length;
+      if (rowCount < minRows && performance.now() - startedAt < MAX_GATHERING_MS) continue;
       yield batch;
-      batch = undefined;
+      [batch, rowCount] = [undefined, 0];
       startedAt = performance.now();
     }
   } catch (error) {

@@ -10,6 +10,7 @@ import {
   ledgerDays,
   saveChanges,
   saveProgress,
+  sealEntries,
 } from '../../ledger/service';
 import type { Asset } from '../assets/repository';
 import { linkSettings } from '../settings';
@@ -109,7 +110,9 @@ export class StreamFetch {
   ): AsyncGenerator<{ wholeFrom: string; changes: (tx: Db) => Promise<DayChanges> }> {
     const { id, listing } = this.asset;
     const { context, member } = this.run;
-    const minRows = context.read(linkSettings).HISTORY_BATCH_ROWS;
+    const { HISTORY_BATCH_ROWS, TRANSACTIONS_PER_LINK } = context.read(linkSettings);
+    // The batch that passes the limit is left out whole, so it must be small beside it.
+    const minRows = Math.min(HISTORY_BATCH_ROWS, TRANSACTIONS_PER_LINK / 10);
     // A stream with nothing stored has nothing to withdraw, so a first link opens no days for it.
     const hasRows = this.cursor.rowCount > 0;
     let { to } = period;
@@ -124,13 +127,14 @@ export class StreamFetch {
       const { stream } = this.cursor;
       const of = { coveredFrom: pass.coveredFrom, isAbroad: stream === 'overseas' };
       const pages = readCardEvents(this.session, listing, stream, period);
-      for await (const { rows, wholeFrom } of inBatches(pages, minRows)) {
+      for await (const { rows, wholeFrom } of inBatches(pages, minRows, (events) => events)) {
         const told = { holdingId: id, rows, whole: wholeSince(wholeFrom) };
         yield { wholeFrom, changes: (tx) => cardDays(tx, member, told, of) };
       }
     } else if (listing.type !== 'card_loan') {
       const pages = readLedger(this.session, listing, period);
-      for await (const { rows, wholeFrom } of inBatches(pages, minRows)) {
+      const sealed = inBatches(pages, minRows, (entries) => sealEntries(member, id, entries));
+      for await (const { rows, wholeFrom } of sealed) {
         const told = { holdingId: id, rows, whole: wholeSince(wholeFrom) };
         yield { wholeFrom, changes: (tx) => ledgerDays(tx, member, told) };
       }
