@@ -165,16 +165,21 @@ export async function saveDays(tx: Db, days: DayRow[]): Promise<void> {
 
 /** Leaves the digests alone, so it is only for a holding that the ledger does not have yet. */
 export async function writeDays(tx: Db, days: DayRow[]): Promise<void> {
-  await tx
-    .insert(historyDays)
-    .values(days)
-    .onConflictDoUpdate({
-      target: [historyDays.holdingId, historyDays.day],
-      set: {
-        rowCount: sql`excluded.row_count`,
-        awaitsWon: sql`excluded.awaits_won`,
-        isLost: false,
-        sealed: sql`excluded.sealed`,
-      },
-    });
+  const contents = Buffer.concat(days.map(({ sealed }) => sealed));
+  let start = 1;
+  const listed = days.map(({ sealed: { length: size }, ...row }) => {
+    start += size;
+    return { ...row, start: start - size, size };
+  });
+  // Two parameters, since seven for each day took a third of the statement's time.
+  await tx.execute(sql`
+    insert into ${historyDays} (holding_id, day, member_id, row_count, awaits_won, sealed)
+    select "holdingId", day, "memberId", "rowCount", "awaitsWon",
+      substring(${contents}::bytea from start for size)
+    from json_to_recordset(${JSON.stringify(listed)}::text::json) as listed (
+      "holdingId" uuid, day date, "memberId" uuid, "rowCount" int, "awaitsWon" boolean,
+      start int, size int)
+    on conflict (holding_id, day) do update set
+      row_count = excluded.row_count, awaits_won = excluded.awaits_won,
+      is_lost = false, sealed = excluded.sealed`);
 }
