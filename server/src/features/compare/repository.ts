@@ -83,12 +83,10 @@ export async function pageOfComparisons(
   query: PageQuery,
 ): Promise<Page<SavedComparison>> {
   const page = paging(context, query, { time: comparisons.createdAt, id: comparisons.id });
-  const rows = await context.db
-    .select()
-    .from(comparisons)
-    .where(and(eq(comparisons.memberId, member.id), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(comparisons),
+    eq(comparisons.memberId, member.id),
+  );
   return page.toPage(
     rows,
     (row) => row.createdAt,

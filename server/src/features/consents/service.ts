@@ -1,7 +1,7 @@
 import { CONSENT_TYPES } from '@csf/contract/consents/rules';
 import type { Consent, Consents } from '@csf/contract/consents/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { newId } from '../../platform/db/ids';
 import { paging } from '../../platform/db/paging';
 import type { MemberCall, SignedInCall } from '../../platform/http/call';
@@ -45,12 +45,10 @@ export async function consentHistory(
   query: PageQuery,
 ): Promise<Page<Consent>> {
   const page = paging(context, query, { time: consentChanges.at, id: consentChanges.id });
-  const rows = await context.db
-    .select()
-    .from(consentChanges)
-    .where(and(eq(consentChanges.memberId, member.id), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(consentChanges),
+    eq(consentChanges.memberId, member.id),
+  );
   return page.toPage(
     rows,
     (row) => row.at,

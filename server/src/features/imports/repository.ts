@@ -28,12 +28,10 @@ export async function listImports(
   query: PageQuery,
 ): Promise<Page<ImportRecord>> {
   const page = paging(context, query, { time: imports.createdAt, id: imports.id });
-  const rows = await context.db
-    .select()
-    .from(imports)
-    .where(and(eq(imports.memberId, member.id), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(imports),
+    eq(imports.memberId, member.id),
+  );
   return page.toPage(
     rows,
     (row) => row.createdAt,

@@ -113,13 +113,13 @@ async function listWhere(
   oldestFirst: boolean,
 ): Promise<Page<Inquiry>> {
   const page = paging(context, query, { time: inquiries.createdAt, id: inquiries.id, oldestFirst });
-  const rows = await db
-    .select({ id: inquiries.id, inquiry: inquiries, wrappedKey: members.wrappedKey })
-    .from(inquiries)
-    .innerJoin(members, eq(members.id, inquiries.memberId))
-    .where(and(where, page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    db
+      .select({ id: inquiries.id, inquiry: inquiries, wrappedKey: members.wrappedKey })
+      .from(inquiries)
+      .innerJoin(members, eq(members.id, inquiries.memberId)),
+    where,
+  );
   return page.toPage(
     rows,
     ({ inquiry }) => inquiry.createdAt,

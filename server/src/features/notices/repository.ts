@@ -65,12 +65,10 @@ export async function listNotices(
   query: PageQuery,
 ): Promise<Page<Notice>> {
   const page = paging(context, query, { time: notices.createdAt, id: notices.id });
-  const rows = await context.db
-    .select()
-    .from(notices)
-    .where(and(eq(notices.memberId, member.id), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(notices),
+    eq(notices.memberId, member.id),
+  );
   return page.toPage(
     rows,
     (row) => row.createdAt,

@@ -1,6 +1,6 @@
 import type { Diagnosis } from '@csf/contract/rate-cut/schemas';
 import type { Page, PageQuery } from '@csf/contract/route';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import { paging } from '../../platform/db/paging';
@@ -26,12 +26,10 @@ export async function listDiagnoses(
   query: PageQuery,
 ): Promise<Page<Diagnosis>> {
   const page = paging(context, query, { time: diagnoses.createdAt, id: diagnoses.id });
-  const rows = await context.db
-    .select()
-    .from(diagnoses)
-    .where(and(eq(diagnoses.memberId, member.id), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(diagnoses),
+    eq(diagnoses.memberId, member.id),
+  );
   return page.toPage(
     rows,
     (row) => row.createdAt,

@@ -88,12 +88,7 @@ async function listWhere<Item>(
 ): Promise<Page<Item>> {
   const { where, oldestFirst, toItem } = list;
   const page = paging(context, query, { time: reports.createdAt, id: reports.id, oldestFirst });
-  const rows = await db
-    .select()
-    .from(reports)
-    .where(and(where, page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(db.select().from(reports), where);
   return page.toPage(rows, (row) => row.createdAt, toItem);
 }
 

@@ -38,12 +38,10 @@ export async function listValuations(
   query: PageQuery,
 ): Promise<Page<Valuation>> {
   const page = paging(context, query, { time: valuations.createdAt, id: valuations.id });
-  const rows = await context.db
-    .select()
-    .from(valuations)
-    .where(and(eq(valuations.memberId, member.id), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(valuations),
+    eq(valuations.memberId, member.id),
+  );
   return page.toPage(
     rows,
     (row) => row.createdAt,

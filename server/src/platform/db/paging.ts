@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@csf/contract/route';
-import { asc, desc, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -13,11 +13,16 @@ export interface PageOrder {
   oldestFirst?: boolean;
 }
 
-/** The clauses of one page's query, and how to make a page of its rows. */
+/** A Drizzle select that has no conditions yet. */
+interface OpenSelect<Row> {
+  where(condition: SQL | undefined): {
+    orderBy(...columns: SQL[]): { limit(count: number): PromiseLike<Row[]> };
+  };
+}
+
+/** How to read one page's rows, and how to make a page of them. */
 export interface Paging {
-  where: SQL | undefined;
-  orderBy: SQL[];
-  limit: number;
+  rowsOf<Row>(select: OpenSelect<Row>, ...conditions: (SQL | undefined)[]): PromiseLike<Row[]>;
   toPage<Row extends { id: string }, Item>(
     rows: Row[],
     timeOf: (row: Row) => Date,
@@ -44,10 +49,13 @@ function after(cursor: string, { time, id, oldestFirst }: PageOrder): SQL {
 export function paging(context: Context, query: PageQuery, order: PageOrder): Paging {
   const size = pageSize(context, query);
   const direction = order.oldestFirst ? asc : desc;
+  const unread = query.cursor ? after(query.cursor, order) : undefined;
   return {
-    where: query.cursor ? after(query.cursor, order) : undefined,
-    orderBy: [direction(order.time), direction(order.id)],
-    limit: size + 1,
+    rowsOf: (select, ...conditions) =>
+      select
+        .where(and(...conditions, unread))
+        .orderBy(direction(order.time), direction(order.id))
+        .limit(size + 1),
     toPage(rows, timeOf, toItem) {
       const last = rows.length > size ? rows[size - 1] : undefined;
       return {

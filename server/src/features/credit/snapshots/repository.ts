@@ -49,12 +49,7 @@ export async function listSnapshots(
   { bureau = context.settings.BUREAU, ...query }: PageQuery & { bureau?: BureauName },
 ): Promise<Page<Snapshot>> {
   const page = paging(context, query, { time: snapshots.fetchedAt, id: snapshots.id });
-  const rows = await context.db
-    .select()
-    .from(snapshots)
-    .where(and(isOf(member, bureau), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(context.db.select().from(snapshots), isOf(member, bureau));
   return page.toPage(
     rows,
     (row) => row.fetchedAt,

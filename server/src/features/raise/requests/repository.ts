@@ -67,12 +67,11 @@ export async function listRequests(
   query: PageQuery,
 ): Promise<Page<RaiseRequest>> {
   const page = paging(context, query, { time: raiseRequests.createdAt, id: raiseRequests.id });
-  const rows = await context.db
-    .select()
-    .from(raiseRequests)
-    .where(and(eq(raiseRequests.memberId, member.id), isNull(raiseRequests.leadId), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const rows = await page.rowsOf(
+    context.db.select().from(raiseRequests),
+    eq(raiseRequests.memberId, member.id),
+    isNull(raiseRequests.leadId),
+  );
   const others = await findAll(
     context.db,
     member,
