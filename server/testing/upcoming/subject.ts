@@ -18,9 +18,9 @@ import { billingOf, collectionOf, last4Of } from '../../src/features/links/publi
 import { factsOf } from '../../src/features/links/publish/link';
 import { asLoan } from '../../src/features/links/publish/loans';
 import { softInquiry } from '../../src/providers/bureau';
-import { orgsOf } from '../../src/providers/mydata/directory';
-import { readCardEvents, readLedger, streamsOf } from '../../src/providers/mydata/history';
-import { type Session, TokenSession } from '../../src/providers/mydata/session';
+import { orgsOf } from '../../src/providers/mydata/portal/directory';
+import { readCardEvents, readLedger, streamsOf } from '../../src/providers/mydata/history/history';
+import { type Session, TokenSession } from '../../src/providers/mydata/wire/session';
 import type {
   CardListing,
   DepositListing,

@@ -10,7 +10,7 @@ import { AppError } from '../../platform/errors';
 import type { Account } from '../../platform/members/member';
 import { requireOffered } from '../../platform/offered';
 import { bureausOf } from '../../providers/bureau';
-import { consentDocuments } from '../../providers/mydata/consent-document';
+import { consentDocuments } from '../../providers/mydata/consent/consent-document';
 import type { Org } from '../../providers/mydata/types';
 import { recordsDocument } from './records-document';
 import type { ConsentDraft } from './tables';

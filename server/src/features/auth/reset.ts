@@ -14,7 +14,7 @@ import {
   requestSignatures,
   type SignRequest,
 } from '../../providers/identity/certificate-app';
-import { newConsentId, NO_ORG } from '../../providers/mydata/transaction-ids';
+import { newConsentId, NO_ORG } from '../../providers/mydata/wire/transaction-ids';
 import {
   firstAccountId,
   lockAccountByCi,

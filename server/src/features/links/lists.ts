@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import { pageOfList } from '../../platform/db/paging';
 import type { ReadCall } from '../../platform/http/call';
 import { hasProvider } from '../../platform/provider-settings';
-import { portalOnlyInstitutions } from '../../providers/mydata/directory';
+import { portalOnlyInstitutions } from '../../providers/mydata/portal/directory';
 import { MyDataError } from '../../providers/mydata/faults';
 import { reportFault } from '../../providers/mydata/refusals';
 import { toLink } from './present';

@@ -13,8 +13,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { bytes, instant, sealed } from '../../platform/db/columns';
 import { owner } from '../../platform/tables';
-import type { Lists } from '../../providers/mydata/holdings';
-import type { RevocationCause } from '../../providers/mydata/tokens';
+import type { Lists } from '../../providers/mydata/holdings/holdings';
+import type { RevocationCause } from '../../providers/mydata/consent/tokens';
 import type {
   CallReason,
   Figures,

@@ -7,7 +7,7 @@ import {
   sendToProvider,
 } from '../../platform/provider-client';
 import { defineSettings } from '../../platform/settings-group';
-import { newCallId, NO_ORG } from '../mydata/transaction-ids';
+import { newCallId, NO_ORG } from '../mydata/wire/transaction-ids';
 
 const orgCode = z.string().regex(/^[A-Za-z0-9]{10}$/, 'needs the 10-character org code');
 

@@ -7,8 +7,8 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { ProviderError, type ProviderRequest, readReply } from '../../platform/provider-client';
-import { appAddress, optional, responseCode, webAddress } from '../mydata/scalars';
-import { newSignRequestId, type Signing } from '../mydata/transaction-ids';
+import { appAddress, optional, responseCode, webAddress } from '../mydata/wire/scalars';
+import { newSignRequestId, type Signing } from '../mydata/wire/transaction-ids';
 import { authoritySettings, sendToAuthority } from './authority-token';
 
 /** A request that waits in a member's certificate app. */

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@csf/contract/errors';
 import type { Context } from '../../platform/context';
 import { AppError } from '../../platform/errors';
 import { type Fault, MyDataError } from './faults';
-import { UNREGISTERED_REDIRECT } from './oauth-reply';
+import { UNREGISTERED_REDIRECT } from './consent/oauth-reply';
 
 const BY_FAULT: Partial<Record<Fault, ErrorCode>> = {
   consent_ended: 'link_sign_in_invalid',

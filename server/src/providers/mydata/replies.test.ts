@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { faultOfResponseCode } from './faults';
-import { depositPage } from './history-replies';
-import { accountList, depositTerms, loanBalance } from './holding-replies';
-import { amountOf } from './scalars';
+import { depositPage } from './history/history-replies';
+import { accountList, depositTerms, loanBalance } from './holdings/holding-replies';
+import { amountOf } from './wire/scalars';
 
 const row = {
   trans_dtime: '20270310120000',

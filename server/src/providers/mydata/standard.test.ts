@@ -4,9 +4,9 @@ import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { type Harness, startHarness } from '../../../testing/harness';
 import { fetchSignatures, requestSignatures } from '../identity/certificate-app';
-import { authorityCodeAt, orgsOf, portalOnlyInstitutions } from './directory';
-import { issueTokens } from './tokens';
-import { newConsentId } from './transaction-ids';
+import { authorityCodeAt, orgsOf, portalOnlyInstitutions } from './portal/directory';
+import { issueTokens } from './consent/tokens';
+import { newConsentId } from './wire/transaction-ids';
 
 // Replies written from the standard's field tables (지원-001, -002; 통합인증-002, -101 to -103), with
 // invented values. The sandbox takes no part.

@@ -2,7 +2,7 @@ import type { LinkDetail, NewLink } from '@csf/contract/links/schemas';
 import { addToCount, clearCount } from '../../../platform/counters';
 import { AppError } from '../../../platform/errors';
 import type { Errand } from '../../../platform/proceeding';
-import { linkableOrgs } from '../../../providers/mydata/consent-document';
+import { linkableOrgs } from '../../../providers/mydata/consent/consent-document';
 import { hasFault } from '../../../providers/mydata/faults';
 import { refusalOf } from '../../../providers/mydata/refusals';
 import type { Org } from '../../../providers/mydata/types';

@@ -1,4 +1,4 @@
-import type { WholeDays } from '../../../providers/mydata/history';
+import type { WholeDays } from '../../../providers/mydata/history/history';
 import { readAhead } from './read-ahead';
 
 /** So that progress still shows, and little is lost to a crash, when a bank is slow. */

@@ -2,8 +2,8 @@ import type { Period } from '@csf/contract/ledger/entries';
 import { addDays, daysBetween, seoulDay } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import { hasFault } from '../../../providers/mydata/faults';
-import { readCardEvents, readLedger } from '../../../providers/mydata/history';
-import type { Session } from '../../../providers/mydata/session';
+import { readCardEvents, readLedger } from '../../../providers/mydata/history/history';
+import type { Session } from '../../../providers/mydata/wire/session';
 import {
   cardDays,
   type DayChanges,

@@ -1,7 +1,7 @@
 import type { HistoryProgress } from '@csf/contract/accounts/schemas';
 import type { Period } from '@csf/contract/ledger/entries';
 import { addDays, daysBetween } from '@csf/contract/time/seoul';
-import { streamsOf } from '../../../providers/mydata/history';
+import { streamsOf } from '../../../providers/mydata/history/history';
 import { type Asset, isLive } from '../assets/repository';
 import { isMidPass } from './cursor';
 import type { StoredCursor } from './repository';

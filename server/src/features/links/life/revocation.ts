@@ -4,10 +4,10 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { defineJob, type Sweep } from '../../../platform/jobs/job';
-import { currentOrg } from '../../../providers/mydata/current-org';
+import { currentOrg } from '../../../providers/mydata/portal/current-org';
 import { hasFault, MyDataError } from '../../../providers/mydata/faults';
 import { reportFault } from '../../../providers/mydata/refusals';
-import { refreshTokens, revokeTokens } from '../../../providers/mydata/tokens';
+import { refreshTokens, revokeTokens } from '../../../providers/mydata/consent/tokens';
 import type { RevocationRecord } from '../tables';
 import {
   dropRevocation,

@@ -7,7 +7,7 @@ import type { MemberCall } from '../../../platform/http/call';
 import { forgetReplies } from '../../../platform/http/idempotency';
 import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
-import type { RevocationCause } from '../../../providers/mydata/tokens';
+import type { RevocationCause } from '../../../providers/mydata/consent/tokens';
 import { removeNotices } from '../../notices/service';
 import { deleteLink, linkIdsOf, loadGrants } from '../repository';
 import { linkSettings } from '../settings';

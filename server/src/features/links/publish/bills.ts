@@ -1,6 +1,6 @@
 import { groupBy } from '@csf/contract/group-by';
 import type { Bill, Billing, Collection } from '@csf/contract/ledger/bills';
-import type { Dues } from '../../../providers/mydata/bills';
+import type { Dues } from '../../../providers/mydata/holdings/bills';
 import type { Asset } from '../assets/repository';
 
 export function last4Of(number: string | null | undefined): string | null {

@@ -1,9 +1,9 @@
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { newCustomer } from '../../../../testing/links';
-import { orgsOf } from '../../../providers/mydata/directory';
+import { orgsOf } from '../../../providers/mydata/portal/directory';
 import { MyDataError } from '../../../providers/mydata/faults';
-import { issueTokens } from '../../../providers/mydata/tokens';
+import { issueTokens } from '../../../providers/mydata/consent/tokens';
 
 // Two faults that the sandbox cannot be told to commit.
 vi.mock('../../../providers/mydata/directory', { spy: true });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { ProviderReply } from '../../platform/provider-client';
-import { faultOfOAuthError, MyDataError } from './faults';
-import { jsonOf, parseBody } from './transport';
+import type { ProviderReply } from '../../../platform/provider-client';
+import { faultOfOAuthError, MyDataError } from '../faults';
+import { jsonOf, parseBody } from '../wire/transport';
 
 const refusal = z.object({
   error: z.string().regex(/^\w{1,40}$/),

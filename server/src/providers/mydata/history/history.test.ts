@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import type { z } from 'zod';
 import { readLedger } from './history';
-import type { DataCall, Session } from './session';
-import type { DepositListing } from './types';
+import type { DataCall, Session } from '../wire/session';
+import type { DepositListing } from '../types';
 
 const account: DepositListing = {
   type: 'deposit',

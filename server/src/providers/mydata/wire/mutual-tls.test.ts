@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import { TLSSocket } from 'node:tls';
 import forge from 'node-forge';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
-import { freePort } from '../../../../scripts/free-port';
-import { type Harness, startHarness } from '../../../testing/harness';
+import { freePort } from '../../../../../scripts/free-port';
+import { type Harness, startHarness } from '../../../../testing/harness';
 import { send } from './transport';
 
 const BUSINESS_NUMBER = '1234567890';

@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs';
 import type { ConnectionOptions } from 'node:tls';
 import type { z } from 'zod';
-import type { Context } from '../../platform/context';
+import type { Context } from '../../../platform/context';
 import {
   ProviderError,
   providerPool,
   type ProviderReply,
   type ProviderRequest,
   sendToProvider,
-} from '../../platform/provider-client';
-import { faultOfStatus, MyDataError } from './faults';
-import { mydataSettings } from './settings';
+} from '../../../platform/provider-client';
+import { faultOfStatus, MyDataError } from '../faults';
+import { mydataSettings } from '../settings';
 import { newCallId } from './transaction-ids';
 
 function tlsOptions(context: Context): ConnectionOptions {

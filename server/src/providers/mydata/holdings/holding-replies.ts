@@ -15,7 +15,7 @@ import {
   optional,
   rate,
   text,
-} from './scalars';
+} from '../wire/scalars';
 import type {
   CardListing,
   DepositBalance,
@@ -24,7 +24,7 @@ import type {
   Listing,
   LoanBalance,
   LoanTerms,
-} from './types';
+} from '../types';
 
 const DEPOSIT_FORMS: Partial<Record<string, DepositListing['form']>> = {
   '1001': 'demand',

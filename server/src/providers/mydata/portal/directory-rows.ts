@@ -3,9 +3,9 @@ import { CARD_BRAND_OF_BANK } from '@csf/contract/institutions/other-names';
 import { portalListedId } from '@csf/contract/institutions/portal-listed';
 import { industry, type Industry } from '@csf/contract/links/schemas';
 import { z } from 'zod';
-import { isPrivateChannel } from '../../platform/provider-settings';
-import { optional, text } from './scalars';
-import type { Org } from './types';
+import { isPrivateChannel } from '../../../platform/provider-settings';
+import { optional, text } from '../wire/scalars';
+import type { Org } from '../types';
 
 const DELETED = 'D';
 const THROUGH_A_RELAY = '02';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { readDues } from './bills';
-import { faultOfResponseCode, MyDataError } from './faults';
+import { faultOfResponseCode, MyDataError } from '../faults';
 import { cardTerms, loanTerms } from './holding-replies';
-import type { DataCall, Session } from './session';
+import type { DataCall, Session } from '../wire/session';
 
 // Written from the standard's field tables (§6.3), with invented values. The sandbox has no part in it.
 const REPLIES: Record<string, object> = {

@@ -2,13 +2,13 @@ import type { LinkConsent } from '@csf/contract/links/schemas';
 import { z } from 'zod';
 import type { Dues } from './bills';
 import { cardLoanList } from './card-debt-replies';
-import { hasFault, MyDataError } from './faults';
+import { hasFault, MyDataError } from '../faults';
 import * as replies from './holding-replies';
-import { pagesOf } from './paging';
-import { date, flag, optional } from './scalars';
-import type { DataCall, Session } from './session';
-import { FIRST_STAMP, keep, keepIfWithheld, readStamped } from './stamped';
-import type { DepositListing, Figures, Listing, LoanListing, Stamped } from './types';
+import { pagesOf } from '../wire/paging';
+import { date, flag, optional } from '../wire/scalars';
+import type { DataCall, Session } from '../wire/session';
+import { FIRST_STAMP, keep, keepIfWithheld, readStamped } from '../wire/stamped';
+import type { DepositListing, Figures, Listing, LoanListing, Stamped } from '../types';
 
 const MAX_LISTINGS = 1000;
 

@@ -1,13 +1,13 @@
 import type { CardEvent } from '@csf/contract/ledger/card-events';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import type { z } from 'zod';
-import { MyDataError } from './faults';
+import { MyDataError } from '../faults';
 import { approvalPage, depositPage, loanPage, overseasPage } from './history-replies';
-import { accountCall } from './holdings';
-import { pagesOf } from './paging';
-import { toWireDay } from './scalars';
-import type { DataCall, Session } from './session';
-import type { CardListing, DepositListing, Listing, LoanListing, StreamName } from './types';
+import { accountCall } from '../holdings/holdings';
+import { pagesOf } from '../wire/paging';
+import { toWireDay } from '../wire/scalars';
+import type { DataCall, Session } from '../wire/session';
+import type { CardListing, DepositListing, Listing, LoanListing, StreamName } from '../types';
 
 const MAX_ROWS_A_DAY = 20_000;
 

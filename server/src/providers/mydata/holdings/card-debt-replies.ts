@@ -1,8 +1,8 @@
 import { WON } from '@csf/contract/ledger/entries';
 import { z } from 'zod';
 import { methodOf, productName } from './holding-replies';
-import { date, listOf, moment, openDate, optional, rate, text, won } from './scalars';
-import type { CardLoanListing, Listing } from './types';
+import { date, listOf, moment, openDate, optional, rate, text, won } from '../wire/scalars';
+import type { CardLoanListing, Listing } from '../types';
 
 const REVOLVING_NAME = '리볼빙';
 const CASH_ADVANCE_NAME = '현금서비스';

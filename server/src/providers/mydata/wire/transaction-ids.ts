@@ -1,7 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { seoulDay, seoulTime } from '@csf/contract/time/seoul';
 import { toWireDay } from './scalars';
-import type { Org } from './types';
+import type { Org } from '../types';
 
 /** Stands for a party that takes no part. */
 export const NO_ORG = '0000000000';

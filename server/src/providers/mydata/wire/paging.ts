@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
-import { MyDataError } from './faults';
+import { MyDataError } from '../faults';
 import type { DataCall, DataReply, Fields, Session } from './session';
 
 const PAGE_LIMIT = '500';

@@ -11,8 +11,8 @@ import {
   optional,
   text,
   won,
-} from './scalars';
-import type { IssuedBill, NextPayments } from './types';
+} from '../wire/scalars';
+import type { IssuedBill, NextPayments } from '../types';
 
 const INSTALMENT_PURCHASE = '02';
 

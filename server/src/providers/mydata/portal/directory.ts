@@ -4,14 +4,14 @@ import type { Institution } from '@csf/contract/institutions/schemas';
 import { industry } from '@csf/contract/links/schemas';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
-import type { Context, Resource } from '../../platform/context';
+import type { Context, Resource } from '../../../platform/context';
 import { type Directory, readDirectory } from './directory-rows';
-import { MyDataError } from './faults';
-import { readOAuthReply } from './oauth-reply';
-import { text } from './scalars';
-import { mydataSettings } from './settings';
-import { jsonOf, parseBody, send } from './transport';
-import type { Org } from './types';
+import { MyDataError } from '../faults';
+import { readOAuthReply } from '../consent/oauth-reply';
+import { text } from '../wire/scalars';
+import { mydataSettings } from '../settings';
+import { jsonOf, parseBody, send } from '../wire/transport';
+import type { Org } from '../types';
 
 const FRESH_MS = 60 * MINUTE_MS;
 

@@ -2,12 +2,12 @@ import type { InstalmentPlan } from '@csf/contract/ledger/bills';
 import { shiftMonth } from '@csf/contract/time/seoul';
 import * as replies from './bill-replies';
 import { cashAdvanceList, revolvingList } from './card-debt-replies';
-import { hasFault } from './faults';
-import { pagesOf } from './paging';
-import { toWireDay } from './scalars';
-import type { DataCall, Session } from './session';
-import { readStamped } from './stamped';
-import type { IssuedBill, Listing, NextPayments, Stamped } from './types';
+import { hasFault } from '../faults';
+import { pagesOf } from '../wire/paging';
+import { toWireDay } from '../wire/scalars';
+import type { DataCall, Session } from '../wire/session';
+import { readStamped } from '../wire/stamped';
+import type { IssuedBill, Listing, NextPayments, Stamped } from '../types';
 
 /** With this month, the widest span that a scheduled call may ask for. */
 const MONTHS_BACK = 2;

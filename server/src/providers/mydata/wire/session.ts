@@ -1,13 +1,13 @@
 import type { Industry } from '@csf/contract/links/schemas';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { z } from 'zod';
-import type { Context } from '../../platform/context';
-import { forgetDirectory } from './directory';
-import { faultOfResponseCode, hasFault, MyDataError } from './faults';
+import type { Context } from '../../../platform/context';
+import { forgetDirectory } from '../portal/directory';
+import { faultOfResponseCode, hasFault, MyDataError } from '../faults';
 import { optional, responseCode, text } from './scalars';
-import { refreshTokens } from './tokens';
+import { refreshTokens } from '../consent/tokens';
 import { jsonOf, parseBody, send } from './transport';
-import type { CallReason, Org, Tokens } from './types';
+import type { CallReason, Org, Tokens } from '../types';
 
 const SUCCESS = '00000';
 const UNCHANGED = '00001';

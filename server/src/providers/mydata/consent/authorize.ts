@@ -1,12 +1,12 @@
 import type { BankPage } from '@csf/contract/links/schemas';
 import { z } from 'zod';
-import type { Context } from '../../platform/context';
-import { faultOfOAuthError, MyDataError } from './faults';
+import type { Context } from '../../../platform/context';
+import { faultOfOAuthError, MyDataError } from '../faults';
 import { readOAuthReply } from './oauth-reply';
-import { appAddress, webAddress } from './scalars';
-import { mydataSettings } from './settings';
-import { send } from './transport';
-import type { Org } from './types';
+import { appAddress, webAddress } from '../wire/scalars';
+import { mydataSettings } from '../settings';
+import { send } from '../wire/transport';
+import type { Org } from '../types';
 
 type Destination = Pick<BankPage, 'url' | 'app'>;
 

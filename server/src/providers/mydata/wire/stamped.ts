@@ -1,7 +1,7 @@
 import type { z } from 'zod';
-import { hasFault, MyDataError } from './faults';
+import { hasFault, MyDataError } from '../faults';
 import type { DataCall, Session } from './session';
-import type { Stamped } from './types';
+import type { Stamped } from '../types';
 
 export const FIRST_STAMP = '0';
 

@@ -1,7 +1,7 @@
 import type { CardEvent } from '@csf/contract/ledger/card-events';
 import { type Entry, WON } from '@csf/contract/ledger/entries';
 import { z } from 'zod';
-import { amountOf, count, currency, decimal, listOf, moment, optional, text } from './scalars';
+import { amountOf, count, currency, decimal, listOf, moment, optional, text } from '../wire/scalars';
 
 const MIDNIGHT = '00:00:00';
 

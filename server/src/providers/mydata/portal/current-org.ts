@@ -1,8 +1,8 @@
-import type { Context } from '../../platform/context';
+import type { Context } from '../../../platform/context';
 import { orgsOf } from './directory';
-import { MyDataError } from './faults';
-import { reportFault } from './refusals';
-import type { Org } from './types';
+import { MyDataError } from '../faults';
+import { reportFault } from '../refusals';
+import type { Org } from '../types';
 
 /** The portal may know a newer address. While it cannot be asked, the stored one serves. */
 export async function currentOrg(context: Context, known: Org): Promise<Org> {

@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { later } from '../../platform/clock';
-import type { Context } from '../../platform/context';
-import type { ProviderReply } from '../../platform/provider-client';
-import { faultOfResponseCode, MyDataError } from './faults';
+import { later } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import type { ProviderReply } from '../../../platform/provider-client';
+import { faultOfResponseCode, MyDataError } from '../faults';
 import { readOAuthReply } from './oauth-reply';
-import { count, optional, responseCode } from './scalars';
-import { mydataSettings } from './settings';
-import { newConsentId } from './transaction-ids';
-import { send } from './transport';
-import type { Org, Tokens } from './types';
+import { count, optional, responseCode } from '../wire/scalars';
+import { mydataSettings } from '../settings';
+import { newConsentId } from '../wire/transaction-ids';
+import { send } from '../wire/transport';
+import type { Org, Tokens } from '../types';
 
 const TOKEN_PATH = '/v2/oauth/2.0/token';
 const REVOKE_PATH = '/v2/oauth/2.0/revoke';
