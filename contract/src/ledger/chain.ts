@@ -19,7 +19,9 @@ function comesJustBefore(older: Entry, newer: Entry): boolean {
  * give one number to a payment, its reversal and its repeat, which the balances then bear out.
  */
 export function withoutRepeats(newestFirst: readonly Entry[]): Entry[] {
-  const references = newestFirst.map(({ reference }) => reference).filter((each) => each !== undefined);
+  const references = newestFirst
+    .map(({ reference }) => reference)
+    .filter((each) => each !== undefined);
   if (new Set(references).size === references.length) return [...newestFirst];
   const seen = new Set<string>();
   const kept: Entry[] = [];

@@ -1,6 +1,13 @@
 // For sources.
 export type { Placement } from './accounts/regroup';
-export { cardDays, chainsFrom, type DayChanges, ledgerDays, saveChanges, sealEntries } from './days/changes';
+export {
+  cardDays,
+  chainsFrom,
+  type DayChanges,
+  ledgerDays,
+  saveChanges,
+  sealEntries,
+} from './days/changes';
 export { firstDayAwaitingWon, holdingsWithLostDays } from './days/repository';
 export { type NewHolding, saveProgress, type Source } from './sources/repository';
 export { removeTyped, saveTyped } from './sources/typed';

@@ -50,7 +50,7 @@ async function dropUnheld(context: Context, memberId: string, holdingIds: string
 /** Clears up after a process that died while it was staging a file. */
 export const dropStagedJob = defineJob<{ memberId: string; holdingIds: string }>({
   name: 'ledger.drop-staged',
-  lane: 'bulk',
+  lane: 'background',
   run: (context, { memberId, holdingIds }) => dropUnheld(context, memberId, holdingIds.split(',')),
 });
 

@@ -2,7 +2,12 @@ import type { AccountState } from '@csf/contract/accounts/schemas';
 import pLimit from 'p-limit';
 import { type Dues, readDues } from '../../../providers/mydata/holdings/bills';
 import { type Fault, hasFault, MyDataError } from '../../../providers/mydata/faults';
-import { type Lists, markStale, readFigures, readLists } from '../../../providers/mydata/holdings/holdings';
+import {
+  type Lists,
+  markStale,
+  readFigures,
+  readLists,
+} from '../../../providers/mydata/holdings/holdings';
 import type { Session } from '../../../providers/mydata/wire/session';
 import type { Figures, Listing, Org } from '../../../providers/mydata/types';
 import { Brake } from '../sync/brake';

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 /** Asks for the next page before handing on this one, so that the bank and we work at once. */
 export async function* readAhead<Page>(pages: AsyncGenerator<Page>): AsyncGenerator<Page> {
   try {
-    for (let next = await pages.next(); !next.done; ) {
+    for (let next = await pages.next(); !next.done;) {
       const coming = pages.next();
       // Its failure is thrown in its turn, once this page has been used.
       coming.catch(() => undefined);

@@ -1,7 +1,16 @@
 import type { CardEvent } from '@csf/contract/ledger/card-events';
 import { type Entry, WON } from '@csf/contract/ledger/entries';
 import { z } from 'zod';
-import { amountOf, count, currency, decimal, listOf, moment, optional, text } from '../wire/scalars';
+import {
+  amountOf,
+  count,
+  currency,
+  decimal,
+  listOf,
+  moment,
+  optional,
+  text,
+} from '../wire/scalars';
 
 const MIDNIGHT = '00:00:00';
 
@@ -111,9 +120,11 @@ function toCardEvent(row: z.output<typeof approvalRow>): CardEvent {
   };
 }
 
-export const approvalPage: z.ZodType<CardEvent[]> = z.compile(z
-  .object({ approved_list: listOf(approvalRow) })
-  .transform((reply) => reply.approved_list.map(toCardEvent)));
+export const approvalPage: z.ZodType<CardEvent[]> = z.compile(
+  z
+    .object({ approved_list: listOf(approvalRow) })
+    .transform((reply) => reply.approved_list.map(toCardEvent)),
+);
 
 export const overseasPage: z.ZodType<CardEvent[]> = approvalPage.transform((events) =>
   events.map((event): CardEvent => ({ ...event, isAbroad: true })),
