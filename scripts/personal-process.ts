@@ -19,6 +19,7 @@ export interface Finished {
 export interface PersonalProcess {
   url: string;
   dataFolder: string;
+  pid(): number | undefined;
   /** What it has printed and logged since it last started. */
   output(): string;
   /** The last set-up link that it has printed. */
@@ -54,6 +55,7 @@ export async function startPersonal({
   return {
     url,
     dataFolder,
+    pid: () => server.pid,
     output: () => server.output(),
     setupLink() {
       const link = server

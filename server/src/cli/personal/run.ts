@@ -11,6 +11,8 @@ import { openPersonal } from './open';
 import { performTask, task } from './tasks';
 
 const LOOPBACK = '127.0.0.1';
+/** No other process has jobs for it, and it may run all day on a battery. */
+const POLL_MS = 5_000;
 
 export async function runPersonal({ port, data }: { port: number; data: string }): Promise<void> {
   const folder = resolve(data);
@@ -35,7 +37,7 @@ export async function runPersonal({ port, data }: { port: number; data: string }
     if (!ownHosts.includes(String(headers.host).toLowerCase())) throw new AppError('wrong_host');
   });
   await app.listen({ host: LOOPBACK, port });
-  const worker = startWorker(context);
+  const worker = startWorker(context, POLL_MS);
   shutdown.add(() => Promise.all([app.close(), worker.stop()]));
   shutdown.runOnSignal();
   lock.answerWith((request) => performTask(personal, task.parse(request)));

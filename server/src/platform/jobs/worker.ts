@@ -7,7 +7,6 @@ import { runJob } from './run-job';
 import { runDueSweeps } from './sweeps';
 
 const POLL_MS = 250;
-const BACKGROUND_POLL_MS = 1000;
 // Long enough for the transaction that enqueued a job to have committed, as a rule.
 const WAKE_MS = 10;
 const ALERT_EVERY_MS = 60_000;
@@ -74,7 +73,8 @@ function roomLeft(context: Context, share: number, running: ClaimedJob[]): Recor
   return room;
 }
 
-export function startWorker(context: Context): Worker {
+/** A job that this process enqueues starts at once. Others, and delayed ones, wait for a poll. */
+export function startWorker(context: Context, pollMs = POLL_MS): Worker {
   const { jobs, settings } = context;
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
@@ -96,9 +96,9 @@ export function startWorker(context: Context): Worker {
   }
 
   const lanes: Record<Lane, Loop> = {
-    quick: keepFilled('quick', settings.JOB_CONCURRENCY, POLL_MS),
-    bulk: keepFilled('bulk', settings.JOB_CONCURRENCY, POLL_MS),
-    background: keepFilled('background', settings.BACKGROUND_CONCURRENCY, BACKGROUND_POLL_MS),
+    quick: keepFilled('quick', settings.JOB_CONCURRENCY, pollMs),
+    bulk: keepFilled('bulk', settings.JOB_CONCURRENCY, pollMs),
+    background: keepFilled('background', settings.BACKGROUND_CONCURRENCY, pollMs * 4),
   };
   const leasing = loop(context, (jobs.leaseSeconds * 1000) / 4, async () => {
     await jobs.renewLeases([...running.keys()]);

@@ -46,7 +46,7 @@ function start<Output>(
   threads: Piscina,
   source: URL,
   input: unknown,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Outcome<Output>> {
   if (isBundled) {
     const built = source.pathname.replace(/^.*\/(.*)\.ts$/, 'threads/$1.js');
@@ -54,6 +54,12 @@ function start<Output>(
   }
   const filename = fileURLToPath(new URL('from-source.js', import.meta.url));
   return threads.run({ source: source.href, input }, { filename, signal });
+}
+
+/** Runs a `*.thread.ts` file in a thread that then ends, and so gives its memory back. */
+export async function inPassingThread(source: URL, input: unknown): Promise<void> {
+  const threads = new Piscina({ minThreads: 0, maxThreads: 1, atomics: 'disabled' });
+  await start(threads, source, input).finally(() => threads.destroy());
 }
 
 function isOutOfMemory(error: unknown): boolean {
