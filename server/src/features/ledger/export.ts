@@ -139,18 +139,15 @@ interface Transaction extends Entry {
   category?: Category | undefined;
 }
 
+/** An object that begins with a spread and then grows costs V8 ten times as much. */
+function rowOn({ id, facts, institutionId }: Book, entry: Entry, category?: Category): Transaction {
+  const spent = category && wonSpent(entry);
+  return { accountId: id, accountName: facts.name, institutionId, ...entry, spent, category };
+}
+
 function rowsOf({ book, entry, category, paidFrom }: BookLine): Transaction[] {
-  const on = ({
-    id,
-    facts,
-    institutionId,
-  }: Book): Pick<Transaction, 'accountId' | 'accountName' | 'institutionId'> => ({
-    accountId: id,
-    accountName: facts.name,
-    institutionId,
-  });
-  const row = { ...on(book), ...entry, spent: category && wonSpent(entry), category };
-  return paidFrom ? [row, { ...on(paidFrom.book), ...paidFrom.entry, isAlsoOnCard: true }] : [row];
+  const row = rowOn(book, entry, category);
+  return paidFrom ? [row, { ...rowOn(paidFrom.book, paidFrom.entry), isAlsoOnCard: true }] : [row];
 }
 
 const transactions = defineExport<Transaction>({
