@@ -7,7 +7,7 @@ import { payerOf } from './loan-items';
 /** Each overdue loan's instalments, by its id, from the first that was missed. */
 export type Unpaid = Record<string, Instalment[]>;
 
-/** It runs a year ahead, so that a kept copy still holds as more of them fall due. */
+/** It runs a year ahead. */
 export function unpaidOf(known: Knowledge, today: string): Unpaid {
   const until = addMonths(today, 12);
   return Object.fromEntries(

@@ -10,6 +10,7 @@ import type { MemberCall, PublicCall, SignedInCall } from './http/call';
 import type { Job, Sweep } from './jobs/job';
 import type { Account } from './members/member';
 import type { Proceedings } from './proceeding';
+import type { Serialised } from './reply-summary';
 import type { Environment, SettingsGroup } from './settings-group';
 import type { SummaryPart } from './summaries';
 
@@ -22,7 +23,7 @@ type CallOf<Key extends RouteKey> = Routes[Key]['access'] extends 'public'
 export type Handler<Key extends RouteKey> = (
   call: CallOf<Key>,
   input: InputOf<Key>,
-) => Promise<ReplyOf<Key>> | ReplyOf<Key>;
+) => Promise<ReplyOf<Key> | Serialised<ReplyOf<Key>>> | ReplyOf<Key>;
 
 /** Opens the operator's database, or the demo's when the command was given `--data`. */
 export type WithContext = (
@@ -41,6 +42,8 @@ export interface Feature {
   }[];
   /** Routes whose `call.summaries()` arrive with the session, in the same round trip. */
   preloadSummaries?: RouteKey[];
+  /** The one route that answers with `call.summarised`, whose reply arrives likewise. */
+  preloadReply?: RouteKey;
   summaries?: SummaryPart<unknown>[];
   /** What it gives to a member's export. */
   exports?: ExportPart<unknown>[];

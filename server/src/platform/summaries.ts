@@ -1,15 +1,15 @@
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from './context';
-import { UnreadableValue } from './crypto/vault';
+import { NONCE_BYTES, UnreadableValue } from './crypto/vault';
 import type { Db } from './db/database';
 import type { Account } from './members/member';
 import { members, summaries } from './tables';
 
 /**
- * A small sealed digest of a member's rows, refreshed in the transaction that changes them. Home is
- * made of these alone, so it costs one query. One that is missing, of another version or unreadable
- * is rebuilt when it is read, so it must hold nothing that `build` cannot find again.
+ * A small sealed digest of a member's rows, refreshed in the transaction that changes them. One that
+ * is missing, outdated, of another version or unreadable is rebuilt when it is read, so it must
+ * hold nothing that `build` cannot find again.
  */
 export interface SummaryPart<Contents> {
   name: string;
@@ -17,6 +17,8 @@ export interface SummaryPart<Contents> {
   version: number;
   /** Refreshing one of these drops this part, so that it is built once, when next read. */
   dependsOn?: SummaryPart<unknown>[];
+  /** For a part that time outdates, at midnight in Seoul or at an instant that it names. */
+  holdsAt?(contents: Contents, now: Date): boolean;
   /** Reads through `db` alone, and never calls `loadSummaries`. Null is "nothing to say". */
   build(context: Context, db: Db, member: Account): Promise<Contents | null>;
 }
@@ -24,6 +26,22 @@ export interface SummaryPart<Contents> {
 export interface Summaries {
   get<Contents>(part: SummaryPart<Contents>): Contents | undefined;
 }
+
+interface OpenedSummaries extends Summaries {
+  contents(): unknown[];
+  /** Of the very rows that the contents came from. */
+  stamp(): string;
+}
+
+export interface SummaryColumns {
+  /** Every part, for `unpackSummaries`. */
+  packed: SQL<string | null>;
+  stamp: SQL<string | null>;
+  reply: SQL<Uint8Array | null>;
+}
+
+/** The row of `reply-summary.ts`, which rests on all the others. */
+export const REPLY_PART = 'reply';
 
 type AnyPart = SummaryPart<unknown>;
 type StoredPart = Omit<typeof summaries.$inferSelect, 'memberId'>;
@@ -37,34 +55,37 @@ export function allSummaryParts({ features }: Context): AnyPart[] {
   return features.flatMap((feature) => feature.summaries ?? []);
 }
 
+export async function saveSummary(db: Db, member: Account, row: StoredPart): Promise<void> {
+  const { part: _, ...changing } = row;
+  await db
+    .insert(summaries)
+    .values({ memberId: member.id, ...row })
+    .onConflictDoUpdate({ target: [summaries.memberId, summaries.part], set: changing });
+}
+
 /** Builds the part and stores it. Call it with the member locked (`call.commit` or `withMember`). */
-export async function refreshSummary<Contents>(
+export async function refreshSummary(
   context: Context,
   tx: Db,
   member: Account,
-  part: SummaryPart<Contents>,
-): Promise<Contents | undefined> {
+  part: AnyPart,
+): Promise<{ contents: unknown; row: StoredPart }> {
   const contents = await part.build(context, tx, member);
-  const { name, version } = part;
-  const changing = { version, sealed: member.vault.seal(contents, summaries, name) };
+  const sealed = member.vault.seal(contents, summaries, part.name);
+  const row = { part: part.name, version: part.version, sealed };
+  await saveSummary(tx, member, row);
+  const dependents = allSummaryParts(context).filter(({ dependsOn }) => dependsOn?.includes(part));
+  // The reply would not be sent again, but it may hold a copy of what the member just deleted.
+  const outdated = [REPLY_PART, ...dependents.map(({ name }) => name)];
   await tx
-    .insert(summaries)
-    .values({ memberId: member.id, part: name, ...changing })
-    .onConflictDoUpdate({ target: [summaries.memberId, summaries.part], set: changing });
-  const outdated = allSummaryParts(context)
-    .filter(({ dependsOn }) => dependsOn?.includes(part))
-    .map((each) => each.name);
-  if (outdated.length > 0) {
-    await tx
-      .delete(summaries)
-      .where(and(eq(summaries.memberId, member.id), inArray(summaries.part, outdated)));
-  }
-  return contents ?? undefined;
+    .delete(summaries)
+    .where(and(eq(summaries.memberId, member.id), inArray(summaries.part, outdated)));
+  return { contents, row };
 }
 
 /** The contents of each part that is stored, current and readable. */
 function openCurrent(
-  { log }: Context,
+  { log, clock }: Context,
   member: Account,
   parts: AnyPart[],
   stored: StoredPart[],
@@ -79,7 +100,9 @@ function openCurrent(
       continue;
     }
     try {
-      opened.set(part, member.vault.open(row.sealed, summaries, part.name));
+      const contents = member.vault.open(row.sealed, summaries, part.name);
+      if (contents === null || (part.holdsAt?.(contents, clock.now()) ?? true))
+        opened.set(part, contents);
     } catch (error) {
       if (!(error instanceof UnreadableValue)) throw error;
       log.warn({ ...where, error }, 'rebuilding an unreadable summary');
@@ -88,16 +111,26 @@ function openCurrent(
   return opened;
 }
 
+/** Every sealing begins with a new random nonce, so this changes whenever any row is written. */
+function stampOf(rows: StoredPart[]): string {
+  const markOf = ({ sealed, version }: StoredPart): string =>
+    Buffer.from(sealed.subarray(0, NONCE_BYTES)).toString('hex') + version;
+  return rows.map(markOf).sort().join();
+}
+
 async function openOrRebuild(
   context: Context,
   db: Db,
   member: Account,
   parts: AnyPart[],
   stored: StoredPart[],
-): Promise<Summaries> {
+): Promise<OpenedSummaries> {
   const opened = openCurrent(context, member, parts, stored);
-  const lacking = parts.filter((part) => !opened.has(part));
+  const rows = new Map(stored.map((row) => [row.part, row]));
+  const isLacking = (part: AnyPart): boolean => parts.includes(part) && !opened.has(part);
+  const lacking = parts.filter(isLacking);
   if (lacking.length > 0) {
+    const dependents = parts.filter(({ dependsOn }) => dependsOn?.some(isLacking));
     await db.transaction(async (tx) => {
       const [locked] = await tx
         .select({ id: members.id })
@@ -105,7 +138,11 @@ async function openOrRebuild(
         .where(eq(members.id, member.id))
         .for('no key update');
       if (!locked) return;
-      for (const part of lacking) opened.set(part, await refreshSummary(context, tx, member, part));
+      for (const part of [...lacking.filter((each) => !dependents.includes(each)), ...dependents]) {
+        const { contents, row } = await refreshSummary(context, tx, member, part);
+        opened.set(part, contents);
+        rows.set(part.name, row);
+      }
     });
   }
   return {
@@ -114,28 +151,45 @@ async function openOrRebuild(
       // A Map cannot say that each key decides its own value's type.
       return (opened.get(part) ?? undefined) as Contents | undefined;
     },
+    contents: () => [...opened.values()],
+    stamp: () => stampOf([...rows.values()]),
   };
 }
 
-/** All of a member's parts as one value, for a query that is about something else. */
-export function packedSummariesOf(memberId: PgColumn): SQL<string | null> {
-  return sql`(select string_agg(s.part || ':' || s.version || ':' || encode(s.sealed, 'base64'), ',') from ${summaries} s where s.member_id = ${memberId})`;
+/** A member's summaries as single values, for a query that is about something else. */
+export function summaryColumnsOf(memberId: PgColumn): SummaryColumns {
+  const own = sql`from ${summaries} s where s.member_id = ${memberId}`;
+  const reply = sql.raw(`'${REPLY_PART}'`);
+  const nonce = sql.raw(`substr(s.sealed, 1, ${NONCE_BYTES})`);
+  const mark = sql`(encode(${nonce}, 'hex') || s.version) collate "C"`;
+  return {
+    packed: sql`(select string_agg(s.part || ':' || s.version || ':' || encode(s.sealed, 'base64'), ',') ${own} and s.part <> ${reply})`,
+    stamp: sql`(select string_agg(${mark}, ',' order by ${mark}) ${own} and s.part <> ${reply})`,
+    reply: sql`(select s.sealed ${own} and s.part = ${reply})`,
+  };
 }
 
 export function unpackSummaries(
   context: Context,
   member: Account,
-  packed: string | null,
+  packed: string,
 ): Promise<Summaries> {
-  const stored = (packed?.split(',') ?? []).map((entry) => {
+  const stored = packed.split(',').map((entry) => {
     const [part = '', version, sealed = ''] = entry.split(':');
     return { part, version: Number(version), sealed: Buffer.from(sealed, 'base64') };
   });
   return openOrRebuild(context, context.db, member, allSummaryParts(context), stored);
 }
 
-export async function loadSummaries(context: Context, db: Db, member: Account): Promise<Summaries> {
-  const stored = await db.select().from(summaries).where(eq(summaries.memberId, member.id));
+export async function loadSummaries(
+  context: Context,
+  db: Db,
+  member: Account,
+): Promise<OpenedSummaries> {
+  const stored = await db
+    .select()
+    .from(summaries)
+    .where(and(eq(summaries.memberId, member.id), ne(summaries.part, REPLY_PART)));
   return openOrRebuild(context, db, member, allSummaryParts(context), stored);
 }
 

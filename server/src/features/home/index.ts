@@ -1,7 +1,7 @@
 import { defineFeature } from '../../platform/feature';
-import { homeOf } from './service';
+import { homeSummary } from './summary';
 
 export const homeFeature = defineFeature({
-  routes: { 'GET /home': (call) => homeOf(call) },
-  preloadSummaries: ['GET /home'],
+  routes: { 'GET /home': (call) => call.summarised(homeSummary) },
+  preloadReply: 'GET /home',
 });

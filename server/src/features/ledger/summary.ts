@@ -12,6 +12,8 @@ export interface Assets {
   totals: Omit<AssetTotals, 'loan' | 'loanCoverage' | 'netWorth'>;
   cards: ListedCard[];
   excludedIds: string[];
+  /** When the next link's consent ends, which changes the totals' freshness. */
+  nextExpiry: string | undefined;
 }
 
 function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
@@ -46,12 +48,16 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
 
 export const assetsSummary = defineSummary<Assets>({
   name: 'assets',
-  version: 3,
+  version: 4,
+  holdsAt: ({ nextExpiry }, now) => !nextExpiry || now.toISOString() < nextExpiry,
   async build({ clock }, db, member) {
     const ledger = await loadLedger(db, member);
     if (ledger.sources.size === 0) return null;
+    const now = clock.now();
+    const expiries = [...ledger.sources.values()].flatMap(({ feed }) => feed?.validUntil ?? []);
     return {
-      totals: totalsOf(ledger, clock.now()),
+      totals: totalsOf(ledger, now),
+      nextExpiry: expiries.sort().find((expiry) => expiry > now.toISOString()),
       cards: ledger.books.filter(isLive).flatMap(asListedCard),
       excludedIds: ledger.books.filter(({ excluded }) => excluded).map(({ id }) => id),
     };

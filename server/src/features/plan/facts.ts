@@ -7,6 +7,7 @@ import { debtOf, factsOfFile, type PlanFacts } from '@csf/contract/plan/facts';
 import type { GoalFacts } from '@csf/contract/plan/goals/standing';
 import { standingsOfOwn } from '@csf/contract/plan/own-records';
 import { isLately } from '@csf/contract/plan/progress';
+import type { BankRates } from '@csf/contract/products/rules';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
 import type { Account } from '../../platform/members/member';
@@ -14,7 +15,7 @@ import { isOffered } from '../../platform/offered';
 import type { Summaries } from '../../platform/summaries';
 import { totalsOf } from '../accounts/service';
 import { borrowerOf } from '../compare/service';
-import { creditFileOf, creditFilesOf, standingOf } from '../credit/service';
+import { type CreditFile, creditFileOf, creditFilesOf, standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { assetsOf } from '../ledger/service';
 import { bankRatesOf } from '../products/service';
@@ -23,20 +24,25 @@ import { idleCashIn, unpaidIn } from '../upcoming/service';
 import { policyOf } from './settings';
 import { planningOf } from './summary';
 
-/** From the main bureau's file alone, which is all that an agent may see. */
-export async function bureauFactsOf(
+function filedFactsOf(
   context: Context,
   summaries: Summaries,
-  file = creditFileOf(summaries),
-): Promise<PlanFacts> {
+  file: CreditFile,
+  bankRates: BankRates | null,
+): PlanFacts {
   const renewal = renewalOf(context, summaries);
   return factsOfFile(file, {
     now: context.clock.now(),
     policy: policyOf(context),
     records: isOffered(context, RAISE_NEEDS) ? raiseStandingsOf(context, summaries) : [],
     renewal: renewal && { items: renewal.items, until: seoulDay(renewal.approvedUntil) },
-    bankRates: await bankRatesOf(context),
+    bankRates,
   });
+}
+
+/** From the main bureau's file alone, which is all that an agent may see. */
+export async function bureauFactsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
+  return filedFactsOf(context, summaries, creditFileOf(summaries), await bankRatesOf(context));
 }
 
 /** The main bureau's, or the other's while the main one has given no score. */
@@ -47,9 +53,13 @@ export function leadingStandingOf(summaries: Summaries): CreditStanding {
 }
 
 /** From every source. It reads summaries alone, so that Home can afford it. */
-export async function factsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
+export function factsFrom(
+  context: Context,
+  summaries: Summaries,
+  bankRates: BankRates | null,
+): PlanFacts {
   const file = creditFileOf(summaries);
-  const filed = await bureauFactsOf(context, summaries, { ...file, loans: [] });
+  const filed = filedFactsOf(context, summaries, { ...file, loans: [] }, bankRates);
   const { today } = filed;
   const { latest, history } = leadingStandingOf(summaries);
   const { goal, done } = planningOf(summaries);
@@ -67,10 +77,14 @@ export async function factsOf(context: Context, summaries: Summaries): Promise<P
     records: isOffered(context, RAISE_NEEDS)
       ? filed.records
       : standingsOfOwn(recordedRaisesOf(context, summaries), latest?.bureau ?? null, today),
-    idleCash: idleCashIn(summaries, filed.now) ?? null,
+    idleCash: idleCashIn(summaries),
     unpaid: unpaidIn(summaries),
     doneIds: done.filter(({ doneOn }) => isLately(doneOn, today)).map(({ id }) => id),
   };
+}
+
+export async function factsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
+  return factsFrom(context, summaries, await bankRatesOf(context));
 }
 
 export function goalFactsOf(

@@ -13,6 +13,7 @@ import {
 import { outlineOf } from '@csf/contract/plan/outline';
 import { remember, tickOff } from '@csf/contract/plan/progress';
 import type { NextStep, Plan } from '@csf/contract/plan/schemas';
+import type { BankRates } from '@csf/contract/products/rules';
 import type { RaiseOverview } from '@csf/contract/raise/schemas';
 import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
@@ -21,7 +22,7 @@ import type { Summaries } from '../../platform/summaries';
 import { debtsOf } from '../debts/service';
 import { raiseOverview } from '../raise/service';
 import { canEstimate, completeEstimates, keptEstimates, pointsIn, unasked } from './estimates';
-import { bureauFactsOf, factsOf, goalFactsOf, leadingStandingOf } from './facts';
+import { bureauFactsOf, factsFrom, factsOf, goalFactsOf, leadingStandingOf } from './facts';
 import { loadPlan } from './repository';
 import { changePlan } from './summary';
 import type { KeptPlan } from './tables';
@@ -78,8 +79,12 @@ export async function readPlan(call: ReadCall): Promise<Plan> {
 }
 
 /** From summaries and the estimates last kept, with no call to the bureau. */
-export async function nextStepOf(context: Context, summaries: Summaries): Promise<NextStep | null> {
-  const facts = await factsOf(context, summaries);
+export function nextStepOf(
+  context: Context,
+  summaries: Summaries,
+  bankRates: BankRates | null,
+): NextStep | null {
+  const facts = factsFrom(context, summaries, bankRates);
   const proposals = proposalsOf(facts);
   const estimates = keptEstimates(context, summaries, facts);
   const steps = rank(proposals, facts, pointsIn(estimates));

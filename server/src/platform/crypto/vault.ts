@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 import { isNewerVersion, type Place, readVersioned, tableNameOf, writeVersioned } from './versions';
 
-const NONCE_BYTES = 12;
+export const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 /** Bytes that open to a JSON value of type `Contents`. */
@@ -48,8 +48,21 @@ export class Vault {
   }
 
   seal<Contents>(contents: Contents, place: Place, rowId: string): Sealed<Contents> {
-    const plain = Buffer.from(writeVersioned(contents, place));
+    return this.sealBytes(Buffer.from(writeVersioned(contents, place)), place, rowId);
+  }
+
+  /** Bytes have no version, so this is for what can be made again. */
+  sealBytes(plain: Uint8Array, place: Place, rowId: string): Uint8Array {
     return encrypt(this.#key, plain, `${tableNameOf(place)}:${rowId}`);
+  }
+
+  openBytes(sealed: Uint8Array, place: Place, rowId: string): Buffer {
+    const table = tableNameOf(place);
+    try {
+      return decrypt(this.#key, sealed, `${table}:${rowId}`);
+    } catch (cause) {
+      throw new UnreadableValue(table, rowId, cause);
+    }
   }
 
   /** Gives today's shape, whichever version was sealed. */

@@ -3,9 +3,11 @@ import type { RouteSpec } from '@csf/contract/route';
 import { routes } from '@csf/contract/routes';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { Context } from '../context';
+import type { Feature } from '../feature';
 import { requireAccess } from '../members/access';
-import { authenticate, type Bearer } from '../members/bearer';
+import { authenticate, type Bearer, type Preload } from '../members/bearer';
 import { requireOffered } from '../offered';
+import { Serialised } from '../reply-summary';
 import { whileDatabaseAnswers } from './database-watch';
 import { countAtAddress, countRequest } from './rate-limit';
 import { BearerCall, RequestCall } from './request-call';
@@ -17,7 +19,7 @@ interface Route {
   key: string;
   spec: RouteSpec;
   handler(call: RequestCall, input: unknown): unknown;
-  preloadSummaries: boolean;
+  preload: Preload;
 }
 
 export const routeSpecs: Record<string, RouteSpec> = routes;
@@ -41,8 +43,9 @@ async function admit(context: Context, route: Route, request: FastifyRequest): P
 }
 
 async function run({ spec, handler }: Route, call: RequestCall, input: unknown): Promise<unknown> {
+  const reply = await handler(call, input);
   // Parsing drops any field that the contract does not name, so none can leak.
-  return spec.reply.parse(await handler(call, input));
+  return reply instanceof Serialised ? reply : spec.reply.parse(reply);
 }
 
 async function answer(
@@ -90,15 +93,19 @@ function addRoute(
   });
 }
 
+function preloadOf({ preloadReply, preloadSummaries }: Feature, key: string): Preload {
+  if (preloadReply === key) return 'reply';
+  return preloadSummaries?.some((each) => each === key) ? 'summaries' : 'nothing';
+}
+
 export function addApiRoutes(app: FastifyInstance, context: Context): void {
   for (const feature of context.features) {
     for (const [key, handler] of Object.entries(feature.routes ?? {})) {
       const [method = '', path] = key.split(' ');
       const spec = routeSpecs[key];
       if (!spec) throw new Error(`The contract has no route ${key}`);
-      const preloadSummaries = feature.preloadSummaries?.some((each) => each === key) ?? false;
       // `Feature` has checked each handler against its own key; a loop over all keys cannot.
-      const route = { key, spec, handler, preloadSummaries } as Route;
+      const route = { key, spec, handler, preload: preloadOf(feature, key) } as Route;
       addRoute(app, context, route, {
         method,
         url: API_PREFIX + path,
@@ -110,6 +117,10 @@ export function addApiRoutes(app: FastifyInstance, context: Context): void {
           const answered = await (spec.upload && context.isEmbedded
             ? answering
             : whileDatabaseAnswers(context, answering));
+          if (answered instanceof Serialised) {
+            reply.header('content-type', 'application/json; charset=utf-8');
+            return answered.json;
+          }
           const { download } = spec;
           if (download) {
             reply.type(download.type);

@@ -2,6 +2,7 @@ import type { Language } from '@csf/contract/language';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Account, Member } from '../members/member';
+import type { ReplySummary, Serialised } from '../reply-summary';
 import type { Summaries } from '../summaries';
 
 export interface PublicCall {
@@ -23,6 +24,7 @@ export interface SignedInCall<Reply = never, Who extends Account = Account> exte
   member: Who;
   sessionId: string;
   summaries(): Promise<Summaries>;
+  summarised<Given, Whole>(summary: ReplySummary<Given, Whole>): Promise<Serialised<Whole>>;
   /**
    * The request's one write, whose result is the reply. It locks the member, checks their access
    * again, keeps the deadline and honours `Idempotency-Key`. Call no provider inside it.

@@ -7,6 +7,7 @@ import { AppError } from '../errors';
 import { requireAccess } from '../members/access';
 import type { Bearer } from '../members/bearer';
 import { type Account, lockAccount } from '../members/member';
+import { readReply, type ReplySummary, type Serialised } from '../reply-summary';
 import { loadSummaries, type Summaries } from '../summaries';
 import type { PublicCall, SignedInCall } from './call';
 import {
@@ -94,7 +95,7 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
     context: Context,
     request: FastifyRequest,
     reply: FastifyReply,
-    bearer: Bearer,
+    private readonly bearer: Bearer,
     private readonly spec: RouteSpec,
   ) {
     super(context, request, reply, bearer.account.id);
@@ -110,6 +111,10 @@ export class BearerCall extends RequestCall implements SignedInCall<unknown> {
   async summaries(): Promise<Summaries> {
     this.#summaries ??= await loadSummaries(this.context, this.context.db, this.member);
     return this.#summaries;
+  }
+
+  summarised<Given, Whole>(summary: ReplySummary<Given, Whole>): Promise<Serialised<Whole>> {
+    return readReply(this.context, this.member, summary, this.bearer.reply);
   }
 
   /** The reply that this request's `Idempotency-Key` has already had, if any. */

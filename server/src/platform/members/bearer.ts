@@ -1,9 +1,15 @@
 import { hash } from 'node:crypto';
 import DataLoader from 'dataloader';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context, Resource } from '../context';
 import { AppError } from '../errors';
-import { packedSummariesOf, type Summaries, unpackSummaries } from '../summaries';
+import type { PreloadedReply } from '../reply-summary';
+import {
+  type Summaries,
+  type SummaryColumns,
+  summaryColumnsOf,
+  unpackSummaries,
+} from '../summaries';
 import { members, tokenPairs } from '../tables';
 import { CURRENT_FORMAT } from './format';
 import { type Account, accountColumns, type AccountRow, currentAccount } from './member';
@@ -13,13 +19,19 @@ const MAX_BATCH = 32;
 export interface Bearer {
   account: Account;
   sessionId: string;
-  summaries: Summaries | undefined;
+  summaries?: Summaries;
+  reply?: PreloadedReply;
 }
+
+/** What arrives with the session, in the same round trip. */
+export type Preload = 'nothing' | 'summaries' | 'reply';
 
 interface BearerRow extends AccountRow {
   sessionId: string;
   expiresAt: Date;
-  packed: string | null;
+  packed?: string | null;
+  stamp?: string | null;
+  reply?: Uint8Array | null;
 }
 
 export function hashToken(token: string): Buffer {
@@ -32,13 +44,13 @@ export function hashToken(token: string): Buffer {
  */
 function bearerQuery(
   name: string,
-  packed: SQL<string | null>,
+  preloaded: Partial<SummaryColumns>,
 ): Resource<DataLoader<string, BearerRow | undefined>> {
   return {
     open({ db }) {
       const { accessHash, sessionId, accessExpiresAt: expiresAt } = tokenPairs;
       const query = db
-        .select({ ...accountColumns, accessHash, sessionId, expiresAt, packed })
+        .select({ ...accountColumns, accessHash, sessionId, expiresAt, ...preloaded })
         .from(tokenPairs)
         .innerJoin(members, eq(members.id, tokenPairs.memberId))
         .where(sql`${accessHash} = any(${sql.placeholder('hashes')}::bytea[])`)
@@ -55,20 +67,26 @@ function bearerQuery(
   };
 }
 
-const alone = bearerQuery('bearer', sql`null`);
-const withSummaries = bearerQuery('bearer_with_summaries', packedSummariesOf(members.id));
+const { packed, stamp, reply } = summaryColumnsOf(members.id);
+const QUERIES = {
+  nothing: bearerQuery('bearer', {}),
+  summaries: bearerQuery('bearer_with_summaries', { packed }),
+  reply: bearerQuery('bearer_with_reply', { stamp, reply }),
+};
 
 export async function authenticate(
   context: Context,
   token: string | undefined,
-  { preloadSummaries }: { preloadSummaries?: boolean } = {},
+  { preload = 'nothing' }: { preload?: Preload } = {},
 ): Promise<Bearer> {
   if (!token) throw new AppError('unauthenticated');
-  const row = await context.use(preloadSummaries ? withSummaries : alone).load(token);
+  const row = await context.use(QUERIES[preload]).load(token);
   if (!row || row.expiresAt <= context.clock.now()) throw new AppError('unauthenticated');
   const account = await currentAccount(context, context.db, row);
   if (!account) throw new AppError('unauthenticated');
-  const isPreloaded = preloadSummaries && row.format === CURRENT_FORMAT;
-  const summaries = isPreloaded ? await unpackSummaries(context, account, row.packed) : undefined;
-  return { account, sessionId: row.sessionId, summaries };
+  const bearer: Bearer = { account, sessionId: row.sessionId };
+  if (row.format !== CURRENT_FORMAT) return bearer;
+  if (row.packed) bearer.summaries = await unpackSummaries(context, account, row.packed);
+  if (row.reply && row.stamp) bearer.reply = { sealed: row.reply, stamp: row.stamp };
+  return bearer;
 }

@@ -1,17 +1,21 @@
-import type { Home, OverdueLoan } from '@csf/contract/home/schemas';
+import type { Offering } from '@csf/contract/config/offering';
+import { type Home, home, type OverdueLoan } from '@csf/contract/home/schemas';
 import { findInstitutionByName } from '@csf/contract/institutions/directory';
 import { isOverdue } from '@csf/contract/loans/overdue';
 import type { Loan } from '@csf/contract/loans/schemas';
+import type { User } from '@csf/contract/members/schemas';
+import type { BankRates } from '@csf/contract/products/rules';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { latenessOf } from '@csf/contract/upcoming/lateness';
-import type { ReadCall } from '../../platform/http/call';
 import { toUser } from '../../platform/members/member';
+import type { ReplySummary } from '../../platform/reply-summary';
 import { totalsOf } from '../accounts/service';
 import { offeringOf } from '../config/service';
 import { standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { noticesOf } from '../notices/service';
 import { nextStepOf } from '../plan/service';
+import { bankRatesOf } from '../products/service';
 import { openRaiseOf } from '../raise/service';
 import { shortfallsOf } from '../upcoming/service';
 
@@ -25,21 +29,31 @@ function asOverdue(loan: Loan, now: Date): OverdueLoan {
   };
 }
 
-export async function homeOf(call: ReadCall): Promise<Home> {
-  const summaries = await call.summaries();
-  const now = call.context.clock.now();
-  return {
-    ...(await offeringOf(call.context)),
-    user: toUser(call.member),
-    demoData: call.context.settings.STAGING,
+interface Given {
+  offering: Offering;
+  user: User;
+  bankRates: BankRates | null;
+}
+
+export const homeSummary: ReplySummary<Given, Home> = {
+  schema: home,
+  given: async (context, member) => ({
+    offering: await offeringOf(context),
+    user: toUser(member),
+    bankRates: await bankRatesOf(context),
+  }),
+  build: (context, { offering, user, bankRates }, summaries) => ({
+    ...offering,
+    user,
+    demoData: context.settings.STAGING,
     credit: standingOf(summaries),
     overdueLoans: debtsOf(summaries)
       .loans.filter(isOverdue)
-      .map((loan) => asOverdue(loan, now)),
-    shortfalls: shortfallsOf(summaries, now),
+      .map((loan) => asOverdue(loan, context.clock.now())),
+    shortfalls: shortfallsOf(summaries),
     assets: totalsOf(summaries),
-    nextStep: await nextStepOf(call.context, summaries),
+    nextStep: nextStepOf(context, summaries, bankRates),
     openRaise: openRaiseOf(summaries),
     ...noticesOf(summaries),
-  };
-}
+  }),
+};
