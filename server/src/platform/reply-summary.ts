@@ -99,8 +99,9 @@ async function rebuild<Given, Reply>(
   };
   const plain = Buffer.from(`${JSON.stringify(terms)}\n${json}`);
   const sealed = member.vault.sealBytes(plain, summaries, REPLY_PART);
-  await saveSummary(context.db, member, { part: REPLY_PART, version: 1, sealed }).catch(
-    (error: unknown) => context.log.warn({ memberId: member.id, error }, 'reply not kept'),
+  const row = { part: REPLY_PART, version: 1, settings: '', sealed };
+  await saveSummary(context.db, member, row).catch((error: unknown) =>
+    context.log.warn({ memberId: member.id, error }, 'reply not kept'),
   );
   return Buffer.from(json);
 }

@@ -17,6 +17,8 @@ export interface SummaryPart<Contents> {
   version: number;
   /** Refreshing one of these drops this part, so that it is built once, when next read. */
   dependsOn?: SummaryPart<unknown>[];
+  /** The settings that `build` reads, with no colon or comma. A part made under others is rebuilt. */
+  settings?(context: Context): string;
   /** For a part that time outdates, at midnight in Seoul or at an instant that it names. */
   holdsAt?(contents: Contents, now: Date): boolean;
   /** Reads through `db` alone, and never calls `loadSummaries`. Null is "nothing to say". */
@@ -72,7 +74,8 @@ export async function refreshSummary(
 ): Promise<{ contents: unknown; row: StoredPart }> {
   const contents = await part.build(context, tx, member);
   const sealed = member.vault.seal(contents, summaries, part.name);
-  const row = { part: part.name, version: part.version, sealed };
+  const settings = part.settings?.(context) ?? '';
+  const row = { part: part.name, version: part.version, settings, sealed };
   await saveSummary(tx, member, row);
   const dependents = allSummaryParts(context).filter(({ dependsOn }) => dependsOn?.includes(part));
   // The reply would not be sent again, but it may hold a copy of what the member just deleted.
@@ -85,11 +88,12 @@ export async function refreshSummary(
 
 /** The contents of each part that is stored, current and readable. */
 function openCurrent(
-  { log, clock }: Context,
+  context: Context,
   member: Account,
   parts: AnyPart[],
   stored: StoredPart[],
 ): Map<AnyPart, unknown> {
+  const { log, clock } = context;
   const opened = new Map<AnyPart, unknown>();
   for (const part of parts) {
     const row = stored.find((each) => each.part === part.name);
@@ -99,6 +103,7 @@ function openCurrent(
       log.info({ ...where, version: row.version }, 'rebuilding a summary of another version');
       continue;
     }
+    if (row.settings !== (part.settings?.(context) ?? '')) continue;
     try {
       const contents = member.vault.open(row.sealed, summaries, part.name);
       if (contents === null || (part.holdsAt?.(contents, clock.now()) ?? true))
@@ -163,7 +168,7 @@ export function summaryColumnsOf(memberId: PgColumn): SummaryColumns {
   const nonce = sql.raw(`substr(s.sealed, 1, ${NONCE_BYTES})`);
   const mark = sql`(encode(${nonce}, 'hex') || s.version) collate "C"`;
   return {
-    packed: sql`(select string_agg(s.part || ':' || s.version || ':' || encode(s.sealed, 'base64'), ',') ${own} and s.part <> ${reply})`,
+    packed: sql`(select string_agg(concat_ws(':', s.part, s.version, s.settings, encode(s.sealed, 'base64')), ',') ${own} and s.part <> ${reply})`,
     stamp: sql`(select string_agg(${mark}, ',' order by ${mark}) ${own} and s.part <> ${reply})`,
     reply: sql`(select s.sealed ${own} and s.part = ${reply})`,
   };
@@ -175,8 +180,8 @@ export function unpackSummaries(
   packed: string,
 ): Promise<Summaries> {
   const stored = packed.split(',').map((entry) => {
-    const [part = '', version, sealed = ''] = entry.split(':');
-    return { part, version: Number(version), sealed: Buffer.from(sealed, 'base64') };
+    const [part = '', version, settings = '', sealed = ''] = entry.split(':');
+    return { part, version: Number(version), settings, sealed: Buffer.from(sealed, 'base64') };
   });
   return openOrRebuild(context, context.db, member, allSummaryParts(context), stored);
 }

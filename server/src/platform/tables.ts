@@ -111,6 +111,7 @@ export const summaries = pgTable(
     memberId: owner(),
     part: text().notNull(),
     version: integer().notNull().default(1),
+    settings: text().notNull().default(''),
     sealed: bytes().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.part] })],

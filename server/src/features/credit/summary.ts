@@ -4,7 +4,7 @@ import { standingsOf } from '@csf/contract/credit/standing';
 import { defineSummary, type Summaries } from '../../platform/summaries';
 import type { BureauFile, CreditFile } from './files/file';
 import { loadFiles } from './files/repository';
-import { shownFiles } from './files/shown';
+import { shownFiles, shownSettings } from './files/shown';
 import { loadOwnScores } from './own-scores/repository';
 
 const TREND_MONTHS = 12;
@@ -21,6 +21,7 @@ const NEVER_CHECKED: CreditFile = {
 export const creditSummary = defineSummary<BureauFile[]>({
   name: 'credit',
   version: 3,
+  settings: shownSettings,
   async build(context, db, member) {
     const files = shownFiles(context, await loadFiles(db, member));
     return files.map((file) => ({ ...file, reasons: recentReasons(file) }));
@@ -30,6 +31,7 @@ export const creditSummary = defineSummary<BureauFile[]>({
 export const standingSummary = defineSummary<CreditOverview>({
   name: 'standing',
   version: 2,
+  settings: shownSettings,
   async build(context, db, member) {
     const files = shownFiles(context, await loadFiles(db, member));
     const { main, bureaus } = standingsOf(files, await loadOwnScores(db, member), member.id);

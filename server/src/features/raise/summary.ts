@@ -55,6 +55,7 @@ export function raisingFrom(context: Context, file: RaiseFile, open: StoredReque
 export const raiseSummary = defineSummary<Raising>({
   name: 'raise',
   version: 3,
+  settings: (context) => context.settings.BUREAU,
   build: async (context, db, member) =>
     raisingFrom(context, await loadFile(db, member), await findOpenRequests(db, member)),
 });
