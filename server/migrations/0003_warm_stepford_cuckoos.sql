@@ -1,0 +1,1 @@
+ALTER TABLE "summaries" ADD COLUMN "settings" text DEFAULT '' NOT NULL;
