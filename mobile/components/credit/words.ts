@@ -4,7 +4,7 @@ export const creditText = defineText({
   ko: {
     title: '신용',
     bureau: '신용평가사',
-    gradeNote: '등급은 참고용이에요. 2021년부터 금융사는 등급 대신 점수로 심사해요.',
+    gradeNote: '등급은 참고용이에요. 금융사는 점수로 심사해요.',
     noImpact: '여기서는 몇 번을 조회해도 점수에 영향이 없어요.',
     history: '점수 변화',
     allChecks: '조회 기록',
@@ -47,7 +47,7 @@ export const creditText = defineText({
   en: {
     title: 'Credit',
     bureau: 'Bureau',
-    gradeNote: 'The grade is only a guide. Since 2021, lenders use the score instead.',
+    gradeNote: 'The grade is only a guide. Lenders use the score.',
     noImpact: 'Checking here has no impact on your credit, however often you do it.',
     history: 'Score history',
     allChecks: 'All checks',

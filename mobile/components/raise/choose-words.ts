@@ -2,7 +2,7 @@ import { defineText } from '@/utils/text';
 
 export const entryText = defineText({
   ko: {
-    invite: '건강보험, 국민연금, 통신비 납부 내역을 제출해요',
+    invite: '건강보험, 국민연금, 통신비 내역을 제출해요',
     open: '진행 중인 신청이 있어요',
     overdue: '밀린 금액을 먼저 갚아야 가점을 받을 수 있어요',
     renewable: '곧 만료되는 가점을 연장할 수 있어요',
