@@ -71,6 +71,20 @@ const noCycles = {
   rules: { 'features/no-cycles': 'error' },
 };
 
+const sqlInRepositories = {
+  files: ['server/src/features/**/*.ts'],
+  ignores: [...TESTS, '**/{,*-}{repository,tables}.ts'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      ...[
+        "ImportDeclaration[source.value=/^drizzle-orm/] > [imported.name!='TransactionRollbackError'][imported]",
+        'CallExpression > [object.name=/^(db|tx)$/][property.name=/^(select|insert|update|delete|execute)$/]',
+      ].map((selector) => ({ selector, message: 'Put SQL in a repository.ts.' })),
+    ],
+  },
+};
+
 export const importLines = [
   forbid('contract/**/*.ts', [noMobile, noServer, noSandbox]),
   forbid('mobile/**/*.{ts,tsx}', [noServer, noSandbox]),
@@ -90,4 +104,5 @@ export const importLines = [
   forbid('server/src/providers/**/*.ts', [noMobile, noSandbox, noFeature], TESTS),
   ...featureLines(),
   noCycles,
+  sqlInRepositories,
 ];

@@ -1,7 +1,7 @@
 import { routes } from '@csf/contract/routes';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { seedDemoCatalogue } from '../src/features/products/catalogue';
+import { seedDemoCatalogue } from '../src/features/products/catalogue/import';
 import { TEST_PASSWORD, TEST_SETUP_CODE, TestClient } from '../testing/client';
 import { type Harness, startHarness } from '../testing/harness';
 

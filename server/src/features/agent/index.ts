@@ -1,5 +1,5 @@
 import { defineFeature } from '../../platform/feature';
-import { accessesTo } from './access-log';
+import { accessesTo } from './repository';
 import {
   answerInquiry,
   inquiryQueue,
@@ -8,7 +8,7 @@ import {
   publishReport,
   reportQueue,
   saveReport,
-} from './service';
+} from './console';
 import { agentAccesses } from './tables';
 
 export const agentFeature = defineFeature({

@@ -16,8 +16,9 @@ import {
 } from '../../platform/members/member';
 import { claimEmail, recordIdentity } from '../members/service';
 import { announce } from './announce';
-import { judgeCode, spendCode, storeChallenge, textOwnCode, toSentCode } from './challenges';
-import { requirePassword } from './passwords';
+import { judgeCode, keepingCounts, textOwnCode, toSentCode } from './codes/challenges';
+import { spendCode, storeChallenge } from './codes/repository';
+import { requirePassword } from './password/hashing';
 
 // A refusal tells that an email has an account, so even a known person gets few tries.
 const EMAIL_TRIES = { name: 'email-tries', windowMs: DAY_MS };
@@ -47,7 +48,7 @@ export async function changeEmail(
 ): Promise<User> {
   const { context } = call;
   await requirePassword(context, call.member, password, 'password');
-  const outcome = await call.transaction(async (tx) => {
+  const outcome = await keepingCounts(call, async (tx) => {
     const account = found(await lockAccount(context, tx, call.member.id));
     if (account.email === email) return account;
     const person = account.identity?.ci ?? account.id;
@@ -56,7 +57,6 @@ export async function changeEmail(
     await announce(context, tx, account, 'email_changed');
     return { ...account, email };
   });
-  if (outcome instanceof AppError) throw outcome;
   return toUser(outcome);
 }
 
@@ -91,13 +91,12 @@ export async function startNumberChange(
 
 export async function confirmNumberChange(call: MemberCall<User>, code: string): Promise<User> {
   const { context } = call;
-  const outcome = await call.transaction(async (tx) => {
+  const outcome = await keepingCounts(call, async (tx) => {
     const account = found(await lockAccount(context, tx, call.member.id));
     const answered = await judgeCode(context, tx, { memberId: account.id }, code);
     if (answered instanceof AppError) return answered;
     await spendCode(tx, { memberId: account.id });
     return moveToLine(context, tx, account, answered.identity);
   });
-  if (outcome instanceof AppError) throw outcome;
   return toUser(outcome);
 }

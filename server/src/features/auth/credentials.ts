@@ -6,8 +6,8 @@ import type { PublicCall, SignedInCall } from '../../platform/http/call';
 import { hasProvider } from '../../platform/provider-settings';
 import { createAccount, passwordHashOf, setPasswordHash } from '../members/service';
 import { deviceOfSession, forgetDevices } from './devices/repository';
-import { hashPassword, refuseCommonPassword, requirePassword } from './passwords';
-import { endSessions, startSession } from './sessions';
+import { hashPassword, refuseCommonPassword, requirePassword } from './password/hashing';
+import { endSessions, startSession } from './sessions/sessions';
 import { setUp } from './setup';
 
 export async function signUp(

@@ -1,10 +1,10 @@
 import { defineFeature } from '../../platform/feature';
 import { devices } from '../../platform/tables';
-import { dropExpiredChallenges } from './challenges';
+import { dropExpiredChallenges } from './codes/challenges';
 import { changeEmail, confirmNumberChange, startNumberChange } from './contact';
 import { changePassword, signUp } from './credentials';
 import { listDevices } from './devices/repository';
-import { confirmReset, startReset } from './reset';
+import { confirmReset, startReset } from './password/reset';
 import {
   adoptSessions,
   dropExpiredSessions,
@@ -12,7 +12,7 @@ import {
   endSessions,
   refreshSession,
   signOut,
-} from './sessions';
+} from './sessions/sessions';
 import { authSettings } from './settings';
 import { confirmSignIn, signIn } from './sign-in';
 import { confirmVerification, startVerification, verificationStateOf } from './verification';

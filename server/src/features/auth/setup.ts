@@ -7,8 +7,8 @@ import type { PublicCall } from '../../platform/http/call';
 import { hashToken } from '../../platform/members/bearer';
 import { hasProvider } from '../../platform/provider-settings';
 import { createOwner, firstAccountId } from '../members/service';
-import { hashPassword, refuseCommonPassword } from './passwords';
-import { startSession } from './sessions';
+import { hashPassword, refuseCommonPassword } from './password/hashing';
+import { startSession } from './sessions/sessions';
 
 /** Where nobody can be verified there is one account, made by whoever holds the set-up code. */
 export async function needsSetup(context: Context): Promise<boolean> {

@@ -8,10 +8,11 @@ import { hashToken } from '../../platform/members/bearer';
 import { type Account, identityOf, lockAccount } from '../../platform/members/member';
 import { hasProvider } from '../../platform/provider-settings';
 import { passwordHashOf } from '../members/service';
-import { judgeCode, spendCode, storeChallenge, textOwnCode, toSentCode } from './challenges';
+import { judgeCode, keepingCounts, textOwnCode, toSentCode } from './codes/challenges';
+import { spendCode, storeChallenge } from './codes/repository';
 import { findDevice } from './devices/repository';
-import { checkCredentials } from './passwords';
-import { startSession } from './sessions';
+import { checkCredentials } from './password/hashing';
+import { startSession } from './sessions/sessions';
 
 /** Ties a challenge to the password that earned it, so that a change of password voids it. */
 function proofOf(challenge: string, passwordHash = ''): string {
@@ -61,13 +62,13 @@ export async function signIn(
   throw await challengeFor(call, account, checked.passwordHash, deviceToken);
 }
 
-export async function confirmSignIn(
+export function confirmSignIn(
   call: PublicCall,
   { challenge, code }: InputOf<'POST /auth/sign-in/confirm'>['body'],
 ): Promise<Session> {
   const { context } = call;
   const memberId = id.safeParse(challenge.split('.')[0]).data;
-  const outcome = await call.transaction(async (tx) => {
+  return keepingCounts(call, async (tx) => {
     const account = memberId && (await lockAccount(context, tx, memberId));
     if (!account) return new AppError('code_expired', { field: 'code' });
     const proof = proofOf(challenge, await passwordHashOf(tx, account));
@@ -76,6 +77,4 @@ export async function confirmSignIn(
     await spendCode(tx, { memberId: account.id });
     return startSession(call, tx, account, answered.signIn?.deviceToken);
   });
-  if (outcome instanceof AppError) throw outcome;
-  return outcome;
 }

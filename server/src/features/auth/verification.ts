@@ -5,17 +5,10 @@ import { AppError } from '../../platform/errors';
 import type { SignedInCall } from '../../platform/http/call';
 import { isVerified, lockAccount, toUser } from '../../platform/members/member';
 import { hasAccount, recordIdentity } from '../members/service';
-import {
-  findChallenge,
-  isLive,
-  judgeCode,
-  spendCode,
-  storeChallenge,
-  textCode,
-  toSentCode,
-} from './challenges';
+import { isLive, judgeCode, keepingCounts, textCode, toSentCode } from './codes/challenges';
+import { findChallenge, spendCode, storeChallenge } from './codes/repository';
 import { takeEmail } from './contact';
-import { lockedUntil } from './lock';
+import { lockedUntil } from './codes/lock';
 
 export async function verificationStateOf({
   context,
@@ -46,7 +39,7 @@ export async function confirmVerification(
   { code, email: otherEmail }: InputOf<'POST /auth/verify/confirm'>['body'],
 ): Promise<User> {
   const { context } = call;
-  const outcome = await call.transaction(async (tx) => {
+  const outcome = await keepingCounts(call, async (tx) => {
     const account = await lockAccount(context, tx, call.member.id);
     if (!account) throw new AppError('unauthenticated');
     // A repeat after a lost reply.
@@ -62,6 +55,5 @@ export async function confirmVerification(
     await spendCode(tx, { memberId: account.id });
     return recordIdentity(context, tx, { ...account, email }, identity);
   });
-  if (outcome instanceof AppError) throw outcome;
   return toUser(outcome);
 }

@@ -1,6 +1,7 @@
 import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
-import { changeConsents, consentHistory } from './service';
+import { changeConsents } from './change';
+import { consentHistory } from './repository';
 import { consentChanges } from './tables';
 
 export const consentsFeature = defineFeature({

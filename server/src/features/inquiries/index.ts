@@ -1,6 +1,8 @@
 import { everyPage, inFull } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
-import { closeInquiry, listInquiries, readThread, sendInquiry, supportHours } from './service';
+import { closeInquiry, sendInquiry, supportHours } from './asking';
+import { listInquiries } from './repository';
+import { readThread } from './service';
 import { inquirySettings } from './settings';
 import { inquiries, inquiryReplies } from './tables';
 

@@ -1,10 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { UnreadableValue } from '../../platform/crypto/vault';
 import type { Db } from '../../platform/db/database';
 import type { SignedInCall } from '../../platform/http/call';
 import { lockAccount } from '../../platform/members/member';
-import { members } from '../../platform/tables';
+import { deleteMember, liftStatementLimit } from './repository';
 
 /** A step that meets a value which cannot be opened is undone and logged, and the deletion goes on. */
 async function despiteDamage(
@@ -29,7 +28,7 @@ export async function deleteAccount({
   member,
 }: SignedInCall<{ ok: true }>): Promise<{ ok: true }> {
   await context.db.transaction(async (tx) => {
-    await tx.execute(sql`set local statement_timeout = 0`);
+    await liftStatementLimit(tx);
     await despiteDamage(context, tx, (step) => lockAccount(context, step, member.id));
     for (const feature of context.features) {
       if (!feature.onMemberDeleted) continue;
@@ -38,7 +37,7 @@ export async function deleteAccount({
       );
     }
     await context.jobs.removeForMember(tx, member.id);
-    await tx.delete(members).where(eq(members.id, member.id));
+    await deleteMember(tx, member.id);
   });
   context.keys.forget(member.id);
   return { ok: true };

@@ -1,7 +1,7 @@
 import { defineFeature } from '../../platform/feature';
 import { toUser } from '../../platform/members/member';
 import { members } from '../../platform/tables';
-import { dropAbandonedAccounts } from './accounts';
+import { dropAbandonedAccounts } from './repository';
 import { deleteAccount } from './deletion';
 import { setStaffFlag } from './staff';
 

@@ -14,5 +14,5 @@ export {
   setConsents,
   setPasswordHash,
   wasAbandoned,
-} from './accounts';
+} from './repository';
 export { setStaffFlag } from './staff';

@@ -9,7 +9,7 @@ import { startHarness } from '../../../testing/harness';
 import { softInquiry } from '../../providers/bureau';
 import { askWhatIf } from '../../providers/bureau/what-if';
 import { bankRatesOf } from '../products/service';
-import { seedDemoCatalogue } from '../products/catalogue';
+import { seedDemoCatalogue } from '../products/catalogue/import';
 import { policyOf } from './settings';
 
 const PEOPLE = 200;

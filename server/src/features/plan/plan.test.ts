@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startHarness } from '../../../testing/harness';
 import { raise, STEADY_WORKER } from '../../../testing/raise/helpers';
-import { seedDemoCatalogue } from '../products/catalogue';
+import { seedDemoCatalogue } from '../products/catalogue/import';
 
 const CARD_LOAN = {
   kind: 'card_loan',

@@ -1,6 +1,6 @@
 import { defineFeature } from '../../platform/feature';
-import { catalogueSettings, importCatalogue, seedDemoCatalogue } from './catalogue';
-import { listProducts } from './service';
+import { catalogueSettings, importCatalogue, seedDemoCatalogue } from './catalogue/import';
+import { listProducts } from './search/list';
 
 export const productsFeature = defineFeature({
   routes: { 'GET /products': (call, { query }) => listProducts(call, query) },

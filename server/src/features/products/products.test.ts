@@ -5,7 +5,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
 import { baseRow, fssFile, loanOption, savingOption } from '../../../testing/products/fss-file';
-import { importCatalogue, seedDemoCatalogue } from './catalogue';
+import { importCatalogue, seedDemoCatalogue } from './catalogue/import';
 import { products } from './tables';
 
 const folder = mkdtempSync(join(tmpdir(), 'csf-catalogue-'));

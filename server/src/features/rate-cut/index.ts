@@ -1,7 +1,7 @@
 import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { listDiagnoses } from './repository';
-import { runDiagnosis } from './service';
+import { runDiagnosis } from './diagnose';
 import { diagnoses } from './tables';
 
 export const rateCutFeature = defineFeature({

@@ -1,5 +1,5 @@
 import { defineFeature } from '../../platform/feature';
-import { recommendCards } from './service';
+import { recommendCards } from './recommend';
 
 export const recommendFeature = defineFeature({
   routes: { 'GET /cards/recommend': (call) => recommendCards(call) },

@@ -2,7 +2,7 @@ import { everyPage } from '../../platform/export-part';
 import { defineFeature } from '../../platform/feature';
 import { addressSearchSettings } from '../../providers/valuation/addresses';
 import { listValuations } from './repository';
-import { createValuation, deleteValuation, findAddresses } from './service';
+import { createValuation, deleteValuation, findAddresses } from './appraise';
 import { valuationSettings } from './settings';
 import { valuations } from './tables';
 

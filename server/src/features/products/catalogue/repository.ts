@@ -3,11 +3,11 @@ import { type BankRates, SCORE_BANDS } from '@csf/contract/products/rules';
 import type { ProductKind } from '@csf/contract/products/schemas';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { Db } from '../../platform/db/database';
-import type { DisclosedProduct } from '../../providers/finlife/disclosure';
-import { bestTerm } from './matching';
-import { searchKey } from './search';
-import { products } from './tables';
+import type { Db } from '../../../platform/db/database';
+import type { DisclosedProduct } from '../../../providers/finlife/disclosure';
+import { bestTerm } from '../search/matching';
+import { searchKey } from '../search/repository';
+import { products } from '../tables';
 
 const BATCH_SIZE = 1000;
 

@@ -15,7 +15,7 @@ import {
   saveDraft,
   type SeenDraft,
 } from '../reports/service';
-import { logAccess, logListing } from './access-log';
+import { logAccess, logListing } from './repository';
 import type { AgentAction } from './tables';
 
 const DEADLOCK = '40P01';

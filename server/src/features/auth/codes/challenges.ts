@@ -2,16 +2,15 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import type { IdentityInput, SentCode } from '@csf/contract/auth/schemas';
 import { readBirthDate } from '@csf/contract/input/birth-date';
 import { MINUTE_MS, seoulDay } from '@csf/contract/time/seoul';
-import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
-import { later } from '../../platform/clock';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { accepted, AppError } from '../../platform/errors';
-import type { PublicCall } from '../../platform/http/call';
-import { type Account, identityOf } from '../../platform/members/member';
-import { operatorSettings } from '../../platform/settings';
-import { ProviderError } from '../../platform/provider-client';
-import { sendCode } from '../../providers/identity';
+import { later } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { accepted, AppError } from '../../../platform/errors';
+import type { PublicCall } from '../../../platform/http/call';
+import { type Account, identityOf } from '../../../platform/members/member';
+import { operatorSettings } from '../../../platform/settings';
+import { ProviderError } from '../../../platform/provider-client';
+import { sendCode } from '../../../providers/identity';
 import { reserveAttempt } from './allowances';
 import {
   countWrongCodes,
@@ -20,29 +19,16 @@ import {
   lockRefusal,
   MAX_WRONG_CODES,
 } from './lock';
-import { challenges, type ChallengeSecret } from './tables';
+import {
+  type Challenge,
+  type ChallengeOwner,
+  dropChallengesSentBy,
+  findChallenge,
+} from './repository';
 
 const CODE_LIFE_MS = 3 * MINUTE_MS;
 const APPROVAL_LIFE_MS = 5 * MINUTE_MS;
 const RESEND_AFTER_MS = 30_000;
-
-export interface Challenge extends ChallengeSecret {
-  sentAt: Date;
-}
-
-/** An account's verification, sign-in or new number, or a password reset. */
-export type ChallengeOwner =
-  { memberId: string; resetId?: undefined } | { resetId: string; memberId?: undefined };
-
-function idOf(owner: ChallengeOwner): string {
-  return owner.memberId ?? owner.resetId;
-}
-
-function rowOf(owner: ChallengeOwner): SQL | undefined {
-  return owner.memberId === undefined
-    ? and(eq(challenges.id, owner.resetId), isNull(challenges.memberId))
-    : eq(challenges.memberId, owner.memberId);
-}
 
 export function toSentCode({ identity, sentAt }: Challenge): SentCode {
   return {
@@ -108,31 +94,6 @@ export async function textOwnCode(
   return challenge;
 }
 
-export async function storeChallenge(
-  context: Context,
-  tx: Db,
-  owner: ChallengeOwner,
-  { sentAt, ...secret }: Challenge,
-): Promise<void> {
-  const id = idOf(owner);
-  const row = { sentAt, sealed: context.keys.service.seal(secret, challenges, id) };
-  await tx
-    .insert(challenges)
-    .values({ id, memberId: owner.memberId, ...row })
-    .onConflictDoUpdate({ target: challenges.id, set: row });
-}
-
-export async function findChallenge(
-  context: Context,
-  db: Db,
-  owner: ChallengeOwner,
-): Promise<Challenge | undefined> {
-  const [row] = await db.select().from(challenges).where(rowOf(owner)).for('update');
-  return (
-    row && { ...context.keys.service.open(row.sealed, challenges, row.id), sentAt: row.sentAt }
-  );
-}
-
 /**
  * A refusal is returned and not thrown, because a wrong guess must stay counted. A right code
  * stays valid until `spendCode`, so a step that is refused for another reason can be repeated.
@@ -161,10 +122,16 @@ export async function judgeCode(
     : new AppError('code_wrong', { field: 'code', triesLeft: MAX_WRONG_CODES - count });
 }
 
-export async function spendCode(tx: Db, owner: ChallengeOwner): Promise<void> {
-  await tx.delete(challenges).where(rowOf(owner));
+export function dropExpiredChallenges({ db, clock }: Context): Promise<void> {
+  return dropChallengesSentBy(db, later(clock.now(), -APPROVAL_LIFE_MS));
 }
 
-export async function dropExpiredChallenges({ db, clock }: Context): Promise<void> {
-  await db.delete(challenges).where(lte(challenges.sentAt, later(clock.now(), -APPROVAL_LIFE_MS)));
+/** Commits the tries that were counted, and only then throws a refusal that `work` returned. */
+export async function keepingCounts<Result>(
+  call: PublicCall,
+  work: (tx: Db) => Promise<Result | AppError>,
+): Promise<Result> {
+  const outcome = await call.transaction(work);
+  if (outcome instanceof AppError) throw outcome;
+  return outcome;
 }

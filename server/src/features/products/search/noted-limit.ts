@@ -1,5 +1,5 @@
 import { readAmount } from '@csf/contract/input/read-amount';
-import type { SavingFigures } from '../../providers/finlife/disclosure';
+import type { SavingFigures } from '../../../providers/finlife/disclosure';
 
 const AT_MOST = String.raw`(\d[\d,십백천만억 ]*원)\s*(?:이내|이하|까지)`;
 

@@ -2,18 +2,18 @@ import { normalizePassword } from '@csf/contract/input/credentials';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { hash, verify } from '@node-rs/argon2';
 import commonPasswords from '@zxcvbn-ts/language-common/src/passwords.json';
-import type { Context, Resource } from '../../platform/context';
-import { addToCount, clearCount } from '../../platform/counters';
-import { AppError } from '../../platform/errors';
-import type { Account } from '../../platform/members/member';
+import type { Context, Resource } from '../../../platform/context';
+import { addToCount, clearCount } from '../../../platform/counters';
+import { AppError } from '../../../platform/errors';
+import type { Account } from '../../../platform/members/member';
 import {
   type Credentials,
   findCredentials,
   findSignUp,
   passwordHashOf,
   wasAbandoned,
-} from '../members/service';
-import { lockDetails } from './lock';
+} from '../../members/service';
+import { lockDetails } from '../codes/lock';
 
 // OWASP's first recommended setting; the library's default algorithm is Argon2id.
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };

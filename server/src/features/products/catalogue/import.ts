@@ -1,12 +1,12 @@
 import { readFile, stat } from 'node:fs/promises';
 import { seoulMonth } from '@csf/contract/time/seoul';
-import type { Context } from '../../platform/context';
-import { OperatorError } from '../../platform/errors';
-import { defineSettings, wholeNumber } from '../../platform/settings-group';
-import { DisclosureError, type Disclosure } from '../../providers/finlife/disclosure';
-import { readDisclosure } from '../../providers/finlife/read-disclosure';
-import { generateDemoCatalogue } from './demo-catalogue';
-import { removeDemoProducts, stockedKinds, storeProducts } from './store';
+import type { Context } from '../../../platform/context';
+import { OperatorError } from '../../../platform/errors';
+import { defineSettings, wholeNumber } from '../../../platform/settings-group';
+import { DisclosureError, type Disclosure } from '../../../providers/finlife/disclosure';
+import { readDisclosure } from '../../../providers/finlife/read-disclosure';
+import { generateDemoCatalogue } from './demo';
+import { removeDemoProducts, stockedKinds, storeProducts } from './repository';
 
 export const catalogueSettings = defineSettings({
   CATALOGUE_FILE_LIMIT_MB: wholeNumber(20).describe('One disclosure file'),

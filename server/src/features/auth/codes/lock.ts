@@ -1,9 +1,9 @@
 import type { ErrorDetails } from '@csf/contract/error';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
-import type { Context } from '../../platform/context';
-import { addToCount, clearCount, readCount, type Tally } from '../../platform/counters';
-import type { Db } from '../../platform/db/database';
-import { AppError } from '../../platform/errors';
+import type { Context } from '../../../platform/context';
+import { addToCount, clearCount, readCount, type Tally } from '../../../platform/counters';
+import type { Db } from '../../../platform/db/database';
+import { AppError } from '../../../platform/errors';
 
 export const MAX_WRONG_CODES = 5;
 

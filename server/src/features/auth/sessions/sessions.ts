@@ -3,29 +3,39 @@ import type { Session } from '@csf/contract/auth/schemas';
 import type { SessionEnd } from '@csf/contract/auth/session-end';
 import type { InputOf } from '@csf/contract/client';
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
-import { and, eq, inArray, isNull, lte, ne, or, type SQL, sql } from 'drizzle-orm';
-import { later } from '../../platform/clock';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { newId } from '../../platform/db/ids';
-import { AppError } from '../../platform/errors';
-import type { PublicCall, SignedInCall } from '../../platform/http/call';
-import { countAtAddress, countRequest } from '../../platform/http/rate-limit';
-import { hashToken } from '../../platform/members/bearer';
-import { type Account, lockAccount, toUser } from '../../platform/members/member';
-import { leaveReceipts, readReceipt } from '../../platform/receipts';
-import { sessions, tokenPairs } from '../../platform/tables';
-import { markSeen } from '../members/service';
-import { announce } from './announce';
-import { deviceNameOf } from './devices/name';
+import { later } from '../../../platform/clock';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { newId } from '../../../platform/db/ids';
+import { AppError } from '../../../platform/errors';
+import type { PublicCall, SignedInCall } from '../../../platform/http/call';
+import { countAtAddress, countRequest } from '../../../platform/http/rate-limit';
+import { hashToken } from '../../../platform/members/bearer';
+import { type Account, lockAccount, toUser } from '../../../platform/members/member';
+import { leaveReceipts, readReceipt } from '../../../platform/receipts';
+import { markSeen } from '../../members/service';
+import { announce } from '../announce';
+import { deviceNameOf } from '../devices/name';
 import {
   addDevice,
   findDevice,
   forgetDevice,
   forgetSurplusDevices,
   markUsed,
-} from './devices/repository';
-import { authSettings } from './settings';
+} from '../devices/repository';
+import { authSettings } from '../settings';
+import {
+  type Chosen,
+  deleteExpired,
+  deleteSessionByToken,
+  deleteSessions,
+  findPair,
+  insertPair,
+  insertSession,
+  lockSession,
+  sessionsWithoutDevice,
+  updateSession,
+} from './repository';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const ENDED = { name: 'ended-session', keptMs: 30 * DAY_MS };
@@ -47,7 +57,7 @@ async function issuePair(
 ): Promise<Session> {
   const accessToken = newToken();
   const refreshToken = newToken();
-  await tx.insert(tokenPairs).values({
+  await insertPair(tx, {
     id: newId(),
     memberId: account.id,
     sessionId,
@@ -89,7 +99,7 @@ export async function startSession(
   const { deviceId, deviceToken } = await enterDevice(call, tx, account, givenDeviceToken);
   const id = newId();
   const times = { startedAt: context.clock.now(), expiresAt: idleExpiry(context) };
-  await tx.insert(sessions).values({ id, memberId: account.id, deviceId, ...times });
+  await insertSession(tx, { id, memberId: account.id, deviceId, ...times });
   return { ...(await issuePair(context, tx, account, id)), deviceToken };
 }
 
@@ -97,21 +107,10 @@ export async function startSession(
 async function endWithReason(
   context: Context,
   tx: Db,
-  which: SQL | undefined,
+  chosen: Chosen,
   reason: SessionEnd,
 ): Promise<void> {
-  const isCurrent = or(
-    eq(tokenPairs.id, sessions.lastUsedPairId),
-    sql`${tokenPairs.parentId} is not distinct from ${sessions.lastUsedPairId}`,
-  );
-  const held = await tx
-    .select({ refreshHash: tokenPairs.refreshHash })
-    .from(sessions)
-    .innerJoin(tokenPairs, eq(tokenPairs.sessionId, sessions.id))
-    .where(and(which, isCurrent));
-  const secrets = held.map(({ refreshHash }) => Buffer.from(refreshHash).toString('hex'));
-  await leaveReceipts(context, tx, ENDED, secrets, reason);
-  await tx.delete(sessions).where(which);
+  await leaveReceipts(context, tx, ENDED, await deleteSessions(tx, chosen), reason);
 }
 
 /** A refresh token works until a successor has been used. Using it after that ends the session. */
@@ -120,16 +119,13 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
   const refreshHash = hashToken(refreshToken);
   const secret = refreshHash.toString('hex');
   const renewed = await call.transaction(async (tx) => {
-    const [pair] = await tx
-      .select()
-      .from(tokenPairs)
-      .where(eq(tokenPairs.refreshHash, refreshHash));
+    const pair = await findPair(tx, refreshHash);
     if (pair) countRequest(context, pair.sessionId, context.settings.MEMBER_REQUESTS_PER_MINUTE);
     else countAtAddress(context, call.callerAddress, 'refresh');
     const account = pair && (await lockAccount(context, tx, pair.memberId));
     if (!pair || !account) return undefined;
-    const thisSession = eq(sessions.id, pair.sessionId);
-    const [session] = await tx.select().from(sessions).where(thisSession).for('update');
+    const thisSession = { memberId: account.id, id: pair.sessionId };
+    const session = await lockSession(tx, pair.sessionId);
     if (!session) return undefined;
 
     const isCurrent = [pair.id, pair.parentId].includes(session.lastUsedPairId);
@@ -140,7 +136,7 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
       return undefined;
     }
     if (session.expiresAt <= context.clock.now()) {
-      await tx.delete(sessions).where(thisSession);
+      await deleteSessions(tx, thisSession);
       return undefined;
     }
     const maxMs = context.read(authSettings).SESSION_MAX_DAYS * DAY_MS;
@@ -149,10 +145,10 @@ export async function refreshSession(call: PublicCall, refreshToken: string): Pr
       return undefined;
     }
     if (session.deviceId) await markUsed(context, tx, session.deviceId);
-    await tx
-      .update(sessions)
-      .set({ lastUsedPairId: pair.id, expiresAt: idleExpiry(context) })
-      .where(thisSession);
+    await updateSession(tx, session.id, {
+      lastUsedPairId: pair.id,
+      expiresAt: idleExpiry(context),
+    });
     return issuePair(context, tx, account, session.id, pair.id);
   });
   if (renewed) return renewed;
@@ -168,20 +164,12 @@ export async function signOut(
   { context, callerAddress, bearerToken = '' }: PublicCall,
   { refreshToken = '', accessToken = bearerToken }: InputOf<'POST /auth/sign-out'>['body'],
 ): Promise<{ ok: true }> {
-  const named = context.db
-    .select({ id: tokenPairs.sessionId })
-    .from(tokenPairs)
-    .where(
-      or(
-        eq(tokenPairs.accessHash, hashToken(accessToken)),
-        eq(tokenPairs.refreshHash, hashToken(refreshToken)),
-      ),
-    );
-  const ended = await context.db
-    .delete(sessions)
-    .where(inArray(sessions.id, named))
-    .returning({ id: sessions.id });
-  if (ended.length === 0) countAtAddress(context, callerAddress, 'sign-out');
+  const hasEnded = await deleteSessionByToken(
+    context.db,
+    hashToken(accessToken),
+    hashToken(refreshToken),
+  );
+  if (!hasEnded) countAtAddress(context, callerAddress, 'sign-out');
   return { ok: true };
 }
 
@@ -192,17 +180,12 @@ export function endSessions(
   reason: SessionEnd,
   exceptId?: string,
 ): Promise<void> {
-  const which = and(
-    eq(sessions.memberId, account.id),
-    exceptId ? ne(sessions.id, exceptId) : undefined,
-  );
-  return endWithReason(context, tx, which, reason);
+  return endWithReason(context, tx, { memberId: account.id, exceptId }, reason);
 }
 
 export function endDevice(call: SignedInCall<{ ok: true }>, id: string): Promise<{ ok: true }> {
   return call.commit(async (tx, member) => {
-    const onIt = and(eq(sessions.memberId, member.id), eq(sessions.deviceId, id));
-    await endWithReason(call.context, tx, onIt, 'device_ended');
+    await endWithReason(call.context, tx, { memberId: member.id, deviceId: id }, 'device_ended');
     if (!(await forgetDevice(tx, member, id))) throw new AppError('not_found');
     return { ok: true };
   });
@@ -210,14 +193,9 @@ export function endDevice(call: SignedInCall<{ ok: true }>, id: string): Promise
 
 /** Gives each first-release session a device, so that it is listed and can be ended. */
 export async function adoptSessions(context: Context, tx: Db, account: Account): Promise<void> {
-  const earlier = await tx
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(and(eq(sessions.memberId, account.id), isNull(sessions.deviceId)));
-  for (const { id } of earlier) {
+  for (const { id } of await sessionsWithoutDevice(tx, account.id)) {
     const deviceId = await addDevice(context, tx, account, newToken(), null);
-    const startedAt = context.clock.now();
-    await tx.update(sessions).set({ deviceId, startedAt }).where(eq(sessions.id, id));
+    await updateSession(tx, id, { deviceId, startedAt: context.clock.now() });
   }
 }
 
@@ -225,6 +203,5 @@ export async function dropExpiredSessions(context: Context): Promise<void> {
   const now = context.clock.now();
   // Spent pairs are kept this long to notice their reuse; twice the idle time spares any live one.
   const spentBefore = later(now, -2 * context.read(authSettings).SESSION_IDLE_DAYS * DAY_MS);
-  await context.db.delete(sessions).where(lte(sessions.expiresAt, now));
-  await context.db.delete(tokenPairs).where(lte(tokenPairs.accessExpiresAt, spentBefore));
+  await deleteExpired(context.db, now, spentBefore);
 }

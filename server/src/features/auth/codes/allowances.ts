@@ -1,8 +1,8 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
-import type { Context } from '../../platform/context';
-import { addToCount } from '../../platform/counters';
-import { AppError } from '../../platform/errors';
-import { authSettings } from './settings';
+import type { Context } from '../../../platform/context';
+import { addToCount } from '../../../platform/counters';
+import { AppError } from '../../../platform/errors';
+import { authSettings } from '../settings';
 
 const TEXTS = { name: 'texts', windowMs: DAY_MS };
 const LOOKUPS = { name: 'subscriber-lookups', windowMs: DAY_MS };

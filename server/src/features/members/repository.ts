@@ -268,3 +268,25 @@ export function setConsents(tx: Db, account: Account, consents: Consents): Promi
 export function markSeen({ clock }: Context, tx: Db, account: Account): Promise<void> {
   return update(tx, account, { lastSeenAt: clock.now() });
 }
+
+/** It says whether an account has verified that number. */
+export async function setIsAgent(
+  { db, keys }: Context,
+  phone: string,
+  isAgent: boolean,
+): Promise<boolean> {
+  const changed = await db
+    .update(members)
+    .set({ isAgent })
+    .where(eq(members.phoneHash, keys.service.hash('phone', phone)))
+    .returning({ id: members.id });
+  return changed.length > 0;
+}
+
+export async function liftStatementLimit(tx: Db): Promise<void> {
+  await tx.execute(sql`set local statement_timeout = 0`);
+}
+
+export async function deleteMember(tx: Db, id: string): Promise<void> {
+  await tx.delete(members).where(eq(members.id, id));
+}

@@ -7,7 +7,7 @@ import type {
   LoanFigures,
   SavingFigures,
   TermRate,
-} from '../../providers/finlife/disclosure';
+} from '../../../providers/finlife/disclosure';
 import { notedLimit } from './noted-limit';
 
 /** Whom a product is matched to, and what they asked for. */

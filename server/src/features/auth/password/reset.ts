@@ -2,38 +2,32 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { IdentityInput } from '@csf/contract/auth/schemas';
 import type { InputOf, ReplyOf } from '@csf/contract/client';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
-import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/db/database';
-import { AppError, OperatorError } from '../../platform/errors';
-import type { PublicCall } from '../../platform/http/call';
-import { type Account, withMember } from '../../platform/members/member';
-import { leaveReceipts, readReceipt } from '../../platform/receipts';
-import { authoritySettings } from '../../providers/identity/authority-token';
+import type { Context } from '../../../platform/context';
+import type { Db } from '../../../platform/db/database';
+import { AppError, OperatorError } from '../../../platform/errors';
+import type { PublicCall } from '../../../platform/http/call';
+import { type Account, withMember } from '../../../platform/members/member';
+import { leaveReceipts, readReceipt } from '../../../platform/receipts';
+import { authoritySettings } from '../../../providers/identity/authority-token';
 import {
   fetchSignatures,
   requestSignatures,
   type SignRequest,
-} from '../../providers/identity/certificate-app';
-import { newConsentId, NO_ORG } from '../../providers/mydata/wire/transaction-ids';
+} from '../../../providers/identity/certificate-app';
+import { newConsentId, NO_ORG } from '../../../providers/mydata/wire/transaction-ids';
 import {
   firstAccountId,
   lockAccountByCi,
   passwordHashOf,
   setPasswordHash,
-} from '../members/service';
-import { announce } from './announce';
-import {
-  type Challenge,
-  judgeCode,
-  spendCode,
-  storeChallenge,
-  textCode,
-  toSentCode,
-} from './challenges';
-import { moveToLine } from './contact';
-import { findDevice, forgetDevices } from './devices/repository';
-import { forgiveGuesses, hashPassword, isSamePassword, refuseCommonPassword } from './passwords';
-import { endSessions } from './sessions';
+} from '../../members/service';
+import { announce } from '../announce';
+import { judgeCode, keepingCounts, textCode, toSentCode } from '../codes/challenges';
+import { type Challenge, spendCode, storeChallenge } from '../codes/repository';
+import { moveToLine } from '../contact';
+import { findDevice, forgetDevices } from '../devices/repository';
+import { forgiveGuesses, hashPassword, isSamePassword, refuseCommonPassword } from './hashing';
+import { endSessions } from '../sessions/sessions';
 
 /** Answers the very same request again, when its reply was lost. */
 const RESET_DONE = { name: 'password-reset', keptMs: 10 * MINUTE_MS };
@@ -130,12 +124,11 @@ export async function confirmReset(
   const earlier = await readReceipt(context, context.db, RESET_DONE, request);
   if (earlier) return { email: earlier };
 
-  const first = await call.transaction((tx) => prove(context, tx, resetId, code));
-  if (first instanceof AppError) throw first;
+  const first = await keepingCounts(call, (tx) => prove(context, tx, resetId, code));
   if (await needsApproval(context, first.account))
     await requireApproval(call, resetId, first.challenge);
 
-  const outcome = await call.transaction(async (tx) => {
+  const outcome = await keepingCounts(call, async (tx) => {
     // Again, since no lock is held while the authority is asked.
     const proved = await prove(context, tx, resetId, code);
     if (proved instanceof AppError) return proved;
@@ -150,7 +143,6 @@ export async function confirmReset(
     await leaveReceipts(context, tx, RESET_DONE, [request], account.email);
     return account;
   });
-  if (outcome instanceof AppError) throw outcome;
   await forgiveGuesses(context, outcome.email);
   return { email: outcome.email };
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { signInFully, TEST_PASSWORD, TestClient } from '../../../testing/client';
-import { startHarness } from '../../../testing/harness';
+import { signInFully, TEST_PASSWORD, TestClient } from '../../../../testing/client';
+import { startHarness } from '../../../../testing/harness';
 
 let harness;
 beforeAll(async () => {

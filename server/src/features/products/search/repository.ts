@@ -2,10 +2,10 @@ import { cleanText } from '@csf/contract/input/text';
 import { INSTITUTIONS } from '@csf/contract/institutions/directory';
 import type { ProductQuery } from '@csf/contract/products/schemas';
 import { and, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../platform/db/database';
-import type { DisclosedProduct } from '../../providers/finlife/disclosure';
+import type { Db } from '../../../platform/db/database';
+import type { DisclosedProduct } from '../../../providers/finlife/disclosure';
 import type { Match } from './matching';
-import { products } from './tables';
+import { products } from '../tables';
 
 export interface Found {
   rows: { listing: DisclosedProduct; demo: boolean }[];
