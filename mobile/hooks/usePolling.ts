@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { QueryResult } from '@/components/base/States';
+import { usePane } from '@/navigation/panes';
 import { isFailure, isRefusal } from '@/services/http/failure';
 import { useAppDispatch } from '@/store/hooks';
 import { poll, type Pace } from '@/store/polling';
@@ -12,7 +13,9 @@ export function usePolling(
   isWaiting: boolean | undefined,
 ): void {
   const dispatch = useAppDispatch();
-  const isPolling = useIsFocused() && isWaiting && !(isFailure(error) && isRefusal(error));
+  const { side } = usePane();
+  const isShown = useIsFocused() || side === 'list';
+  const isPolling = isShown && isWaiting && !(isFailure(error) && isRefusal(error));
   const readAgain = useEffectEvent(async () => {
     await refetch();
     return false;

@@ -9,9 +9,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, Ref } from 'react';
 import { useTheme } from 'styled-components/native';
 import { WelcomeScreen } from '@/app/welcome/WelcomeScreen';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useConfigQuery } from '@/services/api/config';
 import { useAppSelector } from '@/store/hooks';
 import { selectStage, type Stage } from '@/store/session';
+import { Frame } from './Frame';
+import { stateOfAddress } from './panes';
 import type { Audience } from './place';
 import { places, tabPaths, type FeatureParams, type StackParams } from './routes';
 import { withBoundary } from './ScreenBoundary';
@@ -31,6 +34,7 @@ const linking: LinkingOptions<StackParams> = {
   prefixes: ['creditscorefinance://'],
   // A certificate app hands back by this address, and the screen that waits for it must stay.
   filter: (url) => !url.includes('://approval/return'),
+  getStateFromPath: stateOfAddress,
   config: {
     screens: {
       Tabs: { path: '', screens: tabPaths },
@@ -58,18 +62,23 @@ interface AppNavigatorProps extends Pick<NavigationContainerProps, 'initialState
 
 export function AppNavigator(props: AppNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const isWide = useIsWide();
   const stage = useAppSelector(selectStage);
   // A guest has no Home to say whether the data is a demo's, whichever screen they open first.
   useConfigQuery(undefined, { skip: stage !== 'guest' });
   const theme = {
     ...DefaultTheme,
     dark: isDark,
-    colors: { ...DefaultTheme.colors, background: colors.backdrop },
+    colors: { ...DefaultTheme.colors, background: isWide ? 'transparent' : colors.backdrop },
   };
 
   return (
     <NavigationContainer linking={linking} theme={theme} {...props}>
-      <Stack.Navigator screenLayout={withBoundary} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={(stack) => <Frame {...stack} />}
+        screenLayout={withBoundary}
+        screenOptions={{ headerShown: false }}
+      >
         {/* A new stage starts afresh, even from a screen that the last one had too. */}
         <Stack.Group navigationKey={stage}>
           {stage === 'guest' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}

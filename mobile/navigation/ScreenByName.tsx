@@ -5,7 +5,7 @@ import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { baseText } from '@/components/base/words';
 import { NotOffered } from './NotOffered';
-import type { LaterScreenName, ScreenProps } from './types';
+import type { AllScreens, LaterScreenName, ScreenProps } from './types';
 import { fetchScreens, useScreens } from './useScreens';
 
 function Waiting({ hasFailed }: { hasFailed: boolean }): ReactElement {
@@ -27,5 +27,6 @@ export function ScreenByName<Name extends LaterScreenName>(
   const { canOpen } = useOffering();
   if (!canOpen(name)) return <NotOffered />;
   if (typeof screens !== 'object') return <Waiting hasFailed={screens === 'failed'} />;
-  return createElement<ScreenProps<Name>>(screens[name], props);
+  const all: AllScreens = screens;
+  return createElement<ScreenProps<Name>>(all[name], props);
 }

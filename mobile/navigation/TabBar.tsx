@@ -1,20 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import { Icon, type IconName } from '@/components/base/Icon';
+import { Icon } from '@/components/base/Icon';
 import { Inline } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useText } from '@/hooks/useText';
 import { tick } from '@/services/device/haptics';
-import { defineText } from '@/utils/text';
-
-const text = defineText<Record<string, string>>({
-  ko: { Home: '홈', Credit: '신용', Assets: '자산', More: '전체' },
-  en: { Home: 'Home', Credit: 'Credit', Assets: 'Assets', More: 'More' },
-});
-
-const ICONS: Record<string, IconName> = { Home: 'home', Credit: 'speedometer', Assets: 'wallet' };
+import { TABS } from './tab-looks';
+import { tabText } from './tab-words';
 
 const Bar = styled.View`
   align-items: center;
@@ -23,18 +17,17 @@ const Bar = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-/** Our own bar, so that on a wide window the tabs stay under the phone-width column. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors, tones, columnWidth } = useTheme();
-  const labels = useText(text);
+  const labels = useText(tabText);
   return (
     <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
       <Inline role="tablist" gap="none" style={{ width: '100%', maxWidth: columnWidth }}>
-        {state.routes.map(({ key, name }, index) => {
+        {TABS.map(({ name, icon }, index) => {
           const isCurrent = index === state.index;
           return (
             <Touchable
-              key={key}
+              key={name}
               role="tab"
               aria-selected={isCurrent}
               style={{ flex: 1, height: 60, gap: 2, alignItems: 'center' }}
@@ -43,11 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.navigate(name);
               }}
             >
-              <Icon
-                name={ICONS[name] ?? 'menu'}
-                size={24}
-                color={isCurrent ? tones.primary.fill : colors.subtle}
-              />
+              <Icon name={icon} size={24} color={isCurrent ? tones.primary.fill : colors.subtle} />
               <Text
                 color={isCurrent ? 'primary' : 'muted'}
                 weight={isCurrent ? '700' : '500'}

@@ -1,6 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { useIsWide } from '@/hooks/useIsWide';
+import { PaneContext, usePane, WHOLE_WINDOW } from './panes';
 import type { TabParams } from './routes';
 import { withBoundary } from './ScreenBoundary';
 import { ScreenByName } from './ScreenByName';
@@ -9,11 +13,21 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 const LATER_TABS = ['Credit', 'Assets', 'More'] as const;
 
+/** In a browser, a tab that is only covered would still take the keyboard's focus. */
+function InFront({ children }: { children: ReactElement }): ReactElement {
+  const { key } = useRoute();
+  const isInFront = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const isHidden = Platform.OS === 'web' && !isInFront;
+  const pane = usePane();
+  return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}><PaneContext value={isInFront ? pane : WHOLE_WINDOW}>{children}</PaneContext></View>;
+}
+
 export function Tabs(): ReactElement {
+  const isWide = useIsWide();
   return (
     <Tab.Navigator
-      screenLayout={withBoundary}
-      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={(scene) => <InFront>{withBoundary(scene)}</InFront>}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

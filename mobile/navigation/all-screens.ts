@@ -23,10 +23,14 @@ import { settingsScreens } from '@/app/settings/screens';
 import { upcomingScreens } from '@/app/upcoming/screens';
 import { transactionsScreens } from '@/app/transactions/screens';
 import { valuationsScreens } from '@/app/valuations/screens';
-import type { AllScreens } from './types';
+import { FileDrop } from '@/components/imports/FileDrop';
+import { Rail } from './Rail';
+import type { AllScreens, FrameParts } from './types';
 
 /** The navigator holds Welcome and Home itself, so that they are in the first script. */
-export const allScreens: AllScreens = {
+export const allScreens: AllScreens & FrameParts = {
+  Rail,
+  FileDrop,
   ...accountsScreens,
   ...agentScreens,
   ...approvalsScreens,

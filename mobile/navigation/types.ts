@@ -1,6 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { StackProps } from './Frame';
 import type { StackParams, TabParams } from './routes';
 
 export type Params = StackParams & TabParams;
@@ -15,6 +16,8 @@ export interface ScreenProps<Name extends ScreenName> {
 
 /** Complete, so a name that leads to no screen fails the type check. */
 export type AllScreens = { [Name in LaterScreenName]: ComponentType<ScreenProps<Name>> };
+/** The frame's parts that the first screen can do without. */
+export type FrameParts = Record<'Rail' | 'FileDrop', ComponentType<StackProps>>;
 export type Screens = Partial<AllScreens>;
 
 declare global {

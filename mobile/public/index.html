@@ -21,6 +21,27 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid #007aff;
+        outline-offset: 2px;
+      }
+      /* What scrolls reaches the edge of its pane, which would cut a ring off. */
+      div:not([role]):focus-visible,
+      aside:focus-visible {
+        outline-offset: -2px;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #8a8a9e80 transparent;
+      }
+      @media (hover: hover) {
+        :is(button, [role='tab'], [role='radio'], [role='checkbox']):not([aria-disabled]):hover {
+          filter: brightness(0.94);
+        }
+        nav [tabindex]:hover {
+          box-shadow: inset 0 0 0 99px #8a8a9e1a;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0e1018;

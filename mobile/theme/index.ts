@@ -87,8 +87,12 @@ export const lightTheme = {
   },
   shadow: '0 2px 4px rgba(0, 0, 0, 0.1)',
   touchSize: 44,
+  /** A sheet, a toast or the tab bar. */
   columnWidth: 480,
-  wideColumnWidth: 1080,
+  pageWidth: 680 * textScale,
+  railWidth: 228 * textScale,
+  listWidth: 420 * textScale,
+  panesWidth: 1100 * textScale,
 };
 
 export type Theme = typeof lightTheme;

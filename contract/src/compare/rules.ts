@@ -26,7 +26,7 @@ export function isExpired(offer: Pick<Offer, 'expiresAt'>, now: Date): boolean {
   return now.getTime() >= Date.parse(offer.expiresAt);
 }
 
-type Ranked = Pick<Offer, 'rate' | 'limit' | 'institutionId'>;
+export type Ranked = Pick<Offer, 'rate' | 'limit' | 'institutionId'>;
 
 /** The lowest rate first, then the higher limit. The order never depends on who answered first. */
 export function byBestOffer(first: Ranked, second: Ranked): number {

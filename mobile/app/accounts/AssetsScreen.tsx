@@ -7,6 +7,7 @@ import { holdersOf } from '@/components/accounts/holders';
 import { NoAssets } from '@/components/accounts/NoAssets';
 import { PairingCard } from '@/components/accounts/PairingCard';
 import { Totals } from '@/components/accounts/Totals';
+import { Beside } from '@/components/base/Beside';
 import { Button, IconButton } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Inline, Stack } from '@/components/base/Layout';
@@ -14,6 +15,7 @@ import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
 import { InstitutionCard } from '@/components/links/InstitutionCard';
 import { SearchButton } from '@/components/transactions/SearchButton';
+import { TrendCards } from '@/components/transactions/TrendCards';
 import { trendsText } from '@/components/transactions/words';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useFailureToast } from '@/hooks/useFailureToast';
@@ -59,50 +61,52 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
   );
 
   return (
-    <Page
-      title={text.title}
-      right={actions}
-      query={query}
-      onRefresh={canRefresh ? refreshAll : undefined}
-      list={{
-        items: holdings ? holdersOf(holdings) : [],
-        keyOf: (holder) => holder.key,
-        renderItem: (holder) =>
-          holder.link ? (
-            <InstitutionCard link={holder.link} accounts={holder.accounts} loans={holder.loans} />
-          ) : (
-            <HolderCard holder={holder} />
-          ),
-      }}
-    >
-      <QueryState query={query}>
-        {({ totals, questions: [question] }) =>
-          totals ? (
-            <>
-              <Card>
-                <Totals
-                  totals={totals}
-                  isRefreshing={isRefreshing}
-                  renew={{ link: refreshAll, typed: null }}
-                  brief="gaps"
-                />
-                {totals.accountCount === 0 && <AccountsInvitation />}
-                <Inline wrap>
-                  {shortcut('Spending', text.spending)}
-                  {shortcut('Loans', text.loans)}
-                  {totals.accountCount > 0 && shortcut('Trends', trends)}
-                </Inline>
-              </Card>
-              {question && (
-                <PairingCard key={question.first.id + question.second.id} {...question} />
-              )}
-            </>
-          ) : (
-            <NoAssets />
-          )
-        }
-      </QueryState>
-      <AddSheet visible={isAdding} onClose={() => setAdding(false)} />
-    </Page>
+    <Beside idle={Boolean(holdings?.totals?.accountCount) && <TrendCards />}>
+      <Page
+        title={text.title}
+        right={actions}
+        query={query}
+        onRefresh={canRefresh ? refreshAll : undefined}
+        list={{
+          items: holdings ? holdersOf(holdings) : [],
+          keyOf: (holder) => holder.key,
+          renderItem: (holder) =>
+            holder.link ? (
+              <InstitutionCard link={holder.link} accounts={holder.accounts} loans={holder.loans} />
+            ) : (
+              <HolderCard holder={holder} />
+            ),
+        }}
+      >
+        <QueryState query={query}>
+          {({ totals, questions: [question] }) =>
+            totals ? (
+              <>
+                <Card>
+                  <Totals
+                    totals={totals}
+                    isRefreshing={isRefreshing}
+                    renew={{ link: refreshAll, typed: null }}
+                    brief="gaps"
+                  />
+                  {totals.accountCount === 0 && <AccountsInvitation />}
+                  <Inline wrap>
+                    {shortcut('Spending', text.spending)}
+                    {shortcut('Loans', text.loans)}
+                    {totals.accountCount > 0 && shortcut('Trends', trends)}
+                  </Inline>
+                </Card>
+                {question && (
+                  <PairingCard key={question.first.id + question.second.id} {...question} />
+                )}
+              </>
+            ) : (
+              <NoAssets />
+            )
+          }
+        </QueryState>
+        <AddSheet visible={isAdding} onClose={() => setAdding(false)} />
+      </Page>
+    </Beside>
   );
 }

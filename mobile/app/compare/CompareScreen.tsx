@@ -9,6 +9,7 @@ import { refinanceText } from '@/components/compare/refinance-words';
 import { SavedComparisons } from '@/components/compare/SavedComparisons';
 import { compareText } from '@/components/compare/words';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { SubmitOnEnter } from '@/components/form/SubmitOnEnter';
 import { useCompareForm } from '@/hooks/compare/useCompareForm';
 import { useRefinancing } from '@/hooks/compare/useRefinancing';
 import { useOnline } from '@/hooks/useOnline';
@@ -69,7 +70,9 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
         title={text.noImpactTitle}
         message={text.noImpact}
       />
-      <CompareFields control={form.control} />
+      <SubmitOnEnter value={submit}>
+        <CompareFields control={form.control} />
+      </SubmitOnEnter>
       {refinancing && (
         <Button
           variant="text"

@@ -29,6 +29,22 @@ it('shows each offer, and how many lenders declined or did not answer', async ()
   );
 });
 
+it('puts the best pick on top with its reason, and picks again when it expires', async () => {
+  const offers = [
+    anOffer({ id: 'short', rate: 4, limit: 3_000_000 }),
+    anOffer({ id: 'brief', rate: 5, limit: 10_000_000, expiresAt: '2027-01-06T03:00:10.000Z' }),
+    anOffer({ id: 'dear', rate: 6, limit: 10_000_000, product: 'Dear loan' }),
+  ];
+  await open(aComparison({ offers }));
+  expect(
+    screen.getByText('The lowest rate of the 2 offers that cover all ₩10 million.'),
+  ).toBeOnTheScreen();
+  await advance(11_000);
+  expect(screen.getByText('The only offer that covers all ₩10 million.')).toBeOnTheScreen();
+  await press('See this offer');
+  expect(screen.getByRole('heading', { name: 'KakaoBank Dear loan' })).toBeOnTheScreen();
+});
+
 it("hands an offer off to the lender's page", async () => {
   const url = 'https://lender.example/apply';
   const { client } = await open(

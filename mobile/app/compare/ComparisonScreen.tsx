@@ -4,7 +4,7 @@ import { Page } from '@/components/base/Page';
 import { ConfirmSheet } from '@/components/base/Sheet';
 import { QueryState, shownData } from '@/components/base/States';
 import { showToast } from '@/components/base/Toast';
-import { BestPick } from '@/components/compare/BestPick';
+import { BestPick, BestSaving } from '@/components/compare/BestPick';
 import { ComparisonOverview } from '@/components/compare/ComparisonOverview';
 import { CurrentLoanCard } from '@/components/compare/CurrentLoanCard';
 import { DeclineHelp } from '@/components/compare/DeclineHelp';
@@ -81,8 +81,9 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       <QueryState query={query}>
         {(shown) => (
           <>
+            {!shown.loanId && <BestPick comparison={shown} onOpen={setOpenOfferId} />}
             {position && shown.offers.length > 0 && (
-              <BestPick position={position} offers={offers} onOpen={setOpenOfferId} />
+              <BestSaving position={position} offers={offers} onOpen={setOpenOfferId} />
             )}
             {refinancing && <CurrentLoanCard refinancing={refinancing} />}
             <ComparisonOverview comparison={shown} />

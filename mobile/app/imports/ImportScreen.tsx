@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/base/Banner';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
 import { QueryState } from '@/components/base/States';
@@ -10,7 +9,7 @@ import { Review, ReviewFooter } from '@/components/imports/Review';
 import { Saved } from '@/components/imports/Saved';
 import { Sources } from '@/components/imports/Sources';
 import { importText } from '@/components/imports/words';
-import { useFileDrop } from '@/hooks/imports/useFileDrop';
+import { useDroppedFiles } from '@/hooks/imports/useDroppedFiles';
 import { useImport } from '@/hooks/imports/useImport';
 import { useText } from '@/hooks/useText';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,8 +20,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const text = useText(importText);
   const query = useImportsInfiniteQuery();
   const flow = useImport();
-  const isDropping = useFileDrop((files) => flow.isSaving || flow.add(files));
-  const dropHint = isDropping && <Banner icon="download" message={text.dropHere} />;
+  useDroppedFiles((files) => flow.isSaving || flow.add(files));
 
   if (flow.saved) {
     const footer = (
@@ -40,7 +38,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
 
   if (flow.files.length > 0) {
     return (
-      <Page key="review" title={text.title} below={dropHint} footer={<ReviewFooter flow={flow} />}>
+      <Page key="review" title={text.title} footer={<ReviewFooter flow={flow} />}>
         <Review flow={flow} />
         <LeaveGuard when words={flow.isSaving ? text.leaveWhileSaving : text.leave} />
       </Page>
@@ -51,7 +49,6 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   return (
     <Page
       title={text.title}
-      below={dropHint}
       query={query}
       list={{
         items: records,

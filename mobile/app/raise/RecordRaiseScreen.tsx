@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/base/Sheet';
 import { EmptyState, QueryState } from '@/components/base/States';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { formText } from '@/components/form/words';
+import { SubmitOnEnter } from '@/components/form/SubmitOnEnter';
 import { recordFormText } from '@/components/raise/direct-words';
 import { RecordedRaiseFields } from '@/components/raise/RecordedRaiseFields';
 import { raiseText } from '@/components/raise/words';
@@ -36,7 +37,9 @@ function FormPage({ navigation, ...start }: RecordedRaiseStart & Navigation): Re
         <Button label={formWords.save} needsNetwork loading={form.isSubmitting} onPress={save} />
       }
     >
-      <RecordedRaiseFields control={form.control} />
+      <SubmitOnEnter value={save}>
+        <RecordedRaiseFields control={form.control} />
+      </SubmitOnEnter>
       <ConfirmSheet
         visible={isConfirming && !isDone}
         title={text.deleteTitle}

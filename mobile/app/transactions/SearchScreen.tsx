@@ -1,6 +1,7 @@
 import { withGaps } from '@csf/contract/freshness/combine';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
+import { Beside } from '@/components/base/Beside';
 import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState } from '@/components/base/States';
 import { ImportButton } from '@/components/imports/ImportButton';
@@ -24,20 +25,26 @@ export function SearchScreen(): ReactElement {
     </EmptyState>
   );
   return (
-    <Page
-      title={text.title}
-      query={query}
-      list={{
-        items: days,
-        keyOf: ({ day }) => day,
-        renderItem: (day) => <FoundDay {...day} />,
-        paging: query,
-      }}
+    <Beside
+      idle={
+        (isNarrowed || days.length > 0 || query.isFetching) && (
+          <EmptyState icon="receipt" title={text.choose} message={text.chooseNote} />
+        )
+      }
     >
-      <SearchCard {...inputs}>
-        {freshness?.asOf && <AsOf freshness={withGaps(freshness, gaps)} />}
-      </SearchCard>
-      <QueryState query={query}>{() => days.length === 0 && nothing}</QueryState>
-    </Page>
+      <Page
+        title={text.title}
+        query={query}
+        list={{
+          items: days,
+          keyOf: ({ day }) => day,
+          renderItem: (day) => <FoundDay {...day} />,
+          paging: query,
+        }}
+      >
+        <SearchCard {...inputs}>{freshness?.asOf && <AsOf freshness={withGaps(freshness, gaps)} />}</SearchCard>
+        <QueryState query={query}>{() => days.length === 0 && nothing}</QueryState>
+      </Page>
+    </Beside>
   );
 }

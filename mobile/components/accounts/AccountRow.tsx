@@ -1,11 +1,11 @@
 import type { Account, AccountKind, AccountProduct } from '@csf/contract/accounts/schemas';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
+import { useDetail } from '@/navigation/useDetail';
 import type { Tone } from '@/theme';
 import { AccountMarks } from './AccountMarks';
 import { balanceLines, debtWithTerms, hasBalance } from './amounts';
@@ -49,7 +49,7 @@ function useNote(account: Account): string | undefined {
 
 export function AccountRow({ account }: { account: Account }): ReactElement {
   const text = useText(accountText);
-  const navigation = useNavigation();
+  const detail = useDetail('Account', { id: account.id });
   const [balance, ...otherCurrencies] = balanceLines(account, useLanguage());
   const note = useNote(account);
   const isKnown = hasBalance(account);
@@ -68,7 +68,7 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
       valueNote={otherCurrencies.join(' · ') || note}
       footnote={!isDatedAbove && <AsOf freshness={account.freshness} brief="all" />}
       trailing={false}
-      onPress={() => navigation.navigate('Account', { id: account.id })}
+      {...detail}
     >
       <AccountMarks item={account} />
     </Row>

@@ -1,28 +1,20 @@
 import { wordError } from '@csf/contract/errors';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/base/Button';
-import { Inline, Stack } from '@/components/base/Layout';
 import { Page } from '@/components/base/Page';
 import { EmptyState } from '@/components/base/States';
 import { baseText } from '@/components/base/words';
 import { useSession } from '@/hooks/useSession';
 import { useLanguage, useText } from '@/hooks/useText';
+import { usePane } from '@/navigation/panes';
 import { agentApi } from '@/services/api/agent';
 import { useMeQuery } from '@/services/api/members';
 import { useAppDispatch } from '@/store/hooks';
-import { Queues, type QueueItem } from './Queues';
 import { agentText } from './words';
 
-const TWO_PANES_FROM = 860;
-const QUEUE_WIDTH = 340;
-const SCREENS = { inquiries: 'AgentInquiry', reports: 'AgentReport' } as const;
-
 interface DeskProps {
-  selected?: QueueItem;
-  /** The work on the selected item. */
-  children?: ReactNode;
+  title: string;
+  children: ReactNode;
 }
 
 function Refusal(): ReactElement {
@@ -39,43 +31,21 @@ function Refusal(): ReactElement {
   );
 }
 
-/** The console's frame. A wide window shows the queues beside the work; a phone, one at a time. */
-export function Desk({ selected, children }: DeskProps): ReactElement {
+/** The frame of each of the console's screens, which only an agent gets past. */
+export function Desk({ title, children }: DeskProps): ReactElement {
   const text = useText(agentText);
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isWide = useWindowDimensions().width >= TWO_PANES_FROM;
+  const { side } = usePane();
   const { user } = useSession();
   // The staff flag may have been given or taken since the app last heard of it.
   useMeQuery();
   if (!user?.isAgent) return <Refusal />;
-
-  function open({ queue, id, view }: QueueItem): void {
-    if (id === selected?.id) return;
-    const move = selected ? StackActions.replace : StackActions.push;
-    navigation.dispatch(move(SCREENS[queue], { id, view }));
-  }
   const refresh = (): unknown => dispatch(agentApi.util.invalidateTags(['Agent']));
 
+  const button = <IconButton icon="refresh" label={text.refresh} needsNetwork onPress={refresh} />;
   return (
-    <Page
-      title={text.title}
-      wide={isWide}
-      onRefresh={refresh}
-      right={<IconButton icon="refresh" label={text.refresh} needsNetwork onPress={refresh} />}
-    >
-      <Inline gap="lg" align="flex-start">
-        {(isWide || !selected) && (
-          <Stack grow={!isWide} style={isWide && { width: QUEUE_WIDTH }}>
-            <Queues selected={selected} onOpen={open} />
-          </Stack>
-        )}
-        {(isWide || selected) && (
-          <Stack grow>
-            {children ?? <EmptyState icon="headset" title={text.choose} message={text.logged} />}
-          </Stack>
-        )}
-      </Inline>
+    <Page title={title} onRefresh={refresh} right={side !== 'detail' && button}>
+      {children}
     </Page>
   );
 }

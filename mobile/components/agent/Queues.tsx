@@ -10,6 +10,8 @@ import { InquiryCard } from '@/components/inquiries/InquiryCard';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
+import { usePane } from '@/navigation/panes';
+import { useDetail } from '@/navigation/useDetail';
 import { useInquiryQueueInfiniteQuery, useReportQueueInfiniteQuery } from '@/services/api/agent';
 import { itemsOf } from '@/services/api/endpoints';
 import { formatTime } from '@/utils/dates';
@@ -19,28 +21,33 @@ const QUEUES = ['inquiries', 'reports'] as const;
 const VIEWS = ['waiting', 'done'] as const;
 type QueueName = (typeof QUEUES)[number];
 
-export interface QueueItem {
-  queue: QueueName;
-  id: string;
-  view?: QueueView;
+interface QueueRowProps {
+  screen: 'AgentInquiry' | 'AgentReport';
+  params: { id: string; view: QueueView };
+  children: (open: () => void) => ReactElement;
+}
+
+function QueueRow({ screen, params, children }: QueueRowProps): ReactElement {
+  const { radius, tones } = useTheme();
+  const ring = { borderRadius: radius.md, boxShadow: `0 0 0 2px ${tones.primary.fill}` };
+  const { isOpen, onPress } = useDetail(screen, params);
+  return <View style={isOpen && ring}>{children(onPress)}</View>;
 }
 
 interface QueueListProps<Item> {
   query: QueryResult<{ pages: Page<Item>[] }> & Paging;
   view: QueueView;
-  selectedId?: string;
-  renderItem: (item: Item) => ReactElement;
+  screen: QueueRowProps['screen'];
+  renderItem: (item: Item, open: () => void) => ReactElement;
 }
 
 function QueueList<Item extends { id: string }>({
   query,
   view,
-  selectedId,
+  screen,
   renderItem,
 }: QueueListProps<Item>): ReactElement {
   const text = useText(agentText);
-  const { radius, tones } = useTheme();
-  const ring = { borderRadius: radius.md, boxShadow: `0 0 0 2px ${tones.primary.fill}` };
   const items = itemsOf(shownData(query));
   usePolling(query, 'person', view === 'waiting');
   return (
@@ -53,31 +60,27 @@ function QueueList<Item extends { id: string }>({
         }
       </QueryState>
       {items.map((item) => (
-        <View key={item.id} style={item.id === selectedId && ring}>
-          {renderItem(item)}
-        </View>
+        <QueueRow key={item.id} screen={screen} params={{ id: item.id, view }}>
+          {(open) => renderItem(item, open)}
+        </QueueRow>
       ))}
       <ShowMore paging={query} />
     </>
   );
 }
 
-interface QueuesProps {
-  selected?: QueueItem;
-  onOpen: (item: QueueItem) => void;
-}
-
-export function Queues({ selected, onOpen }: QueuesProps): ReactElement {
+export function Queues(): ReactElement {
   const text = useText(agentText);
-  const [queue, setQueue] = useState<QueueName>(selected?.queue ?? 'inquiries');
-  const [view, setView] = useState<QueueView>(selected?.view === 'done' ? 'done' : 'waiting');
+  const { opened } = usePane();
+  const [queue, setQueue] = useState<QueueName>(
+    opened?.name === 'AgentReport' ? 'reports' : 'inquiries',
+  );
+  const [view, setView] = useState<QueueView>(opened?.params?.view === 'done' ? 'done' : 'waiting');
   const inquiries = useInquiryQueueInfiniteQuery(
     { query: { view } },
     { skip: queue !== 'inquiries' },
   );
   const reports = useReportQueueInfiniteQuery({ query: { view } }, { skip: queue !== 'reports' });
-  const list = { view, selectedId: selected?.id };
-  const open = (id: string): void => onOpen({ queue, id, view });
   return (
     <>
       <SegmentedControl
@@ -94,22 +97,18 @@ export function Queues({ selected, onOpen }: QueuesProps): ReactElement {
       />
       {queue === 'inquiries' ? (
         <QueueList
-          {...list}
+          screen="AgentInquiry"
+          view={view}
           query={inquiries}
-          renderItem={(inquiry) => (
-            <InquiryCard inquiry={inquiry} onPress={() => open(inquiry.id)} />
-          )}
+          renderItem={(inquiry, open) => <InquiryCard inquiry={inquiry} onPress={open} />}
         />
       ) : (
         <QueueList
-          {...list}
+          screen="AgentReport"
+          view={view}
           query={reports}
-          renderItem={(report) => (
-            <ReportCard
-              report={report}
-              description={formatTime(report.createdAt)}
-              onPress={() => open(report.id)}
-            />
+          renderItem={(report, open) => (
+            <ReportCard report={report} description={formatTime(report.createdAt)} onPress={open} />
           )}
         />
       )}

@@ -46,8 +46,10 @@ export function RoundIcon({
   size = 40,
   tone = 'primary',
 }: Omit<IconProps, 'color'>): ReactElement {
+  // An empty disc would look broken.
+  const opacity = useGlyphs() ? 1 : 0;
   return (
-    <Disc $size={size} $tone={tone}>
+    <Disc $size={size} $tone={tone} style={{ opacity }}>
       <Icon name={name} size={size / 2} tone={tone} />
     </Disc>
   );

@@ -42,8 +42,8 @@ export function MenuCard({
 
 export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   return checked ? (
-    <Icon name="checkmark-circle" size={26} />
+    <Icon name="checkbox" size={26} />
   ) : (
-    <Icon name="ellipse-outline" size={26} tone="neutral" />
+    <Icon name="square-outline" size={26} tone="neutral" />
   );
 }

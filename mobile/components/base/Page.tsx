@@ -3,8 +3,10 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useOnline } from '@/hooks/useOnline';
 import { useText } from '@/hooks/useText';
+import { usePane } from '@/navigation/panes';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { FreshnessLine } from './FreshnessLine';
@@ -42,8 +44,6 @@ interface PageProps<Item> extends TitleCardProps {
   scrollKey?: string;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
-  /** Uses a wide window instead of the phone-width column. */
-  wide?: boolean;
   children?: ReactNode;
 }
 
@@ -87,11 +87,12 @@ export function Page<Item>({
   list,
   scrollKey,
   footer,
-  wide,
   children,
   ...header
 }: PageProps<Item>): ReactElement {
-  const { space, columnWidth, wideColumnWidth } = useTheme();
+  const { space, pageWidth } = useTheme();
+  const isWide = useIsWide();
+  const { side } = usePane();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
@@ -100,19 +101,22 @@ export function Page<Item>({
   const bottom = space.lg + (navigation.getState()?.type === 'tab' ? 0 : insets.bottom);
   const column: ViewStyle = {
     width: '100%',
-    maxWidth: wide ? wideColumnWidth : columnWidth,
+    maxWidth: pageWidth,
     alignSelf: 'center',
-    paddingHorizontal: space.lg,
+    paddingLeft: side === 'detail' ? space.xs : space.lg,
+    paddingRight: space.lg,
   };
   const gap = list?.joined ? 0 : space.md;
   const scrolling: ScrollViewProps = {
     // A page of plain text must scroll by keyboard too.
     tabIndex: 0,
+    // On a tall window the footer follows the form.
+    style: isWide && Boolean(footer) && { flexGrow: 0 },
     keyboardShouldPersistTaps: 'handled',
     refreshControl: useRefreshControl(onRefresh ?? query?.refetch),
     contentContainerStyle: [
       column,
-      { gap, paddingTop: space.sm, paddingBottom: footer ? space.lg : bottom },
+      { gap, paddingTop: space.sm, paddingBottom: footer ? space.sm : bottom },
     ],
   };
   const body = (
@@ -124,7 +128,7 @@ export function Page<Item>({
 
   return (
     <View role="main" style={{ flex: 1 }}>
-      <Backdrop />
+      {!isWide && <Backdrop />}
       <View style={[column, { paddingTop: insets.top + space.md, paddingBottom: space.xs }]}>
         <TitleCard {...header} />
       </View>

@@ -28,6 +28,8 @@ export interface RowProps {
   /** Across the row's foot, where the amount leaves a line too little room. */
   footnote?: ReactNode;
   onPress?: () => void;
+  /** Its screen is open beside the list. */
+  isOpen?: boolean;
   disabled?: boolean;
 }
 
@@ -75,7 +77,12 @@ export function RowContent(props: RowProps): ReactElement {
 
 /** A line of a list inside a card: round icon, two lines of text, amount. */
 export function Row(props: RowProps): ReactElement {
-  const style = { paddingVertical: useTheme().space.xs };
+  const { space, radius, tones } = useTheme();
+  const { tint } = tones.primary;
+  const style = [
+    { paddingVertical: space.xs, borderRadius: radius.sm },
+    props.isOpen && { backgroundColor: tint, boxShadow: `-8px 0 ${tint}, 8px 0 ${tint}` },
+  ];
   const indent = useIsCramped() ? 0 : ICON_COLUMN;
   const content = (
     <>
@@ -90,7 +97,12 @@ export function Row(props: RowProps): ReactElement {
       </Stack>
     );
   return (
-    <Touchable style={style} disabled={props.disabled} onPress={() => props.onPress?.()}>
+    <Touchable
+      aria-current={props.isOpen || undefined}
+      style={style}
+      disabled={props.disabled}
+      onPress={() => props.onPress?.()}
+    >
       {content}
     </Touchable>
   );

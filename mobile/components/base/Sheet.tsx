@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView } from 'react-native';
+import { Modal, Pressable, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useText } from '@/hooks/useText';
@@ -12,8 +12,9 @@ import { Heading, Text } from './Text';
 import { ToastHost } from './Toast';
 import { baseText } from './words';
 
-const Panel = styled.View`
+const Panel = styled.View<{ $isFloating: boolean }>`
   flex-shrink: 1;
+  border-radius: ${({ theme, $isFloating }) => ($isFloating ? theme.radius.xl : 0)}px;
   border-top-left-radius: ${({ theme }) => theme.radius.xl}px;
   border-top-right-radius: ${({ theme }) => theme.radius.xl}px;
   background-color: ${({ theme }) => theme.colors.surface};
@@ -38,9 +39,19 @@ export function Sheet({
   const { colors, space, columnWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const text = useText(baseText);
+  // It floats in the middle of a window that it would not fill.
+  const isFloating = useWindowDimensions().width > columnWidth + 2 * space.xxxl;
   // A modal would be drawn over the lock.
   const isLocked = useAppSelector((state) => state.lock.isLocked);
   if (!visible || isLocked) return null;
+  const outside = (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onClose}
+      style={{ flex: 1, minHeight: insets.top + space.xxxl }}
+    />
+  );
   return (
     <Modal
       transparent
@@ -50,16 +61,12 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoider style={{ flex: 1, backgroundColor: colors.overlay }}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={{ flex: 1, minHeight: insets.top + space.xxxl }}
-        />
+        {outside}
         <SlideUp
+          distance={isFloating ? space.xxl : undefined}
           style={{ flexShrink: 1, width: '100%', maxWidth: columnWidth, alignSelf: 'center' }}
         >
-          <Panel style={{ paddingBottom: insets.bottom + space.lg }}>
+          <Panel $isFloating={isFloating} style={{ paddingBottom: insets.bottom + space.lg }}>
             <Inline justify="space-between" style={{ padding: space.md, paddingLeft: space.xl }}>
               <Heading>{title}</Heading>
               <IconButton icon="close" tone="neutral" label={text.close} onPress={onClose} />
@@ -82,6 +89,7 @@ export function Sheet({
             )}
           </Panel>
         </SlideUp>
+        {isFloating && outside}
       </KeyboardAvoider>
       {/* A modal covers the app's own toasts. */}
       <ToastHost />

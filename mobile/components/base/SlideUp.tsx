@@ -4,8 +4,12 @@ import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'r
 const DISTANCE = 240;
 const DURATION_MS = 220;
 
-export function SlideUp({ style, ...rest }: ViewProps): ReactElement {
-  const [translateY] = useState(() => new Animated.Value(DISTANCE));
+export function SlideUp({
+  distance = DISTANCE,
+  style,
+  ...rest
+}: ViewProps & { distance?: number }): ReactElement {
+  const [translateY] = useState(() => new Animated.Value(distance));
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
       Animated.timing(translateY, {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
 import { PickerField } from '@/components/form/PickerField';
+import { SubmitOnEnter } from '@/components/form/SubmitOnEnter';
 import { DayField, TextField } from '@/components/form/TextField';
 import { formText } from '@/components/form/words';
 import { useTermsForm } from '@/hooks/compare/useTermsForm';
@@ -37,27 +38,30 @@ export function TermsSheet({
 
   return (
     <Sheet visible title={text.termsTitle} onClose={onClose} footer={footer}>
-      {lacking.includes('rate') && (
-        <TextField control={control} name="rate" label={text.rate} inputMode="decimal" />
-      )}
-      <TextField
-        control={control}
-        name="feeRate"
-        label={text.feeRate}
-        hint={text.feeHint}
-        inputMode="decimal"
-      />
-      {lacking.includes('maturityDate') && (
-        <DayField control={control} name="maturityDate" label={text.maturity} />
-      )}
-      {lacking.includes('method') && (
-        <PickerField
+      <SubmitOnEnter value={save}>
+        {' '}
+        {lacking.includes('rate') && (
+          <TextField control={control} name="rate" label={text.rate} inputMode="decimal" />
+        )}
+        <TextField
           control={control}
-          name="method"
-          label={text.method}
-          options={[{ value: '', label: text.unknownMethod }, ...methods]}
+          name="feeRate"
+          label={text.feeRate}
+          hint={text.feeHint}
+          inputMode="decimal"
         />
-      )}
+        {lacking.includes('maturityDate') && (
+          <DayField control={control} name="maturityDate" label={text.maturity} />
+        )}
+        {lacking.includes('method') && (
+          <PickerField
+            control={control}
+            name="method"
+            label={text.method}
+            options={[{ value: '', label: text.unknownMethod }, ...methods]}
+          />
+        )}
+      </SubmitOnEnter>
     </Sheet>
   );
 }

@@ -46,6 +46,14 @@ export const compareText = defineText({
     counts: ({ asked, offered, declined, silent }: Counts) =>
       `금융사 ${asked}곳을 비교했어요.\n승인 ${offered}곳 · 거절 ${declined}곳 · 응답 없음 ${silent}곳`,
     soft: '이 비교는 신용점수에 영향을 주지 않았어요.',
+    best: '가장 유리한 조건',
+    whyBest: (amount: string, count: number) =>
+      count > 1
+        ? `${amount}을 모두 빌릴 수 있는 ${count}곳 가운데 금리가 가장 낮아요.`
+        : count === 1
+          ? `${amount}을 모두 빌릴 수 있는 곳은 여기뿐이에요.`
+          : `${amount}을 모두 빌릴 수 있는 곳은 없고, 여기 한도가 가장 높아요.`,
+    middleRate: (rate: string) => `중간 수준의 금리는 ${rate}예요.`,
     byRate: '금리 낮은 순',
     limit: (amount: string) => `한도 ${amount}`,
     limitLabel: '한도',
@@ -142,6 +150,14 @@ export const compareText = defineText({
     counts: ({ asked, offered, declined, silent }) =>
       `Of ${asked} lenders, ${offered} made an offer, ${declined} declined and ${silent} did not answer.`,
     soft: 'This comparison had no impact on your credit.',
+    best: 'Best pick',
+    whyBest: (amount, count) =>
+      count > 1
+        ? `The lowest rate of the ${count} offers that cover all ${amount}.`
+        : count === 1
+          ? `The only offer that covers all ${amount}.`
+          : `No offer covers all ${amount}, and this one lends the most.`,
+    middleRate: (rate) => `The middle one asks ${rate}.`,
     byRate: 'Lowest rate first',
     limit: (amount) => `Up to ${amount}`,
     limitLabel: 'Limit',

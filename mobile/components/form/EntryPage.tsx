@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/base/Sheet';
 import { useText } from '@/hooks/useText';
 import { useGoBack } from '@/navigation/useGoBack';
 import { LeaveGuard } from './LeaveGuard';
+import { SubmitOnEnter } from './SubmitOnEnter';
 import { formText } from './words';
 
 /** What a form's hook gives for something that the member types in, changes and deletes. */
@@ -49,7 +50,7 @@ export function EntryPage({
       title={title}
       footer={save && <Button label={text.save} needsNetwork loading={isBusy} onPress={save} />}
     >
-      {children}
+      <SubmitOnEnter value={save}>{children}</SubmitOnEnter>
       {removal && (
         <>
           <Button

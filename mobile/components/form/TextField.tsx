@@ -2,13 +2,15 @@ import { readDay } from '@csf/contract/input/day';
 import { readAmount } from '@csf/contract/input/read-amount';
 import { messageLength } from '@csf/contract/inquiries/message';
 import { formatNumber } from '@csf/contract/money/format';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useController, useWatch, type FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { IconButton } from '@/components/base/Button';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import type { Bound } from './Field';
 import { Input, type InputProps } from './Input';
+import { SubmitOnEnter } from './SubmitOnEnter';
 import { formText } from './words';
 
 type TextFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> & InputProps;
@@ -20,12 +22,14 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
+  const submit = use(SubmitOnEnter);
   return (
     <Input
       ref={ref}
       value={String(value ?? '')}
       onChangeText={onChange}
       onBlur={onBlur}
+      onSubmitEditing={Platform.OS === 'web' ? () => submit?.() : undefined}
       error={fieldState.error?.message}
       {...input}
     />

@@ -12,6 +12,7 @@ import { LinkTrouble } from './LinkTrouble';
 import { useLanguage, useText } from '@/hooks/useText';
 import { institutionNameIn } from '@/utils/institution';
 import { AccountGroups } from '@/components/accounts/AccountGroups';
+import { useDetail } from '@/navigation/useDetail';
 
 export function InstitutionCard({
   link,
@@ -24,9 +25,10 @@ export function InstitutionCard({
 }): ReactElement {
   const text = useText(linkText);
   const navigation = useNavigation();
+  const detail = useDetail('Link', { id: link.id });
   return (
     <Card role="group" aria-label={institutionNameIn(useLanguage(), link.institution)}>
-      <LinkHeading link={link} onPress={() => navigation.navigate('Link', { id: link.id })} />
+      <LinkHeading link={link} {...detail} />
       <LinkTrouble link={link} />
       <Divider />
       <AccountGroups accounts={accounts} loans={loans} />

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@csf/contract/time/seoul';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { Stack } from '@/components/base/Layout';
-import { Row } from '@/components/base/Row';
+import { Row, type RowProps } from '@/components/base/Row';
 import { useLanguage, useText } from '@/hooks/useText';
 import { serverNow } from '@/services/clock';
 import { institutionNameIn } from '@/utils/institution';
@@ -14,7 +14,11 @@ import { Monogram } from '@/components/base/Monogram';
 const STATUS_TONES = { active: 'success', failed: 'warning', expired: 'danger' } as const;
 
 /** An institution and its last sync. Without `onPress` it also names the link's status. */
-export function LinkHeading({ link, onPress }: { link: Link; onPress?: () => void }): ReactElement {
+export function LinkHeading({
+  link,
+  onPress,
+  isOpen,
+}: { link: Link } & Pick<RowProps, 'onPress' | 'isOpen'>): ReactElement {
   const text = useText(linkText);
   const language = useLanguage();
   const isJustNow = serverNow() - Date.parse(link.lastSyncAt) < MINUTE_MS;
@@ -31,6 +35,7 @@ export function LinkHeading({ link, onPress }: { link: Link; onPress?: () => voi
       subtitle={link.syncing ? text.syncing : text.updated(when)}
       trailing={onPress ? undefined : status}
       onPress={onPress}
+      isOpen={isOpen}
     />
   );
 }

@@ -9,6 +9,7 @@ import { Page } from '@/components/base/Page';
 import { ScoreArc } from '@/components/base/ScoreArc';
 import { Text } from '@/components/base/Text';
 import { Working } from '@/components/compare/Working';
+import { SubmitOnEnter } from '@/components/form/SubmitOnEnter';
 import { useWhatIfForm } from '@/hooks/plan/useWhatIfForm';
 import { useLanguage, useText } from '@/hooks/useText';
 import { whatIfText } from './what-if-words';
@@ -71,7 +72,9 @@ export function WhatIfPage({
   return (
     <Page title={text.title} footer={footer} scrollKey={String(runCount)}>
       <ResultCard score={score} result={result} />
-      <WhatIfFields form={form} choose={choose} loans={loans} />
+      <SubmitOnEnter value={run}>
+        <WhatIfFields form={form} choose={choose} loans={loans} />
+      </SubmitOnEnter>
     </Page>
   );
 }

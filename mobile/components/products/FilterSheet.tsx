@@ -45,7 +45,12 @@ export function FilterSheet({ kind, filter, onApply, onClose }: FilterSheetProps
     >
       {kind !== 'loan' && (
         <>
-          <AmountField control={form.control} name="amount" label={text.amounts[kind]} />
+          <AmountField
+            control={form.control}
+            name="amount"
+            label={text.amounts[kind]}
+            onSubmitEditing={apply}
+          />
           <PickerField
             control={form.control}
             name="termMonths"

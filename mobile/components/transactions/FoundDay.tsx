@@ -1,5 +1,4 @@
 import type { Transaction } from '@csf/contract/transactions/schemas';
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
@@ -9,6 +8,7 @@ import { cardsText } from '@/components/cards/words';
 import type { FoundOnDay } from '@/hooks/transactions/useSearch';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
+import { useDetail } from '@/navigation/useDetail';
 import { formatTime } from '@/utils/dates';
 import { amountWords, kindOf, looksOf } from './looks';
 import { transactionText } from './words';
@@ -17,7 +17,7 @@ const FoundRow = memo(function FoundRow({ row }: { row: Transaction }): ReactEle
   const { roles } = useText(transactionText);
   const { statuses } = useText(cardsText);
   const language = useLanguage();
-  const { navigate } = useNavigation();
+  const detail = useDetail('Transaction', { id: row.id });
   const status = row.purchase?.status ?? 'approved';
   return (
     <Row
@@ -29,7 +29,7 @@ const FoundRow = memo(function FoundRow({ row }: { row: Transaction }): ReactEle
       value={amountWords(row, language)}
       valueColor={row.role === 'income' ? 'primary' : 'text'}
       trailing={false}
-      onPress={() => navigate('Transaction', { id: row.id })}
+      {...detail}
     >
       {status !== 'approved' && <Badge label={statuses[status]} />}
     </Row>

@@ -3,6 +3,7 @@ import { searchRange } from '@csf/contract/transactions/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
+import { SubmitOnEnter } from '@/components/form/SubmitOnEnter';
 import { AmountField, DayField } from '@/components/form/TextField';
 import type { Range } from '@/hooks/transactions/useSearch';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -35,10 +36,13 @@ export function RangeSheet({ range, onChange, onClose }: RangeSheetProps): React
       onClose={onClose}
       footer={<Button label={text.apply} onPress={apply} />}
     >
-      <DayField control={control} name="from" label={text.from} />
-      <DayField control={control} name="to" label={text.to} />
-      <AmountField control={control} name="minAmount" label={text.minAmount} />
-      <AmountField control={control} name="maxAmount" label={text.maxAmount} />
+      <SubmitOnEnter value={apply}>
+        {' '}
+        <DayField control={control} name="from" label={text.from} />
+        <DayField control={control} name="to" label={text.to} />
+        <AmountField control={control} name="minAmount" label={text.minAmount} />
+        <AmountField control={control} name="maxAmount" label={text.maxAmount} />
+      </SubmitOnEnter>
     </Sheet>
   );
 }

@@ -13,6 +13,8 @@ export const searchText = defineText({
     maxAmount: '최대 금액',
     apply: '적용하기',
     clear: '조건 초기화',
+    choose: '왼쪽 목록에서 거래를 선택해 주세요',
+    chooseNote: '자세한 내용을 보고 카테고리를 변경할 수 있어요.',
     noMatch: '찾는 거래가 없어요',
     noMatchNote: '가져온 내역 안에서만 찾아요. 검색어를 줄이거나 기간과 금액을 넓혀 보세요.',
     noRows: '아직 거래 내역이 없어요',
@@ -30,6 +32,8 @@ export const searchText = defineText({
     maxAmount: 'Maximum amount',
     apply: 'Apply',
     clear: 'Clear filters',
+    choose: 'Choose a transaction',
+    chooseNote: 'See its details, and change its category.',
     noMatch: 'Nothing matches',
     noMatchNote:
       'Only linked or imported history is searched. Try fewer letters, or a wider range.',

@@ -55,13 +55,16 @@ export function ItemSheet({ item, accounts, onClose }: ItemSheetProps): ReactEle
           {text.basis[basis]}
         </Text>
       )}
-      {isRegular && <AmountField control={control} name="amount" label={text.amount} />}
+      {isRegular && (
+        <AmountField control={control} name="amount" label={text.amount} onSubmitEditing={save} />
+      )}
       {item.dayOfMonth !== null && (
         <TextField
           control={control}
           name="dayOfMonth"
           label={text.dayOfMonth}
           inputMode="numeric"
+          onSubmitEditing={save}
         />
       )}
       {!isRegular && options.length > 0 && (

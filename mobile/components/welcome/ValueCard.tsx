@@ -7,6 +7,7 @@ import { Heading } from '@/components/base/Text';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { Logo } from './Logo';
+import { Mark } from './Mark';
 import { welcomeText } from './words';
 
 export function ValueCard(): ReactElement {
@@ -22,9 +23,9 @@ export function ValueCard(): ReactElement {
         <Heading>{text.headline}</Heading>
       </Inline>
       <Divider />
-      <Row icon="speedometer" {...check} />
-      <Row icon="trending-up" tone="success" {...raise} />
-      <Row icon="wallet" tone="secondary" {...link} />
+      <Row leading={<Mark tone="primary" />} {...check} />
+      <Row leading={<Mark tone="success" />} {...raise} />
+      <Row leading={<Mark tone="secondary" />} {...link} />
     </Card>
   );
 }

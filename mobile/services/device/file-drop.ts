@@ -1,6 +1,7 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
 export interface DropListeners {
+  accepts: (place: { isOnSheet: boolean }) => boolean;
   onHover: (isOver: boolean) => void;
   onDrop: (files: DocumentPickerAsset[]) => void;
 }

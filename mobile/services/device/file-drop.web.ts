@@ -8,7 +8,7 @@ function assetOf(file: File): DocumentPickerAsset {
 }
 
 /** Takes files that are dropped anywhere on the page, until the result is called. */
-export function watchDrops({ onHover, onDrop }: DropListeners): () => void {
+export function watchDrops({ accepts, onHover, onDrop }: DropListeners): () => void {
   const watching = new AbortController();
 
   function on(type: 'dragover' | 'dragleave' | 'drop', handle: (event: DragEvent) => void): void {
@@ -16,7 +16,8 @@ export function watchDrops({ onHover, onDrop }: DropListeners): () => void {
       if (!event.dataTransfer?.types.includes('Files')) return;
       // Or the browser would open the file in place of the app.
       event.preventDefault();
-      handle(event);
+      const isOnSheet = document.querySelector('[aria-modal]') !== null;
+      if (accepts({ isOnSheet })) handle(event);
     };
     window.addEventListener(type, listener, { signal: watching.signal });
   }
