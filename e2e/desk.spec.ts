@@ -41,9 +41,10 @@ test('at a desk: a dropped file, two panes, the rail and the keyboard', async ({
   await test.step('Enter saves a form', async () => {
     await tab('Assets').click();
     await button(page, 'Add').press('Enter');
-    await button(page, /^Type an account/).press('Enter');
+    await button(page, /^Enter an account/).press('Enter');
     await field(page, 'Name').fill('Piggy bank');
-    await page.getByRole('textbox', { name: /^Balance/ }).fill('5만');
+    await field(page, 'Kind').selectOption('other');
+    await page.getByRole('textbox', { name: /^Amount/ }).fill('5만');
     await page.keyboard.press('Enter');
     await expect(page).toHaveURL('/assets');
   });
