@@ -19,7 +19,11 @@ function InFront({ children }: { children: ReactElement }): ReactElement {
   const isInFront = useNavigationState(({ routes, index }) => routes[index]?.key === key);
   const isHidden = Platform.OS === 'web' && !isInFront;
   const pane = usePane();
-  return <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}><PaneContext value={isInFront ? pane : WHOLE_WINDOW}>{children}</PaneContext></View>;
+  return (
+    <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
+      <PaneContext value={isInFront ? pane : WHOLE_WINDOW}>{children}</PaneContext>
+    </View>
+  );
 }
 
 export function Tabs(): ReactElement {
