@@ -10,7 +10,7 @@ export type OwnIds = Pick<Ids, 'account' | 'transaction' | 'typedLoan' | 'record
 
 export async function tourAsGuest(tour: Tour, { credentials }: TestMember): Promise<void> {
   const { page } = tour;
-  for (const name of ['Welcome', 'SignUp', 'ResetPassword', 'CertificateSignIn', 'Setup'])
+  for (const name of ['Welcome', 'SignUp', 'ResetPassword', 'CertificateSignIn'])
     await tour.screen(name);
   await tour.screen('Document', { name: 'terms' });
   await tour.screen('Document', { name: 'privacy' }, 'Document-privacy');
@@ -59,13 +59,6 @@ export async function tourOwnMoney(tour: Tour, member: TestClient, ids: OwnIds):
   );
   await tour.sheet('SignOutRow', tour.words('settings/words', 'settingsText.signOut'));
   await tour.screen('Devices');
-  await tour.sheet(
-    'DeviceRow',
-    page
-      .getByRole('button')
-      .getByText(tour.words('settings/words', 'devicesText.end'), { exact: true })
-      .first(),
-  );
   await tour.screen('DeleteAccount');
   await tour.sheet(
     'DeleteAccountButton',
@@ -122,7 +115,7 @@ export async function tourProviders(tour: Tour, ids: Ids): Promise<void> {
   await tour.go('Upcoming');
   await tour.sheet('ItemSheet', /[\d,]{5}/);
   await tour.screen('Comparison', { id: ids.comparison });
-  await tour.sheet('OfferSheet', tour.words('compare/refinance-words', 'refinanceText.seeBest'));
+  await tour.sheet('OfferSheet', /\d%/);
   await tour.sheet('ComparisonScreen', tour.words('compare/words', 'compareText.delete'));
   await tour.screen('Link', { id: ids.link });
   await tour.sheet('LinkScreen', tour.words('links/link-words', 'linkText.unlink'));
@@ -139,12 +132,21 @@ export async function tourProviders(tour: Tour, ids: Ids): Promise<void> {
   await tour.sheet('CloseInquiryButton', tour.words('inquiries/words', 'inquiryText.close'));
   await tour.screen('Report', { id: ids.report });
 
+  await tour.go('Devices');
+  await tour.sheet(
+    'DeviceRow',
+    page
+      .getByRole('button')
+      .getByText(tour.words('settings/words', 'devicesText.end'), { exact: true })
+      .first(),
+  );
+
   await tour.screen('Consents');
   const mydata = page.getByRole('switch', {
     name: tour.words('consents/words', 'consentsText.consents.mydata.name'),
   });
   await mydata.click();
-  await tour.sheet('ConsentsScreen', tour.words('consents/words', 'consentsText.save'));
+  await tour.sheet('ConsentsScreen', tour.words('form/words', 'formText.save'));
   await mydata.click();
 }
 

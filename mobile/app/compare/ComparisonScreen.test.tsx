@@ -41,7 +41,7 @@ it('puts the best pick on top with its reason, and picks again when it expires',
   ).toBeOnTheScreen();
   await advance(11_000);
   expect(screen.getByText('The only offer that covers all ₩10 million.')).toBeOnTheScreen();
-  await press('See this offer');
+  await press(/The only offer/);
   expect(screen.getByRole('heading', { name: 'KakaoBank Dear loan' })).toBeOnTheScreen();
 });
 

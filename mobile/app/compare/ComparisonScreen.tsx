@@ -4,7 +4,8 @@ import { Page } from '@/components/base/Page';
 import { ConfirmSheet } from '@/components/base/Sheet';
 import { QueryState, shownData } from '@/components/base/States';
 import { showToast } from '@/components/base/Toast';
-import { BestPick, BestSaving } from '@/components/compare/BestPick';
+import { BestPick } from '@/components/compare/BestPick';
+import { BestSaving } from '@/components/compare/BestSaving';
 import { ComparisonOverview } from '@/components/compare/ComparisonOverview';
 import { CurrentLoanCard } from '@/components/compare/CurrentLoanCard';
 import { DeclineHelp } from '@/components/compare/DeclineHelp';
@@ -31,7 +32,7 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
   const comparison = shownData(query);
   const refinancing = useRefinancing(comparison?.loanId);
   const position = refinancing?.position ?? null;
-  const offers = useShownOffers(comparison?.offers ?? [], position);
+  const offers = useShownOffers(comparison, position);
   const openOffer = comparison?.offers.find((offer) => offer.id === openOfferId);
 
   function compareAgain(): void {
@@ -81,7 +82,9 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
       <QueryState query={query}>
         {(shown) => (
           <>
-            {!shown.loanId && <BestPick comparison={shown} onOpen={setOpenOfferId} />}
+            {offers.pick && (
+              <BestPick {...offers.pick} askedAmount={shown.amount} onOpen={setOpenOfferId} />
+            )}
             {position && shown.offers.length > 0 && (
               <BestSaving position={position} offers={offers} onOpen={setOpenOfferId} />
             )}

@@ -42,7 +42,9 @@ export function SearchScreen(): ReactElement {
           paging: query,
         }}
       >
-        <SearchCard {...inputs}>{freshness?.asOf && <AsOf freshness={withGaps(freshness, gaps)} />}</SearchCard>
+        <SearchCard {...inputs}>
+          {freshness?.asOf && <AsOf freshness={withGaps(freshness, gaps)} />}
+        </SearchCard>
         <QueryState query={query}>{() => days.length === 0 && nothing}</QueryState>
       </Page>
     </Beside>

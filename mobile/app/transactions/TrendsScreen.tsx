@@ -5,17 +5,12 @@ import { QueryState } from '@/components/base/States';
 import { MonthFlowsCard } from '@/components/transactions/MonthFlowsCard';
 import { NetWorthCard } from '@/components/transactions/NetWorthCard';
 import { trendsText } from '@/components/transactions/words';
-import { usePolling } from '@/hooks/usePolling';
+import { useTrends } from '@/hooks/transactions/useTrends';
 import { useText } from '@/hooks/useText';
-import { useMonthFlowsQuery, useNetWorthTrendQuery } from '@/services/api/transactions';
 
 export function TrendsScreen(): ReactElement {
   const [month, setMonth] = useState<string>();
-  const flows = useMonthFlowsQuery({ query: { month } });
-  const trend = useNetWorthTrendQuery();
-  const reread = (): Promise<unknown> => Promise.all([flows.refetch(), trend.refetch()]);
-  const isFilling = flows.currentData?.current.coverage === 'fetching';
-  usePolling({ ...flows, refetch: reread }, 'history', isFilling);
+  const { flows, trend, reread } = useTrends(month);
   // `data` outlives a change of month, which keeps the stepper in place while the next one loads.
   const stepper = flows.data && (
     <MonthStepper

@@ -1,4 +1,5 @@
 import type { CompareRequest } from '@csf/contract/compare/schemas';
+import type { Language } from '@csf/contract/language';
 import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RecordedRaiseForm } from '@csf/contract/raise/recorded-schemas';
 import { approve, approveByFile } from '../approvals/approve';
@@ -85,7 +86,11 @@ function firstId(records: { id: string }[]): string {
  * A member with a record of every kind, made through the API. It needs a running worker. The
  * deletion test fails until a new table gets a row from here.
  */
-export async function fullMember(system: TestSystem, agent: TestClient): Promise<FullMember> {
+export async function fullMember(
+  system: TestSystem,
+  agent: TestClient,
+  language: Language = 'en',
+): Promise<FullMember> {
   const life = {
     ...STEADY_WORKER.life,
     annualIncome: 60_000_000,
@@ -124,7 +129,7 @@ export async function fullMember(system: TestSystem, agent: TestClient): Promise
   await member.call('PATCH /cards/:id', { params: { id: card }, body: { monthlyTarget: 876_000 } });
   const apart = { firstId: firstId(link.accounts), secondId: card, isSame: false };
   await member.call('PUT /accounts/pairing', { body: apart });
-  const report = await member.call('POST /reports');
+  const report = await member.call('POST /reports', {}, { 'accept-language': language });
   const inquiry = await member.call('POST /inquiries', {
     body: { category: 'other', body: QUESTION },
   });
