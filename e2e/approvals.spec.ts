@@ -41,7 +41,7 @@ test('a member opts in, and then signs in with their certificate file', async ({
 
   await choose(page, /Choose another file/, 'mine.pfx', certificate);
   await signIn('a guess');
-  await expect(page.getByText("The certificate's password is wrong.")).toBeVisible();
+  await expect(page.getByText('The certificate’s password is wrong.')).toBeVisible();
   await expectAccessible(page);
   await signIn(certificate.password);
   await expect(page.getByText(/turn on certificate sign-in in Settings/)).toBeVisible();

@@ -145,7 +145,7 @@ test("a line in someone else's name gets the reason and a contact", async ({
   const { operator } = await demo.stranger.call('GET /config');
   await openAs(await demo.newAccount());
   await askForCode(page, { ...person, name: '남의이름' });
-  await expect(page.getByRole('alert')).toContainText("do not match this line's subscriber");
+  await expect(page.getByRole('alert')).toContainText('do not match this line’s subscriber');
   await expect(page.getByRole('alert')).toContainText(operator.contact);
   await expect(field(page, 'Name')).toHaveValue('남의이름');
 });

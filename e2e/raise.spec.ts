@@ -97,7 +97,7 @@ test('a certificate file approves a raise, after a wrong password', async ({
   const field = page.getByLabel('Certificate password', { exact: true });
   await field.fill('not the password');
   await button(page, 'Sign and continue').click();
-  await expect(shown(page, "The certificate's password is wrong.")).toBeVisible();
+  await expect(shown(page, 'The certificate’s password is wrong.')).toBeVisible();
   await field.fill(password);
   await button(page, 'Sign and continue').click();
 
@@ -113,7 +113,7 @@ test('with storage denied the certificate file is hidden, and the app still appr
   await openAs(member, '/raise');
   await button(page, 'Send 4 records').click();
   await button(page, 'Use a certificate file').click();
-  await button(page, "Don't allow").click();
+  await button(page, 'Don’t allow').click();
 
   await expect(button(page, 'Approve in certificate app')).toBeVisible();
   await expect(button(page, 'Use a certificate file')).toHaveCount(0);

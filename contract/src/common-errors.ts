@@ -34,7 +34,7 @@ export const commonErrors = {
   file_not_base64: {
     status: 400,
     ko: '파일 내용은 base64로 보내 주세요.',
-    en: "Send the file's contents in base64.",
+    en: 'Send the file’s contents in base64.',
   },
   idempotency_key_reused: {
     status: 400,

@@ -109,7 +109,7 @@ export async function agreeAtBank(bankPage: Page): Promise<void> {
 }
 
 export async function chooseBankPage(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: /^(Institution's page|금융사 로그인)$/ }).click();
+  await page.getByRole('radio', { name: /^(Institution’s page|금융사 로그인)$/ }).click();
 }
 
 export async function signInAtBank(page: Page): Promise<void> {

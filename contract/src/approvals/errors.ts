@@ -40,7 +40,7 @@ export const approvalsErrors = {
   certificate_password_empty: {
     status: 400,
     ko: '인증서 비밀번호를 입력해 주세요.',
-    en: "Enter the certificate's password.",
+    en: 'Enter the certificate’s password.',
   },
   certificate_too_large: {
     status: 400,
@@ -82,7 +82,7 @@ export const approvalsErrors = {
   certificate_wrong_password: {
     status: 400,
     ko: '인증서 비밀번호가 맞지 않아요.',
-    en: "The certificate's password is wrong.",
+    en: 'The certificate’s password is wrong.',
   },
   certificate_expired: {
     status: 400,
@@ -102,7 +102,7 @@ export const approvalsErrors = {
   certificate_not_yours: {
     status: 403,
     ko: '다른 사람의 인증서예요. 본인 명의의 인증서를 써 주세요.',
-    en: "This certificate is someone else's. Use your own.",
+    en: 'This certificate is someone else’s. Use your own.',
   },
   certificate_sign_in_off: {
     status: 403,

@@ -83,7 +83,7 @@ export const authErrors = {
     ko: ({ contact }) =>
       `이름과 생년월일이 휴대폰 명의자와 달라요. 가족이나 회사 명의의 번호로는 인증할 수 없으니, 본인 명의 번호를 쓰거나 통신사에서 명의를 바꿔 주세요. 문의: ${contact}`,
     en: ({ contact }) =>
-      `The name and birth date do not match this line's subscriber. A line in a relative's or a company's name cannot prove who you are: use your own line, or ask the carrier to transfer it. Help: ${contact}`,
+      `The name and birth date do not match this line’s subscriber. A line in a relative’s or a company’s name cannot prove who you are: use your own line, or ask the carrier to transfer it. Help: ${contact}`,
   },
   already_verified: {
     status: 409,

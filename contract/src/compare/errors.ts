@@ -25,7 +25,7 @@ export const compareErrors = {
   },
   offer_rate_illegal: {
     status: 400,
-    ko: '법정 최고 금리는 연 20%예요. 금리를 다시 확인해 주세요.',
+    ko: '법정 최고 금리는 연\u00a020%예요. 금리를 다시 확인해 주세요.',
     en: 'The legal maximum is 20% a year. Check the rate.',
   },
   comparison_limit: {

@@ -13,7 +13,7 @@ export const importsErrors = {
   file_password_wrong: {
     status: 400,
     ko: '파일 비밀번호가 맞지 않아요. 은행 파일은 보통 생년월일 6자리이고, 뱅크샐러드는 내보낼 때 직접 정한 번호예요.',
-    en: "The file's password is wrong. A bank usually uses your six-digit birth date, and Banksalad the one that you chose.",
+    en: 'The file’s password is wrong. A bank usually uses your six-digit birth date, and Banksalad the one that you chose.',
   },
   file_empty: {
     status: 400,
@@ -50,7 +50,7 @@ export const importsErrors = {
     ko: ({ kind }) =>
       `${kind} 형식은 읽을 수 없어요. 엑셀, CSV 또는 뱅크샐러드 zip 파일을 선택해 주세요.`,
     en: ({ kind }) =>
-      `A file of the kind ${kind} cannot be read. Pick an Excel file, a CSV or Banksalad's zip.`,
+      `A file of the kind ${kind} cannot be read. Pick an Excel file, a CSV or Banksalad’s zip.`,
   },
   statement_zip_unclear: {
     status: 400,
@@ -69,7 +69,7 @@ export const importsErrors = {
   statement_is_bill: {
     status: 400,
     ko: '카드 명세서는 할부 내역이 매달 중복돼서 가져올 수 없어요. 카드사에서 이용내역을 받아 주세요.',
-    en: "This is a monthly bill, which repeats instalments. Export the card's usage list (이용내역) instead.",
+    en: 'This is a monthly bill, which repeats instalments. Export the card’s usage list (이용내역) instead.',
   },
   statement_institution_needed: {
     status: 400,

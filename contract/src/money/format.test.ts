@@ -53,6 +53,6 @@ test.each([
 
 test('a percentage has one decimal and a rate two', () => {
   expect(formatPercent(60)).toBe('60.0%');
-  expect(formatRate(4.5, 'ko')).toBe('연 4.50%');
+  expect(formatRate(4.5, 'ko')).toBe('연\u00a04.50%');
   expect(formatRate(19.9, 'en')).toBe('19.90% a year');
 });

@@ -81,8 +81,8 @@ export function formatPercent(percent: number, decimals = 1): string {
   return `${formatNumber(percent, decimals)}%`;
 }
 
-/** A yearly interest rate: `연 4.50%`, `4.50% a year`. */
+/** A yearly interest rate: `연 4.50%`, which never wraps, or `4.50% a year`. */
 export function formatRate(percent: number, language: Language): string {
   const rate = formatPercent(percent, 2);
-  return language === 'ko' ? `연 ${rate}` : `${rate} a year`;
+  return language === 'ko' ? `연\u00a0${rate}` : `${rate} a year`;
 }

@@ -103,7 +103,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     },
     en: {
       label: 'In another name',
-      reason: "Your phone bill is in a relative's or a company's name.",
+      reason: 'Your phone bill is in a relative’s or a company’s name.',
       action: 'Ask your carrier to move it to your name. Your record starts from then.',
     },
   },
@@ -128,7 +128,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     en: {
       label: 'No income filed',
       reason: 'The tax service has no income on file for you.',
-      action: "If you earned last year, send this once that year's proof is issued.",
+      action: 'If you earned last year, send this once that year’s proof is issued.',
     },
   },
   too_short: {
@@ -139,7 +139,7 @@ export const OUTCOME_WORDS: Record<Outcome, Record<Language, OutcomeWords>> = {
     },
     en: {
       label: 'Record too short',
-      reason: "The record is shorter than the bureau's minimum, usually six months.",
+      reason: 'The record is shorter than the bureau’s minimum, usually six months.',
       action: 'Keep paying on time until it is long enough.',
     },
   },

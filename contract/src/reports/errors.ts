@@ -40,7 +40,7 @@ export const reportsErrors = {
   report_name_too_long: {
     status: 400,
     ko: `요인 이름은 ${REPORT_LIMITS.factorName}자까지 쓸 수 있어요.`,
-    en: `A factor's name has up to ${REPORT_LIMITS.factorName} characters.`,
+    en: `A factor’s name has up to ${REPORT_LIMITS.factorName} characters.`,
   },
   report_text_too_long: {
     status: 400,

@@ -34,7 +34,7 @@ async function signInAtBank(client: FakeClient, returnedQuery: string | null) {
     returnedQuery ? { type: 'success', url: mockReturn + returnedQuery } : { type: 'dismiss' },
   );
   await open(client.reply('POST /links/bank-page', page));
-  fireEvent.press(await screen.findByRole('radio', { name: "Institution's page" }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Institution’s page' }));
   expect(screen.queryByRole('radio', { name: '3 yr' })).toBeNull();
   await press('Sign in at the institution');
 }

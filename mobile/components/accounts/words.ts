@@ -115,7 +115,7 @@ export const accountText = defineText({
     states: { failed: 'Not updated', closed: 'Closed', not_consented: 'Not shared' },
     stateHelp: {
       closed: 'This account is closed. Its history stays, and it is not in your totals.',
-      not_consented: "Your consent leaves this account out. Change it on the institution's page.",
+      not_consented: 'Your consent leaves this account out. Change it on the institution’s page.',
     },
     unlisted: 'Not in the newest file',
     unlistedHelp:
@@ -123,7 +123,7 @@ export const accountText = defineText({
     excluded: 'Not in totals',
     exclude: 'Leave out of totals',
     excludeHelp: 'It will not count in your net worth',
-    excludeGroupHelp: "For money that is the group's and not yours",
+    excludeGroupHelp: 'For money that is the group’s and not yours',
     balance: 'Balance',
     noBalance: 'Balance not known',
     owed: 'Still owed',

@@ -49,7 +49,7 @@ export const agentText = defineText({
     views: { waiting: 'Waiting', done: 'Done' },
     empty: { waiting: 'Nothing is waiting', done: 'Nothing is done yet' },
     choose: 'Choose an item from the queue',
-    logged: "The oldest comes first. Each time you read or write a member's record, it is logged.",
+    logged: 'The oldest comes first. Each time you read or write a member’s record, it is logged.',
     reply: 'Reply',
     sendReply: 'Send reply',
     replySent: 'Reply sent.',

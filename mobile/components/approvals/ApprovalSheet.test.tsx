@@ -171,7 +171,7 @@ describe('with a certificate file', () => {
     client.refuse('POST /auth/cert', 'certificate_wrong_password', { field: 'password' });
     fireEvent.changeText(screen.getByLabelText('Certificate password'), 'guess');
     await press('Sign and continue');
-    expect(await screen.findByText("The certificate's password is wrong.")).toBeOnTheScreen();
+    expect(await screen.findByText('The certificate’s password is wrong.')).toBeOnTheScreen();
 
     client.reply('POST /auth/cert', anApproval({ status: 'approved', method: 'file' }));
     fireEvent.changeText(screen.getByLabelText('Certificate password'), 'right');
@@ -223,7 +223,7 @@ describe('with a certificate file', () => {
   test('denying file access hides it, and leaves the certificate app', async () => {
     await open();
     await press('Use a certificate file');
-    await press("Don't allow");
+    await press('Don’t allow');
     expect(screen.queryByRole('button', { name: 'Use a certificate file' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Approve in certificate app' })).toBeEnabled();
   });

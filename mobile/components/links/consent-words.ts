@@ -67,7 +67,7 @@ export const consentText = defineText({
         ? `One approval with a certificate links all ${count}, with their cards.`
         : 'One approval with a certificate links it, with its cards.',
     way: 'How to link',
-    wayNames: { certificate: 'Certificate', bankPage: "Institution's page" },
+    wayNames: { certificate: 'Certificate', bankPage: 'Institution’s page' },
     bankPageHelp:
       'You choose the period, and what is sent, on its own page. Cards take a second sign-in.',
     withBankPage: 'Sign in at the institution',

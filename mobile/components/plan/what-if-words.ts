@@ -54,8 +54,8 @@ export const whatIfText = defineText({
     days: (days) => `${days} days`,
     run: 'Calculate',
     becomes: (low, high) => (low === high ? `About ${low}` : `About ${low} to ${high}`),
-    estimateOf: (bureau) => `This is ${bureau}'s estimate, and the result may differ.`,
-    none: "Without a bureau's estimate, we show the direction only.",
+    estimateOf: (bureau) => `This is ${bureau}’s estimate, and the result may differ.`,
+    none: 'Without a bureau’s estimate, we show the direction only.',
     failed: 'The bureau did not answer, so we show the direction only.',
   },
 });

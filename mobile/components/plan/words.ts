@@ -48,14 +48,14 @@ export const planText = defineText({
       'Arrears block refinancing, sending records and rate cuts. Those steps return once you have paid.',
     failed: 'The bureau did not answer, so points are missing. The rest of the plan still holds.',
     pointsNote: (bureau) =>
-      `Points are ${bureau}'s estimate, and the result may differ. Savings are net of fees and stamp duty.`,
+      `Points are ${bureau}’s estimate, and the result may differ. Savings are net of fees and stamp duty.`,
     noPointsNote:
-      "No scoring formula is public, so without a bureau's estimate we show the direction only. Savings are net of fees and stamp duty.",
+      'No scoring formula is public, so without a bureau’s estimate we show the direction only. Savings are net of fees and stamp duty.',
     step: (number) => `Step ${number}`,
     bases: {
       offer: 'On a confirmed offer',
       typed: 'On the rate that you entered',
-      average: "On the banks' disclosed average, which is not an offer",
+      average: 'On the banks’ disclosed average, which is not an offer',
     },
     working: 'See the working',
     startTitle: 'Start with your score',

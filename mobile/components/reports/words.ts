@@ -41,7 +41,7 @@ export const reportText = defineText({
     basisNote: (bureau, day) => `From ${bureau}, checked on ${day}`,
     factors: 'What shapes your score',
     tips: 'Tips for you',
-    agentNote: "The agent's note",
+    agentNote: 'The agent’s note',
     effects: { '+': 'Helps', '-': 'Hurts' },
     statuses: { requested: 'Requested', drafting: 'Drafting', published: 'Published' },
   },

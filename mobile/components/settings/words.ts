@@ -65,7 +65,7 @@ export const permissionText = defineText({
     states: { granted: 'Allowed', denied: 'Not allowed', undecided: 'Asked when needed' },
     phone: {
       name: 'Phone',
-      unlocks: "Fills in this phone's number when you verify. Only Android gives the number.",
+      unlocks: 'Fills in this phone’s number when you verify. Only Android gives the number.',
       without: 'Without it, you enter the number.',
     },
     storage: {

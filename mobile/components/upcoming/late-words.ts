@@ -63,7 +63,7 @@ export const lateText = defineText({
     payBy: 'Pay by',
     cover: 'You can pay from',
     askLender:
-      "Late interest is added, so check the exact amount in your lender's app and pay there.",
+      'Late interest is added, so check the exact amount in your lender’s app and pay there.',
     isEstimate: 'We assume it is late because no payment is on record.',
     bureauLags: 'If you have paid, it takes a few days to reach the bureau.',
     paid: 'I have paid: check again',

@@ -127,7 +127,7 @@ export const upcomingText = defineText({
     basis: {
       issuer: 'The issuer has confirmed this amount.',
       typed: 'You entered this amount.',
-      terms: "An estimate from the loan's balance, rate and repayment method.",
+      terms: 'An estimate from the loan’s balance, rate and repayment method.',
       purchases: 'An estimate from your purchases so far and what you usually spend.',
       history: 'An estimate from the last few months.',
       interest_only:

@@ -33,9 +33,9 @@ const WORDS = {
     amount: 'Amount',
     method: 'Worked out on',
     scheduled: (months: number) => `${months} months left, repaid as now`,
-    held: "Today's balance, held",
+    held: 'Today’s balance, held',
     interest: (endsSoon: boolean, rate: string) =>
-      `${endsSoon ? 'Interest until it ends' : "12 months' interest"} at ${rate}`,
+      `${endsSoon ? 'Interest until it ends' : '12 months’ interest'} at ${rate}`,
     fee: (rate: string, share: string, isAssumed: boolean) =>
       `Prepayment fee (${isAssumed ? 'assumed ' : ''}${rate} × ${share} of its period)`,
     noFee: (isAssumed: boolean) => `Prepayment fee${isAssumed ? ' (assumed none)' : ''}`,

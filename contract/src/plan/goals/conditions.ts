@@ -11,7 +11,7 @@ export const NO_INCOME: Sentence = {
 };
 const NO_TERMS: Sentence = {
   ko: '대출 금리나 상환 조건 정보가 아직 없어요',
-  en: "Your loans' rates or terms are not known yet",
+  en: 'Your loans’ rates or terms are not known yet',
 };
 
 export function unknown(published: Published, yours: Sentence): Condition {

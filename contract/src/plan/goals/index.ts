@@ -42,7 +42,7 @@ function lessInterest({ start }: ChosenGoal, facts: GoalFacts): Standing {
     if (fall <= 0)
       return say.either(
         `지금 잔액이면 이자가 1년에 ${now}이에요`,
-        `Today's balances cost ${now} a year`,
+        `Today’s balances cost ${now} a year`,
       );
     return say.either(
       `1년 이자가 ${say.roughly(fall)} 줄어 ${now}이에요`,

@@ -36,7 +36,7 @@ function byIncome({ profile: { income } }: GoalFacts): Condition {
   const term = termOf(
     'income',
     '버팀목: 부부 합산 소득 5,000만 원 이하 (두 자녀 6,000만, 신혼 7,500만)',
-    "Beotimmok: a couple's income up to ₩50 million (60 with two children, 75 for newlyweds)",
+    'Beotimmok: a couple’s income up to ₩50 million (60 with two children, 75 for newlyweds)',
   );
   if (income === null) return unknown(term, NO_INCOME);
   const yours = inBoth((say) =>
@@ -93,7 +93,7 @@ function byDsr(facts: GoalFacts): Condition {
     const percent = (service * 100) / income;
     const shown = formatPercent(percent);
     return judged(term, percent <= BANK_DSR_PERCENT, (say) =>
-      say.either(`지금 대출로는 약 ${shown}`, `About ${shown} on today's loans`),
+      say.either(`지금 대출로는 약 ${shown}`, `About ${shown} on today’s loans`),
     );
   });
 }
@@ -117,7 +117,7 @@ function beside({ scores: { KCB } }: GoalFacts): Condition {
     asOf,
     rule: {
       ko: `은행 전세대출을 받은 사람의 평균은 KCB ${score}점 (최저 기준은 아니에요)`,
-      en: `Banks' jeonse borrowers averaged KCB ${score}, which is not a floor`,
+      en: `Banks’ jeonse borrowers averaged KCB ${score}, which is not a floor`,
     },
     yours: KCB
       ? { ko: `지금 ${KCB}점`, en: `Yours is ${KCB}` }

@@ -79,7 +79,7 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
             {
               label: say.either(
                 '두 점수대의 은행 공시 평균 차이',
-                "Gap in the banks' averages for those scores",
+                'Gap in the banks’ averages for those scores',
               ),
               value: `${say.rate(cut)}p`,
             },

@@ -101,7 +101,7 @@ function sourceOf({ basis, offer }: Target, say: Say): string {
     typed: say.either('직접 입력한 금리예요.', 'That is the rate you entered.'),
     average: say.either(
       '내 점수대의 은행 공시 평균이고, 확정 조건은 아니에요.',
-      "That is the banks' disclosed average for your score, and not an offer.",
+      'That is the banks’ disclosed average for your score, and not an offer.',
     ),
   }[basis];
 }

@@ -39,7 +39,7 @@ function propose(facts: PlanFacts): Draft[] {
       }),
       en: (say) => ({
         title: `Repay ${say.name(loan)} from idle cash`,
-        text: `Your current accounts can spare ${say.won(amount)}, and still hold what is due and three months' spending.`,
+        text: `Your current accounts can spare ${say.won(amount)}, and still hold what is due and three months’ spending.`,
         why: 'Less of your dearest debt saves interest and helps a score.',
         button: 'See the loan',
       }),
@@ -55,7 +55,7 @@ function propose(facts: PlanFacts): Draft[] {
         const spare = [
           line('입출금 계좌 잔액', 'In current accounts', cash.held),
           line('곧 나갈 돈', 'Due soon', -cash.due),
-          line('석 달 치 생활비', "Three months' spending", -cash.reserve),
+          line('석 달 치 생활비', 'Three months’ spending', -cash.reserve),
         ];
         if (!position || !saving) return spare;
         const lost = [

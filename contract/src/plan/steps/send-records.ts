@@ -41,7 +41,7 @@ function sending(facts: PlanFacts): Draft[] {
       }),
       en: (say) => ({
         title: 'Send your payment records',
-        text: `Ready to send: ${nameItems(items, 'en')}. A bonus lasts six months.${from ? ` Send them from ${say.day(from)} to have it on your goal's date.` : ''}`,
+        text: `Ready to send: ${nameItems(items, 'en')}. A bonus lasts six months.${from ? ` Send them from ${say.day(from)} to have it on your goal’s date.` : ''}`,
         why: 'Steady payments earn a bonus. Sending them never lowers your score.',
         button: 'Send records',
       }),
