@@ -105,13 +105,14 @@ test('a refused session leads to Welcome', async () => {
   expect(currentRoute()?.name).toBe('Welcome');
 });
 
-test('an overdue loan raises an alert that leads to what to do', async () => {
+test('an overdue loan raises an alert that leads to what to do, in place of raising', async () => {
   const home = aHome({ overdueLoans: [aLoan({ daysPastDue: 3, overdueIsEstimate: true })] });
   const { currentRoute } = await renderScreen('Home', {
     client: new FakeClient().reply('GET /home', home),
     language: 'ko',
   });
   expect(await screen.findByText('카카오뱅크 신용대출 3일 연체 (추정)')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: '점수 올리기' })).toBeNull();
   await press('해결 방법 보기');
   expect(currentRoute()?.name).toBe('Late');
 });

@@ -72,6 +72,21 @@ test('a loan that the law leaves out says so, and is not sent to its lender', as
   expect(screen.getByRole('button', { name: 'Compare loans' })).toBeOnTheScreen();
 });
 
+test('a loan whose lender has no name leaves no gap in the words', async () => {
+  await renderScreen('RateCut', { client: clientWith({ institutionName: '' }) });
+  await run();
+  expect(await screen.findByText(/at a branch of your lender\./)).toBeOnTheScreen();
+  expect(screen.getByText('신용대출')).toBeOnTheScreen();
+});
+
+test('in arrears it does not lead to raising', async () => {
+  const client = clientWith({ result: 'unlikely', cautions: ['overdue'] });
+  await renderScreen('RateCut', { client });
+  await run();
+  await screen.findByText('Unlikely');
+  expect(screen.queryByRole('button', { name: 'Raise my score' })).toBeNull();
+});
+
 test('with no change and no score it leads to raising, and shows no score of 0', async () => {
   const client = clientWith({
     result: 'unlikely',

@@ -20,7 +20,8 @@ export function ScoreCard({ home, check }: { home: Home; check: ScoreCheck }): R
   const navigation = useNavigation();
   const { bureaus, unscored } = home.credit;
   const latest = home.credit.latest ?? bureaus.find((each) => each.latest)?.latest;
-  const raise = !home.openRaise && (
+  // In arrears no record can help, and the alert above says what can.
+  const raise = !home.openRaise && home.overdueLoans.length === 0 && (
     <Button
       icon="trending-up"
       variant={latest ? 'secondary' : 'primary'}

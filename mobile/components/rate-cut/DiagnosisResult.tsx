@@ -6,6 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { RoundIcon, type IconName } from '@/components/base/Icon';
 import { Fact } from '@/components/base/Row';
+import { Steps } from '@/components/base/Steps';
 import { Heading, Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useInstitutionName } from '@/hooks/useInstitutionName';
@@ -34,7 +35,7 @@ function Guidance(diagnosis: Diagnosis): ReactElement {
     return (
       <Card title={text.next}>
         <Text variant="small">{isExcluded ? text.whenExcluded : text.howToImprove}</Text>
-        {!isExcluded && (
+        {!isExcluded && !cautions.includes('overdue') && (
           <Button variant="secondary" label={text.raise} onPress={() => navigate('Raise')} />
         )}
         {canOpen('Compare') && (
@@ -44,13 +45,13 @@ function Guidance(diagnosis: Diagnosis): ReactElement {
     );
   }
   const steps = text.howToAsk(
-    nameOf(institutionName),
+    nameOf(institutionName) || text.yourLender,
     format.shortDay(createdAt),
     format.shortDay(answerBy),
   );
   return (
     <Card title={text.next}>
-      <Points numbered lines={steps} />
+      <Steps steps={steps} />
     </Card>
   );
 }
@@ -65,7 +66,7 @@ export function DiagnosisResult({ diagnosis }: { diagnosis: Diagnosis }): ReactE
       <Card align="center" gap="sm" role="status">
         <RoundIcon name={icon} tone={tone} size={64} />
         <Text variant="small" color="muted" align="center">
-          {`${nameOf(diagnosis.institutionName)} · ${diagnosis.loanName}`}
+          {[nameOf(diagnosis.institutionName), diagnosis.loanName].filter(Boolean).join(' · ')}
         </Text>
         <Heading variant="figure" color={tone} align="center">
           {text.results[result]}

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Inline, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 
-export function Points({ lines, numbered }: { lines: string[]; numbered?: boolean }): ReactElement {
+export function Points({ lines }: { lines: string[] }): ReactElement {
   return (
     <Stack gap="sm" role="list">
       {lines.map((line, index) => (
         <Inline key={line} role="listitem" align="flex-start">
           <Text aria-hidden variant="small" weight="700" color="primary" style={{ flexShrink: 0 }}>
-            {numbered ? `${index + 1}.` : '•'}
+            •
           </Text>
           <Text variant="small">{line}</Text>
         </Inline>

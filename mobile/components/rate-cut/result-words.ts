@@ -35,6 +35,7 @@ export const resultText = defineText({
         '정책대출과 예금담보대출은 금리가 신용 상태로 정해지지 않아 금리인하요구권 대상이 아니에요.',
     },
     next: '이렇게 해 보세요',
+    yourLender: '금융사',
     howToAsk: (lender: string, day: string, answerBy: string) => [
       `${lender} 앱이나 영업점에서 금리 인하를 신청해요.`,
       '소득이나 직장이 달라졌다면 재직증명서, 근로소득 원천징수영수증 같은 서류를 함께 내요.',
@@ -76,6 +77,7 @@ export const resultText = defineText({
         'The right does not cover policy loans or loans secured on deposits, whose rates do not depend on your credit.',
     },
     next: 'What to do next',
+    yourLender: 'your lender',
     howToAsk: (lender, day, answerBy) => [
       `Ask for a rate cut in the app or at a branch of ${lender}.`,
       'If your income or job changed, send proof, such as a certificate of employment or a withholding tax receipt.',
