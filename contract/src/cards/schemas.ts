@@ -28,6 +28,8 @@ export const card = z.object({
   kind: z.enum(['credit', 'debit']),
   /** Closed, or no longer shared. It is listed for the months of its use, and takes no target. */
   closed: z.boolean(),
+  /** Two or more cards were taken for this one. `DELETE /accounts/:id/pairing` takes them apart. */
+  isJoined: z.boolean().optional(),
   monthlyTarget: won.nullable(),
   /** Approvals less cancellations and refunds, in the month asked for. */
   spent: won,

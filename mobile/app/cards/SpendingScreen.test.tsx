@@ -219,6 +219,14 @@ test('two cards of one name are told apart by their endings', async () => {
   expect(screen.getByRole('button', { name: 'Set a target, 체크카드 (1234)' })).toBeEnabled();
 });
 
+test('a card that was joined can be taken apart', async () => {
+  const client = clientWith({ isJoined: true }).reply('DELETE /accounts/:id/pairing', { ok: true });
+  await renderScreen('Spending', { client });
+  await press('These are not one card');
+  await advance(100);
+  expect(client.requests('DELETE /accounts/:id/pairing')).toEqual([{ params: { id: 'card-1' } }]);
+});
+
 test('another month starts a new list, at its top', async () => {
   await renderScreen('Spending', { client: clientWith() });
   await screen.findByText('스타벅스');

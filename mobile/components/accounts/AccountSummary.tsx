@@ -152,7 +152,7 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
         <Banner tone="warning" message={text.unlistedHelp} />
       )}
       {(canExclude || account.excluded) && <Exclusion account={account} />}
-      {account.isJoined && <TakeApart id={account.id} />}
+      {account.isJoined && <TakeApart id={account.id} words={text} />}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { Card as SpendingCard } from '@csf/contract/cards/schemas';
 import { coversMonth } from '@csf/contract/ledger/periods';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { TakeApart } from '@/components/accounts/TakeApart';
 import { AsOf } from '@/components/base/AsOf';
 import { Badge } from '@/components/base/Badge';
 import { Button } from '@/components/base/Button';
@@ -73,6 +74,7 @@ export function CardTile({
         <TargetBar cardName={name} spent={spent} target={monthlyTarget} progress={progress} />
       )}
       {isDated && <AsOf freshness={freshness} brief="all" daysCurrent={Infinity} />}
+      {card.isJoined && <TakeApart id={card.id} words={text} />}
     </Card>
   );
 }

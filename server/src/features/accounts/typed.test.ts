@@ -112,6 +112,21 @@ test("a typed card and its link's are one card on Credit, and only the link's in
   expect((await member.call('GET /credit')).cards).toMatchObject([{ limit: null, used: null }]);
 });
 
+test('a joined card says so, and can be taken apart', async () => {
+  const cards = [{ name: '생활카드', type: 'credit' as const }];
+  const { member, link } = await newCustomer(harness, { cards }, 'shinhan-card');
+  await member.call('POST /cards', { body: CARD });
+  await link();
+  const { items } = await member.call('GET /cards');
+  expect(items).toMatchObject([{ isJoined: true }]);
+
+  await member.call('DELETE /accounts/:id/pairing', { params: { id: items[0]?.id ?? '' } });
+  expect((await member.call('GET /cards')).items).toMatchObject([{ isJoined: false }]);
+  expect((await member.call('GET /accounts')).questions).toMatchObject([
+    { first: { type: 'card' } },
+  ]);
+});
+
 test('a debt with no account is listed beside the accounts', async () => {
   const member = await harness.newMember({
     choices: { life: { loans: [{ principal: 9_000_000 }] } },

@@ -21,7 +21,7 @@ export { editCategory } from './categories/edit';
 
 // For readers.
 export { asAccount, asListedCard, feedStatus, freshnessOf, historyOf } from './accounts/present';
-export { type Book, isLive, type Ledger, linkedHolding, loadLedger } from './books';
+export { type Book, isLive, keysOf, type Ledger, linkedHolding, loadLedger } from './books';
 export { everyDay } from './days/merged';
 export { accountTransactionPage, presentEntry } from './days/account-page';
 export { type BookLine, findLine } from './days/lines';
