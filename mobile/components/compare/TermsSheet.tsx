@@ -39,7 +39,6 @@ export function TermsSheet({
   return (
     <Sheet visible title={text.termsTitle} onClose={onClose} footer={footer}>
       <SubmitOnEnter value={save}>
-        {' '}
         {lacking.includes('rate') && (
           <TextField control={control} name="rate" label={text.rate} inputMode="decimal" />
         )}

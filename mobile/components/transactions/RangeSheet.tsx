@@ -37,7 +37,6 @@ export function RangeSheet({ range, onChange, onClose }: RangeSheetProps): React
       footer={<Button label={text.apply} onPress={apply} />}
     >
       <SubmitOnEnter value={apply}>
-        {' '}
         <DayField control={control} name="from" label={text.from} />
         <DayField control={control} name="to" label={text.to} />
         <AmountField control={control} name="minAmount" label={text.minAmount} />
