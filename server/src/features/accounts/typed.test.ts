@@ -114,9 +114,10 @@ test("a typed card and its link's are one card on Credit, and only the link's in
 
 test('a joined card says so, and can be taken apart', async () => {
   const cards = [{ name: '생활카드', type: 'credit' as const }];
-  const { member, link } = await newCustomer(harness, { cards }, 'shinhan-card');
+  const customer = await newCustomer(harness, { cards }, 'shinhan-card');
+  const { member } = customer;
   await member.call('POST /cards', { body: CARD });
-  await link();
+  await customer.link();
   const { items } = await member.call('GET /cards');
   expect(items).toMatchObject([{ isJoined: true }]);
 
