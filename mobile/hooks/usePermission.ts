@@ -4,7 +4,7 @@ import { systemPermissions } from '@/services/device/permissions';
 import { preferencesChanged, type PermissionName, type PermissionState } from '@/store/device';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-export interface Permission {
+interface Permission {
   state: PermissionState;
   /** Call it once the member has agreed. It shows the system's dialog where there is one. */
   allow: () => Promise<boolean>;

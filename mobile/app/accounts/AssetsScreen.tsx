@@ -18,7 +18,6 @@ import { SearchButton } from '@/components/transactions/SearchButton';
 import { TrendCards } from '@/components/transactions/TrendCards';
 import { trendsText } from '@/components/transactions/words';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
-import { useFailureToast } from '@/hooks/useFailureToast';
 import { useOffering } from '@/hooks/useOffering';
 import { usePolling } from '@/hooks/usePolling';
 import { useText } from '@/hooks/useText';
@@ -28,17 +27,15 @@ import { useHoldingsQuery } from '@/services/api/accounts';
 export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElement {
   const text = useText(assetsText);
   const trends = useText(trendsText).title;
-  const toastFailure = useFailureToast();
   const { has } = useOffering();
   const [isAdding, setAdding] = useState(false);
   const query = useHoldingsQuery();
   const holdings = query.currentData;
   const isSyncing = holdings?.links.some(({ syncing }) => syncing);
   usePolling(query, 'sync', isSyncing);
-  const { refresh, isRefreshing } = useLinkRefresh(holdings?.totals?.lastSyncAt);
+  const { run: refreshAll, isRunning: isRefreshing } = useLinkRefresh(holdings?.totals?.lastSyncAt);
 
   const canRefresh = has('mydata') && Boolean(holdings?.links.length);
-  const refreshAll = (): Promise<unknown> => refresh().catch(toastFailure);
   const actions = (
     <>
       {canRefresh && (

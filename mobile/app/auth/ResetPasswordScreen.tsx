@@ -1,8 +1,9 @@
 import { newPassword, smsCode } from '@csf/contract/auth/schemas';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { CODE_INPUT, DemoMessageBanner } from '@/components/auth/CodeCard';
+import { CODE_INPUT } from '@/components/auth/CodeCard';
 import { ResetCommandHelp } from '@/components/auth/CommandHelp';
+import { DemoMessageBanner } from '@/components/auth/DemoMessageBanner';
 import { IdentityPage } from '@/components/auth/IdentityPage';
 import { ResetApproval } from '@/components/auth/ResetApproval';
 import { accountText, verifyText } from '@/components/auth/words';

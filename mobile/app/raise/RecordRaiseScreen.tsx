@@ -19,7 +19,7 @@ type Navigation = Pick<ScreenProps<'RecordRaise'>, 'navigation'>;
 function FormPage({ navigation, ...start }: RecordedRaiseStart & Navigation): ReactElement {
   const text = useText(recordFormText);
   const formWords = useText(formText);
-  const { form, save, remove, isRemoving, isDone } = useRecordedRaiseForm(start);
+  const { form, save, remove, isBusy, isDone } = useRecordedRaiseForm(start);
   const [isConfirming, setConfirming] = useState(false);
   useEffect(() => {
     if (isDone) navigation.popTo('Raise');
@@ -47,8 +47,8 @@ function FormPage({ navigation, ...start }: RecordedRaiseStart & Navigation): Re
         confirmLabel={text.confirmDelete}
         destructive
         needsNetwork
-        loading={isRemoving}
-        onConfirm={() => edited && remove(edited.id)}
+        loading={isBusy}
+        onConfirm={remove}
         onClose={() => setConfirming(false)}
       />
       <LeaveGuard when={form.formState.isDirty && !isDone} />

@@ -2,18 +2,17 @@ import type { SentCode } from '@csf/contract/auth/schemas';
 import { formatPhone } from '@csf/contract/input/phone';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { Banner } from '@/components/base/Banner';
 import { Button, type ButtonProps } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Inline } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { showToast } from '@/components/base/Toast';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useDemoPhone } from '@/hooks/useDemoPhone';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import type { IdentityCheck } from '@/hooks/auth/useIdentityCheck';
 import { useText } from '@/hooks/useText';
 import { formatCountdown } from '@/utils/dates';
+import { DemoMessageBanner } from './DemoMessageBanner';
 import { verifyText } from './words';
 
 /** Lets the keyboard offer the code from the message. */
@@ -67,20 +66,6 @@ export function CodeTimes({ sent, onResend, otherWay }: CodeTimesProps): ReactEl
         {otherWay && <Button compact variant="text" {...otherWay} />}
       </Inline>
     </>
-  );
-}
-
-export function DemoMessageBanner({ phone }: { phone?: string }): ReactElement | null {
-  const text = useText(verifyText);
-  const onPress = useDemoPhone(phone);
-  if (!onPress) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="chatbubble"
-      message={text.demoMessageNote}
-      action={{ label: text.openDemoMessage, icon: 'open-outline', onPress }}
-    />
   );
 }
 

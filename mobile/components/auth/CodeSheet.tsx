@@ -7,7 +7,8 @@ import { Text } from '@/components/base/Text';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
-import { CODE_INPUT, CodeTimes, DemoMessageBanner } from './CodeCard';
+import { CODE_INPUT, CodeTimes } from './CodeCard';
+import { DemoMessageBanner } from './DemoMessageBanner';
 import { verifyText } from './words';
 
 const codeSchema = z.object({ code: smsCode });

@@ -4,7 +4,7 @@ import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { gridValues, smoothPath } from '@/utils/chart';
 
-export interface ChartPoint {
+interface ChartPoint {
   label: string;
   value: number;
   /** A few characters flagged above the point, such as `+12`. */

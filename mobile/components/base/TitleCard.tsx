@@ -14,8 +14,6 @@ import { baseText } from './words';
 
 export interface TitleCardProps {
   title: string;
-  /** In place of Back. */
-  left?: ReactNode;
   right?: ReactNode;
   /** Under the title, such as a month stepper. */
   below?: ReactNode;
@@ -31,14 +29,13 @@ function useBackAction(): (() => void) | null {
   return goBack;
 }
 
-export function TitleCard({ title, left, right, below }: TitleCardProps): ReactElement {
+export function TitleCard({ title, right, below }: TitleCardProps): ReactElement {
   const { space, touchSize } = useTheme();
   const text = useText(baseText);
   const isDemo = useAppSelector((state) => state.device.preferences.demoData);
   const isCramped = useIsCramped();
   const goBack = useBackAction();
-  const start =
-    left ?? (goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />);
+  const start = goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />;
   return (
     <Card gap="none" style={{ padding: space.xs + 2 }}>
       <Inline gap="none" style={{ minHeight: touchSize, paddingLeft: start ? 0 : space.md - 2 }}>

@@ -1,17 +1,9 @@
-import {
-  DEFAULT_LOAN_TERM,
-  EMPLOYMENTS,
-  HOUSINGS,
-  LOAN_TERMS,
-  PURPOSES,
-} from '@csf/contract/compare/rules';
+import { EMPLOYMENTS, HOUSINGS, LOAN_TERMS, PURPOSES } from '@csf/contract/compare/rules';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
-import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { Text } from '@/components/base/Text';
-import { Field } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerField';
+import { SegmentedField } from '@/components/form/SegmentedField';
 import { AmountField } from '@/components/form/TextField';
 import type { CompareForm } from '@/hooks/compare/useCompareForm';
 import { useText } from '@/hooks/useText';
@@ -19,7 +11,6 @@ import { compareText } from './words';
 
 export function CompareFields({ control }: Pick<CompareForm, 'control'>): ReactElement {
   const text = useText(compareText);
-  const { field: term } = useController({ control, name: 'termMonths' });
   return (
     <Card gap="lg">
       <Text variant="caption" color="muted">
@@ -37,14 +28,12 @@ export function CompareFields({ control }: Pick<CompareForm, 'control'>): ReactE
         label={text.amount}
         placeholder={text.amountExample}
       />
-      <Field label={text.term}>
-        <SegmentedControl
-          label={text.term}
-          options={LOAN_TERMS.map((value) => ({ value, label: text.years(value) }))}
-          value={term.value ?? DEFAULT_LOAN_TERM}
-          onChange={term.onChange}
-        />
-      </Field>
+      <SegmentedField
+        control={control}
+        name="termMonths"
+        label={text.term}
+        options={LOAN_TERMS.map((value) => ({ value, label: text.years(value) }))}
+      />
       <AmountField
         control={control}
         name="income"

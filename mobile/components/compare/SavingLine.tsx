@@ -11,7 +11,7 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { refinanceText } from './refinance-words';
 import { Working } from './Working';
 
-export interface SavingProps {
+interface SavingProps {
   position: Position;
   saving: Saving;
 }

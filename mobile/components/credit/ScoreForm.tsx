@@ -1,12 +1,9 @@
 import { bureauName, type OwnScore } from '@csf/contract/credit/schemas';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { Banner } from '@/components/base/Banner';
 import { Card } from '@/components/base/Card';
-import { Stack } from '@/components/base/Layout';
-import { SegmentedControl } from '@/components/base/SegmentedControl';
-import { Text } from '@/components/base/Text';
 import { EntryPage } from '@/components/form/EntryPage';
+import { SegmentedField } from '@/components/form/SegmentedField';
 import { DayField, TextField } from '@/components/form/TextField';
 import { useScoreForm } from '@/hooks/credit/useScoreForm';
 import { useText } from '@/hooks/useText';
@@ -19,12 +16,11 @@ export function ScoreForm({ recorded }: { recorded: OwnScore | undefined }): Rea
   const text = useText(ownScoreText);
   const entry = useScoreForm(recorded);
   const { control } = entry.form;
-  const { field: bureau } = useController({ control, name: 'bureau' });
   const removal = { label: text.remove, question: text.removeQuestion, message: text.removeNote };
 
-  if (recorded && !entry.save) {
+  if (recorded && recorded.source !== 'typed') {
     return (
-      <EntryPage title={text.fromFileTitle} entry={entry} removal={removal}>
+      <EntryPage title={text.fromFileTitle} entry={{ ...entry, save: undefined }} removal={removal}>
         <Card>
           <OwnScoreRow score={recorded} />
         </Card>
@@ -39,18 +35,13 @@ export function ScoreForm({ recorded }: { recorded: OwnScore | undefined }): Rea
       removal={recorded && removal}
     >
       <Card gap="lg">
-        <Stack gap="sm">
-          <Text variant="label">{text.bureau}</Text>
-          <SegmentedControl<string>
-            label={text.bureau}
-            options={BUREAUS}
-            value={bureau.value}
-            onChange={bureau.onChange}
-          />
-          <Text variant="caption" color="subtle">
-            {text.bureauHint}
-          </Text>
-        </Stack>
+        <SegmentedField
+          control={control}
+          name="bureau"
+          label={text.bureau}
+          hint={text.bureauHint}
+          options={BUREAUS}
+        />
         <TextField
           control={control}
           name="score"

@@ -36,7 +36,7 @@ export function boxStyle(theme: Theme, hasError: boolean, isFocused = false): Vi
   };
 }
 
-export function FieldError({ error }: { error: string }): ReactElement {
+function FieldError({ error }: { error: string }): ReactElement {
   const language = useLanguage();
   return (
     <Text role="alert" variant="small" color="danger">

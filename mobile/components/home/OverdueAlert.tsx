@@ -2,13 +2,13 @@ import type { OverdueLoan } from '@csf/contract/home/schemas';
 import type { ReactElement } from 'react';
 import { LateBanner } from '@/components/upcoming/LateBanner';
 import { useLanguage, useText } from '@/hooks/useText';
+import { productName } from '@/utils/product-name';
 import { homeText } from './words';
 
 export function OverdueAlert({ loan }: { loan: OverdueLoan }): ReactElement {
   const text = useText(homeText);
   const lender = (useLanguage() === 'en' && loan.institutionNameEn) || loan.institutionName;
-  // A product's name may hold the lender's already.
-  const name = `${lender} ${loan.name.replace(loan.institutionName, '').trim()}`.trim();
+  const name = productName(lender, loan.institutionName, loan.name);
   const title = text.overdue(name, loan.daysPastDue, loan.overdueIsEstimate);
   return <LateBanner title={title} lateness={loan.lateness} loan={loan} />;
 }

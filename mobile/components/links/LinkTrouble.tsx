@@ -1,11 +1,11 @@
 import type { Link } from '@csf/contract/links/schemas';
-import { daysBetween, seoulDay } from '@csf/contract/time/seoul';
+import { daysBetween } from '@csf/contract/time/seoul';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
 import { linkText } from './link-words';
 
 const WARNING_DAYS = 30;
@@ -34,7 +34,7 @@ export function LinkTrouble({ link }: { link: Link }): ReactElement | null {
       />
     );
   }
-  const daysLeft = daysBetween(seoulDay(new Date(serverNow())), link.consent.endsOn);
+  const daysLeft = daysBetween(serverToday(), link.consent.endsOn);
   if (daysLeft > WARNING_DAYS) return null;
   const action = { ...consentAgain, label: text.renew };
   return (

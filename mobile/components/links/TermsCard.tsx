@@ -1,6 +1,6 @@
 import { TERM_YEARS } from '@csf/contract/links/present-terms';
 import type { LinkTerms } from '@csf/contract/links/terms';
-import { addMonths, seoulDay } from '@csf/contract/time/seoul';
+import { addMonths } from '@csf/contract/time/seoul';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { Divider } from '@/components/base/Layout';
@@ -9,7 +9,7 @@ import { Text } from '@/components/base/Text';
 import { Toggle } from '@/components/form/Toggle';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
 import { consentText } from './consent-words';
 
 export const TERM_SWITCHES = ['backgroundSync', 'memos', 'merchantNames'] as const;
@@ -21,7 +21,7 @@ interface TermsCardProps {
 
 export function TermsCard({ terms, onChange }: TermsCardProps): ReactElement {
   const text = useText(consentText);
-  const endsOn = addMonths(seoulDay(new Date(serverNow())), 12 * terms.years);
+  const endsOn = addMonths(serverToday(), 12 * terms.years);
   return (
     <Card title={text.period}>
       <SegmentedControl

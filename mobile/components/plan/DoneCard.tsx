@@ -6,9 +6,10 @@ import { Fact, Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
+import { signed } from '@/utils/signed';
 import { stepText } from './step-words';
 import { planText } from './words';
-import { rangeOf, signed } from './Worth';
+import { rangeOf } from './Worth';
 
 function DoneRow({ step }: { step: DoneStep }): ReactElement {
   const text = useText(planText);

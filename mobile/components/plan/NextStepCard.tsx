@@ -8,7 +8,6 @@ import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useStartStep } from '@/hooks/plan/useStartStep';
 import { useLanguage, useText } from '@/hooks/useText';
-import { firstOf, usePlanQuery } from '@/services/api/plan';
 import { stepText } from './step-words';
 import { Worth } from './Worth';
 
@@ -32,11 +31,4 @@ export function NextStepCard({ step }: { step: NextStep }): ReactElement {
       </Touchable>
     </Card>
   );
-}
-
-/** The plan's first step, or its first that is not of the kind `besides`. */
-export function PlanEntry({ besides }: { besides?: string }): ReactElement | null {
-  const { steps = [] } = usePlanQuery().currentData ?? {};
-  const step = firstOf(steps.filter(({ kind }) => kind !== besides));
-  return step && <NextStepCard step={{ ...step, stepCount: steps.length }} />;
 }

@@ -4,9 +4,8 @@ import { DAYS_LATE, LENDER_KINDS } from '@csf/contract/plan/input';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
-import { type Option, SegmentedControl } from '@/components/base/SegmentedControl';
-import { Field } from '@/components/form/Field';
 import { Select } from '@/components/form/PickerField';
+import { SegmentedField } from '@/components/form/SegmentedField';
 import { AmountField, TextField } from '@/components/form/TextField';
 import type { WhatIfForm } from '@/hooks/plan/useWhatIfForm';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,19 +16,6 @@ import { whatIfText } from './what-if-words';
 const LOAN_KINDS = ['repay_loan', 'move_loan'] as const;
 const OTHER_KINDS = ['new_loan', 'card_use', 'miss_payment'] as const;
 
-function Choice<Value extends string | number>(props: {
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}): ReactElement {
-  return (
-    <Field label={props.label}>
-      <SegmentedControl {...props} />
-    </Field>
-  );
-}
-
 export function WhatIfFields({
   form,
   choose,
@@ -38,11 +24,8 @@ export function WhatIfFields({
   const text = useText(whatIfText);
   const format = useFormat();
   const nameOf = useInstitutionName();
-  const { control, setValue } = form;
-  const [kind, loanId, lender, termMonths, days] = useWatch({
-    control,
-    name: ['kind', 'loanId', 'lender', 'termMonths', 'days'],
-  });
+  const { control } = form;
+  const [kind, loanId] = useWatch({ control, name: ['kind', 'loanId'] });
   const kinds = loans.length > 0 ? [...LOAN_KINDS, ...OTHER_KINDS] : OTHER_KINDS;
   const amountLabel = { repay_loan: text.repaid, new_loan: text.borrowed, card_use: text.cardUse };
 
@@ -66,11 +49,11 @@ export function WhatIfFields({
         />
       )}
       {kind === 'new_loan' && (
-        <Choice<string>
+        <SegmentedField
+          control={control}
+          name="lender"
           label={text.lender}
           options={LENDER_KINDS.map((value) => ({ value, label: text.lenders[value] }))}
-          value={lender}
-          onChange={(value) => setValue('lender', value)}
         />
       )}
       {kind !== 'move_loan' && kind !== 'miss_payment' && (
@@ -80,19 +63,19 @@ export function WhatIfFields({
         <TextField control={control} name="rate" label={text.rate} inputMode="decimal" />
       )}
       {kind === 'new_loan' && (
-        <Choice<number>
+        <SegmentedField
+          control={control}
+          name="termMonths"
           label={text.term}
           options={LOAN_TERMS.map((value) => ({ value, label: text.years(value) }))}
-          value={termMonths}
-          onChange={(value) => setValue('termMonths', value)}
         />
       )}
       {kind === 'miss_payment' && (
-        <Choice<number>
+        <SegmentedField
+          control={control}
+          name="days"
           label={text.late}
           options={DAYS_LATE.map((value) => ({ value, label: text.days(value) }))}
-          value={days}
-          onChange={(value) => setValue('days', value)}
         />
       )}
     </Card>

@@ -1,12 +1,12 @@
 import { formatWonRoughly } from '@csf/contract/money/format';
 import type { Direction, Points, Step } from '@csf/contract/plan/schemas';
-import { seoulDay } from '@csf/contract/time/seoul';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { Inline } from '@/components/base/Layout';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
+import { signed } from '@/utils/signed';
 import { stepText } from './step-words';
 
 const LOOKS = {
@@ -14,10 +14,6 @@ const LOOKS = {
   down: { tone: 'danger', icon: 'trending-down' },
   steady: { tone: 'neutral', icon: 'remove' },
 } as const;
-
-export function signed(points: number): string {
-  return points > 0 ? `+${points}` : String(points);
-}
 
 /** `+48~66` */
 export function rangeOf({ low, high }: Points, to: string): string {
@@ -40,7 +36,7 @@ type WorthProps = Pick<Step, 'points' | 'wonPerYear'> &
 function DateBadge({ from, by }: { from?: string | null; by: string }): ReactElement {
   const text = useText(stepText);
   const format = useFormat();
-  const today = seoulDay(new Date(serverNow()));
+  const today = serverToday();
   const dayOf = (day: string): string =>
     day.slice(0, 4) === today.slice(0, 4) ? format.shortDay(day) : format.day(day);
   if (by === today) return <Badge tone="warning" label={text.today} />;

@@ -3,8 +3,8 @@ import type { RecordedRaiseForm, RecordedRaiseInput } from '@csf/contract/raise/
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
-import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { Field } from '@/components/form/Field';
+import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { Checkbox } from '@/components/form/Toggle';
 import { useLanguage, useText } from '@/hooks/useText';
@@ -22,19 +22,11 @@ export function RecordedRaiseFields({
 }): ReactElement {
   const text = useText(recordFormText);
   const language = useLanguage();
-  const bureau = useController({ control, name: 'bureau' }).field;
   const { field: items, fieldState } = useController({ control, name: 'items' });
   return (
     <>
       <Card gap="lg">
-        <Field label={text.bureau}>
-          <SegmentedControl
-            label={text.bureau}
-            options={BUREAUS}
-            value={bureau.value}
-            onChange={bureau.onChange}
-          />
-        </Field>
+        <SegmentedField control={control} name="bureau" label={text.bureau} options={BUREAUS} />
         <Field label={text.items} error={fieldState.error?.message}>
           {RAISE_ITEMS.map((item) => (
             <Checkbox

@@ -2,7 +2,7 @@ import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuCard } from '@/components/base/MenuCard';
-import { PlanEntry } from '@/components/plan/NextStepCard';
+import { PlanEntry } from '@/components/plan/PlanEntry';
 import { useText } from '@/hooks/useText';
 import { useRaiseOverviewQuery } from '@/services/api/raise';
 import { LapseNote } from './LapseNote';

@@ -8,7 +8,7 @@ import { headlineText } from './result-words';
 export type VerdictKind =
   'open' | 'first_score' | 'gain' | 'kept' | 'no_gain' | 'rejected' | 'failed' | 'unconfirmed';
 
-export interface Verdict {
+interface Verdict {
   kind: VerdictKind;
   headline: string;
   icon: IconName;

@@ -1,4 +1,3 @@
-import { formatNumber } from '@csf/contract/money/format';
 import { searchRange } from '@csf/contract/transactions/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
@@ -8,6 +7,7 @@ import { AmountField, DayField } from '@/components/form/TextField';
 import type { Range } from '@/hooks/transactions/useSearch';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
+import { asTyped } from '@/utils/as-typed';
 import { searchText } from './words';
 
 interface RangeSheetProps {
@@ -18,12 +18,12 @@ interface RangeSheetProps {
 
 export function RangeSheet({ range, onChange, onClose }: RangeSheetProps): ReactElement {
   const text = useText(searchText);
-  const typedAs = (won: number | undefined): string => (won === undefined ? '' : formatNumber(won));
+
   const { control, submit } = useSchemaForm(searchRange, {
     from: range.from ?? '',
     to: range.to ?? '',
-    minAmount: typedAs(range.minAmount),
-    maxAmount: typedAs(range.maxAmount),
+    minAmount: asTyped(range.minAmount),
+    maxAmount: asTyped(range.maxAmount),
   });
   const apply = submit(async (chosen) => {
     onChange(chosen);

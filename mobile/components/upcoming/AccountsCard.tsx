@@ -7,8 +7,8 @@ import { Card } from '@/components/base/Card';
 import { Stack } from '@/components/base/Layout';
 import { Fact } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
+import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useNames } from '@/hooks/upcoming/useNames';
-import { useRecheck } from '@/hooks/upcoming/useRecheck';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
 import { upcomingText } from './words';
@@ -17,7 +17,7 @@ export function AccountsCard({ accounts, items }: Upcoming): ReactElement | null
   const text = useText(upcomingText);
   const format = useFormat();
   const names = useNames();
-  const recheck = useRecheck();
+  const recheck = useLinkRefresh();
   const { navigate } = useNavigation();
   const paying = accounts.filter(({ id }) =>
     items.some((item) => item.accountId === id && !item.isOwnTransfer),

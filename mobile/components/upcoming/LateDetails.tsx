@@ -8,9 +8,9 @@ import { Card } from '@/components/base/Card';
 import { Fact } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Total } from '@/components/cards/Total';
+import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useNames } from '@/hooks/upcoming/useNames';
-import { useRecheck } from '@/hooks/upcoming/useRecheck';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useText } from '@/hooks/useText';
@@ -32,7 +32,7 @@ function useActions({ loan, stage }: LateLoan): { main: ButtonProps; other: Butt
   const text = useText(lateText);
   const openLink = useOpenLink();
   const { navigate } = useNavigation();
-  const [links, bureau] = [useRecheck(), useScoreCheck(undefined)];
+  const [links, bureau] = [useLinkRefresh(), useScoreCheck(undefined)];
   const recheck = loan.freshness.sources.includes('link') ? links : bureau;
   const paid: ButtonProps = isEditable(loan)
     ? { label: text.paidEdit, onPress: () => navigate('LoanForm', { id: loan.id }) }

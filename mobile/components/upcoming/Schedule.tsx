@@ -13,8 +13,8 @@ import { Fact, Row } from '@/components/base/Row';
 import { EmptyState } from '@/components/base/States';
 import { Text } from '@/components/base/Text';
 import { Total } from '@/components/cards/Total';
+import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useNames } from '@/hooks/upcoming/useNames';
-import { useRecheck } from '@/hooks/upcoming/useRecheck';
 import { useFormat } from '@/hooks/useFormat';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
@@ -80,7 +80,7 @@ function NothingDue(): ReactElement {
 export function Schedule({ upcoming, onChoose }: ScheduleProps): ReactElement {
   const text = useText(upcomingText);
   const format = useFormat();
-  const recheck = useRecheck();
+  const recheck = useLinkRefresh();
   const { from, to, items, income, shortfalls, freshness } = upcoming;
   if (items.length + income.length === 0) return <NothingDue />;
   const sum = (list: UpcomingItem[]): number => total(list.map(({ amount }) => amount ?? 0));

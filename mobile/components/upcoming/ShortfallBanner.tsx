@@ -1,10 +1,9 @@
-import { seoulDay } from '@csf/contract/time/seoul';
 import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '@/components/base/Banner';
 import type { ButtonProps } from '@/components/base/Button';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
 import { alertText } from './alert-words';
 
 interface ShortfallBannerProps {
@@ -22,7 +21,7 @@ export function ShortfallBanner(props: ShortfallBannerProps): ReactElement {
   const { date, amount, accountName, coverName, action, children } = props;
   const text = useText(alertText);
   const format = useFormat();
-  const title = date < seoulDay(new Date(serverNow())) ? text.wasShort : text.short;
+  const title = date < serverToday() ? text.wasShort : text.short;
   // Rounded up, so that moving what it says is enough.
   const won = amount < SAID_IN_WON ? amount : Math.ceil(amount / SAID_IN_WON) * SAID_IN_WON;
   return (

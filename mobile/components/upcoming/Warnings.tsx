@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import type { ButtonProps } from '@/components/base/Button';
 import { Text } from '@/components/base/Text';
+import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useNames } from '@/hooks/upcoming/useNames';
-import { useRecheck } from '@/hooks/upcoming/useRecheck';
 import { useFormat } from '@/hooks/useFormat';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
@@ -20,7 +20,7 @@ export function Warnings({ late, shortfalls, accounts, withoutBills }: Upcoming)
   const { isLate } = useText(lateText);
   const format = useFormat();
   const names = useNames();
-  const recheck = useRecheck();
+  const recheck = useLinkRefresh();
   const { navigate } = useNavigation();
   const { canOpen } = useOffering();
 

@@ -6,15 +6,14 @@ import {
 } from '@csf/contract/auth/schemas';
 import { readBirthDate } from '@csf/contract/input/birth-date';
 import { typed } from '@csf/contract/input/reading';
-import { seoulDay } from '@csf/contract/time/seoul';
 import { useState } from 'react';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
 import { isFailure } from '@/services/http/failure';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 
 const detailsSchema = identityInput.extend({
-  birthDate: typed((text) => readBirthDate(text, seoulDay(new Date(serverNow())))),
+  birthDate: typed((text) => readBirthDate(text, serverToday())),
 });
 
 export type DetailsForm = SchemaForm<IdentityInput, IdentityInput>;

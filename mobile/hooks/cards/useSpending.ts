@@ -1,5 +1,6 @@
 import { openingMonth } from '@csf/contract/cards/known';
 import type { CardTransaction, MonthOfCards } from '@csf/contract/cards/schemas';
+import { groupBy } from '@csf/contract/group-by';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { useEffect, useState } from 'react';
 import type { Paging } from '@/components/base/Page';
@@ -7,7 +8,6 @@ import type { QueryResult } from '@/components/base/States';
 import { useCardsQuery, useCardTransactionsInfiniteQuery } from '@/services/api/cards';
 import { gapsOf, itemsOf } from '@/services/api/endpoints';
 import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
-import { useFailureToast } from '@/hooks/useFailureToast';
 import { usePolling } from '@/hooks/usePolling';
 
 export interface DayOfSpending {
@@ -30,11 +30,7 @@ interface Spending {
 }
 
 function byDay(newestFirst: CardTransaction[]): DayOfSpending[] {
-  const days = new Map<string, CardTransaction[]>();
-  for (const transaction of newestFirst) {
-    const day = seoulDay(transaction.postedAt);
-    days.set(day, [...(days.get(day) ?? []), transaction]);
-  }
+  const days = groupBy(newestFirst, ({ postedAt }) => seoulDay(postedAt));
   return [...days].map(([day, transactions]) => ({ day, transactions }));
 }
 
@@ -47,7 +43,6 @@ function lastSyncOf({ items }: MonthOfCards): string | null {
 }
 
 export function useSpending(): Spending {
-  const toastFailure = useFailureToast();
   const [chosenMonth, chooseMonth] = useState<string>();
   const [chosenId, chooseCard] = useState<string>();
   // No month means the server's present one, so a phone's wrong clock changes nothing.
@@ -87,7 +82,7 @@ export function useSpending(): Spending {
     chooseMonth,
     cardId,
     chooseCard,
-    refresh: () => (lastSyncAt ? issuers.refresh().catch(toastFailure) : reread()),
-    isRefreshing: issuers.isRefreshing,
+    refresh: lastSyncAt ? issuers.run : reread,
+    isRefreshing: issuers.isRunning,
   };
 }

@@ -1,10 +1,10 @@
 import { targetChange, type Card } from '@csf/contract/cards/schemas';
-import { formatNumber } from '@csf/contract/money/format';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSaveTargetMutation } from '@/services/api/cards';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { asTyped } from '@/utils/as-typed';
 
 interface TargetForm {
   control: Control<z.input<typeof targetChange>, unknown, z.output<typeof targetChange>>;
@@ -17,7 +17,7 @@ export function useTargetForm({ id, monthlyTarget }: Card, onSaved: () => void):
   const [saveTarget, { isLoading }] = useSaveTargetMutation();
   const toastFailure = useFailureToast();
   const form = useSchemaForm(targetChange, {
-    monthlyTarget: monthlyTarget === null ? '' : formatNumber(monthlyTarget),
+    monthlyTarget: asTyped(monthlyTarget),
   });
 
   async function send(body: z.output<typeof targetChange>): Promise<void> {

@@ -3,6 +3,7 @@ import { reasonText } from '@/components/credit/reason-words';
 import { scoreText } from '@/components/credit/score-words';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
+import { productName } from '@/utils/product-name';
 
 /** What a check found, in a line or two. Undefined for a notice about anything else. */
 export function useFindingDetails(): (notice: Notice) => string | undefined {
@@ -20,8 +21,7 @@ export function useFindingDetails(): (notice: Notice) => string | undefined {
     const lender = (language === 'en' && institutionNameEn) || institutionName;
     const amount = holding.amount && format.wonSummary(holding.amount);
     return [
-      // A product's name may hold the lender's already.
-      `${lender} ${holding.name.replace(institutionName, '').trim()}`.trim(),
+      productName(lender, institutionName, holding.name),
       amount && (kind === 'new_card' ? limit(amount) : amount),
       holding.since && format.shortDay(holding.since),
     ]

@@ -3,7 +3,7 @@ import type { PickedStatement } from '@/services/device/statement-picker';
 import type { Failure } from '@/services/http/failure';
 
 export type Answer = Pick<ImportFile, 'password' | 'institutionId'>;
-export type Question = 'password' | 'institution';
+type Question = 'password' | 'institution';
 
 /** With no `outcome`, `failure` or `problem`, it is waiting to be read. */
 export interface ChosenFile extends PickedStatement, Answer {

@@ -5,7 +5,7 @@ import { useLanguage } from '@/hooks/useText';
 import { usePreviewImportMutation, type Upload } from '@/services/api/imports';
 import { toFailure, type Failure } from '@/services/http/failure';
 
-export type Outcomes = [ImportOutcome, ...ImportOutcome[]];
+type Outcomes = [ImportOutcome, ...ImportOutcome[]];
 export type Preview = { outcomes: Outcomes } | { failure: Failure };
 
 export function outcomesOf({ others, ...first }: ImportReply): Outcomes {

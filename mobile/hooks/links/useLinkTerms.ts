@@ -1,9 +1,8 @@
 import { presentTerms } from '@csf/contract/links/present-terms';
 import type { LinkTerms } from '@csf/contract/links/terms';
-import { seoulDay } from '@csf/contract/time/seoul';
 import { useState } from 'react';
 import { useHoldingsQuery } from '@/services/api/accounts';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
 
 /** The terms to sign. They start from those that these institutions already have. */
 export function useLinkTerms(
@@ -14,6 +13,6 @@ export function useLinkTerms(
   const earlier = links
     .filter((link) => institutionIds.includes(link.institutionId))
     .map((link) => link.consent);
-  const terms = { ...presentTerms(earlier, seoulDay(new Date(serverNow()))), ...changes };
+  const terms = { ...presentTerms(earlier, serverToday()), ...changes };
   return [terms, (change) => setChanges({ ...changes, ...change })];
 }

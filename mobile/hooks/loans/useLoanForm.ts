@@ -1,11 +1,8 @@
 import { loanInput, type LoanInput } from '@csf/contract/loans/input';
 import type { Loan } from '@csf/contract/loans/schemas';
-import { formatNumber } from '@csf/contract/money/format';
 import type { z } from 'zod';
-import { showToast } from '@/components/base/Toast';
-import type { Entry } from '@/components/form/EntryPage';
 import { loanFormText } from '@/components/loans/form-words';
-import { useFailureToast } from '@/hooks/useFailureToast';
+import { type FormEntry, useEntry } from '@/hooks/useEntry';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import {
@@ -13,13 +10,10 @@ import {
   useChangeLoanMutation,
   useDeleteLoanMutation,
 } from '@/services/api/loans';
+import { asTyped } from '@/utils/as-typed';
 
 type LoanValues = z.input<typeof loanInput>;
 export type LoanSchemaForm = SchemaForm<LoanValues, LoanInput>;
-
-function asTyped(won: number | null | undefined): string {
-  return typeof won === 'number' ? formatNumber(won) : '';
-}
 
 function valuesOf(loan: Loan | undefined): LoanValues {
   return {
@@ -38,25 +32,14 @@ function valuesOf(loan: Loan | undefined): LoanValues {
   };
 }
 
-export function useLoanForm(loan: Loan | undefined): Entry & { form: LoanSchemaForm } {
+export function useLoanForm(loan: Loan | undefined): FormEntry<LoanValues, LoanInput> {
   const text = useText(loanFormText);
-  const toastFailure = useFailureToast();
   const form = useSchemaForm(loanInput, valuesOf(loan));
-  const [add, adding] = useAddLoanMutation();
-  const [change, changing] = useChangeLoanMutation();
-  const [remove, removing] = useDeleteLoanMutation();
-  const params = loan && { id: loan.id };
-
-  const save = form.submit(async (body) => {
-    const saved = await (params ? change({ params, body }) : add({ body })).unwrap();
-    showToast(!loan && saved.freshness.sources.length > 1 ? text.joined : text.saved);
+  return useEntry(form, loan?.id, {
+    add: useAddLoanMutation(),
+    change: useChangeLoanMutation(),
+    remove: useDeleteLoanMutation(),
+    wordSaved: ({ freshness }) =>
+      !loan && freshness.sources.length > 1 ? text.joined : text.saved,
   });
-  return {
-    form,
-    save,
-    remove: () => params && void remove({ params }).unwrap().catch(toastFailure),
-    isBusy: form.isSubmitting || removing.isLoading,
-    isDirty: form.formState.isDirty,
-    isDone: adding.isSuccess || changing.isSuccess || removing.isSuccess,
-  };
 }

@@ -1,18 +1,18 @@
-import { formatNumber } from '@csf/contract/money/format';
 import { type GoalInput, goalInput } from '@csf/contract/plan/input';
 import type { Goal } from '@csf/contract/plan/schemas';
-import { addMonths, seoulDay } from '@csf/contract/time/seoul';
+import { addMonths } from '@csf/contract/time/seoul';
 import type { z } from 'zod';
 import type { Entry } from '@/components/form/EntryPage';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { type SchemaForm, useSchemaForm } from '@/hooks/useSchemaForm';
 import { useDropGoalMutation, useSetGoalMutation } from '@/services/api/plan';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
+import { asTyped } from '@/utils/as-typed';
 
-export type GoalSchemaForm = SchemaForm<z.input<typeof goalInput>, GoalInput>;
+type GoalSchemaForm = SchemaForm<z.input<typeof goalInput>, GoalInput>;
 
 export function monthsAhead(months: number): string {
-  return addMonths(seoulDay(new Date(serverNow())), months);
+  return addMonths(serverToday(), months);
 }
 
 export function useGoalForm(
@@ -26,8 +26,8 @@ export function useGoalForm(
     kind: goal?.kind ?? 'score',
     date: goal && goal.daysLeft > 0 ? goal.date : monthsAhead(6),
     score: String(goal?.score ?? ''),
-    deposit: goal?.deposit ? formatNumber(goal.deposit) : '',
-    income: income === null ? '' : formatNumber(income),
+    deposit: asTyped(goal?.deposit),
+    income: asTyped(income),
   });
   return {
     form,

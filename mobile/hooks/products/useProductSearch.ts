@@ -2,9 +2,9 @@ import { defaultFilter, queryOf, type ProductFilter } from '@csf/contract/produc
 import { LONGEST_SEARCH } from '@csf/contract/products/rules';
 import type { ProductKind } from '@csf/contract/products/schemas';
 import type { RequestOf } from '@csf/contract/client';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useSettledText } from '@/hooks/useSettledText';
 
-const TYPING_PAUSE_MS = 300;
 const PAGE_SIZE = 20;
 
 interface ProductSearch {
@@ -25,13 +25,8 @@ export function useProductSearch(): ProductSearch {
   const [kind, setKind] = useState<ProductKind>('deposit');
   const [filters, setFilters] = useState<Partial<Record<ProductKind, ProductFilter>>>({});
   const [typed, setTyped] = useState('');
-  const [searched, setSearched] = useState('');
   const isTooLong = typed.trim().length > LONGEST_SEARCH;
-  useEffect(() => {
-    if (isTooLong) return;
-    const timer = setTimeout(() => setSearched(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed, isTooLong]);
+  const searched = useSettledText(isTooLong ? null : typed);
 
   const filter = filters[kind] ?? defaultFilter(kind);
   const setFilter = (chosen: ProductFilter): void => setFilters({ ...filters, [kind]: chosen });

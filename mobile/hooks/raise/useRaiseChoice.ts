@@ -6,7 +6,7 @@ import { useState } from 'react';
 import type { RaiseParams } from '@/navigation/features/raise';
 import { useRaiseRequestQuery } from '@/services/api/raise';
 
-export interface RaiseChoice {
+interface RaiseChoice {
   selected: RaiseItem[];
   /** The request whose bonus a notice led the member here to renew. */
   earlier: RaiseRequest | undefined;

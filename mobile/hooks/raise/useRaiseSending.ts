@@ -15,7 +15,7 @@ export interface Unsent extends Approved {
   failure: Failure;
 }
 
-export interface RaiseSending {
+interface RaiseSending {
   /** The items whose approval is being asked for. They hold still while the sheet is open. */
   approving: RaiseItem[] | undefined;
   isSending: boolean;

@@ -4,18 +4,16 @@ import {
   type RecordedRaiseForm,
   type RecordedRaiseInput,
 } from '@csf/contract/raise/recorded-schemas';
-import { seoulDay } from '@csf/contract/time/seoul';
-import { showToast } from '@/components/base/Toast';
 import { recordFormText } from '@/components/raise/direct-words';
-import { useFailureToast } from '@/hooks/useFailureToast';
-import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
+import { type FormEntry, useEntry } from '@/hooks/useEntry';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useText } from '@/hooks/useText';
 import {
   useCorrectRaiseMutation,
   useDeleteRaiseMutation,
   useRecordRaiseMutation,
 } from '@/services/api/raise';
-import { serverNow } from '@/services/clock';
+import { serverToday } from '@/services/clock';
 
 export interface RecordedRaiseStart {
   /** The one to correct. */
@@ -24,38 +22,22 @@ export interface RecordedRaiseStart {
   renewed?: RecordedRaise;
 }
 
-interface RecordedRaiseControls {
-  form: SchemaForm<RecordedRaiseForm, RecordedRaiseInput>;
-  save: () => Promise<void>;
-  remove: (id: string) => void;
-  isRemoving: boolean;
-  isDone: boolean;
-}
-
 export function useRecordedRaiseForm({
   edited,
   renewed,
-}: RecordedRaiseStart): RecordedRaiseControls {
+}: RecordedRaiseStart): FormEntry<RecordedRaiseForm, RecordedRaiseInput> {
   const text = useText(recordFormText);
-  const toastFailure = useFailureToast();
-  const [record, recording] = useRecordRaiseMutation();
-  const [correct, correcting] = useCorrectRaiseMutation();
-  const [remove, removing] = useDeleteRaiseMutation();
   const form = useSchemaForm(recordedRaiseInput, {
     bureau: (edited ?? renewed)?.bureau ?? 'NICE',
     items: edited?.items ?? renewed?.bonus?.items ?? [],
-    date: edited?.date ?? seoulDay(new Date(serverNow())),
+    date: edited?.date ?? serverToday(),
     points: String(edited?.points ?? ''),
     score: String(edited?.score ?? ''),
   });
-  return {
-    form,
-    save: form.submit(async (body) => {
-      await (edited ? correct({ params: { id: edited.id }, body }) : record({ body })).unwrap();
-      showToast(text.saved);
-    }),
-    remove: (id) => void remove({ params: { id } }).unwrap().catch(toastFailure),
-    isRemoving: removing.isLoading,
-    isDone: recording.isSuccess || correcting.isSuccess || removing.isSuccess,
-  };
+  return useEntry(form, edited?.id, {
+    add: useRecordRaiseMutation(),
+    change: useCorrectRaiseMutation(),
+    remove: useDeleteRaiseMutation(),
+    wordSaved: () => text.saved,
+  });
 }

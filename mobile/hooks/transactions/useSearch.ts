@@ -2,13 +2,12 @@ import type { Gap } from '@csf/contract/freshness/schemas';
 import { groupBy } from '@csf/contract/group-by';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { SearchFilter, Transaction } from '@csf/contract/transactions/schemas';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { Paging } from '@/components/base/Page';
 import type { QueryResult } from '@/components/base/States';
+import { useSettledText } from '@/hooks/useSettledText';
 import { gapsOf, itemsOf } from '@/services/api/endpoints';
 import { useTransactionSearchInfiniteQuery } from '@/services/api/transactions';
-
-const TYPING_PAUSE_MS = 250;
 
 export type Range = Omit<SearchFilter, 'q'>;
 
@@ -34,12 +33,9 @@ export function hasBounds(range: Range): boolean {
 
 export function useSearch(): Search {
   const [typed, type] = useState('');
-  const [q, setQ] = useState('');
+  const q = useSettledText(typed);
   const [range, setRange] = useState<Range>({});
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+
   const query = useTransactionSearchInfiniteQuery({ query: { q: q || undefined, ...range } });
   const byDay = groupBy(itemsOf(query.currentData), ({ postedAt }) => seoulDay(postedAt));
   const days = [...byDay].map(([day, rows]) => ({ day, rows }));

@@ -3,6 +3,7 @@ import type { AccountLabel, ItemLabel } from '@csf/contract/upcoming/schemas';
 import { useLanguage } from '@/hooks/useText';
 import { accountName } from '@/utils/account-name';
 import { institutionNameIn } from '@/utils/institution';
+import { productName } from '@/utils/product-name';
 
 interface Names {
   ofInstitution: (id: string) => string;
@@ -13,11 +14,10 @@ interface Names {
 export function useNames(): Names {
   const language = useLanguage();
 
-  /** A product's name may hold the institution's already. */
   function at(institutionId: string | null, name: string): string {
     const institution = findInstitution(institutionId ?? '');
     if (!institution) return name;
-    return `${institutionNameIn(language, institution)} ${name.replace(institution.name, '').trim()}`.trim();
+    return productName(institutionNameIn(language, institution), institution.name, name);
   }
 
   return {
