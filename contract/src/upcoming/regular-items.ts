@@ -9,7 +9,7 @@ import type { ItemLabel } from './schemas';
 
 /** A payment this near to its day is that month's, made early or late. */
 const SAME_PAYMENT_DAYS = 10;
-const NAMES_PAY = /급여|월급|연금/;
+const NAMES_PAY = /급여|월급|연금|\(주\)|㈜|주식회사/;
 /** How far one month's instalment may be from another's. */
 const MAX_DRIFT = 0.25;
 
@@ -31,9 +31,11 @@ function usualAmount({ payments, isIncoming }: Payee): number {
   return isIncoming && amounts.length < 3 ? Math.min(...amounts) : median(amounts);
 }
 
-function isDependable({ name, payments }: Payee): boolean {
+/** Pay, or the member's own standing order. Another person may forget, however steady they have been. */
+function isDependable({ name, role, payments }: Payee): boolean {
   const amounts = new Set(payments.map(({ amount }) => amount));
-  return NAMES_PAY.test(name) || (payments.length >= 3 && amounts.size === 1);
+  const isStanding = role === 'own_transfer' && payments.length >= 3 && amounts.size === 1;
+  return NAMES_PAY.test(name) || isStanding;
 }
 
 /** The regular payments and pay that no bill or loan accounts for, with the member's corrections. */

@@ -186,11 +186,11 @@ describe('from a bank file alone', () => {
 
   it("pay covers its own day's rent, but money sent by hand is not relied on", () => {
     const shortfallsWith = (memo) => {
-      const sent = monthly('12', 0, memo).map(([day], index) => [day, 500_000 + index, memo]);
-      const rows = [...sent, ...monthly('12', -400_000, '월세')];
+      const rows = [...monthly('12', 500_000, memo), ...monthly('12', -400_000, '월세')];
       return forecast(knowing([account('통장', 0)], [], rows), TODAY, 20).shortfalls;
     };
     expect(shortfallsWith('급여')).toEqual([]);
+    expect(shortfallsWith('(주)가상물산')).toEqual([]);
     expect(shortfallsWith('엄마')).toMatchObject([{ date: '2027-03-12', amount: 400_000 }]);
   });
 
