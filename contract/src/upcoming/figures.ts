@@ -7,10 +7,8 @@ export function median(amounts: readonly number[]): number {
   return amounts.toSorted((first, second) => first - second)[Math.floor(amounts.length / 2)] ?? 0;
 }
 
-/** The mean, with the highest and the lowest quarter pulled in to the rest. */
-export function steadyMean(amounts: readonly number[]): number {
+/** What three in four are no larger than. */
+export function upperQuartile(amounts: readonly number[]): number {
   const sorted = amounts.toSorted((first, second) => first - second);
-  const quarter = Math.floor(sorted.length / 4);
-  const [low = 0, high = 0] = [sorted[quarter], sorted.at(-1 - quarter)];
-  return total(sorted.map((amount) => Math.min(high, Math.max(low, amount)))) / sorted.length;
+  return sorted[Math.ceil(sorted.length * 0.75) - 1] ?? 0;
 }

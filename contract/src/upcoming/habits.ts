@@ -3,7 +3,7 @@ import { type Entry, WON } from '../ledger/entries';
 import { isDebitPurchase, type OwnMove, ownMovesOn } from '../ledger/own-moves';
 import { isSpending, wonSpent } from '../ledger/purchases';
 import { addMonths, daysBetween } from '../time/seoul';
-import { steadyMean, total } from './figures';
+import { total, upperQuartile } from './figures';
 import { canPay, type Held, isCreditCard, knownDaysOf } from './held';
 import { byTheDay, NAMES_A_LOAN, type Payee, type Payment, regularAmong } from './payees';
 
@@ -44,7 +44,10 @@ function monthlyRate(held: Held, payments: readonly Payment[]): number | undefin
   return (total(within.map(({ amount }) => amount)) * DAYS_A_MONTH) / days;
 }
 
-/** Judged by the week, so that one large payment or windfall changes nothing. */
+/**
+ * Judged by the week, so that one large payment or windfall changes nothing, and by a heavier one,
+ * since a missed warning costs more than a needless one.
+ */
 function usualDay(held: Held, others: readonly Rows[]): number {
   const known = knownDaysOf(held);
   const days = known ? daysBetween(known.from, known.to) + 1 : 0;
@@ -56,7 +59,7 @@ function usualDay(held: Held, others: readonly Rows[]): number {
       if (weeks[week] !== undefined) weeks[week] += isIncoming ? -amount : amount;
     }
   }
-  return Math.max(0, Math.round(steadyMean(weeks) / 7));
+  return Math.max(0, Math.round(upperQuartile(weeks) / 7));
 }
 
 /** Takes a member's days, newest first, and keeps no row. */
