@@ -50,9 +50,11 @@ async function connect(call: Errand<LinkDetail>, request: NewLink): Promise<Link
   const orgs = await linkableOrgs(context, institutionId);
   const existing = await findPlaceForLink(context, context.db, call.member, institutionId);
   const { attempts, spend } = await prepareAttempts(call, request, orgs);
+  let unclaimed = attempts;
   try {
     const connected = await connectAll(call, orgs, attempts, existing?.id);
-    return await call.commit(async (tx, member) => {
+    let claimed: Connection[] = [];
+    const link = await call.commit(async (tx, member) => {
       await spend(tx);
       await removeNotices(
         context,
@@ -61,15 +63,16 @@ async function connect(call: Errand<LinkDetail>, request: NewLink): Promise<Link
         (notice) => notice.kind === 'link_failed' && notice.institutionId === institutionId,
       );
       const linkId = await saveLink(context, tx, member, { institutionId, ...connected });
+      // Not reached when an earlier reply is replayed.
+      claimed = connected.connections;
       return readLinkDetail(tx, member, linkId, context.clock.now());
     });
+    unclaimed = attempts.filter(({ id }) => !claimed.some((each) => each.id === id));
+    return link;
   } finally {
-    // Ends whatever tokens the link did not claim. For the others the job finds nothing to do.
-    await context.jobs.enqueue(
-      context.db,
-      revokeJob,
-      attempts.map(({ id }) => ({ revocationId: id })),
-    );
+    // Ends whatever tokens the link did not claim.
+    const revocations = unclaimed.map(({ id }) => ({ revocationId: id }));
+    if (revocations.length > 0) await context.jobs.enqueue(context.db, revokeJob, revocations);
   }
 }
 
