@@ -18,7 +18,7 @@ const files = FOLDERS.flatMap((folder) =>
 // Loading the server and compiling PGlite cost more than most files' tests do. So files share a
 // process, except those that replace a module or a global.
 const mocking = files.filter((file) =>
-  /\bvi\.\w/.test(readFileSync(new URL(file, import.meta.url), 'utf8')),
+  /\bvi\.(?!fn|setConfig|waitFor)\w/.test(readFileSync(new URL(file, import.meta.url), 'utf8')),
 );
 const sharing = files.filter((file) => !mocking.includes(file));
 

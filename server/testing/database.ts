@@ -26,18 +26,30 @@ export async function runSql(url: string, statement: string): Promise<unknown[]>
   }
 }
 
+async function migrateAt(url: string): Promise<void> {
+  const connection = connectPostgres({ connectionString: url }, createLog('silent'));
+  await migrate(connection);
+  await connection.close();
+}
+
+const urlOf = (serverUrl: string, database: string): string =>
+  Object.assign(new URL(serverUrl), { pathname: database }).href;
+
+/** Each new database of this server then starts out migrated. */
+export function migrateTemplate(serverUrl: string): Promise<void> {
+  return migrateAt(urlOf(serverUrl, 'template1'));
+}
+
 /** A new, migrated database on the PostgreSQL server at this address, from any dump given. */
 export async function createScratchDatabase(
   serverUrl: string,
   dump?: string,
 ): Promise<ScratchDatabase> {
   const name = `test_${randomBytes(8).toString('hex')}`;
-  await runSql(serverUrl, `create database ${name}`);
-  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  await runSql(serverUrl, `create database ${name} template ${dump ? 'template0' : 'template1'}`);
+  const url = urlOf(serverUrl, name);
   if (dump) await runSql(url, dump);
-  const connection = connectPostgres({ connectionString: url }, createLog('silent'));
-  await migrate(connection);
-  await connection.close();
+  await migrateAt(url);
   return {
     url,
     drop: async () => void (await runSql(serverUrl, `drop database ${name} with (force)`)),

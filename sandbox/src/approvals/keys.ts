@@ -7,6 +7,8 @@ import type { World } from '../core/world';
 const DIGEST_INFO = Buffer.from('3031300d060960864801650304020105000420', 'hex');
 
 const storedKeys = defineTable<string>('approvals-keys');
+/** The sandboxes of one process, as in tests, start from the same keys. */
+const madeKeys: Record<string, string> = {};
 
 export function newKeyPem(): string {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
@@ -29,7 +31,7 @@ export function keyFromPem(pem: string): forge.pki.rsa.PrivateKey {
 export function keyOf(world: World, owner: 'authority' | 'app'): forge.pki.rsa.PrivateKey {
   let pem = storedKeys(world).get(owner);
   if (pem === undefined) {
-    pem = newKeyPem();
+    pem = madeKeys[owner] ??= newKeyPem();
     storedKeys(world).set(owner, pem);
   }
   return keyFromPem(pem);

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { startTestSandbox, type TestSandbox } from '@csf/sandbox/testing';
 import { freePort } from '../../../scripts/free-port';
+import { CLI } from '../../../scripts/paths';
 import { type Postgres, startPostgres } from '../../../scripts/postgres';
 import { type ServerProcess, startServerProcess } from '../../../scripts/server-process';
 import { Shutdown } from '../../src/cli/shutdown';
@@ -10,12 +10,6 @@ import type { Environment } from '../../src/platform/settings-group';
 import { type TestMember, TestSystem } from '../client';
 import { runSql } from '../database';
 import { testEnvironment } from '../environment';
-
-const FROM_SOURCE = [
-  '--import',
-  'tsx',
-  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
-];
 
 /** One `serve` or `worker` process. It keeps its ports when it starts again. */
 export interface Service {
@@ -31,7 +25,7 @@ export interface CommandResult {
 }
 
 export interface ClusterOptions {
-  /** Node's arguments that run the command; its source unless set. */
+  /** Node's arguments that run the command; the built one unless set. */
   command?: string[];
   settings?: Environment;
 }
@@ -64,7 +58,7 @@ export class Cluster {
   /** Runs a command that ends by itself. */
   async run(args: string[], settings: Environment = {}): Promise<CommandResult> {
     const env = { ...process.env, ...this.environment(), ...settings };
-    const command = [...(this.options.command ?? FROM_SOURCE), ...args];
+    const command = [...(this.options.command ?? [CLI]), ...args];
     const { code, stdout, stderr } = await promisify(execFile)(process.execPath, command, {
       env,
       timeout: 100_000,
@@ -79,7 +73,7 @@ export class Cluster {
     const port = await freePort();
     const url = `http://127.0.0.1:${port}`;
     const metricsUrl = `http://127.0.0.1:${port + 1}/metrics`;
-    const args = [...(this.options.command ?? FROM_SOURCE), role];
+    const args = [...(this.options.command ?? [CLI]), role];
     const ports = { PORT: String(port), METRICS_PORT: String(port + 1) };
     const launch = (more?: Environment): Promise<ServerProcess> =>
       startServerProcess(args, role === 'serve' ? `${url}/ready` : metricsUrl, {
