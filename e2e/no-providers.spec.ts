@@ -74,6 +74,7 @@ for (const [language, words] of Object.entries(WORDS)) {
         if (reply.status() === 409 || reply.status() >= 500) refusals.push(reply.url());
       });
       const main = page.getByRole('main');
+      const heading = main.getByRole('heading', { level: 1 });
       const here = () => new URL(page.url()).pathname;
       const waysOn = main
         .getByRole('button', { disabled: false })
@@ -81,7 +82,7 @@ for (const [language, words] of Object.entries(WORDS)) {
       const buttons = waysOn.filter({ hasNotText: words.notPressed });
 
       async function settle() {
-        await expect(main.getByRole('heading', { level: 1 })).toBeVisible();
+        await expect(heading).toBeVisible();
         await expect(main.getByRole('progressbar', { name: words.loading })).toHaveCount(0);
         await expect(main, here()).not.toContainText(words.trouble);
       }
@@ -95,6 +96,7 @@ for (const [language, words] of Object.entries(WORDS)) {
         await settle();
         await expectAccessible(page);
         await screenshot(page, `bare-${language}${path.replaceAll('/', '-')}`);
+        const title = await heading.innerText();
         const count = Math.min(await buttons.count(), BUTTONS_PRESSED);
         // A transaction that is no purchase has only its facts to show.
         if (screenOf(path) !== '/transactions/:id')
@@ -102,10 +104,15 @@ for (const [language, words] of Object.entries(WORDS)) {
         for (let index = 0; index < count; index++) {
           await buttons.nth(index).click();
           await page.evaluate(() => new Promise(requestAnimationFrame));
-          if (!(await page.getByRole('dialog').isVisible())) await settle();
+          const isCovered = await page.getByRole('dialog').isVisible();
+          if (!isCovered) await settle();
           if (![...reached].some((known) => screenOf(known) === screenOf(here())))
             reached.add(here());
-          await page.goto(path);
+          // Going back is far quicker than starting the app again, but it undoes only a step forward.
+          const hasLeft = !isCovered && here() !== path;
+          if (hasLeft) await page.goBack();
+          if (!hasLeft || here() !== path) await page.goto(path);
+          await expect(heading).toHaveText(title);
           await settle();
         }
       }

@@ -9,7 +9,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { DemoSystem } from './demo';
-import { signIn } from './sign-in';
+import { openSignedIn } from './signed-in';
 
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
@@ -85,16 +85,16 @@ export const test = base.extend<Options & Fixtures, WorkerFixtures>({
     await use(context);
   },
 
-  openAs: ({ page, language }, use) => use((who, path) => signIn(page, language, who, path)),
+  openAs: ({ page }, use) => use((who, path) => openSignedIn(page, who, path)),
 
-  openElsewhere: async ({ browser, language, pageErrors }, use) => {
+  openElsewhere: async ({ browser, pageErrors }, use) => {
     const opened: BrowserContext[] = [];
     await use(async (who, path, options) => {
       const context = await browser.newContext(options);
       opened.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
       const page = await context.newPage();
-      await signIn(page, language, who, path);
+      await openSignedIn(page, who, path);
       return page;
     });
     for (const context of opened) await context.close();

@@ -6,7 +6,7 @@ import type { World } from '../core/world';
 /** The DER that goes before a SHA-256 digest in an RSA signature (RFC 8017, section 9.2). */
 const DIGEST_INFO = Buffer.from('3031300d060960864801650304020105000420', 'hex');
 
-const storedKeys = defineTable<string>('approvals-keys');
+export const storedKeys = defineTable<string>('approvals-keys');
 /** The sandboxes of one process, as in tests, start from the same keys. */
 const madeKeys: Record<string, string> = {};
 

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { DAY_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestSandbox } from '../testing';
+import { newKeyPem, storedKeys } from './keys';
 import { openRequest, requestsOf, statusOf } from './requests';
 import { signForTest } from './signing';
 import { checkSignature, verifySignedConsent } from './verify';
@@ -34,6 +35,7 @@ test('a changed document and a text that is no signature are refused', () => {
 
 test("another authority's certificate is untrusted", async () => {
   const other = await startTestSandbox();
+  storedKeys(other.world).set('authority', newKeyPem());
   const signature = signForTest(other.world, other.world.people.create(), 'text');
   await other.close();
   expect(checkSignature(world, signature)).toEqual({ valid: false, reason: 'untrusted' });
