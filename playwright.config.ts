@@ -1,13 +1,12 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PHONE } from './e2e/support/phone';
 import { chromiumOptions } from './scripts/chromium';
+import { SIDE_BY_SIDE } from './scripts/side-by-side';
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  // A worker runs both a browser and a demo.
-  workers: Math.min(4, Math.ceil(availableParallelism() / 2)),
+  workers: SIDE_BY_SIDE,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },

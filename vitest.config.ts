@@ -1,9 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { SIDE_BY_SIDE } from './scripts/side-by-side';
 
-/** Each worker may hold an embedded database of about 400 MB. */
-const MAX_WORKERS = 4;
 const FOLDERS = ['contract/src', 'sandbox/src', 'server/src', 'server/tests', 'scripts', 'bench'];
 
 const files = FOLDERS.flatMap((folder) =>
@@ -34,6 +32,6 @@ export default defineConfig({
       { test: { ...patience, name: 'shared', include: sharing, isolate: false } },
       { test: { ...patience, name: 'isolated', include: mocking } },
     ],
-    maxWorkers: Math.min(MAX_WORKERS, availableParallelism()),
+    maxWorkers: SIDE_BY_SIDE,
   },
 });

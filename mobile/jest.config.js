@@ -30,4 +30,5 @@ const projects = Object.entries(TESTS).map(([platform, files]) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
 }));
 
-module.exports = { projects, testTimeout: 60_000 };
+// Each worker warms Babel and React Native up for itself, so more of them save little.
+module.exports = { projects, testTimeout: 60_000, maxWorkers: 2 };

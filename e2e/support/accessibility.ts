@@ -20,7 +20,7 @@ async function animationsEnded(page: Page): Promise<void> {
 /** Fails the test, without ending it, when axe finds anything serious or critical on the page. */
 export async function expectAccessible(page: Page): Promise<void> {
   await animationsEnded(page);
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
