@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+import { SHORT_LIVED } from './scripts/short-lived';
 import { SIDE_BY_SIDE } from './scripts/side-by-side';
 
 const FOLDERS = ['contract/src', 'sandbox/src', 'server/src', 'server/tests', 'scripts', 'bench'];
@@ -20,7 +21,8 @@ const mocking = files.filter((file) =>
 );
 const sharing = files.filter((file) => !mocking.includes(file));
 
-const patience = {
+const common = {
+  execArgv: SHORT_LIVED,
   testTimeout: 120_000,
   hookTimeout: 180_000,
   expect: { poll: { timeout: 60_000 } },
@@ -29,8 +31,8 @@ const patience = {
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...patience, name: 'shared', include: sharing, isolate: false } },
-      { test: { ...patience, name: 'isolated', include: mocking } },
+      { test: { ...common, name: 'shared', include: sharing, isolate: false } },
+      { test: { ...common, name: 'isolated', include: mocking } },
     ],
     maxWorkers: SIDE_BY_SIDE,
   },

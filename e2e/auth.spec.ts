@@ -1,4 +1,4 @@
-import { askForCode, button, dial, enterCode, field, signOut } from './core/steps';
+import { askForCode, button, dial, enterCode, field, readyForOffline, signOut } from './core/steps';
 import { filesHolding, readBrowserStorage } from './core/storage';
 import { expect, expectAccessible, screenshot, test } from './support';
 
@@ -182,6 +182,7 @@ test('signing out offline wipes the device, and the next member sees nothing of 
   await first.call('POST /credit/refresh');
   await openAs(first);
   await expect(dial(page)).toHaveAccessibleName('Credit score 777');
+  await readyForOffline(page);
 
   await context.setOffline(true);
   await signOut(page);

@@ -21,17 +21,18 @@ export interface DemoOptions {
   /** Another copy of the built command, such as an installed one. */
   cli?: string;
   env?: NodeJS.ProcessEnv;
+  nodeFlags?: string[];
   /** Fills the data folder before the first start. It is empty otherwise. */
   prepare?: (dataFolder: string) => Promise<void>;
 }
 
 /** Runs the built `demo` on free loopback ports, with a throw-away data folder. */
-export async function startDemo({ cli = CLI, env, prepare }: DemoOptions = {}): Promise<Demo> {
+export async function startDemo({ cli = CLI, env, nodeFlags = [], prepare }: DemoOptions = {}): Promise<Demo> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const dataFolder = await mkdtemp(join(tmpdir(), 'csf-demo-'));
   await prepare?.(dataFolder);
-  const args = [cli, 'demo', '--port', String(port), '--data', dataFolder];
+  const args = [...nodeFlags, cli, 'demo', '--port', String(port), '--data', dataFolder];
   const start = (): Promise<ServerProcess> => startServerProcess(args, `${url}/health`, env);
 
   let server = await start();

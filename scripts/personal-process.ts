@@ -36,13 +36,14 @@ export interface PersonalProcess {
 export async function startPersonal({
   cli = CLI,
   env,
+  nodeFlags = [],
   prepare,
 }: DemoOptions = {}): Promise<PersonalProcess> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const dataFolder = await mkdtemp(join(tmpdir(), 'csf-personal-'));
   await prepare?.(dataFolder);
-  const command = [cli, 'personal', '--port', String(port), '--data', dataFolder];
+  const command = [...nodeFlags, cli, 'personal', '--port', String(port), '--data', dataFolder];
   const settings = { DATABASE_URL: '', ...env };
 
   async function start(): Promise<ServerProcess> {

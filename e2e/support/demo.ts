@@ -19,11 +19,11 @@ export class DemoSystem extends TestSystem {
 
   static async start(
     env?: NodeJS.ProcessEnv,
-    prepare?: DemoOptions['prepare'],
+    options?: DemoOptions,
   ): Promise<DemoSystem> {
     // Every journey's members come from the one loopback address, and share one agent.
     const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
-    return new DemoSystem(await startDemo({ env: { ...roomy, ...env }, prepare }));
+    return new DemoSystem(await startDemo({ ...options, env: { ...roomy, ...env } }));
   }
 
   override control<Reply = unknown>(route: string, body?: unknown): Promise<Reply> {

@@ -8,6 +8,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { SHORT_LIVED } from '../../scripts/short-lived';
 import { DemoSystem } from './demo';
 import { openSignedIn } from './signed-in';
 
@@ -17,6 +18,7 @@ export { screenshot } from './screenshot';
 
 const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
 const START_LIMIT_MS = 240_000;
+const QUICKLY = { nodeFlags: SHORT_LIVED, prepare: fillStore };
 
 interface Options {
   /** The device's language. */
@@ -54,7 +56,7 @@ export const test = base.extend<Options & Fixtures, WorkerFixtures>({
   sharedDemo: [
     async ({}, use) => {
       let started: DemoSystem | undefined;
-      await use(async () => (started ??= await DemoSystem.start({}, fillStore)));
+      await use(async () => (started ??= await DemoSystem.start({}, QUICKLY)));
       await started?.process.stop();
     },
     { scope: 'worker' },
@@ -63,8 +65,7 @@ export const test = base.extend<Options & Fixtures, WorkerFixtures>({
   demo: [
     async ({ ownDemo, firstStart, sharedDemo }, use, testInfo) => {
       const settings = typeof ownDemo === 'object' ? ownDemo : {};
-      const prepare = firstStart ? undefined : fillStore;
-      const demo = await (ownDemo ? DemoSystem.start(settings, prepare) : sharedDemo());
+      const demo = await (ownDemo ? DemoSystem.start(settings, firstStart ? { nodeFlags: SHORT_LIVED } : QUICKLY) : sharedDemo());
       await use(demo);
       if (testInfo.status !== testInfo.expectedStatus) {
         await testInfo.attach('demo output', { body: demo.process.output().slice(-4000) });

@@ -2,6 +2,7 @@ import { TEST_PASSWORD, TestClient } from '@csf/server/testing/client';
 import { storeIn } from '@csf/server/cli/personal/folder';
 import { fillStore } from '@csf/server/testing/migrated';
 import { type PersonalProcess, startPersonal } from '../../scripts/personal-process';
+import { SHORT_LIVED } from '../../scripts/short-lived';
 import { test as base } from './index';
 
 export { expect, expectAccessible, screenshot } from './index';
@@ -26,7 +27,7 @@ export const test = base.extend<Fixtures>({
   personal: [
     async ({ personalSettings, firstStart }, use, testInfo) => {
       const personal = await startPersonal({
-        env: personalSettings,
+        env: personalSettings, nodeFlags: SHORT_LIVED,
         prepare: firstStart ? undefined : (folder) => fillStore(storeIn(folder)),
       });
       await use(personal);
