@@ -1,4 +1,4 @@
-// npm run test:postgres [-- FILTER]: the server's tests, on a throw-away PostgreSQL.
+// npm run test:postgres [-- FILTER]: the tests that open a database, on a throw-away PostgreSQL.
 import { migrateTemplate } from '@csf/server/testing/database';
 import { startPostgres } from './postgres';
 import { run, runScript } from './run';
@@ -9,7 +9,7 @@ await runScript(async (filters) => {
   process.on('SIGINT', () => {});
   try {
     await migrateTemplate(postgres.url);
-    await run('vitest', ['run', ...(filters.length > 0 ? filters : ['server/'])], {
+    await run('vitest', ['run', ...filters], {
       env: { TEST_DATABASE_URL: postgres.url },
     });
   } finally {
