@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
-import { SHORT_LIVED } from './scripts/short-lived';
-import { SIDE_BY_SIDE } from './scripts/side-by-side';
+import { SHORT_LIVED } from './scripts/short-lived.ts';
+import { SIDE_BY_SIDE } from './scripts/side-by-side.ts';
 
 const FOLDERS = ['contract/src', 'sandbox/src', 'server/src', 'server/tests', 'scripts', 'bench'];
 const OPENS_DATABASE =

@@ -4,7 +4,13 @@ import { chromium, type LaunchOptions } from '@playwright/test';
 import { run, ScriptError } from './run';
 
 /** The shell, which has no window to draw, comes first. */
-const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 function onPath(name: string): string | undefined {

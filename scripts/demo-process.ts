@@ -27,7 +27,12 @@ export interface DemoOptions {
 }
 
 /** Runs the built `demo` on free loopback ports, with a throw-away data folder. */
-export async function startDemo({ cli = CLI, env, nodeFlags = [], prepare }: DemoOptions = {}): Promise<Demo> {
+export async function startDemo({
+  cli = CLI,
+  env,
+  nodeFlags = [],
+  prepare,
+}: DemoOptions = {}): Promise<Demo> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const dataFolder = await mkdtemp(join(tmpdir(), 'csf-demo-'));

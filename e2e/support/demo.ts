@@ -17,10 +17,7 @@ export class DemoSystem extends TestSystem {
     super(process.url, process.sandboxUrl);
   }
 
-  static async start(
-    env?: NodeJS.ProcessEnv,
-    options?: DemoOptions,
-  ): Promise<DemoSystem> {
+  static async start(env?: NodeJS.ProcessEnv, options?: DemoOptions): Promise<DemoSystem> {
     // Every journey's members come from the one loopback address, and share one agent.
     const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
     return new DemoSystem(await startDemo({ ...options, env: { ...roomy, ...env } }));

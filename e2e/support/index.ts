@@ -65,7 +65,9 @@ export const test = base.extend<Options & Fixtures, WorkerFixtures>({
   demo: [
     async ({ ownDemo, firstStart, sharedDemo }, use, testInfo) => {
       const settings = typeof ownDemo === 'object' ? ownDemo : {};
-      const demo = await (ownDemo ? DemoSystem.start(settings, firstStart ? { nodeFlags: SHORT_LIVED } : QUICKLY) : sharedDemo());
+      const demo = await (ownDemo
+        ? DemoSystem.start(settings, firstStart ? { nodeFlags: SHORT_LIVED } : QUICKLY)
+        : sharedDemo());
       await use(demo);
       if (testInfo.status !== testInfo.expectedStatus) {
         await testInfo.attach('demo output', { body: demo.process.output().slice(-4000) });

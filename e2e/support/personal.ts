@@ -27,7 +27,8 @@ export const test = base.extend<Fixtures>({
   personal: [
     async ({ personalSettings, firstStart }, use, testInfo) => {
       const personal = await startPersonal({
-        env: personalSettings, nodeFlags: SHORT_LIVED,
+        env: personalSettings,
+        nodeFlags: SHORT_LIVED,
         prepare: firstStart ? undefined : (folder) => fillStore(storeIn(folder)),
       });
       await use(personal);

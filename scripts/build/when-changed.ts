@@ -4,7 +4,8 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { CACHE, ROOT } from '../paths';
 
-const NOT_AN_INPUT = /^(node_modules|dist|android|ios|\.expo|\.cache)$|\.test\.tsx?$|\.tsbuildinfo$/;
+const NOT_AN_INPUT =
+  /^(node_modules|dist|android|ios|\.expo|\.cache)$|\.test\.tsx?$|\.tsbuildinfo$/;
 const COMMON_INPUTS = ['package-lock.json', 'scripts/build', 'contract/src'];
 
 export interface BuildStep {
