@@ -14,7 +14,7 @@ export const accountKind = z.enum([
 export type AccountKind = z.output<typeof accountKind>;
 
 /** What the account is to its holder, which the standard's type codes do not say. */
-export const accountProduct = z.enum([
+const accountProduct = z.enum([
   'checking',
   'parking',
   'coin_box',
@@ -34,10 +34,10 @@ export type AccountProduct = z.output<typeof accountProduct>;
  * `failed` keeps the last good figures and counts in the totals. `closed` and `not_consented`
  * keep their history and count for nothing.
  */
-export const accountState = z.enum(['active', 'failed', 'closed', 'not_consented']);
+const accountState = z.enum(['active', 'failed', 'closed', 'not_consented']);
 export type AccountState = z.output<typeof accountState>;
 
-export const historyProgress = z.object({
+const historyProgress = z.object({
   /** `over_limit`: the link holds as many transactions as it may. */
   status: z.enum(['waiting', 'fetching', 'complete', 'failed', 'over_limit']),
   /** The share of the period that is stored, 0 to 100. */
@@ -119,7 +119,7 @@ export const accountTransaction = z.object({
 });
 export type AccountTransaction = z.output<typeof accountTransaction>;
 
-export const pairingSide = account
+const pairingSide = account
   .pick({ id: true, institutionId: true, name: true, maskedNumber: true, balance: true })
   .extend({ type: z.enum(['account', 'card']), source: sourceKind, asOf: instant.nullable() });
 export type PairingSide = z.output<typeof pairingSide>;

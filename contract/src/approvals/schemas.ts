@@ -35,11 +35,11 @@ export type ApprovalPurpose = ApprovalRequest['purpose'];
 export const approvalStatus = z.enum(['pending', 'approved', 'declined', 'expired']);
 export type ApprovalStatus = z.output<typeof approvalStatus>;
 
-export const approvalMethod = z.enum(APPROVAL_METHODS);
+const approvalMethod = z.enum(APPROVAL_METHODS);
 export type ApprovalMethod = z.output<typeof approvalMethod>;
 
 /** What became of one thing that the server was asked to go ahead with. */
-export const approvalOutcome = z.object({
+const approvalOutcome = z.object({
   /** An institution's id, or `records` for a raise or a renewal. */
   target: z.string(),
   status: z.enum(['working', 'done', 'failed']),

@@ -8,7 +8,7 @@ import { id, instant } from '../route';
 
 export const email = typed(readEmail);
 export const newPassword = typed(readNewPassword);
-export const givenPassword = z.string().min(1, 'password_empty').max(1024);
+const givenPassword = z.string().min(1, 'password_empty').max(1024);
 export const smsCode = typed(readCode);
 
 export const signUpInput = z.object({

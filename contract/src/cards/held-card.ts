@@ -4,7 +4,7 @@ import { source } from '../loans/schemas';
 import { day, id, won } from '../route';
 
 /** A bureau knows limits and no debit cards, and a link debit cards and no limits. */
-export const heldCard = z.object({
+const heldCard = z.object({
   id,
   institutionId: z.string().nullable(),
   institutionName: z.string(),

@@ -1,5 +1,5 @@
-import { combineFreshness } from '../freshness/combine';
-import type { Freshness, Gap } from '../freshness/schemas';
+import { combineFreshness, withGaps } from '../freshness/combine';
+import type { Freshness } from '../freshness/schemas';
 import type { Period } from '../ledger/entries';
 import { joinPeriods, touchesMonth } from '../ledger/periods';
 import { seoulMonth } from '../time/seoul';
@@ -19,8 +19,7 @@ export function isSpendKnown({ covered, spent }: Card, month: string): boolean {
 export function withCoverage(freshness: Freshness, coverage: Coverage): Freshness {
   if (coverage === 'complete') return freshness;
   const kind = coverage === 'fetching' ? 'fetching' : 'missing_rows';
-  const gap: Gap = { kind, linkId: null, institutionId: null };
-  return { ...freshness, gaps: [...freshness.gaps, gap] };
+  return withGaps(freshness, [{ kind, linkId: null, institutionId: null }]);
 }
 
 /** A month that was read after it ended is settled: it does not age, and a link's later trouble is not its own. */

@@ -7,10 +7,6 @@ export interface CategoryAmount {
   amount: number;
 }
 
-export function totalOf(items: readonly { amount: number }[]): number {
-  return items.reduce((sum, { amount }) => sum + amount, 0);
-}
-
 /** Largest first. A category whose refunds cancel its purchases is left out. */
 export function totalsByCategory(items: readonly CategoryAmount[]): CategoryAmount[] {
   const totals = new Map<Category, number>();

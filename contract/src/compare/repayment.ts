@@ -1,4 +1,5 @@
-export type RepaymentMethod = 'equal_payment' | 'equal_principal' | 'bullet';
+import type { RepaymentMethod } from '../loans/schemas';
+import { sumOf } from '../sums';
 
 export interface LoanTerms {
   principal: number;
@@ -64,6 +65,6 @@ export function loanCost(terms: LoanTerms): LoanCost {
   return {
     monthlyPayment: schedule.at(0)?.payment ?? 0,
     lastPayment: schedule.at(-1)?.payment ?? 0,
-    totalInterest: schedule.reduce((total, month) => total + month.interest, 0),
+    totalInterest: sumOf(schedule, (month) => month.interest),
   };
 }

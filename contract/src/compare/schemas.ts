@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { typedAmount } from '../input/amount';
 import { institutionKind } from '../institutions/schemas';
+import { repaymentMethod } from '../loans/schemas';
 import { id, instant, won } from '../route';
 import {
   DEFAULT_LOAN_TERM,
@@ -62,7 +63,7 @@ export const offer = z.object({
   /** The amount asked for, or the limit when that is less. The payments are worked out on it. */
   principal: won,
   termMonths: z.int(),
-  repayment: z.enum(['equal_payment', 'equal_principal', 'bullet']),
+  repayment: repaymentMethod,
   monthlyPayment: won,
   totalInterest: won,
   expiresAt: instant,

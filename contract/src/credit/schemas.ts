@@ -10,7 +10,7 @@ export type BureauName = z.output<typeof bureauName>;
 export const score = z.int().min(0).max(1000);
 
 /** Why a snapshot was taken: the member asked, a raise or a lapse, or the worker's own check. */
-export const snapshotCause = z.enum(['check', 'raise', 'lapse', 'renewal', 'watch']);
+const snapshotCause = z.enum(['check', 'raise', 'lapse', 'renewal', 'watch']);
 export type SnapshotCause = z.output<typeof snapshotCause>;
 
 export const snapshot = z.object({
@@ -38,7 +38,7 @@ export type OwnScore = z.output<typeof ownScore>;
  * The latest snapshot. Where no bureau has given one, it is the member's own latest score: `cause`
  * is then `typed` or `imported`, and `fetchedAt` the start of its day. `change` is null on a first.
  */
-export const latestScore = snapshot.extend({
+const latestScore = snapshot.extend({
   cause: z.enum([...snapshotCause.options, 'typed', 'imported']),
   change: z.int().nullable(),
   freshness,
@@ -51,7 +51,7 @@ export const unscored = z.object({
 });
 export type Unscored = z.output<typeof unscored>;
 
-export const monthlyScore = z.object({ month, score });
+const monthlyScore = z.object({ month, score });
 export type MonthlyScore = z.output<typeof monthlyScore>;
 
 export const reasonCode = z.enum([
@@ -70,7 +70,7 @@ export const reasonCode = z.enum([
 ]);
 
 /** One of the bureau's reasons for a recent movement of the score. */
-export const scoreReason = z.object({ code: reasonCode, month, points: z.int() });
+const scoreReason = z.object({ code: reasonCode, month, points: z.int() });
 export type ScoreReason = z.output<typeof scoreReason>;
 
 export const scoreMove = z.object({
@@ -85,7 +85,7 @@ export const watch = z.object({ enabled: z.boolean(), nextCheckAt: instant.nulla
 export type Watch = z.output<typeof watch>;
 
 /** Both `latest` and `unscored` are null until a score is checked, typed or imported. */
-export const creditStanding = z.object({
+const creditStanding = z.object({
   latest: latestScore.nullable(),
   unscored: unscored.nullable(),
   /** One bureau's months, oldest first, ending with the latest score. */
@@ -94,7 +94,7 @@ export const creditStanding = z.object({
 export type CreditStanding = z.output<typeof creditStanding>;
 
 /** The last check got no answer: the worker is still `fetching` it, or it `failed`. */
-export const checkDelay = z.object({ kind: z.enum(['fetching', 'failed']), askedAt: instant });
+const checkDelay = z.object({ kind: z.enum(['fetching', 'failed']), askedAt: instant });
 export type CheckDelay = z.output<typeof checkDelay>;
 
 export const bureauStanding = creditStanding.extend({
@@ -103,14 +103,14 @@ export const bureauStanding = creditStanding.extend({
 });
 export type BureauStanding = z.output<typeof bureauStanding>;
 
-export const bureauScore = bureauStanding.omit({ history: true });
+const bureauScore = bureauStanding.omit({ history: true });
 export type BureauScore = z.output<typeof bureauScore>;
 
 /** `bureaus` holds those that are asked, main first, and any of which the member has a score. */
 export const creditOverview = creditStanding.extend({ bureaus: z.array(bureauScore) });
 export type CreditOverview = z.output<typeof creditOverview>;
 
-export const bureauDetail = bureauStanding.extend({
+const bureauDetail = bureauStanding.extend({
   snapshots: z.array(snapshot),
   /** For every month that the bureau explains, newest first. */
   reasons: z.array(scoreReason),

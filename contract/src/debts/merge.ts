@@ -1,6 +1,7 @@
 import { combineFreshness } from '../freshness/combine';
 import type { Freshness } from '../freshness/schemas';
 import type { Loan } from '../loans/schemas';
+import { sumOf } from '../sums';
 import { claimsIn, compareText } from './claims';
 import { pairClaims } from './pairing';
 import { reconcile } from './reconcile';
@@ -32,7 +33,7 @@ export function mergeDebts(reports: readonly KeptReport[]): Debts {
     .sort(byUrgency);
   return {
     loans,
-    outstanding: loans.reduce((sum, loan) => sum + loan.outstanding, 0),
+    outstanding: sumOf(loans, (loan) => loan.outstanding),
     freshness: freshnessOf(loans, reports),
   };
 }

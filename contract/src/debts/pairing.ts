@@ -1,3 +1,5 @@
+import { groupBy } from '../group-by';
+import { squeezed } from '../institutions/brands';
 import { daysBetween } from '../time/seoul';
 import { byAuthority, type Claim, isFrom } from './claims';
 
@@ -7,10 +9,6 @@ const REGISTRATION_LAG_DAYS = 7;
 const RECALL_DAYS = 31;
 
 type Likeness = (first: Claim, second: Claim) => boolean;
-
-function squeezed(name: string): string {
-  return name.replace(/\s/g, '').toUpperCase();
-}
 
 function lendersOf(first: Claim, second: Claim): 'same' | 'different' | 'unknown' {
   if (first.institutionId && second.institutionId) {
@@ -81,12 +79,6 @@ function canJoin(group: Claim[], other: Claim[]): boolean {
   );
 }
 
-function groupById(claims: readonly Claim[]): Claim[][] {
-  const groups = new Map<string, Claim[]>();
-  for (const claim of claims) groups.set(claim.id, [...(groups.get(claim.id) ?? []), claim]);
-  return [...groups.values()];
-}
-
 function joinAlike(groups: Claim[][], isAlike: Likeness): Claim[][] {
   const joined: Claim[][] = [];
   for (const group of groups) {
@@ -121,6 +113,6 @@ function named(groups: Claim[][]): Pairing[] {
 }
 
 export function pairClaims(claims: readonly Claim[]): Pairing[] {
-  const groups = TESTS.reduce(joinAlike, groupById(claims));
+  const groups = TESTS.reduce(joinAlike, [...groupBy(claims, ({ id }) => id).values()]);
   return named(groups.map((group) => group.sort(byAuthority)));
 }

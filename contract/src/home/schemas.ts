@@ -38,7 +38,7 @@ export const openRaise = z.object({
 });
 export type OpenRaise = z.output<typeof openRaise>;
 
-export const overdueLoan = loan.extend({
+const overdueLoan = loan.extend({
   institutionNameEn: z.string().optional(),
   lateness: lateness.optional(),
 });

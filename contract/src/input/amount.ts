@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { ErrorCode } from '../errors';
 import { checkWon, readAmount } from './read-amount';
-import type { Reading } from './reading';
+import { type Reading, typedFigure } from './reading';
 
 export interface AmountRange {
   min: number;
@@ -21,10 +21,5 @@ function readInRange(input: number | string, range: AmountRange): Reading<number
 
 /** Whole won, from a number or from text as typed. An issue's message is its error code. */
 export function typedAmount(range: AmountRange): z.ZodType<number, number | string> {
-  return z.union([z.number(), z.string().max(100)]).transform((input, context) => {
-    const reading = readInRange(input, range);
-    if (reading.ok) return reading.value;
-    context.addIssue({ code: 'custom', message: reading.problem });
-    return z.NEVER;
-  });
+  return typedFigure(100, (input) => readInRange(input, range));
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '../sums';
 import { splitIntoTerms, valueOfTerm, type Term } from './amount-terms';
 import type { Reading } from './reading';
 import { cleanText } from './text';
@@ -32,5 +33,5 @@ export function readAmount(text: string): Reading<number> {
   const joined = clean.replaceAll(' ', '');
   const terms = splitIntoTerms(joined.replace(CURRENCY, ''), joined.endsWith('원'));
   if (!terms || !descends(terms)) return { ok: false, problem: 'amount_invalid' };
-  return checkWon(terms.reduce((sum, term) => sum + valueOfTerm(term), 0));
+  return checkWon(sumOf(terms, valueOfTerm));
 }

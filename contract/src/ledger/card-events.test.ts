@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type CardEvent, entriesOfEvents, mergeEvents } from './card-events';
-import { purchasesOf } from './purchases';
+import { type Purchase, purchaseOf } from './purchases';
 
 const approved: CardEvent = {
   day: '2027-03-28',
@@ -25,6 +25,10 @@ const corrected: CardEvent = {
   day: '2027-03-29',
   correctedAmount: 54_000,
 };
+
+function purchasesOf(events: CardEvent[]): Purchase[] {
+  return entriesOfEvents(events).map((entry) => purchaseOf(entry));
+}
 
 describe('entriesOfEvents', () => {
   it.each<[string, CardEvent[], string[]]>([
@@ -59,15 +63,15 @@ describe('entriesOfEvents', () => {
       ['50000 approved', '50000 approved'],
     ],
   ])('settles %s', (_, events, expected) => {
-    expect(
-      purchasesOf(entriesOfEvents(events)).map(({ amount, status }) => `${amount} ${status}`),
-    ).toEqual(expected);
+    expect(purchasesOf(events).map(({ amount, status }) => `${amount} ${status}`)).toEqual(
+      expected,
+    );
   });
 
   it('scales the won of a purchase abroad by the share that was refunded', () => {
     const abroad = { ...approved, currency: 'USD', amount: 30.3, wonAmount: 42_000 };
     const refund: CardEvent = { ...abroad, type: 'cancelled', day: '2027-04-01', amount: 10.1 };
-    expect(purchasesOf(entriesOfEvents([abroad, refund]))).toMatchObject([
+    expect(purchasesOf([abroad, refund])).toMatchObject([
       { amount: 28_000, foreign: { amount: 20.2 } },
     ]);
   });
@@ -95,7 +99,7 @@ describe('mergeEvents', () => {
     ['a partial refund in place of its approval', [approved], [cancelled(20_000)], [30_000]],
   ])('follows %s when the day is read again', (_, stored, fetched, expected) => {
     const events = mergeEvents(stored, fetched, () => true);
-    expect(purchasesOf(entriesOfEvents(events)).map(({ amount }) => amount)).toEqual(expected);
+    expect(purchasesOf(events).map(({ amount }) => amount)).toEqual(expected);
   });
 
   it('takes up a merchant name that a wider consent reveals', () => {

@@ -1,4 +1,5 @@
 import { groupBy } from '../group-by';
+import { totalOf } from '../sums';
 import type { Entry, Money } from './entries';
 
 const THOUSANDTHS = 1000;
@@ -49,7 +50,7 @@ export function balancesChain(
     const since = later.filter((entry) => entry.currency === currency);
     const end = since[0]?.balance ?? present.find((money) => money.currency === currency)?.amount;
     if (last?.balance === undefined || end === undefined) return true;
-    const moved = since.reduce((sum, { amount }) => sum + amount, 0);
+    const moved = totalOf(since);
     return leadsTo(last.balance, moved, end);
   });
 }

@@ -68,3 +68,11 @@ export interface SourcedHolding extends Holding {
   /** Where its balances do not chain, so that some rows are missing. */
   holes?: Period[] | undefined;
 }
+
+/** Below zero for what is owed. */
+export function signedBalance({
+  kind,
+  balance,
+}: Pick<AccountFacts, 'kind' | 'balance'>): number | null {
+  return balance !== null && kind === 'loan' ? 0 - balance : balance;
+}

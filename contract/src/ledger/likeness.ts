@@ -1,4 +1,5 @@
 import { findInstitution } from '../institutions/directory';
+import { sumOf } from '../sums';
 import { seoulDay } from '../time/seoul';
 import type { Entry } from './entries';
 import type { SourcedHolding } from './holdings';
@@ -32,12 +33,9 @@ function sameBalance(entry: Entry): string | undefined {
 
 export function compareRows(days: readonly (readonly [Entry[], Entry[]])[]): RowLikeness {
   const count = (keyOf: (entry: Entry) => string | undefined): number =>
-    days.reduce(
-      (sum, [ones, others]) => sum + pairRows(ones, others, [{ keyOf }]).partners.size,
-      0,
-    );
+    sumOf(days, ([ones, others]) => pairRows(ones, others, [{ keyOf }]).partners.size);
   return {
-    compared: days.reduce((sum, [ones, others]) => sum + Math.min(ones.length, others.length), 0),
+    compared: sumOf(days, ([ones, others]) => Math.min(ones.length, others.length)),
     byAmount: count(sameMoney),
     byTime: count(sameMinute),
     byBalance: count(sameBalance),

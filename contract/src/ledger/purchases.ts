@@ -1,6 +1,5 @@
 import { seoulInstant } from '../time/seoul';
 import { type Entry, type Money, WON } from './entries';
-import { twinCounter } from './pair-rows';
 
 /** A purchase after every cancellation, refund and correction of it. */
 export interface Purchase {
@@ -69,10 +68,4 @@ export function purchaseOf(entry: Entry, twin = 0): Purchase {
 export function purchaseKey(entry: Entry): string {
   const { day, time = '', reference = '' } = entry;
   return `${day}T${time}.${reference}.${foreignOf(entry)?.currency ?? WON}`;
-}
-
-/** The purchases among one card's or account's rows. */
-export function purchasesOf(entries: readonly Entry[]): Purchase[] {
-  const twinOf = twinCounter();
-  return entries.filter(isSpending).map((entry) => purchaseOf(entry, twinOf(purchaseKey(entry))));
 }

@@ -1,7 +1,7 @@
 import type { Entry } from './entries';
 import type { Held } from './lines';
 
-export const DAY = '2027-03-02';
+const DAY = '2027-03-02';
 const COVERED = [{ from: '2027-01-01', to: '2027-03-31' }];
 
 export function anAccount(id: string, institutionId = 'kakaobank'): Held & { excluded: boolean } {

@@ -12,17 +12,11 @@ export const linkStatus = z.enum(['active', 'expired', 'failed']);
 export type LinkStatus = z.output<typeof linkStatus>;
 
 /** Why the last sync failed. Each is retried without the member's help. */
-export const linkFailure = z.enum([
-  'unavailable',
-  'maintenance',
-  'busy',
-  'bad_reply',
-  'operator_fault',
-]);
+const linkFailure = z.enum(['unavailable', 'maintenance', 'busy', 'bad_reply', 'operator_fault']);
 export type LinkFailure = z.output<typeof linkFailure>;
 
 /** The consent as the institution holds it. */
-export const linkConsent = z.object({
+const linkConsent = z.object({
   endsOn: day,
   backgroundSync: z.boolean(),
   memos: z.boolean(),
@@ -48,7 +42,7 @@ export const link = z.object({
 });
 export type Link = z.output<typeof link>;
 
-export const linkedCard = link.pick({ id: true, institutionId: true }).extend({
+const linkedCard = link.pick({ id: true, institutionId: true }).extend({
   linkId: id,
   ...account.pick({ name: true, maskedNumber: true, state: true, history: true }).shape,
   kind: z.enum(['credit', 'debit']),

@@ -3,7 +3,7 @@ import { bureauName, scoreMove } from '../credit/schemas';
 import { RAISE_ITEMS } from '../raise/items';
 import { day, id, instant, won } from '../route';
 
-export const noticeKind = z.enum([
+const noticeKind = z.enum([
   'raise_finished',
   'bonus_lapsing',
   'bonus_lapsed',

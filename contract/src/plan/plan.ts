@@ -1,4 +1,5 @@
 import { isOverdue } from '../loans/overdue';
+import { total } from '../sums';
 import type { Scenario } from './change';
 import type { PlanFacts } from './facts';
 import type { Draft, StepRule } from './rule';
@@ -7,7 +8,7 @@ import type { Plan, Points, Step } from './schemas';
 import { STEP_RULES } from './steps';
 
 /** More than a member would read, and a bound on what a bureau is asked. */
-export const MAX_STEPS = 20;
+const MAX_STEPS = 20;
 
 export interface Proposal {
   id: string;
@@ -87,7 +88,7 @@ export function togetherOf(proposals: readonly Proposal[], pointsOf: PointsOf): 
   const savings = oneForEachLoan(proposals).flatMap(({ draft }) => draft.wonPerYear ?? []);
   return {
     points: pointsOf(allAtOnce(proposals)),
-    wonPerYear: savings.length > 0 ? savings.reduce((sum, won) => sum + won, 0) : null,
+    wonPerYear: savings.length > 0 ? total(savings) : null,
   };
 }
 

@@ -2,7 +2,7 @@ import type { WorkingLine } from '../compare/refinance/working';
 import { addDays } from '../time/seoul';
 import type { Change } from './change';
 import type { Debt, PlanFacts } from './facts';
-import type { Say } from './say';
+import { inBoth, type Say } from './say';
 import type { Sentence, Step, StepWords } from './schemas';
 
 type Optional = 'card' | 'items' | 'amount' | 'wonPerYear' | 'rateBasis' | 'from';
@@ -70,4 +70,13 @@ export function isPaidOff(shown: ShownStep, facts: PlanFacts): boolean {
   const loan = loanNow(shown, facts);
   if (loan) return loan.outstanding === 0;
   return shown.loan?.isFiled === true && facts.score?.bureau === shown.score?.bureau;
+}
+
+export function rateFell(from: number, to: number): Sentence {
+  return inBoth((say) =>
+    say.either(
+      `금리가 ${say.rate(from)}에서 ${say.rate(to)}로 내렸어요.`,
+      `The rate went from ${say.rate(from)} to ${say.rate(to)}.`,
+    ),
+  );
 }

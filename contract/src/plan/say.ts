@@ -39,7 +39,7 @@ function sayIn(language: Language): Say {
   };
 }
 
-export const SAY: Record<Language, Say> = { ko: sayIn('ko'), en: sayIn('en') };
+const SAY: Record<Language, Say> = { ko: sayIn('ko'), en: sayIn('en') };
 
 export function inBoth<Words>(word: (say: Say) => Words): Record<Language, Words> {
   return { ko: word(SAY.ko), en: word(SAY.en) };

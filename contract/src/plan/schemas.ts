@@ -22,7 +22,7 @@ export const direction = z.enum(['up', 'down', 'steady']);
 export type Direction = z.output<typeof direction>;
 
 /** Whether the bureau `gave` its estimates, gives `none`, or `failed` to answer this time. */
-export const estimateState = z.enum(['gave', 'none', 'failed']);
+const estimateState = z.enum(['gave', 'none', 'failed']);
 export type EstimateState = z.output<typeof estimateState>;
 
 const stepWords = z.object({
@@ -68,7 +68,7 @@ export const nextStep = step.omit({ working: true }).extend({
 });
 export type NextStep = z.output<typeof nextStep>;
 
-export const doneStep = z.object({
+const doneStep = z.object({
   id: z.string(),
   kind: z.string(),
   title: sentence,
@@ -97,7 +97,7 @@ export const condition = z.object({
 });
 export type Condition = z.output<typeof condition>;
 
-export const chosenGoal = z.object({
+const chosenGoal = z.object({
   kind: goalKind,
   date: day,
   score: score.nullable(),

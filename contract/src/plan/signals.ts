@@ -1,6 +1,7 @@
 // What weighs on a score. Steps, goals and reports all read it from here.
 import type { HeldCard } from '../cards/held-card';
 import { isOverdue } from '../loans/overdue';
+import { sumOf } from '../sums';
 import type { Debt, PlanFacts, PlanPolicy } from './facts';
 
 export interface CardUse {
@@ -35,8 +36,8 @@ export function cardUseOf(
   { cardUsePercent }: PlanPolicy,
 ): CardUse | null {
   const known = cards.filter(({ limit, used }) => limit !== null && used !== null);
-  const limit = known.reduce((total, card) => total + (card.limit ?? 0), 0);
-  const used = known.reduce((total, card) => total + (card.used ?? 0), 0);
+  const limit = sumOf(known, (card) => card.limit ?? 0);
+  const used = sumOf(known, (card) => card.used ?? 0);
   if (limit === 0) return null;
   const usedPercent = Math.round((used * 100) / limit);
   const target = Math.floor((limit * cardUsePercent) / 100);
@@ -46,7 +47,5 @@ export function cardUseOf(
 /** At today's balances. Null while a loan's rate is unknown. */
 export function interestPerYear({ loans }: PlanFacts): number | null {
   if (loans.some(({ rate, outstanding }) => rate === null && outstanding > 0)) return null;
-  return Math.round(
-    loans.reduce((sum, loan) => sum + (loan.outstanding * (loan.rate ?? 0)) / 100, 0),
-  );
+  return Math.round(sumOf(loans, (loan) => (loan.outstanding * (loan.rate ?? 0)) / 100));
 }

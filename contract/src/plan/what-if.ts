@@ -1,4 +1,11 @@
-import { interestOver, repaymentSavingOf, savingOf, stampDuty } from '../compare/refinance/saving';
+import {
+  interestOver,
+  repaymentSavingOf,
+  type Saving,
+  savingOf,
+  stampDuty,
+} from '../compare/refinance/saving';
+import type { Position } from '../compare/refinance/schemas';
 import { type WorkingLine, workingOf } from '../compare/refinance/working';
 import { loanCost } from '../compare/repayment';
 import { formatWon } from '../money/format';
@@ -22,6 +29,15 @@ type Asked<Kind extends WhatIfInput['kind']> = Extract<WhatIfInput, { kind: Kind
 
 const NO_WON = { wonPerYear: null, working: { ko: [], en: [] } };
 
+function wonOf(
+  position: Position | null,
+  saving: Saving | null,
+): Pick<Trial, 'wonPerYear' | 'working'> {
+  if (!position || !saving) return NO_WON;
+  const working = inBoth((say) => workingOf(position, saving, say.language));
+  return { wonPerYear: saving.wonPerYear, working };
+}
+
 export function tryRepaying({ position, filed, outstanding }: Debt, amount: number): Trial {
   const saving = position && repaymentSavingOf(position, amount);
   return {
@@ -32,12 +48,7 @@ export function tryRepaying({ position, filed, outstanding }: Debt, amount: numb
     },
     direction: 'up',
     why: { ko: '대출이 줄면 점수에 도움이 돼요.', en: 'Less debt helps a score.' },
-    ...(saving
-      ? {
-          wonPerYear: saving.wonPerYear,
-          working: inBoth((say) => workingOf(position, saving, say.language)),
-        }
-      : NO_WON),
+    ...wonOf(position, saving),
   };
 }
 
@@ -58,12 +69,7 @@ export function tryMoving(loan: Debt, rate: number, { policy }: PlanFacts): Tria
       ko: '금액이 같아도 금리가 높은 대출과 카드론은 점수에 더 불리해요.',
       en: 'For the same debt, high-rate loans and card loans weigh more on a score.',
     },
-    ...(saving
-      ? {
-          wonPerYear: saving.wonPerYear,
-          working: inBoth((say) => workingOf(position, saving, say.language)),
-        }
-      : NO_WON),
+    ...wonOf(position, saving),
   };
 }
 

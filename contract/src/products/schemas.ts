@@ -4,7 +4,7 @@ import { institutionKind } from '../institutions/schemas';
 import { day, month, pageOf, pageQuery, won } from '../route';
 import { LONGEST_SEARCH, MAX_SAVING_AMOUNT, PRODUCT_KINDS, SCORE_BANDS } from './rules';
 
-export const productKind = z.enum(PRODUCT_KINDS);
+const productKind = z.enum(PRODUCT_KINDS);
 export type ProductKind = z.output<typeof productKind>;
 
 export const joining = z.object({
@@ -38,7 +38,7 @@ const anyProduct = z.object({
   demo: z.boolean(),
 });
 
-export const savingProduct = anyProduct.extend({
+const savingProduct = anyProduct.extend({
   kind: z.enum(['deposit', 'savings']),
   termMonths: z.int().nullable(),
   /** With every bonus condition met. */
@@ -52,7 +52,7 @@ export const savingProduct = anyProduct.extend({
 });
 export type SavingProduct = z.output<typeof savingProduct>;
 
-export const loanProduct = anyProduct.extend({
+const loanProduct = anyProduct.extend({
   kind: z.literal('loan'),
   loanKind: z.enum(['credit', 'overdraft', 'card_loan']),
   /** `average` when the member has no score, or the lender disclosed nothing for their band. */

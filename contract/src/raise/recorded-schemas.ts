@@ -1,19 +1,10 @@
 import { z } from 'zod';
 import { bureauName, score } from '../credit/schemas';
+import { orBlank } from '../input/blank';
 import { typedDay } from '../input/day';
 import { typedPoints, typedScore } from '../input/points';
 import { day, id } from '../route';
 import { raiseItem, raiseItems } from './schemas';
-
-type Typed = number | string;
-
-function orBlank(schema: z.ZodType<number, Typed>): z.ZodType<number | null, Typed | null> {
-  return z
-    .union([z.number(), z.string()])
-    .nullable()
-    .transform((input) => (String(input ?? '').trim() === '' ? null : input))
-    .pipe(schema.nullable());
-}
 
 /** The result may be left out, for someone who has submitted and is still waiting. */
 export const recordedRaiseInput = z.object({

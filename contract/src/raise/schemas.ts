@@ -20,7 +20,7 @@ export const raiseItems = z
   .max(4 * RAISE_ITEMS.length)
   .overwrite(inItemOrder);
 
-export const itemProgress = z.object({
+const itemProgress = z.object({
   item: raiseItem,
   status: z.enum([...OPEN_ITEM_STATUSES, ...FINAL_ITEM_STATUSES]),
   /** Null while the item is open. */
@@ -58,7 +58,7 @@ export type ScoreMove = z.output<typeof scoreMove>;
 const disclosureWords = z.object({ from: z.string(), what: z.string() });
 
 /** Who hands over what for one item. */
-export const itemDisclosure = z.object({
+const itemDisclosure = z.object({
   item: raiseItem,
   ko: disclosureWords,
   en: disclosureWords,
@@ -66,7 +66,7 @@ export const itemDisclosure = z.object({
 export type ItemDisclosure = z.output<typeof itemDisclosure>;
 
 /** What the member approved, in the words that they saw then. */
-export const keptConsent = z.object({
+const keptConsent = z.object({
   approvalId: id,
   bureau: bureauName,
   /** Every bureau that it names. */
@@ -79,7 +79,7 @@ export const keptConsent = z.object({
 });
 
 /** How a request fares at one bureau. */
-export const bureauResult = z.object({
+const bureauResult = z.object({
   bureau: bureauName,
   status: z.enum(RAISE_STATUSES),
   /** The points that the bureau attributes to this request. Null until it is applied. */
@@ -105,7 +105,7 @@ export const raiseRequest = z.object({
 });
 export type RaiseRequest = z.output<typeof raiseRequest>;
 
-export const itemStanding = z.object({
+const itemStanding = z.object({
   item: raiseItem,
   state: z.enum([
     'never_sent',
@@ -125,7 +125,7 @@ export const itemStanding = z.object({
 });
 export type ItemStanding = z.output<typeof itemStanding>;
 
-export const outlineStep = z.discriminatedUnion('kind', [
+const outlineStep = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('clear_arrears'),
     institutionName: z.string(),

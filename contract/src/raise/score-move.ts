@@ -1,5 +1,6 @@
 import { gradeOf } from '../credit/grade';
 import type { BureauName } from '../credit/schemas';
+import { sumOf } from '../sums';
 import type { ScoreMove } from './schemas';
 
 /** One decision of the bureau. `scoreBefore` is null for a member who had no score. */
@@ -35,7 +36,7 @@ export function scoreMoveOf(
   );
   if (isFirstScore) return { before: null, after, otherChange: 0 };
 
-  const gained = decisions.reduce((total, { points }) => total + points, 0);
+  const gained = sumOf(decisions, ({ points }) => points);
   const score = Math.max(0, after.score - gained);
   return {
     before: { score, grade: gradeOf(score, bureau) },

@@ -1,3 +1,4 @@
+import { sumOf } from '../sums';
 import type { RaiseItem } from './items';
 import type { Outcome } from './outcomes';
 import type { ItemStanding } from './schemas';
@@ -92,7 +93,7 @@ export function standingOf(
 }
 
 export function pointsInForce(standings: readonly ItemStanding[]): number {
-  return standings.reduce((total, { bonusPoints }) => total + bonusPoints, 0);
+  return sumOf(standings, ({ bonusPoints }) => bonusPoints);
 }
 
 export function helpfulItems(standings: readonly ItemStanding[]): RaiseItem[] {

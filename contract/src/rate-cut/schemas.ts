@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { score } from '../credit/schemas';
+import { typedFigure } from '../input/reading';
 import { cleanText } from '../input/text';
 import { day, id, instant } from '../route';
 import { CHANGES } from './diagnose';
@@ -9,16 +10,14 @@ const MAX_INCOME_RISE = 1000;
 export const change = z.enum(CHANGES);
 
 /** A percentage, from a number or from text such as `12.5%`. Empty text means none was given. */
-export const incomeRisePercent = z
-  .union([z.number(), z.string().max(20)])
-  .transform((input, context) => {
-    const text = cleanText(String(input));
-    if (text === '') return undefined;
-    const digits = /^\+? ?(\d+(?:\.\d+)?) ?(?:%|퍼센트|프로)?$/.exec(text)?.[1];
-    if (digits && Number(digits) <= MAX_INCOME_RISE) return Number(digits);
-    context.addIssue({ code: 'custom', message: 'income_rise_invalid' });
-    return z.NEVER;
-  });
+export const incomeRisePercent = typedFigure<number | undefined>(20, (input) => {
+  const text = cleanText(String(input));
+  if (text === '') return { ok: true, value: undefined };
+  const digits = /^\+? ?(\d+(?:\.\d+)?) ?(?:%|퍼센트|프로)?$/.exec(text)?.[1];
+  return digits && Number(digits) <= MAX_INCOME_RISE
+    ? { ok: true, value: Number(digits) }
+    : { ok: false, problem: 'income_rise_invalid' };
+});
 
 export const diagnosisRequest = z.object({
   loanId: id,
@@ -56,7 +55,7 @@ export const verdict = z.object({
 export type Verdict = z.output<typeof verdict>;
 
 /** Null means unknown, which is never taken for 0. */
-export const scoreMovement = z.object({
+const scoreMovement = z.object({
   startScore: score.nullable(),
   currentScore: score.nullable(),
 });

@@ -1,4 +1,5 @@
 import { totalsByCategory, type CategoryAmount } from '../cards/spending';
+import { sumOf } from '../sums';
 import { shiftMonth } from '../time/seoul';
 import type { BenefitEstimate, BenefitLine, CatalogueCard } from './schemas';
 
@@ -36,7 +37,7 @@ export function estimateBenefit(
     .map((spend) => benefitLineOf(card, spend))
     .filter(({ benefit }) => benefit > 0)
     .sort((first, second) => second.benefit - first.benefit);
-  const uncapped = working.reduce((sum, { benefit }) => sum + benefit, 0);
+  const uncapped = sumOf(working, ({ benefit }) => benefit);
   const monthlyBenefit = Math.min(uncapped, card.monthlyCap ?? Infinity);
   return { monthlyBenefit, capped: monthlyBenefit < uncapped, working };
 }

@@ -3,7 +3,7 @@ import { category, categoryAmount, coverage } from '../cards/schemas';
 import { freshness } from '../freshness/schemas';
 import { month, pageOf, won } from '../route';
 
-export const catalogueCard = z.object({
+const catalogueCard = z.object({
   id: z.string(),
   institutionId: z.string().nullable(),
   institutionName: z.string(),
@@ -18,7 +18,7 @@ export const catalogueCard = z.object({
 });
 export type CatalogueCard = z.output<typeof catalogueCard>;
 
-export const benefitLine = z.object({
+const benefitLine = z.object({
   category,
   monthlySpend: won,
   /** Percent. */
@@ -27,7 +27,7 @@ export const benefitLine = z.object({
 });
 export type BenefitLine = z.output<typeof benefitLine>;
 
-export const benefitEstimate = z.object({
+const benefitEstimate = z.object({
   /** The sum of the working, or the card's cap when that is lower. */
   monthlyBenefit: won,
   capped: z.boolean(),
@@ -35,7 +35,7 @@ export const benefitEstimate = z.object({
 });
 export type BenefitEstimate = z.output<typeof benefitEstimate>;
 
-export const recommendedCard = catalogueCard
+const recommendedCard = catalogueCard
   .omit({ baseRate: true, categoryRates: true })
   .extend(benefitEstimate.shape);
 export type RecommendedCard = z.output<typeof recommendedCard>;

@@ -1,5 +1,6 @@
 import { type Entry, type Period, WON } from '../ledger/entries';
-import type { AccountFacts } from '../ledger/holdings';
+import { type AccountFacts, signedBalance } from '../ledger/holdings';
+import { sumOf } from '../sums';
 import { lastDayOfMonth } from '../time/seoul';
 
 export const TREND_MONTHS = 12;
@@ -15,16 +16,15 @@ export function monthBalanceOf(entries: readonly Entry[]): MonthBalance | undefi
     if (type === 'drawdown') return Math.abs(amount);
     return type === 'repayment' ? interest - Math.abs(amount) : amount;
   };
-  const sumOf = (some: Entry[]): number => some.reduce((sum, row) => sum + changeOf(row), 0);
   if (rows.length === 0) return undefined;
   const index = rows.findIndex(({ balance }) => balance !== undefined);
   const balance = rows[index]?.balance;
-  if (balance === undefined) return [null, null, sumOf(rows)];
+  if (balance === undefined) return [null, null, sumOf(rows, changeOf)];
   const oldest = rows.findLastIndex((row) => row.balance !== undefined);
   return [
-    (rows[oldest]?.balance ?? 0) - sumOf(rows.slice(oldest)),
-    balance + sumOf(rows.slice(0, index)),
-    sumOf(rows),
+    (rows[oldest]?.balance ?? 0) - sumOf(rows.slice(oldest), changeOf),
+    balance + sumOf(rows.slice(0, index), changeOf),
+    sumOf(rows, changeOf),
   ];
 }
 
@@ -46,8 +46,7 @@ function worthAtEndOf(
 ): number | null {
   const { facts, asOf, balances } = account;
   const end = lastDayOfMonth(months[index] ?? '');
-  const present =
-    facts.balance === null ? null : facts.kind === 'loan' ? 0 - facts.balance : facts.balance;
+  const present = signedBalance(facts);
   if (facts.openedOn && facts.openedOn > end) return 0;
   if (account.isClosed && asOf && asOf <= end) return 0;
   if (index === months.length - 1) return asOf?.slice(0, 7) === months[index] ? present : null;
@@ -90,15 +89,13 @@ export function trendOf<Account extends { worth: (number | null)[] }>(
     let counted = accounts.filter(({ worth }) => worth[from] !== null);
     for (let to = from + 1; to < length; to += 1) {
       counted = counted.filter(({ worth }) => worth[to] !== null);
-      const shown = (to - from) * counted.reduce((sum, each) => sum + (sizes.get(each) ?? 0), 0);
+      const shown = (to - from) * sumOf(counted, (each) => sizes.get(each) ?? 0);
       if (shown > best.shown) best = { from, to, counted, shown };
     }
   }
   const { from, to, counted } = best;
   const sums = Array.from({ length }, (_, index) =>
-    index < from || index > to
-      ? null
-      : counted.reduce((sum, { worth }) => sum + (worth[index] ?? 0), 0),
+    index < from || index > to ? null : sumOf(counted, ({ worth }) => worth[index] ?? 0),
   );
   return { sums, counted };
 }

@@ -91,7 +91,7 @@ export const categoryChange = z.object({
 export type CategoryChange = z.output<typeof categoryChange>;
 
 /** A sum is null where no source tells of the month. Own transfers and card bills are in none. */
-export const monthFlow = z.object({
+const monthFlow = z.object({
   month,
   moneyIn: won.nullable(),
   /** Card purchases on the day that they were made, and all else that left an account. */

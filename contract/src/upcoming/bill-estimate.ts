@@ -1,7 +1,8 @@
 import type { Billing } from '../ledger/bills';
 import type { Period } from '../ledger/entries';
+import { sumOf, total } from '../sums';
 import { addDays, addMonths, daysBetween } from '../time/seoul';
-import { median, total } from './figures';
+import { median } from './figures';
 import type { Habits } from './habits';
 import { type Held, knownDaysOf } from './held';
 import type { Payment } from './payees';
@@ -33,7 +34,7 @@ function carriedOver(billing: Billing | undefined, scheduled: string, readFrom: 
   const running = billing.instalments.filter(
     ({ boughtOn, monthsLeft }) => boughtOn < readFrom && monthsLeft >= monthsOn,
   );
-  return total(running.map(({ monthly }) => monthly)) + latest.forLoans;
+  return sumOf(running, ({ monthly }) => monthly) + latest.forLoans;
 }
 
 export interface BillEvidence {
@@ -62,7 +63,7 @@ export function estimateBill(
     return { amount: median(paid.slice(0, 3).map(({ amount }) => amount)), basis: 'history' };
   const readFrom = read.map(({ known }) => known.from).sort()[0];
   if (!readFrom) return { amount: null, basis: 'unknown' };
-  const bought = total(read.map((card) => expectedCharges(card.charges, card.known, billed)));
+  const bought = sumOf(read, (card) => expectedCharges(card.charges, card.known, billed));
   const amount = Math.round(bought) + carriedOver(billing, scheduled, readFrom);
   return { amount: Math.max(0, amount), basis: 'purchases' };
 }

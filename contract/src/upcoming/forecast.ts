@@ -1,9 +1,9 @@
 import { combineFreshness } from '../freshness/combine';
 import { isOverdue } from '../loans/overdue';
 import type { Loan } from '../loans/schemas';
+import { sumOf } from '../sums';
 import { addDays } from '../time/seoul';
 import { billItems } from './bill-items';
-import { total } from './figures';
 import { type Expected, isCreditCard, joinFindings, type Knowledge } from './held';
 import { instalmentsOf } from './instalments';
 import { latenessOf } from './lateness';
@@ -34,7 +34,7 @@ function lateLoanOf(
   const { evidence, accountId } = payerOf(known, loan);
   const missed = instalmentsOf(loan, evidence, today);
   const basis = missed[0]?.basis ?? 'unknown';
-  const amount = basis === 'unknown' ? null : total(missed.map((each) => each.amount ?? 0));
+  const amount = basis === 'unknown' ? null : sumOf(missed, (each) => each.amount ?? 0);
   // The least that is owed is no ground for saying that an account is enough.
   const isSized = amount !== null && basis !== 'interest_only';
   return {

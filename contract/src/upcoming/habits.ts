@@ -2,8 +2,9 @@ import { squeezed } from '../institutions/brands';
 import { type Entry, WON } from '../ledger/entries';
 import { isDebitPurchase, type OwnMove, ownMovesOn } from '../ledger/own-moves';
 import { isSpending, wonSpent } from '../ledger/purchases';
+import { total, totalOf } from '../sums';
 import { addMonths, daysBetween } from '../time/seoul';
-import { total, upperQuartile } from './figures';
+import { upperQuartile } from './figures';
 import { canPay, type Held, isCreditCard, knownDaysOf } from './held';
 import { byTheDay, NAMES_A_LOAN, type Payee, type Payment, regularAmong } from './payees';
 
@@ -41,7 +42,7 @@ function monthlyRate(held: Held, payments: readonly Payment[]): number | undefin
   const days = known ? daysBetween(known.from, known.to) + 1 : 0;
   if (!known || days < SHORTEST_HISTORY_DAYS) return undefined;
   const within = payments.filter(({ day }) => day <= known.to);
-  return (total(within.map(({ amount }) => amount)) * DAYS_A_MONTH) / days;
+  return (totalOf(within) * DAYS_A_MONTH) / days;
 }
 
 /**

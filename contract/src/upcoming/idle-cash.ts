@@ -1,4 +1,4 @@
-import { total } from './figures';
+import { sumOf } from '../sums';
 import type { Forecast } from './forecast';
 import type { Knowledge } from './held';
 
@@ -32,8 +32,8 @@ export function idleCashOf(
   });
   const [balanceDay] = counted.map((each) => each.balanceDay).sort();
   if (!balanceDay || habits.monthlySpending === null) return null;
-  const held = total(counted.map(({ balance }) => balance));
-  const due = total([...items, ...late].map(({ amount }) => amount ?? 0));
+  const held = sumOf(counted, ({ balance }) => balance);
+  const due = sumOf([...items, ...late], ({ amount }) => amount ?? 0);
   const reserve = habits.monthlySpending * MONTHS_KEPT;
   const amount = held - due - reserve;
   const rate = Math.max(...counted.map((each) => each.rate));

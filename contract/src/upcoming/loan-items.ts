@@ -13,10 +13,9 @@ import {
   type Knowledge,
 } from './held';
 import { type Evidence, instalmentsOf, scheduledDates } from './instalments';
-import { dayNumber, daysApart, strayFrom } from './monthly';
+import { dayNumber, daysApart, MAX_STRAY_DAYS, strayFrom } from './monthly';
 import { NAMES_A_LOAN, type Payee, type Payment } from './payees';
 
-const MAX_STRAY_DAYS = 3;
 /** How far a payment may be from the expected one: with nothing else to go by, and with its text. */
 const MAX_DIFFERENCE = { unnamed: 0.02, named: 0.25 };
 

@@ -1,4 +1,5 @@
 import type { Period } from '../ledger/entries';
+import { total } from '../sums';
 import { businessDayOnOrAfter, businessDayOnOrBefore } from '../time/business-days';
 import { daysBetween, lastDayOfMonth, shiftMonth } from '../time/seoul';
 
@@ -15,7 +16,7 @@ const MOVED = {
 };
 
 /** A payment made by hand strays by a day or two. */
-const MAX_STRAY_DAYS = 3;
+export const MAX_STRAY_DAYS = 3;
 
 export function dayNumber(day: string): number {
   return Number(day.slice(8));
@@ -67,14 +68,14 @@ export function fitMonthlyDay(
     ...seen.flatMap((day) => [day - 1, day + 1, day - 2, day + 2]),
     31,
   ]);
-  let best: { rule: MonthlyDay; total: number } | undefined;
+  let best: { rule: MonthlyDay; strayed: number } | undefined;
   for (const moves of ways) {
     for (const day of [...numbers].filter((number) => number >= 1 && number <= 31)) {
       const strays = days.map((each) => strayFrom({ day, moves }, each));
-      const total = strays.reduce((sum, stray) => sum + stray, 0);
-      if (Math.max(...strays) > MAX_STRAY_DAYS || total >= (best?.total ?? Infinity)) continue;
-      best = { rule: { day, moves }, total };
-      if (total === 0) return best.rule;
+      const strayed = total(strays);
+      if (Math.max(...strays) > MAX_STRAY_DAYS || strayed >= (best?.strayed ?? Infinity)) continue;
+      best = { rule: { day, moves }, strayed };
+      if (strayed === 0) return best.rule;
     }
   }
   return best?.rule;

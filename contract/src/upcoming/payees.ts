@@ -1,6 +1,6 @@
 import { groupBy } from '../group-by';
+import { totalOf } from '../sums';
 import { daysBetween } from '../time/seoul';
-import { total } from './figures';
 import { fitMonthlyDay, type MonthlyDay } from './monthly';
 
 export interface Payment {
@@ -34,7 +34,7 @@ export const NAMES_A_LOAN = /대출|이자|원리금|상환|할부|캐피탈|햇
 export function byTheDay(payments: readonly Payment[]): Payment[] {
   return [...groupBy(payments, ({ day }) => day)].map(([day, ofDay]) => ({
     day,
-    amount: total(ofDay.map(({ amount }) => amount)),
+    amount: totalOf(ofDay),
   }));
 }
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../group-by';
-import type { AccountFacts } from '../ledger/holdings';
+import { type AccountFacts, signedBalance } from '../ledger/holdings';
+import { sumOf } from '../sums';
 import { daysBetween, seoulDay } from '../time/seoul';
-import { total } from './figures';
 import { canPay, type Expected, type Held, type Knowledge } from './held';
 import { BALANCE_DAYS_CURRENT } from './limits';
 import type { PayingAccount, Shortfall } from './schemas';
@@ -18,10 +18,6 @@ export interface Projection {
   /** What it can give away and still make every payment. */
   spare: number;
   shortfalls: Omit<Shortfall, 'coverAccountId'>[];
-}
-
-function signedBalance({ kind, balance }: AccountFacts): number | null {
-  return balance !== null && kind === 'loan' ? 0 - balance : balance;
 }
 
 /** Pay is counted before what leaves on its day, as banks try a debit again that evening. */
@@ -50,9 +46,9 @@ function project(
   let lowest = { date: balanceDay, balance };
   let [moved, covered] = [0, 0];
   for (const [date, ofDay] of groupBy(toCome, (item) => item.date)) {
-    moved += total(ofDay.map(({ amount, isIncoming }) => (amount ?? 0) * (isIncoming ? 1 : -1)));
+    moved += sumOf(ofDay, ({ amount, isIncoming }) => (amount ?? 0) * (isIncoming ? 1 : -1));
     const payments = ofDay.filter(({ isIncoming }) => !isIncoming);
-    const unsure = total(ofDay.map(({ amount, isUnsure }) => (isUnsure && amount) || 0));
+    const unsure = sumOf(ofDay, ({ amount, isUnsure }) => (isUnsure && amount) || 0);
     const left = balance + moved - unsure - dailySpending * daysBetween(balanceDay, date);
     if (payments.length > 0 && left < lowest.balance) lowest = { date, balance: left };
     const amount = 0 - (left + creditLine + covered);

@@ -1,6 +1,7 @@
 import type { Period } from '../ledger/entries';
 import { touchesMonth } from '../ledger/periods';
-import { median, total } from './figures';
+import { totalOf } from '../sums';
+import { median } from './figures';
 import { PAYMENTS_KEPT } from './habits';
 import { canPay, type Expected, type Knowledge, knownDaysOf } from './held';
 import { daysApart, occurrences } from './monthly';
@@ -109,5 +110,5 @@ export function regularPaidIn(known: Knowledge, month: string): number | null {
   );
   if (payees.some(({ payments }) => (payments[PAYMENTS_KEPT - 1]?.day ?? '') >= month)) return null;
   const paid = payees.flatMap(repeated).filter(({ day }) => day.startsWith(month));
-  return total(paid.map(({ amount }) => amount));
+  return totalOf(paid);
 }

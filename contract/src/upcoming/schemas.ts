@@ -4,7 +4,7 @@ import { freshness } from '../freshness/schemas';
 import { loan } from '../loans/schemas';
 import { day, id, won } from '../route';
 
-export const upcomingItem = z.object({
+const upcomingItem = z.object({
   /** Of the issuer's bill, the loan or the regular payment, and so the same in every month. */
   id,
   kind: z.enum(['card_bill', 'loan', 'recurring']),
@@ -69,7 +69,7 @@ export const lateness = z.object({
 });
 export type Lateness = z.output<typeof lateness>;
 
-export const lateLoan = lateness.extend({
+const lateLoan = lateness.extend({
   loan,
   missedCount: z.int(),
   ...upcomingItem.pick({ amount: true, basis: true }).shape,

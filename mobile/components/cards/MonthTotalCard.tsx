@@ -1,6 +1,6 @@
 import type { MonthOfCards } from '@csf/contract/cards/schemas';
-import { totalOf } from '@csf/contract/cards/spending';
 import { formatPercent } from '@csf/contract/money/format';
+import { totalOf } from '@csf/contract/sums';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';

@@ -1,6 +1,6 @@
 import { withCoverage } from '@csf/contract/cards/known';
-import { totalOf } from '@csf/contract/cards/spending';
 import type { Recommendation } from '@csf/contract/recommend/schemas';
+import { totalOf } from '@csf/contract/sums';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
 import { Banner } from '@/components/base/Banner';

@@ -1,6 +1,6 @@
 import { groupBy } from '@csf/contract/group-by';
+import { total } from '@csf/contract/sums';
 import { daysBetween, weekday } from '@csf/contract/time/seoul';
-import { total } from '@csf/contract/upcoming/figures';
 import type { Upcoming, UpcomingItem } from '@csf/contract/upcoming/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';

@@ -9,7 +9,7 @@ import { CA_CODE } from './authority';
 import { answerRequests, findRequest, openRequest, statusOf, type SignRequest } from './requests';
 import { checkSignature } from './verify';
 
-export const CA_CLIENT = { id: 'sandboxClient', secret: 'sandboxSecret' };
+const CA_CLIENT = { id: 'sandboxClient', secret: 'sandboxSecret' };
 
 const ACCESS_TOKEN = createHash('sha256').update('sandbox authority').digest('base64url');
 const SUCCESS = { rsp_code: '00000', rsp_msg: 'success' };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { phoneParams } from '../control/people';
+import { bureauName } from '../bureau/factors';
+import { personInPath } from '../control/people';
 import type { SandboxPart } from '../core/part';
 import { Refusal } from '../core/refusal';
 import type { World } from '../core/world';
@@ -11,7 +12,6 @@ import { findSubmission, saveSubmission, submissionsAt, type Submission } from '
 import { raisingTraits } from './traits';
 
 const submissionParams = z.object({ id: z.string().min(1).max(100) });
-const bureauName = z.enum(['KCB', 'NICE']);
 const bureauQuery = z.object({ bureau: bureauName.optional() });
 const delivery = z.object({
   ci: z.string().max(100),
@@ -31,8 +31,7 @@ function receive(world: World, id: string, sent: z.output<typeof delivery>): Sub
   }
   if (known) return { ...known.submission, deliveries: known.submission.deliveries + 1 };
 
-  const person = world.people.byCi(sent.ci);
-  if (!person) throw new Refusal(404, 'unknown_person', 'No file has this CI');
+  const person = world.people.requireByCi(sent.ci);
   const record = readDocument(sent.document);
   if (record?.ci !== sent.ci) {
     throw new Refusal(422, 'bad_document', "The document is not an issuer's record of this person");
@@ -72,7 +71,7 @@ export const bureauRaisingPart: SandboxPart = {
     });
 
     app.get('/people/:phone/submissions', (request) => {
-      const person = world.people.require(phoneParams.parse(request.params).phone);
+      const person = personInPath(world, request);
       const { bureau } = bureauQuery.parse(request.query);
       const lists = (bureau ? [bureau] : bureauName.options).map((each) =>
         submissionsAt(world, person.ci, each),

@@ -39,7 +39,7 @@ export interface Submission {
 const files = defineTable<Submission[]>('raising-submissions');
 const owners = defineTable<string>('raising-submission-owners');
 
-export function submissionsOf(storage: Storage, ci: string): Submission[] {
+function submissionsOf(storage: Storage, ci: string): Submission[] {
   return files(storage).get(ci) ?? [];
 }
 

@@ -1,3 +1,4 @@
+import { sumOf } from '@csf/contract/sums';
 import { z } from 'zod';
 import { decide } from '../bureau-raising/decide';
 import type { BureauName } from '../bureau/factors';
@@ -52,9 +53,10 @@ export function estimate(
   );
   if (before === null || !isOnFile) return null;
   const changed = { ...person, life: lifeAfter(person.life, deedsIn(changes, day)) };
-  const bonus = recordsIn(changes, changed, day)
-    .map((record) => decide(world, changed, record, bureau).points)
-    .reduce((sum, points) => sum + points, 0);
+  const bonus = sumOf(
+    recordsIn(changes, changed, day),
+    (record) => decide(world, changed, record, bureau).points,
+  );
   const after = Math.min(MAX_SCORE, (assess(world, changed, bureau).score ?? before) + bonus);
   return blurred(after - before, before, person.seed);
 }

@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { decide } from '../bureau-raising/decide';
 import { saveSubmission } from '../bureau-raising/submissions';
+import { bureauName } from '../bureau/factors';
 import { assess } from '../bureau/score';
-import { phoneParams } from '../control/people';
+import { personInPath } from '../control/people';
 import type { SandboxPart } from '../core/part';
-import { Refusal } from '../core/refusal';
 import { today } from '../core/world';
 import { change, deedsIn, estimate, recordsIn } from './estimate';
 
-const bureauName = z.enum(['KCB', 'NICE']);
 const changes = z.array(change).min(1).max(30);
 const question = z.object({
   ci: z.string().max(100),
@@ -23,8 +22,7 @@ export const bureauWhatIfPart: SandboxPart = {
   routes(app, world) {
     app.post('/v1/what-ifs', (request) => {
       const { ci, bureau, scenarios } = question.parse(request.body);
-      const person = world.people.byCi(ci);
-      if (!person) throw new Refusal(404, 'unknown_person', 'No file has this CI');
+      const person = world.people.requireByCi(ci);
       return {
         bureau,
         estimates: scenarios.map((each) => estimate(world, person, bureau, each.changes)),
@@ -34,7 +32,7 @@ export const bureauWhatIfPart: SandboxPart = {
 
   control(app, world) {
     app.post('/people/:phone/changes', (request) => {
-      const before = world.people.require(phoneParams.parse(request.params).phone);
+      const before = personInPath(world, request);
       const made = z.object({ changes }).parse(request.body).changes;
       const deeds = [...(before.deeds ?? []), ...deedsIn(made, today(world))];
       const person = world.people.change(before.phone, { deeds });

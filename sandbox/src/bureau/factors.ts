@@ -1,5 +1,7 @@
+import { sumOf } from '@csf/contract/sums';
 import { daysBetween } from '@csf/contract/time/seoul';
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { z } from 'zod';
 import { randomFrom } from '../core/random';
 import { monthsBetween } from '../life/age';
 import { reportedUse } from '../life/cards';
@@ -7,7 +9,8 @@ import type { Arrear, Life, LifeLoan } from '../life/life';
 import { isUnpaidOn, loanOn } from '../life/loans';
 import type { Person } from '../people/person';
 
-export type BureauName = 'KCB' | 'NICE';
+export const bureauName = z.enum(['KCB', 'NICE']);
+export type BureauName = z.output<typeof bureauName>;
 
 /**
  * The points that each factor can give, from the weights that the bureaus publish. The rest of the
@@ -48,16 +51,16 @@ function severityOf(arrear: Arrear, day: string): number {
 /** Last month's statements against the limits. */
 function cardUseShare(life: Life, day: string): number {
   const cards = life.cards.filter((card) => card.openedOn <= day);
-  const limit = cards.reduce((sum, card) => sum + card.limit, 0);
-  const used = cards.reduce((sum, card) => sum + reportedUse(card, day), 0);
+  const limit = sumOf(cards, (card) => card.limit);
+  const used = sumOf(cards, (card) => reportedUse(card, day));
   return limit === 0 ? 0 : used / limit;
 }
 
 /** Debt against income, where a secured loan counts for a tenth. */
 function debtShare(life: Life, day: string): number {
-  const debt = life.loans.reduce(
-    (sum, loan) => sum + loanOn(loan, day).outstanding * (SECURED_KINDS.has(loan.kind) ? 0.1 : 1),
-    0,
+  const debt = sumOf(
+    life.loans,
+    (loan) => loanOn(loan, day).outstanding * (SECURED_KINDS.has(loan.kind) ? 0.1 : 1),
   );
   return upToOne(debt / (1.5 * Math.max(life.annualIncome, 12_000_000)));
 }
@@ -76,7 +79,7 @@ export function factorsOn(person: Person, day: string, bureau: BureauName): Fact
   const weights = WEIGHTS[bureau];
   const months = Math.max(0, monthsBetween(life.creditSince ?? day, day));
   const arrears = life.loans.flatMap((loan) => loan.arrears);
-  const severity = arrears.reduce((sum, arrear) => sum + severityOf(arrear, day), 0);
+  const severity = sumOf(arrears, (arrear) => severityOf(arrear, day));
   const costlyCount = life.loans.filter((loan) => isCostly(loan) && loanOn(loan, day).open).length;
   // The habits that a real file shows and a simulated life does not.
   const habits = randomFrom(person.seed, 'habits').int(78, 100) / 100;

@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { phoneParams } from '../control/people';
+import { personInPath } from '../control/people';
 import type { SandboxPart } from '../core/part';
 import { Refusal } from '../core/refusal';
 import { today } from '../core/world';
+import { bureauName } from './factors';
 import { reportOf } from './report';
 import { assess, MAX_SCORE } from './score';
 
-const bureau = z.enum(['KCB', 'NICE']).default('KCB');
+const bureau = bureauName.default('KCB');
 const inquiry = z.object({ ci: z.string().max(100), bureau });
 const scoreChange = z.object({
   score: z.int().min(1).max(MAX_SCORE),
-  bureau: bureau.unwrap().optional(),
+  bureau: bureauName.optional(),
 });
 
 export const bureauPart: SandboxPart = {
@@ -19,20 +20,19 @@ export const bureauPart: SandboxPart = {
   routes(app, world) {
     app.post('/v1/soft-inquiries', (request) => {
       const asked = inquiry.parse(request.body);
-      const person = world.people.byCi(asked.ci);
-      if (!person) throw new Refusal(404, 'unknown_person', 'No file has this CI');
+      const person = world.people.requireByCi(asked.ci);
       return reportOf(world, person, asked.bureau);
     });
   },
 
   control(app, world) {
     app.get('/people/:phone/score', (request) => {
-      const person = world.people.require(phoneParams.parse(request.params).phone);
+      const person = personInPath(world, request);
       return assess(world, person, z.object({ bureau }).parse(request.query).bureau);
     });
 
     app.put('/people/:phone/score', (request) => {
-      const person = world.people.require(phoneParams.parse(request.params).phone);
+      const person = personInPath(world, request);
       const wanted = scoreChange.parse(request.body);
       const { score } = assess(world, person, wanted.bureau);
       if (score === null) throw new Refusal(409, 'unscored', 'This person has no score to change');

@@ -1,3 +1,4 @@
+import { sumOf, total } from '@csf/contract/sums';
 import { lastDayOfMonth, seoulDay, shiftMonth } from '@csf/contract/time/seoul';
 import { bonusesOf } from '../bureau-raising/bonuses';
 import { today, type World } from '../core/world';
@@ -26,10 +27,6 @@ export interface Assessment {
   factors: Factors;
   /** What bends the score through the values that were chosen for this person. */
   fit: number;
-}
-
-function total(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function bounded(score: number): number {
@@ -90,13 +87,13 @@ export function assessor(
     const shifts = person.scoreShifts.filter(
       (shift) => shift.day <= day && (shift.bureau ?? bureau) === bureau,
     );
-    const shifted = total(shifts.map((shift) => shift.points));
+    const shifted = sumOf(shifts, (shift) => shift.points);
     const baseScore = bounded(total(Object.values(factors)) + fit + shifted);
     const inForce = bonuses.filter(
       ({ from, until }) => new Date(from) <= at && at < new Date(until),
     );
     const unscoredReason = unscoredReasonOn(person, day, inForce.length > 0);
-    const score = bounded(baseScore + total(inForce.map((bonus) => bonus.points)));
+    const score = bounded(baseScore + sumOf(inForce, (bonus) => bonus.points));
     return { day, score: unscoredReason ? null : score, unscoredReason, baseScore, factors, fit };
   };
 }

@@ -1,11 +1,15 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { SandboxPart } from '../core/part';
 import type { World } from '../core/world';
-import { personChoices, phoneNumber } from '../people/person';
+import { type Person, personChoices, phoneNumber } from '../people/person';
 
-export const phoneParams = z.object({ phone: phoneNumber });
+const phoneParams = z.object({ phone: phoneNumber });
 const personChanges = personChoices.pick({ life: true, traits: true });
+
+export function personInPath(world: World, request: FastifyRequest): Person {
+  return world.people.require(phoneParams.parse(request.params).phone);
+}
 
 export function mountPeopleControl(
   app: FastifyInstance,
@@ -23,12 +27,10 @@ export function mountPeopleControl(
     return world.people.create(choices);
   });
 
-  app.get('/people/:phone', (request) => {
-    return world.people.require(phoneParams.parse(request.params).phone);
-  });
+  app.get('/people/:phone', (request) => personInPath(world, request));
 
   app.patch('/people/:phone', (request) => {
-    const person = world.people.require(phoneParams.parse(request.params).phone);
+    const person = personInPath(world, request);
     const { life, traits } = personChanges.parse(request.body);
     knownTraits.parse(traits);
     return world.people.change(person.phone, {

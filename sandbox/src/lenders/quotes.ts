@@ -22,8 +22,7 @@ export function mountQuotes(app: FastifyInstance, world: World): void {
     const asked = application.parse(request.body);
     const lender = PANEL.find((entry) => entry.id === id);
     if (!lender) throw new Refusal(404, 'unknown_lender', 'No lender has this id');
-    const person = world.people.byCi(asked.ci);
-    if (!person) throw new Refusal(404, 'unknown_person', 'No file has this CI');
+    const person = world.people.requireByCi(asked.ci);
 
     const conduct = conductOf(lender, person, today(world));
     if (conduct.mode === 'down') throw new Refusal(503, 'unavailable', 'Closed for maintenance');

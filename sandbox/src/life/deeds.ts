@@ -1,3 +1,4 @@
+import { sumOf } from '@csf/contract/sums';
 import { addDays } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import { randomFrom } from '../core/random';
@@ -83,8 +84,8 @@ function prepaid(loan: LifeLoan, amount: number, day: string): LifeLoan {
 }
 
 function withCardUse(life: Life, amount: number, day: string): Life {
-  const used = life.cards.reduce((sum, card) => sum + reportedUse(card, day), 0);
-  const limit = life.cards.reduce((sum, card) => sum + card.limit, 0);
+  const used = sumOf(life.cards, (card) => reportedUse(card, day));
+  const limit = sumOf(life.cards, (card) => card.limit);
   const cards = life.cards.map((card) => {
     const share = amount < used ? reportedUse(card, day) / used : card.limit / Math.max(1, limit);
     return { ...card, heldAt: [...(card.heldAt ?? []), { day, used: Math.floor(amount * share) }] };

@@ -16,6 +16,8 @@ export interface People {
   byCi(ci: string): Person | undefined;
   /** Throws a 404 refusal for a number that nobody has. */
   require(phone: string): Person;
+  /** Throws a 404 refusal for a CI that nobody has. */
+  requireByCi(ci: string): Person;
   /** Throws a 409 refusal for a number that is taken. */
   create(choices?: PersonChoices): Person;
   change(phone: string, changes: Partial<Pick<PersonRecord, Changeable>>): Person;
@@ -115,13 +117,20 @@ export function createPeople(
     return record && withLife(record);
   }
 
+  function byCi(ci: string): Person | undefined {
+    const phone = aliases(storage).get(ci) ?? fictionalPhoneByCi.get(ci);
+    const person = phone === undefined ? undefined : byPhone(phone);
+    return person?.ci === ci ? person : undefined;
+  }
+
   return {
     fictional,
     byPhone,
-    byCi(ci) {
-      const phone = aliases(storage).get(ci) ?? fictionalPhoneByCi.get(ci);
-      const person = phone === undefined ? undefined : byPhone(phone);
-      return person?.ci === ci ? person : undefined;
+    byCi,
+    requireByCi(ci) {
+      const person = byCi(ci);
+      if (!person) throw new Refusal(404, 'unknown_person', 'No file has this CI');
+      return person;
     },
     require: (phone) => withLife(requireRecord(phone)),
     create(choices = {}) {

@@ -29,8 +29,7 @@ export const recordsPart: SandboxPart = {
   routes(app, world) {
     app.post('/v1/collections', (request) => {
       const asked = collection.parse(request.body);
-      const person = world.people.byCi(asked.ci);
-      if (!person) throw new Refusal(404, 'unknown_person', 'Nobody has this CI');
+      const person = world.people.requireByCi(asked.ci);
       if (!isConsentedTo(world, asked)) {
         throw new Refusal(403, 'consent_refused', 'No consent in date covers this record');
       }

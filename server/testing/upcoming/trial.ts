@@ -1,6 +1,6 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { total } from '@csf/contract/sums';
 import { addDays, DAY_MS, seoulDay } from '@csf/contract/time/seoul';
-import { total } from '@csf/contract/upcoming/figures';
 import { type Forecast, forecast } from '@csf/contract/upcoming/forecast';
 import { DAYS_AHEAD } from '@csf/contract/upcoming/limits';
 import type { UpcomingItem } from '@csf/contract/upcoming/schemas';

@@ -1,3 +1,4 @@
+import { sumOf } from '../../sums';
 import { repaymentSchedule } from '../repayment';
 import { DEFAULT_LOAN_TERM, LOAN_TERMS } from '../rules';
 import type { Position } from './schemas';
@@ -48,10 +49,8 @@ export function interestOver(loan: Schedule, amount: number, rate: number, month
   if (termMonths === null || repayment === null) {
     return flat(Math.min(months, termMonths ?? YEAR) - run);
   }
-  const scheduled = repaymentSchedule({ principal: amount, rate, termMonths, repayment })
-    .slice(0, months)
-    .reduce((sum, { interest }) => sum + interest, 0);
-  return scheduled - flat(run);
+  const schedule = repaymentSchedule({ principal: amount, rate, termMonths, repayment });
+  return sumOf(schedule.slice(0, months), ({ interest }) => interest) - flat(run);
 }
 
 function compared(loan: Position, amount: number, newRate: number, duty: number): Saving {

@@ -3,8 +3,7 @@ import { interestOver, wonPerPoint } from '../../compare/refinance/saving';
 import type { Position } from '../../compare/refinance/schemas';
 import { ANSWER_BUSINESS_DAYS, diagnose } from '../../rate-cut/diagnose';
 import type { Debt, PlanFacts } from '../facts';
-import { beforeNextPayment, type Draft, loanNow, type StepRule } from '../rule';
-import { inBoth } from '../say';
+import { beforeNextPayment, type Draft, loanNow, rateFell, type StepRule } from '../rule';
 import { dearestFirst } from '../signals';
 
 /** A smaller rise is a month's ordinary movement. */
@@ -99,12 +98,6 @@ export const askRateCut: StepRule = {
     const old = shown.loan?.position;
     const rate = loanNow(shown, facts)?.rate ?? Infinity;
     if (!old || rate >= old.rate) return null;
-    const words = inBoth((say) =>
-      say.either(
-        `금리가 ${say.rate(old.rate)}에서 ${say.rate(rate)}로 내렸어요.`,
-        `The rate went from ${say.rate(old.rate)} to ${say.rate(rate)}.`,
-      ),
-    );
-    return { words, wonPerYear: savedBy(old, old.rate - rate) };
+    return { words: rateFell(old.rate, rate), wonPerYear: savedBy(old, old.rate - rate) };
   },
 };

@@ -1,4 +1,5 @@
 import { isOverdue } from '../../loans/overdue';
+import { sumOf } from '../../sums';
 import { addDays } from '../../time/seoul';
 import { latenessOf } from '../../upcoming/lateness';
 import type { Debt, PlanFacts } from '../facts';
@@ -11,7 +12,7 @@ function draftFor(loan: Debt, { today, unpaid }: PlanFacts): Draft {
   const { stage, payBy } = latenessOf(missed, today);
   const isShared = stage !== 'early' && stage !== 'last_day';
   const due = unpaid?.[loan.id]?.filter(({ date }) => date <= today) ?? [];
-  const amount = due.reduce((sum, each) => sum + (each.amount ?? 0), 0) || null;
+  const amount = sumOf(due, (each) => each.amount ?? 0) || null;
   const isLeast = due[0]?.basis === 'interest_only';
   return {
     loan,

@@ -12,8 +12,16 @@ import { isExpired } from '../../compare/rules';
 import type { InstitutionKind } from '../../institutions/schemas';
 import { daysBetween, seoulDay } from '../../time/seoul';
 import type { Debt, PlanFacts } from '../facts';
-import { beforeNextPayment, type Draft, dueBy, isPaidOff, loanNow, type StepRule } from '../rule';
-import { inBoth, type Say } from '../say';
+import {
+  beforeNextPayment,
+  type Draft,
+  dueBy,
+  isPaidOff,
+  loanNow,
+  rateFell,
+  type StepRule,
+} from '../rule';
+import type { Say } from '../say';
 import type { Step, StepWords } from '../schemas';
 import { dearestFirst, isDear } from '../signals';
 
@@ -178,13 +186,7 @@ export const refinance: StepRule = {
       .sort((first, second) => gap(first) - gap(second));
     const newRate = successor?.rate ?? null;
     if (old && newRate !== null) {
-      const words = inBoth((say) =>
-        say.either(
-          `금리가 ${say.rate(old.rate)}에서 ${say.rate(newRate)}로 내렸어요.`,
-          `The rate went from ${say.rate(old.rate)} to ${say.rate(newRate)}.`,
-        ),
-      );
-      return { words, wonPerYear: savingOf(old, newRate).wonPerYear };
+      return { words: rateFell(old.rate, newRate), wonPerYear: savingOf(old, newRate).wonPerYear };
     }
     const words = { ko: '이 대출을 다 갚았어요.', en: 'The loan is repaid.' };
     return isPaidOff(shown, facts) ? { words } : null;

@@ -1,5 +1,6 @@
 import { nameItems } from '../../raise/items';
 import { estimatedBonusDates } from '../../raise/recorded';
+import { sumOf } from '../../sums';
 import { addDays, addMonths } from '../../time/seoul';
 import type { PlanFacts, RecordStanding } from '../facts';
 import { type Draft, dueBy, type StepRule } from '../rule';
@@ -63,7 +64,7 @@ function renewing(facts: PlanFacts): Draft[] {
   if (!first) return [];
   const together = due.filter(({ retryOn }) => retryOn === first.retryOn);
   const items = together.map(({ item }) => item);
-  const held = together.reduce((sum, { bonusPoints }) => sum + bonusPoints, 0);
+  const held = sumOf(together, ({ bonusPoints }) => bonusPoints);
   const by = lapseOf(first);
   return [
     {

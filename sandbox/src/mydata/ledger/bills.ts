@@ -1,3 +1,4 @@
+import { sumOf, totalOf } from '@csf/contract/sums';
 import { businessDayOnOrAfter } from '@csf/contract/time/business-days';
 import { daysBetween, seoulInstant, seoulMonth, shiftMonth } from '@csf/contract/time/seoul';
 import { netAmountAt, type Card, type CashAdvance, type Purchase } from './model';
@@ -62,8 +63,5 @@ export function billTotal(cards: Card[], month: string): number {
   const advances = cards
     .flatMap(({ cashAdvances = [] }) => cashAdvances.map(advanceDue))
     .filter(({ on }) => on === billPaidOn(month));
-  return [
-    ...billLines(cards, month).map(({ amount }) => amount),
-    ...advances.map(({ total }) => total),
-  ].reduce((sum, amount) => sum + amount, 0);
+  return totalOf(billLines(cards, month)) + sumOf(advances, (advance) => advance.total);
 }

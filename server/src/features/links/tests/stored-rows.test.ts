@@ -1,4 +1,5 @@
-import { totalOf, totalsByCategory } from '@csf/contract/cards/spending';
+import { totalsByCategory } from '@csf/contract/cards/spending';
+import { totalOf } from '@csf/contract/sums';
 import { DAY_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';

@@ -1,12 +1,11 @@
+import { twinCounter } from '@csf/contract/ledger/pair-rows';
 import { wordOf } from '../cells/text';
 
 /** Banksalad gives no numbers, so a product is known by its name, and by its place among namesakes. */
 export function keyMaker(kind: string): (name: string) => string {
-  const seen = new Map<string, number>();
+  const twinOf = twinCounter();
   return (name) => {
     const word = wordOf(name);
-    const nth = (seen.get(word) ?? 0) + 1;
-    seen.set(word, nth);
-    return `banksalad:${kind}:${word}:${nth}`;
+    return `banksalad:${kind}:${word}:${twinOf(word) + 1}`;
   };
 }

@@ -1,7 +1,7 @@
+import { MAX_SCORE } from '@csf/contract/credit/grade';
 import type { Sheet } from '../files/sheet';
 import { blockOf, type Item, itemsIn, itemsOf } from './blocks';
 
-const HIGHEST_SCORE = 1000;
 const INVESTMENTS = '투자성 자산';
 
 /** A line of 재무현황, which lists every asset and debt. Later blocks repeat some, with details. */
@@ -49,7 +49,7 @@ function balanceSheetOf(sheet: Sheet): { assets: Line[]; debts: Line[] } {
 
 function scoreOf(customer: Item | undefined): number | undefined {
   const score = Number(customer?.text('신용점수(KCB)')?.replace(/,| ?점$/g, ''));
-  return Number.isInteger(score) && score > 0 && score <= HIGHEST_SCORE ? score : undefined;
+  return Number.isInteger(score) && score > 0 && score <= MAX_SCORE ? score : undefined;
 }
 
 export function readOverview(sheet: Sheet): Overview {

@@ -1,4 +1,5 @@
 import { megabytes, STATEMENT_LIMITS } from '@csf/contract/imports/limits';
+import { sumOf } from '@csf/contract/sums';
 import { configure, type FileEntry, Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
 import { AppError } from '../../../platform/errors';
 import { unlock } from './passwords';
@@ -20,7 +21,7 @@ export async function listZip(bytes: Uint8Array): Promise<FileEntry[]> {
 
 /** Trusts the stated sizes, since zip.js refuses an entry that unpacks to more than its own. */
 export function checkUnpackedSize(entries: FileEntry[], limit: number): void {
-  const size = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  const size = sumOf(entries, (entry) => entry.uncompressedSize);
   if (size > limit) throw new AppError('file_unpacks_too_large', { limit: megabytes(limit) });
 }
 
