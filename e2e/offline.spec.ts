@@ -31,9 +31,11 @@ test('after a reopening and a refresh, the main screens open offline, visited or
   await expect(dial(page)).toHaveAccessibleName('Credit score 760');
   await readyForOffline(page);
 
-  await Promise.all([readAhead(page), page.goto('/')]);
+  await page.goto('/');
+  await expect(dial(page)).toHaveAccessibleName('Credit score 760');
   await demo.control(`PUT /people/${member.person.phone}/score`, { score: 777 });
   await Promise.all([
+    readAhead(page),
     page.waitForResponse(
       async (reply) => reply.url().endsWith('/credit') && (await reply.json()).latest.score === 777,
     ),
