@@ -104,7 +104,7 @@ test('a first-card goal shows the distance, and each published condition with it
   });
   await openAs(member, '/plan');
   await button(page, /^Set a goal/).click();
-  await page.getByRole('checkbox', { name: /A first credit card/ }).click();
+  await page.getByRole('radio', { name: /A first credit card/ }).click();
   await field(page, 'Annual income (won, optional)').fill('2,400만');
   await page.getByRole('radio', { name: '3 mo' }).click();
   await look(page, 'plan-goal');
@@ -186,7 +186,7 @@ test.describe('in Korean', () => {
     await look(page, 'plan-done-ko');
 
     await button(page, '목표 변경').click();
-    await page.getByRole('checkbox', { name: /전세대출/ }).click();
+    await page.getByRole('radio', { name: /전세대출/ }).click();
     await field(page, '전세 보증금(원, 선택)').fill('1억 8천');
     await button(page, '저장하기').click();
     await shown(page, '공개된 조건').scrollIntoViewIfNeeded();

@@ -1,3 +1,4 @@
+import { INSTITUTIONS } from '@csf/contract/institutions/directory';
 import type { Language } from '@csf/contract/language';
 import type { Page } from '@playwright/test';
 
@@ -12,6 +13,11 @@ const OWN_DATA = new Set([
   'email',
   'fileName',
   'query',
+  'description',
+  'who',
+  'channels',
+  'bonusConditions',
+  'notes',
 ]);
 
 const FOREIGN: Record<Language, RegExp> = { en: /[가-힣ㄱ-ㅎ]/, ko: /[a-z]{3}/ };
@@ -20,11 +26,29 @@ const FOREIGN: Record<Language, RegExp> = { en: /[가-힣ㄱ-ㅎ]/, ko: /[a-z]{3
 const AT_HOME_ANYWHERE =
   /\S+@\S+|[\w.-]*\.(kr|com|xlsx?|csv|zip|pfx|p12|der|key|ics)\b|한국어|English|Chrome|Linux|Excel/g;
 
+/** Korean that the English gives on purpose: what to type, tap or ask for elsewhere. */
+const QUOTED = [
+  '서울30가1234',
+  'ㅅㅌㅂㅅ',
+  '전 국민 무료신용조회',
+  '여신거래 안심차단',
+  '관리 (Manage)',
+  '거래내역 다운로드',
+  '신속채무조정',
+  '신용점수 올리기”',
+  '비금융정보 등록',
+  '채무조정 요청권',
+];
+
 /** Gathers the members' own data from the replies that the page gets. */
 export function watchOwnData(page: Page): Set<string> {
-  const data = new Set<string>();
+  const data = new Set([
+    ...QUOTED,
+    ...INSTITUTIONS.flatMap(({ name, nameEn }) => (nameEn ? [] : name)),
+  ]);
   function keep(key: string, value: unknown): unknown {
-    if (OWN_DATA.has(key) && typeof value === 'string' && value) data.add(value);
+    if (!OWN_DATA.has(key)) return value;
+    for (const each of [value].flat()) if (typeof each === 'string' && each) data.add(each);
     return value;
   }
   page.on('response', async (reply) => {
@@ -79,7 +103,10 @@ export function overflowing(page: Page): Promise<string[]> {
       .filter((element) => {
         if (sticksOut(element.getBoundingClientRect(), element.parentElement)) return true;
         // A space at the end of a line may hang over.
-        if (!element.matches('[dir]') || element.scrollWidth <= element.clientWidth + 1)
+        if (
+          !element.matches('[dir]:not(input, textarea)') ||
+          element.scrollWidth <= element.clientWidth + 1
+        )
           return false;
         range.selectNodeContents(element);
         return sticksOut(range.getBoundingClientRect(), element);

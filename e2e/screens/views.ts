@@ -29,4 +29,4 @@ function viewOf(name: string): View {
   };
 }
 
-export const VIEWS = (process.env.VIEWS ?? 'ko-light-desk').split(',').map(viewOf);
+export const VIEWS = (process.env.VIEWS ?? 'ko-light-desk,en-dark-small').split(',').map(viewOf);

@@ -36,7 +36,7 @@
       }
       @media (hover: hover) {
         :is(button, [role='tab'], [role='radio'], [role='checkbox']):not([aria-disabled]):hover {
-          filter: brightness(0.94);
+          filter: brightness(0.97);
         }
         nav [tabindex]:hover {
           box-shadow: inset 0 0 0 99px #8a8a9e1a;

@@ -104,7 +104,7 @@ export function AsOf(props: AsOfProps): ReactElement {
     stale && !tellsGap && brief !== 'all' && !(stale.source === 'link' && (gap || isRefreshing));
   const hasBadges = (gap && !tellsGap) || (age && !tellsAge);
   return (
-    <Stack gap="xs" align={centred ? 'center' : undefined}>
+    <Stack gap="xs" style={{ maxWidth: '100%' }} align={centred ? 'center' : undefined}>
       <Text variant="caption" color="subtle" align={centred ? 'center' : undefined}>
         {isRefreshing ? text.updating : (label ?? caption)}
       </Text>

@@ -64,6 +64,9 @@ export function Button(props: ButtonProps): ReactElement {
         paddingVertical: theme.space.sm,
         borderRadius: theme.radius.md,
         backgroundColor: face,
+        // A pale face is the backdrop's own colour.
+        boxShadow:
+          face && ink !== 'onButton' ? `inset 0 0 0 1px ${theme.colors.faintLine}` : undefined,
         // Grey, not faded: the label of a disabled button often says why.
         opacity: 1,
       }}

@@ -49,7 +49,7 @@ export function Sheet({
       aria-hidden
       tabIndex={-1}
       onPress={onClose}
-      style={{ flex: 1, minHeight: insets.top + space.xxxl }}
+      style={{ flex: 1, minHeight: insets.top + space.xxxl, outlineWidth: 0 }}
     />
   );
   return (

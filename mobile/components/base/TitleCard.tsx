@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
+import { usePane } from '@/navigation/panes';
 import { useGoBack } from '@/navigation/useGoBack';
 import { useAppSelector } from '@/store/hooks';
 import { Badge } from './Badge';
@@ -33,6 +34,7 @@ export function TitleCard({ title, right, below }: TitleCardProps): ReactElement
   const { space, touchSize } = useTheme();
   const text = useText(baseText);
   const isDemo = useAppSelector((state) => state.device.preferences.demoData);
+  const { side } = usePane();
   const isCramped = useIsCramped();
   const goBack = useBackAction();
   const start = goBack && <IconButton icon="chevron-back" label={text.back} onPress={goBack} />;
@@ -50,7 +52,7 @@ export function TitleCard({ title, right, below }: TitleCardProps): ReactElement
           <Text variant={isCramped ? 'label' : 'title'} weight="700" role="heading" aria-level={1}>
             {title}
           </Text>
-          {isDemo && (
+          {isDemo && side !== 'detail' && (
             <Stack>
               <Badge label={text.demoData} tone="warning" />
             </Stack>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
 import type { IconName } from '@/components/base/Icon';
+import { Stack } from '@/components/base/Layout';
 import { MenuCard } from '@/components/base/MenuCard';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { EntryPage } from '@/components/form/EntryPage';
@@ -44,15 +45,18 @@ export function GoalForm({
 
   return (
     <EntryPage title={text.title} entry={entry} removal={goal ? removal : undefined}>
-      {goalKind.options.map((each) => (
-        <MenuCard
-          key={each}
-          icon={ICONS[each]}
-          {...text.kinds[each]}
-          checked={each === kind}
-          onPress={() => each !== kind && choose(each)}
-        />
-      ))}
+      <Stack role="radiogroup" aria-label={text.title}>
+        {goalKind.options.map((each) => (
+          <MenuCard
+            key={each}
+            icon={ICONS[each]}
+            {...text.kinds[each]}
+            isRadio
+            checked={each === kind}
+            onPress={() => each !== kind && choose(each)}
+          />
+        ))}
+      </Stack>
       <Card gap="lg">
         {kind === 'score' && (
           <TextField control={control} name="score" label={text.score} inputMode="numeric" />
