@@ -59,7 +59,7 @@ export class Network {
   }
 
   private everythingOf(person: Person): Asset[] {
-    const key = JSON.stringify([person.ci, person.choices, this.today()]);
+    const key = JSON.stringify([person.ci, person.choices, person.deeds, this.today()]);
     return this.generated.get(key) ?? this.generated.set(key, generateAssets(person, this.today()));
   }
 }

@@ -232,3 +232,13 @@ describe('controls', () => {
     await expect(hanging).rejects.toThrow('aborted');
   });
 });
+
+test('a loan taken today is listed today, though the bank was read before', async () => {
+  const person = sandbox.world.people.create({ life: { loans: [] } });
+  const bank = new Caller(sandbox, person, 'kakaobank');
+  expect((await bank.control('GET /ledger')).loans).toEqual([]);
+
+  const changes = [{ kind: 'new_loan', lender: 'bank', amount: 3_000_000, rate: 6 }];
+  await sandbox.send(`POST /control/people/${person.phone}/changes`, { changes });
+  expect((await bank.control('GET /ledger')).loans).toMatchObject([{ outstanding: 3_000_000 }]);
+});
