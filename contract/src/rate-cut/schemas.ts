@@ -13,7 +13,9 @@ export const change = z.enum(CHANGES);
 export const incomeRisePercent = typedFigure<number | undefined>(20, (input) => {
   const text = cleanText(String(input));
   if (text === '') return { ok: true, value: undefined };
-  const digits = /^\+? ?(\d+(?:\.\d+)?) ?(?:%|퍼센트|프로)?$/.exec(text)?.[1];
+  // A comma before three digits marks a thousand, and any other is a decimal point.
+  const pointed = text.replace(/,(?=\d{3})/, '').replace(',', '.');
+  const digits = /^\+? ?(\d+(?:\.\d+)?) ?(?:%|퍼센트|프로)?$/.exec(pointed)?.[1];
   return digits && Number(digits) <= MAX_INCOME_RISE
     ? { ok: true, value: Number(digits) }
     : { ok: false, problem: 'income_rise_invalid' };
