@@ -7,6 +7,8 @@ const OWN_DATA = new Set([
   'name',
   'memo',
   'merchant',
+  'counterparty',
+  'channel',
   'product',
   'body',
   'preview',
