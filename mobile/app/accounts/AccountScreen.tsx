@@ -48,6 +48,7 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
   useFollowCount(month ? account?.history.transactionCount : undefined, history.refetch);
 
   const rows = month ? itemsOf(history.currentData) : [];
+  const gaps = gapsOf(history.currentData);
   const linkId = account?.linkId;
   const firstMonth = account?.openedOn?.slice(0, 7);
   const refresh = linkId
@@ -90,7 +91,7 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
             <AccountSummary
               account={{
                 ...shown,
-                freshness: withGaps(shown.freshness, gapsOf(history.currentData)),
+                freshness: withGaps(shown.freshness, gaps),
               }}
               renew={{ link: refresh, typed: edit }}
             />
@@ -98,6 +99,7 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>): Re
               <QueryState query={history}>
                 {() =>
                   rows.length === 0 &&
+                  gaps.length === 0 &&
                   !isFetchingHistory(shown) && (
                     <EmptyMonth
                       month={month}
