@@ -106,7 +106,7 @@ export function bureausOn(file: RaiseFile): BureauName[] {
   return bureauName.options.filter((bureau) => bureau in file.bureaus);
 }
 
-/** Nobody waits for a renewal. */
-export function laneOf({ automatic }: StoredRequest): Lane {
-  return automatic ? 'background' : 'quick';
+/** Nobody waits for a renewal, until its member looks at it. */
+export function laneOf({ automatic, submissions }: StoredRequest): Lane {
+  return automatic && submissions.every(({ watchedAt }) => !watchedAt) ? 'background' : 'quick';
 }

@@ -32,7 +32,10 @@ export async function beginSync(
     await expireLink(context, tx, member, link);
     return undefined;
   }
-  if (link.syncPhase) return undefined;
+  // A member does not wait behind the background work for a weekly sync that has yet to start.
+  const isOvertaken =
+    reason !== 'scheduled' && link.syncReason === 'scheduled' && link.runnerId === link.syncId;
+  if (link.syncPhase && !isOvertaken) return undefined;
   // A weekly sync has one call, which is too few for a year.
   if (reason !== 'scheduled') await rewindForLostDays(tx, member, link.id, seoulDay(now));
   const syncId = newId();

@@ -117,6 +117,18 @@ describe('syncing', () => {
     expect(await listCalls(customer, 'scheduled')).toBe(1);
   });
 
+  it("lets a member's refresh overtake a weekly sync that is still queued", async () => {
+    const customer = await linked();
+    await customer.bank('POST /entries', { entries: [{ amount: 1 }] });
+    harness.advance(7 * DAY_MS + MINUTE_MS);
+    await harness.runSweeps();
+    expect((await customer.detail()).syncing).toBe(true);
+    expect((await customer.sync()).accounts).toMatchObject([{ balance: 1_501 }]);
+    await harness.runJobs();
+    expect(await listCalls(customer, 'scheduled')).toBe(0);
+    expect((await customer.detail()).syncing).toBe(false);
+  });
+
   it('joins two syncs of one link', async () => {
     const customer = await linked();
     await Promise.all([customer.sync(), customer.sync(), customer.member.call('POST /links/sync')]);

@@ -20,7 +20,7 @@ import { latestSnapshot } from '../../credit/service';
 import { removeNotices } from '../../notices/service';
 import { saveProgress } from './finish';
 import { endUndecided } from '../submissions/late-decision';
-import { itemsUnderWay, laneOf, shownIdOf, type StoredRequest, type Submission } from '../model';
+import { itemsUnderWay, shownIdOf, type StoredRequest, type Submission } from '../model';
 import { toRaiseRequest } from './present';
 import { findOpenRequests, findShownAs, saveRequest } from './repository';
 import { keepRequest, openAtMainBureau } from '../summary';
@@ -74,7 +74,7 @@ export async function openRequest(
     };
     opened.push(request);
     await keepRequest(context, tx, member, request);
-    await queueSubmissions(context, tx, request, request.submissions, laneOf(request));
+    await queueSubmissions(context, tx, request, request.submissions);
   }
   if (opened.length > 0)
     await removeNotices(context, tx, member, ({ kind }) => kind === 'raise_finished');
@@ -117,8 +117,12 @@ export async function startRaise(
   });
 }
 
-function restingIn({ submissions }: StoredRequest): Submission[] {
-  return submissions.filter(({ isResting, progress }) => isResting && isItemOpen(progress.status));
+/** A renewal's items count too, until they are first looked at: they wait with the background work. */
+function restingIn({ submissions, automatic }: StoredRequest): Submission[] {
+  return submissions.filter(
+    ({ isResting, watchedAt, progress }) =>
+      (isResting || (automatic && !watchedAt)) && isItemOpen(progress.status),
+  );
 }
 
 /** Hands resting submissions to fresh jobs, which ask the bureau eagerly again for a while. */
@@ -132,7 +136,7 @@ async function wake(context: Context, tx: Db, member: Account, id: string): Prom
       submission.watchedAt = context.clock.now().toISOString();
     }
     await saveRequest(tx, member, request);
-    await queueSubmissions(context, tx, request, resting, 'quick');
+    await queueSubmissions(context, tx, request, resting);
   }
 }
 

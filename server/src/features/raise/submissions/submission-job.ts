@@ -2,10 +2,10 @@ import { isItemOpen } from '@csf/contract/raise/outcomes';
 import type { Party } from '../../../platform/breakers';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
-import { defineJob, type Lane } from '../../../platform/jobs/job';
+import { defineJob } from '../../../platform/jobs/job';
 import { loadMember } from '../../../platform/members/member';
 import { ProviderError } from '../../../platform/provider-client';
-import type { StoredRequest, Submission } from '../model';
+import { laneOf, type StoredRequest, type Submission } from '../model';
 import { giveUp, STEPS, waitOutOutage } from './steps';
 import { loadTurn, type Ticket, ticketFor, type Turn } from './turn';
 
@@ -60,10 +60,9 @@ export async function queueSubmissions(
   tx: Db,
   request: StoredRequest,
   submissions: Submission[],
-  lane: Lane,
 ): Promise<void> {
   for (const submission of submissions) {
-    const share = { lane, party: partyOf(request, submission) };
+    const share = { lane: laneOf(request), party: partyOf(request, submission) };
     await context.jobs.enqueue(tx, submissionJob, ticketFor(request, submission), share);
   }
 }

@@ -121,6 +121,21 @@ describe('automatic renewal', () => {
     expect(await member.call('POST /credit/refresh')).toMatchObject({ score: 775 });
   });
 
+  it('waits with the background work until the member looks at it', async () => {
+    await turnOnRenewal();
+    await moveTo(harness, RENEWABLE_FROM);
+    const [renewal] = await history();
+    const awaited = () => harness.context.jobs.size('quick');
+    expect(await awaited()).toBe(0);
+    await follow(member, renewal);
+    await follow(member, renewal);
+    expect(await awaited()).toBe(3);
+
+    await letBureauDecide(harness);
+    expect((await follow(member, renewal)).status).toBe('applied');
+    expect((await receivedByBureau(harness, member)).map(({ deliveries }) => deliveries)).toEqual(Array(6).fill(1));
+  });
+
   it('sends only what its approval covers, and warns of the rest', async () => {
     await turnOnRenewal(['pension', 'income']);
     await moveTo(harness, RENEWABLE_FROM);
