@@ -133,7 +133,9 @@ describe('automatic renewal', () => {
 
     await letBureauDecide(harness);
     expect((await follow(member, renewal)).status).toBe('applied');
-    expect((await receivedByBureau(harness, member)).map(({ deliveries }) => deliveries)).toEqual(Array(6).fill(1));
+    expect((await receivedByBureau(harness, member)).map(({ deliveries }) => deliveries)).toEqual(
+      Array(6).fill(1),
+    );
   });
 
   it('sends only what its approval covers, and warns of the rest', async () => {
