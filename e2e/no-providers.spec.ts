@@ -75,6 +75,7 @@ for (const [language, words] of Object.entries(WORDS)) {
       });
       const main = page.getByRole('main');
       const heading = main.getByRole('heading', { level: 1 });
+      const nextFrame = () => page.evaluate(() => new Promise(requestAnimationFrame));
       const here = () => new URL(page.url()).pathname;
       const waysOn = main
         .getByRole('button', { disabled: false })
@@ -103,7 +104,7 @@ for (const [language, words] of Object.entries(WORDS)) {
           expect.soft(await waysOn.count(), `ways on from ${path}`).toBeGreaterThan(0);
         for (let index = 0; index < count; index++) {
           await buttons.nth(index).click();
-          await page.evaluate(() => new Promise(requestAnimationFrame));
+          await nextFrame();
           const isCovered = await page.getByRole('dialog').isVisible();
           if (!isCovered) await settle();
           if (![...reached].some((known) => screenOf(known) === screenOf(here())))
@@ -111,7 +112,9 @@ for (const [language, words] of Object.entries(WORDS)) {
           // Going back is far quicker than starting the app again, but it undoes only a step forward.
           const hasLeft = !isCovered && here() !== path;
           if (hasLeft) await page.goBack();
-          if (!hasLeft || here() !== path) await page.goto(path);
+          await nextFrame();
+          const isBack = hasLeft && here() === path && (await heading.allInnerTexts())[0] === title;
+          if (!isBack) await page.goto(path);
           await expect(heading).toHaveText(title);
           await settle();
         }
