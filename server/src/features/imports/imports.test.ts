@@ -7,8 +7,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
 import { importSample, sampleUpload, transactionsHeld } from '../../../testing/imports';
 import { cellsOf, workbookOf } from '../../../testing/statements/write';
-import { loadMember } from '../../platform/members/member';
-import { withStaging } from '../ledger/service';
+import { loadMember, withMember } from '../../platform/members/member';
+import { addSource, withStaging } from '../ledger/service';
 import { historyDays } from '../ledger/tables';
 
 let harness, member, kbank, kakaobank;
@@ -139,7 +139,7 @@ test('neither a preview nor an import that fails at its commit leaves a row behi
   expect(await daysStored(id)).toBe(0);
 });
 
-test('rows whose import never ends are shown nowhere, and a job deletes those alone', async () => {
+test('rows whose import stalls are shown nowhere, and once a job deletes them it cannot commit', async () => {
   const owner = await harness.newMember();
   const { id } = owner;
   await importSample(owner, 'kbank.xlsx');
@@ -148,11 +148,15 @@ test('rows whose import never ends are shown nowhere, and a job deletes those al
   const entry = { day: '2026-10-01', type: 'deposit', currency: 'KRW', amount: 1, memo: '미완료' };
 
   await withStaging(context, await loadMember(context, context.db, id), async (stage) => {
-    await stage({ kind: 'file', asOf: '2026-10-02', holdings: [{ entries: [entry] }] });
+    const facts = { type: 'account', kind: 'deposit', name: '통장', balance: 1 };
+    const holdings = [{ key: null, facts, covered: null, entries: [entry] }];
+    const file = await stage({ kind: 'file', asOf: '2026-10-02', holdings });
     expect(await daysStored(id)).toBe(before + 1);
     expect((await owner.call('GET /transactions', { query: { q: '미완료' } })).items).toEqual([]);
     await harness.runJobs();
     expect(await daysStored(id)).toBe(before);
+    const late = withMember(context, id, (tx, locked) => addSource(context, tx, locked, file));
+    await expect(late).rejects.toMatchObject({ code: 'timeout' });
   });
   expect(await transactionsHeld(owner)).toHaveLength(21);
 });

@@ -92,6 +92,10 @@ export function countDays(
     .limit(limit);
 }
 
+export function dayCountOf(db: Db, holdingIds: string[]): Promise<number> {
+  return db.$count(historyDays, inArray(historyDays.holdingId, holdingIds));
+}
+
 /** Which holding has rows on which day, newest first. */
 export function indexDays(
   db: Db,

@@ -3,14 +3,16 @@ import { groupBy } from '@csf/contract/group-by';
 import { type Entry, type Period, WON } from '@csf/contract/ledger/entries';
 import type { Holding } from '@csf/contract/ledger/holdings';
 import { isOpenRefund, settleRefunds } from '@csf/contract/ledger/refunds';
+import { sumOf } from '@csf/contract/sums';
 import { seoulInstant } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
+import { AppError } from '../../../platform/errors';
 import { defineJob } from '../../../platform/jobs/job';
 import { type Account, withMember } from '../../../platform/members/member';
 import type { Placement } from '../accounts/regroup';
-import { type DayRow, deleteUnheldDays, sealDay, writeDays } from '../days/repository';
+import { type DayRow, dayCountOf, deleteUnheldDays, sealDay, writeDays } from '../days/repository';
 import type { NewHolding } from './repository';
 import { putSource } from './write';
 
@@ -40,6 +42,7 @@ export interface StagedFile {
   id: string;
   kind: ToldFile['kind'];
   holdings: NewHolding[];
+  dayCount: number;
 }
 
 /** The lock waits out a commit that is still under way. */
@@ -122,10 +125,10 @@ export async function withStaging<Result>(
   async function stage({ kind, asOf, holdings }: ToldFile): Promise<StagedFile> {
     const filed = holdings.map((holding) => ({ ...holding, id: newId() }));
     const ids = filed.map(({ id }) => id);
-    const staged: StagedFile = { id: newId(), kind, holdings: [] };
+    const dayCount = sumOf(filed, ({ entries }) => new Set(entries.map(({ day }) => day)).size);
+    const staged: StagedFile = { id: newId(), kind, holdings: [], dayCount };
     if (ids.length === 0) return staged;
     stagedIds.push(...ids);
-    // An upload commits nothing past its deadline.
     const delaySeconds = Math.ceil((2 * context.settings.UPLOAD_DEADLINE_MS) / 1000);
     const left = { memberId: member.id, holdingIds: ids.join() };
     await context.jobs.enqueue(context.db, dropStagedJob, left, { delaySeconds });
@@ -146,9 +149,12 @@ export async function addSource(
   context: Context,
   tx: Db,
   member: Account,
-  { id, kind, holdings }: StagedFile,
+  { id, kind, holdings, dayCount }: StagedFile,
 ): Promise<Placement[]> {
+  const holdingIds = holdings.map((holding) => holding.id);
+  // The job can come before the upload's deadline, whose clock stands still while a computer sleeps.
+  if ((await dayCountOf(tx, holdingIds)) !== dayCount) throw new AppError('timeout');
   const source = { id, kind, institutionId: null, feed: null };
   const placements = await putSource(context, tx, member, source, holdings);
-  return holdings.flatMap((holding) => placements.get(holding.id) ?? []);
+  return holdingIds.flatMap((holdingId) => placements.get(holdingId) ?? []);
 }
