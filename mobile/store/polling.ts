@@ -39,18 +39,17 @@ export function poll(
   const { pauseMs, longestPauseMs = pauseMs, patienceMs = Infinity }: Timing = PACES[pace];
   return async (_dispatch, getState) => {
     const memberId = getState().session.user?.id;
-    let since = Date.now();
-    for (
-      let ms = pauseMs;
-      Date.now() + ms - since <= patienceMs;
-      ms = Math.min(2 * ms, longestPauseMs)
-    ) {
+    let [seen, since] = [getState().api.config, Date.now()];
+    for (let ms = pauseMs; ; ms = Math.min(2 * ms, longestPauseMs)) {
+      // A phone stops timers in the background, so an absence may show only as a changed `config`.
+      const { config } = getState().api;
+      if (config !== seen || !config.focused) [seen, since] = [config, Date.now()];
+      if (Date.now() + ms - since > patienceMs) return false;
+
       await new Promise((resume) => setTimeout(resume, ms));
       const state = getState();
       if (signal?.aborted || state.session.user?.id !== memberId) return false;
-      if (!state.api.config.focused) since = Date.now();
-      else if (selectIsOnline(state) && (await hasEnded())) return true;
+      if (state.api.config.focused && selectIsOnline(state) && (await hasEnded())) return true;
     }
-    return false;
   };
 }
