@@ -105,7 +105,7 @@ async function withLoansRead() {
     .reply('DELETE /loans/:id', { ok: true });
   const { store } = await signedIn(client);
   await store.dispatch(loansApi.endpoints.loans.initiate(undefined, { subscribe: false }));
-  return { store, saved: () => Object.keys(pickReplies(store.getState().api)) };
+  return { client, store, saved: () => Object.keys(pickReplies(store.getState().api)) };
 }
 
 test('a reply that no screen shows stays saved when it is outdated, and for days', async () => {
@@ -118,6 +118,17 @@ test('a reply that no screen shows stays saved when it is outdated, and for days
 test('a reply that may hold what was deleted leaves the device', async () => {
   const { store, saved } = await withLoansRead();
   await store.dispatch(loansApi.endpoints.deleteLoan.initiate({ params: { id: 'loan-1' } }));
+  expect(saved()).toEqual([]);
+});
+
+test('so does one that was on its way during the deletion', async () => {
+  const { client, store, saved } = await withLoansRead();
+  client.delay('GET /loans', 1000);
+  const unwatched = { subscribe: false, forceRefetch: true };
+  void store.dispatch(loansApi.endpoints.loans.initiate(undefined, unwatched));
+  await jest.advanceTimersByTimeAsync(100);
+  await store.dispatch(loansApi.endpoints.deleteLoan.initiate({ params: { id: 'loan-1' } }));
+  await jest.advanceTimersByTimeAsync(1000);
   expect(saved()).toEqual([]);
 });
 

@@ -15,7 +15,9 @@ export const keepLastReplies: Middleware<object, RootState> = ({ getState }) => 
     if (!api.internalActions.removeQueryResult.match(action)) return next(action);
     const { queries, provided } = getState().api;
     const key = action.payload.queryCacheKey;
-    const repliedAt = queries[key]?.fulfilledTimeStamp ?? 0;
-    return repliedAt <= erasedAt || isTransient(provided.keys[key]) ? next(action) : action;
+    const { startedTimeStamp = 0, fulfilledTimeStamp = 0 } = queries[key] ?? {};
+    // The start is that of the last try, which may have failed and left an older reply.
+    const askedAt = Math.min(startedTimeStamp, fulfilledTimeStamp);
+    return askedAt <= erasedAt || isTransient(provided.keys[key]) ? next(action) : action;
   };
 };
