@@ -4,7 +4,8 @@ import type { Context } from './context';
 import { NONCE_BYTES, UnreadableValue } from './crypto/vault';
 import type { Db } from './db/database';
 import type { Account } from './members/member';
-import { members, summaries } from './tables';
+import { lockMemberRow } from './members/row-lock';
+import { summaries } from './tables';
 
 /**
  * A small sealed digest of a member's rows, refreshed in the transaction that changes them. One that
@@ -137,12 +138,7 @@ async function openOrRebuild(
   if (lacking.length > 0) {
     const dependents = parts.filter(({ dependsOn }) => dependsOn?.some(isLacking));
     await db.transaction(async (tx) => {
-      const [locked] = await tx
-        .select({ id: members.id })
-        .from(members)
-        .where(eq(members.id, member.id))
-        .for('no key update');
-      if (!locked) return;
+      if (!(await lockMemberRow(tx, member.id))) return;
       for (const part of [...lacking.filter((each) => !dependents.includes(each)), ...dependents]) {
         const { contents, row } = await refreshSummary(context, tx, member, part);
         opened.set(part, contents);

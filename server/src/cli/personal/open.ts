@@ -58,10 +58,7 @@ async function openPostgres(log: Log, shutdown: Shutdown): Promise<Connection> {
 }
 
 /** Whatever else is in the shell, there is no provider, no demo label and no other key. */
-export function personalEnvironment(
-  masterKey: string,
-  publicUrl = 'http://127.0.0.1',
-): Environment {
+function personalEnvironment(masterKey: string, publicUrl = 'http://127.0.0.1'): Environment {
   return {
     LOG_LEVEL: 'warn',
     ...process.env,

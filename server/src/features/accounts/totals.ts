@@ -1,6 +1,7 @@
 import { combineFreshness } from '@csf/contract/freshness/combine';
 import type { Freshness } from '@csf/contract/freshness/schemas';
 import type { AssetTotals } from '@csf/contract/home/schemas';
+import { sumOf } from '@csf/contract/sums';
 import type { Summaries } from '../../platform/summaries';
 import { debtsOf } from '../debts/service';
 import { type Assets, assetsOf } from '../ledger/service';
@@ -27,9 +28,10 @@ export function totalsOf(summaries: Summaries): AssetTotals | null {
   const { loans, freshness: ofDebts } = debtsOf(summaries);
   if (!assets && loans.length === 0) return null;
   const held = assets?.totals ?? NOTHING_HELD;
-  const loan = loans
-    .filter(({ accountId }) => !accountId || !assets?.excludedIds.includes(accountId))
-    .reduce((sum, { outstanding }) => sum + outstanding, 0);
+  const owed = loans.filter(
+    ({ accountId }) => !accountId || !assets?.excludedIds.includes(accountId),
+  );
+  const loan = sumOf(owed, ({ outstanding }) => outstanding);
   return {
     ...held,
     loan,

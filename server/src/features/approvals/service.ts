@@ -2,7 +2,6 @@ export { refreshApproval } from './answer';
 export {
   readLinkApproval,
   type RecordsApproval,
-  type SignedLinkConsent,
   spendLinkApproval,
   spendRecordsApproval,
 } from './spend';

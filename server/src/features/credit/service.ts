@@ -1,6 +1,6 @@
 export { checkScore } from './checks/live';
 export { recordDecidedScore, recordReport } from './checks/record';
-export type { BureauFile, CreditFile } from './files/file';
+export type { CreditFile } from './files/file';
 export { forgetScores, recordScore } from './own-scores/record';
 export { loadOwnScores } from './own-scores/repository';
 export { latestSnapshot } from './snapshots/repository';

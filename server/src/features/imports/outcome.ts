@@ -1,5 +1,6 @@
 import type { FileFigures, ImportOutcome } from '@csf/contract/imports/schemas';
 import type { Entry } from '@csf/contract/ledger/entries';
+import { sumOf } from '@csf/contract/sums';
 import type { Statement } from '../../providers/statements/types';
 import type { Placement } from '../ledger/service';
 import type { ReadFile } from './read-files';
@@ -8,7 +9,7 @@ const ROWS_SHOWN = 3;
 
 export function figuresOf({ fileName, statement }: ReadFile, placements: Placement[]): FileFigures {
   const { kind, institutionId, period, rows, moneyIn, moneyOut, score, findings } = statement;
-  const added = placements.reduce((sum, placement) => sum + placement.added, 0);
+  const added = sumOf(placements, (placement) => placement.added);
   const loanCount = statement.loans.length;
   return {
     fileName,

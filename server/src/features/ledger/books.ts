@@ -21,7 +21,7 @@ export interface Ledger {
   books: Book[];
 }
 
-export function booksOf(holdings: readonly StoredHolding[]): Book[] {
+function booksOf(holdings: readonly StoredHolding[]): Book[] {
   return [...groupBy(holdings, ({ account }) => account?.id ?? '').values()].flatMap((group) => {
     const [first, ...others] = group;
     if (!first?.account) return [];

@@ -2,6 +2,7 @@ import type { AccountKind } from '@csf/contract/accounts/schemas';
 import type { ListedCard } from '@csf/contract/cards/held-card';
 import { combineFreshness } from '@csf/contract/freshness/combine';
 import type { AssetTotals } from '@csf/contract/home/schemas';
+import { sumOf } from '@csf/contract/sums';
 import { defineSummary, type Summaries } from '../../platform/summaries';
 import { asAccount, asListedCard, feedStatus, freshnessOf } from './accounts/present';
 import { isLive, type Ledger, loadLedger } from './books';
@@ -20,10 +21,7 @@ function totalsOf(ledger: Ledger, now: Date): Assets['totals'] {
   const accounts = ledger.books.filter(isLive).flatMap((book) => asAccount(ledger, book, now));
   const counted = accounts.filter(({ excluded }) => !excluded);
   const totalOf = (...kinds: AccountKind[]): number =>
-    counted.reduce(
-      (sum, { kind, balance }) => sum + (kinds.includes(kind) ? (balance ?? 0) : 0),
-      0,
-    );
+    sumOf(counted, ({ kind, balance }) => (kinds.includes(kind) ? (balance ?? 0) : 0));
   // Whatever else that business holds, such as a card loan, is out of sight too.
   const signIns = ledger.books
     .filter(({ newest }) => newest.needsSignIn)

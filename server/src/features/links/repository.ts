@@ -125,7 +125,7 @@ export async function damagedGrantIds(db: Db, member: Account, linkId: string): 
   );
 }
 
-export function tokenHashOf(
+function tokenHashOf(
   context: Context,
   { org, tokens }: Pick<GrantRecord, 'org' | 'tokens'>,
 ): Buffer {

@@ -3,6 +3,7 @@ import { combineFreshness } from '@csf/contract/freshness/combine';
 import { coversMonth } from '@csf/contract/ledger/periods';
 import { averageByCategory, monthsToAverage, topCards } from '@csf/contract/recommend/benefit';
 import type { Recommendation } from '@csf/contract/recommend/schemas';
+import { sumOf } from '@csf/contract/sums';
 import { seoulMonth } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
 import { fetchCardCatalogue } from '../../providers/card-catalogue/client';
@@ -63,8 +64,8 @@ export async function recommendCards(call: ReadCall): Promise<Recommendation> {
   if (basis.coverage === 'fetching') return nothingYet('fetching', basis);
 
   const figures = await readMonths(context.db, member, ledger, 'figures', months);
-  const spent = figures.reduce((sum, month) => sum + month.spent, 0);
-  const unnamed = figures.reduce((sum, month) => sum + month.unnamed, 0);
+  const spent = sumOf(figures, (month) => month.spent);
+  const unnamed = sumOf(figures, (month) => month.unnamed);
   if (spent <= 0) return nothingYet('no_spending', basis);
   if (unnamed === spent) return nothingYet('no_merchant_names', basis);
 

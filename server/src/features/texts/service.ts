@@ -8,8 +8,6 @@ import { hasProvider } from '../../platform/provider-settings';
 import { sendJob, topicIdOf } from './send';
 import { TEXTS, type TextTopic, type Wording } from './words';
 
-export type { TextTopic };
-
 const SAME_TOPIC = { name: 'text', windowMs: DAY_MS / 2 };
 
 /**

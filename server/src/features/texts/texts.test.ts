@@ -4,7 +4,8 @@ import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
 import { textsTo } from '../../../testing/texts';
 import { withMember } from '../../platform/members/member';
-import { queueText, type TextTopic } from './service';
+import { queueText } from './service';
+import type { TextTopic } from './words';
 import { TEXTS } from './words';
 
 let harness: Harness;

@@ -1,6 +1,7 @@
 import { type KeyObject, sign, verify, X509Certificate } from 'node:crypto';
 import type { CertificateUpload } from '@csf/contract/approvals/schemas';
 import type { ErrorCode } from '@csf/contract/errors';
+import { total } from '@csf/contract/sums';
 import { openArchive, outlineOf } from './archive';
 import { orRefuse, refusal } from './refusals';
 import { openSeedKey } from './seed-key';
@@ -76,5 +77,5 @@ export function openCertificate(upload: CertificateUpload): Credential {
 export function isCostly(upload: CertificateUpload): boolean {
   const archive = fileStarting(PKCS12_START, upload);
   const rounds = archive ? orRefuse('certificate_damaged', () => outlineOf(archive).rounds) : [];
-  return rounds.reduce((sum, each) => sum + each, 0) > ORDINARY_ROUNDS;
+  return total(rounds) > ORDINARY_ROUNDS;
 }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@csf/contract/errors';
+import { total } from '@csf/contract/sums';
 import { AppError } from '../../../platform/errors';
 
 /** Windows and OpenSSL export with about 2,000 rounds, and Java with 10,000. */
@@ -24,7 +25,7 @@ export function orRefuse<Result>(code: ErrorCode, step: () => Result): Result {
 
 /** Takes the rounds of key stretching that each part of a file asks for. */
 export function requireAffordable(rounds: number[]): void {
-  const inAll = rounds.reduce((sum, each) => sum + each, 0);
+  const inAll = total(rounds);
   if (inAll > MAX_ROUNDS_IN_ALL || rounds.some((each) => each > MAX_ROUNDS)) {
     throw refusal('certificate_too_costly');
   }

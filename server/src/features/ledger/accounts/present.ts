@@ -5,6 +5,7 @@ import { findInstitution } from '@csf/contract/institutions/directory';
 import { holesIn, isUnlisted } from '@csf/contract/ledger/merge-holdings';
 import type { LinkStatus } from '@csf/contract/links/schemas';
 import { payableDueDate } from '@csf/contract/loans/overdue';
+import { sumOf } from '@csf/contract/sums';
 import { type Book, isLive, keysOf, type Ledger, linkedHolding } from '../books';
 import type { Source } from '../sources/repository';
 
@@ -39,7 +40,7 @@ export function freshnessOf({ sources }: Ledger, book: Book, now: Date): Freshne
 }
 
 export function historyOf(book: Book): HistoryProgress {
-  const told = book.holdings.reduce((sum, { history }) => sum + history.transactionCount, 0);
+  const told = sumOf(book.holdings, ({ history }) => history.transactionCount);
   const { status = 'complete', percent = 100 } = linkedHolding(book)?.history ?? {};
   return { status, percent, transactionCount: told - book.repeatedRows };
 }

@@ -8,6 +8,7 @@ import {
 import { balancesChain, withoutRepeats } from '@csf/contract/ledger/chain';
 import type { Entry, Money, Period } from '@csf/contract/ledger/entries';
 import { awaitsWon } from '@csf/contract/ledger/purchases';
+import { sumOf } from '@csf/contract/sums';
 import { addDays } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
@@ -40,7 +41,7 @@ export interface DayChanges {
 }
 
 function total(days: { rowCount: number }[]): number {
-  return days.reduce((sum, day) => sum + day.rowCount, 0);
+  return sumOf(days, ({ rowCount }) => rowCount);
 }
 
 function isWithin(period: Period | null, day: string): boolean {

@@ -4,6 +4,7 @@ import { type CardEvent, entriesOfEvents } from '@csf/contract/ledger/card-event
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import { mergeDay } from '@csf/contract/ledger/merge-day';
 import { withMarks } from '@csf/contract/ledger/refunds';
+import { sumOf } from '@csf/contract/sums';
 import { daysBetween } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
@@ -74,13 +75,11 @@ export interface BookDay extends Pick<Book, 'facts'> {
 }
 
 function rowsADay(books: readonly Book[]): number {
-  return books
-    .flatMap(({ holdings }) => holdings)
-    .reduce(
-      (sum, { covered, history }) =>
-        sum + history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1),
-      0,
-    );
+  return sumOf(
+    books.flatMap(({ holdings }) => holdings),
+    ({ covered, history }) =>
+      history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1),
+  );
 }
 
 /**

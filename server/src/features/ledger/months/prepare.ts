@@ -1,4 +1,5 @@
 import type { Holding } from '@csf/contract/ledger/holdings';
+import { sumOf } from '@csf/contract/sums';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { defineJob } from '../../../platform/jobs/job';
@@ -41,7 +42,7 @@ export async function prepareMonthsSoon(
   member: Account,
   holdings: readonly Holding[],
 ): Promise<void> {
-  const rows = holdings.reduce((sum, { history }) => sum + history.transactionCount, 0);
+  const rows = sumOf(holdings, ({ history }) => history.transactionCount);
   if (rows < MANY_ROWS || isArriving(holdings)) return;
   await jobs.enqueue(tx, prepareMonthsJob, { memberId: member.id }, { delaySeconds: WAIT_SECONDS });
 }

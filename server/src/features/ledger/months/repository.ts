@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
-import { members } from '../../../platform/tables';
+import { lockMemberRow } from '../../../platform/members/row-lock';
 import { monthDigests } from '../tables';
 
 export type PartName = 'figures' | 'balances' | 'words';
@@ -42,12 +42,7 @@ export function loadParts(
 export async function claimMonth(db: Db, memberId: string, month: string): Promise<string> {
   const claim = newId();
   await db.transaction(async (tx) => {
-    const [locked] = await tx
-      .select({ id: members.id })
-      .from(members)
-      .where(eq(members.id, memberId))
-      .for('no key update');
-    if (!locked) return;
+    if (!(await lockMemberRow(tx, memberId))) return;
     await tx
       .insert(monthDigests)
       .values({ memberId, month, claim })

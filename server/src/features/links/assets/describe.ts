@@ -2,6 +2,7 @@ import type { Account, AccountProduct } from '@csf/contract/accounts/schemas';
 import { type Money, WON } from '@csf/contract/ledger/entries';
 import type { AccountFacts } from '@csf/contract/ledger/holdings';
 import type { LoanKind } from '@csf/contract/loans/schemas';
+import { totalOf } from '@csf/contract/sums';
 import { daysBetween } from '@csf/contract/time/seoul';
 import type {
   CardListing,
@@ -45,7 +46,7 @@ function findRule(institutionId: string, listing: DepositListing): ProductRule |
 }
 
 function wonIn(balances: Money[]): number {
-  return balances.reduce((sum, money) => sum + (money.currency === WON ? money.amount : 0), 0);
+  return totalOf(balances.filter(({ currency }) => currency === WON));
 }
 
 function instalmentsOf(figures: Figures, rule: ProductRule | undefined): Account['instalments'] {

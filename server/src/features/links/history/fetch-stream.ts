@@ -1,4 +1,5 @@
 import type { Period } from '@csf/contract/ledger/entries';
+import { sumOf } from '@csf/contract/sums';
 import { addDays, daysBetween, seoulDay } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import { hasFault } from '../../../providers/mydata/faults';
@@ -66,7 +67,7 @@ export class StreamFetch {
   ): Promise<StoredCursor> {
     const { asset, run } = this;
     const before = await loadCursors(tx, run.member, run.linkId);
-    const moved = await move(before.reduce((sum, { rowCount }) => sum + rowCount, 0));
+    const moved = await move(sumOf(before, ({ rowCount }) => rowCount));
     const others = before.filter(
       (each) => each.holdingId !== asset.id || each.stream !== moved.stream,
     );

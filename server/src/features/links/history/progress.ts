@@ -1,5 +1,6 @@
 import type { HistoryProgress } from '@csf/contract/accounts/schemas';
 import type { Period } from '@csf/contract/ledger/entries';
+import { sumOf } from '@csf/contract/sums';
 import { addDays, daysBetween } from '@csf/contract/time/seoul';
 import { streamsOf } from '../../../providers/mydata/history/history';
 import { type Asset, isLive } from '../assets/repository';
@@ -29,7 +30,7 @@ export function progressOf(
   isSyncing: boolean,
 ): HistoryProgress {
   const own = cursors.filter((cursor) => cursor.holdingId === asset.id);
-  const transactionCount = own.reduce((sum, cursor) => sum + cursor.rowCount, 0);
+  const transactionCount = sumOf(own, ({ rowCount }) => rowCount);
   const streams = streamsOf(asset.listing).map((name) =>
     own.find((cursor) => cursor.stream === name),
   );
@@ -37,7 +38,7 @@ export function progressOf(
     return { status: 'complete', percent: 100, transactionCount };
 
   const statuses = streams.map((cursor) => cursor?.status ?? 'waiting');
-  const percent = streams.reduce((sum, cursor) => sum + percentOf(cursor), 0) / streams.length;
+  const percent = sumOf(streams, percentOf) / streams.length;
   return {
     status: overall(statuses, asset, isSyncing),
     percent: Math.floor(percent),

@@ -1,5 +1,6 @@
 import { groupBy } from '@csf/contract/group-by';
 import type { Bill, Billing, Collection } from '@csf/contract/ledger/bills';
+import { sumOf, totalOf } from '@csf/contract/sums';
 import type { Dues } from '../../../providers/mydata/holdings/bills';
 import type { Asset } from '../assets/repository';
 
@@ -26,8 +27,8 @@ function billsOf({ bills, payments }: Dues): Bill[] {
   return [...byDay]
     .map(([dueDate, parts]) => ({
       dueDate,
-      amount: parts.reduce((sum, { amount }) => sum + amount, 0),
-      forLoans: parts.reduce((sum, { forLoans }) => sum + forLoans, 0),
+      amount: totalOf(parts),
+      forLoans: sumOf(parts, ({ forLoans }) => forLoans),
       isIssued: issued.some((bill) => bill.dueDate === dueDate),
     }))
     .sort((first, second) => first.dueDate.localeCompare(second.dueDate));

@@ -1,6 +1,7 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { type BankRates, SCORE_BANDS } from '@csf/contract/products/rules';
 import type { ProductKind } from '@csf/contract/products/schemas';
+import { total } from '@csf/contract/sums';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../../../platform/db/database';
@@ -120,8 +121,8 @@ export async function loadBankRates(db: Db): Promise<BankRates | null> {
   const byBand: BankRates['byBand'] = {};
   for (const band of SCORE_BANDS) {
     const disclosed = rows.flatMap(({ rates }) => rates[band] ?? []);
-    const total = disclosed.reduce((sum, rate) => sum + rate, 0);
-    if (disclosed.length > 0) byBand[band] = Math.round((total * 100) / disclosed.length) / 100;
+    if (disclosed.length > 0)
+      byBand[band] = Math.round((total(disclosed) * 100) / disclosed.length) / 100;
   }
   return { byBand, asOf };
 }

@@ -1,4 +1,5 @@
 import type { BureauResult, RaiseRequest } from '@csf/contract/raise/schemas';
+import { sumOf } from '@csf/contract/sums';
 import type { StoredRequest } from '../model';
 
 function toResult({
@@ -9,7 +10,7 @@ function toResult({
   finishedAt,
 }: StoredRequest): BureauResult {
   const progress = submissions.map((submission) => submission.progress);
-  const points = progress.reduce((total, item) => total + item.points, 0);
+  const points = sumOf(progress, (item) => item.points);
   return {
     bureau,
     status,

@@ -1,4 +1,5 @@
 import type { Bill, InstalmentPlan } from '@csf/contract/ledger/bills';
+import { sumOf } from '@csf/contract/sums';
 import { z } from 'zod';
 import {
   count,
@@ -76,7 +77,7 @@ const paymentRow = z
   .refine(({ pay_due_date: _, ...amounts }) => Object.values(amounts).some(Number.isInteger))
   .transform(({ pay_due_date: dueDate, pay_amt: total, ...parts }): Bill => ({
     dueDate,
-    amount: total ?? Object.values(parts).reduce((sum: number, part) => sum + (part ?? 0), 0),
+    amount: total ?? sumOf(Object.values(parts), (part) => part ?? 0),
     forLoans: parts.loan_long_amt ?? 0,
     isIssued: false,
   }));
