@@ -19,7 +19,7 @@ const noMobile = workspace('mobile', 'Nothing imports the app.');
 const noServer = workspace('server', 'Share code through contract, not through the server.');
 const noSandbox = workspace('sandbox', 'Only `demo` and tests know the sandbox.');
 const noWireCode = {
-  regex: '^@csf/contract/(?!institutions/|time/)',
+  regex: '^@csf/contract/(?!institutions/|time/|sums$)',
   message: 'The sandbox shares no wire code with the server, so that each checks the other.',
 };
 const noFeature = { regex: '(^|/)features(/|$)', message: 'A provider knows no feature.' };

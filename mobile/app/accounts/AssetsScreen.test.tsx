@@ -11,7 +11,7 @@ import {
   someTotals,
   withLinks,
 } from '@/testing/links';
-import { advance, renderComponent, renderScreen } from '@/testing/render';
+import { renderComponent, renderScreen } from '@/testing/render';
 
 const YESTERDAY = '2027-01-05T03:00:00.000Z';
 const row = (name: string | RegExp) => screen.findByRole('button', { name });

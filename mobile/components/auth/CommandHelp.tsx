@@ -6,6 +6,7 @@ import { Text } from '@/components/base/Text';
 import { useText } from '@/hooks/useText';
 import { personalText } from './words';
 
+const RESET_COMMAND = 'npm run personal -- reset-password';
 const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 export function SetupLinkHelp(): ReactElement {
@@ -18,7 +19,7 @@ export function ResetCommandHelp(): ReactElement {
   return (
     <EmptyState icon="terminal" title={text.resetHeading} message={text.resetNote}>
       <Text selectable variant="small" align="center" style={{ fontFamily: MONOSPACE }}>
-        npm run personal -- reset-password
+        {RESET_COMMAND}
       </Text>
       <Banner tone="neutral" message={text.resetVariants} />
     </EmptyState>

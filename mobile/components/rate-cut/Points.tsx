@@ -5,7 +5,7 @@ import { Text } from '@/components/base/Text';
 export function Points({ lines }: { lines: string[] }): ReactElement {
   return (
     <Stack gap="sm" role="list">
-      {lines.map((line, index) => (
+      {lines.map((line) => (
         <Inline key={line} role="listitem" align="flex-start">
           <Text aria-hidden variant="small" weight="700" color="primary" style={{ flexShrink: 0 }}>
             •

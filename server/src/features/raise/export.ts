@@ -1,5 +1,5 @@
 import { defineExport, everyPage } from '../../platform/export-part';
-import { loadFile } from './bonuses/file';
+import { loadFile } from './bonuses/repository';
 import { bureausOn, recordsAt } from './model';
 import { listRecorded } from './recorded/entries';
 import { listRequests } from './requests/repository';

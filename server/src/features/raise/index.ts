@@ -4,7 +4,7 @@ import { deleteRecorded, listRecorded, saveRecorded } from './recorded/entries';
 import { finishJob } from './requests/finish';
 import { lateDecisionJob } from './submissions/late-decision';
 import { raiseProceedings } from './proceedings';
-import { placeFirstRecords } from './bonuses/file';
+import { placeFirstRecords } from './bonuses/repository';
 import { startRenewal, stopRenewal, stopWithoutConsent } from './bonuses/renewal';
 import { listRequests } from './requests/repository';
 import { followRaise, startRaise } from './requests/requests';

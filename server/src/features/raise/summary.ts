@@ -8,7 +8,7 @@ import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
 import { defineSummary, refreshSummary, type Summaries } from '../../platform/summaries';
 import type { RecordsApproval } from '../approvals/service';
-import { loadFile, saveFile } from './bonuses/file';
+import { loadFile, saveFile } from './bonuses/repository';
 import { itemsUnderWay, type RaiseFile, shownIdOf, type StoredRequest } from './model';
 import { findOpenRequests, saveRequest } from './requests/repository';
 

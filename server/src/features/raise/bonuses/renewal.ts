@@ -8,7 +8,7 @@ import type { Account } from '../../../platform/members/member';
 import type { Errand } from '../../../platform/proceeding';
 import { refreshApproval, spendRecordsApproval } from '../../approvals/service';
 import { removeNotices } from '../../notices/service';
-import { loadFile } from './file';
+import { loadFile } from './repository';
 import { keepFile, toRenewal } from '../summary';
 import { findOpenRequests } from '../requests/repository';
 import { cancelItems } from '../requests/requests';

@@ -14,7 +14,7 @@ import { addNotice, findNotice } from '../../notices/service';
 import { queueText } from '../../texts/service';
 import { remind } from '../recorded/reminders';
 import { retireBonus } from './bonuses';
-import { dueMemberIds, loadFile } from './file';
+import { dueMemberIds, loadFile } from './repository';
 import {
   bureausOn,
   type HeldBonus,

@@ -13,7 +13,7 @@ import type { MemberCall, ReadCall } from '../../../platform/http/call';
 import type { Account } from '../../../platform/members/member';
 import { forgetScores, recordScore } from '../../credit/service';
 import { removeNotices } from '../../notices/service';
-import { loadFile } from '../bonuses/file';
+import { loadFile } from '../bonuses/repository';
 import type { KeptRaise, RaiseFile } from '../model';
 import { keepFile } from '../summary';
 import { remind } from './reminders';

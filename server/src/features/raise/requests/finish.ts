@@ -17,7 +17,7 @@ import { ProviderError } from '../../../platform/provider-client';
 import { type BureauReport, softInquiry } from '../../../providers/bureau';
 import { latestSnapshot, recordDecidedScore, recordReport } from '../../credit/service';
 import { addNotice } from '../../notices/service';
-import { loadFile, saveFile } from '../bonuses/file';
+import { loadFile, saveFile } from '../bonuses/repository';
 import { laneOf, shownIdOf, type StoredRequest } from '../model';
 import { findRequest } from './repository';
 import { keepRequest } from '../summary';

@@ -7,7 +7,7 @@ import { type Account, identityOf, loadMember, withMember } from '../../../platf
 import { hasProvider } from '../../../platform/provider-settings';
 import { bureausOf, softInquiry } from '../../../providers/bureau';
 import { recordReport } from '../../credit/service';
-import { loadFile, saveFile } from '../bonuses/file';
+import { loadFile, saveFile } from '../bonuses/repository';
 import { type OwedSnapshot, type RaiseFile, recordsAt } from '../model';
 
 export function mayInquire(context: Context, member: Account, bureau: BureauName): boolean {

@@ -7,7 +7,7 @@ import type { Account } from '../../../platform/members/member';
 import type { Decision } from '../../../providers/bureau-raising';
 import { addNotice } from '../../notices/service';
 import { adoptBonus } from '../bonuses/bonuses';
-import { loadFile, saveFile } from '../bonuses/file';
+import { loadFile, saveFile } from '../bonuses/repository';
 import { recordsAt, shownIdOf, type SubmissionInRequest } from '../model';
 import { dropRecord } from '../requests/repository';
 import { retryPolicyOf } from '../settings';
