@@ -18,8 +18,8 @@ export const authErrors = {
   },
   number_lost: {
     status: 409,
-    ko: '가입한 휴대폰 번호가 지금은 본인 명의가 아니에요. 지금 쓰는 번호로 비밀번호를 재설정해 주세요.',
-    en: 'The account’s number is no longer in your name. Reset the password with the number that you use now.',
+    ko: '가입한 휴대폰 번호의 명의가 달라졌어요. 번호나 이름을 바꿨다면 지금 쓰는 번호와 이름으로 비밀번호를 재설정해 주세요.',
+    en: 'The account’s number is now under another name. If your number or your name has changed, reset the password with those that you use now.',
   },
   number_unchanged: {
     status: 400,

@@ -60,15 +60,19 @@ export async function changeEmail(
   return toUser(outcome);
 }
 
-/** Moves the account to a line that its person has just proved, unless it is there already. */
+/**
+ * Moves the account to a line that its person has just proved. It takes the line's name too, since
+ * after a change of name no code can be texted under the old one.
+ */
 export async function moveToLine(
   context: Context,
   tx: Db,
   account: Account,
   line: Identity,
 ): Promise<Account> {
-  const formerPhone = identityOf(account).phone;
-  if (line.phone === formerPhone) return account;
+  const known = identityOf(account);
+  const formerPhone = known.phone;
+  if (line.phone === formerPhone) return recordIdentity(context, tx, account, { ...known, ...line });
   const moved = await recordIdentity(context, tx, account, { ...line, formerPhone });
   await announce(context, tx, moved, 'number_changed');
   return moved;
@@ -91,12 +95,16 @@ export async function startNumberChange(
 
 export async function confirmNumberChange(call: MemberCall<User>, code: string): Promise<User> {
   const { context } = call;
-  const outcome = await keepingCounts(call, async (tx) => {
-    const account = found(await lockAccount(context, tx, call.member.id));
-    const answered = await judgeCode(context, tx, { memberId: account.id }, code);
-    if (answered instanceof AppError) return answered;
-    await spendCode(tx, { memberId: account.id });
-    return moveToLine(context, tx, account, answered.identity);
+  const owner = { memberId: call.member.id };
+  // First apart, since `commit` would roll a wrong guess back.
+  await keepingCounts(call, async (tx) => {
+    found(await lockAccount(context, tx, owner.memberId));
+    return judgeCode(context, tx, owner, code);
   });
-  return toUser(outcome);
+  return call.commit(async (tx, member) => {
+    const answered = await judgeCode(context, tx, owner, code);
+    if (answered instanceof AppError) throw answered;
+    await spendCode(tx, owner);
+    return toUser(await moveToLine(context, tx, member, answered.identity));
+  });
 }

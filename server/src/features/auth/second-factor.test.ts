@@ -5,6 +5,8 @@ import { startHarness } from '../../../testing/harness';
 import { importSample } from '../../../testing/imports';
 import { Customer } from '../../../testing/links';
 import { textsTo } from '../../../testing/texts';
+import { identityOf, withMember } from '../../platform/members/member';
+import { recordIdentity } from '../members/service';
 import { deviceNameOf } from './devices/name';
 
 const NEW_PASSWORD = 'another long passphrase';
@@ -15,7 +17,8 @@ beforeAll(async () => {
 });
 afterAll(() => harness.close());
 
-const post = (path, body) => harness.stranger.send(`POST /auth/${path}`, { body });
+const post = (path, body, headers) => harness.stranger.send(`POST /auth/${path}`, { body }, headers);
+const KEYED = { 'idempotency-key': 'one request' };
 const elsewhere = ({ credentials }) => ({ ...credentials, deviceToken: undefined });
 const noticesOf = async (member) =>
   (await member.call('GET /notices')).items.map(({ kind }) => kind);
@@ -45,6 +48,32 @@ describe('a new device', () => {
     expect((await post('sign-in', { ...member.credentials, deviceToken })).status).toBe(200);
     expect(await noticesOf(member)).toEqual(['new_device']);
     expect(await texts(member)).toEqual([expect.stringContaining('새 기기')]);
+  });
+
+  test('whose reply was lost gets the same session again, by its Idempotency-Key alone', async () => {
+    const member = await harness.newMember();
+    const answer = await challenge(member);
+    const { body } = await post('sign-in/confirm', answer, KEYED);
+    expect(await post('sign-in/confirm', answer, KEYED)).toMatchObject({ status: 200, body });
+    for (const headers of [{}, { 'idempotency-key': 'another request' }])
+      expect((await post('sign-in/confirm', answer, headers)).body.code).toBe('code_expired');
+    expect((await member.call('GET /devices')).items).toHaveLength(2);
+    expect(await texts(member)).toHaveLength(1);
+
+    harness.advance(3 * MINUTE_MS);
+    expect((await post('sign-in/confirm', answer, KEYED)).body.code).toBe('code_expired');
+  });
+
+  test('stays out while no text can be sent, and a known one gets in', async () => {
+    const member = await harness.newMember();
+    await harness.control('PUT /faults/identity', { mode: 'down' });
+    const replies = [
+      await post('sign-in', elsewhere(member)),
+      await post('sign-in', member.credentials),
+    ];
+    await harness.control('PUT /faults/identity', { mode: 'ok' });
+    expect(replies).toMatchObject([{ body: { code: 'provider_unavailable' } }, { status: 200 }]);
+    expect((await post('sign-in/confirm', await challenge(member))).status).toBe(200);
   });
 
   test("neither another account's token nor its challenge or code will do", async () => {
@@ -163,8 +192,18 @@ describe('signing up with a taken email', () => {
     const body = { currentPassword: NEW_PASSWORD, newPassword: 'a third long passphrase' };
     await newcomer.call('POST /auth/password', { body });
     expect((await signIn(body.newPassword)).status).toBe(200);
-    await signIn('a wrong guess');
     expect((await signIn('a wrong guess')).body.code).toBe('password_locked');
+  });
+
+  test('counts as one guess, however often it signs in', async () => {
+    const { email } = (await harness.newMember()).credentials;
+    const statuses = [];
+    for (const guess of [0, 0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]) {
+      const credentials = { email, password: `guess number ${guess}` };
+      await post('sign-up', credentials);
+      statuses.push((await post('sign-in', credentials)).status);
+    }
+    expect(statuses).toEqual([...Array(11).fill(200), 429]);
   });
 });
 
@@ -189,6 +228,20 @@ describe('a reset', () => {
     member.credentials.password = NEW_PASSWORD;
     expect(await noticesOf(member)).toEqual(['password_reset']);
     expect(await texts(member)).toEqual([expect.stringContaining('재설정됐어요')]);
+  });
+
+  test('lets someone who has changed their name sign in on a new device again', async () => {
+    const member = await harness.newMember();
+    const { context } = harness;
+    await withMember(context, member.id, (tx, account) =>
+      recordIdentity(context, tx, account, { ...identityOf(account), name: '옛이름' }),
+    );
+    expect((await post('sign-in', elsewhere(member))).body.code).toBe('number_lost');
+    await (await startReset(member))();
+    member.credentials.password = NEW_PASSWORD;
+    const { body } = await post('sign-in/confirm', await challenge(member));
+    expect(body).toMatchObject({ user: { name: member.person.name } });
+    expect(await noticesOf(member)).not.toContain('number_changed');
   });
 
   test('of an account with a link, or an agent, needs the approval too', async () => {
@@ -225,10 +278,12 @@ describe('changing how one is reached', () => {
     const { phone } = await harness.control(`POST /people/${member.person.phone}/lines`);
     await start(phone);
     const body = { code: await harness.lastCode(phone) };
-    expect(await member.call('POST /auth/number/confirm', { body })).toMatchObject({
-      phone,
-      verifiedAt: member.session.user.verifiedAt,
-    });
+    // The second is the repeat after a lost reply.
+    for (let sent = 0; sent < 2; sent += 1)
+      expect(await member.call('POST /auth/number/confirm', { body }, KEYED)).toMatchObject({
+        phone,
+        verifiedAt: member.session.user.verifiedAt,
+      });
     expect(await noticesOf(member)).toEqual(['number_changed']);
     expect(await texts(member)).toContainEqual(expect.stringContaining('다른 번호로'));
     expect(await texts({ person: { phone } })).toContainEqual(expect.stringContaining('이 번호로'));

@@ -1,18 +1,24 @@
 import { randomBytes } from 'node:crypto';
-import type { Session } from '@csf/contract/auth/schemas';
+import { type Session, session as sessionSchema } from '@csf/contract/auth/schemas';
 import type { InputOf } from '@csf/contract/client';
 import { id } from '@csf/contract/route';
+import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
 import { hashToken } from '../../platform/members/bearer';
-import { type Account, identityOf, lockAccount } from '../../platform/members/member';
+import { type Account, identityOf, lockAccount, toUser } from '../../platform/members/member';
 import { hasProvider } from '../../platform/provider-settings';
+import { leaveReceipts, readReceipt } from '../../platform/receipts';
 import { passwordHashOf } from '../members/service';
 import { judgeCode, keepingCounts, textOwnCode, toSentCode } from './codes/challenges';
 import { spendCode, storeChallenge } from './codes/repository';
 import { findDevice } from './devices/repository';
 import { checkCredentials } from './password/hashing';
 import { startSession } from './sessions/sessions';
+
+/** Answers a repeat under the same `Idempotency-Key`, since a lost reply has spent the code. */
+const CONFIRMED = { name: 'confirmed-sign-in', keptMs: 3 * MINUTE_MS };
+const sessionTokens = sessionSchema.omit({ user: true });
 
 /** Ties a challenge to the password that earned it, so that a change of password voids it. */
 function proofOf(challenge: string, passwordHash = ''): string {
@@ -66,15 +72,22 @@ export function confirmSignIn(
   call: PublicCall,
   { challenge, code }: InputOf<'POST /auth/sign-in/confirm'>['body'],
 ): Promise<Session> {
-  const { context } = call;
+  const { context, idempotencyKey } = call;
   const memberId = id.safeParse(challenge.split('.')[0]).data;
   return keepingCounts(call, async (tx) => {
     const account = memberId && (await lockAccount(context, tx, memberId));
     if (!account) return new AppError('code_expired', { field: 'code' });
     const proof = proofOf(challenge, await passwordHashOf(tx, account));
+    const request = [proof, code, idempotencyKey].join(' ');
+    const earlier = await readReceipt(context, tx, CONFIRMED, request);
+    if (earlier) return { ...sessionTokens.parse(JSON.parse(earlier)), user: toUser(account) };
+
     const answered = await judgeCode(context, tx, { memberId: account.id }, code, proof);
     if (answered instanceof AppError) return answered;
     await spendCode(tx, { memberId: account.id });
-    return startSession(call, tx, account, answered.signIn?.deviceToken);
+    const session = await startSession(call, tx, account, answered.signIn?.deviceToken);
+    const tokens = JSON.stringify(sessionTokens.parse(session));
+    if (idempotencyKey) await leaveReceipts(context, tx, CONFIRMED, [request], tokens);
+    return session;
   });
 }

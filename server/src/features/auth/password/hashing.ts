@@ -72,8 +72,10 @@ export async function checkCredentials(
     const isGone = await wasAbandoned(context, db, passwordHash);
     throw new AppError(isGone ? 'account_expired' : 'wrong_credentials');
   }
-  // Anyone can sign up with an email, so this forgives no guess at its holder's password.
-  await addToCount(context, db, GUESSES, email, -1);
+  // Anyone can sign up with an email and any password, and this one was tried as its holder's too.
+  // So it stays counted as a guess, and only its repeats are given back.
+  const { count: times } = await addToCount(context, db, GUESSES, passwordHash);
+  if (times > 1) await addToCount(context, db, GUESSES, email, -1);
   return signUp;
 }
 
