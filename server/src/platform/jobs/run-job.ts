@@ -69,7 +69,7 @@ export async function runJob(
   claimed: ClaimedJob,
   signal: AbortSignal,
 ): Promise<Outcome> {
-  const id = String(claimed.data.memberId ?? claimed.id);
+  const id = String(claimed.data.memberId ?? JSON.stringify(claimed.data));
   const context: Context = { ...shared, caller: { kind: 'job', id } };
   const finish = context.metrics.jobs.startTimer({ job: claimed.job });
   const outcome = await attempt(context, claimed, signal).catch(async (error: unknown) => {

@@ -106,6 +106,15 @@ test("neither one member's failures nor many members' refusals open a breaker", 
   expect(openBreakers(context)).toEqual([]);
 });
 
+test('nor does one piece of work that is queued again and again', async () => {
+  await harness.control('PUT /faults/records', { mode: 'down' });
+  job.run.mockImplementation(async (own) => void (await ask(own)));
+  await enqueue(Array(5).fill('one revocation'), { party: STALLED });
+  worker = startWorker(context);
+  await until(() => context.jobs.size('quick')).toBe(0);
+  expect(openBreakers(context)).toEqual([]);
+});
+
 test('a request is spared a stalled party between trials, and a running job is not cut off', async () => {
   stall(FIVE);
   const trial = watchCall(as('f'), STALLED);
