@@ -195,3 +195,21 @@ test('a damaged profile lets no new device in, and is not written over', async (
   await flip(harness, member, 'members');
   expect(await member.call('GET /me')).toMatchObject({ email, phone: member.person.phone });
 });
+
+test('a member whose key is damaged is shown nothing, and can still leave', async () => {
+  const { member } = await linked();
+  await flip(harness, member, 'members.wrapped_key');
+  harness.context.keys.forget(member.id);
+  for (const route of ['GET /home', 'GET /accounts', 'POST /credit/refresh'])
+    expect((await member.send(route)).status, route).toBeGreaterThanOrEqual(400);
+  const body = { email: member.credentials.email, password: TEST_PASSWORD };
+  expect((await harness.stranger.send('POST /auth/sign-in', { body })).status).not.toBe(200);
+
+  harness.advance(60 * 60_000);
+  member.session = await harness.stranger.call('POST /auth/refresh', { body: member.session });
+  expect(await member.call('DELETE /me')).toEqual({ ok: true });
+  expect(tablesNamed(harness, member)).toContain('members.wrapped_key');
+  expect((await harness.stranger.send('POST /auth/sign-in', { body })).body.code).toBe(
+    'wrong_credentials',
+  );
+});

@@ -2,7 +2,7 @@ import type { Consents } from '@csf/contract/consents/schemas';
 import type { User } from '@csf/contract/members/schemas';
 import { eq } from 'drizzle-orm';
 import type { Context, Resource } from '../context';
-import type { Vault } from '../crypto/vault';
+import { UnreadableValue, type Vault } from '../crypto/vault';
 import type { Db } from '../db/database';
 import { AppError } from '../errors';
 import { members } from '../tables';
@@ -56,24 +56,29 @@ export const accountColumns = {
 };
 export type AccountRow = Pick<typeof members.$inferSelect, keyof typeof accountColumns>;
 
+const DAMAGED_PROFILE = { email: '', identity: null, isProfileDamaged: true };
+
 export function openAccount({ keys }: Context, row: AccountRow): Account {
   const { id, consents, isAgent, verifiedAt, lastSeenAt, createdAt } = row;
-  const vault = keys.vaultOf(id, row.wrappedKey);
+  const inClear = { id, consents, isAgent, verifiedAt, lastSeenAt, createdAt };
+  let vault: Vault;
+  try {
+    vault = keys.vaultOf(id, row.wrappedKey);
+  } catch (error) {
+    if (!(error instanceof UnreadableValue)) throw error;
+    // Only what needs the damaged key fails, so the member can still keep a session and leave.
+    return {
+      ...inClear,
+      ...DAMAGED_PROFILE,
+      get vault(): Vault {
+        throw error;
+      },
+    };
+  }
   const profile = vault.openIfIntact(row.sealed, members, id);
-  const { email = '', identity = null } = profile ?? {};
-  const isProfileDamaged = !profile;
-  return {
-    id,
-    vault,
-    email,
-    identity,
-    isProfileDamaged,
-    consents,
-    isAgent,
-    verifiedAt,
-    lastSeenAt,
-    createdAt,
-  };
+  if (!profile) return { ...inClear, ...DAMAGED_PROFILE, vault };
+  const { email, identity } = profile;
+  return { ...inClear, vault, email, identity, isProfileDamaged: false };
 }
 
 /** For whatever would act on a damaged profile's blanks, or write them down. */
