@@ -55,8 +55,16 @@ test('a PIN that is not repeated exactly turns nothing on', async () => {
   expect(isLocked()).toBe(false);
 });
 
-test('five wrong PINs sign the member out', async () => {
+test('a clock that is turned back locks it', async () => {
+  await turnOn();
+  await stayAway(-1000);
+  expect(isLocked()).toBe(true);
+});
+
+test.each(['free', 'full'])('five wrong PINs sign the member out, storage %s', async (storage) => {
   const { client, store } = await turnOn();
+  const vault = store.dispatch((_dispatch, _getState, services) => services.vault);
+  if (storage === 'full') jest.spyOn(vault, 'write').mockRejectedValue(new Error('full'));
   await stayAway(60_000);
   await enter('000000'.repeat(4));
   expect(screen.getByText(/Tries left before signing out: 1/)).toBeOnTheScreen();

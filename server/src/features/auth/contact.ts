@@ -72,7 +72,8 @@ export async function moveToLine(
 ): Promise<Account> {
   const known = identityOf(account);
   const formerPhone = known.phone;
-  if (line.phone === formerPhone) return recordIdentity(context, tx, account, { ...known, ...line });
+  if (line.phone === formerPhone)
+    return recordIdentity(context, tx, account, { ...known, ...line });
   const moved = await recordIdentity(context, tx, account, { ...line, formerPhone });
   await announce(context, tx, moved, 'number_changed');
   return moved;

@@ -17,7 +17,8 @@ beforeAll(async () => {
 });
 afterAll(() => harness.close());
 
-const post = (path, body, headers) => harness.stranger.send(`POST /auth/${path}`, { body }, headers);
+const post = (path, body, headers) =>
+  harness.stranger.send(`POST /auth/${path}`, { body }, headers);
 const KEYED = { 'idempotency-key': 'one request' };
 const elsewhere = ({ credentials }) => ({ ...credentials, deviceToken: undefined });
 const noticesOf = async (member) =>
@@ -237,7 +238,9 @@ describe('a reset', () => {
       recordIdentity(context, tx, account, { ...identityOf(account), name: '옛이름' }),
     );
     expect((await post('sign-in', elsewhere(member))).body.code).toBe('number_lost');
-    await (await startReset(member))();
+    await (
+      await startReset(member)
+    )();
     member.credentials.password = NEW_PASSWORD;
     const { body } = await post('sign-in/confirm', await challenge(member));
     expect(body).toMatchObject({ user: { name: member.person.name } });
