@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 import { createLog } from './log';
 
 test('an error is logged by its type, code and frames, never by what its message quotes', () => {
@@ -13,4 +14,19 @@ test('an error is logged by its type, code and frames, never by what its message
   expect(JSON.parse(lines[0]).error).toMatchObject({ type: 'Error', cause: { code: '23505' } });
   expect(lines[0]).toContain('log.test.ts');
   expect(lines[0]).not.toMatch(/홍길동|01023456789/);
+});
+
+test('a value that fails its schema is logged by its place alone', () => {
+  const lines = [];
+  const reply = z.object({ steps: z.array(z.object({ opens: z.enum(['loans']) })) });
+  let error;
+  try {
+    reply.parse({ steps: [{ opens: '홍길동' }] });
+  } catch (thrown) {
+    error = thrown;
+  }
+  createLog('info', { write: (line) => lines.push(line) }).error({ error }, 'request failed');
+
+  expect(JSON.parse(lines[0]).error.fields).toEqual(['steps.0.opens']);
+  expect(lines[0]).not.toContain('홍길동');
 });

@@ -1,7 +1,10 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
+import { z } from 'zod';
 import { UnreadableValue } from './crypto/vault';
 
 export type Log = Logger;
+
+const MOST_FIELDS = 5;
 
 /** Leaves out the message: Drizzle, zod and JSON.parse all quote the data in theirs. */
 function describeError(error: unknown): object {
@@ -11,6 +14,9 @@ function describeError(error: unknown): object {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
     ...(error instanceof UnreadableValue && { table: error.table, rowId: error.rowId }),
+    ...(error instanceof z.ZodError && {
+      fields: error.issues.slice(0, MOST_FIELDS).map(({ path }) => path.join('.')),
+    }),
     frames: stack.slice(stack.indexOf(message) + message.length).match(/(?<=^ {4}at ).+/gm),
     cause: error.cause === undefined ? undefined : describeError(error.cause),
   };
