@@ -13,7 +13,7 @@ export interface Draft
   loan?: Debt;
   /** Tells apart two steps of one kind that are about no loan. */
   variant?: string;
-  /** What to ask the bureau for points. */
+  /** What to ask the bureau for points. With neither points nor won, a step ranks after those. */
   change?: Change | null;
   ko(say: Say): StepWords;
   en(say: Say): StepWords;
@@ -43,6 +43,7 @@ export interface StepRule {
   kind: string;
   /** Lenders and bureaus refuse a `blocked` step during arrears, so it is then hidden. */
   inArrears: 'first' | 'shown' | 'blocked';
+  /** A step that is done must not come again. Where the data cannot tell, `facts.doneIds` does. */
   propose(facts: PlanFacts): Draft[];
   /** What the data now shows of a step that was in the plan. Null until it is done. */
   outcome(shown: ShownStep, facts: PlanFacts): Outcome | null;

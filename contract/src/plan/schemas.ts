@@ -37,7 +37,7 @@ export type StepWords = z.output<typeof stepWords>;
 export const step = z.object({
   /** The same from one reading to the next. */
   id: z.string(),
-  /** `clear_arrears`, `refinance`, `cut_card_use`, `send_records`, `ask_rate_cut`, and more in time. */
+  /** That of its rule in `steps/`. More come in time. */
   kind: z.string(),
   loanId: id.nullable(),
   /** The card to start with, and the month's use to hold it to. */
@@ -54,7 +54,7 @@ export const step = z.object({
   /** Set for a step that is best not taken yet. */
   from: day.nullable(),
   by: day,
-  /** Where its button leads. */
+  /** Where its button leads. The app's `useStartStep` has a way to each. */
   opens: z.enum(['loans', 'late', 'refinance', 'card_target', 'card_what_if', 'raise', 'rate_cut']),
   words: inBothLanguages(stepWords),
   working,

@@ -26,6 +26,11 @@ export function wordOf(cell: Cell): string {
     .toUpperCase();
 }
 
+/** Of headings with `|` between them. */
+export function wordsOf(headings: string): string[] {
+  return headings.split('|').map(wordOf);
+}
+
 export function quoted(cell: Cell): string {
   return shortened(textOf(cell) ?? '', MAX_QUOTED_LENGTH);
 }

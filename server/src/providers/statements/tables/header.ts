@@ -1,5 +1,5 @@
 import { AppError } from '../../../platform/errors';
-import { wordOf } from '../cells/text';
+import { wordOf, wordsOf } from '../cells/text';
 import type { Cell } from '../files/sheet';
 import type { Holds } from '../institutions';
 import { BANK_COLUMNS, CARD_COLUMNS, type Columns, findColumns } from './columns';
@@ -9,10 +9,10 @@ import { type Layout, LAYOUTS } from './layouts';
 const TELLING_HEADINGS = 5;
 const MOST_ADDED_HEADINGS = 2;
 const NUMBERING = /^(NO\.?|순번|번호)?$/;
-const DATE_HEADINGS = new Set(`${BANK_COLUMNS.date} ${CARD_COLUMNS.date}`.split(' '));
+const DATE_HEADINGS = new Set([...BANK_COLUMNS.date, ...CARD_COLUMNS.date]);
 
 const KNOWN_HEADERS = LAYOUTS.flatMap((layout) =>
-  layout.headers.map((header) => ({ layout, words: header.split('|').map(wordOf) })),
+  layout.headers.map((header) => ({ layout, words: wordsOf(header) })),
 );
 const KNOWN_HEADINGS = new Set(KNOWN_HEADERS.flatMap(({ words }) => words));
 

@@ -2,6 +2,7 @@ import type { Holds } from '../institutions';
 
 export interface Layout {
   id: string;
+  /** From `contract/src/institutions/directory.json`. */
   institutionId: string;
   holds: Holds;
   /** Each header that it is known to have, with `|` between the cells. */
