@@ -8,7 +8,6 @@ const OWN_DATA = new Set([
   'memo',
   'merchant',
   'counterparty',
-  'channel',
   'product',
   'body',
   'preview',
@@ -44,13 +43,16 @@ const QUOTED = [
 
 /** Gathers the members' own data from the replies that the page gets. */
 export function watchOwnData(page: Page): Set<string> {
-  const data = new Set([
-    ...QUOTED,
-    ...INSTITUTIONS.flatMap(({ name, nameEn }) => (nameEn ? [] : name)),
-  ]);
+  const data = new Set(QUOTED);
   function keep(key: string, value: unknown): unknown {
     if (!OWN_DATA.has(key)) return value;
-    for (const each of [value].flat()) if (typeof each === 'string' && each) data.add(each);
+    for (const each of [value].flat()) {
+      if (typeof each !== 'string' || !each) continue;
+      data.add(each);
+      // English gives the institution its English name, and leaves the product its own.
+      const owner = INSTITUTIONS.find(({ name }) => each.startsWith(`${name} `));
+      if (owner) data.add(each.replace(owner.name, owner.nameEn));
+    }
     return value;
   }
   page.on('response', async (reply) => {
@@ -114,5 +116,26 @@ export function overflowing(page: Page): Promise<string[]> {
         return sticksOut(range.getBoundingClientRect(), element);
       })
       .map((element) => (element.ariaLabel ?? element.textContent).slice(0, 60));
+  });
+}
+
+/** English words and amounts that a line's end cuts in two. An address, a file name and a soft hyphen may be. */
+export function brokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const range = document.createRange();
+    function brokenIn(node: Node): string[] {
+      if (!(node instanceof Text) || /@|\w\.[a-z]{2}/.test(node.data)) return [];
+      return [...node.data.matchAll(/(?<![A-Za-z\u00AD])[A-Za-z]{2,}|[-+]?₩[\d,]*\d/g)]
+        .filter(({ index, 0: word }) => {
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const pieces = [...range.getClientRects()].filter(({ width }) => width > 0);
+          return pieces.some(({ top }) => top > pieces[0].top + pieces[0].height / 2);
+        })
+        .map(([word]) => word);
+    }
+    return [...document.body.querySelectorAll('[dir]')]
+      .filter((element) => element.checkVisibility())
+      .flatMap((element) => [...element.childNodes].flatMap(brokenIn));
   });
 }

@@ -2,7 +2,7 @@ import type { Language } from '@csf/contract/language';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { expectAccessible, screenshot } from '../support';
 import { PATHS, SHEETS, wordsOf } from './app';
-import { foreignText, overflowing, watchOwnData } from './inspect';
+import { brokenWords, foreignText, overflowing, watchOwnData } from './inspect';
 import type { View } from './views';
 
 const TALLEST_PICTURE = 2600;
@@ -90,8 +90,9 @@ export class Tour {
       trouble: troubles.filter((words) => shown.includes(words)),
       foreign: await foreignText(page, language, ownData),
       overflowing: await overflowing(page),
+      broken: await brokenWords(page),
     };
-    expect.soft(faults, name).toEqual({ trouble: [], foreign: [], overflowing: [] });
+    expect.soft(faults, name).toEqual({ trouble: [], foreign: [], overflowing: [], broken: [] });
     if (process.env.SCREENSHOTS) await this.#picture(name);
   }
 

@@ -26,6 +26,11 @@ test('no name leads to another institution than its own', () => {
   expect(Object.keys(OTHER_NAMES).filter((id) => !findInstitution(id))).toEqual([]);
 });
 
+test('each has an English name of its own', () => {
+  const names = INSTITUTIONS.flatMap(({ nameEn }) => nameEn?.match(/^[ -~]+$/) ?? []);
+  expect(new Set(names).size).toBe(INSTITUTIONS.length);
+});
+
 test("an id from the portal's longest name is valid, and gives the name back", () => {
   const id = institutionId.parse(
     portalListedId('capital', 'Example Finance Co., Ltd.'.padEnd(60, 'x')),

@@ -217,6 +217,11 @@ describe('a step ticks itself off', () => {
     return tickOff({ shown: remember([], ranked(facts), facts), done: [] }, factsWith(later));
   }
 
+  it('never by a rate cut, for money that no institution lent', () => {
+    const own = loan({ kind: 'other', institutionId: null, institutionName: '', rate: 6.5 });
+    expect(kindsOf({ ...rose, loans: [own] })).not.toContain('ask_rate_cut');
+  });
+
   it('when the rate has been cut, and is then not asked again', () => {
     expect(stepsOf({ ...rose, loans: [bankLoan(6.5)] })).toMatchObject([
       { kind: 'ask_rate_cut', wonPerYear: 60_000 },

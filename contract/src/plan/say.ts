@@ -32,7 +32,7 @@ function sayIn(language: Language): Say {
     rate: shortRate,
     day(day) {
       const [year, month = 1, date] = day.split('-').map(Number);
-      return either(`${year}년 ${month}월 ${date}일`, `${date} ${MONTHS[month - 1]} ${year}`);
+      return either(`${year}년 ${month}월 ${date}일`, `${MONTHS[month - 1]} ${date}, ${year}`);
     },
     name: ({ institutionName, name }) =>
       name.includes(institutionName) ? name : `${lender(institutionName)} ${name}`.trim(),

@@ -16,7 +16,7 @@ test("rows carry Seoul's day and time, and no time where the bank gave none", as
   await open(anAccount(), [aTransaction(), aTransaction({ ...dayOnly, ...deposit })]);
   await screen.findByText('Jan 6 · Wednesday');
   for (const words of [
-    '00:10 · 체크카드',
+    '00:10 · Debit card',
     '-₩4,500',
     'Jan 5 · Tuesday',
     'Deposit',

@@ -4,6 +4,7 @@ import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { Row } from '@/components/base/Row';
 import { EmptyState, QueryState, shownData } from '@/components/base/States';
+import { WithAside } from '@/components/base/WithAside';
 import { consentsText, historyText } from '@/components/consents/words';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
@@ -26,16 +27,16 @@ export function ConsentHistoryScreen(): ReactElement {
         keyOf: ({ id }) => id,
         renderItem: ({ type, granted, at }) => (
           <Card>
-            <Row
-              title={consents[type].name}
-              subtitle={format.dateTime(at)}
-              trailing={
+            <WithAside
+              aside={
                 <Badge
                   label={granted ? text.granted : text.withdrawn}
                   tone={granted ? 'success' : 'neutral'}
                 />
               }
-            />
+            >
+              <Row title={consents[type].name} subtitle={format.dateTime(at)} />
+            </WithAside>
           </Card>
         ),
       }}

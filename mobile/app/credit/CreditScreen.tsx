@@ -9,6 +9,7 @@ import { BureauCards } from '@/components/credit/BureauCards';
 import { HeldCardsCard, HeldLoansCard } from '@/components/credit/HoldingsCards';
 import { ownScoreText } from '@/components/credit/own-score-words';
 import { OwnScoresCard } from '@/components/credit/OwnScoresCard';
+import { notMeText } from '@/components/credit/watch-words';
 import { WatchCard } from '@/components/credit/WatchCard';
 import { creditText } from '@/components/credit/words';
 import { planText } from '@/components/plan/words';
@@ -23,11 +24,12 @@ import { useCreditQuery } from '@/services/api/credit';
 
 export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElement {
   const text = useText(creditText);
-  const { canOpen } = useOffering();
+  const { canOpen, has } = useOffering();
   const query = useCreditQuery();
   const check = useScoreCheck(query.currentData);
   useRefetchOnReturn(query.refetch);
   const plan = useText(planText);
+  const notMe = useText(notMeText);
   const { record } = useText(ownScoreText);
   const bureaus = query.currentData?.bureaus ?? [];
   useFreshScores(query, bureaus);
@@ -51,11 +53,18 @@ export function CreditScreen({ navigation }: ScreenProps<'Credit'>): ReactElemen
                 description={plan.entry}
                 onPress={() => navigation.navigate('Plan')}
               />
-              <WatchCard watch={detail.watch} />
+              {has('bureau') && <WatchCard watch={detail.watch} />}
             </BureauCards>
             {detail.ownScores.length > 0 && <OwnScoresCard scores={detail.ownScores} />}
             <HeldLoansCard loans={detail.loans} isChecked={isChecked} />
             <HeldCardsCard cards={detail.cards} isChecked={isChecked} />
+            <MenuCard
+              icon="shield"
+              tone="warning"
+              title={notMe.entry}
+              description={notMe.entryNote}
+              onPress={() => navigation.navigate('NotMe')}
+            />
             {canOpen('Reports') && (
               <MenuCard
                 icon="document-text"

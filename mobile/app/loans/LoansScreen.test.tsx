@@ -71,7 +71,7 @@ test('the total is as old as its oldest loan, and a loan that could not be updat
 test('a typed balance that has grown old leads to its own form', async () => {
   const freshness = { sources: ['typed' as const], asOf: '2026-07-01T03:00:00.000Z', gaps: [] };
   const { currentRoute } = await show([aLoan(), aLoan({ id: 'old', source: 'typed', freshness })]);
-  fireEvent.press(await screen.findByRole('button', { name: 'Update the amount' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Update it' }));
   await screen.findByText('Edit loan');
   expect(currentRoute()).toMatchObject({ name: 'LoanForm', params: { id: 'old' } });
 });
@@ -83,6 +83,6 @@ test('a rate that rounds to 100.0% has what is left beside it', async () => {
 
 test('two loans of one name are told apart by their starts', async () => {
   await show([aLoan({ startDate: '2024-03-02' }), aLoan({ id: 'twin', startDate: '2026-08-20' })]);
-  expect(await screen.findByText(/since Mar 2, 2024/)).toBeOnTheScreen();
-  expect(screen.getByText(/since Aug 20, 2026/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Since Mar 2, 2024/)).toBeOnTheScreen();
+  expect(screen.getByText(/Since Aug 20, 2026/)).toBeOnTheScreen();
 });

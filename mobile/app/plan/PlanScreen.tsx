@@ -23,9 +23,6 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
         {(plan) => (
           <>
             <GoalCard goal={plan.goal} />
-            {plan.goal && plan.goal.conditions.length > 0 && (
-              <ConditionsCard conditions={plan.goal.conditions} />
-            )}
             <StepList plan={plan} onRetry={query.refetch} />
             {plan.score && !plan.areDebtsKnown && (
               <MenuCard
@@ -34,6 +31,9 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
                 description={text.noLoans}
                 onPress={() => navigation.navigate('Loans')}
               />
+            )}
+            {plan.goal && plan.goal.conditions.length > 0 && (
+              <ConditionsCard conditions={plan.goal.conditions} />
             )}
             {plan.done.length > 0 && <DoneCard done={plan.done} />}
             <MenuCard

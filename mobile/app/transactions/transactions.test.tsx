@@ -114,7 +114,8 @@ test('a month that is unknown or partial says so, and the trend names what it le
     });
   await renderScreen('Trends', { client });
   expect(await screen.findAllByText('Nov Unknown')).toHaveLength(3);
-  expect(screen.getByText(/Part of Dec is missing.*Nov has no history yet/s)).toBeOnTheScreen();
+  expect(screen.getByText(/Part of Dec is missing/)).toBeOnTheScreen();
+  expect(screen.getByText('Nov has no history yet.')).toBeOnTheScreen();
   expect(
     screen.getByRole('img', { name: '+₩30 from the end of Nov 2026 to now' }),
   ).toBeOnTheScreen();

@@ -17,6 +17,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useOnline } from '@/hooks/useOnline';
 import { useLanguage, useText } from '@/hooks/useText';
+import { usePane } from '@/navigation/panes';
 import { useExcludeAccountMutation } from '@/services/api/accounts';
 import { institutionNameIn } from '@/utils/institution';
 import { AccountMarks } from './AccountMarks';
@@ -111,6 +112,11 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
   const what = product === 'other' ? text.kinds[kind] : text.products[product];
   const isKnown = hasBalance(account);
   const canExclude = isKnown && kind !== 'loan' && product !== 'foreign_currency';
+  // Assets, beside it, already asks for a newer file.
+  const isToldBeside =
+    usePane().side === 'detail' &&
+    freshness.gaps.length === 0 &&
+    freshness.sources.every((source) => source === 'file' || source === 'app');
   return (
     <Card>
       <Inline gap="md">
@@ -134,7 +140,7 @@ export function AccountSummary({ account, renew }: AccountSummaryProps): ReactEl
       ) : (
         <Stack gap="none">
           {isKnown && <Balance account={account} />}
-          <AsOf freshness={freshness} renew={renew} />
+          <AsOf freshness={freshness} renew={renew} brief={isToldBeside ? 'all' : undefined} />
         </Stack>
       )}
       {isKnown && <ProductProgress account={account} />}

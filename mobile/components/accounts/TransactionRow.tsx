@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import { RoundIcon } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
+import { channelIn } from '@/components/transactions/channel-words';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatShortDay, formatTime } from '@/utils/dates';
 import { accountText } from './words';
@@ -43,7 +44,7 @@ export const TransactionRow = memo(function TransactionRow(
   const isIncoming = amount > 0;
   const details = [
     hasTime && formatTime(postedAt),
-    interest ? text.interest(money(interest)) : channel,
+    interest ? text.interest(money(interest)) : channelIn(language, channel),
   ].filter(Boolean);
   return (
     <Slice $opens={props.opensDay} $closes={props.closesDay}>

@@ -30,7 +30,7 @@ export const asOfText = defineText({
       link: '새로고침',
       file: '새 파일 가져오기',
       app: '새 파일 가져오기',
-      typed: '금액 수정하기',
+      typed: '업데이트하기',
       bureau: '다시 조회하기',
     },
     gaps: {
@@ -65,7 +65,7 @@ export const asOfText = defineText({
       link: 'Refresh now',
       file: 'Import a newer file',
       app: 'Import a newer file',
-      typed: 'Update the amount',
+      typed: 'Update it',
       bureau: 'Check again',
     },
     gaps: {

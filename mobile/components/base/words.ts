@@ -50,7 +50,7 @@ export const baseText = defineText({
     toStart: 'Go to the start',
     score: (score) => `Credit score ${score}`,
     scoreScale: 'out of 1000',
-    since: (day) => `since ${day}`,
+    since: (day) => `Since ${day}`,
     cardKinds: { credit: 'Credit card', debit: 'Debit card' },
   },
 });

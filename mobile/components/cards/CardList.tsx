@@ -36,6 +36,7 @@ export function CardList({ cards, month }: { cards: Card[]; month: string }): Re
           tabIndex={0}
           style={{ marginHorizontal: -space.lg, marginVertical: -space.sm }}
           contentContainerStyle={{
+            flexGrow: 1,
             gap: space.md,
             paddingHorizontal: space.lg,
             paddingVertical: space.sm,

@@ -42,12 +42,16 @@ export function CardTile({
   const { space } = useTheme();
   const { name, kind, spent, monthlyTarget, progress, closed, freshness } = card;
   const editLabel = monthlyTarget === null ? text.setTarget : text.editTarget;
-  const details = [nameOf(card.institutionName), text.kinds[kind], cardEnding(card.maskedNumber)];
+  const issuer = nameOf(card.institutionName);
+  const details = [issuer !== name && issuer, text.kinds[kind], cardEnding(card.maskedNumber)];
   const isKnown = isSpendKnown(card, month);
   const isCurrent = freshness.gaps.length === 0 && freshness.sources.includes('link');
   const isDated = isOneOfMany && !closed && !isCurrent && !coversMonth(card.covered, month);
   return (
-    <Card gap="xs" style={[{ paddingVertical: space.md }, isNarrow && { width: TILE_WIDTH }]}>
+    <Card
+      gap="xs"
+      style={[{ paddingVertical: space.md }, isNarrow && { width: TILE_WIDTH, flexGrow: 1 }]}
+    >
       <Stack gap="none">
         <Text variant="label">{name}</Text>
         <Text variant="caption" color="muted">

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RoundIcon } from '@/components/base/Icon';
 import { Inline, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
+import { WithAside } from '@/components/base/WithAside';
 import { Monogram } from '@/components/base/Monogram';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
@@ -29,20 +30,26 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const payment = offer.repayment === 'equal_principal' ? text.firstMonth : text.monthly;
   return (
     <Stack gap="sm">
-      <Inline gap="md" align="flex-start">
-        {!isCramped && mark}
-        <Stack gap="none" grow>
-          <Text variant="label" color={isExpired ? 'subtle' : 'text'}>
-            {institutionName}
+      <WithAside
+        align="flex-start"
+        aside={
+          <Text variant="heading" color={isExpired ? 'subtle' : 'primary'}>
+            {formatPercent(offer.rate, 2)}
           </Text>
-          <Text variant="small" color="subtle">
-            {offer.product}
-          </Text>
-        </Stack>
-        <Text variant="heading" color={isExpired ? 'subtle' : 'primary'}>
-          {formatPercent(offer.rate, 2)}
-        </Text>
-      </Inline>
+        }
+      >
+        <Inline gap="md" align="flex-start">
+          {!isCramped && mark}
+          <Stack gap="none" grow>
+            <Text variant="label" color={isExpired ? 'subtle' : 'text'}>
+              {institutionName}
+            </Text>
+            <Text variant="small" color="subtle">
+              {offer.product}
+            </Text>
+          </Stack>
+        </Inline>
+      </WithAside>
       <Inline wrap justify="space-between" gap="xs">
         <Text variant="small" weight="600" color={detailColor}>
           {text.limit(format.wonSummary(offer.limit))}

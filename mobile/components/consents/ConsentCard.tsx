@@ -6,6 +6,7 @@ import { Card } from '@/components/base/Card';
 import { Divider, Inline } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Toggle } from '@/components/form/Toggle';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
 import { DocumentLink } from './DocumentLink';
 import { consentsText } from './words';
@@ -22,6 +23,7 @@ export function ConsentCard({ type, isGranted, onChange }: ConsentCardProps): Re
   const text = useText(consentsText);
   const consent = text.consents[type];
   const isRequired = REQUIRED_CONSENTS.includes(type);
+  const isCramped = useIsCramped();
   return (
     <Card gap="sm">
       <Badge
@@ -31,8 +33,8 @@ export function ConsentCard({ type, isGranted, onChange }: ConsentCardProps): Re
       <Toggle label={consent.name} value={isGranted} onChange={onChange} />
       <Divider />
       {DISCLOSURES.map((part) => (
-        <Inline key={part} align="flex-start">
-          <Text variant="small" color="subtle" style={{ width: '28%' }}>
+        <Inline key={part} wrap={isCramped} align="flex-start" style={{ rowGap: 0 }}>
+          <Text variant="small" color="subtle" style={{ width: isCramped ? '100%' : '28%' }}>
             {text[part]}
           </Text>
           {/* The law asks that the retention period stand out. */}

@@ -10,7 +10,7 @@ export const consentsText = defineText({
     purpose: '목적',
     items: '항목',
     retention: '보관 기간',
-    refusal: '동의하지 않으면',
+    refusal: '거부 시',
     proceed: '계속하기',
     saved: '동의 내용을 저장했어요.',
     unsaved: {

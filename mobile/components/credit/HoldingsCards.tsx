@@ -68,8 +68,11 @@ export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElemen
   const nameOf = useInstitutionName();
   const navigation = useNavigation();
   const spending = { label: text.spending, onPress: () => navigation.navigate('Spending') };
+  const add = isChecked
+    ? undefined
+    : { label: text.addCard, onPress: () => navigation.navigate('CardForm') };
   return (
-    <Card title={text.cards} gap="sm" action={cards.length > 0 ? spending : undefined}>
+    <Card title={text.cards} gap="sm" action={cards.length > 0 ? spending : add}>
       {cards.length === 0 && (
         <Text color="muted">{isChecked ? text.noCards : text.noCardsKnown}</Text>
       )}
@@ -96,15 +99,7 @@ export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElemen
           footnote={card.used !== null && <AsOf freshness={card.freshness} brief="all" />}
         />
       ))}
-      {!isChecked && (
-        <Button
-          variant="text"
-          compact
-          icon="add"
-          label={text.addCard}
-          onPress={() => navigation.navigate('CardForm')}
-        />
-      )}
+      {add && cards.length > 0 && <Button variant="text" compact icon="add" {...add} />}
     </Card>
   );
 }

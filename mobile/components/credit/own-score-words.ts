@@ -26,7 +26,7 @@ export const ownScoreText = defineText({
     record: 'Record a score',
     edit: 'Edit score',
     bureau: 'Bureau',
-    bureauHint: 'It is named beside the score. AllCredit shows KCB’s.',
+    bureauHint: 'Look beside the score. AllCredit is KCB, and NICE Jikimi is NICE.',
     score: 'Score',
     scoreHint: 'From 1 to 1,000',
     date: 'Day you saw it',

@@ -5,18 +5,18 @@ export const watchText = defineText({
     label: '신용 변동 알림',
     off: '앱을 열지 않아도 매일 한 번 조회해요. 점수가 바뀌거나 새 대출·카드·연체가 생기면 문자로 알려 드려요.',
     on: (when: string) => `변동이 있으면 문자로 알려 드려요. 다음 조회는 ${when}쯤이에요.`,
-    unknown: '모르는 대출이나 카드가 있나요?',
   },
   en: {
     label: 'Daily watch',
     off: 'We check once a day while the app is closed, and text you if your score moves or a new loan, card or late payment appears.',
     on: (when) => `We text you when something changes. The next check is around ${when}.`,
-    unknown: 'See a loan or card that is not yours?',
   },
 });
 
 export const notMeText = defineText({
   ko: {
+    entry: '모르는 대출이나 카드가 있나요?',
+    entryNote: '신고하고 추가 피해를 막는 방법을 알려 드려요',
     title: '명의도용 대처',
     first: '먼저 이렇게 해 주세요',
     steps: [
@@ -42,6 +42,8 @@ export const notMeText = defineText({
     },
   },
   en: {
+    entry: 'See a loan or card that is not yours?',
+    entryNote: 'How to report it and stop more',
     title: 'This was not me',
     first: 'Do this first',
     steps: [

@@ -29,6 +29,7 @@ export function Select<Value extends string | number>({
   const ink = { color: colors.text, fontSize: type.body.fontSize };
   const inBrowser = {
     minHeight: 48,
+    textOverflow: 'ellipsis',
     borderWidth: 0,
     marginHorizontal: space.sm,
     backgroundColor: colors.surface,

@@ -6,6 +6,7 @@ import { CheckMark } from '@/components/base/MenuCard';
 import { RowContent } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { Bound } from './Field';
 
 interface ToggleProps {
@@ -57,17 +58,23 @@ function CheckableRow({
 
 export function Toggle(props: ToggleProps): ReactElement {
   const { label, description, value } = props;
+  const isCramped = useIsCramped();
   return (
     <CheckableRow {...props} role="switch">
       <RowContent
         title={label}
-        subtitle={description}
+        subtitle={isCramped ? undefined : description}
         trailing={
           <Track $isOn={value}>
             <Knob />
           </Track>
         }
       />
+      {isCramped && description !== undefined && (
+        <Text variant="small" color="muted">
+          {description}
+        </Text>
+      )}
     </CheckableRow>
   );
 }

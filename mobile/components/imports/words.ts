@@ -32,7 +32,7 @@ export const importText = defineText({
     saveAgainIsSafe: '다시 눌러도 두 번 저장되지 않아요.',
     leave: {
       leaveTitle: '가져오기를 그만둘까요?',
-      leaveMessage: '고른 파일은 아직 저장하지 않았어요.',
+      leaveMessage: '선택한 파일은 아직 저장하지 않았어요.',
       leave: '그만두기',
       stay: '계속하기',
     },

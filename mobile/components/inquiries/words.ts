@@ -12,7 +12,7 @@ export const inquiryText = defineText({
     closedUntil: (when: string) => `지금은 상담 시간이 아니에요. ${when}에 다시 시작해요.`,
     category: '문의 유형',
     body: '문의 내용',
-    bodyHint: '비밀번호나 주민등록번호는 적지 마세요.',
+    bodyHint: '비밀번호나 주민등록번호는 입력하지 마세요.',
     send: '보내기',
     sent: '문의를 보냈어요.',
     threadTitle: '문의 내용',

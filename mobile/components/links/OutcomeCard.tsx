@@ -8,6 +8,7 @@ import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Divider } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
+import { WithAside } from '@/components/base/WithAside';
 import { baseText } from '@/components/base/words';
 import type { Outcome } from '@/hooks/links/useLinking';
 import { useLiveLink } from '@/hooks/links/useLiveLink';
@@ -99,7 +100,7 @@ export function OutcomeCard(props: OutcomeCardProps): ReactElement {
   if (outcome.status === 'linked')
     return <LinkedCard institution={institution} linkId={outcome.linkId} />;
 
-  const trailing = {
+  const asides = {
     needs_sign_in: <Button compact needsNetwork label={text.signIn} onPress={props.onSignIn} />,
     linking: <ActivityIndicator aria-hidden color={tones.primary.fill} />,
     nothing_held: <Icon name="remove-circle" tone="neutral" size={26} />,
@@ -107,12 +108,13 @@ export function OutcomeCard(props: OutcomeCardProps): ReactElement {
   };
   return (
     <Card role="group" aria-label={name}>
-      <Row
-        leading={<Monogram institution={institution} />}
-        title={name}
-        subtitle={text.status[outcome.status]}
-        trailing={trailing[outcome.status]}
-      />
+      <WithAside aside={asides[outcome.status]}>
+        <Row
+          leading={<Monogram institution={institution} />}
+          title={name}
+          subtitle={text.status[outcome.status]}
+        />
+      </WithAside>
       {outcome.status === 'failed' && <Failed {...props} outcome={outcome} />}
     </Card>
   );

@@ -49,7 +49,10 @@ export const moreText = defineText({
       Upcoming: { title: 'Upcoming', description: 'Due dates, and whether you can meet them' },
       Import: { title: 'Import files', description: 'From a bank, a card or Banksalad' },
       Spending: { title: 'Cards & spending', description: 'This month against your targets' },
-      Recommend: { title: 'Card recommendation', description: 'Three cards for how you spend' },
+      Recommend: {
+        title: 'Card recommen\u00ADdation',
+        description: 'Three cards for how you spend',
+      },
       Products: { title: 'Products', description: 'Deposits, savings and loans' },
       Valuation: { title: 'Valuation', description: 'A car by plate, a home by address' },
       Inquiries: { title: 'Inquiries', description: 'Answered in order on weekdays' },

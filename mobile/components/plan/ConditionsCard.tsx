@@ -2,8 +2,9 @@ import type { Condition } from '@csf/contract/plan/schemas';
 import { Fragment, type ReactElement } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
-import { Divider, Inline, Stack } from '@/components/base/Layout';
+import { Divider } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
+import { WithAside } from '@/components/base/WithAside';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 import { goalText } from './goal-words';
@@ -23,20 +24,20 @@ export function ConditionsCard({ conditions }: { conditions: Condition[] }): Rea
     <Card title={text.conditions} gap="sm">
       {conditions.map(({ name, status, rule, yours, asOf }) => (
         <Fragment key={name}>
-          <Inline align="flex-start">
-            <Stack gap="none" grow>
-              <Text variant="small" weight="600">
-                {rule[language]}
-              </Text>
-              <Text variant="caption" color="subtle">
-                {text.asOf(asOf.includes('-') ? format.month(asOf) : text.year(asOf))}
-              </Text>
-              <Text variant="small" color="muted">
-                {yours[language]}
-              </Text>
-            </Stack>
-            <Badge {...LOOKS[status]} label={text.statuses[status]} />
-          </Inline>
+          <WithAside
+            align="flex-start"
+            aside={<Badge {...LOOKS[status]} label={text.statuses[status]} />}
+          >
+            <Text variant="small" weight="600">
+              {rule[language]}
+            </Text>
+            <Text variant="small" color="muted">
+              {yours[language]}
+            </Text>
+            <Text variant="caption" color="subtle">
+              {text.asOf(asOf.includes('-') ? format.month(asOf) : text.year(asOf))}
+            </Text>
+          </WithAside>
           <Divider />
         </Fragment>
       ))}

@@ -17,13 +17,12 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
   const base = useText(baseText);
   const { navigate } = useNavigation();
   const { steps, score, together, estimates } = plan;
+  // Credit lists both the score and the debts, and either may be the old part.
+  const openCredit = (): void => navigate('Tabs', { screen: 'Credit' });
   const hasTotal = steps.length > 1 && (together.points ?? together.wonPerYear) !== null;
 
   if (steps.length === 0 && !score) {
-    const action = {
-      label: text.startAction,
-      onPress: () => navigate('Tabs', { screen: 'Credit' }),
-    };
+    const action = { label: text.startAction, onPress: openCredit };
     return (
       <EmptyState icon="speedometer" title={text.startTitle} message={text.start} action={action} />
     );
@@ -36,7 +35,7 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
         title={text.clearTitle}
         message={text.clear}
       >
-        <AsOf freshness={plan.freshness} centred />
+        <AsOf freshness={plan.freshness} renew={{ typed: openCredit }} centred />
       </EmptyState>
     );
   }
@@ -49,7 +48,7 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
             ? text.pointsNote(score.bureau)
             : text.noPointsNote}
         </Text>
-        <AsOf freshness={plan.freshness} />
+        <AsOf freshness={plan.freshness} renew={{ typed: openCredit }} />
       </Card>
       {estimates === 'failed' && (
         <Banner

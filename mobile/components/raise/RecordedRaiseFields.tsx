@@ -11,8 +11,8 @@ import { useLanguage, useText } from '@/hooks/useText';
 import { recordFormText } from './direct-words';
 
 const BUREAUS = [
-  { value: 'NICE', label: 'NICE' },
   { value: 'KCB', label: 'KCB' },
+  { value: 'NICE', label: 'NICE' },
 ] as const;
 
 export function RecordedRaiseFields({

@@ -30,7 +30,7 @@ export const recommendText = defineText({
     openAssets: '연결한 금융사 보기',
   },
   en: {
-    title: 'Card recommendation',
+    title: 'Card recommen\u00ADdation',
     average: (months) => `Average monthly spend, ${months}`,
     basis: 'Benefits are worked out by category, from your credit and debit card spending.',
     unnamed: (amount) => `${amount} a month came without merchant names, and counts as Other.`,

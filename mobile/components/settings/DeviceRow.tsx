@@ -5,6 +5,7 @@ import { Button } from '@/components/base/Button';
 import { Inline } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
 import { ConfirmSheet } from '@/components/base/Sheet';
+import { WithAside } from '@/components/base/WithAside';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
@@ -28,10 +29,8 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
 
   return (
     <>
-      <Row
-        title={name}
-        subtitle={text.lastUsed(format.dateTime(device.lastUsedAt))}
-        trailing={
+      <WithAside
+        aside={
           device.isCurrent ? (
             <Badge label={text.current} tone="primary" />
           ) : (
@@ -46,12 +45,14 @@ export function DeviceRow({ device }: { device: Device }): ReactElement {
           )
         }
       >
-        {!device.isSignedIn && (
-          <Inline>
-            <Badge label={text.signedOut} />
-          </Inline>
-        )}
-      </Row>
+        <Row title={name} subtitle={text.lastUsed(format.dateTime(device.lastUsedAt))}>
+          {!device.isSignedIn && (
+            <Inline>
+              <Badge label={text.signedOut} />
+            </Inline>
+          )}
+        </Row>
+      </WithAside>
       <ConfirmSheet
         visible={isAsking}
         title={text.endTitle}

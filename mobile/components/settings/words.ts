@@ -9,7 +9,7 @@ export const settingsText = defineText({
     myAccount: '내 계정',
     permissions: '권한',
     permissionsAbout: '전화, 저장공간',
-    consents: '동의 관리',
+    consents: '정보 이용 동의',
     consentsAbout: '동의한 내용을 보거나 철회해요',
     signIn: '로그인',
     password: '비밀번호 변경',

@@ -17,7 +17,7 @@ interface CategoryGridProps {
 export function CategoryGrid({ label, value, onChange }: CategoryGridProps): ReactElement {
   const nameOf = useCategoryName();
   const { tones, radius, space } = useTheme();
-  const width = useIsCramped() ? '48%' : '31.5%';
+  const width = useIsCramped() ? '100%' : '31.5%';
   return (
     <Inline wrap role="radiogroup" aria-label={label} align="stretch" style={{ gap: 6 }}>
       {CATEGORIES.map((category) => {

@@ -1,7 +1,6 @@
 import type { MonthFlow, MonthFlows } from '@csf/contract/transactions/schemas';
 import type { ReactElement } from 'react';
-import { AsOf } from '@/components/base/AsOf';
-import { Banner } from '@/components/base/Banner';
+import { AsOf, type AsOfProps } from '@/components/base/AsOf';
 import { Card } from '@/components/base/Card';
 import { Divider } from '@/components/base/Layout';
 import { Row } from '@/components/base/Row';
@@ -16,7 +15,12 @@ const SUMS = [
   { name: 'regular', icon: 'repeat', tone: 'secondary' },
 ] as const;
 
-export function MonthFlowsCard({ current, previous, freshness }: MonthFlows): ReactElement {
+export function MonthFlowsCard({
+  current,
+  previous,
+  freshness,
+  brief,
+}: MonthFlows & Pick<AsOfProps, 'brief'>): ReactElement {
   const text = useText(trendsText);
   const format = useFormat();
   const won = (sum: number | null): string => (sum === null ? text.unknown : format.won(sum));
@@ -25,12 +29,16 @@ export function MonthFlowsCard({ current, previous, freshness }: MonthFlows): Re
     const month = format.monthName(flow.month);
     if (flow.coverage === 'fetching') return [text.fetching(month)];
     if (flow.moneyOut === null) return [text.untold(month)];
-    return [
-      ...(flow.coverage === 'partial' ? [text.partial(month)] : []),
-      ...(flow.unknownCardBills > 0 ? [text.unknownCard(month, won(flow.unknownCardBills))] : []),
-    ];
+    return flow.unknownCardBills > 0 ? [text.unknownCard(month, won(flow.unknownCardBills))] : [];
   }
-  const gaps = [...gapsOf(current), ...gapsOf(previous)];
+  const partial = [previous, current]
+    .filter(({ coverage, moneyOut }) => coverage === 'partial' && moneyOut !== null)
+    .map(({ month }) => format.monthName(month));
+  const gaps = [
+    ...(partial.length > 0 ? [text.partial(partial)] : []),
+    ...gapsOf(current),
+    ...gapsOf(previous),
+  ];
   return (
     <Card title={text.flows} gap="sm">
       {SUMS.map(({ name, ...looks }) => (
@@ -42,14 +50,18 @@ export function MonthFlowsCard({ current, previous, freshness }: MonthFlows): Re
           valueNote={`${format.monthName(previous.month)} ${won(previous[name])}`}
         />
       ))}
-      {gaps.length > 0 && <Banner tone="warning" message={gaps.join('\n')} />}
+      {gaps.map((gap) => (
+        <Text key={gap} variant="small" color="warning">
+          {gap}
+        </Text>
+      ))}
       <Divider />
       <Text variant="caption" color="muted">
         {current.isOver
           ? text.flowsNote
           : `${text.running(format.monthName(current.month))} ${text.flowsNote}`}
       </Text>
-      <AsOf freshness={freshness} />
+      <AsOf freshness={freshness} brief={brief} />
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatTime } from '@/utils/dates';
+import { channelIn } from './channel-words';
 import { amountWords, heldWords, kindOf, looksOf } from './looks';
 import { transactionText } from './words';
 
@@ -34,7 +35,7 @@ export function TransactionFacts({ row }: { row: Transaction }): ReactElement {
     [text[account.type], heldWords(account)],
     [text.paidFrom, paidFrom && heldWords(paidFrom)],
     [text.counterparty, row.counterparty],
-    [text.channel, row.channel],
+    [text.channel, channelIn(language, row.channel)],
     [text.firstAmount, status === 'corrected' && purchase && format.won(purchase.originalAmount)],
     [text.afterRefund, isPartlyBack && purchase && format.won(purchase.amount)],
     [

@@ -4,13 +4,13 @@ import { useTrends } from '@/hooks/transactions/useTrends';
 import { MonthFlowsCard } from './MonthFlowsCard';
 import { NetWorthCard } from './NetWorthCard';
 
-/** Net worth and the latest month, for the room beside Assets. */
+/** Net worth and the latest month, for the room beside Assets, which says how to renew them. */
 export function TrendCards(): ReactElement {
   const { flows, trend } = useTrends();
   return (
     <>
       <QueryState query={trend}>{(reply) => <NetWorthCard {...reply} />}</QueryState>
-      <QueryState query={flows}>{(reply) => <MonthFlowsCard {...reply} />}</QueryState>
+      <QueryState query={flows}>{(reply) => <MonthFlowsCard {...reply} brief="all" />}</QueryState>
     </>
   );
 }

@@ -149,7 +149,8 @@ export const trendsText = defineText({
     unknown: '알 수 없음',
     running: (month: string) => `${month}은 아직 끝나지 않았어요.`,
     fetching: (month: string) => `${month} 내역을 가져오는 중이에요.`,
-    partial: (month: string) => `${month}은 빠진 내역이 있어 실제보다 적을 수 있어요.`,
+    partial: (months: string[]) =>
+      `${months.join('과 ')}은 빠진 내역이 있어 실제보다 적을 수 있어요.`,
     untold: (month: string) => `${month} 내역은 가져오지 않았어요.`,
     unknownCard: (month: string, won: string) =>
       `${month}에 낸 카드 대금 ${won}은 그 카드의 내역이 없어 빠져 있어요. 카드 내역을 가져오면 채워져요.`,
@@ -179,7 +180,8 @@ export const trendsText = defineText({
     unknown: 'Unknown',
     running: (month) => `${month} is not over yet.`,
     fetching: (month) => `${month} is still being fetched.`,
-    partial: (month) => `Part of ${month} is missing, so its figures may be too low.`,
+    partial: (months) =>
+      `Part of ${months.join(' and of ')} is missing, so the figures may be too low.`,
     untold: (month) => `${month} has no history yet.`,
     unknownCard: (month, won) =>
       `${won} of card bills paid in ${month} is left out, as that card’s purchases are not known. Bring in the card to count them.`,

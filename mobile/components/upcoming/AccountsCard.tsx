@@ -1,3 +1,4 @@
+import { staleness } from '@csf/contract/freshness/age';
 import { BALANCE_DAYS_CURRENT } from '@csf/contract/upcoming/limits';
 import type { Upcoming } from '@csf/contract/upcoming/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -11,9 +12,10 @@ import { useLinkRefresh } from '@/hooks/accounts/useLinkRefresh';
 import { useNames } from '@/hooks/upcoming/useNames';
 import { useFormat } from '@/hooks/useFormat';
 import { useText } from '@/hooks/useText';
+import { serverNow } from '@/services/clock';
 import { upcomingText } from './words';
 
-export function AccountsCard({ accounts, items }: Upcoming): ReactElement | null {
+export function AccountsCard({ accounts, items, freshness: ofAll }: Upcoming): ReactElement | null {
   const text = useText(upcomingText);
   const format = useFormat();
   const names = useNames();
@@ -23,6 +25,9 @@ export function AccountsCard({ accounts, items }: Upcoming): ReactElement | null
     items.some((item) => item.accountId === id && !item.isOwnTransfer),
   );
   if (paying.length === 0) return null;
+  // The total above then asks for a newer file already.
+  const isFileAsked =
+    ofAll.gaps.length === 0 && staleness(ofAll, new Date(serverNow()))?.source === 'file';
   return (
     <Card title={text.accounts} gap="md">
       {paying.map(({ balance, lowest, dailySpending, freshness, ...account }) => (
@@ -43,6 +48,7 @@ export function AccountsCard({ accounts, items }: Upcoming): ReactElement | null
           )}
           <AsOf
             freshness={freshness}
+            brief={isFileAsked && freshness.sources.includes('file') ? 'all' : undefined}
             daysCurrent={BALANCE_DAYS_CURRENT}
             renew={{ link: recheck.run, typed: () => navigate('AccountForm', { id: account.id }) }}
           />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
+import { WithAside } from '@/components/base/WithAside';
 import { useNames } from '@/hooks/upcoming/useNames';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
@@ -46,10 +47,9 @@ export function LeftOutCards({
       {dismissed.length > 0 && (
         <Card title={text.dismissed} gap="none">
           {dismissed.map(({ id, name }) => (
-            <Row
+            <WithAside
               key={id}
-              title={name || text.kinds.recurring}
-              trailing={
+              aside={
                 <Button
                   variant="text"
                   compact
@@ -59,7 +59,9 @@ export function LeftOutCards({
                   onPress={() => restore(id)}
                 />
               }
-            />
+            >
+              <Row title={name || text.kinds.recurring} />
+            </WithAside>
           ))}
         </Card>
       )}

@@ -51,7 +51,8 @@ const TIERS: Tier[] = [
     highestLimit: [100_000_000, 300_000_000],
   },
   {
-    members: ({ kind, nameEn }) => kind === 'savings_bank' && nameEn !== undefined,
+    // The large ones, whose ids are their names.
+    members: ({ id }) => id.endsWith('-savings-bank'),
     count: 20,
     products: ['중금리 신용대출', '희망 신용대출', '간편 신용대출'],
     lowestScore: [400, 620],

@@ -138,6 +138,7 @@ export function jeonseLoan(goal: ChosenGoal, facts: GoalFacts): Standing {
   const count = (status: Condition['status']): number =>
     conditions.filter((each) => each.status === status).length;
   const [met, missed, open] = [count('met'), count('missed'), count('unknown')];
+  const also = (number: number, words: string): string => (number > 0 ? `, ${number}${words}` : '');
   const isReached = facts.loans.some(
     ({ kind, startDate }) => kind === 'jeonse' && (startDate ?? '') >= goal.setOn,
   );
@@ -146,8 +147,8 @@ export function jeonseLoan(goal: ChosenGoal, facts: GoalFacts): Standing {
     distance: isReached
       ? { ko: '전세대출을 받았어요', en: 'You have your jeonse loan' }
       : {
-          ko: `조건 ${met}개 충족, ${missed}개 미충족, ${open}개 확인 필요`,
-          en: `${counted(met, 'condition')} met, ${missed} missed, ${open} to check`,
+          ko: `조건 ${met}개 충족${also(missed, '개 미충족')}${also(open, '개 확인 필요')}`,
+          en: `${counted(met, 'condition')} met${also(missed, ' missed')}${also(open, ' to check')}`,
         },
     pointsToGo: null,
     progress: met / (met + missed + open),

@@ -30,6 +30,8 @@ function scoreWhenTaken({ startDate }: Debt, { history }: PlanFacts): number | n
 }
 
 function propose(loan: Debt, facts: PlanFacts): Draft | null {
+  // The right holds against an institution, and this may be owed to a person.
+  if (loan.kind === 'other' && loan.institutionName === '') return null;
   const { position } = loan;
   const currentScore = facts.score?.score ?? null;
   const startScore = scoreWhenTaken(loan, facts);

@@ -1,5 +1,6 @@
 import { repaymentSavingOf } from '../../compare/refinance/saving';
 import { workingOf } from '../../compare/refinance/working';
+import { formatWon } from '../../money/format';
 import type { PlanFacts } from '../facts';
 import { beforeNextPayment, type Draft, isPaidOff, loanNow, type StepRule } from '../rule';
 import { dearestFirst, isDear } from '../signals';
@@ -50,11 +51,11 @@ function propose(facts: PlanFacts): Draft[] {
           won: number,
         ): { label: string; value: string } => ({
           label: say.either(korean, english),
-          value: say.won(won),
+          value: formatWon(won, say.language),
         });
         const spare = [
           line('입출금 계좌 잔액', 'In current accounts', cash.held),
-          line('곧 나갈 돈', 'Due soon', -cash.due),
+          line('곧 나갈 돈 (내 계좌 이체 포함)', 'Due soon, with your own transfers', -cash.due),
           line('석 달 치 생활비', 'Three months’ spending', -cash.reserve),
         ];
         if (!position || !saving) return spare;
