@@ -93,3 +93,17 @@ test('at a desk: a dropped file, two panes, the rail and the keyboard', async ({
     await expect(focused).toHaveCSS('outline-width', '2px');
   });
 });
+
+test('Back from a tab that a screen opened leads to that screen', async ({
+  page,
+  owner,
+  openAs,
+}) => {
+  const title = page.getByRole('heading', { level: 1 });
+  await openAs(owner, '/plan');
+  await button(page, 'Open Credit').click();
+  await expect(title).toHaveText('Credit');
+  await page.goBack();
+  await expect(title).toHaveText('My credit plan');
+  await expect(page).toHaveURL('/plan');
+});

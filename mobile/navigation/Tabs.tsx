@@ -28,8 +28,12 @@ function InFront({ children }: { children: ReactElement }): ReactElement {
 
 export function Tabs(): ReactElement {
   const isWide = useIsWide();
+  const { key } = useRoute();
+  const isBottom = useNavigationState(({ routes }) => routes[0]?.key === key);
   return (
     <Tab.Navigator
+      // Back from a tab that another screen opened leads to that screen, and not by way of Home.
+      backBehavior={isBottom ? 'firstRoute' : 'history'}
       screenLayout={(scene) => <InFront>{withBoundary(scene)}</InFront>}
       tabBar={(props) => !isWide && <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
