@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
 import { Button } from '@/components/base/Button';
 import { Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
@@ -15,26 +16,29 @@ interface TakeApartProps {
 /** It needs no confirming: Assets then shows them side by side, and asks. */
 export function TakeApart({ id, words }: TakeApartProps): ReactElement {
   const navigation = useNavigation();
+  const { space } = useTheme();
   const toastFailure = useFailureToast();
   const [takeApart, { isLoading }] = useTakeAccountApartMutation();
   return (
-    <Stack gap="none">
+    <Stack gap="none" align="flex-start">
       <Text variant="caption" color="subtle">
         {words.joined}
       </Text>
-      <Button
-        variant="text"
-        compact
-        needsNetwork
-        loading={isLoading}
-        label={words.takeApart}
-        onPress={() =>
-          takeApart({ params: { id } })
-            .unwrap()
-            .then(() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' })))
-            .catch(toastFailure)
-        }
-      />
+      <Stack style={{ marginLeft: -space.xs, marginBottom: -space.sm, maxWidth: '100%' }}>
+        <Button
+          variant="text"
+          compact
+          needsNetwork
+          loading={isLoading}
+          label={words.takeApart}
+          onPress={() =>
+            takeApart({ params: { id } })
+              .unwrap()
+              .then(() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' })))
+              .catch(toastFailure)
+          }
+        />
+      </Stack>
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useText } from '@/hooks/useText';
 import { useAppSelector } from '@/store/hooks';
 import { Button, IconButton } from './Button';
@@ -39,6 +40,7 @@ export function Sheet({
   const { colors, space, columnWidth } = useTheme();
   const insets = useSafeAreaInsets();
   const text = useText(baseText);
+  const isCramped = useIsCramped();
   // It floats in the middle of a window that it would not fill.
   const isFloating = useWindowDimensions().width > columnWidth + 2 * space.xxxl;
   // A modal would be drawn over the lock.
@@ -68,7 +70,9 @@ export function Sheet({
         >
           <Panel $isFloating={isFloating} style={{ paddingBottom: insets.bottom + space.lg }}>
             <Inline justify="space-between" style={{ padding: space.md, paddingLeft: space.xl }}>
-              <Heading>{title}</Heading>
+              <Heading variant={isCramped ? 'label' : 'heading'} style={{ minWidth: 0 }}>
+                {title}
+              </Heading>
               <IconButton icon="close" tone="neutral" label={text.close} onPress={onClose} />
             </Inline>
             <ScrollView
