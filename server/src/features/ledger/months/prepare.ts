@@ -13,6 +13,7 @@ import { readMonth } from './digests';
 const MANY_ROWS = 10_000;
 /** Lets the screens that follow a sync or an import go first. */
 const WAIT_SECONDS = 1;
+const RECHECK_SECONDS = 15;
 
 function isArriving(holdings: readonly Holding[]): boolean {
   return holdings.some(({ history }) => ['waiting', 'fetching'].includes(history.status));
@@ -27,7 +28,7 @@ export const prepareMonthsJob = defineJob<{ memberId: string }>({
     if (!member) return;
     const ledger = await loadLedger(db, member);
     // Rows that are still to come would undo the work.
-    if (isArriving(ledger.holdings)) return { againInSeconds: WAIT_SECONDS };
+    if (isArriving(ledger.holdings)) return { againInSeconds: RECHECK_SECONDS };
     // A search starts from the newest month, so that between them the two build each only once.
     for (const month of (await storedMonths(db, memberId, ALL_TIME)).reverse())
       await readMonth(db, member, ledger, 'figures', month);
