@@ -6,8 +6,8 @@ import { MyDataError } from '../../../providers/mydata/faults';
 import { issueTokens } from '../../../providers/mydata/consent/tokens';
 
 // Two faults that the sandbox cannot be told to commit.
-vi.mock('../../../providers/mydata/directory', { spy: true });
-vi.mock('../../../providers/mydata/tokens', { spy: true });
+vi.mock('../../../providers/mydata/portal/directory', { spy: true });
+vi.mock('../../../providers/mydata/consent/tokens', { spy: true });
 
 let harness: Harness;
 beforeAll(async () => {
