@@ -2,9 +2,9 @@ import type { CertificateSignIn, CertificateUpload } from '@csf/contract/approva
 import type { Session } from '@csf/contract/auth/schemas';
 import { AppError } from '../../platform/errors';
 import type { MemberCall, PublicCall, ReadCall } from '../../platform/http/call';
-import { startSession } from '../auth/service';
+import { ownerOfDevice, startSession } from '../auth/service';
 import { lockAccountByCi } from '../members/service';
-import { openForStranger } from './files/queue';
+import { openForMember, openForStranger } from './files/queue';
 import { hasOptedIn, optIn, optOut } from './repository';
 import { identify } from './signer';
 
@@ -14,7 +14,10 @@ export async function signInByFile(
   upload: CertificateUpload,
   deviceToken: string | undefined,
 ): Promise<Session> {
-  const { ci } = await identify(call, await openForStranger(call, upload));
+  // A known device only spares its owner the strangers' line. The certificate decides who signs in.
+  const ownerId = deviceToken && (await ownerOfDevice(call.context.db, deviceToken));
+  const opened = ownerId ? openForMember(call, ownerId, upload) : openForStranger(call, upload);
+  const { ci } = await identify(call, await opened);
   return call.transaction(async (tx) => {
     const account = await lockAccountByCi(call.context, tx, ci);
     if (!account || !(await hasOptedIn(tx, account))) throw new AppError('certificate_sign_in_off');

@@ -1,7 +1,9 @@
+import { hash } from 'node:crypto';
 import type { CertificateUpload } from '@csf/contract/approvals/schemas';
 import type { Resource } from '../../../platform/context';
 import type { PublicCall } from '../../../platform/http/call';
 import { offLoop } from '../../../platform/threads/pool';
+import { Turns } from '../../../platform/turns';
 import type { Credential } from './open';
 
 /** Room for a few people who sign in at the same moment, and not for a flood. */
@@ -11,6 +13,7 @@ const THREAD = new URL('certificate.thread.ts', import.meta.url);
 const weigh = offLoop<{ weigh: CertificateUpload }, boolean>(THREAD);
 const open = offLoop<{ open: CertificateUpload }, Credential>(THREAD);
 const expressLine: Resource<{ taken: number }> = { open: () => ({ taken: 0 }) };
+const copies: Resource<Turns> = { open: () => new Turns() };
 
 type Call = Pick<PublicCall, 'context' | 'signal'>;
 
@@ -27,7 +30,7 @@ export function openForMember(
  * turns at the threads than a few members would. Costly files, and whatever comes faster than it can
  * be opened, wait in the slow line. That leaves the express one free for whoever comes next.
  */
-export async function openForStranger(
+async function openInLine(
   { context, signal }: Call,
   upload: CertificateUpload,
 ): Promise<Credential> {
@@ -41,4 +44,9 @@ export async function openForStranger(
   } finally {
     express.taken -= 1;
   }
+}
+
+/** Copies of one file, as when its password is being guessed, hold one place in line between them. */
+export function openForStranger(call: Call, upload: CertificateUpload): Promise<Credential> {
+  return call.context.use(copies).take(hash('sha256', upload.file), () => openInLine(call, upload));
 }

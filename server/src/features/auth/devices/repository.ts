@@ -23,6 +23,14 @@ export async function findDevice(
   return row?.id;
 }
 
+export async function ownerOfDevice(db: Db, token: string): Promise<string | undefined> {
+  const [row] = await db
+    .select({ memberId: devices.memberId })
+    .from(devices)
+    .where(eq(devices.tokenHash, hashToken(token)));
+  return row?.memberId;
+}
+
 export async function addDevice(
   { clock }: Context,
   tx: Db,
