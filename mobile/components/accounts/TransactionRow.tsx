@@ -7,7 +7,7 @@ import styled from 'styled-components/native';
 import { RoundIcon } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
-import { channelIn } from '@/components/transactions/channel-words';
+import { channelIn } from '@/components/accounts/channel-words';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatShortDay, formatTime } from '@/utils/dates';
 import { accountText } from './words';

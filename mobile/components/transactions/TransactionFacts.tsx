@@ -1,6 +1,7 @@
 import { formatMoney } from '@csf/contract/money/format';
 import type { Transaction } from '@csf/contract/transactions/schemas';
 import type { ReactElement } from 'react';
+import { channelIn } from '@/components/accounts/channel-words';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { RoundIcon } from '@/components/base/Icon';
@@ -12,7 +13,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatTime } from '@/utils/dates';
-import { channelIn } from './channel-words';
 import { amountWords, heldWords, kindOf, looksOf } from './looks';
 import { transactionText } from './words';
 
