@@ -17,6 +17,8 @@ import { test as personalTest } from './support/personal';
 // A tour opens screens far faster than a person can.
 const ROOMY = { MEMBER_REQUESTS_PER_MINUTE: '100000' };
 const LIMIT_MS = 600_000;
+/** Always the same life, with a card so full that the plan has a step with its working. */
+const PERSON = { seed: 'tour', cards: [{ limit: 5_000_000, usualUse: 4_000_000 }] };
 
 async function signOut(tour) {
   const name = tour.words('settings/words', 'settingsText.signOut');
@@ -37,7 +39,10 @@ for (const view of VIEWS.filter(({ isPersonal }) => !isPersonal)) {
     }) => {
       test.setTimeout(LIMIT_MS);
       const agent = await demo.agent();
-      const { member, ids } = await fullMember(demo, agent, view.options.language);
+      const { member, ids } = await fullMember(demo, agent, {
+        ...PERSON,
+        language: view.options.language,
+      });
       // A second device, for the list of them.
       const { email, password } = member.credentials;
       await signInFully(demo.url, { email, password }, () => demo.lastCode(member.person.phone));

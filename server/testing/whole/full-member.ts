@@ -89,14 +89,15 @@ function firstId(records: { id: string }[]): string {
 export async function fullMember(
   system: TestSystem,
   agent: TestClient,
-  language: Language = 'en',
+  { language = 'en', seed, cards }: { language?: Language; seed?: string; cards?: object[] } = {},
 ): Promise<FullMember> {
   const life = {
     ...STEADY_WORKER.life,
     annualIncome: 60_000_000,
     loans: [{ principal: 7_654_000 }],
+    cards,
   };
-  const member = await system.newMember({ choices: { ...STEADY_WORKER, life } });
+  const member = await system.newMember({ choices: { ...STEADY_WORKER, seed, life } });
   await member.call('POST /credit/refresh', {}, { 'idempotency-key': 'first check' });
   await member.call('PUT /credit/watch', { body: { enabled: true } });
 
