@@ -24,6 +24,8 @@ const CHANGED = [
   /^expired GET \/raise\/overview \.plan\.length: 3 -> 2$/,
   // A purchase abroad has no won amount yet.
   /^full GET \/cards(\/recommend)? \.coverage: "complete" -> "partial"$/,
+  // Every institution has an English name.
+  /\.institutionNameEn: null -> "[A-Za-z]/,
   // A total is as old as its oldest link, and was dated by its newest.
   /^full .*(assets|totals)\.lastSyncAt: .* -> "2027-03-10T02:40:00.325Z"$/,
 ];
