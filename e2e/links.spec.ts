@@ -227,7 +227,7 @@ test('a long history scrolls to its first row, a page at a time', async ({
     await page.mouse.wheel(0, 3000);
     await expect(shown(page, /^Row 0$/)).toBeVisible({ timeout: 300 });
   }).toPass({ timeout: 60_000, intervals: [50] });
-  expect(await page.getByText(/^Row \d+$/).count()).toBeLessThan(240);
+  await expect.poll(() => page.getByText(/^Row \d+$/).count()).toBeLessThan(240);
 });
 
 test.describe('in Korean', () => {

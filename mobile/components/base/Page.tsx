@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
@@ -77,8 +77,20 @@ function useRefreshControl(
   );
 }
 
-function fetchMore(paging: Paging | undefined): void {
-  if (paging?.hasNextPage && !paging.isFetching && !paging.isError) paging.fetchNextPage();
+/** A list tells of its end only once. Told during another read, this fetches when that is over. */
+function useEndReached(rowCount = 0, paging: Paging | undefined): () => void {
+  const reachedAt = useRef<number>(undefined);
+  function fetchIfDue(): void {
+    if (reachedAt.current !== rowCount) return;
+    if (!paging?.hasNextPage || paging.isFetching || paging.isError) return;
+    reachedAt.current = undefined;
+    paging.fetchNextPage();
+  }
+  useEffect(fetchIfDue);
+  return () => {
+    reachedAt.current = rowCount;
+    fetchIfDue();
+  };
 }
 
 export function Page<Item>({
@@ -96,6 +108,7 @@ export function Page<Item>({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
+  const onEndReached = useEndReached(list?.items.length, list?.paging);
 
   // The tab bar already keeps clear of the home bar.
   const bottom = space.lg + (navigation.getState()?.type === 'tab' ? 0 : insets.bottom);
@@ -143,7 +156,9 @@ export function Page<Item>({
           initialNumToRender={10}
           // The default keeps 21 screens of rows drawn, which holds a slow phone up for seconds.
           windowSize={5}
-          onEndReached={() => fetchMore(list.paging)}
+          // A screen ahead. The default waits for the last two pixels.
+          onEndReachedThreshold={1}
+          onEndReached={onEndReached}
           ListHeaderComponent={<Stack style={{ marginBottom: space.md - gap }}>{body}</Stack>}
           ListFooterComponent={<ShowMore paging={list.paging} />}
         />
