@@ -1,3 +1,4 @@
+import type { Person } from '@csf/server/cli/demo/enrol';
 import { signInFully, TestClient, TestSystem } from '@csf/server/testing/client';
 import { startDemo, type Demo, type DemoOptions } from '../../scripts/demo-process';
 
@@ -12,6 +13,7 @@ export interface Fault {
 export class DemoSystem extends TestSystem {
   /** The controls that undo the faults set so far. */
   readonly #repairs: [route: string, body: object][] = [];
+  #seeds = { prefix: 'person', count: 0 };
 
   constructor(readonly process: Demo) {
     super(process.url, process.sandboxUrl);
@@ -21,6 +23,16 @@ export class DemoSystem extends TestSystem {
     // Every journey's members come from the one loopback address, and share one agent.
     const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
     return new DemoSystem(await startDemo({ ...options, env: { ...roomy, ...env } }));
+  }
+
+  /** The people made from now on depend on this text alone, and not on who was made before. */
+  seedPeople(prefix: string): void {
+    this.#seeds = { prefix, count: 0 };
+  }
+
+  override newPerson(choices: object = {}): Promise<Person> {
+    this.#seeds.count += 1;
+    return super.newPerson({ seed: `${this.#seeds.prefix} ${this.#seeds.count}`, ...choices });
   }
 
   override control<Reply = unknown>(route: string, body?: unknown): Promise<Reply> {

@@ -68,6 +68,7 @@ export const test = base.extend<Options & Fixtures, WorkerFixtures>({
       const demo = await (ownDemo
         ? DemoSystem.start(settings, firstStart ? { nodeFlags: SHORT_LIVED } : QUICKLY)
         : sharedDemo());
+      demo.seedPeople(testInfo.testId);
       await use(demo);
       if (testInfo.status !== testInfo.expectedStatus) {
         await testInfo.attach('demo output', { body: demo.process.output().slice(-4000) });

@@ -1,4 +1,4 @@
-import { createHash, randomInt } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { addDays } from '@csf/contract/time/seoul';
 import type { SandboxClock } from '../core/clock';
 import { randomFrom } from '../core/random';
@@ -57,6 +57,8 @@ export function createPeople(
     throw new Error('Two fictional people have the same number');
   }
   const fictionalPhoneByCi = new Map(fictional.map(({ phone }) => [ciOf(phone), phone]));
+  // A number seeds a life, so every new sandbox makes the same people in the same order.
+  const numbers = randomFrom('numbers');
 
   function withLife(record: PersonRecord): Person {
     let chosen: Life | undefined;
@@ -108,8 +110,10 @@ export function createPeople(
 
   /** From 010-0100-0000 to 010-0999-9999, clear of the fictional people's numbers. */
   function unusedPhone(): string {
-    const phone = `0100${randomInt(1_000_000, 10_000_000)}`;
-    return findRecord(phone) ? unusedPhone() : phone;
+    for (;;) {
+      const phone = `0100${numbers.int(1_000_000, 9_999_999)}`;
+      if (!findRecord(phone)) return phone;
+    }
   }
 
   function byPhone(phone: string): Person | undefined {
