@@ -22,15 +22,16 @@ function standingsIn({ clock }: Context, { recorded }: RaiseFile): RecordedRaise
   return standingsOfRecorded(recorded, seoulDay(clock.now()));
 }
 
-function toKept({ clock }: Context, id: string, input: RecordedRaiseInput): KeptRaise {
+function toKept({ clock }: Context, input: RecordedRaiseInput, before?: KeptRaise): KeptRaise {
   const today = seoulDay(clock.now());
   if (input.date > today) throw new AppError('day_future', { field: 'date' });
+  if (before?.date === input.date) return { ...before, ...input };
   // That a bonus of long ago has lapsed is no news to someone who is writing it down.
   const told = estimatedBonusDates(input.date).countedUntil < today ? 'lapsed' : null;
-  return { ...input, id, told };
+  return { ...input, id: before?.id ?? newId(), told };
 }
 
-/** Puts `raise` in the place of the one with this id, along with its score and its notice. */
+/** Puts `raise` in the place of the one with this id, along with its score. A notice goes with its date. */
 async function replace(
   context: Context,
   tx: Db,
@@ -39,13 +40,14 @@ async function replace(
   id: string,
   raise: KeptRaise | null,
 ): Promise<void> {
+  const isSameDay = file.recorded.some((it) => it.id === id && it.date === raise?.date);
   file.recorded = [...file.recorded.filter((it) => it.id !== id), ...(raise ? [raise] : [])];
   await forgetScores(context, tx, member, id);
   if (raise?.score) {
     const { bureau, score, date } = raise;
     await recordScore(context, tx, member, { sourceId: id, kind: 'typed', bureau, score, date });
   }
-  await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
+  if (!isSameDay) await removeNotices(context, tx, member, ({ targetId }) => targetId === id);
   await remind(context, tx, member, file.recorded);
   await keepFile(context, tx, member, file);
 }
@@ -68,9 +70,10 @@ export function saveRecorded(
     const file = await loadFile(tx, member);
     if (!knownId && file.recorded.length >= MAX_RECORDED_RAISES)
       throw new AppError('raise_records_full');
-    const id = knownId ? found(file.recorded.find((it) => it.id === knownId)).id : newId();
-    await replace(context, tx, member, file, id, toKept(context, id, input));
-    return found(standingsIn(context, file).find((it) => it.id === id));
+    const before = knownId ? found(file.recorded.find((it) => it.id === knownId)) : undefined;
+    const raise = toKept(context, input, before);
+    await replace(context, tx, member, file, raise.id, raise);
+    return found(standingsIn(context, file).find((it) => it.id === raise.id));
   });
 }
 

@@ -72,17 +72,22 @@ test('one that lapsed long ago gives no notice, and one about to lapse gives it 
 
 test('a notice warns once, another tells of the lapse, and a new raise ends it', async () => {
   const owner = await harness.newOwner();
-  await record(owner);
+  const params = { id: (await record(owner)).id };
   await sweepOn('2027-08-26');
   expect(await noticesOf(owner)).toEqual([]);
   await sweepOn('2027-08-27');
+  const correct = (points: number) =>
+    owner.call('PUT /raise/recorded/:id', { params, body: { ...RAISE, points } });
+  await correct(13);
   expect(await noticesOf(owner)).toEqual(['bonus_lapsing 2027-09-09']);
 
   const [{ id }] = (await owner.call('GET /home')).notices;
   await owner.call('DELETE /notices/:id', { params: { id } });
+  await correct(14);
   await sweepOn('2027-09-09');
   expect(await noticesOf(owner)).toEqual([]);
   await sweepOn('2027-09-10');
+  await correct(15);
   expect(await noticesOf(owner)).toEqual(['bonus_lapsed 2027-09-09']);
 
   await record(owner, { date: '2027-09-10', points: '' });
