@@ -43,7 +43,7 @@ export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'
   function leaveDeleted(): void {
     setDeleting(false);
     showToast(text.deleted);
-    navigation.popTo('Compare');
+    if (navigation.isFocused()) navigation.popTo('Compare');
   }
 
   return (

@@ -30,7 +30,7 @@ export function NotMeScreen({ navigation, route }: ScreenProps<'NotMe'>): ReactE
       onPress={() =>
         dismiss({ params: { id: notice.id } })
           .unwrap()
-          .then(() => navigation.goBack(), toastFailure)
+          .then(() => navigation.isFocused() && navigation.goBack(), toastFailure)
       }
     />
   );

@@ -168,6 +168,24 @@ describe('sending', () => {
     expect(currentRoute()).toMatchObject({ name: 'RaiseRequest', params: { id: 'raise-7' } });
   });
 
+  it('leaves a member who has gone elsewhere meanwhile where they are', async () => {
+    const sent = anApproval({
+      status: 'approved',
+      outcomes: [{ target: 'records', status: 'done', id: 'raise-7', error: null }],
+    });
+    const client = fake()
+      .reply('POST /approvals', anApproval())
+      .reply('GET /approvals/:id', { ...sent, outcomes: [] });
+    const { currentRoute } = await open(client);
+    await press('Send 4 records');
+    await approve();
+    await press('Back');
+
+    client.reply('GET /approvals/:id', sent);
+    await advance(1000);
+    expect(currentRoute()?.name).toBe('Home');
+  });
+
   it('after a refusal, asks for a new approval', async () => {
     await open(fake().refuse('POST /raise', 'approval_expired'));
     await press('Send 4 records');

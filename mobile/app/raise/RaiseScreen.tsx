@@ -36,7 +36,10 @@ function SendRecordsScreen({ navigation, route }: ScreenProps<'Raise'>): ReactEl
   const overview = shownData(query);
   const bureaus = overview?.bureaus ?? [];
   const { selected, earlier, choose, toggle } = useRaiseChoice(overview, route.params);
-  const sending = useRaiseSending((id) => navigation.replace('RaiseRequest', { id }));
+  const sending = useRaiseSending((id) => {
+    // Otherwise it would replace whichever screen the member has gone to meanwhile.
+    if (navigation.isFocused()) navigation.replace('RaiseRequest', { id });
+  });
   const openId = overview?.openRequestId ?? null;
   useFollowedRaise(bureaus.find(({ openRequestId }) => openRequestId)?.openRequestId ?? null);
   const hasAction = Boolean(

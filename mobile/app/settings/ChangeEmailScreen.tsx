@@ -20,7 +20,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
   const save = form.submit(async (body) => {
     await changeEmail({ body }).unwrap();
     showToast(text.emailSaved);
-    navigation.popTo('Settings');
+    if (navigation.isFocused()) navigation.popTo('Settings');
   });
   return (
     <Page

@@ -34,7 +34,7 @@ export function ChangeNumberScreen({ navigation }: ScreenProps<'ChangeNumber'>):
     await confirmNumber({ body: { code } }).unwrap();
     setSent(undefined);
     showToast(text.numberSaved);
-    navigation.popTo('Settings');
+    if (navigation.isFocused()) navigation.popTo('Settings');
   }
 
   return (

@@ -14,7 +14,9 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const text = useText(passwordText);
   const account = useText(accountText);
   const title = useText(settingsText).password;
-  const { form, save } = usePasswordChangeForm(() => navigation.popTo('Settings'));
+  const { form, save } = usePasswordChangeForm(() => {
+if (navigation.isFocused()) navigation.popTo('Settings');
+});
   return (
     <Page
       title={title}

@@ -34,7 +34,9 @@ export function TakeApart({ id, words }: TakeApartProps): ReactElement {
           onPress={() =>
             takeApart({ params: { id } })
               .unwrap()
-              .then(() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' })))
+              .then(() => {
+if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' }));
+})
               .catch(toastFailure)
           }
         />
