@@ -4,10 +4,9 @@ import { EmptyState } from '@/components/base/States';
 import { baseText } from '@/components/base/words';
 import { useText } from '@/hooks/useText';
 import { useGoToStart } from './useGoToStart';
-import { notFoundText } from './words';
+import { notFoundText, notOfferedText } from './words';
 
-export function NotFound(): ReactElement {
-  const text = useText(notFoundText);
+function DeadEnd({ text }: { text: typeof notFoundText.ko }): ReactElement {
   const base = useText(baseText);
   const goToStart = useGoToStart();
   return (
@@ -20,4 +19,13 @@ export function NotFound(): ReactElement {
       />
     </Page>
   );
+}
+
+export function NotFound(): ReactElement {
+  return <DeadEnd text={useText(notFoundText)} />;
+}
+
+/** Stands in for a screen that the server cannot serve, when a URL or an old notice leads there. */
+export function NotOffered(): ReactElement {
+  return <DeadEnd text={useText(notOfferedText)} />;
 }

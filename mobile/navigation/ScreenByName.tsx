@@ -4,7 +4,7 @@ import { ErrorState, Skeleton } from '@/components/base/States';
 import { useOffering } from '@/hooks/useOffering';
 import { useText } from '@/hooks/useText';
 import { baseText } from '@/components/base/words';
-import { NotOffered } from './NotOffered';
+import { NotOffered } from './NotFound';
 import type { AllScreens, LaterScreenName, ScreenProps } from './types';
 import { fetchScreens, useScreens } from './useScreens';
 

@@ -74,7 +74,7 @@ export const cardTransaction = z.object({
 });
 export type CardTransaction = z.output<typeof cardTransaction>;
 
-export const monthlyTarget = typedAmount({
+const monthlyTarget = typedAmount({
   min: 1,
   max: MAX_MONTHLY_TARGET,
   outOfRange: 'target_out_of_range',

@@ -15,6 +15,10 @@ export function inItemOrder(names: readonly string[]): RaiseItem[] {
   return RAISE_ITEMS.filter((item) => names.includes(item));
 }
 
+export function toggleItem(items: readonly RaiseItem[], item: RaiseItem): RaiseItem[] {
+  return RAISE_ITEMS.filter((each) => items.includes(each) !== (each === item));
+}
+
 export function nameItems(items: readonly RaiseItem[], language: Language): string {
   return items.map((item) => ITEM_NAMES[item][language]).join(', ');
 }

@@ -22,12 +22,10 @@ export function HistoryCard({ request }: { request: RaiseRequest }): ReactElemen
   const headlines = onceOrEach(
     atEachBureau(request).map((each) => [each.consent.bureau, verdictOf(each).headline]),
   );
+  const bureaus = request.bureaus.map(({ bureau }) => bureau);
   const facts = [
     format.day(request.createdAt),
-    nameBureaus(
-      request.bureaus.map(({ bureau }) => bureau),
-      language,
-    ),
+    nameBureaus(bureaus, language),
     request.automatic && text.automatic,
   ];
   return (

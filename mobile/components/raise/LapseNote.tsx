@@ -1,6 +1,7 @@
 import { atEachBureau } from '@csf/contract/raise/by-bureau';
 import { nameItems } from '@csf/contract/raise/items';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { sumOf } from '@csf/contract/sums';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/base/Banner';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,7 +19,7 @@ export function LapseNote({ request: whole }: { request: RaiseRequest }): ReactE
 
   function messageOf(request: RaiseRequest): string | null {
     const lapsed = request.progress.filter(({ bonus }) => bonus === 'lapsed');
-    const points = lapsed.reduce((total, { bonusPoints }) => total + bonusPoints, 0);
+    const points = sumOf(lapsed, ({ bonusPoints }) => bonusPoints);
     const lastDay = lapsed
       .flatMap(({ countedUntil }) => countedUntil ?? [])
       .sort()

@@ -14,6 +14,7 @@ export function RaiseIntro({ overview }: { overview: RaiseOverview }): ReactElem
   const check = useScoreCheck(undefined);
   const { situation, bureaus } = overview;
   const language = useLanguage();
+  const names = bureaus.map(({ bureau }) => bureau);
   const inForce = onceOrEach(
     bureaus.map(({ bureau, pointsInForce }) => [
       bureau,
@@ -42,12 +43,7 @@ export function RaiseIntro({ overview }: { overview: RaiseOverview }): ReactElem
       <Card gap="xs">
         <Heading>{inForce.join('\n') || text.heading}</Heading>
         <Text variant="small" color="muted">
-          {text.terms(
-            nameBureaus(
-              bureaus.map(({ bureau }) => bureau),
-              language,
-            ),
-          )}
+          {text.terms(nameBureaus(names, language))}
         </Text>
       </Card>
     </>

@@ -1,5 +1,6 @@
 import { OPEN_ITEM_STATUSES, isItemOpen } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { sumOf } from '@csf/contract/sums';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { Stack } from '@/components/base/Layout';
@@ -13,11 +14,7 @@ import { RequestRecord } from './RequestRecord';
 /** Each item has its three stages, and the request one step at each end. */
 function shareDone({ progress }: RaiseRequest): number {
   const stages = OPEN_ITEM_STATUSES.length;
-  const done = progress.reduce(
-    (total, { status }) =>
-      total + (isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages),
-    0,
-  );
+  const done = sumOf(progress, ({ status }) => isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages);
   return (done + 1) / (progress.length * stages + 2);
 }
 

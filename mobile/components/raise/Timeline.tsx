@@ -1,3 +1,4 @@
+import { isRequestOpen } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
 import { seoulTime } from '@csf/contract/time/seoul';
 import type { ReactElement } from 'react';
@@ -35,17 +36,12 @@ function stagesOf(
   const firstAnswerAt = progress
     .flatMap((item) => item.collectedAt ?? item.finishedAt ?? [])
     .sort()[0];
-  const processing = {
-    submitted: 'ahead',
-    processing: 'current',
-    applied: 'done',
-    rejected: 'done',
-  } as const;
-  const hasEnded = status === 'applied' || status === 'rejected';
+  const hasEnded = !isRequestOpen(status);
+  const underWay = status === 'processing' ? 'current' : 'ahead';
   const isBrokenOff = status === 'rejected' && progress.some((item) => item.status === 'failed');
   return [
     { label: text.submitted, at: createdAt, state: 'done' },
-    { label: text.processing, at: firstAnswerAt ?? null, state: processing[status] },
+    { label: text.processing, at: firstAnswerAt ?? null, state: hasEnded ? 'done' : underWay },
     {
       label: hasEnded ? text[isBrokenOff ? 'failed' : status] : text.ending,
       at: finishedAt,

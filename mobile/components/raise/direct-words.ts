@@ -82,11 +82,11 @@ export const recordFormText = defineText({
     score: '반영 후 신용점수',
     scoreHint: '입력하면 내 점수 기록에도 추가돼요.',
     saved: '기록했어요.',
-    delete: '기록 삭제',
-    deleteTitle: '이 기록을 삭제할까요?',
-    deleteMessage: '함께 입력한 점수와 알림도 삭제돼요. 신용평가사에 제출한 내역은 그대로예요.',
-    confirmDelete: '삭제하기',
-    gone: '이미 삭제한 기록이에요',
+    removal: {
+      label: '기록 삭제',
+      question: '이 기록을 삭제할까요?',
+      message: '함께 입력한 점수와 알림도 삭제돼요. 신용평가사에 제출한 내역은 그대로예요.',
+    },
   },
   en: {
     title: 'Record a submission',
@@ -101,10 +101,10 @@ export const recordFormText = defineText({
     score: 'Score afterwards',
     scoreHint: 'It joins your score history.',
     saved: 'Recorded.',
-    delete: 'Delete this record',
-    deleteTitle: 'Delete this record?',
-    deleteMessage: 'Its score and reminder are deleted too. The bureau keeps what you submitted.',
-    confirmDelete: 'Delete',
-    gone: 'This record has been deleted',
+    removal: {
+      label: 'Delete this record',
+      question: 'Delete this record?',
+      message: 'Its score and reminder are deleted too. The bureau keeps what you submitted.',
+    },
   },
 });

@@ -1,5 +1,6 @@
 import { isRequestOpen, isUnconfirmed } from '@csf/contract/raise/outcomes';
 import type { RaiseRequest } from '@csf/contract/raise/schemas';
+import { sumOf } from '@csf/contract/sums';
 import type { IconName } from '@/components/base/Icon';
 import { useText } from '@/hooks/useText';
 import type { Tone } from '@/theme';
@@ -27,9 +28,7 @@ const LOOKS: Record<VerdictKind, Pick<Verdict, 'icon' | 'tone'>> = {
 };
 
 function keptPoints({ progress }: RaiseRequest): number {
-  return progress
-    .filter(({ outcome }) => outcome === 'renewed')
-    .reduce((total, { bonusPoints }) => total + bonusPoints, 0);
+  return sumOf(progress, ({ outcome, bonusPoints }) => (outcome === 'renewed' ? bonusPoints : 0));
 }
 
 function kindOf(request: RaiseRequest): VerdictKind {

@@ -1,5 +1,5 @@
 import { helpfulAnywhere } from '@csf/contract/raise/by-bureau';
-import { inItemOrder, type RaiseItem } from '@csf/contract/raise/items';
+import { inItemOrder, type RaiseItem, toggleItem } from '@csf/contract/raise/items';
 import type { RaiseOverview, RaiseRequest } from '@csf/contract/raise/schemas';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
@@ -38,9 +38,6 @@ export function useRaiseChoice(
     selected,
     earlier: earlier.currentData,
     choose: setChosen,
-    toggle(item) {
-      const others = selected.filter((each) => each !== item);
-      setChosen(selected.includes(item) ? others : inItemOrder([...others, item]));
-    },
+    toggle: (item) => setChosen(toggleItem(selected, item)),
   };
 }

@@ -3,7 +3,7 @@ import { api } from './api';
 import { routeMutation, routeQuery } from './endpoints';
 import { everyPage } from './every-page';
 
-export const linksApi = api.injectEndpoints({
+const linksApi = api.injectEndpoints({
   endpoints: (build) => ({
     // The whole directory is small, and having it makes search answer on each key.
     institutions: build.query<Institution[], void>({

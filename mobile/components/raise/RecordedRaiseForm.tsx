@@ -1,30 +1,30 @@
-import { inItemOrder, ITEM_NAMES, RAISE_ITEMS } from '@csf/contract/raise/items';
-import type { RecordedRaiseForm, RecordedRaiseInput } from '@csf/contract/raise/recorded-schemas';
+import { bureauName } from '@csf/contract/credit/schemas';
+import { ITEM_NAMES, RAISE_ITEMS, toggleItem } from '@csf/contract/raise/items';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Card } from '@/components/base/Card';
+import { EntryPage } from '@/components/form/EntryPage';
 import { Field } from '@/components/form/Field';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { Checkbox } from '@/components/form/Toggle';
+import { useRecordedRaiseForm, type RecordedRaiseStart } from '@/hooks/raise/useRecordedRaiseForm';
 import { useLanguage, useText } from '@/hooks/useText';
 import { recordFormText } from './direct-words';
 
-const BUREAUS = [
-  { value: 'KCB', label: 'KCB' },
-  { value: 'NICE', label: 'NICE' },
-] as const;
+const BUREAUS = bureauName.options.map((value) => ({ value, label: value }));
 
-export function RecordedRaiseFields({
-  control,
-}: {
-  control: Control<RecordedRaiseForm, unknown, RecordedRaiseInput>;
-}): ReactElement {
+export function RecordedRaiseForm({
+  onDone,
+  ...start
+}: RecordedRaiseStart & { onDone: () => void }): ReactElement {
   const text = useText(recordFormText);
   const language = useLanguage();
+  const entry = useRecordedRaiseForm(start);
+  const { control } = entry.form;
   const { field: items, fieldState } = useController({ control, name: 'items' });
   return (
-    <>
+<EntryPage title={start.edited ? text.editTitle : text.title} entry={entry} removal={start.edited && text.removal} onDone={onDone}>
       <Card gap="lg">
         <SegmentedField control={control} name="bureau" label={text.bureau} options={BUREAUS} />
         <Field label={text.items} error={fieldState.error?.message}>
@@ -33,13 +33,7 @@ export function RecordedRaiseFields({
               key={item}
               label={ITEM_NAMES[item][language]}
               value={items.value.includes(item)}
-              onChange={(isOn) =>
-                items.onChange(
-                  isOn
-                    ? inItemOrder([...items.value, item])
-                    : items.value.filter((other) => other !== item),
-                )
-              }
+              onChange={() => items.onChange(toggleItem(items.value, item))}
             />
           ))}
         </Field>
@@ -67,6 +61,6 @@ export function RecordedRaiseFields({
           inputMode="numeric"
         />
       </Card>
-    </>
+    </EntryPage>
   );
 }
