@@ -1,5 +1,5 @@
 // The lines between workspaces and features, as ESLint configuration.
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { noFeatureCycles } from './feature-cycles.js';
 
@@ -47,7 +47,7 @@ function otherFeatures(names, doors, levelsUp = 1) {
 }
 
 function featureLines() {
-  const names = existsSync(FEATURES) ? readdirSync(FEATURES) : [];
+  const names = readdirSync(FEATURES);
   return names.flatMap((name) => {
     const others = names.filter((other) => other !== name);
     const folder = `server/src/features/${name}`;

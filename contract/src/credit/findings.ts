@@ -1,7 +1,7 @@
 import type { HeldCard } from '../cards/held-card';
 import { pairUp } from '../cards/pair-up';
 import type { BureauLoan } from '../loans/schemas';
-import { addDays, daysBetween, seoulDay } from '../time/seoul';
+import { addDays, daysApart, seoulDay } from '../time/seoul';
 
 /** Two bureaus may date one loan or card by the days on which each registered it. */
 const REGISTRATION_LAG_DAYS = 7;
@@ -32,7 +32,7 @@ function sizeOf(holding: Holding): number | null {
 
 function startTogether(first: Holding, second: Holding): boolean {
   const [one, other] = [startOf(first), startOf(second)];
-  return !one || !other || Math.abs(daysBetween(one, other)) <= REGISTRATION_LAG_DAYS;
+  return !one || !other || daysApart(one, other) <= REGISTRATION_LAG_DAYS;
 }
 
 const LIKENESSES: ((first: Holding, second: Holding) => boolean)[] = [

@@ -1,6 +1,6 @@
 import { groupBy } from '../group-by';
 import { squeezed } from '../institutions/brands';
-import { daysBetween } from '../time/seoul';
+import { daysApart } from '../time/seoul';
 import { byAuthority, type Claim, isFrom } from './claims';
 
 /** A bureau may date a loan by the day that it was registered. */
@@ -32,7 +32,7 @@ function all(...likenesses: Likeness[]): Likeness {
 
 function startWithin(days: number): Likeness {
   return ({ startDate: first }, { startDate: second }) =>
-    Boolean(first && second && Math.abs(daysBetween(first, second)) <= days);
+    Boolean(first && second && daysApart(first, second) <= days);
 }
 
 const sameLender: Likeness = (first, second) => lendersOf(first, second) === 'same';

@@ -1,5 +1,10 @@
-import { addDays, lastDayOfMonth } from '../time/seoul';
+import { addDays, daysBetween, lastDayOfMonth } from '../time/seoul';
 import type { Period } from './entries';
+
+/** In days, with both ends. */
+export function lengthOf({ from, to }: Period): number {
+  return Math.max(0, daysBetween(from, to) + 1);
+}
 
 export function joinPeriods(periods: readonly Period[]): Period[] {
   const joined: Period[] = [];

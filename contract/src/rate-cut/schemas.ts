@@ -7,7 +7,7 @@ import { CHANGES } from './diagnose';
 
 const MAX_INCOME_RISE = 1000;
 
-export const change = z.enum(CHANGES);
+const change = z.enum(CHANGES);
 
 /** A percentage, from a number or from text such as `12.5%`. Empty text means none was given. */
 export const incomeRisePercent = typedFigure<number | undefined>(20, (input) => {

@@ -35,6 +35,10 @@ export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function daysApart(first: string, second: string): number {
+  return Math.abs(daysBetween(first, second));
+}
+
 /** 0 is Sunday. */
 export function weekday(day: string): number {
   return new Date(day).getUTCDay();
@@ -50,11 +54,16 @@ export function lastDayOfMonth(month: string): string {
   return addDays(`${shiftMonth(month, 1)}-01`, -1);
 }
 
+/** By the calendar alone, whatever the days of the month. */
+export function monthsBetween(from: string, to: string): number {
+  const count = (day: string): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  return count(to) - count(from);
+}
+
 /** Whole months, and the days left over as a share of the next. Never below 0. */
 export function monthsUntil(from: string, to: string): number {
   if (to <= from) return 0;
-  const count = (day: string): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
-  const spanned = count(to) - count(from);
+  const spanned = monthsBetween(from, to);
   const whole = addMonths(from, spanned) > to ? spanned - 1 : spanned;
   const [start, end] = [addMonths(from, whole), addMonths(from, whole + 1)];
   return whole + daysBetween(start, to) / daysBetween(start, end);

@@ -1,5 +1,6 @@
 import type { Billing } from '../ledger/bills';
 import type { Period } from '../ledger/entries';
+import { lengthOf } from '../ledger/periods';
 import { sumOf, total } from '../sums';
 import { addDays, addMonths, daysBetween } from '../time/seoul';
 import { median } from './figures';
@@ -17,7 +18,6 @@ function chargedIn(charges: Record<string, number>, { from, to }: Period): numbe
 
 /** What is known of the period, and the card's usual day for each that is not. */
 function expectedCharges(charges: Record<string, number>, known: Period, billed: Period): number {
-  const lengthOf = ({ from, to }: Period): number => Math.max(0, daysBetween(from, to) + 1);
   const seen = {
     from: known.from > billed.from ? known.from : billed.from,
     to: known.to < billed.to ? known.to : billed.to,

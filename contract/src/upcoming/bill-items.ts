@@ -2,18 +2,19 @@ import { issuerNamedBy, squeezed } from '../institutions/brands';
 import { findInstitution } from '../institutions/directory';
 import type { Bill } from '../ledger/bills';
 import type { Period } from '../ledger/entries';
-import { addDays, seoulDay } from '../time/seoul';
+import { addDays, daysApart, seoulDay } from '../time/seoul';
 import { type BillEvidence, CLOSES_DAYS_BEFORE, estimateBill } from './bill-estimate';
 import {
   accountDebitedBy,
   type Expected,
   type Findings,
   firstPayer,
+  type Held,
   isCreditCard,
   joinFindings,
   type Knowledge,
 } from './held';
-import { dayNumber, daysApart, fitMonthlyDay, type MonthlyDay, occurrences } from './monthly';
+import { dayNumber, fitMonthlyDay, type MonthlyDay, occurrences } from './monthly';
 import type { Payee } from './payees';
 
 const SAME_BILL_DAYS = 5;
@@ -40,7 +41,7 @@ function creditorsOf({ held, issuers, habits }: Knowledge): Creditor[] {
     return role === 'card_bill' && last && knownTo && daysApart(last.day, knownTo) <= LAPSED_DAYS;
   });
   const billed = issuers.filter(({ billing }) => billing?.bills.length);
-  const keyOfCard = ({ institutionId, facts }: (typeof cards)[number]): string =>
+  const keyOfCard = ({ institutionId, facts }: Held): string =>
     institutionId ?? facts.name;
   const keyOfPayee = ({ name }: Payee): string => issuerNamedBy(name) ?? name;
   const keys = [

@@ -1,6 +1,7 @@
 import { squeezed } from '../institutions/brands';
 import { type Entry, WON } from '../ledger/entries';
 import { isDebitPurchase, type OwnMove, ownMovesOn } from '../ledger/own-moves';
+import { lengthOf } from '../ledger/periods';
 import { isSpending, wonSpent } from '../ledger/purchases';
 import { total, totalOf } from '../sums';
 import { addMonths, daysBetween } from '../time/seoul';
@@ -39,10 +40,9 @@ function textOf({ memo, amount }: Entry): string {
 
 function monthlyRate(held: Held, payments: readonly Payment[]): number | undefined {
   const known = knownDaysOf(held);
-  const days = known ? daysBetween(known.from, known.to) + 1 : 0;
-  if (!known || days < SHORTEST_HISTORY_DAYS) return undefined;
+  if (!known || lengthOf(known) < SHORTEST_HISTORY_DAYS) return undefined;
   const within = payments.filter(({ day }) => day <= known.to);
-  return (totalOf(within) * DAYS_A_MONTH) / days;
+  return (totalOf(within) * DAYS_A_MONTH) / lengthOf(known);
 }
 
 /**
@@ -51,9 +51,8 @@ function monthlyRate(held: Held, payments: readonly Payment[]): number | undefin
  */
 function usualDay(held: Held, others: readonly Rows[]): number {
   const known = knownDaysOf(held);
-  const days = known ? daysBetween(known.from, known.to) + 1 : 0;
-  if (!known || days < SHORTEST_HISTORY_DAYS) return 0;
-  const weeks = Array.from({ length: Math.floor(days / 7) }, () => 0);
+  if (!known || lengthOf(known) < SHORTEST_HISTORY_DAYS) return 0;
+  const weeks = Array.from({ length: Math.floor(lengthOf(known) / 7) }, () => 0);
   for (const { payments, isIncoming } of others) {
     for (const { day, amount } of byTheDay(payments)) {
       const week = Math.floor(daysBetween(day, known.to) / 7);

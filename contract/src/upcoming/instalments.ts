@@ -2,7 +2,7 @@ import { repaymentSchedule } from '../compare/repayment';
 import type { Collection } from '../ledger/bills';
 import type { Loan } from '../loans/schemas';
 import { businessDayOnOrAfter } from '../time/business-days';
-import { addMonths, daysBetween, shiftMonth } from '../time/seoul';
+import { addMonths, daysBetween, monthsBetween, shiftMonth } from '../time/seoul';
 import type { Repayment } from './habits';
 import { dayIn, dayNumber } from './monthly';
 import type { UpcomingItem } from './schemas';
@@ -13,12 +13,6 @@ export type Instalment = Pick<UpcomingItem, 'date' | 'amount' | 'basis'>;
 export interface Evidence {
   collection?: Collection | undefined;
   last?: Repayment | undefined;
-}
-
-function monthsBetween(from: string, to: string): number {
-  const count = (month: string): number =>
-    Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7));
-  return count(to) - count(from);
 }
 
 function monthsInterest({ outstanding, rate }: Loan): number | null {

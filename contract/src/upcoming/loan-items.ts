@@ -3,7 +3,7 @@ import type { Period } from '../ledger/entries';
 import { isOverdue } from '../loans/overdue';
 import type { Loan } from '../loans/schemas';
 import { businessDayOnOrAfter } from '../time/business-days';
-import { addDays, addMonths } from '../time/seoul';
+import { addDays, addMonths, daysApart } from '../time/seoul';
 import {
   accountDebitedBy,
   type Expected,
@@ -13,7 +13,7 @@ import {
   type Knowledge,
 } from './held';
 import { type Evidence, instalmentsOf, scheduledDates } from './instalments';
-import { dayNumber, daysApart, MAX_STRAY_DAYS, strayFrom } from './monthly';
+import { dayNumber, MAX_STRAY_DAYS, strayFrom } from './monthly';
 import { NAMES_A_LOAN, type Payee, type Payment } from './payees';
 
 /** How far a payment may be from the expected one: with nothing else to go by, and with its text. */

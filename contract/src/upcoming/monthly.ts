@@ -1,7 +1,7 @@
 import type { Period } from '../ledger/entries';
 import { total } from '../sums';
 import { businessDayOnOrAfter, businessDayOnOrBefore } from '../time/business-days';
-import { daysBetween, lastDayOfMonth, shiftMonth } from '../time/seoul';
+import { daysApart, lastDayOfMonth, shiftMonth } from '../time/seoul';
 
 /** A day of each month, and where it goes when banks are closed on it. */
 export interface MonthlyDay {
@@ -26,10 +26,6 @@ export function dayNumber(day: string): number {
 export function dayIn(month: string, day: number): string {
   const [wanted, last] = [`${month}-${String(day).padStart(2, '0')}`, lastDayOfMonth(month)];
   return wanted < last ? wanted : last;
-}
-
-export function daysApart(first: string, second: string): number {
-  return Math.abs(daysBetween(first, second));
 }
 
 export interface Occurrence {

@@ -1,10 +1,11 @@
 import type { Period } from '../ledger/entries';
 import { touchesMonth } from '../ledger/periods';
 import { totalOf } from '../sums';
+import { daysApart } from '../time/seoul';
 import { median } from './figures';
 import { PAYMENTS_KEPT } from './habits';
 import { canPay, type Expected, type Knowledge, knownDaysOf } from './held';
-import { daysApart, occurrences } from './monthly';
+import { occurrences } from './monthly';
 import type { Payee, Payment } from './payees';
 import type { ItemLabel } from './schemas';
 

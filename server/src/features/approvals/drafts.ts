@@ -49,14 +49,8 @@ export async function draftsFor(
   if (request.purpose !== 'link') {
     const bureaus = bureausOf(context);
     const title = `${nameItems(request.items, language)} → ${bureaus.join(', ')}`;
-    return [
-      {
-        target: RECORDS_TARGET,
-        business: null,
-        title,
-        document: recordsDocument(request, bureaus, askedAt),
-      },
-    ];
+    const document = recordsDocument(request, bureaus, askedAt);
+    return [{ target: RECORDS_TARGET, business: null, title, document }];
   }
   const terms = request.consent ?? DEFAULT_LINK_TERMS;
   const drafts: AddressedDraft[] = [];

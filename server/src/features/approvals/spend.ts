@@ -131,13 +131,14 @@ export async function readLinkApproval(
 ): Promise<SignedLinkConsent> {
   const approval = await refreshApproval(context, member, approvalId, signal);
   const { signing } = approval;
+  const byFile = signing.method === 'file' ? signing : undefined;
   return {
     method: signing.method,
     caCode: signing.caCode,
     certTxId: signing.method === 'app' ? signing.certTxId : null,
-    signedPersonInfo: signing.method === 'file' ? signing.signature : null,
-    ucpidNonce: signing.method === 'file' ? signing.nonce : null,
-    consentNonce: signing.method === 'file' ? signing.consentNonce : null,
+    signedPersonInfo: byFile?.signature ?? null,
+    ucpidNonce: byFile?.nonce ?? null,
+    consentNonce: byFile?.consentNonce ?? null,
     consents: usableConsents(context, approval, 'link', institutionId),
   };
 }

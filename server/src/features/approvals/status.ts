@@ -46,6 +46,7 @@ export function toApproval(approval: StoredApproval, now: Date, language: Langua
   const status = statusAt(approval, now);
   const expiresAt = expiryOf(approval);
   const isLive = status === 'pending' || status === 'approved';
+  const waiting = signing.method === 'app' && status === 'pending' ? signing : undefined;
   return {
     id,
     status,
@@ -53,8 +54,8 @@ export function toApproval(approval: StoredApproval, now: Date, language: Langua
     method: signing.method,
     expiresAt: expiresAt.toISOString(),
     secondsLeft: isLive ? Math.ceil((expiresAt.getTime() - now.getTime()) / 1000) : 0,
-    appUrl: signing.method === 'app' && status === 'pending' ? signing.appUrl : null,
-    appLinks: signing.method === 'app' && status === 'pending' ? signing.appLinks : null,
+    appUrl: waiting?.appUrl ?? null,
+    appLinks: waiting?.appLinks ?? null,
     outcomes: outcomesOf(approval, language),
   };
 }

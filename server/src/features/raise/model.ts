@@ -98,7 +98,7 @@ export function itemsUnderWay({ submissions }: StoredRequest): RaiseItem[] {
 }
 
 /** Part of the file, so that changing it changes the file. */
-export function recordsAt(file: Pick<RaiseFile, 'bureaus'>, bureau: BureauName): BureauRecords {
+export function recordsAt(file: RaiseFile, bureau: BureauName): BureauRecords {
   return (file.bureaus[bureau] ??= { attempts: {}, bonuses: {}, owedSnapshot: null });
 }
 

@@ -34,7 +34,9 @@ function bureauStandingOf(
   };
 }
 
-function overviewFrom(context: Context, summaries: Summaries): Omit<RaiseOverview, 'plan'> {
+export async function raiseOverview(call: ReadCall): Promise<Omit<RaiseOverview, 'plan'>> {
+  const { context } = call;
+  const summaries = await call.summaries();
   const credit = creditFileOf(summaries);
   const { loans } = debtsOf(summaries);
   const [bureau, ...others] = bureausOf(context);
@@ -48,8 +50,4 @@ function overviewFrom(context: Context, summaries: Summaries): Omit<RaiseOvervie
     renewal: renewalOf(context, summaries),
     hasLoan: loans.length > 0,
   };
-}
-
-export async function raiseOverview(call: ReadCall): Promise<Omit<RaiseOverview, 'plan'>> {
-  return overviewFrom(call.context, await call.summaries());
 }

@@ -61,15 +61,8 @@ export const raiseSummary = defineSummary<Raising>({
 });
 
 export function raisingOf(summaries: Summaries): Raising {
-  return (
-    summaries.get(raiseSummary) ?? {
-      bureaus: {},
-      recorded: [],
-      open: [],
-      renewal: null,
-      openRaise: null,
-    }
-  );
+  const none = { bureaus: {}, recorded: [], open: [], renewal: null, openRaise: null };
+  return summaries.get(raiseSummary) ?? none;
 }
 
 export function openRaiseOf(summaries: Summaries): OpenRaise | null {

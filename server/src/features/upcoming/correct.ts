@@ -28,25 +28,17 @@ export function correctItem(
   const { context } = call;
   return call.commit(async (tx, member) => {
     const known = await loadKnowledge(context, tx, member);
-    const { items, income, undated, dismissed } = forecast(
-      known,
-      seoulDay(context.clock.now()),
-      DAYS_SEARCHED,
-    );
-    const { kind } = found(
-      [...items, ...income, ...undated, ...dismissed].find((each) => each.id === id),
-    );
+    const ahead = forecast(known, seoulDay(context.clock.now()), DAYS_SEARCHED);
+    const shown = [...ahead.items, ...ahead.income, ...ahead.undated, ...ahead.dismissed];
+    const { kind } = found(shown.find((each) => each.id === id));
     const field = FIXED[kind].find((name) => changes[name]);
     if (field) throw new AppError('correction_not_allowed', { field });
     if (changes.accountId && !firstPayer(known, [changes.accountId]))
       throw new AppError('paying_account_invalid', { field: 'accountId' });
 
     const choices = await loadChoices(tx, member);
-    const corrections = {
-      ...choices.corrections,
-      [id]: { ...choices.corrections[id], ...changes },
-    };
-    await saveChoices(tx, member, { ...choices, corrections });
+    choices.corrections[id] = { ...choices.corrections[id], ...changes };
+    await saveChoices(tx, member, choices);
     await refreshSummary(context, tx, member, upcomingSummary);
     return { ok: true };
   });

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { ownNames } from '@csf/contract/ledger/own-moves';
 import { HabitFinder, type Habits } from '@csf/contract/upcoming/habits';
 import { type Held, isCreditCard, knownDaysOf } from '@csf/contract/upcoming/held';
@@ -18,7 +18,7 @@ function fingerprintOf(books: readonly Book[], held: readonly Held[]): string {
     holdings.map((each) => [each.id, each.asOf, each.history, each.hidesText]),
   ]);
   const contents = JSON.stringify([VERSION, told, held.map(({ covered }) => covered)]);
-  return createHash('sha256').update(contents).digest('base64');
+  return hash('sha256', contents, 'base64');
 }
 
 async function findHabits(

@@ -61,13 +61,8 @@ export async function submitRecord(
   { id, ...json }: { id: string; ci: string; bureau: BureauName; document: string },
   signal: AbortSignal,
 ): Promise<Decision | null> {
-  const call = {
-    method: 'PUT',
-    path: `/v1/submissions/${id}`,
-    party: `bureau:${json.bureau}`,
-    json,
-    signal,
-  } as const;
+  const path = `/v1/submissions/${id}`;
+  const call = { method: 'PUT', path, party: `bureau:${json.bureau}`, json, signal } as const;
   return toDecision(await askProvider(context, 'bureau', call, submission));
 }
 
@@ -77,11 +72,7 @@ export async function readDecision(
   { id, bureau }: { id: string; bureau: BureauName },
   signal: AbortSignal,
 ): Promise<Decision | null> {
-  const call = {
-    path: `/v1/submissions/${id}`,
-    party: `bureau:${bureau}`,
-    query: { bureau },
-    signal,
-  } as const;
+  const path = `/v1/submissions/${id}`;
+  const call = { path, party: `bureau:${bureau}`, query: { bureau }, signal } as const;
   return toDecision(await askProvider(context, 'bureau', call, submission));
 }

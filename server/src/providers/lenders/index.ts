@@ -91,16 +91,11 @@ export async function openHandOff(
   reference: string,
   signal: AbortSignal,
 ): Promise<string | null> {
-  const json = { offer_reference: reference };
   const path = `/v1/lenders/${lenderId}/hand-offs`;
-  const party = `lenders:${lenderId}` as const;
+  const json = { offer_reference: reference };
+  const call = { path, party: `lenders:${lenderId}`, json, signal } as const;
   try {
-    const { url } = await askProvider(
-      context,
-      'lenders',
-      { path, party, json, signal },
-      handOffReply,
-    );
+    const { url } = await askProvider(context, 'lenders', call, handOffReply);
     // A demo that is shared with a phone is reached over the local network, without TLS.
     if (isPrivateChannel(url) || context.settings.STAGING) return url;
     throw new ProviderError('lenders', 'malformed');

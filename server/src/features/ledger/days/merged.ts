@@ -3,9 +3,9 @@ import { groupBy } from '@csf/contract/group-by';
 import { type CardEvent, entriesOfEvents } from '@csf/contract/ledger/card-events';
 import type { Entry, Period } from '@csf/contract/ledger/entries';
 import { mergeDay } from '@csf/contract/ledger/merge-day';
+import { lengthOf } from '@csf/contract/ledger/periods';
 import { withMarks } from '@csf/contract/ledger/refunds';
 import { sumOf } from '@csf/contract/sums';
-import { daysBetween } from '@csf/contract/time/seoul';
 import type { Db } from '../../../platform/db/database';
 import type { Account } from '../../../platform/members/member';
 import type { Book } from '../books';
@@ -78,7 +78,7 @@ function rowsADay(books: readonly Book[]): number {
   return sumOf(
     books.flatMap(({ holdings }) => holdings),
     ({ covered, history }) =>
-      history.transactionCount / (covered ? daysBetween(covered.from, covered.to) + 1 : 1),
+      history.transactionCount / (covered ? lengthOf(covered) : 1),
   );
 }
 

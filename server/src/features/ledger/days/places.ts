@@ -1,6 +1,7 @@
 import type { Period } from '@csf/contract/ledger/entries';
+import { lengthOf } from '@csf/contract/ledger/periods';
 import type { Page } from '@csf/contract/route';
-import { addDays, daysBetween, lastDayOfMonth } from '@csf/contract/time/seoul';
+import { addDays, lastDayOfMonth } from '@csf/contract/time/seoul';
 import { z } from 'zod';
 import { AppError } from '../../../platform/errors';
 import { ALL_TIME } from './merged';
@@ -26,9 +27,9 @@ export function periodOfMonths(fromMonth: string, toMonth: string): Period {
 }
 
 /** Newest first. For a period of a month or so. */
-export function daysOf({ from, to }: Period): string[] {
-  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, back) =>
-    addDays(to, -back),
+export function daysOf(period: Period): string[] {
+  return Array.from({ length: lengthOf(period) }, (_, back) =>
+    addDays(period.to, -back),
   );
 }
 

@@ -71,14 +71,8 @@ export async function adoptBonus(
   const { bonuses } = recordsAt(file, bureau);
   const held = bonuses[item];
   if (held?.countedUntil === bonus.countedUntil) return false;
-  await retireBonus(
-    context,
-    tx,
-    member,
-    file,
-    { bureau, item },
-    held && held.countedUntil < today ? 'lapsed' : 'replaced',
-  );
+  const fate = held && held.countedUntil < today ? 'lapsed' : 'replaced';
+  await retireBonus(context, tx, member, file, { bureau, item }, fate);
   bonuses[item] = { ...bonus, requestId, isNoticed: false };
   if (!Object.values(file.bureaus).some((records) => isStillLapsed(records, item))) {
     await removeNotices(context, tx, member, ({ kind }) => kind === 'bonus_lapsed');

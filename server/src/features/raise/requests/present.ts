@@ -21,7 +21,8 @@ function toResult({
   };
 }
 
-export function toRaiseRequest(lead: StoredRequest, others: StoredRequest[]): RaiseRequest {
+/** With those among `requests` that were sent along with it. */
+export function toRaiseRequest(lead: StoredRequest, requests: StoredRequest[]): RaiseRequest {
   const { approvalId, bureaus, method, at, validUntil, disclosures } = lead.consent;
   const { bureau, ...result } = toResult(lead);
   return {
@@ -31,7 +32,7 @@ export function toRaiseRequest(lead: StoredRequest, others: StoredRequest[]): Ra
     items: result.progress.map(({ item }) => item),
     automatic: lead.automatic,
     consent: { approvalId, bureau, bureaus, method, at, validUntil, disclosures },
-    bureaus: [lead, ...others].map(toResult),
+    bureaus: [lead, ...requests.filter(({ leadId }) => leadId === lead.id)].map(toResult),
     createdAt: lead.createdAt.toISOString(),
   };
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { paging } from '../../../platform/db/paging';
 import type { Account } from '../../../platform/members/member';
-import { type StoredRequest, type SubmissionAddress, type SubmissionInRequest } from '../model';
+import type { StoredRequest, SubmissionAddress, SubmissionInRequest } from '../model';
 import { toRaiseRequest } from './present';
 import { raiseRecords, raiseRequests } from '../tables';
 
@@ -72,26 +72,14 @@ export async function listRequests(
     eq(raiseRequests.memberId, member.id),
     isNull(raiseRequests.leadId),
   );
-  const others = await findAll(
-    context.db,
-    member,
-    inArray(
-      raiseRequests.leadId,
-      rows.map(({ id }) => id),
-    ),
-  );
+  const ids = rows.map(({ id }) => id);
+  const others = await findAll(context.db, member, inArray(raiseRequests.leadId, ids));
   return page.toPage(
     rows,
     (row) => row.createdAt,
     (row) => {
       const lead = openRow(member, row);
-      return (
-        lead &&
-        toRaiseRequest(
-          lead,
-          others.filter(({ leadId }) => leadId === row.id),
-        )
-      );
+      return lead && toRaiseRequest(lead, others);
     },
   );
 }

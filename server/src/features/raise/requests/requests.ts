@@ -150,10 +150,7 @@ export async function followRaise(
   if (shown.flatMap(restingIn).length > 0) {
     await withMember(context, member.id, (tx, locked) => wake(context, tx, locked, id));
   }
-  return toRaiseRequest(
-    lead,
-    shown.filter((request) => request !== lead),
-  );
+  return toRaiseRequest(lead, shown);
 }
 
 /** Ends those items of an open request that are at one of these stages. */

@@ -46,17 +46,11 @@ export async function endSubmission(
   if (!isOvertaken) {
     attempts[item] = { outcome, retryOn, finishedAt, score: decision?.scoreAfter ?? null };
   }
+  const earner = { bureau, item, requestId: shownIdOf(request) };
   const isNewBonus =
     bonus !== null &&
     !isOvertaken &&
-    (await adoptBonus(
-      context,
-      tx,
-      member,
-      file,
-      { bureau, item, requestId: shownIdOf(request), bonus },
-      today,
-    ));
+    (await adoptBonus(context, tx, member, file, { ...earner, bonus }, today));
   const isStandingRefused =
     outcome === 'approval_refused' && file.renewal?.approvalId === request.consent.approvalId;
   if (isStandingRefused) {

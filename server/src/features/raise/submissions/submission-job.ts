@@ -38,11 +38,9 @@ export const submissionJob = defineJob<Ticket>({
   name: 'raise.submission',
   attempts: 12,
   async run(context, ticket, { signal, isInShareOf }) {
-    for (
-      let turn = await currentTurn(context, ticket);
-      turn;
-      turn = await currentTurn(context, ticket)
-    ) {
+    for (;;) {
+      const turn = await currentTurn(context, ticket);
+      if (!turn) return;
       const party = partyOf(turn.request, turn.submission);
       if (!isInShareOf(party)) return { moveTo: party };
       const againInSeconds = await takeStep(context, turn, signal);
