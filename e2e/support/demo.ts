@@ -1,6 +1,7 @@
 import type { Person } from '@csf/server/cli/demo/enrol';
 import { signInFully, TestClient, TestSystem } from '@csf/server/testing/client';
-import { startDemo, type Demo, type DemoOptions } from '../../scripts/demo-process';
+import type { CommandOptions } from '../../scripts/command-process';
+import { startDemo, type Demo } from '../../scripts/demo-process';
 
 export interface Fault {
   mode: 'ok' | 'down' | 'slow' | 'flaky';
@@ -19,7 +20,7 @@ export class DemoSystem extends TestSystem {
     super(process.url, process.sandboxUrl);
   }
 
-  static async start(env?: NodeJS.ProcessEnv, options?: DemoOptions): Promise<DemoSystem> {
+  static async start(env?: NodeJS.ProcessEnv, options?: CommandOptions): Promise<DemoSystem> {
     // Every journey's members come from the one loopback address, and share one agent.
     const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
     return new DemoSystem(await startDemo({ ...options, env: { ...roomy, ...env } }));

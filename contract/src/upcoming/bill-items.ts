@@ -41,8 +41,7 @@ function creditorsOf({ held, issuers, habits }: Knowledge): Creditor[] {
     return role === 'card_bill' && last && knownTo && daysApart(last.day, knownTo) <= LAPSED_DAYS;
   });
   const billed = issuers.filter(({ billing }) => billing?.bills.length);
-  const keyOfCard = ({ institutionId, facts }: Held): string =>
-    institutionId ?? facts.name;
+  const keyOfCard = ({ institutionId, facts }: Held): string => institutionId ?? facts.name;
   const keyOfPayee = ({ name }: Payee): string => issuerNamedBy(name) ?? name;
   const keys = [
     ...cards.map(keyOfCard),

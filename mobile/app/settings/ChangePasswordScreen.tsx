@@ -15,8 +15,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const account = useText(accountText);
   const title = useText(settingsText).password;
   const { form, save } = usePasswordChangeForm(() => {
-if (navigation.isFocused()) navigation.popTo('Settings');
-});
+    if (navigation.isFocused()) navigation.popTo('Settings');
+  });
   return (
     <Page
       title={title}

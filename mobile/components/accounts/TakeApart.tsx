@@ -35,8 +35,9 @@ export function TakeApart({ id, words }: TakeApartProps): ReactElement {
             takeApart({ params: { id } })
               .unwrap()
               .then(() => {
-if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' }));
-})
+                if (navigation.isFocused())
+                  navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' }));
+              })
               .catch(toastFailure)
           }
         />

@@ -24,7 +24,12 @@ export function RecordedRaiseForm({
   const { control } = entry.form;
   const { field: items, fieldState } = useController({ control, name: 'items' });
   return (
-<EntryPage title={start.edited ? text.editTitle : text.title} entry={entry} removal={start.edited && text.removal} onDone={onDone}>
+    <EntryPage
+      title={start.edited ? text.editTitle : text.title}
+      entry={entry}
+      removal={start.edited && text.removal}
+      onDone={onDone}
+    >
       <Card gap="lg">
         <SegmentedField control={control} name="bureau" label={text.bureau} options={BUREAUS} />
         <Field label={text.items} error={fieldState.error?.message}>

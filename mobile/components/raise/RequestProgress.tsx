@@ -14,7 +14,9 @@ import { RequestRecord } from './RequestRecord';
 /** Each item has its three stages, and the request one step at each end. */
 function shareDone({ progress }: RaiseRequest): number {
   const stages = OPEN_ITEM_STATUSES.length;
-  const done = sumOf(progress, ({ status }) => isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages);
+  const done = sumOf(progress, ({ status }) =>
+    isItemOpen(status) ? OPEN_ITEM_STATUSES.indexOf(status) : stages,
+  );
   return (done + 1) / (progress.length * stages + 2);
 }
 

@@ -77,8 +77,7 @@ export interface BookDay extends Pick<Book, 'facts'> {
 function rowsADay(books: readonly Book[]): number {
   return sumOf(
     books.flatMap(({ holdings }) => holdings),
-    ({ covered, history }) =>
-      history.transactionCount / (covered ? lengthOf(covered) : 1),
+    ({ covered, history }) => history.transactionCount / (covered ? lengthOf(covered) : 1),
   );
 }
 

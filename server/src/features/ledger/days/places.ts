@@ -28,9 +28,7 @@ export function periodOfMonths(fromMonth: string, toMonth: string): Period {
 
 /** Newest first. For a period of a month or so. */
 export function daysOf(period: Period): string[] {
-  return Array.from({ length: lengthOf(period) }, (_, back) =>
-    addDays(period.to, -back),
-  );
+  return Array.from({ length: lengthOf(period) }, (_, back) => addDays(period.to, -back));
 }
 
 /**
