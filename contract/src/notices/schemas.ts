@@ -14,6 +14,7 @@ const noticeKind = z.enum([
   'link_nothing_held',
   'link_expiring',
   'link_expired',
+  'links_ended',
   'inquiry_answered',
   'report_published',
   'score_moved',

@@ -45,6 +45,7 @@ const KINDS: Record<NoticeKind, Kind> = {
   link_nothing_held: { icon: 'unlink', screen: 'Assets', isNews: true },
   link_expiring: { icon: 'link', screen: 'Link' },
   link_expired: { icon: 'unlink', screen: 'Link' },
+  links_ended: { icon: 'unlink', screen: 'Assets', isNews: true },
   inquiry_answered: { icon: 'chatbubbles', screen: 'Inquiry', isNews: true },
   report_published: { icon: 'document-text', screen: 'Report', isNews: true },
   score_moved: { icon: 'pulse', screen: 'Credit', isNews: true },

@@ -66,6 +66,8 @@ export interface Feature {
   /** True while it keeps records that a texted code alone must not open. */
   holdsRecordsOf?(db: Db, member: Account): Promise<boolean>;
   onPasswordReset?(context: Context, tx: Db, member: Account): Promise<void>;
+  /** A text on that topic was given up on, and never reached the member. */
+  onTextFailed?(context: Context, tx: Db, member: Account, topic: string): Promise<void>;
   /** A row of the member's could not be opened, and was passed over. */
   onDamageFound?(context: Context, tx: Db, member: Account): Promise<void>;
   /** Runs just before the member's rows, key and jobs go. */

@@ -7,6 +7,7 @@ import { CALLBACK_PATH, handOn } from './connect/callback';
 import { createLink } from './connect/create-link';
 import { warnAbsentMembers } from './life/absence-warning';
 import { expireLinks } from './life/expiry';
+import { forgetAbsenceWarning } from './life/repository';
 import { retryRevocations, revokeJob } from './life/revocation';
 import { unlink, unlinkAbsentMembers, unlinkAll } from './life/unlink';
 import { listInstitutions, listLinks } from './lists';
@@ -47,6 +48,9 @@ export const linksFeature = defineFeature({
   }),
   async onConsentWithdrawn(context, tx, member, type) {
     if (type === 'mydata') await unlinkAll(context, tx, member);
+  },
+  async onTextFailed(_context, tx, member, topic) {
+    if (topic === 'links_ending') await forgetAbsenceWarning(tx, member.id);
   },
   upgradeFromFormat1: publishFormat1Links,
   holdsRecordsOf: hasLinks,

@@ -1,14 +1,11 @@
-import { DAY_MS } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
 import { addToCount } from '../../platform/counters';
 import type { Db } from '../../platform/db/database';
 import { newId } from '../../platform/db/ids';
 import type { Account } from '../../platform/members/member';
 import { hasProvider } from '../../platform/provider-settings';
-import { sendJob, topicIdOf } from './send';
+import { SAME_TOPIC, sendJob, topicIdOf } from './send';
 import { TEXTS, type TextTopic, type Wording } from './words';
-
-const SAME_TOPIC = { name: 'text', windowMs: DAY_MS / 2 };
 
 /**
  * Texts the member if the transaction commits: between 08:00 and 21:00, and once in twelve hours

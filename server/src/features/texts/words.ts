@@ -3,6 +3,8 @@ export interface Wording {
   text: string;
   /** Goes at any hour, every time, and whatever the member's consents. */
   isAboutSignIn?: true;
+  /** Goes whatever the member's consents, since their data is kept without them too. */
+  isAboutDeletion?: true;
   toFormerNumber?: true;
 }
 
@@ -17,7 +19,12 @@ export const TEXTS = {
     text: '납부일이 얼마 남지 않았는데 잔액이 부족할 수 있어요. 오늘 앱에서 확인해 주세요.',
   },
   links_ending: {
-    text: '오랫동안 접속하지 않아 연결한 금융사의 정보가 한 달 안에 삭제돼요. 계속 쓰려면 앱에 로그인해 주세요.',
+    text: '오랫동안 접속하지 않아 연결한 금융사의 정보가 늦어도 한 달 안에 삭제돼요. 계속 쓰려면 지금 앱에 로그인해 주세요.',
+    isAboutDeletion: true,
+  },
+  links_ended: {
+    text: '오랫동안 접속하지 않아 금융사 연결을 해제하고 가져온 정보를 삭제했어요. 앱에서 다시 연결할 수 있어요.',
+    isAboutDeletion: true,
   },
   new_device: {
     text: '새 기기에서 로그인했어요. 본인이 아니라면 앱에서 바로 비밀번호를 바꿔 주세요.',

@@ -9,7 +9,7 @@ import { linksWhere } from './repository';
 
 const WARNING_DAYS = 30;
 
-/** Texts a member once in each absence, before it costs them their links. */
+/** Texts a member once in each absence, before it costs them their links. A failed text is sent anew. */
 export const warnAbsentMembers: Sweep = {
   name: 'links.absence-warnings',
   needs: ['identity'],

@@ -27,6 +27,10 @@ export const linksWhere = {
     ),
 };
 
+export async function forgetAbsenceWarning(tx: Db, memberId: string): Promise<void> {
+  await tx.update(links).set({ absenceWarnedAt: null }).where(eq(links.memberId, memberId));
+}
+
 /** In the order of their ids. */
 export async function findLinks(
   db: Db,

@@ -8,7 +8,8 @@ import { forgetReplies } from '../../../platform/http/idempotency';
 import type { Sweep } from '../../../platform/jobs/job';
 import type { Account } from '../../../platform/members/member';
 import type { RevocationCause } from '../../../providers/mydata/consent/tokens';
-import { removeNotices } from '../../notices/service';
+import { addNotice, removeNotices } from '../../notices/service';
+import { queueText } from '../../texts/service';
 import { deleteLink, linkIdsOf, loadGrants } from '../repository';
 import { linkSettings } from '../settings';
 import { unpublishLink } from '../publish/link';
@@ -46,14 +47,20 @@ export async function unlinkAll(context: Context, tx: Db, member: Account): Prom
     await removeLink(context, tx, member, id, 'withdrawn');
 }
 
+/** MyData's rules allow no delay, not even for a warning that went late or never. */
 export const unlinkAbsentMembers: Sweep = {
   name: 'links.absent-members',
   everyMinutes: 6 * 60,
   async run(context) {
     const days = context.read(linkSettings).LINK_DELETE_AFTER_DAYS_AWAY;
     const isAbsent = linksWhere.awaySince(later(context.clock.now(), -days * DAY_MS));
-    await forEachLink(context, isAbsent, (tx, member, link) =>
-      removeLink(context, tx, member, link.id, 'away'),
-    );
+    await forEachLink(context, isAbsent, async (tx, member, link) => {
+      await removeLink(context, tx, member, link.id, 'away');
+      // A member whose key is damaged can be told nothing, and their data must still go.
+      if (member.isProfileDamaged) return;
+      const targetId = member.vault.stableId('link-notice', 'links_ended');
+      await addNotice(context, tx, member, { kind: 'links_ended', targetId });
+      await queueText(context, tx, member, 'links_ended');
+    });
   },
 };
