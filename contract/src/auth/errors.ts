@@ -107,8 +107,10 @@ export const authErrors = {
   },
   code_wrong: {
     status: 400,
-    ko: ({ triesLeft }) => `인증번호가 맞지 않아요. ${triesLeft}번 더 입력할 수 있어요.`,
-    en: ({ triesLeft }) => `That code is wrong. Tries left: ${triesLeft}.`,
+    ko: ({ triesLeft, codesWaiting }) =>
+      `인증번호가 맞지 않아요. ${Number(codesWaiting) > 1 ? '문자가 여러 통 왔다면 이 화면에서 마지막으로 요청한 번호를 입력해 주세요. ' : ''}${triesLeft}번 더 입력할 수 있어요.`,
+    en: ({ triesLeft, codesWaiting }) =>
+      `That code is wrong. ${Number(codesWaiting) > 1 ? 'Several were texted: use the last one that this screen asked for. ' : ''}Tries left: ${triesLeft}.`,
   },
   code_expired: {
     status: 400,

@@ -3,7 +3,7 @@ import { devices } from '../../platform/tables';
 import { dropExpiredChallenges } from './codes/challenges';
 import { changeEmail, confirmNumberChange, startNumberChange } from './contact';
 import { changePassword, signUp } from './credentials';
-import { listDevices } from './devices/repository';
+import { forgetIdleDevices, listDevices } from './devices/repository';
 import { confirmReset, startReset } from './password/reset';
 import {
   adoptSessions,
@@ -48,8 +48,11 @@ export const authFeature = defineFeature({
     },
   ],
   settings: [authSettings],
+  // The fictional people stay one tap, however far the demo's clock leaps.
+  demoSettings: () => ({ DEVICE_IDLE_DAYS: '36500' }),
   sweeps: [
     { name: 'auth.expired-sessions', everyMinutes: 60, run: dropExpiredSessions },
+    { name: 'auth.idle-devices', everyMinutes: 60, run: forgetIdleDevices },
     { name: 'auth.expired-challenges', everyMinutes: 5, run: dropExpiredChallenges },
   ],
 });

@@ -21,6 +21,7 @@ const post = (path, body, headers) =>
   harness.stranger.send(`POST /auth/${path}`, { body }, headers);
 const KEYED = { 'idempotency-key': 'one request' };
 const elsewhere = ({ credentials }) => ({ ...credentials, deviceToken: undefined });
+const wrongly = (answer) => ({ ...answer, code: answer.code === '000000' ? '000001' : '000000' });
 const noticesOf = async (member) =>
   (await member.call('GET /notices')).items.map(({ kind }) => kind);
 
@@ -98,11 +99,33 @@ describe('a new device', () => {
   test('five wrong codes lock it, but not a known device', async () => {
     const member = await harness.newMember();
     const answer = await challenge(member);
-    const code = answer.code === '000000' ? '000001' : '000000';
-    for (let tries = 0; tries < 5; tries += 1) await post('sign-in/confirm', { ...answer, code });
+    for (let tries = 0; tries < 5; tries += 1) await post('sign-in/confirm', wrongly(answer));
     expect((await post('sign-in/confirm', answer)).body.code).toBe('verification_locked');
     expect((await post('sign-in', elsewhere(member))).body.code).toBe('verification_locked');
     expect((await post('sign-in', member.credentials)).status).toBe(200);
+  });
+
+  test('keeps its own code while another signs in, and is told when it has the wrong text', async () => {
+    const member = await harness.newMember();
+    const [first, second] = [await challenge(member), await challenge(member)];
+    expect((await post('sign-in/confirm', wrongly(first))).body).toMatchObject({
+      code: 'code_wrong',
+      message: expect.stringContaining('Several were texted'),
+    });
+    for (const answer of [first, second])
+      expect((await post('sign-in/confirm', answer)).status).toBe(200);
+  });
+
+  test('gets no more guesses from having several challenges', async () => {
+    const member = await harness.newMember();
+    const [first, second] = [await challenge(member), await challenge(member)];
+    const refusals = [];
+    for (const answer of [...[first, second, first, second, first].map(wrongly), second])
+      refusals.push((await post('sign-in/confirm', answer)).body.code);
+    expect(refusals).toEqual([
+      ...Array(4).fill('code_wrong'),
+      ...Array(2).fill('verification_locked'),
+    ]);
   });
 
   test('a change of password voids a waiting challenge, and forgets the other devices', async () => {
@@ -281,12 +304,14 @@ describe('changing how one is reached', () => {
     const { phone } = await harness.control(`POST /people/${member.person.phone}/lines`);
     await start(phone);
     const body = { code: await harness.lastCode(phone) };
+    const toOldNumber = await challenge(member);
     // The second is the repeat after a lost reply.
     for (let sent = 0; sent < 2; sent += 1)
       expect(await member.call('POST /auth/number/confirm', { body }, KEYED)).toMatchObject({
         phone,
         verifiedAt: member.session.user.verifiedAt,
       });
+    expect((await post('sign-in/confirm', toOldNumber)).body.code).toBe('code_expired');
     expect(await noticesOf(member)).toEqual(['number_changed']);
     expect(await texts(member)).toContainEqual(expect.stringContaining('다른 번호로'));
     expect(await texts({ person: { phone } })).toContainEqual(expect.stringContaining('이 번호로'));

@@ -6,4 +6,7 @@ export const authSettings = defineSettings({
   ),
   SESSION_IDLE_DAYS: wholeNumber(30).describe('An unused session ends'),
   SESSION_MAX_DAYS: wholeNumber(90).describe('Any session ends'),
+  DEVICE_IDLE_DAYS: wholeNumber(90).describe(
+    'An unused device needs a texted code again. In `demo`, 36500',
+  ),
 });

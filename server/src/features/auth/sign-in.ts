@@ -3,9 +3,9 @@ import { type Session, session as sessionSchema } from '@csf/contract/auth/schem
 import type { InputOf } from '@csf/contract/client';
 import { id } from '@csf/contract/route';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
+import type { Context } from '../../platform/context';
 import { AppError } from '../../platform/errors';
 import type { PublicCall } from '../../platform/http/call';
-import { hashToken } from '../../platform/members/bearer';
 import { type Account, identityOf, lockAccount, toUser } from '../../platform/members/member';
 import { hasProvider } from '../../platform/provider-settings';
 import { leaveReceipts, readReceipt } from '../../platform/receipts';
@@ -20,12 +20,18 @@ import { startSession } from './sessions/sessions';
 const CONFIRMED = { name: 'confirmed-sign-in', keptMs: 3 * MINUTE_MS };
 const sessionTokens = sessionSchema.omit({ user: true });
 
-/** Ties a challenge to the password that earned it, so that a change of password voids it. */
-function proofOf(challenge: string, passwordHash = ''): string {
-  return hashToken(`${challenge} ${passwordHash}`).toString('hex');
+/** Where a challenge's own code is kept. After a change of password or number it is not found. */
+function ownerOf(
+  { keys }: Context,
+  account: Account,
+  challenge: string,
+  passwordHash?: string,
+): { memberId: string; signInId: string } {
+  const terms = [challenge, passwordHash, account.identity?.phone].join(' ');
+  return { memberId: account.id, signInId: keys.service.stableId('sign-in', terms) };
 }
 
-/** Texts the code, and gives the refusal that asks for it. It replaces any code that was waiting. */
+/** Texts the code, and gives the refusal that asks for it. */
 async function challengeFor(
   call: PublicCall,
   account: Account,
@@ -38,10 +44,8 @@ async function challengeFor(
     throw isLost ? new AppError('number_lost') : error;
   });
   const challenge = `${account.id}.${randomBytes(24).toString('base64url')}`;
-  const signIn = { proof: proofOf(challenge, passwordHash), deviceToken };
-  await call.transaction((tx) =>
-    storeChallenge(call.context, tx, { memberId: account.id }, { ...sent, signIn }),
-  );
+  const owner = ownerOf(call.context, account, challenge, passwordHash);
+  await call.transaction((tx) => storeChallenge(call.context, tx, owner, { ...sent, deviceToken }));
   const { expiresAt, resendAt } = toSentCode(sent);
   return new AppError('second_factor_required', { challenge, expiresAt, resendAt });
 }
@@ -61,7 +65,7 @@ export async function signIn(
     const hasNumber =
       (account.identity !== null || account.isProfileDamaged) && hasProvider(context, 'identity');
     const needsCode =
-      hasNumber && (account.isAgent || !(await findDevice(tx, account, deviceToken)));
+      hasNumber && (account.isAgent || !(await findDevice(context, tx, account, deviceToken)));
     return { account, session: !needsCode && (await startSession(call, tx, account, deviceToken)) };
   });
   if (session) return session;
@@ -77,15 +81,15 @@ export function confirmSignIn(
   return keepingCounts(call, async (tx) => {
     const account = memberId && (await lockAccount(context, tx, memberId));
     if (!account) return new AppError('code_expired', { field: 'code' });
-    const proof = proofOf(challenge, await passwordHashOf(tx, account));
-    const request = [proof, code, idempotencyKey].join(' ');
+    const owner = ownerOf(context, account, challenge, await passwordHashOf(tx, account));
+    const request = [owner.signInId, code, idempotencyKey].join(' ');
     const earlier = await readReceipt(context, tx, CONFIRMED, request);
     if (earlier) return { ...sessionTokens.parse(JSON.parse(earlier)), user: toUser(account) };
 
-    const answered = await judgeCode(context, tx, { memberId: account.id }, code, proof);
+    const answered = await judgeCode(context, tx, owner, code);
     if (answered instanceof AppError) return answered;
-    await spendCode(tx, { memberId: account.id });
-    const session = await startSession(call, tx, account, answered.signIn?.deviceToken);
+    await spendCode(tx, owner);
+    const session = await startSession(call, tx, account, answered.deviceToken);
     const tokens = JSON.stringify(sessionTokens.parse(session));
     if (idempotencyKey) await leaveReceipts(context, tx, CONFIRMED, [request], tokens);
     return session;

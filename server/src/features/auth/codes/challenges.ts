@@ -22,6 +22,7 @@ import {
 import {
   type Challenge,
   type ChallengeOwner,
+  countChallengesSince,
   dropChallengesSentBy,
   findChallenge,
 } from './repository';
@@ -103,13 +104,12 @@ export async function judgeCode(
   tx: Db,
   owner: ChallengeOwner,
   code: string,
-  signInProof?: string,
 ): Promise<Challenge | AppError> {
   const challenge = await findChallenge(context, tx, owner);
   const guessers = [owner.memberId, challenge?.identity.phone];
   const before = await countWrongCodes(context, tx, guessers, 0);
   if (before.count >= MAX_WRONG_CODES) return lockRefusal(context, before.expiresAt);
-  if (!challenge || !isLive(context, challenge) || challenge.signIn?.proof !== signInProof)
+  if (!challenge || !isLive(context, challenge))
     return new AppError('code_expired', { field: 'code' });
 
   if (timingSafeEqual(Buffer.from(code), Buffer.from(challenge.code))) {
@@ -117,9 +117,15 @@ export async function judgeCode(
     return challenge;
   }
   const { count, expiresAt } = await countWrongCodes(context, tx, guessers, 1);
-  return count >= MAX_WRONG_CODES
-    ? lockRefusal(context, expiresAt)
-    : new AppError('code_wrong', { field: 'code', triesLeft: MAX_WRONG_CODES - count });
+  if (count >= MAX_WRONG_CODES) return lockRefusal(context, expiresAt);
+  // Never whether the guess fits one of the others, or it would be several guesses.
+  const since = later(context.clock.now(), -CODE_LIFE_MS);
+  const codesWaiting = owner.memberId ? await countChallengesSince(tx, owner.memberId, since) : 1;
+  return new AppError('code_wrong', {
+    field: 'code',
+    triesLeft: MAX_WRONG_CODES - count,
+    codesWaiting,
+  });
 }
 
 export function dropExpiredChallenges({ db, clock }: Context): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { challenges, type ChallengeSecret } from '../tables';
@@ -7,18 +7,17 @@ export interface Challenge extends ChallengeSecret {
   sentAt: Date;
 }
 
-/** An account's verification, sign-in or new number, or a password reset. */
+/** An account's verification or new number, one of its sign-ins, or a password reset. */
 export type ChallengeOwner =
-  { memberId: string; resetId?: undefined } | { resetId: string; memberId?: undefined };
+  { memberId: string; signInId?: string } | { resetId: string; memberId?: undefined };
 
 function idOf(owner: ChallengeOwner): string {
-  return owner.memberId ?? owner.resetId;
+  return owner.memberId === undefined ? owner.resetId : (owner.signInId ?? owner.memberId);
 }
 
 function rowOf(owner: ChallengeOwner): SQL | undefined {
-  return owner.memberId === undefined
-    ? and(eq(challenges.id, owner.resetId), isNull(challenges.memberId))
-    : eq(challenges.memberId, owner.memberId);
+  const { id, memberId } = challenges;
+  return and(eq(id, idOf(owner)), owner.memberId ? eq(memberId, owner.memberId) : isNull(memberId));
 }
 
 export async function storeChallenge(
@@ -43,6 +42,13 @@ export async function findChallenge(
   const [row] = await db.select().from(challenges).where(rowOf(owner)).for('update');
   return (
     row && { ...context.keys.service.open(row.sealed, challenges, row.id), sentAt: row.sentAt }
+  );
+}
+
+export async function countChallengesSince(db: Db, memberId: string, time: Date): Promise<number> {
+  return await db.$count(
+    challenges,
+    and(eq(challenges.memberId, memberId), gt(challenges.sentAt, time)),
   );
 }
 

@@ -1,16 +1,25 @@
 import type { Device } from '@csf/contract/auth/schemas';
-import { and, desc, eq, gt, inArray, ne } from 'drizzle-orm';
+import { DAY_MS } from '@csf/contract/time/seoul';
+import { and, desc, eq, gt, inArray, lte, ne, not, notExists, type SQL } from 'drizzle-orm';
+import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
 import { newId } from '../../../platform/db/ids';
 import { hashToken } from '../../../platform/members/bearer';
 import type { Account } from '../../../platform/members/member';
 import { devices, sessions } from '../../../platform/tables';
+import { authSettings } from '../settings';
 
 const MAX_DEVICES = 20;
 
-/** The device's id, if this account gave out the token. */
+function isIdle(context: Context): SQL {
+  const days = context.read(authSettings).DEVICE_IDLE_DAYS;
+  return lte(devices.lastUsedAt, later(context.clock.now(), -days * DAY_MS));
+}
+
+/** The device's id, if this account gave out the token and it has not lain unused too long. */
 export async function findDevice(
+  context: Context,
   db: Db,
   account: Account,
   token: string | undefined,
@@ -19,7 +28,13 @@ export async function findDevice(
   const [row] = await db
     .select({ id: devices.id })
     .from(devices)
-    .where(and(eq(devices.memberId, account.id), eq(devices.tokenHash, hashToken(token))));
+    .where(
+      and(
+        eq(devices.memberId, account.id),
+        eq(devices.tokenHash, hashToken(token)),
+        not(isIdle(context)),
+      ),
+    );
   return row?.id;
 }
 
@@ -59,6 +74,13 @@ export async function forgetSurplusDevices(tx: Db, account: Account): Promise<vo
     .orderBy(desc(devices.lastUsedAt), desc(devices.id))
     .offset(MAX_DEVICES);
   await tx.delete(devices).where(inArray(devices.id, surplus));
+}
+
+/** One that still has a session stays, for an operator who lets sessions idle longer. */
+export async function forgetIdleDevices(context: Context): Promise<void> {
+  const { db } = context;
+  const itsSessions = db.select().from(sessions).where(eq(sessions.deviceId, devices.id));
+  await db.delete(devices).where(and(isIdle(context), notExists(itsSessions)));
 }
 
 export async function markUsed({ clock }: Context, tx: Db, id: string): Promise<void> {

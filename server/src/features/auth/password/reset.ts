@@ -44,7 +44,7 @@ async function replacePassword(
 ): Promise<void> {
   await setPasswordHash(context, tx, account, await hashPassword(context, account.email, password));
   await endSessions(context, tx, account, 'password_changed');
-  await forgetDevices(tx, account, await findDevice(tx, account, deviceToken));
+  await forgetDevices(tx, account, await findDevice(context, tx, account, deviceToken));
   for (const feature of context.features) await feature.onPasswordReset?.(context, tx, account);
 }
 

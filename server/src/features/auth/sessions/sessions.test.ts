@@ -5,7 +5,7 @@ import { startHarness } from '../../../../testing/harness';
 
 let harness;
 beforeAll(async () => {
-  harness = await startHarness();
+  harness = await startHarness({ settings: { DEVICE_IDLE_DAYS: undefined } });
 });
 afterAll(() => harness.close());
 
@@ -139,6 +139,22 @@ describe('tokens', () => {
     harness.advance(3 * DAY_MS);
     expect(await refresh(session)).toMatchObject({ status: 401, body: { reason: 'too_old' } });
     expect((await post('sign-in', member.credentials)).status).toBe(200);
+  });
+
+  test('a device unused for 90 days needs the code again, and leaves the list', async () => {
+    const member = await harness.newMember();
+    for (const days of [89, 89]) {
+      harness.advance(days * DAY_MS);
+      await harness.runSweeps();
+      expect((await post('sign-in', member.credentials)).status).toBe(200);
+    }
+    harness.advance(90 * DAY_MS);
+    expect((await post('sign-in', member.credentials)).body.code).toBe('second_factor_required');
+    const { deviceToken } = await signInFully(harness.url, member.credentials, member.readCode);
+    member.credentials.deviceToken = deviceToken;
+    await harness.runSweeps();
+    expect((await member.call('GET /devices')).items).toMatchObject([{ isCurrent: true }]);
+    expect((await member.call('GET /notices')).items).toMatchObject([{ kind: 'new_device' }]);
   });
 
   test('a sign-out that arrives days late needs only the expired access token', async () => {

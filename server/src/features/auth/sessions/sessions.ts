@@ -76,7 +76,7 @@ async function enterDevice(
   account: Account,
   givenToken: string | undefined,
 ): Promise<{ deviceId: string; deviceToken: string }> {
-  const knownId = await findDevice(tx, account, givenToken);
+  const knownId = await findDevice(context, tx, account, givenToken);
   if (knownId && givenToken) {
     await markUsed(context, tx, knownId);
     return { deviceId: knownId, deviceToken: givenToken };

@@ -56,8 +56,6 @@ export const unlinkAbsentMembers: Sweep = {
     const isAbsent = linksWhere.awaySince(later(context.clock.now(), -days * DAY_MS));
     await forEachLink(context, isAbsent, async (tx, member, link) => {
       await removeLink(context, tx, member, link.id, 'away');
-      // A member whose key is damaged can be told nothing, and their data must still go.
-      if (member.isProfileDamaged) return;
       const targetId = member.vault.stableId('link-notice', 'links_ended');
       await addNotice(context, tx, member, { kind: 'links_ended', targetId });
       await queueText(context, tx, member, 'links_ended');
