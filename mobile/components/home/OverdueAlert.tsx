@@ -1,8 +1,8 @@
 import type { OverdueLoan } from '@csf/contract/home/schemas';
+import { productName } from '@csf/contract/institutions/product-name';
 import type { ReactElement } from 'react';
 import { LateBanner } from '@/components/upcoming/LateBanner';
 import { useLanguage, useText } from '@/hooks/useText';
-import { productName } from '@/utils/product-name';
 import { homeText } from './words';
 
 export function OverdueAlert({ loan }: { loan: OverdueLoan }): ReactElement {

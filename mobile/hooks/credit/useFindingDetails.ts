@@ -1,9 +1,9 @@
+import { productName } from '@csf/contract/institutions/product-name';
 import type { Notice } from '@csf/contract/notices/schemas';
 import { reasonText } from '@/components/credit/reason-words';
 import { scoreText } from '@/components/credit/score-words';
 import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
-import { productName } from '@/utils/product-name';
 
 /** What a check found, in a line or two. Undefined for a notice about anything else. */
 export function useFindingDetails(): (notice: Notice) => string | undefined {

@@ -1,9 +1,9 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { productName } from '@csf/contract/institutions/product-name';
 import type { AccountLabel, ItemLabel } from '@csf/contract/upcoming/schemas';
 import { useLanguage } from '@/hooks/useText';
 import { accountName } from '@/utils/account-name';
 import { institutionNameIn } from '@/utils/institution';
-import { productName } from '@/utils/product-name';
 
 interface Names {
   ofInstitution: (id: string) => string;

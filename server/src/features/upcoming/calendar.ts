@@ -1,4 +1,5 @@
 import { findInstitution } from '@csf/contract/institutions/directory';
+import { productName } from '@csf/contract/institutions/product-name';
 import type { Language } from '@csf/contract/language';
 import { formatWon } from '@csf/contract/money/format';
 import type { UpcomingItem } from '@csf/contract/upcoming/schemas';
@@ -22,11 +23,18 @@ const WORDS = {
   },
 };
 
-function nameOf({ kind, name, institutionId }: UpcomingItem, language: Language): string {
+function nameOf({ name, institutionId }: UpcomingItem, language: Language): string {
   const institution = findInstitution(institutionId ?? '');
-  const creditor = (language === 'en' && institution?.nameEn) || institution?.name;
-  if (!creditor) return name;
-  return kind === 'card_bill' ? creditor : `${creditor} ${name}`;
+  if (!institution) return name;
+  const shown = (language === 'en' && institution.nameEn) || institution.name;
+  return productName(shown, institution.name, name);
+}
+
+/** By its month, so that it outlives a change of day. Of two in a month, that is the later one's. */
+function eventIdOf({ id, date }: UpcomingItem, later: UpcomingItem[]): string {
+  const month = date.slice(0, 7);
+  const isLast = !later.some((other) => other.id === id && other.date.startsWith(month));
+  return `${id}-${isLast ? month : date}`;
 }
 
 /** A title shows on a lock screen, so the amount is in the notes. Saving again updates the same events. */
@@ -41,10 +49,11 @@ export async function calendarOf(call: ReadCall): Promise<Uint8Array> {
       language: language.toUpperCase(),
     },
   });
-  for (const item of (await readUpcoming(call)).items.filter((each) => !each.isOwnTransfer)) {
+  const items = (await readUpcoming(call)).items.filter((each) => !each.isOwnTransfer);
+  for (const [index, item] of items.entries()) {
     const won = item.amount === null ? null : formatWon(item.amount, language);
     calendar.createEvent({
-      id: `${item.id}-${item.date}`,
+      id: eventIdOf(item, items.slice(index + 1)),
       stamp: context.clock.now(),
       start: new Date(item.date),
       allDay: true,

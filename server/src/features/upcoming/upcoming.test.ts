@@ -186,6 +186,35 @@ test('a typed loan is due from a typed account, and its name stays text in the c
   expect(calendar.match(/^END:VEVENT/gm)).toHaveLength(2);
 });
 
+test('a calendar saved again moves an event whose day changed, and names a lender once', async () => {
+  const member = await harness.newMember();
+  const loan = {
+    name: '카카오뱅크 신용대출',
+    institutionId: 'kakaobank',
+    kind: 'credit',
+    principal: 12_000_000,
+    outstanding: 12_000_000,
+    rate: 6,
+    startDate: '2027-02-13',
+    nextDueDate: '2027-03-23',
+  };
+  const saved = async () =>
+    Buffer.from(await member.call('GET /upcoming/calendar'))
+      .toString()
+      .match(/^(UID|DTSTART|SUMMARY).*/gm);
+  const { id } = await member.call('POST /loans', { body: loan });
+  const event = (day: string) => [
+    `UID:${id}-2027-03`,
+    `DTSTART;VALUE=DATE:${day}`,
+    'SUMMARY:KakaoBank 신용대출 due',
+  ];
+  expect(await saved()).toEqual(event('20270323'));
+
+  const body = { ...loan, nextDueDate: '2027-03-25' };
+  await member.call('PUT /loans/:id', { params: { id }, body });
+  expect(await saved()).toEqual(event('20270325'));
+});
+
 test('files give items, but an old balance gives no projection', async () => {
   const member = await harness.newMember();
   await importSample(member, 'kakaobank-plain.xlsx');
