@@ -39,6 +39,13 @@ test('two API processes share sessions', async () => {
   expect((await on(apis[0], member).send('GET /me')).status).toBe(401);
 });
 
+test('`sessions end` holds at once in both', async () => {
+  const member = await cluster.through(apis[0]).newMember();
+  for (const api of apis) await on(api, member).call('GET /me');
+  await cluster.mustRun(['sessions', 'end', member.person.phone]);
+  for (const api of apis) expect((await on(api, member).send('GET /me')).status).toBe(401);
+});
+
 test('they share the lock on wrong codes', async () => {
   const system = cluster.through(apis[0]);
   const [account, person] = [await system.newAccount(), await system.newPerson()];

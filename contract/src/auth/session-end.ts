@@ -5,5 +5,6 @@ export const SESSION_ENDS = [
   'token_reused',
   'device_ended',
   'too_old',
+  'operator_ended',
 ] as const;
 export type SessionEnd = (typeof SESSION_ENDS)[number];

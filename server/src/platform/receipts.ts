@@ -4,6 +4,8 @@ import type { Context } from './context';
 import type { Db } from './db/database';
 import { receipts } from './tables';
 
+const ROWS_A_STATEMENT = 1000;
+
 /** What became of a record that is gone, for whoever comes back with the secret that named it. */
 export interface Receipt {
   name: string;
@@ -17,15 +19,14 @@ export async function leaveReceipts(
   secrets: string[],
   outcome: string,
 ): Promise<void> {
-  if (secrets.length === 0) return;
   const rows = secrets.map((secret) => {
     const keyHash = keys.service.hash(name, secret);
     const sealed = keys.service.seal(outcome, receipts, keyHash.toString('hex'));
     return { keyHash, sealed, expiresAt: later(clock.now(), keptMs) };
   });
-  await tx
+  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) await tx
     .insert(receipts)
-    .values(rows)
+    .values(rows.slice(start, start + ROWS_A_STATEMENT))
     .onConflictDoUpdate({
       target: receipts.keyHash,
       set: { sealed: sql`excluded.sealed`, expiresAt: sql`excluded.expires_at` },

@@ -5,6 +5,7 @@ import { changeEmail, confirmNumberChange, startNumberChange } from './contact';
 import { changePassword, signUp } from './credentials';
 import { forgetIdleDevices, listDevices } from './devices/repository';
 import { confirmReset, startReset } from './password/reset';
+import { defineSessionsCommand } from './sessions/command';
 import {
   adoptSessions,
   dropExpiredSessions,
@@ -39,6 +40,7 @@ export const authFeature = defineFeature({
     'POST /auth/reset/confirm': (call, { body }) => confirmReset(call, body),
   },
   onMemberDeleted: (context, tx, member) => endSessions(context, tx, member, 'account_deleted'),
+  commands: defineSessionsCommand,
   upgradeFromFormat1: adoptSessions,
   exports: [
     {

@@ -15,4 +15,4 @@ export {
   setPasswordHash,
   wasAbandoned,
 } from './repository';
-export { setStaffFlag } from './staff';
+export { namedAccountId, setStaffFlag } from './staff';

@@ -133,3 +133,7 @@ export async function forgetDevices(tx: Db, account: Account, exceptId?: string)
     .delete(devices)
     .where(and(eq(devices.memberId, account.id), exceptId ? ne(devices.id, exceptId) : undefined));
 }
+
+export async function forgetEveryDevice(tx: Db): Promise<void> {
+  await tx.delete(devices);
+}

@@ -2,11 +2,13 @@ import { and, eq, inArray, isNull, lte, ne, or, type SQL, sql } from 'drizzle-or
 import type { Db } from '../../../platform/db/database';
 import { sessions, tokenPairs } from '../../../platform/tables';
 
+export const EVERYONE = Symbol('everyone');
+
 type SessionRow = typeof sessions.$inferSelect;
 
-/** Some of a member's sessions: all of them, unless narrowed. */
+/** A member's sessions, or everyone's: all of them, unless narrowed. */
 export interface Chosen {
-  memberId: string;
+  memberId: string | typeof EVERYONE;
   id?: string;
   exceptId?: string;
   deviceId?: string;
@@ -14,7 +16,7 @@ export interface Chosen {
 
 function isChosen({ memberId, id, exceptId, deviceId }: Chosen): SQL | undefined {
   return and(
-    eq(sessions.memberId, memberId),
+    memberId === EVERYONE ? undefined : eq(sessions.memberId, memberId),
     id === undefined ? undefined : eq(sessions.id, id),
     exceptId === undefined ? undefined : ne(sessions.id, exceptId),
     deviceId === undefined ? undefined : eq(sessions.deviceId, deviceId),

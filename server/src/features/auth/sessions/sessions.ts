@@ -104,7 +104,7 @@ export async function startSession(
 }
 
 /** Each device learns the reason when it next offers its refresh token. */
-async function endWithReason(
+export async function endWithReason(
   context: Context,
   tx: Db,
   chosen: Chosen,
