@@ -51,6 +51,11 @@ export const authErrors = {
     ko: '너무 흔한 비밀번호예요. 다른 비밀번호를 입력해 주세요.',
     en: 'That password is too common. Choose another.',
   },
+  password_personal: {
+    status: 400,
+    ko: '이메일, 이름, 휴대폰 번호, 날짜, 서비스 이름은 추측하기 쉬워요. 이것들을 빼고도 8자 이상이 되게 입력해 주세요.',
+    en: 'Your email or name, a phone number, a date and this app’s name are easy to guess. Use at least 8 characters besides them.',
+  },
   password_unchanged: {
     status: 400,
     ko: '지금 쓰는 비밀번호와 같아요. 다른 비밀번호를 입력해 주세요.',

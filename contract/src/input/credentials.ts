@@ -3,7 +3,7 @@ import type { Reading } from './reading';
 import { cleanText } from './text';
 
 const MAX_EMAIL_LENGTH = 254;
-const PASSWORD_LENGTH = { min: 8, max: 128 };
+export const PASSWORD_LENGTH = { min: 8, max: 128 };
 
 export function readEmail(text: string): Reading<string> {
   const email = cleanText(text).toLowerCase();

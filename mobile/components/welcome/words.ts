@@ -67,7 +67,8 @@ export const signedOutText = defineText({
       token_reused: '이 기기의 로그인 정보가 다른 곳에서도 사용돼 안전을 위해 로그아웃했어요.',
       device_ended: '다른 기기에서 이 기기를 로그아웃했어요.',
       too_old: '로그인한 지 오래돼 안전을 위해 다시 로그인해야 해요.',
-      operator_ended: '계정을 보호하려고 운영자가 모든 기기에서 로그아웃했어요. 다시 로그인해 주세요.',
+      operator_ended:
+        '계정을 보호하려고 운영자가 모든 기기에서 로그아웃했어요. 다시 로그인해 주세요.',
       wrong_pins: '잠금 비밀번호를 5번 틀렸어요. 다시 로그인한 뒤 앱 잠금을 새로 켜 주세요.',
       idle: '한동안 쓰지 않아 로그인이 만료됐어요.',
       unverified: '하루 안에 본인 인증을 하지 않은 계정은 삭제돼요. 다시 가입해 주세요.',
@@ -86,7 +87,8 @@ export const signedOutText = defineText({
       token_reused: 'This device’s session was also used elsewhere, so we ended it to be safe.',
       device_ended: 'This device was signed out from another one.',
       too_old: 'It has been a while, so please sign in again.',
-      operator_ended: 'The operator signed every device out to protect your account. Sign in again.',
+      operator_ended:
+        'The operator signed every device out to protect your account. Sign in again.',
       wrong_pins: 'Five wrong PINs. Sign in, and turn the app lock on again.',
       idle: 'Your session expired after a long time without use.',
       unverified: 'An account that is not verified within a day is removed. Please sign up again.',

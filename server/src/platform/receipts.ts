@@ -24,13 +24,14 @@ export async function leaveReceipts(
     const sealed = keys.service.seal(outcome, receipts, keyHash.toString('hex'));
     return { keyHash, sealed, expiresAt: later(clock.now(), keptMs) };
   });
-  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) await tx
-    .insert(receipts)
-    .values(rows.slice(start, start + ROWS_A_STATEMENT))
-    .onConflictDoUpdate({
-      target: receipts.keyHash,
-      set: { sealed: sql`excluded.sealed`, expiresAt: sql`excluded.expires_at` },
-    });
+  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT)
+    await tx
+      .insert(receipts)
+      .values(rows.slice(start, start + ROWS_A_STATEMENT))
+      .onConflictDoUpdate({
+        target: receipts.keyHash,
+        set: { sealed: sql`excluded.sealed`, expiresAt: sql`excluded.expires_at` },
+      });
 }
 
 export async function readReceipt(

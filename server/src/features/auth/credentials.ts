@@ -6,7 +6,7 @@ import type { PublicCall, SignedInCall } from '../../platform/http/call';
 import { hasProvider } from '../../platform/provider-settings';
 import { createAccount, passwordHashOf, setPasswordHash } from '../members/service';
 import { deviceOfSession, forgetDevices } from './devices/repository';
-import { hashPassword, refuseCommonPassword, requirePassword } from './password/hashing';
+import { hashPassword, refuseWeakPassword, requirePassword } from './password/hashing';
 import { endSessions, startSession } from './sessions/sessions';
 import { setUp } from './setup';
 
@@ -17,7 +17,7 @@ export async function signUp(
   const { context } = call;
   if (!hasProvider(context, 'identity')) return setUp(call, input);
   const { email, password } = input;
-  refuseCommonPassword(context, password, 'password');
+  refuseWeakPassword(context, password, 'password', { email });
   const passwordHash = await hashPassword(context, email, password);
   return call.transaction(async (tx) =>
     startSession(call, tx, await createAccount(context, tx, email, passwordHash)),
@@ -32,7 +32,7 @@ export async function changePassword(
   const checked = await requirePassword(context, call.member, currentPassword, 'currentPassword');
   if (newPassword === normalizePassword(currentPassword))
     throw new AppError('password_unchanged', { field: 'newPassword' });
-  refuseCommonPassword(context, newPassword, 'newPassword');
+  refuseWeakPassword(context, newPassword, 'newPassword', call.member);
 
   const passwordHash = await hashPassword(context, call.member.email, newPassword);
   return call.commit(async (tx, member) => {

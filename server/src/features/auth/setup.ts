@@ -7,7 +7,7 @@ import type { PublicCall } from '../../platform/http/call';
 import { hashToken } from '../../platform/members/bearer';
 import { hasProvider } from '../../platform/provider-settings';
 import { createOwner, firstAccountId } from '../members/service';
-import { hashPassword, refuseCommonPassword } from './password/hashing';
+import { hashPassword, refuseWeakPassword } from './password/hashing';
 import { startSession } from './sessions/sessions';
 
 /** Where nobody can be verified there is one account, made by whoever holds the set-up code. */
@@ -26,7 +26,7 @@ export async function setUp(
   const { context } = call;
   if (!(await needsSetup(context))) throw new AppError('already_set_up');
   if (!isSetupCode(context, setupCode)) throw new AppError('setup_code_wrong');
-  refuseCommonPassword(context, password, 'password');
+  refuseWeakPassword(context, password, 'password', { email });
   const passwordHash = await hashPassword(context, email, password);
   return call.transaction(async (tx) =>
     startSession(call, tx, await createOwner(context, tx, email, passwordHash)),

@@ -269,8 +269,12 @@ export function markSeen({ clock }: Context, tx: Db, account: Account): Promise<
   return update(tx, account, { lastSeenAt: clock.now() });
 }
 
-export async function accountIdByPhone({ db, keys }: Context, phone: string): Promise<string | undefined> {
-  return (await selectCredentials(db, eq(members.phoneHash, keys.service.hash('phone', phone))))?.id;
+export async function accountIdByPhone(
+  { db, keys }: Context,
+  phone: string,
+): Promise<string | undefined> {
+  return (await selectCredentials(db, eq(members.phoneHash, keys.service.hash('phone', phone))))
+    ?.id;
 }
 
 /** It says whether an account has verified that number. */

@@ -1,3 +1,4 @@
+import { type OwnDetails, restsOnOwnDetails } from '@csf/contract/auth/guessable';
 import { normalizePassword } from '@csf/contract/input/credentials';
 import { MINUTE_MS } from '@csf/contract/time/seoul';
 import { hash, verify } from '@node-rs/argon2';
@@ -29,11 +30,17 @@ export function hashPassword({ keys }: Context, email: string, password: string)
   return hash(normalizePassword(password), { ...COST, salt });
 }
 
-export function refuseCommonPassword(context: Context, password: string, field: string): void {
-  const isOneCharacter = new Set(password).size === 1;
-  if (isOneCharacter || context.use(common).has(password.toLowerCase())) {
-    throw new AppError('password_common', { field });
-  }
+export function refuseWeakPassword(
+  context: Context,
+  password: string,
+  field: string,
+  details: OwnDetails,
+): void {
+  const isCommon = (text: string): boolean =>
+    new Set(text).size === 1 || context.use(common).has(text.toLowerCase());
+  if (isCommon(password)) throw new AppError('password_common', { field });
+  if (restsOnOwnDetails(password, details, isCommon))
+    throw new AppError('password_personal', { field });
 }
 
 export function forgiveGuesses(context: Context, email: string): Promise<void> {

@@ -26,7 +26,7 @@ import { judgeCode, keepingCounts, textCode, toSentCode } from '../codes/challen
 import { type Challenge, spendCode, storeChallenge } from '../codes/repository';
 import { moveToLine } from '../contact';
 import { findDevice, forgetDevices } from '../devices/repository';
-import { forgiveGuesses, hashPassword, isSamePassword, refuseCommonPassword } from './hashing';
+import { forgiveGuesses, hashPassword, isSamePassword, refuseWeakPassword } from './hashing';
 import { endSessions } from '../sessions/sessions';
 
 /** Answers the very same request again, when its reply was lost. */
@@ -119,7 +119,7 @@ export async function confirmReset(
   { resetId, code, password, deviceToken }: InputOf<'POST /auth/reset/confirm'>['body'],
 ): Promise<{ email: string }> {
   const { context } = call;
-  refuseCommonPassword(context, password, 'password');
+  refuseWeakPassword(context, password, 'password', {});
   const request = [resetId, code, password].join(' ');
   const earlier = await readReceipt(context, context.db, RESET_DONE, request);
   if (earlier) return { email: earlier };
@@ -132,12 +132,15 @@ export async function confirmReset(
     // Again, since no lock is held while the authority is asked.
     const proved = await prove(context, tx, resetId, code);
     if (proved instanceof AppError) return proved;
+    // Only now, or the refusal would let a code alone guess at the email.
+    const { identity } = proved.challenge;
+    refuseWeakPassword(context, password, 'password', { email: proved.account.email, identity });
     if (await isSamePassword(password, await passwordHashOf(tx, proved.account)))
       return new AppError('password_unchanged', { field: 'password' });
 
     await spendCode(tx, { resetId });
     // Whoever has lost the account's number needs the next sign-in's code on this one.
-    const account = await moveToLine(context, tx, proved.account, proved.challenge.identity);
+    const account = await moveToLine(context, tx, proved.account, identity);
     await replacePassword(context, tx, account, password, deviceToken);
     await announce(context, tx, account, 'password_reset');
     await leaveReceipts(context, tx, RESET_DONE, [request], account.email);

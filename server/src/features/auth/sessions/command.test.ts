@@ -31,11 +31,14 @@ async function standingOf({ session, credentials }: TestMember) {
 test.each([
   ['number', ({ person: { phone } }: TestMember) => [phone.slice(0, 3), phone.slice(3)]],
   ['email', ({ credentials }: TestMember) => [credentials.email.toUpperCase()]],
-])('an account named by its %s loses its sessions and devices, and no other does', async (_, argsOf) => {
-  const [member, other] = [await harness.newMember(), await harness.newMember()];
-  await end(...argsOf(member));
-  expect([await standingOf(member), await standingOf(other)]).toEqual([ENDED, UNTOUCHED]);
-});
+])(
+  'an account named by its %s loses its sessions and devices, and no other does',
+  async (_, argsOf) => {
+    const [member, other] = [await harness.newMember(), await harness.newMember()];
+    await end(...argsOf(member));
+    expect([await standingOf(member), await standingOf(other)]).toEqual([ENDED, UNTOUCHED]);
+  },
+);
 
 test('everyone is signed out by --all, and only when nothing else is given', async () => {
   const members = [await harness.newMember(), await harness.newAgent()];

@@ -36,10 +36,13 @@ export function defineSessionsCommand(program: Command, withContext: WithContext
     .option('--all', "everyone's")
     .action((words: string[], { all = false }: { all?: boolean }, command: Command) => {
       const typed = words.join(' ');
-      if (all === (typed !== '')) throw new OperatorError('Give either a number or an email, or --all.');
+      if (all === (typed !== ''))
+        throw new OperatorError('Give either a number or an email, or --all.');
       return withContext(command, async (context) => {
         await (all ? signOutEveryone(context) : signOutMember(context, typed));
-        console.log(`${all ? 'Everyone' : 'That account'} is signed out, and no device of theirs is known.`);
+        console.log(
+          `${all ? 'Everyone' : 'That account'} is signed out, and no device of theirs is known.`,
+        );
       });
     });
 }

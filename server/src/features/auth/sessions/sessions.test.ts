@@ -2,6 +2,9 @@ import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { signInFully, TEST_PASSWORD, TestClient } from '../../../../testing/client';
 import { startHarness } from '../../../../testing/harness';
+import { withMember } from '../../../platform/members/member';
+import { setPasswordHash } from '../../members/service';
+import { hashPassword } from '../password/hashing';
 
 let harness;
 beforeAll(async () => {
@@ -36,6 +39,7 @@ describe('signing up and in', () => {
     ['x'.repeat(129), 'password_length'],
     ['Password123', 'password_common'],
     ['zzzzzzzzzzzzzzzzzzz', 'password_common'],
+    ['Weak2027!', 'password_personal'],
   ])('the password %s is refused', async (password, code) => {
     expect(await post('sign-up', { email: 'weak@members.example', password })).toMatchObject({
       status: 400,
@@ -219,6 +223,29 @@ describe('passwords', () => {
     expect((await post('reset/confirm', { ...confirmation, password: newPassword })).status).toBe(
       200,
     );
+  });
+
+  test("a new one may not rest on the member's details, and an old one that does still works", async () => {
+    const member = await harness.newMember();
+    const password = `pw${member.person.phone.slice(3)}!`;
+    const body = { currentPassword: TEST_PASSWORD, newPassword: password };
+    expect((await member.send('POST /auth/password', { body })).body).toMatchObject({
+      code: 'password_personal',
+      field: 'newPassword',
+    });
+    const { confirmation, reply } = await reset(member.person, member.credentials.email);
+    expect(reply.body).toMatchObject({ code: 'password_personal', field: 'password' });
+    expect((await post('reset/confirm', { ...confirmation, password: newPassword })).status).toBe(
+      200,
+    );
+
+    const { context } = harness;
+    const passwordHash = await hashPassword(context, member.credentials.email, password);
+    await withMember(context, member.id, (tx, account) =>
+      setPasswordHash(context, tx, account, passwordHash),
+    );
+    const credentials = { ...member.credentials, password };
+    expect((await signInFully(harness.url, credentials, member.readCode)).user.id).toBe(member.id);
   });
 
   async function reset(person, password = newPassword) {
