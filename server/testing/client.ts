@@ -14,6 +14,8 @@ import {
 
 export const TEST_PASSWORD = 'a long test passphrase';
 export const TEST_SETUP_CODE = 'test-setup-code';
+/** On a busy machine, a provider that does answer must not be taken for a silent one. */
+export const PATIENT = { LENDER_WAIT_MS: '12000', PLAN_BUREAU_WAIT_MS: '10000' };
 
 type Headers = Record<string, string>;
 

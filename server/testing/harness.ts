@@ -21,7 +21,7 @@ import { createLog } from '../src/platform/log';
 import { openContext } from '../src/platform/open-context';
 import { onlyProviders } from '../src/platform/provider-settings';
 import type { Environment } from '../src/platform/settings-group';
-import { TEST_SETUP_CODE, type TestMember, TestSystem } from './client';
+import { PATIENT, TEST_SETUP_CODE, type TestMember, TestSystem } from './client';
 import { openTestDatabase } from './database';
 import { testEnvironment } from './environment';
 
@@ -95,6 +95,12 @@ export class Harness extends TestSystem {
     return runSweeps(this.context);
   }
 
+  /** Runs a real worker until `work` ends, so that nothing changes by itself afterwards. */
+  async withWorker<Result>(work: () => Promise<Result>): Promise<Result> {
+    const worker = startWorker(this.context);
+    return work().finally(worker.stop);
+  }
+
   async newAgent(): Promise<TestMember> {
     const agent = await this.newMember();
     await setStaffFlag(this.context, agent.person.phone, true);
@@ -128,6 +134,7 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   const environment = {
     ...testEnvironment(sandbox.url, url),
     ...onlyProviders(options.providers ?? PROVIDERS),
+    ...PATIENT,
     ...options.settings,
   };
   checkServiceSettings(environment);

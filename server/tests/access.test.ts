@@ -27,9 +27,9 @@ let agent;
 let owner;
 let samples;
 beforeAll(async () => {
-  harness = await startHarness({ worker: true });
+  harness = await startHarness();
   agent = await harness.newAgent();
-  owner = await fullMember(harness, agent);
+  owner = await harness.withWorker(() => fullMember(harness, agent));
   samples = samplesFor(owner);
 });
 afterAll(() => harness.close());

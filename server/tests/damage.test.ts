@@ -51,12 +51,12 @@ describe("a full member's", () => {
   let putBack;
   beforeAll(async () => {
     const settings = { MEMBER_REQUESTS_PER_MINUTE: '1000000' };
-    const first = await startHarness({ worker: true, settings });
-    const full = await fullMember(first, await first.newAgent());
+    harness = await startHarness({ settings });
+    const full = await harness.withWorker(async () => fullMember(harness, await harness.newAgent()));
     reads = Object.entries(samplesFor(full)).filter(
       ([route]) => route.startsWith('GET') && routeSpecs[route].access !== 'agent',
     );
-    [harness, member] = [first, full.member];
+    member = full.member;
     for (const [route, request] of reads) await member.send(route, request);
     putBack = await keepCopy(harness);
   });

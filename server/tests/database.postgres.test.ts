@@ -12,6 +12,7 @@ import { createLog } from '../src/platform/log';
 import { runSql } from '../testing/database';
 import { startHarness } from '../testing/harness';
 import { sampleUpload } from '../testing/imports';
+import { withChanged } from '../testing/with-changed';
 
 let postgres;
 beforeAll(async () => {
@@ -40,8 +41,7 @@ async function admittedUpload({ url, context }, { session }) {
 }
 
 test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed', async () => {
-  const settings = { REQUEST_DEADLINE_MS: '4000' };
-  const harness = await startHarness({ databaseUrl: postgres.url, settings });
+  const harness = await startHarness({ databaseUrl: postgres.url });
   onTestFinished(() => harness.close());
   const member = await harness.newMember();
   const ready = async () => (await fetch(`${harness.url}/ready`)).status;
@@ -56,18 +56,20 @@ test('a frozen PostgreSQL gives 503, saves nothing, and serves again once thawed
   );
   const pids = rows.map(({ pid }) => pid);
 
-  const finishUpload = await admittedUpload(harness, member);
-
-  signal(pids, 'SIGSTOP');
-  const statuses = await Promise.all([
-    ready(),
-    finishUpload(),
-    member.send('GET /home').then(({ status }) => status),
-    member.send('PUT /consents', { body: { marketing: true } }).then(({ status }) => status),
-  ]).finally(() => signal(pids, 'SIGCONT'));
+  const brief = { REQUEST_DEADLINE_MS: 4000 };
+  const statuses = await withChanged(harness.context.settings, brief, async () => {
+    const finishUpload = await admittedUpload(harness, member);
+    signal(pids, 'SIGSTOP');
+    return Promise.all([
+      ready(),
+      finishUpload(),
+      member.send('GET /home').then(({ status }) => status),
+      member.send('PUT /consents', { body: { marketing: true } }).then(({ status }) => status),
+    ]).finally(() => signal(pids, 'SIGCONT'));
+  });
 
   expect(statuses).toEqual([503, 503, 503, 503]);
-  expect(await ready()).toBe(200);
+  await expect.poll(ready).toBe(200);
   await member.call('PUT /consents', { body: {} });
   expect((await member.call('GET /me')).consents.marketing).toBe(false);
   expect((await member.call('GET /imports')).items).toEqual([]);

@@ -3,7 +3,6 @@ import { addDays, DAY_MS, MINUTE_MS, seoulDay, seoulInstant } from '@csf/contrac
 import { and, eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { homeSummary } from '../src/features/home/summary';
-import { startWorker } from '../src/platform/jobs/worker';
 import { REPLY_PART } from '../src/platform/summaries';
 import { summaries } from '../src/platform/tables';
 import { startHarness } from '../testing/harness';
@@ -20,9 +19,9 @@ let absent;
 beforeAll(async () => {
   harness = await startHarness();
   agent = await harness.newAgent();
-  const worker = startWorker(harness.context);
-  [busy, absent] = await Promise.all([fullMember(harness, agent), fullMember(harness, agent)]);
-  await worker.stop();
+  [busy, absent] = await harness.withWorker(() =>
+    Promise.all([fullMember(harness, agent), fullMember(harness, agent)]),
+  );
 });
 afterAll(() => harness.close());
 

@@ -88,7 +88,8 @@ describe('a raise', () => {
   });
 
   it('that another request keeps back is told, and can be sent afterwards', async () => {
-    const member = await newWorker();
+    const traits = { ...STEADY_WORKER.traits, raising: { decisionMs: 5 * MINUTE_MS } };
+    const member = await harness.newMember({ choices: { ...STEADY_WORKER, traits } });
     await startRaise(harness, member, ['income']);
     const approvalId = await approveUnseen(member, RAISE);
     await harness.runJobs(2);
@@ -99,6 +100,8 @@ describe('a raise', () => {
       { kind: 'raise_not_sent', items: PAYMENT_ITEMS },
     ]);
 
+    await harness.control(`PATCH /people/${member.person.phone}`, { traits: { raising: {} } });
+    harness.advance(5 * MINUTE_MS);
     await letBureauDecide(harness);
     await member.call('POST /raise', { body: { items: PAYMENT_ITEMS, approvalId } });
     expect(await noticesOf(member)).toEqual([]);

@@ -1,5 +1,7 @@
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startHarness } from '../../../testing/harness';
+import { withChanged } from '../../../testing/with-changed';
 import { loadMember, withMember } from '../../platform/members/member';
 import { softInquiry } from '../../providers/bureau';
 import { checkScore } from './checks/live';
@@ -7,7 +9,7 @@ import { recordReport } from './checks/record';
 
 let harness;
 beforeAll(async () => {
-  harness = await startHarness({ settings: { REQUEST_DEADLINE_MS: '4000' } });
+  harness = await startHarness();
 });
 afterEach(() => harness.control('PUT /faults/bureau', { mode: 'ok' }));
 afterAll(() => harness.close());
@@ -69,14 +71,16 @@ test('an overdue loan is a Home alert, and keeps its id from one check to the ne
 });
 
 test.each([
-  ['down', 502, 'provider_unavailable'],
-  ['slow', 504, 'timeout'],
+  ['down', {}, 502, 'provider_unavailable'],
+  ['slow', { REQUEST_DEADLINE_MS: 1000 }, 504, 'timeout'],
 ])(
   'with the bureau %s, the member is told to retry and nothing is stored',
-  async (mode, status, code) => {
+  async (mode, limits, status, code) => {
     const member = await harness.newMember();
     await harness.control('PUT /faults/bureau', { mode });
-    const reply = await member.send('POST /credit/refresh');
+    const reply = await withChanged(harness.context.settings, limits, () =>
+      member.send('POST /credit/refresh'),
+    );
     expect(reply).toMatchObject({
       status,
       body: { code, message: expect.stringContaining('try again') },
@@ -154,12 +158,16 @@ test('a check whose caller gave up is not stored when the bureau answers after a
     authorization: `Bearer ${member.session.accessToken}`,
     'x-request-id': 'gave-up-on',
   };
+  const leaving = new AbortController();
+  const leaveOnceAsked = ({ request }) => request.url.includes('soft-inquiries') && leaving.abort();
+  subscribe('http.server.request.start', leaveOnceAsked);
+  onTestFinished(() => void unsubscribe('http.server.request.start', leaveOnceAsked));
   const abandoned = fetch(`${harness.url}/api/v1/credit/refresh`, {
     method: 'POST',
     headers,
-    signal: AbortSignal.timeout(500),
+    signal: leaving.signal,
   });
-  await expect(abandoned).rejects.toMatchObject({ name: 'TimeoutError' });
+  await expect(abandoned).rejects.toMatchObject({ name: 'AbortError' });
   await expect.poll(() => harness.logs.join()).toContain('gave-up-on');
   expect(await snapshotsOf(member)).toEqual([]);
 });

@@ -22,7 +22,7 @@ const PROFILE = { income: 48_000_000, employment: 'employee', housing: 'jeonse' 
 
 let harness;
 beforeAll(async () => {
-  harness = await startHarness({ settings: { PLAN_BUREAU_WAIT_MS: '10000' } });
+  harness = await startHarness();
   await seedDemoCatalogue(harness.context);
 });
 afterAll(() => harness.close());

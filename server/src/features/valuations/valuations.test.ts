@@ -1,6 +1,7 @@
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import type { TestMember } from '../../../testing/client';
 import { type Harness, startHarness } from '../../../testing/harness';
+import { withChanged } from '../../../testing/with-changed';
 
 let harness: Harness;
 let member: TestMember;
@@ -28,17 +29,15 @@ describe('a vehicle', () => {
   });
 
   test.each([
-    ['down', 13_000, 502, 'provider_unavailable'],
-    ['slow', 100, 504, 'timeout'],
+    ['down', {}, 502, 'provider_unavailable'],
+    ['slow', { REQUEST_DEADLINE_MS: 100 }, 504, 'timeout'],
   ])(
     'with the source %s, the member is told and nothing is saved',
-    async (mode, deadlineMs, status, code) => {
+    async (mode, limits, status, code) => {
       await harness.control('PUT /faults/valuation', { mode });
-      const deadline = vi
-        .spyOn(harness.context.settings, 'REQUEST_DEADLINE_MS', 'get')
-        .mockReturnValue(deadlineMs);
-      const reply = await member.send('POST /valuations', { body: { plate: '12가3456' } });
-      deadline.mockRestore();
+      const reply = await withChanged(harness.context.settings, limits, () =>
+        member.send('POST /valuations', { body: { plate: '12가3456' } }),
+      );
       expect(reply).toMatchObject({ status, body: { code } });
       expect(await saved()).toEqual([]);
     },

@@ -39,7 +39,6 @@ const enqueue = (ids, share) =>
 const started = () => job.run.mock.calls.map(([, { id }]) => id);
 const hang = (_context, _data, { signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', reject));
-const until = (read) => expect.poll(read, { timeout: 20_000 });
 const as = (id, kind = 'request') => ({ ...context, caller: { kind, id } });
 const ask = (caller) =>
   sendToProvider(caller, 'records', { path: '/v1/collections', json: {}, party: STALLED });
@@ -53,7 +52,7 @@ function stall(callers) {
 /** Once a job that was queued later has started, the worker has passed over the earlier ones. */
 async function letWorkerLook(id) {
   await enqueue([id], { party: `records:${id}` });
-  await until(started).toContain(id);
+  await expect.poll(started).toContain(id);
 }
 
 test('a party that hangs fills its own share of one lane, and nothing else', async () => {
@@ -61,7 +60,7 @@ test('a party that hangs fills its own share of one lane, and nothing else', asy
   await enqueue(Array(40).fill('hung'), { party: STALLED });
   await enqueue(Array(40).fill('renewal'), { party: HEALTHY, lane: 'background' });
   worker = startWorker(context);
-  await until(started).toContain('renewal');
+  await expect.poll(started).toContain('renewal');
   await enqueue(['awaited'], { party: HEALTHY });
   await enqueue(['local']);
   await letWorkerLook('last');
@@ -74,7 +73,7 @@ test('a job moves to the share of the next party that it calls', async () => {
   );
   await enqueue(['untagged']);
   worker = startWorker(context);
-  await until(() => context.jobs.size('quick')).toBe(0);
+  await expect.poll(() => context.jobs.size('quick')).toBe(0);
   expect(job.run.mock.calls.map(([, , { number }]) => number)).toEqual([1, 1]);
 });
 
@@ -95,7 +94,7 @@ test('behind an open breaker jobs wait untried, and all run once a trial is answ
 
   await harness.control('PUT /faults/records', { mode: 'ok' });
   context.clock.advance(2000);
-  await until(() => context.jobs.size('quick')).toBe(0);
+  await expect.poll(() => context.jobs.size('quick')).toBe(0);
   expect(job.run.mock.calls.map(([, , { number }]) => number)).toEqual(Array(7).fill(1));
   expect(openBreakers(context)).toEqual([]);
 });
@@ -111,7 +110,7 @@ test('nor does one piece of work that is queued again and again', async () => {
   job.run.mockImplementation(async (own) => void (await ask(own)));
   await enqueue(Array(5).fill('one revocation'), { party: STALLED });
   worker = startWorker(context);
-  await until(() => context.jobs.size('quick')).toBe(0);
+  await expect.poll(() => context.jobs.size('quick')).toBe(0);
   expect(openBreakers(context)).toEqual([]);
 });
 

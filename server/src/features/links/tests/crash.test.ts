@@ -6,7 +6,12 @@ import { booksOfBank, booksOfMember } from '../../../../testing/links-ledger';
 let server: KillableServer;
 beforeAll(async () => {
   server = await startKillableServer({
-    settings: { HISTORY_BATCH_ROWS: '1', MEMBER_REQUESTS_PER_MINUTE: '100000' },
+    settings: {
+      HISTORY_BATCH_ROWS: '1',
+      MEMBER_REQUESTS_PER_MINUTE: '100000',
+      // A call that hangs goes on hanging until the kill.
+      MYDATA_CALL_TIMEOUT_MS: '120000',
+    },
   });
 });
 afterAll(() => server.close());
@@ -35,4 +40,4 @@ it('resumes a history from its cursor after the process is killed, twice', async
     .filter(({ nextPage }) => !nextPage)
     .map(({ to }) => Number(to));
   expect(queryEnds.slice(0, 3)).toEqual([...new Set(queryEnds.slice(0, 3))].sort().reverse());
-});
+}, 400_000);

@@ -1,14 +1,14 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { type Customer, newCustomer } from '../../../../testing/links';
+import { withChanged } from '../../../../testing/with-changed';
+import { mydataSettings } from '../../../providers/mydata/settings';
 
 const [FIRST, SECOND] = ['333300000001', '333300000002'];
 
 let harness: Harness;
 beforeAll(async () => {
-  harness = await startHarness({
-    settings: { MYDATA_CALL_TIMEOUT_MS: '3000', TRANSACTIONS_PER_LINK: '2000' },
-  });
+  harness = await startHarness({ settings: { TRANSACTIONS_PER_LINK: '2000' } });
 });
 afterAll(() => harness.close());
 
@@ -24,10 +24,13 @@ async function linkedAndBehind() {
   return customer;
 }
 
-async function syncWith(customer: Customer, ...rules: object[]) {
+async function syncWith(customer: Customer, ...rules: Record<string, unknown>[]) {
   await customer.misbehave(...rules);
-  await customer.sync();
-  await harness.runJobs();
+  const limits = rules.some(({ reply }) => reply === 'hang') ? { MYDATA_CALL_TIMEOUT_MS: 3000 } : {};
+  await withChanged(harness.context.read(mydataSettings), limits, async () => {
+    await customer.sync();
+    await harness.runJobs();
+  });
   return customer.detail();
 }
 

@@ -3,14 +3,14 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { approveByFile } from '../../../../testing/approvals/approve';
 import { type Harness, startHarness } from '../../../../testing/harness';
 import { Customer, newCustomer, RETURN_URL } from '../../../../testing/links';
+import { withChanged } from '../../../../testing/with-changed';
+import { mydataSettings } from '../../../providers/mydata/settings';
 
 const SIMPLE = { accounts: [{ opening: 1_000 }], cards: [{}] };
 
 let harness: Harness;
 beforeAll(async () => {
-  harness = await startHarness({
-    settings: { MYDATA_CALL_TIMEOUT_MS: '3000', LINKS_PER_MEMBER: '3' },
-  });
+  harness = await startHarness({ settings: { LINKS_PER_MEMBER: '3' } });
 });
 afterAll(() => harness.close());
 
@@ -170,7 +170,11 @@ describe('with a certificate', () => {
       const customer = await newCustomer(harness, SIMPLE);
       const approvalId = await customer.approve();
       await customer.misbehave({ reply, path });
-      expect((await post(customer, { approvalId })).body.code).toBe(code);
+      const limits = reply === 'hang' ? { MYDATA_CALL_TIMEOUT_MS: 3000 } : {};
+      const refusal = await withChanged(harness.context.read(mydataSettings), limits, () =>
+        post(customer, { approvalId }),
+      );
+      expect(refusal.body.code).toBe(code);
       await customer.misbehave();
       await harness.runJobs();
       expect([await linksOf(customer), await customer.liveTokens()]).toEqual([[], 0]);
