@@ -99,7 +99,7 @@ test('a raise that is approved after the app was closed goes ahead', async ({
 
   await demo.approve(member.person.phone);
   await expect
-    .poll(async () => (await member.call('GET /raise')).items, { timeout: 30_000 })
+    .poll(async () => (await member.call('GET /raise')).items, { timeout: 60_000 })
     .toMatchObject([{ status: 'applied' }]);
   const reopened = await openElsewhere(member, '/');
   await button(reopened, /^Your credit-raising result is in/).click();

@@ -117,7 +117,11 @@ test.describe('with a demo that restarts', () => {
     );
 
     await demo.advanceClock(16 * 60_000);
-    await Promise.all([page, other].map((tab) => tab.goto('/credit')));
+    // The screen may be drawn from the device's copy before any request is answered.
+    const isServed = (reply) => reply.url().endsWith('/api/v1/credit') && reply.ok();
+    await Promise.all(
+      [page, other].flatMap((tab) => [tab.waitForResponse(isServed), tab.goto('/credit')]),
+    );
     for (const tab of [page, other]) await expect(button(tab, 'Check my score')).toBeVisible();
     expect(refreshes).toBe(1);
   });

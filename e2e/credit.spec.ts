@@ -1,4 +1,4 @@
-import { button, dial, readyForOffline } from './core/steps';
+import { button, dial, readyForOffline, scoreIsStored } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 const at812 = { choices: { life: { score: 812, frozen: true } } };
@@ -48,7 +48,7 @@ for (const mode of ['down', 'slow'] as const) {
     await openAs(member);
     await demo.setFault('bureau', { mode });
     await button(page, 'Check my score').click();
-    await expect(page.getByRole('alert')).toContainText('try again', { timeout: 16_000 });
+    await expect(page.getByRole('alert')).toContainText('try again', { timeout: 30_000 });
     await screenshot(page, `bureau-${mode}`);
     expect((await member.call('GET /credit/snapshots')).items).toEqual([]);
 
@@ -71,6 +71,7 @@ test('the app starts offline with its last data, and refresh waits for the conne
   await page.getByRole('tab', { name: 'Credit' }).click();
   await expect(page.getByRole('heading', { name: 'Score history' })).toBeVisible();
   await readyForOffline(page);
+  await scoreIsStored(page, 812);
 
   await context.setOffline(true);
   await page.reload();

@@ -1,6 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { samplePath } from '@csf/server/testing/statements/samples';
-import { button, field } from './core/steps';
+import { button, dropSample, field } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support/personal';
 import { DESK, PHONE } from './support/phone';
 
@@ -18,18 +16,7 @@ test('at a desk: a dropped file, two panes, the rail and the keyboard', async ({
   await expect(page.getByRole('tablist')).toHaveAttribute('aria-orientation', 'vertical');
 
   await test.step('a file dropped on Home leads to the import', async () => {
-    const dataTransfer = await page.evaluateHandle(
-      (bytes) => {
-        const transfer = new DataTransfer();
-        transfer.items.add(new File([new Uint8Array(bytes)], '거래내역.csv'));
-        return transfer;
-      },
-      [...(await readFile(samplePath('kb-business.csv')))],
-    );
-    await page.dispatchEvent('body', 'dragover', { dataTransfer });
-    await expect(page.getByText('Drop the files to read them')).toBeVisible();
-    await screenshot(page, 'desk-drop');
-    await page.dispatchEvent('body', 'drop', { dataTransfer });
+    await dropSample(page, 'kb-business.csv', 'desk-drop');
     await expect(page.getByText('22 new transactions found')).toBeVisible();
     await tab('Assets').click();
     await expect(page.getByRole('dialog')).toBeVisible();
@@ -86,6 +73,7 @@ test('at a desk: a dropped file, two panes, the rail and the keyboard', async ({
   await test.step('the keyboard reaches only what is shown, with a ring', async () => {
     await tab('Credit').click();
     await tab('More').press('Enter');
+    await expect(titles).toHaveText(['More']);
     await rail.getByRole('button', { name: 'Settings' }).focus();
     await page.keyboard.press('Tab');
     const focused = page.locator(':focus');
@@ -103,6 +91,7 @@ test('Back from a tab that a screen opened leads to that screen', async ({
   await openAs(owner, '/plan');
   await button(page, 'Open Credit').click();
   await expect(title).toHaveText('Credit');
+  await expect(page).toHaveURL('/credit');
   await page.goBack();
   await expect(title).toHaveText('My credit plan');
   await expect(page).toHaveURL('/plan');

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { samplePath } from '@csf/server/testing/statements/samples';
-import { button, field } from './core/steps';
+import { button, dropSample, field } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support/personal';
 
 const WORDS = {
@@ -108,18 +107,7 @@ test('a dropped file is read, and a save whose reply is lost is stored once', as
 }) => {
   await openAs(owner, '/import');
   await expect(button(page, 'Choose files')).toBeVisible();
-  const dataTransfer = await page.evaluateHandle(
-    (bytes) => {
-      const transfer = new DataTransfer();
-      transfer.items.add(new File([new Uint8Array(bytes)], '거래내역.csv'));
-      return transfer;
-    },
-    [...(await readFile(samplePath('kb-business.csv')))],
-  );
-  await page.dispatchEvent('body', 'dragover', { dataTransfer });
-  await expect(page.getByText('Drop the files to read them')).toBeVisible();
-  await screenshot(page, 'import-drop');
-  await page.dispatchEvent('body', 'drop', { dataTransfer });
+  await dropSample(page, 'kb-business.csv', 'import-drop');
   await expect(page.getByText('22 new transactions found')).toBeVisible();
   await screenshot(page, 'import-one-file');
 

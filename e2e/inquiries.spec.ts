@@ -1,4 +1,5 @@
 import type { Route } from '@playwright/test';
+import { vaultEntry } from './core/storage';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { DESK } from './support/phone';
 
@@ -77,6 +78,9 @@ test('a half-written message outlives a restart', async ({ page, demo, openAs })
   await page.getByLabel('Category').selectOption({ label: 'Other' });
   await page.getByLabel('Your message').fill('Half written');
   await expectAccessible(page);
+  await expect
+    .poll(() => vaultEntry(page, 'inquiry-draft'))
+    .toMatchObject({ inquiry: { body: 'Half written' } });
   page.on('dialog', (dialog) => dialog.accept());
   await page.reload();
   await expect(page.getByLabel('Your message')).toHaveValue('Half written');

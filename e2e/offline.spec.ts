@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, dial, readyForOffline } from './core/steps';
+import { button, dial, readyForOffline, scoreIsStored } from './core/steps';
+import { vaultEntry } from './core/storage';
 import { linkAlready } from './links/steps';
 import { expect, screenshot, test } from './support';
 
@@ -34,13 +35,14 @@ test('after a reopening and a refresh, the main screens open offline, visited or
   await page.goto('/');
   await expect(dial(page)).toHaveAccessibleName('Credit score 760');
   await demo.control(`PUT /people/${member.person.phone}/score`, { score: 777 });
-  await Promise.all([
-    readAhead(page),
-    page.waitForResponse(
-      async (reply) => reply.url().endsWith('/credit') && (await reply.json()).latest.score === 777,
-    ),
-    button(page, 'Refresh').click(),
-  ]);
+  await expect(button(page, 'Refresh')).toBeEnabled();
+  await Promise.all([readAhead(page), button(page, 'Refresh').click()]);
+  await scoreIsStored(page, 777);
+  for (const endpoint of ['holdings', 'loans', 'cards', 'cardTransactions']) {
+    await expect
+      .poll(async () => JSON.stringify(await vaultEntry(page, 'cache')))
+      .toContain(`"endpointName":"${endpoint}"`);
+  }
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page.getByText(member.credentials.email)).toBeVisible();
   await screenshot(page, 'more');

@@ -1,3 +1,4 @@
+import { receivedByBureau } from '@csf/server/testing/raise/helpers';
 import { approveInApp, button, heading, look, newMember, send, shown } from './raise/steps';
 import { expect, screenshot, test } from './support';
 
@@ -169,6 +170,10 @@ test.describe('in Korean', () => {
     await demo.clearFaults();
     await expect(shown(page, 'NICE: 진행 중')).toHaveCount(0, { timeout: 60_000 });
   });
+});
+
+test.describe('in Korean, with a decision that waits for the clock', () => {
+  test.use({ language: 'ko', ownDemo: true });
 
   test('a partial result explains each item, and leaves the hopeless ones unselected', async ({
     page,
@@ -176,7 +181,8 @@ test.describe('in Korean', () => {
     openAs,
   }) => {
     const records = { telecom: { absent: 'budget_carrier' }, pension: { lateMonthsAgo: 2 } };
-    const member = await newMember(demo, { traits: { records, raising: { decisionMs: 6000 } } });
+    const decisionMs = 5 * 60_000;
+    const member = await newMember(demo, { traits: { records, raising: { decisionMs } } });
     await openAs(member, '/raise');
     await expect(page.getByRole('checkbox')).toHaveCount(4);
     await look(page, 'choose-ko');
@@ -184,6 +190,9 @@ test.describe('in Korean', () => {
     await expect(heading(page, 'KCB가 심사하고 있어요')).toBeVisible();
     await screenshot(page, 'raise-progress-ko');
 
+    for (const bureau of ['KCB', 'NICE'] as const)
+      await expect.poll(() => receivedByBureau(demo, member, bureau)).toHaveLength(3);
+    await demo.advanceClock(decisionMs);
     await expect(heading(page, '7점 올랐어요')).toBeVisible();
     await expect(shown(page, '선택한 내역 4개 중 2개가 반영됐어요.')).toBeVisible();
     await expect(shown(page, /부터 다시 제출하면 도움이 될 수 있어요/)).toHaveCount(1);
@@ -224,12 +233,12 @@ test.describe('on a small dark screen with text at 200%', () => {
 
     await openAs(member, '/raise');
     await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
-    expect(await cutOff()).toEqual([]);
+    await expect.poll(cutOff).toEqual([]);
     await look(page, 'large-choose');
     await send(page, demo, member);
 
     await expect(heading(page, 'You gained 11 points')).toBeVisible();
-    expect(await cutOff()).toEqual([]);
+    await expect.poll(cutOff).toEqual([]);
     await look(page, 'large-result');
     await shown(page, /^Trying again can help/).scrollIntoViewIfNeeded();
     await screenshot(page, 'raise-large-reason');

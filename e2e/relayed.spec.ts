@@ -62,7 +62,7 @@ test.describe('in Korean', () => {
     await screenshot(page, 'relayed-ko-3-pair');
     await button(page, '서명하고 계속하기').click();
 
-    await expect(heading(page, '2곳을 연결했어요')).toBeVisible({ timeout: 30_000 });
+    await expect(heading(page, '2곳을 연결했어요')).toBeVisible({ timeout: 60_000 });
     await button(page, '내 자산 보기').click();
     await shown(page, '가상새봄저축은행').last().scrollIntoViewIfNeeded();
     await expect(shown(page, '2,500,000원').first()).toBeVisible();

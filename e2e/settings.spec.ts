@@ -12,6 +12,9 @@ test('the language and a permission outlast a reload', async ({ page, demo, open
   await expectAccessible(page);
   await screenshot(page, 'permissions');
 
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('preferences')))
+    .toContain('"storage":"granted"');
   await page.reload();
   await expect(page.getByRole('switch', { name: '저장공간' })).toBeChecked();
 });

@@ -1,11 +1,21 @@
-import { addBusinessDays, isBusinessDay } from '@csf/contract/time/business-days';
-import { addDays, addMonths, DAY_MS, daysBetween, seoulDay } from '@csf/contract/time/seoul';
+import { addBusinessDays } from '@csf/contract/time/business-days';
+import { addDays, addMonths, weekday } from '@csf/contract/time/seoul';
 import { Customer } from '@csf/server/testing/links';
 import { until } from '@csf/server/testing/whole/until';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 const NUMBER = '3333000011112';
-const TODAY = seoulDay(new Date());
+
+/** The second Tuesday of November next year: no holiday or month's end is near it. */
+function plainDay(): string {
+  let day = `${new Date().getFullYear() + 1}-11-08`;
+  while (weekday(day) !== 2) day = addDays(day, 1);
+  return day;
+}
+const TODAY = plainDay();
+
+test.use({ ownDemo: true });
+test.beforeEach(({ demo }) => demo.advanceToNoon(TODAY));
 
 async function link(customer: Customer): Promise<void> {
   await customer.link();
@@ -46,7 +56,7 @@ const WORDS = {
 
 for (const language of ['ko', 'en'] as const) {
   test.describe(language, () => {
-    test.use({ language, ownDemo: language === 'ko' });
+    test.use({ language });
 
     test('a shortfall is warned of, and then covered', async ({ page, demo, openAs }) => {
       const words = WORDS[language];
@@ -118,17 +128,10 @@ for (const language of ['ko', 'en'] as const) {
 }
 
 test.describe('a late loan', () => {
-  test.use({ language: 'ko', ownDemo: true });
+  test.use({ language: 'ko' });
 
   test('is told differently on days 1, 4 and 32', async ({ page, demo, openAs }) => {
-    let today = TODAY;
-    async function goTo(day: string): Promise<void> {
-      await demo.advanceClock(daysBetween(today, day) * DAY_MS);
-      today = day;
-    }
-    let due = TODAY;
-    while (!isBusinessDay(due) || !isBusinessDay(addDays(due, 1))) due = addDays(due, 1);
-    await goTo(addDays(due, 1));
+    const due = addDays(TODAY, -1);
     const loans = [
       {
         institutionId: 'kakaobank',
@@ -151,13 +154,13 @@ test.describe('a late loan', () => {
     await expectAccessible(page);
     await screenshot(page, 'late-day-1');
 
-    await goTo(addBusinessDays(due, 4));
+    await demo.advanceToNoon(addBusinessDays(due, 4));
     await page.reload();
     await expect(shown(/오늘 꼭 내 주세요/)).toBeVisible();
     await expect(shown('신속채무조정')).toBeVisible();
     await screenshot(page, 'late-day-4');
 
-    await goTo(addDays(due, 32));
+    await demo.advanceToNoon(addDays(due, 32));
     await member.call('POST /links/sync');
     await until(
       () => member.call('GET /links'),
@@ -165,9 +168,7 @@ test.describe('a late loan', () => {
     );
     await page.reload();
     await expect(shown('사전채무조정')).toBeVisible();
-    await expect(
-      shown('밀린 금액 (2회분, 예상)').or(shown('밀린 금액 (1회분, 예상)')),
-    ).toBeVisible();
+    await expect(shown('밀린 금액 (2회분, 예상)')).toBeVisible();
     await expect(page.getByRole('button', { name: /1600-5500/ })).toBeVisible();
     await screenshot(page, 'late-day-32');
   });

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@csf/contract/time/seoul';
+import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import { textsTo } from '@csf/server/testing/texts';
 import { button, dial } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
@@ -23,9 +23,7 @@ test.describe('over days', () => {
     await demo.control(`PATCH /people/${member.person.phone}`, {
       life: { loans: [STRANGERS_LOAN] },
     });
-    // To noon in Seoul, when texts go, a day or two on.
-    const sinceNoon = (Date.now() - Date.parse('2000-01-01T12:00+09:00')) % DAY_MS;
-    await demo.advanceClock(2 * DAY_MS - sinceNoon);
+    await demo.advanceToNoon(addDays(seoulDay(new Date()), 2));
     await expect
       .poll(() => textsTo(demo, member), { timeout: 45_000 })
       .toEqual([expect.stringContaining('새 대출')]);

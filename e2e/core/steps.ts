@@ -1,4 +1,8 @@
+import { readFile } from 'node:fs/promises';
+import { samplePath } from '@csf/server/testing/statements/samples';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { screenshot } from '../support/screenshot';
+import { vaultEntry } from './storage';
 
 export function button(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -39,4 +43,30 @@ export async function readyForOffline(page: Page): Promise<void> {
   await expect
     .poll(() => page.evaluate(async () => Boolean(await caches.match('/', { ignoreVary: true }))))
     .toBe(true);
+}
+
+/** Waits until the device has stored the credit screen's reply with this score. */
+export async function scoreIsStored(page: Page, score: number): Promise<void> {
+  const replies = { 'credit(undefined)': { entry: { data: { latest: { score } } } } };
+  await expect.poll(() => vaultEntry(page, 'cache')).toMatchObject({ replies });
+}
+
+export async function dropSample(page: Page, name: string, picture: string): Promise<void> {
+  const dataTransfer = await page.evaluateHandle(
+    (bytes) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([new Uint8Array(bytes)], '거래내역.csv'));
+      return transfer;
+    },
+    [...(await readFile(samplePath(name)))],
+  );
+  // A browser repeats `dragover` while the file is held, and the app listens only once it has loaded.
+  await expect
+    .poll(async () => {
+      await page.dispatchEvent('body', 'dragover', { dataTransfer });
+      return page.getByText('Drop the files to read them').isVisible();
+    })
+    .toBe(true);
+  await screenshot(page, picture);
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
 }

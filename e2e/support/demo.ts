@@ -1,5 +1,6 @@
+import { seoulInstant } from '@csf/contract/time/seoul';
 import type { Person } from '@csf/server/cli/demo/enrol';
-import { signInFully, TestClient, TestSystem } from '@csf/server/testing/client';
+import { PATIENT, signInFully, TestClient, TestSystem } from '@csf/server/testing/client';
 import type { CommandOptions } from '../../scripts/command-process';
 import { startDemo, type Demo } from '../../scripts/demo-process';
 
@@ -23,7 +24,7 @@ export class DemoSystem extends TestSystem {
   static async start(env?: NodeJS.ProcessEnv, options?: CommandOptions): Promise<DemoSystem> {
     // Every journey's members come from the one loopback address, and share one agent.
     const roomy = { ADDRESS_REQUESTS_PER_MINUTE: '1000000', SMS_PER_NUMBER_PER_DAY: '1000' };
-    return new DemoSystem(await startDemo({ ...options, env: { ...roomy, ...env } }));
+    return new DemoSystem(await startDemo({ ...options, env: { ...roomy, ...PATIENT, ...env } }));
   }
 
   /** The people made from now on depend on this text alone, and not on who was made before. */
@@ -58,6 +59,12 @@ export class DemoSystem extends TestSystem {
   /** Moves the clock of the server and the sandbox, but not the browser's. It never moves back. */
   async advanceClock(advanceMs: number): Promise<void> {
     await this.control('POST /clock', { advanceMs });
+  }
+
+  /** The same, to noon in Seoul on a day to come, when texts are sent and midnight is far off. */
+  async advanceToNoon(day: string): Promise<void> {
+    const { now } = await this.control<{ now: string }>('GET /clock');
+    await this.advanceClock(seoulInstant(day, '12:00:00').getTime() - Date.parse(now));
   }
 
   /** The fictional agent, by the sign-in that `demo` prints. */

@@ -52,7 +52,9 @@ describe("a full member's", () => {
   beforeAll(async () => {
     const settings = { MEMBER_REQUESTS_PER_MINUTE: '1000000' };
     harness = await startHarness({ settings });
-    const full = await harness.withWorker(async () => fullMember(harness, await harness.newAgent()));
+    const full = await harness.withWorker(async () =>
+      fullMember(harness, await harness.newAgent()),
+    );
     reads = Object.entries(samplesFor(full)).filter(
       ([route]) => route.startsWith('GET') && routeSpecs[route].access !== 'agent',
     );

@@ -26,7 +26,9 @@ async function linkedAndBehind() {
 
 async function syncWith(customer: Customer, ...rules: Record<string, unknown>[]) {
   await customer.misbehave(...rules);
-  const limits = rules.some(({ reply }) => reply === 'hang') ? { MYDATA_CALL_TIMEOUT_MS: 3000 } : {};
+  const limits = rules.some(({ reply }) => reply === 'hang')
+    ? { MYDATA_CALL_TIMEOUT_MS: 3000 }
+    : {};
   await withChanged(harness.context.read(mydataSettings), limits, async () => {
     await customer.sync();
     await harness.runJobs();
