@@ -26,6 +26,8 @@ const CHANGED = [
   /^full GET \/cards(\/recommend)? \.coverage: "complete" -> "partial"$/,
   // Every institution has an English name.
   /\.institutionNameEn: null -> "[A-Za-z]/,
+  // Initials are written in Latin letters, in a catalogue that was stored earlier too.
+  /GET \/products .*\.institutionName: "엔에이치저축은행" -> "NH저축은행"$/,
   // A total is as old as its oldest link, and was dated by its newest.
   /^full .*(assets|totals)\.lastSyncAt: .* -> "2027-03-10T02:40:00.325Z"$/,
 ];

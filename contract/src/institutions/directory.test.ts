@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { institutionId } from '../links/terms';
-import { findInstitution, findInstitutionByName, INSTITUTIONS } from './directory';
+import { findInstitution, findInstitutionByName, INSTITUTIONS, nameKey } from './directory';
 import { OTHER_NAMES } from './other-names';
 import { portalListedId } from './portal-listed';
 
@@ -11,7 +11,8 @@ test.each([
   ['한국산업은행', 'korea-development-bank'],
   ['비씨카드(주)', 'bc-card'],
   ['㈜에스비아이저축은행', 'sbi-savings-bank'],
-  ['NH저축은행', 'nh-savings-bank'],
+  ['엔에이치저축은행', 'nh-savings-bank'],
+  ['에스앤티저축은행', 'savings-bank-0010569'],
   ['푸른상호저축은행', 'savings-bank-0010356'],
 ])('%s is %s', (name, id) => {
   expect(findInstitutionByName(name)?.id).toBe(id);
@@ -24,6 +25,14 @@ test('no name leads to another institution than its own', () => {
     }
   }
   expect(Object.keys(OTHER_NAMES).filter((id) => !findInstitution(id))).toEqual([]);
+});
+
+test('initials are written in Latin letters, and not spelt out as the register does', () => {
+  const speltOut = INSTITUTIONS.filter(({ name, nameEn }) => {
+    const [initials] = nameEn?.match(/^[A-Z]{2,}(?![a-z])/) ?? [];
+    return initials && name.startsWith(nameKey(initials));
+  });
+  expect(speltOut.map(({ name }) => name)).toEqual([]);
 });
 
 test('each has an English name of its own', () => {

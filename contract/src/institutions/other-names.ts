@@ -22,6 +22,8 @@ export const OTHER_NAMES: Partial<Record<string, readonly string[]>> = {
   'korea-post': ['우정사업본부'],
   'kb-kookmin-card': ['국민카드'],
   'nh-nonghyup-card': ['농협카드'],
+  'savings-bank-0010569': ['에스앤티저축은행'],
+  'lender-150f5b': ['씨앤에이치캐피탈'],
   'im-capital': ['DGB캐피탈'],
 };
 

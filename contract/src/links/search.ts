@@ -1,5 +1,6 @@
 import { convertQwertyToHangul, disassemble, getChoseong } from 'es-hangul';
 import { fold } from '../input/fold';
+import { nameKey } from '../institutions/directory';
 import { OTHER_NAMES } from '../institutions/other-names';
 import type { Institution, InstitutionKind } from '../institutions/schemas';
 
@@ -11,10 +12,8 @@ const NICKNAMES: Partial<Record<string, readonly string[]>> = {
   'k-bank': ['케뱅', 'K뱅크'],
   'toss-bank': ['토뱅', '토스은행'],
   'industrial-bank-of-korea': ['IBK'],
-  'im-bank': ['아이엠뱅크'],
   'korea-development-bank': ['KDB'],
   'citibank-korea': ['시티은행'],
-  'bc-card': ['비씨카드'],
 };
 
 const ONLY_INITIALS = /^[ㄱ-ㅎ]+$/;
@@ -34,7 +33,7 @@ function rankName(name: string, query: string): number {
 
 function rank(institution: Institution, query: string): number {
   const { id, name: official, nameEn = '' } = institution;
-  const names = [official, nameEn, ...(NICKNAMES[id] ?? []), ...(OTHER_NAMES[id] ?? [])];
+  const names = [official, nameKey(official), nameEn, ...(NICKNAMES[id] ?? []), ...(OTHER_NAMES[id] ?? [])];
   return Math.min(...names.map((name) => rankName(fold(name), query)));
 }
 

@@ -21,8 +21,10 @@ export interface Say {
 function sayIn(language: Language): Say {
   const either = (korean: string, english: string): string =>
     language === 'ko' ? korean : english;
-  const lender = (name: string): string =>
-    either(name, findInstitutionByName(name)?.nameEn ?? name);
+  function lender(name: string): string {
+    const known = findInstitutionByName(name);
+    return either(known?.name ?? name, known?.nameEn ?? name);
+  }
   return {
     language,
     either,

@@ -51,11 +51,12 @@ async function askEveryLender(call: ReadCall, request: CompareRequest): Promise<
 function toOffer(lender: Lender, quote: Quote, amount: number): StoredOffer {
   const principal = Math.min(amount, quote.limit);
   const { monthlyPayment, totalInterest } = loanCost({ ...quote, principal });
+  const known = findInstitution(lender.id);
   return {
     id: newId(),
     institutionId: lender.id,
-    institutionName: lender.name,
-    institutionNameEn: findInstitution(lender.id)?.nameEn ?? null,
+    institutionName: known?.name ?? lender.name,
+    institutionNameEn: known?.nameEn ?? null,
     institutionKind: lender.kind,
     ...quote,
     principal,

@@ -1,5 +1,5 @@
 import { BRANDS } from '@csf/contract/institutions/brands';
-import { findInstitutionByName, INSTITUTIONS } from '@csf/contract/institutions/directory';
+import { findInstitutionByName, INSTITUTIONS, nameKey } from '@csf/contract/institutions/directory';
 import type { Institution } from '@csf/contract/institutions/schemas';
 import { wordOf } from './cells/text';
 
@@ -9,7 +9,7 @@ export type Holds = 'bank' | 'card';
 const SUFFIX: Record<Holds, string> = { bank: '은행', card: '카드' };
 
 /** The longest first, so that 신한저축은행 is not taken for a shorter name inside it. */
-const NAMES = INSTITUTIONS.map((entry) => ({ entry, word: wordOf(entry.name) })).sort(
+const NAMES = INSTITUTIONS.map((entry) => ({ entry, word: nameKey(wordOf(entry.name)) })).sort(
   (a, b) => b.word.length - a.word.length,
 );
 
@@ -21,8 +21,9 @@ export function canHold({ kind }: Institution, holds: Holds): boolean {
 /** The bank or the issuer that a title, a sheet's name or a file's name spells out. */
 export function institutionIn(text: string, holds: Holds): string | undefined {
   const word = wordOf(text);
+  const spelt = nameKey(word);
   const kinds = holds === 'card' ? ['card'] : ['bank', 'savings_bank'];
-  const listed = NAMES.find((name) => kinds.includes(name.entry.kind) && word.includes(name.word));
+  const listed = NAMES.find((name) => kinds.includes(name.entry.kind) && spelt.includes(name.word));
   const short = BRANDS.find(({ brand }) => new RegExp(`(${brand})${SUFFIX[holds]}`).test(word));
   return listed?.entry.id ?? short?.[holds];
 }

@@ -66,11 +66,12 @@ function matchLoan({ rates, ...rest }: LoanFigures, { band }: Match): Omit<LoanP
 
 export function matchProduct(listing: DisclosedProduct, demo: boolean, match: Match): Product {
   const { id, company, name, asOf, joining, channels, figures } = listing;
+  const known = findInstitution(company.id);
   return {
     id,
     institutionId: company.id,
-    institutionName: company.name,
-    institutionNameEn: findInstitution(company.id)?.nameEn ?? null,
+    institutionName: known?.name ?? company.name,
+    institutionNameEn: known?.nameEn ?? null,
     institutionKind: company.kind,
     name,
     joining,

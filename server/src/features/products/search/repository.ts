@@ -1,5 +1,5 @@
 import { cleanText } from '@csf/contract/input/text';
-import { INSTITUTIONS } from '@csf/contract/institutions/directory';
+import { findInstitutionByName, INSTITUTIONS } from '@csf/contract/institutions/directory';
 import type { ProductQuery } from '@csf/contract/products/schemas';
 import { and, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
@@ -17,18 +17,15 @@ export function searchKey(text: string): string {
   return cleanText(text).replaceAll(' ', '').toLowerCase();
 }
 
-const idsByName = new Map(
-  INSTITUTIONS.flatMap(({ id, name, nameEn }) =>
-    [name, nameEn].flatMap((each) => (each ? [[searchKey(each), id] as const] : [])),
-  ),
-);
+const idsByEnglishName = new Map(INSTITUTIONS.map(({ id, name, nameEn }) => [searchKey(nameEn ?? name), id]));
 
 /** Words that spell an institution's whole name mean that one: "K" and "bank" are in most others' too. */
 function matching(words: string[]): SQL[] {
   const [first, ...others] = words;
   if (first === undefined) return [];
   for (let length = words.length; length > 0; length -= 1) {
-    const id = idsByName.get(words.slice(0, length).join(''));
+    const name = words.slice(0, length).join('');
+    const id = findInstitutionByName(name)?.id ?? idsByEnglishName.get(name);
     if (id) return [eq(products.institutionId, id), ...matching(words.slice(length))];
   }
   return [sql`strpos(${products.searchText}, ${first}) > 0`, ...matching(others)];
