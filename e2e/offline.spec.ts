@@ -60,3 +60,23 @@ test('after a reopening and a refresh, the main screens open offline, visited or
     await screenshot(page, `offline-${path.slice(1)}`);
   }
 });
+
+test('a screen that had not arrived when the connection went says so, and opens on its return', async ({
+  page,
+  context,
+  demo,
+  openAs,
+}) => {
+  const lateScript = '**/all-screens-*.js';
+  await context.route(lateScript, (route) => route.abort());
+  await openAs(await demo.newMember());
+  await expect(button(page, 'Check my score')).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page.getByText(/^You went offline before the whole app had arrived/)).toBeVisible();
+  await screenshot(page, 'offline-too-soon');
+
+  await context.unroute(lateScript);
+  await context.setOffline(false);
+  await expect(button(page, /^Settings/)).toBeVisible();
+});

@@ -1,19 +1,33 @@
 import { createElement, useEffect, type ReactElement } from 'react';
 import { Page } from '@/components/base/Page';
-import { ErrorState, Skeleton } from '@/components/base/States';
+import { EmptyState, Skeleton } from '@/components/base/States';
 import { useOffering } from '@/hooks/useOffering';
+import { useOnline } from '@/hooks/useOnline';
 import { useText } from '@/hooks/useText';
 import { baseText } from '@/components/base/words';
 import { NotOffered } from './NotFound';
 import type { AllScreens, LaterScreenName, ScreenProps } from './types';
 import { fetchScreens, useScreens } from './useScreens';
+import { notFetchedText } from './words';
 
 function Waiting({ hasFailed }: { hasFailed: boolean }): ReactElement {
   const text = useText(baseText);
-  useEffect(() => void fetchScreens(), []);
+  const words = useText(notFetchedText);
+  const isOnline = useOnline();
+  useEffect(() => void fetchScreens(), [isOnline]);
   return (
-    <Page title={text.loading}>
-      {hasFailed ? <ErrorState error={null} onRetry={fetchScreens} /> : <Skeleton />}
+    <Page title={hasFailed ? words.title : text.loading}>
+      {hasFailed ? (
+        <EmptyState
+          icon="cloud-offline"
+          tone="neutral"
+          title={words.heading}
+          message={isOnline ? words.failed : words.offline}
+          action={{ label: text.retry, variant: 'secondary', onPress: fetchScreens }}
+        />
+      ) : (
+        <Skeleton />
+      )}
     </Page>
   );
 }

@@ -9,6 +9,7 @@ import type { TabParams } from './routes';
 import { withBoundary } from './ScreenBoundary';
 import { ScreenByName } from './ScreenByName';
 import { TabBar } from './TabBar';
+import { useScreens } from './useScreens';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const LATER_TABS = ['Credit', 'Assets', 'More'] as const;
@@ -28,6 +29,8 @@ function InFront({ children }: { children: ReactElement }): ReactElement {
 
 export function Tabs(): ReactElement {
   const isWide = useIsWide();
+  // The rail comes with the later screens, so the tabs stand in while those cannot be fetched.
+  const hasRail = useScreens() !== 'failed' && isWide;
   const { key } = useRoute();
   const isBottom = useNavigationState(({ routes }) => routes[0]?.key === key);
   return (
@@ -35,7 +38,7 @@ export function Tabs(): ReactElement {
       // Back from a tab that another screen opened leads to that screen, and not by way of Home.
       backBehavior={isBottom ? 'firstRoute' : 'history'}
       screenLayout={(scene) => <InFront>{withBoundary(scene)}</InFront>}
-      tabBar={(props) => !isWide && <TabBar {...props} />}
+      tabBar={(props) => !hasRail && <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

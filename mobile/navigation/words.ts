@@ -25,3 +25,18 @@ export const notOfferedText = defineText({
     message: 'It needs an outside service, or data, that has not been set up.',
   },
 });
+
+export const notFetchedText = defineText({
+  ko: {
+    title: '연결이 필요해요',
+    heading: '이 화면을 아직 내려받지 못했어요',
+    offline: '앱을 다 내려받기 전에 인터넷이 끊겼어요. 다시 연결되면 바로 열려요.',
+    failed: '인터넷 연결을 확인하고 다시 시도해 주세요.',
+  },
+  en: {
+    title: 'Connection needed',
+    heading: 'This screen has not been downloaded yet',
+    offline: 'You went offline before the whole app had arrived. It opens as soon as you are back online.',
+    failed: 'Check your connection and try again.',
+  },
+});

@@ -22,4 +22,6 @@ async function fetchTheRest(): Promise<void> {
 /** What the first screen does not need waits until it has been drawn. */
 export function onFirstScreen(): void {
   requestAnimationFrame(() => setTimeout(fetchTheRest));
+  // The connection may have gone before it all arrived.
+  window.addEventListener('online', fetchTheRest);
 }
