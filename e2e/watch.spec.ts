@@ -1,5 +1,6 @@
 import { addDays, seoulDay } from '@csf/contract/time/seoul';
 import { textsTo } from '@csf/server/testing/texts';
+import type { Locator } from '@playwright/test';
 import { button, dial } from './core/steps';
 import { expect, expectAccessible, screenshot, test } from './support';
 
@@ -39,11 +40,20 @@ test.describe('over days', () => {
     await button(page, '내가 한 게 아니에요').click();
     await expect(button(page, /^금융감독원.*1332/)).toBeVisible();
     await expect(page.getByText('여신거래 안심차단')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: /^케이뱅크/ })).toBeChecked();
     await expectAccessible(page);
     await screenshot(page, 'not-me');
+
+    await page.goto('/');
+    await expect(button(page, /명의도용 신고하기/)).toBeInViewport();
+    await expect(page.getByText('내 명의로 새 대출이 등록됐어요')).toHaveCount(0);
+    await screenshot(page, 'not-me-home');
+    await button(page, /명의도용 신고하기/).click();
     await button(page, '조치를 마쳤어요').click();
     await expect(page).toHaveURL('/');
-    await expect(page.getByText('내 명의로 새 대출이 등록됐어요')).toHaveCount(0);
+    await page.goto('/plan');
+    await expect(page.getByText(/^케이뱅크 .* 기록이 지워졌는지 확인하기/)).toBeVisible();
+    await screenshot(page, 'not-me-plan');
   });
 });
 
@@ -73,4 +83,21 @@ test('with one bureau down, the other is still shown, with any month’s reasons
   await button(page, 'Next month').click();
   await expectAccessible(page);
   await screenshot(page, 'credit-month');
+});
+
+test.describe('at 320 px with text at 200%', () => {
+  test.use({ language: 'ko', viewport: { width: 320, height: 640 } });
+
+  test('the second score and its move keep within the card’s margin', async ({ page, demo, openAs }) => {
+    const member = await demo.newMember({ choices: { life } });
+    await member.call('POST /credit/refresh');
+    await demo.control(`PUT /people/${member.person.phone}/score`, { score: 700 });
+    await member.call('POST /credit/refresh');
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await openAs(member);
+    const rightOf = (part: Locator) => part.evaluate((each) => each.getBoundingClientRect().right);
+    const move = await rightOf(page.getByText(/^-\d+$/));
+    expect(move).toBeLessThanOrEqual(await rightOf(button(page, '점수 올리기')));
+  });
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { freshness } from '../freshness/schemas';
-import { source } from '../loans/schemas';
+import { disputeState, source } from '../loans/schemas';
 import { day, id, won } from '../route';
 
 /** A bureau knows limits and no debit cards, and a link debit cards and no limits. */
@@ -23,5 +23,6 @@ export const listedCard = heldCard.extend({
   maskedNumber: z.string(),
   /** Every source that lists the card, with the date of its limit and use. */
   freshness,
+  dispute: disputeState.optional(),
 });
 export type ListedCard = z.output<typeof listedCard>;

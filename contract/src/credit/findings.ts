@@ -1,10 +1,8 @@
 import type { HeldCard } from '../cards/held-card';
 import { pairUp } from '../cards/pair-up';
 import type { BureauLoan } from '../loans/schemas';
-import { addDays, daysApart, seoulDay } from '../time/seoul';
-
-/** Two bureaus may date one loan or card by the days on which each registered it. */
-const REGISTRATION_LAG_DAYS = 7;
+import { addDays, seoulDay } from '../time/seoul';
+import { type Holding, holdingOf, mayStartTogether } from './holding';
 
 /** What one bureau listed when it was read. */
 export interface Listing {
@@ -20,29 +18,16 @@ export interface Findings {
   newArrears: BureauLoan[];
 }
 
-type Holding = BureauLoan | HeldCard;
+type Listed = BureauLoan | HeldCard;
 
-function startOf(holding: Holding): string | null {
-  return 'startDate' in holding ? holding.startDate : holding.openedOn;
-}
-
-function sizeOf(holding: Holding): number | null {
-  return 'principal' in holding ? holding.principal : holding.limit;
-}
-
-function startTogether(first: Holding, second: Holding): boolean {
-  const [one, other] = [startOf(first), startOf(second)];
-  return !one || !other || daysApart(one, other) <= REGISTRATION_LAG_DAYS;
-}
-
-const LIKENESSES: ((first: Holding, second: Holding) => boolean)[] = [
-  (first, second) => startOf(first) === startOf(second) && sizeOf(first) === sizeOf(second),
-  (first, second) => startTogether(first, second) && sizeOf(first) === sizeOf(second),
-  startTogether,
-];
+const LIKENESSES = [
+  (first: Holding, second: Holding) => first.since === second.since && first.amount === second.amount,
+  (first: Holding, second: Holding) => mayStartTogether(first, second) && first.amount === second.amount,
+  mayStartTogether,
+].map((isAlike) => (first: Listed, second: Listed) => isAlike(holdingOf(first), holdingOf(second)));
 
 /** Each of today's holdings as an earlier listing had it. Ids hold only within one bureau. */
-function counterparts<Held extends Holding>(
+function counterparts<Held extends Listed>(
   today: Held[],
   earlier: Held[],
   isSameBureau: boolean,
@@ -67,12 +52,12 @@ export function findingsOf(today: Listing, earlier: readonly Listing[]): Finding
   if (!oldest) return { newLoans: [], newCards: [], newArrears: [] };
   const isRecent = (day: string | null): boolean => hasOwn || (day !== null && day >= oldest);
 
-  function unseen<Held extends Holding>(of: (listing: Listing) => Held[]): Held[] {
+  function unseen<Held extends Listed>(of: (listing: Listing) => Held[]): Held[] {
     const pairings = earlier.map((listing) =>
       counterparts(of(today), of(listing), listing.bureau === today.bureau),
     );
     return of(today).filter(
-      (each) => isRecent(startOf(each)) && !pairings.some((pairs) => pairs.has(each)),
+      (each) => isRecent(holdingOf(each).since) && !pairings.some((pairs) => pairs.has(each)),
     );
   }
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { disputeState } from '../loans/schemas';
 import { done, idParams, pageOf, pageQuery, type RouteTable } from '../route';
 import { scoreInput } from './input';
 import { bureauName, checkOutcome, creditDetail, ownScore, snapshot, watch } from './schemas';
@@ -27,6 +29,19 @@ export const creditRoutes = {
     needs: ['bureau'],
     body: watch.pick({ enabled: true }),
     reply: watch,
+  },
+  'PUT /credit/disputes/:id': {
+    summary: "Say that a loan or card on a bureau's file is not the member's. No one else is told",
+    access: 'member',
+    params: idParams,
+    body: z.object({ state: disputeState }),
+    reply: done,
+  },
+  'DELETE /credit/disputes/:id': {
+    summary: "Say that the loan or card is the member's after all",
+    access: 'member',
+    params: idParams,
+    reply: done,
   },
   'POST /credit/scores': {
     summary: 'Record a score that the member saw elsewhere. It is not a snapshot',

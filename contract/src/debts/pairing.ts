@@ -1,10 +1,9 @@
+import { REGISTRATION_LAG_DAYS } from '../credit/holding';
 import { groupBy } from '../group-by';
 import { squeezed } from '../institutions/brands';
 import { daysApart } from '../time/seoul';
 import { byAuthority, type Claim, isFrom } from './claims';
 
-/** A bureau may date a loan by the day that it was registered. */
-const REGISTRATION_LAG_DAYS = 7;
 /** A member may remember only the month. */
 const RECALL_DAYS = 31;
 

@@ -23,6 +23,10 @@ export type RepaymentMethod = z.output<typeof repaymentMethod>;
 /** Who knows of a loan or a card. */
 export const source = z.enum(['bureau', 'link', 'both']);
 
+/** The member says that someone else took it in their name, and may have `reported` that. */
+export const disputeState = z.enum(['open', 'reported']);
+export type DisputeState = z.output<typeof disputeState>;
+
 export const loan = z.object({
   id,
   /** The loan's own account, where it has one. */
@@ -55,6 +59,7 @@ export const loan = z.object({
   source: z.enum([...source.options, 'typed', 'file']),
   /** Every source that lists the loan, with the date and the gaps of the one that gave its balance. */
   freshness,
+  dispute: disputeState.optional(),
 });
 export type Loan = z.output<typeof loan>;
 

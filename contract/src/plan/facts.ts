@@ -6,7 +6,9 @@ import {
   typedOfferRate,
 } from '../compare/refinance/position';
 import type { OwnTerms, Position } from '../compare/refinance/schemas';
+import { type Dispute, findAmong } from '../credit/disputes';
 import type { BureauName, MonthlyScore } from '../credit/schemas';
+import { isOverdue } from '../loans/overdue';
 import type { BureauLoan, Loan } from '../loans/schemas';
 import type { BankRates } from '../products/rules';
 import type { RaiseItem } from '../raise/items';
@@ -35,6 +37,11 @@ export interface Debt extends BureauLoan, LoanTerms, Pick<Loan, 'monthlyPayment'
 
 export type RecordStanding = Omit<ItemStanding, 'lastOutcome'>;
 
+export interface DisputeStanding extends Dispute {
+  /** Null once it is no longer listed in the member's name. */
+  listed: { id: string; isOverdue: boolean; used: number } | null;
+}
+
 /** All that a step's rule may go by. */
 export interface PlanFacts {
   now: Date;
@@ -49,6 +56,8 @@ export interface PlanFacts {
   cards: readonly HeldCard[];
   /** The main bureau's own list. */
   filedCards: readonly HeldCard[];
+  /** Loans and cards that are not the member's, and so are in none of the lists above. */
+  disputes: readonly DisputeStanding[];
   records: readonly RecordStanding[];
   /** What automatic renewal keeps in force, and until when. */
   renewal: { items: RaiseItem[]; until: string } | null;
@@ -126,7 +135,31 @@ export function factsOfFile(
     }),
     cards: file.cards,
     filedCards: file.cards,
+    disputes: [],
     idleCash: null,
     doneIds: [],
+  };
+}
+
+/** Sets apart what the member says is not theirs, so that no step advises on it. */
+export function withoutDisputed(facts: PlanFacts, disputes: readonly Dispute[]): PlanFacts {
+  const [loans, cards] = [findAmong(disputes, facts.loans), findAmong(disputes, facts.cards)];
+  const strangers = new Set([
+    ...loans.values(),
+    ...cards.values(),
+    ...findAmong(disputes, facts.filedCards).values(),
+  ]);
+  const isOwn = (held: Debt | HeldCard): boolean => !strangers.has(held);
+  function listingOf(dispute: Dispute): DisputeStanding['listed'] {
+    const [loan, card] = [loans.get(dispute), cards.get(dispute)];
+    if (loan) return { id: loan.id, isOverdue: isOverdue(loan), used: 0 };
+    return card ? { id: card.id, isOverdue: false, used: card.used ?? 0 } : null;
+  }
+  return {
+    ...facts,
+    loans: facts.loans.filter(isOwn),
+    cards: facts.cards.filter(isOwn),
+    filedCards: facts.filedCards.filter(isOwn),
+    disputes: disputes.map((dispute) => ({ ...dispute, listed: listingOf(dispute) })),
   };
 }

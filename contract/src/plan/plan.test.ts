@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { debtOf } from './facts';
+import { holdingOf } from '../credit/holding';
+import { debtOf, withoutDisputed } from './facts';
 import { goalOf } from './goals';
 import { outlineOf } from './outline';
 import { standingsOfOwn } from './own-records';
@@ -49,6 +50,7 @@ function factsWith(changes) {
     loans: [],
     cards: [],
     filedCards: changes.cards ?? [],
+    disputes: [],
     records: [],
     renewal: null,
     bankRates: BANK_RATES,
@@ -217,9 +219,9 @@ describe('a step ticks itself off', () => {
     return tickOff({ shown: remember([], ranked(facts), facts), done: [] }, factsWith(later));
   }
 
-  it('never by a rate cut, for money that no institution lent', () => {
-    const own = loan({ kind: 'other', institutionId: null, institutionName: '', rate: 6.5 });
-    expect(kindsOf({ ...rose, loans: [own] })).not.toContain('ask_rate_cut');
+  it('never for money that no institution lent, which has no rate cut and no refinancing', () => {
+    const own = loan({ kind: 'other', institutionId: null, institutionName: '', rate: 15 });
+    expect(kindsOf({ ...rose, loans: [own] })).toEqual([]);
   });
 
   it('when the rate has been cut, and is then not asked again', () => {
@@ -303,5 +305,45 @@ describe('idle cash', () => {
 
   it('stays where it earns more than the debt costs', () => {
     expect(repayments({ loans: [loan({ kind: 'student', rate: 1.7 })], idleCash })).toEqual([]);
+  });
+});
+
+describe('what the member says is not theirs', () => {
+  const said = (held, reportedOn = null) => ({ ...holdingOf(held), saidOn: TODAY, reportedOn });
+  const without = (changes, ...disputes) => withoutDisputed(factsWith(changes), disputes);
+  const kindsIn = (facts) => ranked(facts).map(({ rule }) => rule.kind);
+  const shownIn = (facts) => ({ shown: remember([], ranked(facts), facts), done: [] });
+  const full = { ...card(900_000, 1_000_000), openedOn: '2027-01-04' };
+
+  it('is reported first, then followed up, and never advised on', () => {
+    const busy = { loans: [loan()], records: UNSENT };
+    expect(kindsIn(without(busy, said(loan())))).toEqual(['report_fraud', 'send_records']);
+    expect(ranked(without(busy, said(loan(), TODAY))).map(stepOf)).toMatchObject([
+      { kind: 'send_records' },
+      { kind: 'confirm_removal', from: '2027-01-20', by: '2027-02-05' },
+    ]);
+  });
+
+  it('is not theirs to pay when it falls overdue, though lenders still see the arrears', () => {
+    const late = { loans: [loan({ daysPastDue: 9 })], records: UNSENT };
+    expect(kindsIn(without(late, said(loan(), TODAY)))).toEqual(['report_fraud']);
+  });
+
+  it("is known by another source's id, and leaves their own card at that issuer alone", () => {
+    const own = { ...full, id: 'own', openedOn: '2020-05-01' };
+    const cards = [own, { ...full, id: 'linked', openedOn: '2027-01-05' }];
+    const facts = without({ cards }, said(full));
+    expect(facts.cards).toEqual([own]);
+    expect(proposalsOf(facts)[1].draft.change).toEqual({ kind: 'card_use', amount: 1_200_000 });
+  });
+
+  it('ticks off no step that counted it, and ticks its own once it is gone', () => {
+    const before = { loans: [loan()], cards: [full, { ...card(0, 500_000), id: 'own', openedOn: null }] };
+    const after = without(before, said(loan()), said(full));
+    expect(tickOff(shownIn(factsWith(before)), after)).toEqual({ shown: [], done: [] });
+    expect(tickOff(shownIn(after), without({}, said(loan()), said(full))).done).toMatchObject([
+      { kind: 'report_fraud', outcome: { en: 'It is no longer listed in your name.' } },
+      { kind: 'report_fraud' },
+    ]);
   });
 });

@@ -1,10 +1,10 @@
-import { isOverdue } from '../loans/overdue';
 import { total } from '../sums';
 import type { Scenario } from './change';
 import type { PlanFacts } from './facts';
 import type { Draft, StepRule } from './rule';
 import { inBoth } from './say';
 import type { Plan, Points, Step } from './schemas';
+import { isInArrears } from './signals';
 import { STEP_RULES } from './steps';
 
 /** More than a member would read, and a bound on what a bureau is asked. */
@@ -24,8 +24,7 @@ export interface Ranked extends Proposal {
 export type PointsOf = (scenario: Scenario) => Points | null;
 
 export function proposalsOf(facts: PlanFacts): Proposal[] {
-  const isInArrears = facts.loans.some(isOverdue);
-  return STEP_RULES.filter((rule) => !isInArrears || rule.inArrears !== 'blocked')
+  return STEP_RULES.filter((rule) => !isInArrears(facts) || rule.inArrears !== 'blocked')
     .flatMap((rule) =>
       rule.propose(facts).map((draft) => {
         const id = [rule.kind, draft.loan?.id ?? draft.variant].filter(Boolean).join(':');
@@ -61,7 +60,7 @@ function isPointless({ rule, draft, points }: Ranked): boolean {
   return rule.inArrears !== 'first' && !maySave && points !== null && points.high <= 0;
 }
 
-/** Arrears, then what can be done today: by points, or by won where the goal is less interest. */
+/** Fraud and arrears, then what can be done today: by points, or by won where the goal is less interest. */
 export function rank(
   proposals: readonly Proposal[],
   facts: PlanFacts,

@@ -34,18 +34,25 @@ function withGain(done: KeptDone, { score, today }: PlanFacts): KeptDone {
   return isReadAgain ? { ...done, pointsGained: score.score - before.score } : done;
 }
 
+/** It counted a loan or card as the member's, whose leaving the plan is no deed of theirs. */
+function restedOnStranger(step: ShownStep, { disputes }: PlanFacts): boolean {
+  return disputes.some(({ id, type, saidOn }) =>
+    type === 'loan' ? step.loan?.id === id : step.kind === 'cut_card_use' && step.until <= saidOn,
+  );
+}
+
 /** Moves the steps that the data now shows done. */
 export function tickOff({ shown, done }: Progress, facts: PlanFacts): Progress {
   const open: ShownStep[] = [];
   const ticked = new Map<string, KeptDone>();
-  for (const step of shown) {
+  for (const step of shown.filter((each) => !restedOnStranger(each, facts))) {
     const outcome = STEP_RULES.find(({ kind }) => kind === step.kind)?.outcome(step, facts);
     if (!outcome) {
       if (isLately(step.until, facts.today)) open.push(step);
       continue;
     }
     // One deed can meet several wordings of a step. The one shown last comes first.
-    const deed = step.loan?.id ?? step.kind;
+    const deed = step.loan?.id ?? (step.items.length > 0 ? step.kind : step.id);
     if (ticked.has(deed)) continue;
     ticked.set(deed, {
       id: step.id,

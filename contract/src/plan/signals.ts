@@ -2,6 +2,7 @@
 import type { HeldCard } from '../cards/held-card';
 import { isOverdue } from '../loans/overdue';
 import { sumOf } from '../sums';
+import type { Change } from './change';
 import type { Debt, PlanFacts, PlanPolicy } from './facts';
 
 export interface CardUse {
@@ -16,6 +17,16 @@ export interface CardUse {
 /** The longest overdue first. */
 export function overdueLoans({ loans }: PlanFacts): Debt[] {
   return loans.filter(isOverdue).sort((first, second) => second.daysPastDue - first.daysPastDue);
+}
+
+/** Lenders and bureaus go by the file, whoever took the loan. */
+export function isInArrears({ loans, disputes }: PlanFacts): boolean {
+  return loans.some(isOverdue) || disputes.some(({ listed }) => listed?.isOverdue);
+}
+
+/** A bureau counts a stranger's card too, and the member cannot lower its use. */
+export function cardUseChange(ownUse: number, { disputes }: PlanFacts): Change {
+  return { kind: 'card_use', amount: ownUse + sumOf(disputes, ({ listed }) => listed?.used ?? 0) };
 }
 
 export function isDear(loan: Pick<Debt, 'kind' | 'rate'>, { highCostRate }: PlanPolicy): boolean {

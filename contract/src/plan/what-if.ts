@@ -14,7 +14,7 @@ import type { Debt, PlanFacts } from './facts';
 import type { WhatIfInput } from './input';
 import { inBoth, type Say } from './say';
 import type { WhatIfResult } from './schemas';
-import { type CardUse, isDear } from './signals';
+import { type CardUse, cardUseChange, isDear } from './signals';
 
 /** Five business days take at least this long. */
 const SHARED_AFTER_DAYS = 7;
@@ -99,9 +99,9 @@ export function tryBorrowing({ lender, amount, rate, termMonths }: Asked<'new_lo
   };
 }
 
-export function tryCardUse(amount: number, { used }: CardUse, { filedCards }: PlanFacts): Trial {
+export function tryCardUse(amount: number, { used }: CardUse, facts: PlanFacts): Trial {
   return {
-    change: filedCards.length > 0 ? { kind: 'card_use', amount } : null,
+    change: facts.filedCards.length > 0 ? cardUseChange(amount, facts) : null,
     direction: amount === used ? 'steady' : amount < used ? 'up' : 'down',
     why: {
       ko: '한도에 가깝게 쓸수록 점수에 불리해요. 납부일에 다 갚으면 이자는 없어요.',

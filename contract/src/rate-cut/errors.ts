@@ -6,4 +6,9 @@ export const rateCutErrors = {
     ko: '소득 증가율을 0부터 1,000 사이 숫자로 입력해 주세요. 예: 12.5',
     en: 'Enter the rise in income as a percentage from 0 to 1,000, such as 12.5.',
   },
+  loan_not_negotiable: {
+    status: 409,
+    ko: '금리 인하는 내가 금융사에서 받은 대출에만 요구할 수 있어요.',
+    en: 'You can ask for a rate cut only on a loan that you took from a financial company.',
+  },
 } satisfies ErrorTable;

@@ -1,7 +1,7 @@
 import type { Notice } from '@csf/contract/notices/schemas';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aHome, aLoan, anOverview, aScore, NOW } from '@/testing/fixtures';
+import { aCreditDetail, aHome, aLoan, anOverview, aScore, NO_PROVIDERS, NOW } from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 import { button, press } from '@/testing/steps';
 
@@ -146,4 +146,28 @@ test('Home asks again while a raise is open, and stops once it ends', async () =
   expect(await screen.findByText('+15 since last check')).toBeOnTheScreen();
   await advance(10_000);
   expect(client.requests('GET /home')).toHaveLength(2);
+});
+
+test('with no provider and nothing known, files are asked for once', async () => {
+  await renderScreen('Home', { client: new FakeClient().reply('GET /home', aHome(NO_PROVIDERS)) });
+  expect(await screen.findAllByRole('button', { name: /files/ })).toHaveLength(1);
+});
+
+test('"not me" is sent with one tap, and unticking the loan takes it back', async () => {
+  const holding = { id: 'loan-1', name: '신용대출', amount: 10_000_000, since: null };
+  const notice = { id: 'n', kind: 'new_loan', targetId: 't', date: null, createdAt: NOW } as const;
+  const client = new FakeClient()
+    .reply('GET /home', aHome({ notices: [{ ...notice, holding }] }))
+    .reply('GET /credit', aCreditDetail({ loans: [aLoan({ dispute: 'open' })] }))
+    .reply('PUT /credit/disputes/:id', { ok: true })
+    .reply('DELETE /credit/disputes/:id', { ok: true });
+  await renderScreen('Home', { client });
+  await press('This was not me');
+  const params = { id: 'loan-1' };
+  expect(client.requests('PUT /credit/disputes/:id')).toEqual([{ params, body: { state: 'open' } }]);
+
+  client.reply('GET /credit', aCreditDetail({ loans: [aLoan()] }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'KakaoBank 신용대출', checked: true }));
+  expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+  expect(client.requests('DELETE /credit/disputes/:id')).toEqual([{ params }]);
 });

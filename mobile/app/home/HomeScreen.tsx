@@ -1,4 +1,6 @@
+import { offers } from '@csf/contract/config/offering';
 import { isOwnScore } from '@csf/contract/credit/own-score';
+import type { Home } from '@csf/contract/home/schemas';
 import type { ReactElement } from 'react';
 import { AssetTotalsCard } from '@/components/accounts/AssetTotalsCard';
 import { IconButton } from '@/components/base/Button';
@@ -20,15 +22,22 @@ import { useFreshScores } from '@/hooks/credit/useFreshScores';
 import { useScoreCheck } from '@/hooks/credit/useScoreCheck';
 import { useText } from '@/hooks/useText';
 
+/** Nothing is known, and with no provider to ask, a file is the way to start. */
+function isBlank(home: Home): boolean {
+  return !home.assets && !home.credit.latest && !offers(home, 'bureau') && !offers(home, 'mydata');
+}
+
 export function HomeScreen(): ReactElement {
   const text = useText(homeText);
   const { refresh, refreshIn } = useText(scoreText);
   const query = useHome();
-  const { credit, notices = [] } = query.currentData ?? {};
+  const { credit, nextStep, notices = [] } = query.currentData ?? {};
   const check = useScoreCheck(credit);
   useFreshScores(query, credit?.bureaus);
   const alerts = notices.filter(isNewHolding);
   const news = notices.filter((notice) => !isNewHolding(notice));
+  // Arrears have an alert of their own, and fraud has only its step.
+  const isStepUrgent = nextStep?.kind === 'report_fraud';
 
   const refreshButton = credit?.bureaus.some(({ latest }) => latest && !isOwnScore(latest)) && (
     <IconButton
@@ -48,18 +57,19 @@ export function HomeScreen(): ReactElement {
             {alerts.map((notice) => (
               <HoldingAlert key={notice.id} notice={notice} />
             ))}
+            {isStepUrgent && <NextStepCard step={nextStep} />}
             {home.overdueLoans.map((loan) => (
               <OverdueAlert key={loan.id} loan={loan} />
             ))}
             {home.shortfalls.map((alert) => (
               <ShortfallAlert key={alert.account.id} {...alert} />
             ))}
-            <ImportInvitation home={home} />
+            {isBlank(home) && <ImportInvitation />}
             <ScoreCard home={home} check={check} />
-            {home.nextStep && <NextStepCard step={home.nextStep} />}
+            {!isStepUrgent && nextStep && <NextStepCard step={nextStep} />}
             {home.openRaise && <RaiseProgressCard openRaise={home.openRaise} />}
             {news.length > 0 && <NoticesCard notices={news} noticeCount={home.noticeCount} />}
-            <AssetTotalsCard assets={home.assets} />
+            {!isBlank(home) && <AssetTotalsCard assets={home.assets} />}
             <ShortcutsCard />
           </>
         )}

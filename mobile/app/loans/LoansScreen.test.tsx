@@ -86,3 +86,12 @@ test('two loans of one name are told apart by their starts', async () => {
   expect(await screen.findByText(/Since Mar 2, 2024/)).toBeOnTheScreen();
   expect(screen.getByText(/Since Aug 20, 2026/)).toBeOnTheScreen();
 });
+
+test.each<[string, Partial<Loan>]>([
+  ['from a person', { kind: 'other', institutionId: null, institutionName: '' }],
+  ['that a stranger took', { dispute: 'open' }],
+])('a loan %s has no rate cut and no refinancing', async (_name, changes) => {
+  await show([aLoan({ ...changes, id: 'loan-2', name: 'Other' }), aLoan()]);
+  expect(await screen.findAllByRole('button', { name: /, 신용대출$/ })).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: /^(Check for a rate cut|Refinanc).*, Other$/ })).toBeNull();
+});

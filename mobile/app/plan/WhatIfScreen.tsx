@@ -18,7 +18,7 @@ export function WhatIfScreen({ route }: ScreenProps<'WhatIf'>): ReactElement {
       </Page>
     );
   }
-  const loans = credit.loans.filter(({ outstanding }) => outstanding > 0);
+  const loans = credit.loans.filter(({ outstanding, dispute }) => outstanding > 0 && !dispute);
   return (
     <WhatIfPage
       loans={loans}

@@ -126,3 +126,10 @@ test('Back from a result returns to the answers', async () => {
   await press('button', 'Back');
   expect(screen.getByRole('checkbox', { name: 'I was promoted' })).toBeChecked();
 });
+
+test('a loan from a person is not offered, and the screen says why', async () => {
+  const loans = aLoanList([aLoan({ kind: 'other', institutionId: null, institutionName: '' })]);
+  await renderScreen('RateCut', { client: clientWith().reply('GET /loans', loans) });
+  expect(await screen.findByText('No loan to ask about')).toBeOnTheScreen();
+  expect(screen.queryByText('Run the diagnosis')).toBeNull();
+});

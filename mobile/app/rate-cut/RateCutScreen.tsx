@@ -1,9 +1,10 @@
+import { isNegotiable } from '@csf/contract/loans/negotiable';
 import type { Diagnosis } from '@csf/contract/rate-cut/schemas';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/base/Button';
 import { Page } from '@/components/base/Page';
-import { QueryState } from '@/components/base/States';
+import { EmptyState, QueryState } from '@/components/base/States';
 import { NoLoans, UncheckedLoansNotice } from '@/components/loans/NoLoans';
 import { DiagnosisForm } from '@/components/rate-cut/DiagnosisForm';
 import { DiagnosisResult } from '@/components/rate-cut/DiagnosisResult';
@@ -19,7 +20,8 @@ export function RateCutScreen({ route, navigation }: ScreenProps<'RateCut'>): Re
   const text = useText(rateCutText);
   const query = useLoansQuery();
   const [shown, show] = useState<Diagnosis>();
-  const form = useRateCutForm(query.currentData?.items ?? [], route.params?.loanId, show);
+  const loans = query.currentData?.items.filter(isNegotiable) ?? [];
+  const form = useRateCutForm(loans, route.params?.loanId, show);
   const { loan } = form;
   // Back from a result returns to the form. A screen further on may still close this one.
   usePreventRemove(shown !== undefined, ({ data }) =>
@@ -47,8 +49,15 @@ export function RateCutScreen({ route, navigation }: ScreenProps<'RateCut'>): Re
           loan ? (
             <>
               {!bureauChecked && <UncheckedLoansNotice />}
-              <DiagnosisForm form={form} loans={items} loan={loan} />
+              <DiagnosisForm form={form} loans={loans} loan={loan} />
             </>
+          ) : items.length > 0 ? (
+            <EmptyState
+              icon="cash"
+              title={text.noneToAsk}
+              message={text.noneToAskHelp}
+              action={{ label: text.seeLoans, variant: 'secondary', onPress: () => navigation.navigate('Loans') }}
+            />
           ) : (
             <NoLoans bureauChecked={bureauChecked} />
           )

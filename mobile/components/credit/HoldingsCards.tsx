@@ -15,6 +15,7 @@ import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useLoanDetails } from '@/hooks/useLoanDetails';
 import { useText } from '@/hooks/useText';
 import { cardEnding } from '@/utils/card-name';
+import { DisputeBadge } from './DisputeBadge';
 import { creditText } from './words';
 
 interface HeldLoansProps extends Pick<CreditDetail, 'loans'> {
@@ -48,6 +49,7 @@ export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElemen
           }
           footnote={<AsOf freshness={loan.freshness} brief="all" />}
         >
+          {loan.dispute && <DisputeBadge />}
           {isOverdue(loan) && (
             <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />
           )}
@@ -97,7 +99,9 @@ export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElemen
               : undefined
           }
           footnote={card.used !== null && <AsOf freshness={card.freshness} brief="all" />}
-        />
+        >
+          {card.dispute && <DisputeBadge />}
+        </Row>
       ))}
       {add && cards.length > 0 && <Button variant="text" compact icon="add" {...add} />}
     </Card>

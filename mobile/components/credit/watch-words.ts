@@ -18,6 +18,11 @@ export const notMeText = defineText({
     entry: '모르는 대출이나 카드가 있나요?',
     entryNote: '신고하고 추가 피해를 막는 방법을 알려 드려요',
     title: '명의도용 대처',
+    notMine: '내 것이 아닌 대출·카드',
+    badge: '명의도용 의심',
+    choose: '내 명의 목록에서 고르기',
+    chooseHelp: '내 것이 아니라고 표시하면 플랜에서 빼고, 신고부터 안내해 드려요.',
+    takeBack: '플랜에서는 뺐어요. 신고는 직접 해 주셔야 해요. 내 것이 맞다면 체크를 풀어 주세요.',
     first: '먼저 이렇게 해 주세요',
     steps: [
       '해당 금융사 대표번호로 전화해 내가 한 거래가 아니라고 알리고, 지급 정지를 요청해 주세요. 문자에 적힌 번호로는 걸지 마세요.',
@@ -45,6 +50,11 @@ export const notMeText = defineText({
     entry: 'See a loan or card that is not yours?',
     entryNote: 'How to report it and stop more',
     title: 'This was not me',
+    notMine: 'Loans and cards that are not mine',
+    badge: 'Marked as not mine',
+    choose: 'Choose from those in my name',
+    chooseHelp: 'Mark one, and your plan leaves it out and puts reporting it first.',
+    takeBack: 'Your plan leaves it out. We tell no one, so report it yourself. If it is yours after all, untick it.',
     first: 'Do this first',
     steps: [
       'Call the lender on its main number, say that it was not you, and ask it to stop any payout. Never call a number from a text.',

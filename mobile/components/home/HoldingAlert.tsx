@@ -8,6 +8,7 @@ import { Inline } from '@/components/base/Layout';
 import { useFindingDetails } from '@/hooks/credit/useFindingDetails';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
+import { useDisputeMutation } from '@/services/api/credit';
 import { useDismissNoticeMutation } from '@/services/api/home';
 import { homeText } from './words';
 
@@ -23,7 +24,16 @@ export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
   const detailsOf = useFindingDetails();
   const toastFailure = useFailureToast();
   const [dismiss, { isLoading }] = useDismissNoticeMutation();
-  const { id, kind } = notice;
+  const [dispute] = useDisputeMutation();
+  const { id, kind, holding } = notice;
+
+  // What to do is shown at once, offline too. The alert stays until the server has the answer.
+  function disown(): void {
+    navigate('NotMe');
+    if (!holding?.id) return;
+    dispute({ params: { id: holding.id }, body: { state: 'open' } }).unwrap().catch(toastFailure);
+  }
+
   return (
     <Banner tone="warning" title={text.notice[kind]} message={detailsOf(notice) ?? ''}>
       <Inline wrap style={{ marginLeft: -space.xs, marginVertical: -space.sm }}>
@@ -31,7 +41,7 @@ export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
           variant="text"
           compact
           label={text.notMe}
-          onPress={() => navigate('NotMe', { notice: id })}
+          onPress={disown}
         />
         <Button
           variant="text"

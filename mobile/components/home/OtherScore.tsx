@@ -15,7 +15,7 @@ export function OtherScore({ standing }: { standing: BureauScore }): ReactElemen
   return (
     <Stack gap="xs">
       <Inline wrap justify="space-between">
-        <Inline>
+        <Inline wrap style={{ maxWidth: '100%' }}>
           <Text variant="heading">
             {latest ? `${bureau} ${text.points(latest.score)}` : bureau}
           </Text>

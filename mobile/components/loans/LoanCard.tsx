@@ -1,3 +1,5 @@
+import { obstacleTo } from '@csf/contract/compare/refinance/position';
+import { isNegotiable } from '@csf/contract/loans/negotiable';
 import { isOverdue } from '@csf/contract/loans/overdue';
 import { isEditable } from '@csf/contract/loans/own-word';
 import { isRoundedToRepaid, limitUsedRate } from '@csf/contract/loans/repayment';
@@ -7,16 +9,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
 import { Badge } from '@/components/base/Badge';
-import { Button } from '@/components/base/Button';
+import { Button, type ButtonProps } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Inline, Stack } from '@/components/base/Layout';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { Fact, Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
+import { refinanceText } from '@/components/compare/refinance-words';
+import { DisputeBadge } from '@/components/credit/DisputeBadge';
+import { useOpenRefinancing } from '@/hooks/compare/useOpenRefinancing';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoanDetails } from '@/hooks/useLoanDetails';
 import { useText } from '@/hooks/useText';
-import { RefinanceButton } from './RefinanceButton';
 import { loansText } from './words';
 
 function Standing({ loan }: { loan: ManagedLoan }): ReactElement {
@@ -57,10 +61,19 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
   const text = useText(loansText);
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { name, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
+  const { start } = useText(refinanceText);
+  const openRefinancing = useOpenRefinancing();
+  const { id, dispute, name, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
   const terms = [detailsOf(loan), rate !== null && format.rate(rate)];
   const isLate = isOverdue(loan);
   const overdueLabel = overdueIsEstimate ? text.overdueEstimate : text.overdue;
+  const mayNegotiate = isNegotiable(loan) && !isLate;
+  const obstacle = obstacleTo(loan, []);
+  // Lenders quote only credit loans, so a secured loan opens the calculator.
+  const refinance = (): void => (obstacle ? navigate('Refinance', { loanId: id }) : openRefinancing(id));
+  const action = (variant: ButtonProps['variant'], label: string, onPress: () => void): ReactElement => (
+    <Button compact aria-label={`${label}, ${name}`} {...{ variant, label, onPress }} />
+  );
   return (
     <Card gap="sm">
       <Row
@@ -69,6 +82,7 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         title={name}
         subtitle={terms.filter(Boolean).join(' · ') || undefined}
       >
+        {dispute && <DisputeBadge />}
         {isLate && (
           <Badge tone="danger" icon="alert-circle" label={overdueLabel(loan.daysPastDue)} />
         )}
@@ -90,41 +104,12 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
       )}
       <AsOf freshness={loan.freshness} brief="all" />
       <Inline wrap justify="flex-end">
-        {isEditable(loan) && (
-          <Button
-            variant="text"
-            compact
-            label={text.edit}
-            aria-label={`${text.edit}, ${name}`}
-            onPress={() => navigate('LoanForm', { id: loan.id })}
-          />
-        )}
-        {accountId && (
-          <Button
-            variant="text"
-            compact
-            label={text.history}
-            aria-label={`${text.history}, ${name}`}
-            onPress={() => navigate('Account', { id: accountId })}
-          />
-        )}
-        {isLate ? (
-          <Button
-            compact
-            label={text.seeLate}
-            aria-label={`${text.seeLate}, ${name}`}
-            onPress={() => navigate('Late', { id: loan.id })}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            compact
-            label={text.rateCut}
-            aria-label={`${text.rateCut}, ${name}`}
-            onPress={() => navigate('RateCut', { loanId: loan.id })}
-          />
-        )}
-        <RefinanceButton loan={loan} />
+        {isEditable(loan) && action('text', text.edit, () => navigate('LoanForm', { id }))}
+        {accountId && action('text', text.history, () => navigate('Account', { id: accountId }))}
+        {dispute && action('primary', text.seeLate, () => navigate('NotMe'))}
+        {isLate && !dispute && action('primary', text.seeLate, () => navigate('Late', { id }))}
+        {mayNegotiate && action('secondary', text.rateCut, () => navigate('RateCut', { loanId: id }))}
+        {mayNegotiate && obstacle !== 'too_small' && loan.outstanding > 0 && action('secondary', start, refinance)}
       </Inline>
     </Card>
   );

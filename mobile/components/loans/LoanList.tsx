@@ -35,7 +35,7 @@ export function LoanList({
       </>
     );
   }
-  const overdueCount = items.filter(isOverdue).length;
+  const overdueCount = items.filter((loan) => isOverdue(loan) && !loan.dispute).length;
 
   function editOldestTyped(): void {
     const oldest = freshness.asOfBySource?.typed ?? freshness.asOf;

@@ -19,7 +19,9 @@ export function StepList({ plan, onRetry }: { plan: Plan; onRetry: () => void })
   const { steps, score, together, estimates } = plan;
   // Credit lists both the score and the debts, and either may be the old part.
   const openCredit = (): void => navigate('Tabs', { screen: 'Credit' });
-  const hasTotal = steps.length > 1 && (together.points ?? together.wonPerYear) !== null;
+  // No bureau estimates the removal of a fraud, so a total would leave out the weightiest step.
+  const isWhole = steps.every(({ opens }) => opens !== 'not_me');
+  const hasTotal = isWhole && steps.length > 1 && (together.points ?? together.wonPerYear) !== null;
 
   if (steps.length === 0 && !score) {
     const action = { label: text.startAction, onPress: openCredit };

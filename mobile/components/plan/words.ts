@@ -7,7 +7,7 @@ export const planText = defineText({
     steps: '할 일',
     together: (count: number) => `${count}가지를 모두 하면`,
     heldByArrears:
-      '연체 중에는 갈아타기, 내역 제출, 금리 인하 요구가 어려워요. 갚고 나면 다시 보여 드려요.',
+      '연체 중에는 갈아타기, 내역 제출, 금리 인하 요구가 어려워요. 연체가 풀리면 다시 보여 드려요.',
     failed:
       '신용평가사가 응답하지 않아 예상 점수를 받지 못했어요. 나머지 내용은 그대로 볼 수 있어요.',
     pointsNote: (bureau: string) =>
@@ -45,7 +45,7 @@ export const planText = defineText({
     steps: 'Steps',
     together: (count) => `All ${count} together`,
     heldByArrears:
-      'Arrears block refinancing, sending records and rate cuts. Those steps return once you have paid.',
+      'Arrears block refinancing, sending records and rate cuts. Those steps return once they are cleared.',
     failed: 'The bureau did not answer, so points are missing. The rest of the plan still holds.',
     pointsNote: (bureau) =>
       `Points are ${bureau}’s estimate, and the result may differ. Savings are net of fees and stamp duty.`,

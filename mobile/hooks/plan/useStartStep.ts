@@ -16,6 +16,7 @@ export function useStartStep(): (step: Startable) => void {
       card_target: () => navigate('Spending', { card: card?.id, target: String(card?.target) }),
       card_what_if: () => navigate('WhatIf', { cardUse: String(amount) }),
       raise: () => navigate('Raise', { items: items.join(',') }),
+      not_me: () => navigate('NotMe'),
       rate_cut: () => navigate('RateCut', { loanId: loanId ?? undefined }),
     };
     ways[opens]();

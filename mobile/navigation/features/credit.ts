@@ -2,7 +2,7 @@ import type { Places } from '../place';
 
 export type CreditParams = {
   FreeScore: undefined;
-  NotMe: { notice?: string } | undefined;
+  NotMe: undefined;
   RecordScore: { id?: string } | undefined;
 };
 

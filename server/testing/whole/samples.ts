@@ -160,6 +160,8 @@ export function samplesFor({ member, ids }: FullMember): Samples {
     'POST /inquiries/:id/close': of(ids.inquiry),
     'DELETE /approvals/:id': of(ids.approval),
     'DELETE /raise/renewal': {},
+    'PUT /credit/disputes/:id': { ...of(ids.loan), body: { state: 'open' } },
+    'DELETE /credit/disputes/:id': of(ids.loan),
     'DELETE /credit/scores/:id': of(ids.score),
     'DELETE /accounts/:id': of(ids.typedAccount),
     'DELETE /cards/:id': of(ids.typedCard),

@@ -1,6 +1,7 @@
 import { averageFor } from '../../compare/refinance/position';
 import { interestOver, wonPerPoint } from '../../compare/refinance/saving';
 import type { Position } from '../../compare/refinance/schemas';
+import { isNegotiable } from '../../loans/negotiable';
 import { ANSWER_BUSINESS_DAYS, diagnose } from '../../rate-cut/diagnose';
 import type { Debt, PlanFacts } from '../facts';
 import { beforeNextPayment, type Draft, loanNow, rateFell, type StepRule } from '../rule';
@@ -30,8 +31,7 @@ function scoreWhenTaken({ startDate }: Debt, { history }: PlanFacts): number | n
 }
 
 function propose(loan: Debt, facts: PlanFacts): Draft | null {
-  // The right holds against an institution, and this may be owed to a person.
-  if (loan.kind === 'other' && loan.institutionName === '') return null;
+  if (!isNegotiable(loan)) return null;
   const { position } = loan;
   const currentScore = facts.score?.score ?? null;
   const startScore = scoreWhenTaken(loan, facts);

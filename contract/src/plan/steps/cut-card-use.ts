@@ -2,7 +2,7 @@ import type { HeldCard } from '../../cards/held-card';
 import { lastDayOfMonth } from '../../time/seoul';
 import { dueBy, type StepRule } from '../rule';
 import { inBoth } from '../say';
-import { cardUseOf } from '../signals';
+import { cardUseChange, cardUseOf } from '../signals';
 
 /** A bureau sees a month's use only once it has been billed. */
 const REPORTING_DAYS = 30;
@@ -33,7 +33,7 @@ export const cutCardUse: StepRule = {
         by: dueBy(facts, lastDayOfMonth(today.slice(0, 7)), REPORTING_DAYS),
         direction: 'up',
         opens: isFollowed ? 'card_target' : 'card_what_if',
-        change: filed?.isHigh ? { kind: 'card_use', amount: filed.target } : null,
+        change: filed?.isHigh ? cardUseChange(filed.target, facts) : null,
         ko: (say) => ({
           title: `카드 사용을 ${say.won(use.target)} 아래로 줄이기`,
           text: `지금 한도의 ${use.usedPercent}%를 쓰고 있어요. ${say.name(fullest)}부터 ${say.won(excess)}을 미리 갚거나 덜 쓰면 돼요.`,

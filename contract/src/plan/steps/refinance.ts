@@ -10,6 +10,7 @@ import type { Position } from '../../compare/refinance/schemas';
 import { workingOf } from '../../compare/refinance/working';
 import { isExpired } from '../../compare/rules';
 import type { InstitutionKind } from '../../institutions/schemas';
+import { isNegotiable } from '../../loans/negotiable';
 import { daysBetween, seoulDay } from '../../time/seoul';
 import type { Debt, PlanFacts } from '../facts';
 import {
@@ -154,7 +155,7 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
   const { position } = loan;
   const isDearLoan = isDear(loan, facts.policy);
   const isNew = loan.startDate !== null && daysBetween(loan.startDate, facts.today) < NEW_LOAN_DAYS;
-  if (obstacleTo(loan, facts.loans) || position?.monthsLeft === 1) return null;
+  if (!isNegotiable(loan) || obstacleTo(loan, facts.loans) || position?.monthsLeft === 1) return null;
   if (!position) return isDearLoan && !isNew ? askingRate(loan, facts) : null;
   const [best] = offersFor(loan, position, facts);
   if (best && best.saving.wonPerYear > 0) return priced(loan, position, facts, best);

@@ -1,14 +1,10 @@
-import { cardsAtBureaus, mergeCards } from '@csf/contract/cards/merge';
 import { recentReasons } from '@csf/contract/credit/reasons';
 import type { CreditDetail } from '@csf/contract/credit/schemas';
 import { standingsOf } from '@csf/contract/credit/standing';
-import { withComingDueDate } from '@csf/contract/loans/own-word';
-import { seoulDay } from '@csf/contract/time/seoul';
 import type { ReadCall } from '../../platform/http/call';
-import { debtsOf } from '../debts/service';
-import { assetsOf } from '../ledger/service';
 import { loadFiles } from './files/repository';
 import { shownFiles } from './files/shown';
+import { heldCardsOf, heldLoansOf } from './held';
 import { loadOwnScores } from './own-scores/repository';
 import { listSnapshots } from './snapshots/repository';
 import { watchOf } from './watch/switch';
@@ -27,7 +23,6 @@ export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
     })),
   );
   const [main] = files;
-  const today = seoulDay(context.clock.now());
   return {
     ...standings.main,
     bureaus,
@@ -35,7 +30,7 @@ export async function creditDetail(call: ReadCall): Promise<CreditDetail> {
     ownScores,
     watch: await watchOf(context.db, member),
     reasons: main ? recentReasons(main) : [],
-    loans: debtsOf(summaries).loans.map((loan) => withComingDueDate(loan, today)),
-    cards: mergeCards(cardsAtBureaus(files), assetsOf(summaries)?.cards ?? []),
+    loans: heldLoansOf(context, summaries),
+    cards: heldCardsOf(summaries),
   };
 }

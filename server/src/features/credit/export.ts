@@ -2,10 +2,11 @@ import { type BureauName, bureauName } from '@csf/contract/credit/schemas';
 import type { SourceKind } from '@csf/contract/freshness/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import { defineExport, everyPage, SOURCE_WORDS } from '../../platform/export-part';
+import { loadDisputes } from './disputes/repository';
 import { loadFiles } from './files/repository';
 import { loadOwnScores } from './own-scores/repository';
 import { listSnapshots } from './snapshots/repository';
-import { creditFiles, ownScores, snapshots, watches } from './tables';
+import { creditFiles, disputes, ownScores, snapshots, watches } from './tables';
 import { watchOf } from './watch/switch';
 
 interface DatedScore {
@@ -42,6 +43,11 @@ export const creditExports = [
     name: 'bureauFiles',
     tables: [creditFiles],
     rows: ({ context, member }) => loadFiles(context.db, member),
+  }),
+  defineExport({
+    name: 'disputes',
+    tables: [disputes],
+    rows: ({ context, member }) => loadDisputes(context.db, member),
   }),
   defineExport({
     name: 'watch',

@@ -1,7 +1,8 @@
 export { checkScore } from './checks/live';
 export { recordDecidedScore, recordReport } from './checks/record';
 export type { CreditFile } from './files/file';
+export { heldCardsOf, heldLoansOf } from './held';
 export { forgetScores, recordScore } from './own-scores/record';
 export { loadOwnScores } from './own-scores/repository';
 export { latestSnapshot } from './snapshots/repository';
-export { creditFileOf, creditFilesOf, standingOf } from './summary';
+export { creditFileOf, creditFilesOf, disputesOf, standingOf } from './summary';

@@ -1,7 +1,9 @@
+import type { Dispute } from '@csf/contract/credit/disputes';
 import { recentReasons } from '@csf/contract/credit/reasons';
 import type { BureauName, CreditOverview } from '@csf/contract/credit/schemas';
 import { standingsOf } from '@csf/contract/credit/standing';
 import { defineSummary, type Summaries } from '../../platform/summaries';
+import { loadDisputes } from './disputes/repository';
 import type { BureauFile, CreditFile } from './files/file';
 import { loadFiles } from './files/repository';
 import { shownFiles, shownSettings } from './files/shown';
@@ -47,6 +49,16 @@ export const standingSummary = defineSummary<CreditOverview>({
     };
   },
 });
+
+export const disputesSummary = defineSummary<Dispute[]>({
+  name: 'disputes',
+  version: 1,
+  build: (_context, db, member) => loadDisputes(db, member),
+});
+
+export function disputesOf(summaries: Summaries): Dispute[] {
+  return summaries.get(disputesSummary) ?? [];
+}
 
 /** Main first. */
 export function creditFilesOf(summaries: Summaries): BureauFile[] {

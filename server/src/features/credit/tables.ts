@@ -1,3 +1,4 @@
+import type { Dispute } from '@csf/contract/credit/disputes';
 import type { BureauName, OwnScore, Snapshot } from '@csf/contract/credit/schemas';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, sealed } from '../../platform/db/columns';
@@ -45,3 +46,9 @@ export const watches = pgTable(
   { memberId: owner().primaryKey(), dueAt: instant().notNull() },
   (table) => [index('watches_due').on(table.dueAt)],
 );
+
+/** The loans and cards that a member says are not theirs. */
+export const disputes = pgTable('disputes', {
+  memberId: owner().primaryKey(),
+  sealed: sealed<Dispute[]>().notNull(),
+});

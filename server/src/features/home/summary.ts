@@ -11,8 +11,7 @@ import { toUser } from '../../platform/members/member';
 import type { ReplySummary } from '../../platform/reply-summary';
 import { totalsOf } from '../accounts/service';
 import { offeringOf } from '../config/service';
-import { standingOf } from '../credit/service';
-import { debtsOf } from '../debts/service';
+import { heldLoansOf, standingOf } from '../credit/service';
 import { noticesOf } from '../notices/service';
 import { nextStepOf } from '../plan/service';
 import { bankRatesOf } from '../products/service';
@@ -47,8 +46,9 @@ export const homeSummary: ReplySummary<Given, Home> = {
     user,
     demoData: context.settings.STAGING,
     credit: standingOf(summaries),
-    overdueLoans: debtsOf(summaries)
-      .loans.filter(isOverdue)
+    // A stranger's arrears are not the member's to pay, and the next step tells of them.
+    overdueLoans: heldLoansOf(context, summaries)
+      .filter((loan) => isOverdue(loan) && !loan.dispute)
       .map((loan) => asOverdue(loan, context.clock.now())),
     shortfalls: shortfallsOf(summaries),
     assets: totalsOf(summaries),

@@ -8,7 +8,7 @@ import {
 import { findInstitution } from '@csf/contract/institutions/directory';
 import { MAX_TYPED_LOANS } from '@csf/contract/loans/errors';
 import type { LoanInput } from '@csf/contract/loans/input';
-import { isEditable } from '@csf/contract/loans/own-word';
+import { isEditable, withComingDueDate } from '@csf/contract/loans/own-word';
 import type { Loan, ManagedLoan } from '@csf/contract/loans/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
@@ -53,7 +53,8 @@ async function save(
   await reportLoans(context, tx, member, report);
   const entryId = found(report.loans.at(-1)).id;
   const listedId = found(listedIdOf(await loadLoanReports(tx, member), entryId));
-  return asManaged(found(await findLoan(context, tx, member, listedId)), context.clock.now());
+  const listed = found(await findLoan(context, tx, member, listedId));
+  return asManaged(withComingDueDate(listed, seoulDay(context.clock.now())));
 }
 
 export async function addLoan(

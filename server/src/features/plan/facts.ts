@@ -1,9 +1,7 @@
-import { cardsAtBureaus, mergeCards } from '@csf/contract/cards/merge';
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
 import type { CreditStanding } from '@csf/contract/credit/schemas';
 import { ageOn } from '@csf/contract/input/birth-date';
-import { withComingDueDate } from '@csf/contract/loans/own-word';
-import { debtOf, factsOfFile, type PlanFacts } from '@csf/contract/plan/facts';
+import { debtOf, factsOfFile, type PlanFacts, withoutDisputed } from '@csf/contract/plan/facts';
 import type { GoalFacts } from '@csf/contract/plan/goals/standing';
 import { standingsOfOwn } from '@csf/contract/plan/own-records';
 import { isLately } from '@csf/contract/plan/progress';
@@ -15,9 +13,8 @@ import { isOffered } from '../../platform/offered';
 import type { Summaries } from '../../platform/summaries';
 import { totalsOf } from '../accounts/service';
 import { borrowerOf } from '../compare/service';
-import { type CreditFile, creditFileOf, creditFilesOf, standingOf } from '../credit/service';
+import { type CreditFile, creditFileOf, disputesOf, heldCardsOf, heldLoansOf, standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
-import { assetsOf } from '../ledger/service';
 import { bankRatesOf } from '../products/service';
 import { raiseStandingsOf, recordedRaisesOf, renewalOf } from '../raise/service';
 import { idleCashIn, unpaidIn } from '../upcoming/service';
@@ -64,16 +61,16 @@ export function factsFrom(
   const { latest, history } = leadingStandingOf(summaries);
   const { goal, done } = planningOf(summaries);
   const own = borrowerOf(summaries).loans;
-  return {
+  const facts = {
     ...filed,
     goal,
     score: latest && { bureau: latest.bureau, score: latest.score, asOf: latest.fetchedAt },
     hasLooked: filed.hasLooked || latest !== null,
     history: filed.score ? filed.history : history,
-    loans: debtsOf(summaries).loans.map((loan) =>
-      debtOf(withComingDueDate(loan, today), file.loans, own[loan.id] ?? {}, today),
+    loans: heldLoansOf(context, summaries).map((loan) =>
+      debtOf(loan, file.loans, own[loan.id] ?? {}, today),
     ),
-    cards: mergeCards(cardsAtBureaus(creditFilesOf(summaries)), assetsOf(summaries)?.cards ?? []),
+    cards: heldCardsOf(summaries),
     records: isOffered(context, RAISE_NEEDS)
       ? filed.records
       : standingsOfOwn(recordedRaisesOf(context, summaries), latest?.bureau ?? null, today),
@@ -81,6 +78,7 @@ export function factsFrom(
     unpaid: unpaidIn(summaries),
     doneIds: done.filter(({ doneOn }) => isLately(doneOn, today)).map(({ id }) => id),
   };
+  return withoutDisputed(facts, disputesOf(summaries));
 }
 
 export async function factsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { combineFreshness } from '@csf/contract/freshness/combine';
-import { isOverdue } from '@csf/contract/loans/overdue';
+import { withoutDisputed } from '@csf/contract/plan/facts';
 import { goalOf } from '@csf/contract/plan/goals/index';
 import {
   briefOf,
@@ -12,6 +12,7 @@ import {
 } from '@csf/contract/plan/plan';
 import { outlineOf } from '@csf/contract/plan/outline';
 import { remember, tickOff } from '@csf/contract/plan/progress';
+import { isInArrears } from '@csf/contract/plan/signals';
 import type { NextStep, Plan } from '@csf/contract/plan/schemas';
 import type { BankRates } from '@csf/contract/products/rules';
 import type { RaiseOverview } from '@csf/contract/raise/schemas';
@@ -19,6 +20,7 @@ import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
 import { withMember } from '../../platform/members/member';
 import type { Summaries } from '../../platform/summaries';
+import { disputesOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { raiseOverview } from '../raise/service';
 import { canEstimate, completeEstimates, keptEstimates, pointsIn, unasked } from './estimates';
@@ -68,7 +70,7 @@ export async function readPlan(call: ReadCall): Promise<Plan> {
     score: latest && { bureau: latest.bureau, score: latest.score },
     estimates: state,
     together: togetherOf(proposals, pointsIn(estimates)),
-    isHeldByArrears: facts.loans.some(isOverdue),
+    isHeldByArrears: isInArrears(facts),
     areDebtsKnown: goalFacts.areDebtsKnown,
     income: goalFacts.profile.income,
     freshness: combineFreshness([
@@ -95,6 +97,7 @@ export function nextStepOf(
 }
 
 export async function overviewWithOutline(call: ReadCall): Promise<RaiseOverview> {
-  const facts = await bureauFactsOf(call.context, await call.summaries());
+  const summaries = await call.summaries();
+  const facts = withoutDisputed(await bureauFactsOf(call.context, summaries), disputesOf(summaries));
   return { ...(await raiseOverview(call)), plan: outlineOf(facts) };
 }

@@ -1,3 +1,4 @@
+import { isNegotiable } from '@csf/contract/loans/negotiable';
 import type { BureauName } from '@csf/contract/credit/schemas';
 import { isOverdue } from '@csf/contract/loans/overdue';
 import type { Loan } from '@csf/contract/loans/schemas';
@@ -7,8 +8,7 @@ import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
 import type { Summaries } from '../../platform/summaries';
 import { bureausOf } from '../../providers/bureau';
-import { type CreditFile, creditFileOf } from '../credit/service';
-import { debtsOf } from '../debts/service';
+import { type CreditFile, creditFileOf, heldLoansOf } from '../credit/service';
 import { raiseStandingsOf, renewalOf } from './standings';
 import { raisingOf } from './summary';
 
@@ -38,7 +38,7 @@ export async function raiseOverview(call: ReadCall): Promise<Omit<RaiseOverview,
   const { context } = call;
   const summaries = await call.summaries();
   const credit = creditFileOf(summaries);
-  const { loans } = debtsOf(summaries);
+  const loans = heldLoansOf(context, summaries);
   const [bureau, ...others] = bureausOf(context);
   const main = bureauStandingOf(context, summaries, bureau);
   const bureaus = [main, ...others.map((other) => bureauStandingOf(context, summaries, other))];
@@ -48,6 +48,6 @@ export async function raiseOverview(call: ReadCall): Promise<Omit<RaiseOverview,
     situation: situationOf(credit, loans),
     hasHistory: bureaus.some(({ items }) => items.some(({ state }) => state !== 'never_sent')),
     renewal: renewalOf(context, summaries),
-    hasLoan: loans.length > 0,
+    hasLoan: loans.some(isNegotiable),
   };
 }

@@ -1,13 +1,13 @@
+import { isNegotiable } from '@csf/contract/loans/negotiable';
 import type { Loan } from '@csf/contract/loans/schemas';
 import { answerDeadline, diagnose } from '@csf/contract/rate-cut/diagnose';
 import type { Diagnosis, DiagnosisRequest, ScoreMovement } from '@csf/contract/rate-cut/schemas';
 import { startingScore } from '@csf/contract/rate-cut/starting-score';
 import { seoulDay, seoulInstant } from '@csf/contract/time/seoul';
 import { newId } from '../../platform/db/ids';
-import { found } from '../../platform/errors';
+import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { creditFileOf, latestSnapshot, loadOwnScores, standingOf } from '../credit/service';
-import { debtsOf } from '../debts/service';
+import { creditFileOf, heldLoansOf, latestSnapshot, loadOwnScores, standingOf } from '../credit/service';
 import { insertDiagnosis } from './repository';
 
 async function scoreSince(call: ReadCall, { startDate }: Loan): Promise<ScoreMovement> {
@@ -40,9 +40,10 @@ export async function runDiagnosis(
   call: MemberCall<Diagnosis>,
   { loanId, changes, incomeRisePercent }: DiagnosisRequest,
 ): Promise<Diagnosis> {
-  const { loans } = debtsOf(await call.summaries());
+  const loans = heldLoansOf(call.context, await call.summaries());
   // An account's screen knows its loan by the account's id.
   const loan = found(loans.find(({ id, accountId }) => loanId === id || loanId === accountId));
+  if (!isNegotiable(loan)) throw new AppError('loan_not_negotiable');
   const facts = {
     changes: [...new Set(changes)],
     incomeRisePercent: incomeRisePercent ?? null,

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@csf/contract/time/seoul';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startHarness, type Harness } from '../../../testing/harness';
+import { TYPED_LOAN } from '../../../testing/whole/full-member';
 
 let harness: Harness;
 beforeAll(async () => {
@@ -102,5 +103,14 @@ test('a snapshot taken on the day of the loan is its starting score', async () =
     result: 'likely',
     startScore: 712,
     currentScore: 762,
+  });
+});
+
+test('money borrowed from a person gives no right to a cut', async () => {
+  const member = await harness.newMember();
+  const { id: loanId } = await member.call('POST /loans', { body: TYPED_LOAN });
+  expect(await member.send('POST /rate-cut', { body: { loanId } })).toMatchObject({
+    status: 409,
+    body: { code: 'loan_not_negotiable' },
   });
 });

@@ -1,8 +1,6 @@
-import type { HeldCard } from '@csf/contract/cards/held-card';
 import { findingsOf } from '@csf/contract/credit/findings';
+import { type Holding, holdingOf } from '@csf/contract/credit/holding';
 import { reasonForMove, withMove } from '@csf/contract/credit/moves';
-import type { BureauLoan } from '@csf/contract/loans/schemas';
-import type { Notice } from '@csf/contract/notices/schemas';
 import { DAY_MS, seoulMonth } from '@csf/contract/time/seoul';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -17,18 +15,14 @@ export type News = (typeof KINDS)[number];
 /** A second bureau's move, this soon after the first one's, is the same news. */
 const SAME_NEWS_MS = DAY_MS / 2;
 
-function noticeOf(
-  { vault }: Account,
-  kind: News,
-  { id, institutionId, institutionName, name }: BureauLoan | HeldCard,
-  facts: Omit<NonNullable<Notice['holding']>, 'name'>,
-): NewNotice {
+function noticeOf({ vault }: Account, kind: News, holding: Holding): NewNotice {
+  const { id, institutionId, institutionName, name, amount, since } = holding;
   return {
     kind,
     targetId: vault.stableId(kind, id),
     institutionId: institutionId ?? undefined,
     institutionName,
-    holding: { name, ...facts },
+    holding: { id, name, amount, since },
   };
 }
 
@@ -39,13 +33,13 @@ function holdingNotices(member: Account, file: ReadFile, earlier: BureauFile[]):
   const { newLoans, newCards, newArrears } = findingsOf(file, read);
   return [
     ...newLoans.map((loan) =>
-      noticeOf(member, 'new_loan', loan, { amount: loan.principal, since: loan.startDate }),
+      noticeOf(member, 'new_loan', holdingOf(loan)),
     ),
     ...newCards.map((card) =>
-      noticeOf(member, 'new_card', card, { amount: card.limit, since: card.openedOn }),
+      noticeOf(member, 'new_card', holdingOf(card)),
     ),
     ...newArrears.map((loan) =>
-      noticeOf(member, 'new_arrear', loan, { amount: null, since: loan.nextDueDate }),
+      noticeOf(member, 'new_arrear', { ...holdingOf(loan), amount: null, since: loan.nextDueDate }),
     ),
   ];
 }

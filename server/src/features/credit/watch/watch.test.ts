@@ -51,6 +51,29 @@ test("a stranger's loan is found by the next day, and told once", async () => {
   expect(await textsTo(harness, member)).toHaveLength(1);
 });
 
+test('"not me" outlives later checks, leads the plan, and can be taken back', async () => {
+  const member = await checkedMember();
+  const stepsOf = async () => (await member.call('GET /plan')).steps.map(({ kind }) => kind);
+  await changeLife(member, { loans: [{ monthsAgo: 3, daysPastDue: 9 }] });
+  await member.call('POST /credit/refresh');
+  const alert = (await noticesOf(member)).find(({ kind }) => kind === 'new_loan');
+  const params = { id: `${alert?.holding?.id}` };
+  expect(await stepsOf()).toEqual(['clear_arrears']);
+
+  await member.call('PUT /credit/disputes/:id', { params, body: { state: 'open' } });
+  await passDays(1);
+  await member.call('POST /credit/refresh');
+  expect(await stepsOf()).toEqual(['report_fraud']);
+  const home = await member.call('GET /home');
+  expect(home).toMatchObject({ nextStep: { kind: 'report_fraud' }, overdueLoans: [] });
+  expect(home.notices.map(({ kind }) => kind)).not.toContain('new_loan');
+  expect((await member.call('GET /loans')).items).toMatchObject([{ dispute: 'open' }]);
+
+  await member.call('DELETE /credit/disputes/:id', { params });
+  expect(await stepsOf()).toEqual(['clear_arrears']);
+  expect((await member.call('GET /plan')).done).toEqual([]);
+});
+
 test('a check of their own tells a member of a card and an arrear, with no text', async () => {
   const member = await checkedMember({ loans: [{ monthsAgo: 9 }] });
   await setWatch(member, true);
