@@ -88,7 +88,11 @@ test('with one bureau down, the other is still shown, with any month’s reasons
 test.describe('at 320 px with text at 200%', () => {
   test.use({ language: 'ko', viewport: { width: 320, height: 640 } });
 
-  test('the second score and its move keep within the card’s margin', async ({ page, demo, openAs }) => {
+  test('the second score and its move keep within the card’s margin', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
     const member = await demo.newMember({ choices: { life } });
     await member.call('POST /credit/refresh');
     await demo.control(`PUT /people/${member.person.phone}/score`, { score: 700 });

@@ -36,7 +36,8 @@ export const notFetchedText = defineText({
   en: {
     title: 'Connection needed',
     heading: 'This screen has not been downloaded yet',
-    offline: 'You went offline before the whole app had arrived. It opens as soon as you are back online.',
+    offline:
+      'You went offline before the whole app had arrived. It opens as soon as you are back online.',
     failed: 'Check your connection and try again.',
   },
 });

@@ -42,6 +42,13 @@ export function findAmong<Sought extends Holding, Held extends BureauLoan | Held
   return new Map([...pairs].map(([each, { held }]) => [each, held]));
 }
 
+export function sameIn<Held extends BureauLoan | HeldCard>(
+  list: readonly Held[],
+  held: BureauLoan | HeldCard,
+): Held | undefined {
+  return [...findAmong([holdingOf(held)], list).values()][0];
+}
+
 export function withDisputes<Held extends BureauLoan | HeldCard>(
   list: readonly Held[],
   disputes: readonly Dispute[],

@@ -21,8 +21,10 @@ export interface Findings {
 type Listed = BureauLoan | HeldCard;
 
 const LIKENESSES = [
-  (first: Holding, second: Holding) => first.since === second.since && first.amount === second.amount,
-  (first: Holding, second: Holding) => mayStartTogether(first, second) && first.amount === second.amount,
+  (first: Holding, second: Holding) =>
+    first.since === second.since && first.amount === second.amount,
+  (first: Holding, second: Holding) =>
+    mayStartTogether(first, second) && first.amount === second.amount,
   mayStartTogether,
 ].map((isAlike) => (first: Listed, second: Listed) => isAlike(holdingOf(first), holdingOf(second)));
 

@@ -6,7 +6,10 @@ import { daysApart } from '../time/seoul';
 export const REGISTRATION_LAG_DAYS = 7;
 
 /** What a loan and a card have in common. */
-export interface Holding extends Pick<HeldCard, 'id' | 'institutionId' | 'institutionName' | 'name'> {
+export interface Holding extends Pick<
+  HeldCard,
+  'id' | 'institutionId' | 'institutionName' | 'name'
+> {
   type: 'loan' | 'card';
   /** A loan's principal or a card's limit. */
   amount: number | null;

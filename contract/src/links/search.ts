@@ -33,7 +33,13 @@ function rankName(name: string, query: string): number {
 
 function rank(institution: Institution, query: string): number {
   const { id, name: official, nameEn = '' } = institution;
-  const names = [official, nameKey(official), nameEn, ...(NICKNAMES[id] ?? []), ...(OTHER_NAMES[id] ?? [])];
+  const names = [
+    official,
+    nameKey(official),
+    nameEn,
+    ...(NICKNAMES[id] ?? []),
+    ...(OTHER_NAMES[id] ?? []),
+  ];
   return Math.min(...names.map((name) => rankName(fold(name), query)));
 }
 

@@ -51,7 +51,9 @@ export const notice = z.object({
   /** How each bureau's score has moved since the member last read of it. */
   moves: z.array(scoreMove).optional(),
   /** What a bureau newly lists: a loan's principal or a card's limit, and the day that it began. */
-  holding: z.object({ id: id.optional(), name: z.string(), amount: won.nullable(), since: day.nullable() }).optional(),
+  holding: z
+    .object({ id: id.optional(), name: z.string(), amount: won.nullable(), since: day.nullable() })
+    .optional(),
   createdAt: instant,
 });
 export type Notice = z.output<typeof notice>;

@@ -6,7 +6,7 @@ import {
   typedOfferRate,
 } from '../compare/refinance/position';
 import type { OwnTerms, Position } from '../compare/refinance/schemas';
-import { type Dispute, findAmong } from '../credit/disputes';
+import { type Dispute, findAmong, sameIn } from '../credit/disputes';
 import type { BureauName, MonthlyScore } from '../credit/schemas';
 import { isOverdue } from '../loans/overdue';
 import type { BureauLoan, Loan } from '../loans/schemas';
@@ -68,20 +68,14 @@ export interface PlanFacts {
   doneIds: readonly string[];
 }
 
-type Likeness = (loan: Loan, filed: BureauLoan) => boolean;
-
-const sameLender: Likeness = (loan, filed) => loan.institutionName === filed.institutionName;
 /** The list of debts has paired them already, but keeps only one of their ids. */
-const LIKENESSES: Likeness[] = [
-  (loan, filed) => loan.id === filed.id,
-  (loan, filed) => loan.startDate === filed.startDate && loan.principal === filed.principal,
-  (loan, filed) => sameLender(loan, filed) && loan.startDate === filed.startDate,
-  (loan, filed) => sameLender(loan, filed) && loan.principal === filed.principal,
-];
-
 function filedAs(loan: Loan, filed: readonly BureauLoan[]): BureauLoan | null {
-  if (!loan.freshness.sources.includes('bureau')) return null;
-  return LIKENESSES.flatMap((isAlike) => filed.filter((each) => isAlike(loan, each)))[0] ?? null;
+  return (loan.freshness.sources.includes('bureau') && sameIn(filed, loan)) || null;
+}
+
+/** An amount of a loan as the bureau would count it, whose balance may lag the lender's. */
+export function filedShare({ outstanding }: Debt, filed: BureauLoan, amount: number): number {
+  return amount < outstanding ? Math.min(amount, filed.outstanding) : filed.outstanding;
 }
 
 export function debtOf(
@@ -100,7 +94,7 @@ export function debtOf(
   };
 }
 
-export interface BureauFacts {
+interface BureauFacts {
   latest: { bureau: BureauName; score: number; fetchedAt: string } | null;
   unscored: object | null;
   history: readonly MonthlyScore[];

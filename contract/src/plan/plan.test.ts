@@ -5,7 +5,7 @@ import { debtOf, withoutDisputed } from './facts';
 import { goalOf } from './goals';
 import { outlineOf } from './outline';
 import { standingsOfOwn } from './own-records';
-import { proposalsOf, rank, stepOf } from './plan';
+import { proposalsOf, rank, stepOf, togetherOf } from './plan';
 import { remember, tickOff } from './progress';
 
 const TODAY = '2027-01-06';
@@ -303,6 +303,18 @@ describe('idle cash', () => {
     ]);
   });
 
+  it('is an alternative to refinancing, and the total counts whichever saves more', () => {
+    const proposals = proposalsOf(factsWith({ loans: [loan()], idleCash }));
+    expect(proposals.map(({ draft }) => draft.wonPerYear)).toEqual([168_000, 600_000]);
+    expect(togetherOf(proposals, () => null).wonPerYear).toBe(600_000);
+  });
+
+  it('clears the whole loan at a bureau that still lists more', () => {
+    const lagging = { ...loan({ outstanding: 1_000_000 }), filed: { outstanding: 1_100_000 } };
+    const [{ draft }] = proposalsOf(factsWith({ loans: [lagging], idleCash }));
+    expect(draft.change).toMatchObject({ kind: 'repay_loan', amount: 1_100_000 });
+  });
+
   it('stays where it earns more than the debt costs', () => {
     expect(repayments({ loans: [loan({ kind: 'student', rate: 1.7 })], idleCash })).toEqual([]);
   });
@@ -338,7 +350,10 @@ describe('what the member says is not theirs', () => {
   });
 
   it('ticks off no step that counted it, and ticks its own once it is gone', () => {
-    const before = { loans: [loan()], cards: [full, { ...card(0, 500_000), id: 'own', openedOn: null }] };
+    const before = {
+      loans: [loan()],
+      cards: [full, { ...card(0, 500_000), id: 'own', openedOn: null }],
+    };
     const after = without(before, said(loan()), said(full));
     expect(tickOff(shownIn(factsWith(before)), after)).toEqual({ shown: [], done: [] });
     expect(tickOff(shownIn(after), without({}, said(loan()), said(full))).done).toMatchObject([

@@ -1,3 +1,4 @@
+import { groupBy } from '../group-by';
 import { total } from '../sums';
 import type { Scenario } from './change';
 import type { PlanFacts } from './facts';
@@ -35,16 +36,17 @@ export function proposalsOf(facts: PlanFacts): Proposal[] {
     .slice(0, MAX_STEPS);
 }
 
-/** Two steps about one loan are alternatives, so only the first of them counts. */
-function oneForEachLoan<Each extends Proposal>(proposals: readonly Each[]): Each[] {
-  const subjects = proposals.map(({ id, draft }) => draft.loan?.id ?? id);
-  return proposals.filter(
-    ({ id, draft }, index) => subjects.indexOf(draft.loan?.id ?? id) === index,
+/** Two steps about one loan are alternatives, so only the one that saves more counts. */
+function oneForEachLoan(proposals: readonly Proposal[]): Proposal[] {
+  const wonOf = ({ draft }: Proposal): number => draft.wonPerYear ?? 0;
+  return [...groupBy(proposals, ({ id, draft }) => draft.loan?.id ?? id).values()].map((steps) =>
+    steps.reduce((best, each) => (wonOf(each) > wonOf(best) ? each : best)),
   );
 }
 
 function allAtOnce(proposals: readonly Proposal[]): Scenario {
-  return oneForEachLoan(proposals).flatMap(({ draft }) => draft.change ?? []);
+  const changing = proposals.filter(({ draft }) => draft.change);
+  return oneForEachLoan(changing).flatMap(({ draft }) => draft.change ?? []);
 }
 
 /** What to ask the bureau: each step alone, and all of them at once. */

@@ -1,7 +1,7 @@
-import { shortRate } from '../compare/refinance/working';
+import { shortRate, type WorkingLine } from '../compare/refinance/working';
 import { findInstitutionByName } from '../institutions/directory';
 import type { Language } from '../language';
-import { formatWonRoughly, formatWonSummary } from '../money/format';
+import { formatWon, formatWonRoughly, formatWonSummary } from '../money/format';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
@@ -11,6 +11,8 @@ export interface Say {
   either(korean: string, english: string): string;
   won(amount: number): string;
   roughly(amount: number): string;
+  /** A line of working. A number is won. */
+  line(korean: string, english: string, value: number | string): WorkingLine;
   rate(percent: number): string;
   day(day: string): string;
   lender(name: string): string;
@@ -31,6 +33,10 @@ function sayIn(language: Language): Say {
     lender,
     won: (amount) => formatWonSummary(amount, language),
     roughly: (amount) => formatWonRoughly(amount, language),
+    line: (korean, english, value) => ({
+      label: either(korean, english),
+      value: typeof value === 'number' ? formatWon(value, language) : value,
+    }),
     rate: shortRate,
     day(day) {
       const [year, month = 1, date] = day.split('-').map(Number);

@@ -55,7 +55,16 @@ export const step = z.object({
   from: day.nullable(),
   by: day,
   /** Where its button leads. The app's `useStartStep` has a way to each. */
-  opens: z.enum(['loans', 'late', 'refinance', 'card_target', 'card_what_if', 'raise', 'rate_cut', 'not_me']),
+  opens: z.enum([
+    'loans',
+    'late',
+    'refinance',
+    'card_target',
+    'card_what_if',
+    'raise',
+    'rate_cut',
+    'not_me',
+  ]),
   words: inBothLanguages(stepWords),
   working,
 });

@@ -6,13 +6,12 @@ import {
   stampDuty,
 } from '../compare/refinance/saving';
 import type { Position } from '../compare/refinance/schemas';
-import { type WorkingLine, workingOf } from '../compare/refinance/working';
+import { workingOf } from '../compare/refinance/working';
 import { loanCost } from '../compare/repayment';
-import { formatWon } from '../money/format';
 import type { Change } from './change';
-import type { Debt, PlanFacts } from './facts';
+import { type Debt, filedShare, type PlanFacts } from './facts';
 import type { WhatIfInput } from './input';
-import { inBoth, type Say } from './say';
+import { inBoth } from './say';
 import type { WhatIfResult } from './schemas';
 import { type CardUse, cardUseChange, isDear } from './signals';
 
@@ -38,14 +37,16 @@ function wonOf(
   return { wonPerYear: saving.wonPerYear, working };
 }
 
-export function tryRepaying({ position, filed, outstanding }: Debt, amount: number): Trial {
+export function repaying(loan: Debt, amount: number): Change | null {
+  const { filed } = loan;
+  return filed && { kind: 'repay_loan', loan: filed, amount: filedShare(loan, filed, amount) };
+}
+
+export function tryRepaying(loan: Debt, amount: number): Trial {
+  const { position } = loan;
   const saving = position && repaymentSavingOf(position, amount);
   return {
-    change: filed && {
-      kind: 'repay_loan',
-      loan: filed,
-      amount: amount < outstanding ? Math.min(amount, filed.outstanding) : filed.outstanding,
-    },
+    change: repaying(loan, amount),
     direction: 'up',
     why: { ko: '대출이 줄면 점수에 도움이 돼요.', en: 'Less debt helps a score.' },
     ...wonOf(position, saving),
@@ -77,16 +78,6 @@ export function tryBorrowing({ lender, amount, rate, termMonths }: Asked<'new_lo
   const cost = loanCost({ principal: amount, rate, termMonths, repayment: 'equal_payment' });
   const interest = interestOver({ monthsLeft: termMonths, method: 'equal_payment' }, amount, rate);
   const duty = stampDuty(amount);
-  const working = (say: Say): WorkingLine[] =>
-    [
-      {
-        label: say.either('월 상환액 (원리금균등)', 'Each month, in equal payments'),
-        won: cost.monthlyPayment,
-      },
-      { label: say.either('첫해 이자', 'Interest in the first year'), won: interest },
-      { label: say.either('인지세 (본인 부담)', 'Your half of the stamp duty'), won: duty },
-      { label: say.either('만기까지 총이자', 'Interest in all'), won: cost.totalInterest },
-    ].map(({ label, won }) => ({ label, value: formatWon(won, say.language) }));
   return {
     change: { kind: 'new_loan', amount, lender, rate },
     direction: 'down',
@@ -95,7 +86,12 @@ export function tryBorrowing({ lender, amount, rate, termMonths }: Asked<'new_lo
       en: 'More debt lowers a score, and more so at a high rate.',
     },
     wonPerYear: 0 - interest - duty,
-    working: inBoth(working),
+    working: inBoth((say) => [
+      say.line('월 상환액 (원리금균등)', 'Each month, in equal payments', cost.monthlyPayment),
+      say.line('첫해 이자', 'Interest in the first year', interest),
+      say.line('인지세 (본인 부담)', 'Your half of the stamp duty', duty),
+      say.line('만기까지 총이자', 'Interest in all', cost.totalInterest),
+    ]),
   };
 }
 

@@ -42,7 +42,7 @@ function scoreRemarks({ startScore, currentScore }: ScoreMovement): Reason[] {
   return currentScore > startScore ? [] : ['score_not_higher'];
 }
 
-function cautionsOf({ loan }: Circumstances): Caution[] {
+export function cautionsOf(loan: Circumstances['loan']): Caution[] {
   const cautions: Caution[] = [];
   if (isOverdue(loan)) cautions.push('overdue');
   if (EXCLUDED_KINDS.includes(loan.kind)) cautions.push('excluded_loan');
@@ -56,7 +56,7 @@ export function diagnose(circumstances: Circumstances): Verdict {
     ...OTHER_CHANGES.filter((change) => circumstances.changes.includes(change)),
   ];
   const remarks = scoreRemarks(circumstances);
-  const cautions = cautionsOf(circumstances);
+  const cautions = cautionsOf(circumstances.loan);
   if (grounds.length === 0) {
     return { result: 'unlikely', reasons: ['no_change', ...remarks], cautions };
   }

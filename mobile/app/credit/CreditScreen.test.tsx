@@ -42,7 +42,7 @@ test('history, reasons, loans and cards are shown together', async () => {
     'Your debt grew',
     '-14',
     '₩4,000,000',
-    '3 days overdue',
+    'Overdue 3 days',
     'Limit ₩5 million',
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();

@@ -8,9 +8,10 @@ import { FraudServicesCard } from '@/components/credit/FraudServicesCard';
 import { notMeText } from '@/components/credit/watch-words';
 import { useDisputes } from '@/hooks/credit/useDisputes';
 import { useText } from '@/hooks/useText';
+import type { ScreenProps } from '@/navigation/types';
 import { useGoBack } from '@/navigation/useGoBack';
 
-export function NotMeScreen(): ReactElement {
+export function NotMeScreen({ navigation }: ScreenProps<'NotMe'>): ReactElement {
   const text = useText(notMeText);
   const goBack = useGoBack();
   const disputes = useDisputes();
@@ -19,7 +20,7 @@ export function NotMeScreen(): ReactElement {
       label={text.done}
       loading={disputes.isSaving}
       needsNetwork
-      onPress={() => disputes.markReported(goBack)}
+      onPress={() => disputes.markReported(() => navigation.isFocused() && goBack())}
     />
   );
   return (

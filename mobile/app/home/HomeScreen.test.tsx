@@ -1,7 +1,15 @@
 import type { Notice } from '@csf/contract/notices/schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeClient } from '@/testing/fake-client';
-import { aCreditDetail, aHome, aLoan, anOverview, aScore, NO_PROVIDERS, NOW } from '@/testing/fixtures';
+import {
+  aCreditDetail,
+  aHome,
+  aLoan,
+  anOverview,
+  aScore,
+  NO_PROVIDERS,
+  NOW,
+} from '@/testing/fixtures';
 import { advance, renderScreen } from '@/testing/render';
 import { button, press } from '@/testing/steps';
 
@@ -164,10 +172,14 @@ test('"not me" is sent with one tap, and unticking the loan takes it back', asyn
   await renderScreen('Home', { client });
   await press('This was not me');
   const params = { id: 'loan-1' };
-  expect(client.requests('PUT /credit/disputes/:id')).toEqual([{ params, body: { state: 'open' } }]);
+  expect(client.requests('PUT /credit/disputes/:id')).toEqual([
+    { params, body: { state: 'open' } },
+  ]);
 
   client.reply('GET /credit', aCreditDetail({ loans: [aLoan()] }));
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'KakaoBank 신용대출', checked: true }));
+  fireEvent.press(
+    await screen.findByRole('checkbox', { name: 'KakaoBank 신용대출', checked: true }),
+  );
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
   expect(client.requests('DELETE /credit/disputes/:id')).toEqual([{ params }]);
 });

@@ -93,5 +93,7 @@ test.each<[string, Partial<Loan>]>([
 ])('a loan %s has no rate cut and no refinancing', async (_name, changes) => {
   await show([aLoan({ ...changes, id: 'loan-2', name: 'Other' }), aLoan()]);
   expect(await screen.findAllByRole('button', { name: /, 신용대출$/ })).toHaveLength(2);
-  expect(screen.queryByRole('button', { name: /^(Check for a rate cut|Refinanc).*, Other$/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Check for a rate cut|Refinanc).*, Other$/ }),
+  ).toBeNull();
 });

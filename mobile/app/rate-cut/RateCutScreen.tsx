@@ -56,7 +56,11 @@ export function RateCutScreen({ route, navigation }: ScreenProps<'RateCut'>): Re
               icon="cash"
               title={text.noneToAsk}
               message={text.noneToAskHelp}
-              action={{ label: text.seeLoans, variant: 'secondary', onPress: () => navigation.navigate('Loans') }}
+              action={{
+                label: text.seeLoans,
+                variant: 'secondary',
+                onPress: () => navigation.navigate('Loans'),
+              }}
             />
           ) : (
             <NoLoans bureauChecked={bureauChecked} />

@@ -4,7 +4,6 @@ import { isEditable } from '@csf/contract/loans/own-word';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
-import { Badge } from '@/components/base/Badge';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Row';
@@ -15,7 +14,7 @@ import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { useLoanDetails } from '@/hooks/useLoanDetails';
 import { useText } from '@/hooks/useText';
 import { cardEnding } from '@/utils/card-name';
-import { DisputeBadge } from './DisputeBadge';
+import { HoldingBadges } from './HoldingBadges';
 import { creditText } from './words';
 
 interface HeldLoansProps extends Pick<CreditDetail, 'loans'> {
@@ -49,10 +48,7 @@ export function HeldLoansCard({ loans, isChecked }: HeldLoansProps): ReactElemen
           }
           footnote={<AsOf freshness={loan.freshness} brief="all" />}
         >
-          {loan.dispute && <DisputeBadge />}
-          {isOverdue(loan) && (
-            <Badge tone="danger" label={text.overdue(loan.daysPastDue, loan.overdueIsEstimate)} />
-          )}
+          <HoldingBadges held={loan} />
         </Row>
       ))}
     </Card>
@@ -100,7 +96,7 @@ export function HeldCardsCard({ cards, isChecked }: HeldCardsProps): ReactElemen
           }
           footnote={card.used !== null && <AsOf freshness={card.freshness} brief="all" />}
         >
-          {card.dispute && <DisputeBadge />}
+          <HoldingBadges held={card} />
         </Row>
       ))}
       {add && cards.length > 0 && <Button variant="text" compact icon="add" {...add} />}

@@ -54,7 +54,8 @@ export const notMeText = defineText({
     badge: 'Marked as not mine',
     choose: 'Choose from those in my name',
     chooseHelp: 'Mark one, and your plan leaves it out and puts reporting it first.',
-    takeBack: 'Your plan leaves it out. We tell no one, so report it yourself. If it is yours after all, untick it.',
+    takeBack:
+      'Your plan leaves it out. We tell no one, so report it yourself. If it is yours after all, untick it.',
     first: 'Do this first',
     steps: [
       'Call the lender on its main number, say that it was not you, and ask it to stop any payout. Never call a number from a text.',

@@ -71,7 +71,7 @@ export const creditText = defineText({
     noLoansKnown: 'No loans added yet.',
     noLoans: 'You have no loans.',
     overdue: (days, isEstimate) =>
-      `${days} ${days === 1 ? 'day' : 'days'} overdue${isEstimate ? ' (estimate)' : ''}`,
+      `Overdue ${days} ${days === 1 ? 'day' : 'days'}${isEstimate ? ' (estimate)' : ''}`,
     cards: 'My cards',
     spending: 'Spending',
     addCard: 'Add a card',

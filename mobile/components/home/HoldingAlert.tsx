@@ -31,18 +31,15 @@ export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
   function disown(): void {
     navigate('NotMe');
     if (!holding?.id) return;
-    dispute({ params: { id: holding.id }, body: { state: 'open' } }).unwrap().catch(toastFailure);
+    dispute({ params: { id: holding.id }, body: { state: 'open' } })
+      .unwrap()
+      .catch(toastFailure);
   }
 
   return (
     <Banner tone="warning" title={text.notice[kind]} message={detailsOf(notice) ?? ''}>
       <Inline wrap style={{ marginLeft: -space.xs, marginVertical: -space.sm }}>
-        <Button
-          variant="text"
-          compact
-          label={text.notMe}
-          onPress={disown}
-        />
+        <Button variant="text" compact label={text.notMe} onPress={disown} />
         <Button
           variant="text"
           compact

@@ -84,7 +84,12 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
     if (screen === 'Raise') navigation.navigate(screen, raiseParamsOf(notice));
     else if (screen === 'LinkConsent') navigation.navigate(screen, { institutions: institutionId });
     else if (screen === 'Credit' || screen === 'Assets') navigation.navigate('Tabs', { screen });
-    else if (screen === 'Loans' || screen === 'Devices' || screen === 'Settings' || screen === 'NotMe')
+    else if (
+      screen === 'Loans' ||
+      screen === 'Devices' ||
+      screen === 'Settings' ||
+      screen === 'NotMe'
+    )
       navigation.navigate(screen);
     else navigation.navigate(screen, { id: targetId });
     if (isNews) void dismiss({ params: { id } });

@@ -8,7 +8,6 @@ import { formatPercent } from '@csf/contract/money/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
-import { Badge } from '@/components/base/Badge';
 import { Button, type ButtonProps } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Inline, Stack } from '@/components/base/Layout';
@@ -16,7 +15,7 @@ import { ProgressBar } from '@/components/base/ProgressBar';
 import { Fact, Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
 import { refinanceText } from '@/components/compare/refinance-words';
-import { DisputeBadge } from '@/components/credit/DisputeBadge';
+import { HoldingBadges } from '@/components/credit/HoldingBadges';
 import { useOpenRefinancing } from '@/hooks/compare/useOpenRefinancing';
 import { useFormat } from '@/hooks/useFormat';
 import { useLoanDetails } from '@/hooks/useLoanDetails';
@@ -66,12 +65,16 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
   const { id, dispute, name, rate, nextDueDate, accountId, overdueIsEstimate } = loan;
   const terms = [detailsOf(loan), rate !== null && format.rate(rate)];
   const isLate = isOverdue(loan);
-  const overdueLabel = overdueIsEstimate ? text.overdueEstimate : text.overdue;
   const mayNegotiate = isNegotiable(loan) && !isLate;
   const obstacle = obstacleTo(loan, []);
   // Lenders quote only credit loans, so a secured loan opens the calculator.
-  const refinance = (): void => (obstacle ? navigate('Refinance', { loanId: id }) : openRefinancing(id));
-  const action = (variant: ButtonProps['variant'], label: string, onPress: () => void): ReactElement => (
+  const refinance = (): void =>
+    obstacle ? navigate('Refinance', { loanId: id }) : openRefinancing(id);
+  const action = (
+    variant: ButtonProps['variant'],
+    label: string,
+    onPress: () => void,
+  ): ReactElement => (
     <Button compact aria-label={`${label}, ${name}`} {...{ variant, label, onPress }} />
   );
   return (
@@ -82,10 +85,7 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         title={name}
         subtitle={terms.filter(Boolean).join(' · ') || undefined}
       >
-        {dispute && <DisputeBadge />}
-        {isLate && (
-          <Badge tone="danger" icon="alert-circle" label={overdueLabel(loan.daysPastDue)} />
-        )}
+        <HoldingBadges held={loan} />
       </Row>
       <Standing loan={loan} />
       <Fact
@@ -108,8 +108,12 @@ export function LoanCard({ loan }: { loan: ManagedLoan }): ReactElement {
         {accountId && action('text', text.history, () => navigate('Account', { id: accountId }))}
         {dispute && action('primary', text.seeLate, () => navigate('NotMe'))}
         {isLate && !dispute && action('primary', text.seeLate, () => navigate('Late', { id }))}
-        {mayNegotiate && action('secondary', text.rateCut, () => navigate('RateCut', { loanId: id }))}
-        {mayNegotiate && obstacle !== 'too_small' && loan.outstanding > 0 && action('secondary', start, refinance)}
+        {mayNegotiate &&
+          action('secondary', text.rateCut, () => navigate('RateCut', { loanId: id }))}
+        {mayNegotiate &&
+          obstacle !== 'too_small' &&
+          loan.outstanding > 0 &&
+          action('secondary', start, refinance)}
       </Inline>
     </Card>
   );

@@ -5,7 +5,8 @@ export const rateCutText = defineText({
     title: '금리 인하 진단',
     loan: '진단할 대출',
     noneToAsk: '금리 인하를 요구할 대출이 없어요',
-    noneToAskHelp: '내가 금융사에서 받은 대출에만 요구할 수 있어요. 직접 입력한 대출이 금융사 대출이라면 금융사나 종류를 선택해 주세요.',
+    noneToAskHelp:
+      '내가 금융사에서 받은 대출에만 요구할 수 있어요. 직접 입력한 대출이 금융사 대출이라면 금융사나 종류를 선택해 주세요.',
     seeLoans: '내 대출 보기',
     takenOn: (day: string) => `${day}에 받은 대출이에요`,
     question: '대출을 받은 뒤 달라진 점이 있나요?',
@@ -34,7 +35,8 @@ export const rateCutText = defineText({
     title: 'Rate-cut diagnosis',
     loan: 'Loan',
     noneToAsk: 'No loan to ask about',
-    noneToAskHelp: 'The right covers only loans that you took from a financial company. If one that you entered is such a loan, choose its lender or its kind.',
+    noneToAskHelp:
+      'The right covers only loans that you took from a financial company. If one that you entered is such a loan, choose its lender or its kind.',
     seeLoans: 'See my loans',
     takenOn: (day) => `Taken on ${day}`,
     question: 'What has changed since you took it?',

@@ -7,12 +7,16 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLanguage, useText } from '@/hooks/useText';
 
 /** A loan's principal or a card's limit, and the day that it began. */
-export function useHoldingTerms(): (holding: Pick<Holding, 'type' | 'amount' | 'since'>) => string[] {
+export function useHoldingTerms(): (
+  holding: Pick<Holding, 'type' | 'amount' | 'since'>,
+) => string[] {
   const { limit } = useText(scoreText);
   const format = useFormat();
   return ({ type, amount, since }) => {
     const won = amount ? format.wonSummary(amount) : '';
-    return [won && type === 'card' ? limit(won) : won, since ? format.day(since) : ''].filter(Boolean);
+    return [won && type === 'card' ? limit(won) : won, since ? format.day(since) : ''].filter(
+      Boolean,
+    );
   };
 }
 

@@ -11,7 +11,9 @@ export const creditApi = api.injectEndpoints({
     }),
     setWatch: routeMutation(build, 'PUT /credit/watch', { invalidatesTags: ['Credit'] }),
     dispute: routeMutation(build, 'PUT /credit/disputes/:id', { invalidatesTags: ['Credit'] }),
-    dropDispute: routeMutation(build, 'DELETE /credit/disputes/:id', { invalidatesTags: ['Credit'] }),
+    dropDispute: routeMutation(build, 'DELETE /credit/disputes/:id', {
+      invalidatesTags: ['Credit'],
+    }),
     addScore: routeMutation(build, 'POST /credit/scores', { invalidatesTags: ['Credit'] }),
     changeScore: routeMutation(build, 'PUT /credit/scores/:id', { invalidatesTags: ['Credit'] }),
     deleteScore: routeMutation(build, 'DELETE /credit/scores/:id', { invalidatesTags: ['Credit'] }),

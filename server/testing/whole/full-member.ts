@@ -94,7 +94,10 @@ export async function fullMember(
   const life = {
     ...STEADY_WORKER.life,
     annualIncome: 60_000_000,
-    loans: [{ principal: 7_654_000 }, { institutionId: 'nh-savings-bank', principal: 345_000, monthsAgo: 0 }],
+    loans: [
+      { principal: 7_654_000 },
+      { institutionId: 'nh-savings-bank', principal: 345_000, monthsAgo: 0 },
+    ],
     cards,
   };
   const member = await system.newMember({ choices: { ...STEADY_WORKER, seed, life } });
@@ -122,7 +125,10 @@ export async function fullMember(
   const { items: loans } = await member.call('GET /loans');
   const [loan, strangers] = [firstId(loans), firstId(loans.slice(1))];
   await member.call('POST /rate-cut', { body: { loanId: loan, changes: ['promotion'] } });
-  await member.call('PUT /credit/disputes/:id', { params: { id: strangers }, body: { state: 'reported' } });
+  await member.call('PUT /credit/disputes/:id', {
+    params: { id: strangers },
+    body: { state: 'reported' },
+  });
   const typedLoan = await member.call('POST /loans', { body: TYPED_LOAN });
   const typedAccount = await member.call('POST /accounts', { body: TYPED_ACCOUNT });
   await member.call('PUT /upcoming/texts', { body: { enabled: true } });

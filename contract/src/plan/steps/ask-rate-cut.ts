@@ -2,7 +2,7 @@ import { averageFor } from '../../compare/refinance/position';
 import { interestOver, wonPerPoint } from '../../compare/refinance/saving';
 import type { Position } from '../../compare/refinance/schemas';
 import { isNegotiable } from '../../loans/negotiable';
-import { ANSWER_BUSINESS_DAYS, diagnose } from '../../rate-cut/diagnose';
+import { ANSWER_BUSINESS_DAYS, cautionsOf } from '../../rate-cut/diagnose';
 import type { Debt, PlanFacts } from '../facts';
 import { beforeNextPayment, type Draft, loanNow, rateFell, type StepRule } from '../rule';
 import { dearestFirst } from '../signals';
@@ -37,14 +37,7 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
   const startScore = scoreWhenTaken(loan, facts);
   if (startScore === null || currentScore === null) return null;
   const rise = currentScore - startScore;
-  const { cautions } = diagnose({
-    loan,
-    startScore,
-    currentScore,
-    changes: [],
-    incomeRisePercent: null,
-  });
-  if (rise < WORTHWHILE_RISE || cautions.length > 0 || position?.rate === 0) return null;
+  if (rise < WORTHWHILE_RISE || cautionsOf(loan).length > 0 || position?.rate === 0) return null;
   // The lender has just answered.
   if (facts.doneIds.includes(`ask_rate_cut:${loan.id}`)) return null;
   const cut = disclosedCut(loan, facts, startScore, currentScore);
@@ -73,21 +66,17 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
       wonPerYear === null
         ? []
         : [
-            {
-              label: say.either('대출받을 때와 지금 점수', 'Score then and now'),
-              value: `${startScore} → ${currentScore}`,
-            },
-            {
-              label: say.either(
-                '두 점수대의 은행 공시 평균 차이',
-                'Gap in the banks’ averages for those scores',
-              ),
-              value: `${say.rate(cut)}p`,
-            },
-            {
-              label: say.either('그만큼 내리면 1년에', 'A year, if cut by as much'),
-              value: say.won(wonPerYear),
-            },
+            say.line(
+              '대출받을 때와 지금 점수',
+              'Score then and now',
+              `${startScore} → ${currentScore}`,
+            ),
+            say.line(
+              '두 점수대의 은행 공시 평균 차이',
+              'Gap in the banks’ averages for those scores',
+              `${say.rate(cut)}p`,
+            ),
+            say.line('그만큼 내리면 1년에', 'A year, if cut by as much', wonPerYear),
           ],
   };
 }

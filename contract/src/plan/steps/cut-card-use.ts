@@ -21,6 +21,7 @@ export const cutCardUse: StepRule = {
     if (!use?.isHigh || !fullest) return [];
     const filed = cardUseOf(facts.filedCards, policy);
     const excess = use.used - use.target;
+    const share = `${policy.cardUsePercent}%`;
     // A target needs the card's purchases, which a bureau does not give.
     const isFollowed = !facts.filedCards.some(({ id }) => id === fullest.id);
     return [
@@ -47,16 +48,10 @@ export const cutCardUse: StepRule = {
           button: isFollowed ? 'Set a spending target' : 'Try it on my score',
         }),
         working: (say) => [
-          { label: say.either('카드 한도 합계', 'All card limits'), value: say.won(use.limit) },
-          { label: say.either('사용 금액', 'In use'), value: say.won(use.used) },
-          {
-            label: say.either(
-              `한도의 ${policy.cardUsePercent}%`,
-              `${policy.cardUsePercent}% of the limits`,
-            ),
-            value: say.won(use.target),
-          },
-          { label: say.either('줄일 금액', 'To cut'), value: say.won(excess) },
+          say.line('카드 한도 합계', 'All card limits', use.limit),
+          say.line('사용 금액', 'In use', use.used),
+          say.line(`한도의 ${share}`, `${share} of the limits`, use.target),
+          say.line('줄일 금액', 'To cut', excess),
         ],
       },
     ];

@@ -79,7 +79,9 @@ export const reportFraud: StepRule = {
   outcome(shown, facts) {
     const dispute = disputeOf(shown, facts);
     if (!dispute || needsReport(dispute)) return null;
-    return dispute.listed ? { words: { ko: '조치를 마쳤어요.', en: 'You dealt with it.' } } : REMOVED;
+    return dispute.listed
+      ? { words: { ko: '조치를 마쳤어요.', en: 'You dealt with it.' } }
+      : REMOVED;
   },
 };
 

@@ -12,7 +12,7 @@ import { isExpired } from '../../compare/rules';
 import type { InstitutionKind } from '../../institutions/schemas';
 import { isNegotiable } from '../../loans/negotiable';
 import { daysBetween, seoulDay } from '../../time/seoul';
-import type { Debt, PlanFacts } from '../facts';
+import { type Debt, filedShare, type PlanFacts } from '../facts';
 import {
   beforeNextPayment,
   type Draft,
@@ -94,7 +94,7 @@ function draftOf(loan: Debt, facts: PlanFacts, text: (say: Say) => string, targe
     change: filed && {
       kind: 'move_loan',
       loan: filed,
-      amount: amount < loan.outstanding ? Math.min(amount, filed.outstanding) : filed.outstanding,
+      amount: filedShare(loan, filed, amount),
       lender: target?.lender ?? 'bank',
       rate: target?.saving.newRate ?? null,
     },
@@ -155,7 +155,8 @@ function propose(loan: Debt, facts: PlanFacts): Draft | null {
   const { position } = loan;
   const isDearLoan = isDear(loan, facts.policy);
   const isNew = loan.startDate !== null && daysBetween(loan.startDate, facts.today) < NEW_LOAN_DAYS;
-  if (!isNegotiable(loan) || obstacleTo(loan, facts.loans) || position?.monthsLeft === 1) return null;
+  if (!isNegotiable(loan) || obstacleTo(loan, facts.loans) || position?.monthsLeft === 1)
+    return null;
   if (!position) return isDearLoan && !isNew ? askingRate(loan, facts) : null;
   const [best] = offersFor(loan, position, facts);
   if (best && best.saving.wonPerYear > 0) return priced(loan, position, facts, best);

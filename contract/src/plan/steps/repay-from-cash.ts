@@ -1,9 +1,9 @@
 import { repaymentSavingOf } from '../../compare/refinance/saving';
 import { workingOf } from '../../compare/refinance/working';
-import { formatWon } from '../../money/format';
 import type { PlanFacts } from '../facts';
 import { beforeNextPayment, type Draft, isPaidOff, loanNow, type StepRule } from '../rule';
 import { dearestFirst, isDear } from '../signals';
+import { repaying } from '../what-if';
 
 const STEP_WON = 100_000;
 
@@ -12,7 +12,7 @@ function propose(facts: PlanFacts): Draft[] {
   const [loan] = dearestFirst(facts);
   if (!cash || !loan) return [];
   const amount = Math.min(loan.outstanding, Math.floor(cash.amount / STEP_WON) * STEP_WON);
-  const { position, filed } = loan;
+  const { position } = loan;
   const isDearLoan = isDear(loan, facts.policy);
   const saving = position && repaymentSavingOf(position, amount);
   const forgone = Math.round((amount * cash.rate) / 100);
@@ -27,11 +27,7 @@ function propose(facts: PlanFacts): Draft[] {
       by: beforeNextPayment(facts, loan),
       direction: 'up',
       opens: 'loans',
-      change: filed && {
-        kind: 'repay_loan',
-        loan: filed,
-        amount: Math.min(amount, filed.outstanding),
-      },
+      change: repaying(loan, amount),
       ko: (say) => ({
         title: `여윳돈으로 ${say.name(loan)} 갚기`,
         text: `곧 나갈 돈과 석 달 치 생활비를 남겨도 입출금 계좌에서 ${say.won(amount)}을 갚을 수 있어요.`,
@@ -45,23 +41,19 @@ function propose(facts: PlanFacts): Draft[] {
         button: 'See the loan',
       }),
       working: (say) => {
-        const line = (
-          korean: string,
-          english: string,
-          won: number,
-        ): { label: string; value: string } => ({
-          label: say.either(korean, english),
-          value: formatWon(won, say.language),
-        });
         const spare = [
-          line('입출금 계좌 잔액', 'In current accounts', cash.held),
-          line('곧 나갈 돈 (내 계좌 이체 포함)', 'Due soon, with your own transfers', -cash.due),
-          line('석 달 치 생활비', 'Three months’ spending', -cash.reserve),
+          say.line('입출금 계좌 잔액', 'In current accounts', cash.held),
+          say.line(
+            '곧 나갈 돈 (내 계좌 이체 포함)',
+            'Due soon, with your own transfers',
+            -cash.due,
+          ),
+          say.line('석 달 치 생활비', 'Three months’ spending', -cash.reserve),
         ];
         if (!position || !saving) return spare;
         const lost = [
-          line('못 받게 되는 예금 이자', 'Deposit interest given up', -forgone),
-          line('예금 이자까지 빼면 1년에', 'A year, after that', saving.wonPerYear - forgone),
+          say.line('못 받게 되는 예금 이자', 'Deposit interest given up', -forgone),
+          say.line('예금 이자까지 빼면 1년에', 'A year, after that', saving.wonPerYear - forgone),
         ];
         return [
           ...spare,

@@ -19,5 +19,8 @@ export function heldLoansOf({ clock }: Context, summaries: Summaries): Loan[] {
 
 export function heldCardsOf(summaries: Summaries): ListedCard[] {
   const atBureaus = cardsAtBureaus(creditFilesOf(summaries));
-  return withDisputes(mergeCards(atBureaus, assetsOf(summaries)?.cards ?? []), disputesOf(summaries));
+  return withDisputes(
+    mergeCards(atBureaus, assetsOf(summaries)?.cards ?? []),
+    disputesOf(summaries),
+  );
 }

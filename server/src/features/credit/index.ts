@@ -18,7 +18,8 @@ export const creditFeature = defineFeature({
     'GET /credit/snapshots': ({ context, member }, { query }) =>
       listSnapshots(context, member, query),
     'PUT /credit/watch': (call, { body }) => setWatch(call, body.enabled),
-    'PUT /credit/disputes/:id': (call, { params, body }) => answerDispute(call, params.id, body.state),
+    'PUT /credit/disputes/:id': (call, { params, body }) =>
+      answerDispute(call, params.id, body.state),
     'DELETE /credit/disputes/:id': (call, { params }) => answerDispute(call, params.id, null),
     'POST /credit/scores': (call, { body }) => addScore(call, body),
     'PUT /credit/scores/:id': (call, { params, body }) => changeScore(call, params.id, body),

@@ -5,4 +5,4 @@ export { heldCardsOf, heldLoansOf } from './held';
 export { forgetScores, recordScore } from './own-scores/record';
 export { loadOwnScores } from './own-scores/repository';
 export { latestSnapshot } from './snapshots/repository';
-export { creditFileOf, creditFilesOf, disputesOf, standingOf } from './summary';
+export { creditFileOf, disputesOf, leadingStandingOf, standingOf } from './summary';

@@ -1,6 +1,6 @@
 import type { Dispute } from '@csf/contract/credit/disputes';
 import { recentReasons } from '@csf/contract/credit/reasons';
-import type { BureauName, CreditOverview } from '@csf/contract/credit/schemas';
+import type { BureauName, CreditOverview, CreditStanding } from '@csf/contract/credit/schemas';
 import { standingsOf } from '@csf/contract/credit/standing';
 import { defineSummary, type Summaries } from '../../platform/summaries';
 import { loadDisputes } from './disputes/repository';
@@ -79,4 +79,11 @@ export function standingOf(summaries: Summaries): CreditOverview {
   return (
     summaries.get(standingSummary) ?? { latest: null, unscored: null, history: [], bureaus: [] }
   );
+}
+
+/** The main bureau's, or the other's while the main one has given no score. */
+export function leadingStandingOf(summaries: Summaries): CreditStanding {
+  const main = standingOf(summaries);
+  const other = main.latest ? undefined : main.bureaus.find(({ latest }) => latest);
+  return other ? { ...other, history: creditFileOf(summaries, other.bureau).history } : main;
 }

@@ -1,5 +1,4 @@
 import { RAISE_NEEDS } from '@csf/contract/config/offering';
-import type { CreditStanding } from '@csf/contract/credit/schemas';
 import { ageOn } from '@csf/contract/input/birth-date';
 import { debtOf, factsOfFile, type PlanFacts, withoutDisputed } from '@csf/contract/plan/facts';
 import type { GoalFacts } from '@csf/contract/plan/goals/standing';
@@ -13,7 +12,15 @@ import { isOffered } from '../../platform/offered';
 import type { Summaries } from '../../platform/summaries';
 import { totalsOf } from '../accounts/service';
 import { borrowerOf } from '../compare/service';
-import { type CreditFile, creditFileOf, disputesOf, heldCardsOf, heldLoansOf, standingOf } from '../credit/service';
+import {
+  type CreditFile,
+  creditFileOf,
+  disputesOf,
+  heldCardsOf,
+  heldLoansOf,
+  leadingStandingOf,
+  standingOf,
+} from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { bankRatesOf } from '../products/service';
 import { raiseStandingsOf, recordedRaisesOf, renewalOf } from '../raise/service';
@@ -40,13 +47,6 @@ function filedFactsOf(
 /** From the main bureau's file alone, which is all that an agent may see. */
 export async function bureauFactsOf(context: Context, summaries: Summaries): Promise<PlanFacts> {
   return filedFactsOf(context, summaries, creditFileOf(summaries), await bankRatesOf(context));
-}
-
-/** The main bureau's, or the other's while the main one has given no score. */
-export function leadingStandingOf(summaries: Summaries): CreditStanding {
-  const main = standingOf(summaries);
-  const other = main.latest ? undefined : main.bureaus.find(({ latest }) => latest);
-  return other ? { ...other, history: creditFileOf(summaries, other.bureau).history } : main;
 }
 
 /** From every source. It reads summaries alone, so that Home can afford it. */

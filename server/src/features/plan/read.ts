@@ -20,11 +20,11 @@ import type { Context } from '../../platform/context';
 import type { ReadCall } from '../../platform/http/call';
 import { withMember } from '../../platform/members/member';
 import type { Summaries } from '../../platform/summaries';
-import { disputesOf } from '../credit/service';
+import { disputesOf, leadingStandingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { raiseOverview } from '../raise/service';
 import { canEstimate, completeEstimates, keptEstimates, pointsIn, unasked } from './estimates';
-import { bureauFactsOf, factsFrom, factsOf, goalFactsOf, leadingStandingOf } from './facts';
+import { bureauFactsOf, factsFrom, factsOf, goalFactsOf } from './facts';
 import { loadPlan } from './repository';
 import { changePlan } from './summary';
 import type { KeptPlan } from './tables';
@@ -98,6 +98,9 @@ export function nextStepOf(
 
 export async function overviewWithOutline(call: ReadCall): Promise<RaiseOverview> {
   const summaries = await call.summaries();
-  const facts = withoutDisputed(await bureauFactsOf(call.context, summaries), disputesOf(summaries));
+  const facts = withoutDisputed(
+    await bureauFactsOf(call.context, summaries),
+    disputesOf(summaries),
+  );
   return { ...(await raiseOverview(call)), plan: outlineOf(facts) };
 }

@@ -7,16 +7,22 @@ import { seoulDay, seoulInstant } from '@csf/contract/time/seoul';
 import { newId } from '../../platform/db/ids';
 import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
-import { creditFileOf, heldLoansOf, latestSnapshot, loadOwnScores, standingOf } from '../credit/service';
+import {
+  creditFileOf,
+  heldLoansOf,
+  latestSnapshot,
+  loadOwnScores,
+  leadingStandingOf,
+} from '../credit/service';
 import { insertDiagnosis } from './repository';
 
 async function scoreSince(call: ReadCall, { startDate }: Loan): Promise<ScoreMovement> {
   const { context, member } = call;
   const summaries = await call.summaries();
-  const { latest } = standingOf(summaries);
+  const { latest } = leadingStandingOf(summaries);
   if (!latest || !startDate) return { startScore: null, currentScore: latest?.score ?? null };
 
-  const file = creditFileOf(summaries);
+  const file = creditFileOf(summaries, latest.bureau);
   const snapshot = await latestSnapshot(
     context.db,
     member,

@@ -1,4 +1,4 @@
-import { type Dispute, findAmong, isDisputable } from '@csf/contract/credit/disputes';
+import { type Dispute, findAmong, isDisputable, sameIn } from '@csf/contract/credit/disputes';
 import { holdingOf } from '@csf/contract/credit/holding';
 import type { DisputeState } from '@csf/contract/loans/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
@@ -18,12 +18,14 @@ export async function answerDispute(
 ): Promise<{ ok: true }> {
   const { context } = call;
   const summaries = await call.summaries();
-  const listed = [...heldLoansOf(context, summaries), ...heldCardsOf(summaries)].filter(isDisputable);
+  const listed = [...heldLoansOf(context, summaries), ...heldCardsOf(summaries)].filter(
+    isDisputable,
+  );
   // A notice knows it by one bureau's id, which the list may not have kept.
   const filed = creditFilesOf(summaries).flatMap(({ loans, cards }) => [...loans, ...cards]);
   function listedAs(anyId: string | undefined): (typeof listed)[number] | undefined {
     const named = [...listed, ...filed].find((each) => each.id === anyId);
-    return named && [...findAmong([holdingOf(named)], listed).values()][0];
+    return named && sameIn(listed, named);
   }
   const held = found(listedAs(id));
   const today = seoulDay(context.clock.now());

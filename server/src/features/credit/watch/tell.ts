@@ -32,12 +32,8 @@ function holdingNotices(member: Account, file: ReadFile, earlier: BureauFile[]):
   );
   const { newLoans, newCards, newArrears } = findingsOf(file, read);
   return [
-    ...newLoans.map((loan) =>
-      noticeOf(member, 'new_loan', holdingOf(loan)),
-    ),
-    ...newCards.map((card) =>
-      noticeOf(member, 'new_card', holdingOf(card)),
-    ),
+    ...newLoans.map((loan) => noticeOf(member, 'new_loan', holdingOf(loan))),
+    ...newCards.map((card) => noticeOf(member, 'new_card', holdingOf(card))),
     ...newArrears.map((loan) =>
       noticeOf(member, 'new_arrear', { ...holdingOf(loan), amount: null, since: loan.nextDueDate }),
     ),

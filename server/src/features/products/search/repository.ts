@@ -17,7 +17,9 @@ export function searchKey(text: string): string {
   return cleanText(text).replaceAll(' ', '').toLowerCase();
 }
 
-const idsByEnglishName = new Map(INSTITUTIONS.map(({ id, name, nameEn }) => [searchKey(nameEn ?? name), id]));
+const idsByEnglishName = new Map(
+  INSTITUTIONS.map(({ id, name, nameEn }) => [searchKey(nameEn ?? name), id]),
+);
 
 /** Words that spell an institution's whole name mean that one: "K" and "bank" are in most others' too. */
 function matching(words: string[]): SQL[] {
