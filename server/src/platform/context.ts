@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Keyring } from './crypto/keyring';
 import type { Db } from './db/database';
 import type { Feature } from './feature';
+import type { Lane } from './jobs/job';
 import type { JobQueue } from './jobs/queue';
 import type { Log } from './log';
 import type { Metrics } from './metrics';
@@ -29,7 +30,7 @@ export interface Context {
   settings: CoreSettings;
   features: readonly Feature[];
   /** On whose behalf providers are called, in a request or a job: a member's id, where there is one. */
-  caller?: { kind: 'request' | 'job'; id: string };
+  caller?: { kind: 'request' | 'job'; id: string; lane?: Lane };
   /** Set by `demo` alone. */
   demoGuide?: () => Promise<DemoGuide>;
   /** What makes the one account of a server that has no `identity` provider. */

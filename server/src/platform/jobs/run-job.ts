@@ -70,7 +70,7 @@ export async function runJob(
   signal: AbortSignal,
 ): Promise<Outcome> {
   const id = String(claimed.data.memberId ?? JSON.stringify(claimed.data));
-  const context: Context = { ...shared, caller: { kind: 'job', id } };
+  const context: Context = { ...shared, caller: { kind: 'job', id, lane: claimed.lane } };
   const finish = context.metrics.jobs.startTimer({ job: claimed.job });
   const outcome = await attempt(context, claimed, signal).catch(async (error: unknown) => {
     context.log[isDiskFull(error) ? 'error' : 'warn']({ job: claimed.job, error }, 'job failed');

@@ -3,6 +3,7 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { startHarness } from '../../../testing/harness';
 import { isRefusedAtOnce, openBreakers, watchCall } from '../breakers';
 import { sendToProvider } from '../provider-client';
+import { withinLaneLimit } from './lane-limit';
 import { startWorker } from './worker';
 
 const job = { name: 'test.job', run: vi.fn() };
@@ -132,4 +133,23 @@ test('a party that fails quickly is still asked by every request', async () => {
   await harness.control('PUT /faults/records', { mode: 'down' });
   for (const id of [...FIVE, 'f']) expect((await ask(as(id))).status).toBe(503);
   expect(openBreakers(context)).toEqual([{ party: STALLED, isTrialDue: false }]);
+});
+
+test("many parties' jobs all start, but take few connections, and one member's take one", async () => {
+  const holders = [];
+  job.run.mockImplementation((own, { id }, attempt) =>
+    withinLaneLimit(own, id, async () => {
+      holders.push(id);
+      if (!attempt.signal.aborted) await hang(own, { id }, attempt);
+    }),
+  );
+  worker = startWorker(context);
+  for (const [index, id] of ['a', ...FIVE].entries()) {
+    await enqueue([id], { lane: 'background', party: `mydata:${index}` });
+    await until(started).toHaveLength(index + 1);
+  }
+  await enqueue(['c'], { lane: 'bulk' });
+  await until(() => holders).toContain('c');
+  await enqueue(['d'], { lane: 'quick' });
+  await until(() => holders).toEqual(['a', 'b', 'c', 'd']);
 });

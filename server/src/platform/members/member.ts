@@ -5,6 +5,7 @@ import type { Context, Resource } from '../context';
 import { UnreadableValue, type Vault } from '../crypto/vault';
 import type { Db } from '../db/database';
 import { AppError } from '../errors';
+import { withinLaneLimit } from '../jobs/lane-limit';
 import { members } from '../tables';
 import { Turns } from '../turns';
 import { CURRENT_FORMAT, upgradeMember } from './format';
@@ -169,10 +170,12 @@ export function withMember<Result>(
   memberId: string,
   work: (tx: Db, member: Member) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return context.use(lockTurns).take(memberId, () =>
-    context.db.transaction(async (tx) => {
-      const account = await lockAccount(context, tx, memberId);
-      return account && isVerified(account) ? work(tx, account) : undefined;
-    }),
+  return withinLaneLimit(context, memberId, () =>
+    context.use(lockTurns).take(memberId, () =>
+      context.db.transaction(async (tx) => {
+        const account = await lockAccount(context, tx, memberId);
+        return account && isVerified(account) ? work(tx, account) : undefined;
+      }),
+    ),
   );
 }
