@@ -1,8 +1,11 @@
+import { seoulDay, shiftMonth } from '@csf/contract/time/seoul';
 import { expect, expectAccessible, screenshot, test } from './support';
 
+// Never a month's last day, whose own score would be the starting one.
+const startDate = `${shiftMonth(seoulDay(new Date()).slice(0, 7), -14)}-10`;
 const TAKEN_AT_700 = {
   creditMonths: 60,
-  loans: [{ kind: 'credit', monthsAgo: 14 }],
+  loans: [{ kind: 'credit', startDate }],
   pastScores: [{ monthsAgo: 15, score: 700 }],
   frozen: true,
 };
