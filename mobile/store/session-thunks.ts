@@ -17,7 +17,7 @@ export function startSession({
     if (deviceToken) await deviceStore.write('device-token', deviceToken).catch(() => undefined);
     const draft = await loadInquiryDraft(vault);
     await vault.create();
-    await tokens.write({ memberId: user.id, accessToken, refreshToken });
+    await tokens.write({ memberId: user.id, accessToken, refreshToken, receivedAt: Date.now() });
     await saveCache(vault, user, {});
     // Whatever was still on its way for the last member may have arrived since they left.
     dispatch(api.util.resetApiState());

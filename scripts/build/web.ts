@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo } from '../expo';
 import { MOBILE, WEB } from '../paths';
+import { addEarlyScript } from './early-script';
 import { splitEntry } from './split-entry';
 import type { BuildStep } from './when-changed';
 
@@ -29,6 +30,7 @@ export const webStep: BuildStep = {
     await rm(join(MOBILE, 'dist'), { recursive: true });
 
     await splitEntry(WEB);
+    await addEarlyScript(WEB);
 
     const files = await readdir(WEB, { recursive: true });
     const compressible = files.filter((file) => COMPRESSIBLE.test(file));

@@ -1,6 +1,2 @@
-/** A phone runs one copy of the app, so there is nobody to wait for or to tell. */
-export function withTabLock<Result>(work: () => Promise<Result>): Promise<Result> {
-  return work();
-}
-
+/** A phone runs one copy of the app, so there is nobody to tell. */
 export function announceMemberChange(): void {}

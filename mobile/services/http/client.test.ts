@@ -1,6 +1,9 @@
+import type { Tokens } from '@/services/storage/types';
 import { createMemoryTokenStore } from '@/testing/token-store';
 import { createHttpClient } from './client';
 
+const NOW = Date.parse('2027-01-06T03:00:00Z');
+const MINUTE = 60_000;
 const expired = { memberId: 'member-1', accessToken: 'old', refreshToken: 'first' };
 const renewed = { accessToken: 'new', refreshToken: 'second' };
 
@@ -10,7 +13,7 @@ function answer(status: number, body: object) {
 
 const refusal = () => answer(401, { code: 'unauthenticated', message: 'Please sign in again.' });
 
-function setUp(onRefresh: () => Promise<Response>) {
+function setUp(onRefresh: () => Promise<Response>, held: Tokens = expired) {
   const refresh = jest.fn(onRefresh);
   const fetched = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
     if (String(url).endsWith('/auth/refresh')) return refresh();
@@ -18,11 +21,13 @@ function setUp(onRefresh: () => Promise<Response>) {
       ? answer(200, { ok: true })
       : refusal();
   });
-  const tokens = createMemoryTokenStore(expired);
+  const tokens = createMemoryTokenStore(held);
   const client = createHttpClient({ baseUrl: 'https://api.example', tokens, language: () => 'en' });
-  return { client, tokens, refresh, fetched };
+  const paths = () => fetched.mock.calls.map(([url]) => String(url).split('/').at(-1));
+  return { client, tokens, refresh, fetched, paths };
 }
 
+beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(NOW));
 afterEach(() => jest.restoreAllMocks());
 
 test('five calls that meet an expired token share one refresh, and all succeed', async () => {
@@ -30,7 +35,7 @@ test('five calls that meet an expired token share one refresh, and all succeed',
   const replies = await Promise.all([1, 2, 3, 4, 5].map(() => client.call('GET /home', {})));
   expect(replies).toEqual(Array(5).fill({ ok: true }));
   expect(refresh).toHaveBeenCalledTimes(1);
-  expect(await tokens.read()).toEqual({ memberId: 'member-1', ...renewed });
+  expect(await tokens.read()).toEqual({ memberId: 'member-1', ...renewed, receivedAt: NOW });
 });
 
 test('the call is sent again with its key and language', async () => {
@@ -69,4 +74,33 @@ test('a refresh that is answered after sign-out stores nothing', async () => {
   });
   await expect(client.call('GET /home', {})).rejects.toThrow();
   expect(await tokens.read()).toBeNull();
+});
+
+test.each([
+  ['fifteen minutes old', NOW - 15 * MINUTE, ['refresh', 'home']],
+  ['younger', NOW - 14 * MINUTE, ['home', 'refresh', 'home']],
+  ['from before the clock was set back', NOW + 600 * MINUTE, ['home', 'refresh', 'home']],
+  ['of no known age', undefined, ['home', 'refresh', 'home']],
+])('a token that is %s is renewed once', async (_name, receivedAt, first) => {
+  const { client, paths } = setUp(async () => answer(200, renewed), { ...expired, receivedAt });
+  await client.call('GET /home', {});
+  await client.call('GET /credit', {});
+  expect(paths()).toEqual([...first, 'credit']);
+});
+
+test.each([
+  ['refused', async () => refusal()],
+  ['unanswered', () => Promise.reject(new TypeError('Network request failed'))],
+])('a token that only looks old is still used when its renewal is %s', async (_name, onRefresh) => {
+  const held = { ...expired, accessToken: 'new', receivedAt: NOW - 600 * MINUTE };
+  const { client, tokens } = setUp(onRefresh, held);
+  expect(await client.call('GET /home', {})).toEqual({ ok: true });
+  expect(await tokens.read()).toEqual(held);
+});
+
+test('an old token of an ended session is reported as refused', async () => {
+  const { client } = setUp(async () => refusal(), { ...expired, receivedAt: 0 });
+  await expect(client.call('GET /home', {})).rejects.toMatchObject({
+    failure: { code: 'unauthenticated' },
+  });
 });

@@ -11,6 +11,8 @@ export interface Tokens {
   memberId: string;
   accessToken: string;
   refreshToken: string;
+  /** By the device's clock. The first release did not note it. */
+  receivedAt?: number;
 }
 
 export interface TokenStore {

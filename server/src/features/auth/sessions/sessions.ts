@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@csf/contract/auth/schemas';
 import type { SessionEnd } from '@csf/contract/auth/session-end';
+import { ACCESS_LIFE_MS } from '@csf/contract/auth/token-life';
 import type { InputOf } from '@csf/contract/client';
-import { DAY_MS, MINUTE_MS } from '@csf/contract/time/seoul';
+import { DAY_MS } from '@csf/contract/time/seoul';
 import { later } from '../../../platform/clock';
 import type { Context } from '../../../platform/context';
 import type { Db } from '../../../platform/db/database';
@@ -37,7 +38,6 @@ import {
   updateSession,
 } from './repository';
 
-const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const ENDED = { name: 'ended-session', keptMs: 30 * DAY_MS };
 
 function idleExpiry(context: Context): Date {
