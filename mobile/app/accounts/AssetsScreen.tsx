@@ -66,6 +66,7 @@ export function AssetsScreen({ navigation }: ScreenProps<'Assets'>): ReactElemen
         onRefresh={canRefresh ? refreshAll : undefined}
         list={{
           items: holdings ? holdersOf(holdings) : [],
+          firstCount: 4,
           keyOf: (holder) => holder.key,
           renderItem: (holder) =>
             holder.link ? (

@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Stack } from '@/components/base/Layout';
 import { Page } from '@/components/base/Page';
-import { QueryState } from '@/components/base/States';
+import { QueryState, shownData } from '@/components/base/States';
 import { AccountsCard } from '@/components/upcoming/AccountsCard';
 import { ItemSheet } from '@/components/upcoming/ItemSheet';
 import { LeftOutCards } from '@/components/upcoming/LeftOutCards';
 import { RemindersCard } from '@/components/upcoming/RemindersCard';
-import { Schedule } from '@/components/upcoming/Schedule';
+import { scheduleLines, ScheduleRow } from '@/components/upcoming/ScheduleRow';
+import { ScheduleTotal } from '@/components/upcoming/ScheduleTotal';
 import { Warnings } from '@/components/upcoming/Warnings';
 import { upcomingText } from '@/components/upcoming/words';
 import type { Correctable } from '@/hooks/upcoming/useCorrectionForm';
@@ -18,16 +20,33 @@ export function UpcomingScreen(): ReactElement {
   const query = useUpcomingQuery();
   useRefetchOnReturn(query.refetch);
   const [chosen, choose] = useState<Correctable>();
+  const shown = shownData(query);
+  const lines = useMemo(() => (shown ? scheduleLines(shown) : []), [shown]);
   return (
-    <Page title={text.title} query={query}>
+    <Page
+      title={text.title}
+      query={query}
+      list={
+        shown && {
+          items: lines,
+          joined: true,
+          keyOf: (line) => line.key,
+          renderItem: (line) => <ScheduleRow line={line} upcoming={shown} onChoose={choose} />,
+          after: (
+            <Stack>
+              <AccountsCard {...shown} />
+              <LeftOutCards upcoming={shown} onChoose={choose} />
+              {shown.items.length > 0 && <RemindersCard wantsTexts={shown.wantsTexts} />}
+            </Stack>
+          ),
+        }
+      }
+    >
       <QueryState query={query}>
         {(upcoming) => (
           <>
             <Warnings {...upcoming} />
-            <Schedule upcoming={upcoming} onChoose={choose} />
-            <AccountsCard {...upcoming} />
-            <LeftOutCards upcoming={upcoming} onChoose={choose} />
-            {upcoming.items.length > 0 && <RemindersCard wantsTexts={upcoming.wantsTexts} />}
+            <ScheduleTotal {...upcoming} />
             {chosen && (
               <ItemSheet
                 item={chosen}

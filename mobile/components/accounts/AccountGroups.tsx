@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useText } from '@/hooks/useText';
+import { serverToday } from '@/services/clock';
 import { AccountRow } from './AccountRow';
 import { hasBalance } from './amounts';
 import { DebtRow } from './DebtRow';
@@ -28,6 +29,8 @@ export function AccountGroups({ accounts, loans = [] }: AccountGroupsProps): Rea
     (kind) =>
       accounts.some((account) => account.kind === kind) || (kind === 'loan' && loans.length > 0),
   );
+  // A row is drawn again only when its account changes, but its age grows by the day.
+  const today = serverToday();
   return (
     <>
       {kinds.map((kind) => (
@@ -38,7 +41,7 @@ export function AccountGroups({ accounts, loans = [] }: AccountGroupsProps): Rea
           {ordered
             .filter((account) => account.kind === kind)
             .map((account) => (
-              <AccountRow key={account.id} account={account} />
+              <AccountRow key={account.id + today} account={account} />
             ))}
           {kind === 'loan' && loans.map((loan) => <DebtRow key={loan.id} loan={loan} />)}
         </Stack>

@@ -1,5 +1,5 @@
 import type { Account, AccountKind, AccountProduct } from '@csf/contract/accounts/schemas';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AsOf } from '@/components/base/AsOf';
 import type { IconName } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
@@ -47,7 +47,11 @@ function useNote(account: Account): string | undefined {
   return rate && product !== 'checking' && product !== 'group' ? format.rate(rate) : undefined;
 }
 
-export function AccountRow({ account }: { account: Account }): ReactElement {
+export const AccountRow = memo(function AccountRow({
+  account,
+}: {
+  account: Account;
+}): ReactElement {
   const text = useText(accountText);
   const detail = useDetail('Account', { id: account.id });
   const [balance, ...otherCurrencies] = balanceLines(account, useLanguage());
@@ -73,4 +77,4 @@ export function AccountRow({ account }: { account: Account }): ReactElement {
       <AccountMarks item={account} />
     </Row>
   );
-}
+});

@@ -3,7 +3,8 @@ import { formatMoney } from '@csf/contract/money/format';
 import { seoulDay, weekday } from '@csf/contract/time/seoul';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
+import { CardSlice } from '@/components/base/CardSlice';
 import { RoundIcon } from '@/components/base/Icon';
 import { Row } from '@/components/base/Row';
 import { Text } from '@/components/base/Text';
@@ -11,19 +12,6 @@ import { channelIn } from '@/components/accounts/channel-words';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatShortDay, formatTime } from '@/utils/dates';
 import { accountText } from './words';
-
-/** A day's rows together draw one card, so that each can be drawn or dropped as it scrolls. */
-const Slice = styled.View<{ $opens: boolean; $closes: boolean }>`
-  gap: ${({ theme }) => theme.space.xs}px;
-  background-color: ${({ theme }) => theme.colors.card};
-  padding: ${({ theme, $opens, $closes }) =>
-    `${$opens ? theme.space.md : 0}px ${theme.space.lg}px ${$closes ? theme.space.sm : theme.space.xs}px`};
-  margin-bottom: ${({ theme, $closes }) => ($closes ? theme.space.sm : 0)}px;
-  border-top-left-radius: ${({ theme, $opens }) => ($opens ? theme.radius.md : 0)}px;
-  border-top-right-radius: ${({ theme, $opens }) => ($opens ? theme.radius.md : 0)}px;
-  border-bottom-left-radius: ${({ theme, $closes }) => ($closes ? theme.radius.md : 0)}px;
-  border-bottom-right-radius: ${({ theme, $closes }) => ($closes ? theme.radius.md : 0)}px;
-`;
 
 interface TransactionRowProps {
   transaction: AccountTransaction;
@@ -36,6 +24,8 @@ export const TransactionRow = memo(function TransactionRow(
 ): ReactElement {
   const { postedAt, hasTime, type, currency, amount, balance, interest, channel, note } =
     props.transaction;
+  const { opensDay, closesDay } = props;
+  const { space } = useTheme();
   const text = useText(accountText);
   const language = useLanguage();
   const { navigate } = useNavigation();
@@ -47,8 +37,17 @@ export const TransactionRow = memo(function TransactionRow(
     interest ? text.interest(money(interest)) : channelIn(language, channel),
   ].filter(Boolean);
   return (
-    <Slice $opens={props.opensDay} $closes={props.closesDay}>
-      {props.opensDay && (
+    <CardSlice
+      opens={opensDay}
+      closes={closesDay}
+      gap="xs"
+      style={{
+        paddingTop: opensDay ? space.md : 0,
+        paddingBottom: closesDay ? space.sm : space.xs,
+        marginBottom: closesDay ? space.sm : 0,
+      }}
+    >
+      {opensDay && (
         <Text variant="caption" weight="600" color="subtle" role="heading" aria-level={2}>
           {`${formatShortDay(postedAt, language)} · ${text.weekdays[weekday(seoulDay(postedAt))]}`}
         </Text>
@@ -75,6 +74,6 @@ export const TransactionRow = memo(function TransactionRow(
           </Text>
         )}
       </Row>
-    </Slice>
+    </CardSlice>
   );
 });

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Theme } from '@/theme';
+import { compiled } from '@/theme/compiled';
 import { Button, type ButtonProps } from './Button';
 import { Inline, Stack, type LayoutProps } from './Layout';
 import { Heading } from './Text';
 
 export function cardStyle({ colors, radius, space, shadow }: Theme): ViewStyle {
-  return {
+  return compiled({
     backgroundColor: colors.card,
     borderRadius: radius.md,
     padding: space.lg,
     boxShadow: shadow,
-  };
+  });
 }
 
 interface CardProps extends LayoutProps {

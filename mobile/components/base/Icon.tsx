@@ -3,6 +3,7 @@ import { createElement, type ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from '@/theme';
+import { compiled } from '@/theme/compiled';
 import { useGlyphs } from './glyphs';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -20,7 +21,7 @@ export function Icon({ name, size = 20, tone = 'primary', color }: IconProps): R
   const { tones } = useTheme();
   const glyphs = useGlyphs();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden style={compiled({ width: size, height: size })}>
       {glyphs &&
         createElement(glyphs, {
           name,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Space } from '@/theme';
+import { compiled } from '@/theme/compiled';
 
 export interface LayoutProps extends ViewProps {
   gap?: Space;
@@ -21,13 +22,18 @@ export function Stack({
   ...rest
 }: LayoutProps): ReactElement {
   const { space } = useTheme();
-  const own = { gap: space[gap], alignItems: align, justifyContent: justify };
-  return <View style={[own, grow && { flex: 1 }, style]} {...rest} />;
+  const own = compiled({
+    gap: space[gap],
+    alignItems: align,
+    justifyContent: justify,
+    flex: grow ? 1 : undefined,
+  });
+  return <View style={[own, style]} {...rest} />;
 }
 
 /** Children side by side. With `wrap` they move to the next line when large text needs it. */
 export function Inline({ wrap, style, ...rest }: LayoutProps & { wrap?: boolean }): ReactElement {
-  const own: FlexStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
+  const own = compiled({ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' });
   return <Stack gap="sm" align="center" style={[own, style]} {...rest} />;
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
@@ -31,6 +31,10 @@ interface ListProps<Item> {
   paging?: Paging;
   /** No gap between rows, for rows that together draw one card. */
   joined?: boolean;
+  /** How many to draw at first, where ten tall ones would fill many screens. */
+  firstCount?: number;
+  /** Below the last row. */
+  after?: ReactNode;
 }
 
 interface PageProps<Item> extends TitleCardProps {
@@ -60,6 +64,17 @@ export function ShowMore({ paging }: { paging?: Paging }): ReactElement | null {
     />
   );
 }
+
+/** A list draws all its rows again whenever it adds one. This skips them until the screen changes. */
+const ListRow = memo(function ListRow({
+  rowAt,
+  index,
+}: {
+  rowAt: (index: number) => ReactNode;
+  index: number;
+}): ReactNode {
+  return rowAt(index);
+});
 
 function useRefreshControl(
   refresh: (() => unknown) | undefined,
@@ -109,6 +124,7 @@ export function Page<Item>({
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title: header.title }), [navigation, header.title]);
   const onEndReached = useEndReached(list?.items.length, list?.paging);
+  const [hasScrolled, setScrolled] = useState(false);
 
   // The tab bar already keeps clear of the home bar.
   const bottom = space.lg + (navigation.getState()?.type === 'tab' ? 0 : insets.bottom);
@@ -132,6 +148,10 @@ export function Page<Item>({
       { gap, paddingTop: space.sm, paddingBottom: footer ? space.sm : bottom },
     ],
   };
+  function rowAt(index: number): ReactNode {
+    const item = list?.items[index];
+    return item !== undefined && list?.renderItem(item, index);
+  }
   const body = (
     <>
       <FreshnessLine query={query} />
@@ -152,15 +172,22 @@ export function Page<Item>({
           renderScrollComponent={(props) => <FormScroll {...props} />}
           data={list.items}
           keyExtractor={list.keyOf}
-          renderItem={({ item, index }) => list.renderItem(item, index)}
-          initialNumToRender={10}
+          renderItem={({ index }) => <ListRow rowAt={rowAt} index={index} />}
+          initialNumToRender={list.firstCount ?? 10}
           // The default keeps 21 screens of rows drawn, which holds a slow phone up for seconds.
-          windowSize={5}
+          // Until it is scrolled, one screen ahead is enough.
+          windowSize={hasScrolled ? 5 : 3}
+          onScroll={() => setScrolled(true)}
           // A screen ahead. The default waits for the last two pixels.
           onEndReachedThreshold={1}
           onEndReached={onEndReached}
           ListHeaderComponent={<Stack style={{ marginBottom: space.md - gap }}>{body}</Stack>}
-          ListFooterComponent={<ShowMore paging={list.paging} />}
+          ListFooterComponent={
+            <>
+              <ShowMore paging={list.paging} />
+              {list.after}
+            </>
+          }
         />
       ) : (
         <FormScroll key={scrollKey} {...scrolling}>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import type { Tone } from '@/theme';
+import { compiled } from '@/theme/compiled';
 import { Icon, RoundIcon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text, type TextColor } from './Text';
@@ -80,7 +81,7 @@ export function Row(props: RowProps): ReactElement {
   const { space, radius, tones } = useTheme();
   const { tint } = tones.primary;
   const style = [
-    { paddingVertical: space.xs, borderRadius: radius.sm },
+    compiled({ paddingVertical: space.xs, borderRadius: radius.sm }),
     props.isOpen && { backgroundColor: tint, boxShadow: `-8px 0 ${tint}, 8px 0 ${tint}` },
   ];
   const indent = useIsCramped() ? 0 : ICON_COLUMN;

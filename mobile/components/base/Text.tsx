@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Theme, Tone, Weight } from '@/theme';
+import { compiled } from '@/theme/compiled';
 
 export type TextColor = Tone | 'text' | 'muted' | 'subtle' | 'onButton';
 
@@ -30,18 +31,15 @@ export function Text({
 }: TextProps): ReactElement {
   const theme = useTheme();
   const type = theme.type[variant];
-  const own = {
+  const own = compiled({
+    ...type,
     color: textColor(theme, color),
     fontWeight: weight ?? type.fontWeight,
     textAlign: align,
-  };
-  return (
-    <NativeText
-      lineBreakStrategyIOS="hangul-word"
-      style={[type, own, { flexShrink: 1, maxWidth: '100%' }, style]}
-      {...rest}
-    />
-  );
+    flexShrink: 1,
+    maxWidth: '100%',
+  });
+  return <NativeText lineBreakStrategyIOS="hangul-word" style={[own, style]} {...rest} />;
 }
 
 /** A section's title, which a screen reader can jump to. */

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { compiled } from '@/theme/compiled';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -37,7 +38,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactEl
       role="button"
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: touchSize, minWidth: touchSize, justifyContent: 'center' },
+        compiled({ minHeight: touchSize, minWidth: touchSize, justifyContent: 'center' }),
         disabled && { opacity: 0.45 },
         style,
         pressed && { opacity: 0.6 },
