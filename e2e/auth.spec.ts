@@ -108,22 +108,27 @@ test.describe('with a demo that restarts', () => {
     const other = await context.newPage();
     await other.goto('/');
     await expect(button(other, 'Check my score')).toBeVisible();
-    // An open tab reads ahead, and would begin a refresh that the next page then cuts short.
-    await Promise.all([page, other].map((tab) => tab.goto('about:blank')));
-    let refreshes = 0;
-    context.on(
-      'request',
-      (request) => (refreshes += Number(request.url().endsWith('/auth/refresh'))),
-    );
+    const seen: string[] = [];
+    context.on('response', (response) => {
+      if (response.status() === 401) seen.push('refusal');
+      if (response.url().endsWith('/auth/refresh')) seen.push('refresh');
+    });
+    async function returnLater(deviceTime: number): Promise<string[]> {
+      // An open tab reads ahead, and would begin a refresh that the next page then cuts short.
+      await Promise.all([page, other].map((tab) => tab.goto('about:blank')));
+      await demo.advanceClock(16 * 60_000);
+      await context.clock.setSystemTime(deviceTime);
+      const served = [page, other].map((tab) =>
+        tab.waitForResponse((reply) => reply.url().endsWith('/v1/credit') && reply.ok()),
+      );
+      await Promise.all([...served, page.goto('/credit'), other.goto('/credit')]);
+      for (const tab of [page, other]) await expect(button(tab, 'Check my score')).toBeVisible();
+      return seen.splice(0);
+    }
 
-    await demo.advanceClock(16 * 60_000);
-    // The screen may be drawn from the device's copy before any request is answered.
-    const isServed = (reply) => reply.url().endsWith('/api/v1/credit') && reply.ok();
-    await Promise.all(
-      [page, other].flatMap((tab) => [tab.waitForResponse(isServed), tab.goto('/credit')]),
-    );
-    for (const tab of [page, other]) await expect(button(tab, 'Check my score')).toBeVisible();
-    expect(refreshes).toBe(1);
+    expect((await returnLater(Date.now())).filter((it) => it !== 'refusal')).toEqual(['refresh']);
+    // The new token's age is known, so when the device's clock has moved too, nothing is refused.
+    expect(await returnLater(Date.now() + 20 * 60_000)).toEqual(['refresh']);
   });
 });
 
