@@ -26,21 +26,19 @@ export function UpcomingScreen(): ReactElement {
     <Page
       title={text.title}
       query={query}
-      list={
-        shown && {
-          items: lines,
-          joined: true,
-          keyOf: (line) => line.key,
-          renderItem: (line) => <ScheduleRow line={line} upcoming={shown} onChoose={choose} />,
-          after: (
-            <Stack>
-              <AccountsCard {...shown} />
-              <LeftOutCards upcoming={shown} onChoose={choose} />
-              {shown.items.length > 0 && <RemindersCard wantsTexts={shown.wantsTexts} />}
-            </Stack>
-          ),
-        }
-      }
+      list={{
+        items: lines,
+        joined: true,
+        keyOf: (line) => line.key,
+        renderItem: (line) => <ScheduleRow line={line} onChoose={choose} />,
+        after: shown && (
+          <Stack>
+            <AccountsCard {...shown} />
+            <LeftOutCards upcoming={shown} onChoose={choose} />
+            {shown.items.length > 0 && <RemindersCard wantsTexts={shown.wantsTexts} />}
+          </Stack>
+        ),
+      }}
     >
       <QueryState query={query}>
         {(upcoming) => (

@@ -23,6 +23,7 @@ const LOOKS = {
 
 interface ScheduleLine {
   key: string;
+  upcoming: Upcoming;
   item: UpcomingItem;
   opensDay: boolean;
   isFirst: boolean;
@@ -30,11 +31,13 @@ interface ScheduleLine {
 }
 
 /** By date, and a day's income first. */
-export function scheduleLines({ income, items }: Upcoming): ScheduleLine[] {
+export function scheduleLines(upcoming: Upcoming): ScheduleLine[] {
+  const { income, items } = upcoming;
   const all = [...income, ...items].sort((first, second) => first.date.localeCompare(second.date));
   return [...groupBy(all, ({ date }) => date)].flatMap(([date, ofDay]) =>
     ofDay.map((item, index) => ({
       key: `${date} ${item.id} ${index}`,
+      upcoming,
       item,
       opensDay: index === 0,
       isFirst: item === all[0],
@@ -45,15 +48,10 @@ export function scheduleLines({ income, items }: Upcoming): ScheduleLine[] {
 
 interface ScheduleRowProps {
   line: ScheduleLine;
-  upcoming: Upcoming;
   onChoose: (item: UpcomingItem) => void;
 }
 
-function ItemRow({
-  item,
-  upcoming,
-  onChoose,
-}: Omit<ScheduleRowProps, 'line'> & { item: UpcomingItem }): ReactElement {
+function ItemRow({ line: { item, upcoming }, onChoose }: ScheduleRowProps): ReactElement {
   const text = useText(upcomingText);
   const format = useFormat();
   const names = useNames();
@@ -95,11 +93,10 @@ function DayHeading({ date, upcoming }: { date: string; upcoming: Upcoming }): R
 
 export const ScheduleRow = memo(function ScheduleRow({
   line,
-  upcoming,
   onChoose,
 }: ScheduleRowProps): ReactElement {
   const { space } = useTheme();
-  const { item, opensDay, isFirst, isLast } = line;
+  const { item, upcoming, opensDay, isFirst, isLast } = line;
   const style = [
     opensDay && { paddingTop: isFirst ? space.lg : space.md },
     isLast && { paddingBottom: space.lg, marginBottom: space.md },
@@ -107,7 +104,7 @@ export const ScheduleRow = memo(function ScheduleRow({
   return (
     <CardSlice opens={isFirst} closes={isLast} gap="none" style={style}>
       {opensDay && <DayHeading date={item.date} upcoming={upcoming} />}
-      <ItemRow item={item} upcoming={upcoming} onChoose={onChoose} />
+      <ItemRow line={line} onChoose={onChoose} />
     </CardSlice>
   );
 });
