@@ -3,7 +3,7 @@ import type { BureauLoan } from '../loans/schemas';
 import type { RaiseItem } from '../raise/items';
 
 /** A loan as the bureau itself described it. */
-export type FiledLoan = Pick<BureauLoan, 'institutionName' | 'kind' | 'principal' | 'startDate'>;
+type FiledLoan = Pick<BureauLoan, 'institutionName' | 'kind' | 'principal' | 'startDate'>;
 
 /** Something that a member might do, as a bureau is asked about it. A null rate is the lender's usual one. */
 export type Change =

@@ -12,7 +12,7 @@ const KEPT_DAYS = 180;
 const LAG_DAYS = 45;
 const MAX_KEPT = 40;
 
-export interface KeptDone extends DoneStep {
+interface KeptDone extends DoneStep {
   scoreBefore: PlanFacts['score'];
 }
 

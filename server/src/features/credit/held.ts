@@ -6,9 +6,12 @@ import { withComingDueDate } from '@csf/contract/loans/own-word';
 import type { Loan } from '@csf/contract/loans/schemas';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
-import type { Summaries } from '../../platform/summaries';
-import { debtsOf } from '../debts/service';
+import type { Db } from '../../platform/db/database';
+import type { Account } from '../../platform/members/member';
+import { readSummary, type Summaries } from '../../platform/summaries';
+import { debtsOf, debtsSummary } from '../debts/service';
 import { assetsOf } from '../ledger/service';
+import { loadDisputes } from './disputes/repository';
 import { creditFilesOf, disputesOf } from './summary';
 
 export function heldLoansOf({ clock }: Context, summaries: Summaries): Loan[] {
@@ -23,4 +26,10 @@ export function heldCardsOf(summaries: Summaries): ListedCard[] {
     mergeCards(atBureaus, assetsOf(summaries)?.cards ?? []),
     disputesOf(summaries),
   );
+}
+
+/** Those that are the member's to pay. */
+export async function loadOwnLoans(context: Context, db: Db, member: Account): Promise<Loan[]> {
+  const loans = (await readSummary(context, db, member, debtsSummary))?.loans ?? [];
+  return withDisputes(loans, await loadDisputes(db, member)).filter(({ dispute }) => !dispute);
 }

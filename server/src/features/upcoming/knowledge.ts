@@ -4,8 +4,7 @@ import type { Held, Issuer, Knowledge } from '@csf/contract/upcoming/held';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db/database';
 import type { Account } from '../../platform/members/member';
-import { readSummary } from '../../platform/summaries';
-import { debtsSummary } from '../debts/service';
+import { loadOwnLoans } from '../credit/service';
 import {
   type Book,
   feedStatus,
@@ -70,7 +69,7 @@ export async function loadKnowledge(
   return {
     held,
     issuers: [...ledger.sources.values()].flatMap((source) => asIssuer(source, now)),
-    loans: (await readSummary(context, db, member, debtsSummary))?.loans ?? [],
+    loans: await loadOwnLoans(context, db, member),
     habits: await habitsIn(db, member, ledger.books, held),
     ...(await loadChoices(db, member)),
     idOf: (key) => member.vault.stableId('upcoming', key),

@@ -4,6 +4,7 @@ import { type IdleCash, idleCashOf } from '@csf/contract/upcoming/idle-cash';
 import type { AccountLabel, ShortfallAlert } from '@csf/contract/upcoming/schemas';
 import { type Unpaid, unpaidOf } from '@csf/contract/upcoming/unpaid';
 import { defineSummary, type Summaries } from '../../platform/summaries';
+import { disputesSummary } from '../credit/service';
 import { debtsSummary } from '../debts/service';
 import { assetsSummary } from '../ledger/service';
 import { loadKnowledge } from './knowledge';
@@ -33,7 +34,7 @@ function alertsOf({ projections, shortfalls }: Forecast): ShortfallAlert[] {
 export const upcomingSummary = defineSummary<Outlook>({
   name: 'upcoming',
   version: 2,
-  dependsOn: [assetsSummary, debtsSummary],
+  dependsOn: [assetsSummary, debtsSummary, disputesSummary],
   holdsAt: ({ day }, now) => day === seoulDay(now),
   async build(context, db, member) {
     const day = seoulDay(context.clock.now());

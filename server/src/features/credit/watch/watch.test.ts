@@ -68,9 +68,11 @@ test('"not me" outlives later checks, leads the plan, and can be taken back', as
   expect(home).toMatchObject({ nextStep: { kind: 'report_fraud' }, overdueLoans: [] });
   expect(home.notices.map(({ kind }) => kind)).not.toContain('new_loan');
   expect((await member.call('GET /loans')).items).toMatchObject([{ dispute: 'open' }]);
+  expect((await member.call('GET /upcoming')).items).toEqual([]);
 
   await member.call('DELETE /credit/disputes/:id', { params });
   expect(await stepsOf()).toEqual(['clear_arrears']);
+  expect((await member.call('GET /upcoming')).items).not.toEqual([]);
   expect((await member.call('GET /plan')).done).toEqual([]);
 });
 
