@@ -3,8 +3,13 @@ import { pairUp } from '../cards/pair-up';
 import type { BureauLoan, DisputeState, Loan } from '../loans/schemas';
 import { type Holding, holdingOf, mayStartTogether } from './holding';
 
+interface Sought extends Holding {
+  /** What was listed beside it, and so must not be taken for it once it is gone. */
+  otherIds?: string[];
+}
+
 /** A loan or card that the member says someone else took in their name, as it was listed then. */
-export interface Dispute extends Holding {
+export interface Dispute extends Sought {
   saidOn: string;
   /** When they said that they had told the lender and the police. */
   reportedOn: string | null;
@@ -26,17 +31,19 @@ export function isDisputable({ freshness, dispute }: Pick<Loan, 'freshness' | 'd
 }
 
 /** The one in `list` that each holding is. */
-export function findAmong<Sought extends Holding, Held extends BureauLoan | HeldCard>(
-  sought: readonly Sought[],
+export function findAmong<Each extends Sought, Held extends BureauLoan | HeldCard>(
+  sought: readonly Each[],
   list: readonly Held[],
-): Map<Sought, Held> {
+): Map<Each, Held> {
   const candidates = list.map((held) => ({ ...holdingOf(held), held }));
   const { pairs } = pairUp(
     candidates,
     sought,
     LIKENESSES.map(
-      (isAlike) => (first: Holding, second: Holding) =>
-        first.type === second.type && isAlike(first, second),
+      (isAlike) => (first: Holding, second: Sought) =>
+        first.type === second.type &&
+        !second.otherIds?.includes(first.id) &&
+        isAlike(first, second),
     ),
   );
   return new Map([...pairs].map(([each, { held }]) => [each, held]));

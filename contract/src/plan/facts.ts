@@ -39,7 +39,7 @@ export type RecordStanding = Omit<ItemStanding, 'lastOutcome'>;
 
 export interface DisputeStanding extends Dispute {
   /** Null once it is no longer listed in the member's name. */
-  listed: { id: string; isOverdue: boolean; used: number } | null;
+  listed: { id: string; isOverdue: boolean; used: number; loan?: Debt } | null;
 }
 
 /** All that a step's rule may go by. */
@@ -146,7 +146,7 @@ export function withoutDisputed(facts: PlanFacts, disputes: readonly Dispute[]):
   const isOwn = (held: Debt | HeldCard): boolean => !strangers.has(held);
   function listingOf(dispute: Dispute): DisputeStanding['listed'] {
     const [loan, card] = [loans.get(dispute), cards.get(dispute)];
-    if (loan) return { id: loan.id, isOverdue: isOverdue(loan), used: 0 };
+    if (loan) return { id: loan.id, isOverdue: isOverdue(loan), used: 0, loan };
     return card ? { id: card.id, isOverdue: false, used: card.used ?? 0 } : null;
   }
   return {

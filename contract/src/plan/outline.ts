@@ -1,7 +1,7 @@
 import { nextGrade } from '../credit/grade';
 import type { OutlineStep } from '../raise/schemas';
 import type { PlanFacts } from './facts';
-import { cardUseOf, dearestFirst, isDear, overdueLoans } from './signals';
+import { cardUseOf, dearestFirst, isDear, isInArrears, overdueLoans } from './signals';
 
 /** What weighs on the score, weightiest first, with no points, won or dates. Never empty. */
 export function outlineOf(facts: PlanFacts): OutlineStep[] {
@@ -26,7 +26,7 @@ export function outlineOf(facts: PlanFacts): OutlineStep[] {
     const { institutionName, rate, outstanding } = dearest;
     steps.push({ kind: 'repay_high_cost', institutionName, rate, outstanding });
   }
-  if (items.length > 0 && overdue.length === 0) steps.push({ kind: 'send_items', items });
+  if (items.length > 0 && !isInArrears(facts)) steps.push({ kind: 'send_items', items });
   if (next) steps.push({ kind: 'next_grade', ...next });
   return steps.length > 0 ? steps : [{ kind: 'keep_going' }];
 }

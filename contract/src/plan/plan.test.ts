@@ -341,6 +341,27 @@ describe('what the member says is not theirs', () => {
     expect(kindsIn(without(late, said(loan(), TODAY)))).toEqual(['report_fraud']);
   });
 
+  it('asks for its arrears to be removed once reported, and holds the records back', () => {
+    const late = { loans: [loan({ daysPastDue: 9 })], records: UNSENT };
+    const facts = without(late, said(loan(), TODAY));
+    expect(stepOf(ranked(facts)[0]).words.en.title).toMatch(/^Have the arrears on .* removed$/);
+    expect(outlineOf(facts).map(({ kind }) => kind)).toEqual(['next_grade']);
+  });
+
+  it.each(['less_interest', 'first_card'])('brings the goal %s no nearer', (kind) => {
+    const goal = { kind, date: '2027-06-01', start: { score: 720, interestPerYear: 960_000 } };
+    const known = {
+      loans: [loan({ monthlyPayment: 550_000 })],
+      areDebtsKnown: true,
+      scores: {},
+      age: 30,
+      profile: { income: 7_000_000 },
+    };
+    const standing = goalOf(goal, without(known, said(loan())));
+    expect(standing).toEqual(goalOf(goal, factsWith(known)));
+    expect(standing.isReached).toBe(false);
+  });
+
   it("is known by another source's id, and leaves their own card at that issuer alone", () => {
     const own = { ...full, id: 'own', openedOn: '2020-05-01' };
     const cards = [own, { ...full, id: 'linked', openedOn: '2027-01-05' }];

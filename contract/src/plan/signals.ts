@@ -20,8 +20,12 @@ export function overdueLoans({ loans }: PlanFacts): Debt[] {
 }
 
 /** Lenders and bureaus go by the file, whoever took the loan. */
-export function isInArrears({ loans, disputes }: PlanFacts): boolean {
-  return loans.some(isOverdue) || disputes.some(({ listed }) => listed?.isOverdue);
+export function loansInName({ loans, disputes }: PlanFacts): Debt[] {
+  return [...loans, ...disputes.flatMap(({ listed }) => listed?.loan ?? [])];
+}
+
+export function isInArrears(facts: PlanFacts): boolean {
+  return loansInName(facts).some(isOverdue);
 }
 
 /** A bureau counts a stranger's card too, and the member cannot lower its use. */
@@ -56,7 +60,8 @@ export function cardUseOf(
 }
 
 /** At today's balances. Null while a loan's rate is unknown. */
-export function interestPerYear({ loans }: PlanFacts): number | null {
+export function interestPerYear(facts: PlanFacts): number | null {
+  const loans = loansInName(facts);
   if (loans.some(({ rate, outstanding }) => rate === null && outstanding > 0)) return null;
   return Math.round(sumOf(loans, (loan) => (loan.outstanding * (loan.rate ?? 0)) / 100));
 }

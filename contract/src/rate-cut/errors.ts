@@ -8,7 +8,7 @@ export const rateCutErrors = {
   },
   loan_not_negotiable: {
     status: 409,
-    ko: '금리 인하는 내가 금융사에서 받은 대출에만 요구할 수 있어요.',
-    en: 'You can ask for a rate cut only on a loan that you took from a financial company.',
+    ko: '금리 인하와 갈아타기는 금융사에서 받은 내 대출만 할 수 있어요.',
+    en: 'Only a loan that you took from a financial company can have its rate cut or be moved.',
   },
 } satisfies ErrorTable;

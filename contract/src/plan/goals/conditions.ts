@@ -1,5 +1,6 @@
 import { inBoth, type Say } from '../say';
 import type { Condition, Sentence } from '../schemas';
+import { loansInName } from '../signals';
 import { debtServiceOf } from './debt-service';
 import type { GoalFacts } from './standing';
 
@@ -39,13 +40,14 @@ export function byAge(
   );
 }
 
-/** A condition on a year's income and what the member's loans take of it. */
+/** A condition on a year's income and what the loans in the member's name take of it. */
 export function byBurden(
   published: Published,
-  { profile: { income }, loans, areDebtsKnown }: GoalFacts,
+  facts: GoalFacts,
   judge: (income: number, service: number) => Condition,
 ): Condition {
-  const service = areDebtsKnown ? debtServiceOf(loans) : null;
+  const { income } = facts.profile;
+  const service = facts.areDebtsKnown ? debtServiceOf(loansInName(facts)) : null;
   if (income === null) return unknown(published, NO_INCOME);
   return service === null ? unknown(published, NO_TERMS) : judge(income, service);
 }

@@ -10,7 +10,7 @@ const REMOVED: Outcome = {
 };
 
 const WHY = {
-  ko: '내 것이 아니라고 하셔서 플랜에서는 뺐어요. 금융사가 기록을 지울 때까지 점수와 합계에는 남아 있어요.',
+  ko: '본인 것이 아니라고 하셔서 플랜에서는 뺐어요. 금융사가 기록을 지울 때까지 점수와 합계에는 남아 있어요.',
   en: 'You said it is not yours, so the plan leaves it out. It counts in your score and totals until the lender removes it.',
 };
 
@@ -30,7 +30,7 @@ function reporting(dispute: DisputeStanding, { today }: PlanFacts): Draft {
     direction: 'up',
     opens: 'not_me',
     ko: (say) => ({
-      title: `${say.name(dispute)} 명의도용 신고하기`,
+      title: `${say.name(dispute)} ${dispute.reportedOn ? '연체 기록 삭제 요청하기' : '명의도용 신고하기'}`,
       text: isLate
         ? '내 명의로 연체까지 등록됐어요. 금융사에 명의도용이라고 알리고 연체 기록 삭제를 요청해 주세요.'
         : '금융사와 경찰에 알리고, 내 명의로 대출이나 카드가 더 생기지 않게 막아 주세요.',
@@ -38,7 +38,9 @@ function reporting(dispute: DisputeStanding, { today }: PlanFacts): Draft {
       button: '대처 방법 보기',
     }),
     en: (say) => ({
-      title: `Report ${say.name(dispute)} as fraud`,
+      title: dispute.reportedOn
+        ? `Have the arrears on ${say.name(dispute)} removed`
+        : `Report ${say.name(dispute)} as fraud`,
       text: isLate
         ? 'It is now overdue in your name. Tell the lender that it is fraud, and ask it to remove the arrears.'
         : 'Tell the lender and the police, and block more loans and cards in your name.',
@@ -59,7 +61,7 @@ function confirming(dispute: DisputeStanding, reportedOn: string, facts: PlanFac
     opens: 'not_me',
     ko: (say) => ({
       title: `${say.name(dispute)} 기록이 지워졌는지 확인하기`,
-      text: `${say.day(reportedOn)}에 조치를 마쳤어요. 계속 조회되면 금융사에 처리 상황을 물어보세요.`,
+      text: `${say.day(reportedOn)}에 조치를 마쳤다고 알려 주셨어요. 계속 조회되면 금융사에 처리 상황을 물어보세요.`,
       why: WHY.ko,
       button: '연락처 보기',
     }),

@@ -15,7 +15,7 @@ import type { MemberCall, ReadCall } from '../../platform/http/call';
 import { openHandOff } from '../../providers/lenders';
 import { changeBorrower } from './borrower';
 import { canvassLenders } from './canvass';
-import { requireLoan } from './refinancing';
+import { requireOwnLoan } from './refinancing';
 import {
   countComparisons,
   findComparison,
@@ -68,7 +68,7 @@ export async function compareLoans(
   call: MemberCall<Comparison>,
   request: CompareRequest,
 ): Promise<Comparison> {
-  if (request.loanId) requireLoan(await call.summaries(), request.loanId);
+  if (request.loanId) requireOwnLoan(call.context, await call.summaries(), request.loanId);
   // Checked before lenders are troubled, and again under the member's lock.
   await requireRoom(call, call.context.db);
   const { offers, ...counts } = await canvassLenders(call, request);

@@ -11,17 +11,19 @@ import type { Loan } from '@csf/contract/loans/schemas';
 import type { BankRates } from '@csf/contract/products/rules';
 import { seoulDay } from '@csf/contract/time/seoul';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/errors';
+import { AppError, found } from '../../platform/errors';
 import type { MemberCall, ReadCall } from '../../platform/http/call';
 import type { Summaries } from '../../platform/summaries';
-import { standingOf } from '../credit/service';
+import { heldLoansOf, standingOf } from '../credit/service';
 import { debtsOf } from '../debts/service';
 import { bankRatesOf } from '../products/service';
 import { borrowerOf, changeBorrower } from './borrower';
 import type { Borrower } from './tables';
 
-export function requireLoan(summaries: Summaries, id: string): Loan {
-  return found(debtsOf(summaries).loans.find((loan) => loan.id === id));
+export function requireOwnLoan(context: Context, summaries: Summaries, id: string): Loan {
+  const loan = found(heldLoansOf(context, summaries).find((each) => each.id === id));
+  if (loan.dispute) throw new AppError('loan_not_negotiable');
+  return loan;
 }
 
 function refinancingOf(
@@ -50,7 +52,7 @@ function refinancingOf(
 export async function readRefinancing(call: ReadCall, id: string): Promise<Refinancing> {
   const { context } = call;
   const summaries = await call.summaries();
-  const loan = requireLoan(summaries, id);
+  const loan = requireOwnLoan(context, summaries, id);
   return refinancingOf(context, summaries, loan, borrowerOf(summaries), await bankRatesOf(context));
 }
 
@@ -61,7 +63,7 @@ export async function keepOwnTerms(
 ): Promise<Refinancing> {
   const { context } = call;
   const summaries = await call.summaries();
-  const loan = requireLoan(summaries, id);
+  const loan = requireOwnLoan(context, summaries, id);
   const bankRates = await bankRatesOf(context);
   const dated =
     input.offerRate === undefined ? {} : { offerTypedOn: seoulDay(context.clock.now()) };

@@ -22,18 +22,22 @@ export async function answerDispute(
     isDisputable,
   );
   // A notice knows it by one bureau's id, which the list may not have kept.
-  const filed = creditFilesOf(summaries).flatMap(({ loans, cards }) => [...loans, ...cards]);
+  const files = creditFilesOf(summaries).map(({ loans, cards }) => [...loans, ...cards]);
   function listedAs(anyId: string | undefined): (typeof listed)[number] | undefined {
-    const named = [...listed, ...filed].find((each) => each.id === anyId);
+    const named = [listed, ...files].flat().find((each) => each.id === anyId);
     return named && sameIn(listed, named);
   }
   const held = found(listedAs(id));
+  const otherIds = [listed, ...files].flatMap((list) => {
+    const same = sameIn(list, held);
+    return list.filter((each) => each !== same).map((each) => each.id);
+  });
   const today = seoulDay(context.clock.now());
 
   return call.commit(async (tx, member) => {
     const kept = await loadDisputes(tx, member);
     const [earlier] = [...findAmong(kept, listed)].find(([, each]) => each === held) ?? [];
-    const said = earlier ?? { ...holdingOf(held), saidOn: today, reportedOn: null };
+    const said = earlier ?? { ...holdingOf(held), otherIds, saidOn: today, reportedOn: null };
     const reportedOn = said.reportedOn ?? (state === 'reported' ? today : null);
     const answer: Dispute[] = state ? [{ ...said, reportedOn }] : [];
     await saveDisputes(tx, member, [...kept.filter((each) => each !== earlier), ...answer]);

@@ -69,11 +69,30 @@ test('"not me" outlives later checks, leads the plan, and can be taken back', as
   expect(home.notices.map(({ kind }) => kind)).not.toContain('new_loan');
   expect((await member.call('GET /loans')).items).toMatchObject([{ dispute: 'open' }]);
   expect((await member.call('GET /upcoming')).items).toEqual([]);
+  const [{ id }] = (await member.call('GET /loans')).items;
+  const refinancing = await member.send('GET /refinance/:id', { params: { id } });
+  expect(refinancing.body.code).toBe('loan_not_negotiable');
 
   await member.call('DELETE /credit/disputes/:id', { params });
   expect(await stepsOf()).toEqual(['clear_arrears']);
   expect((await member.call('GET /upcoming')).items).not.toEqual([]);
   expect((await member.call('GET /plan')).done).toEqual([]);
+});
+
+test('"not me" does not pass to their own like loan when the other is removed', async () => {
+  const twin = { institutionId: 'k-bank', principal: 20_000_000, monthsAgo: 3 };
+  const member = await checkedMember({ loans: [twin] });
+  const [own] = (await member.call('GET /loans')).items;
+  await changeLife(member, { loans: [twin, twin] });
+  await member.call('POST /credit/refresh');
+  const { id } = (await member.call('GET /loans')).items.find((loan) => loan.id !== own.id);
+  await member.call('PUT /credit/disputes/:id', { params: { id }, body: { state: 'open' } });
+
+  await changeLife(member, { loans: [twin] });
+  await member.call('POST /credit/refresh');
+  const { items } = await member.call('GET /loans');
+  expect(items.map((loan) => [loan.id, loan.dispute])).toEqual([[own.id, undefined]]);
+  expect((await member.call('GET /upcoming')).items).not.toEqual([]);
 });
 
 test('a check of their own tells a member of a card and an arrear, with no text', async () => {
