@@ -196,6 +196,25 @@ test('a damaged profile lets no new device in, and is not written over', async (
   expect(await member.call('GET /me')).toMatchObject({ email, phone: member.person.phone });
 });
 
+test('a text that waited when its member’s key was damaged is given up', async () => {
+  const member = await harness.newMember();
+  await harness.runJobs();
+  const body = { email: `new.${member.credentials.email}`, password: TEST_PASSWORD };
+  await member.call('POST /auth/email', { body });
+  const jobsLeft = async () =>
+    (
+      await harness.context.db.execute(
+        sql`select 1 from pgboss.job where data::text like ${`%${member.id}%`} and state < 'completed'`,
+      )
+    ).rows.length;
+  expect(await jobsLeft()).toBe(1);
+
+  await flip(harness, member, 'members.wrapped_key');
+  harness.context.keys.forget(member.id);
+  await harness.runJobs(20);
+  expect(await jobsLeft()).toBe(0);
+});
+
 test('a member whose key is damaged is shown nothing, and can still leave', async () => {
   const { member } = await linked();
   await flip(harness, member, 'members.wrapped_key');

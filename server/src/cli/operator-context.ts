@@ -41,13 +41,13 @@ async function contextOn(
 export function openOnPostgres(shutdown: Shutdown, limits?: PoolConfig): Promise<Context> {
   checkSettings([databaseSettings, coreSettings], process.env);
   const settings = readSettings(coreSettings, process.env);
-  const { DATABASE_URL, DATABASE_POOL_SIZE } = readSettings(databaseSettings, process.env);
+  const { DATABASE_URL } = readSettings(databaseSettings, process.env);
   const log = createLog(settings.LOG_LEVEL);
   const connection = connectPostgres(
     {
       ...limits,
       connectionString: DATABASE_URL,
-      max: DATABASE_POOL_SIZE,
+      max: settings.DATABASE_POOL_SIZE,
       application_name: applicationName(new MasterKeys(settings)),
     },
     log,

@@ -45,6 +45,9 @@ export const coreSettings = defineSettings({
   ADDRESS_REQUESTS_PER_MINUTE: wholeNumber(600).describe(
     'For each signed-out route. A refresh counts against its session',
   ),
+  DATABASE_POOL_SIZE: wholeNumber(10, 2).describe(
+    'Connections for each process. Long jobs may take 40%, and background ones 20%',
+  ),
   JOB_CONCURRENCY: wholeNumber(8).describe(
     'Short jobs at once for each worker and party, and as many long ones',
   ),
@@ -59,7 +62,6 @@ export const databaseSettings = defineSettings({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'needs a postgres:// URL' })
     .describe("As the application's role"),
-  DATABASE_POOL_SIZE: wholeNumber(10, 2).describe('Connections for each process'),
 });
 
 /** What every process that answers members or runs their jobs needs. */

@@ -47,11 +47,10 @@ function requireSameDatabase(store: string): void {
     throw new OperatorError(`${store} holds the key to a PostgreSQL database. Set DATABASE_URL.`);
 }
 
-async function openPostgres(log: Log, shutdown: Shutdown): Promise<Connection> {
+async function openPostgres(max: number, log: Log, shutdown: Shutdown): Promise<Connection> {
   checkSettings([databaseSettings], process.env);
-  const { DATABASE_URL, DATABASE_POOL_SIZE } = readSettings(databaseSettings, process.env);
-  const options = { connectionString: DATABASE_URL, max: DATABASE_POOL_SIZE };
-  const connection = connectPostgres(options, log);
+  const { DATABASE_URL } = readSettings(databaseSettings, process.env);
+  const connection = connectPostgres({ connectionString: DATABASE_URL, max }, log);
   shutdown.add(() => connection.close());
   await migrate(connection);
   return connection;
@@ -85,12 +84,13 @@ export async function openPersonal(
   if (!coreSettings.shape.MASTER_KEY.safeParse(environment.MASTER_KEY?.trim()).success)
     throw new OperatorError(`${keyFileIn(store)} is damaged. Restore a backup.`);
   checkServiceSettings(environment);
-  const log = createLog(readSettings(coreSettings, environment).LOG_LEVEL);
+  const { LOG_LEVEL, DATABASE_POOL_SIZE } = readSettings(coreSettings, environment);
+  const log = createLog(LOG_LEVEL);
 
   const embedded = usesPostgres() ? undefined : await openDatabaseIn(store, { isDurable: true });
   if (embedded) shutdown.add(() => embedded.close());
   const context = await openContext({
-    connection: embedded ?? (await openPostgres(log, shutdown)),
+    connection: embedded ?? (await openPostgres(DATABASE_POOL_SIZE, log, shutdown)),
     environment,
     log,
     setupCode,

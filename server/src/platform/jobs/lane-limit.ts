@@ -3,9 +3,13 @@ import type { Context, Resource } from '../context';
 import { Turns } from '../turns';
 import type { Lane } from './job';
 
-/** Of the pool's ten connections, this leaves four for quick jobs, sweeps and leases. */
+/** The rest of the pool is left to quick jobs, sweeps and leases. */
 const limits: Resource<Partial<Record<Lane, LimitFunction>>> = {
-  open: () => ({ bulk: pLimit(4), background: pLimit(2) }),
+  open({ settings }) {
+    const limitTo = (share: number): LimitFunction =>
+      pLimit(Math.max(1, Math.floor(settings.DATABASE_POOL_SIZE * share)));
+    return { bulk: limitTo(0.4), background: limitTo(0.2) };
+  },
 };
 const memberTurns: Resource<Turns> = { open: () => new Turns() };
 

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { UnreadableValue } from '../crypto/vault';
 import { isDiskFull } from '../db/database';
 import { isOffered, requireOffered } from '../offered';
 import type { Job, JobData, Sequel } from './job';
@@ -57,7 +58,10 @@ async function attempt(
     }
     if (number < attempts && isOffered(context, job.needs)) throw error;
     context.log.error({ job: job.name, error }, 'job gave up');
-    await job.giveUp?.(context, claimed.data, error);
+    await job.giveUp?.(context, claimed.data, error).catch((failure: unknown) => {
+      // No retry mends a damaged key, so the job would never end.
+      if (!(failure instanceof UnreadableValue)) throw failure;
+    });
     await context.jobs.finish(claimed);
     return 'gave_up';
   }
