@@ -146,10 +146,10 @@ test("many parties' jobs all start, but take few connections, and one member's t
   worker = startWorker(context);
   for (const [index, id] of ['a', ...FIVE].entries()) {
     await enqueue([id], { lane: 'background', party: `mydata:${index}` });
-    await until(started).toHaveLength(index + 1);
+    await expect.poll(started).toHaveLength(index + 1);
   }
   await enqueue(['c'], { lane: 'bulk' });
-  await until(() => holders).toContain('c');
+  await expect.poll(() => holders).toContain('c');
   await enqueue(['d'], { lane: 'quick' });
-  await until(() => holders).toEqual(['a', 'b', 'c', 'd']);
+  await expect.poll(() => holders).toEqual(['a', 'b', 'c', 'd']);
 });
