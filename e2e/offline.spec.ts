@@ -80,3 +80,24 @@ test('a screen that had not arrived when the connection went says so, and opens 
   await context.setOffline(false);
   await expect(button(page, /^Settings/)).toBeVisible();
 });
+
+test('icons whose font had not arrived are drawn once the connection returns', async ({
+  page,
+  context,
+  demo,
+  openAs,
+}) => {
+  const fontStates = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
+  await context.route('**/*.ttf', (route) => route.abort());
+  await openAs(await demo.newMember());
+  // The other screens are asked for once the font has come or failed.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('all-screens')),
+  );
+  await context.setOffline(true);
+  expect(await fontStates()).not.toContain('loaded');
+
+  await context.unroute('**/*.ttf');
+  await context.setOffline(false);
+  await expect.poll(fontStates).toEqual(['loaded']);
+});

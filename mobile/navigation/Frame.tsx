@@ -73,7 +73,7 @@ export function Frame({ children, ...stack }: FrameProps): ReactNode {
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {isWide && <Backdrop />}
-      {isWide && isMember && (
+      {isWide && isMember && screens !== 'failed' && (
         <View style={{ width: railWidth }}>{late && <late.Rail {...stack} />}</View>
       )}
       <View style={{ flex: 1, flexDirection: 'row', justifyContent: 'center' }}>

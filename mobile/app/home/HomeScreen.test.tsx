@@ -183,3 +183,17 @@ test('"not me" is sent with one tap, and unticking the loan takes it back', asyn
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
   expect(client.requests('DELETE /credit/disputes/:id')).toEqual([{ params }]);
 });
+
+test('"not me" closes the alert of a loan that is no longer listed', async () => {
+  const holding = { id: 'loan-1', name: '신용대출', amount: 10_000_000, since: null };
+  const notice = { id: 'n', kind: 'new_loan', targetId: 't', date: null, createdAt: NOW } as const;
+  const client = new FakeClient()
+    .reply('GET /home', aHome({ notices: [{ ...notice, holding }] }))
+    .reply('GET /credit', aCreditDetail())
+    .refuse('PUT /credit/disputes/:id', 'not_found')
+    .reply('DELETE /notices/:id', { ok: true });
+  await renderScreen('Home', { client });
+  await press('This was not me');
+  await advance(1000);
+  expect(client.requests('DELETE /notices/:id')).toEqual([{ params: { id: 'n' } }]);
+});

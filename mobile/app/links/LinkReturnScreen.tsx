@@ -57,7 +57,7 @@ export function LinkReturnScreen({ navigation, route }: Props): ReactElement {
         credentials={{ code, state, redirectUri }}
         onLinked={({ id }) => {
           showToast(text.status.linked);
-          navigation.replace('Link', { id });
+          if (navigation.isFocused()) navigation.replace('Link', { id });
         }}
         onRetry={() => navigation.popTo('LinkConsent', { institutions: institutionId })}
       />

@@ -30,7 +30,7 @@ export function LinkScreen({ navigation, route }: ScreenProps<'Link'>): ReactEle
   function onUnlinked(): void {
     setConfirming(false);
     showToast(text.unlinked(name));
-    navigation.popTo('Tabs', { screen: 'Assets' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Assets' });
   }
 
   const refreshButton = link && link.status !== 'expired' && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/base/Card';
 import { Page } from '@/components/base/Page';
 import { EmptyState, QueryState, shownData } from '@/components/base/States';
+import { HoldingAlert, isNewHolding } from '@/components/home/HoldingAlert';
 import { NoticeRow } from '@/components/home/NoticesCard';
 import { homeText } from '@/components/home/words';
 import { useText } from '@/hooks/useText';
@@ -20,11 +21,14 @@ export function NoticesScreen(): ReactElement {
         items,
         paging: query,
         keyOf: (notice) => notice.id,
-        renderItem: (notice) => (
-          <Card>
-            <NoticeRow notice={notice} />
-          </Card>
-        ),
+        renderItem: (notice) =>
+          isNewHolding(notice) ? (
+            <HoldingAlert notice={notice} />
+          ) : (
+            <Card>
+              <NoticeRow notice={notice} />
+            </Card>
+          ),
       }}
     >
       <QueryState query={query}>

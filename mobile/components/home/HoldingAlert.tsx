@@ -10,6 +10,7 @@ import { useFailureToast } from '@/hooks/useFailureToast';
 import { useText } from '@/hooks/useText';
 import { useDisputeMutation } from '@/services/api/credit';
 import { useDismissNoticeMutation } from '@/services/api/home';
+import { isFailure } from '@/services/http/failure';
 import { homeText } from './words';
 
 /** Someone else may have taken it in the member's name. */
@@ -27,13 +28,21 @@ export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
   const [dispute] = useDisputeMutation();
   const { id, kind, holding } = notice;
 
+  function close(): void {
+    dismiss({ params: { id } }).unwrap().catch(toastFailure);
+  }
+
   // What to do is shown at once, offline too. The alert stays until the server has the answer.
   function disown(): void {
     navigate('NotMe');
-    if (!holding?.id) return;
+    if (!holding?.id) return close();
     dispute({ params: { id: holding.id }, body: { state: 'open' } })
       .unwrap()
-      .catch(toastFailure);
+      .catch((error: unknown) => {
+        const isNoLongerListed = isFailure(error) && error.code === 'not_found';
+        if (isNoLongerListed) close();
+        else toastFailure(error);
+      });
   }
 
   return (
@@ -46,7 +55,7 @@ export function HoldingAlert({ notice }: { notice: Notice }): ReactElement {
           label={text.wasMe}
           loading={isLoading}
           needsNetwork
-          onPress={() => dismiss({ params: { id } }).unwrap().catch(toastFailure)}
+          onPress={close}
         />
       </Inline>
     </Banner>

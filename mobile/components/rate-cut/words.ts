@@ -6,7 +6,7 @@ export const rateCutText = defineText({
     loan: '진단할 대출',
     noneToAsk: '금리 인하를 요구할 대출이 없어요',
     noneToAskHelp:
-      '내가 금융사에서 받은 대출에만 요구할 수 있어요. 직접 입력한 대출이 금융사 대출이라면 금융사나 종류를 선택해 주세요.',
+      '금융사에서 받은 내 대출만 진단할 수 있어요. 직접 입력한 대출은 ‘내 대출 보기’에서 빌린 곳이나 종류를 고쳐 주세요.',
     seeLoans: '내 대출 보기',
     takenOn: (day: string) => `${day}에 받은 대출이에요`,
     question: '대출을 받은 뒤 달라진 점이 있나요?',
