@@ -58,10 +58,12 @@ async function attempt(
     }
     if (number < attempts && isOffered(context, job.needs)) throw error;
     context.log.error({ job: job.name, error }, 'job gave up');
-    await job.giveUp?.(context, claimed.data, error).catch((failure: unknown) => {
+    try {
+      await job.giveUp?.(context, claimed.data, error);
+    } catch (failure) {
       // No retry mends a damaged key, so the job would never end.
       if (!(failure instanceof UnreadableValue)) throw failure;
-    });
+    }
     await context.jobs.finish(claimed);
     return 'gave_up';
   }
