@@ -13,17 +13,17 @@ interface Outcome {
   seconds: number;
 }
 
-// The longest come first, but for those that can run while the app is still being built.
+// The longest starts first. Those with many workers come last, so that no core idles at the end.
 const USUAL = ['test:journeys', 'lint', 'types', 'test:node', 'test:screens'];
 const ALL = [
   'test:journeys',
   'lint',
-  'test:screens',
-  'test:postgres',
-  'test:node -- --mode beside-postgres',
-  'test:native',
-  'test:package',
   'types',
+  'test:package',
+  'test:native',
+  'test:postgres',
+  'test:screens',
+  'test:node -- --mode beside-postgres',
 ];
 const NEED_NO_BUILD = ['lint', 'types', 'test:screens'];
 
