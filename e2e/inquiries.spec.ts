@@ -51,13 +51,14 @@ test('a message outlives a failed send and a tap on Back, during it or after', a
   await page.getByRole('button', { name: 'Write an inquiry' }).click();
   await page.getByLabel('Category').selectOption({ label: 'Other' });
   await page.getByLabel('Your message').fill('A long message');
-  const held = new Promise<Route>((hold) => page.route('**/api/v1/inquiries', hold, { times: 1 }));
+  const held: Route[] = [];
+  await page.route('**/api/v1/inquiries', (route) => void held.push(route), { times: 1 });
   await page.getByRole('button', { name: 'Send', exact: true }).click();
-  const sending = await held;
+  await expect.poll(() => held.length).toBe(1);
   await expect(page.getByLabel('Your message')).not.toBeEditable();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();
-  await sending.abort();
+  await held[0].abort();
   await expect(page.getByText(/We could not reach the server/)).toBeInViewport({ ratio: 1 });
   const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
   const toastTop = async () => (await page.getByRole('alert').boundingBox())?.y;
