@@ -1,5 +1,5 @@
 import { button, dial, readyForOffline, scoreIsStored } from './core/steps';
-import { expect, expectAccessible, screenshot, test } from './support';
+import { expect, expectAccessible, screenshot, ROUTED, test } from './support';
 
 const at812 = { choices: { life: { score: 812, frozen: true } } };
 
@@ -85,14 +85,18 @@ test('the app starts offline with its last data, and refresh waits for the conne
   await expect(button(page, 'Refresh')).toBeEnabled();
 });
 
-test('one request fills Home', async ({ page, demo, openAs }) => {
-  const member = await demo.newMember(at812);
-  await openAs(member);
-  await expect(button(page, 'Check my score')).toBeVisible();
-  await member.call('POST /credit/refresh');
-  await page.route(/\/api\/v1\/(?!home$)/, (route) => route.abort());
-  await page.reload();
-  await expect(dial(page)).toHaveAccessibleName('Credit score 812');
+test.describe(() => {
+  test.use(ROUTED);
+
+  test('one request fills Home', async ({ page, demo, openAs }) => {
+    const member = await demo.newMember(at812);
+    await openAs(member);
+    await expect(button(page, 'Check my score')).toBeVisible();
+    await member.call('POST /credit/refresh');
+    await page.route(/\/api\/v1\/(?!home$)/, (route) => route.abort());
+    await page.reload();
+    await expect(dial(page)).toHaveAccessibleName('Credit score 812');
+  });
 });
 
 test('a member with no credit file is told why, and no snapshot is stored', async ({

@@ -1,6 +1,6 @@
 import { samplePath } from '@csf/server/testing/statements/samples';
 import { button, dropSample, field } from './core/steps';
-import { expect, expectAccessible, screenshot, test } from './support/personal';
+import { expect, expectAccessible, screenshot, ROUTED, test } from './support/personal';
 
 const WORDS = {
   start: { ko: '내 파일로 시작하기', en: 'Start with my files' },
@@ -100,26 +100,30 @@ for (const language of ['ko', 'en']) {
   });
 }
 
-test('a dropped file is read, and a save whose reply is lost is stored once', async ({
-  page,
-  owner,
-  openAs,
-}) => {
-  await openAs(owner, '/import');
-  await expect(button(page, 'Choose files')).toBeVisible();
-  await dropSample(page, 'kb-business.csv', 'import-drop');
-  await expect(page.getByText('22 new transactions found')).toBeVisible();
-  await screenshot(page, 'import-one-file');
+test.describe(() => {
+  test.use(ROUTED);
 
-  const loseReply = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route('**/api/v1/imports', loseReply, { times: 1 });
-  await button(page, 'Save').click();
-  await expect(page.getByText('We could not confirm that it was saved')).toBeVisible();
-  await screenshot(page, 'import-reply-lost');
-  await button(page, 'Save').click();
-  await expect(page.getByText('22 transactions imported')).toBeVisible();
-  expect((await owner.call('GET /imports')).items).toHaveLength(1);
+  test('a dropped file is read, and a save whose reply is lost is stored once', async ({
+    page,
+    owner,
+    openAs,
+  }) => {
+    await openAs(owner, '/import');
+    await expect(button(page, 'Choose files')).toBeVisible();
+    await dropSample(page, 'kb-business.csv', 'import-drop');
+    await expect(page.getByText('22 new transactions found')).toBeVisible();
+    await screenshot(page, 'import-one-file');
+
+    const loseReply = async (route) => {
+      await route.fetch();
+      await route.abort();
+    };
+    await page.route('**/api/v1/imports', loseReply, { times: 1 });
+    await button(page, 'Save').click();
+    await expect(page.getByText('We could not confirm that it was saved')).toBeVisible();
+    await screenshot(page, 'import-reply-lost');
+    await button(page, 'Save').click();
+    await expect(page.getByText('22 transactions imported')).toBeVisible();
+    expect((await owner.call('GET /imports')).items).toHaveLength(1);
+  });
 });

@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 import { vaultEntry } from './core/storage';
-import { expect, expectAccessible, screenshot, test } from './support';
+import { expect, expectAccessible, screenshot, ROUTED, test } from './support';
 import { DESK } from './support/phone';
 
 const QUESTION = 'Why did my score fall?\n<img src=x onerror=alert(1)> stays text.';
@@ -41,37 +41,41 @@ test('acceptance 9: Inquiry reply', async ({ page, demo, openAs, openElsewhere }
   await screenshot(page, 'inquiries');
 });
 
-test('a message outlives a failed send and a tap on Back, during it or after', async ({
-  page,
-  demo,
-  openAs,
-}) => {
-  const member = await demo.newMember();
-  await openAs(member, '/inquiries');
-  await page.getByRole('button', { name: 'Write an inquiry' }).click();
-  await page.getByLabel('Category').selectOption({ label: 'Other' });
-  await page.getByLabel('Your message').fill('A long message');
-  const held: Route[] = [];
-  await page.route('**/api/v1/inquiries', (route) => void held.push(route), { times: 1 });
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await expect.poll(() => held.length).toBe(1);
-  await expect(page.getByLabel('Your message')).not.toBeEditable();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
-  await held[0].abort();
-  await expect(page.getByText(/We could not reach the server/)).toBeInViewport({ ratio: 1 });
-  const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
-  const toastTop = async () => (await page.getByRole('alert').boundingBox())?.y;
-  await expect.poll(toastTop).toBeGreaterThan((back?.y ?? 0) + (back?.height ?? 0));
-  await screenshot(page, 'toast');
+test.describe(() => {
+  test.use(ROUTED);
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await page.getByRole('button', { name: 'Close inquiry' }).click();
-  await page.getByRole('button', { name: 'Yes, close it' }).click();
-  await expect(page.getByRole('main').getByText('Closed', { exact: true })).toBeVisible();
-  expect((await member.call('GET /inquiries')).items).toMatchObject([{ body: 'A long message' }]);
+  test('a message outlives a failed send and a tap on Back, during it or after', async ({
+    page,
+    demo,
+    openAs,
+  }) => {
+    const member = await demo.newMember();
+    await openAs(member, '/inquiries');
+    await page.getByRole('button', { name: 'Write an inquiry' }).click();
+    await page.getByLabel('Category').selectOption({ label: 'Other' });
+    await page.getByLabel('Your message').fill('A long message');
+    const held: Route[] = [];
+    await page.route('**/api/v1/inquiries', (route) => void held.push(route), { times: 1 });
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await expect.poll(() => held.length).toBe(1);
+    await expect(page.getByLabel('Your message')).not.toBeEditable();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await held[0].abort();
+    await expect(page.getByText(/We could not reach the server/)).toBeInViewport({ ratio: 1 });
+    const back = await page.getByRole('button', { name: 'Back' }).boundingBox();
+    const toastTop = async () => (await page.getByRole('alert').boundingBox())?.y;
+    await expect.poll(toastTop).toBeGreaterThan((back?.y ?? 0) + (back?.height ?? 0));
+    await screenshot(page, 'toast');
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    await page.getByRole('button', { name: 'Close inquiry' }).click();
+    await page.getByRole('button', { name: 'Yes, close it' }).click();
+    await expect(page.getByRole('main').getByText('Closed', { exact: true })).toBeVisible();
+    expect((await member.call('GET /inquiries')).items).toMatchObject([{ body: 'A long message' }]);
+  });
 });
 
 test('a half-written message outlives a restart', async ({ page, demo, openAs }) => {

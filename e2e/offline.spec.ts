@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { button, dial, readyForOffline, scoreIsStored } from './core/steps';
 import { vaultEntry } from './core/storage';
 import { linkAlready } from './links/steps';
-import { expect, screenshot, test } from './support';
+import { expect, screenshot, ROUTED, test } from './support';
 
 const life = { score: 760, frozen: true, loans: [{ institutionId: 'kakaobank', monthsAgo: 14 }] };
 const READ_AHEAD = ['credit', 'accounts', 'loans', 'cards', 'cards/transactions'];
@@ -61,43 +61,49 @@ test('after a reopening and a refresh, the main screens open offline, visited or
   }
 });
 
-test('a screen that had not arrived when the connection went says so, and opens on its return', async ({
-  page,
-  context,
-  demo,
-  openAs,
-}) => {
-  const lateScript = '**/all-screens-*.js';
-  await context.route(lateScript, (route) => route.abort());
-  await openAs(await demo.newMember());
-  await expect(button(page, 'Check my score')).toBeVisible();
-  await context.setOffline(true);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await expect(page.getByText(/^You went offline before the whole app had arrived/)).toBeVisible();
-  await screenshot(page, 'offline-too-soon');
+test.describe(() => {
+  test.use(ROUTED);
 
-  await context.unroute(lateScript);
-  await context.setOffline(false);
-  await expect(button(page, /^Settings/)).toBeVisible();
-});
+  test('a screen that had not arrived when the connection went says so, and opens on its return', async ({
+    page,
+    context,
+    demo,
+    openAs,
+  }) => {
+    const lateScript = '**/all-screens-*.js';
+    await context.route(lateScript, (route) => route.abort());
+    await openAs(await demo.newMember());
+    await expect(button(page, 'Check my score')).toBeVisible();
+    await context.setOffline(true);
+    await page.getByRole('tab', { name: 'More' }).click();
+    await expect(
+      page.getByText(/^You went offline before the whole app had arrived/),
+    ).toBeVisible();
+    await screenshot(page, 'offline-too-soon');
 
-test('icons whose font had not arrived are drawn once the connection returns', async ({
-  page,
-  context,
-  demo,
-  openAs,
-}) => {
-  const fontStates = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
-  await context.route('**/*.ttf', (route) => route.abort());
-  await openAs(await demo.newMember());
-  // The other screens are asked for once the font has come or failed.
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('all-screens')),
-  );
-  await context.setOffline(true);
-  expect(await fontStates()).not.toContain('loaded');
+    await context.unroute(lateScript);
+    await context.setOffline(false);
+    await expect(button(page, /^Settings/)).toBeVisible();
+  });
 
-  await context.unroute('**/*.ttf');
-  await context.setOffline(false);
-  await expect.poll(fontStates).toEqual(['loaded']);
+  test('icons whose font had not arrived are drawn once the connection returns', async ({
+    page,
+    context,
+    demo,
+    openAs,
+  }) => {
+    const fontStates = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
+    await context.route('**/*.ttf', (route) => route.abort());
+    await openAs(await demo.newMember());
+    // The other screens are asked for once the font has come or failed.
+    await page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('all-screens')),
+    );
+    await context.setOffline(true);
+    expect(await fontStates()).not.toContain('loaded');
+
+    await context.unroute('**/*.ttf');
+    await context.setOffline(false);
+    await expect.poll(fontStates).toEqual(['loaded']);
+  });
 });

@@ -16,6 +16,9 @@ export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export { screenshot } from './screenshot';
 
+/** For a test that routes requests: a service worker that takes over can hide them from it. */
+export const ROUTED = { serviceWorkers: 'block' } as const;
+
 const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
 const START_LIMIT_MS = 240_000;
 const QUICKLY = { nodeFlags: SHORT_LIVED, prepare: fillStore };

@@ -5,7 +5,7 @@ import { type PersonalProcess, startPersonal } from '../../scripts/personal-proc
 import { SHORT_LIVED } from '../../scripts/short-lived';
 import { test as base } from './index';
 
-export { expect, expectAccessible, screenshot } from './index';
+export { expect, expectAccessible, ROUTED, screenshot } from './index';
 
 export const OWNER = { email: 'me@example.com', password: TEST_PASSWORD };
 const START_LIMIT_MS = 240_000;
