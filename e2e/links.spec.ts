@@ -219,6 +219,8 @@ test('a long history scrolls to its first row, a page at a time', async ({
   await atBank(demo, member, 'kakaobank')('PUT /holdings', { accounts: [{ entries }] });
   await linkAlready(demo, member, ['kakaobank']);
   const [account] = (await member.call('GET /accounts')).items;
+  // A busy browser may never find idle time.
+  await page.addInitScript(() => void (window.requestIdleCallback = () => 1));
   await openAs(member, `/accounts/${account?.id}`);
   await expect(shown(page, 'Row 239')).toBeVisible();
 

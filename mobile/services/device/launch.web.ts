@@ -1,7 +1,12 @@
+import { InteractionManager } from 'react-native';
 import { fetchGlyphs } from '@/components/base/glyphs';
 import { fetchScreens } from '@/navigation/useScreens';
 
 const SETTLE_MS = 200;
+const FRAME_MS = 16;
+
+// Without a deadline, lists draw further rows only in idle time, which a busy browser may never give.
+InteractionManager.setDeadline(FRAME_MS);
 
 /** Tells the service worker which files this version runs on. */
 async function prepareForOffline(): Promise<void> {
