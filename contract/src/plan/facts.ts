@@ -8,7 +8,6 @@ import {
 import type { OwnTerms, Position } from '../compare/refinance/schemas';
 import { type Dispute, findAmong, sameIn } from '../credit/disputes';
 import type { BureauName, MonthlyScore } from '../credit/schemas';
-import { isOverdue } from '../loans/overdue';
 import type { BureauLoan, Loan } from '../loans/schemas';
 import type { BankRates } from '../products/rules';
 import type { RaiseItem } from '../raise/items';
@@ -39,7 +38,7 @@ export type RecordStanding = Omit<ItemStanding, 'lastOutcome'>;
 
 export interface DisputeStanding extends Dispute {
   /** Null once it is no longer listed in the member's name. */
-  listed: { id: string; isOverdue: boolean; used: number; loan?: Debt } | null;
+  listed: { id: string; used: number; loan?: Debt } | null;
 }
 
 /** All that a step's rule may go by. */
@@ -146,8 +145,8 @@ export function withoutDisputed(facts: PlanFacts, disputes: readonly Dispute[]):
   const isOwn = (held: Debt | HeldCard): boolean => !strangers.has(held);
   function listingOf(dispute: Dispute): DisputeStanding['listed'] {
     const [loan, card] = [loans.get(dispute), cards.get(dispute)];
-    if (loan) return { id: loan.id, isOverdue: isOverdue(loan), used: 0, loan };
-    return card ? { id: card.id, isOverdue: false, used: card.used ?? 0 } : null;
+    if (loan) return { id: loan.id, used: 0, loan };
+    return card ? { id: card.id, used: card.used ?? 0 } : null;
   }
   return {
     ...facts,

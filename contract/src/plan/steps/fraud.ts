@@ -1,3 +1,4 @@
+import { isOverdue } from '../../loans/overdue';
 import { addDays } from '../../time/seoul';
 import type { DisputeStanding, PlanFacts } from '../facts';
 import { type Draft, dueBy, type Outcome, type ShownStep, type StepRule } from '../rule';
@@ -14,8 +15,12 @@ const WHY = {
   en: 'You said it is not yours, so the plan leaves it out. It counts in your score and totals until the lender removes it.',
 };
 
-function needsReport({ listed, reportedOn }: DisputeStanding): boolean {
-  return listed !== null && (reportedOn === null || listed.isOverdue);
+function hasArrears({ listed }: DisputeStanding): boolean {
+  return listed?.loan !== undefined && isOverdue(listed.loan);
+}
+
+function needsReport(dispute: DisputeStanding): boolean {
+  return dispute.listed !== null && (dispute.reportedOn === null || hasArrears(dispute));
 }
 
 function disputeOf(shown: ShownStep, { disputes }: PlanFacts): DisputeStanding | undefined {
@@ -23,7 +28,7 @@ function disputeOf(shown: ShownStep, { disputes }: PlanFacts): DisputeStanding |
 }
 
 function reporting(dispute: DisputeStanding, { today }: PlanFacts): Draft {
-  const isLate = dispute.listed?.isOverdue;
+  const isLate = hasArrears(dispute);
   return {
     variant: dispute.id,
     by: today,
